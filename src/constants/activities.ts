@@ -1,0 +1,88 @@
+import type { ActivityDefinition, ActivityGroup, ActivityType } from '@/types/activity';
+import { ACTIVITY_PROFILES } from './activityProfiles';
+import type { ColorToken } from './theme';
+
+function defineActivity(
+  label: string,
+  icon: ActivityDefinition['icon'],
+  group: ActivityGroup,
+  profileName: keyof typeof ACTIVITY_PROFILES,
+  noun = 'workout',
+): ActivityDefinition {
+  return { label, icon, group, noun, ...ACTIVITY_PROFILES[profileName] };
+}
+
+export const ACTIVITY_DEFINITIONS = {
+  running: defineActivity('Running', 'run', 'foot', 'run', 'run'),
+  treadmillRunning: defineActivity('Treadmill run', 'run-fast', 'foot', 'run', 'run'),
+  walking: defineActivity('Walking', 'walk', 'foot', 'walk', 'walk'),
+  hiking: defineActivity('Hiking', 'hiking', 'foot', 'walk', 'hike'),
+  cycling: defineActivity('Cycling', 'bike', 'wheels', 'ride', 'ride'),
+  indoorCycling: defineActivity('Indoor cycling', 'bike-fast', 'wheels', 'ride', 'ride'),
+  wheelchair: defineActivity('Wheelchair', 'wheelchair-accessibility', 'wheels', 'travel'),
+  skating: defineActivity('Skating', 'rollerblade', 'wheels', 'travel'),
+  poolSwimming: defineActivity('Pool swim', 'swim', 'water', 'swim', 'swim'),
+  openWaterSwimming: defineActivity('Open water swim', 'waves', 'water', 'swim', 'swim'),
+  rowing: defineActivity('Rowing', 'rowing', 'water', 'row', 'row'),
+  indoorRowing: defineActivity('Indoor rowing', 'rowing', 'water', 'row', 'row'),
+  paddling: defineActivity('Paddling', 'kayaking', 'water', 'boat', 'paddle'),
+  sailing: defineActivity('Sailing', 'sail-boat', 'water', 'boat'),
+  surfing: defineActivity('Surfing', 'surfing', 'water', 'boat'),
+  waterPolo: defineActivity('Water polo', 'water-polo', 'water', 'stationary'),
+  skiing: defineActivity('Skiing', 'ski', 'snow', 'travel'),
+  crossCountrySkiing: defineActivity('Cross-country skiing', 'ski-cross-country', 'snow', 'travel'),
+  snowboarding: defineActivity('Snowboarding', 'snowboard', 'snow', 'travel'),
+  snowshoeing: defineActivity('Snowshoeing', 'snowshoeing', 'snow', 'walk', 'hike'),
+  strengthTraining: defineActivity('Strength training', 'weight-lifter', 'gym', 'stationary'),
+  functionalTraining: defineActivity('Functional training', 'kettlebell', 'gym', 'stationary'),
+  coreTraining: defineActivity('Core training', 'arm-flex', 'gym', 'stationary'),
+  crossTraining: defineActivity('Cross training', 'dumbbell', 'gym', 'stationary'),
+  hiit: defineActivity('HIIT', 'lightning-bolt', 'gym', 'stationary'),
+  elliptical: defineActivity('Elliptical', 'orbit', 'gym', 'field'),
+  stairStepper: defineActivity('Stair stepper', 'stairs-up', 'gym', 'climb'),
+  stairClimbing: defineActivity('Stair climbing', 'stairs', 'gym', 'climb'),
+  jumpRope: defineActivity('Jump rope', 'jump-rope', 'gym', 'stationary'),
+  yoga: defineActivity('Yoga', 'yoga', 'studio', 'stationary'),
+  pilates: defineActivity('Pilates', 'meditation', 'studio', 'stationary'),
+  stretching: defineActivity('Stretching', 'human-handsup', 'studio', 'stationary'),
+  dance: defineActivity('Dance', 'dance-ballroom', 'studio', 'stationary'),
+  gymnastics: defineActivity('Gymnastics', 'gymnastics', 'studio', 'stationary'),
+  boxing: defineActivity('Boxing', 'boxing-glove', 'studio', 'stationary'),
+  kickboxing: defineActivity('Kickboxing', 'karate', 'studio', 'stationary'),
+  martialArts: defineActivity('Martial arts', 'karate', 'studio', 'stationary'),
+  fencing: defineActivity('Fencing', 'fencing', 'studio', 'stationary'),
+  tennis: defineActivity('Tennis', 'tennis', 'racket', 'field'),
+  tableTennis: defineActivity('Table tennis', 'table-tennis', 'racket', 'field'),
+  badminton: defineActivity('Badminton', 'badminton', 'racket', 'field'),
+  squash: defineActivity('Squash', 'racquetball', 'racket', 'field'),
+  racquetball: defineActivity('Racquetball', 'racquetball', 'racket', 'field'),
+  pickleball: defineActivity('Pickleball', 'tennis-ball', 'racket', 'field'),
+  soccer: defineActivity('Soccer', 'soccer', 'team', 'field'),
+  basketball: defineActivity('Basketball', 'basketball', 'team', 'field'),
+  volleyball: defineActivity('Volleyball', 'volleyball', 'team', 'field'),
+  handball: defineActivity('Handball', 'handball', 'team', 'field'),
+  baseball: defineActivity('Baseball', 'baseball', 'team', 'field'),
+  softball: defineActivity('Softball', 'baseball-bat', 'team', 'field'),
+  americanFootball: defineActivity('American football', 'football', 'team', 'field'),
+  rugby: defineActivity('Rugby', 'rugby', 'team', 'field'),
+  hockey: defineActivity('Hockey', 'hockey-sticks', 'team', 'field'),
+  cricket: defineActivity('Cricket', 'cricket', 'team', 'field'),
+  golf: defineActivity('Golf', 'golf', 'other', 'field', 'round'),
+  climbing: defineActivity('Climbing', 'carabiner', 'other', 'climb', 'climb'),
+  discSports: defineActivity('Disc sports', 'disc', 'other', 'field'),
+  other: defineActivity('Other', 'timer-outline', 'other', 'travel'),
+};
+
+export const ACTIVITY_TYPES = Object.keys(ACTIVITY_DEFINITIONS) as ActivityType[];
+
+export const ACTIVITY_GROUPS: Record<ActivityGroup, { label: string; color: ColorToken }> = {
+  foot: { label: 'On foot', color: 'distance' },
+  wheels: { label: 'On wheels', color: 'cadence' },
+  water: { label: 'Water', color: 'pace' },
+  snow: { label: 'Snow', color: 'distance' },
+  gym: { label: 'Gym', color: 'power' },
+  studio: { label: 'Studio', color: 'energy' },
+  racket: { label: 'Racket sports', color: 'elevation' },
+  team: { label: 'Team sports', color: 'time' },
+  other: { label: 'More', color: 'body' },
+};

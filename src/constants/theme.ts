@@ -1,0 +1,106 @@
+import type { TextStyle } from 'react-native';
+
+export type ColorScheme = 'light' | 'dark';
+
+const LIGHT_COLORS = {
+  page: '#f8fafc',
+  surface: '#ffffff',
+  border: '#e2e8f0',
+  track: '#f1f5f9',
+  /** Handles, unselected controls and removed route parts. Not for text. */
+  muted: '#cbd5e1',
+  scrim: '#00000066',
+  text: '#0f172a',
+  body: '#475569',
+  secondary: '#64748b',
+  primary: '#2563eb',
+  onPrimary: '#ffffff',
+  primaryTint: '#eff6ff',
+  /** The primary color as text or an icon. */
+  accent: '#2563eb',
+  error: '#dc2626',
+  errorFill: '#fef2f2',
+  errorBorder: '#fecaca',
+  errorText: '#b91c1c',
+  success: '#15803d',
+  noticeFill: '#fffbeb',
+  noticeBorder: '#fde68a',
+  noticeText: '#92400e',
+  distance: '#2563eb',
+  pace: '#0f766e',
+  elevation: '#15803d',
+  heartRate: '#dc2626',
+  energy: '#be185d',
+  time: '#b45309',
+  cadence: '#c2410c',
+  power: '#7e22ce',
+  mapGround: '#eaf0f8',
+  mapGrid: '#dde6f2',
+  routeStart: '#15803d',
+  routeEnd: '#dc2626',
+};
+
+export type ColorToken = keyof typeof LIGHT_COLORS;
+
+export type ThemeColors = Record<ColorToken, string>;
+
+const DARK_COLORS: ThemeColors = {
+  ...LIGHT_COLORS,
+  page: '#020617',
+  surface: '#0f172a',
+  border: '#1e293b',
+  track: '#1e293b',
+  muted: '#475569',
+  scrim: '#00000099',
+  text: '#f8fafc',
+  body: '#cbd5e1',
+  secondary: '#94a3b8',
+  primaryTint: '#172554',
+  accent: '#60a5fa',
+  error: '#f87171',
+  errorFill: '#2a0d12',
+  errorBorder: '#5c1a1f',
+  errorText: '#fca5a5',
+  success: '#4ade80',
+  noticeFill: '#271a06',
+  noticeBorder: '#533608',
+  noticeText: '#fcd34d',
+  distance: '#60a5fa',
+  pace: '#2dd4bf',
+  elevation: '#4ade80',
+  heartRate: '#f87171',
+  energy: '#f472b6',
+  time: '#fbbf24',
+  cadence: '#fb923c',
+  power: '#c084fc',
+  mapGround: '#131e34',
+  mapGrid: '#1b2944',
+};
+
+export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+};
+
+export const SPACE_SCALE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const CORNER_RADII = { input: 8, card: 12, sheet: 20, pill: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
+
+export const TEXT_VARIANTS = {
+  hero: { fontSize: 48, fontWeight: '700', letterSpacing: -1.5 },
+  title: { fontSize: 30, fontWeight: '800', letterSpacing: -0.8, lineHeight: 36 },
+  value: { fontSize: 22, fontWeight: '700', letterSpacing: -0.4 },
+  section: { fontSize: 17, fontWeight: '700' },
+  rowTitle: { fontSize: 16, fontWeight: '700' },
+  label: { fontSize: 15, fontWeight: '500' },
+  paragraph: { fontSize: 15, lineHeight: 22 },
+  secondary: { fontSize: 14, lineHeight: 19 },
+  action: { fontSize: 14, fontWeight: '600' },
+  small: { fontSize: 13, lineHeight: 17 },
+  badge: { fontSize: 12, fontWeight: '600' },
+  caption: { fontSize: 12, fontWeight: '600', letterSpacing: 0.5, textTransform: 'uppercase' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,0 +1,19 @@
+import type { YieldControl } from '@/types/time';
+
+/** Half of a frame at 60 Hz, which leaves the other half for rendering and input. */
+const WORK_SLICE_MS = 8;
+/** Keeps work going while an animation leaves no idle time. */
+const IDLE_TIMEOUT_MS = 32;
+
+/**
+ * Returns a `YieldControl` that yields the thread after each slice of work. In React Native,
+ * `setImmediate` does not yield and `setTimeout` waits a whole frame.
+ */
+export function createYieldControl(): YieldControl {
+  let sliceStartMs = performance.now();
+  return async () => {
+    if (performance.now() - sliceStartMs < WORK_SLICE_MS) return;
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+    sliceStartMs = performance.now();
+  };
+}

@@ -1,0 +1,102 @@
+import type { ComponentType, RefObject } from 'react';
+import type { View } from 'react-native';
+import type { HealthStore } from './healthStore';
+import type { MapSize, RouteMapProps } from './routeMap';
+import type { DeviceLocale } from './settings';
+import type { YieldControl } from './time';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Text files in a persistent directory that no backup copies. */
+export interface SnapshotFiles {
+  listFileNames(): Promise<string[]>;
+  readFile(fileName: string): Promise<string>;
+  writeFile(fileName: string, text: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
+}
+
+export interface TrackFile {
+  name: string;
+  sizeBytes: number;
+  readChunks(): AsyncIterable<Uint8Array>;
+  /** Deletes the app's temporary copy. */
+  dispose(): Promise<void>;
+}
+
+export interface TrackFileSource {
+  /** Resolves null when the athlete closes the picker. */
+  pickFile(): Promise<TrackFile | null>;
+  /** Opens a URI that `subscribeToOpenedFiles` reported. */
+  openFile(uri: string): Promise<TrackFile>;
+  /** Reports files opened from another app, the launch file included. Returns the unsubscriber. */
+  subscribeToOpenedFiles(onOpen: (uri: string) => void): () => void;
+}
+
+export interface ExportFile {
+  uri: string;
+  name: string;
+  kind: 'gpx' | 'pdf' | 'png';
+}
+
+/** Temporary files in the cache directory, and the ways they leave the app. */
+export interface ExportFiles {
+  writeGpxFile(fileName: string, textChunks: AsyncIterable<string>): Promise<ExportFile>;
+  printPdfFile(fileName: string, html: string): Promise<ExportFile>;
+  /** Renders the view to an image of exactly `sizePx` pixels. */
+  capturePngFile(
+    fileName: string,
+    viewRef: RefObject<View | null>,
+    sizePx: MapSize,
+  ): Promise<ExportFile>;
+  /** Resolves when the share sheet closes. */
+  shareFile(file: ExportFile): Promise<void>;
+  saveToPhotos(file: ExportFile): Promise<'saved' | 'denied'>;
+  /** Called when the app is done with `file`. */
+  releaseFile(file: ExportFile): Promise<void>;
+}
+
+export interface Haptics {
+  playConfirmation(): void;
+  playError(): void;
+  playSelection(): void;
+}
+
+export interface SystemLinks {
+  /** Opens the screen that grants health access, or the store page if Health Connect is outdated. */
+  openHealthAccess(): Promise<void>;
+  /** Opens the health app, where another app's workout can be removed. */
+  openHealthData(): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+/** The picker is open while it is mounted. It works in wall clock time; see `toWallClockMs`. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  wallClockMs: number;
+  onConfirm: (wallClockMs: number) => void;
+  onCancel: () => void;
+}
+
+/** Everything that the app takes from the device. Each entry point builds its own set. */
+export interface AppServices {
+  healthStore: HealthStore;
+  storage: KeyValueStorage;
+  snapshotFiles: SnapshotFiles;
+  trackFiles: TrackFileSource;
+  exportFiles: ExportFiles;
+  haptics: Haptics;
+  links: SystemLinks;
+  RouteMap: ComponentType<RouteMapProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  locale: DeviceLocale;
+  appVersion: string;
+  getNowMs: () => number;
+  /** Returns a new UUID. */
+  createId: () => string;
+  yieldControl: YieldControl;
+}
