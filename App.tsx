@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import React from 'react';
+import UiProviders from '@/components/UiProviders';
+import { AccessProvider } from '@/context/AccessContext';
+import { ServicesContext } from '@/context/ServicesContext';
+import { SettingsProvider } from '@/context/SettingsContext';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { ToastProvider } from '@/context/ToastContext';
+import { WorkoutHistoryProvider } from '@/context/WorkoutHistoryContext';
+import AppNavigator from '@/navigation/AppNavigator';
+import type { AppServices } from '@/types/services';
+
+interface AppProps {
+  services: AppServices;
+}
+
+const App: React.FC<AppProps> = ({ services }) => (
+  <ServicesContext value={services}>
+    <ThemeProvider>
+      <UiProviders>
+        <StatusBar style="auto" />
+        <ToastProvider>
+          <SettingsProvider>
+            <AccessProvider>
+              <WorkoutHistoryProvider>
+                <AppNavigator />
+              </WorkoutHistoryProvider>
+            </AccessProvider>
+          </SettingsProvider>
+        </ToastProvider>
+      </UiProviders>
+    </ThemeProvider>
+  </ServicesContext>
+);
+
+export default App;

@@ -1,0 +1,68 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADII } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import type { PositionedMarker } from '@/utils/mapMarkers';
+import AppText from './common/AppText';
+
+/** Every marker is centered in a square of this size. */
+export const MAP_MARKER_SIZE = 32;
+
+const DOT_COLORS = { start: 'routeStart', end: 'routeEnd', highlight: 'text' } as const;
+/** Appended to a six-digit hex color: 18% opacity. */
+const HALO_ALPHA = '2e';
+
+type MapMarkerProps = Pick<PositionedMarker, 'kind' | 'label'>;
+
+/** The markers that both route maps draw. */
+const MapMarker: React.FC<MapMarkerProps> = ({ kind, label }) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.frame, kind === 'highlight' && { backgroundColor: colors.text + HALO_ALPHA }]}
+    >
+      {kind === 'label' ? (
+        <View
+          style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.distance }]}
+        >
+          <AppText allowFontScaling={false} style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ) : (
+        <View
+          style={[
+            styles.dot,
+            {
+              backgroundColor: colors[DOT_COLORS[kind]],
+              borderColor: kind === 'highlight' ? colors.surface : colors.onPrimary,
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    width: MAP_MARKER_SIZE,
+    height: MAP_MARKER_SIZE,
+    borderRadius: CORNER_RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: { width: 16, height: 16, borderWidth: 2.5, borderRadius: CORNER_RADII.pill },
+  pill: {
+    minWidth: 20,
+    height: 20,
+    paddingHorizontal: 3,
+    borderWidth: 1.5,
+    borderRadius: CORNER_RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 10, fontWeight: '700' },
+});
+
+export default MapMarker;

@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Flame from 'lucide-react-native/icons/flame';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Gauge from 'lucide-react-native/icons/gauge';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Metronome from 'lucide-react-native/icons/metronome';
+import Mountain from 'lucide-react-native/icons/mountain';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Route from 'lucide-react-native/icons/route';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Timer from 'lucide-react-native/icons/timer';
+import Zap from 'lucide-react-native/icons/zap';
+import React from 'react';
+import { METRIC_DEFINITIONS } from '@/constants/metrics';
+import { useTheme } from '@/context/ThemeContext';
+import type { ColorToken } from '@/constants/theme';
+import type { MetricKind } from '@/types/metric';
+
+export type MetricIconKind = MetricKind | 'pace' | 'time';
+
+const ICONS_BY_KIND: Record<MetricIconKind, LucideIcon> = {
+  heartRate: HeartPulse,
+  cadence: Metronome,
+  power: Zap,
+  speed: Gauge,
+  strideLength: Ruler,
+  verticalOscillation: MoveVertical,
+  groundContactTime: ArrowDownToLine,
+  distance: Route,
+  energy: Flame,
+  elevation: Mountain,
+  steps: Footprints,
+  flightsClimbed: ChevronsUp,
+  swimStrokes: Droplets,
+  effortScore: Activity,
+  pace: Gauge,
+  time: Timer,
+};
+
+interface MetricIconProps {
+  kind: MetricIconKind;
+  size?: number;
+  /** Defaults to the metric's own color. */
+  color?: ColorToken;
+}
+
+const MetricIcon: React.FC<MetricIconProps> = ({ kind, size = 20, color }) => {
+  const { colors } = useTheme();
+  const Icon = ICONS_BY_KIND[kind];
+  const metricColor = kind === 'pace' || kind === 'time' ? kind : METRIC_DEFINITIONS[kind].color;
+  return <Icon size={size} color={colors[color ?? metricColor]} />;
+};
+
+export default MetricIcon;

@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import React from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { describeStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import AccessBanner from './AccessBanner';
+import Button from './common/Button';
+import StateMessage from './common/StateMessage';
+
+interface StoreErrorMessageProps {
+  title: string;
+  errorCode: HealthStoreErrorCode;
+  onRetry: () => void;
+}
+
+/** The error and denied states of a screen whose read from the health store failed. */
+const StoreErrorMessage: React.FC<StoreErrorMessageProps> = ({ title, errorCode, onRetry }) => {
+  const { platform } = useServices().healthStore.capabilities;
+  const isAccessError = errorCode === 'accessDenied';
+  return (
+    <>
+      {isAccessError && <AccessBanner />}
+      <StateMessage
+        icon={isAccessError ? Lock : CircleAlert}
+        color={isAccessError ? 'time' : 'error'}
+        title={title}
+        message={describeStoreError(errorCode, platform)}
+      >
+        <Button label="Retry" variant="tinted" onPress={onRetry} />
+      </StateMessage>
+    </>
+  );
+};
+
+export default StoreErrorMessage;

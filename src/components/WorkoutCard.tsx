@@ -1,0 +1,108 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
+import type { WorkoutSummary } from '@/types/workout';
+import { formatRelativeDateTime } from '@/utils/dateFormat';
+import { joinMeasurement } from '@/utils/metricFormat';
+import { getSummaryFigures } from '@/utils/summaryFigures';
+import ActivityIcon from './ActivityIcon';
+import AppText from './common/AppText';
+import Card from './common/Card';
+import MeasurementText from './common/MeasurementText';
+import Touchable from './common/Touchable';
+import MetricIcon from './MetricIcon';
+
+interface WorkoutCardProps {
+  summary: WorkoutSummary;
+  /** A short warning that replaces the second figure: "Forgot to stop?". */
+  badge?: string;
+  isMuted?: boolean;
+  onPress?: (summary: WorkoutSummary) => void;
+}
+
+const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPress }) => {
+  const { colors } = useTheme();
+  const { getNowMs } = useServices();
+  const format = useDisplayFormat();
+  const { label } = ACTIVITY_DEFINITIONS[summary.activityType];
+  const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, getNowMs());
+  const figures = getSummaryFigures(summary, format).slice(0, badge ? 2 : 3);
+  const [headline, ...details] = figures;
+  const figureTexts = figures.map((figure) => joinMeasurement(figure.measurement));
+  const spokenLabel = [label, startText, ...figureTexts, summary.sourceName, badge]
+    .filter(Boolean)
+    .join(', ');
+  const badgeColors = { backgroundColor: colors.noticeFill, borderColor: colors.noticeBorder };
+
+  const card = (
+    <Card style={styles.card}>
+      <View style={styles.main}>
+        <ActivityIcon activityType={summary.activityType} isMuted={isMuted} />
+        <View style={styles.titles}>
+          <AppText variant="rowTitle">{label}</AppText>
+          <AppText variant="secondary" color="secondary">
+            {startText}
+          </AppText>
+        </View>
+        <MeasurementText measurement={headline.measurement} />
+      </View>
+      <View style={[styles.footer, { borderColor: colors.track }]}>
+        {details.map(({ kind, measurement }) => (
+          <View key={kind} style={styles.figure}>
+            <MetricIcon kind={kind} size={14} color="body" />
+            <AppText variant="small" color="body">
+              {joinMeasurement(measurement)}
+            </AppText>
+          </View>
+        ))}
+        {badge !== undefined && (
+          <AppText variant="badge" color="noticeText" style={[styles.badge, badgeColors]}>
+            {badge}
+          </AppText>
+        )}
+        <AppText variant="small" color="secondary" numberOfLines={1} style={styles.source}>
+          {summary.sourceName}
+        </AppText>
+      </View>
+    </Card>
+  );
+
+  return onPress ? (
+    <Touchable aria-label={spokenLabel} onPress={() => onPress(summary)}>
+      {card}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={spokenLabel}>
+      {card}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE_SCALE.md, gap: 10 },
+  main: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
+  titles: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE_SCALE.md,
+    paddingTop: SPACE_SCALE.sm,
+    borderTopWidth: 1,
+  },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
+  badge: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
+  source: { flex: 1, minWidth: 56, textAlign: 'right' },
+});
+
+export default React.memo(WorkoutCard);

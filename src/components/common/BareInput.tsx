@@ -1,0 +1,29 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useTheme } from '@/context/ThemeContext';
+
+/** Paper's text input without its own frame. `style` sets the type, alignment and size. */
+const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
+  const { colors, scheme } = useTheme();
+  return (
+    <TextInput
+      dense
+      autoCorrect={false}
+      autoCapitalize="none"
+      keyboardAppearance={scheme}
+      textColor={colors.text}
+      placeholderTextColor={colors.secondary}
+      underlineStyle={styles.underline}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0, height: 42, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  underline: { display: 'none' },
+});
+
+export default BareInput;

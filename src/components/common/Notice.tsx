@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const TONES = {
+  info: { fill: 'primaryTint', border: 'primaryTint', text: 'body', icon: Info },
+  warning: { fill: 'noticeFill', border: 'noticeBorder', text: 'noticeText', icon: TriangleAlert },
+  error: { fill: 'errorFill', border: 'errorBorder', text: 'errorText', icon: CircleAlert },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action }) => {
+  const { colors } = useTheme();
+  const { fill, border, text } = TONES[tone];
+  const Icon = icon ?? TONES[tone].icon;
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
+      <Icon size={18} color={colors[text]} />
+      <AppText variant="secondary" color={text} aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="action" color={text} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: CORNER_RADII.card,
+  },
+  message: { flex: 1, paddingVertical: SPACE_SCALE.md },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
+  actionLabel: { fontWeight: '700', textAlign: 'right' },
+});
+
+export default Notice;

@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const LEAVE_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Back' },
+  dismiss: { icon: ChevronDown, label: 'Close editor' },
+  close: { icon: X, label: 'Close' },
+};
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  leaveKind?: keyof typeof LEAVE_BUTTONS;
+  onLeave: () => void;
+  trailing?: React.ReactNode;
+}
+
+const ScreenHeader: React.FC<ScreenHeaderProps> = ({
+  title,
+  subtitle,
+  leaveKind = 'back',
+  onLeave,
+  trailing,
+}) => {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <View style={[styles.header, colorStyle, { paddingTop: top + SPACE_SCALE.xs }]}>
+      <View style={styles.side}>
+        <IconButton {...LEAVE_BUTTONS[leaveKind]} onPress={onLeave} />
+      </View>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText
+            variant="small"
+            color="secondary"
+            maxFontSizeMultiplier={1.3}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE_SCALE.sm,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+  },
+  side: { minWidth: 68 },
+  trailing: { alignItems: 'flex-end', paddingRight: SPACE_SCALE.sm },
+  titles: { flex: 1, alignItems: 'center' },
+  subtitle: { fontSize: 12, textAlign: 'center' },
+});
+
+export default ScreenHeader;

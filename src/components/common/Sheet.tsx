@@ -1,0 +1,80 @@
+import X from 'lucide-react-native/icons/x';
+import React, { useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import AppText from './AppText';
+import FooterBar from './FooterBar';
+import IconButton from './IconButton';
+
+const MAX_HEIGHT_RATIO = 0.86;
+
+interface SheetProps {
+  title: string;
+  /** Called after the athlete has dismissed the sheet. */
+  onClose: () => void;
+  /** Stays above the scrolling body, and fixes the sheet at its full height: a search field. */
+  header?: React.ReactNode;
+  footer?: React.ReactNode;
+  children: React.ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It is a native modal, and iOS presents only one
+ * modal from each parent, so a second sheet must be rendered among the first one's `children`.
+ */
+const Sheet: React.FC<SheetProps> = ({ title, onClose, header, footer, children }) => {
+  const { colors } = useTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+
+  useEffect(() => sheetRef.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      drawUnderStatusBar={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      backdropProps={{ accessible: false }}
+      containerStyle={{ ...styles.container, backgroundColor: colors.surface }}
+      indicatorStyle={{ ...styles.handle, backgroundColor: colors.muted }}
+      onClose={() => onClose()}
+    >
+      <View style={[styles.frame, header ? { height: maxHeight } : { maxHeight }]}>
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="section" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label="Close" onPress={() => sheetRef.current?.hide()} />
+        </View>
+        {header && <View style={styles.header}>{header}</View>}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer && <FooterBar hasSafeAreaPadding={false}>{footer}</FooterBar>}
+      </View>
+    </ActionSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { borderTopLeftRadius: CORNER_RADII.sheet, borderTopRightRadius: CORNER_RADII.sheet },
+  handle: { width: 40, height: 4, marginTop: SPACE_SCALE.sm, marginBottom: 0 },
+  frame: { flexShrink: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE_SCALE.lg,
+    paddingRight: SPACE_SCALE.xs,
+    paddingVertical: SPACE_SCALE.xs,
+  },
+  title: { flex: 1, fontSize: 18 },
+  header: { paddingHorizontal: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.sm },
+  body: { paddingHorizontal: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.lg, gap: SPACE_SCALE.md },
+});
+
+export default Sheet;

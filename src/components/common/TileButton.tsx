@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import React from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+interface TileButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  /** Greys the tile. It stays pressable, so that `onPress` can explain why. */
+  isUnavailable?: boolean;
+  isBusy?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An icon above a short label, for rows of tools and actions. */
+const TileButton: React.FC<TileButtonProps> = ({
+  icon: Icon,
+  label,
+  onPress,
+  isUnavailable = false,
+  isBusy = false,
+  accessibilityLabel = label,
+  style,
+}) => {
+  const { colors } = useTheme();
+  const color = isUnavailable ? 'body' : 'accent';
+  const backgroundColor = isUnavailable ? colors.track : colors.primaryTint;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor }, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon size={20} color={colors[color]} />
+      )}
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    minHeight: 50,
+    minWidth: 56,
+    padding: SPACE_SCALE.xs,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.card,
+  },
+});
+
+export default TileButton;

@@ -1,0 +1,29 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import Touchable from './Touchable';
+import { useValueBoxStyle, type ValueBoxState } from './useValueBoxStyle';
+
+interface ValueButtonProps extends ValueBoxState {
+  label: string;
+  text: string;
+  onPress: () => void;
+}
+
+/** A value box that opens a picker. */
+const ValueButton: React.FC<ValueButtonProps> = ({ label, text, onPress, ...boxState }) => {
+  const boxStyle = useValueBoxStyle(boxState);
+  return (
+    <Touchable aria-label={`${label}, ${text}`} onPress={() => onPress()} style={boxStyle}>
+      <AppText maxFontSizeMultiplier={1.5} style={styles.text}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { fontSize: 16, fontWeight: '600' },
+});
+
+export default ValueButton;

@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import type { RoutePoint } from '@/types/route';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { buildRouteLines } from '@/utils/routeLines';
+import { useAsyncValue } from './useAsyncValue';
+
+const NO_LINES: RoutePoint[][] = [];
+
+/** Returns the route simplified for a map; empty until the first result is ready. */
+export function useRouteLines({
+  route,
+  pauses,
+}: Pick<WorkoutContent, 'route' | 'pauses'>): RoutePoint[][] {
+  const computeLines = useCallback(
+    (yieldControl: YieldControl) => buildRouteLines(route, pauses, yieldControl),
+    [route, pauses],
+  );
+  return useAsyncValue(computeLines) ?? NO_LINES;
+}

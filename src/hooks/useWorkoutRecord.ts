@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react';
+import { useAccess } from '@/context/AccessContext';
+import { useServices } from '@/context/ServicesContext';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutRecord } from '@/types/workout';
+import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { useAsyncValue } from './useAsyncValue';
+import { useOnForeground } from './useOnForeground';
+
+/** Both `record` and `errorCode` are null while loading. */
+interface WorkoutRecordState {
+  record: WorkoutRecord | null;
+  errorCode: HealthStoreErrorCode | null;
+  reloadRecord: () => void;
+}
+
+/** Reads a workout whole. A failed read is repeated when the app returns to the foreground. */
+export function useWorkoutRecord(workoutId: string): WorkoutRecordState {
+  const { healthStore } = useServices();
+  const { refreshAccess } = useAccess();
+  const [attemptIndex, setAttemptIndex] = useState(0);
+
+  const loadRecord = useCallback(
+    async (yieldControl: YieldControl) => {
+      try {
+        const record = await readWorkoutRecord(healthStore, workoutId, yieldControl);
+        return { record, errorCode: null, attemptIndex };
+      } catch (error) {
+        const errorCode = getStoreErrorCode(error);
+        if (errorCode === 'accessDenied') await refreshAccess();
+        return { record: null, errorCode, attemptIndex };
+      }
+    },
+    [healthStore, workoutId, attemptIndex, refreshAccess],
+  );
+  const result = useAsyncValue(loadRecord);
+  const record = result?.record?.summary.id === workoutId ? result.record : null;
+  const errorCode = result?.attemptIndex === attemptIndex ? result.errorCode : null;
+
+  const reloadRecord = useCallback(() => setAttemptIndex((index) => index + 1), []);
+  const handleForeground = useCallback(() => {
+    if (errorCode) reloadRecord();
+  }, [errorCode, reloadRecord]);
+  useOnForeground(handleForeground);
+
+  return { record, errorCode, reloadRecord };
+}
