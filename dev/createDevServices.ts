@@ -1,0 +1,98 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
+import { readDeviceLocale } from '@/platform/deviceLocale';
+import { DEVICE_HAPTICS } from '@/platform/haptics';
+import { createYieldControl } from '@/platform/yieldControl';
+import type { AppServices, SystemLinks } from '@/types/services';
+import { readSettings, writeSettings } from '@/utils/settingsStorage';
+import { DEV_EXPORT_FILES } from './fakes/devExportFiles';
+import { createDevTrackFiles } from './fakes/devTrackFiles';
+import type { StoreMethod } from './fakes/FaultInjector';
+import { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import { createMemorySnapshotFiles, createMemoryStorage } from './fakes/memoryStorage';
+import TextDateTimePicker from './fakes/TextDateTimePicker';
+import { showPrompt } from './prompts/promptStore';
+import { createProblemWorkouts } from './sampleData/problemWorkouts';
+import { createSampleHistory, createSampleYear } from './sampleData/sampleHistory';
+import type { Scenario } from './scenarios';
+
+const PROMPT_TITLES = {
+  access: 'Allow Lapwright to read and write your health data?',
+  routeConsent: 'Share this route with Lapwright?',
+};
+
+async function answerPrompt(prompt: keyof typeof PROMPT_TITLES): Promise<boolean> {
+  const choices = ['Allow', 'Don’t allow'];
+  return (await showPrompt({ title: PROMPT_TITLES[prompt], choices })) === 'Allow';
+}
+
+function createStore(scenario: Scenario): InMemoryHealthStore {
+  const { capabilities, workoutCount, failingMethods = [], delaysMs = {} } = scenario;
+  const store = new InMemoryHealthStore({ capabilities, answerPrompt });
+  store.setAccessStatus(scenario.accessStatus ?? {});
+
+  const nowMs = Date.now();
+  const seeds =
+    workoutCount === undefined
+      ? [...createSampleYear(nowMs), ...createProblemWorkouts(nowMs)]
+      : createSampleHistory(nowMs, workoutCount);
+  const hasRouteConsent = store.capabilities.platform === 'healthConnect';
+  for (const seed of seeds) {
+    store.addSeed({ ...seed, needsRouteConsent: hasRouteConsent && seed.needsRouteConsent });
+  }
+
+  for (const method of failingMethods) store.injectFailure(method);
+  for (const [method, delayMs] of Object.entries(delaysMs)) {
+    store.injectDelay(method as StoreMethod, delayMs);
+  }
+  return store;
+}
+
+function createLinks(store: InMemoryHealthStore): SystemLinks {
+  const showDestination = async (title: string): Promise<void> => {
+    await showPrompt({ title, message: 'A phone opens this screen now.', choices: ['Go back'] });
+  };
+  return {
+    openHealthData: () => showDestination('Health app'),
+    openAppSettings: () => showDestination('App settings'),
+    openHealthAccess: async () => {
+      const isAllowed = await answerPrompt('access');
+      if (isAllowed) store.setAccessStatus({ state: 'granted', deniedReads: [], deniedWrites: [] });
+      // react-native-web reports this event as a return to the foreground.
+      globalThis.document?.dispatchEvent(new Event('visibilitychange'));
+    },
+  };
+}
+
+/** Builds the stand-ins for `scenario`. All state is in memory, so a reload starts over. */
+export async function createDevServices(scenario: Scenario): Promise<AppServices> {
+  const healthStore = createStore(scenario);
+  const locale = readDeviceLocale();
+  const storage = createMemoryStorage();
+  if (scenario.settings) {
+    const initialSettings = await readSettings(storage, locale.units);
+    await writeSettings(storage, {
+      ...initialSettings,
+      permissionAsked: true,
+      ...scenario.settings,
+    });
+  }
+
+  return {
+    healthStore,
+    storage,
+    locale,
+    snapshotFiles: createMemorySnapshotFiles(),
+    trackFiles: createDevTrackFiles(scenario.launchFileName),
+    exportFiles: DEV_EXPORT_FILES,
+    haptics: DEVICE_HAPTICS,
+    links: createLinks(healthStore),
+    RouteMap: SvgRouteMap,
+    DateTimePicker: TextDateTimePicker,
+    appVersion: Constants.expoConfig?.version ?? '',
+    getNowMs: Date.now,
+    createId: randomUUID,
+    yieldControl: createYieldControl(),
+  };
+}

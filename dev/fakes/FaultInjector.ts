@@ -1,0 +1,27 @@
+import type { HealthStore } from '@/types/healthStore';
+import { HealthStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+
+export type StoreMethod = Exclude<keyof HealthStore, 'capabilities' | 'ownSourceId'>;
+
+/** Makes chosen calls of a fake store fail or take time. */
+export class FaultInjector {
+  private readonly failuresByMethod = new Map<StoreMethod, HealthStoreErrorCode[]>();
+  private readonly delaysByMethod = new Map<StoreMethod, number>();
+
+  /** Makes the next call of `method` reject. Each further injection fails one further call. */
+  injectFailure(method: StoreMethod, code: HealthStoreErrorCode = 'failed'): void {
+    this.failuresByMethod.set(method, [...(this.failuresByMethod.get(method) ?? []), code]);
+  }
+
+  /** Makes every call of `method` take `delayMs`. */
+  injectDelay(method: StoreMethod, delayMs: number): void {
+    this.delaysByMethod.set(method, delayMs);
+  }
+
+  protected async applyFaults(method: StoreMethod): Promise<void> {
+    const delayMs = this.delaysByMethod.get(method);
+    if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    const code = this.failuresByMethod.get(method)?.shift();
+    if (code) throw new HealthStoreError(code, `Injected failure in ${method}`);
+  }
+}

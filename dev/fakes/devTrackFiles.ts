@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { TrackFile, TrackFileSource } from '@/types/services';
+import { showPrompt } from '../prompts/promptStore';
+import { SAMPLE_FILES } from '../sampleData/sampleFiles';
+import { createMemoryTrackFile } from './memoryTrackFile';
+
+const DISK_CHOICE = 'Choose a file from disk…';
+
+async function pickFileFromDisk(): Promise<TrackFile | null> {
+  const { assets } = await getDocumentAsync({ base64: false });
+  if (!assets) return null;
+  const response = await fetch(assets[0].uri);
+  return createMemoryTrackFile(assets[0].name, new Uint8Array(await response.arrayBuffer()));
+}
+
+async function openSampleFile(fileName: string): Promise<TrackFile> {
+  return createMemoryTrackFile(fileName, SAMPLE_FILES[fileName](Date.now()));
+}
+
+/** A picker of generated files. `launchFileName` names one that arrives as if through "Open with". */
+export function createDevTrackFiles(launchFileName?: string): TrackFileSource {
+  return {
+    openFile: openSampleFile,
+    pickFile: async () => {
+      const choices = [...Object.keys(SAMPLE_FILES), DISK_CHOICE];
+      const choice = await showPrompt({ title: 'Choose a file', choices });
+      if (choice === null) return null;
+      return choice === DISK_CHOICE ? pickFileFromDisk() : openSampleFile(choice);
+    },
+    subscribeToOpenedFiles: (onOpen) => {
+      const timeoutId = setTimeout(() => launchFileName && onOpen(launchFileName));
+      return () => clearTimeout(timeoutId);
+    },
+  };
+}

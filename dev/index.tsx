@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import React, { Suspense, use } from 'react';
+import { Linking } from 'react-native';
+import type { AppServices } from '@/types/services';
+import App from '../App';
+import { createDevServices } from './createDevServices';
+import PromptHost from './prompts/PromptHost';
+import { DEFAULT_SCENARIO_NAME, SCENARIOS } from './scenarios';
+
+async function loadServices(): Promise<AppServices> {
+  const url = await Linking.getInitialURL();
+  const name = new URLSearchParams(url?.split('?')[1]).get('scenario') ?? DEFAULT_SCENARIO_NAME;
+  if (!(name in SCENARIOS)) {
+    throw new Error(`scenario "${name}" is not one of: ${Object.keys(SCENARIOS).join(', ')}`);
+  }
+  return createDevServices(SCENARIOS[name]);
+}
+
+const servicesPromise = loadServices();
+
+const LoadedApp: React.FC = () => <App services={use(servicesPromise)} />;
+
+const DevRoot: React.FC = () => (
+  <Suspense>
+    <LoadedApp />
+    <PromptHost />
+  </Suspense>
+);
+
+registerRootComponent(DevRoot);

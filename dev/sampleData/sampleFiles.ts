@@ -1,0 +1,58 @@
+import type { SeriesByKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { planRide, planRun, planWalk, type PlanFigures } from './planTemplates';
+import { createRecording } from './recording';
+import { getScheduledMs } from './sampleHistory';
+
+function formatSensorElement(
+  name: string,
+  kind: 'heartRate' | 'cadence',
+  series: SeriesByKind,
+  timeMs: number,
+): string {
+  const samples = series[kind]?.samples ?? [];
+  const sample = samples.at(findFirstIndex(samples, ({ startMs }) => startMs >= timeMs));
+  return sample ? `<ns3:${name}>${sample.value}</ns3:${name}>` : '';
+}
+
+function formatPoint({ lat, lon, altM, timeMs }: RoutePoint, series: SeriesByKind): string {
+  const sensors =
+    formatSensorElement('hr', 'heartRate', series, timeMs) +
+    formatSensorElement('cad', 'cadence', series, timeMs);
+  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">
+  <ele>${altM?.toFixed(1)}</ele>
+  <time>${new Date(timeMs).toISOString()}</time>
+  <extensions><ns3:TrackPointExtension>${sensors}</ns3:TrackPointExtension></extensions>
+</trkpt>`;
+}
+
+/** Returns GPX text in the style of a sports watch. */
+function createGpxText(figures: PlanFigures, seed: number, startMs: number): string {
+  const { route, series } = createRecording({ ...figures, seed, startMs });
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Sample watch" xmlns="http://www.topografix.com/GPX/1/1"
+  xmlns:ns3="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
+<trk><type>${figures.activityType}</type><trkseg>
+${route.map((point) => formatPoint(point, series)).join('\n')}
+</trkseg></trk></gpx>`;
+}
+
+function createMorningRun(nowMs: number): string {
+  const figures = { ...planRun(10.24, 306, 18), pauseSec: 170 };
+  return createGpxText(figures, 8001, getScheduledMs(nowMs, 2, 7, 12));
+}
+
+/** The files that the dev picker offers, by name. */
+export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array> = {
+  'morning-run.gpx': createMorningRun,
+  'long-ride.gpx': (nowMs) =>
+    createGpxText(
+      { ...planRide(312, 24, 12), pauseSec: 2400 },
+      8002,
+      getScheduledMs(nowMs, 27, 5, 0),
+    ),
+  'planned-walk-no-times.gpx': (nowMs) =>
+    createGpxText(planWalk(6.4, 700, 14), 8003, nowMs).replace(/<(time|extensions)>.*\n/g, ''),
+  'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
+};

@@ -1,0 +1,97 @@
+import {
+  convertToIndoor,
+  planRide,
+  planRun,
+  planSession,
+  planSwim,
+  planWalk,
+  type PlanTemplate,
+} from './planTemplates';
+import { RECORDERS } from './workoutPlan';
+
+interface ScheduleSlot {
+  startHour: number;
+  /** Used in turn, one each week. */
+  templates: readonly PlanTemplate[];
+}
+
+const planParkRun: PlanTemplate = (getRandom) => ({
+  ...planRun(getRandom(8, 12), getRandom(295, 325), getRandom(12, 20)),
+  pauseSec: Math.round(getRandom(60, 200)),
+  lapDistanceM: 2000,
+  effortScore: Math.round(getRandom(6, 8)),
+});
+
+const planStreetRun: PlanTemplate = (getRandom) => ({
+  ...planRun(getRandom(5, 9), getRandom(320, 350), getRandom(6, 10)),
+  recorder: RECORDERS.lapwright,
+  routeStyle: 'streets',
+  effortScore: 4,
+});
+
+const planLongRun: PlanTemplate = (getRandom) => ({
+  ...planRun(getRandom(15, 24), getRandom(335, 370), getRandom(20, 32)),
+  recorder: RECORDERS.garminWatch,
+  routeStyle: 'trail',
+});
+
+const planPhoneRun: PlanTemplate = (getRandom) => ({
+  ...planStreetRun(getRandom),
+  recorder: RECORDERS.strava,
+  levels: {},
+  effortScore: undefined,
+});
+
+const planTreadmillRun: PlanTemplate = (getRandom) =>
+  convertToIndoor(planRun(getRandom(5, 8), getRandom(310, 340), 0), 'treadmillRunning');
+
+const planRoadRide: PlanTemplate = (getRandom) => ({
+  ...planRide(getRandom(42, 85), getRandom(25, 29), getRandom(9, 15)),
+  pauseSec: Math.round(getRandom(300, 900)),
+  lapDistanceM: 10_000,
+});
+
+const planTrainerRide: PlanTemplate = (getRandom) => ({
+  ...convertToIndoor(planRide(getRandom(24, 36), getRandom(29, 33), 0), 'indoorCycling'),
+  recorder: RECORDERS.zwift,
+});
+
+const planHike: PlanTemplate = (getRandom) => ({
+  ...planWalk(getRandom(9, 15), getRandom(900, 1050), getRandom(45, 65)),
+  activityType: 'hiking',
+  routeStyle: 'trail',
+  pauseSec: 1500,
+});
+
+/** One slot per day, counted back from the newest workout. The seventh day is a rest day. */
+export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
+  { startHour: 7, templates: [planParkRun, planParkRun, planTreadmillRun] },
+  { startHour: 12, templates: [planStreetRun, planPhoneRun, planPhoneRun, planPhoneRun] },
+  { startHour: 16, templates: [planRoadRide, planTrainerRide] },
+  {
+    startHour: 6,
+    templates: [
+      (getRandom) => planSwim(Math.round(getRandom(15, 25)), getRandom(120, 130)),
+      (getRandom) => planSession('yoga', getRandom(30, 55), 84),
+    ],
+  },
+  {
+    startHour: 18,
+    templates: [
+      (getRandom) => planSession('strengthTraining', getRandom(40, 60), 116),
+      (getRandom) => planSession('tennis', getRandom(60, 90), 132),
+      (getRandom) => planSession('strengthTraining', getRandom(40, 60), 116),
+      (getRandom) => planSession('hiit', getRandom(22, 32), 151),
+      (getRandom) => planSession('climbing', getRandom(70, 110), 112),
+    ],
+  },
+  {
+    startHour: 9,
+    templates: [
+      planLongRun,
+      planHike,
+      planLongRun,
+      (getRandom) => planWalk(getRandom(4, 7), getRandom(660, 720), getRandom(6, 12)),
+    ],
+  },
+];

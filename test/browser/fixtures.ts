@@ -1,0 +1,28 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+/** Fails a test whose page logs an error or sends a request that leaves localhost. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') faults.push(message.text());
+    });
+    page.on('request', (request) => {
+      const { protocol, hostname, href } = new URL(request.url());
+      if (protocol.startsWith('http') && hostname !== 'localhost') faults.push(`Requested ${href}`);
+    });
+    await runTest(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export async function openScenario(page: Page, scenarioName: string) {
+  await page.goto(`/?scenario=${scenarioName}`);
+  await page.getByRole('heading').first().waitFor();
+}
+
+/** Clicks the topmost button named `name`. A string must match the whole name. */
+export async function clickButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}

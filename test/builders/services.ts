@@ -1,0 +1,62 @@
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
+import TextDateTimePicker from '@dev/fakes/TextDateTimePicker';
+import { randomUUID } from 'node:crypto';
+import type { AppServices, ExportFile, ExportFiles } from '@/types/services';
+import { skipYield } from '@/utils/batches';
+import FakeRouteMap from '../FakeRouteMap';
+import { METRIC_FORMAT } from './formats';
+import { NOW_MS } from './workouts';
+
+/** A text file's `uri` is its content, so a test reads it from the `shareFile` call. */
+function buildExportFiles(): ExportFiles {
+  return {
+    writeGpxFile: jest.fn(async (name, textChunks): Promise<ExportFile> => {
+      let text = '';
+      for await (const chunk of textChunks) text += chunk;
+      return { name, kind: 'gpx', uri: text };
+    }),
+    printPdfFile: jest.fn(async (name, html): Promise<ExportFile> => ({
+      name,
+      kind: 'pdf',
+      uri: html,
+    })),
+    capturePngFile: jest.fn(async (name): Promise<ExportFile> => ({
+      name,
+      kind: 'png',
+      uri: name,
+    })),
+    shareFile: jest.fn().mockResolvedValue(undefined),
+    saveToPhotos: jest.fn().mockResolvedValue('saved'),
+    releaseFile: jest.fn().mockResolvedValue(undefined),
+  };
+}
+
+/** Returns fake services. Those without state are Jest mock functions. */
+export function buildServices(overrides: Partial<AppServices> = {}): AppServices {
+  return {
+    healthStore: new InMemoryHealthStore(),
+    storage: createMemoryStorage(),
+    snapshotFiles: createMemorySnapshotFiles(),
+    trackFiles: {
+      pickFile: jest.fn().mockResolvedValue(null),
+      openFile: jest.fn(),
+      subscribeToOpenedFiles: jest.fn(() => jest.fn()),
+    },
+    exportFiles: buildExportFiles(),
+    haptics: { playConfirmation: jest.fn(), playError: jest.fn(), playSelection: jest.fn() },
+    links: {
+      openHealthAccess: jest.fn().mockResolvedValue(undefined),
+      openHealthData: jest.fn().mockResolvedValue(undefined),
+      openAppSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    RouteMap: FakeRouteMap,
+    DateTimePicker: TextDateTimePicker,
+    locale: METRIC_FORMAT,
+    appVersion: '1.2.3',
+    getNowMs: () => NOW_MS,
+    createId: randomUUID,
+    yieldControl: skipYield,
+    ...overrides,
+  };
+}
