@@ -2,8 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import React from 'react';
 import UiProviders from '@/components/UiProviders';
 import { AccessProvider } from '@/context/AccessContext';
+import { SaveJobProvider } from '@/context/SaveJobContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
+import { SuggestionsProvider } from '@/context/SuggestionsContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { WorkoutHistoryProvider } from '@/context/WorkoutHistoryContext';
@@ -23,7 +25,11 @@ const App: React.FC<AppProps> = ({ services }) => (
           <SettingsProvider>
             <AccessProvider>
               <WorkoutHistoryProvider>
-                <AppNavigator />
+                <SuggestionsProvider>
+                  <SaveJobProvider>
+                    <AppNavigator />
+                  </SaveJobProvider>
+                </SuggestionsProvider>
               </WorkoutHistoryProvider>
             </AccessProvider>
           </SettingsProvider>

@@ -1,7 +1,17 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
+import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
+import EditorScreen from '@/screens/Editor/EditorScreen';
+import PermissionIntroScreen from '@/screens/PermissionIntro/PermissionIntroScreen';
+import RestoreScreen from '@/screens/Restore/RestoreScreen';
+import SaveResultScreen from '@/screens/SaveResult/SaveResultScreen';
+import SettingsScreen from '@/screens/Settings/SettingsScreen';
+import ShareCardScreen from '@/screens/ShareCard/ShareCardScreen';
+import SuggestionsScreen from '@/screens/Suggestions/SuggestionsScreen';
+import WorkoutDetailScreen from '@/screens/WorkoutDetail/WorkoutDetailScreen';
 import WorkoutListScreen from '@/screens/WorkoutList/WorkoutListScreen';
 import type { StackRouteParams } from '@/types/navigation';
 
@@ -9,6 +19,7 @@ const AppStack = createNativeStackNavigator<StackRouteParams>();
 
 const AppNavigator: React.FC = () => {
   const { colors, scheme } = useTheme();
+  const { permissionAsked } = useSettings().settings;
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -17,8 +28,28 @@ const AppNavigator: React.FC = () => {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <AppStack.Navigator screenOptions={{ headerShown: false }}>
+      <AppStack.Navigator
+        initialRouteName={permissionAsked ? 'WorkoutList' : 'PermissionIntro'}
+        screenOptions={{ headerShown: false }}
+      >
+        <AppStack.Screen name="PermissionIntro" component={PermissionIntroScreen} />
         <AppStack.Screen name="WorkoutList" component={WorkoutListScreen} />
+        <AppStack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
+        <AppStack.Screen
+          name="Editor"
+          component={EditorScreen}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+        <AppStack.Screen
+          name="SaveResult"
+          component={SaveResultScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <AppStack.Screen name="ShareCard" component={ShareCardScreen} />
+        <AppStack.Screen name="Suggestions" component={SuggestionsScreen} />
+        <AppStack.Screen name="Duplicates" component={DuplicatesScreen} />
+        <AppStack.Screen name="Settings" component={SettingsScreen} />
+        <AppStack.Screen name="Restore" component={RestoreScreen} />
       </AppStack.Navigator>
     </NavigationContainer>
   );
