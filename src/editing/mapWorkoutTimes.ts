@@ -1,0 +1,35 @@
+import type { SeriesByKind } from '@/types/metric';
+import type { TimeRange, YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { mapInBatches } from '@/utils/batches';
+
+/** Applies `mapTime`, which must not decrease, to every instant of `content`. */
+export async function mapWorkoutTimes(
+  content: WorkoutContent,
+  mapTime: (timeMs: number) => number,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const mapRange = <Range extends TimeRange>(range: Range): Range => ({
+    ...range,
+    startMs: mapTime(range.startMs),
+    endMs: mapTime(range.endMs),
+  });
+
+  const series: SeriesByKind = {};
+  for (const source of Object.values(content.series)) {
+    const samples = await mapInBatches(source.samples, mapRange, yieldControl);
+    series[source.kind] = { ...source, samples };
+  }
+  const route = await mapInBatches(
+    content.route,
+    (point) => ({ ...point, timeMs: mapTime(point.timeMs) }),
+    yieldControl,
+  );
+  return {
+    ...mapRange(content),
+    pauses: content.pauses.map(mapRange),
+    laps: content.laps.map(mapRange),
+    series,
+    route,
+  };
+}
