@@ -65,4 +65,4 @@ const styles = StyleSheet.create({
   label: { fontSize: 10, fontWeight: '700' },
 });
 
-export default MapMarker;
+export default React.memo(MapMarker);

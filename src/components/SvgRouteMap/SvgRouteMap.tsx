@@ -8,6 +8,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { RouteMapProps } from '@/types/routeMap';
+import { listMapMarkers } from '@/utils/mapMarkers';
 import RouteDrawing from './RouteDrawing';
 import { useMapCamera } from './useMapCamera';
 
@@ -28,7 +29,14 @@ const SvgRouteMap: React.FC<RouteMapProps> = ({ style, isInteractive = false, ..
       collapsable={false}
       style={StyleSheet.absoluteFill}
     >
-      {size && hasPoints && <RouteDrawing {...mapProps} size={size} camera={camera} />}
+      {size && hasPoints && (
+        <RouteDrawing
+          {...mapProps}
+          markers={listMapMarkers(mapProps)}
+          size={size}
+          camera={camera}
+        />
+      )}
     </View>
   );
 
