@@ -1,0 +1,77 @@
+import React from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getHeaderFigures } from '@/analysis/workoutFigures';
+import ActivityIcon from '@/components/ActivityIcon';
+import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
+import MeasurementText from '@/components/common/MeasurementText';
+import MetricTile from '@/components/MetricTile';
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { StatsByKind } from '@/types/metric';
+import type { WorkoutAttributes } from '@/types/workout';
+import { formatCalendarDate, formatClockRange } from '@/utils/dateFormat';
+import { joinMeasurement } from '@/utils/metricFormat';
+import { joinWithDots } from '@/utils/textFormat';
+
+/** The window width, at the default text size, from which three tiles fit in a row. */
+const THREE_COLUMN_WIDTH = 360;
+
+interface WorkoutOverviewProps {
+  workout: WorkoutAttributes;
+  stats: StatsByKind;
+}
+
+/** The activity, its date and its main figures. */
+const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => {
+  const format = useDisplayFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const { activityType, startMs, timeZone } = workout;
+  const { hero, tiles } = getHeaderFigures(workout, stats, format);
+  const hasThreeColumns = width / fontScale >= THREE_COLUMN_WIDTH && tiles.length !== 4;
+
+  return (
+    <View style={styles.overview}>
+      <View style={styles.titleRow}>
+        <ActivityIcon activityType={activityType} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="section">
+            {ACTIVITY_DEFINITIONS[activityType].label}
+          </AppText>
+          <AppText variant="secondary" color="secondary">
+            {joinWithDots([
+              formatCalendarDate(startMs, timeZone, format, 'full'),
+              formatClockRange(workout, timeZone, format),
+            ])}
+          </AppText>
+        </View>
+      </View>
+      <View accessible aria-label={`${hero.label}: ${joinMeasurement(hero.measurement)}`}>
+        <MeasurementText measurement={hero.measurement} variant="hero" />
+      </View>
+      {tiles.length > 0 && (
+        <Card style={styles.tiles}>
+          {tiles.map((tile) => (
+            <MetricTile
+              key={tile.label}
+              {...tile}
+              style={hasThreeColumns ? styles.thirdWidth : styles.halfWidth}
+            />
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACE_SCALE.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
+  titles: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE_SCALE.lg, paddingRight: 0 },
+  thirdWidth: { width: '33.3%' },
+  halfWidth: { width: '50%' },
+});
+
+export default WorkoutOverview;
