@@ -1,5 +1,5 @@
 import type { ActivityType } from './activity';
-import type { MetricKind, MetricSeries, SampledMetricKind } from './metric';
+import type { MetricKind, MetricSeries, SampledMetricKind, TotalMetricKind } from './metric';
 import type { RoutePoint } from './route';
 import type { WorkoutAttributes, WorkoutPart, WorkoutRecord, WorkoutSummary } from './workout';
 
@@ -32,6 +32,8 @@ export interface StoreCapabilities {
   activityFallbacks: Partial<Record<ActivityType, ActivityType>>;
   /** Kinds whose sample values are stored as positive integers. */
   integerKinds: readonly SampledMetricKind[];
+  /** Kinds whose total is stored on the workout too, so it can differ from the sum of the samples. */
+  workoutTotalKinds?: readonly TotalMetricKind[];
   maxRoutePointCount: number;
   /** True when a route point must be earlier than the workout's `endMs`. */
   isRouteEndExclusive: boolean;

@@ -1,0 +1,6 @@
+/** Covers the floating-point error of a long sum and of the store's unit conversions. */
+const RELATIVE_TOLERANCE = 1e-6;
+
+export function isSameTotal(first: number, second: number): boolean {
+  return Math.abs(first - second) <= Math.max(first, second) * RELATIVE_TOLERANCE;
+}

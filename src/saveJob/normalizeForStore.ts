@@ -1,0 +1,76 @@
+import { METRIC_KINDS } from '@/constants/metrics';
+import type { StoreCapabilities } from '@/types/healthStore';
+import type { NormalizedWorkout, StoreLoss } from '@/types/saveJob';
+import type { YieldControl } from '@/types/time';
+import type { DeviceInfo, WorkoutContent } from '@/types/workout';
+import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
+import { normalizeMetrics } from './normalizeMetrics';
+import { normalizeRoute } from './normalizeRoute';
+import { hasWorkoutPart } from './workoutParts';
+
+function removeDeviceName(device: DeviceInfo | null): DeviceInfo | null {
+  return device?.model || device?.manufacturer ? { ...device, name: null } : null;
+}
+
+function hasRecordedDistance({ series }: WorkoutContent): boolean {
+  return series.distance?.isManual === false;
+}
+
+/** A lap without a stored distance gets it from the distance samples. */
+function hasLapDistances(content: WorkoutContent): boolean {
+  return content.laps.some((lap) => lap.distanceM !== null || hasRecordedDistance(content));
+}
+
+function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
+  const losses: StoreLoss[] = METRIC_KINDS.filter(
+    (kind) => hasWorkoutPart(requested, kind) && !hasWorkoutPart(stored, kind),
+  ).map((kind) => ({ type: 'metric', kind }));
+
+  if (stored.activityType !== requested.activityType) {
+    losses.push({
+      type: 'activityType',
+      requestedType: requested.activityType,
+      storedType: stored.activityType,
+    });
+  }
+  if (stored.route.length < requested.route.length) {
+    losses.push({
+      type: 'routePoints',
+      requestedCount: requested.route.length,
+      storedCount: stored.route.length,
+    });
+  }
+  if (hasRecordedDistance(requested) && stored.totals.distance && !stored.series.distance) {
+    losses.push({ type: 'distanceSamples' });
+  } else if (hasLapDistances(requested) && !hasLapDistances(stored)) {
+    losses.push({ type: 'lapDistances' });
+  }
+  return losses;
+}
+
+/**
+ * Applies the limits of a store. The result is what `readWorkoutRecord` reads back after
+ * `writeWorkoutContent`, and normalizing it again changes nothing.
+ */
+export async function normalizeForStore(
+  requested: WorkoutContent,
+  capabilities: StoreCapabilities,
+  yieldControl: YieldControl,
+): Promise<NormalizedWorkout> {
+  const { startMs, timeZone, effortScore, laps, device } = requested;
+  const activityType =
+    capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
+  const content: WorkoutContent = {
+    ...requested,
+    ...(await normalizeMetrics({ ...requested, activityType }, capabilities, yieldControl)),
+    route: await normalizeRoute(requested, capabilities, yieldControl),
+    activityType,
+    timeZone: capabilities.hasZoneNames
+      ? timeZone
+      : formatUtcOffset(getUtcOffsetMs(startMs, timeZone)),
+    effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,
+    laps: capabilities.hasLapDistances ? laps : laps.map((lap) => ({ ...lap, distanceM: null })),
+    device: capabilities.hasDeviceNames ? device : removeDeviceName(device),
+  };
+  return { content, losses: findLosses(requested, content) };
+}

@@ -1,0 +1,29 @@
+import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
+import type { HealthStore } from '@/types/healthStore';
+import type { WriteStep } from '@/types/saveJob';
+import type { WorkoutContent } from '@/types/workout';
+
+/**
+ * Writes a result of `normalizeForStore`: the workout, then its samples, then its route. Resolves
+ * the workout's id. A rejection leaves what was already written, to be found by `saveId`.
+ */
+export async function writeWorkoutContent(
+  store: HealthStore,
+  saveId: string,
+  { series, route, ...attributes }: WorkoutContent,
+  onStep?: (step: WriteStep) => void,
+): Promise<string> {
+  onStep?.('writingWorkout');
+  const id = await store.writeWorkout(saveId, attributes);
+
+  for (const kind of SAMPLED_METRIC_KINDS) {
+    const storage = store.capabilities.getMetricStorage(attributes.activityType, kind);
+    if (!series[kind] || storage !== 'samples') continue;
+    onStep?.('writingSamples');
+    await store.writeSamples(id, series[kind]);
+  }
+
+  if (route.length === 0) return id;
+  onStep?.('writingRoute');
+  return store.writeRoute(id, route);
+}

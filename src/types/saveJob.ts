@@ -1,0 +1,18 @@
+import type { ActivityType } from './activity';
+import type { MetricKind } from './metric';
+import type { WorkoutContent } from './workout';
+
+/** Something in a workout that the health store cannot hold. */
+export type StoreLoss =
+  | { type: 'metric'; kind: MetricKind }
+  | { type: 'distanceSamples' }
+  | { type: 'activityType'; requestedType: ActivityType; storedType: ActivityType }
+  | { type: 'routePoints'; requestedCount: number; storedCount: number }
+  | { type: 'lapDistances' };
+
+export interface NormalizedWorkout {
+  content: WorkoutContent;
+  losses: readonly StoreLoss[];
+}
+
+export type WriteStep = 'writingWorkout' | 'writingSamples' | 'writingRoute';
