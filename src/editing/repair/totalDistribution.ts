@@ -1,0 +1,76 @@
+import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { MetricSample, TotalMetricKind, TotalsByKind } from '@/types/metric';
+import type { TimeRange, YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { forEachInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { createFallbackCurves, getRangeShare, type ProgressCurve } from './progressCurves';
+
+/** How one total is spread over a workout. Each list has the best evidence first. */
+interface TotalDistribution {
+  /** Divide the total or a lap. */
+  curves: readonly ProgressCurve[];
+  /** Divide one sample, which can be as long as the workout. */
+  sampleCurves: readonly ProgressCurve[];
+}
+
+export type TotalDistributions = Record<TotalMetricKind, TotalDistribution>;
+
+/** Returns the prefix sum of `samples`, which may overlap. `sampleCurves` divide a cut sample. */
+export async function createSampleSumCurve(
+  samples: readonly MetricSample[],
+  workoutEndMs: number,
+  sampleCurves: readonly ProgressCurve[],
+  yieldControl: YieldControl,
+): Promise<ProgressCurve> {
+  const sums = [0];
+  const latestEndsMs: number[] = [];
+  const addSample = ({ value, endMs }: MetricSample, index: number): void => {
+    sums.push(sums[index] + value);
+    latestEndsMs.push(Math.max(endMs, latestEndsMs[index - 1] ?? endMs));
+  };
+  await forEachInBatches(samples, addSample, yieldControl);
+
+  return (timeMs) => {
+    if (timeMs >= workoutEndMs) return sums[samples.length];
+    const endIndex = findFirstIndex(samples, (sample) => sample.startMs >= timeMs);
+    const firstCutIndex = findFirstIndex(latestEndsMs, (endMs) => endMs > timeMs);
+    let sum = sums[Math.min(firstCutIndex, endIndex)];
+    for (const sample of samples.slice(firstCutIndex, endIndex)) {
+      const part = { startMs: sample.startMs, endMs: timeMs };
+      sum += sample.value * (sample.endMs > timeMs ? getRangeShare(sample, part, sampleCurves) : 1);
+    }
+    return sum;
+  };
+}
+
+/** The evidence for each total is its samples, then the route, then active time. */
+export async function createTotalDistributions(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<TotalDistributions> {
+  const distributions = {} as TotalDistributions;
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const samples = content.series[kind]?.samples ?? [];
+    const sampleCurves = await createFallbackCurves(content, kind, yieldControl);
+    const sumCurve = await createSampleSumCurve(samples, content.endMs, sampleCurves, yieldControl);
+    distributions[kind] = { curves: [sumCurve, ...sampleCurves], sampleCurves };
+  }
+  return distributions;
+}
+
+/** Returns the part of each total that lies in `range`, in logarithmic time. */
+export function getTotalsInRange(
+  content: WorkoutContent,
+  distributions: TotalDistributions,
+  range: TimeRange,
+): TotalsByKind {
+  const totals: TotalsByKind = {};
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const total = content.totals[kind];
+    if (total === undefined) continue;
+    const share = getRangeShare(content, range, distributions[kind].curves);
+    if (share > 0) totals[kind] = total * share;
+  }
+  return totals;
+}
