@@ -40,6 +40,6 @@ export interface RouteMapProps {
   /** The space that the fitted route leaves at each edge. A new object refits the route. */
   padding?: MapPadding;
   style?: StyleProp<ViewStyle>;
-  /** Stays null for a map without tiles, which has no snapshot. */
+  /** Set once the tiles have loaded. Stays null for a map without tiles, which has no snapshot. */
   snapshotRef?: Ref<RouteMapHandle>;
 }

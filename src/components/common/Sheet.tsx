@@ -17,6 +17,8 @@ interface SheetProps {
   /** Stays above the scrolling body, and fixes the sheet at its full height: a search field. */
   header?: React.ReactNode;
   footer?: React.ReactNode;
+  /** False when the content has a vertical gesture of its own, such as a picker wheel. */
+  isDraggable?: boolean;
   children: React.ReactNode;
 }
 
@@ -24,7 +26,14 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. It is a native modal, and iOS presents only one
  * modal from each parent, so a second sheet must be rendered among the first one's `children`.
  */
-const Sheet: React.FC<SheetProps> = ({ title, onClose, header, footer, children }) => {
+const Sheet: React.FC<SheetProps> = ({
+  title,
+  onClose,
+  header,
+  footer,
+  isDraggable = true,
+  children,
+}) => {
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
@@ -34,7 +43,7 @@ const Sheet: React.FC<SheetProps> = ({ title, onClose, header, footer, children 
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled
+      gestureEnabled={isDraggable}
       disableElevation
       drawUnderStatusBar={false}
       overlayColor={colors.scrim}

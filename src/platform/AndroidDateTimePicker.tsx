@@ -1,0 +1,35 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type FC } from 'react';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { DateTimePickerProps } from '@/types/services';
+
+/** Opens the system's date dialog or time dialog once, when it mounts. */
+const AndroidDateTimePicker: FC<DateTimePickerProps> = ({
+  mode,
+  wallClockMs,
+  onConfirm,
+  onCancel,
+}) => {
+  const { uses24HourClock } = useDisplayFormat();
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(wallClockMs),
+      timeZoneName: 'UTC',
+      is24Hour: uses24HourClock,
+      onValueChange: (_event, date) => onConfirm(date.getTime()),
+      onDismiss: onCancel,
+      onError: onCancel,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+};
+
+export default AndroidDateTimePicker;

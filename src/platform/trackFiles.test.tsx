@@ -1,0 +1,69 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import { clearTemporaryFiles } from './temporaryFiles';
+import { DEVICE_TRACK_FILES } from './trackFiles';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+function writeFile(directory: Directory, fileName: string, sizeBytes: number) {
+  directory.create({ intermediates: true, idempotent: true });
+  const file = new File(directory, fileName);
+  file.write(new Uint8Array(sizeBytes));
+  return file;
+}
+
+function pickFileOfSize(sizeBytes: number) {
+  const { uri } = writeFile(new Directory(Paths.cache, 'DocumentPicker'), 'copy.gpx', sizeBytes);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri, name: '../run.gpx' }] });
+  return DEVICE_TRACK_FILES.pickFile();
+}
+
+describe('DEVICE_TRACK_FILES', () => {
+  beforeEach(clearTemporaryFiles);
+
+  it('reads a picked file in chunks of 64 KiB', async () => {
+    const file = await pickFileOfSize(100_000);
+
+    const chunkSizes = [];
+    for await (const chunk of file.readChunks()) chunkSizes.push(chunk.length);
+
+    expect(chunkSizes).toEqual([65_536, 34_464]);
+  });
+
+  it('leaves no copy of a picked file after dispose', async () => {
+    const file = await pickFileOfSize(10);
+
+    await file.dispose();
+
+    const directories = ['DocumentPicker', 'temporary'].map(
+      (name) => new Directory(Paths.cache, name),
+    );
+    expect(directories.flatMap((directory) => directory.list())).toEqual([]);
+  });
+
+  it.each([
+    ['deletes', 'Inbox', false],
+    ['keeps', 'Mail/Inbox', true],
+  ])('%s an opened file in %s', async (_action, directoryPath, expectedExists) => {
+    const source = writeFile(new Directory(Paths.document, directoryPath), 'run.gpx', 10);
+
+    await DEVICE_TRACK_FILES.openFile(source.uri);
+
+    expect(source.exists).toBe(expectedExists);
+  });
+
+  it.each([
+    ['content://mail/attachment/7', 1],
+    ['lapwright://expo-development-client', 0],
+  ])('reports the launch URL %s %d times', async (url, expectedCallCount) => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+    const onOpen = jest.fn();
+
+    DEVICE_TRACK_FILES.subscribeToOpenedFiles(onOpen);
+    await Promise.resolve();
+
+    expect(onOpen).toHaveBeenCalledTimes(expectedCallCount);
+  });
+});
