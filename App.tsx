@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import React from 'react';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import UiProviders from '@/components/UiProviders';
 import { AccessProvider } from '@/context/AccessContext';
 import { SaveJobProvider } from '@/context/SaveJobContext';
@@ -27,7 +28,9 @@ const App: React.FC<AppProps> = ({ services }) => (
               <WorkoutHistoryProvider>
                 <SuggestionsProvider>
                   <SaveJobProvider>
-                    <AppNavigator />
+                    <ErrorBoundary>
+                      <AppNavigator />
+                    </ErrorBoundary>
                   </SaveJobProvider>
                 </SuggestionsProvider>
               </WorkoutHistoryProvider>
