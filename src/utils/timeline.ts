@@ -21,3 +21,23 @@ export function getPausedMs(startMs: number, endMs: number, pauses: readonly Tim
 export function getActiveMs({ startMs, endMs, pauses }: WorkoutTimeline): number {
   return endMs - startMs - getPausedMs(startMs, endMs, pauses);
 }
+
+/** Returns the first instant at which `activeMs` of active time have passed. */
+export function getTimeAtActiveMs({ startMs, pauses }: WorkoutTimeline, activeMs: number): number {
+  let timeMs = startMs + activeMs;
+  for (let index = 0; index < pauses.length && pauses[index].startMs < timeMs; index += 1) {
+    timeMs += pauses[index].endMs - pauses[index].startMs;
+  }
+  return timeMs;
+}
+
+/** Returns `ranges` sorted, with those that overlap or touch combined. */
+export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  for (const { startMs, endMs } of [...ranges].sort((a, b) => a.startMs - b.startMs)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else mergedRanges.push({ startMs, endMs });
+  }
+  return mergedRanges;
+}
