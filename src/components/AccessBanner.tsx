@@ -10,6 +10,9 @@ import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { AccessState } from '@/types/healthStore';
 import AppText from './common/AppText';
 
+/** The banner is part of the page, so it does not slide in. */
+const STATIC_THEME = { animation: { scale: 0 } };
+
 interface AccessBannerProps {
   /** Replaces the default heading above the steps. */
   title?: string;
@@ -63,6 +66,7 @@ const AccessBanner: React.FC<AccessBannerProps> = ({ title }) => {
     <Banner
       visible
       elevation={0}
+      theme={STATIC_THEME}
       actions={content.actionLabel ? [{ ...action, label: content.actionLabel }] : []}
       style={[
         styles.banner,

@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { describeStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
 import AccessBanner from './AccessBanner';
@@ -16,20 +18,28 @@ interface StoreErrorMessageProps {
 /** The error and denied states of a screen whose read from the health store failed. */
 const StoreErrorMessage: React.FC<StoreErrorMessageProps> = ({ title, errorCode, onRetry }) => {
   const { platform } = useServices().healthStore.capabilities;
-  const isAccessError = errorCode === 'accessDenied';
+  const accessState = useAccess().accessStatus?.state;
+  const isStoreMissing = accessState === 'unavailable' || accessState === 'updateRequired';
+  const isAccessError = errorCode === 'accessDenied' || isStoreMissing;
   return (
     <>
       {isAccessError && <AccessBanner />}
-      <StateMessage
-        icon={isAccessError ? Lock : CircleAlert}
-        color={isAccessError ? 'time' : 'error'}
-        title={title}
-        message={describeStoreError(errorCode, platform)}
-      >
-        <Button label="Retry" variant="tinted" onPress={onRetry} />
-      </StateMessage>
+      <View style={styles.message}>
+        <StateMessage
+          icon={isAccessError ? Lock : CircleAlert}
+          color={isAccessError ? 'time' : 'error'}
+          title={title}
+          message={describeStoreError(errorCode, platform)}
+        >
+          <Button label="Retry" variant="tinted" onPress={onRetry} />
+        </StateMessage>
+      </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, justifyContent: 'center' },
+});
 
 export default StoreErrorMessage;

@@ -7,6 +7,8 @@ import { useRequiredContext } from './useRequiredContext';
 interface AccessContextValue {
   /** Null until the first check succeeds. */
   accessStatus: AccessStatus | null;
+  /** True once the first check has succeeded or failed. */
+  isAccessChecked: boolean;
   refreshAccess: () => Promise<void>;
   /** Opens the system prompt. Rejects with a `HealthStoreError` when it cannot be shown. */
   requestAccess: () => Promise<AccessStatus>;
@@ -17,10 +19,12 @@ const AccessContext = createContext<AccessContextValue | null>(null);
 export const AccessProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
   const { healthStore } = useServices();
   const [accessStatus, setAccessStatus] = useState<AccessStatus | null>(null);
+  const [hasCheckFailed, setHasCheckFailed] = useState(false);
+  const isAccessChecked = accessStatus !== null || hasCheckFailed;
 
   // A failed check keeps the last status. Reads and writes check again and report their own error.
   const refreshAccess = useCallback(
-    () => healthStore.getAccessStatus().then(setAccessStatus, () => undefined),
+    () => healthStore.getAccessStatus().then(setAccessStatus, () => setHasCheckFailed(true)),
     [healthStore],
   );
 
@@ -34,8 +38,8 @@ export const AccessProvider: React.FC<React.PropsWithChildren> = ({ children }) 
   useOnForeground(refreshAccess);
 
   const value = useMemo(
-    () => ({ accessStatus, refreshAccess, requestAccess }),
-    [accessStatus, refreshAccess, requestAccess],
+    () => ({ accessStatus, isAccessChecked, refreshAccess, requestAccess }),
+    [accessStatus, isAccessChecked, refreshAccess, requestAccess],
   );
   return <AccessContext value={value}>{children}</AccessContext>;
 };

@@ -1,44 +1,60 @@
 import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
-import type { WorkoutSummary } from '@/types/workout';
-import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import {
+  HistoryLoader,
+  INITIAL_HISTORY,
+  type StartTimeRange,
+  type WorkoutHistory,
+} from '@/search/HistoryLoader';
+import { useAccess } from './AccessContext';
 import { useServices } from './ServicesContext';
+import { useSettings } from './SettingsContext';
 import { useRequiredContext } from './useRequiredContext';
 
-interface WorkoutHistory {
-  /** Newest first. */
-  summaries: readonly WorkoutSummary[];
-  /** True until the oldest workout has been read. */
-  isLoading: boolean;
-  errorCode: HealthStoreErrorCode | null;
-}
-
 interface WorkoutHistoryState extends WorkoutHistory {
-  reloadHistory: () => Promise<void>;
+  /** Rereads the workouts that start in `range`, or all of them. Resolves after the first page. */
+  reloadHistory: (range?: StartTimeRange) => Promise<void>;
+  /** Continues at the page that failed. */
+  resumeHistory: () => Promise<void>;
 }
 
 const WorkoutHistoryContext = createContext<WorkoutHistoryState | null>(null);
 
 export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const { healthStore } = useServices();
-  const [history, setHistory] = useState<WorkoutHistory>({
-    summaries: [],
-    isLoading: true,
-    errorCode: null,
-  });
+  const { healthStore, yieldControl } = useServices();
+  const { permissionAsked } = useSettings().settings;
+  const { accessStatus, isAccessChecked, refreshAccess } = useAccess();
+  const [history, setHistory] = useState(INITIAL_HISTORY);
+  const [loader] = useState(() => new HistoryLoader(healthStore, setHistory, yieldControl));
+
+  // HealthKit must not be queried for a type that was never requested.
+  const canRead = permissionAsked && isAccessChecked && accessStatus?.state !== 'notDetermined';
+  // Each access check returns a new object, and only a change of these values needs a reload.
+  const { state, deniedReads, isHistoryLimited } = accessStatus ?? {};
+  const readAccessKey = JSON.stringify([state, deniedReads, isHistoryLimited]);
 
   const reloadHistory = useCallback(
-    () =>
-      healthStore.listWorkouts({}).then(
-        (summaries) => setHistory({ summaries, isLoading: false, errorCode: null }),
-        (error) =>
-          setHistory({ summaries: [], isLoading: false, errorCode: getStoreErrorCode(error) }),
-      ),
-    [healthStore],
+    async (range?: StartTimeRange) => {
+      if (canRead) await loader.reloadRange(range);
+    },
+    [canRead, loader],
   );
-  useEffect(() => void reloadHistory(), [reloadHistory]);
+  useEffect(() => void reloadHistory(), [reloadHistory, readAccessKey]);
 
-  const state = useMemo(() => ({ ...history, reloadHistory }), [history, reloadHistory]);
-  return <WorkoutHistoryContext value={state}>{children}</WorkoutHistoryContext>;
+  const handleForeground = useCallback(() => {
+    if (canRead) void loader.loadRecentChanges();
+  }, [canRead, loader]);
+  useOnForeground(handleForeground);
+
+  useEffect(() => {
+    if (history.errorCode) void refreshAccess();
+  }, [history.errorCode, refreshAccess]);
+
+  const value = useMemo(
+    () => ({ ...history, reloadHistory, resumeHistory: () => loader.resumeLoading() }),
+    [history, reloadHistory, loader],
+  );
+  return <WorkoutHistoryContext value={value}>{children}</WorkoutHistoryContext>;
 };
 
 export function useWorkoutHistory(): WorkoutHistoryState {

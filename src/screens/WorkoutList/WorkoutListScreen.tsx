@@ -1,73 +1,46 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings';
-import React from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '@/components/common/AppText';
-import IconButton from '@/components/common/IconButton';
+import React, { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Screen from '@/components/common/Screen';
-import StoreErrorMessage from '@/components/StoreErrorMessage';
-import WorkoutCard from '@/components/WorkoutCard';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { useAccess } from '@/context/AccessContext';
 import type { ScreenProps } from '@/types/navigation';
+import EmptyHistory from './components/EmptyHistory';
+import HistoryNotices from './components/HistoryNotices';
+import MonthList from './components/MonthList';
+import RecentWeeksCard from './components/RecentWeeksCard';
+import TitleBar from './components/TitleBar';
+import { useSearchIndex } from './hooks/useSearchIndex';
 
 const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation }) => {
-  const { summaries, errorCode, reloadHistory } = useWorkoutHistory();
-  const { top } = useSafeAreaInsets();
+  const accessState = useAccess().accessStatus?.state;
+  const workouts = useSearchIndex();
+
+  // A restored backup or a privacy reset keeps the app's settings but not its health access.
+  useEffect(() => {
+    if (accessState === 'notDetermined') navigation.replace('PermissionIntro');
+  }, [accessState, navigation]);
+
+  const header = (
+    <View style={styles.header}>
+      <HistoryNotices />
+      <RecentWeeksCard workouts={workouts} />
+    </View>
+  );
+
   return (
     <Screen>
-      <View style={[styles.header, { marginTop: top }]}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          Workouts
-        </AppText>
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          variant="outlined"
-          onPress={() => navigation.navigate('Settings')}
-        />
-        <IconButton
-          icon={Plus}
-          label="New workout"
-          variant="primary"
-          onPress={() => navigation.navigate('Editor', {})}
-        />
-      </View>
-      <FlatList
-        data={summaries}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          errorCode && (
-            <View>
-              <StoreErrorMessage
-                title="Your workouts didn’t load"
-                errorCode={errorCode}
-                onRetry={reloadHistory}
-              />
-            </View>
-          )
-        }
-        renderItem={({ item }) => (
-          <WorkoutCard
-            summary={item}
-            onPress={({ id }) => navigation.navigate('WorkoutDetail', { workoutId: id })}
-          />
-        )}
+      <TitleBar />
+      <MonthList
+        workouts={workouts}
+        header={workouts.length > 0 ? header : null}
+        emptyState={<EmptyHistory />}
       />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE_SCALE.md,
-    padding: SPACE_SCALE.lg,
-  },
-  title: { flex: 1 },
-  list: { paddingHorizontal: SPACE_SCALE.lg, gap: SPACE_SCALE.md },
+  header: { gap: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.md },
 });
 
 export default WorkoutListScreen;

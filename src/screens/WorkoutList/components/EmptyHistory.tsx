@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import AccessBanner from '@/components/AccessBanner';
+import Button from '@/components/common/Button';
+import StateMessage from '@/components/common/StateMessage';
+import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { useAccess } from '@/context/AccessContext';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { useStoreTexts } from '@/hooks/useStoreTexts';
+import type { StackNavigation } from '@/types/navigation';
+import LimitedHistoryNotice from './LimitedHistoryNotice';
+import ListSkeleton from './ListSkeleton';
+
+/** Says why there is no workout to list: loading, no access, an error or an empty store. */
+const EmptyHistory: React.FC = () => {
+  const navigation = useNavigation<StackNavigation>();
+  const { platform } = useServices().healthStore.capabilities;
+  const { storeName } = useStoreTexts();
+  const { accessStatus, refreshAccess } = useAccess();
+  const { summaries, isLoading, errorCode, resumeHistory } = useWorkoutHistory();
+
+  const handleRetry = (): void => {
+    void refreshAccess();
+    void resumeHistory();
+  };
+
+  const isIndexing = summaries.length > 0;
+  if (isLoading || isIndexing) return <ListSkeleton />;
+  if (errorCode || accessStatus?.state === 'denied') {
+    return (
+      <StoreErrorMessage
+        title="Your workouts didn’t load"
+        errorCode={errorCode ?? 'accessDenied'}
+        onRetry={handleRetry}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.message}>
+        <StateMessage
+          icon={Route}
+          title="No workouts found"
+          message={`Workouts in ${storeName} appear here. Add one by hand, or from a GPX file.`}
+        >
+          <Button
+            label="Create workout"
+            icon={Plus}
+            onPress={() => navigation.navigate('Editor', {})}
+          />
+        </StateMessage>
+      </View>
+      {/* HealthKit answers a denied read with an empty result. */}
+      {platform === 'healthKit' && <AccessBanner title="Missing workouts? Check read access" />}
+      <LimitedHistoryNotice />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, justifyContent: 'center' },
+});
+
+export default EmptyHistory;

@@ -1,0 +1,30 @@
+import React from 'react';
+import AccessBanner from '@/components/AccessBanner';
+import Notice from '@/components/common/Notice';
+import { useAccess } from '@/context/AccessContext';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { describeStoreError } from '@/utils/healthStoreError';
+import LimitedHistoryNotice from './LimitedHistoryNotice';
+
+/** Says why the listed workouts may not be all of them. */
+const HistoryNotices: React.FC = () => {
+  const { platform } = useServices().healthStore.capabilities;
+  const { accessStatus } = useAccess();
+  const { errorCode, resumeHistory } = useWorkoutHistory();
+  return (
+    <>
+      {accessStatus && accessStatus.state !== 'granted' && <AccessBanner />}
+      {errorCode && (
+        <Notice
+          tone="error"
+          message={`This list may be incomplete. ${describeStoreError(errorCode, platform)}`}
+          action={{ label: 'Retry', onPress: resumeHistory }}
+        />
+      )}
+      <LimitedHistoryNotice />
+    </>
+  );
+};
+
+export default HistoryNotices;

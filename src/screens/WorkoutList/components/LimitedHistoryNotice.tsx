@@ -1,0 +1,21 @@
+import React from 'react';
+import Notice from '@/components/common/Notice';
+import { useAccess } from '@/context/AccessContext';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import { useStoreTexts } from '@/hooks/useStoreTexts';
+
+const LimitedHistoryNotice: React.FC = () => {
+  const { accessStatus } = useAccess();
+  const { storeName } = useStoreTexts();
+  const openLink = useOpenLink();
+  if (!accessStatus?.isHistoryLimited) return null;
+  return (
+    <Notice
+      tone="info"
+      message={`Older workouts are hidden. In ${storeName}, let Lapwright access past data.`}
+      action={{ label: 'Allow', onPress: () => openLink('openHealthAccess') }}
+    />
+  );
+};
+
+export default LimitedHistoryNotice;

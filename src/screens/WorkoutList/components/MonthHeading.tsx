@@ -1,0 +1,46 @@
+import { format as formatWithPattern } from 'date-fns/format';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import SectionHeading from '@/components/common/SectionHeading';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
+import type { MonthSection } from '@/search/historyTotals';
+import { formatCount, formatHoursAndMinutes } from '@/utils/numberFormat';
+import { joinWithDots } from '@/utils/textFormat';
+
+interface MonthHeadingProps {
+  section: MonthSection;
+}
+
+const MonthHeading: React.FC<MonthHeadingProps> = ({ section }) => {
+  const { colors } = useTheme();
+  const { getNowMs } = useServices();
+  const format = useDisplayFormat();
+  const { year, monthIndex, data, durationSec } = section;
+  const isThisYear = year === new Date(getNowMs()).getFullYear();
+  const totalsText = joinWithDots([
+    formatCount(data.length, 'workout', format),
+    formatHoursAndMinutes(durationSec),
+  ]);
+  return (
+    <View style={[styles.heading, { backgroundColor: colors.page }]}>
+      <SectionHeading
+        title={formatWithPattern(new Date(year, monthIndex), isThisYear ? 'MMMM' : 'MMMM yyyy')}
+        trailing={
+          <AppText variant="secondary" color="secondary">
+            {totalsText}
+          </AppText>
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: SPACE_SCALE.sm },
+});
+
+export default MonthHeading;

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import React, { useCallback, useMemo, useState } from 'react';
+import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import WorkoutCard from '@/components/WorkoutCard';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useAccess } from '@/context/AccessContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { groupByMonth } from '@/search/historyTotals';
+import type { IndexedWorkout } from '@/search/searchIndex';
+import type { StackNavigation } from '@/types/navigation';
+import type { WorkoutSummary } from '@/types/workout';
+import MonthHeading from './MonthHeading';
+
+/** In screen heights. The default of 21 mounts about 150 cards again after each keystroke. */
+const RENDER_WINDOW_SIZE = 7;
+
+interface MonthListProps {
+  workouts: readonly IndexedWorkout[];
+  header: React.ReactElement | null;
+  emptyState: React.ReactElement;
+}
+
+/** Workout cards under month headings, with pull to refresh. */
+const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState }) => {
+  const navigation = useNavigation<StackNavigation>();
+  const { colors } = useTheme();
+  const { refreshAccess } = useAccess();
+  const { isLoading, reloadHistory } = useWorkoutHistory();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const sections = useMemo(() => groupByMonth(workouts), [workouts]);
+
+  const handleOpen = useCallback(
+    ({ id }: WorkoutSummary) => navigation.navigate('WorkoutDetail', { workoutId: id }),
+    [navigation],
+  );
+
+  const handleRefresh = async (): Promise<void> => {
+    setIsRefreshing(true);
+    await Promise.all([refreshAccess(), reloadHistory()]);
+    setIsRefreshing(false);
+  };
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ summary }) => summary.id}
+      renderSectionHeader={({ section }) => <MonthHeading section={section} />}
+      renderItem={({ item: { summary } }) => (
+        <View style={styles.row}>
+          <WorkoutCard summary={summary} onPress={handleOpen} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        isLoading && workouts.length > 0 ? (
+          <ActivityIndicator aria-label="Loading older workouts" color={colors.secondary} />
+        ) : null
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.secondary}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+          onRefresh={handleRefresh}
+        />
+      }
+      stickySectionHeadersEnabled
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE_SCALE.lg },
+  row: { paddingBottom: SPACE_SCALE.md },
+});
+
+export default MonthList;

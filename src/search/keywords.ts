@@ -1,0 +1,74 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import type { ActivityType } from '@/types/activity';
+
+export const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+/** Indexed by `Date.getDay`. */
+const WEEKDAY_KEYWORDS = [
+  'sundays weekends',
+  'mondays',
+  'tuesdays',
+  'wednesdays',
+  'thursdays',
+  'fridays',
+  'saturdays weekends',
+];
+
+/** A typed word matches the start of a keyword, so a plural also serves its singular. */
+const SYNONYMS_BY_NOUN: Record<string, string | undefined> = {
+  run: 'runs running jogs jogging',
+  walk: 'walks',
+  hike: 'hikes trekking',
+  ride: 'rides riding bikes biking bicycle cycle',
+  swim: 'swims swimming',
+  row: 'rows rower',
+  paddle: 'paddles kayaking canoeing sup',
+  climb: 'climbs bouldering',
+};
+
+const SYNONYMS_BY_TYPE: Partial<Record<ActivityType, string>> = {
+  running: 'outdoors',
+  treadmillRunning: 'indoors',
+  cycling: 'outdoors',
+  indoorCycling: 'spinning trainer turbo',
+  indoorRowing: 'erg',
+  crossCountrySkiing: 'xc nordic',
+  strengthTraining: 'weights weightlifting lifting',
+  soccer: 'football',
+  tableTennis: 'ping pong',
+};
+
+/** Lower-cases `text` and removes accents and apostrophes, which people often do not type. */
+export function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+}
+
+/** Puts one space before each word, so that `includes(' ru')` tests for a word prefix. */
+export function toKeywordText(normalizedText: string): string {
+  return ` ${normalizedText}`.replace(/[\s!-/:-@[-`{-~–“”]+/g, ' ').trimEnd();
+}
+
+export function getNameKeywords(activityType: ActivityType, sourceName: string): string {
+  const { label, noun, group } = ACTIVITY_DEFINITIONS[activityType];
+  const synonyms = [SYNONYMS_BY_NOUN[noun], SYNONYMS_BY_TYPE[activityType]];
+  const names = [label, ...synonyms, group === 'gym' ? group : '', sourceName];
+  return toKeywordText(normalizeText(names.join(' ')));
+}
+
+function getDayPeriodKeywords(hour: number): string {
+  if (hour < 4) return 'nights';
+  if (hour < 12) return 'mornings';
+  return hour < 17 ? 'afternoons' : 'evenings nights';
+}
+
+export function getDateKeywords(wallClockDate: Date): string {
+  const monthName = MONTH_NAMES[wallClockDate.getMonth()];
+  const weekdayKeywords = WEEKDAY_KEYWORDS[wallClockDate.getDay()];
+  return ` ${monthName} ${weekdayKeywords} ${getDayPeriodKeywords(wallClockDate.getHours())}`;
+}
