@@ -1,10 +1,24 @@
+import { METRIC_KINDS } from '@/constants/metrics';
 import type { MetricKind } from '@/types/metric';
 import type { WorkoutContent, WorkoutPart } from '@/types/workout';
 
-/** A total of zero without samples counts as absent. */
-export function hasWorkoutPart(content: WorkoutContent, part: WorkoutPart): boolean {
-  if (part === 'route') return content.route.length > 0;
-  if (part === 'effortScore') return content.effortScore !== null;
+export const WORKOUT_PARTS: readonly WorkoutPart[] = [...METRIC_KINDS, 'route'];
+
+interface PartSize {
+  /** The number of samples or points. */
+  itemCount: number;
+  /** The total or the effort score; zero for a part that has neither. */
+  total: number;
+}
+
+export function measureWorkoutPart(content: WorkoutContent, part: WorkoutPart): PartSize {
+  if (part === 'route') return { itemCount: content.route.length, total: 0 };
+  if (part === 'effortScore') return { itemCount: 0, total: content.effortScore ?? 0 };
   const totals: Partial<Record<MetricKind, number>> = content.totals;
-  return Boolean(content.series[part] ?? totals[part]);
+  return { itemCount: content.series[part]?.samples.length ?? 0, total: totals[part] ?? 0 };
+}
+
+export function hasWorkoutPart(content: WorkoutContent, part: WorkoutPart): boolean {
+  const { itemCount, total } = measureWorkoutPart(content, part);
+  return itemCount > 0 || total > 0;
 }

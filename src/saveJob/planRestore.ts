@@ -1,0 +1,54 @@
+import type { SaveServices, WorkoutChanges } from '@/types/saveJob';
+import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/types/workout';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { readJournal, type JournalEntry } from './journal';
+import { rethrowAs, SaveJobError } from './SaveJobError';
+import { getSnapshotName, readSnapshot } from './snapshots';
+import { findWorkout, type WorkoutRef } from './workoutRef';
+
+export interface SavePlan extends WorkoutChanges {
+  restoration?: JournalEntry['restoration'];
+  /** Workouts that belong to the result and are in the store already. */
+  existingSummaries?: readonly WorkoutSummary[];
+}
+
+async function readExistingRecords(
+  { healthStore, yieldControl }: SaveServices,
+  refs: readonly WorkoutRef[],
+): Promise<WorkoutRecord[]> {
+  const records: WorkoutRecord[] = [];
+  for (const ref of refs) {
+    const summary = await findWorkout(healthStore, ref);
+    if (!summary) continue;
+    const record = await readWorkoutRecord(healthStore, summary.id, yieldControl);
+    if (Object.values(record.unreadableParts).includes('failed')) {
+      throw new SaveJobError('failed', `Reading a part of workout ${summary.id} failed`);
+    }
+    records.push(record);
+  }
+  return records;
+}
+
+/** Plans the inverse of job `jobId`: write back its missing originals, and remove its outputs. */
+export async function planRestore(services: SaveServices, jobId: string): Promise<SavePlan> {
+  const entries = await readJournal(services.storage);
+  const entry = entries.find((candidate) => candidate.jobId === jobId);
+  if (!entry) throw new SaveJobError('snapshotDamaged', `The journal has no job ${jobId}`);
+
+  const outputs: WorkoutContent[] = [];
+  const previousKeys: string[] = [];
+  const existingSummaries: WorkoutSummary[] = [];
+  for (const [index, original] of entry.originals.entries()) {
+    const summary = await findWorkout(services.healthStore, original);
+    if (summary) {
+      existingSummaries.push(summary);
+      continue;
+    }
+    const snapshotName = getSnapshotName(jobId, index);
+    const handleError = rethrowAs('snapshotDamaged', `Reading snapshot ${snapshotName} failed`);
+    outputs.push(await readSnapshot(services, snapshotName).catch(handleError));
+    previousKeys.push(original.key);
+  }
+  const originals = await readExistingRecords(services, entry.outputs);
+  return { outputs, originals, existingSummaries, restoration: { jobId, previousKeys } };
+}

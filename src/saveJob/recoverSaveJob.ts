@@ -1,0 +1,32 @@
+import type { RecoveredJob, SaveServices } from '@/types/saveJob';
+import { readJournal, type JournalEntry } from './journal';
+import { resumeRemoval, undoJob } from './settleJob';
+
+/** Resolves null when there is nothing to tell the athlete. */
+async function recoverEntry(
+  services: SaveServices,
+  entry: JournalEntry,
+): Promise<RecoveredJob | null> {
+  const { action, step, outputs, originals } = entry;
+  const workoutStartMs = [...originals, ...outputs][0].startMs;
+  if (step === 'writing') {
+    await undoJob(services, entry);
+    return { action, workoutStartMs, outcome: 'undone' };
+  }
+  const isRemoved = await resumeRemoval(services, entry);
+  return isRemoved ? { action, workoutStartMs, outcome: 'finished' } : null;
+}
+
+/**
+ * Finishes or undoes each unfinished job in the journal, and resolves those that it settled. A job
+ * that still fails stays in the journal for the next recovery. The caller must hold the job lock.
+ */
+export async function recoverSaveJob(services: SaveServices): Promise<RecoveredJob[]> {
+  const recoveredJobs: RecoveredJob[] = [];
+  for (const entry of await readJournal(services.storage)) {
+    if (entry.step === 'finished') continue;
+    const recoveredJob = await recoverEntry(services, entry).catch(() => null);
+    if (recoveredJob) recoveredJobs.push(recoveredJob);
+  }
+  return recoveredJobs;
+}

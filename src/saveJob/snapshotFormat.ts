@@ -1,0 +1,77 @@
+import { z, type ZodType } from 'zod';
+import { ACTIVITY_TYPES } from '@/constants/activities';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { MetricSample } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { WorkoutAttributes } from '@/types/workout';
+
+const TIME_RANGE_SCHEMA = z.object({ startMs: z.number(), endMs: z.number() });
+const NULLABLE_NUMBER = z.number().nullable();
+const NULLABLE_STRING = z.string().nullable();
+
+const ATTRIBUTES_SCHEMA: ZodType<WorkoutAttributes> = TIME_RANGE_SCHEMA.extend({
+  activityType: z.enum(ACTIVITY_TYPES),
+  timeZone: NULLABLE_STRING,
+  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
+  effortScore: NULLABLE_NUMBER,
+  pauses: z.array(TIME_RANGE_SCHEMA),
+  laps: z.array(TIME_RANGE_SCHEMA.extend({ distanceM: NULLABLE_NUMBER })),
+  device: z
+    .object({ name: NULLABLE_STRING, model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
+    .nullable(),
+  passthrough: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
+});
+
+export const SNAPSHOT_HEADER_SCHEMA = z.object({
+  version: z.literal(1),
+  identity: z.object({
+    id: z.string(),
+    saveId: NULLABLE_STRING,
+    sourceName: z.string(),
+    sourceBundleId: z.string(),
+  }),
+  attributes: ATTRIBUTES_SCHEMA,
+  series: z.array(
+    z.object({
+      kind: z.enum(SAMPLED_METRIC_KINDS),
+      isManual: z.boolean(),
+      sampleCount: z.int().positive(),
+    }),
+  ),
+  pointCount: z.int().nonnegative(),
+});
+
+export type SnapshotHeader = z.infer<typeof SNAPSHOT_HEADER_SCHEMA>;
+
+/** Stores an item as an array without keys, which halves the size of a snapshot. */
+export interface RowFormat<Item> {
+  encodeItem(item: Item): (number | null)[];
+  /** Throws a `ZodError` for a malformed `row`. */
+  decodeRow(row: unknown): Item;
+}
+
+const SAMPLE_ROW_SCHEMA = z.tuple([z.number(), z.number(), z.number()]);
+
+export const SAMPLE_ROW_FORMAT: RowFormat<MetricSample> = {
+  encodeItem: ({ startMs, endMs, value }) => [startMs, endMs, value],
+  decodeRow: (row) => {
+    const [startMs, endMs, value] = SAMPLE_ROW_SCHEMA.parse(row);
+    return { startMs, endMs, value };
+  },
+};
+
+const POINT_ROW_SCHEMA = z.tuple([
+  z.number(),
+  z.number(),
+  z.number(),
+  NULLABLE_NUMBER,
+  NULLABLE_NUMBER,
+]);
+
+export const POINT_ROW_FORMAT: RowFormat<RoutePoint> = {
+  encodeItem: ({ timeMs, lat, lon, altM, hAcc }) => [timeMs, lat, lon, altM, hAcc],
+  decodeRow: (row) => {
+    const [timeMs, lat, lon, altM, hAcc] = POINT_ROW_SCHEMA.parse(row);
+    return { timeMs, lat, lon, altM, hAcc };
+  },
+};
