@@ -48,35 +48,41 @@ function computeCumulativeRises(
   return mapInBatches(route, addRise, yieldControl);
 }
 
-/**
- * Returns the distance or the climb along the route, or null if the route shows none. When the
- * route starts late or ends early, the part of the total that it lacks is assigned to that time,
- * at no more than the route's average rate.
- */
+/** Returns the distance or the climb along the route. It stays at 0 without a route. */
 export async function createRouteCurve(
-  content: WorkoutContent,
+  { route, pauses }: WorkoutContent,
   kind: 'distance' | 'elevation',
   yieldControl: YieldControl,
-): Promise<ProgressCurve | null> {
-  const { route, pauses, totals } = content;
+): Promise<ProgressCurve> {
+  if (route.length === 0) return () => 0;
   const computeAmounts = kind === 'distance' ? computeCumulativeDistances : computeCumulativeRises;
   const amounts = await computeAmounts(route, pauses, yieldControl);
   const timesMs = await mapInBatches(route, (point) => point.timeMs, yieldControl);
-  const routeAmount = amounts.at(-1);
-  if (!routeAmount) return null;
+  return (timeMs) => interpolateTable(timesMs, amounts, timeMs);
+}
 
-  const [firstMs, lastMs] = [timesMs[0], timesMs[timesMs.length - 1]];
-  const getActiveMsBefore = createActiveTimeCurve(content);
-  const getCoveredMsBefore = (timeMs: number): number =>
-    getActiveMs({ startMs: firstMs, endMs: clampValue(timeMs, firstMs, lastMs), pauses });
-  const coveredMs = getCoveredMsBefore(lastMs);
-  const uncoveredMs = getActiveMs(content) - coveredMs;
-  const missingAmount = Math.max((totals[kind] ?? 0) - routeAmount, 0);
-  const uncoveredRate =
-    uncoveredMs > 0 ? Math.min(missingAmount / uncoveredMs, routeAmount / coveredMs) : 0;
-  return (timeMs) =>
-    interpolateTable(timesMs, amounts, timeMs) +
-    uncoveredRate * (getActiveMsBefore(timeMs) - getCoveredMsBefore(timeMs));
+/**
+ * For a route that starts late or ends early: assigns the part of `total` that the route lacks to
+ * the time without a route, at no more than the route's average rate.
+ */
+function extendRouteCurve(
+  routeCurve: ProgressCurve,
+  total: number,
+  content: WorkoutContent,
+): ProgressCurve {
+  const { route, pauses } = content;
+  const routeAmount = getCurveGain(routeCurve, content);
+  if (routeAmount === 0 || total <= routeAmount) return routeCurve;
+
+  const [firstMs, lastMs] = [route[0].timeMs, route[route.length - 1].timeMs];
+  const getUncoveredMs = (timeMs: number): number =>
+    getActiveMs({ startMs: content.startMs, endMs: Math.min(timeMs, firstMs), pauses }) +
+    getActiveMs({ startMs: lastMs, endMs: Math.max(timeMs, lastMs), pauses });
+  const uncoveredMs = getUncoveredMs(content.endMs);
+  if (uncoveredMs <= 0) return routeCurve;
+  const routeRate = routeAmount / (getActiveMs(content) - uncoveredMs);
+  const uncoveredRate = Math.min((total - routeAmount) / uncoveredMs, routeRate);
+  return (timeMs) => routeCurve(timeMs) + uncoveredRate * getUncoveredMs(timeMs);
 }
 
 /** Returns the curves that divide an amount of `kind` where samples do not, the best one first. */
@@ -88,5 +94,5 @@ export async function createFallbackCurves(
   const activeTimeCurve = createActiveTimeCurve(content);
   if (kind !== 'distance' && kind !== 'elevation') return [activeTimeCurve];
   const routeCurve = await createRouteCurve(content, kind, yieldControl);
-  return routeCurve ? [routeCurve, activeTimeCurve] : [activeTimeCurve];
+  return [extendRouteCurve(routeCurve, content.totals[kind] ?? 0, content), activeTimeCurve];
 }

@@ -27,3 +27,15 @@ export function subtractRanges(bounds: TimeRange, ranges: readonly TimeRange[]):
     .map((startMs, index) => ({ startMs, endMs: clippedRanges[index]?.startMs ?? bounds.endMs }))
     .filter((range) => range.endMs > range.startMs);
 }
+
+/** Returns `ranges` sorted, with those that overlap or touch combined. */
+export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  const sortedRanges = [...ranges].sort((first, second) => first.startMs - second.startMs);
+  for (const { startMs, endMs } of sortedRanges) {
+    const previous = mergedRanges.at(-1);
+    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else mergedRanges.push({ startMs, endMs });
+  }
+  return mergedRanges;
+}

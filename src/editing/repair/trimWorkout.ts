@@ -1,13 +1,12 @@
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { MetricSample, MetricSeries, SeriesByKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
 import { getOverlapMs } from '@/utils/timeline';
 import { refitManualSeries } from './refitManualSeries';
 import { getRangeShare, type ProgressCurve } from './progressCurves';
+import { sliceRoute } from './routeSlices';
 import { clipRange, clipRanges, containsRange } from './timeRanges';
 import {
   createTotalDistributions,
@@ -78,13 +77,6 @@ function trimLaps(
     }));
 }
 
-function trimRoute(route: readonly RoutePoint[], { startMs, endMs }: TimeRange): RoutePoint[] {
-  return route.slice(
-    findFirstIndex(route, (point) => point.timeMs >= startMs),
-    findFirstIndex(route, (point) => point.timeMs > endMs),
-  );
-}
-
 /**
  * Returns `content` with `range` as its start and end, and without all that lies outside it.
  * `range` may extend past `content`. Totals are prorated, and typed averages and maxima are kept.
@@ -106,6 +98,6 @@ export async function trimWorkout(
     totals: getTotalsInRange(content, distributions, range),
     laps: trimLaps(content.laps, range, distributions.distance.curves),
     series: await trimAllSeries(content, timeline, distributions, yieldControl),
-    route: trimRoute(content.route, range),
+    route: sliceRoute(content.route, range),
   };
 }

@@ -1,0 +1,101 @@
+import type { MetricSample, SeriesByKind } from '@/types/metric';
+import type { CleanUpResult } from '@/types/repair';
+import type { TimeRange, YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { sumSampleValues } from '@/utils/seriesStats';
+import { findGpsSpikes } from './findGpsSpikes';
+import { createRouteCurve, getCurveGain, type ProgressCurve } from './progressCurves';
+import { replaceSamples } from './replaceSamples';
+import { getSpeedLimits } from './speedLimits';
+
+/** A distance with a smaller share of the detour than this differs from the route by chance. */
+const MIN_DETOUR_SHARE = 0.25;
+/** A speed sample shows a spike when it passes both this share of the limit and the next ratio. */
+const MIN_SPEED_LIMIT_SHARE = 0.5;
+const MIN_TRUE_SPEED_RATIO = 1.5;
+const SUM_TOLERANCE_M = 1;
+
+interface SpikeEvidence {
+  spikes: readonly TimeRange[];
+  /** The distance along the route with the spikes, and without them. */
+  recordedCurve: ProgressCurve;
+  cleanCurve: ProgressCurve;
+}
+
+function findSpikeIn(range: TimeRange, spikes: readonly TimeRange[]): TimeRange | null {
+  const spike = spikes.at(findFirstIndex(spikes, ({ endMs }) => endMs >= range.startMs));
+  return spike && spike.startMs <= range.endMs ? spike : null;
+}
+
+/** Subtracts only as much of the detours as `distanceM` holds: many watches already filter them. */
+function correctDistance(distanceM: number, range: TimeRange, evidence: SpikeEvidence): number {
+  if (!findSpikeIn(range, evidence.spikes)) return distanceM;
+  const cleanM = getCurveGain(evidence.cleanCurve, range);
+  const detourM = getCurveGain(evidence.recordedCurve, range) - cleanM;
+  const surplusM = distanceM - cleanM;
+  const hasDetour = detourM > SUM_TOLERANCE_M && surplusM > detourM * MIN_DETOUR_SHARE;
+  return hasDetour ? distanceM - Math.min(surplusM, detourM) : distanceM;
+}
+
+async function correctAllDistances(
+  content: WorkoutContent,
+  evidence: SpikeEvidence,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const totalM = content.totals.distance;
+  if (totalM === undefined) return content;
+  const recordedSamples = content.series.distance?.samples ?? [];
+  const correctSample = (sample: MetricSample): MetricSample => {
+    const value = correctDistance(sample.value, sample, evidence);
+    return value === sample.value ? sample : { ...sample, value };
+  };
+  const samples = await mapInBatches(recordedSamples, correctSample, yieldControl);
+
+  const recordedSumM = sumSampleValues(recordedSamples);
+  const isSumOfSamples = Math.abs(totalM - recordedSumM) <= SUM_TOLERANCE_M;
+  const distance = isSumOfSamples
+    ? totalM - (recordedSumM - sumSampleValues(samples))
+    : correctDistance(totalM, content, evidence);
+  const laps = content.laps.map((lap) => ({
+    ...lap,
+    distanceM: lap.distanceM && correctDistance(lap.distanceM, lap, evidence),
+  }));
+  const series = replaceSamples(content.series, 'distance', samples);
+  return { ...content, totals: { ...content.totals, distance }, laps, series };
+}
+
+async function removeSpikeSpeeds(
+  { series, activityType }: WorkoutContent,
+  { spikes, cleanCurve }: SpikeEvidence,
+  yieldControl: YieldControl,
+): Promise<SeriesByKind> {
+  const plausibleSpeed = getSpeedLimits(activityType).spikeSpeed * MIN_SPEED_LIMIT_SHARE;
+  const isValid = (sample: MetricSample): boolean => {
+    const spike = sample.value > plausibleSpeed && findSpikeIn(sample, spikes);
+    if (!spike || series.speed?.isManual) return true;
+    const trueSpeed = getCurveGain(cleanCurve, spike) / ((spike.endMs - spike.startMs) / 1000);
+    return sample.value <= trueSpeed * MIN_TRUE_SPEED_RATIO;
+  };
+  const samples = await filterInBatches(series.speed?.samples ?? [], isValid, yieldControl);
+  return replaceSamples(series, 'speed', samples);
+}
+
+/** Removes the points of each GPS spike, and what the spike added to the distance and the speed. */
+export async function removeGpsSpikes(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<CleanUpResult> {
+  const { spikes, cleanRoute } = await findGpsSpikes(content, yieldControl);
+  if (spikes.length === 0) return { content, faults: [] };
+  const withCleanRoute = { ...content, route: cleanRoute };
+  const evidence = {
+    spikes,
+    recordedCurve: await createRouteCurve(content, 'distance', yieldControl),
+    cleanCurve: await createRouteCurve(withCleanRoute, 'distance', yieldControl),
+  };
+  const corrected = await correctAllDistances(withCleanRoute, evidence, yieldControl);
+  const series = await removeSpikeSpeeds(corrected, evidence, yieldControl);
+  return { content: { ...corrected, series }, faults: spikes };
+}

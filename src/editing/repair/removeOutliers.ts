@@ -1,0 +1,46 @@
+import type { YieldControl } from '@/types/time';
+import { filterInBatches, forEachInBatches } from '@/utils/batches';
+
+/** Returns how many consecutive items from `index` on are outliers; 0 if that item is valid. */
+export type OutlierCounter<Item> = (items: readonly Item[], index: number) => number;
+
+/** Indexes into a list. `endIndex` is exclusive. */
+interface IndexRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+/** Repeats until no outlier is left, because removing one can reveal another beside it. */
+export async function removeOutliers<Item>(
+  items: readonly Item[],
+  countOutliers: OutlierCounter<Item>,
+  yieldControl: YieldControl,
+): Promise<readonly Item[]> {
+  let nextIndex = 0;
+  const isValid = (_item: Item, index: number): boolean => {
+    // The item after an outlier is tested in the next pass, against its new predecessor.
+    if (index > nextIndex || index === 0) nextIndex = index + countOutliers(items, index);
+    return index === nextIndex;
+  };
+  const validItems = await filterInBatches(items, isValid, yieldControl);
+  if (validItems.length === items.length) return items;
+  return removeOutliers(validItems, countOutliers, yieldControl);
+}
+
+/** Returns each run of consecutive `items` that its subsequence `keptItems` lacks. */
+export async function listRemovedRuns<Item>(
+  items: readonly Item[],
+  keptItems: readonly Item[],
+  yieldControl: YieldControl,
+): Promise<IndexRange[]> {
+  const runs: IndexRange[] = [];
+  let keptCount = 0;
+  const visitItem = (item: Item, index: number): void => {
+    const lastRun = runs[runs.length - 1];
+    if (item === keptItems[keptCount]) keptCount += 1;
+    else if (lastRun?.endIndex === index) lastRun.endIndex += 1;
+    else runs.push({ startIndex: index, endIndex: index + 1 });
+  };
+  if (keptItems.length < items.length) await forEachInBatches(items, visitItem, yieldControl);
+  return runs;
+}
