@@ -1,8 +1,69 @@
+import type { WorkoutContent } from '@/types/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
-import { planRun } from './planTemplates';
+import { appendIdleTail, convertPauseToStop } from './idleRecording';
+import { planRide, planRun, planWalk, type PlanFigures } from './planTemplates';
+import {
+  addGpsSpikes,
+  addSensorFaults,
+  removeAltitudes,
+  removeElevationGain,
+  separateAtPauses,
+} from './recordingFaults';
 import { getScheduledMs } from './sampleHistory';
 import { RECORDERS } from './workoutPlan';
 import { createWorkoutSeed } from './workoutSeed';
+
+interface Problem {
+  figures: PlanFigures;
+  /** A time that the training schedule leaves free; see `getScheduledMs`. */
+  start: [dayCount: number, hours: number, minutes: number];
+  addFault: (content: WorkoutContent) => WorkoutContent | WorkoutContent[];
+}
+
+const PROBLEMS = {
+  drive: {
+    figures: planRun(6.24, 306, 12),
+    start: [3, 17, 32],
+    addFault: (content) => appendIdleTail(content, 180, 720),
+  },
+  gpsSpikes: {
+    figures: { ...planRun(8.1, 318, 9), recorder: RECORDERS.lapwright },
+    start: [4, 7, 4],
+    addFault: addGpsSpikes,
+  },
+  sensorFaults: {
+    figures: { ...planRide(31.6, 27.4, 8), recorder: RECORDERS.lapwright },
+    start: [6, 15, 12],
+    addFault: addSensorFaults,
+  },
+  idleTail: {
+    figures: { ...planRun(5.6, 325, 7), recorder: RECORDERS.lapwright, routeStyle: 'streets' },
+    start: [8, 18, 21],
+    addFault: (content) => appendIdleTail(content, 2820),
+  },
+  longStop: {
+    figures: { ...planRide(38.2, 26.3, 10), pauseSec: 1080 },
+    start: [10, 16, 47],
+    addFault: convertPauseToStop,
+  },
+  missingElevationGain: {
+    figures: { ...planRun(9.3, 341, 24), recorder: RECORDERS.lapwright, routeStyle: 'trail' },
+    start: [11, 6, 53],
+    addFault: removeElevationGain,
+  },
+  twoParts: {
+    figures: { ...planRun(10.4, 320, 11), pauseSec: 180 },
+    start: [13, 9, 20],
+    addFault: separateAtPauses,
+  },
+  missingAltitudes: {
+    figures: { ...planWalk(6.8, 700, 14), recorder: RECORDERS.strava, levels: {} },
+    start: [20, 10, 48],
+    addFault: removeAltitudes,
+  },
+} satisfies Record<string, Problem>;
+
+export type ProblemName = keyof typeof PROBLEMS;
 
 /** The same run, saved by two apps. */
 function createDuplicates(nowMs: number): WorkoutSeed[] {
@@ -19,18 +80,22 @@ function createDuplicates(nowMs: number): WorkoutSeed[] {
   ];
 }
 
-/** One run whose recording was ended by accident and started again three minutes later. */
-function createTwoParts(nowMs: number): WorkoutSeed[] {
-  const firstPart = createWorkoutSeed({
-    ...planRun(4.3, 318, 10),
-    seed: 9002,
-    startMs: getScheduledMs(nowMs, 13, 9, 20),
-  });
-  const startMs = firstPart.attributes.endMs + 180_000;
-  return [firstPart, createWorkoutSeed({ ...planRun(6.1, 321, 12), seed: 9003, startMs })];
+/** Returns the workout that has the named problem, or both parts for `twoParts`. */
+export function createProblemSeeds(name: ProblemName, nowMs: number): WorkoutSeed[] {
+  const { figures, start, addFault }: Problem = PROBLEMS[name];
+  const [dayCount] = start;
+  const startMs = getScheduledMs(nowMs, ...start);
+  const cleanSeed = createWorkoutSeed({ ...figures, seed: 9100 + dayCount, startMs });
+  const contents = [addFault({ ...cleanSeed.attributes, ...cleanSeed.createRecording() })].flat();
+  return contents.map(({ series, route, ...attributes }) => ({
+    ...cleanSeed,
+    attributes,
+    createRecording: () => ({ series, route }),
+  }));
 }
 
 /** Returns recent workouts with each fault that the repair tools fix. */
 export function createProblemWorkouts(nowMs: number): WorkoutSeed[] {
-  return [...createDuplicates(nowMs), ...createTwoParts(nowMs)];
+  const names = Object.keys(PROBLEMS) as ProblemName[];
+  return [...createDuplicates(nowMs), ...names.flatMap((name) => createProblemSeeds(name, nowMs))];
 }

@@ -99,11 +99,3 @@ export async function computeMotionSlices(
 export function isStationary({ state }: MotionSlice): boolean {
   return state === 'still' || state === 'paused';
 }
-
-/** Returns the time that `slices` spend in `state`. */
-export function getStateDurationMs(
-  slices: readonly MotionSlice[],
-  state: MotionSlice['state'],
-): number {
-  return slices.filter((slice) => slice.state === state).length * SLICE_DURATION_MS;
-}

@@ -2,18 +2,19 @@ import type { CleanUpResult } from '@/types/repair';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
+import { findIdleEdges } from './findIdleEdges';
 import {
   computeMotionSlices,
   isStationary,
   SLICE_DURATION_MS,
   type MotionSlice,
 } from './motionSlices';
-import { mergeRanges } from './timeRanges';
+import { containsRange, mergeRanges } from './timeRanges';
 
 /** Longer than a wait at a traffic light. */
 const MIN_STOP_DURATION_MS = 120_000;
 
-/** A stop has movement on both sides. An idle start or end is left to `findTrimSuggestions`. */
+/** A stop has activity on both sides. An idle edge, or the wait before a drive, needs a trim. */
 async function findLongStops(
   content: WorkoutContent,
   yieldControl: YieldControl,
@@ -33,7 +34,12 @@ async function findLongStops(
   };
   const slices = await computeMotionSlices(content, yieldControl);
   await forEachInBatches(slices, visitSlice, yieldControl);
-  return stops;
+  const { start, end } = findIdleEdges(slices);
+  const activeRange = {
+    startMs: start?.timeMs ?? content.startMs,
+    endMs: end?.timeMs ?? content.endMs,
+  };
+  return stops.filter((stop) => containsRange(activeRange, stop));
 }
 
 /** Turns each long stop into a pause. Its samples and route points stay. */

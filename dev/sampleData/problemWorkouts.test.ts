@@ -1,0 +1,41 @@
+import { buildProblemWorkout, buildSeedContent } from '@test/builders/repair';
+import { NOW_MS } from '@test/builders/workouts';
+import { CLEAN_UP_KINDS, findRecordingFaults } from '@/editing/repair/cleanUpWorkout';
+import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import type { ProblemName } from './problemWorkouts';
+import { createSampleYear } from './sampleHistory';
+
+async function listDetections(content: WorkoutContent) {
+  const findings = await findRecordingFaults(content, CLEAN_UP_KINDS, skipYield);
+  const suggestions = await findTrimSuggestions(content, skipYield);
+  return [
+    ...findings.map(({ kind, faults }) => `${faults.length} ${kind}`),
+    ...suggestions.map(({ reason, edge }) => `${reason} ${edge}`),
+  ];
+}
+
+describe('the detectors on the sample data', () => {
+  it.each<[ProblemName, string[]]>([
+    ['drive', ['drive end']],
+    ['idleTail', ['idle end']],
+    ['gpsSpikes', ['4 gps']],
+    ['sensorFaults', ['3 heartRate', '3 power']],
+    ['longStop', ['1 stops']],
+    ['twoParts', []],
+    ['missingElevationGain', []],
+    ['missingAltitudes', []],
+  ])('find in the %s workout exactly %j', async (name, expected) => {
+    expect(await listDetections(buildProblemWorkout(name))).toEqual(expected);
+  });
+
+  it('find nothing in the sample year', async () => {
+    const detections: string[] = [];
+    for (const seed of createSampleYear(NOW_MS)) {
+      detections.push(...(await listDetections(buildSeedContent(seed))));
+    }
+
+    expect(detections).toEqual([]);
+  });
+});

@@ -1,0 +1,75 @@
+import { replaceSamples } from '@/editing/repair/replaceSamples';
+import { sliceRoute } from '@/editing/repair/routeSlices';
+import { containsRange, subtractRanges } from '@/editing/repair/timeRanges';
+import { setEntry } from '@/editing/setEntry';
+import type { MetricSample, SampledMetricKind } from '@/types/metric';
+import type { WorkoutContent } from '@/types/workout';
+import { getDistanceM } from '@/utils/geo';
+import { movePoint, sumTotals } from './idleRecording';
+import { SAMPLE_INTERVAL_SEC } from './planTimeline';
+
+type ValuesByIndex = Record<number, number | undefined>;
+
+const SPIKE_OFFSETS_M: ValuesByIndex = { 130: 210, 310: 160, 311: 170, 480: 280, 690: 190 };
+const HEART_RATE_FAULTS: ValuesByIndex = {
+  260: 214,
+  261: 221,
+  262: 217,
+  700: 208,
+  980: 48,
+  981: 46,
+};
+const POWER_FAULTS: ValuesByIndex = { 410: 1980, 850: 0, 851: 0, 852: 0, 1120: 2240 };
+
+function replaceValues(
+  content: WorkoutContent,
+  kind: SampledMetricKind,
+  getValue: (index: number) => number | undefined,
+): WorkoutContent {
+  const samples = (content.series[kind]?.samples ?? []).map((sample, index): MetricSample => ({
+    ...sample,
+    value: getValue(index) ?? sample.value,
+  }));
+  return { ...content, series: replaceSamples(content.series, kind, samples) };
+}
+
+/** Moves a few points off course. Distance and speed follow, as in an app that filters nothing. */
+export function addGpsSpikes(content: WorkoutContent): WorkoutContent {
+  const route = content.route.map((point, index) =>
+    movePoint(point, SPIKE_OFFSETS_M[index] ?? 0, (2 * Math.PI * index) / content.route.length),
+  );
+  const getStepM = (index: number): number => getDistanceM(route[index], route[index + 1]);
+  const withDistance = sumTotals(replaceValues({ ...content, route }, 'distance', getStepM));
+  return replaceValues(withDistance, 'speed', (index) => getStepM(index) / SAMPLE_INTERVAL_SEC);
+}
+
+export function addSensorFaults(content: WorkoutContent): WorkoutContent {
+  const withHeartRate = replaceValues(content, 'heartRate', (index) => HEART_RATE_FAULTS[index]);
+  return replaceValues(withHeartRate, 'power', (index) => POWER_FAULTS[index]);
+}
+
+export function removeElevationGain(content: WorkoutContent): WorkoutContent {
+  return {
+    ...content,
+    totals: setEntry(content.totals, 'elevation', null),
+    series: setEntry(content.series, 'elevation', null),
+  };
+}
+
+export function removeAltitudes(content: WorkoutContent): WorkoutContent {
+  const route = content.route.map((point) => ({ ...point, altM: null }));
+  return removeElevationGain({ ...content, route });
+}
+
+/** Returns each stretch between the pauses of `content` as a workout of its own. */
+export function separateAtPauses(content: WorkoutContent): WorkoutContent[] {
+  return subtractRanges(content, content.pauses).map((range) => {
+    let { series } = content;
+    for (const { kind, samples } of Object.values(content.series)) {
+      const keptSamples = samples.filter((sample) => containsRange(range, sample));
+      series = replaceSamples(series, kind, keptSamples);
+    }
+    const route = sliceRoute(content.route, range);
+    return sumTotals({ ...content, ...range, pauses: [], series, route });
+  });
+}
