@@ -2,37 +2,22 @@ import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import type { ActivityType } from '@/types/activity';
 import type { MetricStorage, StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind } from '@/types/metric';
+import { findMetricType } from './quantityTypes';
 
 export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapabilities {
   const getMetricStorage = (activityType: ActivityType, kind: MetricKind): MetricStorage | null => {
-    const { cadenceBasis, paceStyle, noun } = ACTIVITY_DEFINITIONS[activityType];
-    const isRun = noun === 'run';
-    const isSupportedRide = cadenceBasis === 'revolutions' && iosMajorVersion >= 17;
-    switch (kind) {
-      case 'cadence':
-        if (cadenceBasis === 'steps') return 'steps';
-        return isSupportedRide ? 'samples' : null;
-      case 'power':
-      case 'speed':
-        return isRun || isSupportedRide ? 'samples' : null;
-      case 'strideLength':
-      case 'verticalOscillation':
-      case 'groundContactTime':
-        return isRun ? 'samples' : null;
-      case 'distance':
-        return paceStyle === 'none' ? 'attribute' : 'samples';
-      case 'elevation':
-        return 'attribute';
-      case 'effortScore':
-        return iosMajorVersion >= 18 ? 'attribute' : null;
-      default:
-        return 'samples';
+    if (findMetricType(iosMajorVersion, activityType, kind)) {
+      return kind === 'effortScore' ? 'attribute' : 'samples';
     }
+    if (kind === 'distance' || kind === 'elevation') return 'attribute';
+    const countsSteps = ACTIVITY_DEFINITIONS[activityType].cadenceBasis === 'steps';
+    return kind === 'cadence' && countsSteps ? 'steps' : null;
   };
   return {
     platform: 'healthKit',
     getMetricStorage,
     activityFallbacks: { snowshoeing: 'hiking' },
+    workoutTotalKinds: ['distance', 'energy', 'flightsClimbed', 'swimStrokes'],
     integerKinds: [],
     maxRoutePointCount: Infinity,
     isRouteEndExclusive: false,

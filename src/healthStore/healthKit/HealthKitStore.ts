@@ -1,0 +1,211 @@
+import type { DateFilter } from '@kingstinct/react-native-healthkit';
+import type { ActivityType } from '@/types/activity';
+import type {
+  AccessStatus,
+  HealthStore,
+  StoreCapabilities,
+  StoredWorkout,
+  WorkoutQuery,
+} from '@/types/healthStore';
+import type { MetricSeries, SampledMetricKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { YieldControl } from '@/types/time';
+import type { UnreadableParts, WorkoutAttributes, WorkoutSummary } from '@/types/workout';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import { getUnreadableReason } from '@/utils/readWorkoutRecord';
+import { convertStepsToCadence } from '@/utils/stepCadence';
+import {
+  assertAccess,
+  promptForAccess,
+  readAccessStatus,
+  ROUTE_TYPE,
+  WORKOUT_TYPE,
+} from './authorization';
+import { createHealthKitCapabilities } from './capabilities';
+import { deleteOwnWorkout } from './deletion';
+import { readEffortScore } from './effort';
+import { translateErrors } from './errors';
+import type { NativeHealthKit, NativeWorkout, WorkoutProxy } from './nativeTypes';
+import { findMetricType, listMetricTypes } from './quantityTypes';
+import { readRoute, saveRoute } from './routes';
+import { readSeries, writeSeries } from './samples';
+import { listUncopyableLabels } from './uncopyableLabels';
+import { createWorkoutInput, readAttributes, readSummary } from './workoutMapping';
+
+interface OpenWorkout {
+  proxy: WorkoutProxy;
+  workout: NativeWorkout;
+  summary: WorkoutSummary;
+}
+
+function createDateFilter({ fromMs = -Infinity, toMs = Infinity }: WorkoutQuery): DateFilter {
+  return {
+    strictStartDate: true,
+    startDate: Number.isFinite(fromMs) ? new Date(fromMs) : undefined,
+    // HealthKit excludes `endDate`, and `toMs` is inclusive.
+    endDate: Number.isFinite(toMs) ? new Date(toMs + 1) : undefined,
+  };
+}
+
+function throwNotFound(id: string): never {
+  throw new HealthStoreError('notFound', `No workout has id ${id}`);
+}
+
+export class HealthKitStore implements HealthStore {
+  readonly capabilities: StoreCapabilities;
+  readonly ownSourceId: string;
+  private readonly native: NativeHealthKit;
+  private readonly yieldControl: YieldControl;
+
+  constructor(native: NativeHealthKit, yieldControl: YieldControl) {
+    this.capabilities = createHealthKitCapabilities(native.iosMajorVersion);
+    this.ownSourceId = native.wrapper.currentAppSource().bundleIdentifier;
+    this.native = native;
+    this.yieldControl = yieldControl;
+  }
+
+  getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {
+    return translateErrors(() => readAccessStatus(this.native, activityType));
+  }
+
+  async requestAccess(): Promise<AccessStatus> {
+    await translateErrors(() => promptForAccess(this.native));
+    return this.getAccessStatus();
+  }
+
+  /** HealthKit authorizes all routes at once, so `getRoute` never asks for consent. */
+  async requestRouteConsent(): Promise<boolean> {
+    return true;
+  }
+
+  listWorkouts(query: WorkoutQuery): Promise<WorkoutSummary[]> {
+    return this.runWithAccess(async () => {
+      // The wrapper reads a limit of 0 as no limit.
+      if (query.limit === 0) return [];
+      const date = createDateFilter(query);
+      const proxies = await this.native.wrapper.queryWorkoutSamples({
+        filter: date.startDate || date.endDate ? { date } : undefined,
+        limit: query.limit ?? 0,
+        ascending: false,
+      });
+      const summaries: WorkoutSummary[] = [];
+      for (const proxy of proxies) {
+        summaries.push(readSummary(proxy.toJSON(), this.ownSourceId));
+        proxy.dispose();
+        await this.yieldControl();
+      }
+      return summaries;
+    });
+  }
+
+  getWorkout(id: string): Promise<StoredWorkout | null> {
+    return this.runOnWorkout<StoredWorkout | null>(
+      id,
+      (openWorkout) => this.readStoredWorkout(openWorkout),
+      () => null,
+    );
+  }
+
+  getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null> {
+    const { native, yieldControl } = this;
+    return this.runOnWorkout(id, async ({ summary }) => {
+      const isOwn = summary.sourceBundleId === this.ownSourceId;
+      if (this.capabilities.getMetricStorage(summary.activityType, kind) !== 'steps') {
+        return readSeries(native, summary, kind, isOwn, yieldControl);
+      }
+      const steps = await readSeries(native, summary, 'steps', isOwn, yieldControl);
+      return steps && convertStepsToCadence(steps, yieldControl);
+    });
+  }
+
+  getRoute(id: string): Promise<readonly RoutePoint[]> {
+    return this.runOnWorkout(id, ({ proxy, summary }) =>
+      readRoute(proxy, summary, this.yieldControl),
+    );
+  }
+
+  writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string> {
+    const { extras, iosMajorVersion } = this.native;
+    const { activityType, effortScore } = attributes;
+    return this.runWithAccess(async () => {
+      const effortType = findMetricType(iosMajorVersion, activityType, 'effortScore');
+      const hasEffort = effortType !== undefined && effortScore !== null;
+      if (hasEffort) assertAccess(this.native, effortType);
+      const id = await extras.saveWorkout(createWorkoutInput(saveId, attributes));
+      if (hasEffort) await extras.addEffortSample(id, effortType, effortScore);
+      return id;
+    });
+  }
+
+  writeSamples(id: string, series: MetricSeries): Promise<void> {
+    return this.runOnWorkout(id, ({ summary }) => writeSeries(this.native, summary, series));
+  }
+
+  writeRoute(id: string, route: readonly RoutePoint[]): Promise<string> {
+    return this.runOnWorkout(id, async ({ proxy }) => {
+      assertAccess(this.native, ROUTE_TYPE);
+      await saveRoute(proxy, route, this.yieldControl);
+      return id;
+    });
+  }
+
+  deleteWorkout(id: string): Promise<void> {
+    const deleteIfOwn = async ({ proxy, summary }: OpenWorkout): Promise<void> => {
+      if (summary.sourceBundleId !== this.ownSourceId) {
+        throw new HealthStoreError('notOwner', `Workout ${id} belongs to another app`);
+      }
+      await deleteOwnWorkout(this.native, proxy, summary);
+    };
+    return this.runOnWorkout(id, deleteIfOwn, () => undefined);
+  }
+
+  private async readStoredWorkout({ workout, summary }: OpenWorkout): Promise<StoredWorkout> {
+    const attributes = readAttributes(workout);
+    const unreadableParts: UnreadableParts = {};
+    const effortScore = await translateErrors(() => readEffortScore(this.native, summary)).catch(
+      (error: unknown) => {
+        unreadableParts.effortScore = getUnreadableReason(error);
+        return null;
+      },
+    );
+    const uncopyableLabels = listUncopyableLabels(
+      workout,
+      attributes,
+      await this.native.extras.getRecordedIdentifiers(summary.id),
+      listMetricTypes(this.native.iosMajorVersion, summary.activityType),
+    );
+    return {
+      summary,
+      attributes: { ...attributes, effortScore },
+      unreadableParts,
+      uncopyableLabels,
+    };
+  }
+
+  private runWithAccess<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return translateErrors(() => {
+      assertAccess(this.native, WORKOUT_TYPE);
+      return operation();
+    });
+  }
+
+  /** The proxy that `operation` receives is valid until it settles. */
+  private runOnWorkout<Result>(
+    id: string,
+    operation: (openWorkout: OpenWorkout) => Promise<Result>,
+    handleMissing: (id: string) => Result = throwNotFound,
+  ): Promise<Result> {
+    return this.runWithAccess(async () => {
+      // The wrapper drops a malformed UUID from a filter, so the result's id is compared too.
+      const options = { filter: { uuids: [id] }, limit: 1 };
+      const proxy = (await this.native.wrapper.queryWorkoutSamples(options)).at(0);
+      try {
+        if (proxy?.uuid !== id) return handleMissing(id);
+        const workout = proxy.toJSON();
+        return await operation({ proxy, workout, summary: readSummary(workout, this.ownSourceId) });
+      } finally {
+        proxy?.dispose();
+      }
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import type {
+  AuthorizationStatus,
+  SampleTypeIdentifierWriteable,
+} from '@kingstinct/react-native-healthkit';
+import type { ActivityType } from '@/types/activity';
+import type { AccessState, AccessStatus } from '@/types/healthStore';
+import type { WorkoutPart } from '@/types/workout';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import type { NativeHealthKit } from './nativeTypes';
+import { ESTIMATED_EFFORT_TYPE, listMetricTypes } from './quantityTypes';
+
+interface ObjectType {
+  kind: WorkoutPart | 'workout';
+  identifier: SampleTypeIdentifierWriteable;
+}
+
+export const WORKOUT_TYPE = { kind: 'workout', identifier: 'HKWorkoutTypeIdentifier' } as const;
+export const ROUTE_TYPE = { kind: 'route', identifier: 'HKWorkoutRouteTypeIdentifier' } as const;
+
+const ACCESS_STATES: Record<AuthorizationStatus, AccessState> = {
+  0: 'notDetermined',
+  1: 'denied',
+  2: 'granted',
+};
+
+function listObjectTypes(iosMajorVersion: number, activityType?: ActivityType): ObjectType[] {
+  return [WORKOUT_TYPE, ROUTE_TYPE, ...listMetricTypes(iosMajorVersion, activityType)];
+}
+
+/** Returns write access. HealthKit does not report read access. */
+export function getAccessState({ wrapper }: NativeHealthKit, type: ObjectType): AccessState {
+  if (!wrapper.isHealthDataAvailable()) return 'unavailable';
+  return ACCESS_STATES[wrapper.authorizationStatusFor(type.identifier)];
+}
+
+export function assertAccess(native: NativeHealthKit, type: ObjectType): void {
+  const state = getAccessState(native, type);
+  if (state === 'granted') return;
+  const code = state === 'unavailable' ? 'unavailable' : 'accessDenied';
+  throw new HealthStoreError(code, `Access to ${type.identifier} is ${state}`);
+}
+
+async function isHistoryLimited({ wrapper }: NativeHealthKit): Promise<boolean> {
+  const earliestDates = await wrapper.getEarliestAuthorizedSampleDates([WORKOUT_TYPE.identifier]);
+  return WORKOUT_TYPE.identifier in earliestDates;
+}
+
+export async function readAccessStatus(
+  native: NativeHealthKit,
+  activityType?: ActivityType,
+): Promise<AccessStatus> {
+  const state = getAccessState(native, WORKOUT_TYPE);
+  const deniedKinds = listObjectTypes(native.iosMajorVersion, activityType)
+    .filter((type) => getAccessState(native, type) !== 'granted')
+    .map((type) => type.kind);
+  return {
+    state,
+    deniedReads: [],
+    deniedWrites: [...new Set(deniedKinds)],
+    isHistoryLimited: state === 'granted' && (await isHistoryLimited(native)),
+  };
+}
+
+/** HealthKit prompts only for the types that the user has not decided on yet. */
+export async function promptForAccess({
+  wrapper,
+  iosMajorVersion,
+}: NativeHealthKit): Promise<void> {
+  if (!wrapper.isHealthDataAvailable()) return;
+  const toShare = listObjectTypes(iosMajorVersion).map((type) => type.identifier);
+  const hasEstimates = iosMajorVersion >= ESTIMATED_EFFORT_TYPE.minIosVersion;
+  const toRead = hasEstimates ? [...toShare, ESTIMATED_EFFORT_TYPE.identifier] : toShare;
+  await wrapper.requestAuthorization({ toShare, toRead });
+}

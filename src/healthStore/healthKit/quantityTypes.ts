@@ -1,0 +1,94 @@
+import type { QuantityTypeIdentifierWriteable } from '@kingstinct/react-native-healthkit';
+import type { ActivityType } from '@/types/activity';
+import type { MetricKind } from '@/types/metric';
+import type { QuantityType } from './nativeTypes';
+
+const IDENTIFIER_PREFIX = 'HKQuantityTypeIdentifier';
+
+type TypeName<Identifier = QuantityTypeIdentifierWriteable> =
+  Identifier extends `${typeof IDENTIFIER_PREFIX}${infer Name}` ? Name : never;
+
+export interface MetricType extends QuantityType {
+  kind: MetricKind;
+  identifier: QuantityTypeIdentifierWriteable;
+  minIosVersion: number;
+  /** Undefined for a type that applies to every activity. */
+  activityTypes?: readonly ActivityType[];
+}
+
+function defineType(
+  kind: MetricKind,
+  name: TypeName,
+  unit: string,
+  minIosVersion: number,
+  activityTypes?: readonly ActivityType[],
+): MetricType {
+  return { kind, identifier: `${IDENTIFIER_PREFIX}${name}`, unit, minIosVersion, activityTypes };
+}
+
+const RUNS: ActivityType[] = ['running', 'treadmillRunning'];
+const WALKS: ActivityType[] = ['walking', 'hiking', 'snowshoeing'];
+const RIDES: ActivityType[] = ['cycling', 'indoorCycling'];
+const ROWS: ActivityType[] = ['rowing', 'indoorRowing'];
+export const SWIMS: readonly ActivityType[] = ['poolSwimming', 'openWaterSwimming'];
+
+/**
+ * Each unit is that of `METRIC_DEFINITIONS`, for both writing and reading, so the adapter converts
+ * no value. The app needs iOS 16, which stands here for any earlier version too.
+ */
+export const METRIC_TYPES: readonly MetricType[] = [
+  defineType('heartRate', 'HeartRate', 'count/min', 16),
+  defineType('energy', 'ActiveEnergyBurned', 'kcal', 16),
+  defineType('steps', 'StepCount', 'count', 16),
+  defineType('flightsClimbed', 'FlightsClimbed', 'count', 16),
+  defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, SWIMS),
+  defineType('cadence', 'CyclingCadence', 'count/min', 17, RIDES),
+  defineType('power', 'RunningPower', 'W', 16, RUNS),
+  defineType('power', 'CyclingPower', 'W', 17, RIDES),
+  defineType('speed', 'RunningSpeed', 'm/s', 16, RUNS),
+  defineType('speed', 'CyclingSpeed', 'm/s', 17, RIDES),
+  defineType('speed', 'RowingSpeed', 'm/s', 18, ROWS),
+  defineType('speed', 'PaddleSportsSpeed', 'm/s', 18, ['paddling']),
+  defineType('speed', 'CrossCountrySkiingSpeed', 'm/s', 18, ['crossCountrySkiing']),
+  defineType('strideLength', 'RunningStrideLength', 'm', 16, RUNS),
+  defineType('verticalOscillation', 'RunningVerticalOscillation', 'm', 16, RUNS),
+  defineType('groundContactTime', 'RunningGroundContactTime', 's', 16, RUNS),
+  defineType('distance', 'DistanceWalkingRunning', 'm', 16, [...RUNS, ...WALKS]),
+  defineType('distance', 'DistanceCycling', 'm', 16, RIDES),
+  defineType('distance', 'DistanceSwimming', 'm', 16, SWIMS),
+  defineType('distance', 'DistanceWheelchair', 'm', 16, ['wheelchair']),
+  defineType('distance', 'DistanceDownhillSnowSports', 'm', 16, ['skiing', 'snowboarding']),
+  defineType('distance', 'DistanceRowing', 'm', 18, ROWS),
+  defineType('distance', 'DistancePaddleSports', 'm', 18, ['paddling']),
+  defineType('distance', 'DistanceCrossCountrySkiing', 'm', 18, ['crossCountrySkiing']),
+  defineType('distance', 'DistanceSkatingSports', 'm', 18, ['skating']),
+  defineType('effortScore', 'WorkoutEffortScore', 'appleEffortScore', 18),
+];
+
+/** The score that Apple Watch estimates. It is read and never written. */
+export const ESTIMATED_EFFORT_TYPE = defineType(
+  'effortScore',
+  'EstimatedWorkoutEffortScore',
+  'appleEffortScore',
+  18,
+);
+
+/** Returns the types that `iosMajorVersion` has, for `activityType` or else for any activity. */
+export function listMetricTypes(
+  iosMajorVersion: number,
+  activityType?: ActivityType,
+): MetricType[] {
+  return METRIC_TYPES.filter(
+    ({ minIosVersion, activityTypes }) =>
+      minIosVersion <= iosMajorVersion &&
+      (!activityType || !activityTypes || activityTypes.includes(activityType)),
+  );
+}
+
+export function findMetricType(
+  iosMajorVersion: number,
+  activityType: ActivityType,
+  kind: MetricKind,
+): MetricType | undefined {
+  return listMetricTypes(iosMajorVersion, activityType).find((type) => type.kind === kind);
+}

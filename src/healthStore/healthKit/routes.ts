@@ -1,0 +1,110 @@
+import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-native-healthkit';
+import type { RoutePoint } from '@/types/route';
+import type { TimeRange, YieldControl } from '@/types/time';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import type { WorkoutProxy } from './nativeTypes';
+
+/**
+ * The wrapper converts the points of one call on the JavaScript thread and saves them as one
+ * route. Other apps may read only a workout's first route, so 13 hours at 1 Hz stay in one.
+ */
+const POINTS_PER_ROUTE = 50_000;
+
+/** Core Location's mark for an invalid accuracy, course or speed. */
+const INVALID = -1;
+
+/**
+ * A valid location needs an accuracy. This value stands for an unknown one and reads back as
+ * null. It is exact in single precision too.
+ */
+const NOMINAL_ACCURACY_M = 4.9375;
+
+function createLocation({ lat, lon, timeMs, altM, hAcc }: RoutePoint): LocationForSaving {
+  return {
+    latitude: lat,
+    longitude: lon,
+    date: new Date(timeMs),
+    altitude: altM ?? 0,
+    horizontalAccuracy: hAcc ?? NOMINAL_ACCURACY_M,
+    verticalAccuracy: altM === null ? INVALID : NOMINAL_ACCURACY_M,
+    course: INVALID,
+    speed: INVALID,
+  };
+}
+
+function createPoint(location: WorkoutRouteLocation): RoutePoint {
+  const { altitude, horizontalAccuracy, verticalAccuracy } = location;
+  // An importer that knows no accuracy can write 0 beside a real altitude.
+  const hasAltitude = verticalAccuracy > 0 || (verticalAccuracy === 0 && altitude !== 0);
+  const hasAccuracy = horizontalAccuracy > 0 && horizontalAccuracy !== NOMINAL_ACCURACY_M;
+  return {
+    lat: location.latitude,
+    lon: location.longitude,
+    timeMs: location.date.getTime(),
+    altM: hasAltitude ? altitude : null,
+    hAcc: hasAccuracy ? horizontalAccuracy : null,
+  };
+}
+
+function isValidLocation(location: WorkoutRouteLocation): boolean {
+  return location.horizontalAccuracy >= 0;
+}
+
+/** Returns the points of all routes of a workout, sorted by time. */
+async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Promise<RoutePoint[]> {
+  const routes = (await proxy.getWorkoutRoutes())
+    .map((route) => route.locations)
+    .filter((locations) => locations.length > 0)
+    .sort((first, second) => first[0].date.getTime() - second[0].date.getTime());
+
+  const points: RoutePoint[] = [];
+  let isSorted = true;
+  for (const locations of routes) {
+    // When every location is marked invalid, the source app did not know the accuracy.
+    const reportsValidity = locations.some(isValidLocation);
+    const addPoint = (location: WorkoutRouteLocation): void => {
+      if (reportsValidity && !isValidLocation(location)) return;
+      const point = createPoint(location);
+      if (points.length > 0 && point.timeMs < points[points.length - 1].timeMs) isSorted = false;
+      points.push(point);
+    };
+    await forEachInBatches(locations, addPoint, yieldControl);
+  }
+  // Sorting cannot yield, and only routes that overlap need it.
+  return isSorted ? points : points.sort((first, second) => first.timeMs - second.timeMs);
+}
+
+export async function readRoute(
+  proxy: WorkoutProxy,
+  { startMs, endMs }: TimeRange,
+  yieldControl: YieldControl,
+): Promise<RoutePoint[]> {
+  const points = await readPoints(proxy, yieldControl);
+  const route: RoutePoint[] = [];
+  const addPoint = (point: RoutePoint): void => {
+    const { lat, lon, timeMs } = point;
+    const previous = route.at(-1);
+    const isRepeat = previous?.timeMs === timeMs && previous.lat === lat && previous.lon === lon;
+    if (!isRepeat && timeMs >= startMs && timeMs <= endMs) route.push(point);
+  };
+  await forEachInBatches(points, addPoint, yieldControl);
+  if (route.length === 0 && points.length > 0) {
+    throw new HealthStoreError(
+      'failed',
+      `All ${points.length} route points are outside the workout`,
+    );
+  }
+  return route;
+}
+
+export async function saveRoute(
+  proxy: WorkoutProxy,
+  route: readonly RoutePoint[],
+  yieldControl: YieldControl,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < route.length; startIndex += POINTS_PER_ROUTE) {
+    const points = route.slice(startIndex, startIndex + POINTS_PER_ROUTE);
+    await proxy.saveWorkoutRoute(await mapInBatches(points, createLocation, yieldControl));
+  }
+}

@@ -1,0 +1,47 @@
+import { HealthKitStore } from '@/healthStore/healthKit/HealthKitStore';
+import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { GARMIN_SOURCE } from '../../builders/workouts';
+import type { StoreHarness } from '../storeHarness';
+import { createFakeExtras } from './fakeExtras';
+import { FakeHealthKit } from './FakeHealthKit';
+import { createFakeWrapper } from './fakeWrapper';
+
+const FOREIGN_SOURCE = {
+  name: GARMIN_SOURCE.sourceName,
+  bundleIdentifier: GARMIN_SOURCE.sourceBundleId,
+};
+
+function createStoreOnFake(healthKit: FakeHealthKit): HealthKitStore {
+  const native = {
+    wrapper: createFakeWrapper(healthKit),
+    extras: createFakeExtras(healthKit),
+    iosMajorVersion: healthKit.iosMajorVersion,
+  };
+  return new HealthKitStore(native, skipYield);
+}
+
+/** Writes to a second fake, so that the permissions and interceptor of `healthKit` do not apply. */
+async function seedForeignWorkout(healthKit: FakeHealthKit, content: WorkoutContent) {
+  const staging = new FakeHealthKit();
+  staging.iosMajorVersion = healthKit.iosMajorVersion;
+  const id = await writeWorkoutContent(createStoreOnFake(staging), 'foreign-id', content);
+  const source = FOREIGN_SOURCE;
+  for (const workout of staging.workouts) healthKit.workouts.add({ ...workout, source });
+  for (const sample of staging.samples) healthKit.samples.add({ ...sample, source });
+  for (const route of staging.routes) healthKit.routes.add({ ...route, source });
+  return id;
+}
+
+export function createHealthKitHarness(healthKit = new FakeHealthKit()): StoreHarness {
+  const { workouts, samples, routes } = healthKit;
+  return {
+    createStore: () => createStoreOnFake(healthKit),
+    seedForeignWorkout: (content) => seedForeignWorkout(healthKit, content),
+    setCallInterceptor: (interceptor) => {
+      healthKit.interceptor = interceptor;
+    },
+    countNativeObjects: () => workouts.size + samples.size + routes.size,
+  };
+}

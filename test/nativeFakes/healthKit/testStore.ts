@@ -1,0 +1,23 @@
+import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { FakeHealthKit } from './FakeHealthKit';
+import { createHealthKitHarness } from './harness';
+
+/** Returns an adapter with its fake in `initialState`, for tests that are specific to HealthKit. */
+export function createTestStore(initialState: Partial<FakeHealthKit> = {}) {
+  const healthKit = Object.assign(new FakeHealthKit(), initialState);
+  const harness = createHealthKitHarness(healthKit);
+  const store = harness.createStore();
+  const readRecord = (id: string) => readWorkoutRecord(store, id, skipYield);
+  const writeContent = (content: WorkoutContent) => writeWorkoutContent(store, 'save-1', content);
+
+  /** Resolves the native workout that a patch of `id` writes. */
+  const copyWorkout = async (id: string, changes: Partial<WorkoutContent> = {}) => {
+    const { content } = await readRecord(id);
+    return healthKit.getWorkout(await writeContent({ ...content, ...changes }));
+  };
+
+  return { healthKit, harness, store, readRecord, writeContent, copyWorkout };
+}
