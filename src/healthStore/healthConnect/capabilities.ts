@@ -1,35 +1,19 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { ActivityType } from '@/types/activity';
-import type { MetricStorage, StoreCapabilities } from '@/types/healthStore';
-import type { MetricKind } from '@/types/metric';
+import type { StoreCapabilities } from '@/types/healthStore';
+import { ACTIVITY_FALLBACKS } from './exerciseTypes';
+import { getRecordTypes } from './recordTypes';
 
-const UNSUPPORTED_KINDS: readonly MetricKind[] = [
-  'strideLength',
-  'verticalOscillation',
-  'groundContactTime',
-  'swimStrokes',
-  'effortScore',
-];
-
-function getMetricStorage(activityType: ActivityType, kind: MetricKind): MetricStorage | null {
-  if (kind === 'cadence' && ACTIVITY_DEFINITIONS[activityType].cadenceBasis === 'strokes')
-    return null;
-  return UNSUPPORTED_KINDS.includes(kind) ? null : 'samples';
-}
+const ANDROID_14_API_LEVEL = 34;
 
 export function createHealthConnectCapabilities(apiLevel: number): StoreCapabilities {
   return {
     platform: 'healthConnect',
-    getMetricStorage,
-    activityFallbacks: {
-      crossCountrySkiing: 'skiing',
-      coreTraining: 'functionalTraining',
-      kickboxing: 'martialArts',
-      jumpRope: 'other',
-      pickleball: 'other',
-    },
+    getMetricStorage: (activityType, kind) =>
+      getRecordTypes(kind, activityType).length > 0 ? 'samples' : null,
+    activityFallbacks: ACTIVITY_FALLBACKS,
     integerKinds: ['heartRate', 'steps'],
-    maxRoutePointCount: apiLevel >= 34 ? 15_000 : 5_000,
+    // The route is part of the session record, which is limited to 1 MB. Before Android 14 a point
+    // takes about three times as many bytes.
+    maxRoutePointCount: apiLevel >= ANDROID_14_API_LEVEL ? 15_000 : 5_000,
     isRouteEndExclusive: true,
     hasZoneNames: false,
     hasSeriesIntervals: false,

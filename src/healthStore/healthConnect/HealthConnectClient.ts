@@ -1,0 +1,134 @@
+import type { TimeRange } from '@/types/time';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import { toIsoRange } from './conversions';
+import {
+  SDK_STATUS,
+  type HealthConnectLibrary,
+  type LocationResult,
+  type ReadOptions,
+  type RecordInput,
+  type RecordType,
+  type ResultOf,
+  type SessionResult,
+} from './library';
+import { callNative, isMissingRecordError, isRemoteError, isRouteRefusal } from './nativeErrors';
+import { GrantedPermissions, REQUESTED_PERMISSIONS } from './permissions';
+
+/** Health Connect loads the route of each session in a page, even when no point is returned. */
+const SESSION_PAGE_SIZE = 50;
+/** A page is converted on the JavaScript thread in one step, so it is below the 5,000 maximum. */
+const SAMPLE_PAGE_SIZE = 2000;
+const DELETE_BATCH_SIZE = 1000;
+
+export const UNBOUNDED_RANGE: TimeRange = { startMs: 0, endMs: Date.UTC(9999, 0) };
+
+interface RecordPage<Type extends RecordType> {
+  records: ResultOf<Type>[];
+  isLast: boolean;
+}
+
+/** Makes the library calls. It initializes, pages, and rejects only with a `HealthStoreError`. */
+export class HealthConnectClient {
+  private readonly library: HealthConnectLibrary;
+  private readonly waitUntilForeground: () => Promise<void>;
+  private isInitialized = false;
+  private lastRouteRequest: Promise<unknown> = Promise.resolve();
+
+  constructor(library: HealthConnectLibrary, waitUntilForeground: () => Promise<void>) {
+    this.library = library;
+    this.waitUntilForeground = waitUntilForeground;
+  }
+
+  /** Resolves the `SDK_STATUS`, and initializes the library once Health Connect is available. */
+  async checkAvailability(): Promise<number> {
+    const status = await callNative(() => this.library.getSdkStatus());
+    const isAvailable = status === SDK_STATUS.available;
+    if (isAvailable && !this.isInitialized) await callNative(() => this.library.initialize());
+    this.isInitialized = isAvailable;
+    return status;
+  }
+
+  /** Every operation starts with this call, so it also rejects when the store is unavailable. */
+  async getPermissions(): Promise<GrantedPermissions> {
+    if (!this.isInitialized && (await this.checkAvailability()) !== SDK_STATUS.available) {
+      throw new HealthStoreError('unavailable', 'Health Connect is missing or outdated');
+    }
+    return new GrantedPermissions(await callNative(() => this.library.getGrantedPermissions()));
+  }
+
+  async requestPermissions(): Promise<void> {
+    await callNative(() => this.library.requestPermission(REQUESTED_PERMISSIONS));
+  }
+
+  /** Resolves null when the athlete refuses. */
+  requestRoute(sessionId: string): Promise<LocationResult[] | null> {
+    // The Kotlin passes every dialog result through one channel, so concurrent requests could
+    // receive each other's route.
+    const request = this.lastRouteRequest
+      .then(() => callNative(() => this.library.requestExerciseRoute(sessionId)))
+      .catch((error) => (isRouteRefusal(error) ? null : Promise.reject(error)));
+    this.lastRouteRequest = request.catch(() => undefined);
+    return request;
+  }
+
+  /** Resolves null only when the session is known to be absent. */
+  async findSession(id: string): Promise<SessionResult | null> {
+    try {
+      return await this.runRead(() => this.library.readRecord('ExerciseSession', id));
+    } catch (error) {
+      if (isMissingRecordError(error)) return null;
+      // Before Android 14, a missing id and a broken connection reject with the same code.
+      if (isRemoteError(error) && !(await this.isSessionListed(id))) return null;
+      throw error;
+    }
+  }
+
+  /** Yields the records that start in `range`, newest first. `range.endMs` is exclusive. */
+  async *readPages<Type extends RecordType>(
+    recordType: Type,
+    range: TimeRange,
+    dataOrigin?: string,
+  ): AsyncGenerator<RecordPage<Type>> {
+    let options: ReadOptions = {
+      timeRangeFilter: { operator: 'between', ...toIsoRange(range) },
+      dataOriginFilter: dataOrigin ? [dataOrigin] : [],
+      ascendingOrder: false,
+      pageSize: recordType === 'ExerciseSession' ? SESSION_PAGE_SIZE : SAMPLE_PAGE_SIZE,
+      includeRoutePoints: false,
+    };
+    while (true) {
+      const { records, pageToken } = await this.runRead(() =>
+        this.library.readRecords(recordType, options),
+      );
+      // The last token is null, or an empty string before Android 14.
+      yield { records, isLast: !pageToken };
+      if (!pageToken) return;
+      options = { ...options, pageToken };
+    }
+  }
+
+  insertRecords(records: RecordInput[]): Promise<string[]> {
+    return callNative(() => this.library.insertRecords(records));
+  }
+
+  /** Every id must exist: before Android 14, a missing one fails the call. */
+  async deleteRecords(recordType: RecordType, ids: readonly string[]): Promise<void> {
+    for (let index = 0; index < ids.length; index += DELETE_BATCH_SIZE) {
+      const batch = ids.slice(index, index + DELETE_BATCH_SIZE);
+      await callNative(() => this.library.deleteRecordsByUuids(recordType, batch, []));
+    }
+  }
+
+  private async isSessionListed(id: string): Promise<boolean> {
+    for await (const { records } of this.readPages('ExerciseSession', UNBOUNDED_RANGE)) {
+      if (records.some((record) => record.metadata.id === id)) return true;
+    }
+    return false;
+  }
+
+  /** In the background, a read is refused or omits the records of other apps. */
+  private async runRead<Result>(runCall: () => Promise<Result>): Promise<Result> {
+    await this.waitUntilForeground();
+    return callNative(runCall);
+  }
+}

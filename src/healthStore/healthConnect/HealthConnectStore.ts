@@ -1,0 +1,166 @@
+import type { ActivityType } from '@/types/activity';
+import type {
+  AccessState,
+  AccessStatus,
+  HealthStore,
+  StoreCapabilities,
+  StoredWorkout,
+  WorkoutQuery,
+} from '@/types/healthStore';
+import type { MetricSeries, SampledMetricKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { WorkoutAttributes, WorkoutSummary } from '@/types/workout';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import type { AdapterContext } from './adapterContext';
+import { createHealthConnectCapabilities } from './capabilities';
+import { deleteWorkout } from './deleteWorkout';
+import { HealthConnectClient } from './HealthConnectClient';
+import { SDK_STATUS, type HealthConnectLibrary, type LocationResult } from './library';
+import type { GrantedPermissions } from './permissions';
+import { WorkoutLister } from './WorkoutLister';
+import { WorkoutReader } from './WorkoutReader';
+import { WorkoutWriter } from './WorkoutWriter';
+
+/** A reader holds its route. This many let a screen read a few workouts concurrently. */
+const MAX_READER_COUNT = 4;
+
+interface HealthConnectStoreOptions extends Omit<AdapterContext, 'client'> {
+  library: HealthConnectLibrary;
+  apiLevel: number;
+  /** Resolves once the app is in the foreground. */
+  waitUntilForeground: () => Promise<void>;
+}
+
+export class HealthConnectStore implements HealthStore {
+  readonly capabilities: StoreCapabilities;
+  readonly ownSourceId: string;
+  private readonly context: AdapterContext;
+  private readonly lister: WorkoutLister;
+  private readonly readersById = new Map<string, WorkoutReader>();
+  private readonly writersById = new Map<string, WorkoutWriter>();
+  /** Consent covers one read, so the route is kept for a later edit or export. */
+  private readonly consentedRoutesById = new Map<string, LocationResult[]>();
+  private hasRequestedAccess = false;
+
+  constructor({ library, apiLevel, waitUntilForeground, ...options }: HealthConnectStoreOptions) {
+    this.capabilities = createHealthConnectCapabilities(apiLevel);
+    this.ownSourceId = options.packageName;
+    this.context = { ...options, client: new HealthConnectClient(library, waitUntilForeground) };
+    this.lister = new WorkoutLister(this.context);
+  }
+
+  async getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {
+    const sdkStatus = await this.context.client.checkAvailability();
+    if (sdkStatus !== SDK_STATUS.available) {
+      const state = sdkStatus === SDK_STATUS.updateRequired ? 'updateRequired' : 'unavailable';
+      return { state, deniedReads: [], deniedWrites: [], isHistoryLimited: false };
+    }
+    const permissions = await this.context.client.getPermissions();
+    return {
+      state: this.getAccessState(permissions),
+      ...permissions.getDeniedParts(activityType),
+      isHistoryLimited: permissions.isHistoryLimited,
+    };
+  }
+
+  async requestAccess(): Promise<AccessStatus> {
+    if ((await this.context.client.checkAvailability()) === SDK_STATUS.available) {
+      await this.context.client.requestPermissions();
+      this.hasRequestedAccess = true;
+    }
+    return this.getAccessStatus();
+  }
+
+  async requestRouteConsent(id: string): Promise<boolean> {
+    if (!(await this.getReader(id)).needsRouteConsent) return true;
+    const route = await this.context.client.requestRoute(id);
+    if (!route) return false;
+    this.consentedRoutesById.set(id, route);
+    this.readersById.delete(id);
+    return true;
+  }
+
+  listWorkouts(query: WorkoutQuery): Promise<WorkoutSummary[]> {
+    return this.lister.listWorkouts(query);
+  }
+
+  /** Always queries the store. `getSeries` and `getRoute` reuse its session and permissions. */
+  async getWorkout(id: string): Promise<StoredWorkout | null> {
+    const reader = await this.loadReader(id);
+    return reader && reader.getWorkout();
+  }
+
+  async getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null> {
+    return (await this.getReader(id)).getSeries(kind);
+  }
+
+  async getRoute(id: string): Promise<readonly RoutePoint[]> {
+    return (await this.getReader(id)).getRoute();
+  }
+
+  async writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string> {
+    const permissions = await this.context.client.getPermissions();
+    const writer = new WorkoutWriter(this.context, permissions, saveId, attributes);
+    const id = await writer.writeSession();
+    this.writersById.set(id, writer);
+    return id;
+  }
+
+  async writeSamples(id: string, series: MetricSeries): Promise<void> {
+    await this.getWriter(id).writeSamples(series);
+    this.readersById.delete(id);
+  }
+
+  async writeRoute(id: string, route: readonly RoutePoint[]): Promise<string> {
+    const writer = this.getWriter(id);
+    const newId = await writer.writeRoute(route);
+    this.evictWorkout(id);
+    this.writersById.set(newId, writer);
+    return newId;
+  }
+
+  deleteWorkout(id: string): Promise<void> {
+    return deleteWorkout(this.context, id).finally(() => this.evictWorkout(id));
+  }
+
+  private getAccessState(permissions: GrantedPermissions): AccessState {
+    if (permissions.hasAccess('read', 'ExerciseSession')) return 'granted';
+    // Health Connect reports a refused permission and one that was never requested alike.
+    return permissions.isEmpty && !this.hasRequestedAccess ? 'notDetermined' : 'denied';
+  }
+
+  private async loadReader(id: string): Promise<WorkoutReader | null> {
+    this.readersById.delete(id);
+    const permissions = await this.context.client.getPermissions();
+    permissions.requireAccess('read', 'ExerciseSession');
+    const session = await this.context.client.findSession(id);
+    if (!session) return null;
+
+    const route = this.consentedRoutesById.get(id);
+    if (route && session.exerciseRoute.type === 'CONSENT_REQUIRED') {
+      session.exerciseRoute = { type: 'DATA', route };
+    }
+    const reader = new WorkoutReader(this.context, session, permissions);
+    this.readersById.set(id, reader);
+    const [oldestId] = this.readersById.keys();
+    if (this.readersById.size > MAX_READER_COUNT) this.readersById.delete(oldestId);
+    return reader;
+  }
+
+  private async getReader(id: string): Promise<WorkoutReader> {
+    const reader = this.readersById.get(id) ?? (await this.loadReader(id));
+    if (!reader) throw new HealthStoreError('notFound', `No workout has id ${id}`);
+    return reader;
+  }
+
+  private getWriter(id: string): WorkoutWriter {
+    const writer = this.writersById.get(id);
+    if (!writer) throw new HealthStoreError('notFound', `writeWorkout did not resolve id ${id}`);
+    return writer;
+  }
+
+  private evictWorkout(id: string): void {
+    this.readersById.delete(id);
+    this.writersById.delete(id);
+  }
+}

@@ -1,0 +1,109 @@
+import type { StoredWorkout } from '@/types/healthStore';
+import type { MetricSeries, SampledMetricKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { UnreadableParts, WorkoutSummary } from '@/types/workout';
+import { HealthStoreError } from '@/utils/healthStoreError';
+import { getUnreadableReason } from '@/utils/readWorkoutRecord';
+import type { AdapterContext } from './adapterContext';
+import type { SampleRecordType, SessionResult } from './library';
+import type { GrantedPermissions } from './permissions';
+import { getRecordTypes, RECORD_FORMATS } from './recordTypes';
+import { parseRoute } from './routeMapping';
+import { parseSamplePage, type StoredSample } from './sampleMapping';
+import { getSearchRange, selectSeries } from './sampleSelection';
+import {
+  getUncopyableSegmentLabels,
+  parseAttributes,
+  parseSummary,
+  type SessionPassthrough,
+} from './sessionMapping';
+
+interface EnergySeries {
+  active: MetricSeries | null;
+  total: MetricSeries | null;
+}
+
+/** Reads the parts of one workout, with one session read and one permission query for them all. */
+export class WorkoutReader {
+  readonly summary: WorkoutSummary;
+  private readonly context: AdapterContext;
+  private readonly session: SessionResult;
+  private readonly permissions: GrantedPermissions;
+  private energyRead?: Promise<EnergySeries>;
+
+  constructor(context: AdapterContext, session: SessionResult, permissions: GrantedPermissions) {
+    this.summary = parseSummary(session, context.packageName);
+    this.context = context;
+    this.session = session;
+    this.permissions = permissions;
+  }
+
+  get needsRouteConsent(): boolean {
+    return this.session.exerciseRoute.type === 'CONSENT_REQUIRED';
+  }
+
+  async getWorkout(): Promise<StoredWorkout> {
+    const { summary, session } = this;
+    const unreadableParts: UnreadableParts = {};
+    const { active, total } = await this.getEnergy().catch((error): EnergySeries => {
+      unreadableParts.energy = getUnreadableReason(error);
+      return { active: null, total: null };
+    });
+
+    const attributes = parseAttributes(session);
+    const passthrough: SessionPassthrough = { ...attributes.passthrough };
+    if (total && !active) passthrough.isTotalEnergy = true;
+
+    const uncopyableLabels = getUncopyableSegmentLabels(session);
+    if (total && active) uncopyableLabels.push('resting calories');
+    if (session.exerciseRoute.route.some((location) => location.verticalAccuracy?.inMeters)) {
+      uncopyableLabels.push('altitude accuracy');
+    }
+    return {
+      summary,
+      attributes: { ...attributes, passthrough },
+      unreadableParts,
+      uncopyableLabels,
+    };
+  }
+
+  async getSeries(kind: SampledMetricKind): Promise<MetricSeries | null> {
+    if (kind === 'energy') {
+      const { active, total } = await this.getEnergy();
+      return active ?? total;
+    }
+    const recordType = getRecordTypes(kind, this.summary.activityType).at(0);
+    return recordType ? this.readSeries(recordType) : null;
+  }
+
+  async getRoute(): Promise<RoutePoint[]> {
+    if (this.needsRouteConsent) {
+      throw new HealthStoreError('consentRequired', `Route of ${this.summary.id} needs consent`);
+    }
+    return parseRoute(this.session.exerciseRoute.route, this.summary, this.context.yieldControl);
+  }
+
+  /** One read serves `getWorkout` and `getSeries`, so `isTotalEnergy` always fits the samples. */
+  private getEnergy(): Promise<EnergySeries> {
+    this.energyRead ??= this.readEnergy();
+    return this.energyRead;
+  }
+
+  private async readEnergy(): Promise<EnergySeries> {
+    const active = await this.readSeries('ActiveCaloriesBurned');
+    const canSkipTotal = active && !this.permissions.hasAccess('read', 'TotalCaloriesBurned');
+    return { active, total: canSkipTotal ? null : await this.readSeries('TotalCaloriesBurned') };
+  }
+
+  private async readSeries(recordType: SampleRecordType): Promise<MetricSeries | null> {
+    this.permissions.requireAccess('read', recordType);
+    const { client, yieldControl } = this.context;
+    const { kind } = RECORD_FORMATS[recordType];
+    const range = getSearchRange(this.summary, kind);
+    let samples: StoredSample[] = [];
+    for await (const page of client.readPages(recordType, range, this.summary.sourceBundleId)) {
+      samples = (await parseSamplePage(recordType, page.records, yieldControl)).concat(samples);
+    }
+    return selectSeries(samples, this.summary, kind, yieldControl);
+  }
+}

@@ -1,0 +1,52 @@
+import { HealthStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+
+// The wrapper derives `code` from the Java exception class, and one class has several causes. Only
+// the message identifies a spent quota, an oversized record, a missing record or a refused route.
+
+const STORE_CODES_BY_NATIVE_CODE: Record<string, HealthStoreErrorCode> = {
+  PERMISSION_ERROR: 'accessDenied',
+  SDK_VERSION_ERROR: 'unavailable',
+};
+
+function getMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+function getNativeCode(error: unknown): string {
+  if (error instanceof HealthStoreError) return getNativeCode(error.cause);
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+/** Runs one library call, which can also throw synchronously, and rejects with a store error. */
+export async function callNative<Result>(runCall: () => Promise<Result>): Promise<Result> {
+  try {
+    return await runCall();
+  } catch (cause) {
+    const message = getMessage(cause);
+    const code = /quota/i.test(message)
+      ? 'quotaExceeded'
+      : (STORE_CODES_BY_NATIVE_CODE[getNativeCode(cause)] ?? 'failed');
+    throw new HealthStoreError(code, message, { cause });
+  }
+}
+
+export function isSizeLimitError(error: unknown): boolean {
+  return /size|too ?large|too big/i.test(getMessage(error));
+}
+
+export function isRouteRefusal(error: unknown): boolean {
+  return /exercise route denied/i.test(getMessage(error));
+}
+
+export function isMissingRecordError(error: unknown): boolean {
+  return isRemoteError(error) && /no records/i.test(getMessage(error));
+}
+
+export function isRemoteError(error: unknown): boolean {
+  return getNativeCode(error) === 'UNDERLYING_ERROR';
+}
+
+/** A read fails this way, on every attempt, when its page holds another app's invalid record. */
+export function isValidationError(error: unknown): boolean {
+  return getNativeCode(error) === 'ARGUMENT_VALIDATION_ERROR';
+}

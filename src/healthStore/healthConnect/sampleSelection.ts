@@ -1,0 +1,111 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import type { MetricSeries, SampledMetricKind } from '@/types/metric';
+import type { TimeRange, YieldControl } from '@/types/time';
+import type { WorkoutSummary } from '@/types/workout';
+import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { getOverlapMs } from '@/utils/timeline';
+import { isSeriesKind, type StoredSample } from './sampleMapping';
+
+/** The longest interval in which all-day trackers log distance, steps and energy. */
+const MAX_TRACKER_INTERVAL_MS = 15 * millisecondsInMinute;
+
+/** Returns the range in which a record of `workout` can start. Its `endMs` is exclusive. */
+export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind): TimeRange {
+  const { startMs, endMs, saveId } = workout;
+  if (saveId !== null) return { startMs, endMs: endMs + 1 };
+  const lookbackMs = isSeriesKind(kind)
+    ? millisecondsInDay
+    : Math.max(MAX_TRACKER_INTERVAL_MS, endMs - startMs);
+  return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
+}
+
+function compareStarts(first: TimeRange, second: TimeRange): number {
+  return first.startMs - second.startMs;
+}
+
+async function selectForeignInstants(
+  candidates: readonly StoredSample[],
+  workout: TimeRange,
+  yieldControl: YieldControl,
+): Promise<StoredSample[]> {
+  const isInside = ({ startMs }: StoredSample): boolean =>
+    startMs >= workout.startMs && startMs <= workout.endMs;
+  const samples = (await filterInBatches(candidates, isInside, yieldControl)).sort(compareStarts);
+  const isFirstAtItsTime = ({ startMs }: StoredSample, index: number): boolean =>
+    index === 0 || startMs > samples[index - 1].startMs;
+  return filterInBatches(samples, isFirstAtItsTime, yieldControl);
+}
+
+/** A long interval that lies mostly outside the workout, such as a daily total, is not its data. */
+function isWorkoutInterval(sample: TimeRange, workout: TimeRange): boolean {
+  const durationMs = sample.endMs - sample.startMs;
+  const overlapMs = getOverlapMs(sample, workout);
+  return overlapMs > 0 && (durationMs <= MAX_TRACKER_INTERVAL_MS || overlapMs >= durationMs / 2);
+}
+
+/**
+ * Counts each instant of the workout once, and prorates an interval that is clipped. An app that
+ * logs both a workout total and all-day intervals would otherwise have its amount doubled.
+ */
+async function selectForeignIntervals(
+  candidates: readonly StoredSample[],
+  workout: TimeRange,
+  kind: SampledMetricKind,
+  yieldControl: YieldControl,
+): Promise<StoredSample[]> {
+  const isIncluded = (sample: StoredSample): boolean => isWorkoutInterval(sample, workout);
+  const getClippedStartMs = ({ startMs }: TimeRange): number => Math.max(startMs, workout.startMs);
+  const intervals = await filterInBatches(candidates, isIncluded, yieldControl);
+  intervals.sort(
+    (first, second) =>
+      getClippedStartMs(first) - getClippedStartMs(second) || second.endMs - first.endMs,
+  );
+
+  const samples: StoredSample[] = [];
+  const addUncountedPart = (interval: StoredSample): void => {
+    const startMs = Math.max(interval.startMs, samples.at(-1)?.endMs ?? workout.startMs);
+    const endMs = Math.min(interval.endMs, workout.endMs);
+    if (endMs <= startMs) return;
+    const share = interval.value * ((endMs - startMs) / (interval.endMs - interval.startMs));
+    // A step count is a positive integer, and the copy of this sample must be storable.
+    const value = kind === 'steps' ? Math.round(share) : share;
+    if (kind !== 'steps' || value > 0) samples.push({ ...interval, startMs, endMs, value });
+  };
+  await forEachInBatches(intervals, addUncountedPart, yieldControl);
+  return samples;
+}
+
+async function selectSamples(
+  candidates: readonly StoredSample[],
+  workout: WorkoutSummary,
+  kind: SampledMetricKind,
+  yieldControl: YieldControl,
+): Promise<StoredSample[]> {
+  if (workout.saveId !== null) {
+    const hasSaveId = (sample: StoredSample): boolean => sample.saveId === workout.saveId;
+    return (await filterInBatches(candidates, hasSaveId, yieldControl)).sort(compareStarts);
+  }
+  return isSeriesKind(kind)
+    ? selectForeignInstants(candidates, workout, yieldControl)
+    : selectForeignIntervals(candidates, workout, kind, yieldControl);
+}
+
+/**
+ * Returns the series of `workout` among `candidates`, which must come from its source app. This
+ * app's samples are matched by save id, and another app's by time.
+ */
+export async function selectSeries(
+  candidates: readonly StoredSample[],
+  workout: WorkoutSummary,
+  kind: SampledMetricKind,
+  yieldControl: YieldControl,
+): Promise<MetricSeries | null> {
+  const selected = await selectSamples(candidates, workout, kind, yieldControl);
+  if (selected.length === 0) return null;
+  const samples = await mapInBatches(
+    selected,
+    ({ startMs, endMs, value }) => ({ startMs, endMs, value }),
+    yieldControl,
+  );
+  return { kind, samples, isManual: selected.every((sample) => sample.isManual) };
+}
