@@ -92,6 +92,17 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     return id;
   }
 
+  /** Counts every workout, sample and route. */
+  countObjects(): number {
+    let objectCount = this.entriesById.size;
+    for (const id of this.entriesById.keys()) {
+      const { series, route } = this.getRecording(id);
+      if (route.length > 0) objectCount += 1;
+      for (const { samples } of Object.values(series)) objectCount += samples.length;
+    }
+    return objectCount;
+  }
+
   async getAccessStatus(): Promise<AccessStatus> {
     await this.applyFaults('getAccessStatus');
     return this.accessStatus;

@@ -1,0 +1,16 @@
+import type { HealthStore } from '@/types/healthStore';
+import type { WorkoutRecord } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
+import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
+
+/** Before Android 14, Health Connect is a separate app with its own limits and errors. */
+export const CONTRACT_HARNESSES: typeof STORE_HARNESSES = [
+  ...STORE_HARNESSES,
+  ['HealthConnectStore on Android 13', () => createHealthConnectHarness(33)],
+];
+
+export function readRecord(store: HealthStore, id: string): Promise<WorkoutRecord> {
+  return readWorkoutRecord(store, id, skipYield);
+}

@@ -1,0 +1,42 @@
+import { HealthConnectStore } from '@/healthStore/healthConnect/HealthConnectStore';
+import { skipYield } from '@/utils/batches';
+import { saveContent } from '../saveContent';
+import type { StoreHarness } from '../storeHarness';
+import { FakeHealthConnect } from './FakeHealthConnect';
+import { FakeRecordDatabase } from './FakeRecordDatabase';
+
+export const FOREIGN_PACKAGE_NAME = 'com.garmin.android.apps.connectmobile';
+
+interface HealthConnectHarness extends StoreHarness {
+  library: FakeHealthConnect;
+}
+
+export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness {
+  const database = new FakeRecordDatabase(apiLevel);
+  const ownLibrary = new FakeHealthConnect('app.lapwright', database);
+  const foreignLibrary = new FakeHealthConnect(FOREIGN_PACKAGE_NAME, database);
+
+  const createStore = (library: FakeHealthConnect): HealthConnectStore =>
+    new HealthConnectStore({
+      library,
+      apiLevel,
+      packageName: library.packageName,
+      // The athlete returns to the app as soon as the adapter waits.
+      waitUntilForeground: async () => {
+        library.isInForeground = true;
+      },
+      getNowMs: Date.now,
+      yieldControl: skipYield,
+    });
+
+  return {
+    library: ownLibrary,
+    createStore: () => createStore(ownLibrary),
+    seedForeignWorkout: async (content) =>
+      (await saveContent(createStore(foreignLibrary), content)).id,
+    setCallInterceptor: (interceptor) => {
+      ownLibrary.callInterceptor = interceptor;
+    },
+    countNativeObjects: () => database.getRecords().length,
+  };
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeForStore } from '@/saveJob/normalizeForStore';
+import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
+import type { HealthStore } from '@/types/healthStore';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+
+interface SavedContent {
+  id: string;
+  saveId: string;
+  /** The content after the store's limits were applied, which a read must return. */
+  written: WorkoutContent;
+}
+
+/** Writes a workout through the store's own methods, without a save job around them. */
+export async function saveContent(
+  store: HealthStore,
+  content: WorkoutContent,
+): Promise<SavedContent> {
+  const { content: written } = await normalizeForStore(content, store.capabilities, skipYield);
+  const saveId = randomUUID();
+  return { id: await writeWorkoutContent(store, saveId, written), saveId, written };
+}

@@ -1,0 +1,9 @@
+import { createHealthConnectHarness } from './healthConnect/harness';
+import { createInMemoryHarness } from './inMemoryHarness';
+import type { StoreHarness } from './storeHarness';
+
+/** The rows of a `describe.each` that runs on every store. */
+export const STORE_HARNESSES: [storeName: string, createHarness: () => StoreHarness][] = [
+  ['InMemoryHealthStore', createInMemoryHarness],
+  ['HealthConnectStore', createHealthConnectHarness],
+];
