@@ -1,12 +1,85 @@
-import type React from 'react';
+import React from 'react';
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import { useStartSaveJob } from '@/hooks/useStartSaveJob';
+import { useStoreTexts } from '@/hooks/useStoreTexts';
+import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
+import { listUncopiedNames } from '@/saveJob/copyGaps';
+import { isOwnWorkout } from '@/saveJob/ownWorkouts';
+import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { WorkoutSummary } from '@/types/workout';
+import { formatCalendarDate, formatClockTime } from '@/utils/dateFormat';
+import { describeStoreError } from '@/utils/healthStoreError';
+import { formatWordList } from '@/utils/textFormat';
+import Dialog from './common/Dialog';
+import Notice from './common/Notice';
 
 interface DeleteWorkoutDialogProps {
   summary: WorkoutSummary;
   onClose: () => void;
 }
 
+/** Reads the whole workout first, to say what its snapshot would lack. */
+const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose }) => {
+  const { platform } = useServices().healthStore.capabilities;
+  const { storeName } = useStoreTexts();
+  const startSaveJob = useStartSaveJob();
+  const { record, errorCode, reloadRecord } = useWorkoutRecord(summary.id);
+  const uncopiedNames = record ? listUncopiedNames([record]) : [];
+
+  const handleDelete = (): void => {
+    if (record) startSaveJob({ action: 'delete', outputs: [], originals: [record] });
+    onClose();
+  };
+  const deleteAction = {
+    label: 'Delete',
+    variant: 'destructive',
+    isBusy: !record,
+    onPress: handleDelete,
+  } as const;
+
+  return (
+    <Dialog
+      title={`Delete this ${ACTIVITY_DEFINITIONS[summary.activityType].noun}?`}
+      message={`It will be removed from ${storeName}. You can restore it from Settings for ${RESTORE_DAY_COUNT} days.`}
+      actions={[errorCode ? { label: 'Retry', onPress: reloadRecord } : deleteAction]}
+      onDismiss={onClose}
+    >
+      {errorCode && <Notice tone="error" message={describeStoreError(errorCode, platform)} />}
+      {uncopiedNames.length > 0 && (
+        <Notice message={`Restoring won’t bring back: ${formatWordList(uncopiedNames)}.`} />
+      )}
+    </Dialog>
+  );
+};
+
+const ForeignWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose }) => {
+  const { sourceName, startMs, timeZone } = summary;
+  const { removalSentence, openStoreLabel } = useStoreTexts();
+  const format = useDisplayFormat();
+  const openLink = useOpenLink();
+  const dateText = formatCalendarDate(startMs, timeZone, format);
+  const timeText = formatClockTime(startMs, timeZone, format);
+
+  return (
+    <Dialog
+      title="Another app owns this workout"
+      message={`Lapwright can only delete workouts that it saved. ${removalSentence}`}
+      actions={[{ label: openStoreLabel, onPress: () => openLink('openHealthData') }]}
+      dismissLabel="Close"
+      onDismiss={onClose}
+    >
+      <Notice tone="info" message={`Look for ${dateText} at ${timeText}, from ${sourceName}.`} />
+    </Dialog>
+  );
+};
+
 /** Confirms and deletes one of our workouts, or explains how to remove another app's. */
-const DeleteWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = () => null;
+const DeleteWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = (props) => {
+  const isOwn = isOwnWorkout(useServices().healthStore, props.summary);
+  return isOwn ? <OwnWorkoutDialog {...props} /> : <ForeignWorkoutDialog {...props} />;
+};
 
 export default DeleteWorkoutDialog;

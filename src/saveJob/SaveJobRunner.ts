@@ -33,7 +33,7 @@ export class SaveJobRunner {
   /** Does nothing while a job is running. */
   async startJob(request: SaveRequest): Promise<void> {
     if (this.activeJob && isJobRunning(this.activeJob.job)) return;
-    this.setJob(request, createInitialProgress(request, this.services.healthStore.ownSourceId));
+    this.setJob(request, createInitialProgress(request, this.services.healthStore));
     await this.runAttempt(request, (onProgress) =>
       runSaveJob(this.services, request, { onProgress }),
     );
@@ -44,7 +44,7 @@ export class SaveJobRunner {
     if (!this.activeJob) return;
     const { request, job } = this.activeJob;
     if (isJobRunning(job)) return;
-    const progress = createInitialProgress(request, this.services.healthStore.ownSourceId);
+    const progress = createInitialProgress(request, this.services.healthStore);
     const removalProgress: SaveProgress = {
       ...progress,
       state: 'deletingOriginal',

@@ -2,6 +2,7 @@ import type { SaveRequest, SaveServices } from '@/types/saveJob';
 import type { WorkoutContent } from '@/types/workout';
 import { getOverlapMs } from '@/utils/timeline';
 import { checkWriteAccess } from './checkWriteAccess';
+import { isOwnWorkout } from './ownWorkouts';
 import { readJournal, writeJournalEntry, type JournalEntry } from './journal';
 import { normalizeForStore } from './normalizeForStore';
 import { planRestore, type SavePlan } from './planRestore';
@@ -53,9 +54,7 @@ export async function prepareJob(
   const plan: SavePlan =
     request.action === 'restore' ? await planRestore(services, request.jobId) : request;
   const outputs = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
-  const ownOriginals = plan.originals.filter(
-    ({ summary }) => summary.sourceBundleId === healthStore.ownSourceId,
-  );
+  const ownOriginals = plan.originals.filter(({ summary }) => isOwnWorkout(healthStore, summary));
   for (const content of [...outputs, ...ownOriginals.map((original) => original.content)]) {
     await checkWriteAccess(healthStore, content);
   }

@@ -13,6 +13,10 @@ import { resumeRemoval } from './settleJob';
 /** A store that refuses a route this small has a fault other than the route's size. */
 const MIN_ROUTE_POINT_COUNT = 20;
 
+export function hasFailedDelete({ keptOriginals }: SaveSuccess): boolean {
+  return keptOriginals.some(({ reason }) => reason === 'deleteFailed');
+}
+
 async function retryRemoval(services: SaveServices, result: SaveSuccess): Promise<SaveSuccess> {
   try {
     const entries = await readJournal(services.storage);

@@ -9,16 +9,14 @@ import type {
 } from '@/types/saveJob';
 import type { WorkoutSummary } from '@/types/workout';
 import { getStoreErrorCode } from '@/utils/healthStoreError';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
 import { readJournal, writeJournalEntry } from './journal';
+import { createOwnSummary } from './ownWorkouts';
 import { prepareJob, type PreparedJob } from './prepareJob';
 import { SaveJobError } from './SaveJobError';
 import { createInitialProgress } from './saveProgress';
 import { finishJob, undoJob } from './settleJob';
 import { verifyWorkout } from './verifyWorkout';
 import { writeWorkoutContent } from './writeWorkoutContent';
-
-const OWN_SOURCE_NAME = 'Lapwright';
 
 export interface SaveJobOptions {
   onProgress?: (progress: SaveProgress) => void;
@@ -39,18 +37,14 @@ async function writeOutputs(
   reportProgress: ReportProgress,
 ): Promise<WrittenOutputs> {
   const { healthStore } = services;
-  const source = { sourceName: OWN_SOURCE_NAME, sourceBundleId: healthStore.ownSourceId };
   const written: WrittenOutputs = { summaries: [], isVerified: true };
   for (const [outputIndex, content] of outputs.entries()) {
-    const routePointCount = content.route.length;
-    const reportStep = (state: SaveStep): void =>
-      reportProgress({ state, outputIndex, routePointCount });
+    const reportStep = (state: SaveStep): void => reportProgress({ state, outputIndex });
     const saveId = entry.outputs[outputIndex].key;
     const id = await writeWorkoutContent(healthStore, saveId, content, reportStep);
     reportStep('verifying');
     if (!(await verifyWorkout(services, id, content))) written.isVerified = false;
-    const hasRoute = routePointCount > 0;
-    written.summaries.push(createWorkoutSummary(content, { id, saveId, hasRoute, ...source }));
+    written.summaries.push(createOwnSummary(healthStore, content, { id, saveId }));
   }
   return written;
 }
@@ -99,17 +93,24 @@ async function removeOriginals(
   return keptOriginals;
 }
 
+function listStartTimes({ entry }: PreparedJob): number[] {
+  return [...entry.outputs, ...entry.originals].map((ref) => ref.startMs);
+}
+
 async function createFailure(
   { storage }: SaveServices,
-  { state: failedStep, routePointCount }: SaveProgress,
+  job: PreparedJob | null,
+  { state: failedStep, steps, outputIndex }: SaveProgress,
   error: unknown,
 ): Promise<SaveFailure> {
   const entries = await readJournal(storage).catch(() => []);
   const isJobError = error instanceof SaveJobError;
   return {
     state: 'rolledBack',
+    steps,
     failedStep,
-    routePointCount,
+    startTimesMs: job ? listStartTimes(job) : [],
+    routePointCount: job?.outputs.at(outputIndex)?.route.length ?? 0,
     errorCode: isJobError ? error.code : getStoreErrorCode(error),
     deniedParts: isJobError ? error.deniedParts : [],
     isCleanupPending: entries.some((entry) => entry.step === 'writing'),
@@ -122,17 +123,18 @@ export async function runSaveJob(
   request: SaveRequest,
   options: SaveJobOptions = {},
 ): Promise<SaveResult> {
-  const { capabilities, ownSourceId } = services.healthStore;
-  const { onProgress, maxRoutePointCount = capabilities.maxRoutePointCount } = options;
-  let progress = createInitialProgress(request, ownSourceId);
+  const { healthStore } = services;
+  const { onProgress, maxRoutePointCount = healthStore.capabilities.maxRoutePointCount } = options;
+  let progress = createInitialProgress(request, healthStore);
   const reportProgress: ReportProgress = (changes) => {
     progress = { ...progress, ...changes };
     onProgress?.(progress);
   };
 
+  let job: PreparedJob | null = null;
   try {
-    const job = await prepareJob(services, request, maxRoutePointCount);
-    reportProgress(createInitialProgress(job, ownSourceId));
+    job = await prepareJob(services, request, maxRoutePointCount);
+    reportProgress(createInitialProgress(job, healthStore));
     const { summaries, isVerified } = await commitOutputs(services, job, reportProgress);
     const keptOriginals: KeptOriginal[] = isVerified
       ? await removeOriginals(services, job, reportProgress)
@@ -142,8 +144,9 @@ export async function runSaveJob(
       jobId: job.entry.jobId,
       savedSummaries: [...summaries, ...(job.existingSummaries ?? [])],
       keptOriginals,
+      startTimesMs: listStartTimes(job),
     };
   } catch (error) {
-    return createFailure(services, progress, error);
+    return createFailure(services, job, progress, error);
   }
 }

@@ -1,6 +1,17 @@
-import type { SaveJob, SaveProgress, SaveRequest, SaveStep, WorkoutChanges } from '@/types/saveJob';
+import type { HealthStore } from '@/types/healthStore';
+import type {
+  SaveFailure,
+  SaveJob,
+  SaveProgress,
+  SaveRequest,
+  SaveStep,
+  WorkoutChanges,
+} from '@/types/saveJob';
+import { isOwnWorkout } from './ownWorkouts';
 
-function listSteps({ outputs, originals }: WorkoutChanges, ownSourceId: string): SaveStep[] {
+export type StepStatus = 'done' | 'undone' | 'running' | 'failed' | 'pending';
+
+function listSteps({ outputs, originals }: WorkoutChanges, store: HealthStore): SaveStep[] {
   const steps: SaveStep[] = ['preparing'];
   if (outputs.length > 0) steps.push('writingWorkout');
   if (outputs.some(({ series, totals }) => Object.keys({ ...series, ...totals }).length > 0)) {
@@ -8,7 +19,7 @@ function listSteps({ outputs, originals }: WorkoutChanges, ownSourceId: string):
   }
   if (outputs.some(({ route }) => route.length > 0)) steps.push('writingRoute');
   if (outputs.length > 0) steps.push('verifying');
-  if (originals.some(({ summary }) => summary.sourceBundleId === ownSourceId)) {
+  if (originals.some(({ summary }) => isOwnWorkout(store, summary))) {
     steps.push('deletingOriginal');
   }
   return steps;
@@ -17,18 +28,30 @@ function listSteps({ outputs, originals }: WorkoutChanges, ownSourceId: string):
 /** The later steps of a restore request are unknown until its snapshots have been read. */
 export function createInitialProgress(
   job: SaveRequest | WorkoutChanges,
-  ownSourceId: string,
+  store: HealthStore,
 ): SaveProgress {
   const changes = 'outputs' in job ? job : { outputs: [], originals: [] };
   return {
     state: 'preparing',
-    steps: listSteps(changes, ownSourceId),
+    steps: listSteps(changes, store),
     outputIndex: 0,
     outputCount: changes.outputs.length,
-    routePointCount: changes.outputs.at(0)?.route.length ?? 0,
   };
 }
 
 export function isJobRunning(job: SaveJob): job is SaveProgress {
-  return 'steps' in job;
+  return 'outputIndex' in job;
+}
+
+export function listStepStatuses(
+  job: SaveProgress | SaveFailure,
+): { step: SaveStep; status: StepStatus }[] {
+  const isFailed = job.state === 'rolledBack';
+  const currentIndex = job.steps.indexOf(isFailed ? job.failedStep : job.state);
+  const getStatus = (step: SaveStep, index: number): StepStatus => {
+    if (index > currentIndex) return 'pending';
+    if (index === currentIndex) return isFailed ? 'failed' : 'running';
+    return isFailed && !job.isCleanupPending && step !== 'preparing' ? 'undone' : 'done';
+  };
+  return job.steps.map((step, index) => ({ step, status: getStatus(step, index) }));
 }

@@ -46,15 +46,19 @@ export interface SaveProgress {
   steps: readonly SaveStep[];
   outputIndex: number;
   outputCount: number;
-  /** The size of the route of the output at `outputIndex`. */
-  routePointCount: number;
 }
 
 export type SaveErrorCode =
   HealthStoreErrorCode | 'storageFailed' | 'snapshotDamaged' | 'readBackMismatch';
 
-export interface SaveFailure {
+interface SaveOutcome {
+  /** The start of each workout that the job may have written or removed. */
+  startTimesMs: readonly number[];
+}
+
+export interface SaveFailure extends SaveOutcome {
   state: 'rolledBack';
+  steps: readonly SaveStep[];
   failedStep: SaveStep;
   /** The size of the route of the output that failed. */
   routePointCount: number;
@@ -69,7 +73,7 @@ export type KeptOriginal = { record: WorkoutRecord } & (
   | { reason: 'deleteFailed'; errorCode: HealthStoreErrorCode }
 );
 
-export interface SaveSuccess {
+export interface SaveSuccess extends SaveOutcome {
   state: 'done' | 'doneOriginalKept';
   jobId: string;
   /** The workouts that the athlete now has in place of the originals. */

@@ -1,12 +1,36 @@
+import { usePreventRemove } from '@react-navigation/native';
 import React from 'react';
 import Screen from '@/components/common/Screen';
-import ScreenHeader from '@/components/common/ScreenHeader';
+import { useSaveJob } from '@/context/SaveJobContext';
+import { useShowToast } from '@/context/ToastContext';
+import { isJobRunning } from '@/saveJob/saveProgress';
 import type { ScreenProps } from '@/types/navigation';
+import FailureView from './components/FailureView';
+import OriginalKeptView from './components/OriginalKeptView';
+import ProgressView from './components/ProgressView';
+import { useJobCompletion } from './hooks/useJobCompletion';
 
-const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) => (
-  <Screen>
-    <ScreenHeader title="SaveResult" onLeave={navigation.goBack} />
-  </Screen>
-);
+const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) => {
+  const { runner, activeJob } = useSaveJob();
+  const showToast = useShowToast();
+  const isRunning = activeJob !== null && isJobRunning(activeJob.job);
+  usePreventRemove(isRunning, () => showToast('Wait a moment for this to finish.'));
+  useJobCompletion(activeJob);
+
+  if (!activeJob) return <Screen />;
+  const { request, job } = activeJob;
+  const handlers = { onRetry: () => void runner.retryJob(), onLeave: navigation.goBack };
+  return (
+    <Screen>
+      {isJobRunning(job) && <ProgressView action={request.action} progress={job} />}
+      {job.state === 'rolledBack' && (
+        <FailureView action={request.action} failure={job} {...handlers} />
+      )}
+      {job.state === 'doneOriginalKept' && (
+        <OriginalKeptView request={request} result={job} {...handlers} />
+      )}
+    </Screen>
+  );
+};
 
 export default SaveResultScreen;

@@ -1,0 +1,162 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import {
+  METRIC_DEFINITIONS,
+  SAMPLED_METRIC_KINDS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/constants/metrics';
+import type { MetricKind, SampledMetricKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { forEachInBatches } from '@/utils/batches';
+import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dateFormat';
+import {
+  formatMetric,
+  formatPaceOrSpeed,
+  getPaceOrSpeedLabel,
+  joinMeasurement,
+  type Measurement,
+} from '@/utils/metricFormat';
+import { formatCount, formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
+import { computeWorkoutStats } from '@/utils/seriesStats';
+import { getPartName } from '@/utils/textFormat';
+import { getActiveMs } from '@/utils/timeline';
+
+const ABSENT_TEXT = 'none';
+
+interface FigureChange {
+  label: string;
+  before: string;
+  after: string;
+}
+
+export interface DraftDiff {
+  changes: FigureChange[];
+  /** The recorded parts whose values are the same, though their times may have moved. */
+  keptNames: string[];
+}
+
+/** Every workout has the same figures in the same order. An absent one has no measurement. */
+type Figure = [label: string, measurement: Measurement | null];
+
+async function listFigures(
+  content: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<Figure[]> {
+  const { activityType, startMs, timeZone, totals, pauses, laps, route } = content;
+  const stats = await computeWorkoutStats(content, yieldControl);
+  const durationSec = getActiveMs(content) / 1000;
+  const measureText = (value: string): Measurement => ({ value, unit: '' });
+  const measureMetric = (kind: MetricKind, value?: number | null): Measurement | null =>
+    typeof value === 'number' ? formatMetric(kind, value, activityType, format) : null;
+  const measureCount = (count: number, unit = ''): Measurement | null =>
+    count > 0 ? { value: formatDecimal(count, 0, format), unit } : null;
+
+  return [
+    ['Activity', measureText(ACTIVITY_DEFINITIONS[activityType].label)],
+    ['Date', measureText(formatCalendarDate(startMs, timeZone, format))],
+    ['Start', measureText(formatClockTime(startMs, timeZone, format))],
+    ['Time zone', measureText(formatTimeZone(startMs, timeZone))],
+    ['Duration', measureText(formatElapsedTime(durationSec))],
+    ...TOTAL_METRIC_KINDS.flatMap((kind): Figure[] => {
+      const total: Figure = [METRIC_DEFINITIONS[kind].label, measureMetric(kind, totals[kind])];
+      if (kind !== 'distance') return [total];
+      const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
+      return [total, [getPaceOrSpeedLabel(activityType), pace]];
+    }),
+    ...SERIES_METRIC_KINDS.flatMap((kind): Figure[] => [
+      [`Avg ${getPartName(kind)}`, measureMetric(kind, stats[kind]?.avg)],
+      [`Max ${getPartName(kind)}`, measureMetric(kind, stats[kind]?.max)],
+    ]),
+    ['Effort', measureMetric('effortScore', content.effortScore)],
+    ['Pauses', measureCount(pauses.length)],
+    ['Laps', measureCount(laps.length)],
+    ['Route', measureCount(route.length, route.length === 1 ? 'point' : 'points')],
+  ];
+}
+
+function compareFigure([, before]: Figure, [label, after]: Figure): FigureChange[] {
+  const [beforeText, afterText] = [before, after].map((measurement) =>
+    measurement ? joinMeasurement(measurement) : ABSENT_TEXT,
+  );
+  if (beforeText === afterText) return [];
+  const isUnitShared = before !== null && before.unit === after?.unit;
+  return [{ label, before: isUnitShared ? before.value : beforeText, after: afterText }];
+}
+
+async function hasSameField<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+  field: keyof Item,
+  yieldControl: YieldControl,
+): Promise<boolean> {
+  if (before.length !== after.length) return false;
+  let isSame = true;
+  const compareItem = (item: Item, index: number): void => {
+    isSame &&= item[field] === after[index][field];
+  };
+  await forEachInBatches(before, compareItem, yieldControl);
+  return isSame;
+}
+
+/** Describes an edit of the route that leaves its point count as it was. */
+async function compareRoutePoints(
+  before: readonly RoutePoint[],
+  after: readonly RoutePoint[],
+  yieldControl: YieldControl,
+): Promise<FigureChange | null> {
+  const isSame = (field: keyof RoutePoint): Promise<boolean> =>
+    hasSameField(before, after, field, yieldControl);
+  if (!(await isSame('lat')) || !(await isSame('lon'))) {
+    return { label: 'Route', before: 'as recorded', after: 'changed' };
+  }
+  if (await isSame('altM')) return null;
+  return before.some((point) => point.altM !== null)
+    ? { label: 'Route altitudes', before: 'as recorded', after: 'changed' }
+    : { label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' };
+}
+
+async function listKeptKinds(
+  before: WorkoutContent,
+  after: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<SampledMetricKind[]> {
+  const keptKinds: SampledMetricKind[] = [];
+  for (const kind of SAMPLED_METRIC_KINDS) {
+    const [recorded, saved] = [before.series[kind], after.series[kind]];
+    if (!recorded || !saved || recorded.isManual) continue;
+    if (await hasSameField(recorded.samples, saved.samples, 'value', yieldControl)) {
+      keptKinds.push(kind);
+    }
+  }
+  return keptKinds;
+}
+
+/** Returns what the athlete will see differ between two workouts, and what stays as recorded. */
+export async function diffDraft(
+  before: WorkoutContent,
+  after: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<DraftDiff> {
+  const figuresBefore = await listFigures(before, format, yieldControl);
+  const figuresAfter = await listFigures(after, format, yieldControl);
+  const changes = figuresBefore.flatMap((figure, index) =>
+    compareFigure(figure, figuresAfter[index]),
+  );
+  const keptNames = (await listKeptKinds(before, after, yieldControl)).map(getPartName);
+  const hasSameCount = (field: 'route' | 'pauses' | 'laps'): boolean =>
+    after[field].length > 0 && after[field].length === before[field].length;
+
+  if (hasSameCount('route')) {
+    const routeChange = await compareRoutePoints(before.route, after.route, yieldControl);
+    if (routeChange) changes.push(routeChange);
+    else keptNames.push('route');
+  }
+  if (hasSameCount('pauses')) keptNames.push(formatCount(after.pauses.length, 'pause', format));
+  if (hasSameCount('laps')) keptNames.push(formatCount(after.laps.length, 'lap', format));
+  return { changes, keptNames };
+}

@@ -1,0 +1,65 @@
+import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { StoreCapabilities } from '@/types/healthStore';
+import type { MetricSeries } from '@/types/metric';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { trimWorkout } from './repair/trimWorkout';
+import { scaleTotal } from './scaleTotal';
+
+function isRecorded(series: MetricSeries | undefined): boolean {
+  return series?.isManual === false;
+}
+
+/** Removes the values of `existing` that `draft` contradicts or that its activity does not have. */
+function removeConflicts(
+  existing: WorkoutContent,
+  draft: WorkoutContent,
+  capabilities: StoreCapabilities,
+): WorkoutContent {
+  const series = { ...existing.series };
+  const totals = { ...existing.totals };
+  const isCadenceDerived = capabilities.getMetricStorage(draft.activityType, 'cadence') === 'steps';
+  if (isCadenceDerived && isRecorded(draft.series.cadence)) {
+    delete series.steps;
+    delete totals.steps;
+  }
+  return { ...existing, series, totals };
+}
+
+/**
+ * Returns a patch of `existing` with the times and values of the overlapping new workout `draft`.
+ * What `draft` lacks stays as recorded, and a typed average does not replace a recorded curve.
+ */
+export async function mergeIntoWorkout(
+  existing: WorkoutContent,
+  draft: WorkoutContent,
+  capabilities: StoreCapabilities,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  let base = await trimWorkout(removeConflicts(existing, draft, capabilities), draft, yieldControl);
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const total = draft.totals[kind];
+    if (total !== undefined && !isRecorded(draft.series[kind])) {
+      base = await scaleTotal(base, kind, total, yieldControl);
+    }
+  }
+  const series = { ...base.series };
+  for (const draftSeries of Object.values(draft.series)) {
+    const { kind } = draftSeries;
+    if (isRecorded(draftSeries) || !isRecorded(series[kind])) series[kind] = draftSeries;
+  }
+  // A recording brings its own pauses, even when it has none.
+  const hasDraftPauses = draft.pauses.length > 0 || Object.values(draft.series).some(isRecorded);
+  return {
+    ...base,
+    series,
+    activityType: draft.activityType,
+    totals: { ...base.totals, ...draft.totals },
+    effortScore: draft.effortScore ?? base.effortScore,
+    pauses: hasDraftPauses ? draft.pauses : base.pauses,
+    laps: draft.laps.length > 0 ? draft.laps : base.laps,
+    route: draft.route.length > 0 ? draft.route : base.route,
+    device: base.device ?? draft.device,
+    timeZone: base.timeZone ?? draft.timeZone,
+  };
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSaveJob } from '@/context/SaveJobContext';
+import type { StackNavigation } from '@/types/navigation';
+import type { SaveRequest } from '@/types/saveJob';
+
+/** Returns a function that starts a job and opens its progress above the current screen. */
+export function useStartSaveJob(): (request: SaveRequest) => void {
+  const navigation = useNavigation<StackNavigation>();
+  const { runner } = useSaveJob();
+  return (request) => {
+    void runner.startJob(request);
+    navigation.navigate('SaveResult');
+  };
+}

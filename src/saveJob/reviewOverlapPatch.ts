@@ -1,0 +1,29 @@
+import { mergeIntoWorkout } from '@/editing/mergeIntoWorkout';
+import type { HealthStore } from '@/types/healthStore';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { getOverlapMs } from '@/utils/timeline';
+import { reviewSave, type SaveReview } from './reviewSave';
+
+/** Reviews a patch of workout `workoutId` that carries the values of the new workout `draft`. */
+export async function reviewOverlapPatch(
+  store: HealthStore,
+  workoutId: string,
+  draft: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<SaveReview> {
+  const original = await readWorkoutRecord(store, workoutId, yieldControl);
+  const { content } = original;
+  const output = await mergeIntoWorkout(content, draft, store.capabilities, yieldControl);
+  const changes = { outputs: [output], originals: [original] };
+  const review = await reviewSave(store, changes, format, yieldControl);
+
+  const cutSec = (content.endMs - content.startMs - getOverlapMs(content, draft)) / 1000;
+  if (cutSec < 1) return review;
+  const warning = `${formatElapsedTime(cutSec)} of the original lies outside your new start and end, and is cut off.`;
+  return { ...review, warnings: [warning, ...review.warnings] };
+}

@@ -1,0 +1,30 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FooterBar from '@/components/common/FooterBar';
+import ScrollBody from '@/components/common/ScrollBody';
+import { SPACE_SCALE } from '@/constants/theme';
+
+interface ResultLayoutProps {
+  footer?: React.ReactNode;
+  children: React.ReactNode;
+}
+
+/** Centers `children` below the status bar, and scrolls them when they do not fit. */
+const ResultLayout: React.FC<ResultLayoutProps> = ({ footer, children }) => {
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      <ScrollBody style={{ marginTop: top }} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollBody>
+      {footer && <FooterBar>{footer}</FooterBar>}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingTop: 0, gap: SPACE_SCALE.sm },
+});
+
+export default ResultLayout;

@@ -1,0 +1,68 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import React from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import ListRow from '@/components/common/ListRow';
+import RowGroup from '@/components/common/RowGroup';
+import { useTheme } from '@/context/ThemeContext';
+import { listStepStatuses, type StepStatus } from '@/saveJob/saveProgress';
+import { getStepLabel } from '@/saveJob/saveTexts';
+import type { SaveAction, SaveFailure, SaveProgress } from '@/types/saveJob';
+
+const ICON_SIZE = 22;
+
+const STATUS_ICONS = {
+  done: { Icon: CircleCheck, color: 'success' },
+  undone: { Icon: RotateCcw, color: 'secondary' },
+  failed: { Icon: CircleX, color: 'error' },
+  pending: { Icon: Circle, color: 'muted' },
+} as const;
+
+const STATUS_LABELS: Record<StepStatus, string> = {
+  done: 'Done',
+  undone: 'Undone',
+  failed: 'Failed',
+  running: 'In progress',
+  pending: 'Not started',
+};
+
+interface StepListProps {
+  action: SaveAction;
+  job: SaveProgress | SaveFailure;
+}
+
+const StepList: React.FC<StepListProps> = ({ action, job }) => {
+  const { colors } = useTheme();
+  const renderIcon = (status: StepStatus): React.ReactNode => {
+    if (status === 'running')
+      return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
+    const { Icon, color } = STATUS_ICONS[status];
+    return <Icon size={ICON_SIZE} color={colors[color]} />;
+  };
+
+  return (
+    <RowGroup>
+      {listStepStatuses(job).map(({ step, status }) => (
+        <View
+          key={step}
+          accessible
+          aria-label={`${getStepLabel(step, action)}: ${STATUS_LABELS[status]}`}
+        >
+          <ListRow
+            leading={renderIcon(status)}
+            label={getStepLabel(step, action)}
+            value={status === 'undone' || status === 'failed' ? STATUS_LABELS[status] : undefined}
+          />
+        </View>
+      ))}
+    </RowGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: { width: ICON_SIZE, height: ICON_SIZE },
+});
+
+export default StepList;
