@@ -1,6 +1,6 @@
 export type TrackFileErrorCode = 'noUsableTrack' | 'fileTooLarge';
 
-export const BYTES_PER_MB = 1024 * 1024;
+const BYTES_PER_MB = 1024 * 1024;
 const MAX_FILE_SIZE_MB = 50;
 /** 48 hours of one record a second, at up to 90 bytes a record. */
 const MAX_FIT_SIZE_MB = 15;
@@ -11,7 +11,7 @@ const SIZE_LIMITS_MB = {
   fitSize: MAX_FIT_SIZE_MB,
 };
 
-type SizeLimit = keyof typeof SIZE_LIMITS_MB;
+export type SizeLimit = keyof typeof SIZE_LIMITS_MB;
 
 const TITLES: Record<TrackFileErrorCode, string> = {
   noUsableTrack: 'This file has no usable track.',
@@ -23,7 +23,7 @@ const MESSAGES = {
   unpackedSize: `Unpacked, it’s over the limit of ${MAX_FILE_SIZE_MB} MB.`,
   fitSize: `Lapwright opens FIT files of up to ${MAX_FIT_SIZE_MB} MB.`,
   empty: 'It’s empty. Export or download it again.',
-  unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file.',
+  unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, and unzip a ZIP first.',
   truncated: 'It ends early. Export or download it again.',
   malformed: 'Part of it is damaged. Export or download it again.',
   entityDefinitions: 'It has XML entity definitions, which workout files don’t use.',

@@ -23,7 +23,7 @@ export interface ImportedTrack extends Omit<
   timing: TrackTiming;
   /** True when the cadence counts one leg if the activity is on foot; see `resolveTrack`. */
   isCadencePerLeg: boolean;
-  /** Points that add no route point, because their position is missing or impossible. */
+  /** Points whose position is missing or impossible. 0 for a workout with no route at all. */
   unpositionedPointCount: number;
   /** Samples outside the range that `METRIC_DEFINITIONS` gives for their kind. */
   droppedSampleCount: number;

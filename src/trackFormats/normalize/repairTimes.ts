@@ -1,0 +1,98 @@
+import type { YieldControl } from '@/types/time';
+import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { getDistanceM } from '@/utils/geo';
+import { hasPosition, type RawPoint, type TimedPoint } from '../rawTrack';
+import { MAX_CONTINUOUS_DISTANCE_M, MAX_SPEED_RATIO, MIN_PAUSE_GAP_MS } from './detectPauses';
+import { computeStepStats, getStepDistanceM } from './stepStats';
+import { findTrustedTimes } from './trustedTimes';
+
+/** In meters per second. Keeps a recording that mostly stands still from extrapolating for hours. */
+const MIN_ASSUMED_SPEED = 0.5;
+
+/** Returns the time from the first point to each point at `speed`, with at least 1 ms a step. */
+function estimateOffsetsMs(
+  points: readonly RawPoint[],
+  speed: number,
+  yieldControl: YieldControl,
+): Promise<number[]> {
+  let offsetMs = 0;
+  const addStep = (to: RawPoint, index: number): number => {
+    if (index === 0) return 0;
+    const from = points[index - 1];
+    const distanceM = hasPosition(from) && hasPosition(to) ? getDistanceM(from, to) : 0;
+    offsetMs += Math.max((distanceM * 1000) / speed, 1);
+    return offsetMs;
+  };
+  return mapInBatches(points, addStep, yieldControl);
+}
+
+/** Returns the factor that fits `estimatedMs` into `gapMs`, or 1 if the gap also holds a pause. */
+function getTimeScale(gapMs: number, estimatedMs: number): number {
+  const hasPause = gapMs - estimatedMs > MIN_PAUSE_GAP_MS && gapMs > estimatedMs * MAX_SPEED_RATIO;
+  return hasPause ? 1 : gapMs / estimatedMs;
+}
+
+/** Interpolates between `trustedPoints` by distance, and extrapolates at their median speed. */
+async function fillTimes(
+  points: readonly RawPoint[],
+  trustedPoints: readonly TimedPoint[],
+  yieldControl: YieldControl,
+): Promise<TimedPoint[]> {
+  const speed = Math.max(computeStepStats(trustedPoints).medianSpeed ?? 0, MIN_ASSUMED_SPEED);
+  const offsetsMs = await estimateOffsetsMs(points, speed, yieldControl);
+  let nextTrustedIndex = 0;
+  let originMs = trustedPoints[0].timeMs;
+  let originOffsetMs = offsetsMs[points.indexOf(trustedPoints[0])];
+  let scale = 1;
+  const moveOrigin = (index: number): void => {
+    originMs = trustedPoints[nextTrustedIndex].timeMs;
+    originOffsetMs = offsetsMs[index];
+    nextTrustedIndex += 1;
+    const next = trustedPoints.at(nextTrustedIndex);
+    scale = next
+      ? getTimeScale(
+          next.timeMs - originMs,
+          offsetsMs[points.indexOf(next, index)] - originOffsetMs,
+        )
+      : 1;
+  };
+
+  let previousMs = -Infinity;
+  const setTime = (point: RawPoint, index: number): TimedPoint => {
+    if (point === trustedPoints[nextTrustedIndex]) moveOrigin(index);
+    const estimateMs = Math.round(originMs + (offsetsMs[index] - originOffsetMs) * scale);
+    previousMs = Math.max(estimateMs, previousMs + 1);
+    return Object.assign(point, { timeMs: previousMs });
+  };
+  return mapInBatches(points, setTime, yieldControl);
+}
+
+/** A stray with a distant position is a fix left over from another day. */
+function listDistantStrays(strays: readonly RawPoint[], neighbor: RawPoint): RawPoint[] {
+  return strays.filter((stray) => getStepDistanceM(stray, neighbor) > MAX_CONTINUOUS_DISTANCE_M);
+}
+
+/**
+ * Gives `points` strictly increasing times without reordering them: a missing, duplicate or stray
+ * time is overwritten. Resolves null when the points have no usable times.
+ */
+export async function repairTimes(
+  points: readonly RawPoint[],
+  yieldControl: YieldControl,
+): Promise<TimedPoint[] | null> {
+  const trustedTimes = await findTrustedTimes(points, yieldControl);
+  if (!trustedTimes) return null;
+  const { trustedPoints, leadingStrays, trailingStrays } = trustedTimes;
+  if (trustedPoints.length === points.length) return trustedPoints;
+
+  const distantStrays = [
+    ...listDistantStrays(leadingStrays, trustedPoints[0]),
+    ...listDistantStrays(trailingStrays, trustedPoints[trustedPoints.length - 1]),
+  ];
+  const isKept = (point: RawPoint): boolean => !distantStrays.includes(point);
+  return fillTimes(
+    await filterInBatches(points, isKept, yieldControl),
+    trustedPoints,
+    yieldControl,
+  );
+}
