@@ -25,14 +25,19 @@ interface HeaderFigures {
   tiles: WorkoutFigure[];
 }
 
+export function createTimeFigure(label: string, durationMs: number): WorkoutFigure {
+  const measurement = { value: formatElapsedTime(durationMs / 1000), unit: '' };
+  return { kind: 'time', label, measurement };
+}
+
 export function getHeaderFigures(
   workout: WorkoutAttributes,
   stats: StatsByKind,
   format: DisplayFormat,
 ): HeaderFigures {
   const { activityType, totals, effortScore } = workout;
-  const activeSec = getActiveMs(workout) / 1000;
-  const pace = formatPaceOrSpeed(totals.distance, activeSec, activityType, format);
+  const activeMs = getActiveMs(workout);
+  const pace = formatPaceOrSpeed(totals.distance, activeMs / 1000, activityType, format);
   const createFigure = (
     kind: MetricKind,
     label: string,
@@ -42,7 +47,7 @@ export function getHeaderFigures(
 
   const figures: (WorkoutFigure | null)[] = [
     createFigure('distance', 'Distance', totals.distance),
-    { kind: 'time', label: 'Time', measurement: { value: formatElapsedTime(activeSec), unit: '' } },
+    createTimeFigure('Time', activeMs),
     pace && { kind: 'pace', label: getPaceOrSpeedLabel(activityType), measurement: pace },
     createFigure('elevation', 'Climb', totals.elevation),
     createFigure('heartRate', 'Avg HR', stats.heartRate?.avg),

@@ -1,65 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import React, { useCallback, useState } from 'react';
+import React, { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import Button from '@/components/common/Button';
 import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
-import IconButton from '@/components/common/IconButton';
-import ScreenHeader from '@/components/common/ScreenHeader';
-import ScrollBody from '@/components/common/ScrollBody';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
-import { useServices } from '@/context/ServicesContext';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useRouteLines } from '@/hooks/useRouteLines';
-import type { StackNavigation } from '@/types/navigation';
-import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
-import { computeWorkoutStats } from '@/utils/seriesStats';
+import { useDetailLayout } from '../hooks/useDetailLayout';
+import MapModal from '../modals/MapModal';
 import MoreMenu from '../modals/MoreMenu';
+import CursorMap from './CursorMap';
+import CursorScrollView from './CursorScrollView';
+import DetailHeader from './DetailHeader';
+import DetailSections from './DetailSections';
+import ElevationProfile from './ElevationProfile';
 import ExportActions from './ExportActions';
-import SourceSection from './SourceSection';
-import WorkoutOverview from './WorkoutOverview';
-import WorkoutSuggestions from './WorkoutSuggestions';
+import RouteConsentPanel from './RouteConsentPanel';
 
 interface WorkoutDetailsProps {
-  record: WorkoutRecord;
+  analysis: WorkoutAnalysis;
+  onEdit: () => void;
+  onReload: () => void;
+  onLeave: () => void;
 }
 
-const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ record }) => {
-  const navigation = useNavigation<StackNavigation>();
-  const { RouteMap } = useServices();
-  const { content, summary } = record;
-  const [openModal, setOpenModal] = useState<'menu' | 'delete' | null>(null);
+const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onReload, onLeave }) => {
+  const { record } = analysis;
+  const { content, summary, unreadableParts } = record;
+  const { headerHeight, mapHeight } = useDetailLayout();
   const lines = useRouteLines(content);
-  const computeStats = useCallback(
-    (yieldControl: YieldControl) => computeWorkoutStats(content, yieldControl),
-    [content],
-  );
-  const stats = useAsyncValue(computeStats) ?? {};
+  const [openModal, setOpenModal] = useState<'map' | 'menu' | 'delete' | null>(null);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+
+  const hasRoute = content.route.length > 0;
+  const needsConsent = unreadableParts.route === 'consentRequired';
+  const solidHeaderOffset = hasRoute ? mapHeight - headerHeight : 0;
+  const handleExpandMap = (): void => setOpenModal('map');
   const handleCloseModal = (): void => setOpenModal(null);
 
   return (
     <>
-      <ScreenHeader
-        title="Workout"
-        onLeave={navigation.goBack}
-        trailing={<IconButton icon={Ellipsis} label="More" onPress={() => setOpenModal('menu')} />}
+      <DetailHeader
+        summary={summary}
+        isSolid={isHeaderSolid}
+        onLeave={onLeave}
+        onExpandMap={hasRoute ? handleExpandMap : undefined}
+        onOpenMenu={() => setOpenModal('menu')}
       />
-      <ScrollBody>
-        {lines.length > 0 && <RouteMap lines={lines} hasScaleBar style={{ height: 260 }} />}
-        <WorkoutOverview workout={content} stats={stats} />
-        <WorkoutSuggestions record={record} />
-        <SourceSection summary={summary} />
-      </ScrollBody>
+      <CursorScrollView
+        scrollEventThrottle={16}
+        onScroll={(event) =>
+          setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
+        }
+      >
+        {hasRoute && (
+          <>
+            {/* A screen reader has the header's Expand map button for this action. */}
+            <Pressable accessible={false} style={styles.mapButton} onPress={handleExpandMap}>
+              <CursorMap
+                analysis={analysis}
+                lines={lines}
+                maxMarkerCount={6}
+                style={{ height: mapHeight }}
+              />
+            </Pressable>
+            <ElevationProfile analysis={analysis} plotHeight={56} />
+          </>
+        )}
+        {needsConsent && <RouteConsentPanel workoutId={summary.id} onGranted={onReload} />}
+        {!hasRoute && !needsConsent && <View style={{ height: headerHeight }} />}
+        <DetailSections analysis={analysis} onReload={onReload} />
+      </CursorScrollView>
       <FooterBar>
-        <Button
-          label="Edit"
-          icon={Pencil}
-          style={FOOTER_BUTTON_STYLE}
-          onPress={() => navigation.navigate('Editor', { workoutId: summary.id })}
-        />
+        <Button label="Edit" icon={Pencil} style={FOOTER_BUTTON_STYLE} onPress={onEdit} />
         <ExportActions record={record} />
       </FooterBar>
+      {openModal === 'map' && (
+        <MapModal analysis={analysis} lines={lines} onClose={handleCloseModal} />
+      )}
       {openModal === 'menu' && (
         <MoreMenu onDelete={() => setOpenModal('delete')} onClose={handleCloseModal} />
       )}
@@ -69,5 +87,9 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ record }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  mapButton: { pointerEvents: 'box-only' },
+});
 
 export default WorkoutDetails;

@@ -1,0 +1,51 @@
+import type { StatsByKind } from '@/types/metric';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutRecord } from '@/types/workout';
+import { computeWorkoutStats } from '@/utils/seriesStats';
+import { buildChartAxis, type ChartAxis } from './chartAxis';
+import { buildRouteTrack, buildSampleTrack, type DistanceTrack } from './distanceTrack';
+import { computeLaps } from './laps';
+import type { WorkoutSegment } from './segments';
+import { computeSplits, type WorkoutSplits } from './splits';
+import { buildElevationChart, buildMetricCharts, type WorkoutChart } from './workoutCharts';
+
+/** A workout with everything that is derived from its samples and route for display. */
+export interface WorkoutAnalysis {
+  record: WorkoutRecord;
+  stats: StatsByKind;
+  /** Locates a distance on the route. Its times may be generated, so it gives no pace. */
+  track: DistanceTrack | null;
+  axis: ChartAxis;
+  elevationChart: WorkoutChart | null;
+  metricCharts: readonly WorkoutChart[];
+  splits: WorkoutSplits | null;
+  laps: readonly WorkoutSegment[];
+}
+
+export async function analyzeWorkout(
+  record: WorkoutRecord,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<WorkoutAnalysis> {
+  const { content, summary } = record;
+  const sampleTrack = await buildSampleTrack(content, yieldControl);
+  const track = sampleTrack ?? (await buildRouteTrack(content, yieldControl));
+  // This app generates the times of an untimed track, so the route of its own workout gives no pace.
+  const isOwnWorkout = summary.saveId !== null;
+  const paceTrack = isOwnWorkout ? sampleTrack : track;
+
+  const axis = buildChartAxis(content, track, format);
+  const stats = await computeWorkoutStats(content, yieldControl);
+  const chartInput = { content, stats, axis, paceTrack, format };
+  return {
+    record,
+    stats,
+    track,
+    axis,
+    elevationChart: await buildElevationChart(chartInput, yieldControl),
+    metricCharts: await buildMetricCharts(chartInput, yieldControl),
+    splits: paceTrack && (await computeSplits(content, paceTrack, format, yieldControl)),
+    laps: await computeLaps(content, paceTrack, format, yieldControl),
+  };
+}

@@ -1,0 +1,26 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { getDistanceInRange, type DistanceTrack } from './distanceTrack';
+import { measureSegments, type WorkoutSegment } from './segments';
+
+/** Many devices write one lap for a workout in which the lap button was never pressed. */
+function isWholeWorkoutOneLap({ laps, startMs, endMs }: WorkoutContent): boolean {
+  return laps.length === 1 && laps[0].startMs === startMs && laps[0].endMs === endMs;
+}
+
+/** A lap without a stored distance takes it from `track`. */
+export async function computeLaps(
+  content: WorkoutContent,
+  track: DistanceTrack | null,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<WorkoutSegment[]> {
+  if (isWholeWorkoutOneLap(content)) return [];
+  const boundsList = content.laps.map((lap, index) => ({
+    ...lap,
+    label: String(index + 1),
+    distanceM: lap.distanceM ?? (track && getDistanceInRange(track, lap)),
+  }));
+  return measureSegments(boundsList, content, format, yieldControl);
+}

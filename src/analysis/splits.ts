@@ -1,0 +1,81 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import type { PaceStyle } from '@/types/activity';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { formatDecimal } from '@/utils/numberFormat';
+import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
+import { countFractionDigits } from './chartTicks';
+import { getTimeAtDistance, type DistanceTrack } from './distanceTrack';
+import { measureSegments, type SegmentBounds, type WorkoutSegment } from './segments';
+
+/** A remainder below this fraction of a split is added to the last split. */
+const MIN_REMAINDER_RATIO = 0.01;
+
+interface SplitRule {
+  /** In the split's unit. The first that gives at most `maxCount` splits is used. */
+  lengths: readonly number[];
+  maxCount: number;
+  /** Replaces the activity's distance unit. */
+  unit?: DisplayUnit;
+}
+
+const SPLIT_RULES: Record<Exclude<PaceStyle, 'none'>, SplitRule> = {
+  perDistance: { lengths: [1, 5, 50], maxCount: 110 },
+  speed: { lengths: [1, 5, 10, 50], maxCount: 25 },
+  per100: { lengths: [100, 500, 1000], maxCount: 40 },
+  per500: { lengths: [500, 1000, 5000], maxCount: 40, unit: SHORT_DISTANCE_UNITS.metric },
+};
+
+export interface WorkoutSplits {
+  unitLabel: string;
+  /** Each is labelled with the distance at its end, in the unit of `unitLabel`. */
+  segments: readonly WorkoutSegment[];
+  /** A shorter last split is never the fastest. */
+  fastestIndex: number;
+}
+
+function listSplitBounds(
+  track: DistanceTrack,
+  lengthM: number,
+  unit: DisplayUnit,
+  format: DisplayFormat,
+): SegmentBounds[] {
+  const splitCount = Math.ceil(track.totalM / lengthM - MIN_REMAINDER_RATIO);
+  return Array.from({ length: splitCount }, (_, index) => {
+    const fromM = index * lengthM;
+    const toM = index === splitCount - 1 ? track.totalM : (index + 1) * lengthM;
+    const endDistance = Number((toM / unit.factor).toFixed(unit.fractionDigits));
+    return {
+      label: formatDecimal(endDistance, countFractionDigits([endDistance]), format),
+      startMs: getTimeAtDistance(track, fromM),
+      endMs: getTimeAtDistance(track, toM),
+      distanceM: toM - fromM,
+    };
+  });
+}
+
+/** Returns null for an activity without a pace, and for a workout of only one split. */
+export async function computeSplits(
+  content: WorkoutContent,
+  track: DistanceTrack,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<WorkoutSplits | null> {
+  const { paceStyle } = ACTIVITY_DEFINITIONS[content.activityType];
+  if (paceStyle === 'none') return null;
+  const rule = SPLIT_RULES[paceStyle];
+  const unit = rule.unit ?? getDisplayUnit('distance', content.activityType, format.units);
+  const lengthsM = rule.lengths.map((length) => length * unit.factor);
+  const lengthM =
+    lengthsM.find(
+      (candidateM) => track.totalM / candidateM <= rule.maxCount + MIN_REMAINDER_RATIO,
+    ) ?? lengthsM[lengthsM.length - 1];
+
+  const boundsList = listSplitBounds(track, lengthM, unit, format);
+  if (boundsList.length < 2) return null;
+  const segments = await measureSegments(boundsList, content, format, yieldControl);
+  const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
+  const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
+  return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };
+}

@@ -1,0 +1,71 @@
+import React, { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart, type LineChartInteractionConfig } from 'react-native-chart-kit/v2';
+import type { WorkoutChart } from '@/analysis/workoutCharts';
+import { useTheme } from '@/context/ThemeContext';
+import { useCursorDispatch } from '../hooks/ChartCursorContext';
+
+/** The fixed space that LineChart leaves around its plot when it draws no labels. */
+export const PLOT_INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
+
+// LineChart recomputes its paths when the identity of any of these props changes.
+const SERIES = [{ yKey: 'y' as const, strokeWidth: 2 }];
+const Y_DOMAIN: [number, number] = [0, 1];
+const AREA_FILL = { fromOpacity: 0.3, toOpacity: 0.02 };
+const formatEmptyLabel = (): string => '';
+
+interface ChartCurveProps {
+  chart: WorkoutChart;
+  plotWidth: number;
+  plotHeight: number;
+}
+
+/** Draws the curve and reports touches. It is not given the cursor, which would recompute it. */
+const ChartCurve: React.FC<ChartCurveProps> = ({ chart, plotWidth, plotHeight }) => {
+  const color = useTheme().colors[chart.color];
+  const dispatch = useCursorDispatch();
+  const theme = useMemo(
+    () => ({ background: 'transparent', plotBackground: 'transparent', series: [color] }),
+    [color],
+  );
+  const interaction = useMemo(
+    (): LineChartInteractionConfig => ({
+      mode: 'scrub',
+      selectionPersistence: 'none',
+      deselectOnOutsidePress: false,
+      onGestureStart: () => dispatch({ type: 'touchStart' }),
+      onSelect: ({ index }) => dispatch({ type: 'touchMove', index }),
+      onGestureEnd: () => dispatch({ type: 'touchEnd' }),
+    }),
+    [dispatch],
+  );
+
+  return (
+    <View style={styles.curve} onTouchCancel={() => dispatch({ type: 'touchCancel' })}>
+      <LineChart
+        data={chart.points}
+        xKey="x"
+        series={SERIES}
+        width={PLOT_INSETS.left + plotWidth + PLOT_INSETS.right}
+        height={PLOT_INSETS.top + plotHeight + PLOT_INSETS.bottom}
+        theme={theme}
+        yDomain={Y_DOMAIN}
+        area
+        areaFill={AREA_FILL}
+        showDots={false}
+        decimation={false}
+        labelStrategy="hide"
+        formatXLabel={formatEmptyLabel}
+        formatYLabel={formatEmptyLabel}
+        interaction={interaction}
+        accessibilityLabel={chart.label}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  curve: { position: 'absolute', top: 0, left: -PLOT_INSETS.left },
+});
+
+export default React.memo(ChartCurve);

@@ -1,0 +1,18 @@
+import React from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
+
+/** Scrolls for a vertical drag that starts on a chart, and stays fixed during a horizontal one. */
+const CursorScrollView: React.FC<ScrollViewProps> = (scrollProps) => {
+  const { touchPhase } = useCursorState();
+  const dispatch = useCursorDispatch();
+  return (
+    <ScrollView
+      {...scrollProps}
+      scrollEnabled={touchPhase !== 'scrubbing'}
+      onScrollBeginDrag={() => dispatch({ type: 'scrollStart' })}
+    />
+  );
+};
+
+export default CursorScrollView;

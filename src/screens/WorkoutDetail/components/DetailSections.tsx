@@ -1,0 +1,41 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
+import { SPACE_SCALE } from '@/constants/theme';
+import ChartSection from './ChartSection';
+import LapSection from './LapSection';
+import MetricSection from './MetricSection';
+import SourceSection from './SourceSection';
+import SplitSection from './SplitSection';
+import UnreadableNotices from './UnreadableNotices';
+import WorkoutOverview from './WorkoutOverview';
+import WorkoutSuggestions from './WorkoutSuggestions';
+
+interface DetailSectionsProps {
+  analysis: WorkoutAnalysis;
+  onReload: () => void;
+}
+
+/** Everything below the map and its profile. */
+const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
+  const { record, stats, splits, laps } = analysis;
+  const { content, summary, unreadableParts } = record;
+  return (
+    <View style={styles.sections}>
+      <WorkoutOverview workout={content} stats={stats} />
+      <UnreadableNotices unreadableParts={unreadableParts} onReload={onReload} />
+      <WorkoutSuggestions record={record} />
+      {splits && <SplitSection splits={splits} activityType={content.activityType} />}
+      <ChartSection analysis={analysis} />
+      {laps.length > 0 && <LapSection laps={laps} activityType={content.activityType} />}
+      <MetricSection workout={content} stats={stats} />
+      <SourceSection summary={summary} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: { padding: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.xl, gap: SPACE_SCALE.md },
+});
+
+export default React.memo(DetailSections);

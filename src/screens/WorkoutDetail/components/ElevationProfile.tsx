@@ -1,0 +1,70 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
+import { formatRoutePosition } from '@/analysis/chartAxis';
+import AppText from '@/components/common/AppText';
+import MetricIcon from '@/components/MetricIcon';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
+import CursorChart from './CursorChart';
+
+interface ElevationProfileProps {
+  analysis: WorkoutAnalysis;
+  plotHeight: number;
+  bottomInset?: number;
+}
+
+/** The panel below a map. */
+const ElevationProfile: React.FC<ElevationProfileProps> = ({
+  analysis: { record, axis, elevationChart },
+  plotHeight,
+  bottomInset = 0,
+}) => {
+  const { colors } = useTheme();
+  const format = useDisplayFormat();
+  const panelStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    paddingBottom: bottomInset + SPACE_SCALE.md,
+  };
+
+  return (
+    <View style={[styles.panel, panelStyle]}>
+      {elevationChart ? (
+        <CursorChart
+          chart={elevationChart}
+          axis={axis}
+          title={
+            <AppText
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {elevationChart.label}
+            </AppText>
+          }
+          accessibilityLabel="Elevation profile"
+          plotHeight={plotHeight}
+          formatPosition={(position) => formatRoutePosition(position, record.content, format)}
+        />
+      ) : (
+        <View style={styles.note}>
+          <MetricIcon kind="elevation" size={18} color="secondary" />
+          <AppText variant="secondary" color="secondary" style={styles.noteText}>
+            This route has no elevation data.
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: SPACE_SCALE.lg, paddingTop: SPACE_SCALE.md, borderBottomWidth: 1 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
+  noteText: { flex: 1 },
+});
+
+export default ElevationProfile;

@@ -1,0 +1,103 @@
+import React from 'react';
+import { StyleSheet, View, type TextProps } from 'react-native';
+import { listSeriesRows, listTotalRows } from '@/analysis/metricRows';
+import AppText from '@/components/common/AppText';
+import MeasurementText from '@/components/common/MeasurementText';
+import RowGroup from '@/components/common/RowGroup';
+import SectionHeading from '@/components/common/SectionHeading';
+import MetricIcon from '@/components/MetricIcon';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { StatsByKind } from '@/types/metric';
+import type { WorkoutAttributes } from '@/types/workout';
+import { joinMeasurement } from '@/utils/metricFormat';
+import { MAX_TABLE_FONT_SCALE, useTableFontScale } from '../hooks/useTableFontScale';
+
+const COLUMN_WIDTH = 48;
+
+interface MetricSectionProps {
+  workout: WorkoutAttributes;
+  stats: StatsByKind;
+}
+
+/** The averages, maxima and totals that the workout has. */
+const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
+  const format = useDisplayFormat();
+  const seriesRows = listSeriesRows(workout, stats, format);
+  const cellProps: TextProps = {
+    maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
+    style: { minWidth: COLUMN_WIDTH * useTableFontScale(), textAlign: 'right' },
+  };
+  const columnHeadings = (
+    <View aria-hidden style={styles.columnHeadings}>
+      {['Avg', 'Max'].map((heading) => (
+        <AppText key={heading} variant="caption" color="secondary" {...cellProps}>
+          {heading}
+        </AppText>
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      {seriesRows.length > 0 && (
+        <>
+          <SectionHeading title="Metrics" trailing={columnHeadings} />
+          <RowGroup>
+            {seriesRows.map(({ kind, label, avg, max }) => (
+              <View
+                key={kind}
+                accessible
+                aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${joinMeasurement(max)}`}
+                style={styles.row}
+              >
+                <MetricIcon kind={kind} />
+                <AppText style={styles.label}>
+                  {label}{' '}
+                  <AppText variant="small" color="secondary">
+                    {avg.unit}
+                  </AppText>
+                </AppText>
+                <AppText variant="rowTitle" isTabular {...cellProps}>
+                  {avg.value}
+                </AppText>
+                <AppText color="body" isTabular {...cellProps}>
+                  {max.value}
+                </AppText>
+              </View>
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <SectionHeading title="Totals" />
+      <RowGroup>
+        {listTotalRows(workout, format).map(({ kind, label, measurement }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}, ${joinMeasurement(measurement)}`}
+            style={styles.row}
+          >
+            <MetricIcon kind={kind} />
+            <AppText style={styles.label}>{label}</AppText>
+            <MeasurementText measurement={measurement} variant="rowTitle" />
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  columnHeadings: { flexDirection: 'row', gap: SPACE_SCALE.xs, paddingRight: SPACE_SCALE.lg },
+  row: {
+    minHeight: 48,
+    paddingVertical: SPACE_SCALE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE_SCALE.xs,
+  },
+  label: { flex: 1, marginLeft: SPACE_SCALE.sm },
+});
+
+export default MetricSection;

@@ -1,0 +1,64 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeSegmentFigures, type WorkoutSegment } from '@/analysis/segments';
+import type { WorkoutSplits } from '@/analysis/splits';
+import { useTheme } from '@/context/ThemeContext';
+import type { ActivityType } from '@/types/activity';
+import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
+import SegmentTable, { type SegmentColumn } from './SegmentTable';
+
+interface SplitSectionProps {
+  splits: WorkoutSplits;
+  activityType: ActivityType;
+}
+
+const SplitSection: React.FC<SplitSectionProps> = ({ splits, activityType }) => {
+  const { colors } = useTheme();
+  const { segments, unitLabel, fastestIndex } = splits;
+  const fastestSplit = segments[fastestIndex];
+  const maxSpeed = Math.max(...segments.map(({ speed }) => speed));
+
+  // Splits differ by a few percent, which the square makes visible.
+  const renderBar = (split: WorkoutSegment): React.ReactNode => (
+    <View
+      style={[
+        styles.bar,
+        { width: `${100 * (split.speed / maxSpeed) ** 2}%`, backgroundColor: colors.pace },
+        split !== fastestSplit && styles.slower,
+      ]}
+    />
+  );
+  const describeSplit = (split: WorkoutSegment): string => {
+    const name = split === fastestSplit ? 'Fastest split' : 'Split';
+    return `${name} to ${split.label} ${unitLabel}: ${describeSegmentFigures(split).join(', ')}`;
+  };
+  const columns: SegmentColumn[] = [
+    { heading: unitLabel, width: 52, isLeftAligned: true, getText: (split) => split.label },
+    {
+      heading: getPaceOrSpeedLabel(activityType),
+      width: 54,
+      isLeftAligned: true,
+      isBold: true,
+      getText: (split) => split.pace?.value,
+      renderBar,
+    },
+    { heading: 'Elev', width: 52, getText: (split) => split.elevationChange?.value },
+    { heading: 'HR', width: 42, getText: (split) => split.heartRate?.value },
+  ];
+
+  return (
+    <SegmentTable
+      title="Splits"
+      segments={segments}
+      columns={columns}
+      describeSegment={describeSplit}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { height: 14, minWidth: 4, borderRadius: 4 },
+  slower: { opacity: 0.4 },
+});
+
+export default SplitSection;

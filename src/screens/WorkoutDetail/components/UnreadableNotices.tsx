@@ -1,0 +1,53 @@
+import Lock from 'lucide-react-native/icons/lock';
+import React, { useCallback } from 'react';
+import Notice from '@/components/common/Notice';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import { useStoreTexts } from '@/hooks/useStoreTexts';
+import type { UnreadableParts, UnreadableReason, WorkoutPart } from '@/types/workout';
+import { formatWordList, getPartName } from '@/utils/textFormat';
+
+interface UnreadableNoticesProps {
+  unreadableParts: UnreadableParts;
+  onReload: () => void;
+}
+
+/** "heart rate and route", or an empty string if no part is unreadable for `reason`. */
+function formatPartNames(unreadableParts: UnreadableParts, reason: UnreadableReason): string {
+  const parts = Object.keys(unreadableParts) as WorkoutPart[];
+  return formatWordList(parts.filter((part) => unreadableParts[part] === reason).map(getPartName));
+}
+
+/** Names the parts that the workout may have but that the screen cannot show. */
+const UnreadableNotices: React.FC<UnreadableNoticesProps> = ({ unreadableParts, onReload }) => {
+  const { storeName } = useStoreTexts();
+  const openLink = useOpenLink();
+  const deniedNames = formatPartNames(unreadableParts, 'accessDenied');
+  const failedNames = formatPartNames(unreadableParts, 'failed');
+  const hasDeniedParts = deniedNames !== '';
+
+  const handleForeground = useCallback(() => {
+    if (hasDeniedParts) onReload();
+  }, [hasDeniedParts, onReload]);
+  useOnForeground(handleForeground);
+
+  return (
+    <>
+      {hasDeniedParts && (
+        <Notice
+          icon={Lock}
+          message={`Access to ${deniedNames} is off in ${storeName}.`}
+          action={{ label: 'Open settings', onPress: () => openLink('openHealthAccess') }}
+        />
+      )}
+      {failedNames !== '' && (
+        <Notice
+          message={`This workout’s ${failedNames} couldn’t be read.`}
+          action={{ label: 'Retry', onPress: onReload }}
+        />
+      )}
+    </>
+  );
+};
+
+export default UnreadableNotices;

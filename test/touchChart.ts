@@ -1,0 +1,31 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PLOT_INSETS } from '@/screens/WorkoutDetail/components/ChartCurve';
+import { VALUE_LABEL_WIDTH } from '@/screens/WorkoutDetail/components/ChartGrid';
+
+const PLOT_WIDTH = 300;
+
+/** Lays out the chart labelled `label`, and presses it at `fraction` of its horizontal axis. */
+export async function startChartTouch(label: string, fraction: number) {
+  const chart = await screen.findByLabelText(label);
+  const layout = { width: PLOT_WIDTH + VALUE_LABEL_WIDTH, height: 120 };
+  fireEvent(chart, 'layout', { nativeEvent: { layout } });
+
+  // fireEvent calls `onStartShouldSetResponder` without an event, for which LineChart throws.
+  const callHandler = (handlerName: string, touchFraction: number) => {
+    const [surface] = chart.findAll((node) => handlerName in node.props);
+    const locationX = PLOT_INSETS.left + touchFraction * PLOT_WIDTH;
+    const nativeEvent = { locationX, locationY: PLOT_INSETS.top };
+    act(() => surface.props[handlerName]({ nativeEvent, preventDefault: jest.fn() }));
+  };
+  callHandler('onResponderGrant', fraction);
+  return {
+    moveTouch: (nextFraction: number) => callHandler('onResponderMove', nextFraction),
+    endTouch: () => callHandler('onResponderRelease', fraction),
+  };
+}
+
+/** Taps the chart labelled `label` at `fraction` (0 to 1) of its horizontal axis. */
+export async function touchChart(label: string, fraction: number) {
+  const { endTouch } = await startChartTouch(label, fraction);
+  endTouch();
+}
