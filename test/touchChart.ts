@@ -9,6 +9,8 @@ export async function startChartTouch(label: string, fraction: number) {
   const chart = await screen.findByLabelText(label);
   const layout = { width: PLOT_WIDTH + VALUE_LABEL_WIDTH, height: 120 };
   fireEvent(chart, 'layout', { nativeEvent: { layout } });
+  // LineChart sets state in the first frame after it mounts.
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 
   // fireEvent calls `onStartShouldSetResponder` without an event, for which LineChart throws.
   const callHandler = (handlerName: string, touchFraction: number) => {
