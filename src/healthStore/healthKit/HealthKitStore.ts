@@ -10,9 +10,8 @@ import type {
 import type { MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
 import type { YieldControl } from '@/types/time';
-import type { UnreadableParts, WorkoutAttributes, WorkoutSummary } from '@/types/workout';
+import type { WorkoutAttributes, WorkoutSummary } from '@/types/workout';
 import { HealthStoreError } from '@/utils/healthStoreError';
-import { getUnreadableReason } from '@/utils/readWorkoutRecord';
 import { convertStepsToCadence } from '@/utils/stepCadence';
 import {
   assertAccess,
@@ -23,19 +22,19 @@ import {
 } from './authorization';
 import { createHealthKitCapabilities } from './capabilities';
 import { deleteOwnWorkout } from './deletion';
-import { readEffortScore } from './effort';
 import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout, WorkoutProxy } from './nativeTypes';
-import { findMetricType, listMetricTypes } from './quantityTypes';
+import { findMetricType } from './quantityTypes';
 import { readRoute, saveRoute } from './routes';
 import { readSeries, writeSeries } from './samples';
-import { listUncopyableLabels } from './uncopyableLabels';
-import { createWorkoutInput, readAttributes, readSummary } from './workoutMapping';
+import { readStoredWorkout } from './storedWorkout';
+import { createWorkoutInput, readSummary } from './workoutMapping';
 
 interface OpenWorkout {
   proxy: WorkoutProxy;
   workout: NativeWorkout;
   summary: WorkoutSummary;
+  isOwn: boolean;
 }
 
 function createDateFilter({ fromMs = -Infinity, toMs = Infinity }: WorkoutQuery): DateFilter {
@@ -101,15 +100,14 @@ export class HealthKitStore implements HealthStore {
   getWorkout(id: string): Promise<StoredWorkout | null> {
     return this.runOnWorkout<StoredWorkout | null>(
       id,
-      (openWorkout) => this.readStoredWorkout(openWorkout),
+      ({ workout, summary, isOwn }) => readStoredWorkout(this.native, workout, summary, isOwn),
       () => null,
     );
   }
 
   getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null> {
     const { native, yieldControl } = this;
-    return this.runOnWorkout(id, async ({ summary }) => {
-      const isOwn = summary.sourceBundleId === this.ownSourceId;
+    return this.runOnWorkout(id, async ({ summary, isOwn }) => {
       if (this.capabilities.getMetricStorage(summary.activityType, kind) !== 'steps') {
         return readSeries(native, summary, kind, isOwn, yieldControl);
       }
@@ -150,36 +148,11 @@ export class HealthKitStore implements HealthStore {
   }
 
   deleteWorkout(id: string): Promise<void> {
-    const deleteIfOwn = async ({ proxy, summary }: OpenWorkout): Promise<void> => {
-      if (summary.sourceBundleId !== this.ownSourceId) {
-        throw new HealthStoreError('notOwner', `Workout ${id} belongs to another app`);
-      }
+    const deleteIfOwn = async ({ proxy, summary, isOwn }: OpenWorkout): Promise<void> => {
+      if (!isOwn) throw new HealthStoreError('notOwner', `Workout ${id} belongs to another app`);
       await deleteOwnWorkout(this.native, proxy, summary);
     };
     return this.runOnWorkout(id, deleteIfOwn, () => undefined);
-  }
-
-  private async readStoredWorkout({ workout, summary }: OpenWorkout): Promise<StoredWorkout> {
-    const attributes = readAttributes(workout);
-    const unreadableParts: UnreadableParts = {};
-    const effortScore = await translateErrors(() => readEffortScore(this.native, summary)).catch(
-      (error: unknown) => {
-        unreadableParts.effortScore = getUnreadableReason(error);
-        return null;
-      },
-    );
-    const uncopyableLabels = listUncopyableLabels(
-      workout,
-      attributes,
-      await this.native.extras.getRecordedIdentifiers(summary.id),
-      listMetricTypes(this.native.iosMajorVersion, summary.activityType),
-    );
-    return {
-      summary,
-      attributes: { ...attributes, effortScore },
-      unreadableParts,
-      uncopyableLabels,
-    };
   }
 
   private runWithAccess<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -202,7 +175,9 @@ export class HealthKitStore implements HealthStore {
       try {
         if (proxy?.uuid !== id) return handleMissing(id);
         const workout = proxy.toJSON();
-        return await operation({ proxy, workout, summary: readSummary(workout, this.ownSourceId) });
+        const summary = readSummary(workout, this.ownSourceId);
+        const isOwn = summary.sourceBundleId === this.ownSourceId;
+        return await operation({ proxy, workout, summary, isOwn });
       } finally {
         proxy?.dispose();
       }

@@ -2,7 +2,7 @@ import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
 import type { WorkoutAttributes, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { clampValue } from '@/utils/math';
-import { getActiveMs } from '@/utils/timeline';
+import { getActiveMs, getTimeAtActiveMs, mergeRanges } from '@/utils/timeline';
 import type { EventInput, NativeWorkout } from './nativeTypes';
 
 export const EVENT_TYPES = {
@@ -62,15 +62,9 @@ function findPauses(events: EventInput[], range: TimeRange, pauseTypes: PauseTyp
 }
 
 /** Returns the pauses of `timeline`, with all that follows `activeMs` of activity paused too. */
-function pauseAfter({ startMs, endMs, pauses }: WorkoutTimeline, activeMs: number): TimeRange[] {
-  const earlierPauses: TimeRange[] = [];
-  let pauseStartMs = startMs + activeMs;
-  for (const pause of pauses) {
-    if (pause.startMs >= pauseStartMs) break;
-    earlierPauses.push(pause);
-    pauseStartMs += pause.endMs - pause.startMs;
-  }
-  return [...earlierPauses, { startMs: pauseStartMs, endMs }];
+function pauseAfter(timeline: WorkoutTimeline, activeMs: number): TimeRange[] {
+  const finalPause = { startMs: getTimeAtActiveMs(timeline, activeMs), endMs: timeline.endMs };
+  return mergeRanges([...timeline.pauses, finalPause]);
 }
 
 /**

@@ -12,12 +12,5 @@ export function createTestStore(initialState: Partial<FakeHealthKit> = {}) {
   const store = harness.createStore();
   const readRecord = (id: string) => readWorkoutRecord(store, id, skipYield);
   const writeContent = (content: WorkoutContent) => writeWorkoutContent(store, 'save-1', content);
-
-  /** Resolves the native workout that a patch of `id` writes. */
-  const copyWorkout = async (id: string, changes: Partial<WorkoutContent> = {}) => {
-    const { content } = await readRecord(id);
-    return healthKit.getWorkout(await writeContent({ ...content, ...changes }));
-  };
-
-  return { healthKit, harness, store, readRecord, writeContent, copyWorkout };
+  return { healthKit, harness, store, readRecord, writeContent };
 }

@@ -1,5 +1,6 @@
 import type { LocationForSaving, Source } from '@kingstinct/react-native-healthkit';
-import type { MetadataInput } from '@/healthStore/healthKit/nativeTypes';
+import type { EventInput, MetadataInput } from '@/healthStore/healthKit/nativeTypes';
+import { EVENT_TYPES } from '@/healthStore/healthKit/workoutEvents';
 import type { MetricSample } from '@/types/metric';
 import { buildRange, START_MS } from '../../builders/workouts';
 import {
@@ -78,4 +79,12 @@ export function buildLocation(
     speed: 3,
     ...overrides,
   };
+}
+
+export function buildEvent(
+  name: keyof typeof EVENT_TYPES,
+  fromSec: number,
+  toSec = fromSec,
+): EventInput {
+  return { type: EVENT_TYPES[name], ...buildRange(fromSec, toSec) };
 }
