@@ -54,6 +54,11 @@ export function toKeywordText(normalizedText: string): string {
   return ` ${normalizedText}`.replace(/[\s!-/:-@[-`{-~–“”]+/g, ' ').trimEnd();
 }
 
+/** Returns every stage of typing `text`, the longest first. */
+export function listPrefixes(text: string): string[] {
+  return Array.from(text, (_, index) => text.slice(0, text.length - index));
+}
+
 export function getNameKeywords(activityType: ActivityType, sourceName: string): string {
   const { label, noun, group } = ACTIVITY_DEFINITIONS[activityType];
   const synonyms = [SYNONYMS_BY_NOUN[noun], SYNONYMS_BY_TYPE[activityType]];

@@ -1,5 +1,7 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { pressButton, renderApp } from '@test/renderApp';
+import { seedPastRun } from '@test/builders/history';
+import { GARMIN_SOURCE } from '@test/builders/workouts';
+import { enterText, pressButton, pressControl, renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 describe('browsing', () => {
@@ -20,5 +22,22 @@ describe('browsing', () => {
 
     expect(await screen.findByRole('heading', { name: 'No workouts found' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Create workout' })).toBeOnTheScreen();
+  });
+
+  it('check 10: filtering by one source and 10 km or more lists only the matching rows', async () => {
+    const healthStore = new InMemoryHealthStore();
+    seedPastRun(healthStore, 1, { source: GARMIN_SOURCE, totals: { distance: 10_000 } });
+    seedPastRun(healthStore, 2, { source: GARMIN_SOURCE, totals: { distance: 9900 } });
+    seedPastRun(healthStore, 3, { totals: { distance: 12_000 } });
+    await renderApp({ healthStore });
+
+    await pressButton('Filter');
+    await pressControl('checkbox', 'Garmin Connect');
+    await enterText('Minimum distance', '10');
+    await pressButton('Show 1 workout');
+
+    expect(screen.getByRole('button', { name: /^Running, / })).toHaveAccessibleName(
+      'Running, Yesterday, 7:30, 10.00 km, 50:00, 5:00 /km, Garmin Connect',
+    );
   });
 });

@@ -1,46 +1,75 @@
-import React, { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import React, { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import Screen from '@/components/common/Screen';
-import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { EMPTY_FILTER } from '@/search/filterWorkouts';
+import type { FilterSet } from '@/types/filter';
 import type { ScreenProps } from '@/types/navigation';
-import EmptyHistory from './components/EmptyHistory';
-import HistoryNotices from './components/HistoryNotices';
-import MonthList from './components/MonthList';
-import RecentWeeksCard from './components/RecentWeeksCard';
+import ResultList from './components/ResultList';
+import SearchControls from './components/SearchControls';
 import TitleBar from './components/TitleBar';
 import { useSearchIndex } from './hooks/useSearchIndex';
+import { useWorkoutSearch } from './hooks/useWorkoutSearch';
+import FilterSheet from './modals/FilterSheet';
 
 const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation }) => {
   const accessState = useAccess().accessStatus?.state;
+  const { summaries, isLoading } = useWorkoutHistory();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const workouts = useSearchIndex();
+  const search = useWorkoutSearch(workouts, searchText, filter);
 
   // A restored backup or a privacy reset keeps the app's settings but not its health access.
   useEffect(() => {
     if (accessState === 'notDetermined') navigation.replace('PermissionIntro');
   }, [accessState, navigation]);
 
-  const header = (
-    <View style={styles.header}>
-      <HistoryNotices />
-      <RecentWeeksCard workouts={workouts} />
-    </View>
-  );
+  const handleOpenFilter = (): void => {
+    Keyboard.dismiss();
+    setIsFilterOpen(true);
+  };
+
+  const handleApplyFilter = (nextFilter: FilterSet): void => {
+    setFilter(nextFilter);
+    setIsFilterOpen(false);
+  };
+
+  const handleClearSearch = useCallback(() => {
+    setSearchText('');
+    setFilter(EMPTY_FILTER);
+  }, []);
 
   return (
     <Screen>
       <TitleBar />
-      <MonthList
+      {(isLoading || summaries.length > 0) && (
+        <SearchControls
+          searchText={searchText}
+          filterChips={search.filterChips}
+          onChangeText={setSearchText}
+          onOpenFilter={handleOpenFilter}
+          onRemoveChip={({ removal }) => setFilter({ ...filter, ...removal })}
+        />
+      )}
+      <ResultList
         workouts={workouts}
-        header={workouts.length > 0 ? header : null}
-        emptyState={<EmptyHistory />}
+        results={search.results}
+        searchKey={search.searchKey}
+        onClearSearch={handleClearSearch}
       />
+      {isFilterOpen && (
+        <FilterSheet
+          initialFilter={filter}
+          workouts={workouts}
+          textMatches={search.textMatches}
+          onApply={handleApplyFilter}
+        />
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  header: { gap: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.md },
-});
 
 export default WorkoutListScreen;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useCallback, useMemo, useState } from 'react';
+import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WorkoutCard from '@/components/WorkoutCard';
@@ -7,7 +7,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import { groupByMonth } from '@/search/historyTotals';
+import { groupByMonth, type MonthSection } from '@/search/historyTotals';
 import type { IndexedWorkout } from '@/search/searchIndex';
 import type { StackNavigation } from '@/types/navigation';
 import type { WorkoutSummary } from '@/types/workout';
@@ -18,12 +18,14 @@ const RENDER_WINDOW_SIZE = 7;
 
 interface MonthListProps {
   workouts: readonly IndexedWorkout[];
-  header: React.ReactElement | null;
+  header?: React.ReactElement;
   emptyState: React.ReactElement;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** Workout cards under month headings, with pull to refresh. */
-const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState }) => {
+const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scrollResetKey }) => {
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
@@ -31,6 +33,11 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState }) =
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sections = useMemo(() => groupByMonth(workouts), [workouts]);
+  const listRef = useRef<SectionList<IndexedWorkout, MonthSection>>(null);
+
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   const handleOpen = useCallback(
     ({ id }: WorkoutSummary) => navigation.navigate('WorkoutDetail', { workoutId: id }),
@@ -45,6 +52,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState }) =
 
   return (
     <SectionList
+      ref={listRef}
       sections={sections}
       keyExtractor={({ summary }) => summary.id}
       renderSectionHeader={({ section }) => <MonthHeading section={section} />}
@@ -79,7 +87,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState }) =
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACE_SCALE.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACE_SCALE.lg, paddingTop: SPACE_SCALE.sm },
   row: { paddingBottom: SPACE_SCALE.md },
 });
 

@@ -1,0 +1,68 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import StateMessage from '@/components/common/StateMessage';
+import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import type { IndexedWorkout } from '@/search/searchIndex';
+import { formatCount, formatDecimal } from '@/utils/numberFormat';
+import EmptyHistory from './EmptyHistory';
+import HistoryNotices from './HistoryNotices';
+import MonthList from './MonthList';
+import RecentWeeksCard from './RecentWeeksCard';
+
+interface ResultListProps {
+  workouts: readonly IndexedWorkout[];
+  results: readonly IndexedWorkout[];
+  searchKey: string;
+  onClearSearch: () => void;
+}
+
+/** Chooses what stands above the results, or in their place. */
+const ResultList: React.FC<ResultListProps> = ({ workouts, results, searchKey, onClearSearch }) => {
+  const format = useDisplayFormat();
+  const { isLoading } = useWorkoutHistory();
+  if (workouts.length === 0) return <MonthList workouts={workouts} emptyState={<EmptyHistory />} />;
+
+  const isSearching = searchKey !== '';
+  const header = (
+    <View style={styles.header}>
+      <HistoryNotices />
+      {!isSearching && <RecentWeeksCard workouts={workouts} />}
+      {isSearching && results.length > 0 && (
+        <AppText variant="secondary" color="secondary" aria-live="polite">
+          {formatDecimal(results.length, 0, format)} of{' '}
+          {formatCount(workouts.length, 'workout', format)}
+        </AppText>
+      )}
+    </View>
+  );
+  const noMatchState = (
+    <StateMessage
+      icon={SearchX}
+      title="No workouts found"
+      message="Nothing matches. Try an activity, an app, “march”, “10k” or “over 1 h”."
+    >
+      <Button label="Show all workouts" variant="tinted" onPress={onClearSearch} />
+    </StateMessage>
+  );
+  return (
+    <MonthList
+      workouts={results}
+      header={header}
+      scrollResetKey={searchKey}
+      emptyState={isLoading ? <WorkoutCardSkeletons /> : noMatchState}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.sm },
+});
+
+// Memoized so that a keystroke renders the list only once, with the deferred results.
+export default React.memo(ResultList);

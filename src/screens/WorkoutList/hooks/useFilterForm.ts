@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import {
+  DURATION_UNIT,
+  formatBoundTexts,
+  parseBoundTexts,
+  type BoundTexts,
+  type ParsedBounds,
+} from '@/search/filterBounds';
+import { EMPTY_FILTER } from '@/search/filterWorkouts';
+import type { FilterSet } from '@/types/filter';
+import { LONG_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
+
+const EMPTY_TEXTS: BoundTexts = { minText: '', maxText: '' };
+
+export interface BoundsField extends ParsedBounds {
+  unit: DisplayUnit;
+  texts: BoundTexts;
+  setTexts: (texts: BoundTexts) => void;
+}
+
+interface FilterForm {
+  /** Omits a pair of bounds that has an error. */
+  filter: FilterSet;
+  duration: BoundsField;
+  distance: BoundsField;
+  changeChoices: (changes: Partial<FilterSet>) => void;
+  resetForm: () => void;
+}
+
+function useBoundsField(min: number | null, max: number | null, unit: DisplayUnit): BoundsField {
+  const format = useDisplayFormat();
+  const [texts, setTexts] = useState(() => formatBoundTexts(min, max, unit, format));
+  return { ...parseBoundTexts(texts, unit, format), unit, texts, setTexts };
+}
+
+export function useFilterForm(initialFilter: FilterSet): FilterForm {
+  const { minDurSec, maxDurSec, minDistM, maxDistM } = initialFilter;
+  const { units } = useDisplayFormat();
+  const [choices, setChoices] = useState(initialFilter);
+  const duration = useBoundsField(minDurSec, maxDurSec, DURATION_UNIT);
+  const distance = useBoundsField(minDistM, maxDistM, LONG_DISTANCE_UNITS[units]);
+
+  return {
+    filter: {
+      ...choices,
+      minDurSec: duration.min,
+      maxDurSec: duration.max,
+      minDistM: distance.min,
+      maxDistM: distance.max,
+    },
+    duration,
+    distance,
+    changeChoices: (changes) => setChoices((current) => ({ ...current, ...changes })),
+    resetForm: () => {
+      setChoices(EMPTY_FILTER);
+      duration.setTexts(EMPTY_TEXTS);
+      distance.setTexts(EMPTY_TEXTS);
+    },
+  };
+}
