@@ -1,10 +1,37 @@
 import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
-import { forEachInBatches } from './batches';
-import { splitRouteAtPauses } from './routeSegments';
+import { forEachInBatches, mapInBatches } from './batches';
+import { getPausedMs } from './timeline';
 
 const SMOOTHING_RADIUS = 2;
 const DIRECTION_THRESHOLD_M = 3;
+
+/** The altitudes between two pauses, each with the index of its point in the route. */
+interface AltitudeProfile {
+  altitudes: number[];
+  routeIndexes: number[];
+}
+
+async function listProfiles(
+  route: readonly RoutePoint[],
+  pauses: readonly TimeRange[],
+  yieldControl: YieldControl,
+): Promise<AltitudeProfile[]> {
+  const profiles: AltitudeProfile[] = [];
+  let previousMs = 0;
+  const addPoint = ({ altM, timeMs }: RoutePoint, index: number): void => {
+    if (altM === null) return;
+    if (profiles.length === 0 || getPausedMs(previousMs, timeMs, pauses) > 0) {
+      profiles.push({ altitudes: [], routeIndexes: [] });
+    }
+    const { altitudes, routeIndexes } = profiles[profiles.length - 1];
+    altitudes.push(altM);
+    routeIndexes.push(index);
+    previousMs = timeMs;
+  };
+  await forEachInBatches(route, addPoint, yieldControl);
+  return profiles;
+}
 
 /** Returns the centered 5-point mean. The window narrows at both ends, so it stays centered. */
 function getSmoothedAltitude(altitudes: readonly number[], index: number): number {
@@ -15,25 +42,26 @@ function getSmoothedAltitude(altitudes: readonly number[], index: number): numbe
 }
 
 /** A change of direction counts once it passes the threshold, and then the whole climb counts. */
-async function sumClimbs(
-  altitudes: readonly number[],
+async function forEachClimb(
+  profiles: readonly AltitudeProfile[],
+  addClimb: (climbM: number, routeIndex: number) => void,
   yieldControl: YieldControl,
-): Promise<number> {
-  let gainM = 0;
-  let isClimbing = false;
-  // The highest altitude of the current climb, or the lowest of the current descent.
-  let extremeM = altitudes[0];
-  const addAltitude = (_altitude: number, index: number): void => {
-    const altitudeM = getSmoothedAltitude(altitudes, index);
-    const changeM = altitudeM - extremeM;
-    const isRising = changeM > 0;
-    if (isRising !== isClimbing && Math.abs(changeM) < DIRECTION_THRESHOLD_M) return;
-    if (isRising) gainM += changeM;
-    isClimbing = isRising;
-    extremeM = altitudeM;
-  };
-  await forEachInBatches(altitudes, addAltitude, yieldControl);
-  return gainM;
+): Promise<void> {
+  for (const { altitudes, routeIndexes } of profiles) {
+    let isClimbing = false;
+    // The highest altitude of the current climb, or the lowest of the current descent.
+    let extremeM = altitudes[0];
+    const visitPoint = (routeIndex: number, index: number): void => {
+      const altitudeM = getSmoothedAltitude(altitudes, index);
+      const changeM = altitudeM - extremeM;
+      const isRising = changeM > 0;
+      if (isRising !== isClimbing && Math.abs(changeM) < DIRECTION_THRESHOLD_M) return;
+      if (isRising) addClimb(changeM, routeIndex);
+      isClimbing = isRising;
+      extremeM = altitudeM;
+    };
+    await forEachInBatches(routeIndexes, visitPoint, yieldControl);
+  }
 }
 
 /** Returns the climb in meters, or null if no point has an altitude. A pause adds no climb. */
@@ -42,14 +70,21 @@ export async function computeElevationGain(
   pauses: readonly TimeRange[],
   yieldControl: YieldControl,
 ): Promise<number | null> {
-  let gainM: number | null = null;
-  for (const segment of splitRouteAtPauses(route, pauses)) {
-    const altitudes: number[] = [];
-    const collectAltitude = ({ altM }: RoutePoint): void => {
-      if (altM !== null) altitudes.push(altM);
-    };
-    await forEachInBatches(segment, collectAltitude, yieldControl);
-    if (altitudes.length > 0) gainM = (gainM ?? 0) + (await sumClimbs(altitudes, yieldControl));
-  }
-  return gainM;
+  const profiles = await listProfiles(route, pauses, yieldControl);
+  let gainM = 0;
+  await forEachClimb(profiles, (climbM) => (gainM += climbM), yieldControl);
+  return profiles.length > 0 ? gainM : null;
+}
+
+/** Returns the climb from the start at each point. */
+export async function computeCumulativeClimbs(
+  route: readonly RoutePoint[],
+  pauses: readonly TimeRange[],
+  yieldControl: YieldControl,
+): Promise<number[]> {
+  const profiles = await listProfiles(route, pauses, yieldControl);
+  const climbsM = new Float64Array(route.length);
+  await forEachClimb(profiles, (climbM, index) => (climbsM[index] = climbM), yieldControl);
+  let gainM = 0;
+  return mapInBatches(route, (_point, index) => (gainM += climbsM[index]), yieldControl);
 }
