@@ -50,6 +50,8 @@ export class HealthConnectStore implements HealthStore {
   }
 
   async getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {
+    // A reader holds the permissions of its time, which may have changed since.
+    this.readersById.clear();
     const sdkStatus = await this.context.client.checkAvailability();
     if (sdkStatus !== SDK_STATUS.available) {
       const state = sdkStatus === SDK_STATUS.updateRequired ? 'updateRequired' : 'unavailable';

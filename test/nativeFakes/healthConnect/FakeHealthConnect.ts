@@ -25,6 +25,8 @@ export class FakeHealthConnect implements HealthConnectLibrary {
   readonly database: FakeRecordDatabase;
   readonly permissions = new FakePermissions();
   readonly openedScreens: string[] = [];
+  /** Stored records that the Jetpack client rejects, which fails each page that holds one. */
+  readonly invalidRecordIds = new Set<string>();
   sdkStatus = SDK_AVAILABLE;
   isInForeground = true;
   /** The athlete's answer to the permission dialog and the route dialog. */
@@ -182,6 +184,7 @@ export class FakeHealthConnect implements HealthConnectLibrary {
 
   private formatRecord(record: StoredRecord, includeRoutePoints: boolean): object {
     const { id, dataOrigin, modifiedMs, fields, route } = record;
+    requireArgument(!this.invalidRecordIds.has(id), 'startTime must be before endTime.');
     const lastModifiedTime = formatInstant(modifiedMs);
     const result = {
       ...fields,

@@ -1,5 +1,6 @@
 import { HealthConnectStore } from '@/healthStore/healthConnect/HealthConnectStore';
 import { skipYield } from '@/utils/batches';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
 import { FakeHealthConnect } from './FakeHealthConnect';
@@ -39,4 +40,12 @@ export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness 
     },
     countNativeObjects: () => database.getRecords().length,
   };
+}
+
+/** Returns a harness together with one adapter over it. */
+export function createHealthConnectSetup(apiLevel?: number) {
+  const harness = createHealthConnectHarness(apiLevel);
+  const store = harness.createStore();
+  const readRecord = (id: string) => readWorkoutRecord(store, id, skipYield);
+  return { harness, library: harness.library, store, readRecord };
 }

@@ -1,0 +1,153 @@
+import {
+  buildContent,
+  buildRecordedRun,
+  buildSample,
+  buildSeries,
+  NOW_MS,
+} from '@test/builders/workouts';
+import {
+  buildIsoRange,
+  buildSessionRecord,
+  seedRecords,
+} from '@test/nativeFakes/healthConnect/foreignRecords';
+import { createHealthConnectSetup } from '@test/nativeFakes/healthConnect/harness';
+import { saveContent } from '@test/nativeFakes/saveContent';
+import type { WorkoutContent } from '@/types/workout';
+
+/** Resolves the native records that `content` is stored as, the session first. */
+async function writeRecords(content: WorkoutContent) {
+  const { library, store } = createHealthConnectSetup();
+  await saveContent(store, content);
+  return library.database.getRecords();
+}
+
+/** Resolves the native records of a copy of the session that `records` starts with. */
+async function copyRecords(records: object[], changes: Partial<WorkoutContent> = {}) {
+  const { library, readRecord } = createHealthConnectSetup();
+  const [id] = seedRecords(library, records);
+  return writeRecords({ ...(await readRecord(id)).content, ...changes });
+}
+
+describe('copying another app’s session', () => {
+  it('keeps the title and the notes', async () => {
+    const texts = { title: 'Tempo run', notes: 'Windy 🌬️' };
+
+    const [session] = await copyRecords([buildSessionRecord(texts)]);
+
+    expect(session.fields).toMatchObject(texts);
+  });
+
+  it('keeps the device and the recording method', async () => {
+    const device = { type: 1, manufacturer: 'Garmin', model: 'Fenix 8' };
+    const metadata = { recordingMethod: 2, device };
+
+    const [session] = await copyRecords([buildSessionRecord({ metadata })]);
+
+    expect(session.metadata).toMatchObject(metadata);
+  });
+
+  it.each([
+    ['paragliding', 47],
+    ['weightlifting', 81],
+  ])('keeps the unlisted exercise type %s', async (_name, exerciseType) => {
+    const [session] = await copyRecords([buildSessionRecord({ exerciseType })]);
+
+    expect(session.fields.exerciseType).toBe(exerciseType);
+  });
+
+  it('replaces an unlisted exercise type when the activity type was changed', async () => {
+    const paragliding = buildSessionRecord({ exerciseType: 47 });
+
+    const [session] = await copyRecords([paragliding], { activityType: 'hiking' });
+
+    expect(session.fields.exerciseType).toBe(37);
+  });
+
+  it.each(['ActiveCaloriesBurned', 'TotalCaloriesBurned'])(
+    'writes energy that was read from %s as that type',
+    async (recordType) => {
+      const energy = { value: 700, unit: 'kilocalories' };
+
+      const [, ...records] = await copyRecords([
+        buildSessionRecord(),
+        { recordType, ...buildIsoRange(0, 3000), energy },
+      ]);
+
+      expect(records).toMatchObject([{ recordType, fields: { energy: { inKilocalories: 700 } } }]);
+    },
+  );
+});
+
+describe('writing a workout', () => {
+  it.each([
+    ['running', 'StepsCadence'],
+    ['cycling', 'CyclingPedalingCadence'],
+  ] as const)('stores the cadence of %s as %s', async (activityType, recordType) => {
+    const cadence = buildSeries('cadence', [buildSample(0, 0, 90)]);
+
+    const [, record] = await writeRecords(buildContent({ activityType, series: { cadence } }));
+
+    expect(record.recordType).toBe(recordType);
+  });
+
+  it('marks a typed total as a manual entry', async () => {
+    const [, record] = await writeRecords(buildContent({ totals: { distance: 5000 } }));
+
+    expect(record.metadata.recordingMethod).toBe(3);
+  });
+
+  it('rejects a series that Health Connect has no record type for', async () => {
+    const { store } = createHealthConnectSetup();
+    const { id } = await saveContent(store, buildContent());
+    const strideLength = buildSeries('strideLength', [buildSample(0, 0, 1.2)]);
+
+    await expect(store.writeSamples(id, strideLength)).rejects.toMatchObject({ code: 'failed' });
+  });
+
+  it('rejects with routeTooLarge when the route exceeds the record size limit', async () => {
+    const { library, store } = createHealthConnectSetup();
+    library.database.routePointBytes = 10_000;
+
+    await expect(saveContent(store, buildRecordedRun())).rejects.toMatchObject({
+      code: 'routeTooLarge',
+    });
+  });
+
+  it.each(['ExerciseSession', 'HeartRate', 'ExerciseRoute'] as const)(
+    'rejects with accessDenied without write access to %s',
+    async (recordType) => {
+      const { library, store } = createHealthConnectSetup();
+      library.permissions.revokePermission('write', recordType);
+
+      await expect(saveContent(store, buildRecordedRun())).rejects.toMatchObject({
+        code: 'accessDenied',
+      });
+    },
+  );
+});
+
+describe('writing a workout from before the readable history', () => {
+  function createLimitedSetup(apiLevel: number) {
+    const setup = createHealthConnectSetup(apiLevel);
+    setup.library.permissions.revokePermission('read', 'ReadHealthDataHistory');
+    setup.library.historyStartMs = NOW_MS;
+    return setup;
+  }
+
+  it('succeeds on Android 14, where an app can read all of its own records', async () => {
+    const { store, readRecord } = createLimitedSetup(34);
+
+    const { id, written } = await saveContent(store, buildRecordedRun());
+
+    expect((await readRecord(id)).content).toEqual(written);
+  });
+
+  it('is refused on Android 13 and leaves no hidden session', async () => {
+    const { harness, store } = createLimitedSetup(33);
+
+    await expect(saveContent(store, buildRecordedRun())).rejects.toMatchObject({
+      code: 'accessDenied',
+    });
+    expect(harness.countNativeObjects()).toBe(0);
+  });
+});
