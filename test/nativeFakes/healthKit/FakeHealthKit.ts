@@ -39,7 +39,7 @@ interface Permission {
   canShare: boolean;
 }
 
-export const ALLOWED: Permission = { canRead: true, canShare: true };
+const ALLOWED: Permission = { canRead: true, canShare: true };
 export const DENIED: Permission = { canRead: false, canShare: false };
 
 export function createUuid(): string {
