@@ -1,0 +1,98 @@
+import type { DraftEdit, DraftHistory, DraftWorkout, EditContext, LoggedEdit } from '@/types/draft';
+import type { RepairResult } from '@/types/repair';
+import type { RouteChange } from '@/types/routeEdit';
+import type { WorkoutRecord } from '@/types/workout';
+import { createDraft } from './createDraft';
+import { isKindTransferable } from './metricAvailability';
+import { reduceDraft } from './reduceDraft';
+import { applyRepairResult, applyRouteChange } from './replaceContent';
+
+export function createHistory(draft: DraftWorkout): DraftHistory {
+  return { baseline: draft, checkpoint: draft, log: [], draft, lastRepair: null };
+}
+
+async function appendEdit(
+  history: DraftHistory,
+  edit: DraftEdit,
+  context: EditContext,
+): Promise<DraftHistory | null> {
+  const draft = await reduceDraft(history.draft, edit, context);
+  if (draft === history.draft) return history;
+  const { activityType } = history.draft.content;
+  return draft && { ...history, draft, log: [...history.log, { edit, activityType }] };
+}
+
+/** Rebuilds the draft from the checkpoint and `log`. An edit that no longer applies is omitted. */
+async function replayEdits(
+  history: DraftHistory,
+  log: readonly LoggedEdit[],
+  context: EditContext,
+): Promise<DraftHistory> {
+  let replayed: DraftHistory = { ...history, log: [], draft: history.checkpoint };
+  for (const { edit, activityType } of log) {
+    const currentType = replayed.draft.content.activityType;
+    const isApplicable =
+      !('kind' in edit) ||
+      isKindTransferable(edit.kind, activityType, currentType, context.capabilities);
+    if (isApplicable) replayed = (await appendEdit(replayed, edit, context)) ?? replayed;
+  }
+  return replayed;
+}
+
+/** Returns `history` as if the edits that match `isRemoved` had never been made. */
+export async function removeEdits(
+  history: DraftHistory,
+  isRemoved: (edit: DraftEdit) => boolean,
+  context: EditContext,
+): Promise<DraftHistory> {
+  const log = history.log.filter(({ edit }) => !isRemoved(edit));
+  return log.length === history.log.length ? history : replayEdits(history, log, context);
+}
+
+/** Applies `edit`. Returns null if a recording cannot be rescaled as it requires. */
+export async function recordEdit(
+  history: DraftHistory,
+  edit: DraftEdit,
+  context: EditContext,
+): Promise<DraftHistory | null> {
+  // Clearing a total removes its samples. A total typed after that gets them back.
+  const isSuperseded = (earlier: DraftEdit): boolean =>
+    edit.type === 'total' &&
+    earlier.type === 'total' &&
+    earlier.kind === edit.kind &&
+    !earlier.total;
+  return appendEdit(await removeEdits(history, isSuperseded, context), edit, context);
+}
+
+export async function recordRouteChange(
+  history: DraftHistory,
+  change: RouteChange,
+  context: EditContext,
+): Promise<DraftHistory> {
+  const draft = await applyRouteChange(history.draft, change, context);
+  return { ...history, checkpoint: draft, log: [], draft };
+}
+
+export async function recordRepair(
+  history: DraftHistory,
+  result: RepairResult,
+  context: EditContext,
+): Promise<DraftHistory> {
+  const draft = await applyRepairResult(history.draft, result, context);
+  return { ...createHistory(draft), lastRepair: { tool: result.tool, previousHistory: history } };
+}
+
+/** False after a repair or a route change, which cannot be repeated on other content. */
+export function isHistoryReplayable({ baseline, checkpoint, lastRepair }: DraftHistory): boolean {
+  return checkpoint === baseline && lastRepair === null;
+}
+
+/** Repeats the edits on `record`, a newer read of the original, if `history` is replayable. */
+export async function rebaseHistory(
+  history: DraftHistory,
+  record: WorkoutRecord,
+  context: EditContext,
+): Promise<DraftHistory> {
+  if (!isHistoryReplayable(history)) return history;
+  return replayEdits(createHistory(await createDraft(record, context)), history.log, context);
+}

@@ -1,0 +1,66 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { DraftWorkout } from '@/types/draft';
+import type { MetricSeries } from '@/types/metric';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { sumSampleValues } from '@/utils/seriesStats';
+import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
+import { getActiveMs } from '@/utils/timeline';
+import { setEntry } from '../setEntry';
+
+function setSteps(
+  content: WorkoutContent,
+  steps: MetricSeries | null,
+  total: number | null,
+): WorkoutContent {
+  return {
+    ...content,
+    series: setEntry(content.series, 'steps', steps),
+    totals: setEntry(content.totals, 'steps', total),
+  };
+}
+
+async function deriveSteps(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const { cadence } = content.series;
+  if (!cadence) return setSteps(content, null, null);
+  // An interval is a former step sample, whose rate covers all of it even if it spans a pause.
+  const hasIntervals = cadence.samples[0].endMs > cadence.samples[0].startMs;
+  const timeline = hasIntervals ? { ...content, pauses: [] } : content;
+  const steps = await convertCadenceToSteps(cadence, timeline, yieldControl);
+  return setSteps(content, steps, steps && sumSampleValues(steps.samples));
+}
+
+async function deriveCadence(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const { steps } = content.series;
+  const cadence =
+    steps?.isManual === false ? await convertStepsToCadence(steps, yieldControl) : null;
+  return { ...content, series: setEntry(content.series, 'cadence', cadence) };
+}
+
+/**
+ * For a store that holds cadence as step samples: returns the content of `draft` with whichever of
+ * the two did not change since `previous` derived from the other.
+ */
+export async function linkStepsAndCadence(
+  previous: DraftWorkout,
+  { content, manualStats }: DraftWorkout,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const typedCadence = manualStats.cadence?.avg ?? null;
+  if (typedCadence !== null && !content.series.cadence) {
+    return setSteps(content, null, (typedCadence * getActiveMs(content)) / millisecondsInMinute);
+  }
+  const { series, activityType } = previous.content;
+  if (content.series.steps !== series.steps) return deriveCadence(content, yieldControl);
+  const isActivityChanged = content.activityType !== activityType;
+  // An activity without a cadence field drops the cadence but keeps the steps.
+  if (isActivityChanged && !content.series.cadence) return deriveCadence(content, yieldControl);
+  if (content.series.cadence === series.cadence) return content;
+  return deriveCadence(await deriveSteps(content, yieldControl), yieldControl);
+}

@@ -1,0 +1,93 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { SERIES_METRIC_KINDS } from '@/constants/metrics';
+import type { DraftWorkout, EditContext } from '@/types/draft';
+import type { StoreCapabilities } from '@/types/healthStore';
+import type { SeriesMetricKind } from '@/types/metric';
+import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
+import { computeSeriesStats } from '@/utils/seriesStats';
+import { convertCadenceToSteps } from '@/utils/stepCadence';
+import { getActiveMs } from '@/utils/timeline';
+import { generateManualSeries } from '../generateManualSeries';
+import { setEntry } from '../setEntry';
+import { isCadenceStoredAsSteps } from './metricAvailability';
+
+type ContentWithStats = Pick<DraftWorkout, 'content' | 'manualStats'>;
+
+/** Returns the average that a total fixes: speed by the distance, and cadence by stored steps. */
+export function getImpliedAverage(
+  content: WorkoutContent,
+  kind: SeriesMetricKind,
+  capabilities: StoreCapabilities,
+): number | null {
+  const getRate = (total: number | undefined, unitMs: number): number | null => {
+    const activeMs = getActiveMs(content);
+    return total && activeMs > 0 ? (total * unitMs) / activeMs : null;
+  };
+  if (kind === 'speed') return getRate(content.totals.distance, millisecondsInSecond);
+  if (kind === 'cadence' && isCadenceStoredAsSteps(content.activityType, capabilities)) {
+    return getRate(content.totals.steps, millisecondsInMinute);
+  }
+  return null;
+}
+
+/** Replaces each series that an earlier save generated with the figures that it was made from. */
+export async function extractManualStats(
+  content: WorkoutContent,
+  { capabilities, yieldControl }: EditContext,
+): Promise<ContentWithStats> {
+  const { startMs, endMs, pauses } = content;
+  const recordedSeries = { ...content.series };
+  const manualStats: DraftWorkout['manualStats'] = {};
+  for (const kind of SERIES_METRIC_KINDS) {
+    const series = content.series[kind];
+    if (!series?.isManual) continue;
+    const { avg, max } = await computeSeriesStats(series, pauses, yieldControl);
+    manualStats[kind] = {
+      avg: getImpliedAverage(content, kind, capabilities) === null ? avg : null,
+      max: series.samples.every(({ value }) => value === max) ? null : max,
+      stored: { series, timeline: { startMs, endMs, pauses } },
+    };
+    delete recordedSeries[kind];
+  }
+  return { content: { ...content, series: recordedSeries }, manualStats };
+}
+
+function isSameTimeline(first: WorkoutTimeline, second: WorkoutTimeline): boolean {
+  return (
+    first.startMs === second.startMs &&
+    first.endMs === second.endMs &&
+    first.pauses === second.pauses
+  );
+}
+
+/** The inverse of `extractManualStats`: returns the content with samples for all typed figures. */
+export async function addManualSeries(
+  { content, manualStats }: ContentWithStats,
+  { capabilities, yieldControl }: EditContext,
+): Promise<WorkoutContent> {
+  let series = { ...content.series };
+  for (const kind of SERIES_METRIC_KINDS) {
+    const manual = manualStats[kind];
+    if (!manual) continue;
+    if (manual.stored && isSameTimeline(manual.stored.timeline, content)) {
+      series[kind] = manual.stored.series;
+      continue;
+    }
+    const avg = manual.avg ?? getImpliedAverage(content, kind, capabilities);
+    if (avg === null || getActiveMs(content) === 0) continue;
+
+    const stats = { avg, max: manual.max ?? avg };
+    const isStepRate = capabilities.getMetricStorage(content.activityType, kind) === 'steps';
+    series[kind] = generateManualSeries(
+      kind,
+      stats,
+      content,
+      isStepRate ? 'intervals' : 'instants',
+    );
+    if (isStepRate) {
+      const steps = await convertCadenceToSteps(series[kind], content, yieldControl);
+      series = setEntry(series, 'steps', steps);
+    }
+  }
+  return { ...content, series };
+}

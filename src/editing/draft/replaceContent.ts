@@ -1,0 +1,70 @@
+import { SERIES_METRIC_KINDS } from '@/constants/metrics';
+import type { DraftWorkout, EditContext, OptionalStats } from '@/types/draft';
+import type { RepairResult } from '@/types/repair';
+import type { RouteChange } from '@/types/routeEdit';
+import type { WorkoutContent } from '@/types/workout';
+import { interpolateValue } from '@/utils/math';
+import { getActiveMs } from '@/utils/timeline';
+import { addManualSeries, extractManualStats } from './manualStats';
+import { isKindTransferable } from './metricAvailability';
+import { updateDerivedValues } from './updateDerivedValues';
+
+/** Combines the typed figures of two joined workouts. `ownShare` is a fraction of active time. */
+function mergeStats(own: OptionalStats, joined: OptionalStats, ownShare: number): OptionalStats {
+  const figures = [own.avg, own.max, joined.avg, joined.max].filter((figure) => figure !== null);
+  return {
+    avg:
+      own.avg === null || joined.avg === null
+        ? (own.avg ?? joined.avg)
+        : interpolateValue(joined.avg, own.avg, ownShare),
+    max: own.max === null && joined.max === null ? null : Math.max(...figures),
+  };
+}
+
+/** Gives `draft` content that was built elsewhere, and keeps the typed figures that still apply. */
+async function replaceContent(
+  draft: DraftWorkout,
+  newContent: WorkoutContent,
+  context: EditContext,
+): Promise<DraftWorkout> {
+  const { content, manualStats } = await extractManualStats(newContent, context);
+  const { activityType, startMs } = draft.content;
+  const ownShare = getActiveMs(draft.content) / getActiveMs(content);
+  for (const kind of SERIES_METRIC_KINDS) {
+    const own = draft.manualStats[kind];
+    if (own && isKindTransferable(kind, activityType, content.activityType, context.capabilities)) {
+      manualStats[kind] = manualStats[kind] ? mergeStats(own, manualStats[kind], ownShare) : own;
+    }
+  }
+  const defaultEndMs = content.startMs === startMs ? draft.defaultEndMs : null;
+  return updateDerivedValues(draft, { ...draft, content, manualStats, defaultEndMs }, context);
+}
+
+export async function applyRouteChange(
+  draft: DraftWorkout,
+  { content, routeOrigin, isRouteUntimed }: RouteChange,
+  context: EditContext,
+): Promise<DraftWorkout> {
+  const isSameRoute = routeOrigin === undefined;
+  return {
+    ...(await replaceContent(draft, content, context)),
+    routeOrigin: routeOrigin ?? draft.routeOrigin,
+    isRouteUntimed: isRouteUntimed ?? (isSameRoute && draft.isRouteUntimed),
+  };
+}
+
+export async function applyRepairResult(
+  draft: DraftWorkout,
+  result: RepairResult,
+  context: EditContext,
+): Promise<DraftWorkout> {
+  const repaired = await replaceContent(draft, result.content, context);
+  if (result.tool === 'join') {
+    return { ...repaired, originals: [...draft.originals, result.joinedRecord] };
+  }
+  if (result.tool === 'split') {
+    const secondDraft = await replaceContent(draft, result.secondPart, context);
+    return { ...repaired, secondPart: await addManualSeries(secondDraft, context) };
+  }
+  return repaired;
+}

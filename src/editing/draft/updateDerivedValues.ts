@@ -1,0 +1,55 @@
+import { SERIES_METRIC_KINDS } from '@/constants/metrics';
+import type { DraftWorkout, EditContext } from '@/types/draft';
+import type { SeriesMetricKind, StatsByKind } from '@/types/metric';
+import type { YieldControl } from '@/types/time';
+import { computeSeriesStats } from '@/utils/seriesStats';
+import { linkStepsAndCadence } from './linkStepsAndCadence';
+import { isCadenceStoredAsSteps } from './metricAvailability';
+
+/** Removes a typed average, so that the total which implies one applies instead. */
+function removeManualAverage(draft: DraftWorkout, kind: SeriesMetricKind): DraftWorkout {
+  const manual = draft.manualStats[kind];
+  if (!manual) return draft;
+  return {
+    ...draft,
+    manualStats: { ...draft.manualStats, [kind]: { avg: null, max: manual.max } },
+  };
+}
+
+/** Recomputes the statistics of changed series. A recording replaces typed figures. */
+async function updateStats(
+  previous: DraftWorkout,
+  draft: DraftWorkout,
+  yieldControl: YieldControl,
+): Promise<DraftWorkout> {
+  const { series, pauses } = draft.content;
+  const recordedStats: StatsByKind = {};
+  const manualStats = { ...draft.manualStats };
+  for (const kind of SERIES_METRIC_KINDS) {
+    if (!series[kind]) continue;
+    const isUnchanged =
+      series[kind] === previous.content.series[kind] && pauses === previous.content.pauses;
+    recordedStats[kind] = isUnchanged
+      ? previous.recordedStats[kind]
+      : await computeSeriesStats(series[kind], pauses, yieldControl);
+    delete manualStats[kind];
+  }
+  return { ...draft, recordedStats, manualStats };
+}
+
+/** Updates all that depends on the values which differ between `previous` and `edited`. */
+export async function updateDerivedValues(
+  previous: DraftWorkout,
+  edited: DraftWorkout,
+  { capabilities, yieldControl }: EditContext,
+): Promise<DraftWorkout> {
+  const { totals, activityType } = edited.content;
+  const previousTotals = previous.content.totals;
+  let draft = edited;
+  if (totals.distance !== previousTotals.distance) draft = removeManualAverage(draft, 'speed');
+  if (isCadenceStoredAsSteps(activityType, capabilities)) {
+    if (totals.steps !== previousTotals.steps) draft = removeManualAverage(draft, 'cadence');
+    draft = { ...draft, content: await linkStepsAndCadence(previous, draft, yieldControl) };
+  }
+  return updateStats(previous, draft, yieldControl);
+}

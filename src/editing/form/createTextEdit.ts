@@ -1,0 +1,52 @@
+import type { DraftEdit, OptionalStats } from '@/types/draft';
+import type { DraftForm, FieldId, FieldTexts, FormContext } from '@/types/draftForm';
+import type { SeriesMetricKind } from '@/types/metric';
+import { isSeriesKind } from '../draft/metricAvailability';
+import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
+import { previewForm, type FormPreview } from './previewForm';
+import { validateStats } from './validateStats';
+
+interface TextEdit {
+  edit: DraftEdit;
+  /** The pending text that `edit` applies. */
+  texts: FieldTexts;
+}
+
+/** An average and a maximum constrain each other, so they are applied together or not at all. */
+function createStatsEdit(
+  kind: SeriesMetricKind,
+  form: DraftForm,
+  preview: FormPreview,
+): TextEdit | null {
+  const { values, typedFieldIds, textErrors } = preview;
+  const errors = { ...textErrors, ...validateStats(kind, form, preview) };
+  const stats: Partial<OptionalStats> = {};
+  const texts: FieldTexts = {};
+  for (const statName of STAT_NAMES) {
+    const fieldId = `${kind}.${statName}` as const;
+    if (errors[fieldId]) return null;
+    if (!typedFieldIds.includes(fieldId) || getDurationFieldIds(values).includes(fieldId)) continue;
+    stats[statName] = values[fieldId];
+    texts[fieldId] = form.pendingTexts[fieldId];
+  }
+  return { edit: { type: 'stats', kind, stats }, texts };
+}
+
+/** Returns the edit for the pending text of a field, or null if it has none that is valid. */
+export function createTextEdit(
+  fieldId: FieldId,
+  form: DraftForm,
+  context: FormContext,
+): TextEdit | null {
+  const preview = previewForm(form, context);
+  const { values, typedFieldIds, resizeEdit } = preview;
+  if (!typedFieldIds.includes(fieldId)) return null;
+
+  const texts = { [fieldId]: form.pendingTexts[fieldId] };
+  if (fieldId === 'duration' || getDurationFieldIds(values).includes(fieldId)) {
+    return resizeEdit && { edit: resizeEdit, texts };
+  }
+  const kind = getFieldKind(fieldId);
+  if (isSeriesKind(kind)) return createStatsEdit(kind, form, preview);
+  return { edit: { type: 'total', kind, total: values[kind] }, texts };
+}

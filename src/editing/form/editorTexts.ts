@@ -1,0 +1,111 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { STORE_TEXTS } from '@/constants/storeTexts';
+import type { ActivityType } from '@/types/activity';
+import type { DraftHistory } from '@/types/draft';
+import type { StoreCapabilities } from '@/types/healthStore';
+import type { MetricKind } from '@/types/metric';
+import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange, TimeZoneId } from '@/types/time';
+import type { WorkoutPart, WorkoutRecord } from '@/types/workout';
+import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dateFormat';
+import { joinMeasurement } from '@/utils/metricFormat';
+import { formatWordList, getPartName } from '@/utils/textFormat';
+import { isHistoryReplayable } from '../draft/draftHistory';
+import { listUnstorableKinds } from '../draft/metricAvailability';
+import type { FieldView } from './describeForm';
+
+const NO_VALUE_TEXT = 'empty';
+
+type PickerId = 'activity' | 'start' | 'end' | 'timeZone';
+
+function formatPartNames(parts: readonly WorkoutPart[]): string {
+  return formatWordList(parts.map(getPartName));
+}
+
+/** "9.21 km", or "150 / 178" for two fields of one row. Undefined if none of `fields` changed. */
+export function formatPreviousTexts(fields: readonly FieldView[], unit = ''): string | undefined {
+  const texts = fields
+    .map((field) => field.previousText)
+    .filter((text) => text !== null)
+    .map((text) => (text === '' ? NO_VALUE_TEXT : joinMeasurement({ value: text, unit })));
+  return texts.length > 0 ? texts.join(' / ') : undefined;
+}
+
+/** Names the date only when it is not the date of `currentMs`. */
+function formatPreviousTime(
+  previousMs: number,
+  currentMs: number,
+  timeZone: TimeZoneId,
+  format: DisplayFormat,
+): string {
+  const dateText = formatCalendarDate(previousMs, timeZone, format);
+  const timeText = formatClockTime(previousMs, timeZone, format);
+  const isSameDate = dateText === formatCalendarDate(currentMs, timeZone, format);
+  return isSameDate ? timeText : `${dateText}, ${timeText}`;
+}
+
+/** Returns the baseline's text for each changed picker. An end that moved with the start has none. */
+export function formatPreviousPicks(
+  { baseline, draft }: DraftHistory,
+  { startMs, endMs }: TimeRange,
+  format: DisplayFormat,
+): Partial<Record<PickerId, string>> {
+  if (draft.originals.length === 0) return {};
+  const { activityType, timeZone } = draft.content;
+  const previous = baseline.content;
+  const previousEndMs = startMs + previous.endMs - previous.startMs;
+  const texts: Partial<Record<PickerId, string>> = {};
+  if (activityType !== previous.activityType) {
+    texts.activity = ACTIVITY_DEFINITIONS[previous.activityType].label;
+  }
+  if (startMs !== previous.startMs) {
+    texts.start = formatPreviousTime(previous.startMs, startMs, timeZone, format);
+  }
+  if (endMs !== previousEndMs) {
+    texts.end = formatPreviousTime(previousEndMs, endMs, timeZone, format);
+  }
+  if (timeZone !== previous.timeZone) texts.timeZone = formatTimeZone(startMs, previous.timeZone);
+  return texts;
+}
+
+export function formatPreviousEffort({ baseline, draft }: DraftHistory): string | undefined {
+  const { effortScore } = baseline.content;
+  if (draft.originals.length === 0 || draft.content.effortScore === effortScore) return undefined;
+  return String(effortScore ?? NO_VALUE_TEXT);
+}
+
+export function describeDroppedKinds(droppedKinds: readonly MetricKind[]): string {
+  return `Your ${formatPartNames(droppedKinds)} can’t carry over and will be removed.`;
+}
+
+export function describeUnstorableKinds(
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): string | null {
+  const kinds = listUnstorableKinds(activityType, capabilities);
+  if (kinds.length === 0) return null;
+  const { storeName } = STORE_TEXTS[capabilities.platform];
+  return `${storeName} on this phone can’t store ${formatPartNames(kinds)} for this activity.`;
+}
+
+/** Returns null if nothing is missing. A route that a file replaced is not missing. */
+export function describeUnreadableParts(
+  { unreadableParts }: WorkoutRecord,
+  history: DraftHistory,
+  storeName: string,
+): { message: string; actionLabel: string | null } | null {
+  const parts = (Object.keys(unreadableParts) as WorkoutPart[]).filter(
+    (part) => part !== 'route' || history.draft.routeOrigin !== 'gpx',
+  );
+  if (parts.length === 0) return null;
+  const reasons = parts.map((part) => unreadableParts[part]);
+  const pronoun = parts.length > 1 ? 'them' : 'it';
+  const cause = reasons.includes('failed')
+    ? `The ${formatPartNames(parts)} couldn’t be read`
+    : `${storeName} needs your permission to share the ${formatPartNames(parts)}`;
+  const actionLabel = reasons.includes('consentRequired') ? 'Allow route' : 'Retry';
+  return {
+    message: `${cause}. A copy saved now won’t have ${pronoun}.`,
+    actionLabel: isHistoryReplayable(history) ? actionLabel : null,
+  };
+}

@@ -1,0 +1,76 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { METRIC_DEFINITIONS, SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { ActivityType } from '@/types/activity';
+import type { FieldId, FieldValues, StatFieldId, StatName } from '@/types/draftForm';
+import type { StoreCapabilities } from '@/types/healthStore';
+import type { SampledMetricKind, SeriesMetricKind } from '@/types/metric';
+import type { UnitSystem } from '@/types/settings';
+import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
+import { getPartName } from '@/utils/textFormat';
+import { getDisplayUnit, getPaceUnit, type PaceUnit } from '@/utils/units';
+import { isKindEditable } from '../draft/metricAvailability';
+
+export const STAT_NAMES: readonly StatName[] = ['avg', 'max'];
+
+export function getStatFieldIds(kind: SeriesMetricKind): StatFieldId[] {
+  return STAT_NAMES.map((statName) => `${kind}.${statName}` as const);
+}
+
+/** The totals that are listed below the series. Distance is shown with the duration. */
+export const SECONDARY_TOTAL_KINDS = TOTAL_METRIC_KINDS.filter((kind) => kind !== 'distance');
+
+/** In screen order. */
+export const FIELD_IDS: readonly FieldId[] = [
+  'duration',
+  'distance',
+  'pace',
+  ...SERIES_METRIC_KINDS.flatMap(getStatFieldIds),
+  ...SECONDARY_TOTAL_KINDS,
+];
+
+export function getFieldKind(fieldId: Exclude<FieldId, 'duration'>): SampledMetricKind {
+  return fieldId === 'pace' ? 'speed' : (fieldId.split('.')[0] as SampledMetricKind);
+}
+
+/** Returns null unless the field takes a time per distance. */
+export function getFieldPaceUnit(
+  fieldId: FieldId,
+  activityType: ActivityType,
+  units: UnitSystem,
+): PaceUnit | null {
+  return fieldId === 'pace' ? getPaceUnit(activityType, units) : null;
+}
+
+export function getFieldLabel(fieldId: FieldId, activityType: ActivityType): string {
+  if (fieldId === 'duration') return 'Duration';
+  if (fieldId === 'pace') return getPaceOrSpeedLabel(activityType);
+  const kind = getFieldKind(fieldId);
+  if (kind === fieldId) return METRIC_DEFINITIONS[kind].label;
+  return `${fieldId.endsWith('.avg') ? 'Average' : 'Maximum'} ${getPartName(kind)}`;
+}
+
+export function getFieldUnitLabel(
+  fieldId: FieldId,
+  activityType: ActivityType,
+  units: UnitSystem,
+): string {
+  if (fieldId === 'duration') return '';
+  const paceUnit = getFieldPaceUnit(fieldId, activityType, units);
+  return (paceUnit ?? getDisplayUnit(getFieldKind(fieldId), activityType, units)).label;
+}
+
+export function isFieldVisible(
+  fieldId: FieldId,
+  { distance }: Pick<FieldValues, 'distance'>,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  if (fieldId === 'duration') return true;
+  if (fieldId !== 'pace') return isKindEditable(getFieldKind(fieldId), activityType, capabilities);
+  return Boolean(distance) && ACTIVITY_DEFINITIONS[activityType].paceStyle !== 'none';
+}
+
+/** Returns the fields that set the duration. With a distance, a pace or an average speed does. */
+export function getDurationFieldIds({ distance }: Pick<FieldValues, 'distance'>): FieldId[] {
+  return distance ? ['duration', 'pace', 'speed.avg'] : ['duration'];
+}

@@ -1,0 +1,104 @@
+import type { DraftHistory, DraftWorkout, ResetTarget } from '@/types/draft';
+import type { DraftForm, FieldId, FormContext } from '@/types/draftForm';
+import type { StoreCapabilities } from '@/types/healthStore';
+import { createHistory } from '../draft/draftHistory';
+import { isSeriesKind } from '../draft/metricAvailability';
+import { setEntry } from '../setEntry';
+import { getAppliedText } from './describeForm';
+import { FIELD_IDS, getDurationFieldIds, getStatFieldIds } from './fields';
+import { getFieldValues } from './fieldValues';
+
+export function createForm(draft: DraftWorkout): DraftForm {
+  return {
+    history: createHistory(draft),
+    pendingTexts: {},
+    pendingEndMs: null,
+    appliedTexts: {},
+    unscalableKinds: [],
+  };
+}
+
+export function hasUnsavedChanges({ history, pendingTexts }: DraftForm): boolean {
+  const hasPendingText = Object.keys(pendingTexts).length > 0;
+  return hasPendingText || history.draft !== history.baseline || history.lastRepair !== null;
+}
+
+export function clearPendingTexts(form: DraftForm, fieldIds: readonly FieldId[]): DraftForm {
+  const pendingTexts = { ...form.pendingTexts };
+  for (const fieldId of fieldIds) delete pendingTexts[fieldId];
+  return {
+    ...form,
+    pendingTexts,
+    pendingEndMs: fieldIds.includes('duration') ? null : form.pendingEndMs,
+    unscalableKinds: form.unscalableKinds.filter(
+      (kind) => !getStatFieldIds(kind).some((fieldId) => fieldIds.includes(fieldId)),
+    ),
+  };
+}
+
+function clearTexts(form: DraftForm, fieldIds: readonly FieldId[]): DraftForm {
+  const appliedTexts = { ...form.appliedTexts };
+  for (const fieldId of fieldIds) delete appliedTexts[fieldId];
+  return { ...clearPendingTexts(form, fieldIds), appliedTexts };
+}
+
+/** Removes all text that was typed in the fields of `target`. */
+export function clearTargetTexts(form: DraftForm, target: ResetTarget): DraftForm {
+  const fieldIds = isSeriesKind(target)
+    ? getStatFieldIds(target)
+    : FIELD_IDS.filter((fieldId) => fieldId === target);
+  return clearTexts(form, fieldIds);
+}
+
+/** Stores a keystroke. Text that the field already shows is no change, so its value stays exact. */
+export function setPendingText(
+  form: DraftForm,
+  fieldId: FieldId,
+  text: string,
+  { capabilities, format }: FormContext,
+): DraftForm {
+  const values = getFieldValues(form.history.draft, capabilities);
+  const durationFieldIds = getDurationFieldIds(values);
+  const replacedIds = durationFieldIds.includes(fieldId) ? durationFieldIds : [fieldId];
+  const cleared = clearPendingTexts(form, replacedIds);
+  if (text === getAppliedText(fieldId, values[fieldId], form, format)) return cleared;
+  return { ...cleared, pendingTexts: setEntry(cleared.pendingTexts, fieldId, text) };
+}
+
+/** Sets the `history` that `texts` produced. Text that was typed in the meantime stays pending. */
+export function markTextsApplied(
+  form: DraftForm,
+  history: DraftHistory,
+  texts: DraftForm['pendingTexts'],
+  capabilities: StoreCapabilities,
+): DraftForm {
+  const values = getFieldValues(history.draft, capabilities);
+  const pendingTexts = { ...form.pendingTexts };
+  const appliedTexts = { ...form.appliedTexts };
+  for (const fieldId of FIELD_IDS) {
+    const text = texts[fieldId];
+    if (text === undefined) continue;
+    appliedTexts[fieldId] = { text: text.trim(), value: values[fieldId] };
+    if (pendingTexts[fieldId] === text) delete pendingTexts[fieldId];
+  }
+  return { ...form, history, pendingTexts, appliedTexts };
+}
+
+/** Sets a `history` that no text produced, and removes the text of the fields that it changes. */
+export function replaceHistory(
+  form: DraftForm,
+  history: DraftHistory,
+  capabilities: StoreCapabilities,
+): DraftForm {
+  const previousValues = getFieldValues(form.history.draft, capabilities);
+  const values = getFieldValues(history.draft, capabilities);
+  // Another activity can have other units, in which the same text means another value.
+  const isActivityChanged =
+    history.draft.content.activityType !== form.history.draft.content.activityType;
+  const changedIds = FIELD_IDS.filter(
+    (fieldId) => isActivityChanged || values[fieldId] !== previousValues[fieldId],
+  );
+  const isEndMoved = history.draft.content.endMs !== form.history.draft.content.endMs;
+  const pendingEndMs = isEndMoved ? null : form.pendingEndMs;
+  return clearTexts({ ...form, history, pendingEndMs }, changedIds);
+}

@@ -1,0 +1,91 @@
+import type { ActivityType } from './activity';
+import type { StoreCapabilities } from './healthStore';
+import type {
+  MetricKind,
+  MetricSeries,
+  SampledMetricKind,
+  SeriesMetricKind,
+  StatsByKind,
+  TotalMetricKind,
+} from './metric';
+import type { RepairTool } from './repair';
+import type { RouteOrigin } from './routeEdit';
+import type { TimeZoneId, YieldControl } from './time';
+import type { WorkoutContent, WorkoutRecord, WorkoutTimeline } from './workout';
+
+export interface OptionalStats {
+  avg: number | null;
+  max: number | null;
+}
+
+/** The typed figures of a series without a recording. Its samples are generated at save time. */
+export interface ManualStats extends OptionalStats {
+  /** Samples from an earlier save. They are written again if the timeline is still the same. */
+  stored?: { series: MetricSeries; timeline: WorkoutTimeline };
+}
+
+/** A workout in the editor. Immutable: an edit returns a new object. */
+export interface DraftWorkout {
+  /** Has no series for a kind that is in `manualStats`. */
+  content: WorkoutContent;
+  /** The statistics of `content.series`, cached so that a keystroke walks no samples. */
+  recordedStats: StatsByKind;
+  manualStats: Partial<Record<SeriesMetricKind, ManualStats>>;
+  routeOrigin: RouteOrigin;
+  isRouteUntimed: boolean;
+  /** Set while a new workout has its default times: a longer duration then moves the start back. */
+  defaultEndMs: number | null;
+  /** The later workout of a split. */
+  secondPart: WorkoutContent | null;
+  /** Empty for a new workout; more than one after a join. */
+  originals: readonly WorkoutRecord[];
+}
+
+/**
+ * What happens to the recording when the end moves.
+ * - `keep`: it stays where it is, unless it would pass the new end; then it is fitted.
+ * - `cut`: it stays where it is, and the part after the new end is removed.
+ * - `fit`: it is stretched or compressed with the workout.
+ */
+export type ResizeMode = 'keep' | 'cut' | 'fit';
+
+export type ResizeEdit =
+  | { type: 'end'; elapsedMs: number; mode: ResizeMode }
+  | { type: 'duration'; activeMs: number; mode: ResizeMode };
+
+export type DraftEdit =
+  | ResizeEdit
+  | { type: 'activity'; activityType: ActivityType }
+  | { type: 'start'; startMs: number }
+  | { type: 'timeZone'; timeZone: TimeZoneId }
+  | { type: 'effort'; kind: 'effortScore'; effortScore: number | null }
+  | { type: 'total'; kind: TotalMetricKind; total: number | null }
+  | { type: 'stats'; kind: SeriesMetricKind; stats: Partial<OptionalStats> }
+  | { type: 'removeRecording'; kind: SeriesMetricKind }
+  | { type: 'copyMetric'; kind: SampledMetricKind; source: DraftWorkout };
+
+/** What one reset restores. `duration` includes the end. */
+export type ResetTarget = MetricKind | 'activity' | 'start' | 'duration' | 'pace' | 'timeZone';
+
+export interface LoggedEdit {
+  edit: DraftEdit;
+  /** The draft's activity type when `edit` was made, which decides what its value means. */
+  activityType: ActivityType;
+}
+
+/** A reset replays `log` without one field's edits, which restores that field exactly. */
+export interface DraftHistory {
+  /** The values that changes are shown against: the loaded workout, or the last repair's result. */
+  baseline: DraftWorkout;
+  /** `baseline`, or the result of the last route change. Neither can be replayed. */
+  checkpoint: DraftWorkout;
+  /** The edits that turn `checkpoint` into `draft`. */
+  log: readonly LoggedEdit[];
+  draft: DraftWorkout;
+  lastRepair: { tool: RepairTool; previousHistory: DraftHistory } | null;
+}
+
+export interface EditContext {
+  capabilities: StoreCapabilities;
+  yieldControl: YieldControl;
+}
