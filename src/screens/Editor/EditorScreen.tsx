@@ -1,12 +1,25 @@
-import React from 'react';
+import React, { useState } from 'react';
 import Screen from '@/components/common/Screen';
-import ScreenHeader from '@/components/common/ScreenHeader';
+import { useServices } from '@/context/ServicesContext';
+import { createEmptyDraft } from '@/editing/draft/createDraft';
+import { getDeviceTimeZone } from '@/editing/searchTimeZones';
 import type { ScreenProps } from '@/types/navigation';
+import DraftEditor from './components/DraftEditor';
+import StoredWorkoutEditor from './components/StoredWorkoutEditor';
 
-const EditorScreen: React.FC<ScreenProps<'Editor'>> = ({ navigation }) => (
-  <Screen>
-    <ScreenHeader title="Editor" onLeave={navigation.goBack} />
-  </Screen>
-);
+const EditorScreen: React.FC<ScreenProps<'Editor'>> = ({ navigation, route: { params } }) => {
+  const { getNowMs } = useServices();
+  const [emptyDraft] = useState(() => createEmptyDraft(getNowMs(), getDeviceTimeZone()));
+  const editorProps = { params, onClose: navigation.goBack };
+  return (
+    <Screen>
+      {params.workoutId === undefined ? (
+        <DraftEditor initialDraft={emptyDraft} {...editorProps} />
+      ) : (
+        <StoredWorkoutEditor key={params.workoutId} workoutId={params.workoutId} {...editorProps} />
+      )}
+    </Screen>
+  );
+};
 
 export default EditorScreen;

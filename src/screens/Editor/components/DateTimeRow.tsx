@@ -1,0 +1,57 @@
+import React from 'react';
+import DateTimeButton from '@/components/DateTimeButton';
+import type { TimeZoneId } from '@/types/time';
+import { useEditorControls } from '../hooks/useEditorControls';
+import FieldRow from './FieldRow';
+
+const PICKER_MODES = ['date', 'time'] as const;
+
+interface DateTimeRowProps {
+  edge: 'start' | 'end';
+  timeMs: number;
+  timeZone: TimeZoneId;
+  previousText?: string;
+  error?: string;
+}
+
+const DateTimeRow: React.FC<DateTimeRowProps> = ({
+  edge,
+  timeMs,
+  timeZone,
+  previousText,
+  error,
+}) => {
+  const { controller } = useEditorControls();
+  const isStart = edge === 'start';
+  const label = isStart ? 'Start' : 'End';
+
+  const handleChange = (pickedMs: number): Promise<void> =>
+    isStart
+      ? controller.applyEdit({ type: 'start', startMs: pickedMs })
+      : controller.pickEnd(pickedMs);
+
+  return (
+    <FieldRow
+      label={label}
+      previousText={previousText}
+      resetTarget={isStart ? 'start' : 'duration'}
+      error={error}
+    >
+      {PICKER_MODES.map((mode) => (
+        <DateTimeButton
+          key={mode}
+          label={`${label} ${mode}`}
+          mode={mode}
+          timeMs={timeMs}
+          timeZone={timeZone}
+          isChanged={previousText !== undefined}
+          hasError={error !== undefined}
+          onChange={handleChange}
+        />
+      ))}
+    </FieldRow>
+  );
+};
+
+// Formatting a time in a zone calls `Intl`, which is too slow to repeat on every keystroke.
+export default React.memo(DateTimeRow);

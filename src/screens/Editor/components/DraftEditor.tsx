@@ -1,0 +1,69 @@
+import React from 'react';
+import { KeyboardToolbar } from 'react-native-keyboard-controller';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import ScrollBody from '@/components/common/ScrollBody';
+import { hasUnsavedChanges } from '@/editing/form/formState';
+import type { DraftWorkout } from '@/types/draft';
+import type { StackRouteParams } from '@/types/navigation';
+import { useDraftEditor } from '../hooks/useDraftEditor';
+import { EditorControlsContext } from '../hooks/useEditorControls';
+import { useSaveRequest } from '../hooks/useSaveRequest';
+import LeaveGuard from '../modals/LeaveGuard';
+import OverrunDialog from '../modals/OverrunDialog';
+import SaveFlow from '../modals/SaveFlow';
+import EffortSection from './EffortSection';
+import MainFields from './MainFields';
+import RecordingSection from './RecordingSection';
+import SaveButton from './SaveButton';
+import StatsSection from './StatsSection';
+import TotalsSection from './TotalsSection';
+import UnstorableNote from './UnstorableNote';
+
+interface DraftEditorProps {
+  initialDraft: DraftWorkout;
+  params: StackRouteParams['Editor'];
+  onClose: () => void;
+}
+
+const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose }) => {
+  const { controls, state, view, isBusy } = useDraftEditor(initialDraft);
+  const { changes, requestSave, closeSave } = useSaveRequest(controls);
+  const { history, overrunPrompt } = state;
+  const { content, originals } = history.draft;
+
+  return (
+    <EditorControlsContext value={controls}>
+      <ScreenHeader
+        title={originals.length > 0 ? 'Edit workout' : 'New workout'}
+        subtitle={isBusy ? 'Updating the recording…' : view.summary}
+        leaveKind="dismiss"
+        onLeave={onClose}
+        trailing={
+          <SaveButton
+            isBlocked={view.firstInvalidFieldId !== null}
+            isBusy={isBusy}
+            onPress={requestSave}
+          />
+        }
+      />
+      <ScrollBody>
+        <RecordingSection history={history} params={params} />
+        <MainFields history={history} view={view} />
+        <StatsSection fields={view.fields} />
+        <TotalsSection
+          draft={history.draft}
+          fields={view.fields}
+          opensElevationOptions={params.tool === 'elevation'}
+        />
+        <EffortSection history={history} />
+        <UnstorableNote activityType={content.activityType} />
+      </ScrollBody>
+      <KeyboardToolbar />
+      {overrunPrompt && <OverrunDialog prompt={overrunPrompt} />}
+      {changes && <SaveFlow {...changes} onClose={closeSave} />}
+      <LeaveGuard hasChanges={hasUnsavedChanges(state)} />
+    </EditorControlsContext>
+  );
+};
+
+export default DraftEditor;

@@ -1,0 +1,56 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
+import MetricIcon from '@/components/MetricIcon';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { isKindEditable } from '@/editing/draft/metricAvailability';
+import { formatPreviousEffort } from '@/editing/form/editorTexts';
+import type { DraftHistory } from '@/types/draft';
+import { getEffortLabel } from '@/utils/metricFormat';
+import { useEditorControls } from '../hooks/useEditorControls';
+import EffortScale from './EffortScale';
+import FieldRow from './FieldRow';
+
+interface EffortSectionProps {
+  history: DraftHistory;
+}
+
+const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
+  const { healthStore, haptics } = useServices();
+  const { controller } = useEditorControls();
+  const { activityType, effortScore } = history.draft.content;
+  if (!isKindEditable('effortScore', activityType, healthStore.capabilities)) return null;
+
+  const handleChange = (score: number | null): void => {
+    haptics.playSelection();
+    void controller.applyEdit({ type: 'effort', kind: 'effortScore', effortScore: score });
+  };
+
+  return (
+    <Card style={styles.card}>
+      <FieldRow
+        label="Effort"
+        icon={<MetricIcon kind="effortScore" />}
+        previousText={formatPreviousEffort(history)}
+        resetTarget="effortScore"
+      >
+        {effortScore === null ? (
+          <AppText color="secondary">Not rated</AppText>
+        ) : (
+          <AppText variant="rowTitle" color="power">
+            {effortScore} · {getEffortLabel(effortScore)}
+          </AppText>
+        )}
+      </FieldRow>
+      <EffortScale effortScore={effortScore} onChange={handleChange} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: SPACE_SCALE.md },
+});
+
+export default React.memo(EffortSection);

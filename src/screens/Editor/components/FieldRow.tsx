@@ -1,0 +1,81 @@
+import React from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import FieldError from '@/components/common/FieldError';
+import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import type { ResetTarget } from '@/types/draft';
+import ResetLink from './ResetLink';
+
+/** With less room than this, at the default text size, the controls move below the label. */
+const MIN_HEADING_WIDTHS = { plain: 64, withIcon: 100 };
+
+interface FieldRowProps {
+  label: string;
+  /** Shown after the label, for controls that have no room for it. */
+  unit?: string;
+  icon?: React.ReactNode;
+  previousText?: string;
+  resetTarget: ResetTarget;
+  error?: string;
+  children: React.ReactNode;
+}
+
+/** A label with its reset link at the left, controls at the right, and the error below them. */
+const FieldRow: React.FC<FieldRowProps> = ({
+  label,
+  unit,
+  icon,
+  previousText,
+  resetTarget,
+  error,
+  children,
+}) => {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_HEADING_WIDTHS[icon ? 'withIcon' : 'plain'] * fontScale;
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={[styles.heading, { flexBasis }]}>
+          {icon}
+          <View style={styles.labels}>
+            <AppText>
+              {label}
+              {unit !== undefined && (
+                <AppText variant="secondary" color="secondary">{` ${unit}`}</AppText>
+              )}
+            </AppText>
+            {previousText !== undefined && (
+              <ResetLink label={label} previousText={previousText} target={resetTarget} />
+            )}
+          </View>
+        </View>
+        <View style={styles.controls}>{children}</View>
+      </View>
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: SPACE_SCALE.sm, gap: SPACE_SCALE.xs },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE_SCALE.sm,
+  },
+  heading: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
+  labels: { flex: 1 },
+  controls: {
+    marginLeft: 'auto',
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE_SCALE.sm,
+  },
+});
+
+export default FieldRow;

@@ -1,0 +1,44 @@
+import React from 'react';
+import RowGroup from '@/components/common/RowGroup';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { FormView } from '@/editing/form/describeForm';
+import { formatPreviousPicks } from '@/editing/form/editorTexts';
+import type { DraftHistory } from '@/types/draft';
+import ActivityRow from './ActivityRow';
+import DateTimeRow from './DateTimeRow';
+import InputRow from './InputRow';
+import TimeZoneRow from './TimeZoneRow';
+
+interface MainFieldsProps {
+  history: DraftHistory;
+  view: FormView;
+}
+
+const MainFields: React.FC<MainFieldsProps> = ({ history, view: { fields, range, errors } }) => {
+  const previousTexts = formatPreviousPicks(history, range, useDisplayFormat());
+  const { content } = history.draft;
+  return (
+    <RowGroup>
+      <ActivityRow history={history} previousText={previousTexts.activity} />
+      <DateTimeRow
+        edge="start"
+        timeMs={range.startMs}
+        timeZone={content.timeZone}
+        previousText={previousTexts.start}
+      />
+      <DateTimeRow
+        edge="end"
+        timeMs={range.endMs}
+        timeZone={content.timeZone}
+        previousText={previousTexts.end}
+        error={errors.end}
+      />
+      {[fields.duration, fields.distance, fields.pace].map(
+        (field) => field && <InputRow key={field.id} field={field} />,
+      )}
+      <TimeZoneRow content={content} previousText={previousTexts.timeZone} />
+    </RowGroup>
+  );
+};
+
+export default MainFields;

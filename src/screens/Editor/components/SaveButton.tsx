@@ -1,0 +1,50 @@
+import React from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Touchable from '@/components/common/Touchable';
+import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+interface SaveButtonProps {
+  /** Reported as disabled, but still pressable, so that it can lead to the first error. */
+  isBlocked: boolean;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+const SaveButton: React.FC<SaveButtonProps> = ({ isBlocked, isBusy, onPress }) => {
+  const { colors } = useTheme();
+  const labelColor = isBlocked ? 'secondary' : 'onPrimary';
+  return (
+    <Touchable
+      aria-label="Save"
+      aria-disabled={isBlocked}
+      aria-busy={isBusy}
+      accessibilityHint={isBlocked ? 'Goes to the first value that needs fixing' : undefined}
+      hitSlop={SPACE_SCALE.xs}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: isBlocked ? colors.border : colors.primary }]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[labelColor]} />
+      ) : (
+        <AppText variant="action" color={labelColor} maxFontSizeMultiplier={1.3}>
+          Save
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: 62,
+    minHeight: 36,
+    paddingHorizontal: SPACE_SCALE.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADII.input,
+  },
+});
+
+export default SaveButton;

@@ -1,0 +1,54 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '@/components/common/Button';
+import MetricIcon from '@/components/MetricIcon';
+import { METRIC_DEFINITIONS } from '@/constants/metrics';
+import { SPACE_SCALE } from '@/constants/theme';
+import type { FieldView } from '@/editing/form/describeForm';
+import { formatPreviousTexts } from '@/editing/form/editorTexts';
+import { isRecordingError } from '@/editing/form/validateStats';
+import type { SeriesMetricKind } from '@/types/metric';
+import { getPartName } from '@/utils/textFormat';
+import { useEditorControls } from '../hooks/useEditorControls';
+import FieldInput from './FieldInput';
+import FieldRow from './FieldRow';
+
+interface StatsRowProps {
+  kind: SeriesMetricKind;
+  avg: FieldView;
+  max: FieldView;
+}
+
+const StatsRow: React.FC<StatsRowProps> = ({ kind, avg, max }) => {
+  const { controller } = useEditorControls();
+  const error = avg.error ?? max.error;
+  return (
+    <>
+      <FieldRow
+        label={METRIC_DEFINITIONS[kind].label}
+        unit={avg.unit}
+        icon={<MetricIcon kind={kind} />}
+        previousText={formatPreviousTexts([avg, max])}
+        resetTarget={kind}
+        error={error}
+      >
+        <FieldInput {...avg} layout="paired" />
+        <FieldInput {...max} layout="paired" />
+      </FieldRow>
+      {isRecordingError(error) && (
+        <Button
+          label={`Remove the ${getPartName(kind)} recording`}
+          variant="link"
+          onPress={() => controller.removeRecording(kind)}
+          style={styles.remove}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  remove: { alignSelf: 'flex-end', maxWidth: '100%', marginTop: -SPACE_SCALE.md },
+});
+
+export default StatsRow;

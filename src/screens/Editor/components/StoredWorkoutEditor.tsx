@@ -1,0 +1,54 @@
+import React, { useCallback } from 'react';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import ScrollBody from '@/components/common/ScrollBody';
+import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { useServices } from '@/context/ServicesContext';
+import { createDraft } from '@/editing/draft/createDraft';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
+import type { StackRouteParams } from '@/types/navigation';
+import type { YieldControl } from '@/types/time';
+import DraftEditor from './DraftEditor';
+import EditorSkeleton from './EditorSkeleton';
+
+interface StoredWorkoutEditorProps {
+  workoutId: string;
+  params: StackRouteParams['Editor'];
+  onClose: () => void;
+}
+
+/** Loads a workout whole, then opens it in the editor. */
+const StoredWorkoutEditor: React.FC<StoredWorkoutEditorProps> = ({
+  workoutId,
+  params,
+  onClose,
+}) => {
+  const { capabilities } = useServices().healthStore;
+  const { record, errorCode, reloadRecord } = useWorkoutRecord(workoutId);
+  const loadDraft = useCallback(
+    async (yieldControl: YieldControl) =>
+      record && createDraft(record, { capabilities, yieldControl }),
+    [record, capabilities],
+  );
+  const draft = useAsyncValue(loadDraft);
+
+  if (draft) return <DraftEditor initialDraft={draft} params={params} onClose={onClose} />;
+  return (
+    <>
+      <ScreenHeader title="Edit workout" leaveKind="dismiss" onLeave={onClose} />
+      <ScrollBody>
+        {errorCode ? (
+          <StoreErrorMessage
+            title="This workout didn’t load"
+            errorCode={errorCode}
+            onRetry={reloadRecord}
+          />
+        ) : (
+          <EditorSkeleton />
+        )}
+      </ScrollBody>
+    </>
+  );
+};
+
+export default StoredWorkoutEditor;

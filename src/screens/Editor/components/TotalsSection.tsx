@@ -1,0 +1,48 @@
+import React from 'react';
+import RowGroup from '@/components/common/RowGroup';
+import SectionHeading from '@/components/common/SectionHeading';
+import MetricIcon from '@/components/MetricIcon';
+import type { FormView } from '@/editing/form/describeForm';
+import { SECONDARY_TOTAL_KINDS } from '@/editing/form/fields';
+import type { DraftWorkout } from '@/types/draft';
+import { useEditorControls } from '../hooks/useEditorControls';
+import ElevationOptions from './ElevationOptions';
+import InputRow from './InputRow';
+
+interface TotalsSectionProps {
+  draft: DraftWorkout;
+  fields: FormView['fields'];
+  opensElevationOptions: boolean;
+}
+
+const TotalsSection: React.FC<TotalsSectionProps> = ({ draft, fields, opensElevationOptions }) => {
+  const { controller } = useEditorControls();
+  const elevationOptions = (
+    <ElevationOptions
+      content={draft.content}
+      isPatch={draft.originals.length > 0}
+      isInitiallyOpen={opensElevationOptions}
+      commitFields={() => controller.commitFields()}
+      onChange={(change) => controller.applyRouteChange(change)}
+    />
+  );
+
+  return (
+    <>
+      <SectionHeading title="Totals" />
+      <RowGroup>
+        {SECONDARY_TOTAL_KINDS.map(
+          (kind) =>
+            fields[kind] && (
+              <React.Fragment key={kind}>
+                <InputRow field={fields[kind]} icon={<MetricIcon kind={kind} />} />
+                {kind === 'elevation' && elevationOptions}
+              </React.Fragment>
+            ),
+        )}
+      </RowGroup>
+    </>
+  );
+};
+
+export default TotalsSection;

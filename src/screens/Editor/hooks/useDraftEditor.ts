@@ -1,0 +1,50 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useShowToast } from '@/context/ToastContext';
+import type { FormView } from '@/editing/form/describeForm';
+import { DraftController, type EditorState } from '@/editing/form/DraftController';
+import type { DraftWorkout } from '@/types/draft';
+import type { EditorControls } from './useEditorControls';
+
+/** An edit that finishes sooner shows no busy state, which would only flicker. */
+const BUSY_DELAY_MS = 200;
+
+interface DraftEditorState {
+  controls: EditorControls;
+  state: EditorState;
+  view: FormView;
+  isBusy: boolean;
+}
+
+/** Returns true once `isActive` has been true for `delayMs`. */
+function useDelayedFlag(isActive: boolean, delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => {
+      clearTimeout(timeoutId);
+      setHasElapsed(false);
+    };
+  }, [isActive, delayMs]);
+  return hasElapsed;
+}
+
+export function useDraftEditor(initialDraft: DraftWorkout): DraftEditorState {
+  const { healthStore, haptics, yieldControl, getNowMs } = useServices();
+  const showToast = useShowToast();
+  const context = { capabilities: healthStore.capabilities, format: useDisplayFormat(), getNowMs };
+
+  const [controls] = useState<EditorControls>(() => {
+    const onError = (): void => {
+      haptics.playError();
+      showToast('That change couldn’t be made. Your other changes are still here.');
+    };
+    const controller = new DraftController(initialDraft, { ...context, yieldControl, onError });
+    return { controller, inputsById: new Map() };
+  });
+  const state = useSyncExternalStore(controls.controller.subscribe, controls.controller.getState);
+  const isBusy = useDelayedFlag(state.isApplying, BUSY_DELAY_MS);
+  return { controls, state, view: controls.controller.getView(), isBusy };
+}

@@ -1,0 +1,18 @@
+import { createContext } from 'react';
+import type { ValueInputHandle } from '@/components/common/ValueInput';
+import { useRequiredContext } from '@/context/useRequiredContext';
+import type { DraftController } from '@/editing/form/DraftController';
+import type { FieldId } from '@/types/draftForm';
+
+/** Constant for the life of an editor, so reading it causes no render. */
+export interface EditorControls {
+  controller: DraftController;
+  /** The mounted text fields. */
+  inputsById: Map<FieldId, ValueInputHandle | null>;
+}
+
+export const EditorControlsContext = createContext<EditorControls | null>(null);
+
+export function useEditorControls(): EditorControls {
+  return useRequiredContext(EditorControlsContext, 'EditorControlsContext');
+}

@@ -1,0 +1,37 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '@/context/ServicesContext';
+import type { WorkoutChanges } from '@/types/saveJob';
+import type { EditorControls } from './useEditorControls';
+
+interface SaveRequestState {
+  /** What the open save flow is about to save; null while it is closed. */
+  changes: WorkoutChanges | null;
+  /** Opens the save flow, or focuses the first invalid field. */
+  requestSave: () => Promise<void>;
+  closeSave: () => void;
+}
+
+export function useSaveRequest({ controller, inputsById }: EditorControls): SaveRequestState {
+  const { haptics } = useServices();
+  const [changes, setChanges] = useState<WorkoutChanges | null>(null);
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  const requestSave = async (): Promise<void> => {
+    if (isPreparing || changes) return;
+    setIsPreparing(true);
+    // Queued before the blur, so that canceling a prompt for the focused field cancels the save.
+    const preparation = controller.prepareChanges();
+    Keyboard.dismiss();
+    setChanges(await preparation);
+    setIsPreparing(false);
+
+    const { firstInvalidFieldId } = controller.getView();
+    if (firstInvalidFieldId === null) return;
+    haptics.playError();
+    inputsById.get(firstInvalidFieldId)?.focus();
+  };
+
+  const closeSave = useCallback(() => setChanges(null), []);
+  return { changes, requestSave, closeSave };
+}
