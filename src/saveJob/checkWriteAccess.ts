@@ -1,19 +1,29 @@
 import type { HealthStore } from '@/types/healthStore';
+import type { SaveFailure } from '@/types/saveJob';
 import type { WorkoutContent } from '@/types/workout';
 import { SaveJobError } from './SaveJobError';
 import { hasWorkoutPart } from './workoutParts';
 
-/** Rejects unless every part of `content` may be written, which deleting it requires too. */
-export async function checkWriteAccess(store: HealthStore, content: WorkoutContent): Promise<void> {
+/** Rejects when the store is unavailable or workouts themselves are denied. */
+async function listDeniedParts(
+  store: HealthStore,
+  content: WorkoutContent,
+): Promise<SaveFailure['deniedParts']> {
   const { state, deniedWrites } = await store.getAccessStatus(content.activityType);
   if (state !== 'granted') {
     const isStoreMissing = state === 'unavailable' || state === 'updateRequired';
     const code = isStoreMissing ? 'unavailable' : 'accessDenied';
     throw new SaveJobError(code, `The access state is ${state}`);
   }
-  const deniedParts = deniedWrites.filter(
-    (part) => part === 'workout' || hasWorkoutPart(content, part),
-  );
+  return deniedWrites.filter((part) => part === 'workout' || hasWorkoutPart(content, part));
+}
+
+/** Rejects unless every part of `content` may be written, which deleting it requires too. */
+export async function checkWriteAccess(store: HealthStore, content: WorkoutContent): Promise<void> {
+  if ((await listDeniedParts(store, content)).length === 0) return;
+  // A type that a system update added counts as denied until the athlete has been asked.
+  await store.requestAccess();
+  const deniedParts = await listDeniedParts(store, content);
   if (deniedParts.length > 0) {
     const message = `Write access is denied for ${deniedParts.join(', ')}`;
     throw new SaveJobError('accessDenied', message, { deniedParts });

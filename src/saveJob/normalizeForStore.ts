@@ -4,6 +4,7 @@ import type { NormalizedWorkout, StoreLoss } from '@/types/saveJob';
 import type { YieldControl } from '@/types/time';
 import type { DeviceInfo, WorkoutContent } from '@/types/workout';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
+import { normalizeLapsAndPauses } from './normalizeIntervals';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import { hasWorkoutPart } from './workoutParts';
@@ -57,19 +58,19 @@ export async function normalizeForStore(
   capabilities: StoreCapabilities,
   yieldControl: YieldControl,
 ): Promise<NormalizedWorkout> {
-  const { startMs, timeZone, effortScore, laps, device } = requested;
+  const { startMs, timeZone, effortScore, device } = requested;
   const activityType =
     capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
   const content: WorkoutContent = {
     ...requested,
     ...(await normalizeMetrics({ ...requested, activityType }, capabilities, yieldControl)),
+    ...normalizeLapsAndPauses(requested, capabilities),
     route: await normalizeRoute(requested, capabilities, yieldControl),
     activityType,
     timeZone: capabilities.hasZoneNames
       ? timeZone
       : formatUtcOffset(getUtcOffsetMs(startMs, timeZone)),
     effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,
-    laps: capabilities.hasLapDistances ? laps : laps.map((lap) => ({ ...lap, distanceM: null })),
     device: capabilities.hasDeviceNames ? device : removeDeviceName(device),
   };
   return { content, losses: findLosses(requested, content) };

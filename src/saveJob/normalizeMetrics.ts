@@ -13,6 +13,7 @@ import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { sumSampleValues } from '@/utils/seriesStats';
 import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
 import { isSameTotal } from './isSameTotal';
+import { normalizeIntervalSamples } from './normalizeIntervals';
 
 type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'totals'>;
 
@@ -84,7 +85,10 @@ async function normalizeTotal(
     isTotalStored && givenSeries
       ? givenSeries
       : await fitSamplesToTotal(content, kind, yieldControl);
-  const series = fittedSeries && (await roundSeries(fittedSeries, capabilities, yieldControl));
+  const intervalSeries =
+    fittedSeries &&
+    (await normalizeIntervalSamples(fittedSeries, content.endMs, capabilities, yieldControl));
+  const series = intervalSeries && (await roundSeries(intervalSeries, capabilities, yieldControl));
   if (isTotalStored) return { total, series };
   return series ? { total: sumSampleValues(series.samples), series } : {};
 }

@@ -38,17 +38,17 @@ async function reduceRoute(
   return filterInBatches(route, (point) => keptPoints.has(point), yieldControl);
 }
 
-/** Returns the route within the store's point limit, with strictly increasing times. */
+/** Returns the route within the store's point limit, with increasing times inside the workout. */
 export async function normalizeRoute(
   { route, startMs, endMs }: WorkoutContent,
   { maxRoutePointCount, isRouteEndExclusive }: StoreCapabilities,
   yieldControl: YieldControl,
 ): Promise<RoutePoint[]> {
-  const [minTimeMs, maxTimeMs] = isRouteEndExclusive ? [startMs, endMs - 1] : [-Infinity, Infinity];
-  const maxCount = Math.min(maxRoutePointCount, maxTimeMs - minTimeMs + 1);
+  const maxTimeMs = isRouteEndExclusive ? endMs - 1 : endMs;
+  const maxCount = Math.min(maxRoutePointCount, maxTimeMs - startMs + 1);
   const points = await reduceRoute(route, maxCount, yieldControl);
 
-  let earliestMs = minTimeMs;
+  let earliestMs = startMs;
   const constrainTime = (point: RoutePoint, index: number): RoutePoint => {
     // Each later point needs one millisecond before `maxTimeMs`.
     const latestMs = maxTimeMs - (points.length - 1 - index);

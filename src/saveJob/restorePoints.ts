@@ -25,7 +25,7 @@ export async function listRestorePoints(services: SaveServices): Promise<Restore
   const restorePoints: RestorePoint[] = [];
   const laterEntries: JournalEntry[] = [];
   for (const entry of (await readJournal(services.storage)).reverse()) {
-    const { jobId, step, updatedAtMs, originals, outputs } = entry;
+    const { jobId, step, updatedAtMs, originals } = entry;
     const summaries = await Promise.all(
       originals.map((_, index) => readSnapshotSummary(services, getSnapshotName(jobId, index))),
     ).catch(() => null);
@@ -37,7 +37,6 @@ export async function listRestorePoints(services: SaveServices): Promise<Restore
         cause: getCause(entry),
         finishedAtMs: updatedAtMs,
         expiresAtMs: getExpiryMs(entry),
-        outputCount: outputs.length,
         isSuperseded: isSuperseded(entry, laterEntries),
       });
     }

@@ -34,6 +34,11 @@ export interface StoreCapabilities {
   integerKinds: readonly SampledMetricKind[];
   /** Kinds whose total is stored on the workout too, so it can differ from the sum of the samples. */
   workoutTotalKinds?: readonly TotalMetricKind[];
+  /**
+   * The largest value of one lap or one sample of a total. A store with this limit also requires
+   * each to have a duration, and laps not to overlap.
+   */
+  maxIntervalValue?: number;
   maxRoutePointCount: number;
   /** True when a route point must be earlier than the workout's `endMs`. */
   isRouteEndExclusive: boolean;

@@ -101,7 +101,6 @@ export interface RestorePoint {
   expiresAtMs: number;
   /** The workouts that Restore brings back. */
   summaries: readonly WorkoutSummary[];
-  outputCount: number;
   /** True while a later job that removed one of the outputs has not been undone. */
   isSuperseded: boolean;
 }

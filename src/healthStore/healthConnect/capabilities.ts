@@ -11,6 +11,7 @@ export function createHealthConnectCapabilities(apiLevel: number): StoreCapabili
       getRecordTypes(kind, activityType).length > 0 ? 'samples' : null,
     activityFallbacks: ACTIVITY_FALLBACKS,
     integerKinds: ['heartRate', 'steps'],
+    maxIntervalValue: 1_000_000,
     // The route is part of the session record, which is limited to 1 MB. Before Android 14 a point
     // takes about three times as many bytes.
     maxRoutePointCount: apiLevel >= ANDROID_14_API_LEVEL ? 15_000 : 5_000,

@@ -1,12 +1,83 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import React from 'react';
+import AppText from '@/components/common/AppText';
+import ListRow from '@/components/common/ListRow';
+import RowGroup from '@/components/common/RowGroup';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import ScrollBody from '@/components/common/ScrollBody';
+import SectionHeading from '@/components/common/SectionHeading';
+import SegmentedControl from '@/components/common/SegmentedControl';
+import SaveModeChoice from '@/components/SaveModeChoice';
+import { useServices } from '@/context/ServicesContext';
+import { useSettings } from '@/context/SettingsContext';
+import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { ScreenProps } from '@/types/navigation';
+import type { Settings, UnitSystem } from '@/types/settings';
+import AccessSection from './components/AccessSection';
+import PrivacySection from './components/PrivacySection';
+import SettingsRow from './components/SettingsRow';
 
-const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => (
-  <Screen>
-    <ScreenHeader title="Settings" onLeave={navigation.goBack} />
-  </Screen>
-);
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
+
+const UNIT_HINTS: Record<UnitSystem, string> = {
+  metric: 'Distance in kilometers, elevation and swims in meters.',
+  imperial: 'Distance in miles, elevation in feet, swims in yards.',
+};
+
+const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
+  const { appVersion, haptics } = useServices();
+  const { settings, saveSettings } = useSettings();
+
+  const handleChange = (changes: Partial<Settings>): void => {
+    haptics.playSelection();
+    saveSettings(changes);
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" onLeave={navigation.goBack} />
+      <ScrollBody>
+        <SectionHeading title="Units" />
+        <SegmentedControl
+          label="Units"
+          options={UNIT_OPTIONS}
+          selectedValue={settings.units}
+          onSelect={(units) => handleChange({ units })}
+        />
+        <AppText variant="small" color="secondary">
+          {UNIT_HINTS[settings.units]}
+        </AppText>
+
+        <SectionHeading title="Default save mode" />
+        <SaveModeChoice
+          selectedMode={settings.defaultSaveMode}
+          onSelect={(defaultSaveMode) => handleChange({ defaultSaveMode })}
+        />
+
+        <SectionHeading title="Your history" />
+        <RowGroup>
+          <SettingsRow
+            icon={ArchiveRestore}
+            label="Restore workouts"
+            description={`Replaced or deleted in the last ${RESTORE_DAY_COUNT} days`}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </RowGroup>
+
+        <AccessSection />
+        <PrivacySection />
+
+        <SectionHeading title="About" />
+        <RowGroup>
+          <ListRow label="Lapwright" value={`Version ${appVersion}`} />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+};
 
 export default SettingsScreen;
