@@ -3,7 +3,7 @@ import type { SampledMetricKind, SeriesByKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import { setEntry } from '../setEntry';
 import { stretchWorkout } from '../stretchWorkout';
-import { isSeriesKind } from './metricAvailability';
+import { isSeriesKind } from '../metricAvailability';
 
 /** Replaces the samples and figures of `kind` with those of `source`, moved to the draft's times. */
 export async function copyMetric(

@@ -3,7 +3,7 @@ import type { RepairResult } from '@/types/repair';
 import type { RouteChange } from '@/types/routeEdit';
 import type { WorkoutRecord } from '@/types/workout';
 import { createDraft } from './createDraft';
-import { isKindTransferable } from './metricAvailability';
+import { isKindTransferable } from '../metricAvailability';
 import { reduceDraft } from './reduceDraft';
 import { applyRepairResult, applyRouteChange } from './replaceContent';
 

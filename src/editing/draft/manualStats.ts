@@ -9,7 +9,7 @@ import { convertCadenceToSteps } from '@/utils/stepCadence';
 import { getActiveMs } from '@/utils/timeline';
 import { generateManualSeries } from '../generateManualSeries';
 import { setEntry } from '../setEntry';
-import { isCadenceStoredAsSteps } from './metricAvailability';
+import { isCadenceStoredAsSteps } from '../metricAvailability';
 
 type ContentWithStats = Pick<DraftWorkout, 'content' | 'manualStats'>;
 

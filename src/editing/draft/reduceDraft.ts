@@ -4,7 +4,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { scaleTotal } from '../scaleTotal';
 import { setEntry } from '../setEntry';
 import { shiftWorkout } from '../shiftWorkout';
-import { changeActivity } from './changeActivity';
+import { changeDraftActivity } from './changeDraftActivity';
 import { changeStats } from './changeStats';
 import { copyMetric } from './copyMetric';
 import { resizeDraft } from './resizeDraft';
@@ -24,7 +24,7 @@ async function runEdit(
 
   switch (edit.type) {
     case 'activity':
-      return changeActivity(draft, edit.activityType, context);
+      return changeDraftActivity(draft, edit.activityType, context);
     case 'start': {
       const offsetMs = differenceInMilliseconds(edit.startMs, content.startMs);
       if (offsetMs === 0) return draft;

@@ -6,7 +6,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { interpolateValue } from '@/utils/math';
 import { getActiveMs } from '@/utils/timeline';
 import { addManualSeries, extractManualStats } from './manualStats';
-import { isKindTransferable } from './metricAvailability';
+import { isKindTransferable } from '../metricAvailability';
 import { updateDerivedValues } from './updateDerivedValues';
 
 /** Combines the typed figures of two joined workouts. `ownShare` is a fraction of active time. */

@@ -8,7 +8,7 @@ import type {
 import type { SampledMetricKind } from '@/types/metric';
 import { getActiveMs } from '@/utils/timeline';
 import { recordEdit, removeEdits } from './draftHistory';
-import { isCadenceStoredAsSteps, isSeriesKind } from './metricAvailability';
+import { isCadenceStoredAsSteps, isSeriesKind } from '../metricAvailability';
 
 function getEditTarget(edit: DraftEdit): ResetTarget {
   if ('kind' in edit) return edit.kind;

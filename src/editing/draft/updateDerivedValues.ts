@@ -3,17 +3,15 @@ import type { DraftWorkout, EditContext } from '@/types/draft';
 import type { SeriesMetricKind, StatsByKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import { computeSeriesStats } from '@/utils/seriesStats';
+import { isCadenceStoredAsSteps } from '../metricAvailability';
+import { setEntry } from '../setEntry';
 import { linkStepsAndCadence } from './linkStepsAndCadence';
-import { isCadenceStoredAsSteps } from './metricAvailability';
 
 /** Removes a typed average, so that the total which implies one applies instead. */
 function removeManualAverage(draft: DraftWorkout, kind: SeriesMetricKind): DraftWorkout {
-  const manual = draft.manualStats[kind];
-  if (!manual) return draft;
-  return {
-    ...draft,
-    manualStats: { ...draft.manualStats, [kind]: { avg: null, max: manual.max } },
-  };
+  const max = draft.manualStats[kind]?.max ?? null;
+  const manual = max === null ? null : { avg: null, max };
+  return { ...draft, manualStats: setEntry(draft.manualStats, kind, manual) };
 }
 
 /** Recomputes the statistics of changed series. A recording replaces typed figures. */

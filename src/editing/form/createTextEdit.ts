@@ -1,7 +1,7 @@
 import type { DraftEdit, OptionalStats } from '@/types/draft';
 import type { DraftForm, FieldId, FieldTexts, FormContext } from '@/types/draftForm';
 import type { SeriesMetricKind } from '@/types/metric';
-import { isSeriesKind } from '../draft/metricAvailability';
+import { isSeriesKind } from '../metricAvailability';
 import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
 import { previewForm, type FormPreview } from './previewForm';
 import { validateStats } from './validateStats';

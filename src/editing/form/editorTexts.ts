@@ -11,7 +11,7 @@ import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dat
 import { joinMeasurement } from '@/utils/metricFormat';
 import { formatWordList, getPartName } from '@/utils/textFormat';
 import { isHistoryReplayable } from '../draft/draftHistory';
-import { listUnstorableKinds } from '../draft/metricAvailability';
+import { listUnstorableKinds } from '../metricAvailability';
 import type { FieldView } from './describeForm';
 
 const NO_VALUE_TEXT = 'empty';

@@ -8,7 +8,7 @@ import type { UnitSystem } from '@/types/settings';
 import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
 import { getPartName } from '@/utils/textFormat';
 import { getDisplayUnit, getPaceUnit, type PaceUnit } from '@/utils/units';
-import { isKindEditable } from '../draft/metricAvailability';
+import { isKindEditable } from '../metricAvailability';
 
 export const STAT_NAMES: readonly StatName[] = ['avg', 'max'];
 

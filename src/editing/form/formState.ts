@@ -2,7 +2,7 @@ import type { DraftHistory, DraftWorkout, ResetTarget } from '@/types/draft';
 import type { DraftForm, FieldId, FormContext } from '@/types/draftForm';
 import type { StoreCapabilities } from '@/types/healthStore';
 import { createHistory } from '../draft/draftHistory';
-import { isSeriesKind } from '../draft/metricAvailability';
+import { isSeriesKind } from '../metricAvailability';
 import { setEntry } from '../setEntry';
 import { getAppliedText } from './describeForm';
 import { FIELD_IDS, getDurationFieldIds, getStatFieldIds } from './fields';

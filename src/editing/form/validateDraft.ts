@@ -5,7 +5,7 @@ import type { DraftForm, FieldId, FormContext, FormErrors } from '@/types/draftF
 import type { TimeRange } from '@/types/time';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { getOverlapMs } from '@/utils/timeline';
-import { isCadenceStoredAsSteps, isKindEditable } from '../draft/metricAvailability';
+import { isCadenceStoredAsSteps, isKindEditable } from '../metricAvailability';
 import { getFieldUnitLabel, isFieldVisible } from './fields';
 import { exceedsLimit, formatFieldValue } from './fieldText';
 import { getFieldValues } from './fieldValues';

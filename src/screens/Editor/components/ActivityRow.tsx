@@ -7,7 +7,7 @@ import ListRow from '@/components/common/ListRow';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { listDroppedKinds } from '@/editing/draft/changeActivity';
+import { listDroppedDraftKinds } from '@/editing/draft/changeDraftActivity';
 import { describeDroppedKinds } from '@/editing/form/editorTexts';
 import type { ActivityType } from '@/types/activity';
 import type { DraftHistory } from '@/types/draft';
@@ -47,7 +47,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
 
   const handleSelect = (type: ActivityType): void => {
     setIsPickerOpen(false);
-    if (listDroppedKinds(draft, type, capabilities).length > 0) setUnconfirmedType(type);
+    if (listDroppedDraftKinds(draft, type, capabilities).length > 0) setUnconfirmedType(type);
     else handleConfirm(type);
   };
 
@@ -74,7 +74,9 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
       {unconfirmedType && (
         <Dialog
           title={`Change to ${ACTIVITY_DEFINITIONS[unconfirmedType].label}?`}
-          message={describeDroppedKinds(listDroppedKinds(draft, unconfirmedType, capabilities))}
+          message={describeDroppedKinds(
+            listDroppedDraftKinds(draft, unconfirmedType, capabilities),
+          )}
           actions={[
             {
               label: 'Change and remove',

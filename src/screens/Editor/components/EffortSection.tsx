@@ -5,7 +5,7 @@ import Card from '@/components/common/Card';
 import MetricIcon from '@/components/MetricIcon';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { isKindEditable } from '@/editing/draft/metricAvailability';
+import { isKindEditable } from '@/editing/metricAvailability';
 import { formatPreviousEffort } from '@/editing/form/editorTexts';
 import type { DraftHistory } from '@/types/draft';
 import { getEffortLabel } from '@/utils/metricFormat';
