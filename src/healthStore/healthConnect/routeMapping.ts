@@ -2,6 +2,7 @@ import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { toIsoTime, toLengthInput } from './conversions';
+import { ensureSorted } from './ensureSorted';
 import type { LocationInput, LocationResult } from './library';
 
 export function buildLocationInput(point: RoutePoint): LocationInput {
@@ -31,7 +32,7 @@ export async function parseRoute(
   yieldControl: YieldControl,
 ): Promise<RoutePoint[]> {
   const points = await mapInBatches(locations, parseLocation, yieldControl);
-  points.sort((first, second) => first.timeMs - second.timeMs);
+  await ensureSorted(points, (first, second) => first.timeMs - second.timeMs, yieldControl);
   const isInside = ({ timeMs }: RoutePoint): boolean => timeMs >= startMs && timeMs <= endMs;
   return filterInBatches(points, isInside, yieldControl);
 }

@@ -4,6 +4,7 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutSummary } from '@/types/workout';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { getOverlapMs } from '@/utils/timeline';
+import { ensureSorted } from './ensureSorted';
 import { isSeriesKind, type StoredSample } from './sampleMapping';
 
 /** The longest interval in which all-day trackers log distance, steps and energy. */
@@ -19,8 +20,8 @@ export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind)
   return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
 }
 
-function compareStarts(first: TimeRange, second: TimeRange): number {
-  return first.startMs - second.startMs;
+function compareRanges(first: TimeRange, second: TimeRange): number {
+  return first.startMs - second.startMs || first.endMs - second.endMs;
 }
 
 async function selectForeignInstants(
@@ -30,7 +31,8 @@ async function selectForeignInstants(
 ): Promise<StoredSample[]> {
   const isInside = ({ startMs }: StoredSample): boolean =>
     startMs >= workout.startMs && startMs <= workout.endMs;
-  const samples = (await filterInBatches(candidates, isInside, yieldControl)).sort(compareStarts);
+  const samples = await filterInBatches(candidates, isInside, yieldControl);
+  await ensureSorted(samples, compareRanges, yieldControl);
   const isFirstAtItsTime = ({ startMs }: StoredSample, index: number): boolean =>
     index === 0 || startMs > samples[index - 1].startMs;
   return filterInBatches(samples, isFirstAtItsTime, yieldControl);
@@ -55,11 +57,10 @@ async function selectForeignIntervals(
 ): Promise<StoredSample[]> {
   const isIncluded = (sample: StoredSample): boolean => isWorkoutInterval(sample, workout);
   const getClippedStartMs = ({ startMs }: TimeRange): number => Math.max(startMs, workout.startMs);
+  const comparePriority = (first: TimeRange, second: TimeRange): number =>
+    getClippedStartMs(first) - getClippedStartMs(second) || second.endMs - first.endMs;
   const intervals = await filterInBatches(candidates, isIncluded, yieldControl);
-  intervals.sort(
-    (first, second) =>
-      getClippedStartMs(first) - getClippedStartMs(second) || second.endMs - first.endMs,
-  );
+  await ensureSorted(intervals, comparePriority, yieldControl);
 
   const samples: StoredSample[] = [];
   const addUncountedPart = (interval: StoredSample): void => {
@@ -83,7 +84,9 @@ async function selectSamples(
 ): Promise<StoredSample[]> {
   if (workout.saveId !== null) {
     const hasSaveId = (sample: StoredSample): boolean => sample.saveId === workout.saveId;
-    return (await filterInBatches(candidates, hasSaveId, yieldControl)).sort(compareStarts);
+    const samples = await filterInBatches(candidates, hasSaveId, yieldControl);
+    await ensureSorted(samples, compareRanges, yieldControl);
+    return samples;
   }
   return isSeriesKind(kind)
     ? selectForeignInstants(candidates, workout, yieldControl)
