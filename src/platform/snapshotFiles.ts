@@ -1,22 +1,24 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { SnapshotFiles } from '@/types/services';
+import { excludeFromBackup } from '../../modules/healthkit-extras';
 
-/** `excludeFromBackup` is called with the directory's URI before each write. */
-export function createSnapshotFiles(
-  excludeFromBackup: (directoryUri: string) => Promise<void> | void,
-): SnapshotFiles {
-  const directory = new Directory(Paths.document, 'snapshots');
-  return {
-    listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
-    readFile: (fileName) => new File(directory, fileName).text(),
-    writeFile: async (fileName, text) => {
-      directory.create({ idempotent: true });
-      await excludeFromBackup(directory.uri);
-      new File(directory, fileName).write(text);
-    },
-    deleteFile: async (fileName) => {
-      const file = new File(directory, fileName);
-      if (file.exists) file.delete();
-    },
-  };
-}
+const SNAPSHOT_DIRECTORY = new Directory(Paths.document, 'snapshots');
+
+export const DEVICE_SNAPSHOT_FILES: SnapshotFiles = {
+  listFileNames: async () =>
+    SNAPSHOT_DIRECTORY.exists ? SNAPSHOT_DIRECTORY.list().map(({ name }) => name) : [],
+
+  readFile: (fileName) => new File(SNAPSHOT_DIRECTORY, fileName).text(),
+
+  async writeFile(fileName, text) {
+    SNAPSHOT_DIRECTORY.create({ idempotent: true });
+    // Android excludes all app data through `allowBackup` in app.json.
+    await excludeFromBackup(SNAPSHOT_DIRECTORY.uri);
+    new File(SNAPSHOT_DIRECTORY, fileName).write(text);
+  },
+
+  async deleteFile(fileName) {
+    const file = new File(SNAPSHOT_DIRECTORY, fileName);
+    if (file.exists) file.delete();
+  },
+};

@@ -21,7 +21,7 @@ export async function readWorkoutRecord(
 ): Promise<WorkoutRecord> {
   const workout = await store.getWorkout(id);
   if (!workout) throw new HealthStoreError('notFound', `No workout has id ${id}`);
-  const { summary, attributes, uncopyableLabels } = workout;
+  const { attributes, uncopyableLabels } = workout;
   const unreadableParts = { ...workout.unreadableParts };
 
   const markUnreadable = (part: WorkoutPart, error: unknown): null => {
@@ -43,5 +43,10 @@ export async function readWorkoutRecord(
   }
 
   const content = { ...attributes, totals, series, route: route ?? [] };
+  const summary = {
+    ...workout.summary,
+    distanceM: totals.distance ?? null,
+    energyKcal: totals.energy ?? null,
+  };
   return { summary, content, unreadableParts, uncopyableLabels };
 }
