@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 import { useSettings } from '@/context/SettingsContext';
@@ -14,12 +19,15 @@ import SuggestionsScreen from '@/screens/Suggestions/SuggestionsScreen';
 import WorkoutDetailScreen from '@/screens/WorkoutDetail/WorkoutDetailScreen';
 import WorkoutListScreen from '@/screens/WorkoutList/WorkoutListScreen';
 import type { StackRouteParams } from '@/types/navigation';
+import { useOpenedFiles } from './useOpenedFiles';
 
 const AppStack = createNativeStackNavigator<StackRouteParams>();
 
 const AppNavigator: React.FC = () => {
   const { colors, scheme } = useTheme();
   const { permissionAsked } = useSettings().settings;
+  const navigationRef = useNavigationContainerRef<StackRouteParams>();
+  const openPendingFile = useOpenedFiles(navigationRef);
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -27,14 +35,25 @@ const AppNavigator: React.FC = () => {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={openPendingFile}
+      onStateChange={openPendingFile}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <AppStack.Navigator
         initialRouteName={permissionAsked ? 'WorkoutList' : 'PermissionIntro'}
         screenOptions={{ headerShown: false }}
       >
         <AppStack.Screen name="PermissionIntro" component={PermissionIntroScreen} />
         <AppStack.Screen name="WorkoutList" component={WorkoutListScreen} />
-        <AppStack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
+        <AppStack.Screen
+          name="WorkoutDetail"
+          component={WorkoutDetailScreen}
+          // A back swipe across the whole screen would take drags from the charts.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <AppStack.Screen
           name="Editor"
           component={EditorScreen}

@@ -1,11 +1,120 @@
-import type React from 'react';
+import React, { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import Button from '@/components/common/Button';
+import Dialog, { type DialogAction } from '@/components/common/Dialog';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { scaleTotal } from '@/editing/scaleTotal';
+import { copyAltitudes } from '@/editing/trackImport/copyAltitudes';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { RouteEditProps } from '@/types/routeEdit';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import { computeElevationGain } from '@/utils/elevationGain';
+import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
+import { useTrackFile } from '../hooks/useTrackFile';
+import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
+
+const REFUSALS = {
+  noAltitudes: {
+    title: 'This file has no altitudes.',
+    message: 'Choose a recording or a planned route that includes elevation.',
+  },
+  otherCourse: {
+    title: 'This file follows another route.',
+    message: 'Choose a file of the same course, in the same direction.',
+  },
+};
 
 interface ElevationOptionsProps extends RouteEditProps {
   isInitiallyOpen: boolean;
 }
 
 /** A link under the elevation field that takes the gain from the route or from a file. */
-const ElevationOptions: React.FC<ElevationOptionsProps> = () => null;
+const ElevationOptions: React.FC<ElevationOptionsProps> = ({
+  content,
+  isInitiallyOpen,
+  commitFields,
+  onChange,
+}) => {
+  const { route, pauses, activityType } = content;
+  const { haptics, yieldControl } = useServices();
+  const format = useDisplayFormat();
+  const { status, readFile, refuseFile, resetStatus } = useTrackFile();
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+
+  const computeGain = useCallback(
+    async (abortableYield: YieldControl) =>
+      isOpen ? { gainM: await computeElevationGain(route, pauses, abortableYield) } : null,
+    [isOpen, route, pauses],
+  );
+  const computed = useAsyncValue(computeGain);
+  if (route.length === 0) return null;
+
+  const applyContent = (changedContent: WorkoutContent): void => {
+    haptics.playConfirmation();
+    onChange({ content: changedContent });
+  };
+
+  const handleOpen = async (): Promise<void> => {
+    Keyboard.dismiss();
+    await commitFields();
+    setIsOpen(true);
+  };
+
+  const gainM = computed?.gainM ?? null;
+  const handleUseRoute = async (): Promise<void> => {
+    setIsOpen(false);
+    applyContent(await scaleTotal(content, 'elevation', gainM, yieldControl));
+  };
+
+  const handleUseFile = async (): Promise<void> => {
+    setIsOpen(false);
+    const file = await readFile();
+    if (!file) return;
+    const result = await copyAltitudes(content, file.tracks, yieldControl);
+    if ('refusal' in result) refuseFile(REFUSALS[result.refusal]);
+    else applyContent(result.content);
+  };
+
+  const gainText =
+    gainM !== null && joinMeasurement(formatMetric('elevation', gainM, activityType, format));
+  const fileAction: DialogAction = {
+    label: 'Take altitudes from a file',
+    variant: gainText ? 'tinted' : 'primary',
+    onPress: handleUseFile,
+  };
+  const routeSentence = gainText
+    ? `The route’s altitudes add up to a climb of ${gainText}.`
+    : 'This route has no altitudes.';
+
+  return (
+    <>
+      <Button
+        label="Get it from the route or a file"
+        variant="link"
+        onPress={handleOpen}
+        style={styles.link}
+      />
+      {isOpen && computed && (
+        <Dialog
+          title="Add elevation"
+          message={`${routeSentence} A file of the same course can supply new altitudes; your positions and times stay as they are.`}
+          actions={
+            gainText
+              ? [{ label: `Use ${gainText} from the route`, onPress: handleUseRoute }, fileAction]
+              : [fileAction]
+          }
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+      <TrackFileDialog status={status} onChooseAnother={handleUseFile} onDismiss={resetStatus} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+});
 
 export default ElevationOptions;

@@ -1,5 +1,18 @@
-import type React from 'react';
-import type { RouteEditProps } from '@/types/routeEdit';
+import React, { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { RouteChange, RouteEditProps } from '@/types/routeEdit';
+import { formatCount } from '@/utils/numberFormat';
+import { useTrackFile, type ImportedFile } from '../hooks/useTrackFile';
+import ImportReviewSheet from '../modals/trackImport/ImportReviewSheet';
+import RemoveRouteDialog from '../modals/trackImport/RemoveRouteDialog';
+import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
+import ImportInvitation from './ImportInvitation';
+import RoutePreview from './RoutePreview';
 
 interface RouteSectionProps extends RouteEditProps {
   /** A file that another app opened. It is imported at once. */
@@ -7,6 +20,91 @@ interface RouteSectionProps extends RouteEditProps {
 }
 
 /** The route preview with Import GPX and Remove route, or the invitation to import one. */
-const RouteSection: React.FC<RouteSectionProps> = () => null;
+const RouteSection: React.FC<RouteSectionProps> = ({
+  content,
+  isPatch,
+  fileUri,
+  commitFields,
+  onChange,
+}) => {
+  const format = useDisplayFormat();
+  const { status, readFile, resetStatus } = useTrackFile();
+  const [importedFile, setImportedFile] = useState<ImportedFile | null>(null);
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  const importOpenedFile = useEffectEvent(
+    (uri: string) => void readFile(uri).then(setImportedFile),
+  );
+  useEffect(() => {
+    if (fileUri) importOpenedFile(fileUri);
+  }, [fileUri]);
+
+  const finishTyping = (): Promise<unknown> => {
+    Keyboard.dismiss();
+    return commitFields();
+  };
+
+  const handleImport = async (): Promise<void> => {
+    await finishTyping();
+    setImportedFile(await readFile());
+  };
+
+  const handleApply = (change: RouteChange): void => {
+    setImportedFile(null);
+    onChange(change);
+  };
+
+  const handleRemove = (): void => {
+    setIsRemoving(false);
+    onChange({ content: { ...content, route: [] }, routeOrigin: 'none', isRouteUntimed: false });
+  };
+
+  return (
+    <>
+      {content.route.length === 0 ? (
+        <ImportInvitation onPress={handleImport} />
+      ) : (
+        <Card isPadded={false}>
+          <RoutePreview content={content} height={132} />
+          <View style={styles.actions}>
+            <AppText variant="secondary" color="secondary" style={styles.count}>
+              {formatCount(content.route.length, 'point', format)}
+            </AppText>
+            <Button label="Import GPX" variant="link" onPress={handleImport} />
+            <Button
+              label="Remove route"
+              variant="destructiveLink"
+              onPress={() => finishTyping().then(() => setIsRemoving(true))}
+            />
+          </View>
+        </Card>
+      )}
+      <TrackFileDialog status={status} onChooseAnother={handleImport} onDismiss={resetStatus} />
+      {importedFile && (
+        <ImportReviewSheet
+          file={importedFile}
+          content={content}
+          isPatch={isPatch}
+          onApply={handleApply}
+          onClose={() => setImportedFile(null)}
+        />
+      )}
+      {isRemoving && (
+        <RemoveRouteDialog onConfirm={handleRemove} onDismiss={() => setIsRemoving(false)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE_SCALE.lg,
+    paddingHorizontal: SPACE_SCALE.lg,
+  },
+  count: { flex: 1, minWidth: 44 },
+});
 
 export default RouteSection;

@@ -1,0 +1,17 @@
+import React from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { useRouteLines } from '@/hooks/useRouteLines';
+import type { WorkoutContent } from '@/types/workout';
+
+interface RoutePreviewProps {
+  content: Pick<WorkoutContent, 'route' | 'pauses'>;
+  height: number;
+}
+
+const RoutePreview: React.FC<RoutePreviewProps> = ({ content, height }) => {
+  const { RouteMap } = useServices();
+  const lines = useRouteLines(content);
+  return <RouteMap lines={lines} hasScaleBar style={{ height }} />;
+};
+
+export default React.memo(RoutePreview);

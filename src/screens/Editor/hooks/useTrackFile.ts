@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { importTrackFile } from '@/editing/trackImport/importTrackFile';
+import { describeTrackFileError, TrackFileError } from '@/trackFormats/trackFileError';
+import type { ImportedTrack } from '@/types/track';
+import { createAbortableYield } from '@/utils/batches';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+const OPEN_FAILURE = {
+  title: 'This file didn’t open.',
+  message: 'If it’s in cloud storage or an email, save it to your phone and try again.',
+};
+
+interface Refusal {
+  title: string;
+  message: string;
+}
+
+export interface ImportedFile {
+  fileName: string;
+  tracks: ImportedTrack[];
+}
+
+export type TrackFileStatus =
+  | { step: 'idle' }
+  | { step: 'reading'; fileName: string; fraction: number }
+  | ({ step: 'refused' } & Refusal);
+
+interface TrackFileControls {
+  status: TrackFileStatus;
+  /** Opens `fileUri`, or the picker. Resolves null when cancelled or refused. */
+  readFile: (fileUri?: string) => Promise<ImportedFile | null>;
+  refuseFile: (refusal: Refusal) => void;
+  /** Cancels the read, or clears the refusal. */
+  resetStatus: () => void;
+}
+
+export function useTrackFile(): TrackFileControls {
+  const { trackFiles, haptics, getNowMs, yieldControl } = useServices();
+  const [status, setStatus] = useState<TrackFileStatus>({ step: 'idle' });
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const resetStatus = (): void => {
+    controllerRef.current?.abort();
+    setStatus({ step: 'idle' });
+  };
+
+  const refuseFile = (refusal: Refusal): void => {
+    haptics.playError();
+    setStatus({ step: 'refused', ...refusal });
+  };
+
+  const createProgressHandler = (fileName: string): ((fraction: number) => void) => {
+    let renderedAtMs = -Infinity;
+    return (fraction) => {
+      if (getNowMs() - renderedAtMs < PROGRESS_INTERVAL_MS) return;
+      renderedAtMs = getNowMs();
+      setStatus((current) =>
+        current.step === 'reading' ? { step: 'reading', fileName, fraction } : current,
+      );
+    };
+  };
+
+  const readFile = async (fileUri?: string): Promise<ImportedFile | null> => {
+    resetStatus();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    try {
+      const file = await (fileUri ? trackFiles.openFile(fileUri) : trackFiles.pickFile());
+      if (!file) return null;
+      setStatus({ step: 'reading', fileName: file.name, fraction: 0 });
+      const tracks = await importTrackFile(
+        file,
+        createProgressHandler(file.name),
+        createAbortableYield(yieldControl, signal),
+      );
+      setStatus({ step: 'idle' });
+      return { fileName: file.name, tracks };
+    } catch (error) {
+      if (signal.aborted) return null;
+      refuseFile(error instanceof TrackFileError ? describeTrackFileError(error) : OPEN_FAILURE);
+      return null;
+    }
+  };
+
+  return { status, readFile, refuseFile, resetStatus };
+}

@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
+import {
+  createTrackOffers,
+  isAcceptedByDefault,
+  type OfferKey,
+  type TrackOffers,
+} from '@/editing/trackImport/trackOffers';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import type { YieldControl } from '@/types/time';
+import type { ImportedTrack } from '@/types/track';
+import type { WorkoutContent } from '@/types/workout';
+
+interface TrackReview {
+  /** Null without a track, and until it has been evaluated. */
+  offers: TrackOffers | null;
+  /** True while `offers` still belong to the previous choice of activity type. */
+  isUpdating: boolean;
+  acceptedKeys: OfferKey[];
+  setAccepted: (key: OfferKey, isAccepted: boolean) => void;
+}
+
+/** Holds the switches of the review sheet. */
+export function useTrackReview(
+  track: ImportedTrack | null,
+  content: WorkoutContent,
+  isPatch: boolean,
+): TrackReview {
+  const { capabilities } = useServices().healthStore;
+  const [choicesByKey, setChoicesByKey] = useState<Partial<Record<OfferKey, boolean>>>({});
+  const isAccepted = (key: OfferKey): boolean =>
+    choicesByKey[key] ?? isAcceptedByDefault(key, content, isPatch);
+  const activityType = (isAccepted('activityType') && track?.activityType) || content.activityType;
+
+  const computeOffers = useCallback(
+    async (yieldControl: YieldControl) =>
+      track && createTrackOffers(track, activityType, content, capabilities, yieldControl),
+    [track, activityType, content, capabilities],
+  );
+  const offers = useAsyncValue(computeOffers);
+
+  return {
+    offers,
+    isUpdating: offers?.track.activityType !== activityType,
+    acceptedKeys: offers?.offerKeys.filter(isAccepted) ?? [],
+    setAccepted: (key, isOn) => setChoicesByKey((current) => ({ ...current, [key]: isOn })),
+  };
+}

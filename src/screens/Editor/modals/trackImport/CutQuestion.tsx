@@ -1,0 +1,34 @@
+import React from 'react';
+import AppText from '@/components/common/AppText';
+import RadioCard from '@/components/common/RadioCard';
+import type { WorkoutPart } from '@/types/workout';
+import { formatWordList, getPartName } from '@/utils/textFormat';
+
+interface CutQuestionProps {
+  cutParts: readonly WorkoutPart[];
+  isRecordingKept: boolean;
+  onChange: (isRecordingKept: boolean) => void;
+}
+
+/** Asks what happens to the recording outside the file's times. */
+const CutQuestion: React.FC<CutQuestionProps> = ({ cutParts, isRecordingKept, onChange }) => (
+  <>
+    <AppText variant="paragraph" color="body">
+      {`Some of your recorded ${formatWordList(cutParts.map(getPartName))} lies outside the file’s start and end.`}
+    </AppText>
+    <RadioCard
+      label="Keep all of it"
+      description="The workout covers both the recording and the file."
+      isSelected={isRecordingKept}
+      onSelect={() => onChange(true)}
+    />
+    <RadioCard
+      label="Cut off the rest"
+      description="The workout starts and ends with the file."
+      isSelected={!isRecordingKept}
+      onSelect={() => onChange(false)}
+    />
+  </>
+);
+
+export default CutQuestion;

@@ -1,0 +1,38 @@
+import React from 'react';
+import ActivityIcon from '@/components/ActivityIcon';
+import AppText from '@/components/common/AppText';
+import ListRow from '@/components/common/ListRow';
+import RowGroup from '@/components/common/RowGroup';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { describeTrackChoice } from '@/editing/trackImport/describeTrack';
+import type { ImportedTrack } from '@/types/track';
+import { formatCount } from '@/utils/numberFormat';
+import type { ImportedFile } from '../../hooks/useTrackFile';
+
+interface TrackChoicesProps {
+  file: ImportedFile;
+  onSelect: (track: ImportedTrack) => void;
+}
+
+const TrackChoices: React.FC<TrackChoicesProps> = ({ file, onSelect }) => {
+  const format = useDisplayFormat();
+  return (
+    <>
+      <AppText variant="paragraph" color="body">
+        {`${file.fileName} holds ${formatCount(file.tracks.length, 'workout', format)}. Import it again for each one you want.`}
+      </AppText>
+      <RowGroup>
+        {file.tracks.map((track, index) => (
+          <ListRow
+            key={index}
+            {...describeTrackChoice(track, format)}
+            leading={<ActivityIcon activityType={track.activityType ?? 'other'} size={36} />}
+            onPress={() => onSelect(track)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+};
+
+export default TrackChoices;

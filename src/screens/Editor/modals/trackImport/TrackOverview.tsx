@@ -1,0 +1,44 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
+import Notice from '@/components/common/Notice';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { describeTrackContents, listTrackNotes } from '@/editing/trackImport/describeTrack';
+import type { TrackOffers } from '@/editing/trackImport/trackOffers';
+import RoutePreview from '../../components/RoutePreview';
+
+interface TrackOverviewProps {
+  fileName: string;
+  offers: TrackOffers;
+}
+
+const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, offers }) => {
+  const format = useDisplayFormat();
+  const { track } = offers;
+  return (
+    <>
+      <Card isPadded={false}>
+        {track.route.length > 0 && <RoutePreview content={track} height={150} />}
+        <View style={styles.caption}>
+          <AppText variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+            {fileName}
+          </AppText>
+          <AppText variant="small" color="secondary">
+            {describeTrackContents(track, format)}
+          </AppText>
+        </View>
+      </Card>
+      {listTrackNotes(offers).map((note) => (
+        <Notice key={note} message={note} />
+      ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SPACE_SCALE.lg, paddingVertical: SPACE_SCALE.md, gap: 2 },
+});
+
+export default TrackOverview;
