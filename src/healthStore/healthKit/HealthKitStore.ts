@@ -15,6 +15,7 @@ import { HealthStoreError } from '@/utils/healthStoreError';
 import { convertStepsToCadence } from '@/utils/stepCadence';
 import {
   assertAccess,
+  assertHistoryAccess,
   promptForAccess,
   readAccessStatus,
   ROUTE_TYPE,
@@ -129,6 +130,7 @@ export class HealthKitStore implements HealthStore {
       const effortType = findMetricType(iosMajorVersion, activityType, 'effortScore');
       const hasEffort = effortType !== undefined && effortScore !== null;
       if (hasEffort) assertAccess(this.native, effortType);
+      await assertHistoryAccess(this.native, attributes.startMs);
       const id = await extras.saveWorkout(createWorkoutInput(saveId, attributes));
       if (hasEffort) await extras.addEffortSample(id, effortType, effortScore);
       return id;

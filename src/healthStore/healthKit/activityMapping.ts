@@ -90,11 +90,15 @@ const READABLE_ACTIVITIES: readonly ActivityEntry[] = [
   ['dance', defineFields<'socialDance'>(78)],
 ];
 
+const ACTIVITIES_BY_CODE = new Map<unknown, ActivityEntry[]>();
+for (const entry of READABLE_ACTIVITIES) {
+  const code = entry[1].workoutActivityType;
+  ACTIVITIES_BY_CODE.set(code, [...(ACTIVITIES_BY_CODE.get(code) ?? []), entry]);
+}
+
 /** Without the metadata that selects one, the first activity of a HealthKit type is returned. */
 export function getActivityType(fields: Readonly<Record<string, unknown>>): ActivityType {
-  const candidates = READABLE_ACTIVITIES.filter(
-    ([, expected]) => expected.workoutActivityType === fields.workoutActivityType,
-  );
+  const candidates = ACTIVITIES_BY_CODE.get(fields.workoutActivityType) ?? [];
   const exactMatch = candidates.find(([, expected]) =>
     Object.keys(expected).every((key) => expected[key] === fields[key]),
   );

@@ -40,9 +40,18 @@ export function assertAccess(native: NativeHealthKit, type: ObjectType): void {
   throw new HealthStoreError(code, `Access to ${type.identifier} is ${state}`);
 }
 
-async function isHistoryLimited({ wrapper }: NativeHealthKit): Promise<boolean> {
+/** From iOS 27 on, the user can share only recent history. Resolves undefined for no limit. */
+async function getHistoryStart({ wrapper }: NativeHealthKit): Promise<Date | undefined> {
   const earliestDates = await wrapper.getEarliestAuthorizedSampleDates([WORKOUT_TYPE.identifier]);
-  return WORKOUT_TYPE.identifier in earliestDates;
+  return earliestDates[WORKOUT_TYPE.identifier];
+}
+
+/** A workout that no query returns could be neither completed nor rolled back. */
+export async function assertHistoryAccess(native: NativeHealthKit, startMs: number): Promise<void> {
+  const historyStart = await getHistoryStart(native);
+  if (historyStart && startMs < historyStart.getTime()) {
+    throw new HealthStoreError('accessDenied', 'startMs is before the earliest authorized date');
+  }
 }
 
 export async function readAccessStatus(
@@ -57,7 +66,7 @@ export async function readAccessStatus(
     state,
     deniedReads: [],
     deniedWrites: [...new Set(deniedKinds)],
-    isHistoryLimited: state === 'granted' && (await isHistoryLimited(native)),
+    isHistoryLimited: state === 'granted' && (await getHistoryStart(native)) !== undefined,
   };
 }
 
