@@ -13,13 +13,16 @@ const FOREIGN_SOURCE = {
   bundleIdentifier: GARMIN_SOURCE.sourceBundleId,
 };
 
-function createStoreOnFake(healthKit: FakeHealthKit): HealthKitStore {
+export function createStoreOnFake(
+  healthKit: FakeHealthKit,
+  yieldControl = skipYield,
+): HealthKitStore {
   const native = {
     wrapper: createFakeWrapper(healthKit),
     extras: createFakeExtras(healthKit),
     iosMajorVersion: healthKit.iosMajorVersion,
   };
-  return new HealthKitStore(native, skipYield);
+  return new HealthKitStore(native, yieldControl);
 }
 
 /** Writes to a second fake, so that the permissions and interceptor of `healthKit` do not apply. */
