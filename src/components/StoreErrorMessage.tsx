@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { describeStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
 import AccessBanner from './AccessBanner';
 import Button from './common/Button';
-import StateMessage from './common/StateMessage';
+import PageMessage from './PageMessage';
 
 interface StoreErrorMessageProps {
   title: string;
@@ -24,22 +23,16 @@ const StoreErrorMessage: React.FC<StoreErrorMessageProps> = ({ title, errorCode,
   return (
     <>
       {isAccessError && <AccessBanner />}
-      <View style={styles.message}>
-        <StateMessage
-          icon={isAccessError ? Lock : CircleAlert}
-          color={isAccessError ? 'time' : 'error'}
-          title={title}
-          message={describeStoreError(errorCode, platform)}
-        >
-          <Button label="Retry" variant="tinted" onPress={onRetry} />
-        </StateMessage>
-      </View>
+      <PageMessage
+        icon={isAccessError ? Lock : CircleAlert}
+        color={isAccessError ? 'time' : 'error'}
+        title={title}
+        message={describeStoreError(errorCode, platform)}
+      >
+        <Button label="Retry" variant="tinted" onPress={onRetry} />
+      </PageMessage>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center' },
-});
 
 export default StoreErrorMessage;

@@ -166,6 +166,17 @@ describe('HistoryLoader.loadRecentChanges', () => {
     expect(getHistory().summaries).toBe(summaries);
   });
 
+  it('drops an old workout that was removed from the last reloaded range', async () => {
+    const { store, loader, loadRemainingPages, getIds, ids } = await loadWholeHistory(120);
+    await loader.reloadRange({ toMs: buildPastRange(120).startMs });
+    await store.deleteWorkout(ids[119]);
+
+    await loader.loadRecentChanges();
+    await loadRemainingPages();
+
+    expect(getIds()).toEqual(ids.slice(0, 119));
+  });
+
   it('reads a whole history that has become visible', async () => {
     const { store, loader, loadRemainingPages, getIds } = await loadWholeHistory(0);
     const ids = seedDailyRuns(store, 400);

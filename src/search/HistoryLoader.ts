@@ -28,6 +28,10 @@ interface PendingRead {
 
 export const INITIAL_HISTORY: WorkoutHistory = { summaries: [], isLoading: true, errorCode: null };
 
+function createRead(range: StartTimeRange): PendingRead {
+  return { query: { ...range, limit: FIRST_PAGE_SIZE }, stopsWhenUnchanged: false };
+}
+
 function isUnbounded({ fromMs, toMs }: StartTimeRange): boolean {
   return fromMs === undefined && toMs === undefined;
 }
@@ -40,6 +44,7 @@ export class HistoryLoader {
   private history = INITIAL_HISTORY;
   private pendingReads: PendingRead[] = [];
   private latestLoadId = 0;
+  private lastReloadedRange: StartTimeRange = {};
 
   constructor(
     private readonly store: HealthStore,
@@ -49,15 +54,22 @@ export class HistoryLoader {
 
   /** Reads every workout that starts in `range` again. */
   reloadRange(range: StartTimeRange = {}): Promise<void> {
-    const read = { query: { ...range, limit: FIRST_PAGE_SIZE }, stopsWhenUnchanged: false };
+    this.lastReloadedRange = range;
+    const read = createRead(range);
     this.pendingReads = isUnbounded(range) ? [read] : [read, ...this.pendingReads];
     return this.resumeLoading();
   }
 
-  /** Reads from the newest workout back to the first page that holds no change. */
+  /**
+   * Reads from the newest workout back to the first page that holds no change. It also rereads the
+   * range of the last save, whose original the athlete may have just removed in the health app.
+   */
   loadRecentChanges(): Promise<void> {
     if (!this.pendingReads.some(({ query }) => isUnbounded(query))) {
-      this.pendingReads.unshift({ query: { limit: FIRST_PAGE_SIZE }, stopsWhenUnchanged: true });
+      this.pendingReads.unshift({ ...createRead({}), stopsWhenUnchanged: true });
+    }
+    if (!isUnbounded(this.lastReloadedRange)) {
+      this.pendingReads.push(createRead(this.lastReloadedRange));
     }
     return this.resumeLoading();
   }
@@ -95,7 +107,7 @@ export class HistoryLoader {
   private applyError(errorCode: HealthStoreErrorCode): void {
     if (errorCode !== 'accessDenied') return this.updateHistory({ isLoading: false, errorCode });
     // Health data must not stay on screen once access to it is revoked.
-    this.pendingReads = [{ query: { limit: FIRST_PAGE_SIZE }, stopsWhenUnchanged: false }];
+    this.pendingReads = [createRead({})];
     this.updateHistory({ summaries: [], isLoading: false, errorCode });
   }
 

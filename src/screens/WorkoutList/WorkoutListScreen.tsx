@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import Screen from '@/components/common/Screen';
@@ -14,6 +15,7 @@ import { useWorkoutSearch } from './hooks/useWorkoutSearch';
 import FilterSheet from './modals/FilterSheet';
 
 const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation }) => {
+  const isFocused = useIsFocused();
   const accessState = useAccess().accessStatus?.state;
   const { summaries, isLoading } = useWorkoutHistory();
   const [searchText, setSearchText] = useState('');
@@ -24,8 +26,8 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
 
   // A restored backup or a privacy reset keeps the app's settings but not its health access.
   useEffect(() => {
-    if (accessState === 'notDetermined') navigation.replace('PermissionIntro');
-  }, [accessState, navigation]);
+    if (isFocused && accessState === 'notDetermined') navigation.replace('PermissionIntro');
+  }, [isFocused, accessState, navigation]);
 
   const handleOpenFilter = (): void => {
     Keyboard.dismiss();

@@ -1,4 +1,10 @@
-import type React from 'react';
+import React, { useCallback } from 'react';
+import SuggestionCard from '@/components/SuggestionCard';
+import { useSuggestions } from '@/context/SuggestionsContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { getDismissalKey } from '@/suggestions/dismissals';
+import { findRecordingSuggestions } from '@/suggestions/findRecordingSuggestions';
+import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/types/workout';
 
 interface WorkoutSuggestionsProps {
@@ -6,6 +12,26 @@ interface WorkoutSuggestionsProps {
 }
 
 /** What may need a fix in this workout. */
-const WorkoutSuggestions: React.FC<WorkoutSuggestionsProps> = () => null;
+const WorkoutSuggestions: React.FC<WorkoutSuggestionsProps> = ({ record }) => {
+  const { suggestions, isDismissed } = useSuggestions();
+  const computeSuggestions = useCallback(
+    (yieldControl: YieldControl) => findRecordingSuggestions(record, yieldControl),
+    [record],
+  );
+  const recordingSuggestions = useAsyncValue(computeSuggestions);
+  if (!recordingSuggestions) return null;
+
+  const openSuggestions = [
+    ...suggestions.filter(({ workouts }) => workouts.some(({ id }) => id === record.summary.id)),
+    ...recordingSuggestions.filter((suggestion) => !isDismissed(suggestion)),
+  ];
+  // Of two with one key, the recording's comes later and wins, because it is the more precise.
+  const suggestionsByKey = new Map(
+    openSuggestions.map((suggestion) => [getDismissalKey(suggestion), suggestion]),
+  );
+  return Array.from(suggestionsByKey, ([key, suggestion]) => (
+    <SuggestionCard key={key} suggestion={suggestion} />
+  ));
+};
 
 export default WorkoutSuggestions;

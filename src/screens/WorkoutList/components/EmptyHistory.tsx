@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
 import AccessBanner from '@/components/AccessBanner';
 import Button from '@/components/common/Button';
-import StateMessage from '@/components/common/StateMessage';
+import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
@@ -42,28 +41,22 @@ const EmptyHistory: React.FC = () => {
 
   return (
     <>
-      <View style={styles.message}>
-        <StateMessage
-          icon={Route}
-          title="No workouts found"
-          message={`Workouts in ${storeName} appear here. Add one by hand, or from a GPX file.`}
-        >
-          <Button
-            label="Create workout"
-            icon={Plus}
-            onPress={() => navigation.navigate('Editor', {})}
-          />
-        </StateMessage>
-      </View>
+      <PageMessage
+        icon={Route}
+        title="No workouts found"
+        message={`Workouts in ${storeName} appear here. Add one by hand, or from a GPX file.`}
+      >
+        <Button
+          label="Create workout"
+          icon={Plus}
+          onPress={() => navigation.navigate('Editor', {})}
+        />
+      </PageMessage>
       {/* HealthKit answers a denied read with an empty result. */}
       {platform === 'healthKit' && <AccessBanner title="Missing workouts? Check read access" />}
       <LimitedHistoryNotice />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center' },
-});
 
 export default EmptyHistory;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WorkoutCard from '@/components/WorkoutCard';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
+import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { groupByMonth, type MonthSection } from '@/search/historyTotals';
@@ -30,6 +31,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
   const { isLoading, reloadHistory } = useWorkoutHistory();
+  const { badgesById } = useSuggestions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sections = useMemo(() => groupByMonth(workouts), [workouts]);
@@ -58,7 +60,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
       renderSectionHeader={({ section }) => <MonthHeading section={section} />}
       renderItem={({ item: { summary } }) => (
         <View style={styles.row}>
-          <WorkoutCard summary={summary} onPress={handleOpen} />
+          <WorkoutCard summary={summary} badge={badgesById.get(summary.id)} onPress={handleOpen} />
         </View>
       )}
       ListHeaderComponent={header}

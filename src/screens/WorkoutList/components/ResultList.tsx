@@ -14,6 +14,7 @@ import EmptyHistory from './EmptyHistory';
 import HistoryNotices from './HistoryNotices';
 import MonthList from './MonthList';
 import RecentWeeksCard from './RecentWeeksCard';
+import SuggestionsNotice from './SuggestionsNotice';
 
 interface ResultListProps {
   workouts: readonly IndexedWorkout[];
@@ -33,6 +34,7 @@ const ResultList: React.FC<ResultListProps> = ({ workouts, results, searchKey, o
     <View style={styles.header}>
       <HistoryNotices />
       {!isSearching && <RecentWeeksCard workouts={workouts} />}
+      {!isSearching && <SuggestionsNotice />}
       {isSearching && results.length > 0 && (
         <AppText variant="secondary" color="secondary" aria-live="polite">
           {formatDecimal(results.length, 0, format)} of{' '}

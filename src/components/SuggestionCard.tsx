@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import Merge from 'lucide-react-native/icons/merge';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Scissors from 'lucide-react-native/icons/scissors';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useSuggestions } from '@/context/SuggestionsContext';
+import { useTheme } from '@/context/ThemeContext';
+import { describeSuggestion, SUGGESTION_LABELS } from '@/suggestions/suggestionTexts';
+import type { StackNavigation } from '@/types/navigation';
+import type { Suggestion } from '@/types/suggestion';
+import AppText from './common/AppText';
+import Button from './common/Button';
+import Card from './common/Card';
+import IconBadge from './common/IconBadge';
+
+const ICONS_BY_KIND: Record<Suggestion['kind'], LucideIcon> = {
+  duplicates: Copy,
+  twoParts: Merge,
+  unusualPace: Scissors,
+  idleEdges: Scissors,
+  spikes: WandSparkles,
+  missingElevation: Mountain,
+};
+
+const TOOLS_BY_KIND = {
+  twoParts: 'join',
+  unusualPace: 'trim',
+  idleEdges: 'trim',
+  spikes: 'cleanUp',
+  missingElevation: 'elevation',
+} as const;
+
+interface SuggestionCardProps {
+  suggestion: Suggestion;
+  /** Shown between the explanation and the actions. */
+  children?: React.ReactNode;
+}
+
+/** What may be wrong, with a button that opens the tool for it and one that dismisses it. */
+const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children }) => {
+  const navigation = useNavigation<StackNavigation>();
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const { dismissSuggestion } = useSuggestions();
+  const format = useDisplayFormat();
+  const { kind, workouts } = suggestion;
+  const { title, action } = SUGGESTION_LABELS[kind];
+  const Icon = ICONS_BY_KIND[kind];
+
+  const handleOpen = (): void => {
+    const [workoutId, otherId] = workouts.map(({ id }) => id);
+    if (kind === 'duplicates') {
+      navigation.navigate('Duplicates', { workoutIds: [workoutId, otherId] });
+    } else {
+      const tool = TOOLS_BY_KIND[kind];
+      navigation.navigate('Editor', { workoutId, tool, joinWorkoutId: otherId });
+    }
+  };
+
+  const handleDismiss = (): void => {
+    haptics.playSelection();
+    dismissSuggestion(suggestion);
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <IconBadge color="time" size={36}>
+          <Icon size={18} color={colors.time} />
+        </IconBadge>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="rowTitle">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="body">
+            {describeSuggestion(suggestion, format)}
+          </AppText>
+        </View>
+      </View>
+      {children}
+      <View style={styles.actions}>
+        <Button
+          label="Dismiss"
+          accessibilityLabel={`Dismiss: ${title}`}
+          variant="link"
+          onPress={handleDismiss}
+        />
+        <Button label={action} variant="tinted" isCompact onPress={handleOpen} />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE_SCALE.sm, paddingBottom: SPACE_SCALE.sm },
+  heading: { flexDirection: 'row', gap: SPACE_SCALE.md },
+  texts: { flex: 1, gap: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE_SCALE.xl,
+  },
+});
+
+export default SuggestionCard;

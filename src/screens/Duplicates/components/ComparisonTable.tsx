@@ -1,0 +1,71 @@
+import React, { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import RowGroup from '@/components/common/RowGroup';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { compareDuplicates } from '@/suggestions/compareDuplicates';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutRecord } from '@/types/workout';
+
+/** Three columns share a phone's width, so larger text would break words. */
+const MAX_FONT_SCALE = 1.3;
+
+interface ComparisonTableProps {
+  first: WorkoutRecord;
+  second: WorkoutRecord;
+}
+
+const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
+  const format = useDisplayFormat();
+  const computeRows = useCallback(
+    (yieldControl: YieldControl) => compareDuplicates(first, second, format, yieldControl),
+    [first, second, format],
+  );
+  const rows = useAsyncValue(computeRows);
+  if (!rows) return null;
+
+  const renderValue = (text: string | null, textAlign: 'left' | 'right'): React.ReactNode => (
+    <AppText
+      variant="action"
+      color={text ? 'text' : 'secondary'}
+      isTabular
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.cell, { textAlign }]}
+    >
+      {text ?? '—'}
+    </AppText>
+  );
+
+  return (
+    <RowGroup>
+      {rows.map(({ label, texts: [firstText, secondText] }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${firstText ?? 'none'} and ${secondText ?? 'none'}`}
+          style={styles.row}
+        >
+          {renderValue(firstText, 'left')}
+          <AppText
+            variant="small"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.cell}
+          >
+            {label}
+          </AppText>
+          {renderValue(secondText, 'right')}
+        </View>
+      ))}
+    </RowGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs, paddingVertical: 10 },
+  cell: { flex: 1, textAlign: 'center' },
+});
+
+export default ComparisonTable;

@@ -1,0 +1,64 @@
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { METRIC_DEFINITIONS, SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { MetricKind, StatsByKind } from '@/types/metric';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutPart, WorkoutRecord } from '@/types/workout';
+import { formatClockTime } from '@/utils/dateFormat';
+import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
+import { formatCount, formatElapsedTime } from '@/utils/numberFormat';
+import { computeWorkoutStats } from '@/utils/seriesStats';
+
+const UNREADABLE_TEXT = 'Not readable';
+
+/** A null text means that the workout lacks the value. */
+export interface ComparisonRow {
+  label: string;
+  texts: [string | null, string | null];
+}
+
+type Figure = [label: string, text: string | null];
+
+/** Returns the same labels, in the same order, for every record. */
+function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayFormat): Figure[] {
+  const { activityType, startMs, endMs, timeZone, totals, route, effortScore } = record.content;
+  const describeAbsence = (part: WorkoutPart): string | null =>
+    record.unreadableParts[part] ? UNREADABLE_TEXT : null;
+  const createFigure = (kind: MetricKind, value: number | null | undefined): Figure => [
+    METRIC_DEFINITIONS[kind].label,
+    value
+      ? joinMeasurement(formatMetric(kind, value, activityType, format))
+      : describeAbsence(kind),
+  ];
+  return [
+    ['Activity', ACTIVITY_DEFINITIONS[activityType].label],
+    ['Start', formatClockTime(startMs, timeZone, format)],
+    ['End', formatClockTime(endMs, timeZone, format)],
+    ['Time', formatElapsedTime(record.summary.durationSec)],
+    ...TOTAL_METRIC_KINDS.map((kind) => createFigure(kind, totals[kind])),
+    [
+      'Route',
+      route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
+    ],
+    ...SERIES_METRIC_KINDS.map((kind) => createFigure(kind, stats[kind]?.avg)),
+    createFigure('effortScore', effortScore),
+  ];
+}
+
+/** Returns a row for each value that either workout has. A series is given by its average. */
+export async function compareDuplicates(
+  first: WorkoutRecord,
+  second: WorkoutRecord,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<ComparisonRow[]> {
+  const firstStats = await computeWorkoutStats(first.content, yieldControl);
+  const secondStats = await computeWorkoutStats(second.content, yieldControl);
+  const secondFigures = listFigures(second, secondStats, format);
+  return listFigures(first, firstStats, format)
+    .map(([label, text], index): ComparisonRow => ({
+      label,
+      texts: [text, secondFigures[index][1]],
+    }))
+    .filter(({ texts }) => texts.some((text) => text !== null));
+}
