@@ -1,5 +1,4 @@
 import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
-import { getPointAt } from '@/editing/repair/routeSlices';
 import type { MetricSample, SampledMetricKind } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
 import type { WorkoutContent } from '@/types/workout';
@@ -70,7 +69,8 @@ function recordRest(
     series[kind] = { kind, samples: allSamples, isManual: false };
   }
 
-  let point = getPointAt(content.route, startMs);
+  const earlierPoints = content.route.filter(({ timeMs }) => timeMs <= startMs);
+  let point = earlierPoints[earlierPoints.length - 1];
   const idlePoints = speeds.map((speed, index) => {
     const streetIndex = Math.floor(index / STREET_INTERVAL_COUNT) % STREET_HEADINGS.length;
     point = movePoint(point, speed * SAMPLE_INTERVAL_SEC, STREET_HEADINGS[streetIndex]);
@@ -78,7 +78,7 @@ function recordRest(
   });
   const restEndMs = startMs + speeds.length * INTERVAL_MS;
   const route = [
-    ...content.route.filter(({ timeMs }) => timeMs <= startMs),
+    ...earlierPoints,
     ...idlePoints,
     ...content.route.filter(({ timeMs }) => timeMs > restEndMs),
   ];

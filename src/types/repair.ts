@@ -24,3 +24,9 @@ export interface CleanUpResult {
   content: WorkoutContent;
   faults: readonly TimeRange[];
 }
+
+export interface RepairToolProps {
+  content: WorkoutContent;
+  onApply: (result: RepairResult) => void;
+  onClose: () => void;
+}

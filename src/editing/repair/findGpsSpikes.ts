@@ -2,6 +2,7 @@ import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { getDistanceM } from '@/utils/geo';
+import { getPausedMs } from '@/utils/timeline';
 import { listRemovedRuns, removeOutliers } from './removeOutliers';
 import { getSpeedLimits } from './speedLimits';
 
@@ -21,24 +22,27 @@ const MIN_DETOUR_RATIO = 2;
 /** A spike at either end of the route has no return to confirm it, so its jump must be faster. */
 const ROUTE_END_SPEED_FACTOR = 3;
 
-type Route = readonly RoutePoint[];
+interface SpikeSearch extends Pick<WorkoutContent, 'route' | 'pauses'> {
+  maxSpeed: number;
+}
 
-/** Returns false when either index is outside `route`. */
-function isJump(route: Route, fromIndex: number, toIndex: number, maxSpeed: number): boolean {
+/** Returns false when either index is outside the route. */
+function isJump({ route, maxSpeed }: SpikeSearch, fromIndex: number, toIndex: number): boolean {
   if (fromIndex < 0 || toIndex >= route.length) return false;
   const durationSec = Math.max((route[toIndex].timeMs - route[fromIndex].timeMs) / 1000, 1);
   const reachableM = maxSpeed * durationSec + POSITION_TOLERANCE_M;
   return getDistanceM(route[fromIndex], route[toIndex]) > reachableM;
 }
 
-function isBrief(route: Route, startIndex: number, endIndex: number): boolean {
+function isBrief({ route }: SpikeSearch, startIndex: number, endIndex: number): boolean {
   const durationMs = route[endIndex - 1].timeMs - route[startIndex].timeMs;
   return endIndex - startIndex <= MAX_SPIKE_POINT_COUNT && durationMs <= MAX_SPIKE_DURATION_MS;
 }
 
 /** A drive is too fast as well, but it does not come back. */
-function isDetour(route: Route, fromIndex: number, toIndex: number, maxSpeed: number): boolean {
-  if (toIndex >= route.length || isJump(route, fromIndex, toIndex, maxSpeed)) return false;
+function isDetour(search: SpikeSearch, fromIndex: number, toIndex: number): boolean {
+  const { route } = search;
+  if (toIndex >= route.length || isJump(search, fromIndex, toIndex)) return false;
   let pathM = 0;
   for (let index = fromIndex; index < toIndex; index += 1) {
     pathM += getDistanceM(route[index], route[index + 1]);
@@ -46,66 +50,72 @@ function isDetour(route: Route, fromIndex: number, toIndex: number, maxSpeed: nu
   return pathM > MIN_DETOUR_RATIO * getDistanceM(route[fromIndex], route[toIndex]);
 }
 
-/** True when the step to `index` is far too fast and, unlike in a drive, its neighbors are not. */
-function isIsolatedJump(route: Route, index: number, maxSpeed: number): boolean {
+/**
+ * True when the step to `index` is far too fast and, unlike in a drive, its neighbors are not.
+ * A step across a pause adds no distance, so it is never one.
+ */
+function isIsolatedJump(search: SpikeSearch, index: number): boolean {
+  const { route, pauses, maxSpeed } = search;
   return (
-    isJump(route, index - 1, index, maxSpeed * ROUTE_END_SPEED_FACTOR) &&
-    !isJump(route, index - 2, index - 1, maxSpeed) &&
-    !isJump(route, index, index + 1, maxSpeed)
+    getPausedMs(route[index - 1].timeMs, route[index].timeMs, pauses) === 0 &&
+    isJump({ ...search, maxSpeed: maxSpeed * ROUTE_END_SPEED_FACTOR }, index - 1, index) &&
+    !isJump(search, index - 2, index - 1) &&
+    !isJump(search, index, index + 1)
   );
 }
 
 /** Counts the points from a jump away, at `index`, to the jump back. */
-function countDetourPoints(route: Route, index: number, maxSpeed: number): number {
-  for (let endIndex = index + 1; endIndex < route.length; endIndex += 1) {
-    if (!isBrief(route, index, endIndex)) break;
-    const isReturn = isJump(route, endIndex - 1, endIndex, maxSpeed);
-    if (isReturn && isDetour(route, index - 1, endIndex, maxSpeed)) return endIndex - index;
+function countDetourPoints(search: SpikeSearch, index: number): number {
+  for (let endIndex = index + 1; endIndex < search.route.length; endIndex += 1) {
+    if (!isBrief(search, index, endIndex)) break;
+    const isReturn = isJump(search, endIndex - 1, endIndex);
+    if (isReturn && isDetour(search, index - 1, endIndex)) return endIndex - index;
   }
   return 0;
 }
 
 /** Counts the points that were recorded before the receiver found its true position. */
-function countLeadingPoints(route: Route, maxSpeed: number): number {
-  for (let index = 1; index < route.length / 2 && isBrief(route, 0, index); index += 1) {
-    if (!isJump(route, index - 1, index, maxSpeed)) continue;
-    const isOneWay = countDetourPoints(route, index, maxSpeed) === 0;
-    return isOneWay && isIsolatedJump(route, index, maxSpeed) ? index : 0;
+function countLeadingPoints(search: SpikeSearch): number {
+  for (let index = 1; index < search.route.length / 2 && isBrief(search, 0, index); index += 1) {
+    if (!isJump(search, index - 1, index)) continue;
+    const isOneWay = countDetourPoints(search, index) === 0;
+    return isOneWay && isIsolatedJump(search, index) ? index : 0;
   }
   return 0;
 }
 
-function countTrailingPoints(route: Route, index: number, maxSpeed: number): number {
-  const isNearEnd = index > route.length / 2 && isBrief(route, index, route.length);
-  return isNearEnd && isIsolatedJump(route, index, maxSpeed) ? route.length - index : 0;
+function countTrailingPoints(search: SpikeSearch, index: number): number {
+  const pointCount = search.route.length;
+  const isNearEnd = index > pointCount / 2 && isBrief(search, index, pointCount);
+  return isNearEnd && isIsolatedJump(search, index) ? pointCount - index : 0;
 }
 
 /** One stray point needs only one of its two steps to be a jump. */
-function countStrayPoint(route: Route, index: number, maxSpeed: number): number {
-  return isDetour(route, index - 1, index + 1, maxSpeed) ? 1 : 0;
+function countStrayPoint(search: SpikeSearch, index: number): number {
+  return isDetour(search, index - 1, index + 1) ? 1 : 0;
 }
 
-function countSpikePoints(route: Route, index: number, maxSpeed: number): number {
-  if (index === 0) return countLeadingPoints(route, maxSpeed);
-  if (isJump(route, index - 1, index, maxSpeed)) {
+function countSpikePoints(search: SpikeSearch, index: number): number {
+  if (index === 0) return countLeadingPoints(search);
+  if (isJump(search, index - 1, index)) {
     return (
-      countDetourPoints(route, index, maxSpeed) ||
-      countStrayPoint(route, index, maxSpeed) ||
-      countTrailingPoints(route, index, maxSpeed)
+      countDetourPoints(search, index) ||
+      countStrayPoint(search, index) ||
+      countTrailingPoints(search, index)
     );
   }
-  return isJump(route, index, index + 1, maxSpeed) ? countStrayPoint(route, index, maxSpeed) : 0;
+  return isJump(search, index, index + 1) ? countStrayPoint(search, index) : 0;
 }
 
 /** Finds where the route briefly leaves its course faster than the activity allows. */
 export async function findGpsSpikes(
-  { route, activityType }: Pick<WorkoutContent, 'route' | 'activityType'>,
+  { route, pauses, activityType }: WorkoutContent,
   yieldControl: YieldControl,
 ): Promise<GpsSpikeReport> {
-  const { spikeSpeed } = getSpeedLimits(activityType);
+  const maxSpeed = getSpeedLimits(activityType).spikeSpeed;
   const cleanRoute = await removeOutliers(
     route,
-    (points, index) => countSpikePoints(points, index, spikeSpeed),
+    (points, index) => countSpikePoints({ route: points, pauses, maxSpeed }, index),
     yieldControl,
   );
   const runs = await listRemovedRuns(route, cleanRoute, yieldControl);

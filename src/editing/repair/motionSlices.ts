@@ -5,7 +5,7 @@ import { forEachBatch } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { getActiveMs, getPausedMs } from '@/utils/timeline';
 import { getCurveGain } from './progressCurves';
-import { getPointAt } from './routeSlices';
+import { getPositionAt } from './routeSlices';
 import { getSpeedLimits } from './speedLimits';
 import { clipRange } from './timeRanges';
 import { createSampleSumCurve } from './totalDistribution';
@@ -53,8 +53,8 @@ async function createSpeedReader(
     if (!isOnRoute) return sampleSpeed;
     // The straight line leaves out the distance that drift adds to the path and to its samples.
     const straightM = getDistanceM(
-      getPointAt(route, range.startMs),
-      getPointAt(route, range.endMs),
+      getPositionAt(route, range.startMs),
+      getPositionAt(route, range.endMs),
     );
     const isBeyondDrift = sampleSpeed !== null && sampleSpeed > MAX_DRIFT_SPEED;
     return Math.max(straightM / durationSec, isBeyondDrift ? sampleSpeed : 0);

@@ -2,6 +2,7 @@ import type { CleanUpResult } from '@/types/repair';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
+import { mergeRanges } from '@/utils/timeline';
 import { findIdleEdges } from './findIdleEdges';
 import {
   computeMotionSlices,
@@ -9,7 +10,7 @@ import {
   SLICE_DURATION_MS,
   type MotionSlice,
 } from './motionSlices';
-import { containsRange, mergeRanges } from './timeRanges';
+import { containsRange } from './timeRanges';
 
 /** Longer than a wait at a traffic light. */
 const MIN_STOP_DURATION_MS = 120_000;

@@ -1,8 +1,8 @@
 import type { TotalMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
 import { mapInBatches } from '@/utils/batches';
+import { computeCumulativeClimbs } from '@/utils/elevationGain';
 import { computeCumulativeDistances } from '@/utils/geo';
 import { clampValue, interpolateTable } from '@/utils/math';
 import { getActiveMs } from '@/utils/timeline';
@@ -34,20 +34,6 @@ function createActiveTimeCurve({ startMs, pauses }: WorkoutTimeline): ProgressCu
   return (timeMs) => getActiveMs({ startMs, endMs: timeMs, pauses });
 }
 
-function computeCumulativeRises(
-  route: readonly RoutePoint[],
-  _pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<number[]> {
-  let gainM = 0;
-  let previousAltM = Infinity;
-  const addRise = ({ altM }: RoutePoint): number => {
-    if (altM !== null) [gainM, previousAltM] = [gainM + Math.max(altM - previousAltM, 0), altM];
-    return gainM;
-  };
-  return mapInBatches(route, addRise, yieldControl);
-}
-
 /** Returns the distance or the climb along the route. It stays at 0 without a route. */
 export async function createRouteCurve(
   { route, pauses }: WorkoutContent,
@@ -55,7 +41,7 @@ export async function createRouteCurve(
   yieldControl: YieldControl,
 ): Promise<ProgressCurve> {
   if (route.length === 0) return () => 0;
-  const computeAmounts = kind === 'distance' ? computeCumulativeDistances : computeCumulativeRises;
+  const computeAmounts = kind === 'distance' ? computeCumulativeDistances : computeCumulativeClimbs;
   const amounts = await computeAmounts(route, pauses, yieldControl);
   const timesMs = await mapInBatches(route, (point) => point.timeMs, yieldControl);
   return (timeMs) => interpolateTable(timesMs, amounts, timeMs);

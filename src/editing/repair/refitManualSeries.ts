@@ -1,21 +1,34 @@
-import type { MetricSample, MetricSeries } from '@/types/metric';
-import type { TimeRange, YieldControl } from '@/types/time';
-import type { WorkoutTimeline } from '@/types/workout';
-import { mapInBatches } from '@/utils/batches';
-import { subtractRanges } from './timeRanges';
+import type { MetricSeries, SeriesMetricKind } from '@/types/metric';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
+import { computeSeriesStats } from '@/utils/seriesStats';
+import { getActiveMs } from '@/utils/timeline';
+import { generateManualSeries } from '../generateManualSeries';
 
-/** Spaces the samples evenly in the first active stretch, where they have equal weights. */
+/**
+ * Generates samples on `timeline` for the typed average and maximum of `sources`. Several averages
+ * are weighted by active time. Returns null if no source has a series of `kind`.
+ */
 export async function refitManualSeries(
-  series: MetricSeries,
-  _pauses: readonly TimeRange[],
+  kind: SeriesMetricKind,
+  sources: readonly WorkoutContent[],
   timeline: WorkoutTimeline,
   yieldControl: YieldControl,
-): Promise<MetricSeries> {
-  const [stretch = timeline] = subtractRanges(timeline, timeline.pauses);
-  const stepMs = Math.floor((stretch.endMs - stretch.startMs) / series.samples.length);
-  const moveSample = ({ value }: MetricSample, index: number): MetricSample => {
-    const timeMs = stretch.startMs + index * stepMs;
-    return { startMs: timeMs, endMs: timeMs, value };
-  };
-  return { ...series, samples: await mapInBatches(series.samples, moveSample, yieldControl) };
+): Promise<MetricSeries | null> {
+  let weightedSum = 0;
+  let activeMs = 0;
+  let max = 0;
+  let hasIntervals = false;
+  for (const source of sources) {
+    const series = source.series[kind];
+    if (!series) continue;
+    const stats = await computeSeriesStats(series, source.pauses, yieldControl);
+    weightedSum += stats.avg * getActiveMs(source);
+    activeMs += getActiveMs(source);
+    max = Math.max(max, stats.max);
+    hasIntervals ||= series.samples[0].endMs > series.samples[0].startMs;
+  }
+  if (activeMs === 0 || getActiveMs(timeline) === 0) return null;
+  const stats = { avg: weightedSum / activeMs, max };
+  return generateManualSeries(kind, stats, timeline, hasIntervals ? 'intervals' : 'instants');
 }

@@ -1,8 +1,7 @@
-import type { RoutePoint } from '@/types/route';
+import { getCoordinateAtTime } from '@/analysis/routePosition';
+import type { Coordinate, RoutePoint } from '@/types/route';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { wrapLongitude } from '@/utils/geo';
-import { interpolateValue } from '@/utils/math';
 
 /** Returns the points of `route` in the range, both ends included. */
 export function sliceRoute(
@@ -15,17 +14,18 @@ export function sliceRoute(
   );
 }
 
-/** Returns the position at `timeMs`, interpolated and clamped to the non-empty `route`. */
-export function getPointAt(route: readonly RoutePoint[], timeMs: number): RoutePoint {
-  const index = findFirstIndex(route, (point) => point.timeMs >= timeMs);
-  if (index === 0) return route[0];
-  if (index === route.length) return route[index - 1];
-  const [from, to] = [route[index - 1], route[index]];
-  const fraction = (timeMs - from.timeMs) / (to.timeMs - from.timeMs);
-  return {
-    ...from,
-    timeMs,
-    lat: interpolateValue(from.lat, to.lat, fraction),
-    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
-  };
+/** Returns the position at `timeMs` on a `route` that is not empty. */
+export function getPositionAt(route: readonly RoutePoint[], timeMs: number): Coordinate {
+  return getCoordinateAtTime(route, timeMs) ?? route[0];
+}
+
+/** Returns the parts of the map's `lines` that lie in `range`, each ending exactly at its bounds. */
+export function clipLines(lines: readonly RoutePoint[][], range: TimeRange): Coordinate[][] {
+  return lines
+    .filter((line) => line[0].timeMs < range.endMs && line[line.length - 1].timeMs > range.startMs)
+    .map((line) => [
+      getPositionAt(line, range.startMs),
+      ...sliceRoute(line, range),
+      getPositionAt(line, range.endMs),
+    ]);
 }

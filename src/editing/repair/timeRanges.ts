@@ -28,14 +28,10 @@ export function subtractRanges(bounds: TimeRange, ranges: readonly TimeRange[]):
     .filter((range) => range.endMs > range.startMs);
 }
 
-/** Returns `ranges` sorted, with those that overlap or touch combined. */
-export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
-  const mergedRanges: TimeRange[] = [];
-  const sortedRanges = [...ranges].sort((first, second) => first.startMs - second.startMs);
-  for (const { startMs, endMs } of sortedRanges) {
-    const previous = mergedRanges.at(-1);
-    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
-    else mergedRanges.push({ startMs, endMs });
-  }
-  return mergedRanges;
+/** Returns consecutive ranges of `durationMs` that cover `range`. The last one may be shorter. */
+export function divideRange({ startMs, endMs }: TimeRange, durationMs: number): TimeRange[] {
+  return Array.from({ length: Math.ceil((endMs - startMs) / durationMs) }, (_, index) => ({
+    startMs: startMs + index * durationMs,
+    endMs: Math.min(startMs + (index + 1) * durationMs, endMs),
+  }));
 }

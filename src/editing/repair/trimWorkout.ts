@@ -4,8 +4,8 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getOverlapMs } from '@/utils/timeline';
-import { refitManualSeries } from './refitManualSeries';
 import { getRangeShare, type ProgressCurve } from './progressCurves';
+import { refitManualSeries } from './refitManualSeries';
 import { sliceRoute } from './routeSlices';
 import { clipRange, clipRanges, containsRange } from './timeRanges';
 import {
@@ -49,7 +49,7 @@ async function trimAllSeries(
     const series = content.series[kind];
     if (!series) continue;
     const result = series.isManual
-      ? await refitManualSeries(series, content.pauses, timeline, yieldControl)
+      ? await refitManualSeries(kind, [content], timeline, yieldControl)
       : await clipSeries(series, range, (sample) => sample.value, yieldControl);
     if (result) trimmedSeries[kind] = result;
   }

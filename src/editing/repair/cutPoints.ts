@@ -1,0 +1,61 @@
+import type { TrimSuggestion } from '@/types/repair';
+import type { TimeRange } from '@/types/time';
+import type { WorkoutTimeline } from '@/types/workout';
+import { parseElapsedTime, type ParsedInput } from '@/utils/inputParsing';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getActiveMs, getTimeAtActiveMs } from '@/utils/timeline';
+
+/** The least active time that a trim keeps, and that each part of a split has. */
+export const MIN_PART_SEC = 10;
+
+/** A cut is chosen in whole seconds of elapsed time since the workout's start. */
+export function getOffsetSec(workout: TimeRange, timeMs: number): number {
+  return Math.round((timeMs - workout.startMs) / 1000);
+}
+
+/** The last offset is the workout's exact end, so an untouched handle cuts nothing. */
+export function getOffsetTimeMs(workout: TimeRange, offsetSec: number): number {
+  const isEnd = offsetSec >= getOffsetSec(workout, workout.endMs);
+  return isEnd ? workout.endMs : workout.startMs + offsetSec * 1000;
+}
+
+export function parseCutOffset(text: string, minSec: number, maxSec: number): ParsedInput {
+  const parsed = parseElapsedTime(text);
+  const isInRange = parsed.value !== null && parsed.value >= minSec && parsed.value <= maxSec;
+  if (parsed.error || isInRange) return parsed;
+  const error = `Enter ${formatElapsedTime(minSec)} to ${formatElapsedTime(maxSec)}.`;
+  return { value: null, error };
+}
+
+export function isLongEnough(part: TimeRange, pauses: readonly TimeRange[]): boolean {
+  return getActiveMs({ ...part, pauses }) >= MIN_PART_SEC * 1000;
+}
+
+export function getSplitRanges(
+  { startMs, endMs }: TimeRange,
+  splitMs: number,
+): [TimeRange, TimeRange] {
+  return [
+    { startMs, endMs: splitMs },
+    { startMs: splitMs, endMs },
+  ];
+}
+
+/** A change of sport usually has a pause, so the longest one is the likeliest moment. */
+export function getInitialSplitMs(timeline: WorkoutTimeline): number {
+  const [longestPause] = timeline.pauses
+    .filter(({ endMs }) =>
+      getSplitRanges(timeline, endMs).every((part) => isLongEnough(part, timeline.pauses)),
+    )
+    .sort((first, second) => second.endMs - second.startMs - (first.endMs - first.startMs));
+  return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);
+}
+
+export function describeTrimSuggestion(
+  { edge, reason, timeMs }: TrimSuggestion,
+  workout: TimeRange,
+): string {
+  const preposition = edge === 'start' ? 'Before' : 'After';
+  const finding = reason === 'drive' ? 'this looks like a drive' : 'you barely moved';
+  return `${preposition} ${formatElapsedTime(getOffsetSec(workout, timeMs))} ${finding}.`;
+}

@@ -1,0 +1,35 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { MAX_DURATION_MS } from '@/constants/metrics';
+import type { TimeRange } from '@/types/time';
+import type { WorkoutSummary } from '@/types/workout';
+import { containsRange } from './timeRanges';
+
+export const MAX_JOIN_GAP_HOURS = 6;
+
+/** Returns the time between two workouts. It is negative when they overlap. */
+export function getGapMs(first: TimeRange, second: TimeRange): number {
+  return Math.max(first.startMs, second.startMs) - Math.min(first.endMs, second.endMs);
+}
+
+/** Returns why the two cannot be joined, in the athlete's words, or null if they can. */
+export function getJoinError(base: TimeRange, other: TimeRange): string | null {
+  if (containsRange(base, other) || containsRange(other, base)) {
+    return 'One of these two covers the whole time of the other, so there is nothing to join. It may be a duplicate.';
+  }
+  const durationMs = Math.max(base.endMs, other.endMs) - Math.min(base.startMs, other.startMs);
+  return durationMs > MAX_DURATION_MS ? 'Together they would last more than 48 hours.' : null;
+}
+
+/** Returns the workouts near `base`: first those that can be joined, and the nearest first. */
+export function listJoinCandidates(
+  summaries: readonly WorkoutSummary[],
+  base: TimeRange,
+  excludedIds: readonly string[],
+): WorkoutSummary[] {
+  const getRank = (summary: WorkoutSummary): number =>
+    getJoinError(base, summary) ? Number.MAX_SAFE_INTEGER : Math.abs(getGapMs(base, summary));
+  return summaries
+    .filter((summary) => getGapMs(base, summary) <= MAX_JOIN_GAP_HOURS * millisecondsInHour)
+    .filter((summary) => !excludedIds.includes(summary.id))
+    .sort((first, second) => getRank(first) - getRank(second));
+}

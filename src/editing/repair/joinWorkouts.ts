@@ -1,0 +1,83 @@
+import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { ActivityType } from '@/types/activity';
+import type { EditContext } from '@/types/draft';
+import type { TotalsByKind } from '@/types/metric';
+import type { RoutePoint } from '@/types/route';
+import type { PassthroughFields, WorkoutContent, WorkoutTimeline } from '@/types/workout';
+import { interpolateValue } from '@/utils/math';
+import { getActiveMs, getOverlapMs, mergeRanges } from '@/utils/timeline';
+import { changeActivity } from '../changeActivity';
+import { joinSeries } from './joinSeries';
+import { subtractRanges } from './timeRanges';
+import { trimWorkout } from './trimWorkout';
+
+function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
+  const range = { startMs: first.startMs, endMs: second.endMs };
+  const gaps = subtractRanges(range, [first, second]);
+  return { ...range, pauses: mergeRanges([...first.pauses, ...gaps, ...second.pauses]) };
+}
+
+function addTotals(first: TotalsByKind, second: TotalsByKind): TotalsByKind {
+  const totals = { ...first };
+  for (const kind of TOTAL_METRIC_KINDS) {
+    if (second[kind] !== undefined) totals[kind] = (first[kind] ?? 0) + second[kind];
+  }
+  return totals;
+}
+
+function joinEffortScores(first: WorkoutContent, second: WorkoutContent): number | null {
+  if (first.effortScore === null || second.effortScore === null) {
+    return first.effortScore ?? second.effortScore;
+  }
+  const secondShare = getActiveMs(second) / (getActiveMs(first) + getActiveMs(second) || 1);
+  return Math.round(interpolateValue(first.effortScore, second.effortScore, secondShare));
+}
+
+function joinRoutes(first: readonly RoutePoint[], second: readonly RoutePoint[]): RoutePoint[] {
+  const hasSharedTime = first.at(-1)?.timeMs === second.at(0)?.timeMs;
+  return first.concat(hasSharedTime ? second.slice(1) : second);
+}
+
+/** The fields of `base` win. Those of another activity, such as its indoor flag, do not apply. */
+export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): PassthroughFields {
+  const isSameActivity = base.activityType === other.activityType;
+  return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
+}
+
+/**
+ * Returns both workouts as one `activityType`. A gap becomes a pause, and time that both cover is
+ * taken from `base` alone. Neither may contain the other; see `getJoinError`.
+ */
+export async function joinWorkouts(
+  base: WorkoutContent,
+  other: WorkoutContent,
+  activityType: ActivityType,
+  context: EditContext,
+): Promise<WorkoutContent> {
+  const { yieldControl } = context;
+  const addedRanges = subtractRanges(other, [base]);
+  if (addedRanges.length !== 1) {
+    throw new RangeError(`other must extend base on 1 side, but does on ${addedRanges.length}`);
+  }
+  const added =
+    getOverlapMs(base, other) > 0 ? await trimWorkout(other, addedRanges[0], yieldControl) : other;
+  const parts = [
+    await changeActivity(base, activityType, context),
+    await changeActivity(added, activityType, context),
+  ];
+  const [first, second] = base.startMs < added.startMs ? parts : parts.reverse();
+  const timeline = joinTimelines(first, second);
+
+  return {
+    ...timeline,
+    activityType,
+    timeZone: first.timeZone ?? second.timeZone,
+    totals: addTotals(first.totals, second.totals),
+    effortScore: joinEffortScores(first, second),
+    laps: [...first.laps, ...second.laps],
+    device: base.device ?? other.device,
+    passthrough: joinPassthrough(base, other),
+    series: await joinSeries([first, second], timeline, yieldControl),
+    route: joinRoutes(first.route, second.route),
+  };
+}

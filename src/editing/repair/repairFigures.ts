@@ -1,0 +1,90 @@
+import type { ActivityType } from '@/types/activity';
+import type { MetricKind, SeriesMetricKind, SeriesStats, TotalsByKind } from '@/types/metric';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import {
+  formatMetric,
+  formatPaceOrSpeed,
+  getPaceOrSpeedLabel,
+  joinMeasurement,
+  type Measurement,
+} from '@/utils/metricFormat';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { computeWorkoutStats } from '@/utils/seriesStats';
+import { getActiveMs } from '@/utils/timeline';
+
+/** The figures by which a repair tool shows its effect. */
+export interface RepairFigures {
+  activityType: ActivityType;
+  activeSec: number;
+  totals: TotalsByKind;
+  stats: Partial<Record<SeriesMetricKind, Partial<SeriesStats>>>;
+}
+
+export interface FigureChange {
+  label: string;
+  before: string;
+  after: string;
+}
+
+interface FigureRow {
+  label: string;
+  measurement: Measurement | null;
+  /** Shown only when a repair changes it. */
+  isMinor?: boolean;
+}
+
+const MISSING_MEASUREMENT: Measurement = { value: 'None', unit: '' };
+
+export async function computeRepairFigures(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<RepairFigures> {
+  const { activityType, totals } = content;
+  const stats = await computeWorkoutStats(content, yieldControl);
+  return { activityType, totals, stats, activeSec: getActiveMs(content) / 1000 };
+}
+
+function listFigureRows(figures: RepairFigures, format: DisplayFormat): FigureRow[] {
+  const { activityType, activeSec, totals, stats } = figures;
+  const formatValue = (kind: MetricKind, value: number | undefined): Measurement | null =>
+    value === undefined ? null : formatMetric(kind, value, activityType, format);
+  return [
+    { label: 'Time', measurement: { value: formatElapsedTime(activeSec), unit: '' } },
+    { label: 'Distance', measurement: formatValue('distance', totals.distance) },
+    {
+      label: getPaceOrSpeedLabel(activityType),
+      measurement: formatPaceOrSpeed(totals.distance, activeSec, activityType, format),
+    },
+    { label: 'Max speed', measurement: formatValue('speed', stats.speed?.max), isMinor: true },
+    { label: 'Avg heart rate', measurement: formatValue('heartRate', stats.heartRate?.avg) },
+    {
+      label: 'Max heart rate',
+      measurement: formatValue('heartRate', stats.heartRate?.max),
+      isMinor: true,
+    },
+    { label: 'Avg power', measurement: formatValue('power', stats.power?.avg), isMinor: true },
+    { label: 'Max power', measurement: formatValue('power', stats.power?.max), isMinor: true },
+    { label: 'Elevation gain', measurement: formatValue('elevation', totals.elevation) },
+    { label: 'Energy', measurement: formatValue('energy', totals.energy) },
+  ];
+}
+
+/** Returns one entry for each figure that either side has. `before` omits a unit that is the same. */
+export function listFigureChanges(
+  before: RepairFigures,
+  after: RepairFigures,
+  format: DisplayFormat,
+): FigureChange[] {
+  const beforeRows = listFigureRows(before, format);
+  return listFigureRows(after, format).flatMap(({ label, measurement, isMinor }, index) => {
+    const from = beforeRows[index].measurement ?? MISSING_MEASUREMENT;
+    const to = measurement ?? MISSING_MEASUREMENT;
+    const [fromText, toText] = [joinMeasurement(from), joinMeasurement(to)];
+    if (fromText !== toText) {
+      return { label, before: from.unit === to.unit ? from.value : fromText, after: toText };
+    }
+    return measurement && !isMinor ? { label, before: fromText, after: toText } : [];
+  });
+}

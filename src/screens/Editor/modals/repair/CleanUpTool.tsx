@@ -1,0 +1,87 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import React, { useState } from 'react';
+import Button from '@/components/common/Button';
+import RowGroup from '@/components/common/RowGroup';
+import Skeleton from '@/components/common/Skeleton';
+import StateMessage from '@/components/common/StateMessage';
+import SwitchRow from '@/components/common/SwitchRow';
+import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
+import { CORNER_RADII } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { CLEAN_UP_KINDS } from '@/editing/repair/cleanUpWorkout';
+import type { CleanUpKind, RepairToolProps } from '@/types/repair';
+import CleanUpMap from './CleanUpMap';
+import FigureChanges from './FigureChanges';
+import ToolLayout from './ToolLayout';
+import { useCleanUpPreview } from './useCleanUpPreview';
+
+const ICON_KINDS: Record<CleanUpKind, MetricIconKind> = {
+  gps: 'distance',
+  heartRate: 'heartRate',
+  power: 'power',
+  stops: 'time',
+};
+
+const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
+  const { haptics } = useServices();
+  const [kinds, setKinds] = useState(CLEAN_UP_KINDS);
+  const { inspection, cleaned } = useCleanUpPreview(content, kinds);
+  const enabledFindings = inspection?.findings.filter(({ kind }) => kinds.includes(kind)) ?? [];
+  const canApply = enabledFindings.length > 0 && cleaned?.kinds === kinds;
+
+  const handleSwitch = (kind: CleanUpKind, isOn: boolean): void => {
+    haptics.playSelection();
+    setKinds(isOn ? [...kinds, kind] : kinds.filter((otherKind) => otherKind !== kind));
+  };
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      title="Clean up"
+      subtitle={inspection ? 'Spikes, dropouts and stops' : 'Checking the recording…'}
+      createResult={canApply ? async () => ({ tool: 'cleanUp', content: cleaned.content }) : null}
+      map={
+        content.route.length > 0 && (
+          <CleanUpMap
+            content={content}
+            cleanContent={cleaned?.content ?? content}
+            findings={enabledFindings}
+          />
+        )
+      }
+    >
+      {inspection?.findings.length === 0 ? (
+        <StateMessage
+          icon={CircleCheck}
+          color="success"
+          title="Nothing to clean up"
+          message="This recording has no GPS spikes, no heart rate or power errors, and no long stops."
+        >
+          <Button label="Back to editor" variant="tinted" onPress={layoutProps.onClose} />
+        </StateMessage>
+      ) : (
+        <>
+          {inspection ? (
+            <RowGroup>
+              {inspection.findings.map(({ kind, title, effect }) => (
+                <SwitchRow
+                  key={kind}
+                  label={title}
+                  description={effect}
+                  leading={<MetricIcon kind={ICON_KINDS[kind]} />}
+                  isOn={kinds.includes(kind)}
+                  onChange={(isOn) => handleSwitch(kind, isOn)}
+                />
+              ))}
+            </RowGroup>
+          ) : (
+            <Skeleton height={76} radius={CORNER_RADII.card} />
+          )}
+          <FigureChanges before={inspection?.figures} after={cleaned?.figures} />
+        </>
+      )}
+    </ToolLayout>
+  );
+};
+
+export default CleanUpTool;

@@ -1,0 +1,110 @@
+import React, { useState } from 'react';
+import Notice from '@/components/common/Notice';
+import RadioCard from '@/components/common/RadioCard';
+import SectionHeading from '@/components/common/SectionHeading';
+import SegmentedControl from '@/components/common/SegmentedControl';
+import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { describeJoinCandidate } from '@/editing/repair/describeJoin';
+import { getJoinError } from '@/editing/repair/joinCandidates';
+import { useRouteLines } from '@/hooks/useRouteLines';
+import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
+import type { RepairToolProps } from '@/types/repair';
+import type { WorkoutSummary } from '@/types/workout';
+import FigureChanges from './FigureChanges';
+import JoinNotices from './JoinNotices';
+import ToolLayout from './ToolLayout';
+import ToolMap from './ToolMap';
+import { useJoinPreview } from './useJoinPreview';
+
+export const JOIN_TITLES = { title: 'Join', subtitle: 'Make two workouts one' };
+
+interface JoinReviewProps extends RepairToolProps {
+  /** Never empty. */
+  candidates: readonly WorkoutSummary[];
+  initialWorkoutId: string | undefined;
+}
+
+/** The choice among the nearby workouts, and the result of joining the chosen one. */
+const JoinReview: React.FC<JoinReviewProps> = ({
+  content,
+  candidates,
+  initialWorkoutId,
+  ...layoutProps
+}) => {
+  const format = useDisplayFormat();
+  const [selectedId, setSelectedId] = useState(initialWorkoutId);
+  const [preferredType, setPreferredType] = useState(content.activityType);
+  const selected = candidates.find(({ id }) => id === selectedId) ?? candidates[0];
+  const activityTypes = [...new Set([content.activityType, selected.activityType])];
+  const activityType = activityTypes.includes(preferredType) ? preferredType : content.activityType;
+
+  const { record, errorCode, reloadRecord } = useWorkoutRecord(selected.id);
+  const preview = useJoinPreview(content, record, activityType);
+  const mappedContent = preview?.result.content ?? content;
+  const lines = useRouteLines(mappedContent);
+
+  const renderOutcome = (): React.ReactNode => {
+    const joinError = getJoinError(content, record?.content ?? selected);
+    if (joinError) return <Notice message={joinError} />;
+    if (errorCode) {
+      return (
+        <StoreErrorMessage
+          title="That workout didn’t load"
+          errorCode={errorCode}
+          onRetry={reloadRecord}
+        />
+      );
+    }
+    return (
+      <>
+        {activityTypes.length > 1 && (
+          <>
+            <SectionHeading title="Save as" variant="caption" />
+            <SegmentedControl
+              label="Save as"
+              options={activityTypes.map((value) => ({
+                value,
+                label: ACTIVITY_DEFINITIONS[value].label,
+              }))}
+              selectedValue={activityType}
+              onSelect={setPreferredType}
+            />
+          </>
+        )}
+        {record && (
+          <JoinNotices
+            base={content}
+            record={record}
+            activityType={activityType}
+            onReload={reloadRecord}
+          />
+        )}
+        <FigureChanges before={preview?.before} after={preview?.after} />
+      </>
+    );
+  };
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      {...JOIN_TITLES}
+      createResult={preview && (async () => preview.result)}
+      map={mappedContent.route.length > 0 && <ToolMap lines={lines} />}
+    >
+      <SectionHeading title="Join with" variant="caption" />
+      {candidates.map((candidate) => (
+        <RadioCard
+          key={candidate.id}
+          {...describeJoinCandidate(candidate, format)}
+          isSelected={candidate === selected}
+          onSelect={() => setSelectedId(candidate.id)}
+        />
+      ))}
+      {renderOutcome()}
+    </ToolLayout>
+  );
+};
+
+export default JoinReview;

@@ -1,0 +1,59 @@
+import Merge from 'lucide-react-native/icons/merge';
+import React, { useMemo } from 'react';
+import Button from '@/components/common/Button';
+import Skeleton from '@/components/common/Skeleton';
+import StateMessage from '@/components/common/StateMessage';
+import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { CORNER_RADII } from '@/constants/theme';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/editing/repair/joinCandidates';
+import type { RepairToolProps } from '@/types/repair';
+import type { WorkoutRecord } from '@/types/workout';
+import JoinReview, { JOIN_TITLES } from './JoinReview';
+import ToolLayout from './ToolLayout';
+
+interface JoinToolProps extends RepairToolProps {
+  originals: readonly WorkoutRecord[];
+  initialWorkoutId: string | undefined;
+}
+
+const JoinTool: React.FC<JoinToolProps> = ({ originals, ...reviewProps }) => {
+  const { content, onApply, onClose } = reviewProps;
+  const { summaries, isLoading, errorCode, reloadHistory } = useWorkoutHistory();
+  const candidates = useMemo(() => {
+    const originalIds = originals.map((original) => original.summary.id);
+    return listJoinCandidates(summaries, content, originalIds);
+  }, [summaries, content, originals]);
+
+  if (candidates.length > 0) return <JoinReview {...reviewProps} candidates={candidates} />;
+
+  const renderState = (): React.ReactNode => {
+    if (errorCode) {
+      return (
+        <StoreErrorMessage
+          title="Your workouts didn’t load"
+          errorCode={errorCode}
+          onRetry={() => void reloadHistory()}
+        />
+      );
+    }
+    if (isLoading) return <Skeleton height={64} radius={CORNER_RADII.card} />;
+    return (
+      <StateMessage
+        icon={Merge}
+        title="Nothing nearby to join"
+        message={`No other workout is within ${MAX_JOIN_GAP_HOURS} hours of this one. If its time is wrong, change the start first.`}
+      >
+        <Button label="Back to editor" variant="tinted" onPress={onClose} />
+      </StateMessage>
+    );
+  };
+
+  return (
+    <ToolLayout {...JOIN_TITLES} createResult={null} onApply={onApply} onClose={onClose}>
+      {renderState()}
+    </ToolLayout>
+  );
+};
+
+export default JoinTool;

@@ -1,0 +1,89 @@
+import React, { useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import {
+  getInitialSplitMs,
+  getOffsetSec,
+  getOffsetTimeMs,
+  getSplitRanges,
+  isLongEnough,
+  MIN_PART_SEC,
+} from '@/editing/repair/cutPoints';
+import { describeUnsplitWorkout } from '@/editing/repair/describeSplit';
+import { splitWorkout } from '@/editing/repair/splitWorkout';
+import type { RepairToolProps } from '@/types/repair';
+import SplitMap from './SplitMap';
+import SplitPartCard from './SplitPartCard';
+import TimelineCard from './TimelineCard';
+import ToolLayout from './ToolLayout';
+import type { ResultFactory } from './useApplyRepair';
+import { useCutPoint } from './useCutPoint';
+import { useRangePreview } from './useRangePreview';
+
+const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
+  const { capabilities } = useServices().healthStore;
+  const format = useDisplayFormat();
+  const preview = useRangePreview(content);
+  const [firstType, setFirstType] = useState(content.activityType);
+  const [secondType, setSecondType] = useState(content.activityType);
+
+  const durationSec = getOffsetSec(content, content.endMs);
+  const [splitSec, setSplitSec] = useState(() => getOffsetSec(content, getInitialSplitMs(content)));
+  const cutPoint = useCutPoint({
+    label: 'Split at',
+    handleLabel: 'Moment of the split',
+    offsetSec: splitSec,
+    minSec: MIN_PART_SEC,
+    maxSec: durationSec - MIN_PART_SEC,
+    onChange: setSplitSec,
+  });
+
+  const splitMs = getOffsetTimeMs(content, splitSec);
+  const ranges = getSplitRanges(content, splitMs);
+  const hasActiveTime = ranges.every((range) => isLongEnough(range, content.pauses));
+  const createResult: ResultFactory = async (yieldControl) => {
+    const context = { capabilities, yieldControl };
+    const parts = await splitWorkout(content, splitMs, [firstType, secondType], context);
+    return { tool: 'split', content: parts[0], secondPart: parts[1] };
+  };
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      title="Split"
+      subtitle={
+        preview
+          ? describeUnsplitWorkout(preview.getFigures(content), format)
+          : 'Reading the recording…'
+      }
+      createResult={cutPoint.isValid && hasActiveTime ? createResult : null}
+      map={content.route.length > 0 && <SplitMap content={content} splitMs={splitMs} />}
+    >
+      <TimelineCard
+        preview={preview}
+        durationSec={durationSec}
+        cutPoints={[cutPoint]}
+        keptBandIndexes={[0, 1]}
+        error={hasActiveTime ? null : `Each part needs ${MIN_PART_SEC} seconds outside a pause.`}
+      />
+      <SplitPartCard
+        title="First part"
+        content={content}
+        preview={preview}
+        range={ranges[0]}
+        activityType={firstType}
+        onChangeActivity={setFirstType}
+      />
+      <SplitPartCard
+        title="Second part"
+        content={content}
+        preview={preview}
+        range={ranges[1]}
+        activityType={secondType}
+        onChangeActivity={setSecondType}
+      />
+    </ToolLayout>
+  );
+};
+
+export default SplitTool;

@@ -1,0 +1,113 @@
+import React from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Card from '@/components/common/Card';
+import FieldError from '@/components/common/FieldError';
+import Skeleton from '@/components/common/Skeleton';
+import ValueInput from '@/components/common/ValueInput';
+import { METRIC_DEFINITIONS } from '@/constants/metrics';
+import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import type { RangePreview } from '@/editing/repair/rangePreview';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import CutHandle from './CutHandle';
+import TimelineAxis from './TimelineAxis';
+import TimelineBand from './TimelineBand';
+import TimelineChart from './TimelineChart';
+import type { CutPoint } from './useCutPoint';
+
+const CHART_HEIGHT = 96;
+const MIN_INPUT_WIDTH = 84;
+/** Android ignores touches outside a parent, so a handle at either end needs this much room. */
+const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
+
+interface TimelineCardProps {
+  /** Null while it is being computed. */
+  preview: RangePreview | null;
+  durationSec: number;
+  cutPoints: readonly CutPoint[];
+  /** The bands before, between and after `cutPoints` that stay, by index. */
+  keptBandIndexes: readonly number[];
+  /** Why the cut as a whole is invalid. A field's own error comes first. */
+  error: string | null;
+}
+
+/** A chart of the workout with a handle and a text field for each of `cutPoints`. */
+const TimelineCard: React.FC<TimelineCardProps> = ({
+  preview,
+  durationSec,
+  cutPoints,
+  keptBandIndexes,
+  error,
+}) => {
+  const [size, handleLayout] = useLayoutSize();
+  const { fontScale } = useWindowDimensions();
+  const trackWidth = size?.width ?? 0;
+  const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
+  const message = cutPoints.find((cutPoint) => cutPoint.error)?.error ?? error;
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="caption" color="secondary">
+        {preview?.chart ? METRIC_DEFINITIONS[preview.chart.kind].label : 'Timeline'}
+      </AppText>
+      <View style={styles.handleArea}>
+        <View aria-hidden onLayout={handleLayout} style={styles.track}>
+          {preview ? (
+            <TimelineChart chart={preview.chart} width={trackWidth} height={CHART_HEIGHT} />
+          ) : (
+            <Skeleton height={CHART_HEIGHT} />
+          )}
+          {boundsSec.map((fromSec, index) => (
+            <TimelineBand
+              key={index}
+              fromSec={fromSec}
+              toSec={boundsSec[index + 1]}
+              durationSec={durationSec}
+              isKept={keptBandIndexes.includes(index)}
+            />
+          ))}
+        </View>
+        {cutPoints.map((cutPoint) => (
+          <CutHandle
+            key={cutPoint.label}
+            cutPoint={cutPoint}
+            durationSec={durationSec}
+            trackWidth={trackWidth}
+          />
+        ))}
+      </View>
+      <TimelineAxis durationSec={durationSec} />
+      <View style={styles.fields}>
+        {cutPoints.map((cutPoint) => (
+          <View key={cutPoint.label} style={styles.field}>
+            <AppText aria-hidden variant="secondary" color="secondary">
+              {cutPoint.label}
+            </AppText>
+            <ValueInput
+              label={cutPoint.label}
+              text={cutPoint.text}
+              keyboard="time"
+              isChanged={cutPoint.offsetSec > 0 && cutPoint.offsetSec < durationSec}
+              hasError={cutPoint.error !== null}
+              onChangeText={cutPoint.changeText}
+              onBlur={cutPoint.finishTyping}
+              style={[styles.input, { width: MIN_INPUT_WIDTH * fontScale }]}
+            />
+          </View>
+        ))}
+      </View>
+      {message !== null && <FieldError message={message} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: HANDLE_OVERHANG, gap: 6 },
+  handleArea: { marginHorizontal: -HANDLE_OVERHANG, marginTop: SPACE_SCALE.xs },
+  track: { height: CHART_HEIGHT, marginHorizontal: HANDLE_OVERHANG },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE_SCALE.sm },
+  field: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
+  input: { flexGrow: 1 },
+});
+
+export default TimelineCard;

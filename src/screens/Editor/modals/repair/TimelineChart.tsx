@@ -1,0 +1,35 @@
+import React from 'react';
+import Svg, { Line, Path } from 'react-native-svg';
+import { METRIC_DEFINITIONS } from '@/constants/metrics';
+import { useTheme } from '@/context/ThemeContext';
+import type { TimelineChartData } from '@/editing/repair/rangePreview';
+import { buildChartPaths } from '@/editing/repair/timelineChart';
+
+interface TimelineChartProps {
+  /** Null draws a plain bar. */
+  chart: TimelineChartData | null;
+  width: number;
+  height: number;
+}
+
+const TimelineChart: React.FC<TimelineChartProps> = ({ chart, width, height }) => {
+  const { colors } = useTheme();
+  if (!chart) {
+    return (
+      <Svg width={width} height={height}>
+        <Line x2={width} y1={height / 2} y2={height / 2} stroke={colors.muted} strokeWidth={6} />
+      </Svg>
+    );
+  }
+
+  const color = colors[METRIC_DEFINITIONS[chart.kind].color];
+  const { linePath, areaPath } = buildChartPaths(chart, { width, height });
+  return (
+    <Svg width={width} height={height}>
+      <Path d={areaPath} fill={color} fillOpacity={0.12} />
+      <Path d={linePath} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
+    </Svg>
+  );
+};
+
+export default React.memo(TimelineChart);

@@ -1,0 +1,25 @@
+import React from 'react';
+import { clipLines } from '@/editing/repair/routeSlices';
+import { subtractRanges } from '@/editing/repair/timeRanges';
+import { useRouteLines } from '@/hooks/useRouteLines';
+import type { TimeRange } from '@/types/time';
+import type { WorkoutContent } from '@/types/workout';
+import ToolMap from './ToolMap';
+
+interface TrimMapProps {
+  content: WorkoutContent;
+  keptRange: TimeRange;
+}
+
+const TrimMap: React.FC<TrimMapProps> = ({ content, keptRange }) => {
+  const lines = useRouteLines(content);
+  const removedRanges = subtractRanges(content, [keptRange]);
+  return (
+    <ToolMap
+      lines={clipLines(lines, keptRange)}
+      removedLines={removedRanges.flatMap((range) => clipLines(lines, range))}
+    />
+  );
+};
+
+export default React.memo(TrimMap);

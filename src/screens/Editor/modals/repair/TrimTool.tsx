@@ -1,0 +1,102 @@
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import React, { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import Notice from '@/components/common/Notice';
+import { useServices } from '@/context/ServicesContext';
+import {
+  describeTrimSuggestion,
+  getOffsetSec,
+  getOffsetTimeMs,
+  isLongEnough,
+  MIN_PART_SEC,
+} from '@/editing/repair/cutPoints';
+import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
+import { trimWorkout } from '@/editing/repair/trimWorkout';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import type { RepairToolProps, TrimSuggestion } from '@/types/repair';
+import FigureChanges from './FigureChanges';
+import TimelineCard from './TimelineCard';
+import ToolLayout from './ToolLayout';
+import TrimMap from './TrimMap';
+import type { ResultFactory } from './useApplyRepair';
+import { useCutPoint } from './useCutPoint';
+import { useRangePreview } from './useRangePreview';
+
+const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
+  const { haptics } = useServices();
+  const preview = useRangePreview(content);
+  const suggestions = useAsyncValue(
+    useCallback((yieldControl) => findTrimSuggestions(content, yieldControl), [content]),
+  );
+
+  const durationSec = getOffsetSec(content, content.endMs);
+  const [fromSec, setFromSec] = useState(0);
+  const [toSec, setToSec] = useState(durationSec);
+  const start = useCutPoint({
+    label: 'From',
+    handleLabel: 'Start of the kept part',
+    offsetSec: fromSec,
+    minSec: 0,
+    maxSec: toSec - MIN_PART_SEC,
+    onChange: setFromSec,
+  });
+  const end = useCutPoint({
+    label: 'To',
+    handleLabel: 'End of the kept part',
+    offsetSec: toSec,
+    minSec: fromSec + MIN_PART_SEC,
+    maxSec: durationSec,
+    onChange: setToSec,
+  });
+
+  const range = useMemo(
+    () => ({ startMs: getOffsetTimeMs(content, fromSec), endMs: getOffsetTimeMs(content, toSec) }),
+    [content, fromSec, toSec],
+  );
+  const mapRange = useDeferredValue(range);
+  const hasActiveTime = isLongEnough(range, content.pauses);
+  const canApply = start.isValid && end.isValid && hasActiveTime && toSec - fromSec < durationSec;
+  const createResult: ResultFactory = async (yieldControl) => ({
+    tool: 'trim',
+    content: await trimWorkout(content, range, yieldControl),
+  });
+
+  const renderSuggestion = (suggestion: TrimSuggestion): React.ReactNode => {
+    const [cutPoint, uncutSec] = suggestion.edge === 'start' ? [start, 0] : [end, durationSec];
+    const suggestedSec = getOffsetSec(content, suggestion.timeMs);
+    const isFollowed = cutPoint.offsetSec === suggestedSec;
+    const handlePress = (): void => {
+      haptics.playSelection();
+      cutPoint.moveTo(isFollowed ? uncutSec : suggestedSec);
+    };
+    return (
+      <Notice
+        key={suggestion.edge}
+        icon={WandSparkles}
+        message={describeTrimSuggestion(suggestion, content)}
+        action={{ label: isFollowed ? 'Undo cut' : 'Cut there', onPress: handlePress }}
+      />
+    );
+  };
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      title="Trim"
+      subtitle="Drag the handles or type a time"
+      createResult={canApply ? createResult : null}
+      map={content.route.length > 0 && <TrimMap content={content} keptRange={mapRange} />}
+    >
+      {suggestions?.map(renderSuggestion)}
+      <TimelineCard
+        preview={preview}
+        durationSec={durationSec}
+        cutPoints={[start, end]}
+        keptBandIndexes={[1]}
+        error={hasActiveTime ? null : `Keep at least ${MIN_PART_SEC} seconds outside a pause.`}
+      />
+      <FigureChanges before={preview?.getFigures(content)} after={preview?.getFigures(range)} />
+    </ToolLayout>
+  );
+};
+
+export default TrimTool;

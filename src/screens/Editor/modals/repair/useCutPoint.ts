@@ -1,0 +1,69 @@
+import { useCallback, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { parseCutOffset } from '@/editing/repair/cutPoints';
+import { clampValue } from '@/utils/math';
+import { formatElapsedTime } from '@/utils/numberFormat';
+
+/** Text that is empty, or ends like "52:" or "52:1", is not yet wrong while it is being typed. */
+const INCOMPLETE_TIME_PATTERN = /^$|:\d?$/;
+
+interface CutPointOptions {
+  /** Names the text field. */
+  label: string;
+  handleLabel: string;
+  offsetSec: number;
+  minSec: number;
+  maxSec: number;
+  /** Must be stable. */
+  onChange: (offsetSec: number) => void;
+}
+
+/** One moment on the timeline, which a handle and a text field both control. */
+export interface CutPoint extends Omit<CutPointOptions, 'onChange'> {
+  /** Where the handle is drawn. A drag moves it on the UI thread, ahead of `offsetSec`. */
+  handleOffsetSec: SharedValue<number>;
+  text: string;
+  isValid: boolean;
+  error: string | null;
+  moveTo: (offsetSec: number) => void;
+  changeText: (text: string) => void;
+  finishTyping: () => void;
+}
+
+interface TypedText {
+  text: string;
+  error: string | null;
+  isIncomplete: boolean;
+}
+
+export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
+  const { offsetSec, minSec, maxSec } = options;
+  const handleOffsetSec = useSharedValue(offsetSec);
+  const [typed, setTyped] = useState<TypedText | null>(null);
+
+  const moveTo = useCallback(
+    (nextOffsetSec: number) => {
+      setTyped(null);
+      onChange(clampValue(nextOffsetSec, minSec, maxSec));
+    },
+    [onChange, minSec, maxSec],
+  );
+  const changeText = (text: string): void => {
+    const { value, error } = parseCutOffset(text, minSec, maxSec);
+    setTyped({ text, error, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });
+    if (value !== null) onChange(value);
+  };
+  const finishTyping = (): void =>
+    setTyped(typed?.error ? { ...typed, isIncomplete: false } : null);
+
+  return {
+    ...options,
+    handleOffsetSec,
+    text: typed?.text ?? formatElapsedTime(offsetSec, true),
+    isValid: !typed?.error,
+    error: typed && !typed.isIncomplete ? typed.error : null,
+    moveTo,
+    changeText,
+    finishTyping,
+  };
+}

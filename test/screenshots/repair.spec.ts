@@ -1,0 +1,92 @@
+import { expect, type Page } from '@playwright/test';
+import { clickButton, openScenario } from '../browser/fixtures';
+import { captureScreen, test } from './capture';
+
+/** Opens `tool` on the sample workout whose row has `rowText`, such as its start time. */
+async function openTool(page: Page, rowText: string, tool: string, scenario = 'sample-year') {
+  await openScenario(page, scenario);
+  const row = page.getByRole('button', { name: rowText }).first();
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    if (!(await row.isVisible())) await page.mouse.wheel(0, 400);
+    await expect(row).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await row.click();
+  await clickButton(page, 'Edit');
+  await clickButton(page, tool);
+}
+
+test('trim', async ({ page }) => {
+  await openTool(page, '46:49', 'Trim');
+  await page.getByRole('button', { name: 'Cut there' }).waitFor();
+  await captureScreen(page, 'trim-suggestion');
+  await clickButton(page, 'Cut there');
+  await captureScreen(page, 'trim');
+
+  const handle = page.getByRole('slider', { name: 'Start of the kept part' });
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 80, y + 48, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByLabel('From', { exact: true })).not.toHaveValue('0:00:00');
+  await page.getByLabel('To', { exact: true }).fill('2:00:00');
+  await captureScreen(page, 'trim-dragged-with-error');
+});
+
+test('trim without a route', async ({ page }) => {
+  await openTool(page, 'Strength training,', 'Trim');
+  await page.getByLabel('To', { exact: true }).fill('35:00');
+  await captureScreen(page, 'trim-no-route');
+});
+
+test('split', async ({ page }) => {
+  await openTool(page, 'Running,', 'Split');
+  await captureScreen(page, 'split');
+  await clickButton(page, /^Second part activity/);
+  await clickButton(page, 'Walking');
+  await page.getByText(/can’t carry over/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'split-two-activities');
+  await clickButton(page, 'Apply');
+  await captureScreen(page, 'split-applied');
+});
+
+test('join', async ({ page }) => {
+  await openTool(page, '27:43', 'Join');
+  await captureScreen(page, 'join');
+});
+
+test('join with a duplicate', async ({ page }) => {
+  await openTool(page, '7.42 km', 'Join');
+  await captureScreen(page, 'join-duplicate');
+});
+
+test('join with an unreadable route', async ({ page }) => {
+  await openTool(page, '27:43', 'Join', 'android');
+  await captureScreen(page, 'join-unreadable');
+});
+
+test('join with nothing nearby', async ({ page }) => {
+  await openTool(page, 'Running,', 'Join');
+  await captureScreen(page, 'join-empty');
+});
+
+for (const [name, rowText] of [
+  ['gps', '42:56'],
+  ['sensors', '31.60 km'],
+  ['stop', '38.20 km'],
+  ['nothing', 'Running,'],
+]) {
+  test(`clean up: ${name}`, async ({ page }) => {
+    await openTool(page, rowText, 'Clean up');
+    await page.getByText('Spikes, dropouts and stops').waitFor();
+    await captureScreen(page, `clean-up-${name}`);
+  });
+}
+
+test('unavailable tool', async ({ page }) => {
+  await openScenario(page, 'sample-year');
+  await clickButton(page, 'New workout');
+  await clickButton(page, 'Clean up');
+  await captureScreen(page, 'repair-unavailable');
+});
