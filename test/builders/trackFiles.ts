@@ -67,7 +67,7 @@ function formatLatitude(northM: number): string {
   return buildPoint(0, northM).lat.toFixed(10);
 }
 
-export function formatGpxPoint(point: FilePoint): string {
+function formatGpxPoint(point: FilePoint): string {
   const position =
     point.northM === undefined ? '' : ` lat="${formatLatitude(point.northM)}" lon="8"`;
   const sensors =

@@ -4,16 +4,10 @@ import type { WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { getOverlapMs } from '@/utils/timeline';
 import type { RawLap, RawTrack, TimedPoint } from '../rawTrack';
-import { allocatePauses, findGaps } from './allocatePauses';
 import { appendPause, detectPauses, isLikelyPause } from './detectPauses';
 import { isSegmentBoundary } from './splitPoints';
 import type { StepStats } from './stepStats';
-
-/** A timer time this close to the elapsed time differs only by rounding. */
-const TIMER_TOLERANCE_MS = 5000;
-const TIMER_TOLERANCE_SHARE = 0.003;
-/** Time that the timer did not count lies in gaps of more than this many median intervals. */
-const MIN_GAP_INTERVAL_COUNT = 2;
+import { findUncountedTime } from './uncountedTime';
 
 export function isPlausibleRange(range: TimeRange | null): range is TimeRange {
   return (
@@ -60,22 +54,13 @@ export async function buildTimeline(
   stats: StepStats,
   yieldControl: YieldControl,
 ): Promise<WorkoutTimeline> {
+  const lastPointMs = points[points.length - 1].timeMs;
   const range = getTrackRange(points, track.range);
-  const timeline = applyTimerPauses(
-    range,
-    track.timerPauses ?? [],
-    points[points.length - 1].timeMs,
-  );
+  const timeline = applyTimerPauses(range, track.timerPauses ?? [], lastPointMs);
   if (timeline.pauses.length > 0) return timeline;
 
-  const elapsedMs = timeline.endMs - timeline.startMs;
-  const pausedMs = track.timerMs !== null && track.timerMs > 0 ? elapsedMs - track.timerMs : 0;
-  if (pausedMs > Math.max(TIMER_TOLERANCE_MS, elapsedMs * TIMER_TOLERANCE_SHARE)) {
-    const minGapMs = stats.medianIntervalMs * MIN_GAP_INTERVAL_COUNT;
-    const gaps = await findGaps(points, timeline, minGapMs, yieldControl);
-    return { ...timeline, pauses: await allocatePauses(gaps, pausedMs, yieldControl) };
-  }
-  if (track.timerPauses) return timeline;
+  const pauses = await findUncountedTime(points, timeline, track.timerMs ?? 0, stats, yieldControl);
+  if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
 
   const isPause = (from: TimedPoint, to: TimedPoint): boolean =>
     track.isOwnExport ? isSegmentBoundary(from, to) : isLikelyPause(from, to, stats);

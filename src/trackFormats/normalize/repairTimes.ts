@@ -1,5 +1,5 @@
 import type { YieldControl } from '@/types/time';
-import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { hasPosition, type RawPoint, type TimedPoint } from '../rawTrack';
 import { MAX_CONTINUOUS_DISTANCE_M, MAX_SPEED_RATIO, MIN_PAUSE_GAP_MS } from './detectPauses';

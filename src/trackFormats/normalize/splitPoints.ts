@@ -26,7 +26,7 @@ export function isSegmentBoundary(from: RawPoint, to: RawPoint): boolean {
 }
 
 export function isWorkoutGap(from: TimedPoint, to: TimedPoint): boolean {
-  return to.timeMs - from.timeMs > MAX_WORKOUT_GAP_MS;
+  return Math.abs(to.timeMs - from.timeMs) > MAX_WORKOUT_GAP_MS;
 }
 
 export function splitAtWorkoutGaps(

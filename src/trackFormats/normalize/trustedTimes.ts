@@ -48,11 +48,9 @@ async function findIncreasingPoints(
   return (await mapInBatches(tails, takeLastPoint, yieldControl)).reverse();
 }
 
-/** `isGapAfter` tells whether a workout gap follows that many points, counted from one end. */
-function countStrays(pointCount: number, isGapAfter: (count: number) => boolean): number {
-  let count = Math.min(MAX_STRAY_COUNT, Math.floor((pointCount - 2) / 2));
-  while (count > 0 && !isGapAfter(count)) count -= 1;
-  return count;
+/** `endPoints` run inward from one end of the recording, and the last of them is not a stray. */
+function countStrays(endPoints: readonly TimedPoint[]): number {
+  return endPoints.findIndex((point) => !isWorkoutGap(point, endPoints[endPoints.length - 1]));
 }
 
 /** Selects the points whose times agree with the file order. Resolves null if too few do. */
@@ -71,14 +69,11 @@ export async function findTrustedTimes(
   const equalPoints = await filterInBatches(timedPoints, hasMiddleTime, yieldControl);
   if (equalPoints.length >= timedPoints.length * MAX_EQUAL_TIME_SHARE) return null;
 
-  const increasing = await findIncreasingPoints(timedPoints, yieldControl);
-  const { length } = increasing;
-  if (length < 2) return null;
-  const isGapBefore = (index: number): boolean =>
-    isWorkoutGap(increasing[index - 1], increasing[index]);
-  const startIndex = countStrays(length, isGapBefore);
-  const endIndex = length - countStrays(length, (count) => isGapBefore(length - count));
-  const trailingStrays = increasing.splice(endIndex);
-  const leadingStrays = increasing.splice(0, startIndex);
-  return { trustedPoints: increasing, leadingStrays, trailingStrays };
+  const endCount = Math.min(MAX_STRAY_COUNT + 1, Math.ceil(timedPoints.length / 2));
+  const leadingCount = countStrays(timedPoints.slice(0, endCount));
+  const trailingCount = countStrays(timedPoints.slice(-endCount).reverse());
+  const trailingStrays = timedPoints.splice(timedPoints.length - trailingCount);
+  const leadingStrays = timedPoints.splice(0, leadingCount);
+  const trustedPoints = await findIncreasingPoints(timedPoints, yieldControl);
+  return trustedPoints.length > 1 ? { trustedPoints, leadingStrays, trailingStrays } : null;
 }

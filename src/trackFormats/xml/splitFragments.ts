@@ -43,6 +43,7 @@ export async function* splitFragments(texts: AsyncIterable<string>): AsyncGenera
 
     if (pending.length > MAX_PENDING_LENGTH) {
       const { startIndex, terminator } = findOpenValue(pending);
+      if (startIndex > MAX_PENDING_LENGTH) throw new TrackFileError('malformed');
       pending = pending.slice(0, startIndex);
       skipTerminator = terminator;
     }

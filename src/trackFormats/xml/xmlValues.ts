@@ -5,7 +5,7 @@ const MAX_NAME_LENGTH = 80;
 
 // `Date.parse` differs by engine for anything but the canonical form; Hermes accepts month 13.
 const DATE_PATTERN = /(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))/;
-const CLOCK_PATTERN = /(\d\d:\d\d(?::\d\d(?:\.\d+)?)?)/;
+const CLOCK_PATTERN = /(\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d*/;
 const ZONE_PATTERN = /(?:Z|UTC|([+-]\d\d):?(\d\d)?)?/;
 const TIME_PATTERN = new RegExp(
   `^${DATE_PATTERN.source}[T ]${CLOCK_PATTERN.source} ?${ZONE_PATTERN.source}$`,

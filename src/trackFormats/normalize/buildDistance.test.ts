@@ -1,0 +1,79 @@
+import {
+  buildFilePoints,
+  buildGpx,
+  buildSegmentedGpx,
+  buildStretch,
+  buildTcx,
+  importTrack,
+  listSampleValues,
+} from '@test/builders/trackFiles';
+import { buildRange } from '@test/builders/workouts';
+
+describe('buildDistance', () => {
+  it('measures the route when the device states no distance', async () => {
+    expect((await importTrack(buildGpx(buildStretch(0, 0)))).totals.distance).toBeCloseTo(300);
+  });
+
+  it('adds no distance across a pause', async () => {
+    const track = await importTrack(
+      buildSegmentedGpx([buildStretch(0, 0), buildStretch(900, 5000)]),
+    );
+
+    expect(track.totals.distance).toBeCloseTo(600);
+  });
+
+  it('writes a sample for every 10 seconds, and ends it at a pause', async () => {
+    const track = await importTrack(
+      buildSegmentedGpx([buildFilePoints(15), buildStretch(60, 42).slice(0, 3)]),
+    );
+
+    expect(track.series.distance?.samples).toEqual([
+      { ...buildRange(0, 10), value: expect.closeTo(30) },
+      { ...buildRange(10, 14), value: expect.closeTo(12) },
+      { ...buildRange(60, 62), value: expect.closeTo(6) },
+    ]);
+  });
+
+  it('scales the samples to the total of the device', async () => {
+    const track = await importTrack(buildTcx([{ tracks: [buildFilePoints(21)], distanceM: 64 }]));
+
+    expect(listSampleValues(track, 'distance')).toEqual([expect.closeTo(32), expect.closeTo(32)]);
+  });
+
+  it.each([
+    ['counts up', [0, 20, 50, 90], 90],
+    ['drops out to 0', [0, 20, 0, 90], 90],
+    ['restarts', [0, 50, 1, 41], 90],
+  ])(
+    'measures a workout without positions by a device distance that %s',
+    async (_behavior, distancesM, expectedM) => {
+      const points = distancesM.map((distanceM, index) => ({ offsetSec: index * 10, distanceM }));
+
+      expect((await importTrack(buildTcx([{ tracks: [points] }]))).totals.distance).toBe(expectedM);
+    },
+  );
+
+  it('measures the route when the device states a distance of 0', async () => {
+    const points = buildFilePoints(11, () => ({ distanceM: 0 }));
+
+    expect(
+      (await importTrack(buildTcx([{ tracks: [points], distanceM: 0 }]))).totals.distance,
+    ).toBeCloseTo(30);
+  });
+
+  describe('when the points cover less than the totals of the device', () => {
+    const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 1000, distanceM: 3000 }]);
+
+    it('keeps the totals and reports a partial route', async () => {
+      expect(await importTrack(text)).toMatchObject({
+        ...buildRange(0, 1000),
+        totals: { distance: 3000 },
+        isRoutePartial: true,
+      });
+    });
+
+    it('writes no distance samples', async () => {
+      expect((await importTrack(text)).series.distance).toBeUndefined();
+    });
+  });
+});

@@ -1,0 +1,116 @@
+import {
+  buildFilePoints,
+  buildGpx,
+  buildSegmentedGpx,
+  buildStretch,
+  buildTcx,
+  formatGpxTrack,
+  importTrack,
+  wrapGpx,
+} from '@test/builders/trackFiles';
+import { buildRange } from '@test/builders/workouts';
+
+/** Returns two stretches at 3 m/s, with `gapSec` and `gapM` between them. */
+function buildStretches(gapSec: number, gapM: number) {
+  return [buildStretch(0, 0), buildStretch(100 + gapSec, 300 + gapM)];
+}
+
+describe('pauses at a segment boundary', () => {
+  it.each([
+    [10, 199, []],
+    [11, 3, [buildRange(100, 111)]],
+    [5, 201, [buildRange(100, 105)]],
+  ])('decides a boundary of %d s and %d m', async (gapSec, gapM, pauses) => {
+    expect(await importTrack(buildSegmentedGpx(buildStretches(gapSec, gapM)))).toMatchObject({
+      pauses,
+    });
+  });
+
+  it('treats a track boundary as a segment boundary', async () => {
+    const tracks = buildStretches(30, 0).map((points) => formatGpxTrack([points]));
+
+    expect((await importTrack(wrapGpx(tracks.join('')))).pauses).toEqual([buildRange(100, 130)]);
+  });
+
+  it('joins the pauses on both sides of a single point', async () => {
+    const [first, last] = buildStretches(60, 0);
+
+    const track = await importTrack(
+      buildSegmentedGpx([first, [{ offsetSec: 130, northM: 300 }], last]),
+    );
+
+    expect(track.pauses).toEqual([buildRange(100, 160)]);
+  });
+
+  it('finds no pause when every point has a segment of its own', async () => {
+    const segments = [0, 30, 60].map((offsetSec) => [{ offsetSec, northM: offsetSec * 3 }]);
+
+    expect((await importTrack(buildSegmentedGpx(segments))).pauses).toEqual([]);
+  });
+});
+
+describe('pauses inside a segment', () => {
+  it.each([
+    ['a stop of 61 s', 61, 0],
+    ['a gap below half of the median speed', 100, 140],
+    ['a gap above twice the median speed', 100, 610],
+    ['a gap over 10 minutes at the median speed', 601, 1803],
+  ])('reads %s as a pause', async (_gap, gapSec, gapM) => {
+    const track = await importTrack(buildGpx(buildStretches(gapSec, gapM).flat()));
+
+    expect(track.pauses).toEqual([buildRange(100, 100 + gapSec)]);
+  });
+
+  it.each([
+    ['a stop of 60 s', 60, 0],
+    ['a tunnel of 10 minutes at the median speed', 600, 1800],
+  ])('does not read %s as a pause', async (_gap, gapSec, gapM) => {
+    expect((await importTrack(buildGpx(buildStretches(gapSec, gapM).flat()))).pauses).toEqual([]);
+  });
+
+  it('does not read a stop of ten median intervals as a pause', async () => {
+    const points = buildFilePoints(5, (index) => ({ offsetSec: index * 30 }));
+
+    expect(
+      (await importTrack(buildGpx([...points, { offsetSec: 420, northM: 12 }]))).pauses,
+    ).toEqual([]);
+  });
+});
+
+describe('pauses in a file that the app exported', () => {
+  const options = { creator: 'Lapwright' };
+
+  it('reads every segment boundary as a pause', async () => {
+    expect((await importTrack(buildSegmentedGpx(buildStretches(4, 0), options))).pauses).toEqual([
+      buildRange(100, 104),
+    ]);
+  });
+
+  it('reads no gap as a pause', async () => {
+    expect((await importTrack(buildGpx(buildStretches(900, 0).flat(), options))).pauses).toEqual(
+      [],
+    );
+  });
+});
+
+describe('pauses from the timer time', () => {
+  /** 360 s, with gaps of 20 s and 40 s. */
+  const points = [...buildStretch(0, 0), ...buildStretch(120, 300), ...buildStretch(260, 600)];
+
+  it.each([
+    [358, []],
+    [320, [buildRange(220, 260)]],
+    [310, [buildRange(100, 110), buildRange(220, 260)]],
+  ])(
+    'puts the time that a timer of %d s did not count into the longest gaps',
+    async (timerSec, pauses) => {
+      expect(await importTrack(buildTcx([{ tracks: [points], timerSec }]))).toMatchObject({
+        pauses,
+      });
+    },
+  );
+
+  it('ignores a timer time that the gaps do not explain', async () => {
+    expect((await importTrack(buildTcx([{ tracks: [points], timerSec: 100 }]))).pauses).toEqual([]);
+  });
+});

@@ -1,0 +1,86 @@
+import {
+  buildFilePoints,
+  buildGpx,
+  buildSegmentedGpx,
+  buildStretch,
+  buildTcx,
+  importTrack,
+  importTracks,
+} from '@test/builders/trackFiles';
+import { buildRange } from '@test/builders/workouts';
+
+describe('several workouts in one file', () => {
+  it.each([
+    [43_200, 1],
+    [43_201, 2],
+  ])('reads a gap of %d s as %d tracks', async (gapSec, trackCount) => {
+    expect(
+      await importTracks(buildGpx([...buildStretch(0, 0), ...buildStretch(100 + gapSec, 300)])),
+    ).toHaveLength(trackCount);
+  });
+
+  it('drops the device totals of a recording that it splits', async () => {
+    const lap = {
+      tracks: [buildStretch(0, 0), buildStretch(86_400, 0)],
+      distanceM: 640,
+      energyKcal: 50,
+    };
+
+    const tracks = await importTracks(buildTcx([lap]));
+
+    expect(tracks.map(({ totals }) => totals)).toEqual([
+      { distance: expect.closeTo(300) },
+      { distance: expect.closeTo(300) },
+    ]);
+  });
+
+  it('orders segments that are listed newest first', async () => {
+    const track = await importTrack(
+      buildSegmentedGpx([buildStretch(200, 300), buildStretch(0, 0)]),
+    );
+
+    expect(track).toMatchObject({ ...buildRange(0, 300), pauses: [buildRange(100, 200)] });
+  });
+
+  it('reads two recordings of the same time as two tracks', async () => {
+    const tracks = await importTracks(buildSegmentedGpx([buildStretch(0, 0), buildStretch(2, 0)]));
+
+    expect(tracks).toMatchObject([buildRange(0, 100), buildRange(2, 102)]);
+  });
+});
+
+describe('a file without times', () => {
+  const text = buildGpx([{ northM: 0 }, { northM: 100 }, { northM: 1000 }]);
+
+  it('gets evenly spaced times', async () => {
+    expect((await importTrack(text)).route.map(({ timeMs }) => timeMs)).toEqual([0, 1000, 2000]);
+  });
+
+  it('gets a distance total and no distance samples', async () => {
+    const { totals, series } = await importTrack(text);
+
+    expect({ totals, series }).toEqual({ totals: { distance: expect.closeTo(1000) }, series: {} });
+  });
+
+  it('adds no distance between distant segments', async () => {
+    const segments = [0, 5000].map((northM) => [{ northM }, { northM: northM + 100 }]);
+
+    expect((await importTrack(buildSegmentedGpx(segments))).totals.distance).toBeCloseTo(200);
+  });
+});
+
+describe('elevation gain', () => {
+  const climb = buildFilePoints(21, (index) => ({ altM: 400 + index, heartRate: 140 }));
+
+  it('is computed from the route', async () => {
+    expect((await importTrack(buildGpx(climb))).totals.elevation).toBeCloseTo(20);
+  });
+
+  it('is not computed without a route', async () => {
+    const track = await importTrack(
+      buildGpx(climb.map((point) => ({ ...point, northM: undefined }))),
+    );
+
+    expect(track.totals).toEqual({});
+  });
+});

@@ -1,0 +1,135 @@
+import {
+  buildFilePoints,
+  buildStretch,
+  buildTcx,
+  formatTcxActivity,
+  importTrack,
+  importTracks,
+  listSampleValues,
+  wrapTcx,
+} from '@test/builders/trackFiles';
+import { buildRange, START_MS } from '@test/builders/workouts';
+
+const TWO_LAPS = [
+  { tracks: [buildStretch(0, 0)], timerSec: 100, distanceM: 310, energyKcal: 20 },
+  {
+    tracks: [buildStretch(100, 300)],
+    startSec: 100,
+    timerSec: 100,
+    distanceM: 305,
+    energyKcal: 22,
+  },
+];
+
+describe('TcxReader', () => {
+  it('reads the position, time and altitude of a point', async () => {
+    const track = await importTrack(
+      buildTcx([{ tracks: [buildFilePoints(2, () => ({ altM: -4 }))] }]),
+    );
+
+    expect(track.route[0]).toEqual({ lat: 47, lon: 8, timeMs: START_MS, altM: -4, hAcc: null });
+  });
+
+  it.each([
+    ['<HeartRateBpm><Value>30</Value></HeartRateBpm>', 'heartRate'],
+    ['<Cadence>30</Cadence>', 'cadence'],
+    ['<Cadence><Value>30</Value></Cadence>', 'cadence'],
+    ['<Extensions><TPX><RunCadence>30</RunCadence></TPX></Extensions>', 'cadence'],
+    ['<Extensions><ns3:TPX><ns3:Watts>30</ns3:Watts></ns3:TPX></Extensions>', 'power'],
+    ['<Extensions><ns3:TPX><ns3:Speed>30</ns3:Speed></ns3:TPX></Extensions>', 'speed'],
+  ] as const)('reads %s as %s', async (element, kind) => {
+    const text = buildTcx(TWO_LAPS, 'Biking').replace('</Trackpoint>', `${element}</Trackpoint>`);
+
+    expect(listSampleValues(await importTrack(text), kind)).toEqual([30]);
+  });
+
+  it.each([
+    ['Running', 'running'],
+    ['Biking', 'cycling'],
+    ['Other', null],
+  ])('reads the sport %s as %s', async (sport, activityType) => {
+    expect(await importTrack(buildTcx(TWO_LAPS, sport))).toMatchObject({ activityType });
+  });
+
+  it('reads the creator as the device name', async () => {
+    expect(await importTrack(buildTcx(TWO_LAPS))).toMatchObject({ device: { name: 'Test watch' } });
+  });
+
+  it('sums the totals of the laps', async () => {
+    const track = await importTrack(buildTcx(TWO_LAPS));
+
+    expect(track.totals).toEqual({ distance: 615, energy: 42 });
+  });
+
+  it('reads the laps', async () => {
+    const track = await importTrack(buildTcx(TWO_LAPS));
+
+    expect(track.laps).toEqual([
+      { ...buildRange(0, 100), distanceM: 310 },
+      { ...buildRange(100, 200), distanceM: 305 },
+    ]);
+  });
+
+  it('counts the point that two laps share once', async () => {
+    expect((await importTrack(buildTcx(TWO_LAPS))).route).toHaveLength(201);
+  });
+
+  it('does not read a lap boundary as a pause', async () => {
+    const laps = [
+      { tracks: [buildStretch(0, 0)] },
+      { tracks: [buildStretch(120, 360)], startSec: 120 },
+    ];
+
+    expect((await importTrack(buildTcx(laps))).pauses).toEqual([]);
+  });
+
+  it('reads a second Track in one lap as a pause', async () => {
+    const track = await importTrack(
+      buildTcx([{ tracks: [buildStretch(0, 0), buildStretch(120, 300)] }]),
+    );
+
+    expect(track.pauses).toEqual([buildRange(100, 120)]);
+  });
+
+  it('finds the pause in a lap whose time equals the elapsed time', async () => {
+    const points = [...buildStretch(0, 0), ...buildStretch(400, 300)];
+
+    const track = await importTrack(buildTcx([{ tracks: [points], timerSec: 500 }]));
+
+    expect(track.pauses).toEqual([buildRange(100, 400)]);
+  });
+
+  it('reads each activity as a track of its own', async () => {
+    const run = formatTcxActivity([TWO_LAPS[0]]);
+    const ride = formatTcxActivity([TWO_LAPS[1]], 'Biking');
+
+    expect(await importTracks(wrapTcx(`<Activities>${run}${ride}</Activities>`))).toMatchObject([
+      { activityType: 'running', totals: { distance: 310 } },
+      { activityType: 'cycling', totals: { distance: 305 } },
+    ]);
+  });
+
+  it('reads the activities of a multisport session', async () => {
+    const sports = `<FirstSport>${formatTcxActivity([TWO_LAPS[0]])}</FirstSport><NextSport>${formatTcxActivity([TWO_LAPS[1]])}</NextSport>`;
+
+    const tracks = await importTracks(
+      wrapTcx(`<Activities><MultiSportSession>${sports}</MultiSportSession></Activities>`),
+    );
+
+    expect(tracks).toMatchObject([buildRange(0, 100), buildRange(100, 200)]);
+  });
+
+  it('reads a course', async () => {
+    const trackElement = buildTcx([TWO_LAPS[0]]).match(/<Track>.*<\/Track>/s);
+
+    const track = await importTrack(wrapTcx(`<Courses><Course>${trackElement}</Course></Courses>`));
+
+    expect(track.route).toHaveLength(101);
+  });
+
+  it('reads a workout that has only a lap summary', async () => {
+    const track = await importTrack(buildTcx([{ tracks: [], timerSec: 1800, distanceM: 5000 }]));
+
+    expect(track).toMatchObject({ ...buildRange(0, 1800), pauses: [], totals: { distance: 5000 } });
+  });
+});
