@@ -84,7 +84,7 @@ export async function createDevServices(scenario: Scenario): Promise<AppServices
     storage,
     locale,
     snapshotFiles: createMemorySnapshotFiles(),
-    trackFiles: createDevTrackFiles(scenario.launchFileName),
+    trackFiles: createDevTrackFiles(scenario),
     exportFiles: DEV_EXPORT_FILES,
     haptics: DEVICE_HAPTICS,
     links: createLinks(healthStore),

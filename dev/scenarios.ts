@@ -13,6 +13,9 @@ export interface Scenario {
   /** The first call of each of these methods fails, so Retry succeeds. */
   failingMethods?: readonly StoreMethod[];
   delaysMs?: Partial<Record<StoreMethod, number>>;
+  /** The time that each chunk of a sample file takes to read. */
+  chunkDelayMs?: number;
+  /** A sample file that arrives at launch, as through "Open with". */
   launchFileName?: string;
 }
 
@@ -32,6 +35,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'write-denied': { ...RETURNING, accessStatus: { deniedWrites: ['route', 'heartRate'] } },
   slow: {
     ...RETURNING,
+    chunkDelayMs: 40,
     delaysMs: {
       listWorkouts: 2500,
       getWorkout: 2500,

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { TrackFile, TrackFileSource } from '@/types/services';
 import { showPrompt } from '../prompts/promptStore';
 import { SAMPLE_FILES } from '../sampleData/sampleFiles';
+import type { Scenario } from '../scenarios';
 import { createMemoryTrackFile } from './memoryTrackFile';
 
 const DISK_CHOICE = 'Choose a file from disk…';
@@ -13,12 +14,26 @@ async function pickFileFromDisk(): Promise<TrackFile | null> {
   return createMemoryTrackFile(assets[0].name, new Uint8Array(await response.arrayBuffer()));
 }
 
-async function openSampleFile(fileName: string): Promise<TrackFile> {
-  return createMemoryTrackFile(fileName, SAMPLE_FILES[fileName](Date.now()));
+function delayChunks(file: TrackFile, delayMs: number): TrackFile {
+  return {
+    ...file,
+    async *readChunks() {
+      for await (const chunk of file.readChunks()) {
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        yield chunk;
+      }
+    },
+  };
 }
 
-/** A picker of generated files. `launchFileName` names one that arrives as if through "Open with". */
-export function createDevTrackFiles(launchFileName?: string): TrackFileSource {
+/** A picker that offers generated files, and any file from disk. */
+export function createDevTrackFiles({
+  launchFileName,
+  chunkDelayMs = 0,
+}: Scenario): TrackFileSource {
+  const openSampleFile = async (fileName: string): Promise<TrackFile> =>
+    delayChunks(createMemoryTrackFile(fileName, SAMPLE_FILES[fileName](Date.now())), chunkDelayMs);
+
   return {
     openFile: openSampleFile,
     pickFile: async () => {

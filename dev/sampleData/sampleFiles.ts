@@ -43,6 +43,11 @@ function createMorningRun(nowMs: number): string {
   return createGpxText(figures, 8001, getScheduledMs(nowMs, 2, 7, 12));
 }
 
+function createTwoWorkouts(nowMs: number): string {
+  const walkText = createGpxText(planWalk(4.2, 690, 9), 8004, getScheduledMs(nowMs, 1, 19, 30));
+  return createMorningRun(nowMs).replace('</gpx>', walkText.slice(walkText.indexOf('<trk>')));
+}
+
 /** The files that the dev picker offers, by name. */
 export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array> = {
   'morning-run.gpx': createMorningRun,
@@ -54,5 +59,6 @@ export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array
     ),
   'planned-walk-no-times.gpx': (nowMs) =>
     createGpxText(planWalk(6.4, 700, 14), 8003, nowMs).replace(/<(time|extensions)>.*\n/g, ''),
+  'two-workouts.gpx': createTwoWorkouts,
   'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
 };

@@ -19,6 +19,7 @@ import { applyTrack, listCutParts } from './applyTrack';
 import { createTrackOffers } from './trackOffers';
 
 const DAY_SEC = 86_400;
+const capabilities = createHealthKitCapabilities(18);
 
 /** Returns a GPX run at 3 m/s with a heart rate of 120 and one point every 10 seconds. */
 function buildRunGpx(fromSec: number, toSec: number) {
@@ -38,7 +39,7 @@ async function buildSelection(content, gpx: string, acceptedKeys, isRecordingKep
     imported,
     imported.activityType,
     content,
-    createHealthKitCapabilities(18),
+    capabilities,
     skipYield,
   );
   return { track, acceptedKeys, startMs: track.startMs, isRecordingKept };
@@ -46,7 +47,7 @@ async function buildSelection(content, gpx: string, acceptedKeys, isRecordingKep
 
 async function applyGpx(content, gpx: string, acceptedKeys, isRecordingKept = false) {
   const selection = await buildSelection(content, gpx, acceptedKeys, isRecordingKept);
-  return (await applyTrack(content, selection, skipYield)).content;
+  return (await applyTrack(content, selection, { capabilities, yieldControl: skipYield })).content;
 }
 
 describe('applyTrack with the times accepted', () => {

@@ -1,9 +1,10 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import type { EditContext } from '@/types/draft';
 import type { RouteChange } from '@/types/routeEdit';
-import type { TimeZoneId, YieldControl } from '@/types/time';
+import type { TimeZoneId } from '@/types/time';
 import type { WorkoutContent, WorkoutPart } from '@/types/workout';
 import { getUtcOffsetMs } from '@/utils/timeZone';
+import { changeActivity } from '../changeActivity';
 import { setEntry } from '../setEntry';
 import { shiftWorkout } from '../shiftWorkout';
 import { adoptTrackTimes, listPartsOutsideTrack } from './adoptTrackTimes';
@@ -53,43 +54,37 @@ function copyAcceptedValues(
   acceptedKeys: readonly OfferKey[],
 ): WorkoutContent {
   const isAccepted = (key: OfferKey): boolean => acceptedKeys.includes(key);
-  const isSameCadenceBasis =
-    ACTIVITY_DEFINITIONS[content.activityType].cadenceBasis ===
-    ACTIVITY_DEFINITIONS[track.activityType].cadenceBasis;
-
-  let series = isSameCadenceBasis ? content.series : setEntry(content.series, 'cadence', null);
+  let { series, totals } = content;
   for (const kind of SAMPLED_METRIC_KINDS.filter(isAccepted)) {
     series = setEntry(series, kind, track.series[kind]);
   }
-  let { totals } = content;
   for (const kind of TOTAL_METRIC_KINDS.filter(isAccepted)) {
     totals = setEntry(totals, kind, track.totals[kind]);
   }
   const laps = isAccepted('laps') ? track.laps : content.laps;
-  return {
-    ...content,
-    activityType: track.activityType,
-    device: content.device ?? track.device,
-    series,
-    totals,
-    laps,
-  };
+  // A workout that has a recording was not recorded by the file's device.
+  const hasRecording = content.route.length > 0 || Object.keys(content.series).length > 0;
+  const device = content.device ?? (hasRecording ? null : track.device);
+  return { ...content, series, totals, laps, device };
 }
 
 /** Returns `content` with the accepted values of a file's track. */
 export async function applyTrack(
   content: WorkoutContent,
   selection: TrackSelection,
-  yieldControl: YieldControl,
+  context: EditContext,
 ): Promise<RouteChange> {
+  const { yieldControl } = context;
   const { acceptedKeys, startMs } = selection;
-  let target = content;
   let track: WorkoutContent = selection.track;
+  let target = acceptedKeys.includes('activityType')
+    ? await changeActivity(content, track.activityType, context)
+    : content;
   if (acceptedKeys.includes('times')) {
     const isRecordingKept =
       selection.isRecordingKept && listCutParts(content, selection).length > 0;
     track = await shiftWorkout(track, startMs - track.startMs, yieldControl);
-    const retimed = await adoptTrackTimes(content, track, isRecordingKept, yieldControl);
+    const retimed = await adoptTrackTimes(target, track, isRecordingKept, yieldControl);
     target = { ...retimed, timeZone: chooseTimeZone(content, track) };
   } else {
     track = await fitTrack(track, content, yieldControl);

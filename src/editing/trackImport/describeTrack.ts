@@ -51,13 +51,19 @@ function describeTimes(track: ImportedTrack, format: DisplayFormat): string {
   return `${dateText}, ${formatClockRange(track, track.timeZone, format)}`;
 }
 
+function describeActivity({ track, fileActivityType, droppedKinds }: TrackOffers): string {
+  const { label } = ACTIVITY_DEFINITIONS[fileActivityType ?? track.activityType];
+  if (droppedKinds.length === 0) return label;
+  return `${label}, removes your ${formatWordList(droppedKinds.map(getPartName))}`;
+}
+
 export function describeOffer(
   key: OfferKey,
   offers: TrackOffers,
   content: WorkoutContent,
   format: DisplayFormat,
 ): OfferText {
-  const { track, fileActivityType } = offers;
+  const { track } = offers;
   const describeCounts = (newCount: number, oldCount: number, noun: string): string =>
     describeReplacement(
       formatCount(newCount, noun, format),
@@ -78,7 +84,7 @@ export function describeOffer(
     case 'activityType':
       return {
         label: 'Activity',
-        description: ACTIVITY_DEFINITIONS[fileActivityType ?? track.activityType].label,
+        description: describeActivity(offers),
       };
     case 'times':
       return track.timing === 'real'

@@ -1,13 +1,14 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { ActivityType } from '@/types/activity';
 import type { StoreCapabilities } from '@/types/healthStore';
-import type { SampledMetricKind, StatsByKind } from '@/types/metric';
+import type { MetricKind, SampledMetricKind, StatsByKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import type { ImportedTrack } from '@/types/track';
 import type { WorkoutContent } from '@/types/workout';
 import { resolveTrack } from '@/trackFormats/resolveTrack';
 import { computeWorkoutStats } from '@/utils/seriesStats';
+import { listDroppedKinds } from '../changeActivity';
+import { isKindEditable } from '../metricAvailability';
 
 /** A value of a file that the athlete accepts or declines. */
 export type OfferKey = 'route' | 'activityType' | 'times' | 'laps' | SampledMetricKind;
@@ -18,6 +19,8 @@ export interface TrackOffers {
   stats: StatsByKind;
   /** What the file itself names; the `activityType` offer. */
   fileActivityType: ActivityType | null;
+  /** What the workout loses when it takes `fileActivityType`. */
+  droppedKinds: MetricKind[];
   offerKeys: OfferKey[];
   /** Kinds in the file that the activity does not have or the store cannot hold. */
   unusableKinds: SampledMetricKind[];
@@ -53,8 +56,7 @@ export async function createTrackOffers(
     ...SERIES_METRIC_KINDS.filter((kind) => track.series[kind]),
   ];
   const isUsable = (kind: SampledMetricKind): boolean =>
-    ACTIVITY_DEFINITIONS[activityType].metricKinds.includes(kind) &&
-    capabilities.getMetricStorage(activityType, kind) !== null;
+    isKindEditable(kind, activityType, capabilities);
 
   const offerKeys: OfferKey[] = [];
   // A first route needs no confirmation: it is what the import is for.
@@ -68,6 +70,7 @@ export async function createTrackOffers(
     track,
     stats: await computeWorkoutStats(track, yieldControl),
     fileActivityType,
+    droppedKinds: fileActivityType ? listDroppedKinds(content, fileActivityType, capabilities) : [],
     offerKeys,
     unusableKinds: kinds.filter((kind) => !isUsable(kind)),
   };

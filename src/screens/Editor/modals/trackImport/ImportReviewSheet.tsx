@@ -35,7 +35,8 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   onApply,
   onClose,
 }) => {
-  const { haptics, yieldControl } = useServices();
+  const { haptics, healthStore, yieldControl } = useServices();
+  const { capabilities } = healthStore;
   const format = useDisplayFormat();
   const [track, setTrack] = useState(file.tracks.length === 1 ? file.tracks[0] : null);
   const [pickedStartMs, setPickedStartMs] = useState(content.startMs);
@@ -61,7 +62,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   const handleConfirm = async (): Promise<void> => {
     if (cutParts.length > 0 && !isAskingToCut) return setIsAskingToCut(true);
     setIsApplying(true);
-    const change = await applyTrack(content, selection, yieldControl);
+    const change = await applyTrack(content, selection, { capabilities, yieldControl });
     haptics.playConfirmation();
     return onApply(change);
   };
