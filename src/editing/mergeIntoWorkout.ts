@@ -1,8 +1,9 @@
-import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { StoreCapabilities } from '@/types/healthStore';
-import type { MetricSeries } from '@/types/metric';
+import type { MetricKind, MetricSeries } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
+import { isCadenceStoredAsSteps, isKindTransferable } from './draft/metricAvailability';
 import { trimWorkout } from './repair/trimWorkout';
 import { scaleTotal } from './scaleTotal';
 
@@ -10,19 +11,21 @@ function isRecorded(series: MetricSeries | undefined): boolean {
   return series?.isManual === false;
 }
 
-/** Removes the values of `existing` that `draft` contradicts or that its activity does not have. */
+/** Removes the metrics of `existing` that the activity of `draft` lacks, or that would override it. */
 function removeConflicts(
   existing: WorkoutContent,
   draft: WorkoutContent,
   capabilities: StoreCapabilities,
 ): WorkoutContent {
+  const areStepsReplaced =
+    isCadenceStoredAsSteps(draft.activityType, capabilities) && isRecorded(draft.series.cadence);
+  const isConflict = (kind: MetricKind): boolean =>
+    (kind === 'steps' && areStepsReplaced) ||
+    !isKindTransferable(kind, existing.activityType, draft.activityType, capabilities);
   const series = { ...existing.series };
   const totals = { ...existing.totals };
-  const isCadenceDerived = capabilities.getMetricStorage(draft.activityType, 'cadence') === 'steps';
-  if (isCadenceDerived && isRecorded(draft.series.cadence)) {
-    delete series.steps;
-    delete totals.steps;
-  }
+  for (const kind of SAMPLED_METRIC_KINDS.filter(isConflict)) delete series[kind];
+  for (const kind of TOTAL_METRIC_KINDS.filter(isConflict)) delete totals[kind];
   return { ...existing, series, totals };
 }
 

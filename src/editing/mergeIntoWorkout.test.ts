@@ -1,0 +1,68 @@
+import {
+  buildContent,
+  buildPoint,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  buildSeries,
+} from '@test/builders/workouts';
+import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { mergeIntoWorkout } from './mergeIntoWorkout';
+
+const RUN = buildRecordedRun({ effortScore: 6, passthrough: { title: 'Tempo' } });
+const HEART_RATE = buildSeries('heartRate', [buildSample(0, 0, 120)]);
+
+function mergeIntoRun(draftValues: Partial<WorkoutContent>) {
+  const draft = buildContent({ ...buildRange(0, 3600), ...draftValues });
+  return mergeIntoWorkout(RUN, draft, createHealthKitCapabilities(18), skipYield);
+}
+
+describe('mergeIntoWorkout', () => {
+  it('takes the route of the draft and keeps all that the draft lacks', async () => {
+    const route = [buildPoint(0, 0), buildPoint(3600, 9000)];
+
+    expect(await mergeIntoRun({ route })).toEqual({ ...RUN, route });
+  });
+
+  it('scales recorded samples to a typed total', async () => {
+    const { series } = await mergeIntoRun({ totals: { distance: 20_000 } });
+
+    expect(series.distance?.samples[0]).toEqual(buildSample(0, 30, 200));
+  });
+
+  it('replaces a recording with that of the draft', async () => {
+    const { series } = await mergeIntoRun({ series: { heartRate: HEART_RATE } });
+
+    expect(series.heartRate).toEqual(HEART_RATE);
+  });
+
+  it('does not replace a recording with a typed average', async () => {
+    const { series } = await mergeIntoRun({
+      series: { heartRate: { ...HEART_RATE, isManual: true } },
+    });
+
+    expect(series.heartRate).toEqual(RUN.series.heartRate);
+  });
+
+  it('cuts the recording to the times of the draft', async () => {
+    expect((await mergeIntoRun(buildRange(0, 1500))).totals.distance).toBe(5000);
+  });
+
+  it('removes steps that would override the cadence of the draft', async () => {
+    const { series } = await mergeIntoRun({
+      series: { cadence: buildSeries('cadence', [buildSample(0, 0, 170)]) },
+    });
+
+    expect(series.steps).toBeUndefined();
+  });
+
+  it('removes metrics that the activity of the draft does not have', async () => {
+    expect((await mergeIntoRun({ activityType: 'cycling' })).totals).toEqual({
+      distance: 10_000,
+      energy: 700,
+      elevation: 100,
+    });
+  });
+});

@@ -1,0 +1,27 @@
+import { buildSaveServices } from '@test/builders/saveJobs';
+import { buildPoint, buildRecord, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { readSnapshot, readSnapshotSummary, writeSnapshot } from './snapshots';
+
+describe('snapshots', () => {
+  it('return a workout exactly as it was written, across several files', async () => {
+    const services = buildSaveServices();
+    const content = buildRecordedRun({
+      route: Array.from({ length: 4001 }, (_, index) => buildPoint(index / 2, index / 3)),
+      device: { name: 'Watch', model: null, manufacturer: 'Apple' },
+      passthrough: { title: 'Lunch "run"', isIndoor: false, lapLengthM: 25 },
+    });
+
+    await writeSnapshot(services, 'job.0', buildRecord(content));
+
+    expect(await readSnapshot(services, 'job.0')).toEqual(content);
+  });
+
+  it('return the summary of a workout with its source', async () => {
+    const services = buildSaveServices();
+    const record = buildRecord(buildRecordedRun(), GARMIN_SOURCE);
+
+    await writeSnapshot(services, 'job.0', record);
+
+    expect(await readSnapshotSummary(services, 'job.0')).toEqual(record.summary);
+  });
+});

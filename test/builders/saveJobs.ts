@@ -1,0 +1,146 @@
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
+import { randomUUID } from 'node:crypto';
+import { listRestorePoints } from '@/saveJob/restorePoints';
+import { runSaveJob } from '@/saveJob/runSaveJob';
+import type { HealthStore, StoreCapabilities } from '@/types/healthStore';
+import type { SaveRequest, SaveServices } from '@/types/saveJob';
+import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { saveContent } from '../nativeFakes/saveContent';
+import type { StoreHarness } from '../nativeFakes/storeHarness';
+import { buildContent, buildPoint, buildRange, buildSample, buildSeries, NOW_MS } from './workouts';
+
+export function buildSaveServices(
+  healthStore: HealthStore = new InMemoryHealthStore(),
+): SaveServices {
+  return {
+    healthStore,
+    storage: createMemoryStorage(),
+    snapshotFiles: createMemorySnapshotFiles(),
+    getNowMs: () => NOW_MS,
+    createId: randomUUID,
+    yieldControl: skipYield,
+  };
+}
+
+/** Returns a run with an effort score, and two samples or points of each of its other parts. */
+export function buildShortRun(distanceM: number, fromSec = 0, toSec = 600): WorkoutContent {
+  const middleSec = (fromSec + toSec) / 2;
+  return buildContent({
+    ...buildRange(fromSec, toSec),
+    effortScore: 6,
+    totals: { distance: distanceM },
+    series: {
+      heartRate: buildSeries('heartRate', [
+        buildSample(fromSec, fromSec, 140),
+        buildSample(middleSec, middleSec, 150),
+      ]),
+      distance: buildSeries('distance', [
+        buildSample(fromSec, middleSec, distanceM / 2),
+        buildSample(middleSec, toSec, distanceM / 2),
+      ]),
+    },
+    route: [buildPoint(fromSec, 0, 400), buildPoint(middleSec, distanceM / 2, 410)],
+  });
+}
+
+export function buildSaveRequest(
+  outputs: WorkoutContent[],
+  originals: WorkoutRecord[] = [],
+): SaveRequest {
+  return { action: outputs.length > 0 ? 'save' : 'delete', outputs, originals };
+}
+
+/** Resolves every workout in `store`, oldest first. */
+export async function readAllRecords(store: HealthStore) {
+  const summaries = (await store.listWorkouts({})).sort(
+    (first, second) => first.startMs - second.startMs,
+  );
+  return Promise.all(summaries.map(({ id }) => readWorkoutRecord(store, id, skipYield)));
+}
+
+/** Resolves the distance of every workout in `store`, smallest first. */
+export async function listDistances(store: HealthStore) {
+  const summaries = await store.listWorkouts({});
+  return summaries.map(({ distanceM }) => distanceM ?? 0).sort((first, second) => first - second);
+}
+
+/** Stores a run of 1,000 m, and builds the request that replaces it with one of 2,000 m. */
+export async function setUpReplace(capabilities?: StoreCapabilities) {
+  const store = new InMemoryHealthStore({ capabilities });
+  await saveContent(store, buildShortRun(1000));
+  const request = buildSaveRequest([buildShortRun(2000)], await readAllRecords(store));
+  return { store, request, services: buildSaveServices(store) };
+}
+
+/** Replaces all that the store holds with `outputs`. */
+export async function replaceAllWorkouts(services: SaveServices, outputs: WorkoutContent[]) {
+  return runSaveJob(
+    services,
+    buildSaveRequest(outputs, await readAllRecords(services.healthStore)),
+  );
+}
+
+/** Builds the request that brings back the workout of `distanceM`. */
+export async function buildRestoreRequest(
+  services: SaveServices,
+  distanceM: number,
+): Promise<SaveRequest> {
+  const restorePoints = await listRestorePoints(services);
+  const { jobId } = restorePoints.find(({ summaries }) => summaries[0].distanceM === distanceM)!;
+  return { action: 'restore', jobId };
+}
+
+interface JobCase {
+  name: string;
+  own: WorkoutContent[];
+  foreign: WorkoutContent[];
+  outputs: WorkoutContent[];
+}
+
+const FIRST_RUN = buildShortRun(1000);
+const SECOND_RUN = buildShortRun(1200, 700, 1300);
+const JOINED_RUN = buildShortRun(2200, 0, 1300);
+const EDITED_RUN = buildShortRun(2000);
+
+export const CREATE_CASE: JobCase = { name: 'create', own: [], foreign: [], outputs: [FIRST_RUN] };
+
+/** One job of each kind that removes originals. The first original is always 1,000 m long. */
+export const REMOVAL_CASES: JobCase[] = [
+  { name: 'replace', own: [FIRST_RUN], foreign: [], outputs: [EDITED_RUN] },
+  { name: 'replace of a foreign workout', own: [], foreign: [FIRST_RUN], outputs: [EDITED_RUN] },
+  { name: 'delete', own: [FIRST_RUN], foreign: [], outputs: [] },
+  {
+    name: 'split',
+    own: [FIRST_RUN],
+    foreign: [],
+    outputs: [buildShortRun(400, 0, 240), buildShortRun(600, 240, 600)],
+  },
+  { name: 'join', own: [FIRST_RUN, SECOND_RUN], foreign: [], outputs: [JOINED_RUN] },
+  {
+    name: 'join with a foreign workout',
+    own: [FIRST_RUN],
+    foreign: [SECOND_RUN],
+    outputs: [JOINED_RUN],
+  },
+];
+
+/** Stores the originals of `jobCase`, and builds its request. */
+export async function setUpJobCase(harness: StoreHarness, { own, foreign, outputs }: JobCase) {
+  const services = buildSaveServices(harness.createStore());
+  for (const content of own) await saveContent(services.healthStore, content);
+  for (const content of foreign) await harness.seedForeignWorkout(content);
+  const request = buildSaveRequest(outputs, await readAllRecords(services.healthStore));
+  return { services, request };
+}
+
+/** Resolves the stored workouts without their ids, and a count that exposes orphans. */
+export async function readStoreState(harness: StoreHarness) {
+  const records = await readAllRecords(harness.createStore());
+  const contents = records
+    .map((record) => record.content)
+    .sort((first, second) => first.totals.distance! - second.totals.distance!);
+  return { contents, objectCount: harness.countNativeObjects() };
+}
