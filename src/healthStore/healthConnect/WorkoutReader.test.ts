@@ -123,10 +123,10 @@ describe('reading energy', () => {
     expect((await readForeignRun([totalRecord])).content.totals.energy).toBe(700);
   });
 
-  it('names the resting calories that a copy of the active calories lacks', async () => {
+  it('names the resting energy that a copy of the active calories lacks', async () => {
     const { uncopyableLabels } = await readForeignRun([activeRecord, totalRecord]);
 
-    expect(uncopyableLabels).toEqual(['resting calories']);
+    expect(uncopyableLabels).toEqual(['resting energy']);
   });
 
   it.each([

@@ -55,7 +55,7 @@ export class WorkoutReader {
     if (total && !active) passthrough.isTotalEnergy = true;
 
     const uncopyableLabels = getUncopyableSegmentLabels(session);
-    if (total && active) uncopyableLabels.push('resting calories');
+    if (total && active) uncopyableLabels.push('resting energy');
     if (session.exerciseRoute.route.some((location) => location.verticalAccuracy?.inMeters)) {
       uncopyableLabels.push('altitude accuracy');
     }

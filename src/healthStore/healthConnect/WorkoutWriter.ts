@@ -16,13 +16,13 @@ import {
 import { isSizeLimitError } from './nativeErrors';
 import type { GrantedPermissions } from './permissions';
 import { getRecordTypes } from './recordTypes';
-import { buildLocationInput } from './routeMapping';
+import { buildLocationInputs } from './routeMapping';
 import { buildRecordBodies, isSeriesKind } from './sampleMapping';
 import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
 
 // Both keep a call far below the limit of 5 MB.
 const INTERVAL_RECORDS_PER_CALL = 1000;
-const SERIES_RECORDS_PER_CALL = 10;
+const SERIES_RECORDS_PER_CALL = 50;
 
 /** Writes the records of one new workout. */
 export class WorkoutWriter {
@@ -86,7 +86,7 @@ export class WorkoutWriter {
     const { metadata } = this.session;
     const session: SessionInput = {
       ...this.session,
-      exerciseRoute: { route: await mapInBatches(route, buildLocationInput, yieldControl) },
+      exerciseRoute: { route: await buildLocationInputs(route, yieldControl) },
       metadata: { ...metadata, clientRecordVersion: metadata.clientRecordVersion + 1 },
     };
     try {

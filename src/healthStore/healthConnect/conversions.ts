@@ -1,6 +1,9 @@
 import type { TimeRange } from '@/types/time';
 import type { IsoRange, LengthInput } from './library';
 
+/** Items between two yields. Converting an ISO time costs several times the usual per-item work. */
+export const ISO_BATCH_SIZE = 200;
+
 export function toIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }

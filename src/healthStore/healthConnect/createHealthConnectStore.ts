@@ -1,5 +1,5 @@
 import { applicationId } from 'expo-application';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 // Safe to import on iOS, where only a call throws.
 import * as healthConnect from 'react-native-health-connect';
 import type { HealthStore } from '@/types/healthStore';
@@ -7,21 +7,11 @@ import type { YieldControl } from '@/types/time';
 import { HealthConnectStore } from './HealthConnectStore';
 import { createHealthLinks } from './healthLinks';
 import type { HealthConnectLibrary } from './library';
+import { waitUntilForeground } from './waitUntilForeground';
 
 // The annotation checks that each function exists; library.ts explains why the types differ.
 const libraryFunctions: Record<keyof HealthConnectLibrary, unknown> = healthConnect;
 const library = libraryFunctions as HealthConnectLibrary;
-
-function waitUntilForeground(): Promise<void> {
-  if (AppState.currentState !== 'background') return Promise.resolve();
-  return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
-}
 
 export function createHealthConnectStore(yieldControl: YieldControl): HealthStore {
   if (!applicationId) throw new Error('expo-application returned no applicationId');

@@ -1,11 +1,24 @@
 import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
-import { filterInBatches, mapInBatches } from '@/utils/batches';
-import { toIsoTime, toLengthInput } from './conversions';
+import { filterInBatches, forEachBatch } from '@/utils/batches';
+import { ISO_BATCH_SIZE, toIsoTime, toLengthInput } from './conversions';
 import { ensureSorted } from './ensureSorted';
 import type { LocationInput, LocationResult } from './library';
 
-export function buildLocationInput(point: RoutePoint): LocationInput {
+async function convertPoints<Point, Result>(
+  points: readonly Point[],
+  convertPoint: (point: Point) => Result,
+  yieldControl: YieldControl,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  const convertBatch = (startIndex: number, endIndex: number): void => {
+    results.push(...points.slice(startIndex, endIndex).map(convertPoint));
+  };
+  await forEachBatch(points.length, convertBatch, yieldControl, ISO_BATCH_SIZE);
+  return results;
+}
+
+function buildLocationInput(point: RoutePoint): LocationInput {
   return {
     time: toIsoTime(point.timeMs),
     latitude: point.lat,
@@ -13,6 +26,13 @@ export function buildLocationInput(point: RoutePoint): LocationInput {
     altitude: toLengthInput(point.altM),
     horizontalAccuracy: toLengthInput(point.hAcc),
   };
+}
+
+export function buildLocationInputs(
+  route: readonly RoutePoint[],
+  yieldControl: YieldControl,
+): Promise<LocationInput[]> {
+  return convertPoints(route, buildLocationInput, yieldControl);
 }
 
 function parseLocation(location: LocationResult): RoutePoint {
@@ -31,7 +51,7 @@ export async function parseRoute(
   { startMs, endMs }: TimeRange,
   yieldControl: YieldControl,
 ): Promise<RoutePoint[]> {
-  const points = await mapInBatches(locations, parseLocation, yieldControl);
+  const points = await convertPoints(locations, parseLocation, yieldControl);
   await ensureSorted(points, (first, second) => first.timeMs - second.timeMs, yieldControl);
   const isInside = ({ timeMs }: RoutePoint): boolean => timeMs >= startMs && timeMs <= endMs;
   return filterInBatches(points, isInside, yieldControl);
