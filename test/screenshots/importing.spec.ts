@@ -43,6 +43,7 @@ test('import into a stored workout', async ({ page }) => {
   await importSampleFile(page, 'morning-run.gpx');
   await page.getByRole('switch').first().waitFor();
   await captureScreen(page, 'import-review-patch');
+  await page.getByRole('switch', { name: /^Start and end/ }).click();
   await clickButton(page, /^Use route/);
   await captureScreen(page, 'import-cut-question');
 });

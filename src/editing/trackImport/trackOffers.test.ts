@@ -1,5 +1,5 @@
 import { buildFilePoints, buildGpx, importTrack } from '@test/builders/trackFiles';
-import { buildContent, buildRecordedRun } from '@test/builders/workouts';
+import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
 import { skipYield } from '@/utils/batches';
 import { createTrackOffers, isAcceptedByDefault } from './trackOffers';
@@ -46,6 +46,12 @@ describe('isAcceptedByDefault', () => {
     ['distance', true],
     ['times', true],
   ] as const)('on a recorded run, for %s is %s', (key, isExpected) => {
-    expect(isAcceptedByDefault(key, buildRecordedRun(), true)).toBe(isExpected);
+    expect(isAcceptedByDefault(key, buildRange(0, 60), buildRecordedRun(), true)).toBe(isExpected);
+  });
+
+  it('declines the times of a file that does not overlap the workout', () => {
+    expect(isAcceptedByDefault('times', buildRange(9000, 9060), buildRecordedRun(), true)).toBe(
+      false,
+    );
   });
 });

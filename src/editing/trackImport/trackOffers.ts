@@ -2,11 +2,12 @@ import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { ActivityType } from '@/types/activity';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/types/metric';
-import type { YieldControl } from '@/types/time';
+import type { TimeRange, YieldControl } from '@/types/time';
 import type { ImportedTrack } from '@/types/track';
 import type { WorkoutContent } from '@/types/workout';
 import { resolveTrack } from '@/trackFormats/resolveTrack';
 import { computeWorkoutStats } from '@/utils/seriesStats';
+import { getOverlapMs } from '@/utils/timeline';
 import { listDroppedKinds } from '../changeActivity';
 import { isKindEditable } from '../metricAvailability';
 
@@ -27,16 +28,18 @@ export interface TrackOffers {
 }
 
 /** Distance and elevation gain are measured along the route, so they are replaced with it. */
-const ROUTE_OFFER_KEYS: readonly OfferKey[] = ['route', 'times', 'distance', 'elevation'];
+const ROUTE_OFFER_KEYS: readonly OfferKey[] = ['route', 'distance', 'elevation'];
 
-/** On a patch, an offer that would replace what was recorded starts declined. */
+/** On a patch, an offer that would replace a recording or move the workout starts declined. */
 export function isAcceptedByDefault(
   key: OfferKey,
+  track: TimeRange,
   content: WorkoutContent,
   isPatch: boolean,
 ): boolean {
   if (!isPatch || ROUTE_OFFER_KEYS.includes(key)) return true;
   if (key === 'activityType') return false;
+  if (key === 'times') return getOverlapMs(track, content) > 0;
   if (key === 'laps') return content.laps.length === 0;
   return !(key in content.series || key in content.totals);
 }

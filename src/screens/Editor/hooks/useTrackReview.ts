@@ -29,7 +29,7 @@ export function useTrackReview(
   const { capabilities } = useServices().healthStore;
   const [choicesByKey, setChoicesByKey] = useState<Partial<Record<OfferKey, boolean>>>({});
   const isAccepted = (key: OfferKey): boolean =>
-    choicesByKey[key] ?? isAcceptedByDefault(key, content, isPatch);
+    choicesByKey[key] ?? (track !== null && isAcceptedByDefault(key, track, content, isPatch));
   const activityType = (isAccepted('activityType') && track?.activityType) || content.activityType;
 
   const computeOffers = useCallback(
