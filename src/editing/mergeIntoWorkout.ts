@@ -3,7 +3,7 @@ import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind, MetricSeries } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
-import { isCadenceStoredAsSteps, isKindTransferable } from './draft/metricAvailability';
+import { isCadenceStoredAsSteps, isKindTransferable } from './metricAvailability';
 import { trimWorkout } from './repair/trimWorkout';
 import { scaleTotal } from './scaleTotal';
 

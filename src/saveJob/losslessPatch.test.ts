@@ -7,7 +7,7 @@ import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/constants/activities';
 import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { buildChanges } from '@/editing/draft/buildChanges';
 import { createDraft } from '@/editing/draft/createDraft';
-import { isSeriesKind } from '@/editing/draft/metricAvailability';
+import { isSeriesKind } from '@/editing/metricAvailability';
 import { reduceDraft } from '@/editing/draft/reduceDraft';
 import type { ActivityType } from '@/types/activity';
 import type { DraftEdit } from '@/types/draft';
