@@ -1,9 +1,10 @@
 import type { DraftWorkout } from '@/types/draft';
 import type { SampledMetricKind, SeriesByKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
+import { isSeriesKind } from '../metricAvailability';
+import { scaleTotal } from '../scaleTotal';
 import { setEntry } from '../setEntry';
 import { stretchWorkout } from '../stretchWorkout';
-import { isSeriesKind } from '../metricAvailability';
 
 /** Replaces the samples and figures of `kind` with those of `source`, moved to the draft's times. */
 export async function copyMetric(
@@ -22,11 +23,13 @@ export async function copyMetric(
     draft.content,
     yieldControl,
   );
-  const series = setEntry(draft.content.series, kind, moved.series[kind]);
-  if (isSeriesKind(kind)) {
-    const manualStats = setEntry(draft.manualStats, kind, source.manualStats[kind]);
-    return { ...draft, content: { ...draft.content, series }, manualStats };
-  }
-  const totals = setEntry(draft.content.totals, kind, source.content.totals[kind]);
-  return { ...draft, content: { ...draft.content, series, totals } };
+  // `scaleTotal` also updates what follows a total, such as the speed.
+  const content = isSeriesKind(kind)
+    ? draft.content
+    : await scaleTotal(draft.content, kind, source.content.totals[kind] ?? null, yieldControl);
+  const manualStats = isSeriesKind(kind)
+    ? setEntry(draft.manualStats, kind, source.manualStats[kind])
+    : draft.manualStats;
+  const series = setEntry(content.series, kind, moved.series[kind]);
+  return { ...draft, content: { ...content, series }, manualStats };
 }

@@ -201,7 +201,9 @@ export class DraftController {
         this.setState(clearPendingTexts(this.state, [fieldId]));
         return false;
       }
-      const history = await recordEdit(this.state.history, edit, this.context);
+      const history = textEdit.resetTarget
+        ? await resetValue(this.state.history, textEdit.resetTarget, this.context)
+        : await recordEdit(this.state.history, edit, this.context);
       if (history) {
         const { capabilities } = this.context;
         this.setState(markTextsApplied(this.state, history, textEdit.texts, capabilities));

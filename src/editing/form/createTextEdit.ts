@@ -1,8 +1,9 @@
-import type { DraftEdit, OptionalStats } from '@/types/draft';
+import type { DraftEdit, OptionalStats, ResetTarget } from '@/types/draft';
 import type { DraftForm, FieldId, FieldTexts, FormContext } from '@/types/draftForm';
 import type { SeriesMetricKind } from '@/types/metric';
 import { isSeriesKind } from '../metricAvailability';
 import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
+import { formatFieldValue } from './fieldText';
 import { previewForm, type FormPreview } from './previewForm';
 import { validateStats } from './validateStats';
 
@@ -10,6 +11,8 @@ interface TextEdit {
   edit: DraftEdit;
   /** The pending text that `edit` applies. */
   texts: FieldTexts;
+  /** Set when the text is the baseline's rounded value. A reset restores the exact one. */
+  resetTarget?: ResetTarget;
 }
 
 /** An average and a maximum constrain each other, so they are applied together or not at all. */
@@ -48,5 +51,14 @@ export function createTextEdit(
   }
   const kind = getFieldKind(fieldId);
   if (isSeriesKind(kind)) return createStatsEdit(kind, form, preview);
-  return { edit: { type: 'total', kind, total: values[kind] }, texts };
+  const { baseline, draft } = form.history;
+  const baselineTotal = baseline.content.totals[kind] ?? null;
+  const baselineText = formatFieldValue(
+    kind,
+    baselineTotal,
+    draft.content.activityType,
+    context.format,
+  );
+  const resetTarget = texts[fieldId] === baselineText ? kind : undefined;
+  return { edit: { type: 'total', kind, total: values[kind] }, texts, resetTarget };
 }

@@ -4,17 +4,19 @@ import type { ActivityType } from '@/types/activity';
 import type { DraftHistory } from '@/types/draft';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind } from '@/types/metric';
+import type { RouteOrigin } from '@/types/routeEdit';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange, TimeZoneId } from '@/types/time';
-import type { WorkoutPart, WorkoutRecord } from '@/types/workout';
+import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '@/types/workout';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { formatWordList, getPartName } from '@/utils/textFormat';
-import { isHistoryReplayable } from '../draft/draftHistory';
 import { listUnstorableKinds } from '../metricAvailability';
 import type { FieldView } from './describeForm';
 
 const NO_VALUE_TEXT = 'empty';
+/** The reason that is quickest to resolve comes first. */
+const REASON_PRIORITY: readonly UnreadableReason[] = ['consentRequired', 'failed', 'accessDenied'];
 
 type PickerId = 'activity' | 'start' | 'end' | 'timeZone';
 
@@ -91,21 +93,20 @@ export function describeUnstorableKinds(
 /** Returns null if nothing is missing. A route that a file replaced is not missing. */
 export function describeUnreadableParts(
   { unreadableParts }: WorkoutRecord,
-  history: DraftHistory,
+  routeOrigin: RouteOrigin,
   storeName: string,
-): { message: string; actionLabel: string | null } | null {
+): { message: string; reason: UnreadableReason } | null {
   const parts = (Object.keys(unreadableParts) as WorkoutPart[]).filter(
-    (part) => part !== 'route' || history.draft.routeOrigin !== 'gpx',
+    (part) => part !== 'route' || routeOrigin !== 'gpx',
   );
-  if (parts.length === 0) return null;
   const reasons = parts.map((part) => unreadableParts[part]);
-  const pronoun = parts.length > 1 ? 'them' : 'it';
+  const reason = REASON_PRIORITY.find((candidate) => reasons.includes(candidate));
+  if (!reason) return null;
   const cause = reasons.includes('failed')
     ? `The ${formatPartNames(parts)} couldn’t be read`
-    : `${storeName} needs your permission to share the ${formatPartNames(parts)}`;
-  const actionLabel = reasons.includes('consentRequired') ? 'Allow route' : 'Retry';
+    : `${storeName} isn’t sharing the ${formatPartNames(parts)}`;
   return {
-    message: `${cause}. A copy saved now won’t have ${pronoun}.`,
-    actionLabel: isHistoryReplayable(history) ? actionLabel : null,
+    message: `${cause}, so your copy won’t have ${parts.length > 1 ? 'them' : 'it'}.`,
+    reason,
   };
 }

@@ -1,20 +1,15 @@
 import React, { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import ActivityIcon from '@/components/ActivityIcon';
 import ActivityPickerSheet from '@/components/ActivityPickerSheet';
 import Dialog from '@/components/common/Dialog';
-import ListRow from '@/components/common/ListRow';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { listDroppedDraftKinds } from '@/editing/draft/changeDraftActivity';
 import { describeDroppedKinds } from '@/editing/form/editorTexts';
 import type { ActivityType } from '@/types/activity';
 import type { DraftHistory } from '@/types/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
-import ResetLink from './ResetLink';
-
-const ICON_SIZE = 36;
+import PickerRow from './PickerRow';
 
 interface ActivityRowProps {
   history: DraftHistory;
@@ -25,18 +20,12 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
   history: { baseline, draft },
   previousText,
 }) => {
-  const { healthStore } = useServices();
+  const { capabilities } = useServices().healthStore;
   const { controller } = useEditorControls();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedType, setUnconfirmedType] = useState<ActivityType | null>(null);
-  const { capabilities } = healthStore;
   const { activityType } = draft.content;
   const { label } = ACTIVITY_DEFINITIONS[activityType];
-
-  const handleOpen = (): void => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
 
   const handleConfirm = (type: ActivityType): void => {
     setUnconfirmedType(null);
@@ -53,17 +42,14 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
 
   return (
     <>
-      <ListRow
-        label={label}
-        accessibilityLabel={`Activity, ${label}`}
-        leading={<ActivityIcon activityType={activityType} size={ICON_SIZE} />}
-        onPress={handleOpen}
+      <PickerRow
+        label="Activity"
+        text={label}
+        icon={<ActivityIcon activityType={activityType} size={36} />}
+        previousText={previousText}
+        resetTarget="activity"
+        onOpen={() => setIsPickerOpen(true)}
       />
-      {previousText !== undefined && (
-        <View style={styles.reset}>
-          <ResetLink label="Activity" previousText={previousText} target="activity" />
-        </View>
-      )}
       {isPickerOpen && (
         <ActivityPickerSheet
           selectedType={activityType}
@@ -90,14 +76,5 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  reset: {
-    alignSelf: 'flex-start',
-    marginLeft: ICON_SIZE + SPACE_SCALE.md,
-    marginTop: -SPACE_SCALE.lg,
-    marginBottom: SPACE_SCALE.sm,
-  },
-});
 
 export default React.memo(ActivityRow);

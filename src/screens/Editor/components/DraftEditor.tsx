@@ -1,5 +1,4 @@
 import React from 'react';
-import { KeyboardToolbar } from 'react-native-keyboard-controller';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import { hasUnsavedChanges } from '@/editing/form/formState';
@@ -12,6 +11,7 @@ import LeaveGuard from '../modals/LeaveGuard';
 import OverrunDialog from '../modals/OverrunDialog';
 import SaveFlow from '../modals/SaveFlow';
 import EffortSection from './EffortSection';
+import FieldToolbar from './FieldToolbar';
 import MainFields from './MainFields';
 import RecordingSection from './RecordingSection';
 import SaveButton from './SaveButton';
@@ -58,7 +58,7 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
         <EffortSection history={history} />
         <UnstorableNote activityType={content.activityType} />
       </ScrollBody>
-      <KeyboardToolbar />
+      <FieldToolbar />
       {overrunPrompt && <OverrunDialog prompt={overrunPrompt} />}
       {changes && <SaveFlow {...changes} onClose={closeSave} />}
       <LeaveGuard hasChanges={hasUnsavedChanges(state)} />

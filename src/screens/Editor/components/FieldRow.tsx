@@ -57,7 +57,7 @@ const FieldRow: React.FC<FieldRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  field: { paddingVertical: SPACE_SCALE.sm, gap: SPACE_SCALE.xs },
+  field: { paddingVertical: 6, gap: SPACE_SCALE.xs },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     alignContent: 'center',

@@ -36,7 +36,7 @@ const ResetLink: React.FC<ResetLinkProps> = ({ label, previousText, target }) =>
       onPress={handlePress}
       style={styles.link}
     >
-      <Undo2 size={13} color={colors.accent} />
+      <Undo2 size={13} color={colors.accent} style={styles.icon} />
       <AppText variant="badge" color="accent" style={styles.text}>
         was {previousText}
       </AppText>
@@ -46,6 +46,7 @@ const ResetLink: React.FC<ResetLinkProps> = ({ label, previousText, target }) =>
 
 const styles = StyleSheet.create({
   link: { minHeight: LINK_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });
 

@@ -1,11 +1,9 @@
 import React, { useState } from 'react';
-import { Keyboard } from 'react-native';
-import ValueButton from '@/components/common/ValueButton';
 import type { WorkoutContent } from '@/types/workout';
 import { formatTimeZone } from '@/utils/dateFormat';
 import { useEditorControls } from '../hooks/useEditorControls';
 import TimeZoneSheet from '../modals/TimeZoneSheet';
-import FieldRow from './FieldRow';
+import PickerRow from './PickerRow';
 
 interface TimeZoneRowProps {
   content: WorkoutContent;
@@ -19,11 +17,6 @@ const TimeZoneRow: React.FC<TimeZoneRowProps> = ({
   const { controller } = useEditorControls();
   const [isOpen, setIsOpen] = useState(false);
 
-  const handleOpen = (): void => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   const handleSelect = (selectedZone: string): void => {
     setIsOpen(false);
     if (selectedZone === timeZone) return;
@@ -32,14 +25,13 @@ const TimeZoneRow: React.FC<TimeZoneRowProps> = ({
 
   return (
     <>
-      <FieldRow label="Time zone" previousText={previousText} resetTarget="timeZone">
-        <ValueButton
-          label="Time zone"
-          text={formatTimeZone(startMs, timeZone)}
-          isChanged={previousText !== undefined}
-          onPress={handleOpen}
-        />
-      </FieldRow>
+      <PickerRow
+        label="Time zone"
+        text={formatTimeZone(startMs, timeZone)}
+        previousText={previousText}
+        resetTarget="timeZone"
+        onOpen={() => setIsOpen(true)}
+      />
       {isOpen && (
         <TimeZoneSheet
           startMs={startMs}

@@ -1,6 +1,9 @@
 import React from 'react';
 import Notice from '@/components/common/Notice';
+import { isHistoryReplayable } from '@/editing/draft/draftHistory';
 import { describeUnreadableParts } from '@/editing/form/editorTexts';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { DraftHistory } from '@/types/draft';
 import type { WorkoutRecord } from '@/types/workout';
@@ -12,14 +15,25 @@ interface UnreadableNoticeProps {
 }
 
 const UnreadableNotice: React.FC<UnreadableNoticeProps> = ({ original, history }) => {
+  const openLink = useOpenLink();
+  const { storeName } = useStoreTexts();
   const { isReloading, reloadOriginal } = useReloadOriginal(original);
-  const description = describeUnreadableParts(original, history, useStoreTexts().storeName);
+  const description = describeUnreadableParts(original, history.draft.routeOrigin, storeName);
+  const canReload = isHistoryReplayable(history);
+
+  useOnForeground(() => {
+    if (canReload && description?.reason === 'accessDenied') void reloadOriginal();
+  });
+
   if (!description) return null;
   if (isReloading) return <Notice tone="info" message="Reading the workout again…" />;
-
-  const { message, actionLabel } = description;
-  const action = actionLabel === null ? undefined : { label: actionLabel, onPress: reloadOriginal };
-  return <Notice message={message} action={action} />;
+  const actionsByReason = {
+    consentRequired: { label: 'Allow', onPress: reloadOriginal },
+    failed: { label: 'Retry', onPress: reloadOriginal },
+    accessDenied: { label: 'Turn on', onPress: () => openLink('openHealthAccess') },
+  };
+  const action = canReload ? actionsByReason[description.reason] : undefined;
+  return <Notice message={description.message} action={action} />;
 };
 
 export default UnreadableNotice;

@@ -1,0 +1,155 @@
+import {
+  answerOverrunPrompts,
+  enterTexts,
+  getDraftContent,
+  getFieldText,
+  getOriginalContent,
+  openDraft,
+  openNewDraft,
+  prepareOutput,
+} from '@test/builders/drafts';
+import {
+  buildContent,
+  buildPoint,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  NOW_MS,
+  START_MS,
+} from '@test/builders/workouts';
+
+describe('editing the pace', () => {
+  it.each([
+    ['a pace', 'running', { pace: '4:00' }],
+    ['an average speed', 'running', { 'speed.avg': '15' }],
+    ['the speed of a ride', 'cycling', { pace: '15' }],
+  ] as const)('stretches the recording to %s', async (_name, activityType, texts) => {
+    const controller = await openDraft(buildRecordedRun({ activityType }));
+
+    await enterTexts(controller, texts);
+
+    expect(await prepareOutput(controller)).toMatchObject({
+      ...buildRange(0, 2880),
+      pauses: [buildRange(1200, 1680)],
+      totals: { distance: 10_000 },
+    });
+  });
+});
+
+describe('editing the duration', () => {
+  it('leaves the recording where it is when the workout gets longer', async () => {
+    const controller = await openDraft();
+
+    await enterTexts(controller, { duration: '55:00' });
+
+    expect(await prepareOutput(controller)).toEqual({
+      ...getOriginalContent(controller),
+      ...buildRange(0, 3900),
+    });
+  });
+
+  it.each([
+    ['cut', 3000, 8000],
+    ['fit', 2880, 10_000],
+  ] as const)(
+    'applies the answer “%s” when the recording is longer',
+    async (mode, endSec, distance) => {
+      const controller = await openDraft();
+      answerOverrunPrompts(controller, mode);
+
+      await enterTexts(controller, { duration: '40:00' });
+
+      expect(await prepareOutput(controller)).toMatchObject({
+        ...buildRange(0, endSec),
+        totals: { distance },
+      });
+    },
+  );
+
+  it('shows the old duration again when the prompt is canceled', async () => {
+    const controller = await openDraft();
+    answerOverrunPrompts(controller, null);
+
+    await enterTexts(controller, { duration: '40:00' });
+
+    expect(getFieldText(controller, 'duration')).toBe('0:50:00');
+  });
+
+  it('keeps a typed total whole, without a prompt, when the workout gets shorter', async () => {
+    const energy = {
+      kind: 'energy',
+      samples: [buildSample(0, 3000, 500)],
+      isManual: true,
+    } as const;
+    const controller = await openDraft(
+      buildContent({ totals: { energy: 500 }, series: { energy } }),
+    );
+    answerOverrunPrompts(controller, null);
+
+    await enterTexts(controller, { duration: '40:00' });
+
+    expect(await prepareOutput(controller)).toEqual(
+      buildContent({ ...buildRange(0, 2400), totals: { energy: 500 } }),
+    );
+  });
+
+  it.each([
+    ['20:00', [0, 600, 1200]],
+    ['1:00:00', [0, 1800, 3600]],
+  ])('spreads an untimed route over %s without a prompt', async (duration, expectedOffsetsSec) => {
+    const controller = await openDraft(buildContent());
+    const route = [buildPoint(0, 0), buildPoint(1500, 100), buildPoint(3000, 200)];
+    await controller.applyRouteChange({
+      content: buildContent({ route }),
+      routeOrigin: 'gpx',
+      isRouteUntimed: true,
+    });
+    answerOverrunPrompts(controller, null);
+
+    await enterTexts(controller, { duration });
+
+    const offsetsSec = getDraftContent(controller).route.map(
+      ({ timeMs }) => (timeMs - START_MS) / 1000,
+    );
+    expect(offsetsSec).toEqual(expectedOffsetsSec);
+  });
+
+  it('moves the default start of a new workout back, so that it does not end in the future', async () => {
+    const controller = openNewDraft();
+
+    await enterTexts(controller, { duration: '2:00:00' });
+
+    expect(await prepareOutput(controller)).toMatchObject({
+      startMs: NOW_MS - 7_200_000,
+      endMs: NOW_MS,
+    });
+  });
+
+  it('never moves a start that was picked', async () => {
+    const controller = openNewDraft();
+    await controller.applyEdit({ type: 'start', startMs: NOW_MS - 3_600_000 });
+
+    await enterTexts(controller, { duration: '2:00:00' });
+
+    expect(getDraftContent(controller).startMs).toBe(NOW_MS - 3_600_000);
+  });
+});
+
+describe('picking the end', () => {
+  it('sets the duration, less pauses', async () => {
+    const controller = await openDraft();
+
+    await controller.pickEnd(START_MS + 4_200_000);
+
+    expect(getFieldText(controller, 'duration')).toBe('1:00:00');
+  });
+
+  it('replaces an invalid end with the next valid one', async () => {
+    const controller = await openDraft();
+    await controller.pickEnd(START_MS - 60_000);
+
+    await controller.pickEnd(START_MS + 4_200_000);
+
+    expect(await prepareOutput(controller)).toMatchObject(buildRange(0, 4200));
+  });
+});

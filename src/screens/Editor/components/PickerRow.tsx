@@ -1,0 +1,54 @@
+import React from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ListRow from '@/components/common/ListRow';
+import { SPACE_SCALE } from '@/constants/theme';
+import type { ResetTarget } from '@/types/draft';
+import ResetLink from './ResetLink';
+
+interface PickerRowProps {
+  label: string;
+  text: string;
+  /** Replaces the visible label. */
+  icon?: React.ReactNode;
+  previousText?: string;
+  resetTarget: ResetTarget;
+  onOpen: () => void;
+}
+
+/** A row that opens a sheet of choices. */
+const PickerRow: React.FC<PickerRowProps> = ({
+  label,
+  text,
+  icon,
+  previousText,
+  resetTarget,
+  onOpen,
+}) => {
+  const handlePress = (): void => {
+    Keyboard.dismiss();
+    onOpen();
+  };
+
+  return (
+    <>
+      <ListRow
+        label={icon ? text : label}
+        value={icon ? undefined : text}
+        leading={icon}
+        accessibilityLabel={`${label}, ${text}`}
+        onPress={handlePress}
+      />
+      {previousText !== undefined && (
+        <View style={styles.reset}>
+          <ResetLink label={label} previousText={previousText} target={resetTarget} />
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  reset: { alignSelf: 'flex-start', marginTop: -SPACE_SCALE.sm, marginBottom: SPACE_SCALE.md },
+});
+
+export default PickerRow;
