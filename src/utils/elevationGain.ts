@@ -7,10 +7,7 @@ const SMOOTHING_RADIUS = 2;
 const DIRECTION_THRESHOLD_M = 3;
 
 /** The altitudes between two pauses, each with the index of its point in the route. */
-interface AltitudeProfile {
-  altitudes: number[];
-  routeIndexes: number[];
-}
+type AltitudeProfile = { altM: number; routeIndex: number }[];
 
 async function listProfiles(
   route: readonly RoutePoint[],
@@ -19,14 +16,10 @@ async function listProfiles(
 ): Promise<AltitudeProfile[]> {
   const profiles: AltitudeProfile[] = [];
   let previousMs = 0;
-  const addPoint = ({ altM, timeMs }: RoutePoint, index: number): void => {
+  const addPoint = ({ altM, timeMs }: RoutePoint, routeIndex: number): void => {
     if (altM === null) return;
-    if (profiles.length === 0 || getPausedMs(previousMs, timeMs, pauses) > 0) {
-      profiles.push({ altitudes: [], routeIndexes: [] });
-    }
-    const { altitudes, routeIndexes } = profiles[profiles.length - 1];
-    altitudes.push(altM);
-    routeIndexes.push(index);
+    if (profiles.length === 0 || getPausedMs(previousMs, timeMs, pauses) > 0) profiles.push([]);
+    profiles[profiles.length - 1].push({ altM, routeIndex });
     previousMs = timeMs;
   };
   await forEachInBatches(route, addPoint, yieldControl);
@@ -34,10 +27,10 @@ async function listProfiles(
 }
 
 /** Returns the centered 5-point mean. The window narrows at both ends, so it stays centered. */
-function getSmoothedAltitude(altitudes: readonly number[], index: number): number {
-  const radius = Math.min(SMOOTHING_RADIUS, index, altitudes.length - 1 - index);
+function getSmoothedAltitude(profile: AltitudeProfile, index: number): number {
+  const radius = Math.min(SMOOTHING_RADIUS, index, profile.length - 1 - index);
   let sum = 0;
-  for (let offset = -radius; offset <= radius; offset += 1) sum += altitudes[index + offset];
+  for (let offset = -radius; offset <= radius; offset += 1) sum += profile[index + offset].altM;
   return sum / (2 * radius + 1);
 }
 
@@ -47,20 +40,20 @@ async function forEachClimb(
   addClimb: (climbM: number, routeIndex: number) => void,
   yieldControl: YieldControl,
 ): Promise<void> {
-  for (const { altitudes, routeIndexes } of profiles) {
+  for (const profile of profiles) {
     let isClimbing = false;
     // The highest altitude of the current climb, or the lowest of the current descent.
-    let extremeM = altitudes[0];
-    const visitPoint = (routeIndex: number, index: number): void => {
-      const altitudeM = getSmoothedAltitude(altitudes, index);
+    let extremeM = profile[0].altM;
+    const visitPoint = (_point: unknown, index: number): void => {
+      const altitudeM = getSmoothedAltitude(profile, index);
       const changeM = altitudeM - extremeM;
       const isRising = changeM > 0;
       if (isRising !== isClimbing && Math.abs(changeM) < DIRECTION_THRESHOLD_M) return;
-      if (isRising) addClimb(changeM, routeIndex);
+      if (isRising) addClimb(changeM, profile[index].routeIndex);
       isClimbing = isRising;
       extremeM = altitudeM;
     };
-    await forEachInBatches(routeIndexes, visitPoint, yieldControl);
+    await forEachInBatches(profile, visitPoint, yieldControl);
   }
 }
 
