@@ -45,7 +45,7 @@ export interface LocationInput {
   horizontalAccuracy?: LengthInput;
 }
 
-export interface MetadataInput {
+interface MetadataInput {
   clientRecordId: string;
   clientRecordVersion: number;
   recordingMethod: number;
