@@ -1,26 +1,49 @@
+import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { ExportFiles } from '@/types/services';
 import { showPrompt } from '../prompts/promptStore';
+import { captureElement, downloadFile } from './exportPreview/browserFiles';
+import { createDataUri } from './exportPreview/dataUri';
+import ExportPreview from './exportPreview/ExportPreview';
 
-function createDataUri(mimeType: string, text: string): string {
-  return `data:${mimeType};charset=utf-8,${encodeURIComponent(text)}`;
-}
+const IS_BROWSER = Platform.OS === 'web';
 
+/** Keeps each file in a data URI. The summary stays HTML, which a phone would print to a PDF. */
 export const DEV_EXPORT_FILES: ExportFiles = {
-  writeGpxFile: async (name, textChunks) => {
+  async writeGpxFile(name, textChunks) {
     let text = '';
     for await (const chunk of textChunks) text += chunk;
     return { name, kind: 'gpx', uri: createDataUri('application/gpx+xml', text) };
   },
-  printPdfFile: async (name, html) => ({
-    name,
-    kind: 'pdf',
-    uri: createDataUri('text/html', html),
-  }),
-  capturePngFile: async (name, viewRef, sizePx) => {
-    return { name, kind: 'png', uri: await captureRef(viewRef, { ...sizePx, result: 'data-uri' }) };
+
+  async printPdfFile(name, html) {
+    return { name, kind: 'pdf', uri: createDataUri('text/html', html) };
   },
-  shareFile: async (file) => void (await showPrompt({ title: file.name, choices: ['Done'] })),
-  saveToPhotos: async () => 'saved',
+
+  async capturePngFile(name, viewRef, sizePx) {
+    const view: unknown = viewRef.current;
+    const uri =
+      IS_BROWSER && view instanceof HTMLElement
+        ? await captureElement(view, sizePx)
+        : await captureRef(viewRef, { result: 'data-uri' });
+    return { name, kind: 'png', uri };
+  },
+
+  async shareFile(file) {
+    const choice = await showPrompt({
+      title: file.name,
+      content: createElement(ExportPreview, { file }),
+      choices: IS_BROWSER ? ['Download', 'Done'] : ['Done'],
+    });
+    if (choice === 'Download') await downloadFile(file.name.replace(/\.pdf$/, '.html'), file.uri);
+  },
+
+  async saveToPhotos() {
+    const title = 'Allow Lapwright to add to your photos?';
+    const choice = await showPrompt({ title, choices: ['Allow', 'Don’t allow'] });
+    return choice === 'Allow' ? 'saved' : 'denied';
+  },
+
   releaseFile: () => Promise.resolve(),
 };

@@ -29,7 +29,8 @@ export const DEVICE_EXPORT_FILES: ExportFiles = {
   async printPdfFile(name, html) {
     const { width, height, margin } = PDF_PAGE;
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const printed = await printToFileAsync({ html, width, height, margins });
+    // Without `textZoom`, Android's WebView applies the system text size to the page.
+    const printed = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     const { uri } = await moveToTemporaryFile(printed.uri, name);
     return { name, kind: 'pdf', uri };
   },

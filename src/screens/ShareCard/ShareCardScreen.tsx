@@ -1,12 +1,30 @@
 import React from 'react';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import ScrollBody from '@/components/common/ScrollBody';
+import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/types/navigation';
+import CardComposer from './components/CardComposer';
 
-const ShareCardScreen: React.FC<ScreenProps<'ShareCard'>> = ({ navigation }) => (
-  <Screen>
-    <ScreenHeader title="ShareCard" onLeave={navigation.goBack} />
-  </Screen>
-);
+const ShareCardScreen: React.FC<ScreenProps<'ShareCard'>> = ({ navigation, route }) => {
+  const { record, errorCode, reloadRecord } = useWorkoutRecord(route.params.workoutId);
+  return (
+    <Screen>
+      <ScreenHeader title="Share card" onLeave={navigation.goBack} />
+      {errorCode ? (
+        <ScrollBody>
+          <StoreErrorMessage
+            title="Couldn’t make the card"
+            errorCode={errorCode}
+            onRetry={reloadRecord}
+          />
+        </ScrollBody>
+      ) : (
+        <CardComposer record={record} />
+      )}
+    </Screen>
+  );
+};
 
 export default ShareCardScreen;

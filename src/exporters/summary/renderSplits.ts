@@ -1,0 +1,85 @@
+import type { WorkoutSegment } from '@/analysis/segments';
+import type { WorkoutSplits } from '@/analysis/splits';
+import type { ActivityType } from '@/types/activity';
+import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
+import { joinWithDots } from '@/utils/textFormat';
+import { html, type Markup } from './markup';
+
+/** Two tables of half as many rows fit on a page, side by side. */
+const MAX_SECTION_SPLIT_COUNT = 90;
+
+const OPTIONAL_COLUMNS = [
+  { heading: 'Elev', field: 'elevationChange' },
+  { heading: 'HR', field: 'heartRate' },
+] as const;
+
+/** What all tables of one workout's splits share. */
+interface SplitLayout {
+  unitLabel: string;
+  paceLabel: string;
+  columns: (typeof OPTIONAL_COLUMNS)[number][];
+  fastestSplit: WorkoutSegment;
+  maxSpeed: number;
+}
+
+function divideSplits(splits: readonly WorkoutSegment[], groupSize: number): WorkoutSegment[][] {
+  return Array.from({ length: Math.ceil(splits.length / groupSize) }, (_, index) =>
+    splits.slice(index * groupSize, (index + 1) * groupSize),
+  );
+}
+
+function renderRow(split: WorkoutSegment, layout: SplitLayout): Markup {
+  // Splits differ by a few percent, which the square makes visible.
+  const barPercent = Math.round(100 * (split.speed / layout.maxSpeed) ** 2);
+  const barClass = split === layout.fastestSplit ? 'bar' : 'bar slower';
+  return html`<tr>
+    <td>${split.label}</td>
+    <td class="pace"><b>${split.pace?.value ?? '–'}</b></td>
+    <td><div class="${barClass}" style="width: ${barPercent}%"></div></td>
+    ${layout.columns.map(({ field }) => html`<td>${split[field]?.value ?? '–'}</td>`)}
+  </tr>`;
+}
+
+function renderTable(splits: readonly WorkoutSegment[], layout: SplitLayout): Markup {
+  return html`<table class="column">
+    <tr>
+      <th>${layout.unitLabel}</th>
+      <th class="pace">${layout.paceLabel}</th>
+      <th class="bars"></th>
+      ${layout.columns.map(({ heading }) => html`<th>${heading}</th>`)}
+    </tr>
+    ${splits.map((split) => renderRow(split, layout))}
+  </table>`;
+}
+
+/** "Fastest 4:49 /km · Elevation in m": it also gives the units of the bare numbers. */
+function describeUnits({ pace, elevationChange }: WorkoutSegment): string {
+  return joinWithDots([
+    pace && `Fastest ${pace.value} ${pace.unit}`,
+    elevationChange && `Elevation in ${elevationChange.unit}`,
+  ]);
+}
+
+/** Returns one section for each page that the splits need. */
+export function renderSplits(
+  { segments, unitLabel, fastestIndex }: WorkoutSplits,
+  activityType: ActivityType,
+): Markup[] {
+  const layout: SplitLayout = {
+    unitLabel,
+    paceLabel: getPaceOrSpeedLabel(activityType),
+    columns: OPTIONAL_COLUMNS.filter(({ field }) => segments.some((split) => split[field])),
+    fastestSplit: segments[fastestIndex],
+    maxSpeed: Math.max(...segments.map(({ speed }) => speed)),
+  };
+  return divideSplits(segments, MAX_SECTION_SPLIT_COUNT).map((splits, index) => {
+    const halves = divideSplits(splits, Math.ceil(splits.length / 2));
+    return html`<section class="splits">
+      <div class="heading">
+        <h2>${index === 0 ? 'Splits' : 'Splits, continued'}</h2>
+        <small>${describeUnits(layout.fastestSplit)}</small>
+      </div>
+      <div class="columns">${halves.map((half) => renderTable(half, layout))}</div>
+    </section>`;
+  });
+}

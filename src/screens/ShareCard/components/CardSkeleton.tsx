@@ -1,0 +1,21 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import Skeleton from '@/components/common/Skeleton';
+import { CARD_GUTTER, CARD_SIZE, PICTURE_SIZE } from '../cardLayout';
+
+const CardSkeleton: React.FC = () => (
+  <View accessible role="progressbar" aria-label="Loading the card" style={CARD_SIZE}>
+    <Skeleton height={PICTURE_SIZE.height} radius={0} />
+    <View style={styles.figures}>
+      <Skeleton height={14} width={160} />
+      <Skeleton height={52} width={200} />
+      <Skeleton height={40} />
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  figures: { flex: 1, padding: CARD_GUTTER, justifyContent: 'space-between' },
+});
+
+export default CardSkeleton;
