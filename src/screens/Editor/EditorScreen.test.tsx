@@ -1,0 +1,255 @@
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  returnToForeground,
+  typeText,
+} from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+
+async function openEditor(...detailArguments: Parameters<typeof openWorkoutDetail>) {
+  const healthStore = await openWorkoutDetail(...detailArguments);
+  await pressButton('Edit');
+  return healthStore;
+}
+
+async function openNewEditor(healthStore = new InMemoryHealthStore()) {
+  await renderApp({ healthStore });
+  await pressButton('New workout');
+  return healthStore;
+}
+
+function getButton(name: string) {
+  return screen.getByRole('button', { name });
+}
+
+describe('the fields', () => {
+  it('show active time and its pace for a run with a pause', async () => {
+    await openEditor();
+
+    expect(screen.getByText('10.00 km · 50:00 · 5:00 /km')).toBeOnTheScreen();
+  });
+
+  it('include the pace only once there is a distance', async () => {
+    await openNewEditor();
+    expect(screen.queryByLabelText('Pace')).toBeNull();
+
+    await typeText('Distance', '6');
+
+    expect(screen.getByLabelText('Pace')).toHaveDisplayValue('5:00');
+  });
+
+  it('omit what the store would drop, and say why', async () => {
+    await openNewEditor(
+      new InMemoryHealthStore({ capabilities: createHealthConnectCapabilities(34) }),
+    );
+
+    expect(screen.queryByLabelText('Average stride length')).toBeNull();
+    expect(screen.queryByRole('radio', { name: /^Effort/ })).toBeNull();
+    expect(
+      screen.getByText(
+        /can’t store stride length, vertical oscillation, ground contact time and effort/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('show the old value of a change, which resets it', async () => {
+    await openEditor();
+    await enterText('Distance', '12');
+
+    await pressButton('Reset distance, was 10 km');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('10');
+  });
+
+  it('offer to remove a recording that cannot have the typed average', async () => {
+    await openEditor();
+    await enterText('Average heart rate', '30');
+
+    await pressButton('Remove the heart rate recording');
+
+    expect(screen.getByLabelText('Average heart rate')).toHaveDisplayValue('30');
+    expect(getButton('Save')).toBeEnabled();
+  });
+
+  it('clear the effort when its step is pressed again', async () => {
+    await openEditor(buildRecordedRun({ effortScore: 7 }));
+
+    await pressControl('radio', 'Effort 7, Hard');
+
+    expect(screen.getByText('Not rated')).toBeOnTheScreen();
+  });
+});
+
+describe('the times', () => {
+  it('are Tokyo time for a run in Tokyo', async () => {
+    await openEditor(buildRecordedRun({ timeZone: 'Asia/Tokyo' }));
+
+    expect(getButton('Start time, 14:30')).toBeOnTheScreen();
+  });
+
+  it('follow a time zone that is found by search', async () => {
+    await openEditor();
+
+    await pressButton(/^Time zone/);
+    await typeText('Search cities', 'lisb');
+    await pressButton(/^Lisbon/);
+
+    expect(getButton('Start time, 6:30')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Cut off the rest', '7.60 km · 38:00 · 5:00 /km'],
+    ['Fit it all in', '10.00 km · 40:00 · 4:00 /km'],
+    ['Cancel', '10.00 km · 50:00 · 5:00 /km'],
+  ])('follow “%s” after an end before that of the recording', async (answer, expectedSummary) => {
+    await openEditor();
+    await pickDateTime(/^End time/, 'time', '08:18');
+
+    await pressButton(answer);
+
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  });
+});
+
+describe('changing the activity', () => {
+  async function pickCycling() {
+    await pressButton('Activity, Running');
+    await pressButton('Cycling');
+  }
+
+  it('names the values that it will drop', async () => {
+    await openEditor();
+
+    await pickCycling();
+
+    expect(
+      screen.getByText('Your cadence and steps can’t carry over and will be removed.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('drops them once that is confirmed', async () => {
+    await openEditor();
+    await pickCycling();
+
+    await pressButton('Change and remove');
+
+    expect(screen.getByLabelText('Average cadence')).toHaveDisplayValue('');
+  });
+
+  it('does not ask when nothing is dropped', async () => {
+    await openNewEditor();
+
+    await pickCycling();
+
+    expect(getButton('Activity, Cycling')).toBeOnTheScreen();
+  });
+});
+
+describe('a disabled Save', () => {
+  it('focuses the first invalid field and saves nothing', async () => {
+    const healthStore = await openNewEditor();
+    await enterText('Energy', 'abc');
+    await enterText('Average power', '9000');
+
+    await pressButton('Save');
+
+    const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
+    expect(focusedInput.props['aria-label']).toBe('Average power');
+    expect(await healthStore.listWorkouts({})).toEqual([]);
+  });
+});
+
+describe('leaving', () => {
+  it('does not ask without changes', async () => {
+    await openEditor();
+
+    await pressButton('Close editor');
+
+    expect(getButton('Edit')).toBeOnTheScreen();
+  });
+
+  it('keeps text that is still being typed after “Keep editing”', async () => {
+    await openEditor();
+    await typeText('Distance', '12');
+
+    await pressButton('Close editor');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('12');
+  });
+
+  it('closes the editor after “Discard changes”', async () => {
+    await openEditor();
+    await enterText('Distance', '12');
+
+    await pressButton('Close editor');
+    await pressButton('Discard changes');
+
+    expect(screen.getByLabelText('Distance: 10.00 km')).toBeOnTheScreen();
+  });
+});
+
+describe('loading', () => {
+  it('can be retried after a failure', async () => {
+    const healthStore = await openWorkoutDetail();
+    healthStore.injectFailure('getWorkout');
+    await pressButton('Edit');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Distance')).toHaveDisplayValue('10');
+  });
+
+  it('shows the steps when access is off', async () => {
+    const healthStore = await openWorkoutDetail();
+    healthStore.setAccessStatus({ state: 'denied' });
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('Access to Apple Health is off')).toBeOnTheScreen();
+  });
+
+  it('names a part that could not be read', async () => {
+    const healthStore = await openWorkoutDetail();
+    healthStore.injectFailure('getRoute');
+
+    await pressButton('Edit');
+
+    expect(
+      screen.getByText('The route couldn’t be read, so your copy won’t have it.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reads a denied series on return from the system settings', async () => {
+    const healthStore = new InMemoryHealthStore();
+    healthStore.setAccessStatus({ deniedReads: ['heartRate'] });
+    await openEditor(buildRecordedRun(), { healthStore });
+
+    healthStore.setAccessStatus({ deniedReads: [] });
+    await returnToForeground();
+
+    expect(screen.getByLabelText('Average heart rate')).toHaveDisplayValue('150');
+  });
+
+  it('applies earlier edits to a route that is allowed later', async () => {
+    const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
+    const healthStore = await openEditor(buildRecordedRun(), { seedOptions });
+    await pickDateTime(/^Start time/, 'time', '09:30');
+
+    await pressButton('Allow');
+    await pressButton('Save');
+    await pressButton('Confirm');
+
+    const [saved] = await healthStore.listWorkouts({});
+    const [firstPoint] = await healthStore.getRoute(saved.id);
+    expect(firstPoint.timeMs).toBe(Date.parse('2026-05-09T09:30:00+02:00'));
+  });
+});
