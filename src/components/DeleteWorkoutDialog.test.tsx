@@ -1,0 +1,54 @@
+import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
+import { pressButton } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+async function openDeleteDialog(seedOptions = {}) {
+  const healthStore = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
+  await pressButton(/^More/);
+  await pressButton('Delete workout');
+  return healthStore;
+}
+
+describe('DeleteWorkoutDialog', () => {
+  it('deletes our workout and returns to the list', async () => {
+    await openDeleteDialog();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Workout deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
+  });
+
+  it('deletes nothing on Cancel', async () => {
+    const healthStore = await openDeleteDialog();
+
+    await pressButton('Cancel');
+
+    expect(await healthStore.listWorkouts({})).toHaveLength(1);
+  });
+
+  it('completes a failed delete on Retry', async () => {
+    const healthStore = await openDeleteDialog();
+    healthStore.injectFailure('deleteWorkout');
+    await pressButton('Delete');
+    await screen.findByText('Your workout isn’t deleted yet');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
+  });
+
+  it('names what a restore would not bring back', async () => {
+    await openDeleteDialog({ needsRouteConsent: true });
+
+    expect(await screen.findByText('Restoring won’t bring back: route.')).toBeOnTheScreen();
+  });
+
+  it('says where to remove a foreign workout, and offers no Delete', async () => {
+    await openDeleteDialog({ source: GARMIN_SOURCE });
+
+    expect(screen.getByText('Look for 9 May 2026 at 7:30, from Garmin Connect.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+});
