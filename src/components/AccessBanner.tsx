@@ -13,9 +13,16 @@ import AppText from './common/AppText';
 /** The banner is part of the page, so it does not slide in. */
 const STATIC_THEME = { animation: { scale: 0 } };
 
+const TONES = {
+  warning: { fill: 'noticeFill', border: 'noticeBorder', text: 'noticeText', action: 'noticeText' },
+  hint: { fill: 'surface', border: 'border', text: 'body', action: 'accent' },
+} as const;
+
 interface AccessBannerProps {
   /** Replaces the default heading above the steps. */
   title?: string;
+  /** `hint` is for access that may be off, where the store does not tell. */
+  tone?: keyof typeof TONES;
 }
 
 interface BannerContent {
@@ -50,14 +57,15 @@ function getBannerContent(
 }
 
 /** The denied banner: written steps to turn health access on, and a link to the settings. */
-const AccessBanner: React.FC<AccessBannerProps> = ({ title }) => {
+const AccessBanner: React.FC<AccessBannerProps> = ({ title, tone = 'warning' }) => {
   const { colors } = useTheme();
   const { accessStatus } = useAccess();
   const openLink = useOpenLink();
   const content = getBannerContent(accessStatus?.state, useStoreTexts());
+  const tokens = TONES[tone];
   const action = {
     onPress: (): void => openLink('openHealthAccess'),
-    textColor: colors.noticeText,
+    textColor: colors[tokens.action],
     contentStyle: styles.action,
     labelStyle: styles.actionLabel,
   };
@@ -70,14 +78,14 @@ const AccessBanner: React.FC<AccessBannerProps> = ({ title }) => {
       actions={content.actionLabel ? [{ ...action, label: content.actionLabel }] : []}
       style={[
         styles.banner,
-        { backgroundColor: colors.noticeFill, borderColor: colors.noticeBorder },
+        { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] },
       ]}
     >
-      <AppText variant="rowTitle" color="noticeText" style={styles.title}>
+      <AppText variant="rowTitle" color={tokens.text} style={styles.title}>
         {title ?? content.title}
       </AppText>
       {content.lines.map((line) => (
-        <AppText key={line} variant="secondary" color="noticeText" style={styles.line}>
+        <AppText key={line} variant="secondary" color={tokens.text} style={styles.line}>
           {`\n${line}`}
         </AppText>
       ))}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import React from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { describeStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
@@ -29,10 +30,14 @@ const StoreErrorMessage: React.FC<StoreErrorMessageProps> = ({ title, errorCode,
         title={title}
         message={describeStoreError(errorCode, platform)}
       >
-        <Button label="Retry" variant="tinted" onPress={onRetry} />
+        <Button label="Retry" variant="tinted" onPress={onRetry} style={styles.retry} />
       </PageMessage>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  retry: { minWidth: 140 },
+});
 
 export default StoreErrorMessage;

@@ -8,11 +8,12 @@ import { formatClockTime } from '@/utils/dateFormat';
 import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
 import { formatCount, formatElapsedTime } from '@/utils/numberFormat';
 import { computeWorkoutStats } from '@/utils/seriesStats';
+import { formatWordList } from '@/utils/textFormat';
 
 const UNREADABLE_TEXT = 'Not readable';
 
 /** A null text means that the workout lacks the value. */
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   texts: [string | null, string | null];
 }
@@ -21,7 +22,7 @@ type Figure = [label: string, text: string | null];
 
 /** Returns the same labels, in the same order, for every record. */
 function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayFormat): Figure[] {
-  const { activityType, startMs, endMs, timeZone, totals, route, effortScore } = record.content;
+  const { activityType, startMs, timeZone, totals, route, effortScore } = record.content;
   const describeAbsence = (part: WorkoutPart): string | null =>
     record.unreadableParts[part] ? UNREADABLE_TEXT : null;
   const createFigure = (kind: MetricKind, value: number | null | undefined): Figure => [
@@ -33,7 +34,6 @@ function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayF
   return [
     ['Activity', ACTIVITY_DEFINITIONS[activityType].label],
     ['Start', formatClockTime(startMs, timeZone, format)],
-    ['End', formatClockTime(endMs, timeZone, format)],
     ['Time', formatElapsedTime(record.summary.durationSec)],
     ...TOTAL_METRIC_KINDS.map((kind) => createFigure(kind, totals[kind])),
     [
@@ -61,4 +61,17 @@ export async function compareDuplicates(
       texts: [text, secondFigures[index][1]],
     }))
     .filter(({ texts }) => texts.some((text) => text !== null));
+}
+
+/** Says what would be lost with each copy. Returns "" when neither has more than the other. */
+export function describeUniqueValues(rows: readonly ComparisonRow[]): string {
+  const sentences = ['left', 'right'].flatMap((side, columnIndex) => {
+    const labels = rows
+      .filter(
+        ({ texts }) => texts[1 - columnIndex] === null && texts[columnIndex] !== UNREADABLE_TEXT,
+      )
+      .map(({ label }) => label.toLowerCase());
+    return labels.length > 0 ? `Only the ${side} one has ${formatWordList(labels)}.` : [];
+  });
+  return sentences.join(' ');
 }

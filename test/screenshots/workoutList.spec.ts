@@ -29,6 +29,7 @@ test('scrolled list', async ({ page }) => {
   await openScenario(page, 'sample-year');
   await page.getByText('Last 12 weeks').hover();
   await page.mouse.wheel(0, 1050);
+  await page.getByText('Duplicate?').last().waitFor();
   await captureScreen(page, 'list-scrolled');
 });
 

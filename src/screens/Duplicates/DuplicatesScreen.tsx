@@ -7,6 +7,7 @@ import ScrollBody from '@/components/common/ScrollBody';
 import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useSuggestions } from '@/context/SuggestionsContext';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/types/navigation';
 import { formatCalendarDate } from '@/utils/dateFormat';
@@ -17,6 +18,7 @@ import { useIsRemoved } from './hooks/useIsRemoved';
 const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, route }) => {
   const [firstId, secondId] = route.params.workoutIds;
   const format = useDisplayFormat();
+  const { dismissSuggestion } = useSuggestions();
   const first = useWorkoutRecord(firstId);
   const second = useWorkoutRecord(secondId);
   const isFirstRemoved = useIsRemoved(firstId);
@@ -24,6 +26,16 @@ const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, rou
   const isResolved = isFirstRemoved || isSecondRemoved;
   const errorCode = first.errorCode ?? second.errorCode;
   const summary = first.record?.summary;
+  const pair =
+    first.record && second.record && !isResolved
+      ? { first: first.record, second: second.record }
+      : null;
+
+  const handleKeepBoth = (): void => {
+    if (!pair) return;
+    dismissSuggestion({ kind: 'duplicates', workouts: [pair.first.summary, pair.second.summary] });
+    navigation.goBack();
+  };
 
   const handleRetry = (): void => {
     first.reloadRecord();
@@ -59,12 +71,9 @@ const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, rou
         title="Duplicates"
         subtitle={summary && formatCalendarDate(summary.startMs, summary.timeZone, format, 'full')}
         onLeave={navigation.goBack}
+        trailing={pair && <Button label="Keep both" variant="link" onPress={handleKeepBoth} />}
       />
-      {first.record && second.record && !isResolved ? (
-        <Comparison first={first.record} second={second.record} />
-      ) : (
-        <ScrollBody>{renderStatus()}</ScrollBody>
-      )}
+      {pair ? <Comparison {...pair} /> : <ScrollBody>{renderStatus()}</ScrollBody>}
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import Screen from '@/components/common/Screen';
 import { useAccess } from '@/context/AccessContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import type { FilterChip } from '@/search/filterChips';
 import { EMPTY_FILTER } from '@/search/filterWorkouts';
 import type { FilterSet } from '@/types/filter';
 import type { ScreenProps } from '@/types/navigation';
@@ -39,6 +40,10 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
     setIsFilterOpen(false);
   };
 
+  const handleRemoveChip = useCallback(({ removal }: FilterChip) => {
+    setFilter((current) => ({ ...current, ...removal }));
+  }, []);
+
   const handleClearSearch = useCallback(() => {
     setSearchText('');
     setFilter(EMPTY_FILTER);
@@ -50,16 +55,15 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
       {(isLoading || summaries.length > 0) && (
         <SearchControls
           searchText={searchText}
-          filterChips={search.filterChips}
+          isFiltered={search.filterChips.length > 0}
           onChangeText={setSearchText}
           onOpenFilter={handleOpenFilter}
-          onRemoveChip={({ removal }) => setFilter({ ...filter, ...removal })}
         />
       )}
       <ResultList
         workouts={workouts}
-        results={search.results}
-        searchKey={search.searchKey}
+        search={search}
+        onRemoveChip={handleRemoveChip}
         onClearSearch={handleClearSearch}
       />
       {isFilterOpen && (

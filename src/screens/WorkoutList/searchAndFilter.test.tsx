@@ -109,7 +109,7 @@ describe('the filter sheet', () => {
     await pressControl('checkbox', 'Last 30 days');
     await pressButton('Show 1 workout');
 
-    await pressButton('Remove filter: Running');
+    await pressControl('checkbox', 'Filter: Running');
 
     expect(getListedActivities()).toEqual(['Running', 'Cycling']);
   });

@@ -8,7 +8,6 @@ import ScrollBody from '@/components/common/ScrollBody';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useSuggestions } from '@/context/SuggestionsContext';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import type { StackNavigation } from '@/types/navigation';
 import type { WorkoutRecord, WorkoutSummary } from '@/types/workout';
@@ -24,13 +23,7 @@ interface ComparisonProps {
 const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
   const navigation = useNavigation<StackNavigation>();
   const { healthStore } = useServices();
-  const { dismissSuggestion } = useSuggestions();
   const [summaryToDelete, setSummaryToDelete] = useState<WorkoutSummary | null>(null);
-
-  const handleKeepBoth = (): void => {
-    dismissSuggestion({ kind: 'duplicates', workouts: [first.summary, second.summary] });
-    navigation.goBack();
-  };
 
   const renderRemoval = ({ summary }: WorkoutRecord): React.ReactNode => {
     const isOwn = isOwnWorkout(healthStore, summary);
@@ -64,7 +57,6 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
           ))}
         </View>
         <ComparisonTable first={first} second={second} />
-        <Button label="Keep both" variant="tinted" onPress={handleKeepBoth} />
       </ScrollBody>
       <FooterBar>{[first, second].map(renderRemoval)}</FooterBar>
       {summaryToDelete && (

@@ -1,11 +1,12 @@
 import React, { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
+import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { compareDuplicates } from '@/suggestions/compareDuplicates';
+import { compareDuplicates, describeUniqueValues } from '@/suggestions/compareDuplicates';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/types/workout';
 
@@ -25,6 +26,7 @@ const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
   );
   const rows = useAsyncValue(computeRows);
   if (!rows) return null;
+  const uniqueValuesText = describeUniqueValues(rows);
 
   const renderValue = (text: string | null, textAlign: 'left' | 'right'): React.ReactNode => (
     <AppText
@@ -39,27 +41,30 @@ const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
   );
 
   return (
-    <RowGroup>
-      {rows.map(({ label, texts: [firstText, secondText] }) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${firstText ?? 'none'} and ${secondText ?? 'none'}`}
-          style={styles.row}
-        >
-          {renderValue(firstText, 'left')}
-          <AppText
-            variant="small"
-            color="secondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.cell}
+    <>
+      {uniqueValuesText !== '' && <Notice tone="info" message={uniqueValuesText} />}
+      <RowGroup>
+        {rows.map(({ label, texts: [firstText, secondText] }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${firstText ?? 'none'} and ${secondText ?? 'none'}`}
+            style={styles.row}
           >
-            {label}
-          </AppText>
-          {renderValue(secondText, 'right')}
-        </View>
-      ))}
-    </RowGroup>
+            {renderValue(firstText, 'left')}
+            <AppText
+              variant="small"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.cell}
+            >
+              {label}
+            </AppText>
+            {renderValue(secondText, 'right')}
+          </View>
+        ))}
+      </RowGroup>
+    </>
   );
 };
 

@@ -15,7 +15,10 @@ const MIN_HEIGHT = 130;
 /** Returns a point of an illustration: an oval loop with a few bends. */
 function createLoopPoint(index: number): Coordinate {
   const angle = START_ANGLE - (SWEEP_ANGLE * index) / (POINT_COUNT - 1);
-  const bend = 0.22 * Math.sin(4 * angle - 1.3) + 0.09 * Math.sin(5 * angle + 3.4);
+  const bend =
+    0.2 * Math.sin(3 * angle - 0.9) +
+    0.11 * Math.sin(5 * angle + 3.4) +
+    0.03 * Math.sin(11 * angle);
   const radius = RADIUS_DEGREES * (1 + bend);
   return { lat: radius * Math.sin(angle), lon: 1.4 * radius * Math.cos(angle) };
 }

@@ -4,13 +4,13 @@ import SectionHeading from '@/components/common/SectionHeading';
 import { SPACE_SCALE } from '@/constants/theme';
 
 interface ChipGroupProps {
-  title: string;
+  title?: string;
   children: React.ReactNode;
 }
 
 const ChipGroup: React.FC<ChipGroupProps> = ({ title, children }) => (
   <View style={styles.group}>
-    <SectionHeading title={title} variant="caption" />
+    {title !== undefined && <SectionHeading title={title} variant="caption" />}
     <View style={styles.chips}>{children}</View>
   </View>
 );

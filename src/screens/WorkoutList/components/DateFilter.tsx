@@ -69,7 +69,7 @@ const DateFilter: React.FC<DateFilterProps> = ({ range, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE_SCALE.md },
+  section: { gap: SPACE_SCALE.md, marginBottom: SPACE_SCALE.md },
 });
 
 export default DateFilter;

@@ -53,7 +53,9 @@ const EmptyHistory: React.FC = () => {
         />
       </PageMessage>
       {/* HealthKit answers a denied read with an empty result. */}
-      {platform === 'healthKit' && <AccessBanner title="Missing workouts? Check read access" />}
+      {platform === 'healthKit' && (
+        <AccessBanner tone="hint" title="Missing workouts? Check read access" />
+      )}
       <LimitedHistoryNotice />
     </>
   );

@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import ChoiceChip from '@/components/common/ChoiceChip';
 import ChipGroup from './ChipGroup';
 
-const COLLAPSED_OPTION_COUNT = 6;
+const COLLAPSED_OPTION_COUNT = 5;
 
 interface MultiChoiceChipsProps<Value extends string> {
   title: string;

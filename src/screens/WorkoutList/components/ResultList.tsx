@@ -8,8 +8,11 @@ import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import type { FilterChip } from '@/search/filterChips';
 import type { IndexedWorkout } from '@/search/searchIndex';
 import { formatCount, formatDecimal } from '@/utils/numberFormat';
+import type { WorkoutSearch } from '../hooks/useWorkoutSearch';
+import ActiveFilterChips from './ActiveFilterChips';
 import EmptyHistory from './EmptyHistory';
 import HistoryNotices from './HistoryNotices';
 import MonthList from './MonthList';
@@ -18,13 +21,19 @@ import SuggestionsNotice from './SuggestionsNotice';
 
 interface ResultListProps {
   workouts: readonly IndexedWorkout[];
-  results: readonly IndexedWorkout[];
-  searchKey: string;
+  search: WorkoutSearch;
+  onRemoveChip: (chip: FilterChip) => void;
   onClearSearch: () => void;
 }
 
 /** Chooses what stands above the results, or in their place. */
-const ResultList: React.FC<ResultListProps> = ({ workouts, results, searchKey, onClearSearch }) => {
+const ResultList: React.FC<ResultListProps> = ({
+  workouts,
+  search,
+  onRemoveChip,
+  onClearSearch,
+}) => {
+  const { results, filterChips, searchKey } = search;
   const format = useDisplayFormat();
   const { isLoading } = useWorkoutHistory();
   if (workouts.length === 0) return <MonthList workouts={workouts} emptyState={<EmptyHistory />} />;
@@ -32,6 +41,7 @@ const ResultList: React.FC<ResultListProps> = ({ workouts, results, searchKey, o
   const isSearching = searchKey !== '';
   const header = (
     <View style={styles.header}>
+      {filterChips.length > 0 && <ActiveFilterChips chips={filterChips} onRemove={onRemoveChip} />}
       <HistoryNotices />
       {!isSearching && <RecentWeeksCard workouts={workouts} />}
       {!isSearching && <SuggestionsNotice />}

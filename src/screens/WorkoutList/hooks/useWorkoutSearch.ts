@@ -7,7 +7,7 @@ import type { IndexedWorkout } from '@/search/searchIndex';
 import { searchWorkouts } from '@/search/searchWorkouts';
 import type { FilterSet } from '@/types/filter';
 
-interface WorkoutSearch {
+export interface WorkoutSearch {
   /** The workouts that match the search text, whatever the filter. */
   textMatches: readonly IndexedWorkout[];
   results: readonly IndexedWorkout[];
@@ -29,8 +29,9 @@ export function useWorkoutSearch(
     () => searchWorkouts(workouts, deferredText, { format, nowMs: getNowMs() }),
     [workouts, deferredText, format, getNowMs],
   );
-  const results = useMemo(() => filterWorkouts(textMatches, filter), [textMatches, filter]);
-  const filterChips = listFilterChips(filter, format, getNowMs());
-  const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
-  return { textMatches, results, filterChips, searchKey };
+  return useMemo(() => {
+    const filterChips = listFilterChips(filter, format, getNowMs());
+    const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
+    return { textMatches, results: filterWorkouts(textMatches, filter), filterChips, searchKey };
+  }, [textMatches, deferredText, filter, format, getNowMs]);
 }
