@@ -15,8 +15,9 @@ import type { ChartValues } from './resampling';
 const MAX_TICK_INTERVAL_COUNT = 4;
 /** The least that a scale spans, relative to its largest value, so a steady value looks steady. */
 const MIN_SPAN_RATIO = 0.1;
-/** A stop has an unbounded pace, so the scale ends at this multiple of the median pace. */
-const MAX_PACE_MEDIAN_RATIO = 2;
+/** A stop has an unbounded pace, so the scale ends a margin beyond this quantile of the paces. */
+const SLOW_PACE_QUANTILE = 0.9;
+const SLOW_PACE_MARGIN_RATIO = 1.4;
 
 /** A curve in the unit square, with `y` pointing up. A null `y` is a gap. */
 export interface ChartPlot {
@@ -79,8 +80,8 @@ export function plotPace(speeds: ChartValues, { distanceM }: PaceUnit): ChartPlo
   const sortedSec = pacesSec
     .filter((paceSec) => paceSec !== null)
     .sort((first, second) => first - second);
-  const medianSec = sortedSec[Math.floor(sortedSec.length / 2)];
-  const slowestSec = Math.min(sortedSec[sortedSec.length - 1], medianSec * MAX_PACE_MEDIAN_RATIO);
+  const slowSec = sortedSec[Math.floor(sortedSec.length * SLOW_PACE_QUANTILE)];
+  const slowestSec = Math.min(sortedSec[sortedSec.length - 1], slowSec * SLOW_PACE_MARGIN_RATIO);
   const minSpanSec = slowestSec * MIN_SPAN_RATIO;
   const scaleValues = listScaleValues(sortedSec[0], slowestSec, minSpanSec, CLOCK_STEPS);
   return createPlot(pacesSec, scaleValues.reverse(), formatElapsedTime);

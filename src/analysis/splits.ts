@@ -3,7 +3,9 @@ import type { PaceStyle } from '@/types/activity';
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
+import { joinMeasurement } from '@/utils/metricFormat';
 import { formatDecimal } from '@/utils/numberFormat';
+import { joinWithDots } from '@/utils/textFormat';
 import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
 import { countFractionDigits } from './chartTicks';
 import { getTimeAtDistance, type DistanceTrack } from './distanceTrack';
@@ -78,4 +80,14 @@ export async function computeSplits(
   const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
   const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
   return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };
+}
+
+/** "Fastest: 2–3 km · 4:49 /km". */
+export function describeFastestSplit({ segments, fastestIndex, unitLabel }: WorkoutSplits): string {
+  const { label, pace } = segments[fastestIndex];
+  const startLabel = fastestIndex === 0 ? '0' : segments[fastestIndex - 1].label;
+  return joinWithDots([
+    `Fastest: ${startLabel}–${label} ${unitLabel}`,
+    pace && joinMeasurement(pace),
+  ]);
 }

@@ -4,6 +4,7 @@ import { LineChart, type LineChartInteractionConfig } from 'react-native-chart-k
 import type { WorkoutChart } from '@/analysis/workoutCharts';
 import { useTheme } from '@/context/ThemeContext';
 import { useCursorDispatch } from '../hooks/ChartCursorContext';
+import { CURVE_RENDERER } from './curveRenderer';
 
 /** The fixed space that LineChart leaves around its plot when it draws no labels. */
 export const PLOT_INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
@@ -49,6 +50,7 @@ const ChartCurve: React.FC<ChartCurveProps> = ({ chart, plotWidth, plotHeight })
         width={PLOT_INSETS.left + plotWidth + PLOT_INSETS.right}
         height={PLOT_INSETS.top + plotHeight + PLOT_INSETS.bottom}
         theme={theme}
+        renderer={CURVE_RENDERER}
         yDomain={Y_DOMAIN}
         area
         areaFill={AREA_FILL}

@@ -8,7 +8,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { MAX_TABLE_FONT_SCALE, useTableFontScale } from '../hooks/useTableFontScale';
 import HeadingButton from './HeadingButton';
 
-const COLLAPSED_ROW_COUNT = 6;
+const COLLAPSED_ROW_COUNT = 10;
 /** A button that reveals fewer rows than this would save no space. */
 const MIN_HIDDEN_ROW_COUNT = 3;
 
@@ -30,6 +30,7 @@ interface SegmentTableProps {
   columns: readonly SegmentColumn[];
   /** Returns what a screen reader says for a row. */
   describeSegment: (segment: WorkoutSegment) => string;
+  footnote?: string;
 }
 
 /** A table of splits or laps. A long one starts collapsed. */
@@ -38,6 +39,7 @@ const SegmentTable: React.FC<SegmentTableProps> = ({
   segments,
   columns,
   describeSegment,
+  footnote,
 }) => {
   const fontScale = useTableFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -100,6 +102,11 @@ const SegmentTable: React.FC<SegmentTableProps> = ({
             ))}
           </View>
         ))}
+        {footnote !== undefined && (
+          <AppText variant="small" color="secondary" style={styles.footnote}>
+            {footnote}
+          </AppText>
+        )}
       </Card>
     </>
   );
@@ -114,6 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   bar: { flex: 1 },
+  footnote: { marginTop: SPACE_SCALE.sm },
 });
 
 export default SegmentTable;

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeSegmentFigures, type WorkoutSegment } from '@/analysis/segments';
-import type { WorkoutSplits } from '@/analysis/splits';
+import { describeFastestSplit, type WorkoutSplits } from '@/analysis/splits';
 import { useTheme } from '@/context/ThemeContext';
 import type { ActivityType } from '@/types/activity';
 import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
@@ -52,6 +52,7 @@ const SplitSection: React.FC<SplitSectionProps> = ({ splits, activityType }) => 
       segments={segments}
       columns={columns}
       describeSegment={describeSplit}
+      footnote={describeFastestSplit(splits)}
     />
   );
 };

@@ -1,0 +1,34 @@
+import { analyzeContent } from '@test/builders/analysis';
+import { buildRange, buildRecordedRun } from '@test/builders/workouts';
+
+describe('computeLaps', () => {
+  it('measures a lap without a stored distance from the samples', async () => {
+    const { laps } = await analyzeContent(buildRecordedRun());
+
+    expect(laps[1]).toMatchObject({
+      label: '2',
+      activeSec: 1500,
+      distance: { value: '5.00', unit: 'km' },
+      pace: { value: '5:00', unit: '/km' },
+      heartRate: { value: '160', unit: 'bpm' },
+    });
+  });
+
+  it('prefers the stored distance of a lap', async () => {
+    const content = buildRecordedRun({ laps: [{ ...buildRange(0, 1500), distanceM: 4800 }] });
+
+    expect((await analyzeContent(content)).laps[0].distance?.value).toBe('4.80');
+  });
+
+  it('takes no lap distance from the route of an own workout', async () => {
+    const { laps } = await analyzeContent(buildRecordedRun({ series: {} }));
+
+    expect(laps[0].distance).toBeNull();
+  });
+
+  it('omits a single lap that is the whole workout', async () => {
+    const content = buildRecordedRun({ laps: [{ ...buildRange(0, 3600), distanceM: 10_000 }] });
+
+    expect((await analyzeContent(content)).laps).toEqual([]);
+  });
+});

@@ -1,0 +1,34 @@
+import { OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
+import { analyzeWorkout } from '@/analysis/analyzeWorkout';
+import type { ActivityType } from '@/types/activity';
+import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
+import { METRIC_FORMAT } from './formats';
+import { buildContent, buildRange, buildRecord, buildSample, buildSeries } from './workouts';
+
+export function analyzeContent(
+  content: WorkoutContent,
+  { source = OWN_SOURCE, format = METRIC_FORMAT } = {},
+) {
+  const record = buildRecord(content, source);
+  const summary = { ...record.summary, saveId: source === OWN_SOURCE ? 'save-1' : null };
+  return analyzeWorkout({ ...record, summary }, format, skipYield);
+}
+
+/** Returns a workout without a route, which covers each of `distancesM` in one minute. */
+export function buildPacedWorkout(distancesM: number[], activityType: ActivityType = 'running') {
+  const samples = distancesM.map((distanceM, index) =>
+    buildSample(index * 60, (index + 1) * 60, distanceM),
+  );
+  return buildContent({
+    ...buildRange(0, distancesM.length * 60),
+    activityType,
+    totals: { distance: distancesM.reduce((sum, distanceM) => sum + distanceM, 0) },
+    series: { distance: buildSeries('distance', samples) },
+  });
+}
+
+/** Returns a workout without a route, which covers `totalM` evenly in 50 minutes. */
+export function buildSteadyWorkout(totalM: number, activityType: ActivityType = 'running') {
+  return buildPacedWorkout(Array(50).fill(totalM / 50), activityType);
+}
