@@ -1,7 +1,20 @@
-import type { SeriesByKind } from '@/types/metric';
+import type { MetricSeries, SeriesByKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { mapInBatches } from '@/utils/batches';
+
+export async function mapSeriesTimes(
+  series: MetricSeries,
+  mapTime: (timeMs: number) => number,
+  yieldControl: YieldControl,
+): Promise<MetricSeries> {
+  const samples = await mapInBatches(
+    series.samples,
+    ({ startMs, endMs, value }) => ({ startMs: mapTime(startMs), endMs: mapTime(endMs), value }),
+    yieldControl,
+  );
+  return { ...series, samples };
+}
 
 /** Applies `mapTime`, which must not decrease, to every instant of `content`. */
 export async function mapWorkoutTimes(
@@ -17,8 +30,7 @@ export async function mapWorkoutTimes(
 
   const series: SeriesByKind = {};
   for (const source of Object.values(content.series)) {
-    const samples = await mapInBatches(source.samples, mapRange, yieldControl);
-    series[source.kind] = { ...source, samples };
+    series[source.kind] = await mapSeriesTimes(source, mapTime, yieldControl);
   }
   const route = await mapInBatches(
     content.route,

@@ -20,7 +20,7 @@ export interface OptionalStats {
 
 /** The typed figures of a series without a recording. Its samples are generated at save time. */
 export interface ManualStats extends OptionalStats {
-  /** Samples from an earlier save. They are written again if the timeline is still the same. */
+  /** Samples from an earlier save. They are written again unless the duration or a pause changes. */
   stored?: { series: MetricSeries; timeline: WorkoutTimeline };
 }
 

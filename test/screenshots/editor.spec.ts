@@ -70,7 +70,7 @@ test('pickers', async ({ page }) => {
   await clickButton(page, /^Start date/);
   await enterText(page, 'New date', '2099-12-24');
   await clickButton(page, 'Set date');
-  await scrollToField(page, 'Duration');
+  await scrollToField(page, 'Distance');
   await captureScreen(page, 'editor-picked');
 });
 

@@ -5,6 +5,7 @@ import {
   openNewDraft,
   prepareOutput,
 } from '@test/builders/drafts';
+import { buildContent, buildSample, START_MS } from '@test/builders/workouts';
 import type { WorkoutContent } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
 import { computeWorkoutStats } from '@/utils/seriesStats';
@@ -65,7 +66,21 @@ describe('figures from an earlier save', () => {
 
     await enterTexts(controller, { energy: '300' });
 
-    expect((await prepareOutput(controller)).series.heartRate).toBe(saved.series.heartRate);
+    expect((await prepareOutput(controller)).series.heartRate).toEqual(saved.series.heartRate);
+  });
+
+  it('move their stored samples with the start', async () => {
+    const samples = [buildSample(0, 0, 120), buildSample(900, 900, 150)];
+    const controller = await openDraft(
+      buildContent({ series: { heartRate: { kind: 'heartRate', samples, isManual: true } } }),
+    );
+
+    await controller.applyEdit({ type: 'start', startMs: START_MS + 100_000 });
+
+    expect((await prepareOutput(controller)).series.heartRate?.samples).toEqual([
+      buildSample(100, 100, 120),
+      buildSample(1000, 1000, 150),
+    ]);
   });
 
   it('survive a shorter duration', async () => {

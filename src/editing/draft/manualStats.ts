@@ -1,6 +1,6 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { SERIES_METRIC_KINDS } from '@/constants/metrics';
-import type { DraftWorkout, EditContext } from '@/types/draft';
+import type { DraftWorkout, EditContext, ManualStats } from '@/types/draft';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { SeriesMetricKind } from '@/types/metric';
 import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
@@ -8,8 +8,9 @@ import { computeSeriesStats } from '@/utils/seriesStats';
 import { convertCadenceToSteps } from '@/utils/stepCadence';
 import { getActiveMs } from '@/utils/timeline';
 import { generateManualSeries } from '../generateManualSeries';
-import { setEntry } from '../setEntry';
+import { mapSeriesTimes } from '../mapWorkoutTimes';
 import { isCadenceStoredAsSteps } from '../metricAvailability';
+import { setEntry } from '../setEntry';
 
 type ContentWithStats = Pick<DraftWorkout, 'content' | 'manualStats'>;
 
@@ -52,11 +53,19 @@ export async function extractManualStats(
   return { content: { ...content, series: recordedSeries }, manualStats };
 }
 
-function isSameTimeline(first: WorkoutTimeline, second: WorkoutTimeline): boolean {
+function listBoundaryOffsets({ startMs, endMs, pauses }: WorkoutTimeline): number[] {
+  const boundariesMs = [...pauses.flatMap((pause) => [pause.startMs, pause.endMs]), endMs];
+  return boundariesMs.map((timeMs) => timeMs - startMs);
+}
+
+/** True when `manual` is unchanged from the store, and `timeline` has at most moved as a whole. */
+export function hasStoredSamples(
+  manual: ManualStats | undefined,
+  timeline: WorkoutTimeline,
+): manual is Required<ManualStats> {
+  if (!manual?.stored) return false;
   return (
-    first.startMs === second.startMs &&
-    first.endMs === second.endMs &&
-    first.pauses === second.pauses
+    listBoundaryOffsets(manual.stored.timeline).join() === listBoundaryOffsets(timeline).join()
   );
 }
 
@@ -69,8 +78,13 @@ export async function addManualSeries(
   for (const kind of SERIES_METRIC_KINDS) {
     const manual = manualStats[kind];
     if (!manual) continue;
-    if (manual.stored && isSameTimeline(manual.stored.timeline, content)) {
-      series[kind] = manual.stored.series;
+    if (hasStoredSamples(manual, content)) {
+      const offsetMs = content.startMs - manual.stored.timeline.startMs;
+      series[kind] = await mapSeriesTimes(
+        manual.stored.series,
+        (timeMs) => timeMs + offsetMs,
+        yieldControl,
+      );
       continue;
     }
     const avg = manual.avg ?? getImpliedAverage(content, kind, capabilities);

@@ -6,6 +6,7 @@ import { findRecordingEnd, moveEnd } from '../moveEnd';
 import { trimWorkout } from '../repair/trimWorkout';
 import { shiftWorkout } from '../shiftWorkout';
 import { stretchWorkout } from '../stretchWorkout';
+import { fitTrack } from '../trackImport/fitTrack';
 
 function getNewEndMs(timeline: WorkoutTimeline, edit: ResizeEdit): number {
   const { startMs, endMs } = timeline;
@@ -58,7 +59,7 @@ async function resizeContent(
       ? await trimWorkout(getRecording(draft), range, yieldControl)
       : moveEnd(getRecording(draft), range.endMs);
   if (!draft.isRouteUntimed) return resized;
-  const { route } = await stretchWorkout({ ...content, series: {} }, range, yieldControl);
+  const { route } = await fitTrack({ ...content, series: {} }, resized, yieldControl);
   return { ...resized, route };
 }
 

@@ -129,6 +129,19 @@ describe('validateDraft', () => {
       { series: { heartRate: buildSeries('heartRate', [buildSample(0, 0, 255)]) } },
     ],
     ['an impossible speed', { totals: { distance: 500_000 } }],
+    [
+      'a typed maximum speed below the average',
+      {
+        totals: { distance: 10_000 },
+        series: {
+          speed: {
+            kind: 'speed',
+            samples: [buildSample(0, 0, 1), buildSample(9, 9, 2)],
+            isManual: true,
+          },
+        },
+      },
+    ],
     ['a duration of 50 hours', buildRange(-180_000, 0)],
     ['an end in the future', { endMs: NOW_MS + 60_000 }],
   ])('does not let %s in the store block an effort edit', async (_name, overrides) => {

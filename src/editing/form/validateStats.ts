@@ -1,5 +1,6 @@
 import type { DraftForm, FormErrors } from '@/types/draftForm';
 import type { SeriesMetricKind } from '@/types/metric';
+import { hasStoredSamples } from '../draft/manualStats';
 import { canGenerateSeries } from '../generateManualSeries';
 import { getDurationFieldIds } from './fields';
 import { exceedsLimit } from './fieldText';
@@ -27,7 +28,8 @@ export function validateStats(
   const isAvgTyped = typedFieldIds.includes(avgId) && !getDurationFieldIds(values).includes(avgId);
   const isMaxTyped = typedFieldIds.includes(maxId);
   const isRecorded = kind in draft.recordedStats;
-  if (isRecorded && !isAvgTyped && !isMaxTyped) return {};
+  const hasSamples = isRecorded || hasStoredSamples(draft.manualStats[kind], draft.content);
+  if (hasSamples && !isAvgTyped && !isMaxTyped) return {};
 
   if (avg === null || max === null) {
     if (isRecorded) return { [avg === null ? avgId : maxId]: EMPTY_RECORDING_ERROR };

@@ -17,7 +17,6 @@ const FieldInput: React.FC<FieldInputProps> = ({ layout, ...field }) => {
       label={field.label}
       text={field.text}
       unit={layout === 'single' ? field.unit : undefined}
-      placeholder="–"
       keyboard={field.isTime ? 'time' : 'decimal'}
       isChanged={field.previousText !== null}
       hasError={field.error !== undefined}
