@@ -20,15 +20,22 @@ export function findRouteStep(route: readonly RoutePoint[], timeMs: number): Rou
   return { from, to, fraction };
 }
 
+/** Takes the shorter way between two longitudes, also across the antimeridian. */
+export function interpolateCoordinate(
+  from: Coordinate,
+  to: Coordinate,
+  fraction: number,
+): Coordinate {
+  return {
+    lat: interpolateValue(from.lat, to.lat, fraction),
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
+}
+
 export function getCoordinateAtTime(
   route: readonly RoutePoint[],
   timeMs: number,
 ): Coordinate | null {
   const step = findRouteStep(route, timeMs);
-  if (!step) return null;
-  const { from, to, fraction } = step;
-  return {
-    lat: interpolateValue(from.lat, to.lat, fraction),
-    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
-  };
+  return step && interpolateCoordinate(step.from, step.to, step.fraction);
 }

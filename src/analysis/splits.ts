@@ -91,3 +91,9 @@ export function describeFastestSplit({ segments, fastestIndex, unitLabel }: Work
     pace && joinMeasurement(pace),
   ]);
 }
+
+/** Returns the length of a split's bar, up to 1. The square makes a small difference visible. */
+export function getBarFraction(split: WorkoutSegment, { segments }: WorkoutSplits): number {
+  if (split.speed === 0) return 0;
+  return (split.speed / Math.max(...segments.map(({ speed }) => speed))) ** 2;
+}

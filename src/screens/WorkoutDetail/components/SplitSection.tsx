@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeSegmentFigures, type WorkoutSegment } from '@/analysis/segments';
-import { describeFastestSplit, type WorkoutSplits } from '@/analysis/splits';
+import { describeFastestSplit, getBarFraction, type WorkoutSplits } from '@/analysis/splits';
 import { useTheme } from '@/context/ThemeContext';
 import type { ActivityType } from '@/types/activity';
 import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
@@ -16,14 +16,12 @@ const SplitSection: React.FC<SplitSectionProps> = ({ splits, activityType }) => 
   const { colors } = useTheme();
   const { segments, unitLabel, fastestIndex } = splits;
   const fastestSplit = segments[fastestIndex];
-  const maxSpeed = Math.max(...segments.map(({ speed }) => speed));
 
-  // Splits differ by a few percent, which the square makes visible.
   const renderBar = (split: WorkoutSegment): React.ReactNode => (
     <View
       style={[
         styles.bar,
-        { width: `${100 * (split.speed / maxSpeed) ** 2}%`, backgroundColor: colors.pace },
+        { width: `${100 * getBarFraction(split, splits)}%`, backgroundColor: colors.pace },
         split !== fastestSplit && styles.slower,
       ]}
     />
