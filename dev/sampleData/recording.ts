@@ -29,10 +29,10 @@ const STEADY_SENSOR = { responsiveness: 0.3, noiseRatio: 0.04, initialRatio: 1 }
 
 const SENSOR_MODELS: Record<SeriesMetricKind, SensorModel> = {
   heartRate: { speedExponent: -0.3, responsiveness: 0.04, noiseRatio: 0.16, initialRatio: 0.68 },
-  cadence: { ...STEADY_SENSOR, speedExponent: 0.1 },
+  cadence: { ...STEADY_SENSOR, speedExponent: 0.2 },
   power: { ...STEADY_SENSOR, speedExponent: -0.7, noiseRatio: 0.25 },
   speed: { ...STEADY_SENSOR, speedExponent: 1 },
-  strideLength: { ...STEADY_SENSOR, speedExponent: 0.9 },
+  strideLength: { ...STEADY_SENSOR, speedExponent: 0.8 },
   verticalOscillation: { ...STEADY_SENSOR, speedExponent: 0.3 },
   groundContactTime: { ...STEADY_SENSOR, speedExponent: -0.4 },
 };
@@ -68,8 +68,10 @@ function getShareWeight(
   interval: RecordingInterval,
   course: Course,
 ): number {
-  const { startMs, endMs, startProgress, endProgress } = interval;
+  const { startMs, endMs, startProgress, endProgress, speedRatio } = interval;
   if (kind === 'distance') return endProgress - startProgress;
+  if (kind === 'steps')
+    return (endMs - startMs) * speedRatio ** SENSOR_MODELS.cadence.speedExponent;
   if (kind !== 'elevation' && kind !== 'flightsClimbed') return endMs - startMs;
   return Math.max(course.getAltitudeM(endProgress) - course.getAltitudeM(startProgress), 0);
 }

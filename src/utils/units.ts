@@ -4,7 +4,7 @@ import type { MetricKind } from '@/types/metric';
 import type { UnitSystem } from '@/types/settings';
 
 export const METERS_PER_MILE = 1609.344;
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_YARD = 0.9144;
 
 export interface DisplayUnit {

@@ -14,6 +14,7 @@ const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
       keyboardAppearance={scheme}
       textColor={colors.text}
       placeholderTextColor={colors.secondary}
+      contentStyle={styles.content}
       underlineStyle={styles.underline}
       style={[styles.input, style]}
       {...inputProps}
@@ -23,6 +24,7 @@ const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, height: 42, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  content: { minWidth: 0 },
   underline: { display: 'none' },
 });
 
