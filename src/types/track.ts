@@ -7,7 +7,7 @@ import type { WorkoutContent } from './workout';
  * - `absent`: the file has no usable times. The points are evenly spaced from the epoch, and the
  *   track has no distance samples, pauses or laps.
  */
-export type TrackTiming = 'real' | 'relative' | 'absent';
+type TrackTiming = 'real' | 'relative' | 'absent';
 
 /**
  * One workout read from a file. Every time is an integer from `startMs` to `endMs`, `endMs` is

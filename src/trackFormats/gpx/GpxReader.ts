@@ -19,6 +19,7 @@ export class GpxReader implements XmlReader {
   private point = createRawPoint(0);
   private firstTimeText = '';
   private hasWaypoints = false;
+  private pauseStartMs: number | null = null;
   /** The type and the first segment of the current `trk` or `rte`. */
   private activityType: ActivityType | null = null;
   private firstSegmentIndex = 0;
@@ -28,6 +29,8 @@ export class GpxReader implements XmlReader {
     [/^\/gpx\/wpt$/, () => (this.hasWaypoints = true)],
     [/^\/gpx\/(trk|rte)$/, () => this.startTrack()],
     [/^\/gpx\/(trk|rte)\/(type|extensions\/activity)\/#text$/, (text) => this.setType(text)],
+    [/\/trk\/extensions\/pause\/start\/#text$/, (text) => (this.pauseStartMs = parseXmlTime(text))],
+    [/\/trk\/extensions\/pause\/end\/#text$/, (text) => this.addPause(parseXmlTime(text))],
     [/^\/gpx\/trk\/trkseg$/, () => this.startSegment()],
     [/\/trkpt$/, () => this.startPoint(this.track.points)],
     [/\/rtept$/, () => this.startPoint(this.routePoints)],
@@ -66,6 +69,14 @@ export class GpxReader implements XmlReader {
     this.activityType = activityType;
     this.track.activityType ??= activityType;
     this.track.segmentActivityTypes.fill(activityType, this.firstSegmentIndex);
+  }
+
+  /** An export lists its pauses, because they rarely start and end on a point. */
+  private addPause(endMs: number | null): void {
+    const { track, pauseStartMs: startMs } = this;
+    if (!track.isOwnExport || startMs === null || endMs === null) return;
+    track.timerPauses ??= [];
+    track.timerPauses.push({ startMs, endMs });
   }
 
   private startSegment(): void {

@@ -86,6 +86,21 @@ describe('pauses in a file that the app exported', () => {
     ]);
   });
 
+  it.each([
+    ['between points', buildRange(100.5, 103.25)],
+    ['up to the last point', buildRange(150, 204)],
+  ])('prefers a listed pause %s to the segment boundaries', async (_position, pause) => {
+    const [start, end] = [pause.startMs, pause.endMs].map((timeMs) =>
+      new Date(timeMs).toISOString(),
+    );
+    const extensions = `<extensions><l:pause><l:start>${start}</l:start><l:end>${end}</l:end></l:pause></extensions>`;
+    const text = buildSegmentedGpx(buildStretches(4, 0), options);
+
+    const track = await importTrack(text.replace('</type>', `</type>${extensions}`));
+
+    expect(track.pauses).toEqual([pause]);
+  });
+
   it('reads no gap as a pause', async () => {
     expect((await importTrack(buildGpx(buildStretches(900, 0).flat(), options))).pauses).toEqual(
       [],
