@@ -1,10 +1,10 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useNowMs } from '@/hooks/useNowMs';
 import type { WorkoutSummary } from '@/types/workout';
 import { formatRelativeDateTime } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
@@ -16,9 +16,12 @@ import MeasurementText from './common/MeasurementText';
 import Touchable from './common/Touchable';
 import MetricIcon from './MetricIcon';
 
+/** Below this width, at the default text size, the date needs a line of its own. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface WorkoutCardProps {
   summary: WorkoutSummary;
-  /** A short warning that replaces the second figure: "Forgot to stop?". */
+  /** A short warning that replaces the last figure: "Forgot to stop?". */
   badge?: string;
   isMuted?: boolean;
   onPress?: (summary: WorkoutSummary) => void;
@@ -26,10 +29,12 @@ interface WorkoutCardProps {
 
 const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPress }) => {
   const { colors } = useTheme();
-  const { getNowMs } = useServices();
+  const nowMs = useNowMs();
   const format = useDisplayFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const { label } = ACTIVITY_DEFINITIONS[summary.activityType];
-  const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, getNowMs());
+  const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
   const figures = getSummaryFigures(summary, format).slice(0, badge ? 2 : 3);
   const [headline, ...details] = figures;
   const figureTexts = figures.map((figure) => joinMeasurement(figure.measurement));
@@ -38,17 +43,23 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
     .join(', ');
   const badgeColors = { backgroundColor: colors.noticeFill, borderColor: colors.noticeBorder };
 
+  const headlineText = <MeasurementText measurement={headline.measurement} />;
   const card = (
     <Card style={styles.card}>
       <View style={styles.main}>
         <ActivityIcon activityType={summary.activityType} isMuted={isMuted} />
         <View style={styles.titles}>
-          <AppText variant="rowTitle">{label}</AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="rowTitle" style={styles.label}>
+              {label}
+            </AppText>
+            {isNarrow && headlineText}
+          </View>
           <AppText variant="secondary" color="secondary">
             {startText}
           </AppText>
         </View>
-        <MeasurementText measurement={headline.measurement} />
+        {!isNarrow && headlineText}
       </View>
       <View style={[styles.footer, { borderColor: colors.track }]}>
         {details.map(({ kind, measurement }) => (
@@ -86,6 +97,14 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACE_SCALE.md, gap: 10 },
   main: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
   titles: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE_SCALE.sm,
+  },
+  label: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

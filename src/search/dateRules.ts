@@ -84,7 +84,7 @@ export const NUMERIC_DATE_RULES: readonly SearchRule[] = [
 /** A month or a year without a day or an order word is left to the word and number rules. */
 export const NAMED_DATE_RULES: readonly SearchRule[] = [
   defineDateRule(
-    `${DAY_GROUP}(?: of)?[ -]?${MONTH_NAME_GROUP}(?:[ -]${YEAR_GROUP})?`,
+    `${DAY_GROUP}(?: of)? ?${MONTH_NAME_GROUP}(?:[ -]${YEAR_GROUP})?`,
     ([day, month, year]) => listDates(year, month, day),
   ),
   // The number in "march 10 km" is not a day.

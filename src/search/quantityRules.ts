@@ -58,24 +58,33 @@ const RANGE_RULE = defineRule(
   },
 );
 
+function toHourOfDay(hour: number, period: string): number {
+  if (!period) return hour;
+  return (hour % 12) + (period === 'pm' ? 12 : 0);
+}
+
 /** A row shows a start time and a duration in the same form, so "7:30" finds either. */
 const CLOCK_RULE = defineRule(
   String.raw`(\d\d?):([0-5]\d)(?: ?([ap]m))?`,
   ([hourText, minuteText, period], context) => {
-    const minuteOfDay = Number(hourText) * 60 + Number(minuteText);
-    const morningMinute = minuteOfDay % 720;
-    const matchStart =
-      (startMinute: number): WorkoutPredicate =>
-      (workout) =>
-        workout.minuteOfDay === startMinute;
-    if (period) return matchStart(period === 'am' ? morningMinute : morningMinute + 720);
+    const matchStart = (startPeriod: string): WorkoutPredicate => {
+      const startMinute = toHourOfDay(Number(hourText), startPeriod) * 60 + Number(minuteText);
+      return ({ minuteOfDay }) => minuteOfDay === startMinute;
+    };
+    if (period) return matchStart(period);
     return matchAny([
       matchQuantityText(`${hourText}:${minuteText}`, context),
-      matchStart(minuteOfDay),
-      context.format.uses24HourClock ? null : matchStart(minuteOfDay + 720),
+      matchStart(''),
+      context.format.uses24HourClock ? null : matchStart('pm'),
     ]);
   },
 );
+
+/** "6am" finds a start in that hour. */
+const HOUR_RULE = defineRule(String.raw`(\d\d?) ?([ap]m)`, ([hourText, period]) => {
+  const hour = toHourOfDay(Number(hourText), period);
+  return ({ minuteOfDay }) => Math.floor(minuteOfDay / 60) === hour;
+});
 
 export const QUANTITY_RULES: readonly SearchRule[] = [
   ...COMPARISONS.map(({ phrases, compare }) =>
@@ -87,6 +96,7 @@ export const QUANTITY_RULES: readonly SearchRule[] = [
   ),
   RANGE_RULE,
   CLOCK_RULE,
+  HOUR_RULE,
   // A number alone can also be a day or a year, so it is left to a later rule.
   defineRule(`(${QUANTITY_SOURCE})`, ([text], context) =>
     /[a-z:]/.test(text) ? matchQuantityText(text, context) : null,

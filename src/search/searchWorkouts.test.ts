@@ -77,6 +77,7 @@ describe('searchWorkouts', () => {
   it.each([
     ['45 min', ['swim']],
     ['45m', ['swim']],
+    ['45-minute', ['swim']],
     ['1h30', ['half']],
     ['1h 30', ['half']],
     ['1 h 30 min', ['half']],
@@ -120,6 +121,8 @@ describe('searchWorkouts', () => {
     ['sunday', ['half']],
     ['evening', ['gym']],
     ['16:40', ['ride']],
+    ['6am', ['swim']],
+    ['8-Jan-2026', ['gym']],
     ['4:40 pm', ['ride']],
   ])('finds the date or time "%s"', async (text, expectedIds) => {
     expect(await findIds(text)).toEqual(expectedIds);

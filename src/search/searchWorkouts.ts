@@ -69,6 +69,7 @@ function readTerm(text: string, context: SearchContext): [WorkoutPredicate, stri
 function normalizeSearchText(searchText: string): string {
   return normalizeText(searchText)
     .replace(/[–—]/g, '-')
+    .replace(/(\d)-(?=[a-z])/g, '$1 ')
     .replace(/[<>≤≥]/g, ' $&')
     .replace(/,(?!\d)|["“”;?!]/g, ' ')
     .replace(/\s+/g, ' ')

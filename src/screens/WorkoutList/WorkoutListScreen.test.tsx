@@ -1,6 +1,6 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { seedDailyRuns, seedPastRun } from '@test/builders/history';
-import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { buildRecordedRun, GARMIN_SOURCE, NOW_MS } from '@test/builders/workouts';
 import { flushPromises, pressButton, renderApp, returnToForeground } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
@@ -103,6 +103,18 @@ describe('WorkoutListScreen', () => {
     const healthStore = createStore(0);
     await renderApp({ healthStore });
     seedPastRun(healthStore, 1);
+
+    await returnToForeground();
+
+    expect(screen.getByRole('button', YESTERDAY_ROW)).toBeOnTheScreen();
+  });
+
+  it('updates relative dates on return to the foreground a day later', async () => {
+    const healthStore = createStore(0);
+    seedPastRun(healthStore, 0);
+    const getNowMs = jest.fn(() => NOW_MS);
+    await renderApp({ healthStore, getNowMs });
+    getNowMs.mockReturnValue(NOW_MS + 86_400_000);
 
     await returnToForeground();
 

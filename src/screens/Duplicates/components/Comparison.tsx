@@ -27,7 +27,7 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
 
   const renderRemoval = ({ summary }: WorkoutRecord): React.ReactNode => {
     const isOwn = isOwnWorkout(healthStore, summary);
-    const label = isOwn ? 'Delete' : 'How to remove';
+    const label = isOwn ? 'Delete this one' : 'How to remove';
     return (
       <View key={summary.id} style={styles.removal}>
         <AppText variant="small" color="secondary" numberOfLines={1} style={styles.source}>
@@ -35,7 +35,7 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
         </AppText>
         <Button
           label={label}
-          accessibilityLabel={`${label} the ${summary.sourceName} workout`}
+          accessibilityLabel={`${summary.sourceName}: ${label}`}
           variant={isOwn ? 'destructive' : 'tinted'}
           onPress={() => setSummaryToDelete(summary)}
           style={styles.removalButton}

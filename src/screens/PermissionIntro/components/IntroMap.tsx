@@ -16,9 +16,7 @@ const MIN_HEIGHT = 130;
 function createLoopPoint(index: number): Coordinate {
   const angle = START_ANGLE - (SWEEP_ANGLE * index) / (POINT_COUNT - 1);
   const bend =
-    0.2 * Math.sin(3 * angle - 0.9) +
-    0.11 * Math.sin(5 * angle + 3.4) +
-    0.03 * Math.sin(11 * angle);
+    0.2 * Math.sin(4 * angle - 1.6) + 0.1 * Math.sin(3 * angle - 1) + 0.04 * Math.sin(9 * angle);
   const radius = RADIUS_DEGREES * (1 + bend);
   return { lat: radius * Math.sin(angle), lon: 1.4 * radius * Math.cos(angle) };
 }

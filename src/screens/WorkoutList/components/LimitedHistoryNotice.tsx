@@ -12,7 +12,7 @@ const LimitedHistoryNotice: React.FC = () => {
   return (
     <Notice
       tone="info"
-      message={`Older workouts are hidden. In ${storeName}, let Lapwright access past data.`}
+      message={`Older workouts are hidden. Allow past data in ${storeName}.`}
       action={{ label: 'Allow', onPress: () => openLink('openHealthAccess') }}
     />
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import SectionHeading from '@/components/common/SectionHeading';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useNowMs } from '@/hooks/useNowMs';
 import type { MonthSection } from '@/search/historyTotals';
 import { formatCount, formatHoursAndMinutes } from '@/utils/numberFormat';
 import { joinWithDots } from '@/utils/textFormat';
@@ -17,10 +17,10 @@ interface MonthHeadingProps {
 
 const MonthHeading: React.FC<MonthHeadingProps> = ({ section }) => {
   const { colors } = useTheme();
-  const { getNowMs } = useServices();
+  const nowMs = useNowMs();
   const format = useDisplayFormat();
   const { year, monthIndex, data, durationSec } = section;
-  const isThisYear = year === new Date(getNowMs()).getFullYear();
+  const isThisYear = year === new Date(nowMs).getFullYear();
   const totalsText = joinWithDots([
     formatCount(data.length, 'workout', format),
     formatHoursAndMinutes(durationSec),

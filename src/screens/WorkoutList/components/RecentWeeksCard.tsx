@@ -2,9 +2,9 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
-import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useNowMs } from '@/hooks/useNowMs';
 import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/search/historyTotals';
 import type { IndexedWorkout } from '@/search/searchIndex';
 import { formatCount, formatDecimal, formatHoursAndMinutes } from '@/utils/numberFormat';
@@ -20,9 +20,9 @@ interface RecentWeeksCardProps {
 
 const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
   const { colors } = useTheme();
-  const { getNowMs } = useServices();
+  const nowMs = useNowMs();
   const format = useDisplayFormat();
-  const totals = sumRecentWeeks(workouts, format, getNowMs());
+  const totals = sumRecentWeeks(workouts, format, nowMs);
   const { weeklyDurationsSec, distanceM } = totals;
   const heightPerSec = CHART_HEIGHT / Math.max(1, ...weeklyDurationsSec);
   const unit = LONG_DISTANCE_UNITS[format.units];

@@ -21,7 +21,7 @@ const SearchControls: React.FC<SearchControlsProps> = ({
   <View style={styles.row}>
     <SearchField
       label="Search workouts"
-      placeholder="Activity, date, distance, app"
+      placeholder="Sport, date, distance, app"
       text={searchText}
       onChangeText={onChangeText}
       style={styles.searchField}

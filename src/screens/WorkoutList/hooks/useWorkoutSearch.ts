@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useNowMs } from '@/hooks/useNowMs';
 import { listFilterChips, type FilterChip } from '@/search/filterChips';
 import { filterWorkouts } from '@/search/filterWorkouts';
 import type { IndexedWorkout } from '@/search/searchIndex';
@@ -21,17 +21,17 @@ export function useWorkoutSearch(
   searchText: string,
   filter: FilterSet,
 ): WorkoutSearch {
-  const { getNowMs } = useServices();
+  const nowMs = useNowMs();
   const format = useDisplayFormat();
   // The field shows each keystroke first, and the next keystroke can interrupt the list's render.
   const deferredText = useDeferredValue(searchText);
   const textMatches = useMemo(
-    () => searchWorkouts(workouts, deferredText, { format, nowMs: getNowMs() }),
-    [workouts, deferredText, format, getNowMs],
+    () => searchWorkouts(workouts, deferredText, { format, nowMs }),
+    [workouts, deferredText, format, nowMs],
   );
   return useMemo(() => {
-    const filterChips = listFilterChips(filter, format, getNowMs());
+    const filterChips = listFilterChips(filter, format, nowMs);
     const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
     return { textMatches, results: filterWorkouts(textMatches, filter), filterChips, searchKey };
-  }, [textMatches, deferredText, filter, format, getNowMs]);
+  }, [textMatches, deferredText, filter, format, nowMs]);
 }
