@@ -22,6 +22,7 @@ const SaveJobContext = createContext<SaveJobState | null>(null);
 /** Owns the job runner, and recovers interrupted jobs on launch and on return to the foreground. */
 export const SaveJobProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
   const services = useServices();
+  const { platform } = services.healthStore.capabilities;
   const format = useDisplayFormat();
   const { reloadHistory } = useWorkoutHistory();
   const [activeJob, setActiveJob] = useState<ActiveJob | null>(null);
@@ -56,7 +57,7 @@ export const SaveJobProvider: React.FC<React.PropsWithChildren> = ({ children })
         <Dialog
           title="A change was interrupted"
           message={recoveredJobs
-            .map((recovered) => describeRecovery(recovered, format))
+            .map((recovered) => describeRecovery(recovered, platform, format))
             .join('\n\n')}
           dismissLabel="OK"
           onDismiss={() => setRecoveredJobs(null)}

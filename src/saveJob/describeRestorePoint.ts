@@ -17,8 +17,8 @@ const CAUSE_TEXTS: Record<RestorePoint['cause'], { label: string; effect: string
   },
   delete: { label: 'Deleted', effect: 'It comes back with its route and metrics.' },
   restore: {
-    label: 'Undone edit',
-    effect: 'Your edit comes back in place of the version that you restored.',
+    label: 'Undone',
+    effect: 'It comes back as it was, and your earlier restore is undone.',
   },
 };
 

@@ -1,13 +1,20 @@
 import { METRIC_KINDS } from '@/constants/metrics';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { NormalizedWorkout, StoreLoss } from '@/types/saveJob';
-import type { YieldControl } from '@/types/time';
+import type { TimeZoneId, YieldControl } from '@/types/time';
 import type { DeviceInfo, WorkoutContent } from '@/types/workout';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { normalizeLapsAndPauses } from './normalizeIntervals';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import { hasWorkoutPart } from './workoutParts';
+
+export function normalizeTimeZone(
+  { startMs, timeZone }: WorkoutContent,
+  { hasZoneNames }: StoreCapabilities,
+): TimeZoneId {
+  return hasZoneNames ? timeZone : formatUtcOffset(getUtcOffsetMs(startMs, timeZone));
+}
 
 function removeDeviceName(device: DeviceInfo | null): DeviceInfo | null {
   return device?.model || device?.manufacturer ? { ...device, name: null } : null;
@@ -58,7 +65,7 @@ export async function normalizeForStore(
   capabilities: StoreCapabilities,
   yieldControl: YieldControl,
 ): Promise<NormalizedWorkout> {
-  const { startMs, timeZone, effortScore, device } = requested;
+  const { effortScore, device } = requested;
   const activityType =
     capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
   const content: WorkoutContent = {
@@ -67,9 +74,7 @@ export async function normalizeForStore(
     ...normalizeLapsAndPauses(requested, capabilities),
     route: await normalizeRoute(requested, capabilities, yieldControl),
     activityType,
-    timeZone: capabilities.hasZoneNames
-      ? timeZone
-      : formatUtcOffset(getUtcOffsetMs(startMs, timeZone)),
+    timeZone: normalizeTimeZone(requested, capabilities),
     effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,
     device: capabilities.hasDeviceNames ? device : removeDeviceName(device),
   };

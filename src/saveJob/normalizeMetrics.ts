@@ -10,12 +10,17 @@ import type {
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
-import { sumSampleValues } from '@/utils/seriesStats';
 import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
 import { isSameTotal } from './isSameTotal';
 import { normalizeIntervalSamples } from './normalizeIntervals';
 
 type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'totals'>;
+
+async function sumSeries({ samples }: MetricSeries, yieldControl: YieldControl): Promise<number> {
+  let sum = 0;
+  await forEachInBatches(samples, ({ value }) => (sum += value), yieldControl);
+  return sum;
+}
 
 /** Carries each rounding remainder to the next sample, so that the sum and the mean hold. */
 async function roundSeries(
@@ -55,7 +60,7 @@ async function fitSamplesToTotal(
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
   const series = seriesByKind[kind] ?? null;
-  const sum = series ? sumSampleValues(series.samples) : 0;
+  const sum = series ? await sumSeries(series, yieldControl) : 0;
   const total = totals[kind] ?? sum;
   if (isSameTotal(total, sum)) return series;
   if (!series || sum === 0) {
@@ -77,7 +82,8 @@ async function normalizeTotal(
   const storage = capabilities.getMetricStorage(content.activityType, kind);
   if (storage === null) return {};
   const givenSeries = content.series[kind];
-  const total = content.totals[kind] ?? (givenSeries && sumSampleValues(givenSeries.samples));
+  const total =
+    content.totals[kind] ?? (givenSeries && (await sumSeries(givenSeries, yieldControl)));
   if (storage === 'attribute') return { total };
 
   const isTotalStored = capabilities.workoutTotalKinds?.includes(kind);
@@ -90,7 +96,7 @@ async function normalizeTotal(
     (await normalizeIntervalSamples(fittedSeries, content.endMs, capabilities, yieldControl));
   const series = intervalSeries && (await roundSeries(intervalSeries, capabilities, yieldControl));
   if (isTotalStored) return { total, series };
-  return series ? { total: sumSampleValues(series.samples), series } : {};
+  return series ? { total: await sumSeries(series, yieldControl), series } : {};
 }
 
 /** Generates step samples from the cadence, unless step samples of the same or better origin exist. */
@@ -105,7 +111,7 @@ async function generateMissingSteps(
   return {
     ...content,
     series: { ...content.series, steps: generatedSteps },
-    totals: { ...content.totals, steps: sumSampleValues(generatedSteps.samples) },
+    totals: { ...content.totals, steps: await sumSeries(generatedSteps, yieldControl) },
   };
 }
 

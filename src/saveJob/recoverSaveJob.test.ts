@@ -145,7 +145,7 @@ describe('recoverSaveJob', () => {
     await runSaveJob(services, request);
 
     expect(await recoverSaveJob(services)).toEqual([
-      { action: 'save', outcome: 'undone', workoutStartMs: START_MS },
+      { action: 'save', outcome: 'undone', workoutStartMs: START_MS, hasForeignOriginal: false },
     ]);
   });
 
@@ -155,7 +155,7 @@ describe('recoverSaveJob', () => {
     await runSaveJob(services, request);
 
     expect(await recoverSaveJob(services)).toEqual([
-      { action: 'save', outcome: 'finished', workoutStartMs: START_MS },
+      { action: 'save', outcome: 'finished', workoutStartMs: START_MS, hasForeignOriginal: false },
     ]);
   });
 

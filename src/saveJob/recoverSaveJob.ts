@@ -7,14 +7,18 @@ async function recoverEntry(
   services: SaveServices,
   entry: JournalEntry,
 ): Promise<RecoveredJob | null> {
-  const { action, step, outputs, originals } = entry;
-  const workoutStartMs = [...originals, ...outputs][0].startMs;
+  const { action, step, outputs, originals, removalIds } = entry;
+  const job = {
+    action,
+    workoutStartMs: [...originals, ...outputs][0].startMs,
+    hasForeignOriginal: originals.length > removalIds.length,
+  };
   if (step === 'writing') {
     await undoJob(services, entry);
-    return { action, workoutStartMs, outcome: 'undone' };
+    return { ...job, outcome: 'undone' };
   }
   const isRemoved = await resumeRemoval(services, entry);
-  return isRemoved ? { action, workoutStartMs, outcome: 'finished' } : null;
+  return isRemoved ? { ...job, outcome: 'finished' } : null;
 }
 
 /**

@@ -10,7 +10,7 @@ import { formatCount, formatDecimal } from '@/utils/numberFormat';
 import { formatWordList, getPartName } from '@/utils/textFormat';
 import { describeCopyGaps, listUncopiedNames } from './copyGaps';
 import { findOverlappingWorkout } from './findOverlappingWorkout';
-import { normalizeForStore } from './normalizeForStore';
+import { normalizeForStore, normalizeTimeZone } from './normalizeForStore';
 import { createOwnSummary } from './ownWorkouts';
 import { hasWorkoutPart } from './workoutParts';
 
@@ -81,6 +81,11 @@ export async function reviewSave(
   const { storeName } = STORE_TEXTS[store.capabilities.platform];
   const isPatch = outputs.length === 1 && originals.length === 1;
   const isNew = outputs.length === 1 && originals.length === 0;
+  const diffWithOriginal = ({ content }: WorkoutRecord): Promise<DraftDiff> => {
+    // The same zone in the store's notation is not a change.
+    const timeZone = normalizeTimeZone(content, store.capabilities);
+    return diffDraft({ ...content, timeZone }, outputs[0], format, yieldControl);
+  };
 
   return {
     outputs,
@@ -88,7 +93,7 @@ export async function reviewSave(
     outputSummaries: outputs.map((output, index) =>
       createOwnSummary(store, output, { id: `output-${index}`, saveId: null }),
     ),
-    diff: isPatch ? await diffDraft(originals[0].content, outputs[0], format, yieldControl) : null,
+    diff: isPatch ? await diffWithOriginal(originals[0]) : null,
     warnings: [...describeLosses(losses, storeName, format), ...describeCopyGaps(store, changes)],
     isCopyIncomplete:
       listUncopiedNames(originals).length > 0 ||

@@ -58,7 +58,7 @@ function describeCause({ errorCode, deniedParts }: SaveFailure, platform: Health
   const { storeName } = STORE_TEXTS[platform];
   if (deniedParts.length > 0) {
     const partsText = formatWordList(deniedParts.map(getPartName));
-    return `${storeName} doesn’t allow Lapwright to write: ${partsText}.`;
+    return `Write access to ${partsText} is off in ${storeName}.`;
   }
   switch (errorCode) {
     case 'storageFailed':
@@ -90,20 +90,24 @@ export function describeFailure(
   };
 }
 
+function describeForeignOriginal(platform: HealthPlatform): string {
+  return `The original was kept because another app owns it. ${STORE_TEXTS[platform].removalSentence}`;
+}
+
 function describeKeptReason(
   action: SaveAction,
   kept: KeptOriginal,
   platform: HealthPlatform,
 ): string {
-  const { storeName, removalSentence } = STORE_TEXTS[platform];
+  const { storeName } = STORE_TEXTS[platform];
   const subject = action === 'restore' ? 'The newer version' : 'The original';
   switch (kept.reason) {
     case 'otherApp':
-      return `The original was kept because another app owns it. ${removalSentence}`;
+      return describeForeignOriginal(platform);
     case 'unverified':
       return `${subject} was kept because ${storeName} didn’t let Lapwright read the copy back. Check the copy, then delete the other one.`;
     case 'deleteFailed': {
-      const advice = `${describeStoreError(kept.errorCode, platform)} Retry now, or Lapwright will the next time you open it.`;
+      const advice = `${describeStoreError(kept.errorCode, platform)} Retry now, or Lapwright will try again when you next open it.`;
       return action === 'delete' ? advice : `${subject} couldn’t be removed. ${advice}`;
     }
   }
@@ -127,13 +131,14 @@ export function describeKeptOriginals(
 }
 
 export function describeRecovery(
-  { action, outcome, workoutStartMs }: RecoveredJob,
+  { action, outcome, workoutStartMs, hasForeignOriginal }: RecoveredJob,
+  platform: HealthPlatform,
   format: DisplayFormat,
 ): string {
   const dateText = formatCalendarDate(workoutStartMs, null, format);
-  const result =
-    outcome === 'finished'
-      ? 'Lapwright has now finished it.'
-      : 'Lapwright has undone it, so your history is as it was before.';
-  return `${ACTION_VERBS[action].gerund} your workout of ${dateText} was interrupted. ${result}`;
+  const cause = `${ACTION_VERBS[action].gerund} your workout of ${dateText} was interrupted.`;
+  if (outcome === 'undone')
+    return `${cause} Lapwright has undone it, so your history is unchanged.`;
+  const text = `${cause} Lapwright has now finished it.`;
+  return hasForeignOriginal ? `${text} ${describeForeignOriginal(platform)}` : text;
 }

@@ -91,6 +91,7 @@ export interface RecoveredJob {
   action: SaveAction;
   outcome: 'finished' | 'undone';
   workoutStartMs: number;
+  hasForeignOriginal: boolean;
 }
 
 /** A finished job that Restore can undo. */

@@ -167,7 +167,7 @@ describe('the result of a patch', () => {
 
     await pressButton('Open settings');
 
-    expect(screen.getByText(/doesn’t allow Lapwright to write: route\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Write access to route is off in Apple Health\./)).toBeOnTheScreen();
     expect(links.openHealthAccess).toHaveBeenCalled();
   });
 

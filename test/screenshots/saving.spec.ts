@@ -79,6 +79,7 @@ test('split', async ({ page }) => {
 test('overlap', async ({ page }) => {
   await openScenario(page, 'empty');
   await saveImport(page, 'morning-run.gpx');
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
   await clickButton(page, 'Back');
   await saveImport(page, 'morning-run.gpx');
   await page.getByText('Already recorded?').waitFor();
@@ -109,6 +110,16 @@ for (const scenario of ['fail-write-route', 'fail-cleanup', 'fail-delete', 'writ
     await captureScreen(page, `save-${scenario}`);
   });
 }
+
+test('recovery notice', async ({ page }) => {
+  await openWorkout(page, 'fail-delete', OWN_RUN);
+  await openSaveSheet(page);
+  for (const name of ['Confirm', 'View workout']) await clickButton(page, name);
+  // react-native-web reports this event as a return to the foreground.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByText('A change was interrupted').waitFor();
+  await captureScreen(page, 'save-recovery');
+});
 
 for (const scenario of ['sample-year', 'android-limited', 'android-outdated', 'denied']) {
   test(`access settings in ${scenario}`, async ({ page }) => {

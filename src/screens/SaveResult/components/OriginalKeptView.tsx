@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import React from 'react';
+import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import Notice from '@/components/common/Notice';
@@ -86,6 +87,11 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({
       {savedSummaries.map((summary) => (
         <WorkoutCard key={summary.id} summary={summary} />
       ))}
+      {hasSavedWorkout && (
+        <AppText variant="small" color="secondary">
+          While both are there, your totals may count this workout twice.
+        </AppText>
+      )}
     </ResultLayout>
   );
 };
