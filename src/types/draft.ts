@@ -47,7 +47,7 @@ export interface DraftWorkout {
  * - `cut`: it stays where it is, and the part after the new end is removed.
  * - `fit`: it is stretched or compressed with the workout.
  */
-export type ResizeMode = 'keep' | 'cut' | 'fit';
+type ResizeMode = 'keep' | 'cut' | 'fit';
 
 export type ResizeEdit =
   | { type: 'end'; elapsedMs: number; mode: ResizeMode }

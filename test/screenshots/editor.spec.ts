@@ -74,6 +74,18 @@ test('pickers', async ({ page }) => {
   await captureScreen(page, 'editor-picked');
 });
 
+test('undoing a split', async ({ page }) => {
+  await openRunEditor(page, 'sample-year');
+  await clickButton(page, 'Split');
+  await clickButton(page, 'Apply');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await enterText(page, 'Distance', '5');
+  await captureScreen(page, 'editor-split');
+
+  await clickButton(page, 'Undo');
+  await captureScreen(page, 'editor-undo');
+});
+
 test('Health Connect limits', async ({ page }) => {
   await openRunEditor(page, 'android-limited');
   await captureScreen(page, 'editor-unreadable');

@@ -13,6 +13,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+import { skipYield } from '@/utils/batches';
 
 async function openEditor(...detailArguments: Parameters<typeof openWorkoutDetail>) {
   const healthStore = await openWorkoutDetail(...detailArguments);
@@ -150,6 +151,49 @@ describe('changing the activity', () => {
     await pickCycling();
 
     expect(getButton('Activity, Cycling')).toBeOnTheScreen();
+  });
+});
+
+describe('a repair', () => {
+  async function splitWorkout() {
+    await openEditor();
+    await pressButton('Split');
+    await pressButton('Apply');
+    await screen.findByRole('heading', { name: 'Second part' });
+  }
+
+  it('can be undone', async () => {
+    await splitWorkout();
+
+    await pressButton('Undo');
+
+    expect(screen.queryByRole('heading', { name: 'Second part' })).toBeNull();
+    expect(screen.getByText('10.00 km · 50:00 · 5:00 /km')).toBeOnTheScreen();
+  });
+
+  it('asks before an undo that takes later changes with it', async () => {
+    await splitWorkout();
+    await enterText('Energy', '300');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('The changes you made after it are undone too.')).toBeOnTheScreen();
+  });
+});
+
+describe('a slow edit', () => {
+  it('shows that it is running', async () => {
+    const healthStore = new InMemoryHealthStore();
+    healthStore.seedWorkout(buildRecordedRun());
+    const yieldControl = jest.fn(skipYield);
+    await renderApp({ healthStore, yieldControl });
+    await pressButton(/^Running, /);
+    await pressButton('Edit');
+    yieldControl.mockReturnValue(new Promise(jest.fn()));
+
+    await enterText('Distance', '12');
+
+    expect(await screen.findByText('Updating the recording…')).toBeOnTheScreen();
   });
 });
 

@@ -6,8 +6,9 @@ import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import type { ResetTarget } from '@/types/draft';
 import ResetLink from './ResetLink';
 
-/** With less room than this, at the default text size, the controls move below the label. */
-const MIN_HEADING_WIDTHS = { plain: 64, withIcon: 100 };
+const AVERAGE_CHARACTER_WIDTH = 7.5;
+const MIN_RESET_LINK_WIDTH = 64;
+const ICON_COLUMN_WIDTH = 28;
 
 interface FieldRowProps {
   label: string;
@@ -18,6 +19,12 @@ interface FieldRowProps {
   resetTarget: ResetTarget;
   error?: string;
   children: React.ReactNode;
+}
+
+/** Returns the width below which a word would break, at the default text size. */
+function estimateMinTextWidth(label: string, hasResetLink: boolean): number {
+  const wordWidths = label.split(' ').map((word) => word.length * AVERAGE_CHARACTER_WIDTH);
+  return Math.max(...wordWidths, hasResetLink ? MIN_RESET_LINK_WIDTH : 0);
 }
 
 /** A label with its reset link at the left, controls at the right, and the error below them. */
@@ -31,7 +38,9 @@ const FieldRow: React.FC<FieldRowProps> = ({
   children,
 }) => {
   const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_HEADING_WIDTHS[icon ? 'withIcon' : 'plain'] * fontScale;
+  const textWidth = estimateMinTextWidth(label, previousText !== undefined) * fontScale;
+  // With less room than this, the controls move below the label.
+  const flexBasis = textWidth + (icon ? ICON_COLUMN_WIDTH : 0);
   return (
     <View style={styles.field}>
       <View style={styles.row}>
