@@ -1,12 +1,19 @@
 import type { WorkoutSeed } from '@dev/fakes/InMemoryHealthStore';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
+import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
 import type { SeriesMetricKind } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
 import type { WorkoutContent } from '@/types/workout';
+import { skipYield } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { sumSampleValues } from '@/utils/seriesStats';
 import { buildContent, buildPoint, buildSample, buildSeries, NOW_MS } from './workouts';
+
+export const REPAIR_CONTEXT = {
+  capabilities: createHealthKitCapabilities(18),
+  yieldControl: skipYield,
+};
 
 export function buildSeedContent(seed: WorkoutSeed): WorkoutContent {
   return { ...seed.attributes, ...seed.createRecording() };

@@ -23,6 +23,7 @@ import { useRangePreview } from './useRangePreview';
 const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
+  const hasMap = content.route.length > 0;
   const preview = useRangePreview(content);
   const [firstType, setFirstType] = useState(content.activityType);
   const [secondType, setSecondType] = useState(content.activityType);
@@ -57,10 +58,11 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
           : 'Reading the recording…'
       }
       createResult={cutPoint.isValid && hasActiveTime ? createResult : null}
-      map={content.route.length > 0 && <SplitMap content={content} splitMs={splitMs} />}
+      map={hasMap && <SplitMap content={content} splitMs={splitMs} />}
     >
       <TimelineCard
         preview={preview}
+        hasMap={hasMap}
         durationSec={durationSec}
         cutPoints={[cutPoint]}
         keptBandIndexes={[0, 1]}

@@ -15,7 +15,7 @@ import TimelineBand from './TimelineBand';
 import TimelineChart from './TimelineChart';
 import type { CutPoint } from './useCutPoint';
 
-const CHART_HEIGHT = 96;
+const CHART_HEIGHTS = { belowMap: 96, alone: 200 };
 const MIN_INPUT_WIDTH = 84;
 /** Android ignores touches outside a parent, so a handle at either end needs this much room. */
 const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
@@ -23,6 +23,7 @@ const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
 interface TimelineCardProps {
   /** Null while it is being computed. */
   preview: RangePreview | null;
+  hasMap: boolean;
   durationSec: number;
   cutPoints: readonly CutPoint[];
   /** The bands before, between and after `cutPoints` that stay, by index. */
@@ -34,6 +35,7 @@ interface TimelineCardProps {
 /** A chart of the workout with a handle and a text field for each of `cutPoints`. */
 const TimelineCard: React.FC<TimelineCardProps> = ({
   preview,
+  hasMap,
   durationSec,
   cutPoints,
   keptBandIndexes,
@@ -41,6 +43,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
 }) => {
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
+  const height = hasMap ? CHART_HEIGHTS.belowMap : CHART_HEIGHTS.alone;
   const trackWidth = size?.width ?? 0;
   const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
   const message = cutPoints.find((cutPoint) => cutPoint.error)?.error ?? error;
@@ -51,11 +54,11 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
         {preview?.chart ? METRIC_DEFINITIONS[preview.chart.kind].label : 'Timeline'}
       </AppText>
       <View style={styles.handleArea}>
-        <View aria-hidden onLayout={handleLayout} style={styles.track}>
+        <View aria-hidden onLayout={handleLayout} style={[styles.track, { height }]}>
           {preview ? (
-            <TimelineChart chart={preview.chart} width={trackWidth} height={CHART_HEIGHT} />
+            <TimelineChart chart={preview.chart} width={trackWidth} height={height} />
           ) : (
-            <Skeleton height={CHART_HEIGHT} />
+            <Skeleton height={height} />
           )}
           {boundsSec.map((fromSec, index) => (
             <TimelineBand
@@ -104,7 +107,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: HANDLE_OVERHANG, gap: 6 },
   handleArea: { marginHorizontal: -HANDLE_OVERHANG, marginTop: SPACE_SCALE.xs },
-  track: { height: CHART_HEIGHT, marginHorizontal: HANDLE_OVERHANG },
+  track: { marginHorizontal: HANDLE_OVERHANG },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE_SCALE.sm },
   field: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
   input: { flexGrow: 1 },

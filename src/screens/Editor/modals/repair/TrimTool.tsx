@@ -23,6 +23,7 @@ import { useRangePreview } from './useRangePreview';
 
 const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const { haptics } = useServices();
+  const hasMap = content.route.length > 0;
   const preview = useRangePreview(content);
   const suggestions = useAsyncValue(
     useCallback((yieldControl) => findTrimSuggestions(content, yieldControl), [content]),
@@ -84,11 +85,12 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       title="Trim"
       subtitle="Drag the handles or type a time"
       createResult={canApply ? createResult : null}
-      map={content.route.length > 0 && <TrimMap content={content} keptRange={mapRange} />}
+      map={hasMap && <TrimMap content={content} keptRange={mapRange} />}
     >
       {suggestions?.map(renderSuggestion)}
       <TimelineCard
         preview={preview}
+        hasMap={hasMap}
         durationSec={durationSec}
         cutPoints={[start, end]}
         keptBandIndexes={[1]}

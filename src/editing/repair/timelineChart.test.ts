@@ -1,0 +1,21 @@
+import { buildChartPaths, listTickOffsetsSec } from './timelineChart';
+
+describe('listTickOffsetsSec', () => {
+  it.each([
+    [3000, [900, 1800]],
+    [48 * 3600, [43_200, 86_400]],
+  ])('returns round offsets between the ends of %i s', (durationSec, expected) => {
+    expect(listTickOffsetsSec(durationSec)).toEqual(expected);
+  });
+});
+
+describe('buildChartPaths', () => {
+  it('starts a new line after a gap', () => {
+    const { linePath } = buildChartPaths(
+      { kind: 'speed', values: [0, null, 4] },
+      { width: 30, height: 100 },
+    );
+
+    expect(linePath).toBe('M0.0 94.0L5.0 94.0H10.0M20.0 12.0L25.0 12.0H30.0');
+  });
+});
