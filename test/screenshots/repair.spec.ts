@@ -2,15 +2,19 @@ import { expect, type Page } from '@playwright/test';
 import { clickButton, openScenario } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
-/** Opens `tool` on the sample workout whose row has `rowText`, such as its start time. */
+/** Opens `tool` on the sample workout whose row has `rowText`. */
 async function openTool(page: Page, rowText: string, tool: string, scenario = 'sample-year') {
   await openScenario(page, scenario);
   const row = page.getByRole('button', { name: rowText }).first();
-  await page.mouse.move(150, 400);
+  // The list renders only the rows near the screen.
   await expect(async () => {
-    if (!(await row.isVisible())) await page.mouse.wheel(0, 400);
-    await expect(row).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+    if (await row.isVisible()) return;
+    await page
+      .getByRole('button', { name: /, \d+:\d\d, / })
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(row).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 60_000 });
   await row.click();
   await clickButton(page, 'Edit');
   await clickButton(page, tool);
@@ -52,7 +56,7 @@ test('split', async ({ page }) => {
 });
 
 test('join', async ({ page }) => {
-  await openTool(page, '27:43', 'Join');
+  await openTool(page, ', 9:20, ', 'Join');
   await captureScreen(page, 'join');
 });
 
@@ -62,7 +66,7 @@ test('join with a duplicate', async ({ page }) => {
 });
 
 test('join with an unreadable route', async ({ page }) => {
-  await openTool(page, '27:43', 'Join', 'android');
+  await openTool(page, ', 9:20, ', 'Join', 'android');
   await captureScreen(page, 'join-unreadable');
 });
 

@@ -1,3 +1,4 @@
+import { CLOCK_STEPS } from '@/analysis/chartTicks';
 import type { TrimSuggestion } from '@/types/repair';
 import type { TimeRange } from '@/types/time';
 import type { WorkoutTimeline } from '@/types/workout';
@@ -7,6 +8,7 @@ import { getActiveMs, getTimeAtActiveMs } from '@/utils/timeline';
 
 /** The least active time that a trim keeps, and that each part of a split has. */
 export const MIN_PART_SEC = 10;
+const MAX_ADJUST_STEP_COUNT = 100;
 
 /** A cut is chosen in whole seconds of elapsed time since the workout's start. */
 export function getOffsetSec(workout: TimeRange, timeMs: number): number {
@@ -17,6 +19,12 @@ export function getOffsetSec(workout: TimeRange, timeMs: number): number {
 export function getOffsetTimeMs(workout: TimeRange, offsetSec: number): number {
   const isEnd = offsetSec >= getOffsetSec(workout, workout.endMs);
   return isEnd ? workout.endMs : workout.startMs + offsetSec * 1000;
+}
+
+/** Returns the round step by which a screen reader moves a handle. */
+export function getAdjustStepSec(durationSec: number): number {
+  const minStepSec = Math.ceil(durationSec / MAX_ADJUST_STEP_COUNT);
+  return CLOCK_STEPS.find((stepSec) => stepSec >= minStepSec) ?? minStepSec;
 }
 
 export function parseCutOffset(text: string, minSec: number, maxSec: number): ParsedInput {

@@ -5,13 +5,11 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { getRoundStep } from '@/utils/math';
+import { getAdjustStepSec } from '@/editing/repair/cutPoints';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { CutPoint } from './useCutPoint';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** A screen reader crosses the timeline in at most this many steps. */
-const MAX_STEP_COUNT = 100;
 /** A drag starts sideways, so that a vertical one still scrolls the page. */
 const DRAG_THRESHOLD = 3;
 
@@ -36,6 +34,7 @@ const CutHandle: React.FC<CutHandleProps> = ({ cutPoint, durationSec, trackWidth
   const gesture = useMemo(
     () =>
       Gesture.Pan()
+        .withTestId(handleLabel)
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .onStart(() => dragStartSec.set(handleOffsetSec.get()))
         .onUpdate(({ translationX }) => {
@@ -45,14 +44,14 @@ const CutHandle: React.FC<CutHandleProps> = ({ cutPoint, durationSec, trackWidth
           scheduleOnRN(moveTo, nextOffsetSec);
         })
         .onFinalize(() => dragStartSec.set(null)),
-    [dragStartSec, durationSec, handleOffsetSec, maxSec, minSec, moveTo, trackWidth],
+    [dragStartSec, durationSec, handleLabel, handleOffsetSec, maxSec, minSec, moveTo, trackWidth],
   );
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (handleOffsetSec.get() / durationSec) * trackWidth }],
   }));
 
   const handleAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    const stepSec = getRoundStep(Math.max(durationSec / MAX_STEP_COUNT, 1));
+    const stepSec = getAdjustStepSec(durationSec);
     moveTo(offsetSec + (nativeEvent.actionName === 'increment' ? stepSec : -stepSec));
   };
 

@@ -44,7 +44,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
   const height = hasMap ? CHART_HEIGHTS.belowMap : CHART_HEIGHTS.alone;
-  const trackWidth = size?.width ?? 0;
+  const trackWidth = size ? size.width - 2 * HANDLE_OVERHANG : 0;
   const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
   const message = cutPoints.find((cutPoint) => cutPoint.error)?.error ?? error;
 
@@ -53,8 +53,8 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
       <AppText variant="caption" color="secondary">
         {preview?.chart ? METRIC_DEFINITIONS[preview.chart.kind].label : 'Timeline'}
       </AppText>
-      <View style={styles.handleArea}>
-        <View aria-hidden onLayout={handleLayout} style={[styles.track, { height }]}>
+      <View onLayout={handleLayout} style={styles.handleArea}>
+        <View aria-hidden style={[styles.track, { height }]}>
           {preview ? (
             <TimelineChart chart={preview.chart} width={trackWidth} height={height} />
           ) : (

@@ -1,0 +1,85 @@
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildContent, buildPoint, buildRange } from '@test/builders/workouts';
+import { getApplyButton, getToolMapProps, openRepairTool } from '@test/openRepairTool';
+import { pressButton, pressControl } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+const RUN = buildContent({ totals: { distance: 10_000 } });
+const WALK = buildContent({
+  ...buildRange(3300, 4500),
+  activityType: 'walking',
+  totals: { distance: 2000 },
+  route: [buildPoint(3300, 0), buildPoint(4500, 2000)],
+});
+const RIDE = buildContent({
+  ...buildRange(7200, 9000),
+  activityType: 'cycling',
+  totals: { distance: 15_000 },
+});
+
+async function openJoin(others = [WALK, RIDE], seedOptions = {}) {
+  const healthStore = new InMemoryHealthStore();
+  for (const other of others) healthStore.seedWorkout(other, seedOptions);
+  await openRepairTool('Join', RUN, { healthStore });
+  return healthStore;
+}
+
+describe('JoinTool', () => {
+  it('previews the join with the nearest workout', async () => {
+    await openJoin();
+
+    expect(screen.getByRole('radio', { name: 'Walking, 8:25–8:45' })).toBeChecked();
+    expect(await screen.findByLabelText('Distance: from 10.00 to 12.00 km')).toBeOnTheScreen();
+  });
+
+  it('previews the join with a chosen workout', async () => {
+    await openJoin();
+
+    await pressControl('radio', /^Cycling, /);
+
+    expect(await screen.findByLabelText('Distance: from 10.00 to 25.00 km')).toBeOnTheScreen();
+  });
+
+  it('gives the result the chosen activity', async () => {
+    await openJoin();
+
+    await pressControl('radio', 'Walking');
+    await pressButton('Apply');
+
+    expect(screen.getByRole('button', { name: /^Activity.*Walking/ })).toBeOnTheScreen();
+  });
+
+  it('says so when no workout is nearby', async () => {
+    await openJoin([]);
+
+    expect(screen.getByRole('heading', { name: 'Nothing nearby to join' })).toBeOnTheScreen();
+  });
+
+  it('refuses a workout that lies inside this one', async () => {
+    await openJoin([{ ...RIDE, ...buildRange(10, 2990) }]);
+
+    expect(screen.getByText(/It may be a duplicate/)).toBeOnTheScreen();
+    expect(getApplyButton()).toBeDisabled();
+  });
+
+  it('adds the other route once the athlete allows it', async () => {
+    await openJoin([WALK], { needsRouteConsent: true });
+    await screen.findByText('The other workout’s route couldn’t be read and will be missing.');
+
+    await pressButton('Allow route');
+    await screen.findByLabelText('Route map');
+
+    expect(getToolMapProps().lines).toEqual([WALK.route]);
+  });
+
+  it('reads the other workout again on Retry', async () => {
+    const healthStore = await openJoin();
+    healthStore.injectFailure('getWorkout');
+    await pressControl('radio', /^Cycling, /);
+    await screen.findByRole('heading', { name: 'That workout didn’t load' });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Distance: from 10.00 to 25.00 km')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,40 @@
+import { openRepairTool } from '@test/openRepairTool';
+import { enterText, pressButton } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+describe('SplitTool', () => {
+  it('starts at the end of the pause', async () => {
+    await openRepairTool('Split');
+
+    expect(screen.getByLabelText('Split at')).toHaveDisplayValue('0:35:00');
+  });
+
+  it('shows the distance of each part', async () => {
+    await openRepairTool('Split');
+
+    await enterText('Split at', '10:00');
+
+    expect(screen.getByLabelText('Distance: 2.00 km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: 8.00 km')).toBeOnTheScreen();
+  });
+
+  it('names what a part loses as another activity', async () => {
+    await openRepairTool('Split');
+
+    await pressButton('Second part activity, Running');
+    await pressButton('Cycling');
+
+    expect(
+      screen.getByText('Your cadence and steps can’t carry over and will be removed.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says why a split draft cannot be split again', async () => {
+    await openRepairTool('Split');
+    await pressButton('Apply');
+
+    await pressButton('Split');
+
+    expect(screen.getByText(/^This workout is already split/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,152 @@
+import { InMemoryHealthStore, OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
+import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
+import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
+import { screen } from '@testing-library/react-native';
+import type { AppServices } from '@/types/services';
+import { skipYield } from '@/utils/batches';
+import { computeWorkoutStats } from '@/utils/seriesStats';
+import { buildProblemWorkout } from '../builders/repair';
+import { readAllRecords } from '../builders/saveJobs';
+import { wrapGpx } from '../builders/trackFiles';
+import { NOW_MS } from '../builders/workouts';
+import { importFile } from '../importFile';
+import { enterText, pressButton, renderApp } from '../renderApp';
+
+/** Puts the sample problem in an empty store, and edits the workout whose row has `startTime`. */
+async function editProblem(name: ProblemName, startTime: string) {
+  const healthStore = new InMemoryHealthStore();
+  for (const seed of createProblemSeeds(name, NOW_MS)) {
+    healthStore.addSeed({ ...seed, needsRouteConsent: false });
+  }
+  const services = await renderApp({ healthStore });
+  await pressButton(new RegExp(`, ${startTime}, `));
+  await pressButton('Edit');
+  return services;
+}
+
+async function pressApply() {
+  await screen.findByRole('button', { name: 'Apply', disabled: false });
+  await pressButton('Apply');
+}
+
+/** Saves the draft, and returns the app's own workouts, oldest first. */
+async function saveDraft({ healthStore }: AppServices) {
+  await pressButton('Save');
+  await pressButton('Confirm');
+  await screen.findByText(/^(Workouts? saved|Your fixed \w+ is saved)$/);
+  return (await readAllRecords(healthStore)).filter(
+    ({ summary }) => summary.sourceBundleId === OWN_SOURCE.sourceBundleId,
+  );
+}
+
+/** Matches a record of `durationSec` whose distance is within 5 m of `distanceM`. */
+function matchFigures(distanceM: number, durationSec: number) {
+  return { summary: { distanceM: expect.closeTo(distanceM, -1), durationSec } };
+}
+
+describe('repairing the sample problems', () => {
+  it('cuts off the drive after a run', async () => {
+    const services = await editProblem('drive', '17:32');
+
+    await pressButton('Trim');
+    await pressButton('Cut there');
+    await pressApply();
+
+    expect(await saveDraft(services)).toMatchObject([matchFigures(6240, 1910)]);
+  });
+
+  it('cuts off an idle tail', async () => {
+    const services = await editProblem('idleTail', '18:21');
+
+    await pressButton('Trim');
+    await pressButton('Cut there');
+    await pressApply();
+
+    expect(await saveDraft(services)).toMatchObject([matchFigures(5600, 1820)]);
+  });
+
+  it('removes the distance that GPS spikes added', async () => {
+    const services = await editProblem('gpsSpikes', '7:04');
+
+    await pressButton('Clean up');
+    await pressApply();
+
+    const [{ summary }] = await saveDraft(services);
+    expect(summary.distanceM).toBeCloseTo(8100, -2);
+  });
+
+  it('removes heart rate and power spikes', async () => {
+    const services = await editProblem('sensorFaults', '15:12');
+
+    await pressButton('Clean up');
+    await pressApply();
+
+    const [{ content }] = await saveDraft(services);
+    const { heartRate, power } = await computeWorkoutStats(content, skipYield);
+    expect(heartRate?.max).toBeLessThan(170);
+    expect(power?.max).toBeLessThan(400);
+  });
+
+  it('turns a long stop into a pause', async () => {
+    const services = await editProblem('longStop', '16:47');
+
+    await pressButton('Clean up');
+    await pressApply();
+
+    expect(await saveDraft(services)).toMatchObject([matchFigures(38_200, 5239)]);
+  });
+
+  it('joins a run that was recorded in two parts', async () => {
+    const services = await editProblem('twoParts', '9:20');
+
+    await pressButton('Join');
+    await pressApply();
+
+    expect(await saveDraft(services)).toMatchObject([matchFigures(10_400, 3328)]);
+  });
+
+  it('computes a missing elevation gain from the route', async () => {
+    const services = await editProblem('missingElevationGain', '6:53');
+
+    await pressButton('Get it from the route or a file');
+    await pressButton(/from the route$/);
+
+    const [{ content }] = await saveDraft(services);
+    expect(content.totals.elevation).toBeCloseTo(220, -1);
+  });
+
+  it('takes missing altitudes from a file of the same course', async () => {
+    const services = await editProblem('missingAltitudes', '10:48');
+    const { route } = buildProblemWorkout('missingAltitudes');
+    const elements = route.map(
+      ({ lat, lon }, index) =>
+        `<trkpt lat="${lat}" lon="${lon}"><ele>${400 + (100 * index) / route.length}</ele></trkpt>`,
+    );
+    const gpx = wrapGpx(`<trk><trkseg>${elements.join('')}</trkseg></trk>`);
+
+    await pressButton('Get it from the route or a file');
+    await importFile(
+      services,
+      createMemoryTrackFile('course.gpx', gpx),
+      'Take altitudes from a file',
+    );
+
+    const [{ content }] = await saveDraft(services);
+    expect(content.totals.elevation).toBeCloseTo(100, 0);
+  });
+
+  it('replaces a workout with the two parts of its split', async () => {
+    const services = await editProblem('missingElevationGain', '6:53');
+
+    await pressButton('Split');
+    await enterText('Split at', '40:00');
+    await pressButton(/^Second part activity/);
+    await pressButton('Walking');
+    await pressApply();
+
+    expect(await saveDraft(services)).toMatchObject([
+      { summary: { activityType: 'running', durationSec: 2400 } },
+      { summary: { activityType: 'walking', durationSec: 771 } },
+    ]);
+  });
+});
