@@ -42,7 +42,7 @@ describe('readXml', () => {
     );
     const point = fc
       .tuple(value, filler, content)
-      .map(([id, before, name]) => `<trkpt id="${id}">${before}<name>${name}</name></trkpt>`);
+      .map(([id, before, name]) => `<trkpt id="${id}">${before}<src>${name}</src></trkpt>`);
     const parser = new XMLParser({ ignoreAttributes: false, parseTagValue: false });
 
     await fc.assert(
@@ -64,7 +64,7 @@ describe('readXml', () => {
 
   it('keeps the values of each point when no shape repeats', async () => {
     const names = Array.from({ length: 600 }, (_, index) => `${'a'.repeat(index)}${index}`);
-    const points = names.map((name) => `<trkpt><name>${name}</name></trkpt>`);
+    const points = names.map((name) => `<trkpt><src>${name}</src></trkpt>`);
 
     expect(await streamValues(`<gpx>${points.join('')}</gpx>`, 4096)).toEqual(names);
   });
@@ -87,7 +87,7 @@ describe.each([
     ['upper-case tags', text.replace(/<\/?\w+/g, (tag) => tag.toUpperCase())],
     ['values in CDATA', text.replace(/>([^<\n]+)</g, '><![CDATA[$1]]><')],
     ['zero bytes after the root', text + '\0'.repeat(20_000)],
-    ['accents in a name', insertBeforePoints(text, '<name>Zürichsee – 朝ラン 🏃</name>')],
+    ['accents in a name', insertBeforePoints(text, '<src>Zürichsee – 朝ラン 🏃</src>')],
     ['a point inside a comment', insertBeforePoints(text, `<!-- ${DECOY} -->`)],
     [
       'points inside a long CDATA section',

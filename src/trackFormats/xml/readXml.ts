@@ -8,6 +8,7 @@ import {
   getShape,
   indexShape,
   listNumbers,
+  removeFreeText,
   type TextTemplate,
 } from './shapes';
 import { splitFragments } from './splitFragments';
@@ -77,7 +78,7 @@ export async function readXml<Reader extends XmlReader>(
   const parsedShapes = new Map<string, ParsedShape>();
   let openTags = '';
   for await (const fragments of splitFragments(removeSections(decodeBlocks(blocks)))) {
-    for (const fragment of fragments) {
+    for (const fragment of fragments.map(removeFreeText)) {
       const isAfterRoot = reader !== undefined && openTags === '';
       if (isAfterRoot) throw new TrackFileError('malformed');
       const shape = getShape(fragment);

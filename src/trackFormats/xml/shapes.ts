@@ -6,12 +6,18 @@
 /** An unsigned decimal, or a whole date and time. */
 const NUMBER_PATTERN = /\d+(?:[.:T+-]\d+)*/g;
 const TAG_NAME_PATTERN = /<[^\s>]+/g;
+const FREE_TEXT_PATTERN = /(<(?:name|desc|cmt)>)[^<&]+/g;
 
 /** Literal text, and indexes into the result of `listNumbers`. */
 export type TextTemplate = readonly (string | number)[];
 
 export function getShape(text: string): string {
   return text.replace(NUMBER_PATTERN, '0');
+}
+
+/** Empties GPX names and notes. No reader uses them, and they give each point its own shape. */
+export function removeFreeText(text: string): string {
+  return text.replace(FREE_TEXT_PATTERN, '$1');
 }
 
 export function listNumbers(text: string): string[] {
