@@ -6,8 +6,8 @@ interface CurvePaths {
   areaPath: string;
 }
 
-/** Returns SVG path data for a plot that fills `size`, and for the area below it. Gaps stay gaps. */
-export function buildCurvePaths({ points }: Pick<ChartPlot, 'points'>, size: MapSize): CurvePaths {
+/** Returns SVG path data for a curve whose plot fills `size`, and for the area below it. Gaps stay gaps. */
+export function buildCurvePaths(points: ChartPlot['points'], size: MapSize): CurvePaths {
   const paths: CurvePaths = { linePath: '', areaPath: '' };
   const isGap = (index: number): boolean => (points[index]?.y ?? null) === null;
   points.forEach((point, index) => {

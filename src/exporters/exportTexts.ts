@@ -25,9 +25,9 @@ export function getDeviceModel({ device }: WorkoutAttributes): string | undefine
 /** Says why an export lacks the route, and what to do about it on the workout's screen. */
 export function describeUnreadableRoute(reason: UnreadableReason, storeName: string): string {
   const messagesByReason: Record<UnreadableReason, string> = {
-    consentRequired: `${storeName} needs your permission for this route. Tap Show route on the workout first.`,
-    accessDenied: `Access to routes is off in ${storeName}. Tap Open settings on the workout to turn it on.`,
-    failed: 'The route couldn’t be read. Tap Retry on the workout first.',
+    consentRequired: `${storeName} needs your permission for this route. Tap “Show route” on the workout.`,
+    accessDenied: `Access to routes is off in ${storeName}. Tap “Open settings” on the workout.`,
+    failed: 'The route couldn’t be read. Tap “Retry” on the workout.',
   };
   return messagesByReason[reason];
 }

@@ -28,6 +28,7 @@ h2 { font-size: 13px; font-weight: 700; line-height: 18px; }
 header p { color: ${secondary}; font-size: 12px; line-height: 17px; white-space: nowrap; }
 section { padding-top: 20px; page-break-inside: avoid; break-inside: avoid; }
 
+.next-page { page-break-before: always; break-before: page; }
 .columns { display: flex; justify-content: space-between; align-items: flex-start; }
 .column { width: ${COLUMN_WIDTH}px; }
 .heading { display: flex; justify-content: space-between; align-items: baseline; }

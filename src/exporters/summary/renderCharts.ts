@@ -4,13 +4,13 @@ import type { ChartTick } from '@/analysis/chartTicks';
 import type { WorkoutChart } from '@/analysis/workoutCharts';
 import type { MapSize } from '@/types/routeMap';
 import { buildCurvePaths } from '../curvePaths';
+import { divideItems } from './divideItems';
 import { html, renderMeasurement, type Markup } from './markup';
 import { COLUMN_WIDTH, CONTENT_WIDTH, PAGE_COLORS } from './pageStyles';
 
-/** The other series appear only in the table of metrics. */
-const MAX_METRIC_CHART_COUNT = 2;
-const COMPACT_HEIGHT = 90;
-const TALL_HEIGHT = 130;
+const MAIN_CHART_COLORS = ['pace', 'heartRate'] as const;
+const CHART_HEIGHT = 90;
+const SHARED_HEIGHT = 250;
 /** The space around a plot for its tick labels. */
 const PLOT_MARGINS = { top: 10, right: 34, bottom: 16 };
 
@@ -29,7 +29,7 @@ function renderAxisTick({ fraction, label }: ChartTick, plot: MapSize): Markup {
 function renderChart(chart: WorkoutChart, axis: ChartAxis, { width, height }: MapSize): Markup {
   const { top, right, bottom } = PLOT_MARGINS;
   const plot = { width: width - right, height: height - top - bottom };
-  const { linePath, areaPath } = buildCurvePaths(chart, plot);
+  const { linePath, areaPath } = buildCurvePaths(chart.points, plot);
   const color = PAGE_COLORS[chart.color];
   const { label, measurement } = chart.summary;
   const summary = measurement && html`<small>${label}</small> ${renderMeasurement(measurement)}`;
@@ -55,25 +55,37 @@ function renderChart(chart: WorkoutChart, axis: ChartAxis, { width, height }: Ma
   </figure>`;
 }
 
-function renderChartRow(
-  charts: readonly WorkoutChart[],
-  axis: ChartAxis,
-  height: number,
-): Markup | null {
-  if (charts.length === 0) return null;
+function renderChartRow(charts: readonly WorkoutChart[], axis: ChartAxis, height: number): Markup {
   const size = { width: charts.length === 1 ? CONTENT_WIDTH : COLUMN_WIDTH, height };
   return html`<section>
     <div class="columns">${charts.map((chart) => renderChart(chart, axis, size))}</div>
   </section>`;
 }
 
-/** The elevation profile and the main charts. Without a map, they take its space. */
-export function renderCharts(
+function renderChartPairs(charts: readonly WorkoutChart[], axis: ChartAxis): Markup[] {
+  return divideItems(charts, 2).map((pair) => renderChartRow(pair, axis, CHART_HEIGHT));
+}
+
+/** Pace or speed, and heart rate. */
+function selectMainCharts(charts: readonly WorkoutChart[]): WorkoutChart[] {
+  return MAIN_CHART_COLORS.flatMap((color) => charts.find((chart) => chart.color === color) ?? []);
+}
+
+/** The elevation profile and the main charts. Without a map, they share its space. */
+export function renderMainCharts(
   { elevationChart, metricCharts, axis }: WorkoutAnalysis,
   hasMap: boolean,
-): Markup {
-  const charts = metricCharts.slice(0, MAX_METRIC_CHART_COUNT);
-  if (!hasMap) return html`${charts.map((chart) => renderChartRow([chart], axis, TALL_HEIGHT))}`;
-  const rows = [elevationChart ? [elevationChart] : [], charts];
-  return html`${rows.map((row) => renderChartRow(row, axis, COMPACT_HEIGHT))}`;
+): Markup[] {
+  const charts = selectMainCharts(metricCharts);
+  if (!hasMap) {
+    return charts.map((chart) => renderChartRow([chart], axis, SHARED_HEIGHT / charts.length));
+  }
+  const rows = renderChartPairs(charts, axis);
+  return elevationChart ? [renderChartRow([elevationChart], axis, CHART_HEIGHT), ...rows] : rows;
+}
+
+export function renderOtherCharts({ metricCharts, axis }: WorkoutAnalysis): Markup[] {
+  const mainCharts = selectMainCharts(metricCharts);
+  const otherCharts = metricCharts.filter((chart) => !mainCharts.includes(chart));
+  return renderChartPairs(otherCharts, axis);
 }

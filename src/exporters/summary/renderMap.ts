@@ -28,13 +28,7 @@ function renderMarker(
           <text y="3" text-anchor="middle" font-size="8" font-weight="700" fill="${text}"
             >${label}</text
           >`
-      : html`<circle
-          class="${kind}"
-          r="5.5"
-          fill="${endColor}"
-          stroke="${surface}"
-          stroke-width="2"
-        />`;
+      : html`<circle r="5.5" fill="${endColor}" stroke="${surface}" stroke-width="2" />`;
   return html`<g transform="translate(${x.toFixed(1)} ${y.toFixed(1)})">${shape}</g>`;
 }
 

@@ -1,8 +1,9 @@
 import type { WorkoutSegment } from '@/analysis/segments';
 import type { WorkoutSplits } from '@/analysis/splits';
 import type { ActivityType } from '@/types/activity';
-import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
+import { getPaceOrSpeedLabel, joinMeasurement } from '@/utils/metricFormat';
 import { joinWithDots } from '@/utils/textFormat';
+import { divideItems } from './divideItems';
 import { html, type Markup } from './markup';
 
 /** Two tables of half as many rows fit on a page, side by side. */
@@ -20,12 +21,6 @@ interface SplitLayout {
   columns: (typeof OPTIONAL_COLUMNS)[number][];
   fastestSplit: WorkoutSegment;
   maxSpeed: number;
-}
-
-function divideSplits(splits: readonly WorkoutSegment[], groupSize: number): WorkoutSegment[][] {
-  return Array.from({ length: Math.ceil(splits.length / groupSize) }, (_, index) =>
-    splits.slice(index * groupSize, (index + 1) * groupSize),
-  );
 }
 
 function renderRow(split: WorkoutSegment, layout: SplitLayout): Markup {
@@ -55,7 +50,7 @@ function renderTable(splits: readonly WorkoutSegment[], layout: SplitLayout): Ma
 /** "Fastest 4:49 /km · Elevation in m": it also gives the units of the bare numbers. */
 function describeUnits({ pace, elevationChange }: WorkoutSegment): string {
   return joinWithDots([
-    pace && `Fastest ${pace.value} ${pace.unit}`,
+    pace && `Fastest ${joinMeasurement(pace)}`,
     elevationChange && `Elevation in ${elevationChange.unit}`,
   ]);
 }
@@ -72,8 +67,8 @@ export function renderSplits(
     fastestSplit: segments[fastestIndex],
     maxSpeed: Math.max(...segments.map(({ speed }) => speed)),
   };
-  return divideSplits(segments, MAX_SECTION_SPLIT_COUNT).map((splits, index) => {
-    const halves = divideSplits(splits, Math.ceil(splits.length / 2));
+  return divideItems(segments, MAX_SECTION_SPLIT_COUNT).map((splits, index) => {
+    const halves = divideItems(splits, Math.ceil(splits.length / 2));
     return html`<section class="splits">
       <div class="heading">
         <h2>${index === 0 ? 'Splits' : 'Splits, continued'}</h2>

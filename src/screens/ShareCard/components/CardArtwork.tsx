@@ -6,7 +6,7 @@ import { ACTIVITY_DEFINITIONS, ACTIVITY_GROUPS } from '@/constants/activities';
 import { useTheme } from '@/context/ThemeContext';
 import type { CardContent } from '@/exporters/cardContent';
 import { PICTURE_SIZE } from '../cardLayout';
-import CardCurve, { CURVE_SIZE } from './CardCurve';
+import CardCurve from './CardCurve';
 
 const ICON_SIZE = 120;
 const RING_RADII = [82, 108, 138, 172, 210];
@@ -19,7 +19,7 @@ interface CardArtworkProps {
 const CardArtwork: React.FC<CardArtworkProps> = ({ content: { activityType, heartRateChart } }) => {
   const { colors } = useTheme();
   const color = colors[ACTIVITY_GROUPS[ACTIVITY_DEFINITIONS[activityType].group].color];
-  const centerY = (PICTURE_SIZE.height - (heartRateChart ? CURVE_SIZE.height : 0)) / 2;
+  const centerY = PICTURE_SIZE.height * (heartRateChart ? 0.38 : 0.5);
   return (
     <View style={[styles.artwork, { backgroundColor: colors.mapGround }]}>
       <Svg {...PICTURE_SIZE}>
@@ -39,7 +39,7 @@ const CardArtwork: React.FC<CardArtworkProps> = ({ content: { activityType, hear
       <View style={[styles.icon, { top: centerY - ICON_SIZE / 2 }]}>
         <ActivityIcon activityType={activityType} size={ICON_SIZE} />
       </View>
-      {heartRateChart && <CardCurve chart={heartRateChart} />}
+      {heartRateChart && <CardCurve chart={heartRateChart} color={color} />}
     </View>
   );
 };

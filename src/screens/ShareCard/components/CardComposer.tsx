@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import React, { useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import Button from '@/components/common/Button';
 import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import Notice from '@/components/common/Notice';
@@ -98,7 +98,7 @@ const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
           icon={Download}
           isDisabled={!content}
           isBusy={runningJobName === 'save'}
-          style={FOOTER_BUTTON_STYLE}
+          style={[FOOTER_BUTTON_STYLE, styles.action]}
           onPress={() => content && exportCard('save', content.fileName)}
         />
         <Button
@@ -106,7 +106,7 @@ const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
           icon={Share}
           isDisabled={!content}
           isBusy={runningJobName === 'share'}
-          style={FOOTER_BUTTON_STYLE}
+          style={[FOOTER_BUTTON_STYLE, styles.action]}
           onPress={() => content && exportCard('share', content.fileName)}
         />
       </FooterBar>
@@ -114,5 +114,9 @@ const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  action: { minWidth: '48%' },
+});
 
 export default CardComposer;

@@ -2,23 +2,32 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { WorkoutChart } from '@/analysis/workoutCharts';
-import { useTheme } from '@/context/ThemeContext';
+import { SPACE_SCALE } from '@/constants/theme';
 import { buildCurvePaths } from '@/exporters/curvePaths';
 import type { MapSize } from '@/types/routeMap';
-import { PICTURE_SIZE } from '../cardLayout';
+import { interpolateValue } from '@/utils/math';
+import { CARD_GUTTER, PICTURE_SIZE } from '../cardLayout';
+import CardText from './CardText';
 
-export const CURVE_SIZE: MapSize = { width: PICTURE_SIZE.width, height: 80 };
+const CURVE_SIZE: MapSize = { width: PICTURE_SIZE.width, height: 92 };
+/** The curve stays above its label, and its stroke below the top edge. */
+const MIN_HEIGHT_RATIO = 0.25;
+const MAX_HEIGHT_RATIO = 0.95;
 
 interface CardCurveProps {
   chart: WorkoutChart;
+  color: string;
 }
 
 /** A chart's curve along the bottom edge of its parent. */
-const CardCurve: React.FC<CardCurveProps> = ({ chart }) => {
-  const color = useTheme().colors[chart.color];
-  const { linePath, areaPath } = buildCurvePaths(chart, CURVE_SIZE);
+const CardCurve: React.FC<CardCurveProps> = ({ chart, color }) => {
+  const points = chart.points.map(({ x, y }) => ({
+    x,
+    y: y === null ? null : interpolateValue(MIN_HEIGHT_RATIO, MAX_HEIGHT_RATIO, y),
+  }));
+  const { linePath, areaPath } = buildCurvePaths(points, CURVE_SIZE);
   return (
-    <View aria-label={`${chart.label} curve`} style={styles.curve}>
+    <View style={styles.curve}>
       <Svg {...CURVE_SIZE}>
         <Defs>
           <LinearGradient id="cardCurveFill" x1="0" y1="0" x2="0" y2="1">
@@ -29,12 +38,16 @@ const CardCurve: React.FC<CardCurveProps> = ({ chart }) => {
         <Path d={areaPath} fill="url(#cardCurveFill)" />
         <Path d={linePath} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
       </Svg>
+      <CardText variant="caption" color="body" style={styles.label}>
+        {chart.label}
+      </CardText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   curve: { position: 'absolute', bottom: 0 },
+  label: { position: 'absolute', right: CARD_GUTTER, bottom: SPACE_SCALE.sm, fontSize: 10 },
 });
 
 export default CardCurve;

@@ -1,19 +1,30 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import MetricIcon from '@/components/MetricIcon';
-import { SPACE_SCALE } from '@/constants/theme';
+import { SPACE_SCALE, TEXT_VARIANTS } from '@/constants/theme';
 import type { CardContent } from '@/exporters/cardContent';
 import { CARD_GUTTER } from '../cardLayout';
 import CardText from './CardText';
+
+/** The number of characters that fit beside the app's name at full size. */
+const FULL_SIZE_TITLE_LENGTH = 29;
 
 interface CardFiguresProps {
   content: CardContent;
 }
 
+function getTitleFontSize(title: string): number {
+  return TEXT_VARIANTS.caption.fontSize * Math.min(FULL_SIZE_TITLE_LENGTH / title.length, 1);
+}
+
 const CardFigures: React.FC<CardFiguresProps> = ({ content: { title, hero, tiles } }) => (
   <View style={styles.figures}>
     <View style={styles.spreadRow}>
-      <CardText variant="caption" color="secondary" style={styles.title}>
+      <CardText
+        variant="caption"
+        color="secondary"
+        style={[styles.title, { fontSize: getTitleFontSize(title) }]}
+      >
         {title}
       </CardText>
       <CardText variant="action" color="accent">
@@ -23,7 +34,11 @@ const CardFigures: React.FC<CardFiguresProps> = ({ content: { title, hero, tiles
     <View style={styles.hero}>
       <CardText variant="hero" style={styles.heroValue}>
         {hero.measurement.value}
-        <CardText variant="value" color="secondary">{` ${hero.measurement.unit}`}</CardText>
+        <CardText
+          variant="value"
+          color="secondary"
+          style={styles.unit}
+        >{` ${hero.measurement.unit}`}</CardText>
       </CardText>
     </View>
     <View style={tiles.length > 2 ? styles.spreadRow : styles.packedRow}>

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { clickButton, openScenario } from '../browser/fixtures';
+import { captureScreen, test } from './capture';
+
+/** Opens the newest sample workout that a search for `query` finds. */
+async function openWorkout(page: Page, query: string, rowName: RegExp, scenario = 'sample-year') {
+  await openScenario(page, scenario);
+  await page.getByRole('searchbox').fill(query);
+  await page.getByRole('button', { name: rowName }).first().click();
+}
+
+function openRun(page: Page, scenario?: string) {
+  return openWorkout(page, 'run', /^Running, .*10\.42 km/, scenario);
+}
+
+async function openCard(page: Page) {
+  await clickButton(page, 'Share card');
+  await page.getByRole('img', { name: /^Card: / }).waitFor();
+}
+
+async function captureSharedFile(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Download' }).waitFor();
+  await captureScreen(page, name);
+  await clickButton(page, 'Done');
+}
+
+test('GPX and PDF of a run', async ({ page }) => {
+  await openRun(page);
+  await clickButton(page, 'Export GPX');
+  await captureSharedFile(page, 'export-gpx-shared');
+  await clickButton(page, 'PDF summary');
+  await captureScreen(page, 'export-pdf-options');
+  await clickButton(page, 'Create PDF');
+  await captureSharedFile(page, 'export-pdf-shared');
+});
+
+test('GPX without a route', async ({ page }) => {
+  await openWorkout(page, 'swim', /^Pool swim, /);
+  await clickButton(page, 'Export GPX');
+  await captureScreen(page, 'export-gpx-no-route');
+});
+
+test('a route that awaits consent', async ({ page }) => {
+  await openRun(page, 'android');
+  await clickButton(page, 'PDF summary');
+  await captureScreen(page, 'export-pdf-consent');
+  await clickButton(page, 'Cancel');
+  await openCard(page);
+  await captureScreen(page, 'card-consent');
+});
+
+test('card of a run', async ({ page }) => {
+  await openRun(page);
+  await openCard(page);
+  await captureScreen(page, 'card');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('switch', { name: 'Hide start and end' }).click();
+  await captureScreen(page, 'card-complete-route');
+  await clickButton(page, 'Share');
+  await captureSharedFile(page, 'card-shared');
+  await clickButton(page, 'Save image');
+  await clickButton(page, 'Don’t allow');
+  await captureScreen(page, 'card-photos-denied');
+});
+
+test('card while loading', async ({ page }) => {
+  await openRun(page, 'slow');
+  await clickButton(page, 'Share card');
+  await captureScreen(page, 'card-loading');
+});
+
+for (const [name, query, rowName] of [
+  ['ride', '> 200 km', /^Cycling, .*203\.40 km/],
+  ['swim', 'swim', /^Pool swim, /],
+  ['strength', 'strength', /^Strength training, /],
+] as const) {
+  test(`card of a ${name} workout`, async ({ page }) => {
+    await openWorkout(page, query, rowName);
+    await openCard(page);
+    await captureScreen(page, `card-${name}`);
+  });
+}
