@@ -8,8 +8,12 @@ import { getSensorValue } from './sensorValues';
 /** Enough to keep every significant digit of a coordinate a millimeter from zero. */
 const MAX_FRACTION_DIGITS = 25;
 
-// A point holds only numbers and a time, so nothing in it needs escaping.
-const pointBuilder = new XMLBuilder({ ignoreAttributes: false, processEntities: false });
+// For speed, entities and element paths are off: a point holds only numbers and a time.
+const pointBuilder = new XMLBuilder({
+  ignoreAttributes: false,
+  processEntities: false,
+  jPath: false,
+});
 
 /** An XML Schema decimal has no exponent, which `String` uses below 1e-6. */
 function formatXmlDecimal(value: number): string {

@@ -76,8 +76,11 @@ describe('buildSummaryHtml', () => {
   it('gives a split for each mile in imperial units', async () => {
     const body = await renderSummary(buildRecord(), { format: US_FORMAT });
 
-    const rows = listTexts(body.getElementsByClassName('splits')[0], 'tr');
-    expect(rows.slice(0, 2)).toEqual(['mi Pace Elev HR', '1 8:03 +53 140']);
+    const [headings, firstRow] = body
+      .getElementsByClassName('splits')[0]
+      .getElementsByTagName('tr');
+    expect(listTexts(headings, 'th')).toEqual(['mi', 'Pace', '', 'Elev', 'HR']);
+    expect(listTexts(firstRow, 'td')).toEqual(['1', '8:03', '', '+53', '140']);
   });
 
   it.each([

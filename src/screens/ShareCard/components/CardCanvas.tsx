@@ -47,7 +47,7 @@ const CardCanvas: React.FC<CardCanvasProps> = ({ content, route, cardRef }) => {
         {route ? <SvgRouteMap {...getMapProps(route)} /> : <CardArtwork content={content} />}
         {snapshot.uri !== null && (
           <Image
-            alt="Map snapshot"
+            aria-label="Map snapshot"
             source={{ uri: snapshot.uri }}
             fadeDuration={0}
             style={styles.pictureLayer}
