@@ -1,10 +1,9 @@
+import { interpolateCoordinate } from '@/analysis/routePosition';
 import type { Coordinate } from '@/types/route';
 import type { RouteLines } from '@/types/routeMap';
 import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
-import { wrapLongitude } from '@/utils/geo';
 import { createPlaneProjector, type PlanePoint } from '@/utils/mapProjection';
-import { interpolateValue } from '@/utils/math';
 
 /** The fractions of a step at which it enters and exits a circle. They can lie beyond 0 and 1. */
 interface Crossing {
@@ -24,13 +23,6 @@ function findCrossing(from: PlanePoint, to: PlanePoint, radius: number): Crossin
   const halfChordFraction = Math.sqrt(radius ** 2 - nearestDistance ** 2) / length;
   const [entry, exit] = [nearestFraction - halfChordFraction, nearestFraction + halfChordFraction];
   return entry < 1 && exit > 0 ? { entry, exit } : null;
-}
-
-function interpolateCoordinate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
-  return {
-    lat: interpolateValue(from.lat, to.lat, fraction),
-    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
-  };
 }
 
 /** Returns the pieces of `lines` that lie at least `radiusM` from `center`. */

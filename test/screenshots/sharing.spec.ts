@@ -34,6 +34,17 @@ test('GPX and PDF of a run', async ({ page }) => {
   await captureSharedFile(page, 'export-pdf-shared');
 });
 
+test('GPX of a long ride', async ({ page }) => {
+  await openWorkout(page, '> 200 km', /^Cycling, .*203\.40 km/);
+  await page.getByRole('button', { name: 'Export GPX' }).waitFor();
+  // Slows each yield of the thread, so that the export lasts long enough to capture.
+  await page.evaluate(() => {
+    window.requestIdleCallback = (callback) => window.setTimeout(callback, 500);
+  });
+  await clickButton(page, 'Export GPX');
+  await captureScreen(page, 'export-gpx-progress');
+});
+
 test('GPX without a route', async ({ page }) => {
   await openWorkout(page, 'swim', /^Pool swim, /);
   await clickButton(page, 'Export GPX');

@@ -26,8 +26,8 @@ const steps = fc.record({
   lonOffset: fc.integer({ min: -1e7, max: 1e7 }).map((value) => value / 3e8),
   altM: fc.option(fc.integer({ min: -3000, max: 60_000 }).map((value) => value / 7)),
   heartRate: fc.option(fc.integer({ min: 25, max: 250 })),
-  cadence: fc.option(fc.integer({ min: 1, max: 250 })),
-  power: fc.option(fc.integer({ min: 1, max: 2500 })),
+  cadence: fc.option(fc.integer({ min: 0, max: 250 })),
+  power: fc.option(fc.integer({ min: 0, max: 2500 })),
   pause: fc.oneof(
     { weight: 4, arbitrary: fc.constant(null) },
     fc.record({ delayMs: fc.nat(2000), durationMs: fc.integer({ min: 1, max: 400_000 }) }),

@@ -8,12 +8,8 @@ import { getSensorValue } from './sensorValues';
 /** Enough to keep every significant digit of a coordinate a millimeter from zero. */
 const MAX_FRACTION_DIGITS = 25;
 
-// For speed, entities and element paths are off: a point holds only numbers and a time.
-const pointBuilder = new XMLBuilder({
-  ignoreAttributes: false,
-  processEntities: false,
-  jPath: false,
-});
+// A point holds only numbers and a time, so nothing in it needs escaping.
+const pointBuilder = new XMLBuilder({ ignoreAttributes: false, processEntities: false });
 
 /** An XML Schema decimal has no exponent, which `String` uses below 1e-6. */
 function formatXmlDecimal(value: number): string {

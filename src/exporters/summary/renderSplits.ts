@@ -1,5 +1,5 @@
 import type { WorkoutSegment } from '@/analysis/segments';
-import type { WorkoutSplits } from '@/analysis/splits';
+import { getBarFraction, type WorkoutSplits } from '@/analysis/splits';
 import type { ActivityType } from '@/types/activity';
 import { getPaceOrSpeedLabel, joinMeasurement } from '@/utils/metricFormat';
 import { joinWithDots } from '@/utils/textFormat';
@@ -15,18 +15,14 @@ const OPTIONAL_COLUMNS = [
 ] as const;
 
 /** What all tables of one workout's splits share. */
-interface SplitLayout {
-  unitLabel: string;
+interface SplitLayout extends WorkoutSplits {
   paceLabel: string;
   columns: (typeof OPTIONAL_COLUMNS)[number][];
-  fastestSplit: WorkoutSegment;
-  maxSpeed: number;
 }
 
 function renderRow(split: WorkoutSegment, layout: SplitLayout): Markup {
-  // Splits differ by a few percent, which the square makes visible.
-  const barPercent = Math.round(100 * (split.speed / layout.maxSpeed) ** 2);
-  const barClass = split === layout.fastestSplit ? 'bar' : 'bar slower';
+  const barPercent = Math.round(100 * getBarFraction(split, layout));
+  const barClass = split === layout.segments[layout.fastestIndex] ? 'bar' : 'bar slower';
   return html`<tr>
     <td>${split.label}</td>
     <td class="pace"><b>${split.pace?.value ?? '–'}</b></td>
@@ -48,7 +44,7 @@ function renderTable(splits: readonly WorkoutSegment[], layout: SplitLayout): Ma
 }
 
 /** "Fastest 4:49 /km · Elevation in m": it also gives the units of the bare numbers. */
-function describeUnits({ pace, elevationChange }: WorkoutSegment): string {
+function describeFastestSplit({ pace, elevationChange }: WorkoutSegment): string {
   return joinWithDots([
     pace && `Fastest ${joinMeasurement(pace)}`,
     elevationChange && `Elevation in ${elevationChange.unit}`,
@@ -56,23 +52,19 @@ function describeUnits({ pace, elevationChange }: WorkoutSegment): string {
 }
 
 /** Returns one section for each page that the splits need. */
-export function renderSplits(
-  { segments, unitLabel, fastestIndex }: WorkoutSplits,
-  activityType: ActivityType,
-): Markup[] {
+export function renderSplits(workoutSplits: WorkoutSplits, activityType: ActivityType): Markup[] {
+  const { segments, fastestIndex } = workoutSplits;
   const layout: SplitLayout = {
-    unitLabel,
+    ...workoutSplits,
     paceLabel: getPaceOrSpeedLabel(activityType),
     columns: OPTIONAL_COLUMNS.filter(({ field }) => segments.some((split) => split[field])),
-    fastestSplit: segments[fastestIndex],
-    maxSpeed: Math.max(...segments.map(({ speed }) => speed)),
   };
   return divideItems(segments, MAX_SECTION_SPLIT_COUNT).map((splits, index) => {
     const halves = divideItems(splits, Math.ceil(splits.length / 2));
     return html`<section class="splits">
       <div class="heading">
         <h2>${index === 0 ? 'Splits' : 'Splits, continued'}</h2>
-        <small>${describeUnits(layout.fastestSplit)}</small>
+        <small>${describeFastestSplit(segments[fastestIndex])}</small>
       </div>
       <div class="columns">${halves.map((half) => renderTable(half, layout))}</div>
     </section>`;
