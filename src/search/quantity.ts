@@ -35,11 +35,12 @@ const TOLERANCE_RATIOS = { distanceM: 0.02, durationSec: 0.05 };
 /** "45m" and "120m" are minutes; "400m" and "1500m" are meters. */
 const MIN_METER_AMOUNT = 200;
 
-export const UNIT_SOURCE = SEARCH_UNITS.flatMap(({ names }) => names.flatMap(listPrefixes)).join(
-  '|',
-);
+const UNIT_NAMES = SEARCH_UNITS.flatMap(({ names }) => names);
+export const UNIT_SOURCE = UNIT_NAMES.flatMap(listPrefixes).join('|');
 const NUMBER_SOURCE = String.raw`\d+(?:[.,]\d*)?|[.,]\d+`;
+/** "52:18" and "1:05:30". */
 const CLOCK_SOURCE = String.raw`\d+(?::[0-5]\d){1,2}`;
+/** "1 h 30 min" and "1h30", and "1h 30" at the end of the text. */
 const HOURS_AND_MINUTES_SOURCE = String.raw`\d+ ?h(?:ours?|rs?)? ?[0-5]?\d(?: ?m(?:in[a-z]*)?|$)|\d+h[0-5]\d`;
 
 /** Matches the text of one quantity. It has no capturing group. */

@@ -8,7 +8,7 @@ import { defineRule, matchAny, type SearchContext, type SearchRule } from './sea
 const STOP_WORDS_SOURCE =
   'an?|about|all|and|around|at|by|for|from|in|my|of|on|the|to|with|workouts?';
 
-/** While one of these is being typed, the results stay as they were. */
+/** These precede a term. While one is being typed, it does not empty the results. */
 const LEADING_PHRASES = [
   ...COMPARISON_PHRASES,
   ...DATE_ORDER_WORDS,

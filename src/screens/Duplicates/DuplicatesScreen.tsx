@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { formatCalendarDate } from '@/utils/dateFormat';
 import Comparison from './components/Comparison';
 import ComparisonSkeleton from './components/ComparisonSkeleton';
+import KeepBothButton from './components/KeepBothButton';
 import { useIsRemoved } from './hooks/useIsRemoved';
 
 const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, route }) => {
@@ -71,7 +72,7 @@ const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, rou
         title="Duplicates"
         subtitle={summary && formatCalendarDate(summary.startMs, summary.timeZone, format, 'full')}
         onLeave={navigation.goBack}
-        trailing={pair && <Button label="Keep both" variant="link" onPress={handleKeepBoth} />}
+        trailing={pair && <KeepBothButton onPress={handleKeepBoth} />}
       />
       {pair ? <Comparison {...pair} /> : <ScrollBody>{renderStatus()}</ScrollBody>}
     </Screen>

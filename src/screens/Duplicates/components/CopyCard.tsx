@@ -37,10 +37,10 @@ const CopyCard: React.FC<CopyCardProps> = ({ record, onPress }) => {
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {sourceName}
           </AppText>
-          <AppText variant="small" color="secondary" numberOfLines={2}>
+          <AppText variant="small" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {deviceName || deviceModel || 'No device named'}
           </AppText>
         </View>

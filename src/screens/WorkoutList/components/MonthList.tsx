@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  SectionList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WorkoutCard from '@/components/WorkoutCard';
 import { SPACE_SCALE } from '@/constants/theme';
@@ -16,6 +23,8 @@ import MonthHeading from './MonthHeading';
 
 /** In screen heights. The default of 21 mounts about 150 cards again after each keystroke. */
 const RENDER_WINDOW_SIZE = 7;
+/** With larger text, a sticky heading would cover much of the list. */
+const MAX_STICKY_FONT_SCALE = 1.3;
 
 interface MonthListProps {
   workouts: readonly IndexedWorkout[];
@@ -32,6 +41,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
   const { refreshAccess } = useAccess();
   const { isLoading, reloadHistory } = useWorkoutHistory();
   const { badgesById } = useSuggestions();
+  const { fontScale } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sections = useMemo(() => groupByMonth(workouts), [workouts]);
@@ -79,7 +89,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
           onRefresh={handleRefresh}
         />
       }
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={fontScale <= MAX_STICKY_FONT_SCALE}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
