@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -12,3 +12,6 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // Modules load lazily during the first render, which is slow with an empty transform cache.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Runs before the library's own cleanup, which lets timers of lists and inputs fire outside `act`.
+afterEach(cleanupAsync);

@@ -14,10 +14,10 @@ async function* encodePieces(text: string, pieceSize: number) {
   }
 }
 
-/** Returns the `id` and the `name` of each `trkpt`, in document order. */
+/** Returns the `id` and the `src` of each `trkpt`, in document order. */
 async function streamValues(text: string, pieceSize: number): Promise<string[]> {
   const values: string[] = [];
-  const rules: XmlRule[] = [[/\/trkpt\/(@id|name\/#text)$/, (value) => values.push(value)]];
+  const rules: XmlRule[] = [[/\/trkpt\/(@id|src\/#text)$/, (value) => values.push(value)]];
   await readXml(encodePieces(text, pieceSize), () => ({ rules }), skipYield);
   return values;
 }
@@ -54,7 +54,7 @@ describe('readXml', () => {
           const parsedPoints: Record<string, string>[] = parser.parse(text).gpx.trkpt;
 
           expect(await streamValues(text, pieceSize)).toEqual(
-            parsedPoints.flatMap((parsed) => [parsed['@_id'], parsed.name]),
+            parsedPoints.flatMap((parsed) => [parsed['@_id'], parsed.src]),
           );
         },
       ),
@@ -87,7 +87,7 @@ describe.each([
     ['upper-case tags', text.replace(/<\/?\w+/g, (tag) => tag.toUpperCase())],
     ['values in CDATA', text.replace(/>([^<\n]+)</g, '><![CDATA[$1]]><')],
     ['zero bytes after the root', text + '\0'.repeat(20_000)],
-    ['accents in a name', insertBeforePoints(text, '<src>Zürichsee – 朝ラン 🏃</src>')],
+    ['accents in a name', insertBeforePoints(text, '<name>Zürichsee – 朝ラン 🏃</name>')],
     ['a point inside a comment', insertBeforePoints(text, `<!-- ${DECOY} -->`)],
     [
       'points inside a long CDATA section',
