@@ -17,7 +17,7 @@ function describeReplace(store: HealthStore, originals: readonly WorkoutRecord[]
   const [subject, pronoun] = sourceNames.length > 1 ? ['originals', 'them'] : ['original', 'it'];
   const sourcesText = formatWordList([...new Set(sourceNames)]);
   const { storeName } = STORE_TEXTS[store.capabilities.platform];
-  return `The ${subject} from ${sourcesText} will stay until you remove ${pronoun} in ${storeName}. The next screen shows how.`;
+  return `The ${subject} from ${sourcesText} will stay until you remove ${pronoun} in ${storeName}.`;
 }
 
 /** Says what each mode does to `originals`; with none, what it does to a workout of this app. */

@@ -15,7 +15,7 @@ const ENTRY_SCHEMA = z.object({
   outputs: z.array(WORKOUT_REF_SCHEMA),
   /** In the order of the job's snapshots. */
   originals: z.array(WORKOUT_REF_SCHEMA),
-  /** The store ids of the originals that this app owns. */
+  /** The store ids of the originals that the job deletes. */
   removalIds: z.array(z.string().min(1)),
   /** For a restore: the job that it undoes, and the key that each output had before. */
   restoration: z.object({ jobId: z.string(), previousKeys: z.array(z.string()) }).optional(),

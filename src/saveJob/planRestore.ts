@@ -35,20 +35,23 @@ export async function planRestore(services: SaveServices, jobId: string): Promis
   const entry = entries.find((candidate) => candidate.jobId === jobId);
   if (!entry) throw new SaveJobError('snapshotDamaged', `The journal has no job ${jobId}`);
 
+  const removalRefs = [...entry.outputs];
   const outputs: WorkoutContent[] = [];
   const previousKeys: string[] = [];
   const existingSummaries: WorkoutSummary[] = [];
   for (const [index, original] of entry.originals.entries()) {
     const summary = await findWorkout(services.healthStore, original);
-    if (summary) {
+    if (summary && !entry.removalIds.includes(summary.id)) {
       existingSummaries.push(summary);
       continue;
     }
+    // An original whose delete was interrupted may lack samples, so its snapshot replaces it.
+    if (summary) removalRefs.push(original);
     const snapshotName = getSnapshotName(jobId, index);
     const handleError = rethrowAs('snapshotDamaged', `Reading snapshot ${snapshotName} failed`);
     outputs.push(await readSnapshot(services, snapshotName).catch(handleError));
     previousKeys.push(original.key);
   }
-  const originals = await readExistingRecords(services, entry.outputs);
+  const originals = await readExistingRecords(services, removalRefs);
   return { outputs, originals, existingSummaries, restoration: { jobId, previousKeys } };
 }

@@ -13,8 +13,10 @@ import {
   setUpReplace,
 } from '@test/builders/saveJobs';
 import { GARMIN_SOURCE } from '@test/builders/workouts';
+import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { STORE_HARNESSES } from '@test/nativeFakes/storeHarnesses';
-import type { SaveServices } from '@/types/saveJob';
+import type { SaveServices, SaveSuccess } from '@/types/saveJob';
+import { recoverSaveJob } from './recoverSaveJob';
 import { listRestorePoints } from './restorePoints';
 import { runSaveJob } from './runSaveJob';
 
@@ -169,6 +171,26 @@ describe('restoring', () => {
     await restoreWorkout(services, 1000);
 
     expect(await listDistances(store)).toEqual([1000]);
+  });
+
+  it('completes a partly deleted original whose replacement is gone', async () => {
+    const harness = createHealthKitHarness();
+    const { services, request } = await setUpJobCase(harness, REMOVAL_CASES[0]);
+    const initialState = await readStoreState(harness);
+    harness.setCallInterceptor(async (callName, runCall) => {
+      const value = await runCall();
+      if (callName.startsWith('delete')) throw new Error(`${callName} failed after taking effect`);
+      return value;
+    });
+    const { savedSummaries } = (await runSaveJob(services, request)) as SaveSuccess;
+    harness.setCallInterceptor(null);
+    await services.healthStore.deleteWorkout(savedSummaries[0].id);
+    await recoverSaveJob(services);
+    expect(await readStoreState(harness)).not.toEqual(initialState);
+
+    await restoreWorkout(services, 1000);
+
+    expect(await readStoreState(harness)).toEqual(initialState);
   });
 
   it('keeps the restore point while the restored workout cannot be verified', async () => {

@@ -60,7 +60,7 @@ async function commitOutputs(
     if (written.isVerified) {
       await writeJournalEntry(services.storage, { ...job.entry, step: 'removing' });
     } else {
-      await finishJob(services, job.entry, { isVerified: false });
+      await finishJob(services, { ...job.entry, removalIds: [] }, { isVerified: false });
     }
     return written;
   } catch (error) {

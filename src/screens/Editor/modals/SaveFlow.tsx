@@ -85,6 +85,9 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
 
   return (
     <Sheet title={getSheetTitle(review)} footer={footer} onClose={onClose}>
+      {review.warnings.map((warning) => (
+        <Notice key={warning} message={warning} />
+      ))}
       {overlappingSummary && (
         <>
           <AppText variant="paragraph" color="body">
@@ -108,9 +111,6 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
       {patch.errorCode && (
         <Notice tone="error" message={describeStoreError(patch.errorCode, platform)} />
       )}
-      {review.warnings.map((warning) => (
-        <Notice key={warning} message={warning} />
-      ))}
       {review.originals.length > 0 && (
         <SaveModeChoice
           originals={review.originals}
