@@ -14,14 +14,17 @@ export async function startChartTouch(label: string, fraction: number) {
 
   // fireEvent calls `onStartShouldSetResponder` without an event, for which LineChart throws.
   const callHandler = (handlerName: string, touchFraction: number) => {
-    const [surface] = chart.findAll((node) => handlerName in node.props);
+    const [view] = chart.findAll((node) => handlerName in node.props);
     const locationX = PLOT_INSETS.left + touchFraction * PLOT_WIDTH;
-    const nativeEvent = { locationX, locationY: PLOT_INSETS.top };
-    act(() => surface.props[handlerName]({ nativeEvent, preventDefault: jest.fn() }));
+    const nativeEvent = { locationX, locationY: PLOT_INSETS.top, pageX: locationX, pageY: 0 };
+    act(() => view.props[handlerName]({ nativeEvent, preventDefault: jest.fn() }));
   };
   callHandler('onResponderGrant', fraction);
   return {
-    moveTouch: (nextFraction: number) => callHandler('onResponderMove', nextFraction),
+    moveTouch: (nextFraction: number) => {
+      callHandler('onMoveShouldSetResponderCapture', nextFraction);
+      callHandler('onResponderMove', nextFraction);
+    },
     endTouch: () => callHandler('onResponderRelease', fraction),
   };
 }

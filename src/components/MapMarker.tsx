@@ -33,6 +33,7 @@ const MapMarker: React.FC<MapMarkerProps> = ({ kind, label }) => {
         <View
           style={[
             styles.dot,
+            kind === 'end' && styles.square,
             {
               backgroundColor: colors[DOT_COLORS[kind]],
               borderColor: kind === 'highlight' ? colors.surface : colors.onPrimary,
@@ -53,6 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dot: { width: 16, height: 16, borderWidth: 2.5, borderRadius: CORNER_RADII.pill },
+  // Distinguishes the end from the start for those who cannot tell red from green.
+  square: { borderRadius: 4 },
   pill: {
     minWidth: 20,
     height: 20,

@@ -87,6 +87,12 @@ test('loading', async ({ page }) => {
   await captureScreen(page, 'detail-loading');
 });
 
+test('denied part', async ({ page }) => {
+  await openWorkout(page, 'android-limited', SEARCH_TEXTS.strength);
+  await waitForDetail(page);
+  await captureScreen(page, 'detail-denied-part');
+});
+
 test('error', async ({ page }) => {
   await openWorkout(page, 'fail-read-workout');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
@@ -95,7 +101,6 @@ test('error', async ({ page }) => {
 
 for (const [stateName, scenarioName] of Object.entries({
   'route-consent': 'android',
-  'denied-part': 'android-limited',
   'unreadable-route': 'fail-read-route',
 })) {
   test(stateName, async ({ page }) => {

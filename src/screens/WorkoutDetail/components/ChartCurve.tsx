@@ -4,6 +4,7 @@ import { LineChart, type LineChartInteractionConfig } from 'react-native-chart-k
 import type { WorkoutChart } from '@/analysis/workoutCharts';
 import { useTheme } from '@/context/ThemeContext';
 import { useCursorDispatch } from '../hooks/ChartCursorContext';
+import { useChartTouchHandlers } from '../hooks/useChartTouchHandlers';
 import { CURVE_RENDERER } from './curveRenderer';
 
 /** The fixed space that LineChart leaves around its plot when it draws no labels. */
@@ -19,30 +20,33 @@ interface ChartCurveProps {
   chart: WorkoutChart;
   plotWidth: number;
   plotHeight: number;
+  isScrubbing: boolean;
 }
 
 /** Draws the curve and reports touches. It is not given the cursor, which would recompute it. */
-const ChartCurve: React.FC<ChartCurveProps> = ({ chart, plotWidth, plotHeight }) => {
+const ChartCurve: React.FC<ChartCurveProps> = ({ chart, plotWidth, plotHeight, isScrubbing }) => {
   const color = useTheme().colors[chart.color];
   const dispatch = useCursorDispatch();
+  const touchHandlers = useChartTouchHandlers();
   const theme = useMemo(
     () => ({ background: 'transparent', plotBackground: 'transparent', series: [color] }),
     [color],
   );
   const interaction = useMemo(
     (): LineChartInteractionConfig => ({
-      mode: 'scrub',
+      // Only in `tap` mode does LineChart release a touch to the scroll view.
+      mode: isScrubbing ? 'scrub' : 'tap',
       selectionPersistence: 'none',
       deselectOnOutsidePress: false,
       onGestureStart: () => dispatch({ type: 'touchStart' }),
-      onSelect: ({ index }) => dispatch({ type: 'touchMove', index }),
+      onSelect: ({ index }) => dispatch({ type: 'select', index }),
       onGestureEnd: () => dispatch({ type: 'touchEnd' }),
     }),
-    [dispatch],
+    [dispatch, isScrubbing],
   );
 
   return (
-    <View style={styles.curve} onTouchCancel={() => dispatch({ type: 'touchCancel' })}>
+    <View style={styles.curve} {...touchHandlers}>
       <LineChart
         data={chart.points}
         xKey="x"

@@ -84,9 +84,19 @@ describe('CursorChart', () => {
     expect(getChartValue(PROFILE)).toBe('at 2.50 km · 7:42: 425 m');
   });
 
+  it('follows a horizontal drag', async () => {
+    await openWorkoutDetail();
+    const { moveTouch } = await startChartTouch(PROFILE, 0.2);
+
+    moveTouch(0.3);
+
+    expect(getChartValue(PROFILE)).toBe('at 3.00 km · 7:45: 430 m');
+  });
+
   it('passes no new props to the curve when the cursor moves', async () => {
     await openWorkoutDetail();
     const { moveTouch } = await startChartTouch(PROFILE, 0.2);
+    moveTouch(0.3);
     const initialProps = screen.UNSAFE_getByType(LineChart).props;
 
     moveTouch(0.6);

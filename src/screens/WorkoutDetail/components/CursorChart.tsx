@@ -8,6 +8,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinMeasurement, type Measurement } from '@/utils/metricFormat';
 import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
+import { useDetailLayout } from '../hooks/useDetailLayout';
 import ChartCurve, { PLOT_INSETS } from './ChartCurve';
 import ChartGrid, { AXIS_LABEL_HEIGHT, VALUE_LABEL_WIDTH } from './ChartGrid';
 import CursorLine from './CursorLine';
@@ -33,8 +34,9 @@ const CursorChart: React.FC<CursorChartProps> = ({
   plotHeight,
   formatPosition,
 }) => {
-  const { index } = useCursorState();
+  const { index, touchPhase } = useCursorState();
   const dispatch = useCursorDispatch();
+  const { isNarrow } = useDetailLayout();
   const [size, handleLayout] = useLayoutSize();
   const plotSize = size && { plotWidth: size.width - VALUE_LABEL_WIDTH, plotHeight };
   const { label, measurement } =
@@ -57,20 +59,22 @@ const CursorChart: React.FC<CursorChartProps> = ({
     >
       <View style={styles.header}>
         <View style={styles.title}>{title}</View>
-        <AppText variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-          {label}
-        </AppText>
-        <MeasurementText
-          measurement={measurement ?? GAP_MEASUREMENT}
-          color={chart.color}
-          style={styles.value}
-        />
+        <View style={isNarrow ? styles.stackedReadout : styles.readout}>
+          <AppText variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+          <MeasurementText
+            measurement={measurement ?? GAP_MEASUREMENT}
+            color={chart.color}
+            style={styles.value}
+          />
+        </View>
       </View>
       <View aria-hidden style={{ height: PLOT_INSETS.top + plotHeight + AXIS_LABEL_HEIGHT }}>
         {plotSize && (
           <>
             <ChartGrid axisTicks={axis.ticks} valueTicks={chart.valueTicks} {...plotSize} />
-            <ChartCurve chart={chart} {...plotSize} />
+            <ChartCurve chart={chart} isScrubbing={touchPhase === 'scrubbing'} {...plotSize} />
             {index !== null && <CursorLine chart={chart} index={index} {...plotSize} />}
           </>
         )}
@@ -81,8 +85,10 @@ const CursorChart: React.FC<CursorChartProps> = ({
 
 const styles = StyleSheet.create({
   // The header never wraps, because a change of its height would move the plot during a touch.
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE_SCALE.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
   title: { flex: 1 },
+  readout: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE_SCALE.sm },
+  stackedReadout: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   value: { fontSize: 18, fontVariant: ['tabular-nums'] },
 });
 

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  bar: { flex: 1 },
+  bar: { flex: 1, marginRight: SPACE_SCALE.xs },
   footnote: { marginTop: SPACE_SCALE.sm },
 });
 

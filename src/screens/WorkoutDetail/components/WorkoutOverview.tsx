@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getHeaderFigures } from '@/analysis/workoutFigures';
 import ActivityIcon from '@/components/ActivityIcon';
 import AppText from '@/components/common/AppText';
@@ -14,9 +14,7 @@ import type { WorkoutAttributes } from '@/types/workout';
 import { formatCalendarDate, formatClockRange } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { joinWithDots } from '@/utils/textFormat';
-
-/** The window width, at the default text size, from which three tiles fit in a row. */
-const THREE_COLUMN_WIDTH = 360;
+import { useDetailLayout } from '../hooks/useDetailLayout';
 
 interface WorkoutOverviewProps {
   workout: WorkoutAttributes;
@@ -26,10 +24,11 @@ interface WorkoutOverviewProps {
 /** The activity, its date and its main figures. */
 const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => {
   const format = useDisplayFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useDetailLayout();
   const { activityType, startMs, timeZone } = workout;
   const { hero, tiles } = getHeaderFigures(workout, stats, format);
-  const hasThreeColumns = width / fontScale >= THREE_COLUMN_WIDTH && tiles.length !== 4;
+  // Four tiles fill two rows of two.
+  const hasThreeColumns = !isNarrow && tiles.length !== 4;
 
   return (
     <View style={styles.overview}>

@@ -4,7 +4,7 @@ function applyActions(index: number | null, actions: CursorAction[]) {
   return actions.reduce(reduceCursor, { ...INITIAL_CURSOR_STATE, index });
 }
 
-const PRESS: CursorAction[] = [{ type: 'touchStart' }, { type: 'touchMove', index: 100 }];
+const PRESS: CursorAction[] = [{ type: 'touchStart' }, { type: 'select', index: 100 }];
 
 describe('reduceCursor', () => {
   it('keeps the cursor where a touch ended', () => {
@@ -12,11 +12,7 @@ describe('reduceCursor', () => {
   });
 
   it('restores the cursor when a touch continues as a scroll', () => {
-    const state = applyActions(20, [
-      ...PRESS,
-      { type: 'scrollStart' },
-      { type: 'touchMove', index: 130 },
-    ]);
+    const state = applyActions(20, [...PRESS, { type: 'scrollStart' }, { type: 'horizontalDrag' }]);
 
     expect(state).toMatchObject({ index: 20, touchPhase: 'idle' });
   });
