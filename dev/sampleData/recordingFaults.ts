@@ -10,7 +10,7 @@ import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 
 type ValuesByIndex = Record<number, number | undefined>;
 
-const SPIKE_OFFSETS_M: ValuesByIndex = { 130: 210, 310: 160, 311: 170, 480: 280, 690: 190 };
+const SPIKE_OFFSETS_M: ValuesByIndex = { 130: 340, 310: 260, 311: 270, 480: 390, 690: 280 };
 const HEART_RATE_FAULTS: ValuesByIndex = {
   260: 214,
   261: 221,

@@ -83,7 +83,7 @@ for (const [name, rowText] of [
 ]) {
   test(`clean up: ${name}`, async ({ page }) => {
     await openTool(page, rowText, 'Clean up');
-    await page.getByText('Spikes, dropouts and stops').waitFor();
+    await page.getByText('Spikes and long stops').waitFor();
     await captureScreen(page, `clean-up-${name}`);
   });
 }

@@ -12,38 +12,31 @@ export interface FindingDescription extends Pick<CleanUpFinding, 'kind' | 'fault
   effect: string;
 }
 
-const FAULT_NOUNS: Record<CleanUpKind, string> = {
-  gps: 'GPS spike',
-  heartRate: 'heart rate error',
-  power: 'power error',
-  stops: 'long stop',
+const SENSOR_REMEDY = 'Removes spikes and dropouts';
+
+/** `figureLabel` names the figure that best shows the effect. */
+const FINDING_TEXTS: Record<CleanUpKind, { noun: string; remedy: string; figureLabel: string }> = {
+  gps: { noun: 'GPS spike', remedy: 'Removes the stray points', figureLabel: 'Distance' },
+  heartRate: { noun: 'heart rate error', remedy: SENSOR_REMEDY, figureLabel: 'Max heart rate' },
+  power: { noun: 'power error', remedy: SENSOR_REMEDY, figureLabel: 'Max power' },
+  stops: { noun: 'long stop', remedy: 'Counts the time as a pause', figureLabel: 'Time' },
 };
 
-const REMEDIES: Record<CleanUpKind, string> = {
-  gps: 'Removes the stray points',
-  heartRate: 'Removes spikes and dropouts',
-  power: 'Removes spikes and dropouts',
-  stops: 'Counts the time as a pause',
-};
-
-/** Describes the count of a kind of fault, its remedy, and the first figure that it changes. */
 export async function describeFinding(
   { kind, faults, before, after }: CleanUpFinding,
   format: DisplayFormat,
   yieldControl: YieldControl,
 ): Promise<FindingDescription> {
-  const change = listFigureChanges(
+  const { noun, remedy, figureLabel } = FINDING_TEXTS[kind];
+  const changes = listFigureChanges(
     await computeRepairFigures(before, yieldControl),
     await computeRepairFigures(after, yieldControl),
     format,
-  ).find((figure) => figure.before !== figure.after);
+  ).filter((figure) => figure.before !== figure.after);
+  const change = changes.find(({ label }) => label === figureLabel) ?? changes.at(0);
   const changeText = change
     ? `${change.label} goes from ${change.before} to ${change.after}`
     : 'Your figures stay the same';
-  return {
-    kind,
-    faults,
-    title: formatCount(faults.length, FAULT_NOUNS[kind], format),
-    effect: `${REMEDIES[kind]}. ${changeText}.`,
-  };
+  const title = formatCount(faults.length, noun, format);
+  return { kind, faults, title, effect: `${remedy}. ${changeText}.` };
 }

@@ -5,9 +5,9 @@ import { describeJoinGap, listJoinWarnings } from './describeJoin';
 
 describe('describeJoinGap', () => {
   it.each([
-    [780, 'The 3:00 between them becomes a pause and adds no distance.'],
+    [780, 'The gap of 3:00 becomes a pause and adds no distance.'],
     [600, 'One starts just as the other ends.'],
-    [555, 'They overlap for 0:45. That time counts once, from the workout you’re editing.'],
+    [555, 'They overlap for 0:45. That time counts only once.'],
   ])('describes a start at %i s after an end at 600 s', (startSec, expected) => {
     expect(describeJoinGap(buildRange(0, 600), buildRange(startSec, 1200))).toBe(expected);
   });

@@ -34,8 +34,8 @@ export function describeJoinGap(base: TimeRange, other: TimeRange): string {
   const gapSec = Math.round(getGapMs(base, other) / 1000);
   if (gapSec === 0) return 'One starts just as the other ends.';
   return gapSec > 0
-    ? `The ${formatElapsedTime(gapSec)} between them becomes a pause and adds no distance.`
-    : `They overlap for ${formatElapsedTime(-gapSec)}. That time counts once, from the workout you’re editing.`;
+    ? `The gap of ${formatElapsedTime(gapSec)} becomes a pause and adds no distance.`
+    : `They overlap for ${formatElapsedTime(-gapSec)}. That time counts only once.`;
 }
 
 /** Returns null when all of the other workout was read. */

@@ -29,6 +29,7 @@ describe('getJoinError', () => {
   it.each([
     { name: 'lies inside the base', other: buildRange(10, 3590), expected: /duplicate/ },
     { name: 'contains the base', other: buildRange(-10, 3610), expected: /duplicate/ },
+    { name: 'is offset by seconds', other: buildRange(12, 3607), expected: /duplicate/ },
     { name: 'makes the result too long', other: buildRange(3600, 49 * 3600), expected: /48 hours/ },
   ])('refuses a workout that $name', ({ other, expected }) => {
     expect(getJoinError(BASE, other)).toMatch(expected);

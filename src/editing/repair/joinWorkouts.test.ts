@@ -65,6 +65,24 @@ describe('joinWorkouts', () => {
     expect(joined).toMatchObject({ ...buildRange(0, 900), pauses: [], totals: { distance: 2900 } });
   });
 
+  it('takes overlapping time from the other workout if the base was left paused', async () => {
+    const joined = await joinRuns(
+      { totals: { distance: 1000 }, pauses: [buildRange(200, 600)] },
+      { ...buildRange(300, 900), totals: { distance: 1800 } },
+    );
+
+    expect(joined).toMatchObject({ pauses: [buildRange(200, 300)], totals: { distance: 2800 } });
+  });
+
+  it('cuts an earlier workout where the base starts', async () => {
+    const joined = await joinRuns(EARLIER_DISTANCE, {
+      ...buildRange(-300, 300),
+      totals: { distance: 1800 },
+    });
+
+    expect(joined).toMatchObject({ ...buildRange(-300, 600), totals: { distance: 2900 } });
+  });
+
   it('rejects a workout that lies inside the base', async () => {
     await expect(joinRuns({}, buildRange(100, 200))).rejects.toThrow(RangeError);
   });

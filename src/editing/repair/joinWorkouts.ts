@@ -3,12 +3,13 @@ import type { ActivityType } from '@/types/activity';
 import type { EditContext } from '@/types/draft';
 import type { TotalsByKind } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
+import type { TimeRange, YieldControl } from '@/types/time';
 import type { PassthroughFields, WorkoutContent, WorkoutTimeline } from '@/types/workout';
 import { interpolateValue } from '@/utils/math';
 import { getActiveMs, getOverlapMs, mergeRanges } from '@/utils/timeline';
 import { changeActivity } from '../changeActivity';
 import { joinSeries } from './joinSeries';
-import { subtractRanges } from './timeRanges';
+import { containsRange, subtractRanges } from './timeRanges';
 import { trimWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
@@ -44,9 +45,32 @@ export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): Pa
   return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
 }
 
+/** Time that both cover goes to `base`, unless `base` was paused from there to its edge. */
+function getBoundaryMs(base: WorkoutTimeline, other: TimeRange): number {
+  const activeRanges = subtractRanges(base, base.pauses);
+  return base.startMs < other.startMs
+    ? Math.max(other.startMs, activeRanges.at(-1)?.endMs ?? -Infinity)
+    : Math.min(other.endMs, activeRanges.at(0)?.startMs ?? Infinity);
+}
+
+/** Returns the two workouts in order of time, trimmed so that they do not overlap. */
+async function removeOverlap(
+  base: WorkoutContent,
+  other: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<[WorkoutContent, WorkoutContent]> {
+  const [first, second] = base.startMs < other.startMs ? [base, other] : [other, base];
+  if (getOverlapMs(first, second) === 0) return [first, second];
+  const boundaryMs = getBoundaryMs(base, other);
+  return [
+    await trimWorkout(first, { startMs: first.startMs, endMs: boundaryMs }, yieldControl),
+    await trimWorkout(second, { startMs: boundaryMs, endMs: second.endMs }, yieldControl),
+  ];
+}
+
 /**
- * Returns both workouts as one `activityType`. A gap becomes a pause, and time that both cover is
- * taken from `base` alone. Neither may contain the other; see `getJoinError`.
+ * Returns both workouts as one `activityType`. A gap becomes a pause, and time that both cover
+ * counts once. Neither may contain the other; see `getJoinError`.
  */
 export async function joinWorkouts(
   base: WorkoutContent,
@@ -55,17 +79,12 @@ export async function joinWorkouts(
   context: EditContext,
 ): Promise<WorkoutContent> {
   const { yieldControl } = context;
-  const addedRanges = subtractRanges(other, [base]);
-  if (addedRanges.length !== 1) {
-    throw new RangeError(`other must extend base on 1 side, but does on ${addedRanges.length}`);
+  if (containsRange(base, other) || containsRange(other, base)) {
+    throw new RangeError('base and other must not contain each other');
   }
-  const added =
-    getOverlapMs(base, other) > 0 ? await trimWorkout(other, addedRanges[0], yieldControl) : other;
-  const parts = [
-    await changeActivity(base, activityType, context),
-    await changeActivity(added, activityType, context),
-  ];
-  const [first, second] = base.startMs < added.startMs ? parts : parts.reverse();
+  const parts = await removeOverlap(base, other, yieldControl);
+  const first = await changeActivity(parts[0], activityType, context);
+  const second = await changeActivity(parts[1], activityType, context);
   const timeline = joinTimelines(first, second);
 
   return {

@@ -22,7 +22,7 @@ export interface RepairFigures {
   stats: Partial<Record<SeriesMetricKind, Partial<SeriesStats>>>;
 }
 
-export interface FigureChange {
+interface FigureChange {
   label: string;
   before: string;
   after: string;

@@ -38,7 +38,7 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
     <ToolLayout
       {...layoutProps}
       title="Clean up"
-      subtitle={inspection ? 'Spikes, dropouts and stops' : 'Checking the recording…'}
+      subtitle={inspection ? 'Spikes and long stops' : 'Checking…'}
       createResult={canApply ? async () => ({ tool: 'cleanUp', content: cleaned.content }) : null}
       map={
         content.route.length > 0 && (

@@ -16,7 +16,7 @@ interface JoinNoticesProps {
   onReload: () => void;
 }
 
-/** What happens at the seam, and what the joined workout will lack. */
+/** What happens between the two workouts, and what the joined workout will lack. */
 const JoinNotices: React.FC<JoinNoticesProps> = ({ base, record, activityType, onReload }) => {
   const { healthStore } = useServices();
   const unreadableMessage = describeUnreadableJoinParts(record);

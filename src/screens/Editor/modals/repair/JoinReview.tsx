@@ -8,17 +8,16 @@ import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeJoinCandidate } from '@/editing/repair/describeJoin';
 import { getJoinError } from '@/editing/repair/joinCandidates';
-import { useRouteLines } from '@/hooks/useRouteLines';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { RepairToolProps } from '@/types/repair';
 import type { WorkoutSummary } from '@/types/workout';
 import FigureChanges from './FigureChanges';
 import JoinNotices from './JoinNotices';
+import PartsMap from './PartsMap';
 import ToolLayout from './ToolLayout';
-import ToolMap from './ToolMap';
 import { useJoinPreview } from './useJoinPreview';
 
-export const JOIN_TITLES = { title: 'Join', subtitle: 'Make two workouts one' };
+export const JOIN_TITLES = { title: 'Join', subtitle: 'Turn two into one' };
 
 interface JoinReviewProps extends RepairToolProps {
   /** Never empty. */
@@ -43,7 +42,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
   const { record, errorCode, reloadRecord } = useWorkoutRecord(selected.id);
   const preview = useJoinPreview(content, record, activityType);
   const mappedContent = preview?.result.content ?? content;
-  const lines = useRouteLines(mappedContent);
+  const boundaryMs = preview && Math.max(content.startMs, selected.startMs);
 
   const renderOutcome = (): React.ReactNode => {
     const joinError = getJoinError(content, record?.content ?? selected);
@@ -91,7 +90,11 @@ const JoinReview: React.FC<JoinReviewProps> = ({
       {...layoutProps}
       {...JOIN_TITLES}
       createResult={preview && (async () => preview.result)}
-      map={mappedContent.route.length > 0 && <ToolMap lines={lines} />}
+      map={
+        mappedContent.route.length > 0 && (
+          <PartsMap content={mappedContent} boundaryMs={boundaryMs} />
+        )
+      }
     >
       <SectionHeading title="Join with" variant="caption" />
       {candidates.map((candidate) => (

@@ -12,7 +12,7 @@ import {
 import { describeUnsplitWorkout } from '@/editing/repair/describeSplit';
 import { splitWorkout } from '@/editing/repair/splitWorkout';
 import type { RepairToolProps } from '@/types/repair';
-import SplitMap from './SplitMap';
+import PartsMap from './PartsMap';
 import SplitPartCard from './SplitPartCard';
 import TimelineCard from './TimelineCard';
 import ToolLayout from './ToolLayout';
@@ -58,7 +58,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
           : 'Reading the recording…'
       }
       createResult={cutPoint.isValid && hasActiveTime ? createResult : null}
-      map={hasMap && <SplitMap content={content} splitMs={splitMs} />}
+      map={hasMap && <PartsMap content={content} boundaryMs={splitMs} />}
     >
       <TimelineCard
         preview={preview}

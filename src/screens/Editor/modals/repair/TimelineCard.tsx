@@ -9,6 +9,7 @@ import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import type { RangePreview } from '@/editing/repair/rangePreview';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { formatElapsedTime } from '@/utils/numberFormat';
 import CutHandle from './CutHandle';
 import TimelineAxis from './TimelineAxis';
 import TimelineBand from './TimelineBand';
@@ -16,7 +17,8 @@ import TimelineChart from './TimelineChart';
 import type { CutPoint } from './useCutPoint';
 
 const CHART_HEIGHTS = { belowMap: 96, alone: 200 };
-const MIN_INPUT_WIDTH = 84;
+/** With the field's padding. Two fields that do not fit side by side wrap. */
+const INPUT_WIDTH_PER_CHARACTER = 12;
 /** Android ignores touches outside a parent, so a handle at either end needs this much room. */
 const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
 
@@ -43,6 +45,8 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
 }) => {
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
+  const inputWidth =
+    formatElapsedTime(durationSec, true).length * INPUT_WIDTH_PER_CHARACTER * fontScale;
   const height = hasMap ? CHART_HEIGHTS.belowMap : CHART_HEIGHTS.alone;
   const trackWidth = size ? size.width - 2 * HANDLE_OVERHANG : 0;
   const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
@@ -94,7 +98,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
               hasError={cutPoint.error !== null}
               onChangeText={cutPoint.changeText}
               onBlur={cutPoint.finishTyping}
-              style={[styles.input, { width: MIN_INPUT_WIDTH * fontScale }]}
+              style={[styles.input, { width: inputWidth }]}
             />
           </View>
         ))}

@@ -83,7 +83,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
     <ToolLayout
       {...layoutProps}
       title="Trim"
-      subtitle="Drag the handles or type a time"
+      subtitle="Drag or type a time"
       createResult={canApply ? createResult : null}
       map={hasMap && <TrimMap content={content} keptRange={mapRange} />}
     >

@@ -1,0 +1,33 @@
+import React from 'react';
+import { getSplitRanges } from '@/editing/repair/cutPoints';
+import { getPositionAt } from '@/editing/repair/routeSlices';
+import { useRouteLines } from '@/hooks/useRouteLines';
+import type { WorkoutContent } from '@/types/workout';
+import ToolMap from './ToolMap';
+
+interface PartsMapProps {
+  /** Must have a route. */
+  content: WorkoutContent;
+  /** The start of the second part. */
+  boundaryMs: number | null;
+}
+
+/** The route, with the boundary marked and each part numbered, if the route covers both parts. */
+const PartsMap: React.FC<PartsMapProps> = ({ content, boundaryMs }) => {
+  const { route } = content;
+  const lines = useRouteLines(content);
+  const routeRange = { startMs: route[0].timeMs, endMs: route[route.length - 1].timeMs };
+  if (boundaryMs === null || boundaryMs <= routeRange.startMs || boundaryMs >= routeRange.endMs) {
+    return <ToolMap lines={lines} />;
+  }
+
+  const markers = getSplitRanges(routeRange, boundaryMs).map(({ startMs, endMs }, index) => ({
+    ...getPositionAt(route, (startMs + endMs) / 2),
+    label: String(index + 1),
+  }));
+  return (
+    <ToolMap lines={lines} markers={markers} highlightedPoint={getPositionAt(route, boundaryMs)} />
+  );
+};
+
+export default PartsMap;
