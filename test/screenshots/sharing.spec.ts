@@ -39,7 +39,7 @@ test('GPX of a long ride', async ({ page }) => {
   await page.getByRole('button', { name: 'Export GPX' }).waitFor();
   // Slows each yield of the thread, so that the export lasts long enough to capture.
   await page.evaluate(() => {
-    window.requestIdleCallback = (callback) => window.setTimeout(callback, 500);
+    window.requestIdleCallback = (callback) => window.setTimeout(callback, 150);
   });
   await clickButton(page, 'Export GPX');
   await captureScreen(page, 'export-gpx-progress');

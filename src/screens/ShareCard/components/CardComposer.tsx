@@ -116,7 +116,7 @@ const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
 };
 
 const styles = StyleSheet.create({
-  action: { minWidth: '48%' },
+  action: { minWidth: '42%' },
 });
 
 export default CardComposer;

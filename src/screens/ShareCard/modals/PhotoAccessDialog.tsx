@@ -14,7 +14,7 @@ const PhotoAccessDialog: React.FC<PhotoAccessDialogProps> = ({ onDismiss }) => {
   };
   return (
     <Dialog
-      title="Access to your photos is off"
+      title="Photo access is off"
       message="To save the card, let Lapwright add photos in your phone’s settings. Share works without it."
       actions={[{ label: 'Open settings', onPress: handleOpenSettings }]}
       dismissLabel="Not now"
