@@ -74,12 +74,13 @@ describe('WorkoutDetailScreen', () => {
     expect(map?.props.markers).toHaveLength(9);
   });
 
-  it('offers Delete in the More menu', async () => {
+  it('asks for confirmation when Delete is chosen in the More menu', async () => {
     await openWorkoutDetail();
 
     await pressButton('More');
+    await pressButton('Delete workout');
 
-    expect(screen.getByRole('button', { name: 'Delete workout' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Delete .*\?$/ })).toBeOnTheScreen();
   });
 
   it('shows no map for an indoor workout', async () => {

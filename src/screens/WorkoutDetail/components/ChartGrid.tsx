@@ -11,7 +11,7 @@ export const VALUE_LABEL_WIDTH = 42;
 export const AXIS_LABEL_HEIGHT = 22;
 
 const AXIS_LABEL_WIDTH = 64;
-const LINE_HEIGHT = 16;
+const TICK_TEXT_HEIGHT = 16;
 /** A lower plot has room for only the first and last value tick. */
 const MIN_HEIGHT_FOR_ALL_TICKS = 80;
 
@@ -50,7 +50,7 @@ const ChartGrid: React.FC<ChartGridProps> = ({ axisTicks, valueTicks, plotWidth,
             <View
               style={[styles.line, { top, width: plotWidth, backgroundColor: colors.border }]}
             />
-            {renderLabel(label, { top: top - LINE_HEIGHT / 2, right: 0 })}
+            {renderLabel(label, { top: top - TICK_TEXT_HEIGHT / 2, right: 0 })}
           </React.Fragment>
         );
       })}
@@ -65,7 +65,7 @@ const ChartGrid: React.FC<ChartGridProps> = ({ axisTicks, valueTicks, plotWidth,
 const styles = StyleSheet.create({
   grid: { flex: 1, marginTop: PLOT_INSETS.top },
   line: { position: 'absolute', height: 1 },
-  label: { position: 'absolute', fontSize: 12, fontWeight: '400', lineHeight: LINE_HEIGHT },
+  label: { position: 'absolute', fontSize: 12, fontWeight: '400', lineHeight: TICK_TEXT_HEIGHT },
   origin: { bottom: 0, left: 0 },
   centered: { bottom: 0, width: AXIS_LABEL_WIDTH, textAlign: 'center' },
 });
