@@ -28,7 +28,7 @@ async function answerPrompt(prompt: keyof typeof PROMPT_TITLES): Promise<boolean
 }
 
 function createStore(scenario: Scenario): InMemoryHealthStore {
-  const { capabilities, workoutCount, failingMethods = [], delaysMs = {} } = scenario;
+  const { capabilities, workoutCount, failures = {}, delaysMs = {} } = scenario;
   const store = new InMemoryHealthStore({ capabilities, answerPrompt });
   store.setAccessStatus(scenario.accessStatus ?? {});
 
@@ -42,7 +42,9 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
     store.addSeed({ ...seed, needsRouteConsent: hasRouteConsent && seed.needsRouteConsent });
   }
 
-  for (const method of failingMethods) store.injectFailure(method);
+  for (const [method, code] of Object.entries(failures)) {
+    store.injectFailure(method as StoreMethod, code);
+  }
   for (const [method, delayMs] of Object.entries(delaysMs)) {
     store.injectDelay(method as StoreMethod, delayMs);
   }
@@ -88,7 +90,7 @@ export async function createDevServices(scenario: Scenario): Promise<AppServices
     exportFiles: DEV_EXPORT_FILES,
     haptics: DEVICE_HAPTICS,
     links: createLinks(healthStore),
-    RouteMap: SvgRouteMap,
+    RouteMap: scenario.RouteMap ?? SvgRouteMap,
     DateTimePicker: TextDateTimePicker,
     appVersion: Constants.expoConfig?.version ?? '',
     getNowMs: Date.now,

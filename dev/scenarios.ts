@@ -1,7 +1,10 @@
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 import type { AccessStatus, StoreCapabilities } from '@/types/healthStore';
+import type { AppServices } from '@/types/services';
 import type { Settings } from '@/types/settings';
+import type { HealthStoreErrorCode } from '@/utils/healthStoreError';
 import type { StoreMethod } from './fakes/FaultInjector';
+import ThrowingRouteMap from './fakes/ThrowingRouteMap';
 
 export interface Scenario {
   /** Omitted on a first launch, when nothing is stored yet. */
@@ -11,7 +14,8 @@ export interface Scenario {
   /** Replaces the sample year with this many workouts. */
   workoutCount?: number;
   /** The first call of each of these methods fails, so Retry succeeds. */
-  failingMethods?: readonly StoreMethod[];
+  failures?: Partial<Record<StoreMethod, HealthStoreErrorCode>>;
+  RouteMap?: AppServices['RouteMap'];
   delaysMs?: Partial<Record<StoreMethod, number>>;
   /** The time that each chunk of a sample file takes to read. */
   chunkDelayMs?: number;
@@ -33,6 +37,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   '5000-workouts': { ...RETURNING, workoutCount: 5000 },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },
   'write-denied': { ...RETURNING, accessStatus: { deniedWrites: ['route', 'heartRate'] } },
+  revoked: { ...RETURNING, failures: { getWorkout: 'accessDenied' } },
   slow: {
     ...RETURNING,
     chunkDelayMs: 40,
@@ -45,15 +50,17 @@ export const SCENARIOS: Record<string, Scenario> = {
       deleteWorkout: 1500,
     },
   },
-  'fail-list': { ...RETURNING, failingMethods: ['listWorkouts'] },
-  'fail-read-workout': { ...RETURNING, failingMethods: ['getWorkout'] },
-  'fail-read-series': { ...RETURNING, failingMethods: ['getSeries'] },
-  'fail-read-route': { ...RETURNING, failingMethods: ['getRoute'] },
-  'fail-write-workout': { ...RETURNING, failingMethods: ['writeWorkout'] },
-  'fail-write-samples': { ...RETURNING, failingMethods: ['writeSamples'] },
-  'fail-write-route': { ...RETURNING, failingMethods: ['writeRoute'] },
-  'fail-delete': { ...RETURNING, failingMethods: ['deleteWorkout'] },
-  'fail-cleanup': { ...RETURNING, failingMethods: ['writeRoute', 'deleteWorkout'] },
+  'fail-list': { ...RETURNING, failures: { listWorkouts: 'failed' } },
+  'fail-read-workout': { ...RETURNING, failures: { getWorkout: 'failed' } },
+  'fail-read-series': { ...RETURNING, failures: { getSeries: 'failed' } },
+  'fail-read-route': { ...RETURNING, failures: { getRoute: 'failed' } },
+  'fail-write-workout': { ...RETURNING, failures: { writeWorkout: 'failed' } },
+  'fail-write-samples': { ...RETURNING, failures: { writeSamples: 'failed' } },
+  'fail-write-route': { ...RETURNING, failures: { writeRoute: 'failed' } },
+  'fail-delete': { ...RETURNING, failures: { deleteWorkout: 'failed' } },
+  'fail-cleanup': { ...RETURNING, failures: { writeRoute: 'failed', deleteWorkout: 'failed' } },
+  'missing-workout': { ...RETURNING, failures: { getWorkout: 'notFound' } },
+  crash: { ...RETURNING, RouteMap: ThrowingRouteMap },
   android: ANDROID,
   'android-limited': {
     ...ANDROID,

@@ -1,11 +1,8 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import ThrowingRouteMap from '@dev/fakes/ThrowingRouteMap';
 import { buildRecordedRun } from '@test/builders/workouts';
 import { pressButton, renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
-
-function ThrowingMap(): never {
-  throw new Error('The map failed to render');
-}
 
 describe('ErrorBoundary', () => {
   it('leads back to the list after a screen throws', async () => {
@@ -13,7 +10,7 @@ describe('ErrorBoundary', () => {
     jest.spyOn(console, 'error').mockImplementation();
     const healthStore = new InMemoryHealthStore();
     healthStore.seedWorkout(buildRecordedRun());
-    await renderApp({ healthStore, RouteMap: ThrowingMap });
+    await renderApp({ healthStore, RouteMap: ThrowingRouteMap });
     await pressButton(/^Running, Today/);
 
     await pressButton('Back to workouts');

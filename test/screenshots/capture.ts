@@ -19,7 +19,7 @@ export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({
     path: `screenshots/${name}.${test.info().project.name}.png`,
-    // Hides the dev server's reload indicator.
-    style: '.__expo_fast_refresh { display: none !important; }',
+    // Hides the dev server's overlays.
+    style: '.__expo_fast_refresh, #error-overlay, #error-toast { display: none !important; }',
   });
 }
