@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useSuggestions } from '@/context/SuggestionsContext';
 import { useShowToast } from '@/context/ToastContext';
 import { hasFailedDelete } from '@/saveJob/retrySaveJob';
 import type { ActiveJob } from '@/saveJob/SaveJobRunner';
@@ -20,6 +21,7 @@ export function useJobCompletion(activeJob: ActiveJob | null): void {
   const { key: resultKey } = useRoute();
   const { haptics } = useServices();
   const { refreshAccess } = useAccess();
+  const { dismissSuggestion } = useSuggestions();
   const format = useDisplayFormat();
   const showToast = useShowToast();
 
@@ -46,6 +48,9 @@ export function useJobCompletion(activeJob: ActiveJob | null): void {
     if (hasFailedDelete(job)) haptics.playError();
     else haptics.playConfirmation();
     if (job.state === 'done') showToast(describeSuccess(request.action, job, format));
+    const [earlier, later] = job.savedSummaries;
+    // The athlete has just separated these two, so joining them is not suggested.
+    if (later) dismissSuggestion({ kind: 'twoParts', workouts: [earlier, later] });
     resetStack(job);
   });
 
