@@ -33,7 +33,7 @@ async function pressApply() {
 async function saveDraft({ healthStore }: AppServices) {
   await pressButton('Save');
   await pressButton('Confirm');
-  await screen.findByText(/^(Workouts? saved|Your fixed \w+ is saved)$/);
+  await screen.findByText(/^(Workouts?|Your .+ (is|are)) saved$/);
   return (await readAllRecords(healthStore)).filter(
     ({ summary }) => summary.sourceBundleId === OWN_SOURCE.sourceBundleId,
   );
@@ -134,7 +134,9 @@ describe('repairing the sample problems', () => {
     const [{ content }] = await saveDraft(services);
     expect(content.totals.elevation).toBeCloseTo(100, 0);
   });
+});
 
+describe('splitting', () => {
   it('replaces a workout with the two parts of its split', async () => {
     const services = await editProblem('missingElevationGain', '6:53');
 
@@ -148,5 +150,21 @@ describe('repairing the sample problems', () => {
       { summary: { activityType: 'running', durationSec: 2400 } },
       { summary: { activityType: 'walking', durationSec: 771 } },
     ]);
+  });
+
+  it('saves a typed average and maximum with both parts', async () => {
+    const services = await editProblem('missingAltitudes', '10:48');
+    await enterText('Average heart rate', '110');
+    await enterText('Maximum heart rate', '135');
+
+    await pressButton('Split');
+    await pressApply();
+
+    const records = await saveDraft(services);
+    const stats = await Promise.all(
+      records.map(({ content }) => computeWorkoutStats(content, skipYield)),
+    );
+    const expected = { heartRate: { avg: expect.closeTo(110), max: 135 } };
+    expect(stats).toMatchObject([expected, expected]);
   });
 });

@@ -1,9 +1,9 @@
 import type { MapSize } from '@/types/routeMap';
 import type { TimelineChartData } from './rangePreview';
 
-const TICK_STEPS_MIN = [0.25, 0.5, 1, 2, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 360, 720, 1440];
+const TICK_STEPS_MIN = [0.25, 0.5, 1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 720];
 /** Leaves room for a label like "1:30:00" on a 320-point screen. */
-const MIN_TICK_SPACING = 0.24;
+const MIN_TICK_SPACING = 0.22;
 const MAX_TICK_POSITION = 0.7;
 /** The fractions of the height that stay empty above the highest value and below the lowest. */
 const TOP_MARGIN = 0.12;
