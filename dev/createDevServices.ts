@@ -15,6 +15,7 @@ import TextDateTimePicker from './fakes/TextDateTimePicker';
 import { showPrompt } from './prompts/promptStore';
 import { createProblemWorkouts } from './sampleData/problemWorkouts';
 import { createSampleHistory, createSampleYear } from './sampleData/sampleHistory';
+import { convertToAndroidSeed } from './sampleData/workoutSeed';
 import type { Scenario } from './scenarios';
 
 const PROMPT_TITLES = {
@@ -37,9 +38,9 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
     workoutCount === undefined
       ? [...createSampleYear(nowMs), ...createProblemWorkouts(nowMs)]
       : createSampleHistory(nowMs, workoutCount);
-  const hasRouteConsent = store.capabilities.platform === 'healthConnect';
+  const isAndroid = store.capabilities.platform === 'healthConnect';
   for (const seed of seeds) {
-    store.addSeed({ ...seed, needsRouteConsent: hasRouteConsent && seed.needsRouteConsent });
+    store.addSeed(isAndroid ? convertToAndroidSeed(seed) : { ...seed, needsRouteConsent: false });
   }
 
   for (const [method, code] of Object.entries(failures)) {

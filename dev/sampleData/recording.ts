@@ -42,7 +42,10 @@ function createIntervals(plan: WorkoutPlan, course: Course): RecordingInterval[]
     const fromSec = index * SAMPLE_INTERVAL_SEC;
     const toSec = Math.min(fromSec + SAMPLE_INTERVAL_SEC, plan.activeSec);
     const [startProgress, endProgress] = [course.getProgress(fromSec), course.getProgress(toSec)];
-    const speedRatio = ((endProgress - startProgress) * plan.activeSec) / (toSec - fromSec);
+    // A workout without a distance alternates between work and rest instead of climbs and descents.
+    const speedRatio = plan.totals.distance
+      ? ((endProgress - startProgress) * plan.activeSec) / (toSec - fromSec)
+      : 1 + 0.6 * Math.sin(fromSec / 37) * Math.sin(fromSec / 410 + 1);
     return { ...getPlanRange(plan, fromSec, toSec), startProgress, endProgress, speedRatio };
   });
 }

@@ -37,6 +37,10 @@ export const RECORDERS = {
     source: { sourceName: 'Apple Watch', sourceBundleId: 'com.apple.health.watch' },
     device: { name: 'Anna’s Apple Watch', model: 'Watch', manufacturer: 'Apple Inc.' },
   },
+  galaxyWatch: {
+    source: { sourceName: 'Samsung Health', sourceBundleId: 'com.sec.android.app.shealth' },
+    device: { name: null, model: 'Galaxy Watch7', manufacturer: 'Samsung' },
+  },
   garminWatch: {
     source: { sourceName: 'Garmin Connect', sourceBundleId: 'com.garmin.connect.mobile' },
     device: { name: null, model: 'Forerunner 965', manufacturer: 'Garmin' },

@@ -38,3 +38,10 @@ export function createWorkoutSeed(plan: WorkoutPlan): WorkoutSeed {
     },
   };
 }
+
+/** Replaces an Apple Watch with a watch that writes to Health Connect. */
+export function convertToAndroidSeed(seed: WorkoutSeed): WorkoutSeed {
+  if (seed.source !== RECORDERS.appleWatch.source) return seed;
+  const { source, device } = RECORDERS.galaxyWatch;
+  return { ...seed, source, attributes: { ...seed.attributes, device } };
+}
