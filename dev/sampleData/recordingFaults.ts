@@ -1,10 +1,10 @@
 import { replaceSamples } from '@/editing/repair/replaceSamples';
 import { sliceRoute } from '@/editing/repair/routeSlices';
-import { containsRange, subtractRanges } from '@/editing/repair/timeRanges';
 import { setEntry } from '@/editing/setEntry';
 import type { MetricSample, SampledMetricKind } from '@/types/metric';
 import type { WorkoutContent } from '@/types/workout';
 import { getDistanceM } from '@/utils/geo';
+import { containsRange, subtractRanges } from '@/utils/timeRanges';
 import { movePoint, sumTotals } from './idleRecording';
 import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 

@@ -8,6 +8,7 @@ import { formatClockTime } from '@/utils/dateFormat';
 import { clampValue, interpolateValue } from '@/utils/math';
 import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
+import { getCoordinateAtTime } from '@/utils/routePosition';
 import { joinWithDots } from '@/utils/textFormat';
 import { getActiveMs } from '@/utils/timeline';
 import { getDisplayUnit } from '@/utils/units';
@@ -19,7 +20,6 @@ import {
   type ChartTick,
 } from './chartTicks';
 import { getDistanceAtTime, getTimeAtDistance, type DistanceTrack } from './distanceTrack';
-import { getCoordinateAtTime } from './routePosition';
 
 /** Every chart has this many evenly spaced positions, so one index selects a point in all. */
 export const POSITION_COUNT = 201;

@@ -4,9 +4,9 @@ import type { UnitSystem } from '@/types/settings';
 import { getDistanceM } from '@/utils/geo';
 import { createPlaneProjector, getPlaneBounds } from '@/utils/mapProjection';
 import { getRoundStep } from '@/utils/math';
+import { getCoordinateAtTime } from '@/utils/routePosition';
 import { LONG_DISTANCE_UNITS } from '@/utils/units';
 import { getTimeAtDistance, type DistanceTrack } from './distanceTrack';
-import { getCoordinateAtTime } from './routePosition';
 
 /** About the width of a marker, as a fraction of the extent of a route that fills a phone's map. */
 const MIN_SPACING_RATIO = 0.08;

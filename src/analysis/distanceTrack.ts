@@ -5,6 +5,7 @@ import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { computeCumulativeDistances } from '@/utils/geo';
 import { interpolateTable } from '@/utils/math';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 
 /** A sample with more active time than this is a total, which does not tell how the pace varied. */
 const MAX_RECORDED_SAMPLE_MS = 5 * 60_000;
@@ -30,7 +31,7 @@ export async function buildSampleTrack(
   { series, pauses }: WorkoutContent,
   yieldControl: YieldControl,
 ): Promise<DistanceTrack | null> {
-  if (!series.distance || series.distance.isManual) return null;
+  if (!isRecordedSeries(series.distance)) return null;
   const { samples } = series.distance;
   if (samples.length === 1) return null;
 

@@ -3,7 +3,7 @@ import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachBatch, forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { clampValue, interpolateValue } from '@/utils/math';
+import { clampValue, getMedian, interpolateValue } from '@/utils/math';
 import { sumSampleValues } from '@/utils/seriesStats';
 import { getActiveMs, getPausedMs } from '@/utils/timeline';
 import type { ChartPosition } from './chartAxis';
@@ -45,9 +45,7 @@ function getGapThresholdMs(samples: readonly MetricSample[], minGapMs: number): 
   for (let index = 1; index < samples.length; index += stride) {
     intervalsMs.push(samples[index].startMs - samples[index - 1].endMs);
   }
-  intervalsMs.sort((first, second) => first - second);
-  const medianMs = intervalsMs.at(Math.floor((intervalsMs.length - 1) / 2)) ?? 0;
-  return Math.max(minGapMs, medianMs * GAP_INTERVAL_RATIO);
+  return Math.max(minGapMs, (getMedian(intervalsMs) ?? 0) * GAP_INTERVAL_RATIO);
 }
 
 function interpolateSamples(

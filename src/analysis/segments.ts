@@ -9,10 +9,11 @@ import {
   joinMeasurement,
   type Measurement,
 } from '@/utils/metricFormat';
+import { findRouteStep } from '@/utils/routePosition';
 import { computeSeriesStats } from '@/utils/seriesStats';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { sliceSamples } from './resampling';
-import { findRouteStep } from './routePosition';
 
 export interface SegmentBounds extends TimeRange {
   label: string;
@@ -58,7 +59,7 @@ async function formatAverageHeartRate(
   format: DisplayFormat,
   yieldControl: YieldControl,
 ): Promise<Measurement | null> {
-  if (!heartRate || heartRate.isManual) return null;
+  if (!isRecordedSeries(heartRate)) return null;
   const samples = sliceSamples(heartRate.samples, range);
   if (samples.length === 0) return null;
   const { avg } = await computeSeriesStats({ ...heartRate, samples }, pauses, yieldControl);

@@ -14,6 +14,7 @@ import {
 } from '@/utils/metricFormat';
 import { getActiveMs } from '@/utils/timeline';
 import { getDisplayUnit, getPaceUnit } from '@/utils/units';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import type { ChartAxis } from './chartAxis';
 import { plotPace, plotValues, type ChartPlot } from './chartPlot';
 import type { DistanceTrack } from './distanceTrack';
@@ -86,7 +87,7 @@ async function buildSeriesChart(
 ): Promise<WorkoutChart | null> {
   const { activityType, pauses } = content;
   const series = content.series[kind];
-  if (!series || series.isManual || series.samples.length < MIN_SAMPLE_COUNT) return null;
+  if (!isRecordedSeries(series) || series.samples.length < MIN_SAMPLE_COUNT) return null;
   const values = await resampleSeries(series.samples, axis.positions, pauses, yieldControl);
   if (!hasCurve(values)) return null;
   const { label, color } = METRIC_DEFINITIONS[kind];

@@ -1,11 +1,11 @@
 import { METRIC_KINDS } from '@/constants/metrics';
-import { hasWorkoutPart } from '@/saveJob/workoutParts';
 import type { ActivityType } from '@/types/activity';
 import type { EditContext } from '@/types/draft';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind } from '@/types/metric';
 import type { WorkoutContent } from '@/types/workout';
-import { isKindTransferable, isSeriesKind } from './metricAvailability';
+import { hasWorkoutPart, isSeriesKind } from '@/utils/workoutParts';
+import { isKindTransferable } from './metricAvailability';
 import { scaleTotal } from './scaleTotal';
 import { setEntry } from './setEntry';
 

@@ -5,7 +5,7 @@ import type { WorkoutTimeline } from '@/types/workout';
 import { interpolateValue } from '@/utils/math';
 import { getSampleWeight } from '@/utils/seriesStats';
 import { getActiveMs } from '@/utils/timeline';
-import { subtractRanges } from './repair/timeRanges';
+import { subtractRanges } from '@/utils/timeRanges';
 
 const MIN_SAMPLE_COUNT = 10;
 const MAX_SAMPLE_COUNT = 200;

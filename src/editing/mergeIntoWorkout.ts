@@ -1,15 +1,12 @@
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { StoreCapabilities } from '@/types/healthStore';
-import type { MetricKind, MetricSeries } from '@/types/metric';
+import type { MetricKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { isCadenceStoredAsSteps, isKindTransferable } from './metricAvailability';
 import { trimWorkout } from './repair/trimWorkout';
 import { scaleTotal } from './scaleTotal';
-
-function isRecorded(series: MetricSeries | undefined): boolean {
-  return series?.isManual === false;
-}
 
 /** Removes the metrics of `existing` that the activity of `draft` lacks, or that would override it. */
 function removeConflicts(
@@ -18,7 +15,8 @@ function removeConflicts(
   capabilities: StoreCapabilities,
 ): WorkoutContent {
   const areStepsReplaced =
-    isCadenceStoredAsSteps(draft.activityType, capabilities) && isRecorded(draft.series.cadence);
+    isCadenceStoredAsSteps(draft.activityType, capabilities) &&
+    isRecordedSeries(draft.series.cadence);
   const isConflict = (kind: MetricKind): boolean =>
     (kind === 'steps' && areStepsReplaced) ||
     !isKindTransferable(kind, existing.activityType, draft.activityType, capabilities);
@@ -42,17 +40,19 @@ export async function mergeIntoWorkout(
   let base = await trimWorkout(removeConflicts(existing, draft, capabilities), draft, yieldControl);
   for (const kind of TOTAL_METRIC_KINDS) {
     const total = draft.totals[kind];
-    if (total !== undefined && !isRecorded(draft.series[kind])) {
+    if (total !== undefined && !isRecordedSeries(draft.series[kind])) {
       base = await scaleTotal(base, kind, total, yieldControl);
     }
   }
   const series = { ...base.series };
   for (const draftSeries of Object.values(draft.series)) {
     const { kind } = draftSeries;
-    if (isRecorded(draftSeries) || !isRecorded(series[kind])) series[kind] = draftSeries;
+    if (isRecordedSeries(draftSeries) || !isRecordedSeries(series[kind]))
+      series[kind] = draftSeries;
   }
   // A recording brings its own pauses, even when it has none.
-  const hasDraftPauses = draft.pauses.length > 0 || Object.values(draft.series).some(isRecorded);
+  const hasDraftPauses =
+    draft.pauses.length > 0 || Object.values(draft.series).some(isRecordedSeries);
   return {
     ...base,
     series,

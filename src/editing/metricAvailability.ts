@@ -1,12 +1,8 @@
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import { METRIC_KINDS, SERIES_METRIC_KINDS } from '@/constants/metrics';
+import { METRIC_KINDS } from '@/constants/metrics';
 import type { ActivityType } from '@/types/activity';
 import type { StoreCapabilities } from '@/types/healthStore';
-import type { MetricKind, SeriesMetricKind } from '@/types/metric';
-
-export function isSeriesKind(kind: string): kind is SeriesMetricKind {
-  return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
-}
+import type { MetricKind } from '@/types/metric';
 
 function isKindAllowed(kind: MetricKind, activityType: ActivityType): boolean {
   return ACTIVITY_DEFINITIONS[activityType].metricKinds.includes(kind);

@@ -1,12 +1,9 @@
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { clampValue } from '@/utils/math';
+import { hasDuration } from '@/utils/timeRanges';
 import { mapWorkoutTimes } from './mapWorkoutTimes';
 import { scaleSeries } from './scaleSeries';
-
-function hasDuration({ startMs, endMs }: TimeRange): boolean {
-  return endMs > startMs;
-}
 
 /** Maps all times linearly into `targetRange`. Totals stay, so speed samples scale inversely. */
 export async function stretchWorkout(

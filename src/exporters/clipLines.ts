@@ -1,9 +1,9 @@
-import { interpolateCoordinate } from '@/analysis/routePosition';
 import type { Coordinate } from '@/types/route';
 import type { RouteLines } from '@/types/routeMap';
 import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { createPlaneProjector, type PlanePoint } from '@/utils/mapProjection';
+import { interpolateCoordinate } from '@/utils/routePosition';
 
 /** The fractions of a step at which it enters and exits a circle. They can lie beyond 0 and 1. */
 interface Crossing {

@@ -1,8 +1,8 @@
 import type { HealthStore } from '@/types/healthStore';
 import type { SaveFailure } from '@/types/saveJob';
 import type { WorkoutContent } from '@/types/workout';
+import { hasWorkoutPart } from '@/utils/workoutParts';
 import { SaveJobError } from './SaveJobError';
-import { hasWorkoutPart } from './workoutParts';
 
 /** Rejects when the store is unavailable or workouts themselves are denied. */
 async function listDeniedParts(

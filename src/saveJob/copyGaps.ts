@@ -4,8 +4,8 @@ import type { HealthStore } from '@/types/healthStore';
 import type { WorkoutChanges } from '@/types/saveJob';
 import type { WorkoutPart, WorkoutRecord } from '@/types/workout';
 import { formatWordList, getPartName } from '@/utils/textFormat';
+import { hasWorkoutPart, WORKOUT_PARTS } from '@/utils/workoutParts';
 import { isOwnWorkout } from './ownWorkouts';
-import { hasWorkoutPart, WORKOUT_PARTS } from './workoutParts';
 
 const OUTDOOR_ACTIVITY_TYPES: readonly ActivityType[] = [
   'running',

@@ -7,7 +7,6 @@ import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/constants/activities';
 import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { buildChanges } from '@/editing/draft/buildChanges';
 import { createDraft } from '@/editing/draft/createDraft';
-import { isSeriesKind } from '@/editing/metricAvailability';
 import { reduceDraft } from '@/editing/draft/reduceDraft';
 import type { ActivityType } from '@/types/activity';
 import type { DraftEdit } from '@/types/draft';
@@ -16,6 +15,7 @@ import type { SampledMetricKind } from '@/types/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { normalizeForStore } from './normalizeForStore';
 import { runSaveJob } from './runSaveJob';
 

@@ -4,10 +4,10 @@ import type { NormalizedWorkout, StoreLoss } from '@/types/saveJob';
 import type { TimeZoneId, YieldControl } from '@/types/time';
 import type { DeviceInfo, WorkoutContent } from '@/types/workout';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
+import { hasWorkoutPart, isRecordedSeries } from '@/utils/workoutParts';
 import { normalizeLapsAndPauses } from './normalizeIntervals';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
-import { hasWorkoutPart } from './workoutParts';
 
 export function normalizeTimeZone(
   { startMs, timeZone }: WorkoutContent,
@@ -21,7 +21,7 @@ function removeDeviceName(device: DeviceInfo | null): DeviceInfo | null {
 }
 
 function hasRecordedDistance({ series }: WorkoutContent): boolean {
-  return series.distance?.isManual === false;
+  return isRecordedSeries(series.distance);
 }
 
 /** A lap without a stored distance gets it from the distance samples. */

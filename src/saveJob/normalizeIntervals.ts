@@ -1,13 +1,10 @@
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricSample, MetricSeries } from '@/types/metric';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { YieldControl } from '@/types/time';
 import type { WorkoutAttributes, WorkoutLap } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
-
-function hasDuration({ startMs, endMs }: TimeRange): boolean {
-  return endMs > startMs;
-}
+import { hasDuration } from '@/utils/timeRanges';
 
 /** Returns `partCount` equal parts of `sample`, each at least 1 ms long, that end by `maxEndMs`. */
 function divideSample(sample: MetricSample, partCount: number, maxEndMs: number): MetricSample[] {

@@ -8,11 +8,11 @@ import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord, WorkoutSummary } from '@/types/workout';
 import { formatCount, formatDecimal } from '@/utils/numberFormat';
 import { formatWordList, getPartName } from '@/utils/textFormat';
+import { hasWorkoutPart } from '@/utils/workoutParts';
 import { describeCopyGaps, listUncopiedNames } from './copyGaps';
 import { findOverlappingWorkout } from './findOverlappingWorkout';
 import { normalizeForStore, normalizeTimeZone } from './normalizeForStore';
 import { createOwnSummary } from './ownWorkouts';
-import { hasWorkoutPart } from './workoutParts';
 
 /** All that the save sheet shows. Its `outputs` are normalized. */
 export interface SaveReview extends WorkoutChanges {

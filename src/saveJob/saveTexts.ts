@@ -13,7 +13,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatCalendarDate } from '@/utils/dateFormat';
 import { describeStoreError } from '@/utils/healthStoreError';
 import { formatCount } from '@/utils/numberFormat';
-import { formatWordList, getPartName } from '@/utils/textFormat';
+import { formatPartNames } from '@/utils/textFormat';
 
 interface ResultText {
   title: string;
@@ -57,7 +57,7 @@ export function describeSuccess(
 function describeCause({ errorCode, deniedParts }: SaveFailure, platform: HealthPlatform): string {
   const { storeName } = STORE_TEXTS[platform];
   if (deniedParts.length > 0) {
-    const partsText = formatWordList(deniedParts.map(getPartName));
+    const partsText = formatPartNames(deniedParts);
     return `Write access to ${partsText} is off in ${storeName}.`;
   }
   switch (errorCode) {

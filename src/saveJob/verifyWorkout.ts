@@ -2,9 +2,9 @@ import type { SaveServices } from '@/types/saveJob';
 import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/types/workout';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
 import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/utils/workoutParts';
 import { isSameTotal } from './isSameTotal';
 import { SaveJobError } from './SaveJobError';
-import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from './workoutParts';
 
 /** These say nothing about what was written, and they would stop a rollback too. */
 const REFUSAL_CODES: readonly HealthStoreErrorCode[] = ['accessDenied', 'locked', 'quotaExceeded'];

@@ -1,5 +1,5 @@
 import type { AccessState, AccessStatus } from '@/types/healthStore';
-import { formatWordList, getPartName } from './textFormat';
+import { formatPartNames } from './textFormat';
 
 interface AccessDescription {
   label: string;
@@ -9,8 +9,8 @@ interface AccessDescription {
 
 function describeLimits({ deniedReads, deniedWrites, isHistoryLimited }: AccessStatus): string {
   const sentences = [
-    deniedReads.length > 0 && `Can’t read: ${formatWordList(deniedReads.map(getPartName))}.`,
-    deniedWrites.length > 0 && `Can’t save: ${formatWordList(deniedWrites.map(getPartName))}.`,
+    deniedReads.length > 0 && `Can’t read: ${formatPartNames(deniedReads)}.`,
+    deniedWrites.length > 0 && `Can’t save: ${formatPartNames(deniedWrites)}.`,
     isHistoryLimited && 'Older workouts are hidden.',
   ];
   return sentences.filter(Boolean).join(' ');

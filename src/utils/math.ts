@@ -28,3 +28,9 @@ export function interpolateTable(
   const fraction = (input - inputs[index - 1]) / (inputs[index] - inputs[index - 1]);
   return interpolateValue(outputs[index - 1], outputs[index], fraction);
 }
+
+/** Returns the lower median, or null if `values` is empty. */
+export function getMedian(values: readonly number[]): number | null {
+  if (values.length === 0) return null;
+  return new Float64Array(values).sort()[Math.floor((values.length - 1) / 2)];
+}

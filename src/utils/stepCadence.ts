@@ -5,13 +5,13 @@ import type { WorkoutTimeline } from '@/types/workout';
 import { filterInBatches, forEachInBatches, mapInBatches } from './batches';
 import { findFirstIndex } from './binarySearch';
 import { getSampleWeight } from './seriesStats';
+import { hasDuration } from './timeRanges';
 
 /** Returns the step rate of each step sample, or null if no sample has a duration. */
 export async function convertStepsToCadence(
   steps: MetricSeries,
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
-  const hasDuration = (sample: MetricSample): boolean => sample.endMs > sample.startMs;
   const convertSample = ({ startMs, endMs, value }: MetricSample): MetricSample => ({
     startMs,
     endMs,

@@ -17,3 +17,8 @@ export function getPartName(part: WorkoutPart | 'workout'): string {
   if (part === 'workout') return 'workouts';
   return part === 'route' ? 'route' : METRIC_DEFINITIONS[part].label.toLowerCase();
 }
+
+/** "heart rate and route". */
+export function formatPartNames(parts: readonly (WorkoutPart | 'workout')[]): string {
+  return formatWordList(parts.map(getPartName));
+}

@@ -3,8 +3,9 @@ import type { ActivityType } from '@/types/activity';
 import type { DraftWorkout, EditContext } from '@/types/draft';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind } from '@/types/metric';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { changeActivity, listDroppedKinds } from '../changeActivity';
-import { isKindTransferable, isSeriesKind } from '../metricAvailability';
+import { isKindTransferable } from '../metricAvailability';
 
 /** Like `listDroppedKinds`, and includes typed figures. */
 export function listDroppedDraftKinds(

@@ -1,7 +1,7 @@
 import type { DraftWorkout } from '@/types/draft';
 import type { SampledMetricKind, SeriesByKind } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
-import { isSeriesKind } from '../metricAvailability';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { scaleTotal } from '../scaleTotal';
 import { setEntry } from '../setEntry';
 import { stretchWorkout } from '../stretchWorkout';

@@ -6,6 +6,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { sumSampleValues } from '@/utils/seriesStats';
 import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { setEntry } from '../setEntry';
 
 function setSteps(
@@ -38,8 +39,7 @@ async function deriveCadence(
   yieldControl: YieldControl,
 ): Promise<WorkoutContent> {
   const { steps } = content.series;
-  const cadence =
-    steps?.isManual === false ? await convertStepsToCadence(steps, yieldControl) : null;
+  const cadence = isRecordedSeries(steps) ? await convertStepsToCadence(steps, yieldControl) : null;
   return { ...content, series: setEntry(content.series, 'cadence', cadence) };
 }
 

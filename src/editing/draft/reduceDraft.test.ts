@@ -8,7 +8,7 @@ import type { DraftEdit, ResetTarget } from '@/types/draft';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { WorkoutContent } from '@/types/workout';
 import { sumSampleValues } from '@/utils/seriesStats';
-import { containsRange } from '../repair/timeRanges';
+import { containsRange } from '@/utils/timeRanges';
 import { buildChanges } from './buildChanges';
 
 const resizeMode = fc.constantFrom('keep', 'cut', 'fit');

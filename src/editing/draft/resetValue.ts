@@ -7,8 +7,9 @@ import type {
 } from '@/types/draft';
 import type { SampledMetricKind } from '@/types/metric';
 import { getActiveMs } from '@/utils/timeline';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { recordEdit, removeEdits } from './draftHistory';
-import { isCadenceStoredAsSteps, isSeriesKind } from '../metricAvailability';
+import { isCadenceStoredAsSteps } from '../metricAvailability';
 
 function getEditTarget(edit: DraftEdit): ResetTarget {
   if ('kind' in edit) return edit.kind;

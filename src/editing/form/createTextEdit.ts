@@ -1,7 +1,7 @@
 import type { DraftEdit, OptionalStats, ResetTarget } from '@/types/draft';
 import type { DraftForm, FieldId, FieldTexts, FormContext } from '@/types/draftForm';
 import type { SeriesMetricKind } from '@/types/metric';
-import { isSeriesKind } from '../metricAvailability';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
 import { formatFieldValue } from './fieldText';
 import { previewForm, type FormPreview } from './previewForm';

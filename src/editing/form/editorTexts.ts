@@ -10,7 +10,7 @@ import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '@/types/workout';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
-import { formatWordList, getPartName } from '@/utils/textFormat';
+import { formatPartNames } from '@/utils/textFormat';
 import { listUnstorableKinds } from '../metricAvailability';
 import type { FieldView } from './describeForm';
 
@@ -19,10 +19,6 @@ const NO_VALUE_TEXT = 'empty';
 const REASON_PRIORITY: readonly UnreadableReason[] = ['consentRequired', 'failed', 'accessDenied'];
 
 type PickerId = 'activity' | 'start' | 'end' | 'timeZone';
-
-function formatPartNames(parts: readonly WorkoutPart[]): string {
-  return formatWordList(parts.map(getPartName));
-}
 
 /** "9.21 km", or "150 / 178" for two fields of one row. Undefined if none of `fields` changed. */
 export function formatPreviousTexts(fields: readonly FieldView[], unit = ''): string | undefined {

@@ -1,8 +1,8 @@
 import type { DraftHistory, DraftWorkout, ResetTarget } from '@/types/draft';
 import type { DraftForm, FieldId, FormContext } from '@/types/draftForm';
 import type { StoreCapabilities } from '@/types/healthStore';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { createHistory } from '../draft/draftHistory';
-import { isSeriesKind } from '../metricAvailability';
 import { setEntry } from '../setEntry';
 import { getAppliedText } from './describeForm';
 import { FIELD_IDS, getDurationFieldIds, getStatFieldIds } from './fields';

@@ -10,7 +10,8 @@ import { formatClockRange } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { getSummaryFigures } from '@/utils/summaryFigures';
-import { formatWordList, getPartName, joinWithDots } from '@/utils/textFormat';
+import { formatPartNames, formatWordList, getPartName, joinWithDots } from '@/utils/textFormat';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { listDroppedKinds } from '../changeActivity';
 import { getGapMs } from './joinCandidates';
 import { joinPassthrough } from './joinWorkouts';
@@ -52,14 +53,13 @@ function listOneSidedWarnings(
   ignoredKinds: readonly string[],
 ): string[] {
   const formatKinds = (kinds: readonly MetricKind[]): string =>
-    formatWordList(kinds.filter((kind) => !ignoredKinds.includes(kind)).map(getPartName));
+    formatPartNames(kinds.filter((kind) => !ignoredKinds.includes(kind)));
   const totalNames = formatKinds(
     TOTAL_METRIC_KINDS.filter((kind) => Boolean(base.totals[kind]) !== Boolean(other.totals[kind])),
   );
   const recordingNames = formatKinds(
     SERIES_METRIC_KINDS.filter(
-      (kind) =>
-        (base.series[kind]?.isManual === false) !== (other.series[kind]?.isManual === false),
+      (kind) => isRecordedSeries(base.series[kind]) !== isRecordedSeries(other.series[kind]),
     ),
   );
   return [
@@ -84,7 +84,7 @@ export function listJoinWarnings(
   ]);
   if (droppedKinds.length > 0) {
     const { noun } = ACTIVITY_DEFINITIONS[convertedPart.activityType];
-    const names = formatWordList(droppedKinds.map(getPartName));
+    const names = formatPartNames(droppedKinds);
     warnings.unshift(`The ${noun}’s ${names} can’t carry over and will be removed.`);
   }
   const passthrough = joinPassthrough(base, other);

@@ -5,6 +5,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { sumSampleValues } from '@/utils/seriesStats';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { findIdleEdges } from './findIdleEdges';
 import { computeMotionSlices } from './motionSlices';
 import { removeGpsSpikes } from './removeGpsSpikes';
@@ -18,7 +19,7 @@ async function findRestingEnd(
   { series, pauses }: WorkoutContent,
   yieldControl: YieldControl,
 ): Promise<TrimSuggestion[]> {
-  const samples = series.heartRate?.isManual === false ? series.heartRate.samples : [];
+  const samples = isRecordedSeries(series.heartRate) ? series.heartRate.samples : [];
   let restIndex = 0;
   const visitSample = ({ value }: MetricSample, index: number): void => {
     if (value > MAX_RESTING_HEART_RATE) restIndex = index + 1;

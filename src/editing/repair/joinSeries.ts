@@ -9,10 +9,11 @@ import type {
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
 import { mapInBatches } from '@/utils/batches';
+import { divideRange, subtractRanges } from '@/utils/timeRanges';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { setEntry } from '../setEntry';
 import { createFallbackCurves, getRangeShare } from './progressCurves';
 import { refitManualSeries } from './refitManualSeries';
-import { divideRange, subtractRanges } from './timeRanges';
 
 const GENERATED_SAMPLE_DURATION_MS = 30_000;
 
@@ -61,7 +62,7 @@ function joinRecordings(
   parts: readonly WorkoutContent[],
 ): MetricSeries | null {
   const [first, second] = parts.map(({ series }) =>
-    series[kind]?.isManual === false ? series[kind].samples : [],
+    isRecordedSeries(series[kind]) ? series[kind].samples : [],
   );
   const samples = first.concat(second);
   return samples.length > 0 ? { kind, samples, isManual: false } : null;

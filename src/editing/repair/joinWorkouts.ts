@@ -7,9 +7,9 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { PassthroughFields, WorkoutContent, WorkoutTimeline } from '@/types/workout';
 import { interpolateValue } from '@/utils/math';
 import { getActiveMs, getOverlapMs, mergeRanges } from '@/utils/timeline';
+import { containsRange, subtractRanges } from '@/utils/timeRanges';
 import { changeActivity } from '../changeActivity';
 import { joinSeries } from './joinSeries';
-import { containsRange, subtractRanges } from './timeRanges';
 import { trimWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {

@@ -4,10 +4,11 @@ import type { WorkoutContent } from '@/types/workout';
 import { forEachBatch } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { getActiveMs, getPausedMs } from '@/utils/timeline';
+import { clipRange } from '@/utils/timeRanges';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { getCurveGain } from './progressCurves';
 import { getPositionAt } from './routeSlices';
 import { getSpeedLimits } from './speedLimits';
-import { clipRange } from './timeRanges';
 import { createSampleSumCurve } from './totalDistribution';
 
 export interface MotionSlice extends TimeRange {
@@ -26,7 +27,7 @@ const MAX_DETAILED_SAMPLE_INTERVAL_MS = 90_000;
 /** False for one distance sample per workout or per lap, which cannot show a change of speed. */
 export function hasDetailedDistance(content: WorkoutContent): boolean {
   const series = content.series.distance;
-  if (!series || series.isManual) return false;
+  if (!isRecordedSeries(series)) return false;
   const endMs = series.samples[series.samples.length - 1].endMs;
   const sampledMs = getActiveMs({ ...content, startMs: series.samples[0].startMs, endMs });
   return sampledMs > 0 && sampledMs / series.samples.length <= MAX_DETAILED_SAMPLE_INTERVAL_MS;

@@ -3,6 +3,7 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { mergeRanges } from '@/utils/timeline';
+import { containsRange } from '@/utils/timeRanges';
 import { findIdleEdges } from './findIdleEdges';
 import {
   computeMotionSlices,
@@ -10,7 +11,6 @@ import {
   SLICE_DURATION_MS,
   type MotionSlice,
 } from './motionSlices';
-import { containsRange } from './timeRanges';
 
 /** Longer than a wait at a traffic light. */
 const MIN_STOP_DURATION_MS = 120_000;

@@ -6,6 +6,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import { interpolateValue } from '@/utils/math';
 import { getSampleWeight } from '@/utils/seriesStats';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { hasDetailedDistance } from './motionSlices';
 import type { RepairFigures } from './repairFigures';
 import { createTotalDistributions, getTotalsInRange } from './totalDistribution';
@@ -53,7 +54,7 @@ async function createHeartRateAverager(
 function getChartKind(content: WorkoutContent): TimelineChartData['kind'] | null {
   const hasSpeed = content.route.length > 1 || hasDetailedDistance(content);
   if (content.totals.distance && hasSpeed) return 'speed';
-  return content.series.heartRate?.isManual === false ? 'heartRate' : null;
+  return isRecordedSeries(content.series.heartRate) ? 'heartRate' : null;
 }
 
 async function computeChart(

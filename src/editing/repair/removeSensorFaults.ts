@@ -4,6 +4,7 @@ import type { CleanUpResult } from '@/types/repair';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { filterInBatches } from '@/utils/batches';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { listRemovedRuns, removeOutliers } from './removeOutliers';
 import { replaceSamples } from './replaceSamples';
 import { countHeartRateOutliers, createPowerOutlierCounter } from './sensorFaultRules';
@@ -15,9 +16,9 @@ export async function removeSensorFaults(
   yieldControl: YieldControl,
 ): Promise<CleanUpResult> {
   const { [kind]: series, cadence } = content.series;
-  if (!series || series.isManual) return { content, faults: [] };
+  if (!isRecordedSeries(series)) return { content, faults: [] };
   const { min, max } = METRIC_DEFINITIONS[kind];
-  const cadenceSamples = cadence && !cadence.isManual ? cadence.samples : [];
+  const cadenceSamples = isRecordedSeries(cadence) ? cadence.samples : [];
   const countOutliers =
     kind === 'heartRate' ? countHeartRateOutliers : createPowerOutlierCounter(cadenceSamples);
 

@@ -1,7 +1,7 @@
-import { getCoordinateAtTime } from '@/analysis/routePosition';
 import type { Coordinate, RoutePoint } from '@/types/route';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { getCoordinateAtTime } from '@/utils/routePosition';
 
 /** Returns the points of `route` in the range, both ends included. */
 export function sliceRoute(

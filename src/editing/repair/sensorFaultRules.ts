@@ -1,5 +1,6 @@
 import type { MetricSample } from '@/types/metric';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { getMedian } from '@/utils/math';
 import type { OutlierCounter } from './removeOutliers';
 
 type Samples = readonly MetricSample[];
@@ -39,9 +40,8 @@ function countUntilRecovery(
 function getRecentMedian(samples: Samples, index: number): number {
   const values = samples
     .slice(Math.max(index - HEART_RATE_HISTORY_SAMPLE_COUNT, 0), index)
-    .map((sample) => sample.value)
-    .sort((first, second) => first - second);
-  return values[Math.floor(values.length / 2)];
+    .map((sample) => sample.value);
+  return getMedian(values) ?? samples[index].value;
 }
 
 /** A fault begins with a change that no heart makes, and ends when the earlier level is back. */

@@ -1,6 +1,7 @@
 import type { RepairTool } from '@/types/repair';
 import type { WorkoutContent } from '@/types/workout';
 import { getActiveMs } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { MIN_PART_SEC } from './cutPoints';
 import { hasDetailedDistance } from './motionSlices';
 
@@ -24,7 +25,7 @@ export function getUnavailableReason(
     case 'join':
       return hasSecondPart ? 'This workout is split in two. Save it, then join a part.' : null;
     case 'cleanUp': {
-      const hasSensor = [series.heartRate, series.power].some((item) => item?.isManual === false);
+      const hasSensor = [series.heartRate, series.power].some((item) => isRecordedSeries(item));
       return route.length > 0 || hasSensor || hasDetailedDistance(content)
         ? null
         : 'Clean up checks a recorded route, heart rate or power, and this workout has none.';

@@ -4,10 +4,10 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getOverlapMs } from '@/utils/timeline';
+import { clipRange, clipRanges, containsRange } from '@/utils/timeRanges';
 import { getRangeShare, type ProgressCurve } from './progressCurves';
 import { refitManualSeries } from './refitManualSeries';
 import { sliceRoute } from './routeSlices';
-import { clipRange, clipRanges, containsRange } from './timeRanges';
 import {
   createTotalDistributions,
   getTotalsInRange,

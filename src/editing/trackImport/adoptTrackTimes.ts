@@ -6,6 +6,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import { getOverlapMs, mergeRanges } from '@/utils/timeline';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { trimWorkout } from '../repair/trimWorkout';
 import { shiftWorkout } from '../shiftWorkout';
 
@@ -64,7 +65,7 @@ export async function adoptTrackTimes(
   const totals = { ...trimmed.totals };
   const series = { ...trimmed.series };
   for (const kind of TOTAL_METRIC_KINDS) {
-    if (content.totals[kind] === undefined || content.series[kind]?.isManual === false) continue;
+    if (content.totals[kind] === undefined || isRecordedSeries(content.series[kind])) continue;
     totals[kind] = content.totals[kind];
     delete series[kind];
   }

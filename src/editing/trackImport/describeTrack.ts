@@ -7,7 +7,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { formatCalendarDate, formatClockRange } from '@/utils/dateFormat';
 import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
 import { formatCount, formatElapsedTime } from '@/utils/numberFormat';
-import { formatWordList, getPartName, joinWithDots } from '@/utils/textFormat';
+import { formatPartNames, joinWithDots } from '@/utils/textFormat';
 import { getActiveMs } from '@/utils/timeline';
 import type { OfferKey, TrackOffers } from './trackOffers';
 
@@ -54,7 +54,7 @@ function describeTimes(track: ImportedTrack, format: DisplayFormat): string {
 function describeActivity({ track, fileActivityType, droppedKinds }: TrackOffers): string {
   const { label } = ACTIVITY_DEFINITIONS[fileActivityType ?? track.activityType];
   if (droppedKinds.length === 0) return label;
-  return `${label}, removes your ${formatWordList(droppedKinds.map(getPartName))}`;
+  return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
 export function describeOffer(
@@ -135,7 +135,7 @@ export function describeTrackContents(track: ImportedTrack, format: DisplayForma
 
 /** Returns what the athlete should know before using the track. */
 export function listTrackNotes({ track, unusableKinds }: TrackOffers): string[] {
-  const unusableText = formatWordList(unusableKinds.map(getPartName));
+  const unusableText = formatPartNames(unusableKinds);
   return [
     track.isTruncated &&
       'This file was cut short, as after a dead battery. Here is all that it holds.',

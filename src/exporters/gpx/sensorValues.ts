@@ -1,6 +1,7 @@
 import type { MetricSeries } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { isRecordedSeries } from '@/utils/workoutParts';
 
 /** Watches record a position every second, and heart rate every 5 to 10 seconds. */
 const MAX_SAMPLE_AGE_MS = 15_000;
@@ -15,7 +16,7 @@ export function getSensorValue(
   route: readonly RoutePoint[],
   timeMs: number,
 ): number | null {
-  if (!series || series.isManual) return null;
+  if (!isRecordedSeries(series)) return null;
   const { samples } = series;
   const index = findFirstIndex(samples, (sample) => sample.startMs > timeMs) - 1;
   if (index < 0) return null;

@@ -4,6 +4,7 @@ import type { RoutePoint } from '@/types/route';
 import type { WorkoutAttributes } from '@/types/workout';
 import { mapInBatches } from '@/utils/batches';
 import { HealthStoreError } from '@/utils/healthStoreError';
+import { isSeriesKind } from '@/utils/workoutParts';
 import type { AdapterContext } from './adapterContext';
 import { createClientRecordId } from './clientRecordIds';
 import {
@@ -17,7 +18,7 @@ import { isSizeLimitError } from './nativeErrors';
 import type { GrantedPermissions } from './permissions';
 import { getRecordTypes } from './recordTypes';
 import { buildLocationInputs } from './routeMapping';
-import { buildRecordBodies, isSeriesKind } from './sampleMapping';
+import { buildRecordBodies } from './sampleMapping';
 import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
 
 // Both keep a call far below the limit of 5 MB.

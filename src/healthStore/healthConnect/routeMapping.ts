@@ -1,8 +1,8 @@
 import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { filterInBatches, forEachBatch } from '@/utils/batches';
+import { ensureSorted } from '@/utils/ensureSorted';
 import { ISO_BATCH_SIZE, toIsoTime, toLengthInput } from './conversions';
-import { ensureSorted } from './ensureSorted';
 import type { LocationInput, LocationResult } from './library';
 
 async function convertPoints<Point, Result>(

@@ -1,7 +1,7 @@
-import { SERIES_METRIC_KINDS } from '@/constants/metrics';
-import type { MetricSample, SampledMetricKind } from '@/types/metric';
+import type { MetricSample } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
+import { isSeriesKind } from '@/utils/workoutParts';
 import { parseSaveId } from './clientRecordIds';
 import { ISO_BATCH_SIZE, parseIsoRange, toIsoRange, toIsoTime } from './conversions';
 import {
@@ -16,10 +16,6 @@ import { RECORD_FORMATS } from './recordTypes';
 export interface StoredSample extends MetricSample {
   saveId: string | null;
   isManual: boolean;
-}
-
-export function isSeriesKind(kind: SampledMetricKind): boolean {
-  return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
 }
 
 /** Returns the times and values of the records: one per interval, or one per batch of a series. */

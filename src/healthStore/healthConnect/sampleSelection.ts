@@ -3,9 +3,11 @@ import type { MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutSummary } from '@/types/workout';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { ensureSorted } from '@/utils/ensureSorted';
 import { getOverlapMs } from '@/utils/timeline';
-import { ensureSorted } from './ensureSorted';
-import { isSeriesKind, type StoredSample } from './sampleMapping';
+import { compareRanges } from '@/utils/timeRanges';
+import { isSeriesKind } from '@/utils/workoutParts';
+import { type StoredSample } from './sampleMapping';
 
 /** The longest interval in which all-day trackers log distance, steps and energy. */
 const MAX_TRACKER_INTERVAL_MS = 15 * millisecondsInMinute;
@@ -18,10 +20,6 @@ export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind)
     ? millisecondsInDay
     : Math.max(MAX_TRACKER_INTERVAL_MS, endMs - startMs);
   return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
-}
-
-function compareRanges(first: TimeRange, second: TimeRange): number {
-  return first.startMs - second.startMs || first.endMs - second.endMs;
 }
 
 async function selectForeignInstants(

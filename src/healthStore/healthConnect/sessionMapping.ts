@@ -1,5 +1,5 @@
-import type { TimeRange } from '@/types/time';
 import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/types/workout';
+import { compareRanges } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { createWorkoutSummary } from '@/utils/workoutSummary';
 import { createClientRecordId, parseSaveId } from './clientRecordIds';
@@ -23,10 +23,6 @@ export type SessionPassthrough = {
 const UNKNOWN_DEVICE_TYPE = 0;
 /** Health Connect subtracts both from a session's duration. */
 const INACTIVE_SEGMENT_TYPES = [SEGMENT_TYPE.pause, SEGMENT_TYPE.rest];
-
-function sortByStart<Range extends TimeRange>(ranges: Range[]): Range[] {
-  return ranges.sort((first, second) => first.startMs - second.startMs);
-}
 
 function parseDevice({ metadata: { device } }: SessionResult): DeviceInfo | null {
   if (!device?.model && !device?.manufacturer) return null;
@@ -60,8 +56,8 @@ export function parseAttributes(session: SessionResult): WorkoutAttributes {
     timeZone: startZoneOffset && formatUtcOffset(startZoneOffset.totalSeconds * 1000),
     totals: {},
     effortScore: null,
-    pauses: sortByStart(pauses.map(parseIsoRange)),
-    laps: sortByStart(laps),
+    pauses: pauses.map(parseIsoRange).sort(compareRanges),
+    laps: laps.sort(compareRanges),
     device: parseDevice(session),
     passthrough: parsePassthrough(session),
   };

@@ -2,6 +2,7 @@ import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-
 import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { ensureSorted } from '@/utils/ensureSorted';
 import { HealthStoreError } from '@/utils/healthStoreError';
 import type { WorkoutProxy } from './nativeTypes';
 
@@ -59,20 +60,17 @@ async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Prom
     .sort((first, second) => first[0].date.getTime() - second[0].date.getTime());
 
   const points: RoutePoint[] = [];
-  let isSorted = true;
   for (const locations of routes) {
     // When every location is marked invalid, the source app did not know the accuracy.
     const reportsValidity = locations.some(isValidLocation);
     const addPoint = (location: WorkoutRouteLocation): void => {
       if (reportsValidity && !isValidLocation(location)) return;
-      const point = createPoint(location);
-      if (points.length > 0 && point.timeMs < points[points.length - 1].timeMs) isSorted = false;
-      points.push(point);
+      points.push(createPoint(location));
     };
     await forEachInBatches(locations, addPoint, yieldControl);
   }
-  // Sorting cannot yield, and only routes that overlap need it.
-  return isSorted ? points : points.sort((first, second) => first.timeMs - second.timeMs);
+  await ensureSorted(points, (first, second) => first.timeMs - second.timeMs, yieldControl);
+  return points;
 }
 
 export async function readRoute(

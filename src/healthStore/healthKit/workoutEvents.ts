@@ -3,6 +3,7 @@ import type { TimeRange } from '@/types/time';
 import type { WorkoutAttributes, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { clampValue } from '@/utils/math';
 import { getActiveMs, getTimeAtActiveMs, mergeRanges } from '@/utils/timeline';
+import { hasDuration } from '@/utils/timeRanges';
 import type { EventInput, NativeWorkout } from './nativeTypes';
 
 export const EVENT_TYPES = {
@@ -29,10 +30,6 @@ const DURATION_TOLERANCE_MS = 1000;
 
 function compareStarts(first: TimeRange, second: TimeRange): number {
   return first.startMs - second.startMs;
-}
-
-function hasDuration({ startMs, endMs }: TimeRange): boolean {
-  return endMs > startMs;
 }
 
 function readEvents({ events = [] }: NativeWorkout, { startMs, endMs }: TimeRange): EventInput[] {

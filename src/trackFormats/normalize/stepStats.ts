@@ -1,4 +1,5 @@
 import { getDistanceM } from '@/utils/geo';
+import { getMedian } from '@/utils/math';
 import { hasPosition, type RawPoint, type TimedPoint } from '../rawTrack';
 
 /** Sorting every value of a long recording would block the thread. */
@@ -19,9 +20,7 @@ export function estimateMedian(count: number, getValue: (index: number) => numbe
     const value = getValue(Math.floor((sampleIndex * count) / sampleCount));
     if (value > 0) values.push(value);
   }
-  return values.length > 0
-    ? new Float64Array(values).sort()[Math.floor((values.length - 1) / 2)]
-    : null;
+  return getMedian(values);
 }
 
 /** Returns 0 when the points have neither positions nor device distances. */

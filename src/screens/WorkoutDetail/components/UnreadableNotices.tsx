@@ -5,7 +5,7 @@ import { useOnForeground } from '@/hooks/useOnForeground';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { UnreadableParts, UnreadableReason, WorkoutPart } from '@/types/workout';
-import { formatWordList, getPartName } from '@/utils/textFormat';
+import { formatPartNames } from '@/utils/textFormat';
 
 interface UnreadableNoticesProps {
   unreadableParts: UnreadableParts;
@@ -13,17 +13,17 @@ interface UnreadableNoticesProps {
 }
 
 /** "heart rate and route", or an empty string if no part is unreadable for `reason`. */
-function formatPartNames(unreadableParts: UnreadableParts, reason: UnreadableReason): string {
+function formatUnreadableParts(unreadableParts: UnreadableParts, reason: UnreadableReason): string {
   const parts = Object.keys(unreadableParts) as WorkoutPart[];
-  return formatWordList(parts.filter((part) => unreadableParts[part] === reason).map(getPartName));
+  return formatPartNames(parts.filter((part) => unreadableParts[part] === reason));
 }
 
 /** Names the parts that the workout may have but that the screen cannot show. */
 const UnreadableNotices: React.FC<UnreadableNoticesProps> = ({ unreadableParts, onReload }) => {
   const { storeName } = useStoreTexts();
   const openLink = useOpenLink();
-  const deniedNames = formatPartNames(unreadableParts, 'accessDenied');
-  const failedNames = formatPartNames(unreadableParts, 'failed');
+  const deniedNames = formatUnreadableParts(unreadableParts, 'accessDenied');
+  const failedNames = formatUnreadableParts(unreadableParts, 'failed');
   const hasDeniedParts = deniedNames !== '';
 
   const handleForeground = useCallback(() => {

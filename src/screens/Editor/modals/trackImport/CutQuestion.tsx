@@ -2,7 +2,7 @@ import React from 'react';
 import AppText from '@/components/common/AppText';
 import RadioCard from '@/components/common/RadioCard';
 import type { WorkoutPart } from '@/types/workout';
-import { formatWordList, getPartName } from '@/utils/textFormat';
+import { formatPartNames } from '@/utils/textFormat';
 
 interface CutQuestionProps {
   cutParts: readonly WorkoutPart[];
@@ -14,7 +14,7 @@ interface CutQuestionProps {
 const CutQuestion: React.FC<CutQuestionProps> = ({ cutParts, isRecordingKept, onChange }) => (
   <>
     <AppText variant="paragraph" color="body">
-      {`Some of your recorded ${formatWordList(cutParts.map(getPartName))} lies outside the file’s start and end.`}
+      {`Some of your recorded ${formatPartNames(cutParts)} lies outside the file’s start and end.`}
     </AppText>
     <RadioCard
       label="Keep all of it"

@@ -1,5 +1,5 @@
 import type { YieldControl } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches } from './batches';
 
 /** Sorts `items` in place. A sort cannot yield, so it is skipped for the usual sorted input. */
 export async function ensureSorted<Item>(

@@ -1,5 +1,14 @@
 import type { TimeRange } from '@/types/time';
-import { getOverlapMs } from '@/utils/timeline';
+import { getOverlapMs } from './timeline';
+
+export function hasDuration({ startMs, endMs }: TimeRange): boolean {
+  return endMs > startMs;
+}
+
+/** Orders by start, then by end. */
+export function compareRanges(first: TimeRange, second: TimeRange): number {
+  return first.startMs - second.startMs || first.endMs - second.endMs;
+}
 
 export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
   return inner.startMs >= outer.startMs && inner.endMs <= outer.endMs;
@@ -25,7 +34,7 @@ export function subtractRanges(bounds: TimeRange, ranges: readonly TimeRange[]):
   const startsMs = [bounds.startMs, ...clippedRanges.map((range) => range.endMs)];
   return startsMs
     .map((startMs, index) => ({ startMs, endMs: clippedRanges[index]?.startMs ?? bounds.endMs }))
-    .filter((range) => range.endMs > range.startMs);
+    .filter(hasDuration);
 }
 
 /** Returns consecutive ranges of `durationMs` that cover `range`. The last one may be shorter. */

@@ -1,7 +1,7 @@
 import type { Coordinate, RoutePoint } from '@/types/route';
-import { findFirstIndex } from '@/utils/binarySearch';
-import { wrapLongitude } from '@/utils/geo';
-import { interpolateValue } from '@/utils/math';
+import { findFirstIndex } from './binarySearch';
+import { wrapLongitude } from './geo';
+import { interpolateValue } from './math';
 
 interface RouteStep {
   from: RoutePoint;

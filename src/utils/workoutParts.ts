@@ -1,5 +1,5 @@
-import { METRIC_KINDS } from '@/constants/metrics';
-import type { MetricKind } from '@/types/metric';
+import { METRIC_KINDS, SERIES_METRIC_KINDS } from '@/constants/metrics';
+import type { MetricKind, MetricSeries, SeriesMetricKind } from '@/types/metric';
 import type { WorkoutContent, WorkoutPart } from '@/types/workout';
 
 export const WORKOUT_PARTS: readonly WorkoutPart[] = [...METRIC_KINDS, 'route'];
@@ -9,6 +9,17 @@ interface PartSize {
   itemCount: number;
   /** The total or the effort score; zero for a part that has neither. */
   total: number;
+}
+
+export function isSeriesKind(kind: string): kind is SeriesMetricKind {
+  return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
+}
+
+/** False for an absent series, and for one that was generated from typed figures. */
+export function isRecordedSeries(
+  series: MetricSeries | undefined,
+): series is MetricSeries & { isManual: false } {
+  return series?.isManual === false;
 }
 
 export function measureWorkoutPart(content: WorkoutContent, part: WorkoutPart): PartSize {
