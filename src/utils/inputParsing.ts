@@ -6,12 +6,44 @@ export interface ParsedInput {
   error: string | null;
 }
 
+/** The zero of each script that a phone's number pad types. Its other digits follow it. */
+const ZERO_CHAR_CODES = Object.values({
+  arabic: 0x0660,
+  persian: 0x06f0,
+  devanagari: 0x0966,
+  bengali: 0x09e6,
+  burmese: 0x1040,
+  fullWidth: 0xff10,
+});
+const ASCII_SEPARATORS: Record<string, string | undefined> = {
+  '\u066b': '.', // Arabic decimal separator
+  '\u066c': "'", // Arabic thousands separator
+  '．': '.',
+  '，': ',',
+  '：': ':',
+};
+
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,'’\s]\d{3})+([.,]\d+)?$/;
-const ELAPSED_TIME_PATTERN = /^\d+(:[0-5]\d){1,2}$/;
+/** "1h 30m 15s", in which each part is optional. The last can omit its unit, as in "1h30". */
+const UNIT_TIME_PATTERN = /^(?:(\d+)h)?(?:(\d+)m|([0-5]?\d)$)?(?:(\d+)s|([0-5]?\d)$)?$/;
+
+/** Replaces the digits and separators of a localized keyboard with their ASCII forms. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/[^ -~]/g, (character) => {
+    const charCode = character.charCodeAt(0);
+    const zeroCode = ZERO_CHAR_CODES.find((code) => charCode >= code && charCode <= code + 9);
+    return zeroCode ? String(charCode - zeroCode) : (ASCII_SEPARATORS[character] ?? character);
+  });
+}
 
 function createError(error: string): ParsedInput {
   return { value: null, error };
+}
+
+function createResult(value: number): ParsedInput {
+  if (!Number.isFinite(value)) return createError('That number is too large.');
+  return { value, error: null };
 }
 
 /**
@@ -19,27 +51,62 @@ function createError(error: string): ParsedInput {
  * separator is the device's decimal separator.
  */
 export function parseDecimal(rawText: string, format: DisplayFormat): ParsedInput {
-  const text = rawText.trim();
+  const text = normalizeDigits(rawText).trim();
   if (text === '') return { value: null, error: null };
   if (/^[-−]/.test(text)) return createError('Enter a number that is not negative.');
 
   const isDecimal = DECIMAL_PATTERN.test(text);
-  const isLocalDecimal = isDecimal && text.includes(format.decimalSeparator);
+  const isLocalDecimal = isDecimal && text.includes(normalizeDigits(format.decimalSeparator));
   if (GROUPED_PATTERN.test(text) && !isLocalDecimal) {
     return createError(
       `Leave out thousands separators, and use “${format.decimalSeparator}” for decimals.`,
     );
   }
   if (!isDecimal) return createError(`Enter a number, like 12${format.decimalSeparator}5.`);
-  return { value: Number(text.replace(',', '.')), error: null };
+  return createResult(Number(text.replace(',', '.')));
 }
 
-/** Parses "h:mm:ss", "m:ss" or whole minutes to seconds. `example` appears in the error. */
-export function parseElapsedTime(rawText: string, example = '52:18 or 1:05:30'): ParsedInput {
-  const text = rawText.trim();
+function parseColonTime(text: string): ParsedInput {
+  const parts = text.split(':');
+  const laterParts = parts.slice(1);
+  if (laterParts.some((part) => part.length !== 2)) {
+    return createError('Use two digits after each colon, like 5:05.');
+  }
+  if (laterParts.some((part) => Number(part) > 59)) {
+    return createError('Minutes and seconds go up to 59.');
+  }
+  return createResult(parts.reduce((sum, part) => sum * 60 + Number(part), 0));
+}
+
+/** Returns null if `text` is not a time with units. */
+function parseUnitTime(text: string): ParsedInput | null {
+  const compactText = text
+    .toLowerCase()
+    .replace(/\s*(hours?|hrs?|h)\s*/, 'h')
+    .replace(/\s*(minutes?|mins?|m|['’′])\s*/, 'm')
+    .replace(/\s*(seconds?|secs?|s|["”″]|['’]{2})$/, 's');
+  const match = UNIT_TIME_PATTERN.exec(compactText);
+  if (!match) return null;
+  const [, hours, minutes, bareMinutes, seconds, bareSeconds] = Array.from(match, (group) =>
+    Number(group ?? 0),
+  );
+  return createResult(hours * 3600 + (minutes + bareMinutes) * 60 + seconds + bareSeconds);
+}
+
+/**
+ * Parses "h:mm:ss", "m:ss", whole minutes, or a time with units ("1h30", "45 min", "5'30") to
+ * seconds. `fallbackError` is the error for text that resembles none of them.
+ */
+export function parseElapsedTime(
+  rawText: string,
+  fallbackError = 'Enter a time like 52:18 or 1:05:30.',
+): ParsedInput {
+  const text = normalizeDigits(rawText).trim();
   if (text === '') return { value: null, error: null };
-  if (/^\d+$/.test(text)) return { value: Number(text) * 60, error: null };
-  if (!ELAPSED_TIME_PATTERN.test(text)) return createError(`Enter a time like ${example}.`);
-  const durationSec = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
-  return { value: durationSec, error: null };
+  if (/^\d+$/.test(text)) return createResult(Number(text) * 60);
+  if (/^\d+(:\d*){1,2}$/.test(text)) return parseColonTime(text);
+  // "5.30" could be 5:30, or 5.3 minutes.
+  if (/^\d+([.,]\d+)+$/.test(text)) return createError('Use a colon, like 5:30.');
+  if (/:\d\d[.,]\d+$/.test(text)) return createError('Leave out fractions of a second.');
+  return parseUnitTime(text) ?? createError(fallbackError);
 }
