@@ -1,5 +1,5 @@
 import { listPrefixes, MONTH_NAMES } from './keywords';
-import { UNIT_SOURCE } from './quantity';
+import { NO_UNIT_SOURCE } from './quantity';
 import type { IndexedWorkout, WorkoutPredicate } from './searchIndex';
 import { defineRule, matchAny, type SearchContext, type SearchRule } from './searchRule';
 
@@ -18,7 +18,14 @@ export const DATE_ORDER_WORDS = Object.keys(ORDER_TESTS_BY_WORD);
 
 const YEAR_GROUP = String.raw`(19\d\d|20\d\d)`;
 const DAY_GROUP = String.raw`([12]\d|3[01]|0?[1-9])(?:st|nd|rd|th|\.)?`;
-const MONTH_NAME_GROUP = String.raw`(${MONTH_NAMES.flatMap(listPrefixes).join('|')})\.?`;
+const MONTH_NAME_GROUP = `(${MONTH_NAMES.flatMap(listPrefixes).join('|')})`;
+/** Three letters are enough to name exactly one month. */
+const ONE_MONTH_GROUP = `(?=[a-z]{3})${MONTH_NAME_GROUP}`;
+const SPAN_SEPARATOR = '(?: ?- ?| to )';
+
+function findMonthIndex(monthText: string): number {
+  return MONTH_NAMES.findIndex((name) => name.startsWith(monthText));
+}
 
 function compareToDate(workout: Required<PartialDate>, date: PartialDate): number {
   return (
@@ -71,6 +78,47 @@ function defineDateRule(
   );
 }
 
+function matchDateSpan(from: PartialDate, to: PartialDate): WorkoutPredicate {
+  return (workout) => compareToDate(workout, from) >= 0 && compareToDate(workout, to) <= 0;
+}
+
+/** Without a year, the latest such months that have begun. They can include a new year. */
+function matchMonthSpan(
+  [fromText, toText, yearText]: string[],
+  { nowMs }: SearchContext,
+): WorkoutPredicate {
+  const [from, to] = [fromText, toText].map((text) => ({ monthIndex: findMonthIndex(text) }));
+  const yearSpan = to.monthIndex < from.monthIndex ? 1 : 0;
+  const fromYear = yearText ? Number(yearText) - yearSpan : findLatestYear(from, nowMs);
+  return matchDateSpan({ ...from, year: fromYear }, { ...to, year: fromYear + yearSpan });
+}
+
+function matchDaySpan(monthText: string, fromText: string, toText: string): WorkoutPredicate {
+  const monthIndex = findMonthIndex(monthText);
+  return matchDateSpan(
+    { monthIndex, dayOfMonth: Number(fromText) },
+    { monthIndex, dayOfMonth: Number(toText) },
+  );
+}
+
+/** "2024-2025", "march to may", "1-15 march" and "march 1-15", but not "march 5-10 km". */
+export const DATE_SPAN_RULES: readonly SearchRule[] = [
+  defineRule(`${YEAR_GROUP}${SPAN_SEPARATOR}${YEAR_GROUP}${NO_UNIT_SOURCE}`, ([from, to]) =>
+    matchDateSpan({ year: Number(from) }, { year: Number(to) }),
+  ),
+  defineRule(
+    `${ONE_MONTH_GROUP}${SPAN_SEPARATOR}${ONE_MONTH_GROUP}(?: ${YEAR_GROUP})?`,
+    matchMonthSpan,
+  ),
+  defineRule(`${DAY_GROUP}${SPAN_SEPARATOR}${DAY_GROUP} ${ONE_MONTH_GROUP}`, ([from, to, month]) =>
+    matchDaySpan(month, from, to),
+  ),
+  defineRule(
+    `${ONE_MONTH_GROUP} ${DAY_GROUP}${SPAN_SEPARATOR}${DAY_GROUP}${NO_UNIT_SOURCE}`,
+    ([month, from, to]) => matchDaySpan(month, from, to),
+  ),
+];
+
 /** "2026-01-08", "8/1" and "8.1.2026". */
 export const NUMERIC_DATE_RULES: readonly SearchRule[] = [
   defineDateRule(String.raw`${YEAR_GROUP}[-/.](\d\d?)(?:[-/.](\d\d?)?)?`, ([year, month, day]) =>
@@ -78,6 +126,10 @@ export const NUMERIC_DATE_RULES: readonly SearchRule[] = [
   ),
   defineDateRule(String.raw`(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)?`, listNumericDates),
   defineDateRule(String.raw`(\d\d?)/(\d\d?)`, listNumericDates),
+  // On a device with a decimal comma, "24.12" is not a number.
+  defineDateRule(String.raw`(\d\d?)\.(0\d|1[0-2])${NO_UNIT_SOURCE}`, ([day, month], { format }) =>
+    format.decimalSeparator === ',' ? listDates('', month, day) : [],
+  ),
   defineDateRule(String.raw`(\d\d?)/${YEAR_GROUP}`, ([month, year]) => listDates(year, month, '')),
 ];
 
@@ -87,9 +139,8 @@ export const NAMED_DATE_RULES: readonly SearchRule[] = [
     `${DAY_GROUP}(?: of)? ?${MONTH_NAME_GROUP}(?:[ -]${YEAR_GROUP})?`,
     ([day, month, year]) => listDates(year, month, day),
   ),
-  // The number in "march 10 km" is not a day.
   defineDateRule(
-    `${MONTH_NAME_GROUP} ?${DAY_GROUP}(?! (?:${UNIT_SOURCE})\\b)(?: ${YEAR_GROUP})?`,
+    `${MONTH_NAME_GROUP} ?${DAY_GROUP}${NO_UNIT_SOURCE}(?: ${YEAR_GROUP})?`,
     ([month, day, year]) => listDates(year, month, day),
   ),
   defineDateRule(

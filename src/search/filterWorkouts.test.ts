@@ -1,5 +1,6 @@
 import { buildIndex } from '@test/builders/history';
 import type { FilterSet } from '@/types/filter';
+import type { UnitSystem } from '@/types/settings';
 import type { WorkoutSummary } from '@/types/workout';
 import { EMPTY_FILTER, filterWorkouts, listByFrequency } from './filterWorkouts';
 
@@ -9,8 +10,12 @@ const HISTORY: Record<string, Partial<WorkoutSummary>> = {
   yoga: { activityType: 'yoga', distanceM: null, durationSec: 1800, sourceName: 'Zwift' },
 };
 
-async function findIds(changes: Partial<FilterSet>, history = HISTORY) {
-  const results = filterWorkouts(await buildIndex(history), { ...EMPTY_FILTER, ...changes });
+async function findIds(
+  changes: Partial<FilterSet>,
+  history = HISTORY,
+  units: UnitSystem = 'metric',
+) {
+  const results = filterWorkouts(await buildIndex(history), { ...EMPTY_FILTER, ...changes }, units);
   return results.map(({ summary }) => summary.id);
 }
 
@@ -25,6 +30,21 @@ describe('filterWorkouts', () => {
     ['requires every condition', { sources: ['Zwift'], minDurSec: 2000 }, ['ride']],
   ])('%s', async (_title, changes, expectedIds) => {
     expect(await findIds(changes)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['5.00 km', { distanceM: 4996 }, { minDistM: 5000 }, 'metric'],
+    ['5.00 mi', { distanceM: 8054 }, { maxDistM: 8046.72 }, 'imperial'],
+    ['30:00', { durationSec: 1799.7 }, { minDurSec: 1800 }, 'metric'],
+  ] as const)(
+    'includes a workout listed as %s at that bound',
+    async (_text, run, changes, units) => {
+      expect(await findIds(changes, { run }, units)).toEqual(['run']);
+    },
+  );
+
+  it('excludes a workout listed as 4.99 km from 5 km or more', async () => {
+    expect(await findIds({ minDistM: 5000 }, { run: { distanceM: 4994 } })).toEqual([]);
   });
 
   it('includes the whole first and last day of a date range', async () => {

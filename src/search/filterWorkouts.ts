@@ -1,5 +1,7 @@
 import type { FilterSet } from '@/types/filter';
+import type { UnitSystem } from '@/types/settings';
 import { isInDateRange } from './calendarDate';
+import { matchBounds } from './matchBounds';
 import type { IndexedWorkout } from './searchIndex';
 
 export const EMPTY_FILTER: FilterSet = {
@@ -13,24 +15,21 @@ export const EMPTY_FILTER: FilterSet = {
   sources: [],
 };
 
-/** A workout that lacks the value is outside every bound. */
-function isWithinBounds(value: number | null, min: number | null, max: number | null): boolean {
-  if (min === null && max === null) return true;
-  return value !== null && value >= (min ?? 0) && value <= (max ?? Infinity);
-}
-
 export function filterWorkouts(
   workouts: readonly IndexedWorkout[],
   filter: FilterSet,
+  units: UnitSystem,
 ): IndexedWorkout[] {
   const { activityTypes, sources, minDurSec, maxDurSec, minDistM, maxDistM } = filter;
+  const isDurationMatch = matchBounds('durationSec', { min: minDurSec, max: maxDurSec }, units);
+  const isDistanceMatch = matchBounds('distanceM', { min: minDistM, max: maxDistM }, units);
   return workouts.filter(
-    ({ summary, date }) =>
-      (activityTypes.length === 0 || activityTypes.includes(summary.activityType)) &&
-      (sources.length === 0 || sources.includes(summary.sourceName)) &&
-      isInDateRange(date, filter) &&
-      isWithinBounds(summary.durationSec, minDurSec, maxDurSec) &&
-      isWithinBounds(summary.distanceM, minDistM, maxDistM),
+    (workout) =>
+      (activityTypes.length === 0 || activityTypes.includes(workout.summary.activityType)) &&
+      (sources.length === 0 || sources.includes(workout.summary.sourceName)) &&
+      isInDateRange(workout.date, filter) &&
+      ((minDurSec === null && maxDurSec === null) || isDurationMatch(workout)) &&
+      ((minDistM === null && maxDistM === null) || isDistanceMatch(workout)),
   );
 }
 

@@ -29,6 +29,15 @@ describe('groupByMonth', () => {
       { monthIndex: 3, data: { length: 1 } },
     ]);
   });
+
+  it('puts the later month first when the newest workout is in the earlier one', async () => {
+    const workouts = await buildIndex({
+      denver: { startMs: Date.parse('2026-01-01T02:00:00Z'), timeZone: 'America/Denver' },
+      tokyo: { startMs: Date.parse('2025-12-31T16:00:00Z'), timeZone: 'Asia/Tokyo' },
+    });
+
+    expect(groupByMonth(workouts).map(({ year }) => year)).toEqual([2026, 2025]);
+  });
 });
 
 describe('sumRecentWeeks', () => {

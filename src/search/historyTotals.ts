@@ -25,7 +25,7 @@ interface RecentTotals {
   weeklyDurationsSec: number[];
 }
 
-/** Workouts in different zones can alternate between two months, so grouping is not by adjacency. */
+/** The newest month first. Workouts in different zones can alternate between two months. */
 export function groupByMonth(workouts: readonly IndexedWorkout[]): MonthSection[] {
   const sectionsByMonth = new Map<number, MonthSection>();
   for (const workout of workouts) {
@@ -39,7 +39,9 @@ export function groupByMonth(workouts: readonly IndexedWorkout[]): MonthSection[
     section.data.push(workout);
     section.durationSec += workout.summary.durationSec;
   }
-  return [...sectionsByMonth.values()];
+  return [...sectionsByMonth.values()].sort(
+    (first, second) => Number(second.key) - Number(first.key),
+  );
 }
 
 export function sumRecentWeeks(

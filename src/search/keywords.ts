@@ -19,7 +19,7 @@ const WEEKDAY_KEYWORDS = [
 
 /** A typed word matches the start of a keyword, so a plural also serves its singular. */
 const SYNONYMS_BY_NOUN: Record<string, string | undefined> = {
-  run: 'runs running jogs jogging',
+  run: 'runs running ran jogs jogging',
   walk: 'walks',
   hike: 'hikes trekking',
   ride: 'rides riding bikes biking bicycle cycle',
@@ -32,11 +32,13 @@ const SYNONYMS_BY_NOUN: Record<string, string | undefined> = {
 const SYNONYMS_BY_TYPE: Partial<Record<ActivityType, string>> = {
   running: 'outdoors',
   treadmillRunning: 'indoors',
+  walking: 'outdoors',
   cycling: 'outdoors',
   indoorCycling: 'spinning trainer turbo',
   indoorRowing: 'erg',
   crossCountrySkiing: 'xc nordic',
   strengthTraining: 'weights weightlifting lifting',
+  hiit: 'high intensity intervals',
   soccer: 'football',
   tableTennis: 'ping pong',
 };
@@ -45,7 +47,7 @@ const SYNONYMS_BY_TYPE: Partial<Record<ActivityType, string>> = {
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '');
 }
 

@@ -6,7 +6,7 @@ import type { DateRange } from '@/types/filter';
 import { toWallClockDate } from '@/utils/dateFormat';
 import { getRecentDays, isInDateRange, toCalendarDate } from './calendarDate';
 import { listPrefixes } from './keywords';
-import { matchQuantity } from './quantityRules';
+import { matchQuantity } from './matchBounds';
 import type { WorkoutPredicate } from './searchIndex';
 import { defineRule, type SearchContext } from './searchRule';
 

@@ -36,12 +36,14 @@ const TOLERANCE_RATIOS = { distanceM: 0.02, durationSec: 0.05 };
 const MIN_METER_AMOUNT = 200;
 
 const UNIT_NAMES = SEARCH_UNITS.flatMap(({ names }) => names);
-export const UNIT_SOURCE = UNIT_NAMES.flatMap(listPrefixes).join('|');
+const UNIT_SOURCE = UNIT_NAMES.flatMap(listPrefixes).join('|');
+/** Asserts that no unit follows: the number in "march 10 km" is not a day. */
+export const NO_UNIT_SOURCE = String.raw`(?! (?:${UNIT_SOURCE})\b)`;
 const NUMBER_SOURCE = String.raw`\d+(?:[.,]\d*)?|[.,]\d+`;
 /** "52:18" and "1:05:30". */
 const CLOCK_SOURCE = String.raw`\d+(?::[0-5]\d){1,2}`;
 /** "1 h 30 min" and "1h30", and "1h 30" at the end of the text. */
-const HOURS_AND_MINUTES_SOURCE = String.raw`\d+ ?h(?:ours?|rs?)? ?[0-5]?\d(?: ?m(?:in[a-z]*)?|$)|\d+h[0-5]\d`;
+const HOURS_AND_MINUTES_SOURCE = String.raw`\d+ ?h(?:ours?|rs?)?(?: and)? ?[0-5]?\d(?: ?m(?:in[a-z]*)?|$)|\d+h[0-5]\d`;
 
 /** Matches the text of one quantity. It has no capturing group. */
 export const QUANTITY_SOURCE = `${CLOCK_SOURCE}|${HOURS_AND_MINUTES_SOURCE}|(?:${NUMBER_SOURCE})(?: ?(?:${UNIT_SOURCE}))?`;

@@ -1,50 +1,50 @@
-import { parseQuantity, QUANTITY_SOURCE, type Quantity } from './quantity';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { matchBounds, matchQuantity, type Bounds } from './matchBounds';
+import { NO_UNIT_SOURCE, parseQuantity, QUANTITY_SOURCE } from './quantity';
 import type { WorkoutPredicate } from './searchIndex';
 import { defineRule, matchAny, type SearchContext, type SearchRule } from './searchRule';
 
-type Comparison = (value: number, bound: number) => boolean;
-
-const COMPARISONS: readonly { phrases: readonly string[]; compare: Comparison }[] = [
-  { phrases: ['>=', '≥', 'at least'], compare: (value, bound) => value >= bound },
-  { phrases: ['<=', '≤', 'at most', 'up to'], compare: (value, bound) => value <= bound },
+const COMPARISONS: readonly { boundName: keyof Bounds; phrases: readonly string[] }[] = [
+  { boundName: 'min', phrases: ['>=', '≥', 'at least'] },
+  { boundName: 'max', phrases: ['<=', '≤', 'at most', 'up to'] },
   {
-    phrases: ['>', 'over', 'above', 'more than', 'longer than', 'further than', 'farther than'],
-    compare: (value, bound) => value > bound,
+    boundName: 'above',
+    phrases: [
+      '>',
+      'over',
+      'above',
+      'more than',
+      'greater than',
+      'longer than',
+      'further than',
+      'farther than',
+    ],
   },
-  {
-    phrases: ['<', 'under', 'below', 'sub', 'less than', 'shorter than'],
-    compare: (value, bound) => value < bound,
-  },
+  { boundName: 'below', phrases: ['<', 'under', 'below', 'sub', 'less than', 'shorter than'] },
 ];
 
 export const COMPARISON_PHRASES = COMPARISONS.flatMap(({ phrases }) => phrases);
-
-/** A workout without a distance matches no distance, not even "under 5 km". */
-function matchField(
-  field: Quantity['field'],
-  isMatch: (value: number) => boolean,
-): WorkoutPredicate {
-  return ({ summary }) => {
-    const value = summary[field];
-    return value !== null && value > 0 && isMatch(value);
-  };
-}
-
-export function matchQuantity({ field, min, max }: Omit<Quantity, 'value'>): WorkoutPredicate {
-  return matchField(field, (value) => value >= min && value < max);
-}
 
 export function matchQuantityText(text: string, context: SearchContext): WorkoutPredicate | null {
   const quantity = parseQuantity(text, context.format);
   return quantity && matchQuantity(quantity);
 }
 
-function defineComparisonRule(patternSource: string, compare: Comparison): SearchRule {
+function defineComparisonRule(patternSource: string, boundName: keyof Bounds): SearchRule {
   return defineRule(patternSource, ([text], { format }) => {
     const bound = parseQuantity(text, format);
-    return bound && matchField(bound.field, (value) => compare(value, bound.value));
+    return bound && matchBounds(bound.field, { [boundName]: bound.value }, format.units);
   });
 }
+
+/** A goal without a unit is a time: hours in "sub 4 marathon", and minutes in "sub 25 5k". */
+const GOAL_TIME_RULE = defineRule(
+  String.raw`sub[ -]?(\d\d?)${NO_UNIT_SOURCE}`,
+  ([amountText], { format }) => {
+    const unitSec = amountText.length === 1 ? secondsInHour : secondsInMinute;
+    return matchBounds('durationSec', { below: Number(amountText) * unitSec }, format.units);
+  },
+);
 
 /** "5-10 km", "30 min to 1 h" and "between 5 and 10 km". */
 const RANGE_RULE = defineRule(
@@ -53,8 +53,8 @@ const RANGE_RULE = defineRule(
     const sharedUnitText = /^[\d.,]+$/.test(lowText) ? (highText.match(/[a-z]+/)?.[0] ?? '') : '';
     const low = parseQuantity(lowText + sharedUnitText, format);
     const high = parseQuantity(highText, format);
-    if (!low || low.field !== high?.field) return null;
-    return matchField(low.field, (value) => value >= low.value && value <= high.value);
+    if (!low || low.field !== high?.field || low.value > high.value) return null;
+    return matchBounds(low.field, { min: low.value, max: high.value }, format.units);
   },
 );
 
@@ -63,7 +63,7 @@ function toHourOfDay(hour: number, period: string): number {
   return (hour % 12) + (period === 'pm' ? 12 : 0);
 }
 
-/** A row shows a start time and a duration in the same form, so "7:30" finds either. */
+/** "7:30" finds that start time, a duration of 7 h 30 min, and one of 7 min 30 s. */
 const CLOCK_RULE = defineRule(
   String.raw`(\d\d?):([0-5]\d)(?: ?([ap]m))?`,
   ([hourText, minuteText, period], context) => {
@@ -74,6 +74,7 @@ const CLOCK_RULE = defineRule(
     if (period) return matchStart(period);
     return matchAny([
       matchQuantityText(`${hourText}:${minuteText}`, context),
+      matchQuantityText(`0:${hourText.padStart(2, '0')}:${minuteText}`, context),
       matchStart(''),
       context.format.uses24HourClock ? null : matchStart('pm'),
     ]);
@@ -87,13 +88,11 @@ const HOUR_RULE = defineRule(String.raw`(\d\d?) ?([ap]m)`, ([hourText, period]) 
 });
 
 export const QUANTITY_RULES: readonly SearchRule[] = [
-  ...COMPARISONS.map(({ phrases, compare }) =>
-    defineComparisonRule(`(?:${phrases.join('|')})[ -]?(${QUANTITY_SOURCE})`, compare),
+  GOAL_TIME_RULE,
+  ...COMPARISONS.map(({ phrases, boundName }) =>
+    defineComparisonRule(`(?:${phrases.join('|')})[ -]?(${QUANTITY_SOURCE})`, boundName),
   ),
-  defineComparisonRule(
-    String.raw`(${QUANTITY_SOURCE})(?: ?\+| or more| or longer)`,
-    (value, bound) => value >= bound,
-  ),
+  defineComparisonRule(String.raw`(${QUANTITY_SOURCE})(?: ?\+| or more| or longer)`, 'min'),
   RANGE_RULE,
   CLOCK_RULE,
   HOUR_RULE,

@@ -1,4 +1,4 @@
-import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
+import { GERMAN_FORMAT, METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
 import { buildIndex } from '@test/builders/history';
 import { NOW_MS } from '@test/builders/workouts';
 import fc from 'fast-check';
@@ -6,7 +6,7 @@ import type { ActivityType } from '@/types/activity';
 import type { WorkoutSummary } from '@/types/workout';
 import { searchWorkouts } from './searchWorkouts';
 
-function describeWorkout(
+function buildEntry(
   activityType: ActivityType,
   localStart: string,
   distanceM: number | null,
@@ -18,12 +18,12 @@ function describeWorkout(
 
 /** Today is Saturday 9 May 2026. */
 const HISTORY = {
-  tenK: describeWorkout('running', '2026-05-09T07:12', 10_240, 3138, 'Zoë’s Apple Watch'),
-  ride: describeWorkout('cycling', '2026-05-08T16:40', 42_200, 7500, 'Garmin Connect'),
-  swim: describeWorkout('poolSwimming', '2026-04-28T06:30', 2000, 2712, 'Lapwright'),
-  half: describeWorkout('running', '2026-03-15T09:00', 21_310, 5460, 'Garmin Connect'),
-  gym: describeWorkout('strengthTraining', '2026-01-08T18:05', null, 3600, '8fit'),
-  jog: describeWorkout('treadmillRunning', '2025-03-03T12:00', 5530, 1800, 'Strava'),
+  tenK: buildEntry('running', '2026-05-09T07:12', 10_240, 3138, 'Zoë’s Apple Watch'),
+  ride: buildEntry('cycling', '2026-05-08T16:40', 42_200, 7500, 'Garmin Connect'),
+  swim: buildEntry('poolSwimming', '2026-04-28T06:30', 2000, 2712, 'Lapwright'),
+  half: buildEntry('running', '2026-03-15T09:00', 21_310, 5460, 'Garmin Connect'),
+  gym: buildEntry('strengthTraining', '2026-01-08T18:05', null, 3600, '8fit'),
+  jog: buildEntry('treadmillRunning', '2025-03-03T12:00', 5530, 1800, 'Strava'),
 };
 const ALL_IDS = Object.keys(HISTORY);
 
@@ -60,6 +60,9 @@ describe('searchWorkouts', () => {
   it.each([
     ['10k', ['tenK']],
     ['10 km', ['tenK']],
+    ['10 km.', ['tenK']],
+    ['１０ｋ', ['tenK']],
+    ['١٠ km', ['tenK']],
     ['10.24', ['tenK']],
     ['10.25 km', []],
     ['5,5 km', ['jog']],
@@ -81,6 +84,7 @@ describe('searchWorkouts', () => {
     ['1h30', ['half']],
     ['1h 30', ['half']],
     ['1 h 30 min', ['half']],
+    ['1 hour and 30 minutes', ['half']],
     ['1.5 hours', ['half']],
     ['1:30', ['half']],
     ['an hour', ['gym']],
@@ -97,6 +101,9 @@ describe('searchWorkouts', () => {
     ['>=1h', ['ride', 'half', 'gym']],
     ['under 5 km', ['swim']],
     ['less than 40 minutes', ['jog']],
+    ['sub 35', ['jog']],
+    ['sub-2 half', ['half']],
+    ['sub 5 km', ['swim']],
     ['20k+', ['ride', 'half']],
     ['5-11 km', ['tenK', 'jog']],
     ['between 30 and 50 min', ['swim', 'jog']],
@@ -142,6 +149,12 @@ describe('searchWorkouts', () => {
     ['before december', ['jog']],
     ['after 8 may', ['tenK']],
     ['before 2026', ['jog']],
+    ['2024-2025', ['jog']],
+    ['from march to april', ['swim', 'half']],
+    ['nov-feb', ['gym']],
+    ['feb to april 2025', ['jog']],
+    ['1-8 may', ['ride']],
+    ['may 1-8', ['ride']],
   ])('finds the period "%s"', async (text, expectedIds) => {
     expect(await findIds(text)).toEqual(expectedIds);
   });
@@ -152,6 +165,7 @@ describe('searchWorkouts', () => {
     ['yesterday’s ride', ['ride']],
     ['run>20km', ['half']],
     ['may 10 km', ['tenK']],
+    ['may 5-11 km', ['tenK']],
     ['a 10 km run', ['tenK']],
     ['over 20 garmin run', ['half']],
     ['1h30 21k', ['half']],
@@ -189,6 +203,21 @@ describe('searchWorkouts', () => {
 
   it('reads a numeric date month first when the device does', async () => {
     expect(await findIds('5/8', US_FORMAT)).toEqual(['ride']);
+  });
+
+  it('reads a point as a date separator on a device with a decimal comma', async () => {
+    expect(await findIds('28.04', GERMAN_FORMAT)).toEqual(['swim']);
+  });
+
+  it('finds a duration under ten minutes as its row shows it', async () => {
+    expect(await findIds('6:52', METRIC_FORMAT, { mile: { durationSec: 412 } })).toEqual(['mile']);
+  });
+
+  it.each([
+    ['5k+', ['run']],
+    ['under 5k', []],
+  ])('compares "%s" with 4,998 m as listed, 5.00 km', async (text, expectedIds) => {
+    expect(await findIds(text, METRIC_FORMAT, { run: { distanceM: 4998 } })).toEqual(expectedIds);
   });
 
   it('compares dates in the zone of the workout', async () => {

@@ -1,4 +1,10 @@
-import { DATE_ORDER_WORDS, NAMED_DATE_RULES, NUMERIC_DATE_RULES } from './dateRules';
+import { normalizeDigits } from '@/utils/inputParsing';
+import {
+  DATE_ORDER_WORDS,
+  DATE_SPAN_RULES,
+  NAMED_DATE_RULES,
+  NUMERIC_DATE_RULES,
+} from './dateRules';
 import { normalizeText, toKeywordText } from './keywords';
 import { createNamedTerms, LAST_WEEKDAY_RULE, RECENT_PERIOD_RULE } from './namedTerms';
 import { COMPARISON_PHRASES, matchQuantityText, QUANTITY_RULES } from './quantityRules';
@@ -40,6 +46,7 @@ function matchNumber(text: string, context: SearchContext): WorkoutPredicate | n
 
 /** The first rule that accepts a term wins. */
 const SEARCH_RULES: readonly SearchRule[] = [
+  ...DATE_SPAN_RULES,
   ...NUMERIC_DATE_RULES,
   ...QUANTITY_RULES,
   defineRule(STOP_WORDS_SOURCE, () => () => true),
@@ -67,11 +74,12 @@ function readTerm(text: string, context: SearchContext): [WorkoutPredicate, stri
 }
 
 function normalizeSearchText(searchText: string): string {
-  return normalizeText(searchText)
+  return normalizeText(normalizeDigits(searchText))
     .replace(/[–—]/g, '-')
     .replace(/(\d)-(?=[a-z])/g, '$1 ')
     .replace(/[<>≤≥]/g, ' $&')
     .replace(/,(?!\d)|["“”;?!]/g, ' ')
+    .replace(/([a-z])\.(?= |$)/g, '$1')
     .replace(/\s+/g, ' ')
     .replace(/\b(today|yesterday)s\b/g, '$1')
     .replace(/\bhalf an hour\b/g, '30 min')

@@ -32,6 +32,11 @@ export function useWorkoutSearch(
   return useMemo(() => {
     const filterChips = listFilterChips(filter, format, nowMs);
     const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
-    return { textMatches, results: filterWorkouts(textMatches, filter), filterChips, searchKey };
+    return {
+      textMatches,
+      results: filterWorkouts(textMatches, filter, format.units),
+      filterChips,
+      searchKey,
+    };
   }, [textMatches, deferredText, filter, format, nowMs]);
 }

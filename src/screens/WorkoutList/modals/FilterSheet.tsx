@@ -33,7 +33,7 @@ const FilterSheet: React.FC<FilterSheetProps> = ({
   const { filter, duration, distance, changeChoices, resetForm } = useFilterForm(initialFilter);
   const activityOptions = useMemo(() => listByFrequency(workouts, 'activityType'), [workouts]);
   const sourceOptions = useMemo(() => listByFrequency(workouts, 'sourceName'), [workouts]);
-  const matchCount = filterWorkouts(textMatches, filter).length;
+  const matchCount = filterWorkouts(textMatches, filter, format.units).length;
 
   const footer = (
     <>
