@@ -33,7 +33,7 @@ function createIosServices(): PlatformServices {
   // iOS has no link to an app's Health permissions, so both links open the Health app.
   const openHealthApp = (): Promise<void> => Linking.openURL('x-apple-health://');
   return {
-    healthStore: createHealthKitStore(),
+    healthStore: createHealthKitStore(yieldControl),
     links: { openHealthAccess: openHealthApp, openHealthData: openHealthApp, openAppSettings },
     RouteMap: NativeRouteMap,
     DateTimePicker: IosDateTimePicker,

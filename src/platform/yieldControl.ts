@@ -2,7 +2,7 @@ import type { YieldControl } from '@/types/time';
 
 /** Half of a frame at 60 Hz, which leaves the other half for rendering and input. */
 const WORK_SLICE_MS = 8;
-/** Keeps work going while an animation leaves no idle time. */
+/** In a browser, an animation can leave no idle time. React Native waits only for queued tasks. */
 const IDLE_TIMEOUT_MS = 32;
 
 /**

@@ -1,16 +1,13 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutSummary } from '@/types/workout';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
-import { getOverlapMs } from '@/utils/timeline';
 import { compareRanges } from '@/utils/timeRanges';
 import { isSeriesKind } from '@/utils/workoutParts';
-import { type StoredSample } from './sampleMapping';
-
-/** The longest interval in which all-day trackers log distance, steps and energy. */
-const MAX_TRACKER_INTERVAL_MS = 15 * millisecondsInMinute;
+import { isWorkoutInterval, MAX_TRACKER_INTERVAL_MS } from '../trackerIntervals';
+import type { StoredSample } from './sampleMapping';
 
 /** Returns the range in which a record of `workout` can start. Its `endMs` is exclusive. */
 export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind): TimeRange {
@@ -34,13 +31,6 @@ async function selectForeignInstants(
   const isFirstAtItsTime = ({ startMs }: StoredSample, index: number): boolean =>
     index === 0 || startMs > samples[index - 1].startMs;
   return filterInBatches(samples, isFirstAtItsTime, yieldControl);
-}
-
-/** A long interval that lies mostly outside the workout, such as a daily total, is not its data. */
-function isWorkoutInterval(sample: TimeRange, workout: TimeRange): boolean {
-  const durationMs = sample.endMs - sample.startMs;
-  const overlapMs = getOverlapMs(sample, workout);
-  return overlapMs > 0 && (durationMs <= MAX_TRACKER_INTERVAL_MS || overlapMs >= durationMs / 2);
 }
 
 /**

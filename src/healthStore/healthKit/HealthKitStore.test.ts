@@ -50,7 +50,7 @@ describe('HealthKitStore', () => {
     const { healthKit, harness, store } = createTestStore();
     const id = addWatchWorkout(healthKit);
     harness.setCallInterceptor((callName, runCall) => {
-      healthKit.isLocked = callName === 'getEffortSamples';
+      healthKit.isLocked = callName === 'getSamples';
       return runCall();
     });
 

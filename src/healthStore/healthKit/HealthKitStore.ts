@@ -27,9 +27,9 @@ import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout, WorkoutProxy } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
 import { readRoute, saveRoute } from './routes';
-import { readSeries, writeSeries } from './samples';
+import { buildColumns, readSeries, writeSeries } from './samples';
 import { readStoredWorkout } from './storedWorkout';
-import { createWorkoutInput, readSummary } from './workoutMapping';
+import { buildWorkoutInput, parseSummary } from './workoutMapping';
 
 interface OpenWorkout {
   proxy: WorkoutProxy;
@@ -38,7 +38,7 @@ interface OpenWorkout {
   isOwn: boolean;
 }
 
-function createDateFilter({ fromMs = -Infinity, toMs = Infinity }: WorkoutQuery): DateFilter {
+function buildDateFilter({ fromMs = -Infinity, toMs = Infinity }: WorkoutQuery): DateFilter {
   return {
     strictStartDate: true,
     startDate: Number.isFinite(fromMs) ? new Date(fromMs) : undefined,
@@ -82,7 +82,7 @@ export class HealthKitStore implements HealthStore {
     return this.runWithAccess(async () => {
       // The wrapper reads a limit of 0 as no limit.
       if (query.limit === 0) return [];
-      const date = createDateFilter(query);
+      const date = buildDateFilter(query);
       const proxies = await this.native.wrapper.queryWorkoutSamples({
         filter: date.startDate || date.endDate ? { date } : undefined,
         limit: query.limit ?? 0,
@@ -90,7 +90,7 @@ export class HealthKitStore implements HealthStore {
       });
       const summaries: WorkoutSummary[] = [];
       for (const proxy of proxies) {
-        summaries.push(readSummary(proxy.toJSON(), this.ownSourceId));
+        summaries.push(parseSummary(proxy.toJSON(), this.ownSourceId));
         proxy.dispose();
         await this.yieldControl();
       }
@@ -125,14 +125,17 @@ export class HealthKitStore implements HealthStore {
 
   writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string> {
     const { extras, iosMajorVersion } = this.native;
-    const { activityType, effortScore } = attributes;
+    const { activityType, startMs, endMs, effortScore } = attributes;
     return this.runWithAccess(async () => {
       const effortType = findMetricType(iosMajorVersion, activityType, 'effortScore');
       const hasEffort = effortType !== undefined && effortScore !== null;
       if (hasEffort) assertAccess(this.native, effortType);
-      await assertHistoryAccess(this.native, attributes.startMs);
-      const id = await extras.saveWorkout(createWorkoutInput(saveId, attributes));
-      if (hasEffort) await extras.addEffortSample(id, effortType, effortScore);
+      await assertHistoryAccess(this.native, startMs);
+      const id = await extras.saveWorkout(buildWorkoutInput(saveId, attributes));
+      if (hasEffort) {
+        const columns = buildColumns([{ startMs, endMs, value: effortScore }], false);
+        await extras.addSamples({ ...effortType, workoutId: id }, columns);
+      }
       return id;
     });
   }
@@ -177,7 +180,7 @@ export class HealthKitStore implements HealthStore {
       try {
         if (proxy?.uuid !== id) return handleMissing(id);
         const workout = proxy.toJSON();
-        const summary = readSummary(workout, this.ownSourceId);
+        const summary = parseSummary(workout, this.ownSourceId);
         const isOwn = summary.sourceBundleId === this.ownSourceId;
         return await operation({ proxy, workout, summary, isOwn });
       } finally {

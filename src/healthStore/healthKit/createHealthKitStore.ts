@@ -1,13 +1,13 @@
 import * as wrapper from '@kingstinct/react-native-healthkit';
 import { Platform } from 'react-native';
-import { createYieldControl } from '@/platform/yieldControl';
 import type { HealthStore } from '@/types/healthStore';
+import type { YieldControl } from '@/types/time';
 import { loadHealthKitExtras } from '../../../modules/healthkit-extras';
 import { HealthKitStore } from './HealthKitStore';
 
 /** For iOS only. Importing this file on Android is safe: the wrapper loads stubs there. */
-export function createHealthKitStore(): HealthStore {
+export function createHealthKitStore(yieldControl: YieldControl): HealthStore {
   const iosMajorVersion = Number.parseInt(String(Platform.Version), 10);
   const native = { wrapper, extras: loadHealthKitExtras(), iosMajorVersion };
-  return new HealthKitStore(native, createYieldControl());
+  return new HealthKitStore(native, yieldControl);
 }

@@ -31,10 +31,7 @@ async function hasPart(
   type: PartType,
 ): Promise<boolean> {
   if (type.kind === 'route') return (await proxy.getWorkoutRoutes()).length > 0;
-  if (type.kind === 'effortScore') {
-    return (await extras.getEffortSamples(proxy.uuid, type)).length > 0;
-  }
-  return (await extras.getSamples(proxy.uuid, type, 'associated')).values.length > 0;
+  return (await extras.getSamples({ ...type, workoutId: proxy.uuid })).values.length > 0;
 }
 
 async function deletePart(
@@ -47,8 +44,7 @@ async function deletePart(
     return;
   }
   // The workout filter does not match effort samples.
-  const samples = await native.extras.getEffortSamples(proxy.uuid, type);
-  const uuids = samples.map((sample) => sample.uuid);
+  const { uuids } = await native.extras.getSamples({ ...type, workoutId: proxy.uuid });
   if (uuids.length > 0) await deleteObjects(native, type.identifier, { uuids });
 }
 

@@ -24,7 +24,8 @@ const COPIED_METADATA: Partial<Record<string, MetadataRule>> = {
   HKWeatherCondition: {},
   HKWeatherTemperature: { unit: 'degC' },
   HKWeatherHumidity: { unit: '%' },
-  HKBarometricPressure: { unit: 'atm' },
+  // This is the raw key; the wrapper's types shorten it, as they do the sync keys.
+  HKMetadataKeyBarometricPressure: { unit: 'atm' },
   HKAverageMETs: { unit: 'kcal/hr·kg' },
   HKCoachedWorkout: {},
   HKGroupFitness: {},
@@ -50,7 +51,7 @@ function isFieldValue(value: unknown): value is PassthroughFields[string] {
 }
 
 /** Returns the fields of `workout` that a copy keeps and that `activityType` does not imply. */
-export function readPassthrough(
+export function parsePassthrough(
   { workoutActivityType, metadata, device }: NativeWorkout,
   activityType: ActivityType,
 ): PassthroughFields {
@@ -81,7 +82,7 @@ export function resolveFields({ activityType, passthrough }: WorkoutAttributes):
   return { ...activityFields, ...Object.fromEntries(consistentEntries) };
 }
 
-export function createMetadataInput(fields: PassthroughFields): MetadataInput {
+export function buildMetadataInput(fields: PassthroughFields): MetadataInput {
   const input: MetadataInput = { strings: {}, booleans: {}, integers: {}, quantities: {} };
   for (const [key, value] of Object.entries(fields)) {
     const rule = COPIED_METADATA[key];
@@ -94,7 +95,7 @@ export function createMetadataInput(fields: PassthroughFields): MetadataInput {
   return input;
 }
 
-export function createDeviceInput({
+export function buildDeviceInput({
   device,
   passthrough,
 }: WorkoutAttributes): Record<string, string> {

@@ -1,14 +1,14 @@
 import type { QuantityTypeIdentifierWriteable } from '@kingstinct/react-native-healthkit';
 import type { ActivityType } from '@/types/activity';
 import type { MetricKind } from '@/types/metric';
-import type { QuantityType } from './nativeTypes';
+import type { SampleGroup } from './nativeTypes';
 
 const IDENTIFIER_PREFIX = 'HKQuantityTypeIdentifier';
 
 type TypeName<Identifier = QuantityTypeIdentifierWriteable> =
   Identifier extends `${typeof IDENTIFIER_PREFIX}${infer Name}` ? Name : never;
 
-export interface MetricType extends QuantityType {
+export interface MetricType extends Omit<SampleGroup, 'workoutId'> {
   kind: MetricKind;
   identifier: QuantityTypeIdentifierWriteable;
   minIosVersion: number;
@@ -23,7 +23,9 @@ function defineType(
   minIosVersion: number,
   activityTypes?: readonly ActivityType[],
 ): MetricType {
-  return { kind, identifier: `${IDENTIFIER_PREFIX}${name}`, unit, minIosVersion, activityTypes };
+  const identifier = `${IDENTIFIER_PREFIX}${name}` as const;
+  const relation = kind === 'effortScore' ? 'effort' : 'associated';
+  return { kind, identifier, unit, relation, minIosVersion, activityTypes };
 }
 
 const RUNS: ActivityType[] = ['running', 'treadmillRunning'];

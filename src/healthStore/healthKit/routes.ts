@@ -13,7 +13,7 @@ import type { WorkoutProxy } from './nativeTypes';
 const POINTS_PER_ROUTE = 50_000;
 
 /** Core Location's mark for an invalid accuracy, course or speed. */
-const INVALID = -1;
+const INVALID_MEASUREMENT = -1;
 
 /**
  * A valid location needs an accuracy. This value stands for an unknown one and reads back as
@@ -21,20 +21,20 @@ const INVALID = -1;
  */
 const NOMINAL_ACCURACY_M = 4.9375;
 
-function createLocation({ lat, lon, timeMs, altM, hAcc }: RoutePoint): LocationForSaving {
+function buildLocationInput({ lat, lon, timeMs, altM, hAcc }: RoutePoint): LocationForSaving {
   return {
     latitude: lat,
     longitude: lon,
     date: new Date(timeMs),
     altitude: altM ?? 0,
     horizontalAccuracy: hAcc ?? NOMINAL_ACCURACY_M,
-    verticalAccuracy: altM === null ? INVALID : NOMINAL_ACCURACY_M,
-    course: INVALID,
-    speed: INVALID,
+    verticalAccuracy: altM === null ? INVALID_MEASUREMENT : NOMINAL_ACCURACY_M,
+    course: INVALID_MEASUREMENT,
+    speed: INVALID_MEASUREMENT,
   };
 }
 
-function createPoint(location: WorkoutRouteLocation): RoutePoint {
+function parseLocation(location: WorkoutRouteLocation): RoutePoint {
   const { altitude, horizontalAccuracy, verticalAccuracy } = location;
   // An importer that knows no accuracy can write 0 beside a real altitude.
   const hasAltitude = verticalAccuracy > 0 || (verticalAccuracy === 0 && altitude !== 0);
@@ -65,7 +65,7 @@ async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Prom
     const reportsValidity = locations.some(isValidLocation);
     const addPoint = (location: WorkoutRouteLocation): void => {
       if (reportsValidity && !isValidLocation(location)) return;
-      points.push(createPoint(location));
+      points.push(parseLocation(location));
     };
     await forEachInBatches(locations, addPoint, yieldControl);
   }
@@ -103,6 +103,6 @@ export async function saveRoute(
 ): Promise<void> {
   for (let startIndex = 0; startIndex < route.length; startIndex += POINTS_PER_ROUTE) {
     const points = route.slice(startIndex, startIndex + POINTS_PER_ROUTE);
-    await proxy.saveWorkoutRoute(await mapInBatches(points, createLocation, yieldControl));
+    await proxy.saveWorkoutRoute(await mapInBatches(points, buildLocationInput, yieldControl));
   }
 }

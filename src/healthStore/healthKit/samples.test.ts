@@ -24,6 +24,25 @@ describe('HealthKitStore.getSeries', () => {
     expect(await store.getSeries(workoutId, 'steps')).toMatchObject({ samples });
   });
 
+  it.each([
+    ['total', 'steps', 'StepCount', 14_000],
+    ['average', 'heartRate', 'HeartRate', 64],
+  ] as const)('ignores an unassociated daily %s', async (_title, kind, typeName, value) => {
+    const { healthKit, store, workoutId } = createStoreWithWatchRun();
+    addWatchSample(healthKit, typeName, [buildSample(-28_800, 57_600, value)]);
+
+    expect(await store.getSeries(workoutId, kind)).toBeNull();
+  });
+
+  it('prorates a short unassociated sample that crosses the start', async () => {
+    const { healthKit, store, workoutId } = createStoreWithWatchRun();
+    addWatchSample(healthKit, 'StepCount', [buildSample(-450, 150, 800)]);
+
+    const series = await store.getSeries(workoutId, 'steps');
+
+    expect(series?.samples).toEqual([buildSample(0, 150, 200)]);
+  });
+
   it('ignores unassociated samples from a different source', async () => {
     const { healthKit, store, workoutId } = createStoreWithWatchRun();
     const source = { name: 'iPhone', bundleIdentifier: 'com.apple.health.2' };

@@ -1,12 +1,15 @@
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutSummary } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { HealthStoreError } from '@/utils/healthStoreError';
+import { getOverlapMs } from '@/utils/timeline';
+import { clipRange, containsRange } from '@/utils/timeRanges';
+import { isSeriesKind } from '@/utils/workoutParts';
+import { isWorkoutInterval } from '../trackerIntervals';
 import { assertAccess } from './authorization';
-import type { NativeHealthKit, SampleColumns } from './nativeTypes';
+import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
 
 const SAMPLES_PER_WRITE = 2000;
@@ -20,50 +23,63 @@ function truncateTime(timeMs: number): number {
 }
 
 /** Clips samples to `range`. An amount keeps the share that lies inside, and a rate is unchanged. */
-async function convertColumns(
-  { startsMs, endsMs, values, wasUserEntered }: SampleColumns,
+async function readGroup(
+  { extras }: NativeHealthKit,
+  group: SampleGroup,
   kind: SampledMetricKind,
   range: TimeRange,
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
-  const isAmount = TOTAL_METRIC_KINDS.some((totalKind) => totalKind === kind);
+  const { startsMs, endsMs, values, wasUserEntered } = await extras.getSamples(group);
+  const isMatchedByTime = group.relation === 'sameSourceAndTime';
   const samples: MetricSample[] = [];
   const addSample = (value: number, index: number): void => {
-    const sampleStartMs = truncateTime(startsMs[index]);
-    const sampleEndMs = truncateTime(endsMs[index]);
-    const startMs = Math.max(sampleStartMs, range.startMs);
-    const endMs = Math.min(sampleEndMs, range.endMs);
-    const isClipped = startMs !== sampleStartMs || endMs !== sampleEndMs;
-    if (isClipped && endMs <= startMs) return;
-    const share = isClipped && isAmount ? (endMs - startMs) / (sampleEndMs - sampleStartMs) : 1;
-    samples.push({ startMs, endMs, value: value * share });
+    const stored = { startMs: truncateTime(startsMs[index]), endMs: truncateTime(endsMs[index]) };
+    if (containsRange(range, stored)) {
+      samples.push({ startMs: stored.startMs, endMs: stored.endMs, value });
+      return;
+    }
+    const overlapMs = getOverlapMs(stored, range);
+    if (overlapMs === 0 || (isMatchedByTime && !isWorkoutInterval(stored, range))) return;
+    const share = isSeriesKind(kind) ? 1 : overlapMs / (stored.endMs - stored.startMs);
+    samples.push({ ...clipRange(stored, range), value: value * share });
   };
   await forEachInBatches(values, addSample, yieldControl);
   return samples.length > 0 ? { kind, samples, isManual: wasUserEntered } : null;
 }
 
 export async function readSeries(
-  { extras, iosMajorVersion }: NativeHealthKit,
+  native: NativeHealthKit,
   workout: WorkoutSummary,
   kind: SampledMetricKind,
   isOwnWorkout: boolean,
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
-  const { id, activityType } = workout;
-  const type = findMetricType(iosMajorVersion, activityType, kind);
+  const { id: workoutId, activityType } = workout;
+  const type = findMetricType(native.iosMajorVersion, activityType, kind);
   if (!type) return null;
-  let columns = await extras.getSamples(id, type, 'associated');
+  const readByRelation = (relation: SampleGroup['relation']): Promise<MetricSeries | null> =>
+    readGroup(native, { ...type, workoutId, relation }, kind, workout, yieldControl);
+
+  const associatedSeries = await readByRelation('associated');
   // Some apps associate no samples. This app always does, and its workouts can overlap each other.
+  if (associatedSeries || isOwnWorkout) return associatedSeries;
   const isKindExpected = ACTIVITY_DEFINITIONS[activityType].metricKinds.includes(kind);
-  if (columns.values.length === 0 && !isOwnWorkout && isKindExpected) {
-    columns = await extras.getSamples(id, type, 'sameSourceAndTime');
-  }
-  return convertColumns(columns, kind, workout, yieldControl);
+  return isKindExpected ? readByRelation('sameSourceAndTime') : null;
+}
+
+export function buildColumns(samples: readonly MetricSample[], isManual: boolean): SampleColumns {
+  return {
+    startsMs: samples.map((sample) => sample.startMs),
+    endsMs: samples.map((sample) => sample.endMs),
+    values: samples.map((sample) => sample.value),
+    wasUserEntered: isManual,
+  };
 }
 
 export async function writeSeries(
   native: NativeHealthKit,
-  { id, activityType }: WorkoutSummary,
+  { id: workoutId, activityType }: WorkoutSummary,
   { kind, samples, isManual }: MetricSeries,
 ): Promise<void> {
   const type = findMetricType(native.iosMajorVersion, activityType, kind);
@@ -71,11 +87,6 @@ export async function writeSeries(
   assertAccess(native, type);
   for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLES_PER_WRITE) {
     const batch = samples.slice(startIndex, startIndex + SAMPLES_PER_WRITE);
-    await native.extras.addSamples(id, type, {
-      startsMs: batch.map((sample) => sample.startMs),
-      endsMs: batch.map((sample) => sample.endMs),
-      values: batch.map((sample) => sample.value),
-      wasUserEntered: isManual,
-    });
+    await native.extras.addSamples({ ...type, workoutId }, buildColumns(batch, isManual));
   }
 }

@@ -6,7 +6,7 @@ import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout } from './nativeTypes';
 import { ESTIMATED_EFFORT_TYPE, findMetricType, listMetricTypes } from './quantityTypes';
 import { listUncopyableLabels } from './uncopyableLabels';
-import { readAttributes } from './workoutMapping';
+import { parseAttributes } from './workoutMapping';
 
 /**
  * Resolves the score that Apple's Fitness app shows: the athlete's, or else the estimate. This
@@ -20,9 +20,9 @@ async function readEffortScore(
   const ratedType = findMetricType(iosMajorVersion, activityType, 'effortScore');
   if (!ratedType) return null;
   for (const type of isOwnWorkout ? [ratedType] : [ratedType, ESTIMATED_EFFORT_TYPE]) {
-    const samples = await extras.getEffortSamples(id, type);
+    const { values } = await extras.getSamples({ ...type, workoutId: id });
     // HealthKit also accepts 0 and fractions.
-    const score = Math.round(samples.at(-1)?.score ?? 0);
+    const score = Math.round(values.at(-1) ?? 0);
     if (score >= METRIC_DEFINITIONS.effortScore.min) return score;
   }
   return null;
@@ -34,7 +34,7 @@ export async function readStoredWorkout(
   summary: WorkoutSummary,
   isOwnWorkout: boolean,
 ): Promise<StoredWorkout> {
-  const attributes = readAttributes(workout);
+  const attributes = parseAttributes(workout);
   const unreadableParts: UnreadableParts = {};
   try {
     attributes.effortScore = await translateErrors(() =>

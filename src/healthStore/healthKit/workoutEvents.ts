@@ -32,7 +32,7 @@ function compareStarts(first: TimeRange, second: TimeRange): number {
   return first.startMs - second.startMs;
 }
 
-function readEvents({ events = [] }: NativeWorkout, { startMs, endMs }: TimeRange): EventInput[] {
+function parseEvents({ events = [] }: NativeWorkout, { startMs, endMs }: TimeRange): EventInput[] {
   return events
     .map(({ type, startDate, endDate }) => ({
       type,
@@ -59,7 +59,7 @@ function findPauses(events: EventInput[], range: TimeRange, pauseTypes: PauseTyp
 }
 
 /** Returns the pauses of `timeline`, with all that follows `activeMs` of activity paused too. */
-function pauseAfter(timeline: WorkoutTimeline, activeMs: number): TimeRange[] {
+function appendFinalPause(timeline: WorkoutTimeline, activeMs: number): TimeRange[] {
   const finalPause = { startMs: getTimeAtActiveMs(timeline, activeMs), endMs: timeline.endMs };
   return mergeRanges([...timeline.pauses, finalPause]);
 }
@@ -69,7 +69,7 @@ function pauseAfter(timeline: WorkoutTimeline, activeMs: number): TimeRange[] {
  * the duration excludes automatic pauses is undocumented, so the closer reading is taken. An app
  * can also store a shorter duration with no events; that time becomes a pause at the end.
  */
-function readPauses(events: EventInput[], range: TimeRange, durationMs: number): TimeRange[] {
+function parsePauses(events: EventInput[], range: TimeRange, durationMs: number): TimeRange[] {
   const getExcessMs = (pauses: TimeRange[]): number =>
     getActiveMs({ ...range, pauses }) - durationMs;
   const manualPauses = findPauses(events, range, MANUAL_PAUSE_TYPES);
@@ -77,11 +77,11 @@ function readPauses(events: EventInput[], range: TimeRange, durationMs: number):
   const isManualCloser = Math.abs(getExcessMs(manualPauses)) <= Math.abs(getExcessMs(allPauses));
   const pauses = isManualCloser ? manualPauses : allPauses;
   const hasUnmarkedPause = durationMs > 0 && getExcessMs(pauses) > DURATION_TOLERANCE_MS;
-  return hasUnmarkedPause ? pauseAfter({ ...range, pauses }, durationMs) : pauses;
+  return hasUnmarkedPause ? appendFinalPause({ ...range, pauses }, durationMs) : pauses;
 }
 
 /** A lap from before iOS 11 is an instant that marks its end. */
-function readLaps(events: EventInput[], range: TimeRange): WorkoutLap[] {
+function parseLaps(events: EventInput[], range: TimeRange): WorkoutLap[] {
   const laps: WorkoutLap[] = [];
   const lapEvents = events.filter((event) => event.type === EVENT_TYPES.lap);
   const areEndMarks = !lapEvents.some(hasDuration);
@@ -93,14 +93,18 @@ function readLaps(events: EventInput[], range: TimeRange): WorkoutLap[] {
   return laps;
 }
 
-export function readTimeline(workout: NativeWorkout): WorkoutTimeline & { laps: WorkoutLap[] } {
+export function parseTimeline(workout: NativeWorkout): WorkoutTimeline & { laps: WorkoutLap[] } {
   const range = { startMs: workout.startDate.getTime(), endMs: workout.endDate.getTime() };
-  const events = readEvents(workout, range);
+  const events = parseEvents(workout, range);
   const durationMs = Math.round(workout.duration.quantity * 1000);
-  return { ...range, pauses: readPauses(events, range, durationMs), laps: readLaps(events, range) };
+  return {
+    ...range,
+    pauses: parsePauses(events, range, durationMs),
+    laps: parseLaps(events, range),
+  };
 }
 
-export function createEventInputs({ pauses, laps }: WorkoutAttributes): EventInput[] {
+export function buildEventInputs({ pauses, laps }: WorkoutAttributes): EventInput[] {
   const pauseEvents = pauses.flatMap(({ startMs, endMs }): EventInput[] => [
     { type: EVENT_TYPES.pause, startMs, endMs: startMs },
     { type: EVENT_TYPES.resume, startMs: endMs, endMs },

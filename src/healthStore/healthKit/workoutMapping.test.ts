@@ -64,6 +64,7 @@ describe('copying a HealthKit workout', () => {
       quantities: {
         HKWeatherTemperature: { unit: 'degC', value: -2.5 },
         HKWeatherHumidity: { unit: '%', value: 0.8 },
+        HKMetadataKeyBarometricPressure: { unit: 'atm', value: 0.98 },
         HKAverageMETs: { unit: 'kcal/hr·kg', value: 9.7 },
       },
     };

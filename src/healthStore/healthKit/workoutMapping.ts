@@ -4,13 +4,13 @@ import { createWorkoutSummary } from '@/utils/workoutSummary';
 import { getActivityType } from './activityMapping';
 import type { NativeWorkout, WorkoutInput } from './nativeTypes';
 import {
-  createDeviceInput,
-  createMetadataInput,
-  readPassthrough,
+  buildDeviceInput,
+  buildMetadataInput,
+  parsePassthrough,
   resolveFields,
 } from './passthrough';
 import { SWIMS } from './quantityTypes';
-import { createEventInputs, readTimeline } from './workoutEvents';
+import { buildEventInputs, parseTimeline } from './workoutEvents';
 
 /** Foundation names the fixed offset "+09:00" as "GMT+0900". */
 function convertToZoneName(timeZone: string): string {
@@ -21,7 +21,7 @@ function convertFromZoneName(zoneName: string): string {
   return zoneName.replace(/^GMT([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
-function readTotals(workout: NativeWorkout): TotalsByKind {
+function parseTotals(workout: NativeWorkout): TotalsByKind {
   const totals: TotalsByKind = {
     distance: workout.totalDistance?.quantity,
     energy: workout.totalEnergyBurned?.quantity,
@@ -32,30 +32,30 @@ function readTotals(workout: NativeWorkout): TotalsByKind {
   return Object.fromEntries(Object.entries(totals).filter(([, total]) => total !== undefined));
 }
 
-function readDevice({ device }: NativeWorkout): DeviceInfo | null {
+function parseDevice({ device }: NativeWorkout): DeviceInfo | null {
   if (!device) return null;
   const { name = null, model = null, manufacturer = null } = device;
   return { name, model, manufacturer };
 }
 
 /** `effortScore` is null, because HealthKit stores it apart from the workout. */
-export function readAttributes(workout: NativeWorkout): WorkoutAttributes {
+export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
   const { workoutActivityType, metadata } = workout;
   const activityType = getActivityType({ ...metadata, workoutActivityType });
   return {
-    ...readTimeline(workout),
+    ...parseTimeline(workout),
     activityType,
     timeZone: metadata.HKTimeZone ? convertFromZoneName(metadata.HKTimeZone) : null,
-    totals: readTotals(workout),
+    totals: parseTotals(workout),
     effortScore: null,
-    device: readDevice(workout),
-    passthrough: readPassthrough(workout, activityType),
+    device: parseDevice(workout),
+    passthrough: parsePassthrough(workout, activityType),
   };
 }
 
-export function readSummary(workout: NativeWorkout, ownSourceId: string): WorkoutSummary {
+export function parseSummary(workout: NativeWorkout, ownSourceId: string): WorkoutSummary {
   const { name, bundleIdentifier } = workout.sourceRevision.source;
-  return createWorkoutSummary(readAttributes(workout), {
+  return createWorkoutSummary(parseAttributes(workout), {
     id: workout.uuid,
     saveId: bundleIdentifier === ownSourceId ? (workout.metadata.HKExternalUUID ?? null) : null,
     sourceName: name,
@@ -64,10 +64,10 @@ export function readSummary(workout: NativeWorkout, ownSourceId: string): Workou
   });
 }
 
-export function createWorkoutInput(saveId: string, attributes: WorkoutAttributes): WorkoutInput {
+export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes): WorkoutInput {
   const { activityType, startMs, endMs, timeZone, totals } = attributes;
   const fields = resolveFields(attributes);
-  const metadata = createMetadataInput(fields);
+  const metadata = buildMetadataInput(fields);
   metadata.strings.HKExternalUUID = saveId;
   if (timeZone !== null) metadata.strings.HKTimeZone = convertToZoneName(timeZone);
   if (totals.elevation !== undefined) {
@@ -80,11 +80,11 @@ export function createWorkoutInput(saveId: string, attributes: WorkoutAttributes
     activityType: Number(fields.workoutActivityType),
     startMs,
     endMs,
-    events: createEventInputs(attributes),
+    events: buildEventInputs(attributes),
     energyKcal: totals.energy,
     distanceM: totals.distance,
     ...count,
-    device: createDeviceInput(attributes),
+    device: buildDeviceInput(attributes),
     metadata,
   };
 }

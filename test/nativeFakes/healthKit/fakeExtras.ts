@@ -1,8 +1,7 @@
 import type {
   NativeHealthKit,
-  QuantityType,
   SampleColumns,
-  SampleScope,
+  SampleGroup,
   WorkoutInput,
 } from '@/healthStore/healthKit/nativeTypes';
 import { APP_SOURCE, createUuid, type FakeHealthKit, type SampleObject } from './FakeHealthKit';
@@ -18,14 +17,16 @@ function saveWorkout(healthKit: FakeHealthKit, input: WorkoutInput): string {
   return uuid;
 }
 
-function saveSamples(
+function addSamples(
   healthKit: FakeHealthKit,
-  workoutId: string,
-  type: QuantityType,
+  group: SampleGroup,
   { startsMs, endsMs, values, wasUserEntered }: SampleColumns,
 ): void {
-  const { identifier } = type;
-  const unitSize = getUnitSize(type);
+  const { workoutId, identifier, relation } = group;
+  const isEffort = isEffortType(identifier);
+  assertArgument(relation === (isEffort ? 'effort' : 'associated'), `relation is ${relation}`);
+  assertArgument(!isEffort || (values.length === 1 && values[0] <= 10), `Effort is ${values}`);
+  const unitSize = getUnitSize(group);
   const entries = values.map((value, index) => ({
     startMs: startsMs[index],
     endMs: endsMs[index],
@@ -39,22 +40,18 @@ function saveSamples(
   }
 }
 
-function getSamples(
-  healthKit: FakeHealthKit,
-  workoutId: string,
-  type: QuantityType,
-  scope: SampleScope,
-): SampleColumns {
-  const workout = healthKit.getWorkout(workoutId);
-  const unitSize = getUnitSize(type);
-  const isAssociated = (sample: SampleObject) =>
-    sample.workoutId === workoutId && !isEffortType(sample.identifier);
+function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
+  const workout = healthKit.getWorkout(group.workoutId);
+  const unitSize = getUnitSize(group);
+  const isEffort = group.relation === 'effort';
+  const isLinked = ({ workoutId, identifier }: SampleObject) =>
+    workoutId === workout.uuid && isEffortType(identifier) === isEffort;
   const hasSameSourceAndTime = ({ source, entries }: SampleObject) =>
     source === workout.source &&
     entries.some(({ startMs, endMs }) => endMs >= workout.startMs && startMs < workout.endMs);
   const samples = healthKit
-    .queryObjects(healthKit.samples, type.identifier)
-    .filter(scope === 'associated' ? isAssociated : hasSameSourceAndTime);
+    .queryObjects(healthKit.samples, group.identifier)
+    .filter(group.relation === 'sameSourceAndTime' ? hasSameSourceAndTime : isLinked);
   const entries = samples
     .flatMap((sample) => sample.entries)
     .sort((first, second) => first.startMs - second.startMs);
@@ -63,6 +60,7 @@ function getSamples(
     endsMs: entries.map((entry) => entry.endMs),
     values: entries.map((entry) => entry.value / unitSize),
     wasUserEntered: samples.every((sample) => sample.wasUserEntered),
+    uuids: isEffort ? samples.map((sample) => sample.uuid) : [],
   };
 }
 
@@ -78,36 +76,12 @@ function getRecordedIdentifiers(healthKit: FakeHealthKit, workoutId: string): st
 export function createFakeExtras(healthKit: FakeHealthKit): NativeHealthKit['extras'] {
   return {
     saveWorkout: (input) => healthKit.runCall('saveWorkout', () => saveWorkout(healthKit, input)),
-
-    addSamples: (workoutId, type, columns) =>
-      healthKit.runCall('addSamples', () => {
-        assertArgument(!isEffortType(type.identifier), 'An effort sample must be related');
-        saveSamples(healthKit, workoutId, type, columns);
-      }),
-
-    getSamples: (workoutId, type, scope) =>
-      healthKit.runCall('getSamples', () => getSamples(healthKit, workoutId, type, scope)),
-
+    addSamples: (group, columns) =>
+      healthKit.runCall('addSamples', () => addSamples(healthKit, group, columns)),
+    getSamples: (group) => healthKit.runCall('getSamples', () => getSamples(healthKit, group)),
     getRecordedIdentifiers: (workoutId) =>
       healthKit.runCall('getRecordedIdentifiers', () =>
         getRecordedIdentifiers(healthKit, workoutId),
       ),
-
-    addEffortSample: (workoutId, type, score) =>
-      healthKit.runCall('addEffortSample', () => {
-        assertArgument(isEffortType(type.identifier) && score <= 10, `Invalid effort ${score}`);
-        const { startMs, endMs } = healthKit.getWorkout(workoutId);
-        const columns = { startsMs: [startMs], endsMs: [endMs], values: [score] };
-        saveSamples(healthKit, workoutId, type, { ...columns, wasUserEntered: false });
-      }),
-
-    getEffortSamples: (workoutId, type) =>
-      healthKit.runCall('getEffortSamples', () => {
-        const workout = healthKit.getWorkout(workoutId);
-        return healthKit
-          .queryObjects(healthKit.samples, type.identifier)
-          .filter((sample) => sample.workoutId === workout.uuid)
-          .map(({ uuid, entries }) => ({ uuid, score: entries[0].value / getUnitSize(type) }));
-      }),
   };
 }

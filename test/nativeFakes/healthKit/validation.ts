@@ -28,7 +28,7 @@ const QUANTITY_BASE_UNITS: Partial<Record<string, string>> = {
   HKLapLength: 'm',
   HKWeatherTemperature: 'degC',
   HKWeatherHumidity: '%',
-  HKBarometricPressure: 'atm',
+  HKMetadataKeyBarometricPressure: 'atm',
   HKAverageMETs: 'kcal/hr·kg',
 };
 
