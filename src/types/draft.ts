@@ -49,9 +49,10 @@ export interface DraftWorkout {
  */
 type ResizeMode = 'keep' | 'cut' | 'fit';
 
+/** A `pace` edit is the duration that a typed pace or average speed gives. */
 export type ResizeEdit =
   | { type: 'end'; elapsedMs: number; mode: ResizeMode }
-  | { type: 'duration'; activeMs: number; mode: ResizeMode };
+  | { type: 'duration' | 'pace'; activeMs: number; mode: ResizeMode };
 
 export type DraftEdit =
   | ResizeEdit

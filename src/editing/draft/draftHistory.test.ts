@@ -32,6 +32,15 @@ describe('recordEdit', () => {
       buildSample(0, 30, 200),
     );
   });
+
+  it('gets the distance back when an activity without one is replaced', async () => {
+    const controller = await openDraft();
+    await controller.applyEdit({ type: 'activity', activityType: 'yoga' });
+
+    await controller.applyEdit({ type: 'activity', activityType: 'walking' });
+
+    expect(controller.getView().summary).toBe('10.00 km · 50:00 · 5:00 /km');
+  });
 });
 
 describe('recordRouteChange', () => {

@@ -1,4 +1,11 @@
-import type { DraftEdit, DraftHistory, DraftWorkout, EditContext, LoggedEdit } from '@/types/draft';
+import type {
+  DraftEdit,
+  DraftHistory,
+  DraftWorkout,
+  EditContext,
+  LoggedEdit,
+  ResizeEdit,
+} from '@/types/draft';
 import type { RepairResult } from '@/types/repair';
 import type { RouteChange } from '@/types/routeEdit';
 import type { WorkoutRecord } from '@/types/workout';
@@ -9,6 +16,10 @@ import { applyRepairResult, applyRouteChange } from './replaceContent';
 
 export function createHistory(draft: DraftWorkout): DraftHistory {
   return { baseline: draft, checkpoint: draft, log: [], draft, lastRepair: null };
+}
+
+function isActivityEntry({ edit }: LoggedEdit): boolean {
+  return edit.type === 'activity';
 }
 
 async function appendEdit(
@@ -49,12 +60,32 @@ export async function removeEdits(
   return log.length === history.log.length ? history : replayEdits(history, log, context);
 }
 
+/**
+ * Removes the last edit if `edit` corrects it. The mistyped value may have cut or compressed the
+ * recording, which a second resize would not undo.
+ */
+export function removeCorrectedResize(
+  history: DraftHistory,
+  edit: ResizeEdit,
+  context: EditContext,
+): Promise<DraftHistory> {
+  const lastEdit = history.log.at(-1)?.edit;
+  const isCorrected = (earlier: DraftEdit): boolean =>
+    earlier === lastEdit && earlier.type === edit.type;
+  return removeEdits(history, isCorrected, context);
+}
+
 /** Applies `edit`. Returns null if a recording cannot be rescaled as it requires. */
 export async function recordEdit(
   history: DraftHistory,
   edit: DraftEdit,
   context: EditContext,
 ): Promise<DraftHistory | null> {
+  // A second activity edit replaces the first, so that only the final type drops values.
+  if (edit.type === 'activity' && history.log.some(isActivityEntry)) {
+    const log = history.log.map((entry) => (isActivityEntry(entry) ? { ...entry, edit } : entry));
+    return replayEdits(history, log, context);
+  }
   // Clearing a total removes its samples. A total typed after that gets them back.
   const isSuperseded = (earlier: DraftEdit): boolean =>
     edit.type === 'total' &&

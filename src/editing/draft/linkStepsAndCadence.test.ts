@@ -5,7 +5,7 @@ import {
   openNewDraft,
   prepareOutput,
 } from '@test/builders/drafts';
-import { buildContent, buildSample, buildSeries } from '@test/builders/workouts';
+import { buildContent, buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 
 /** 160 spm for 25 minutes, then 180 spm for 25 minutes. */
@@ -59,6 +59,23 @@ describe('cadence that is stored as steps', () => {
 
     expect(getFieldText(reopened, 'cadence.avg')).toBe('170');
     expect(getFieldText(reopened, 'cadence.max')).toBe('188');
+  });
+
+  it('reads back without a maximum when only the average was typed', async () => {
+    const controller = await openDraft(buildContent({ pauses: [buildRange(607, 911)] }));
+    await enterTexts(controller, { 'cadence.avg': '166.6' });
+
+    const reopened = await openDraft(await prepareOutput(controller));
+
+    expect(getFieldText(reopened, 'cadence.max')).toBe('');
+  });
+
+  it('offers no reset when it only follows a changed duration', async () => {
+    const controller = await openDraft(buildContent({ totals: { steps: 8000 } }));
+
+    await enterTexts(controller, { duration: '55:00' });
+
+    expect(controller.getView().fields['cadence.avg']?.previousText).toBeNull();
   });
 
   it('gives the steps when a file adds it', async () => {

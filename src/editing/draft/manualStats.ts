@@ -12,6 +12,9 @@ import { mapSeriesTimes } from '../mapWorkoutTimes';
 import { isCadenceStoredAsSteps } from '../metricAvailability';
 import { setEntry } from '../setEntry';
 
+/** A constant cadence that is derived from step samples has floating-point errors. */
+const CONSTANT_SERIES_TOLERANCE = 1e-6;
+
 type ContentWithStats = Pick<DraftWorkout, 'content' | 'manualStats'>;
 
 /** Returns the average that a total fixes: speed by the distance, and cadence by stored steps. */
@@ -45,7 +48,7 @@ export async function extractManualStats(
     const { avg, max } = await computeSeriesStats(series, pauses, yieldControl);
     manualStats[kind] = {
       avg: getImpliedAverage(content, kind, capabilities) === null ? avg : null,
-      max: series.samples.every(({ value }) => value === max) ? null : max,
+      max: max - avg > CONSTANT_SERIES_TOLERANCE ? max : null,
       stored: { series, timeline: { startMs, endMs, pauses } },
     };
     delete recordedSeries[kind];

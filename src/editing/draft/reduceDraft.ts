@@ -33,6 +33,7 @@ async function runEdit(
     }
     case 'end':
     case 'duration':
+    case 'pace':
       return resizeDraft(draft, edit, yieldControl);
     case 'timeZone':
       return changeContent({ timeZone: edit.timeZone });

@@ -13,7 +13,7 @@ import { isCadenceStoredAsSteps } from '../metricAvailability';
 
 function getEditTarget(edit: DraftEdit): ResetTarget {
   if ('kind' in edit) return edit.kind;
-  return edit.type === 'end' ? 'duration' : edit.type;
+  return edit.type === 'end' || edit.type === 'pace' ? 'duration' : edit.type;
 }
 
 /** Returns the targets whose edits set the value of `target`. */

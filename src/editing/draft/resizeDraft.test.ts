@@ -153,3 +153,52 @@ describe('picking the end', () => {
     expect(await prepareOutput(controller)).toMatchObject(buildRange(0, 4200));
   });
 });
+
+describe('correcting the last resize', () => {
+  it('brings back what a mistyped duration cut off', async () => {
+    const controller = await openDraft();
+    answerOverrunPrompts(controller, 'cut');
+    await enterTexts(controller, { duration: '4:00' });
+
+    await enterTexts(controller, { duration: '40:00' });
+
+    expect(controller.getView().summary).toBe('8.00 km · 40:00 · 5:00 /km');
+  });
+
+  it('does not leave the recording compressed into a mistyped duration', async () => {
+    const controller = await openDraft();
+    answerOverrunPrompts(controller, 'fit');
+    await enterTexts(controller, { duration: '4:00' });
+
+    await enterTexts(controller, { duration: '40:00' });
+
+    expect(getDraftContent(controller).route.at(-1)?.timeMs).toBe(START_MS + 2_880_000);
+  });
+
+  it('brings back what an earlier end cut off', async () => {
+    const controller = await openDraft();
+    answerOverrunPrompts(controller, 'cut');
+    await controller.pickEnd(START_MS + 600_000);
+
+    await controller.pickEnd(START_MS + 1_200_000);
+
+    expect(controller.getView().summary).toBe('4.00 km · 20:00 · 5:00 /km');
+  });
+
+  it('keeps a new workout ending now', async () => {
+    const controller = openNewDraft();
+    await enterTexts(controller, { duration: '45:00:00' });
+
+    await enterTexts(controller, { duration: '45:00' });
+
+    expect(getDraftContent(controller).endMs).toBe(NOW_MS);
+  });
+
+  it('keeps a corrected pace when the duration is extended after it', async () => {
+    const controller = await openDraft();
+
+    await enterTexts(controller, { pace: '4:00', duration: '42:00' });
+
+    expect(getDraftContent(controller).route.at(-1)?.timeMs).toBe(START_MS + 2_880_000);
+  });
+});

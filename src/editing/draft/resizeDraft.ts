@@ -24,7 +24,7 @@ export function getResizedRange(
   edit: ResizeEdit,
 ): TimeRange {
   const endMs = getNewEndMs(content, edit);
-  const isEndLimited = defaultEndMs !== null && edit.type === 'duration';
+  const isEndLimited = defaultEndMs !== null && edit.type !== 'end';
   const excessMs = isEndLimited ? Math.max(0, endMs - defaultEndMs) : 0;
   return { startMs: content.startMs - excessMs, endMs: endMs - excessMs };
 }

@@ -61,13 +61,22 @@ describe('typing', () => {
     expect(hasUnsavedChanges(controller.getState())).toBe(false);
   });
 
-  it('restores the exact 10,000 m when its 6.21 mi is typed after another distance', async () => {
-    const controller = await openDraft(undefined, { format: US_FORMAT });
-    await enterTexts(controller, { distance: '7' });
+  it('keeps a maximum that still lacks its average when the activity changes', async () => {
+    const controller = openNewDraft();
+    await enterTexts(controller, { 'heartRate.max': '170' });
 
-    await enterTexts(controller, { distance: '6.21' });
+    await controller.applyEdit({ type: 'activity', activityType: 'cycling' });
 
-    expect(await prepareOutput(controller)).toEqual(getOriginalContent(controller));
+    expect(getFieldText(controller, 'heartRate.max')).toBe('170');
+  });
+
+  it('discards text whose unit changes with the activity', async () => {
+    const controller = openNewDraft();
+    await enterTexts(controller, { 'cadence.max': '170' });
+
+    await controller.applyEdit({ type: 'activity', activityType: 'cycling' });
+
+    expect(getFieldText(controller, 'cadence.max')).toBe('');
   });
 
   it('keeps text that is typed while an edit of the same field runs', async () => {

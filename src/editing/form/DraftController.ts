@@ -4,6 +4,7 @@ import type {
   DraftWorkout,
   EditContext,
   ResetTarget,
+  ResizeEdit,
 } from '@/types/draft';
 import type { DraftForm, FieldId, FormContext } from '@/types/draftForm';
 import type { SeriesMetricKind } from '@/types/metric';
@@ -12,10 +13,16 @@ import type { RouteChange } from '@/types/routeEdit';
 import type { WorkoutChanges } from '@/types/saveJob';
 import type { WorkoutRecord } from '@/types/workout';
 import { buildChanges } from '../draft/buildChanges';
-import { rebaseHistory, recordEdit, recordRepair, recordRouteChange } from '../draft/draftHistory';
+import {
+  rebaseHistory,
+  recordEdit,
+  recordRepair,
+  recordRouteChange,
+  removeCorrectedResize,
+} from '../draft/draftHistory';
 import { resetValue } from '../draft/resetValue';
 import { measureOverrunMs } from '../draft/resizeDraft';
-import { createTextEdit } from './createTextEdit';
+import { createTextEdit, type TextEdit } from './createTextEdit';
 import { describeForm, type FormView } from './describeForm';
 import { FIELD_IDS, getStatFieldIds } from './fields';
 import {
@@ -28,10 +35,13 @@ import {
 } from './formState';
 import { validateRange } from './validateDraft';
 
-/** Asks what happens to a recording that passes a new end. Null cancels the edit. */
+/** Null cancels the edit. */
+type OverrunAnswer = 'cut' | 'fit' | null;
+
+/** Asks what happens to a recording that passes a new end. */
 export interface OverrunPrompt {
   overrunMs: number;
-  resolve: (mode: 'cut' | 'fit' | null) => void;
+  resolve: (mode: OverrunAnswer) => void;
 }
 
 export interface EditorState extends DraftForm {
@@ -92,17 +102,12 @@ export class DraftController {
   }
 
   pickEnd(endMs: number): Promise<void> {
-    return this.changeHistory(async (history) => {
-      const { startMs } = history.draft.content;
+    return this.changeHistory(async ({ draft: { content } }) => {
+      const { startMs } = content;
       const isValid = validateRange({ startMs, endMs }) === null;
       this.setState({ pendingEndMs: isValid ? null : endMs });
-      if (!isValid) return null;
-      const edit = await this.confirmEdit({
-        type: 'end',
-        elapsedMs: endMs - startMs,
-        mode: 'keep',
-      });
-      return edit && recordEdit(history, edit, this.context);
+      if (!isValid || endMs === content.endMs) return null;
+      return this.recordResize({ type: 'end', elapsedMs: endMs - startMs, mode: 'keep' });
     });
   }
 
@@ -169,21 +174,30 @@ export class DraftController {
     await this.enqueue(async () => {
       await this.applyTexts(pendingIds);
       const history = await computeHistory(this.state.history);
-      if (history) this.setState(replaceHistory(this.state, history, this.context.capabilities));
+      if (history) this.setState(replaceHistory(this.state, history, this.context));
     });
   }
 
-  /** Prompts before `edit` ends the workout ahead of its recording. Resolves null on cancel. */
-  private async confirmEdit(edit: DraftEdit): Promise<DraftEdit | null> {
-    if (edit.type !== 'end' && edit.type !== 'duration') return edit;
-    const { draft } = this.state.history;
-    const overrunMs = await measureOverrunMs(draft, edit, this.context.yieldControl);
-    if (overrunMs === 0) return edit;
-    const mode = await new Promise<'cut' | 'fit' | null>((resolve) =>
+  private async requestOverrunMode(overrunMs: number): Promise<OverrunAnswer> {
+    const mode = await new Promise<OverrunAnswer>((resolve) =>
       this.setState({ overrunPrompt: { overrunMs, resolve }, isApplying: false }),
     );
     this.setState({ overrunPrompt: null, isApplying: true });
-    return mode && { ...edit, mode };
+    return mode;
+  }
+
+  /** Prompts if `edit` ends the workout before its recording ends. Resolves null on cancel. */
+  private async recordResize(edit: ResizeEdit): Promise<DraftHistory | null> {
+    const history = await removeCorrectedResize(this.state.history, edit, this.context);
+    const overrunMs = await measureOverrunMs(history.draft, edit, this.context.yieldControl);
+    const mode = overrunMs > 0 ? await this.requestOverrunMode(overrunMs) : edit.mode;
+    return mode && recordEdit(history, { ...edit, mode }, this.context);
+  }
+
+  private recordTextEdit({ edit, resetTarget }: TextEdit): Promise<DraftHistory | null> {
+    const { history } = this.state;
+    if (resetTarget) return resetValue(history, resetTarget, this.context);
+    return 'mode' in edit ? this.recordResize(edit) : recordEdit(history, edit, this.context);
   }
 
   private async applyAllTexts(): Promise<boolean> {
@@ -196,19 +210,15 @@ export class DraftController {
     for (const fieldId of fieldIds) {
       const textEdit = createTextEdit(fieldId, this.state, this.context);
       if (!textEdit) continue;
-      const edit = await this.confirmEdit(textEdit.edit);
-      if (!edit) {
-        this.setState(clearPendingTexts(this.state, [fieldId]));
-        return false;
-      }
-      const history = textEdit.resetTarget
-        ? await resetValue(this.state.history, textEdit.resetTarget, this.context)
-        : await recordEdit(this.state.history, edit, this.context);
+      const { edit, texts } = textEdit;
+      const history = await this.recordTextEdit(textEdit);
       if (history) {
-        const { capabilities } = this.context;
-        this.setState(markTextsApplied(this.state, history, textEdit.texts, capabilities));
+        this.setState(markTextsApplied(this.state, history, texts, this.context.capabilities));
       } else if (edit.type === 'stats') {
         this.setState({ unscalableKinds: [...this.state.unscalableKinds, edit.kind] });
+      } else {
+        this.setState(clearPendingTexts(this.state, [fieldId]));
+        return false;
       }
     }
     return true;

@@ -3,16 +3,16 @@ import type { DraftForm, FieldId, FieldTexts, FormContext } from '@/types/draftF
 import type { SeriesMetricKind } from '@/types/metric';
 import { isSeriesKind } from '@/utils/workoutParts';
 import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
-import { formatFieldValue } from './fieldText';
+import { findResetTarget } from './findResetTarget';
 import { previewForm, type FormPreview } from './previewForm';
 import { validateStats } from './validateStats';
 
-interface TextEdit {
+export interface TextEdit {
   edit: DraftEdit;
   /** The pending text that `edit` applies. */
   texts: FieldTexts;
-  /** Set when the text is the baseline's rounded value. A reset restores the exact one. */
-  resetTarget?: ResetTarget;
+  /** If set, this is reset and `edit` is not applied. */
+  resetTarget: ResetTarget | null;
 }
 
 /** An average and a maximum constrain each other, so they are applied together or not at all. */
@@ -20,7 +20,7 @@ function createStatsEdit(
   kind: SeriesMetricKind,
   form: DraftForm,
   preview: FormPreview,
-): TextEdit | null {
+): Omit<TextEdit, 'resetTarget'> | null {
   const { values, typedFieldIds, textErrors } = preview;
   const errors = { ...textErrors, ...validateStats(kind, form, preview) };
   const stats: Partial<OptionalStats> = {};
@@ -46,19 +46,14 @@ export function createTextEdit(
   if (!typedFieldIds.includes(fieldId)) return null;
 
   const texts = { [fieldId]: form.pendingTexts[fieldId] };
+  const resetTarget = findResetTarget(fieldId, values, form, context);
   if (fieldId === 'duration' || getDurationFieldIds(values).includes(fieldId)) {
-    return resizeEdit && { edit: resizeEdit, texts };
+    return resizeEdit && { edit: resizeEdit, texts, resetTarget };
   }
   const kind = getFieldKind(fieldId);
-  if (isSeriesKind(kind)) return createStatsEdit(kind, form, preview);
-  const { baseline, draft } = form.history;
-  const baselineTotal = baseline.content.totals[kind] ?? null;
-  const baselineText = formatFieldValue(
-    kind,
-    baselineTotal,
-    draft.content.activityType,
-    context.format,
-  );
-  const resetTarget = texts[fieldId] === baselineText ? kind : undefined;
-  return { edit: { type: 'total', kind, total: values[kind] }, texts, resetTarget };
+  if (!isSeriesKind(kind)) {
+    return { edit: { type: 'total', kind, total: values[kind] }, texts, resetTarget };
+  }
+  const statsEdit = createStatsEdit(kind, form, preview);
+  return statsEdit && { ...statsEdit, resetTarget };
 }

@@ -1,5 +1,5 @@
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { ResetTarget } from '@/types/draft';
+import type { DraftWorkout, ResetTarget } from '@/types/draft';
 import type { DraftForm, FieldId, FieldValues, FormContext, FormErrors } from '@/types/draftForm';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
@@ -60,17 +60,25 @@ export function getAppliedText(
   return formatFieldValue(fieldId, value, form.history.draft.content.activityType, format);
 }
 
+function hasCadenceAverage({ recordedStats, manualStats }: DraftWorkout): boolean {
+  return typeof (recordedStats.cadence ?? manualStats.cadence)?.avg === 'number';
+}
+
 /** False when the baseline has no comparable value, or when another field shows the same change. */
 function isComparable(
   fieldId: FieldId,
   values: FieldValues,
   baselineValues: FieldValues,
-  { history: { baseline, draft } }: DraftForm,
+  { history: { baseline, draft }, pendingTexts }: DraftForm,
 ): boolean {
   if (draft.originals.length === 0) return false;
-  if (fieldId === 'speed.avg') return values.pace === null;
+  if (fieldId === 'speed.avg') return values.pace === null && baselineValues.pace === null;
   if (fieldId === 'pace') {
     return baselineValues.pace !== null && values.duration !== baselineValues.duration;
+  }
+  if (fieldId === 'cadence.avg' && !(fieldId in pendingTexts)) {
+    // Without a recording or a typed figure, it only follows the steps and the duration.
+    if (![baseline, draft].some(hasCadenceAverage)) return false;
   }
   const [baselineBasis, basis] = [baseline, draft].map(
     ({ content }) => ACTIVITY_DEFINITIONS[content.activityType].cadenceBasis,

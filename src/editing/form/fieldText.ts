@@ -3,7 +3,12 @@ import type { ActivityType } from '@/types/activity';
 import type { FieldId } from '@/types/draftForm';
 import type { SampledMetricKind } from '@/types/metric';
 import type { DisplayFormat } from '@/types/settings';
-import { parseDecimal, parseElapsedTime, type ParsedInput } from '@/utils/inputParsing';
+import {
+  normalizeDigits,
+  parseDecimal,
+  parseElapsedTime,
+  type ParsedInput,
+} from '@/utils/inputParsing';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
 import { getDisplayUnit, type DisplayUnit, type PaceUnit } from '@/utils/units';
@@ -11,7 +16,7 @@ import { getFieldKind, getFieldPaceUnit } from './fields';
 
 /** Covers the floating-point error of a unit conversion. */
 const COMPARISON_TOLERANCE = 1e-9;
-const PACE_EXAMPLE = '5:30';
+const PACE_ERROR = 'Enter a pace like 5:30.';
 
 export function exceedsLimit(value: number | null, limit: number): boolean {
   return value !== null && value > limit + COMPARISON_TOLERANCE;
@@ -50,7 +55,7 @@ function parseMetric(
   format: DisplayFormat,
 ): ParsedInput {
   const definition = METRIC_DEFINITIONS[kind];
-  if (definition.unit === 'count' && /\D/.test(text.trim())) {
+  if (definition.unit === 'count' && /\D/.test(normalizeDigits(text).trim())) {
     return { value: null, error: 'Enter a whole number, with digits only.' };
   }
   const parsed = parseDecimal(text, format);
@@ -63,8 +68,8 @@ function parseMetric(
 }
 
 function parsePace(text: string, paceUnit: PaceUnit): ParsedInput {
-  const paceSec = parseElapsedTime(text).value;
-  if (!paceSec) return { value: null, error: `Enter a pace like ${PACE_EXAMPLE}.` };
+  const { value: paceSec, error } = parseElapsedTime(text, PACE_ERROR);
+  if (!paceSec) return { value: null, error: error ?? PACE_ERROR };
   return { value: paceUnit.distanceM / paceSec, error: null };
 }
 

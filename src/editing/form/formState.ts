@@ -5,7 +5,13 @@ import { isSeriesKind } from '@/utils/workoutParts';
 import { createHistory } from '../draft/draftHistory';
 import { setEntry } from '../setEntry';
 import { getAppliedText } from './describeForm';
-import { FIELD_IDS, getDurationFieldIds, getStatFieldIds } from './fields';
+import {
+  FIELD_IDS,
+  getDurationFieldIds,
+  getFieldUnitLabel,
+  getStatFieldIds,
+  isFieldVisible,
+} from './fields';
 import { getFieldValues } from './fieldValues';
 
 export function createForm(draft: DraftWorkout): DraftForm {
@@ -88,15 +94,17 @@ export function markTextsApplied(
 export function replaceHistory(
   form: DraftForm,
   history: DraftHistory,
-  capabilities: StoreCapabilities,
+  { capabilities, format: { units } }: FormContext,
 ): DraftForm {
   const previousValues = getFieldValues(form.history.draft, capabilities);
   const values = getFieldValues(history.draft, capabilities);
-  // Another activity can have other units, in which the same text means another value.
-  const isActivityChanged =
-    history.draft.content.activityType !== form.history.draft.content.activityType;
+  const previousType = form.history.draft.content.activityType;
+  const { activityType } = history.draft.content;
   const changedIds = FIELD_IDS.filter(
-    (fieldId) => isActivityChanged || values[fieldId] !== previousValues[fieldId],
+    (id) =>
+      values[id] !== previousValues[id] ||
+      getFieldUnitLabel(id, activityType, units) !== getFieldUnitLabel(id, previousType, units) ||
+      !isFieldVisible(id, values, activityType, capabilities),
   );
   const isEndMoved = history.draft.content.endMs !== form.history.draft.content.endMs;
   const pendingEndMs = isEndMoved ? null : form.pendingEndMs;

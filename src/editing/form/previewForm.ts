@@ -67,7 +67,10 @@ export function previewForm(
     values[fieldId] = value;
     if (setsDuration) {
       values.duration = activeMs / millisecondsInSecond;
-      resizeEdit = { type: 'duration', activeMs, mode: fieldId === 'duration' ? 'keep' : 'fit' };
+      resizeEdit =
+        fieldId === 'duration'
+          ? { type: 'duration', activeMs, mode: 'keep' }
+          : { type: 'pace', activeMs, mode: 'fit' };
     }
   }
 

@@ -1,8 +1,15 @@
-import { enterTexts, openDraft, openNewDraft, prepareOutput } from '@test/builders/drafts';
+import {
+  buildEditContext,
+  enterTexts,
+  openDraft,
+  openNewDraft,
+  prepareOutput,
+} from '@test/builders/drafts';
 import { US_FORMAT } from '@test/builders/formats';
 import {
   buildContent,
   buildRange,
+  buildRecord,
   buildSample,
   buildSeries,
   NOW_MS,
@@ -10,6 +17,8 @@ import {
 } from '@test/builders/workouts';
 import type { FieldId, FieldTexts, FormErrors } from '@/types/draftForm';
 import type { WorkoutContent } from '@/types/workout';
+import { createDraft } from '../draft/createDraft';
+import { DraftController } from './DraftController';
 
 describe('validateDraft', () => {
   it.each<[FieldId, string, string]>([
@@ -105,6 +114,15 @@ describe('validateDraft', () => {
     await enterTexts(controller, { distance: '20' });
 
     expect(controller.getView().firstInvalidFieldId).toBe('speed.max');
+  });
+
+  it('rejects a stored workout of zero length', async () => {
+    const context = buildEditContext();
+    const draft = await createDraft(buildRecord(buildContent(buildRange(0, 0))), context);
+
+    const { errors } = new DraftController(draft, context).getView();
+
+    expect(errors).toEqual({ end: 'The end must be after the start.' });
   });
 
   it('rejects a first part that overlaps the second', async () => {

@@ -4,6 +4,7 @@ import type { DraftHistory } from '@/types/draft';
 import type { DraftForm, FieldId, FormContext, FormErrors } from '@/types/draftForm';
 import type { TimeRange } from '@/types/time';
 import { joinMeasurement } from '@/utils/metricFormat';
+import { hasDuration } from '@/utils/timeRanges';
 import { getOverlapMs } from '@/utils/timeline';
 import { isCadenceStoredAsSteps, isKindEditable } from '../metricAvailability';
 import { getFieldUnitLabel, isFieldVisible } from './fields';
@@ -25,7 +26,8 @@ function validateEnd(
 ): FormErrors {
   const stored = draft.originals.at(0)?.content ?? baseline.content;
   const isElapsedTimeChanged = range.endMs - range.startMs !== stored.endMs - stored.startMs;
-  const rangeError = isElapsedTimeChanged ? validateRange(range) : null;
+  // Another app can store a workout of zero length, but its copy cannot be written.
+  const rangeError = isElapsedTimeChanged || !hasDuration(range) ? validateRange(range) : null;
   if (rangeError) return { end: rangeError };
   if (range.endMs !== stored.endMs && range.endMs > nowMs) {
     return { end: 'A workout can’t end in the future.' };

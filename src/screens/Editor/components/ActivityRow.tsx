@@ -7,19 +7,16 @@ import { useServices } from '@/context/ServicesContext';
 import { listDroppedDraftKinds } from '@/editing/draft/changeDraftActivity';
 import { describeDroppedKinds } from '@/editing/form/editorTexts';
 import type { ActivityType } from '@/types/activity';
-import type { DraftHistory } from '@/types/draft';
+import type { DraftWorkout } from '@/types/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
 import PickerRow from './PickerRow';
 
 interface ActivityRowProps {
-  history: DraftHistory;
+  draft: DraftWorkout;
   previousText?: string;
 }
 
-const ActivityRow: React.FC<ActivityRowProps> = ({
-  history: { baseline, draft },
-  previousText,
-}) => {
+const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
   const { capabilities } = useServices().healthStore;
   const { controller } = useEditorControls();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -29,9 +26,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({
 
   const handleConfirm = (type: ActivityType): void => {
     setUnconfirmedType(null);
-    // Returning to the original type is a reset, which brings the dropped values back.
-    if (type === baseline.content.activityType) void controller.resetTarget('activity');
-    else void controller.applyEdit({ type: 'activity', activityType: type });
+    void controller.applyEdit({ type: 'activity', activityType: type });
   };
 
   const handleSelect = (type: ActivityType): void => {

@@ -19,7 +19,7 @@ const MainFields: React.FC<MainFieldsProps> = ({ history, view: { fields, range,
   const { content } = history.draft;
   return (
     <RowGroup>
-      <ActivityRow history={history} previousText={previousTexts.activity} />
+      <ActivityRow draft={history.draft} previousText={previousTexts.activity} />
       <DateTimeRow
         edge="start"
         timeMs={range.startMs}

@@ -88,7 +88,7 @@ describe('TrimTool', () => {
 
     await typeText('To', '20:');
 
-    expect(screen.queryByText(/^Enter a time/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Use two digits/)).not.toBeOnTheScreen();
   });
 
   it('blocks a range that lies inside a pause', async () => {
