@@ -53,12 +53,18 @@ describe('normalizeForStore', () => {
   });
 
   it('names lap distances that no distance samples can replace', async () => {
-    const { losses } = await normalizeRun(
-      { laps: [{ ...buildRange(0, 100), distanceM: 400 }] },
-      HEALTH_KIT,
-    );
+    const laps = [0, 100].map((fromSec) => ({
+      ...buildRange(fromSec, fromSec + 100),
+      distanceM: 400,
+    }));
 
-    expect(losses).toEqual([{ type: 'lapDistances' }]);
+    expect((await normalizeRun({ laps }, HEALTH_KIT)).losses).toEqual([{ type: 'lapDistances' }]);
+  });
+
+  it('does not name the distance of an only lap', async () => {
+    const laps = [{ ...buildRange(0, 3000), distanceM: 400 }];
+
+    expect((await normalizeRun({ laps }, HEALTH_KIT)).losses).toEqual([]);
   });
 
   describe('totals', () => {

@@ -24,9 +24,10 @@ function hasRecordedDistance({ series }: WorkoutContent): boolean {
   return isRecordedSeries(series.distance);
 }
 
-/** A lap without a stored distance gets it from the distance samples. */
+/** A lap without a stored distance gets it from the distance samples. An only lap has the total. */
 function hasLapDistances(content: WorkoutContent): boolean {
-  return content.laps.some((lap) => lap.distanceM !== null || hasRecordedDistance(content));
+  const { laps } = content;
+  return laps.length > 1 && (hasRecordedDistance(content) || laps.some((lap) => lap.distanceM));
 }
 
 function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {

@@ -21,6 +21,7 @@ describe('findActivityType', () => {
     ['1', 'cycling'],
     ['9', 'running'],
     ['16', 'openWaterSwimming'],
+    ['17', 'indoorCycling'],
   ])('reads "%s" as %s', (name, expectedType) => {
     expect(findActivityType(name)).toBe(expectedType);
   });

@@ -11,7 +11,7 @@ const NAME_PATTERNS: readonly (readonly [RegExp, ActivityType | null])[] = [
   [/treadmill|(indoor|virtual) run|running virtual/, 'treadmillRunning'],
   [/^9$|\b(run|jog)/, 'running'],
   [/^4$|\b(hik|trek)|mountaineering/, 'hiking'],
-  [/indoor (cycl|bik)|virtual ride|cycling virtual|\bspin/, 'indoorCycling'],
+  [/^17$|indoor (cycl|bik)|virtual ride|cycling virtual|\bspin/, 'indoorCycling'],
   [/^1$|cycl|bik(e|ing)|\b(ride|mtb)\b/, 'cycling'],
   [/(lap|pool|indoor) swim/, 'poolSwimming'],
   [/^16$|swim|open water/, 'openWaterSwimming'],

@@ -1,11 +1,11 @@
 import { buildPoint, buildSample, buildSeries } from '@test/builders/workouts';
-import type { MetricSample } from '@/types/metric';
+import type { MetricSample, SeriesMetricKind } from '@/types/metric';
 import { getSensorValue } from './sensorValues';
 
 /** Returns the value at the points after 0, 10, 20 and 30 seconds. */
-function listValues(samples: MetricSample[]) {
+function listValues(samples: MetricSample[], kind: SeriesMetricKind = 'power') {
   const route = [0, 10, 20, 30].map((offsetSec) => buildPoint(offsetSec, 0));
-  return route.map(({ timeMs }) => getSensorValue(buildSeries('power', samples), route, timeMs));
+  return route.map(({ timeMs }) => getSensorValue(buildSeries(kind, samples), route, timeMs));
 }
 
 describe('getSensorValue', () => {
@@ -21,6 +21,12 @@ describe('getSensorValue', () => {
 
   it('gives the value of an interval sample to every point in it', () => {
     expect(listValues([buildSample(5, 60, 200)])).toEqual([null, 200, 200, 200]);
+  });
+
+  it('gives no cadence between two intervals of steps', () => {
+    const samples = [buildSample(0, 10, 170), buildSample(25, 35, 160)];
+
+    expect(listValues(samples, 'cadence')).toEqual([170, null, null, 160]);
   });
 
   it('does not fill a dropout of a sensor that was recorded with the points', () => {

@@ -1,6 +1,7 @@
 import type { MetricSeries } from '@/types/metric';
 import type { RoutePoint } from '@/types/route';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { hasDuration } from '@/utils/timeRanges';
 import { isRecordedSeries } from '@/utils/workoutParts';
 
 /** Watches record a position every second, and heart rate every 5 to 10 seconds. */
@@ -21,6 +22,8 @@ export function getSensorValue(
   const index = findFirstIndex(samples, (sample) => sample.startMs > timeMs) - 1;
   if (index < 0) return null;
   const { endMs, value } = samples[index];
+  // Cadence intervals come from step samples, and no step was taken between two of them.
+  if (series.kind === 'cadence' && hasDuration(samples[index]) && timeMs >= endMs) return null;
   if (timeMs <= endMs) return value;
   if (timeMs - endMs > MAX_SAMPLE_AGE_MS) return null;
   // Where the samples were recorded with the points, a point without one had no reading.

@@ -8,8 +8,8 @@ const MILLI_PER_UNIT = 1000;
 const PACKED_SPEED_SCALE = 100;
 const PACKED_DISTANCE_SCALE = 16;
 
-/** `Power` is the developer field of a Stryd foot pod. */
-type FitRecord = FitMessage<'record'> & { Power?: unknown };
+/** The developer fields of a Stryd foot pod and of Garmin's Running Power app. */
+type FitRecord = FitMessage<'record'> & { Power?: unknown; RP_Power?: unknown };
 
 function convertRecord(record: FitRecord): RawPoint {
   const cadence = readFitNumber(record.cadence);
@@ -23,7 +23,7 @@ function convertRecord(record: FitRecord): RawPoint {
     distanceM: readFitNumber(record.distance),
     heartRate: readFitNumber(record.heart_rate),
     cadence: cadence ? cadence + (readFitNumber(record.fractional_cadence) ?? 0) : cadence,
-    power: readFitNumber(record.power ?? record.Power),
+    power: readFitNumber(record.power ?? record.Power ?? record.RP_Power),
     speed: readFitNumber(record.enhanced_speed ?? record.speed),
     strideLength: readFitNumber(record.step_length, MILLI_PER_UNIT),
     verticalOscillation: readFitNumber(record.vertical_oscillation, MILLI_PER_UNIT),

@@ -144,6 +144,15 @@ describe('FIT sessions', () => {
     ]);
   });
 
+  it('reads a session that has no start time', async () => {
+    const session = buildFitSession({ startTime: undefined, sport: 'cycling', energyKcal: 25 });
+
+    expect(await importTrack(buildFit(POINTS, [session]))).toMatchObject({
+      activityType: 'cycling',
+      totals: { energy: 25 },
+    });
+  });
+
   it('ignores a session time that disagrees with the records', async () => {
     const session = buildFitSession({ startSec: 7200, elapsedSec: 100 });
 
@@ -193,6 +202,20 @@ describe('FIT timer', () => {
       ...buildRange(0, 101),
       pauses: [],
     });
+  });
+
+  it('pauses from the final stop to a record that was written on saving', async () => {
+    const records = [...POINTS, { offsetSec: 260 }];
+
+    const track = await importTrack(buildFit(records, [buildTimerEvent('stop', 101)]));
+
+    expect(track.pauses).toEqual([buildRange(101, 260)]);
+  });
+
+  it('ignores a final stop after which the recording continues', async () => {
+    const track = await importTrack(buildFit(POINTS, [buildTimerEvent('stop', 30)]));
+
+    expect(track).toMatchObject({ ...buildRange(0, 100), pauses: [] });
   });
 
   it('does not read a gap that the timer counted as a pause', async () => {

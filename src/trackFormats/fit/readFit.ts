@@ -35,8 +35,9 @@ async function joinBlocks(blocks: AsyncIterable<Uint8Array>): Promise<Uint8Array
 }
 
 function listSessions(messages: FitMessages): FitSession[] {
-  const sessions = (messages.session ?? []).flatMap((message) => {
-    const startMs = readFitTime(message.start_time);
+  const firstRecordMs = readFitTime(messages.record?.at(0)?.timestamp);
+  const sessions = (messages.session ?? []).flatMap((message, index) => {
+    const startMs = readFitTime(message.start_time) ?? (index === 0 ? firstRecordMs : null);
     return startMs === null ? [] : [{ startMs, message }];
   });
   return sessions.sort((first, second) => first.startMs - second.startMs);

@@ -4,7 +4,7 @@ import type { WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { getActiveMs, getOverlapMs } from '@/utils/timeline';
 import type { RawLap, RawTrack, TimedPoint } from '../rawTrack';
-import { appendPause, detectPauses, isLikelyPause } from './detectPauses';
+import { appendPause, detectPauses, isLikelyPause, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
 import { isSegmentBoundary } from './splitPoints';
 import type { StepStats } from './stepStats';
 import { findUncountedTime } from './uncountedTime';
@@ -44,11 +44,17 @@ async function clipPauses(
 }
 
 /** The time between the final stop and saving the recording is not part of the workout. */
-function removeFinalPause(timeline: WorkoutTimeline, lastPointMs: number): WorkoutTimeline {
+function removeFinalPause(
+  timeline: WorkoutTimeline,
+  points: readonly TimedPoint[],
+): WorkoutTimeline {
   const lastPause = timeline.pauses.at(-1);
   if (lastPause?.endMs !== timeline.endMs) return timeline;
-  // Points after the final stop mean that a start event is missing.
-  const endMs = Math.max(lastPause.startMs, lastPointMs);
+  const [previousMs, lastMs] = points.slice(-2).map((point) => point.timeMs);
+  const lateMs = lastPause.startMs + MAX_CONTINUOUS_GAP_MS;
+  // One late point was written on saving. More of them mean that a start event is missing.
+  if (previousMs <= lateMs && lastMs > lateMs && getActiveMs(timeline) > 0) return timeline;
+  const endMs = Math.max(lastPause.startMs, lastMs);
   return { ...timeline, endMs, pauses: timeline.pauses.slice(0, -1) };
 }
 
@@ -66,8 +72,7 @@ export async function buildTimeline(
   const timerPauses = await clipPauses(track.timerPauses ?? [], range, yieldControl);
   const statedTimeline = { ...range, pauses: timerPauses };
   const isExact = track.isOwnExport && getActiveMs(statedTimeline) > 0;
-  const lastPointMs = points[points.length - 1].timeMs;
-  const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, lastPointMs);
+  const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
   if (timeline.pauses.length > 0) return timeline;
 
   const pauses = await findUncountedTime(points, timeline, track.timerMs ?? 0, stats, yieldControl);

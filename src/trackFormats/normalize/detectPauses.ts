@@ -4,7 +4,7 @@ import type { TimedPoint } from '../rawTrack';
 import { isSegmentBoundary } from './splitPoints';
 import { getStepDistanceM, getStepSpeed, type StepStats } from './stepStats';
 
-const MAX_CONTINUOUS_GAP_MS = 10_000;
+export const MAX_CONTINUOUS_GAP_MS = 10_000;
 export const MAX_CONTINUOUS_DISTANCE_M = 200;
 export const MIN_PAUSE_GAP_MS = 60_000;
 const MIN_PAUSE_INTERVAL_COUNT = 10;

@@ -127,6 +127,12 @@ describe('TcxReader', () => {
     expect(track.route).toHaveLength(101);
   });
 
+  it('takes the times of the lap when there is only one point', async () => {
+    const track = await importTrack(buildTcx([{ tracks: [buildFilePoints(1)], timerSec: 1800 }]));
+
+    expect(track).toMatchObject({ ...buildRange(0, 1800), timing: 'real', route: { length: 1 } });
+  });
+
   it('reads a workout that has only a lap summary', async () => {
     const track = await importTrack(buildTcx([{ tracks: [], timerSec: 1800, distanceM: 5000 }]));
 

@@ -5,6 +5,7 @@ import { skipYield } from '@/utils/batches';
 import { readXml, type XmlRule } from './readXml';
 
 const POINTS = buildFilePoints(120, (index) => ({ altM: 400 + index, heartRate: 90 + index }));
+const DECLARATIONS = Array.from({ length: 5000 }, (_, index) => ` xmlns:p${index}="tpx"`).join('');
 const DECOY = '<trkpt lat="1" lon="1"/><Trackpoint/>';
 
 async function* encodePieces(text: string, pieceSize: number) {
@@ -98,6 +99,7 @@ describe.each([
       insertBeforePoints(text, `<desc>${'up &amp; "down" '.repeat(5000)}</desc>`),
     ],
     ['a long attribute', insertBeforePoints(text, `<link href="${'Ab0='.repeat(20_000)}"/>`)],
+    ['thousands of prefix declarations', text.replace(' xmlns=', `${DECLARATIONS} xmlns=`)],
     ['many unknown elements', insertBeforePoints(text, `<a>${'<b><c>1</c></b>'.repeat(3000)}</a>`)],
   ])('gives the same track with %s', async (_change, changedText) => {
     expect(await importTrack(changedText)).toEqual(await importTrack(text));

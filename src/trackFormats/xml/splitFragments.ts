@@ -3,8 +3,9 @@ import { TrackFileError } from '../trackFileError';
 const POINT_TAG_PATTERN = /<(?:[\w.-]+:)?(?:trkpt|rtept|wpt|trackpoint)[\s/>]/i;
 /** Text without a point tag is cut at the first tag after this many characters. */
 const FRAGMENT_LENGTH = 1024;
-/** Above the longest root tag. No value that the app reads comes near it. */
+/** No value that the app reads comes near it. */
 const MAX_PENDING_LENGTH = 8 * 1024;
+const PREFIX_DECLARATION_PATTERN = /\sxmlns:[\w.-]+=(?:"[^"]*"|'[^']*')/g;
 
 /** Returns -1 when `text` holds no complete fragment. */
 function findFragmentEnd(text: string): number {
@@ -41,6 +42,8 @@ export async function* splitFragments(texts: AsyncIterable<string>): AsyncGenera
     }
     yield fragments;
 
+    // FitoTrack declares two prefixes for each point, all in the root tag. No reader uses them.
+    pending = pending.replace(PREFIX_DECLARATION_PATTERN, '');
     if (pending.length > MAX_PENDING_LENGTH) {
       const { startIndex, terminator } = findOpenValue(pending);
       if (startIndex > MAX_PENDING_LENGTH) throw new TrackFileError('malformed');
