@@ -16,7 +16,10 @@ const HEART_RATE = buildSeries('heartRate', [buildSample(0, 0, 120)]);
 
 function mergeIntoRun(draftValues: Partial<WorkoutContent>) {
   const draft = buildContent({ ...buildRange(0, 3600), ...draftValues });
-  return mergeIntoWorkout(RUN, draft, createHealthKitCapabilities(18), skipYield);
+  return mergeIntoWorkout(RUN, draft, {
+    capabilities: createHealthKitCapabilities(18),
+    yieldControl: skipYield,
+  });
 }
 
 describe('mergeIntoWorkout', () => {
@@ -46,16 +49,22 @@ describe('mergeIntoWorkout', () => {
     expect(series.heartRate).toEqual(RUN.series.heartRate);
   });
 
+  it('keeps the pauses when the draft has no recorded distance', async () => {
+    const { pauses } = await mergeIntoRun({ series: { heartRate: HEART_RATE } });
+
+    expect(pauses).toEqual([buildRange(1500, 2100)]);
+  });
+
   it('cuts the recording to the times of the draft', async () => {
     expect((await mergeIntoRun(buildRange(0, 1500))).totals.distance).toBe(5000);
   });
 
-  it('removes steps that would override the cadence of the draft', async () => {
+  it('replaces the steps with those that the cadence of the draft gives', async () => {
     const { series } = await mergeIntoRun({
-      series: { cadence: buildSeries('cadence', [buildSample(0, 0, 170)]) },
+      series: { cadence: buildSeries('cadence', [buildSample(0, 60, 170)]) },
     });
 
-    expect(series.steps).toBeUndefined();
+    expect(series.steps?.samples).toEqual([buildSample(0, 60, 170)]);
   });
 
   it('removes metrics that the activity of the draft does not have', async () => {

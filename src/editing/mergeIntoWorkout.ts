@@ -1,68 +1,37 @@
-import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
-import type { StoreCapabilities } from '@/types/healthStore';
-import type { MetricKind } from '@/types/metric';
-import type { YieldControl } from '@/types/time';
+import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
+import type { EditContext } from '@/types/draft';
 import type { WorkoutContent } from '@/types/workout';
 import { isRecordedSeries } from '@/utils/workoutParts';
-import { isCadenceStoredAsSteps, isKindTransferable } from './metricAvailability';
+import { changeActivity } from './changeActivity';
+import { mergeMetrics } from './mergeMetrics';
 import { trimWorkout } from './repair/trimWorkout';
-import { scaleTotal } from './scaleTotal';
 
-/** Removes the metrics of `existing` that the activity of `draft` lacks, or that would override it. */
-function removeConflicts(
-  existing: WorkoutContent,
-  draft: WorkoutContent,
-  capabilities: StoreCapabilities,
-): WorkoutContent {
-  const areStepsReplaced =
-    isCadenceStoredAsSteps(draft.activityType, capabilities) &&
-    isRecordedSeries(draft.series.cadence);
-  const isConflict = (kind: MetricKind): boolean =>
-    (kind === 'steps' && areStepsReplaced) ||
-    !isKindTransferable(kind, existing.activityType, draft.activityType, capabilities);
-  const series = { ...existing.series };
-  const totals = { ...existing.totals };
-  for (const kind of SAMPLED_METRIC_KINDS.filter(isConflict)) delete series[kind];
-  for (const kind of TOTAL_METRIC_KINDS.filter(isConflict)) delete totals[kind];
-  return { ...existing, series, totals };
+/** The pace depends on the pauses, so they come from the workout whose distance is recorded. */
+function selectPauses(existing: WorkoutContent, draft: WorkoutContent): WorkoutContent['pauses'] {
+  if (isRecordedSeries(draft.series.distance)) return draft.pauses;
+  const isExistingKept = isRecordedSeries(existing.series.distance) || draft.pauses.length === 0;
+  return isExistingKept ? existing.pauses : draft.pauses;
 }
 
 /**
  * Returns a patch of `existing` with the times and values of the overlapping new workout `draft`.
- * What `draft` lacks stays as recorded, and a typed average does not replace a recorded curve.
+ * What `draft` lacks stays as recorded.
  */
 export async function mergeIntoWorkout(
   existing: WorkoutContent,
   draft: WorkoutContent,
-  capabilities: StoreCapabilities,
-  yieldControl: YieldControl,
+  context: EditContext,
 ): Promise<WorkoutContent> {
-  let base = await trimWorkout(removeConflicts(existing, draft, capabilities), draft, yieldControl);
-  for (const kind of TOTAL_METRIC_KINDS) {
-    const total = draft.totals[kind];
-    if (total !== undefined && !isRecordedSeries(draft.series[kind])) {
-      base = await scaleTotal(base, kind, total, yieldControl);
-    }
-  }
-  const series = { ...base.series };
-  for (const draftSeries of Object.values(draft.series)) {
-    const { kind } = draftSeries;
-    if (isRecordedSeries(draftSeries) || !isRecordedSeries(series[kind]))
-      series[kind] = draftSeries;
-  }
-  // A recording brings its own pauses, even when it has none.
-  const hasDraftPauses =
-    draft.pauses.length > 0 || Object.values(draft.series).some(isRecordedSeries);
+  const retyped = await changeActivity(existing, draft.activityType, context);
+  const trimmed = await trimWorkout(retyped, draft, context.yieldControl);
+  const target = { ...trimmed, pauses: selectPauses(trimmed, draft) };
+  const merged = await mergeMetrics(target, draft, SAMPLED_METRIC_KINDS, context);
   return {
-    ...base,
-    series,
-    activityType: draft.activityType,
-    totals: { ...base.totals, ...draft.totals },
-    effortScore: draft.effortScore ?? base.effortScore,
-    pauses: hasDraftPauses ? draft.pauses : base.pauses,
-    laps: draft.laps.length > 0 ? draft.laps : base.laps,
-    route: draft.route.length > 0 ? draft.route : base.route,
-    device: base.device ?? draft.device,
-    timeZone: base.timeZone ?? draft.timeZone,
+    ...merged,
+    effortScore: draft.effortScore ?? merged.effortScore,
+    laps: draft.laps.length > 0 ? draft.laps : merged.laps,
+    route: draft.route.length > 0 ? draft.route : merged.route,
+    device: merged.device ?? draft.device,
+    timeZone: merged.timeZone ?? draft.timeZone,
   };
 }

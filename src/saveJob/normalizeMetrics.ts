@@ -1,4 +1,6 @@
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import { deriveSteps } from '@/editing/deriveSteps';
+import { isCadenceStoredAsSteps } from '@/editing/metricAvailability';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type {
   MetricSample,
@@ -10,7 +12,7 @@ import type {
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
-import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
+import { convertStepsToCadence } from '@/utils/stepCadence';
 import { isSameTotal } from './isSameTotal';
 import { normalizeIntervalSamples } from './normalizeIntervals';
 
@@ -99,20 +101,9 @@ async function normalizeTotal(
   return series ? { total: await sumSeries(series, yieldControl), series } : {};
 }
 
-/** Generates step samples from the cadence, unless step samples of the same or better origin exist. */
-async function generateMissingSteps(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
-  const { cadence, steps } = content.series;
-  if (!cadence || (steps && (!steps.isManual || cadence.isManual))) return content;
-  const generatedSteps = await convertCadenceToSteps(cadence, content, yieldControl);
-  if (!generatedSteps) return content;
-  return {
-    ...content,
-    series: { ...content.series, steps: generatedSteps },
-    totals: { ...content.totals, steps: await sumSeries(generatedSteps, yieldControl) },
-  };
+/** True when there is a cadence, and no step samples of the same or a better origin. */
+function needsStepSamples({ cadence, steps }: SeriesByKind): boolean {
+  return cadence !== undefined && (!steps || (steps.isManual && !cadence.isManual));
 }
 
 /** Returns the series and totals that the store will hold for `givenContent`. */
@@ -122,11 +113,11 @@ export async function normalizeMetrics(
   yieldControl: YieldControl,
 ): Promise<WorkoutMetrics> {
   const { activityType } = givenContent;
-  const isCadenceDerived = capabilities.getMetricStorage(activityType, 'cadence') === 'steps';
-  const content = isCadenceDerived
-    ? await generateMissingSteps(givenContent, yieldControl)
-    : givenContent;
-
+  const isCadenceDerived = isCadenceStoredAsSteps(activityType, capabilities);
+  const content =
+    isCadenceDerived && needsStepSamples(givenContent.series)
+      ? await deriveSteps(givenContent, yieldControl)
+      : givenContent;
   const series: SeriesByKind = {};
   const totals: TotalsByKind = {};
   const addSeries = (storedSeries: MetricSeries | null | undefined): void => {

@@ -18,7 +18,8 @@ export async function reviewOverlapPatch(
 ): Promise<SaveReview> {
   const original = await readWorkoutRecord(store, workoutId, yieldControl);
   const { content } = original;
-  const output = await mergeIntoWorkout(content, draft, store.capabilities, yieldControl);
+  const { capabilities } = store;
+  const output = await mergeIntoWorkout(content, draft, { capabilities, yieldControl });
   const changes = { outputs: [output], originals: [original] };
   const review = await reviewSave(store, changes, format, yieldControl);
 

@@ -1,38 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { DraftWorkout } from '@/types/draft';
-import type { MetricSeries } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
-import { sumSampleValues } from '@/utils/seriesStats';
-import { convertCadenceToSteps, convertStepsToCadence } from '@/utils/stepCadence';
+import { convertStepsToCadence } from '@/utils/stepCadence';
 import { getActiveMs } from '@/utils/timeline';
 import { isRecordedSeries } from '@/utils/workoutParts';
+import { deriveSteps, setSteps } from '../deriveSteps';
 import { setEntry } from '../setEntry';
-
-function setSteps(
-  content: WorkoutContent,
-  steps: MetricSeries | null,
-  total: number | null,
-): WorkoutContent {
-  return {
-    ...content,
-    series: setEntry(content.series, 'steps', steps),
-    totals: setEntry(content.totals, 'steps', total),
-  };
-}
-
-async function deriveSteps(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
-  const { cadence } = content.series;
-  if (!cadence) return setSteps(content, null, null);
-  // An interval is a former step sample, whose rate covers all of it even if it spans a pause.
-  const hasIntervals = cadence.samples[0].endMs > cadence.samples[0].startMs;
-  const timeline = hasIntervals ? { ...content, pauses: [] } : content;
-  const steps = await convertCadenceToSteps(cadence, timeline, yieldControl);
-  return setSteps(content, steps, steps && sumSampleValues(steps.samples));
-}
 
 async function deriveCadence(
   content: WorkoutContent,

@@ -6,6 +6,7 @@ import type { WorkoutContent } from '@/types/workout';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import { getOverlapMs, mergeRanges } from '@/utils/timeline';
+import { clipRanges, subtractRanges } from '@/utils/timeRanges';
 import { isRecordedSeries } from '@/utils/workoutParts';
 import { trimWorkout } from '../repair/trimWorkout';
 import { shiftWorkout } from '../shiftWorkout';
@@ -48,13 +49,28 @@ export function listPartsOutsideTrack(
 }
 
 /**
- * Gives `content` the range and pauses of `track`. With `isRecordingKept`, the range also covers
- * all of `content`. One of its own pauses is dropped only if the track moves through it.
+ * A distance that is kept also keeps its pauses, so that its pace holds. Otherwise the pauses of
+ * `track` are added, and one of `recording` is dropped if the track moves through it.
  */
+function listPauses(
+  recording: WorkoutContent,
+  track: WorkoutContent,
+  isDistanceKept: boolean,
+): TimeRange[] {
+  if (isDistanceKept) {
+    return [
+      ...recording.pauses,
+      ...track.pauses.flatMap((pause) => subtractRanges(pause, [recording])),
+    ];
+  }
+  return [...recording.pauses.filter((pause) => isStationary(track.route, pause)), ...track.pauses];
+}
+
+/** Gives `content` the range of `track`, which with `isRecordingKept` also covers all of `content`. */
 export async function adoptTrackTimes(
   content: WorkoutContent,
   track: WorkoutContent,
-  isRecordingKept: boolean,
+  { isRecordingKept, isDistanceKept }: { isRecordingKept: boolean; isDistanceKept: boolean },
   yieldControl: YieldControl,
 ): Promise<WorkoutContent> {
   const aligned = await shiftWorkout(content, getRecordingOffsetMs(content, track), yieldControl);
@@ -70,6 +86,6 @@ export async function adoptTrackTimes(
     delete series[kind];
   }
 
-  const keptPauses = trimmed.pauses.filter((pause) => isStationary(track.route, pause));
-  return { ...trimmed, totals, series, pauses: mergeRanges([...keptPauses, ...track.pauses]) };
+  const pauses = clipRanges(mergeRanges(listPauses(aligned, track, isDistanceKept)), range);
+  return { ...trimmed, totals, series, pauses };
 }

@@ -20,6 +20,7 @@ import { createTrackOffers } from './trackOffers';
 
 const DAY_SEC = 86_400;
 const capabilities = createHealthKitCapabilities(18);
+const CONTEXT = { capabilities, yieldControl: skipYield };
 
 /** Returns a GPX run at 3 m/s with a heart rate of 120 and one point every 10 seconds. */
 function buildRunGpx(fromSec: number, toSec: number) {
@@ -42,12 +43,12 @@ async function buildSelection(content, gpx: string, acceptedKeys, isRecordingKep
     capabilities,
     skipYield,
   );
-  return { track, acceptedKeys, startMs: track.startMs, isRecordingKept };
+  return { track, acceptedKeys, startMs: track.startMs, isRecordingKept, isPatch: true };
 }
 
 async function applyGpx(content, gpx: string, acceptedKeys, isRecordingKept = false) {
   const selection = await buildSelection(content, gpx, acceptedKeys, isRecordingKept);
-  return (await applyTrack(content, selection, { capabilities, yieldControl: skipYield })).content;
+  return (await applyTrack(content, selection, CONTEXT)).content;
 }
 
 describe('applyTrack with the times accepted', () => {
@@ -99,8 +100,25 @@ describe('applyTrack with the times accepted', () => {
     expect(content).toMatchObject(buildRange(0, expectedSec));
   });
 
+  it('keeps only the recorded pauses when the recorded distance stays', async () => {
+    const gpx = buildSegmentedGpx([buildStretch(0, 0), buildStretch(3500, 9700)]);
+
+    const content = await applyGpx(buildRecordedRun(), gpx, ['route', 'times']);
+
+    expect(content.pauses).toEqual([buildRange(1500, 2100)]);
+  });
+
+  it('removes from a new workout all values of an earlier file of another day', async () => {
+    const run = buildRecordedRun();
+    const selection = await buildSelection(run, buildRunGpx(DAY_SEC, DAY_SEC + 600), ['times']);
+
+    const { content } = await applyTrack(run, { ...selection, isPatch: false }, CONTEXT);
+
+    expect([content.series, content.totals, content.laps]).toEqual([{}, {}, []]);
+  });
+
   it('drops a recorded pause that the track moves through', async () => {
-    const content = await applyGpx(buildRecordedRun(), buildRunGpx(0, 3600), ['route', 'times']);
+    const content = await applyGpx(buildRecordedRun(), buildRunGpx(0, 3600), ['times', 'distance']);
 
     expect(content.pauses).toEqual([]);
   });
@@ -108,7 +126,7 @@ describe('applyTrack with the times accepted', () => {
   it('keeps a recorded pause during which the track is stationary', async () => {
     const gpx = buildGpx(buildFilePoints(3601, (index) => ({ northM: Math.min(index, 1500) * 3 })));
 
-    const content = await applyGpx(buildRecordedRun(), gpx, ['route', 'times']);
+    const content = await applyGpx(buildRecordedRun(), gpx, ['times', 'distance']);
 
     expect(content.pauses).toEqual([buildRange(1500, 2100)]);
   });
@@ -147,6 +165,22 @@ describe('applyTrack with the times declined', () => {
 
     expect(content.series.heartRate.samples[0].value).toBe(120);
     expect(content.route).toBe(run.route);
+  });
+
+  it('scales the recorded distance to that of a file without times', async () => {
+    const gpx = buildGpx([{ northM: 0 }, { northM: 11_000 }]);
+
+    const { series } = await applyGpx(buildRecordedRun(), gpx, ['distance']);
+
+    expect(series.distance.samples[0]).toEqual(buildSample(0, 30, expect.closeTo(110)));
+  });
+
+  it('replaces the recorded steps with those of an accepted cadence', async () => {
+    const gpx = buildGpx(buildFilePoints(3001, () => ({ cadence: 90 })));
+
+    const { totals } = await applyGpx(buildRecordedRun({ pauses: [] }), gpx, ['cadence']);
+
+    expect(totals.steps).toBeCloseTo(10_800);
   });
 
   it('spreads a file without times evenly over the duration', async () => {

@@ -1,11 +1,13 @@
-import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
+import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
 import type { EditContext } from '@/types/draft';
 import type { RouteChange } from '@/types/routeEdit';
 import type { TimeZoneId } from '@/types/time';
 import type { WorkoutContent, WorkoutPart } from '@/types/workout';
+import { getOverlapMs } from '@/utils/timeline';
 import { getUtcOffsetMs } from '@/utils/timeZone';
+import { isRecordedSeries } from '@/utils/workoutParts';
 import { changeActivity } from '../changeActivity';
-import { setEntry } from '../setEntry';
+import { mergeMetrics } from '../mergeMetrics';
 import { shiftWorkout } from '../shiftWorkout';
 import { adoptTrackTimes, listPartsOutsideTrack } from './adoptTrackTimes';
 import { fitTrack } from './fitTrack';
@@ -18,6 +20,7 @@ export interface TrackSelection {
   startMs: number;
   /** Extends the workout instead of cutting off what `listCutParts` names. */
   isRecordingKept: boolean;
+  isPatch: boolean;
 }
 
 export function isRouteAccepted(
@@ -27,12 +30,24 @@ export function isRouteAccepted(
   return track.route.length > 0 && (content.route.length === 0 || acceptedKeys.includes('route'));
 }
 
-/** Returns the recorded parts that `applyTrack` would shorten rather than replace. */
-export function listCutParts(
+/** True when a new workout holds an earlier file of another time, which was picked by mistake. */
+function isEarlierFileReplaced(
   content: WorkoutContent,
-  { track, acceptedKeys, startMs }: TrackSelection,
-): WorkoutPart[] {
-  if (!acceptedKeys.includes('times')) return [];
+  { track, acceptedKeys, isPatch }: TrackSelection,
+): boolean {
+  const isOtherTime = track.timing === 'real' && getOverlapMs(content, track) === 0;
+  const hasEarlierFile = !isPatch && Object.values(content.series).some(isRecordedSeries);
+  return hasEarlierFile && isOtherTime && acceptedKeys.includes('times');
+}
+
+function removeFileValues(content: WorkoutContent): WorkoutContent {
+  return { ...content, series: {}, totals: {}, route: [], pauses: [], laps: [], device: null };
+}
+
+/** Returns the recorded parts that `applyTrack` would shorten rather than replace. */
+export function listCutParts(content: WorkoutContent, selection: TrackSelection): WorkoutPart[] {
+  const { track, acceptedKeys, startMs } = selection;
+  if (!acceptedKeys.includes('times') || isEarlierFileReplaced(content, selection)) return [];
   const range = { startMs, endMs: startMs + track.endMs - track.startMs };
   return listPartsOutsideTrack(content, range).filter((part) => !acceptedKeys.includes(part));
 }
@@ -48,24 +63,21 @@ function chooseTimeZone(
 }
 
 /** `content` and `track` must already share one timeline. */
-function copyAcceptedValues(
+async function copyAcceptedValues(
   content: WorkoutContent,
   track: WorkoutContent,
   acceptedKeys: readonly OfferKey[],
-): WorkoutContent {
-  const isAccepted = (key: OfferKey): boolean => acceptedKeys.includes(key);
-  let { series, totals } = content;
-  for (const kind of SAMPLED_METRIC_KINDS.filter(isAccepted)) {
-    series = setEntry(series, kind, track.series[kind]);
-  }
-  for (const kind of TOTAL_METRIC_KINDS.filter(isAccepted)) {
-    totals = setEntry(totals, kind, track.totals[kind]);
-  }
-  const laps = isAccepted('laps') ? track.laps : content.laps;
+  context: EditContext,
+): Promise<WorkoutContent> {
+  const kinds = SAMPLED_METRIC_KINDS.filter((kind) => acceptedKeys.includes(kind));
+  const merged = await mergeMetrics(content, track, kinds, context);
   // A workout that has a recording was not recorded by the file's device.
   const hasRecording = content.route.length > 0 || Object.keys(content.series).length > 0;
-  const device = content.device ?? (hasRecording ? null : track.device);
-  return { ...content, series, totals, laps, device };
+  return {
+    ...merged,
+    laps: acceptedKeys.includes('laps') ? track.laps : merged.laps,
+    device: content.device ?? (hasRecording ? null : track.device),
+  };
 }
 
 /** Returns `content` with the accepted values of a file's track. */
@@ -77,20 +89,24 @@ export async function applyTrack(
   const { yieldControl } = context;
   const { acceptedKeys, startMs } = selection;
   let track: WorkoutContent = selection.track;
-  let target = acceptedKeys.includes('activityType')
-    ? await changeActivity(content, track.activityType, context)
-    : content;
+  let target = isEarlierFileReplaced(content, selection) ? removeFileValues(content) : content;
+  if (acceptedKeys.includes('activityType')) {
+    target = await changeActivity(target, track.activityType, context);
+  }
   if (acceptedKeys.includes('times')) {
-    const isRecordingKept =
-      selection.isRecordingKept && listCutParts(content, selection).length > 0;
+    const options = {
+      isRecordingKept: selection.isRecordingKept && listCutParts(content, selection).length > 0,
+      isDistanceKept:
+        isRecordedSeries(target.series.distance) && !acceptedKeys.includes('distance'),
+    };
     track = await shiftWorkout(track, startMs - track.startMs, yieldControl);
-    const retimed = await adoptTrackTimes(target, track, isRecordingKept, yieldControl);
+    const retimed = await adoptTrackTimes(target, track, options, yieldControl);
     target = { ...retimed, timeZone: chooseTimeZone(content, track) };
   } else {
     track = await fitTrack(track, content, yieldControl);
   }
 
-  const result = copyAcceptedValues(target, track, acceptedKeys);
+  const result = await copyAcceptedValues(target, track, acceptedKeys, context);
   if (!isRouteAccepted(content, selection)) return { content: result };
   return {
     content: { ...result, route: track.route },

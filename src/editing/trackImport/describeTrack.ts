@@ -134,7 +134,8 @@ export function describeTrackContents(track: ImportedTrack, format: DisplayForma
 }
 
 /** Returns what the athlete should know before using the track. */
-export function listTrackNotes({ track, unusableKinds }: TrackOffers): string[] {
+export function listTrackNotes({ track, fileActivityType, unusableKinds }: TrackOffers): string[] {
+  const { label } = ACTIVITY_DEFINITIONS[track.activityType];
   const unusableText = formatPartNames(unusableKinds);
   return [
     track.isTruncated &&
@@ -143,6 +144,9 @@ export function listTrackNotes({ track, unusableKinds }: TrackOffers): string[] 
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
+    fileActivityType === null &&
+      'cadence' in track.series &&
+      `This file names no activity, so it’s read as “${label}”. If that’s wrong, choose the activity first, then import it again.`,
     unusableKinds.length > 0 && `Can’t be saved with this activity on this phone: ${unusableText}.`,
   ].filter((note) => note !== false);
 }

@@ -1,3 +1,4 @@
+import { buildFit, buildFitSession } from '@test/builders/fitFiles';
 import { buildFilePoints, buildGpx, importTrack } from '@test/builders/trackFiles';
 import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
@@ -31,12 +32,30 @@ describe('createTrackOffers', () => {
     ]);
   });
 
+  it('does not offer a step total that the cadence would override', async () => {
+    const points = buildFilePoints(10, () => ({ cadence: 85 }));
+    const track = await importTrack(buildFit(points, [buildFitSession({ cycleCount: 14 })]));
+    const capabilities = createHealthKitCapabilities(18);
+
+    const offers = await createTrackOffers(
+      track,
+      'running',
+      buildContent(),
+      capabilities,
+      skipYield,
+    );
+
+    expect(offers.offerKeys).toEqual(['times', 'distance', 'cadence']);
+  });
+
   it('names a series that the store cannot hold', async () => {
     expect((await createRideOffers(16)).unusableKinds).toEqual(['power']);
   });
 });
 
-describe('isAcceptedByDefault', () => {
+describe('isAcceptedByDefault on a recorded run', () => {
+  const run = buildRecordedRun();
+
   it.each([
     ['heartRate', false],
     ['energy', false],
@@ -45,13 +64,20 @@ describe('isAcceptedByDefault', () => {
     ['power', true],
     ['distance', true],
     ['times', true],
-  ] as const)('on a recorded run, for %s is %s', (key, isExpected) => {
-    expect(isAcceptedByDefault(key, buildRange(0, 60), buildRecordedRun(), true)).toBe(isExpected);
+  ] as const)('for %s of a file of the same time is %s', (key, isExpected) => {
+    expect(isAcceptedByDefault(key, run, run, true)).toBe(isExpected);
+  });
+
+  it.each([
+    ['covers half of the workout', buildRange(0, 1800)],
+    ['has no route', { route: [] }],
+  ])('declines the distance of a file that %s', (_description, overrides) => {
+    expect(isAcceptedByDefault('distance', { ...run, ...overrides }, run, true)).toBe(false);
   });
 
   it('declines the times of a file that does not overlap the workout', () => {
-    expect(isAcceptedByDefault('times', buildRange(9000, 9060), buildRecordedRun(), true)).toBe(
-      false,
-    );
+    const track = { ...run, ...buildRange(9000, 9060) };
+
+    expect(isAcceptedByDefault('times', track, run, true)).toBe(false);
   });
 });

@@ -2,17 +2,20 @@ import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import type { ActivityType } from '@/types/activity';
 import type { StoreCapabilities } from '@/types/healthStore';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/types/metric';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { YieldControl } from '@/types/time';
 import type { ImportedTrack } from '@/types/track';
 import type { WorkoutContent } from '@/types/workout';
 import { resolveTrack } from '@/trackFormats/resolveTrack';
 import { computeWorkoutStats } from '@/utils/seriesStats';
 import { getOverlapMs } from '@/utils/timeline';
+import { hasWorkoutPart, isRecordedSeries } from '@/utils/workoutParts';
 import { listDroppedKinds } from '../changeActivity';
-import { isKindEditable } from '../metricAvailability';
+import { isCadenceStoredAsSteps, isKindEditable } from '../metricAvailability';
 
 /** A value of a file that the athlete accepts or declines. */
 export type OfferKey = 'route' | 'activityType' | 'times' | 'laps' | SampledMetricKind;
+
+type TrackExtent = Pick<ImportedTrack, 'startMs' | 'endMs' | 'route'>;
 
 /** A file's track, read as one activity type. */
 export interface TrackOffers {
@@ -27,21 +30,30 @@ export interface TrackOffers {
   unusableKinds: SampledMetricKind[];
 }
 
-/** Distance and elevation gain are measured along the route, so they are replaced with it. */
-const ROUTE_OFFER_KEYS: readonly OfferKey[] = ['route', 'distance', 'elevation'];
+/** A track that spans less than this share of a workout's time holds only a part of it. */
+const MIN_COVERED_SHARE = 0.95;
+
+/** The totals of a route are replaced with it, unless it lacks a part of the recorded distance. */
+function shouldReplaceRouteTotals(track: TrackExtent, content: WorkoutContent): boolean {
+  const isCovered =
+    getOverlapMs(track, content) >= (content.endMs - content.startMs) * MIN_COVERED_SHARE;
+  return track.route.length > 0 && (isCovered || !isRecordedSeries(content.series.distance));
+}
 
 /** On a patch, an offer that would replace a recording or move the workout starts declined. */
 export function isAcceptedByDefault(
   key: OfferKey,
-  track: TimeRange,
+  track: TrackExtent,
   content: WorkoutContent,
   isPatch: boolean,
 ): boolean {
-  if (!isPatch || ROUTE_OFFER_KEYS.includes(key)) return true;
+  if (!isPatch || key === 'route') return true;
   if (key === 'activityType') return false;
   if (key === 'times') return getOverlapMs(track, content) > 0;
   if (key === 'laps') return content.laps.length === 0;
-  return !(key in content.series || key in content.totals);
+  const isRouteTotal = key === 'distance' || key === 'elevation';
+  if (isRouteTotal && shouldReplaceRouteTotals(track, content)) return true;
+  return !hasWorkoutPart(content, key);
 }
 
 export async function createTrackOffers(
@@ -54,10 +66,12 @@ export async function createTrackOffers(
   const resolved = await resolveTrack(importedTrack, activityType, yieldControl);
   const track = { ...resolved, activityType, effortScore: null, passthrough: {} };
   const fileActivityType = importedTrack.activityType;
-  const kinds = [
-    ...TOTAL_METRIC_KINDS.filter((kind) => track.totals[kind]),
-    ...SERIES_METRIC_KINDS.filter((kind) => track.series[kind]),
-  ];
+  // The device's step total differs from what its cadence adds up to, and only one can be saved.
+  const areStepsDerived =
+    track.series.cadence && isCadenceStoredAsSteps(activityType, capabilities);
+  const kinds = [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
+    (kind) => hasWorkoutPart(track, kind) && !(kind === 'steps' && areStepsDerived),
+  );
   const isUsable = (kind: SampledMetricKind): boolean =>
     isKindEditable(kind, activityType, capabilities);
 

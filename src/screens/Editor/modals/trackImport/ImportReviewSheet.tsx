@@ -55,7 +55,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
 
   const needsStart = track.timing === 'relative' && acceptedKeys.includes('times');
   const startMs = needsStart ? pickedStartMs : track.startMs;
-  const selection = { track: offers.track, acceptedKeys, startMs, isRecordingKept };
+  const selection = { track: offers.track, acceptedKeys, startMs, isRecordingKept, isPatch };
   const cutParts = listCutParts(content, selection);
   const hasRoute = isRouteAccepted(content, selection);
 
