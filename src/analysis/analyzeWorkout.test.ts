@@ -60,6 +60,22 @@ describe('analyzeWorkout', () => {
     expect(splits?.segments.at(-1)?.label).toBe(expectedLabel);
   });
 
+  it('gives no splits from a route that is far longer than the total', async () => {
+    const content = buildRecordedRun({ series: {}, totals: { distance: 3000 } });
+
+    expect((await analyzeContent(content, { source: GARMIN_SOURCE })).splits).toBeNull();
+  });
+
+  it('takes the average speed from the distance and the active time', async () => {
+    const speed = buildSeries('speed', [buildSample(0, 0, 5), buildSample(10, 10, 7)]);
+
+    const { stats } = await analyzeContent(
+      buildContent({ totals: { distance: 12_000 }, series: { speed } }),
+    );
+
+    expect(stats.speed).toEqual({ avg: 4, max: 7 });
+  });
+
   it('gives only finite figures for any samples, points and pauses', async () => {
     const offsetSec = fc.integer({ min: 0, max: 2900 });
     const listSorted = (maxValue: number) =>

@@ -1,8 +1,9 @@
 import type { StatsByKind } from '@/types/metric';
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
 import { computeWorkoutStats } from '@/utils/seriesStats';
+import { getActiveMs } from '@/utils/timeline';
 import { buildChartAxis, type ChartAxis } from './chartAxis';
 import { buildRouteTrack, buildSampleTrack, type DistanceTrack } from './distanceTrack';
 import { computeLaps } from './laps';
@@ -23,6 +24,17 @@ export interface WorkoutAnalysis {
   laps: readonly WorkoutSegment[];
 }
 
+/** The average speed is distance over active time, as in the header, whatever its samples average. */
+async function computeDisplayedStats(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<StatsByKind> {
+  const stats = await computeWorkoutStats(content, yieldControl);
+  const activeSec = getActiveMs(content) / 1000;
+  if (!stats.speed || !content.totals.distance || activeSec === 0) return stats;
+  return { ...stats, speed: { ...stats.speed, avg: content.totals.distance / activeSec } };
+}
+
 export async function analyzeWorkout(
   record: WorkoutRecord,
   format: DisplayFormat,
@@ -36,7 +48,7 @@ export async function analyzeWorkout(
   const paceTrack = isOwnWorkout ? sampleTrack : track;
 
   const axis = buildChartAxis(content, track, format);
-  const stats = await computeWorkoutStats(content, yieldControl);
+  const stats = await computeDisplayedStats(content, yieldControl);
   const chartInput = { content, stats, axis, paceTrack, format };
   return {
     record,

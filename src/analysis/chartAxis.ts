@@ -10,7 +10,6 @@ import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import { getCoordinateAtTime } from '@/utils/routePosition';
 import { joinWithDots } from '@/utils/textFormat';
-import { getActiveMs } from '@/utils/timeline';
 import { getDisplayUnit } from '@/utils/units';
 import {
   CLOCK_STEPS,
@@ -19,14 +18,17 @@ import {
   listRoundValues,
   type ChartTick,
 } from './chartTicks';
-import { getDistanceAtTime, getTimeAtDistance, type DistanceTrack } from './distanceTrack';
+import {
+  coversWorkoutTime,
+  getDistanceAtTime,
+  getTimeAtDistance,
+  type DistanceTrack,
+} from './distanceTrack';
 
 /** Every chart has this many evenly spaced positions, so one index selects a point in all. */
 export const POSITION_COUNT = 201;
 
 const MAX_TICK_INTERVAL_COUNT = 6;
-/** A distance axis would hide what was recorded before or after a shorter track. */
-const MIN_TRACK_COVERAGE_RATIO = 0.8;
 
 /** The time range reaches halfway to each neighboring position. */
 export interface ChartPosition extends TimeRange {
@@ -49,7 +51,7 @@ export function getPositionFraction(index: number): number {
 function listTickValues(total: number, steps: readonly number[]): number[] {
   const values = listRoundValues(0, total, steps, MAX_TICK_INTERVAL_COUNT);
   // A sum of samples can fall short of a round total by a rounding error.
-  return values.filter((value) => value <= Number(total.toFixed(3)));
+  return values.filter((value) => value <= Number(total.toFixed(6)));
 }
 
 /** Only the last tick carries `unitLabel`. */
@@ -96,9 +98,10 @@ function createPositions(
 }
 
 function hasDistanceAxis(content: WorkoutContent, track: DistanceTrack): boolean {
-  const { activityType, route, pauses } = content;
+  const { activityType, route } = content;
   if (route.length === 0 || ACTIVITY_DEFINITIONS[activityType].paceStyle === 'none') return false;
-  return getActiveMs({ ...track, pauses }) >= getActiveMs(content) * MIN_TRACK_COVERAGE_RATIO;
+  // A distance axis would hide what was recorded before or after a shorter track.
+  return coversWorkoutTime(track, content);
 }
 
 /** Returns a distance axis for a workout that travels along a route, and elapsed time otherwise. */

@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
 import { clampValue } from '@/utils/math';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
@@ -18,6 +19,9 @@ const MIN_SPAN_RATIO = 0.1;
 /** A stop has an unbounded pace, so the scale ends a margin beyond this quantile of the paces. */
 const SLOW_PACE_QUANTILE = 0.9;
 const SLOW_PACE_MARGIN_RATIO = 1.4;
+const WIDE_PACE_STEPS_SEC = [1, 2, 3, 5, 10, 15, 30, 60].map(
+  (minutes) => minutes * secondsInMinute,
+);
 
 /** A curve in the unit square, with `y` pointing up. A null `y` is a gap. */
 export interface ChartPlot {
@@ -74,6 +78,15 @@ export function plotValues(
   return createPlot(values, scaleValues, (value) => formatDecimal(value, tickDigitCount, format));
 }
 
+/** 0:00 is not a pace, so a scale that would reach it starts at the fastest whole minute instead. */
+function listPaceScaleValues(fastestSec: number, slowestSec: number): number[] {
+  const values = listScaleValues(fastestSec, slowestSec, slowestSec * MIN_SPAN_RATIO, CLOCK_STEPS);
+  if (values[0] > 0) return values;
+  const originSec = fastestSec - (fastestSec % secondsInMinute);
+  const offsetsSec = listScaleValues(0, slowestSec - originSec, 0, WIDE_PACE_STEPS_SEC);
+  return offsetsSec.map((offsetSec) => originSec + offsetSec);
+}
+
 /** Plots `speeds` (m/s) as pace, with the faster pace higher. They must hold a positive number. */
 export function plotPace(speeds: ChartValues, { distanceM }: PaceUnit): ChartPlot {
   const pacesSec = speeds.map((speed) => (speed ? distanceM / speed : null));
@@ -82,7 +95,6 @@ export function plotPace(speeds: ChartValues, { distanceM }: PaceUnit): ChartPlo
     .sort((first, second) => first - second);
   const slowSec = sortedSec[Math.floor(sortedSec.length * SLOW_PACE_QUANTILE)];
   const slowestSec = Math.min(sortedSec[sortedSec.length - 1], slowSec * SLOW_PACE_MARGIN_RATIO);
-  const minSpanSec = slowestSec * MIN_SPAN_RATIO;
-  const scaleValues = listScaleValues(sortedSec[0], slowestSec, minSpanSec, CLOCK_STEPS);
+  const scaleValues = listPaceScaleValues(sortedSec[0], slowestSec);
   return createPlot(pacesSec, scaleValues.reverse(), formatElapsedTime);
 }

@@ -1,6 +1,6 @@
 import type { MetricSample } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
+import type { WorkoutContent, WorkoutTimeline } from '@/types/workout';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { computeCumulativeDistances } from '@/utils/geo';
 import { interpolateTable } from '@/utils/math';
@@ -10,8 +10,11 @@ import { isRecordedSeries } from '@/utils/workoutParts';
 /** A sample with more active time than this is a total, which does not tell how the pace varied. */
 const MAX_RECORDED_SAMPLE_MS = 5 * 60_000;
 const MIN_RECORDED_DISTANCE_RATIO = 0.8;
-/** A larger difference between the route's length and the total is not GPS noise. */
-const MAX_ROUTE_CORRECTION_RATIO = 0.05;
+/** A track that needs a larger factor to reach the workout's total covers only part of it. */
+const MAX_SCALE = 1.05;
+/** A track that needs a smaller factor contradicts the total, as a route with a GPS jump can. */
+const MIN_SCALE = 0.75;
+const MIN_TIME_COVERAGE_RATIO = 0.8;
 
 /** Cumulative distance over time. Both arrays are sorted and of equal length. */
 export interface DistanceTrack extends TimeRange {
@@ -20,15 +23,25 @@ export interface DistanceTrack extends TimeRange {
   totalM: number;
 }
 
-function createTrack(timesMs: number[], distancesM: number[]): DistanceTrack | null {
+/** A track that is about as long as the workout's total is scaled to end at that total. */
+async function createTrack(
+  timesMs: readonly number[],
+  measuredM: readonly number[],
+  workoutTotalM: number | undefined,
+  yieldControl: YieldControl,
+): Promise<DistanceTrack | null> {
   const [startMs, endMs] = [timesMs[0], timesMs[timesMs.length - 1]];
-  const totalM = distancesM[distancesM.length - 1];
-  return totalM > 0 && endMs > startMs ? { timesMs, distancesM, startMs, endMs, totalM } : null;
+  const lengthM = measuredM[measuredM.length - 1];
+  const totalRatio = workoutTotalM ? workoutTotalM / lengthM : 1;
+  if (lengthM <= 0 || endMs <= startMs || totalRatio < MIN_SCALE) return null;
+  const scale = totalRatio <= MAX_SCALE ? totalRatio : 1;
+  const distancesM = await mapInBatches(measuredM, (distanceM) => distanceM * scale, yieldControl);
+  return { timesMs, distancesM, startMs, endMs, totalM: lengthM * scale };
 }
 
 /** Returns null unless the distance samples are a recording, rather than typed or summed totals. */
 export async function buildSampleTrack(
-  { series, pauses }: WorkoutContent,
+  { series, pauses, totals }: WorkoutContent,
   yieldControl: YieldControl,
 ): Promise<DistanceTrack | null> {
   if (!isRecordedSeries(series.distance)) return null;
@@ -51,22 +64,23 @@ export async function buildSampleTrack(
   };
   await forEachInBatches(samples, addSample, yieldControl);
   const isRecording = recordedM >= totalM * MIN_RECORDED_DISTANCE_RATIO;
-  return isRecording ? createTrack(timesMs, distancesM) : null;
+  return isRecording ? createTrack(timesMs, distancesM, totals.distance, yieldControl) : null;
 }
 
-/** A route that is almost as long as the workout's total is scaled to end at that total. */
 export async function buildRouteTrack(
   { route, pauses, totals }: WorkoutContent,
   yieldControl: YieldControl,
 ): Promise<DistanceTrack | null> {
   if (route.length === 0) return null;
+  const timesMs = await mapInBatches(route, (point) => point.timeMs, yieldControl);
   const distancesM = await computeCumulativeDistances(route, pauses, yieldControl);
-  const totalRatio = (totals.distance ?? 0) / distancesM[distancesM.length - 1];
-  const scale = Math.abs(totalRatio - 1) <= MAX_ROUTE_CORRECTION_RATIO ? totalRatio : 1;
-  return createTrack(
-    await mapInBatches(route, (point) => point.timeMs, yieldControl),
-    await mapInBatches(distancesM, (distanceM) => distanceM * scale, yieldControl),
-  );
+  return createTrack(timesMs, distancesM, totals.distance, yieldControl);
+}
+
+/** False for a track that starts long after the workout, or ends long before it. */
+export function coversWorkoutTime(track: DistanceTrack, workout: WorkoutTimeline): boolean {
+  const trackMs = getActiveMs({ ...track, pauses: workout.pauses });
+  return trackMs >= getActiveMs(workout) * MIN_TIME_COVERAGE_RATIO;
 }
 
 export function getDistanceAtTime(track: DistanceTrack, timeMs: number): number {

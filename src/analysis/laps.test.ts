@@ -26,8 +26,8 @@ describe('computeLaps', () => {
     expect(laps[0].distance).toBeNull();
   });
 
-  it('omits a single lap that is the whole workout', async () => {
-    const content = buildRecordedRun({ laps: [{ ...buildRange(0, 3600), distanceM: 10_000 }] });
+  it.each([3600, 3598])('omits a single lap of %d s in a workout of 3600 s', async (endSec) => {
+    const content = buildRecordedRun({ laps: [{ ...buildRange(0, endSec), distanceM: 10_000 }] });
 
     expect((await analyzeContent(content)).laps).toEqual([]);
   });

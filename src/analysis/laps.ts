@@ -1,12 +1,17 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
+import { getActiveMs } from '@/utils/timeline';
 import { getDistanceInRange, type DistanceTrack } from './distanceTrack';
 import { measureSegments, type WorkoutSegment } from './segments';
 
+const LAP_TIME_TOLERANCE_MS = 5000;
+
 /** Many devices write one lap for a workout in which the lap button was never pressed. */
-function isWholeWorkoutOneLap({ laps, startMs, endMs }: WorkoutContent): boolean {
-  return laps.length === 1 && laps[0].startMs === startMs && laps[0].endMs === endMs;
+function isWholeWorkoutOneLap(content: WorkoutContent): boolean {
+  const { laps, pauses } = content;
+  if (laps.length !== 1) return false;
+  return getActiveMs(content) - getActiveMs({ ...laps[0], pauses }) <= LAP_TIME_TOLERANCE_MS;
 }
 
 /** A lap without a stored distance takes it from `track`. */

@@ -13,6 +13,12 @@ describe('listSeriesRows', () => {
       },
     ]);
   });
+
+  it('gives no maximum for a constant series', () => {
+    const [row] = listSeriesRows(buildContent(), { heartRate: { avg: 150, max: 150 } }, US_FORMAT);
+
+    expect(row.max).toBeNull();
+  });
 });
 
 describe('listTotalRows', () => {

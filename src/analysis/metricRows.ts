@@ -4,13 +4,13 @@ import type { DisplayFormat } from '@/types/settings';
 import type { WorkoutAttributes } from '@/types/workout';
 import { formatMetric, type Measurement } from '@/utils/metricFormat';
 import { getActiveMs } from '@/utils/timeline';
-import { createTimeFigure, type WorkoutFigure } from './workoutFigures';
+import { createTimeFigure, getKnownMaximum, type WorkoutFigure } from './workoutFigures';
 
 export interface SeriesRow {
   kind: SeriesMetricKind;
   label: string;
   avg: Measurement;
-  max: Measurement;
+  max: Measurement | null;
 }
 
 /** Returns the average and maximum of each series that the workout has, recorded or typed. */
@@ -21,11 +21,12 @@ export function listSeriesRows(
 ): SeriesRow[] {
   return SERIES_METRIC_KINDS.flatMap((kind) => {
     if (!stats[kind]) return [];
+    const max = getKnownMaximum(stats[kind]);
     return {
       kind,
       label: METRIC_DEFINITIONS[kind].label,
       avg: formatMetric(kind, stats[kind].avg, activityType, format),
-      max: formatMetric(kind, stats[kind].max, activityType, format),
+      max: max === null ? null : formatMetric(kind, max, activityType, format),
     };
   });
 }

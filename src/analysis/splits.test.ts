@@ -1,7 +1,7 @@
 import { analyzeContent, buildPacedWorkout, buildSteadyWorkout } from '@test/builders/analysis';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { buildRecordedRun } from '@test/builders/workouts';
-import { describeFastestSplit } from './splits';
+import { buildRange, buildRecordedRun } from '@test/builders/workouts';
+import { describeFastestSplit, getBarFraction } from './splits';
 
 /** 1 km in 5:00, 1 km in 4:00 and 500 m in 1:00. */
 const PROGRESSION_RUN = buildPacedWorkout([200, 200, 200, 200, 200, 250, 250, 250, 250, 500]);
@@ -21,6 +21,24 @@ describe('computeSplits', () => {
     const { splits } = await analyzeContent(buildRecordedRun(), { format: US_FORMAT });
 
     expect(splits?.segments.map(({ pace }) => pace?.value)).toEqual(Array(7).fill('8:03'));
+  });
+
+  it('counts the time without movement at the start and the end', async () => {
+    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, ...buildRange(-10, 620) });
+
+    expect(splits?.segments.map(({ activeSec }) => activeSec)).toEqual([310, 240, 80]);
+  });
+
+  it('ends the last split with a recording that stops long before the workout', async () => {
+    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, ...buildRange(0, 3000) });
+
+    expect(splits?.segments.at(-1)?.activeSec).toBe(60);
+  });
+
+  it('ends at a total that differs slightly from the sum of the samples', async () => {
+    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, totals: { distance: 2600 } });
+
+    expect(splits?.segments.at(-1)?.label).toBe('2.6');
   });
 
   it('gives the elevation change and average heart rate of a split', async () => {
@@ -75,5 +93,15 @@ describe('describeFastestSplit', () => {
     const { splits } = await analyzeContent(PROGRESSION_RUN);
 
     expect(describeFastestSplit(splits!)).toBe('Fastest: 1–2 km · 4:00 /km');
+  });
+});
+
+describe('getBarFraction', () => {
+  it('does not shorten the other bars for a faster remainder', async () => {
+    const { splits } = await analyzeContent(PROGRESSION_RUN);
+
+    const fractions = splits?.segments.map((split) => getBarFraction(split, splits));
+
+    expect(fractions).toEqual([expect.closeTo(0.64), 1, 1]);
   });
 });

@@ -1,14 +1,14 @@
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import type { PaceStyle } from '@/types/activity';
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
+import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { formatDecimal } from '@/utils/numberFormat';
 import { joinWithDots } from '@/utils/textFormat';
 import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
 import { countFractionDigits } from './chartTicks';
-import { getTimeAtDistance, type DistanceTrack } from './distanceTrack';
+import { coversWorkoutTime, getTimeAtDistance, type DistanceTrack } from './distanceTrack';
 import { measureSegments, type SegmentBounds, type WorkoutSegment } from './segments';
 
 /** A remainder below this fraction of a split is added to the last split. */
@@ -37,21 +37,30 @@ export interface WorkoutSplits {
   fastestIndex: number;
 }
 
+/** Time without movement at either end counts, so that the splits add up to the active time. */
+function getSplitTimeRange(content: WorkoutContent, track: DistanceTrack): TimeRange {
+  const missingM = (content.totals.distance ?? 0) - track.totalM;
+  return missingM < 1 && coversWorkoutTime(track, content) ? content : track;
+}
+
 function listSplitBounds(
+  content: WorkoutContent,
   track: DistanceTrack,
   lengthM: number,
   unit: DisplayUnit,
   format: DisplayFormat,
 ): SegmentBounds[] {
   const splitCount = Math.ceil(track.totalM / lengthM - MIN_REMAINDER_RATIO);
+  const { startMs, endMs } = getSplitTimeRange(content, track);
   return Array.from({ length: splitCount }, (_, index) => {
+    const isLast = index === splitCount - 1;
     const fromM = index * lengthM;
-    const toM = index === splitCount - 1 ? track.totalM : (index + 1) * lengthM;
+    const toM = isLast ? track.totalM : (index + 1) * lengthM;
     const endDistance = Number((toM / unit.factor).toFixed(unit.fractionDigits));
     return {
       label: formatDecimal(endDistance, countFractionDigits([endDistance]), format),
-      startMs: getTimeAtDistance(track, fromM),
-      endMs: getTimeAtDistance(track, toM),
+      startMs: index === 0 ? startMs : getTimeAtDistance(track, fromM),
+      endMs: isLast ? endMs : getTimeAtDistance(track, toM),
       distanceM: toM - fromM,
     };
   });
@@ -74,7 +83,7 @@ export async function computeSplits(
       (candidateM) => track.totalM / candidateM <= rule.maxCount + MIN_REMAINDER_RATIO,
     ) ?? lengthsM[lengthsM.length - 1];
 
-  const boundsList = listSplitBounds(track, lengthM, unit, format);
+  const boundsList = listSplitBounds(content, track, lengthM, unit, format);
   if (boundsList.length < 2) return null;
   const segments = await measureSegments(boundsList, content, format, yieldControl);
   const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
@@ -92,8 +101,11 @@ export function describeFastestSplit({ segments, fastestIndex, unitLabel }: Work
   ]);
 }
 
-/** Returns the length of a split's bar, up to 1. The square makes a small difference visible. */
-export function getBarFraction(split: WorkoutSegment, { segments }: WorkoutSplits): number {
+/** Returns the length of a split's bar, 1 for the fastest. The square shows small differences. */
+export function getBarFraction(
+  split: WorkoutSegment,
+  { segments, fastestIndex }: WorkoutSplits,
+): number {
   if (split.speed === 0) return 0;
-  return (split.speed / Math.max(...segments.map(({ speed }) => speed))) ** 2;
+  return Math.min(split.speed / segments[fastestIndex].speed, 1) ** 2;
 }

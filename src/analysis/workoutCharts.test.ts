@@ -74,6 +74,23 @@ describe('buildMetricCharts', () => {
     expect(getTickLabels(chart)).toEqual(['8:00', '7:00', '6:00', '5:00']);
   });
 
+  it('does not extend a wide pace scale to 0:00', async () => {
+    const chart = await getFirstChart(buildPacedWorkout([70, 70, 230, 230]));
+
+    expect(getTickLabels(chart)).toEqual(['16:00', '13:00', '10:00', '7:00', '4:00']);
+  });
+
+  it('puts the recorded speed of a ride first', async () => {
+    const series = {
+      heartRate: buildSteadySeries('heartRate', 150),
+      speed: buildSteadySeries('speed', 10),
+    };
+
+    const chart = await getFirstChart(buildContent({ activityType: 'cycling', series }));
+
+    expect(chart.label).toBe('Speed');
+  });
+
   it('leaves a gap for a sensor dropout', async () => {
     const samples = [...buildInstants(0, 1200, 5, 140), ...buildInstants(1800, 3000, 5, 160)];
 

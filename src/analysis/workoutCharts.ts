@@ -132,7 +132,7 @@ export async function buildMetricCharts(
     const chart = await buildSeriesChart(kind, input, yieldControl);
     if (chart) charts.push(chart);
   }
-  const paceChart = buildPaceChart(input);
-  if (!paceChart || charts.some(({ label }) => label === paceChart.label)) return charts;
-  return [paceChart, ...charts];
+  const paceLabel = getPaceOrSpeedLabel(input.content.activityType);
+  const paceChart = charts.find(({ label }) => label === paceLabel) ?? buildPaceChart(input);
+  return paceChart ? [paceChart, ...charts.filter((chart) => chart !== paceChart)] : charts;
 }

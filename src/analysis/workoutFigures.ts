@@ -1,4 +1,4 @@
-import type { MetricKind, StatsByKind } from '@/types/metric';
+import type { MetricKind, SeriesStats, StatsByKind } from '@/types/metric';
 import type { DisplayFormat } from '@/types/settings';
 import type { WorkoutAttributes } from '@/types/workout';
 import {
@@ -11,6 +11,7 @@ import { formatElapsedTime } from '@/utils/numberFormat';
 import { getActiveMs } from '@/utils/timeline';
 
 const MAX_TILE_COUNT = 6;
+const ROUNDING_TOLERANCE = 1e-6;
 
 export interface WorkoutFigure {
   kind: MetricKind | 'pace' | 'time';
@@ -23,6 +24,11 @@ interface HeaderFigures {
   hero: WorkoutFigure;
   /** The most important first. */
   tiles: WorkoutFigure[];
+}
+
+/** Returns null for a constant series, such as a typed average: its maximum was never measured. */
+export function getKnownMaximum({ avg, max }: SeriesStats): number | null {
+  return max - avg > ROUNDING_TOLERANCE ? max : null;
 }
 
 export function createTimeFigure(label: string, durationMs: number): WorkoutFigure {
@@ -56,7 +62,7 @@ export function getHeaderFigures(
     createFigure('power', 'Power', stats.power?.avg),
     createFigure('swimStrokes', 'Strokes', totals.swimStrokes),
     createFigure('steps', 'Steps', totals.steps),
-    createFigure('heartRate', 'Max HR', stats.heartRate?.max),
+    createFigure('heartRate', 'Max HR', stats.heartRate && getKnownMaximum(stats.heartRate)),
   ];
   const [hero, ...tiles] = figures.filter((figure) => figure !== null);
   return { hero, tiles: tiles.slice(0, MAX_TILE_COUNT) };

@@ -1,5 +1,5 @@
 import { buildRouteThrough, buildTrackLap } from '@test/builders/exports';
-import { buildRange } from '@test/builders/workouts';
+import { buildPoint, buildRange } from '@test/builders/workouts';
 import fc from 'fast-check';
 import type { Coordinate, RoutePoint } from '@/types/route';
 import type { RouteLines } from '@/types/routeMap';
@@ -78,6 +78,14 @@ describe('buildSharedRoute', () => {
     const { lines } = await hideEnds(route, [buildRange(60, 300)]);
 
     expect(formatLines(lines)).toEqual(['0,205 0,795']);
+  });
+
+  it('hides the true start of a route whose first point is a stale position', async () => {
+    const route = [buildPoint(0, -1000), buildPoint(1, 0), buildPoint(300, 1000)];
+
+    const { lines } = await hideEnds(route);
+
+    expect(formatLines(lines)).toEqual(['0,-795 0,-205', '0,205 0,795']);
   });
 
   it('hides the ends of a route that crosses the antimeridian', async () => {

@@ -1,3 +1,4 @@
+import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import type { Coordinate, RoutePoint } from '@/types/route';
 import type { RouteLines } from '@/types/routeMap';
 import type { YieldControl } from '@/types/time';
@@ -8,8 +9,11 @@ import { clipLinesOutsideCircle } from './clipLines';
 
 /** The promised 200 m, and a margin for the error of the plane projection. */
 const HIDDEN_RADIUS_M = 205;
-/** A visible part that reaches less far than this from its first point is not worth drawing. */
+/** A visible part that stays within this distance of its first point gives `shapeOnly`. */
 const MIN_VISIBLE_EXTENT_M = 200;
+/** The number of points at each end that are checked for a GPS jump. */
+const EDGE_POINT_COUNT = 30;
+const MIN_JUMP_DISTANCE_M = 100;
 
 /** A route as the card and the PDF draw it. */
 export interface SharedRoute {
@@ -24,13 +28,32 @@ export interface SharedRoute {
   canMark: (coordinate: Coordinate) => boolean;
 }
 
+/**
+ * A receiver can report a stale position before its first fix, so the true end lies beyond the jump.
+ * `points` run from the recorded end inward.
+ */
+function findPointAfterJump(points: readonly RoutePoint[]): RoutePoint | undefined {
+  return points.slice(1).find((point, index) => {
+    const distanceM = getDistanceM(points[index], point);
+    const durationSec = Math.abs(point.timeMs - points[index].timeMs) / 1000;
+    return distanceM > Math.max(MIN_JUMP_DISTANCE_M, durationSec * METRIC_DEFINITIONS.speed.max);
+  });
+}
+
 /** The drawn ends differ from the recorded ones when the route starts or ends inside a pause. */
 function listEnds(route: readonly RoutePoint[], lines: RouteLines): Coordinate[] {
-  const ends = [route.at(0), route.at(-1), lines.at(0)?.at(0), lines.at(-1)?.at(-1)];
+  const ends = [
+    route.at(0),
+    route.at(-1),
+    lines.at(0)?.at(0),
+    lines.at(-1)?.at(-1),
+    findPointAfterJump(route.slice(0, EDGE_POINT_COUNT)),
+    findPointAfterJump(route.slice(-EDGE_POINT_COUNT).reverse()),
+  ];
   return [...new Set(ends)].filter((end) => end !== undefined);
 }
 
-function isWorthDrawing(lines: RouteLines): boolean {
+function hasMinimumExtent(lines: RouteLines): boolean {
   const isDistant = (coordinate: Coordinate): boolean =>
     getDistanceM(lines[0][0], coordinate) >= MIN_VISIBLE_EXTENT_M;
   return lines.some((line) => line.some(isDistant));
@@ -52,7 +75,7 @@ export async function buildSharedRoute(
   for (const end of ends) {
     visibleLines = await clipLinesOutsideCircle(visibleLines, end, HIDDEN_RADIUS_M, yieldControl);
   }
-  if (!isWorthDrawing(visibleLines)) return { kind: 'shapeOnly', lines, canMark: () => false };
+  if (!hasMinimumExtent(visibleLines)) return { kind: 'shapeOnly', lines, canMark: () => false };
   return {
     kind: 'endsHidden',
     lines: visibleLines,

@@ -52,7 +52,7 @@ function describeCut({ edge, reason, timeMs }: TrimSuggestion, workout: WorkoutS
     : `You seem to be at rest for the ${spanText}.`;
 }
 
-/** Returns the evidence for `suggestion`, in the athlete's words. */
+/** Returns the reason for `suggestion`, in the athlete's words. */
 export function describeSuggestion(suggestion: Suggestion, format: DisplayFormat): string {
   const [workout] = suggestion.workouts;
   const { noun } = ACTIVITY_DEFINITIONS[workout.activityType];

@@ -76,7 +76,7 @@ export function formatRelativeDateTime(
 export function formatTimeZone(timeMs: number, timeZone: TimeZoneId): string {
   const offsetText = `UTC${formatUtcOffset(getUtcOffsetMs(timeMs, timeZone))}`;
   if (timeZone === null || !isKnownTimeZone(timeZone)) return `This phone’s (${offsetText})`;
-  if (!timeZone.includes('/')) return offsetText;
+  if (!timeZone.includes('/') || timeZone.startsWith('Etc/')) return offsetText;
   const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return `${cityName} (${offsetText})`;
 }

@@ -64,7 +64,7 @@ export function renderMetrics({ record, stats }: WorkoutAnalysis, format: Displa
   const { content } = record;
   const totalRows = listTotalRows(content, format).map((row) => renderRow(row, [row.measurement]));
   const seriesRows = listSeriesRows(content, stats, format).map((row) =>
-    renderRow(row, [row.avg, row.max]),
+    renderRow(row, [row.avg, row.max ?? { value: '–', unit: '' }]),
   );
   return html`<section class="metrics">
     <h2>Metrics</h2>

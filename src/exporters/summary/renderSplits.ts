@@ -44,7 +44,7 @@ function renderTable(splits: readonly WorkoutSegment[], layout: SplitLayout): Ma
 }
 
 /** "Fastest 4:49 /km · Elevation in m": it also gives the units of the bare numbers. */
-function describeFastestSplit({ pace, elevationChange }: WorkoutSegment): string {
+function formatSplitsCaption({ pace, elevationChange }: WorkoutSegment): string {
   return joinWithDots([
     pace && `Fastest ${joinMeasurement(pace)}`,
     elevationChange && `Elevation in ${elevationChange.unit}`,
@@ -64,7 +64,7 @@ export function renderSplits(workoutSplits: WorkoutSplits, activityType: Activit
     return html`<section class="splits">
       <div class="heading">
         <h2>${index === 0 ? 'Splits' : 'Splits, continued'}</h2>
-        <small>${describeFastestSplit(segments[fastestIndex])}</small>
+        <small>${formatSplitsCaption(segments[fastestIndex])}</small>
       </div>
       <div class="columns">${halves.map((half) => renderTable(half, layout))}</div>
     </section>`;

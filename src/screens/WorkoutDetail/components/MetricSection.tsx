@@ -48,7 +48,7 @@ const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
               <View
                 key={kind}
                 accessible
-                aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${joinMeasurement(max)}`}
+                aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${max ? joinMeasurement(max) : 'unknown'}`}
                 style={styles.row}
               >
                 <MetricIcon kind={kind} />
@@ -62,7 +62,7 @@ const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
                   {avg.value}
                 </AppText>
                 <AppText color="body" isTabular {...cellProps}>
-                  {max.value}
+                  {max?.value ?? '–'}
                 </AppText>
               </View>
             ))}
