@@ -15,15 +15,17 @@ import type { AppServices } from '@/types/services';
 
 interface AppProps {
   services: AppServices;
+  /** Called when the first screen has been rendered, so that the splash screen can be hidden. */
+  onReady?: () => void;
 }
 
-const App: React.FC<AppProps> = ({ services }) => (
+const App: React.FC<AppProps> = ({ services, onReady }) => (
   <ServicesContext value={services}>
     <ThemeProvider>
       <UiProviders>
         <StatusBar style="auto" />
         <ToastProvider>
-          <SettingsProvider>
+          <SettingsProvider onLoad={onReady}>
             <AccessProvider>
               <WorkoutHistoryProvider>
                 <SuggestionsProvider>

@@ -1,6 +1,6 @@
 import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
-import { pressButton } from '@test/renderApp';
+import { pressButton, returnToForeground } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 async function openDeleteDialog(seedOptions = {}) {
@@ -50,5 +50,15 @@ describe('DeleteWorkoutDialog', () => {
 
     expect(screen.getByText('Look for 9 May 2026 at 7:30, from Garmin Connect.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  it('leads back to the list once a foreign workout is removed in the health app', async () => {
+    const healthStore = await openDeleteDialog({ source: GARMIN_SOURCE });
+    jest.spyOn(healthStore, 'listWorkouts').mockResolvedValue([]);
+    await returnToForeground();
+
+    await pressButton('Back to workouts');
+
+    expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
   });
 });

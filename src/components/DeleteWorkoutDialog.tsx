@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useIsRemoved } from '@/hooks/useIsRemoved';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
@@ -9,6 +11,7 @@ import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import { listUncopiedNames } from '@/saveJob/copyGaps';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import type { StackNavigation } from '@/types/navigation';
 import type { WorkoutSummary } from '@/types/workout';
 import { formatCalendarDate, formatClockTime } from '@/utils/dateFormat';
 import { describeStoreError } from '@/utils/healthStoreError';
@@ -57,12 +60,24 @@ const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose
 
 const ForeignWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose }) => {
   const { sourceName, startMs, timeZone } = summary;
-  const { removalSentence, openStoreLabel } = useStoreTexts();
+  const { storeName, removalSentence, openStoreLabel } = useStoreTexts();
   const format = useDisplayFormat();
   const openLink = useOpenLink();
+  const navigation = useNavigation<StackNavigation>();
+  const isRemoved = useIsRemoved(summary.id);
   const dateText = formatCalendarDate(startMs, timeZone, format);
   const timeText = formatClockTime(startMs, timeZone, format);
 
+  if (isRemoved) {
+    return (
+      <Dialog
+        title="Workout removed"
+        message={`It’s no longer in ${storeName}.`}
+        dismissLabel="Back to workouts"
+        onDismiss={navigation.popToTop}
+      />
+    );
+  }
   return (
     <Dialog
       title="Another app owns this workout"

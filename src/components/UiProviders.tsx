@@ -11,13 +11,15 @@ import {
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { THEME_COLORS, type ColorScheme } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import OverlayHost from './common/OverlayHost';
 
 function createPaperTheme(scheme: ColorScheme): MD3Theme {
   const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = THEME_COLORS[scheme];
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
+    // With any named family, Android rounds a font weight to regular or bold.
+    fonts: configureFonts({ config: { fontFamily: undefined, letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
       primary: colors.accent,
@@ -43,7 +45,9 @@ const UiProviders: React.FC<React.PropsWithChildren> = ({ children }) => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <PaperProvider theme={paperTheme}>
+            <OverlayHost>{children}</OverlayHost>
+          </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

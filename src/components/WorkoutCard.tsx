@@ -1,9 +1,10 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { WorkoutSummary } from '@/types/workout';
 import { formatRelativeDateTime } from '@/utils/dateFormat';
@@ -15,9 +16,6 @@ import Card from './common/Card';
 import MeasurementText from './common/MeasurementText';
 import Touchable from './common/Touchable';
 import MetricIcon from './MetricIcon';
-
-/** Below this width, at the default text size, the date needs a line of its own. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface WorkoutCardProps {
   summary: WorkoutSummary;
@@ -31,8 +29,7 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   const { colors } = useTheme();
   const nowMs = useNowMs();
   const format = useDisplayFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const { label } = ACTIVITY_DEFINITIONS[summary.activityType];
   const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
   const figures = getSummaryFigures(summary, format).slice(0, badge ? 2 : 3);

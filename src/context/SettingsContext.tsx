@@ -10,10 +10,16 @@ interface SettingsState {
   saveSettings: (changes: Partial<Settings>) => void;
 }
 
+interface SettingsProviderProps {
+  /** Called after `children` have first been rendered. */
+  onLoad?: () => void;
+  children: React.ReactNode;
+}
+
 const SettingsContext = createContext<SettingsState | null>(null);
 
 /** Renders `children` once the stored settings have been read. */
-export const SettingsProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
+export const SettingsProvider: React.FC<SettingsProviderProps> = ({ onLoad, children }) => {
   const { storage, locale } = useServices();
   const showToast = useShowToast();
   const [settings, setSettings] = useState<Settings | null>(null);
@@ -21,6 +27,11 @@ export const SettingsProvider: React.FC<React.PropsWithChildren> = ({ children }
   useEffect(() => {
     void readSettings(storage, locale.units).then(setSettings);
   }, [storage, locale.units]);
+
+  const isLoaded = settings !== null;
+  useEffect(() => {
+    if (isLoaded) onLoad?.();
+  }, [isLoaded, onLoad]);
 
   const state = useMemo(() => {
     if (!settings) return null;

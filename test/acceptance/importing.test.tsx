@@ -73,6 +73,7 @@ describe('importing a file into a new workout', () => {
 
     expect(await screen.findByText('This file has no usable track.')).toBeOnTheScreen();
     expect(screen.getByText(/^It’s not a workout file/)).toBeOnTheScreen();
+    await pressButton('Cancel');
     await expectFieldText('Distance', '5');
   });
 

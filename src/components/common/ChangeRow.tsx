@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   },
   values: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

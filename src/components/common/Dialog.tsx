@@ -1,10 +1,15 @@
 import React from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
 import Button, { type ButtonVariant } from './Button';
 import Card from './Card';
+import Overlay from './Overlay';
+
+const MAX_WIDTH = 360;
+const WINDOW_MARGIN = 20;
 
 export interface DialogAction {
   label: string;
@@ -23,7 +28,7 @@ interface DialogProps {
   children?: React.ReactNode;
 }
 
-/** A centered dialog that is open while it is mounted. It covers its `Screen`, but not a `Sheet`. */
+/** A centered `Overlay` with a title and buttons. */
 const Dialog: React.FC<DialogProps> = ({
   title,
   message,
@@ -31,15 +36,23 @@ const Dialog: React.FC<DialogProps> = ({
   dismissLabel = 'Cancel',
   onDismiss,
   children,
-}) => (
-  <Portal>
-    <Modal
-      visible
+}) => {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
+  // In points, because on iOS Paper nests two views, and a percentage would refer to the outer one.
+  const sizeStyle = {
+    width: Math.min(width - 2 * WINDOW_MARGIN, MAX_WIDTH),
+    maxHeight: height - top - bottom - 2 * WINDOW_MARGIN,
+  };
+
+  return (
+    <Overlay
       onDismiss={onDismiss}
       overlayAccessibilityLabel="Dismiss dialog"
       contentContainerStyle={styles.container}
     >
-      <Card role="alertdialog" aria-label={title} isPadded={false} style={styles.card}>
+      <Card role="alertdialog" aria-label={title} isPadded={false} style={[styles.card, sizeStyle]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="section" style={styles.title}>
             {title}
@@ -62,19 +75,13 @@ const Dialog: React.FC<DialogProps> = ({
           </View>
         </ScrollView>
       </Card>
-    </Modal>
-  </Portal>
-);
+    </Overlay>
+  );
+};
 
 const styles = StyleSheet.create({
-  container: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 360,
-    maxHeight: '90%',
-    borderRadius: CORNER_RADII.sheet,
-  },
-  card: { borderRadius: CORNER_RADII.sheet, flexShrink: 1 },
+  container: { alignSelf: 'center', borderRadius: CORNER_RADII.sheet },
+  card: { borderRadius: CORNER_RADII.sheet },
   content: { padding: 20, gap: SPACE_SCALE.sm },
   title: { fontSize: 19 },
   actions: { marginTop: SPACE_SCALE.md, gap: SPACE_SCALE.sm },

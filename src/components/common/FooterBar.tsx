@@ -28,7 +28,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE_SCALE.lg,
     borderTopWidth: 1,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  // Not `flexShrink`: Yoga never wraps the only child of a row that can both grow and shrink.
+  button: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export const FOOTER_BUTTON_STYLE = styles.button;

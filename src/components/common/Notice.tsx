@@ -6,6 +6,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -26,10 +27,11 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
   const { colors } = useTheme();
   const { fill, border, text } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
       <Icon size={18} color={colors[text]} />
-      <AppText variant="secondary" color={text} aria-live="polite" style={styles.message}>
+      <AppText variant="secondary" color={text} style={styles.message}>
         {message}
       </AppText>
       {action && (

@@ -1,15 +1,15 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useTheme } from '@/context/ThemeContext';
+import OverlayHost from './OverlayHost';
 
 /** The page behind every screen, and the host of the screen's dialogs. */
 const Screen: React.FC<React.PropsWithChildren> = ({ children }) => {
   const { colors } = useTheme();
   return (
-    <Portal.Host>
+    <OverlayHost>
       <View style={[styles.page, { backgroundColor: colors.page }]}>{children}</View>
-    </Portal.Host>
+    </OverlayHost>
   );
 };
 

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import React, { useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import React, { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
 import FooterBar from './FooterBar';
 import IconButton from './IconButton';
+import SheetBody from './SheetBody';
 
 const MAX_HEIGHT_RATIO = 0.86;
 
@@ -37,8 +38,19 @@ const Sheet: React.FC<SheetProps> = ({
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const [isDismissed, setIsDismissed] = useState(false);
+  const handleClose = (): void => sheetRef.current?.hide();
 
-  useEffect(() => sheetRef.current?.show(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.show();
+  }, []);
+
+  // After a swipe, ActionSheet calls the `onClose` of its first render, whose values are stale.
+  const reportDismissal = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isDismissed) reportDismissal();
+  }, [isDismissed]);
 
   return (
     <ActionSheet
@@ -51,19 +63,20 @@ const Sheet: React.FC<SheetProps> = ({
       backdropProps={{ accessible: false }}
       containerStyle={{ ...styles.container, backgroundColor: colors.surface }}
       indicatorStyle={{ ...styles.handle, backgroundColor: colors.muted }}
-      onClose={() => onClose()}
+      onClose={() => setIsDismissed(true)}
     >
-      <View style={[styles.frame, header ? { height: maxHeight } : { maxHeight }]}>
+      <View
+        onAccessibilityEscape={handleClose}
+        style={[styles.frame, header ? { height: maxHeight } : { maxHeight }]}
+      >
         <View style={styles.titleRow}>
           <AppText role="heading" variant="section" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon={X} label="Close" onPress={() => sheetRef.current?.hide()} />
+          <IconButton icon={X} label="Close" onPress={handleClose} />
         </View>
         {header && <View style={styles.header}>{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer && <FooterBar hasSafeAreaPadding={false}>{footer}</FooterBar>}
       </View>
     </ActionSheet>
@@ -83,7 +96,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, fontSize: 18 },
   header: { paddingHorizontal: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.sm },
-  body: { paddingHorizontal: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.lg, gap: SPACE_SCALE.md },
 });
 
 export default Sheet;

@@ -3,6 +3,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE, type ColorToken } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
 import IconBadge from './IconBadge';
 
@@ -24,6 +25,7 @@ const StateMessage: React.FC<StateMessageProps> = ({
   children,
 }) => {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       <IconBadge color={color} size={72}>

@@ -28,6 +28,8 @@ interface ValueInputProps extends ValueBoxState {
   unit?: string;
   placeholder?: string;
   keyboard?: keyof typeof KEYBOARD_TYPES;
+  /** Adds iOS's Done bar to the number pad, for a form without a keyboard toolbar of its own. */
+  hasDoneBar?: boolean;
   onChangeText: (text: string) => void;
   onBlur?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +43,7 @@ const ValueInput: React.FC<ValueInputProps> = ({
   unit,
   placeholder,
   keyboard = 'decimal',
+  hasDoneBar = false,
   onChangeText,
   onBlur,
   style,
@@ -60,7 +63,12 @@ const ValueInput: React.FC<ValueInputProps> = ({
   };
 
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={[boxStyle, style]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[boxStyle, !isFocused && styles.unfocusedBox, style]}
+    >
       <BareInput
         ref={inputRef}
         aria-label={label}
@@ -68,7 +76,7 @@ const ValueInput: React.FC<ValueInputProps> = ({
         value={text}
         placeholder={placeholder}
         keyboardType={KEYBOARD_TYPES[keyboard]}
-        returnKeyType="done"
+        returnKeyType={keyboard === 'time' || hasDoneBar ? 'done' : undefined}
         selectTextOnFocus
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
@@ -91,6 +99,8 @@ const ValueInput: React.FC<ValueInputProps> = ({
 };
 
 const styles = StyleSheet.create({
+  // On Android a right-aligned input keeps a drag that starts on it, so the form would not scroll.
+  unfocusedBox: { pointerEvents: Platform.OS === 'android' ? 'box-only' : 'auto' },
   input: { fontSize: 16, fontWeight: '600', textAlign: 'right' },
   unit: { fontWeight: '600' },
 });

@@ -8,13 +8,13 @@ import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
+import { useIsRemoved } from '@/hooks/useIsRemoved';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/types/navigation';
 import { formatCalendarDate } from '@/utils/dateFormat';
 import Comparison from './components/Comparison';
 import ComparisonSkeleton from './components/ComparisonSkeleton';
 import KeepBothButton from './components/KeepBothButton';
-import { useIsRemoved } from './hooks/useIsRemoved';
 
 const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, route }) => {
   const [firstId, secondId] = route.params.workoutIds;

@@ -5,6 +5,7 @@ import Button from '@/components/common/Button';
 import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import Notice from '@/components/common/Notice';
 import Screen from '@/components/common/Screen';
+import StatusBarScrim from '@/components/StatusBarScrim';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
@@ -36,6 +37,7 @@ const PermissionIntroScreen: React.FC<ScreenProps<'PermissionIntro'>> = ({ navig
 
   return (
     <Screen>
+      <StatusBarScrim />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <IntroMap />
         <View style={styles.texts}>

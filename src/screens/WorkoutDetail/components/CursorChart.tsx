@@ -5,10 +5,10 @@ import type { WorkoutChart } from '@/analysis/workoutCharts';
 import AppText from '@/components/common/AppText';
 import MeasurementText from '@/components/common/MeasurementText';
 import { SPACE_SCALE } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinMeasurement, type Measurement } from '@/utils/metricFormat';
 import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
-import { useDetailLayout } from '../hooks/useDetailLayout';
 import ChartCurve, { PLOT_INSETS } from './ChartCurve';
 import ChartGrid, { AXIS_LABEL_HEIGHT, VALUE_LABEL_WIDTH } from './ChartGrid';
 import CursorLine from './CursorLine';
@@ -36,7 +36,7 @@ const CursorChart: React.FC<CursorChartProps> = ({
 }) => {
   const { index, touchPhase } = useCursorState();
   const dispatch = useCursorDispatch();
-  const { isNarrow } = useDetailLayout();
+  const isNarrow = useIsNarrow();
   const [size, handleLayout] = useLayoutSize();
   const plotSize = size && { plotWidth: size.width - VALUE_LABEL_WIDTH, plotHeight };
   const { label, measurement } =

@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import StatusBarScrim from '@/components/StatusBarScrim';
 import { SPACE_SCALE } from '@/constants/theme';
 
 interface FloatingBarProps {
@@ -14,6 +15,7 @@ const FloatingBar: React.FC<FloatingBarProps> = ({ leading, children }) => {
   const top = useSafeAreaInsets().top + SPACE_SCALE.xs;
   return (
     <>
+      <StatusBarScrim />
       <View style={[styles.buttons, { top, left: SPACE_SCALE.lg }]}>{leading}</View>
       <View style={[styles.buttons, { top, right: SPACE_SCALE.lg }]}>{children}</View>
     </>

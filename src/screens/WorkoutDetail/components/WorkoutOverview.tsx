@@ -9,12 +9,12 @@ import MetricTile from '@/components/MetricTile';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StatsByKind } from '@/types/metric';
 import type { WorkoutAttributes } from '@/types/workout';
 import { formatCalendarDate, formatClockRange } from '@/utils/dateFormat';
 import { joinMeasurement } from '@/utils/metricFormat';
 import { joinWithDots } from '@/utils/textFormat';
-import { useDetailLayout } from '../hooks/useDetailLayout';
 
 interface WorkoutOverviewProps {
   workout: WorkoutAttributes;
@@ -24,7 +24,7 @@ interface WorkoutOverviewProps {
 /** The activity, its date and its main figures. */
 const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => {
   const format = useDisplayFormat();
-  const { isNarrow } = useDetailLayout();
+  const isNarrow = useIsNarrow();
   const { activityType, startMs, timeZone } = workout;
   const { hero, tiles } = getHeaderFigures(workout, stats, format);
   // Four tiles fill two rows of two.

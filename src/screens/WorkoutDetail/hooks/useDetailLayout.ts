@@ -7,8 +7,6 @@ import type { MapPadding } from '@/types/routeMap';
 /** The part of the map below the header, as a fraction of the window's height. */
 const MAP_HEIGHT_RATIO = 0.27;
 const ROUTE_MARGIN = 32;
-/** At the default text size. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface DetailLayout {
   /** Includes the status bar, as `mapHeight` does. */
@@ -16,18 +14,14 @@ interface DetailLayout {
   mapHeight: number;
   /** Keeps the route clear of the floating buttons and the scale bar. */
   mapPadding: MapPadding;
-  /** True on a small phone, and with large text on any. */
-  isNarrow: boolean;
 }
 
 export function useDetailLayout(): DetailLayout {
   const { top } = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const { height } = useWindowDimensions();
   return useMemo(() => {
     const headerHeight = top + MIN_TOUCH_SIZE + SPACE_SCALE.md;
     return {
-      isNarrow,
       headerHeight,
       mapHeight: headerHeight + Math.round(height * MAP_HEIGHT_RATIO),
       mapPadding: {
@@ -37,5 +31,5 @@ export function useDetailLayout(): DetailLayout {
         left: ROUTE_MARGIN,
       },
     };
-  }, [top, height, isNarrow]);
+  }, [top, height]);
 }

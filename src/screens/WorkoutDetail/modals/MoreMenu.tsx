@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import React from 'react';
 import { StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
+import Overlay from '@/components/common/Overlay';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 
 interface MoreMenuProps {
@@ -13,25 +13,22 @@ interface MoreMenuProps {
 
 /** The menu below the header's More button. It is open while it is mounted. */
 const MoreMenu: React.FC<MoreMenuProps> = ({ onDelete, onClose }) => (
-  <Portal>
-    <Modal
-      visible
-      onDismiss={onClose}
-      overlayAccessibilityLabel="Close menu"
-      style={styles.modal}
-      contentContainerStyle={styles.menu}
-    >
-      <Card isPadded={false}>
-        <Button
-          label="Delete workout"
-          icon={Trash}
-          variant="destructiveLink"
-          style={styles.item}
-          onPress={onDelete}
-        />
-      </Card>
-    </Modal>
-  </Portal>
+  <Overlay
+    onDismiss={onClose}
+    overlayAccessibilityLabel="Close menu"
+    style={styles.modal}
+    contentContainerStyle={styles.menu}
+  >
+    <Card isPadded={false}>
+      <Button
+        label="Delete workout"
+        icon={Trash}
+        variant="destructiveLink"
+        style={styles.item}
+        onPress={onDelete}
+      />
+    </Card>
+  </Overlay>
 );
 
 const styles = StyleSheet.create({

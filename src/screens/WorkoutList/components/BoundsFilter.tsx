@@ -21,6 +21,7 @@ const BoundsFilter: React.FC<BoundsFilterProps> = ({ label, field }) => {
       text={texts[fieldName]}
       unit={unit.label}
       placeholder="Any"
+      hasDoneBar
       hasError={error?.fieldName === fieldName}
       onChangeText={(text) => setTexts({ ...texts, [fieldName]: text })}
     />

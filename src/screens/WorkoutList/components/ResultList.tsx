@@ -1,22 +1,20 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import StateMessage from '@/components/common/StateMessage';
 import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import type { FilterChip } from '@/search/filterChips';
 import type { IndexedWorkout } from '@/search/searchIndex';
-import { formatCount, formatDecimal } from '@/utils/numberFormat';
 import type { WorkoutSearch } from '../hooks/useWorkoutSearch';
 import ActiveFilterChips from './ActiveFilterChips';
 import EmptyHistory from './EmptyHistory';
 import HistoryNotices from './HistoryNotices';
 import MonthList from './MonthList';
 import RecentWeeksCard from './RecentWeeksCard';
+import ResultCount from './ResultCount';
 import SuggestionsNotice from './SuggestionsNotice';
 
 interface ResultListProps {
@@ -26,7 +24,7 @@ interface ResultListProps {
   onClearSearch: () => void;
 }
 
-/** Chooses what stands above the results, or in their place. */
+/** Chooses the list's header and its empty state. */
 const ResultList: React.FC<ResultListProps> = ({
   workouts,
   search,
@@ -34,7 +32,6 @@ const ResultList: React.FC<ResultListProps> = ({
   onClearSearch,
 }) => {
   const { results, filterChips, searchKey } = search;
-  const format = useDisplayFormat();
   const { isLoading } = useWorkoutHistory();
   if (workouts.length === 0) return <MonthList workouts={workouts} emptyState={<EmptyHistory />} />;
 
@@ -46,10 +43,7 @@ const ResultList: React.FC<ResultListProps> = ({
       {!isSearching && <RecentWeeksCard workouts={workouts} />}
       {!isSearching && <SuggestionsNotice />}
       {isSearching && results.length > 0 && (
-        <AppText variant="secondary" color="secondary" aria-live="polite">
-          {formatDecimal(results.length, 0, format)} of{' '}
-          {formatCount(workouts.length, 'workout', format)}
-        </AppText>
+        <ResultCount resultCount={results.length} totalCount={workouts.length} />
       )}
     </View>
   );

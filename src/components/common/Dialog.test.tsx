@@ -1,0 +1,39 @@
+import { renderComponent } from '@test/renderComponent';
+import { screen } from '@testing-library/react-native';
+import { Keyboard, Text } from 'react-native';
+import Dialog from './Dialog';
+import Screen from './Screen';
+
+function buildScreen(isDialogOpen: boolean) {
+  return (
+    <Screen>
+      <Text>Page</Text>
+      {isDialogOpen && <Dialog title="Delete this run?" onDismiss={jest.fn()} />}
+    </Screen>
+  );
+}
+
+describe('Dialog', () => {
+  it('hides its screen from screen readers', () => {
+    renderComponent(buildScreen(true));
+
+    expect(screen.getByText('Delete this run?')).toBeOnTheScreen();
+    expect(screen.queryByText('Page')).toBeNull();
+  });
+
+  it('exposes its screen again when it closes', () => {
+    renderComponent(buildScreen(true));
+
+    screen.rerender(buildScreen(false));
+
+    expect(screen.getByText('Page')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard, which would cover its buttons', () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    renderComponent(buildScreen(true));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
