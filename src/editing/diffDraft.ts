@@ -49,32 +49,32 @@ async function listFigures(
   const { activityType, startMs, timeZone, totals, pauses, laps, route } = content;
   const stats = await computeWorkoutStats(content, yieldControl);
   const durationSec = getActiveMs(content) / 1000;
-  const measureText = (value: string): Measurement => ({ value, unit: '' });
-  const measureMetric = (kind: MetricKind, value?: number | null): Measurement | null =>
+  const formatText = (value: string): Measurement => ({ value, unit: '' });
+  const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
     typeof value === 'number' ? formatMetric(kind, value, activityType, format) : null;
-  const measureCount = (count: number, unit = ''): Measurement | null =>
+  const formatItemCount = (count: number, unit = ''): Measurement | null =>
     count > 0 ? { value: formatDecimal(count, 0, format), unit } : null;
 
   return [
-    ['Activity', measureText(ACTIVITY_DEFINITIONS[activityType].label)],
-    ['Date', measureText(formatCalendarDate(startMs, timeZone, format))],
-    ['Start', measureText(formatClockTime(startMs, timeZone, format))],
-    ['Time zone', measureText(formatTimeZone(startMs, timeZone))],
-    ['Duration', measureText(formatElapsedTime(durationSec))],
+    ['Activity', formatText(ACTIVITY_DEFINITIONS[activityType].label)],
+    ['Date', formatText(formatCalendarDate(startMs, timeZone, format))],
+    ['Start', formatText(formatClockTime(startMs, timeZone, format))],
+    ['Time zone', formatText(formatTimeZone(startMs, timeZone))],
+    ['Duration', formatText(formatElapsedTime(durationSec))],
     ...TOTAL_METRIC_KINDS.flatMap((kind): Figure[] => {
-      const total: Figure = [METRIC_DEFINITIONS[kind].label, measureMetric(kind, totals[kind])];
+      const total: Figure = [METRIC_DEFINITIONS[kind].label, formatValue(kind, totals[kind])];
       if (kind !== 'distance') return [total];
       const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
       return [total, [getPaceOrSpeedLabel(activityType), pace]];
     }),
     ...SERIES_METRIC_KINDS.flatMap((kind): Figure[] => [
-      [`Avg ${getPartName(kind)}`, measureMetric(kind, stats[kind]?.avg)],
-      [`Max ${getPartName(kind)}`, measureMetric(kind, stats[kind]?.max)],
+      [`Avg ${getPartName(kind)}`, formatValue(kind, stats[kind]?.avg)],
+      [`Max ${getPartName(kind)}`, formatValue(kind, stats[kind]?.max)],
     ]),
-    ['Effort', measureMetric('effortScore', content.effortScore)],
-    ['Pauses', measureCount(pauses.length)],
-    ['Laps', measureCount(laps.length)],
-    ['Route', measureCount(route.length, route.length === 1 ? 'point' : 'points')],
+    ['Effort', formatValue('effortScore', content.effortScore)],
+    ['Pauses', formatItemCount(pauses.length)],
+    ['Laps', formatItemCount(laps.length)],
+    ['Route', formatItemCount(route.length, route.length === 1 ? 'point' : 'points')],
   ];
 }
 

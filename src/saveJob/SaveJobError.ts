@@ -18,7 +18,10 @@ export class SaveJobError extends Error {
 }
 
 /** Returns a rejection handler that rethrows its reason as the cause of a `SaveJobError`. */
-export function rethrowAs(code: SaveErrorCode, message: string): (cause: unknown) => never {
+export function createErrorHandler(
+  code: SaveErrorCode,
+  message: string,
+): (cause: unknown) => never {
   return (cause) => {
     throw new SaveJobError(code, message, { cause });
   };

@@ -56,7 +56,7 @@ export class SaveJobRunner {
     );
   }
 
-  /** Settles interrupted jobs and deletes expired restore points. Never rejects. */
+  /** Finishes or undoes interrupted jobs and deletes expired restore points. Never rejects. */
   recoverJobs(): Promise<RecoveredJob[]> {
     return this.runWithLock(async () => {
       const recoveredJobs = await recoverSaveJob(this.services).catch(() => []);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/types/services';
 import { parseStoredJson } from '@/utils/storedJson';
-import { rethrowAs } from './SaveJobError';
+import { createErrorHandler } from './SaveJobError';
 import { WORKOUT_REF_SCHEMA } from './workoutRef';
 
 const JOURNAL_KEY = 'lapwright.journal';
@@ -32,7 +32,7 @@ export type JournalEntry = z.infer<typeof ENTRY_SCHEMA>;
 export async function readJournal(storage: KeyValueStorage): Promise<JournalEntry[]> {
   const text = await storage
     .getItem(JOURNAL_KEY)
-    .catch(rethrowAs('storageFailed', `Reading ${JOURNAL_KEY} failed`));
+    .catch(createErrorHandler('storageFailed', `Reading ${JOURNAL_KEY} failed`));
   const entries = parseStoredJson(text, JOURNAL_SCHEMA)?.entries ?? [];
   return entries.filter((entry) => entry !== null);
 }
@@ -45,7 +45,7 @@ export async function updateJournal(
   const entries = updateEntries(await readJournal(storage));
   await storage
     .setItem(JOURNAL_KEY, JSON.stringify({ version: 1, entries }))
-    .catch(rethrowAs('storageFailed', `Writing ${JOURNAL_KEY} failed`));
+    .catch(createErrorHandler('storageFailed', `Writing ${JOURNAL_KEY} failed`));
 }
 
 export function omitJob(entries: readonly JournalEntry[], jobId: string): JournalEntry[] {

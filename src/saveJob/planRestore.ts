@@ -2,7 +2,7 @@ import type { SaveServices, WorkoutChanges } from '@/types/saveJob';
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/types/workout';
 import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
 import { readJournal, type JournalEntry } from './journal';
-import { rethrowAs, SaveJobError } from './SaveJobError';
+import { createErrorHandler, SaveJobError } from './SaveJobError';
 import { getSnapshotName, readSnapshot } from './snapshots';
 import { findWorkout, type WorkoutRef } from './workoutRef';
 
@@ -48,7 +48,10 @@ export async function planRestore(services: SaveServices, jobId: string): Promis
     // An original whose delete was interrupted may lack samples, so its snapshot replaces it.
     if (summary) removalRefs.push(original);
     const snapshotName = getSnapshotName(jobId, index);
-    const handleError = rethrowAs('snapshotDamaged', `Reading snapshot ${snapshotName} failed`);
+    const handleError = createErrorHandler(
+      'snapshotDamaged',
+      `Reading snapshot ${snapshotName} failed`,
+    );
     outputs.push(await readSnapshot(services, snapshotName).catch(handleError));
     previousKeys.push(original.key);
   }

@@ -6,8 +6,8 @@ import { isOwnWorkout } from './ownWorkouts';
 import { readJournal, writeJournalEntry, type JournalEntry } from './journal';
 import { normalizeForStore } from './normalizeForStore';
 import { planRestore, type SavePlan } from './planRestore';
-import { rethrowAs } from './SaveJobError';
-import { resumeRemoval, undoJob } from './settleJob';
+import { createErrorHandler } from './SaveJobError';
+import { resumeRemoval, undoJob } from './jobTransitions';
 import { getSnapshotName, writeSnapshot } from './snapshots';
 import { createWorkoutRef } from './workoutRef';
 
@@ -16,8 +16,8 @@ export interface PreparedJob extends SavePlan {
   entry: JournalEntry;
 }
 
-/** Settles unfinished jobs at the time of `outputs`, so that no workout is written twice. */
-async function settleOverlappingJobs(
+/** Recovers unfinished jobs at the time of `outputs`, so that no workout is written twice. */
+async function recoverOverlappingJobs(
   services: SaveServices,
   outputs: readonly WorkoutContent[],
 ): Promise<void> {
@@ -58,12 +58,15 @@ export async function prepareJob(
   for (const content of [...outputs, ...ownOriginals.map((original) => original.content)]) {
     await checkWriteAccess(healthStore, content);
   }
-  await settleOverlappingJobs(services, outputs);
+  await recoverOverlappingJobs(services, outputs);
 
   const jobId = createId();
   for (const [index, original] of plan.originals.entries()) {
     const snapshotName = getSnapshotName(jobId, index);
-    const handleError = rethrowAs('storageFailed', `Writing snapshot ${snapshotName} failed`);
+    const handleError = createErrorHandler(
+      'storageFailed',
+      `Writing snapshot ${snapshotName} failed`,
+    );
     await writeSnapshot(services, snapshotName, original).catch(handleError);
   }
   const entry: JournalEntry = {

@@ -1,6 +1,6 @@
 import type { RecoveredJob, SaveServices } from '@/types/saveJob';
 import { readJournal, type JournalEntry } from './journal';
-import { resumeRemoval, undoJob } from './settleJob';
+import { resumeRemoval, undoJob } from './jobTransitions';
 
 /** Resolves null when there is nothing to tell the athlete. */
 async function recoverEntry(
@@ -22,7 +22,7 @@ async function recoverEntry(
 }
 
 /**
- * Finishes or undoes each unfinished job in the journal, and resolves those that it settled. A job
+ * Finishes or undoes each unfinished job in the journal, and resolves their outcomes. A job
  * that still fails stays in the journal for the next recovery. The caller must hold the job lock.
  */
 export async function recoverSaveJob(services: SaveServices): Promise<RecoveredJob[]> {

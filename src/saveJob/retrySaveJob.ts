@@ -8,7 +8,7 @@ import type {
 import { getStoreErrorCode } from '@/utils/healthStoreError';
 import { readJournal } from './journal';
 import { runSaveJob, type SaveJobOptions } from './runSaveJob';
-import { resumeRemoval } from './settleJob';
+import { resumeRemoval } from './jobTransitions';
 
 /** A store that refuses a route this small has a fault other than the route's size. */
 const MIN_ROUTE_POINT_COUNT = 20;

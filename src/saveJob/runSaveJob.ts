@@ -14,7 +14,7 @@ import { createOwnSummary } from './ownWorkouts';
 import { prepareJob, type PreparedJob } from './prepareJob';
 import { SaveJobError } from './SaveJobError';
 import { createInitialProgress } from './saveProgress';
-import { finishJob, undoJob } from './settleJob';
+import { finishJob, undoJob } from './jobTransitions';
 import { verifyWorkout } from './verifyWorkout';
 import { writeWorkoutContent } from './writeWorkoutContent';
 

@@ -3,7 +3,7 @@ import type { ImportedTrack } from '@/types/track';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { isPlausibleRange } from './normalize/buildTimeline';
 import { buildTrack } from './normalize/buildTrack';
-import { mergeSplitPoints } from './normalize/mergeSplitPoints';
+import { mergeSimultaneousPoints } from './normalize/mergeSimultaneousPoints';
 import { repairTimes } from './normalize/repairTimes';
 import { splitAtWorkoutGaps, splitRecordings } from './normalize/splitPoints';
 import {
@@ -56,7 +56,10 @@ async function* buildRecordedTracks(
   // The device's figures describe the whole recording, and no single part of it.
   const partTrack = { ...removeDeviceTimes(rawTrack), totals: {} };
   for (const recording of recordings) {
-    const points = await repairTimes(await mergeSplitPoints(recording, yieldControl), yieldControl);
+    const points = await repairTimes(
+      await mergeSimultaneousPoints(recording, yieldControl),
+      yieldControl,
+    );
     const parts = await splitAtWorkoutGaps(points ?? [], yieldControl);
     const source = recordings.length > 1 || parts.length > 1 ? partTrack : rawTrack;
     if (!points) yield* buildUntimedTrack(source, recording, yieldControl);

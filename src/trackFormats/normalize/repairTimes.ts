@@ -67,13 +67,15 @@ async function fillTimes(
   return mapInBatches(points, setTime, yieldControl);
 }
 
-/** A stray with a distant position is a fix left over from another day. */
-function listDistantStrays(strays: readonly RawPoint[], neighbor: RawPoint): RawPoint[] {
-  return strays.filter((stray) => getStepDistanceM(stray, neighbor) > MAX_CONTINUOUS_DISTANCE_M);
+/** An outlier with a distant position is a fix left over from another day. */
+function listDistantOutliers(outliers: readonly RawPoint[], neighbor: RawPoint): RawPoint[] {
+  return outliers.filter(
+    (outlier) => getStepDistanceM(outlier, neighbor) > MAX_CONTINUOUS_DISTANCE_M,
+  );
 }
 
 /**
- * Gives `points` strictly increasing times without reordering them: a missing, duplicate or stray
+ * Gives `points` strictly increasing times without reordering them: a missing, duplicate or outlying
  * time is overwritten. Resolves null when the points have no usable times.
  */
 export async function repairTimes(
@@ -82,14 +84,14 @@ export async function repairTimes(
 ): Promise<TimedPoint[] | null> {
   const trustedTimes = await findTrustedTimes(points, yieldControl);
   if (!trustedTimes) return null;
-  const { trustedPoints, leadingStrays, trailingStrays } = trustedTimes;
+  const { trustedPoints, leadingOutliers, trailingOutliers } = trustedTimes;
   if (trustedPoints.length === points.length) return trustedPoints;
 
-  const distantStrays = [
-    ...listDistantStrays(leadingStrays, trustedPoints[0]),
-    ...listDistantStrays(trailingStrays, trustedPoints[trustedPoints.length - 1]),
+  const distantOutliers = [
+    ...listDistantOutliers(leadingOutliers, trustedPoints[0]),
+    ...listDistantOutliers(trailingOutliers, trustedPoints[trustedPoints.length - 1]),
   ];
-  const isKept = (point: RawPoint): boolean => !distantStrays.includes(point);
+  const isKept = (point: RawPoint): boolean => !distantOutliers.includes(point);
   return fillTimes(
     await filterInBatches(points, isKept, yieldControl),
     trustedPoints,

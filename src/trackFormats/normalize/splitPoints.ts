@@ -41,7 +41,7 @@ function getSegmentTimeMs(segment: readonly RawPoint[], fraction: number): numbe
   return segment[Math.floor((segment.length - 1) * fraction)].timeMs ?? NaN;
 }
 
-/** Stray times are usually at the ends of a segment. */
+/** Outliers are usually at the ends of a segment. */
 function getMiddleTimeMs(segment: readonly RawPoint[]): number {
   return getSegmentTimeMs(segment, 0.5);
 }

@@ -28,7 +28,7 @@ function copyMissingFields(target: RawPoint, source: RawPoint): void {
  * Merges each run of points that describe one instant into its first point. Some devices write the
  * position and the sensor values separately, and TCX repeats the point at which a lap ends.
  */
-export async function mergeSplitPoints(
+export async function mergeSimultaneousPoints(
   points: readonly RawPoint[],
   yieldControl: YieldControl,
 ): Promise<RawPoint[]> {
