@@ -82,7 +82,7 @@ function matchDateSpan(from: PartialDate, to: PartialDate): WorkoutPredicate {
   return (workout) => compareToDate(workout, from) >= 0 && compareToDate(workout, to) <= 0;
 }
 
-/** Without a year, the latest such months that have begun. They can include a new year. */
+/** Without a year, the span is the latest that has begun. It can cross the end of a year. */
 function matchMonthSpan(
   [fromText, toText, yearText]: string[],
   { nowMs }: SearchContext,

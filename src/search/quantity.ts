@@ -89,7 +89,7 @@ export function parseQuantity(text: string, format: DisplayFormat): Quantity | n
   if (numberText) {
     return parseAmount(numberText, unitText || LONG_DISTANCE_UNITS[format.units].label);
   }
-  // Few workouts last under ten minutes, so "1:30" is hours and minutes and "52:18" is not.
+  // Few workouts last under ten minutes, so "over 1:30" is hours and minutes and "52:18" is not.
   if (/h|^\d:\d\d$/.test(text)) {
     const [hours, minutes] = text.split(/\D+/).map(Number);
     return createRoundQuantity('durationSec', hours * 3600 + minutes * 60, MINUTES.factor);

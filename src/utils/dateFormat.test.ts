@@ -30,6 +30,7 @@ describe('formatRelativeDateTime', () => {
 describe('formatTimeZone', () => {
   it.each([
     ['America/New_York', 'New York (UTC-04:00)'],
+    ['Etc/GMT-9', 'UTC+09:00'],
     ['+09:00', 'UTC+09:00'],
     [null, 'This phone’s (UTC+02:00)'],
   ])('formats %s as "%s"', (timeZone, expectedText) => {

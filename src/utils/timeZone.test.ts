@@ -27,6 +27,14 @@ describe('fromWallClockMs', () => {
       Date.parse(expectedInstant),
     );
   });
+
+  it.each([
+    ['2026-03-29T02:30Z', 'Europe/Berlin', '2026-03-29T03:30+02:00'],
+    ['2026-03-08T02:30Z', 'America/New_York', '2026-03-08T03:30-04:00'],
+    ['2026-09-06T00:30Z', 'America/Santiago', '2026-09-06T01:30-03:00'],
+  ])('moves the skipped time %s in %s forward', (wallClock, timeZone, expectedInstant) => {
+    expect(fromWallClockMs(Date.parse(wallClock), timeZone)).toBe(Date.parse(expectedInstant));
+  });
 });
 
 describe('formatUtcOffset', () => {

@@ -57,10 +57,12 @@ export function toWallClockMs(timeMs: number, timeZone: TimeZoneId): number {
   return timeMs + getUtcOffsetMs(timeMs, timeZone);
 }
 
-/** The inverse of `toWallClockMs`. */
+/** The inverse of `toWallClockMs`. A time that a clock change skips moves forward. */
 export function fromWallClockMs(wallClockMs: number, timeZone: TimeZoneId): number {
   const estimateMs = wallClockMs - getUtcOffsetMs(wallClockMs, timeZone);
-  return wallClockMs - getUtcOffsetMs(estimateMs, timeZone);
+  const offsetMs = getUtcOffsetMs(estimateMs, timeZone);
+  // The two offsets differ only for a skipped time, and the smaller is the one before the change.
+  return wallClockMs - Math.min(offsetMs, getUtcOffsetMs(wallClockMs - offsetMs, timeZone));
 }
 
 /** Returns a fixed-offset `TimeZoneId`, such as "+05:30". */
