@@ -15,3 +15,6 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // Runs before the library's own cleanup, which lets timers of lists and inputs fire outside `act`.
 afterEach(cleanupAsync);
+
+// React records a stack trace for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

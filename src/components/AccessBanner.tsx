@@ -1,21 +1,23 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from 'react-native-paper';
-import type { StoreTexts } from '@/constants/storeTexts';
-import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { AccessState } from '@/types/healthStore';
+import AccessSteps from './AccessSteps';
 import AppText from './common/AppText';
+import Button from './common/Button';
+import Card from './common/Card';
 
 /** The banner is part of the page, so it does not slide in. */
 const STATIC_THEME = { animation: { scale: 0 } };
 
 const TONES = {
-  warning: { fill: 'noticeFill', border: 'noticeBorder', text: 'noticeText', action: 'noticeText' },
-  hint: { fill: 'surface', border: 'border', text: 'body', action: 'accent' },
+  warning: { fill: 'noticeFill', border: 'noticeBorder', text: 'noticeText' },
+  hint: { fill: 'track', border: 'border', text: 'text' },
 } as const;
 
 interface AccessBannerProps {
@@ -27,33 +29,26 @@ interface AccessBannerProps {
 
 interface BannerContent {
   title: string;
-  lines: readonly string[];
-  actionLabel: string | null;
+  /** Replaces the steps where they would not help. */
+  message?: string;
+  actionLabel?: string;
 }
 
-function getBannerContent(
-  state: AccessState | undefined,
-  { storeName, accessSteps }: StoreTexts,
-): BannerContent {
+function getBannerContent(state: AccessState | undefined, storeName: string): BannerContent {
   if (state === 'unavailable') {
     return {
       title: `${storeName} isn’t available`,
-      lines: [`Lapwright keeps workouts in ${storeName}, which this device doesn’t offer.`],
-      actionLabel: null,
+      message: `Lapwright keeps workouts in ${storeName}, which this device doesn’t offer.`,
     };
   }
   if (state === 'updateRequired') {
     return {
       title: `${storeName} is missing or out of date`,
-      lines: ['Install or update it from the Play Store, then come back here.'],
+      message: 'Install or update it from the Play Store, then come back here.',
       actionLabel: `Get ${storeName}`,
     };
   }
-  return {
-    title: `Access to ${storeName} is off`,
-    lines: accessSteps.map((step, index) => `${index + 1}. ${step}`),
-    actionLabel: 'Open settings',
-  };
+  return { title: `Access to ${storeName} is off`, actionLabel: 'Open settings' };
 }
 
 /** The denied banner: written steps to turn health access on, and a link to the settings. */
@@ -61,44 +56,47 @@ const AccessBanner: React.FC<AccessBannerProps> = ({ title, tone = 'warning' }) 
   const { colors } = useTheme();
   const { accessStatus } = useAccess();
   const openLink = useOpenLink();
-  const content = getBannerContent(accessStatus?.state, useStoreTexts());
-  const tokens = TONES[tone];
-  const action = {
-    onPress: (): void => openLink('openHealthAccess'),
-    textColor: colors[tokens.action],
-    contentStyle: styles.action,
-    labelStyle: styles.actionLabel,
-  };
+  const content = getBannerContent(accessStatus?.state, useStoreTexts().storeName);
+  const { fill, border, text } = TONES[tone];
 
   return (
-    <Banner
-      visible
-      elevation={0}
-      theme={STATIC_THEME}
-      actions={content.actionLabel ? [{ ...action, label: content.actionLabel }] : []}
-      style={[
-        styles.banner,
-        { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] },
-      ]}
-    >
-      <AppText variant="rowTitle" color={tokens.text} style={styles.title}>
-        {title ?? content.title}
-      </AppText>
-      {content.lines.map((line) => (
-        <AppText key={line} variant="secondary" color={tokens.text} style={styles.line}>
-          {`\n${line}`}
+    <Card isPadded={false} style={{ borderColor: colors[border] }}>
+      {/* Paper puts the children in one `Text`, so the list of steps cannot be among them. */}
+      <Banner
+        visible
+        elevation={0}
+        theme={STATIC_THEME}
+        style={{ backgroundColor: colors[fill] }}
+        contentStyle={styles.bannerContent}
+      >
+        <AppText variant="rowTitle" color={text}>
+          {title ?? content.title}
         </AppText>
-      ))}
-    </Banner>
+      </Banner>
+      <View style={styles.help}>
+        {content.message ? (
+          <AppText variant="secondary" color="body">
+            {content.message}
+          </AppText>
+        ) : (
+          <AccessSteps />
+        )}
+        {content.actionLabel !== undefined && (
+          <Button
+            label={content.actionLabel}
+            variant="tinted"
+            onPress={() => openLink('openHealthAccess')}
+          />
+        )}
+      </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { borderWidth: 1, borderRadius: CORNER_RADII.card },
-  title: { lineHeight: 26 },
-  line: { lineHeight: 22 },
-  action: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE_SCALE.xs },
-  actionLabel: { fontWeight: '700' },
+  // Paper leaves 24 points above the text and 16 below it.
+  bannerContent: { marginTop: -SPACE_SCALE.md, marginBottom: -SPACE_SCALE.xs },
+  help: { padding: SPACE_SCALE.lg, paddingTop: SPACE_SCALE.md, gap: SPACE_SCALE.md },
 });
 
 export default AccessBanner;

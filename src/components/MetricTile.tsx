@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { joinMeasurement, type Measurement } from '@/utils/metricFormat';
 import AppText from './common/AppText';
@@ -21,7 +22,7 @@ const MetricTile: React.FC<MetricTileProps> = ({ kind, label, measurement, style
   >
     <View style={styles.heading}>
       <MetricIcon kind={kind} size={14} />
-      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {label}
       </AppText>
     </View>

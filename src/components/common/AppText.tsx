@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/fontScale';
 import { TEXT_VARIANTS, type ColorToken, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -24,7 +25,9 @@ const AppText: React.FC<AppTextProps> = ({
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={
+        variantStyle.fontSize >= LARGE_FONT_SIZE ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[variantStyle, { color: colors[color] }, isTabular && styles.tabular, style]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { useTheme } from '@/context/ThemeContext';
 
 /** Paper's text input without its own frame. `style` sets the type, alignment and size. */
@@ -11,6 +12,7 @@ const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
       dense
       autoCorrect={false}
       autoCapitalize="none"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       keyboardAppearance={scheme}
       textColor={colors.text}
       placeholderTextColor={colors.secondary}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE, MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE, type ColorToken } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
@@ -61,6 +62,7 @@ const Button: React.FC<ButtonProps> = ({
       <AppText
         variant={fill && !isCompact ? 'rowTitle' : 'action'}
         color={labelColor}
+        maxFontSizeMultiplier={isCompact ? MAX_DENSE_FONT_SCALE : MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

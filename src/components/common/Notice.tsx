@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -27,11 +28,22 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
   const { colors } = useTheme();
   const { fill, border, text } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  const isStacked = useIsLargeText();
   useAnnouncement(tone === 'error' ? message : null);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-      <Icon size={18} color={colors[text]} />
-      <AppText variant="secondary" color={text} style={styles.message}>
+    <View
+      style={[
+        styles.notice,
+        !isStacked && styles.row,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
+    >
+      {!isStacked && <Icon size={18} color={colors[text]} />}
+      <AppText
+        variant="secondary"
+        color={text}
+        style={[styles.message, !isStacked && styles.rowMessage]}
+      >
         {message}
       </AppText>
       {action && (
@@ -46,21 +58,11 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
 };
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderRadius: CORNER_RADII.card,
-  },
-  message: { flex: 1, paddingVertical: SPACE_SCALE.md },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
-    justifyContent: 'center',
-  },
+  notice: { paddingHorizontal: 14, borderWidth: 1, borderRadius: CORNER_RADII.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { paddingVertical: SPACE_SCALE.md },
+  rowMessage: { flex: 1, minWidth: 0 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { fontWeight: '700', textAlign: 'right' },
 });
 

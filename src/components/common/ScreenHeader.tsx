@@ -3,9 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useTopInset } from '@/hooks/useTopInset';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -31,7 +32,7 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
   trailing,
 }) => {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <View style={[styles.header, colorStyle, { paddingTop: top + SPACE_SCALE.xs }]}>
@@ -39,14 +40,19 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
         <IconButton {...LEAVE_BUTTONS[leaveKind]} onPress={onLeave} />
       </View>
       <View style={styles.titles}>
-        <AppText role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
           <AppText
             variant="small"
             color="secondary"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             style={styles.subtitle}
           >
             {subtitle}

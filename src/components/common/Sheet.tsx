@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import React, { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
@@ -70,13 +71,19 @@ const Sheet: React.FC<SheetProps> = ({
         style={[styles.frame, header ? { height: maxHeight } : { maxHeight }]}
       >
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="section" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="section"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon={X} label="Close" onPress={handleClose} />
         </View>
         {header && <View style={styles.header}>{header}</View>}
-        <SheetBody>{children}</SheetBody>
+        {/* A new title means new content, which starts scrolled to its top. */}
+        <SheetBody key={title}>{children}</SheetBody>
         {footer && <FooterBar hasSafeAreaPadding={false}>{footer}</FooterBar>}
       </View>
     </ActionSheet>

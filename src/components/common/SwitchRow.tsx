@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { CORNER_RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import ListRow from './ListRow';
 import Touchable from './Touchable';
 
@@ -11,6 +12,7 @@ const THUMB_TRAVEL = 20;
 interface SwitchRowProps {
   label: string;
   description?: string;
+  /** A decorative icon, which is omitted with large text. */
   leading?: React.ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -19,6 +21,7 @@ interface SwitchRowProps {
 /** A row that is one switch, so the whole row is the touch and screen-reader target. */
 const SwitchRow: React.FC<SwitchRowProps> = ({ label, description, leading, isOn, onChange }) => {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -34,7 +37,12 @@ const SwitchRow: React.FC<SwitchRowProps> = ({ label, description, leading, isOn
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
-      <ListRow label={label} description={description} leading={leading} trailing={track} />
+      <ListRow
+        label={label}
+        description={description}
+        leading={!isLargeText && leading}
+        trailing={track}
+      />
     </Touchable>
   );
 };

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
@@ -43,7 +44,7 @@ const TileButton: React.FC<TileButtonProps> = ({
       ) : (
         <Icon size={20} color={colors[color]} />
       )}
-      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

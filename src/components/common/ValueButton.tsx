@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import AppText from './AppText';
 import Touchable from './Touchable';
 import { useValueBoxStyle, type ValueBoxState } from './useValueBoxStyle';
@@ -15,7 +16,7 @@ const ValueButton: React.FC<ValueButtonProps> = ({ label, text, onPress, ...boxS
   const boxStyle = useValueBoxStyle(boxState);
   return (
     <Touchable aria-label={`${label}, ${text}`} onPress={() => onPress()} style={boxStyle}>
-      <AppText maxFontSizeMultiplier={1.5} style={styles.text}>
+      <AppText maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
         {text}
       </AppText>
     </Touchable>

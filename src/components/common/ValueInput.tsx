@@ -8,6 +8,7 @@ import {
   type TextInput,
   type ViewStyle,
 } from 'react-native';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import AppText from './AppText';
 import BareInput from './BareInput';
 import { useValueBoxStyle, type ValueBoxState } from './useValueBoxStyle';
@@ -77,7 +78,8 @@ const ValueInput: React.FC<ValueInputProps> = ({
         placeholder={placeholder}
         keyboardType={KEYBOARD_TYPES[keyboard]}
         returnKeyType={keyboard === 'time' || hasDoneBar ? 'done' : undefined}
-        selectTextOnFocus
+        // While this is on, Android selects again at the next layout, which can follow a keystroke.
+        selectTextOnFocus={!isFocused && text !== ''}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
@@ -88,7 +90,7 @@ const ValueInput: React.FC<ValueInputProps> = ({
           aria-hidden
           variant="small"
           color="secondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
           style={styles.unit}
         >
           {unit}

@@ -14,7 +14,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { formatCalendarDate } from '@/utils/dateFormat';
 import Comparison from './components/Comparison';
 import ComparisonSkeleton from './components/ComparisonSkeleton';
-import KeepBothButton from './components/KeepBothButton';
 
 const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, route }) => {
   const [firstId, secondId] = route.params.workoutIds;
@@ -72,7 +71,9 @@ const DuplicatesScreen: React.FC<ScreenProps<'Duplicates'>> = ({ navigation, rou
         title="Duplicates"
         subtitle={summary && formatCalendarDate(summary.startMs, summary.timeZone, format, 'full')}
         onLeave={navigation.goBack}
-        trailing={pair && <KeepBothButton onPress={handleKeepBoth} />}
+        trailing={
+          pair && <Button label="Keep both" variant="link" isCompact onPress={handleKeepBoth} />
+        }
       />
       {pair ? <Comparison {...pair} /> : <ScrollBody>{renderStatus()}</ScrollBody>}
     </Screen>

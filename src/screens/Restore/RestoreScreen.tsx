@@ -8,7 +8,7 @@ import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import Skeleton from '@/components/common/Skeleton';
-import StateMessage from '@/components/common/StateMessage';
+import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useSaveJob } from '@/context/SaveJobContext';
 import { useServices } from '@/context/ServicesContext';
@@ -50,7 +50,12 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   };
 
   const clearButton = (
-    <Button label="Clear" variant="destructiveLink" onPress={() => setIsClearDialogOpen(true)} />
+    <Button
+      label="Clear"
+      variant="destructiveLink"
+      isCompact
+      onPress={() => setIsClearDialogOpen(true)}
+    />
   );
   return (
     <Screen>
@@ -65,17 +70,17 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
             <Skeleton key={index} height={CARD_HEIGHT} radius={CORNER_RADII.card} />
           ))}
         {status === 'failed' && (
-          <StateMessage
+          <PageMessage
             icon={CircleAlert}
             color="error"
             title="The list didn’t load"
             message="Lapwright couldn’t read its storage on this phone."
           >
             <Button label="Retry" variant="tinted" onPress={reloadRestorePoints} />
-          </StateMessage>
+          </PageMessage>
         )}
         {status === 'loaded' && !hasRestorePoints && (
-          <StateMessage
+          <PageMessage
             icon={ArchiveRestore}
             title="Nothing to restore"
             message={`When you replace or delete a workout, its original waits here for ${RESTORE_DAY_COUNT} days.`}

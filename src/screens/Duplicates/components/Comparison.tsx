@@ -6,13 +6,14 @@ import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import ScrollBody from '@/components/common/ScrollBody';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import type { StackNavigation } from '@/types/navigation';
 import type { WorkoutRecord, WorkoutSummary } from '@/types/workout';
 import ComparisonTable from './ComparisonTable';
-import CopyCard from './CopyCard';
+import DuplicateCard from './DuplicateCard';
 
 interface ComparisonProps {
   first: WorkoutRecord;
@@ -30,7 +31,13 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
     const label = isOwn ? 'Delete this one' : 'How to remove';
     return (
       <View key={summary.id} style={styles.removal}>
-        <AppText variant="small" color="secondary" numberOfLines={1} style={styles.source}>
+        <AppText
+          variant="small"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          style={styles.source}
+        >
           {summary.sourceName}
         </AppText>
         <Button
@@ -49,7 +56,7 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
       <ScrollBody>
         <View style={styles.columns}>
           {[first, second].map((record) => (
-            <CopyCard
+            <DuplicateCard
               key={record.summary.id}
               record={record}
               onPress={() => navigation.navigate('WorkoutDetail', { workoutId: record.summary.id })}

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { compareDuplicates, describeUniqueValues } from '@/suggestions/compareDuplicates';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/types/workout';
-
-/** Three columns share a phone's width, so larger text would break words. */
-const MAX_FONT_SCALE = 1.3;
 
 interface ComparisonTableProps {
   first: WorkoutRecord;
@@ -33,7 +31,7 @@ const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
       variant="action"
       color={text ? 'text' : 'secondary'}
       isTabular
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       style={[styles.cell, { textAlign }]}
     >
       {text ?? '—'}
@@ -55,7 +53,7 @@ const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
             <AppText
               variant="small"
               color="secondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
               style={styles.cell}
             >
               {label}

@@ -51,11 +51,13 @@ const RestorePointCard: React.FC<RestorePointCardProps> = ({ restorePoint, onRes
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACE_SCALE.sm,
     paddingVertical: SPACE_SCALE.md,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flexShrink: 1, gap: 1 },
 });
 
 export default RestorePointCard;

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React, { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AccessSteps from '@/components/AccessSteps';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import RowGroup from '@/components/common/RowGroup';
@@ -22,7 +23,7 @@ const UNKNOWN_ACCESS = {
 
 const AccessSection: React.FC = () => {
   const { accessStatus, refreshAccess, requestAccess } = useAccess();
-  const { storeName, accessSteps } = useStoreTexts();
+  const { storeName } = useStoreTexts();
   const openLink = useOpenLink();
   const showToast = useShowToast();
   const [isRequesting, setIsRequesting] = useState(false);
@@ -62,14 +63,7 @@ const AccessSection: React.FC = () => {
             <AppText variant="action">
               {isComplete ? 'Missing a workout or a metric?' : 'To turn access on'}
             </AppText>
-            {accessSteps.map((step, index) => (
-              <View key={step} accessible style={styles.step}>
-                <AppText variant="secondary" color="secondary" isTabular>{`${index + 1}.`}</AppText>
-                <AppText variant="secondary" color="body" style={styles.stepText}>
-                  {step}
-                </AppText>
-              </View>
-            ))}
+            <AccessSteps />
             <View style={styles.buttons}>
               <Button
                 label="Request access"
@@ -88,8 +82,6 @@ const AccessSection: React.FC = () => {
 
 const styles = StyleSheet.create({
   help: { paddingTop: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.lg, gap: SPACE_SCALE.sm },
-  step: { flexDirection: 'row', gap: SPACE_SCALE.sm },
-  stepText: { flex: 1 },
   buttons: {
     marginTop: SPACE_SCALE.xs,
     flexDirection: 'row',

@@ -14,7 +14,7 @@ export const PLOT_INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
 const SERIES = [{ yKey: 'y' as const, strokeWidth: 2 }];
 const Y_DOMAIN: [number, number] = [0, 1];
 const AREA_FILL = { fromOpacity: 0.3, toOpacity: 0.02 };
-const formatEmptyLabel = (): string => '';
+const getEmptyLabel = (): string => '';
 
 interface ChartCurveProps {
   chart: WorkoutChart;
@@ -61,8 +61,8 @@ const ChartCurve: React.FC<ChartCurveProps> = ({ chart, plotWidth, plotHeight, i
         showDots={false}
         decimation={false}
         labelStrategy="hide"
-        formatXLabel={formatEmptyLabel}
-        formatYLabel={formatEmptyLabel}
+        formatXLabel={getEmptyLabel}
+        formatYLabel={getEmptyLabel}
         interaction={interaction}
         accessibilityLabel={chart.label}
       />

@@ -5,6 +5,7 @@ import { formatAxisPosition, type ChartPosition } from '@/analysis/chartAxis';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import SectionHeading from '@/components/common/SectionHeading';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
@@ -42,7 +43,7 @@ const ChartSection: React.FC<ChartSectionProps> = ({ analysis }) => {
                 variant="rowTitle"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
               >
                 {chart.label}
               </AppText>

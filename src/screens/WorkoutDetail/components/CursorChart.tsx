@@ -4,6 +4,7 @@ import type { ChartAxis, ChartPosition } from '@/analysis/chartAxis';
 import type { WorkoutChart } from '@/analysis/workoutCharts';
 import AppText from '@/components/common/AppText';
 import MeasurementText from '@/components/common/MeasurementText';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -60,7 +61,7 @@ const CursorChart: React.FC<CursorChartProps> = ({
       <View style={styles.header}>
         <View style={styles.title}>{title}</View>
         <View style={isNarrow ? styles.stackedReadout : styles.readout}>
-          <AppText variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
+          <AppText variant="small" color="secondary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {label}
           </AppText>
           <MeasurementText

@@ -3,7 +3,7 @@ import React from 'react';
 import Button from '@/components/common/Button';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
-import StateMessage from '@/components/common/StateMessage';
+import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
@@ -30,13 +30,13 @@ const DetailError: React.FC<DetailErrorProps> = ({ errorCode, onRetry, onLeave }
       <ScreenHeader title="Workout" onLeave={handleLeave} />
       <ScrollBody>
         {errorCode === 'notFound' ? (
-          <StateMessage
+          <PageMessage
             icon={SearchX}
             title="Workout not found"
             message={`It’s no longer in ${storeName}. It may have been deleted or replaced.`}
           >
             <Button label="Back to workouts" variant="tinted" onPress={handleLeave} />
-          </StateMessage>
+          </PageMessage>
         ) : (
           <StoreErrorMessage
             title="Couldn’t open this workout"

@@ -4,6 +4,7 @@ import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import { formatRoutePosition } from '@/analysis/chartAxis';
 import AppText from '@/components/common/AppText';
 import MetricIcon from '@/components/MetricIcon';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -40,7 +41,7 @@ const ElevationProfile: React.FC<ElevationProfileProps> = ({
               variant="caption"
               color="secondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             >
               {elevationChart.label}
             </AppText>

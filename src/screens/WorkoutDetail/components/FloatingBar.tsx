@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import StatusBarScrim from '@/components/StatusBarScrim';
 import { SPACE_SCALE } from '@/constants/theme';
+import { useTopInset } from '@/hooks/useTopInset';
 
 interface FloatingBarProps {
   leading: React.ReactNode;
@@ -12,7 +12,7 @@ interface FloatingBarProps {
 
 /** Buttons below the status bar, on top of the content. Touches between them pass through. */
 const FloatingBar: React.FC<FloatingBarProps> = ({ leading, children }) => {
-  const top = useSafeAreaInsets().top + SPACE_SCALE.xs;
+  const top = useTopInset() + SPACE_SCALE.xs;
   return (
     <>
       <StatusBarScrim />

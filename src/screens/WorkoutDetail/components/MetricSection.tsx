@@ -6,12 +6,14 @@ import MeasurementText from '@/components/common/MeasurementText';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
 import MetricIcon from '@/components/MetricIcon';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { StatsByKind } from '@/types/metric';
 import type { WorkoutAttributes } from '@/types/workout';
 import { joinMeasurement } from '@/utils/metricFormat';
-import { MAX_TABLE_FONT_SCALE, useTableFontScale } from '../hooks/useTableFontScale';
+import { useTableFontScale } from '../hooks/useTableFontScale';
 
 const COLUMN_WIDTH = 48;
 
@@ -23,9 +25,11 @@ interface MetricSectionProps {
 /** The averages, maxima and totals that the workout has. */
 const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
   const format = useDisplayFormat();
+  const isLargeText = useIsLargeText();
+  const labelStyle = { flex: 1, marginLeft: isLargeText ? 0 : SPACE_SCALE.sm };
   const seriesRows = listSeriesRows(workout, stats, format);
   const cellProps: TextProps = {
-    maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
     style: { minWidth: COLUMN_WIDTH * useTableFontScale(), textAlign: 'right' },
   };
   const columnHeadings = (
@@ -51,10 +55,14 @@ const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
                 aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${max ? joinMeasurement(max) : 'unknown'}`}
                 style={styles.row}
               >
-                <MetricIcon kind={kind} />
-                <AppText style={styles.label}>
+                {!isLargeText && <MetricIcon kind={kind} />}
+                <AppText maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={labelStyle}>
                   {label}{' '}
-                  <AppText variant="small" color="secondary">
+                  <AppText
+                    variant="small"
+                    color="secondary"
+                    maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+                  >
                     {avg.unit}
                   </AppText>
                 </AppText>
@@ -78,9 +86,11 @@ const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
             aria-label={`${label}, ${joinMeasurement(measurement)}`}
             style={styles.row}
           >
-            <MetricIcon kind={kind} />
-            <AppText style={styles.label}>{label}</AppText>
-            <MeasurementText measurement={measurement} variant="rowTitle" />
+            {!isLargeText && <MetricIcon kind={kind} />}
+            <View style={[labelStyle, styles.total]}>
+              <AppText>{label}</AppText>
+              <MeasurementText measurement={measurement} variant="rowTitle" />
+            </View>
           </View>
         ))}
       </RowGroup>
@@ -97,7 +107,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE_SCALE.xs,
   },
-  label: { flex: 1, marginLeft: SPACE_SCALE.sm },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE_SCALE.sm,
+  },
 });
 
 export default MetricSection;

@@ -4,8 +4,9 @@ import type { WorkoutSegment } from '@/analysis/segments';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import SectionHeading from '@/components/common/SectionHeading';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
-import { MAX_TABLE_FONT_SCALE, useTableFontScale } from '../hooks/useTableFontScale';
+import { useTableFontScale } from '../hooks/useTableFontScale';
 import HeadingButton from './HeadingButton';
 
 const COLLAPSED_ROW_COUNT = 10;
@@ -51,7 +52,7 @@ const SegmentTable: React.FC<SegmentTableProps> = ({
   const getCellProps = ({ width, isLeftAligned }: SegmentColumn): TextProps => ({
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
     style: { width: width * fontScale, flexShrink: 1, textAlign: isLeftAligned ? 'left' : 'right' },
   });
 
@@ -119,8 +120,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: 3,
   },
-  bar: { flex: 1, marginRight: SPACE_SCALE.xs },
+  bar: { flex: 1 },
   footnote: { marginTop: SPACE_SCALE.sm },
 });
 

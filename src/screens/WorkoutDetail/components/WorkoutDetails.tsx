@@ -3,8 +3,9 @@ import React, { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import Button from '@/components/common/Button';
-import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
+import FooterBar from '@/components/common/FooterBar';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useRouteLines } from '@/hooks/useRouteLines';
 import { useDetailLayout } from '../hooks/useDetailLayout';
 import MapModal from '../modals/MapModal';
@@ -72,7 +73,7 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onRel
         <DetailSections analysis={analysis} onReload={onReload} />
       </CursorScrollView>
       <FooterBar>
-        <Button label="Edit" icon={Pencil} style={FOOTER_BUTTON_STYLE} onPress={onEdit} />
+        <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={onEdit} />
         <ExportActions record={record} />
       </FooterBar>
       {openModal === 'map' && (
@@ -89,6 +90,7 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onRel
 };
 
 const styles = StyleSheet.create({
+  editButton: { flex: 1, paddingHorizontal: SPACE_SCALE.xs },
   mapButton: { pointerEvents: 'box-only' },
 });
 

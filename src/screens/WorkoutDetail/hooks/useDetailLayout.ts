@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import { useTopInset } from '@/hooks/useTopInset';
 import type { MapPadding } from '@/types/routeMap';
 
 /** The part of the map below the header, as a fraction of the window's height. */
@@ -17,7 +17,7 @@ interface DetailLayout {
 }
 
 export function useDetailLayout(): DetailLayout {
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   const { height } = useWindowDimensions();
   return useMemo(() => {
     const headerHeight = top + MIN_TOUCH_SIZE + SPACE_SCALE.md;

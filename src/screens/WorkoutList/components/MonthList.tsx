@@ -1,13 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  SectionList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WorkoutCard from '@/components/WorkoutCard';
 import { SPACE_SCALE } from '@/constants/theme';
@@ -15,6 +8,7 @@ import { useAccess } from '@/context/AccessContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { groupByMonth, type MonthSection } from '@/search/historyTotals';
 import type { IndexedWorkout } from '@/search/searchIndex';
 import type { StackNavigation } from '@/types/navigation';
@@ -23,8 +17,6 @@ import MonthHeading from './MonthHeading';
 
 /** In screen heights. The default of 21 mounts about 150 cards again after each keystroke. */
 const RENDER_WINDOW_SIZE = 7;
-/** With larger text, a sticky heading would cover much of the list. */
-const MAX_STICKY_FONT_SCALE = 1.3;
 
 interface MonthListProps {
   workouts: readonly IndexedWorkout[];
@@ -41,7 +33,7 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
   const { refreshAccess } = useAccess();
   const { isLoading, reloadHistory } = useWorkoutHistory();
   const { badgesById } = useSuggestions();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sections = useMemo(() => groupByMonth(workouts), [workouts]);
@@ -89,7 +81,8 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
           onRefresh={handleRefresh}
         />
       }
-      stickySectionHeadersEnabled={fontScale <= MAX_STICKY_FONT_SCALE}
+      // With large text, a sticky heading would cover much of the list.
+      stickySectionHeadersEnabled={!isLargeText}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -23,6 +23,8 @@ const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
   const nowMs = useNowMs();
   const format = useDisplayFormat();
   const totals = sumRecentWeeks(workouts, format, nowMs);
+  if (totals.workoutCount === 0) return null;
+
   const { weeklyDurationsSec, distanceM } = totals;
   const heightPerSec = CHART_HEIGHT / Math.max(1, ...weeklyDurationsSec);
   const unit = LONG_DISTANCE_UNITS[format.units];

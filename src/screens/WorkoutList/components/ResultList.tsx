@@ -51,7 +51,7 @@ const ResultList: React.FC<ResultListProps> = ({
     <StateMessage
       icon={SearchX}
       title="No workouts found"
-      message="Nothing matches. Try an activity, an app, “march”, “10k” or “over 1 h”."
+      message="Nothing matches. Try an activity, an app, “march”, “10k” or “over 1 hour”."
     >
       <Button label="Show all workouts" variant="tinted" onPress={onClearSearch} />
     </StateMessage>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import SearchField from '@/components/common/SearchField';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface SearchControlsProps {
   searchText: string;
@@ -17,24 +18,27 @@ const SearchControls: React.FC<SearchControlsProps> = ({
   isFiltered,
   onChangeText,
   onOpenFilter,
-}) => (
-  <View style={styles.row}>
-    <SearchField
-      label="Search workouts"
-      placeholder="Sport, date, distance, app"
-      text={searchText}
-      onChangeText={onChangeText}
-      style={styles.searchField}
-    />
-    <IconButton
-      icon={SlidersHorizontal}
-      label="Filter"
-      variant={isFiltered ? 'primary' : 'outlined'}
-      onPress={onOpenFilter}
-      style={styles.filterButton}
-    />
-  </View>
-);
+}) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      <SearchField
+        label="Search workouts"
+        placeholder={isLargeText ? 'Search' : 'Activity, date, distance, app'}
+        text={searchText}
+        onChangeText={onChangeText}
+        style={styles.searchField}
+      />
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Filter"
+        variant={isFiltered ? 'primary' : 'outlined'}
+        onPress={onOpenFilter}
+        style={styles.filterButton}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {

@@ -3,15 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import { SPACE_SCALE } from '@/constants/theme';
+import { useTopInset } from '@/hooks/useTopInset';
 import type { StackNavigation } from '@/types/navigation';
 
 const TitleBar: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   return (
     <View style={[styles.bar, { marginTop: top }]}>
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.15} style={styles.title}>

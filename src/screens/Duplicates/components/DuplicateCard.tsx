@@ -5,6 +5,7 @@ import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import Touchable from '@/components/common/Touchable';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useRouteLines } from '@/hooks/useRouteLines';
@@ -12,13 +13,13 @@ import type { WorkoutRecord } from '@/types/workout';
 
 const MAP_PADDING = { top: 14, right: 14, bottom: 14, left: 14 };
 
-interface CopyCardProps {
+interface DuplicateCardProps {
   record: WorkoutRecord;
   onPress: () => void;
 }
 
 /** Heads one column of the comparison: the route, source and device of one copy. */
-const CopyCard: React.FC<CopyCardProps> = ({ record, onPress }) => {
+const DuplicateCard: React.FC<DuplicateCardProps> = ({ record, onPress }) => {
   const { colors } = useTheme();
   const { activityType, sourceName, deviceName, deviceModel } = record.summary;
   const lines = useRouteLines(record.content);
@@ -37,10 +38,19 @@ const CopyCard: React.FC<CopyCardProps> = ({ record, onPress }) => {
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          >
             {sourceName}
           </AppText>
-          <AppText variant="small" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="small"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          >
             {deviceName || deviceModel || 'No device named'}
           </AppText>
         </View>
@@ -56,4 +66,4 @@ const styles = StyleSheet.create({
   texts: { padding: SPACE_SCALE.md, gap: 1 },
 });
 
-export default CopyCard;
+export default DuplicateCard;
