@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type FC } from 'react';
-import { useDisplayFormat } from '@/context/SettingsContext';
+import { useServices } from '@/context/ServicesContext';
 import type { DateTimePickerProps } from '@/types/services';
 
 /** Opens the system's date dialog or time dialog once, when it mounts. */
@@ -10,7 +10,7 @@ const AndroidDateTimePicker: FC<DateTimePickerProps> = ({
   onConfirm,
   onCancel,
 }) => {
-  const { uses24HourClock } = useDisplayFormat();
+  const { uses24HourClock } = useServices().locale;
 
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({

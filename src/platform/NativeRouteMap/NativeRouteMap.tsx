@@ -60,7 +60,11 @@ const NativeRouteMap: React.FC<RouteMapProps> = ({ snapshotRef, ...mapProps }) =
     >
       {region && (
         <MapView
+          // Android reads `userInterfaceStyle` only when it creates the map.
+          key={scheme}
           ref={mapRef}
+          // iOS applies the first `region` before layout, and `initialRegion` after it. Both maps
+          // apply `region` again only when its values change, so a re-render keeps a pan or zoom.
           initialRegion={region}
           region={region}
           userInterfaceStyle={scheme}

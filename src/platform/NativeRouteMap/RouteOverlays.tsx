@@ -1,4 +1,5 @@
 import React, { useMemo } from 'react';
+import { View } from 'react-native';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';
 import MapMarker from '@/components/MapMarker';
 import { useTheme } from '@/context/ThemeContext';
@@ -21,9 +22,15 @@ const RouteOverlays: React.FC<RouteMapProps> = (mapProps) => {
   const { colors } = useTheme();
   const lines = useMemo(() => convertLines(mapProps.lines), [mapProps.lines]);
   const removedLines = useMemo(() => convertLines(mapProps.removedLines), [mapProps.removedLines]);
+  const markers = listMapMarkers(mapProps);
+
+  // The Android map loses track of its overlays when one is inserted before another, and later
+  // removes the wrong one or crashes. So all remount together, except for the final highlight.
+  const markerIds = markers.filter(({ kind }) => kind !== 'highlight').map(({ id }) => id);
+  const overlaysKey = [removedLines.length, lines.length, ...markerIds].join();
 
   return (
-    <>
+    <React.Fragment key={overlaysKey}>
       {removedLines.map((coordinates, index) => (
         <Polyline
           key={index}
@@ -41,17 +48,20 @@ const RouteOverlays: React.FC<RouteMapProps> = (mapProps) => {
           strokeWidth={4}
         />
       ))}
-      {listMapMarkers(mapProps).map(({ id, kind, coordinate, label }, index) => (
+      {markers.map(({ id, kind, coordinate, label }, index) => (
         <Marker
           key={id}
           coordinate={convertCoordinate(coordinate)}
           anchor={CENTER_ANCHOR}
           zIndex={index}
         >
-          <MapMarker kind={kind} label={label} />
+          {/* A marker takes the size of its first native child, so the frame must not be flattened. */}
+          <View collapsable={false}>
+            <MapMarker kind={kind} label={label} />
+          </View>
         </Marker>
       ))}
-    </>
+    </React.Fragment>
   );
 };
 
