@@ -6,8 +6,9 @@ import { createFakeWrapper } from '@test/nativeFakes/healthKit/fakeWrapper';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { flushPromises, pressButton } from '@test/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent, requireNativeModule } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import React from 'react';
 import { NativeModules, Platform } from 'react-native';
 import NativeRouteMap from '@/platform/NativeRouteMap/NativeRouteMap';
@@ -24,6 +25,7 @@ jest.mock('expo', () => ({
 jest.mock('expo-application', () => ({ applicationId: 'app.lapwright' }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock(
   'react-native-maps',
   () => jest.requireActual('@test/nativeFakes/fakeMaps').FAKE_MAPS.moduleExports,
@@ -66,6 +68,14 @@ describe('the device entry point', () => {
     await renderRootComponent();
 
     expect(await screen.findByRole('button', { name: 'Grant access' })).toBeOnTheScreen();
+  });
+
+  it('hides the splash screen once the first screen has rendered', async () => {
+    jest.mocked(SplashScreen.hide).mockClear();
+
+    await renderRootComponent();
+
+    await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   });
 
   it('lists the workouts in the health store of its platform', async () => {

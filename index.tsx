@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
 import React from 'react';
 import { Linking, Platform } from 'react-native';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
@@ -64,7 +65,8 @@ const services: AppServices = {
   yieldControl,
 };
 
-const DeviceRoot: React.FC = () => <App services={services} />;
+const DeviceRoot: React.FC = () => <App services={services} onReady={SplashScreen.hide} />;
 
+void SplashScreen.preventAutoHideAsync();
 clearTemporaryFiles();
 registerRootComponent(DeviceRoot);
