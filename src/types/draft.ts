@@ -74,6 +74,9 @@ export interface LoggedEdit {
   activityType: ActivityType;
 }
 
+/** A change that replaces the content, so it is undone as a whole and never replayed. */
+export type UndoableAction = RepairTool | 'import' | 'removeRoute';
+
 /** A reset replays `log` without one field's edits, which restores that field exactly. */
 export interface DraftHistory {
   /** The values that changes are shown against: the loaded workout, or the last repair's result. */
@@ -83,7 +86,7 @@ export interface DraftHistory {
   /** The edits that turn `checkpoint` into `draft`. */
   log: readonly LoggedEdit[];
   draft: DraftWorkout;
-  lastRepair: { tool: RepairTool; previousHistory: DraftHistory } | null;
+  lastAction: { type: UndoableAction; previousHistory: DraftHistory } | null;
 }
 
 export interface EditContext {

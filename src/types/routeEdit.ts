@@ -11,11 +11,3 @@ export interface RouteChange {
   /** True when the file had no times, so the route follows every later change of the duration. */
   isRouteUntimed?: boolean;
 }
-
-export interface RouteEditProps {
-  content: WorkoutContent;
-  isPatch: boolean;
-  /** Applies text that is still being typed, so that `content` is current. */
-  commitFields: () => Promise<unknown>;
-  onChange: (change: RouteChange) => void;
-}

@@ -54,6 +54,18 @@ describe('recordRouteChange', () => {
     expect((await prepareOutput(controller)).series).toEqual({ heartRate });
   });
 
+  it('can be undone, back to the edits made before it', async () => {
+    const controller = await openDraft(buildContent({ route: [buildPoint(0, 0)] }));
+    await enterTexts(controller, { energy: '500' });
+    await controller.applyRouteChange({ content: buildContent(), routeOrigin: 'none' });
+
+    await controller.undoAction();
+
+    expect(await prepareOutput(controller)).toEqual(
+      buildContent({ route: [buildPoint(0, 0)], totals: { energy: 500 } }),
+    );
+  });
+
   it('replaces invalid text in a field that the file fills', async () => {
     const controller = await openDraft(buildContent());
     await enterTexts(controller, { distance: '5..' });
@@ -123,7 +135,7 @@ describe('recordRepair', () => {
     await enterTexts(controller, { energy: '500' });
     await controller.applyRepair(SPLIT);
 
-    await controller.undoRepair();
+    await controller.undoAction();
 
     expect((await controller.prepareChanges())?.outputs).toEqual([
       buildContent({ totals: { energy: 500 } }),

@@ -15,7 +15,7 @@ import { reduceDraft } from './reduceDraft';
 import { applyRepairResult, applyRouteChange } from './replaceContent';
 
 export function createHistory(draft: DraftWorkout): DraftHistory {
-  return { baseline: draft, checkpoint: draft, log: [], draft, lastRepair: null };
+  return { baseline: draft, checkpoint: draft, log: [], draft, lastAction: null };
 }
 
 function isActivityEntry({ edit }: LoggedEdit): boolean {
@@ -101,7 +101,12 @@ export async function recordRouteChange(
   context: EditContext,
 ): Promise<DraftHistory> {
   const draft = await applyRouteChange(history.draft, change, context);
-  return { ...history, checkpoint: draft, log: [], draft };
+  const type = change.routeOrigin === 'none' ? 'removeRoute' : 'import';
+  return {
+    ...createHistory(draft),
+    baseline: history.baseline,
+    lastAction: { type, previousHistory: history },
+  };
 }
 
 export async function recordRepair(
@@ -110,12 +115,12 @@ export async function recordRepair(
   context: EditContext,
 ): Promise<DraftHistory> {
   const draft = await applyRepairResult(history.draft, result, context);
-  return { ...createHistory(draft), lastRepair: { tool: result.tool, previousHistory: history } };
+  return { ...createHistory(draft), lastAction: { type: result.tool, previousHistory: history } };
 }
 
 /** False after a repair or a route change, which cannot be repeated on other content. */
-export function isHistoryReplayable({ baseline, checkpoint, lastRepair }: DraftHistory): boolean {
-  return checkpoint === baseline && lastRepair === null;
+export function isHistoryReplayable({ lastAction }: DraftHistory): boolean {
+  return lastAction === null;
 }
 
 /** Repeats the edits on `record`, a newer read of the original, if `history` is replayable. */

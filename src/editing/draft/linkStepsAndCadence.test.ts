@@ -5,7 +5,7 @@ import {
   openNewDraft,
   prepareOutput,
 } from '@test/builders/drafts';
-import { buildContent, buildRange, buildSample, buildSeries } from '@test/builders/workouts';
+import { buildContent, buildSample, buildSeries } from '@test/builders/workouts';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 
 /** 160 spm for 25 minutes, then 180 spm for 25 minutes. */
@@ -61,13 +61,14 @@ describe('cadence that is stored as steps', () => {
     expect(getFieldText(reopened, 'cadence.max')).toBe('188');
   });
 
-  it('reads back without a maximum when only the average was typed', async () => {
-    const controller = await openDraft(buildContent({ pauses: [buildRange(607, 911)] }));
-    await enterTexts(controller, { 'cadence.avg': '166.6' });
+  it('has no maximum when typed steps differ only by a floating-point error', async () => {
+    const samples = [buildSample(0, 1500, 4200), buildSample(1500, 3000, 4200 + 1e-9)];
 
-    const reopened = await openDraft(await prepareOutput(controller));
+    const controller = await openDraft(
+      buildContent({ series: { steps: { kind: 'steps', samples, isManual: true } } }),
+    );
 
-    expect(getFieldText(reopened, 'cadence.max')).toBe('');
+    expect(getFieldText(controller, 'cadence.max')).toBe('');
   });
 
   it('offers no reset when it only follows a changed duration', async () => {

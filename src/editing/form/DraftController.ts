@@ -135,8 +135,8 @@ export class DraftController {
     return this.changeHistory((history) => recordRepair(history, result, this.context));
   }
 
-  undoRepair(): Promise<void> {
-    return this.changeHistory(async ({ lastRepair }) => lastRepair?.previousHistory ?? null);
+  undoAction(): Promise<void> {
+    return this.changeHistory(async ({ lastAction }) => lastAction?.previousHistory ?? null);
   }
 
   /** Replaces the original with a newer read of it, and keeps the edits. */

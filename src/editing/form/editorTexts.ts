@@ -83,7 +83,7 @@ export function describeUnstorableKinds(
   const kinds = listUnstorableKinds(activityType, capabilities);
   if (kinds.length === 0) return null;
   const { storeName } = STORE_TEXTS[capabilities.platform];
-  return `${storeName} on this phone can’t store ${formatPartNames(kinds)} for this activity.`;
+  return `Not shown, because ${storeName} on this phone can’t store ${kinds.length > 1 ? 'them' : 'it'} for this activity: ${formatPartNames(kinds)}.`;
 }
 
 /** Returns null if nothing is missing. A route that a file replaced is not missing. */

@@ -26,7 +26,7 @@ export function createForm(draft: DraftWorkout): DraftForm {
 
 export function hasUnsavedChanges({ history, pendingTexts }: DraftForm): boolean {
   const hasPendingText = Object.keys(pendingTexts).length > 0;
-  return hasPendingText || history.draft !== history.baseline || history.lastRepair !== null;
+  return hasPendingText || history.draft !== history.baseline || history.lastAction !== null;
 }
 
 export function clearPendingTexts(form: DraftForm, fieldIds: readonly FieldId[]): DraftForm {

@@ -1,9 +1,13 @@
 import type { WorkoutFigure } from '@/analysis/workoutFigures';
+import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import type { MetricKind } from '@/types/metric';
 import type { DisplayFormat } from '@/types/settings';
+import type { WorkoutContent } from '@/types/workout';
+import { formatClockRange } from '@/utils/dateFormat';
 import { getPaceOrSpeedLabel, joinMeasurement } from '@/utils/metricFormat';
 import { getSummaryFigures } from '@/utils/summaryFigures';
 import { joinWithDots } from '@/utils/textFormat';
+import { getActiveMs } from '@/utils/timeline';
 import type { RepairFigures } from './repairFigures';
 
 const MAX_FIGURE_COUNT = 3;
@@ -29,8 +33,25 @@ export function listPartFigures(
     .map((figure) => ({ ...figure, label: labels[figure.kind] }));
 }
 
-/** "Now 10.00 km · 50:00". */
-export function describeUnsplitWorkout(figures: RepairFigures, format: DisplayFormat): string {
+/** "10.00 km · 50:00". */
+export function formatMainFigures(figures: RepairFigures, format: DisplayFormat): string {
   const mainFigures = listPartFigures(figures, [], format).slice(0, 2);
-  return `Now ${joinWithDots(mainFigures.map((figure) => joinMeasurement(figure.measurement)))}`;
+  return joinWithDots(mainFigures.map((figure) => joinMeasurement(figure.measurement)));
+}
+
+/** "First part · Running" and "7:30–7:55 · 5.00 km · 25:00". */
+export function describeSplitPart(
+  title: string,
+  part: WorkoutContent,
+  format: DisplayFormat,
+): { label: string; description: string } {
+  const { activityType, totals, timeZone } = part;
+  const figures = { activityType, totals, activeSec: getActiveMs(part) / 1000, stats: {} };
+  return {
+    label: joinWithDots([title, ACTIVITY_DEFINITIONS[activityType].label]),
+    description: joinWithDots([
+      formatClockRange(part, timeZone, format),
+      formatMainFigures(figures, format),
+    ]),
+  };
 }

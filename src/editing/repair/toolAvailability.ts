@@ -1,31 +1,32 @@
+import type { DraftWorkout } from '@/types/draft';
 import type { RepairTool } from '@/types/repair';
-import type { WorkoutContent } from '@/types/workout';
 import { getActiveMs } from '@/utils/timeline';
 import { isRecordedSeries } from '@/utils/workoutParts';
 import { MIN_PART_SEC } from './cutPoints';
 import { hasDetailedDistance } from './motionSlices';
 
-/** Returns why `tool` cannot apply to `content`, in the athlete's words, or null if it can. */
+/** Returns why `tool` cannot apply to the draft, in the athlete's words, or null if it can. */
 export function getUnavailableReason(
   tool: RepairTool,
-  content: WorkoutContent,
-  hasSecondPart: boolean,
+  { content, originals, secondPart }: DraftWorkout,
 ): string | null {
   const { route, series, totals } = content;
   const isTooShort = getActiveMs(content) <= 2 * MIN_PART_SEC * 1000;
+  const isEmpty = route.length === 0 && Object.keys({ ...series, ...totals }).length === 0;
   switch (tool) {
     case 'trim':
-      if (route.length === 0 && Object.keys({ ...series, ...totals }).length === 0) {
+      if (isEmpty) {
         return 'This workout has nothing recorded yet. Change its start or duration instead.';
       }
       return isTooShort ? 'This workout is too short to trim.' : null;
     case 'split':
-      if (hasSecondPart) return 'This workout is already split. Save it, then split a part again.';
+      if (secondPart) return 'This workout is already split. Save it, then split a part again.';
+      if (isEmpty && originals.length === 0) return 'This workout has nothing to split yet.';
       return isTooShort ? 'This workout is too short to split.' : null;
     case 'join':
-      return hasSecondPart ? 'This workout is split in two. Save it, then join a part.' : null;
+      return secondPart ? 'This workout is split in two. Save it, then join a part.' : null;
     case 'cleanUp': {
-      const hasSensor = [series.heartRate, series.power].some((item) => isRecordedSeries(item));
+      const hasSensor = [series.heartRate, series.power].some(isRecordedSeries);
       return route.length > 0 || hasSensor || hasDetailedDistance(content)
         ? null
         : 'Clean up checks a recorded route, heart rate or power, and this workout has none.';

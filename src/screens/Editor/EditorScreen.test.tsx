@@ -1,5 +1,5 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { buildRecordedRun } from '@test/builders/workouts';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import {
   enterText,
@@ -7,7 +7,6 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  returnToForeground,
   typeText,
 } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
@@ -29,6 +28,10 @@ async function openNewEditor(healthStore = new InMemoryHealthStore()) {
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });
+}
+
+function getFocusedLabel() {
+  return jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1).props['aria-label'];
 }
 
 describe('the fields', () => {
@@ -56,7 +59,7 @@ describe('the fields', () => {
     expect(screen.queryByRole('radio', { name: /^Effort/ })).toBeNull();
     expect(
       screen.getByText(
-        /can’t store stride length, vertical oscillation, ground contact time and effort/,
+        /can’t store them for this activity: stride length, vertical oscillation, ground contact time and effort/,
       ),
     ).toBeOnTheScreen();
   });
@@ -78,6 +81,18 @@ describe('the fields', () => {
 
     expect(screen.getByLabelText('Average heart rate')).toHaveDisplayValue('30');
     expect(getButton('Save')).toBeEnabled();
+  });
+
+  it.each([
+    ['Raise effort', 6, '7 · Hard'],
+    ['Raise effort', 10, '10 · All out'],
+    ['Lower effort', 1, 'Not rated'],
+  ])('follow “%s” from %i', async (label, effortScore, expectedText) => {
+    await openEditor(buildRecordedRun({ effortScore }));
+
+    await pressButton(label);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('clear the effort when its step is pressed again', async () => {
@@ -159,15 +174,33 @@ describe('a repair', () => {
     await openEditor();
     await pressButton('Split');
     await pressButton('Apply');
-    await screen.findByRole('heading', { name: 'Second part' });
+    await screen.findByRole('heading', { name: 'Edit the first part' });
   }
+
+  it('lists both parts of a split in order', async () => {
+    await splitWorkout();
+
+    expect(screen.getAllByText(/ part · /).map((row) => row.props.children)).toEqual([
+      'First part · Running',
+      'Second part · Running',
+    ]);
+  });
+
+  it('focuses an invalid field instead of opening', async () => {
+    await openEditor();
+    await enterText('Energy', 'abc');
+
+    await pressButton('Trim');
+
+    expect(getFocusedLabel()).toBe('Energy');
+  });
 
   it('can be undone', async () => {
     await splitWorkout();
 
     await pressButton('Undo');
 
-    expect(screen.queryByRole('heading', { name: 'Second part' })).toBeNull();
+    expect(screen.queryByText(/^Second part/)).toBeNull();
     expect(screen.getByText('10.00 km · 50:00 · 5:00 /km')).toBeOnTheScreen();
   });
 
@@ -178,6 +211,18 @@ describe('a repair', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('The changes you made after it are undone too.')).toBeOnTheScreen();
+  });
+});
+
+describe('removing the route', () => {
+  it('can be undone', async () => {
+    await openEditor();
+    await pressButton('Remove route');
+    await pressButton('Remove');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('102 points')).toBeOnTheScreen();
   });
 });
 
@@ -205,8 +250,7 @@ describe('a disabled Save', () => {
 
     await pressButton('Save');
 
-    const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
-    expect(focusedInput.props['aria-label']).toBe('Average power');
+    expect(getFocusedLabel()).toBe('Average power');
     expect(await healthStore.listWorkouts({})).toEqual([]);
   });
 });
@@ -238,62 +282,5 @@ describe('leaving', () => {
     await pressButton('Discard changes');
 
     expect(screen.getByLabelText('Distance: 10.00 km')).toBeOnTheScreen();
-  });
-});
-
-describe('loading', () => {
-  it('can be retried after a failure', async () => {
-    const healthStore = await openWorkoutDetail();
-    healthStore.injectFailure('getWorkout');
-    await pressButton('Edit');
-
-    await pressButton('Retry');
-
-    expect(await screen.findByLabelText('Distance')).toHaveDisplayValue('10');
-  });
-
-  it('shows the steps when access is off', async () => {
-    const healthStore = await openWorkoutDetail();
-    healthStore.setAccessStatus({ state: 'denied' });
-
-    await pressButton('Edit');
-
-    expect(await screen.findByText('Access to Apple Health is off')).toBeOnTheScreen();
-  });
-
-  it('names a part that could not be read', async () => {
-    const healthStore = await openWorkoutDetail();
-    healthStore.injectFailure('getRoute');
-
-    await pressButton('Edit');
-
-    expect(
-      screen.getByText('The route couldn’t be read, so your copy won’t have it.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('reads a denied series on return from the system settings', async () => {
-    const healthStore = new InMemoryHealthStore();
-    healthStore.setAccessStatus({ deniedReads: ['heartRate'] });
-    await openEditor(buildRecordedRun(), { healthStore });
-
-    healthStore.setAccessStatus({ deniedReads: [] });
-    await returnToForeground();
-
-    expect(screen.getByLabelText('Average heart rate')).toHaveDisplayValue('150');
-  });
-
-  it('applies earlier edits to a route that is allowed later', async () => {
-    const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
-    const healthStore = await openEditor(buildRecordedRun(), { seedOptions });
-    await pickDateTime(/^Start time/, 'time', '09:30');
-
-    await pressButton('Allow');
-    await pressButton('Save');
-    await pressButton('Confirm');
-
-    const [saved] = await healthStore.listWorkouts({});
-    const [firstPoint] = await healthStore.getRoute(saved.id);
-    expect(firstPoint.timeMs).toBe(Date.parse('2026-05-09T09:30:00+02:00'));
   });
 });

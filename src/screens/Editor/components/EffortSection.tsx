@@ -1,6 +1,5 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import MetricIcon from '@/components/MetricIcon';
 import { SPACE_SCALE } from '@/constants/theme';
@@ -8,9 +7,9 @@ import { useServices } from '@/context/ServicesContext';
 import { isKindEditable } from '@/editing/metricAvailability';
 import { formatPreviousEffort } from '@/editing/form/editorTexts';
 import type { DraftHistory } from '@/types/draft';
-import { getEffortLabel } from '@/utils/metricFormat';
 import { useEditorControls } from '../hooks/useEditorControls';
 import EffortScale from './EffortScale';
+import EffortStepper from './EffortStepper';
 import FieldRow from './FieldRow';
 
 interface EffortSectionProps {
@@ -24,6 +23,7 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
   if (!isKindEditable('effortScore', activityType, healthStore.capabilities)) return null;
 
   const handleChange = (score: number | null): void => {
+    if (score === effortScore) return;
     haptics.playSelection();
     void controller.applyEdit({ type: 'effort', kind: 'effortScore', effortScore: score });
   };
@@ -36,13 +36,7 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
         previousText={formatPreviousEffort(history)}
         resetTarget="effortScore"
       >
-        {effortScore === null ? (
-          <AppText color="secondary">Not rated</AppText>
-        ) : (
-          <AppText variant="rowTitle" color="power">
-            {effortScore} · {getEffortLabel(effortScore)}
-          </AppText>
-        )}
+        <EffortStepper effortScore={effortScore} onChange={handleChange} />
       </FieldRow>
       <EffortScale effortScore={effortScore} onChange={handleChange} />
     </Card>
@@ -50,7 +44,7 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingBottom: SPACE_SCALE.md },
+  card: { paddingTop: SPACE_SCALE.xs, paddingBottom: SPACE_SCALE.md, gap: SPACE_SCALE.xs },
 });
 
 export default React.memo(EffortSection);

@@ -4,14 +4,13 @@ import Button from '@/components/common/Button';
 import Dialog, { type DialogAction } from '@/components/common/Dialog';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { scaleTotal } from '@/editing/scaleTotal';
 import { copyAltitudes } from '@/editing/trackImport/copyAltitudes';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { RouteEditProps } from '@/types/routeEdit';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { computeElevationGain } from '@/utils/elevationGain';
 import { formatMetric, joinMeasurement } from '@/utils/metricFormat';
+import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile } from '../hooks/useTrackFile';
 import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
 
@@ -26,17 +25,14 @@ const REFUSALS = {
   },
 };
 
-interface ElevationOptionsProps extends RouteEditProps {
+interface ElevationOptionsProps {
+  content: WorkoutContent;
   isInitiallyOpen: boolean;
 }
 
 /** A link under the elevation field that takes the gain from the route or from a file. */
-const ElevationOptions: React.FC<ElevationOptionsProps> = ({
-  content,
-  isInitiallyOpen,
-  commitFields,
-  onChange,
-}) => {
+const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiallyOpen }) => {
+  const { controller } = useEditorControls();
   const { route, pauses, activityType } = content;
   const { haptics, yieldControl } = useServices();
   const format = useDisplayFormat();
@@ -51,21 +47,17 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({
   const computed = useAsyncValue(computeGain);
   if (route.length === 0) return null;
 
-  const applyContent = (changedContent: WorkoutContent): void => {
-    haptics.playConfirmation();
-    onChange({ content: changedContent });
-  };
-
   const handleOpen = async (): Promise<void> => {
     Keyboard.dismiss();
-    await commitFields();
+    await controller.commitFields();
     setIsOpen(true);
   };
 
   const gainM = computed?.gainM ?? null;
-  const handleUseRoute = async (): Promise<void> => {
+  const handleUseRoute = (): void => {
     setIsOpen(false);
-    applyContent(await scaleTotal(content, 'elevation', gainM, yieldControl));
+    haptics.playConfirmation();
+    void controller.applyEdit({ type: 'total', kind: 'elevation', total: gainM });
   };
 
   const handleUseFile = async (): Promise<void> => {
@@ -73,8 +65,12 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({
     const file = await readFile();
     if (!file) return;
     const result = await copyAltitudes(content, file.tracks, yieldControl);
-    if ('refusal' in result) refuseFile(REFUSALS[result.refusal]);
-    else applyContent(result.content);
+    if ('refusal' in result) {
+      refuseFile(REFUSALS[result.refusal]);
+      return;
+    }
+    haptics.playConfirmation();
+    await controller.applyRouteChange({ content: result.content });
   };
 
   const gainText =
@@ -117,4 +113,4 @@ const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start' },
 });
 
-export default ElevationOptions;
+export default React.memo(ElevationOptions);

@@ -1,18 +1,18 @@
 import React from 'react';
+import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
 import type { FieldView } from '@/editing/form/describeForm';
 import { formatPreviousTexts } from '@/editing/form/editorTexts';
 import FieldInput from './FieldInput';
 import FieldRow from './FieldRow';
 
-interface InputRowProps {
-  field: FieldView;
-  icon?: React.ReactNode;
+interface InputRowProps extends FieldView {
+  iconKind?: MetricIconKind;
 }
 
-const InputRow: React.FC<InputRowProps> = ({ field, icon }) => (
+const InputRow: React.FC<InputRowProps> = ({ iconKind, ...field }) => (
   <FieldRow
     label={field.label}
-    icon={icon}
+    icon={iconKind && <MetricIcon kind={iconKind} />}
     previousText={formatPreviousTexts([field], field.unit)}
     resetTarget={field.resetTarget}
     error={field.error}
@@ -21,4 +21,4 @@ const InputRow: React.FC<InputRowProps> = ({ field, icon }) => (
   </FieldRow>
 );
 
-export default InputRow;
+export default React.memo(InputRow);

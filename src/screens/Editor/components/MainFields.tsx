@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useMemo } from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { FormView } from '@/editing/form/describeForm';
@@ -15,26 +15,31 @@ interface MainFieldsProps {
 }
 
 const MainFields: React.FC<MainFieldsProps> = ({ history, view: { fields, range, errors } }) => {
-  const previousTexts = formatPreviousPicks(history, range, useDisplayFormat());
+  const format = useDisplayFormat();
+  const { startMs, endMs } = range;
+  const previousTexts = useMemo(
+    () => formatPreviousPicks(history, { startMs, endMs }, format),
+    [history, startMs, endMs, format],
+  );
   const { content } = history.draft;
   return (
     <RowGroup>
       <ActivityRow draft={history.draft} previousText={previousTexts.activity} />
       <DateTimeRow
         edge="start"
-        timeMs={range.startMs}
+        timeMs={startMs}
         timeZone={content.timeZone}
         previousText={previousTexts.start}
       />
       <DateTimeRow
         edge="end"
-        timeMs={range.endMs}
+        timeMs={endMs}
         timeZone={content.timeZone}
         previousText={previousTexts.end}
         error={errors.end}
       />
       {[fields.duration, fields.distance, fields.pace].map(
-        (field) => field && <InputRow key={field.id} field={field} />,
+        (field) => field && <InputRow key={field.id} {...field} />,
       )}
       <TimeZoneRow content={content} previousText={previousTexts.timeZone} />
     </RowGroup>

@@ -10,8 +10,9 @@ import FullScreenModal from '@/components/common/FullScreenModal';
 import TileButton from '@/components/common/TileButton';
 import { SPACE_SCALE } from '@/constants/theme';
 import { getUnavailableReason } from '@/editing/repair/toolAvailability';
+import type { DraftWorkout } from '@/types/draft';
 import type { RepairResult, RepairTool } from '@/types/repair';
-import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
+import { useEditorControls } from '../hooks/useEditorControls';
 import CleanUpTool from '../modals/repair/CleanUpTool';
 import JoinTool from '../modals/repair/JoinTool';
 import SplitTool from '../modals/repair/SplitTool';
@@ -26,40 +27,30 @@ const TOOL_TILES: Record<RepairTool, { label: string; icon: LucideIcon }> = {
 const TOOLS = Object.keys(TOOL_TILES) as RepairTool[];
 
 interface RepairToolsProps {
-  content: WorkoutContent;
-  /** The stored workouts that the draft was made from. Empty for a new workout. */
-  originals: readonly WorkoutRecord[];
-  /** True when the draft already holds the second part of a split. */
-  hasSecondPart: boolean;
+  draft: DraftWorkout;
   initialTool?: RepairTool;
   joinWorkoutId?: string;
-  /** Applies text that is still being typed. Resolves false when a field is invalid. */
-  commitFields: () => Promise<boolean>;
-  onApply: (result: RepairResult) => void;
 }
 
 /** The row of repair tools and their modals. */
-const RepairTools: React.FC<RepairToolsProps> = ({
-  content,
-  originals,
-  hasSecondPart,
-  initialTool,
-  joinWorkoutId,
-  commitFields,
-  onApply,
-}) => {
+const RepairTools: React.FC<RepairToolsProps> = ({ draft, initialTool, joinWorkoutId }) => {
+  const { content, originals } = draft;
+  const { controller, focusInvalidField } = useEditorControls();
   const [openTool, setOpenTool] = useState(initialTool ?? null);
-  const unavailableReason = openTool && getUnavailableReason(openTool, content, hasSecondPart);
+  const unavailableReason = openTool && getUnavailableReason(openTool, draft);
 
   const handleOpen = async (tool: RepairTool): Promise<void> => {
-    if (!(await commitFields())) return;
+    if (!(await controller.commitFields())) {
+      focusInvalidField();
+      return;
+    }
     Keyboard.dismiss();
     setOpenTool(tool);
   };
   const handleClose = (): void => setOpenTool(null);
   const handleApply = (result: RepairResult): void => {
     setOpenTool(null);
-    onApply(result);
+    void controller.applyRepair(result);
   };
   const toolProps = { content, onApply: handleApply, onClose: handleClose };
 
@@ -70,7 +61,7 @@ const RepairTools: React.FC<RepairToolsProps> = ({
           <TileButton
             key={tool}
             {...TOOL_TILES[tool]}
-            isUnavailable={getUnavailableReason(tool, content, hasSecondPart) !== null}
+            isUnavailable={getUnavailableReason(tool, draft) !== null}
             onPress={() => void handleOpen(tool)}
             style={styles.tile}
           />

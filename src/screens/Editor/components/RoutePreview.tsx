@@ -11,7 +11,7 @@ interface RoutePreviewProps {
 const RoutePreview: React.FC<RoutePreviewProps> = ({ content, height }) => {
   const { RouteMap } = useServices();
   const lines = useRouteLines(content);
-  return <RouteMap lines={lines} hasScaleBar style={{ height }} />;
+  return <RouteMap lines={lines} style={{ height }} />;
 };
 
 export default React.memo(RoutePreview);

@@ -5,8 +5,10 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RouteChange, RouteEditProps } from '@/types/routeEdit';
+import type { RouteChange } from '@/types/routeEdit';
+import type { WorkoutContent } from '@/types/workout';
 import { formatCount } from '@/utils/numberFormat';
+import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile, type ImportedFile } from '../hooks/useTrackFile';
 import ImportReviewSheet from '../modals/trackImport/ImportReviewSheet';
 import RemoveRouteDialog from '../modals/trackImport/RemoveRouteDialog';
@@ -14,19 +16,16 @@ import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
 import ImportInvitation from './ImportInvitation';
 import RoutePreview from './RoutePreview';
 
-interface RouteSectionProps extends RouteEditProps {
+interface RouteSectionProps {
+  content: WorkoutContent;
+  isPatch: boolean;
   /** A file that another app opened. It is imported at once. */
   fileUri?: string;
 }
 
 /** The route preview with Import GPX and Remove route, or the invitation to import one. */
-const RouteSection: React.FC<RouteSectionProps> = ({
-  content,
-  isPatch,
-  fileUri,
-  commitFields,
-  onChange,
-}) => {
+const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }) => {
+  const { controller } = useEditorControls();
   const format = useDisplayFormat();
   const { status, readFile, resetStatus } = useTrackFile();
   const [importedFile, setImportedFile] = useState<ImportedFile | null>(null);
@@ -41,7 +40,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({
 
   const finishTyping = (): Promise<unknown> => {
     Keyboard.dismiss();
-    return commitFields();
+    return controller.commitFields();
   };
 
   const handleImport = async (): Promise<void> => {
@@ -51,12 +50,12 @@ const RouteSection: React.FC<RouteSectionProps> = ({
 
   const handleApply = (change: RouteChange): void => {
     setImportedFile(null);
-    onChange(change);
+    void controller.applyRouteChange(change);
   };
 
   const handleRemove = (): void => {
     setIsRemoving(false);
-    onChange({ content: { ...content, route: [] }, routeOrigin: 'none', isRouteUntimed: false });
+    void controller.applyRouteChange({ content: { ...content, route: [] }, routeOrigin: 'none' });
   };
 
   return (

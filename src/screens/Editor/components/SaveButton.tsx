@@ -1,8 +1,8 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Touchable from '@/components/common/Touchable';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 interface SaveButtonProps {
@@ -21,22 +21,27 @@ const SaveButton: React.FC<SaveButtonProps> = ({ isBlocked, isBusy, onPress }) =
       aria-disabled={isBlocked}
       aria-busy={isBusy}
       accessibilityHint={isBlocked ? 'Goes to the first value that needs fixing' : undefined}
-      hitSlop={SPACE_SCALE.xs}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: isBlocked ? colors.border : colors.primary }]}
+      style={styles.touchArea}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors[labelColor]} />
-      ) : (
-        <AppText variant="action" color={labelColor} maxFontSizeMultiplier={1.3}>
-          Save
-        </AppText>
-      )}
+      {/* Android gives no touches to a view that is reported as disabled, only to its children. */}
+      <View
+        style={[styles.button, { backgroundColor: isBlocked ? colors.border : colors.primary }]}
+      >
+        {isBusy ? (
+          <ActivityIndicator color={colors[labelColor]} />
+        ) : (
+          <AppText variant="action" color={labelColor} maxFontSizeMultiplier={1.3}>
+            Save
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   button: {
     minWidth: 62,
     minHeight: 36,

@@ -47,8 +47,16 @@ const StatsRow: React.FC<StatsRowProps> = ({ kind, avg, max }) => {
   );
 };
 
+function isSameField(first: FieldView, second: FieldView): boolean {
+  return (Object.keys(first) as (keyof FieldView)[]).every((key) => first[key] === second[key]);
+}
+
 const styles = StyleSheet.create({
   remove: { alignSelf: 'flex-end', maxWidth: '100%', marginTop: -SPACE_SCALE.md },
 });
 
-export default StatsRow;
+// Every keystroke creates new views of all fields.
+export default React.memo(
+  StatsRow,
+  (previous, next) => isSameField(previous.avg, next.avg) && isSameField(previous.max, next.max),
+);

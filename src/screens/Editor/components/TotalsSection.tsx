@@ -1,11 +1,9 @@
 import React from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
-import MetricIcon from '@/components/MetricIcon';
 import type { FormView } from '@/editing/form/describeForm';
 import { SECONDARY_TOTAL_KINDS } from '@/editing/form/fields';
 import type { DraftWorkout } from '@/types/draft';
-import { useEditorControls } from '../hooks/useEditorControls';
 import ElevationOptions from './ElevationOptions';
 import InputRow from './InputRow';
 
@@ -16,17 +14,9 @@ interface TotalsSectionProps {
 }
 
 const TotalsSection: React.FC<TotalsSectionProps> = ({ draft, fields, opensElevationOptions }) => {
-  const { controller } = useEditorControls();
   const elevationOptions = (
-    <ElevationOptions
-      content={draft.content}
-      isPatch={draft.originals.length > 0}
-      isInitiallyOpen={opensElevationOptions}
-      commitFields={() => controller.commitFields()}
-      onChange={(change) => controller.applyRouteChange(change)}
-    />
+    <ElevationOptions content={draft.content} isInitiallyOpen={opensElevationOptions} />
   );
-
   return (
     <>
       <SectionHeading title="Totals" />
@@ -35,7 +25,7 @@ const TotalsSection: React.FC<TotalsSectionProps> = ({ draft, fields, opensEleva
           (kind) =>
             fields[kind] && (
               <React.Fragment key={kind}>
-                <InputRow field={fields[kind]} icon={<MetricIcon kind={kind} />} />
+                <InputRow {...fields[kind]} iconKind={kind} />
                 {kind === 'elevation' && elevationOptions}
               </React.Fragment>
             ),

@@ -1,4 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -42,7 +43,16 @@ export function useDraftEditor(initialDraft: DraftWorkout): DraftEditorState {
       showToast('That change couldn’t be made. Your other changes are still here.');
     };
     const controller = new DraftController(initialDraft, { ...context, yieldControl, onError });
-    return { controller, inputsById: new Map() };
+    const inputsById: EditorControls['inputsById'] = new Map();
+    const focusInvalidField = (): void => {
+      const { firstInvalidFieldId } = controller.getView();
+      if (firstInvalidFieldId === null) return;
+      haptics.playError();
+      // Only a new focus scrolls the field into view, and it may be the focused one.
+      Keyboard.dismiss();
+      inputsById.get(firstInvalidFieldId)?.focus();
+    };
+    return { controller, inputsById, focusInvalidField };
   });
   const state = useSyncExternalStore(controls.controller.subscribe, controls.controller.getState);
   const isBusy = useDelayedFlag(state.isApplying, BUSY_DELAY_MS);

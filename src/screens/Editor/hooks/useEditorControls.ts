@@ -9,6 +9,8 @@ export interface EditorControls {
   controller: DraftController;
   /** The mounted text fields. */
   inputsById: Map<FieldId, ValueInputHandle | null>;
+  /** Does nothing while all fields are valid. */
+  focusInvalidField: () => void;
 }
 
 export const EditorControlsContext = createContext<EditorControls | null>(null);

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useServices } from '@/context/ServicesContext';
 import type { WorkoutChanges } from '@/types/saveJob';
 import type { EditorControls } from './useEditorControls';
 
@@ -12,8 +11,10 @@ interface SaveRequestState {
   closeSave: () => void;
 }
 
-export function useSaveRequest({ controller, inputsById }: EditorControls): SaveRequestState {
-  const { haptics } = useServices();
+export function useSaveRequest({
+  controller,
+  focusInvalidField,
+}: EditorControls): SaveRequestState {
   const [changes, setChanges] = useState<WorkoutChanges | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
 
@@ -25,11 +26,7 @@ export function useSaveRequest({ controller, inputsById }: EditorControls): Save
     Keyboard.dismiss();
     setChanges(await preparation);
     setIsPreparing(false);
-
-    const { firstInvalidFieldId } = controller.getView();
-    if (firstInvalidFieldId === null) return;
-    haptics.playError();
-    inputsById.get(firstInvalidFieldId)?.focus();
+    focusInvalidField();
   };
 
   const closeSave = useCallback(() => setChanges(null), []);

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FooterBar from '@/components/common/FooterBar';
 import ScrollBody from '@/components/common/ScrollBody';
-import { SPACE_SCALE } from '@/constants/theme';
 
 interface ResultLayoutProps {
   footer?: React.ReactNode;
@@ -24,7 +23,7 @@ const ResultLayout: React.FC<ResultLayoutProps> = ({ footer, children }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: 0, gap: SPACE_SCALE.sm },
+  content: { justifyContent: 'center', paddingTop: 0 },
 });
 
 export default ResultLayout;

@@ -3,9 +3,9 @@ import React, { useState } from 'react';
 import Button from '@/components/common/Button';
 import RowGroup from '@/components/common/RowGroup';
 import Skeleton from '@/components/common/Skeleton';
-import StateMessage from '@/components/common/StateMessage';
 import SwitchRow from '@/components/common/SwitchRow';
 import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
+import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { CLEAN_UP_KINDS } from '@/editing/repair/cleanUpWorkout';
@@ -51,14 +51,14 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
       }
     >
       {inspection?.findings.length === 0 ? (
-        <StateMessage
+        <PageMessage
           icon={CircleCheck}
           color="success"
           title="Nothing to clean up"
           message="This recording has no GPS spikes, no heart rate or power errors, and no long stops."
         >
           <Button label="Back to editor" variant="tinted" onPress={layoutProps.onClose} />
-        </StateMessage>
+        </PageMessage>
       ) : (
         <>
           {inspection ? (

@@ -2,7 +2,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import React, { useMemo } from 'react';
 import Button from '@/components/common/Button';
 import Skeleton from '@/components/common/Skeleton';
-import StateMessage from '@/components/common/StateMessage';
+import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
@@ -39,13 +39,13 @@ const JoinTool: React.FC<JoinToolProps> = ({ originals, ...reviewProps }) => {
     }
     if (isLoading) return <Skeleton height={64} radius={CORNER_RADII.card} />;
     return (
-      <StateMessage
+      <PageMessage
         icon={Merge}
         title="Nothing nearby to join"
         message={`No other workout is within ${MAX_JOIN_GAP_HOURS} hours of this one. If its time is wrong, change the start first.`}
       >
         <Button label="Back to editor" variant="tinted" onPress={onClose} />
-      </StateMessage>
+      </PageMessage>
     );
   };
 

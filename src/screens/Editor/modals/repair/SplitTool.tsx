@@ -9,14 +9,14 @@ import {
   isLongEnough,
   MIN_PART_SEC,
 } from '@/editing/repair/cutPoints';
-import { describeUnsplitWorkout } from '@/editing/repair/describeSplit';
+import { formatMainFigures } from '@/editing/repair/describeSplit';
 import { splitWorkout } from '@/editing/repair/splitWorkout';
-import type { RepairToolProps } from '@/types/repair';
+import type { RepairResult, RepairToolProps } from '@/types/repair';
+import type { ResultFactory } from '../../hooks/useApplyResult';
 import PartsMap from './PartsMap';
 import SplitPartCard from './SplitPartCard';
 import TimelineCard from './TimelineCard';
 import ToolLayout from './ToolLayout';
-import type { ResultFactory } from './useApplyRepair';
 import { useCutPoint } from './useCutPoint';
 import { useRangePreview } from './useRangePreview';
 
@@ -42,7 +42,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const splitMs = getOffsetTimeMs(content, splitSec);
   const ranges = getSplitRanges(content, splitMs);
   const hasActiveTime = ranges.every((range) => isLongEnough(range, content.pauses));
-  const createResult: ResultFactory = async (yieldControl) => {
+  const createResult: ResultFactory<RepairResult> = async (yieldControl) => {
     const context = { capabilities, yieldControl };
     const parts = await splitWorkout(content, splitMs, [firstType, secondType], context);
     return { tool: 'split', content: parts[0], secondPart: parts[1] };
@@ -54,7 +54,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       title="Split"
       subtitle={
         preview
-          ? describeUnsplitWorkout(preview.getFigures(content), format)
+          ? `Now ${formatMainFigures(preview.getFigures(content), format)}`
           : 'Reading the recording…'
       }
       createResult={cutPoint.isValid && hasActiveTime ? createResult : null}

@@ -1,16 +1,16 @@
 import React from 'react';
 import Button from '@/components/common/Button';
-import Notice from '@/components/common/Notice';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
-import type { RepairToolProps } from '@/types/repair';
-import { useApplyRepair, type ResultFactory } from './useApplyRepair';
+import type { RepairResult, RepairToolProps } from '@/types/repair';
+import ApplyFailureNotice from '../../components/ApplyFailureNotice';
+import { useApplyResult, type ResultFactory } from '../../hooks/useApplyResult';
 
 interface ToolLayoutProps extends Omit<RepairToolProps, 'content'> {
   title: string;
   subtitle: string;
   /** Null disables Apply. */
-  createResult: ResultFactory | null;
+  createResult: ResultFactory<RepairResult> | null;
   /** A `ToolMap`, for a workout with a route. */
   map?: React.ReactNode;
   children: React.ReactNode;
@@ -25,7 +25,7 @@ const ToolLayout: React.FC<ToolLayoutProps> = ({
   onClose,
   children,
 }) => {
-  const { status, applyRepair } = useApplyRepair(onApply);
+  const { status, applyResult } = useApplyResult(onApply);
   return (
     <>
       <ScreenHeader
@@ -39,15 +39,13 @@ const ToolLayout: React.FC<ToolLayoutProps> = ({
             isCompact
             isDisabled={!createResult}
             isBusy={status === 'busy'}
-            onPress={() => createResult && void applyRepair(createResult)}
+            onPress={() => createResult && void applyResult(createResult)}
           />
         }
       />
       <ScrollBody>
         {map}
-        {status === 'failed' && (
-          <Notice tone="error" message="That didn’t work. Your workout is unchanged." />
-        )}
+        {status === 'failed' && <ApplyFailureNotice />}
         {children}
       </ScrollBody>
     </>

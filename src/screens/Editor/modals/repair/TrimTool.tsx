@@ -12,12 +12,12 @@ import {
 import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
 import { trimWorkout } from '@/editing/repair/trimWorkout';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { RepairToolProps, TrimSuggestion } from '@/types/repair';
+import type { RepairResult, RepairToolProps, TrimSuggestion } from '@/types/repair';
+import type { ResultFactory } from '../../hooks/useApplyResult';
 import FigureChanges from './FigureChanges';
 import TimelineCard from './TimelineCard';
 import ToolLayout from './ToolLayout';
 import TrimMap from './TrimMap';
-import type { ResultFactory } from './useApplyRepair';
 import { useCutPoint } from './useCutPoint';
 import { useRangePreview } from './useRangePreview';
 
@@ -56,7 +56,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const mapRange = useDeferredValue(range);
   const hasActiveTime = isLongEnough(range, content.pauses);
   const canApply = start.isValid && end.isValid && hasActiveTime && toSec - fromSec < durationSec;
-  const createResult: ResultFactory = async (yieldControl) => ({
+  const createResult: ResultFactory<RepairResult> = async (yieldControl) => ({
     tool: 'trim',
     content: await trimWorkout(content, range, yieldControl),
   });

@@ -9,6 +9,8 @@ import { applyTrack, isRouteAccepted, listCutParts } from '@/editing/trackImport
 import { describeSelection } from '@/editing/trackImport/describeTrack';
 import type { RouteChange } from '@/types/routeEdit';
 import type { WorkoutContent } from '@/types/workout';
+import ApplyFailureNotice from '../../components/ApplyFailureNotice';
+import { useApplyResult } from '../../hooks/useApplyResult';
 import type { ImportedFile } from '../../hooks/useTrackFile';
 import { useTrackReview } from '../../hooks/useTrackReview';
 import CutQuestion from './CutQuestion';
@@ -35,14 +37,13 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   onApply,
   onClose,
 }) => {
-  const { haptics, healthStore, yieldControl } = useServices();
-  const { capabilities } = healthStore;
+  const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
   const [track, setTrack] = useState(file.tracks.length === 1 ? file.tracks[0] : null);
   const [pickedStartMs, setPickedStartMs] = useState(content.startMs);
   const [isAskingToCut, setIsAskingToCut] = useState(false);
   const [isRecordingKept, setIsRecordingKept] = useState(true);
-  const [isApplying, setIsApplying] = useState(false);
+  const { status, applyResult } = useApplyResult(onApply);
   const { offers, isUpdating, acceptedKeys, setAccepted } = useTrackReview(track, content, isPatch);
 
   if (!track || !offers) {
@@ -59,12 +60,14 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   const cutParts = listCutParts(content, selection);
   const hasRoute = isRouteAccepted(content, selection);
 
-  const handleConfirm = async (): Promise<void> => {
-    if (cutParts.length > 0 && !isAskingToCut) return setIsAskingToCut(true);
-    setIsApplying(true);
-    const change = await applyTrack(content, selection, { capabilities, yieldControl });
-    haptics.playConfirmation();
-    return onApply(change);
+  const handleConfirm = (): void => {
+    if (cutParts.length > 0 && !isAskingToCut) {
+      setIsAskingToCut(true);
+      return;
+    }
+    void applyResult((yieldControl) =>
+      applyTrack(content, selection, { capabilities, yieldControl }),
+    );
   };
 
   const footer = (
@@ -75,7 +78,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
       <Button
         label={describeSelection(hasRoute, acceptedKeys, format)}
         isDisabled={!hasRoute && acceptedKeys.length === 0}
-        isBusy={isApplying || isUpdating}
+        isBusy={status === 'busy' || isUpdating}
         onPress={handleConfirm}
         style={FOOTER_BUTTON_STYLE}
       />
@@ -85,6 +88,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   if (isAskingToCut) {
     return (
       <Sheet title="Keep the rest of your recording?" footer={footer} onClose={onClose}>
+        {status === 'failed' && <ApplyFailureNotice />}
         <CutQuestion
           cutParts={cutParts}
           isRecordingKept={isRecordingKept}
@@ -95,6 +99,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   }
   return (
     <Sheet title={REVIEW_TITLE} footer={footer} onClose={onClose}>
+      {status === 'failed' && <ApplyFailureNotice />}
       <TrackOverview fileName={file.fileName} offers={offers} />
       {needsStart && (
         <StartQuestion

@@ -1,25 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import type { RepairResult } from '@/types/repair';
 import type { YieldControl } from '@/types/time';
 import { createAbortableYield } from '@/utils/batches';
 
-export type ResultFactory = (yieldControl: YieldControl) => Promise<RepairResult>;
+export type ResultFactory<Result> = (yieldControl: YieldControl) => Promise<Result>;
 
-interface RepairApplier {
+interface ResultApplier<Result> {
   status: 'idle' | 'busy' | 'failed';
-  applyRepair: (createResult: ResultFactory) => Promise<void>;
+  applyResult: (createResult: ResultFactory<Result>) => Promise<void>;
 }
 
-/** Computes a repair and passes it to `onApply`, unless the tool is closed first. */
-export function useApplyRepair(onApply: (result: RepairResult) => void): RepairApplier {
+/** Computes a result and passes it to `onApply`, unless the component unmounts first. */
+export function useApplyResult<Result>(onApply: (result: Result) => void): ResultApplier<Result> {
   const { haptics, yieldControl } = useServices();
-  const [status, setStatus] = useState<RepairApplier['status']>('idle');
+  const [status, setStatus] = useState<ResultApplier<Result>['status']>('idle');
   const controllerRef = useRef<AbortController>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const applyRepair = async (createResult: ResultFactory): Promise<void> => {
+  const applyResult = async (createResult: ResultFactory<Result>): Promise<void> => {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -35,5 +34,5 @@ export function useApplyRepair(onApply: (result: RepairResult) => void): RepairA
     }
   };
 
-  return { status, applyRepair };
+  return { status, applyResult };
 }

@@ -2,29 +2,31 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import React, { useState } from 'react';
 import Dialog from '@/components/common/Dialog';
 import Notice from '@/components/common/Notice';
-import type { RepairTool } from '@/types/repair';
+import type { UndoableAction } from '@/types/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
 
-const REPAIR_TEXTS: Record<RepairTool, { noun: string; message: string }> = {
+const ACTION_TEXTS: Record<UndoableAction, { noun: string; message: string }> = {
   trim: { noun: 'trim', message: 'Trimmed. Save to keep it.' },
   split: { noun: 'split', message: 'Split in two. Save to keep both parts.' },
   join: { noun: 'join', message: 'Joined into one workout. Save to keep it.' },
   cleanUp: { noun: 'clean-up', message: 'Cleaned up. Save to keep it.' },
+  import: { noun: 'import', message: 'File imported. Save to keep it.' },
+  removeRoute: { noun: 'route removal', message: 'Route removed.' },
 };
 
-interface RepairNoticeProps {
-  tool: RepairTool;
+interface UndoNoticeProps {
+  action: UndoableAction;
   hasLaterChanges: boolean;
 }
 
-const RepairNotice: React.FC<RepairNoticeProps> = ({ tool, hasLaterChanges }) => {
+const UndoNotice: React.FC<UndoNoticeProps> = ({ action, hasLaterChanges }) => {
   const { controller } = useEditorControls();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { noun, message } = REPAIR_TEXTS[tool];
+  const { noun, message } = ACTION_TEXTS[action];
 
   const handleUndo = (): void => {
     setIsConfirming(false);
-    void controller.undoRepair();
+    void controller.undoAction();
   };
 
   return (
@@ -50,4 +52,4 @@ const RepairNotice: React.FC<RepairNoticeProps> = ({ tool, hasLaterChanges }) =>
   );
 };
 
-export default RepairNotice;
+export default UndoNotice;
