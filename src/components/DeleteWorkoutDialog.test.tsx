@@ -20,6 +20,15 @@ describe('DeleteWorkoutDialog', () => {
     expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
   });
 
+  it('removes the row before the store has listed its workouts again', async () => {
+    const healthStore = await openDeleteDialog();
+    jest.spyOn(healthStore, 'listWorkouts').mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
+  });
+
   it('deletes nothing on Cancel', async () => {
     const healthStore = await openDeleteDialog();
 

@@ -24,7 +24,7 @@ export const SaveJobProvider: React.FC<React.PropsWithChildren> = ({ children })
   const services = useServices();
   const { platform } = services.healthStore.capabilities;
   const format = useDisplayFormat();
-  const { reloadHistory } = useWorkoutHistory();
+  const { reloadHistory, hideWorkouts } = useWorkoutHistory();
   const [activeJob, setActiveJob] = useState<ActiveJob | null>(null);
   const [runner] = useState(() => new SaveJobRunner(services, setActiveJob));
   const [recoveredJobs, setRecoveredJobs] = useState<RecoveredJob[] | null>(null);
@@ -48,6 +48,11 @@ export const SaveJobProvider: React.FC<React.PropsWithChildren> = ({ children })
       toMs: Math.max(...job.startTimesMs) + MAX_DURATION_MS,
     });
   }, [job, reloadHistory]);
+
+  useEffect(() => {
+    if (activeJob?.job.state !== 'done' || activeJob.request.action === 'restore') return;
+    hideWorkouts(activeJob.request.originals.map(({ summary }) => summary.id));
+  }, [activeJob, hideWorkouts]);
 
   const state = useMemo(() => ({ runner, activeJob }), [runner, activeJob]);
   return (

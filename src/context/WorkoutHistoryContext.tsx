@@ -16,6 +16,8 @@ interface WorkoutHistoryState extends WorkoutHistory {
   reloadHistory: (range?: StartTimeRange) => Promise<void>;
   /** Continues at the page that failed. */
   resumeHistory: () => Promise<void>;
+  /** Omits workouts that were just deleted, until the next page from the store confirms it. */
+  hideWorkouts: (workoutIds: readonly string[]) => void;
 }
 
 const WorkoutHistoryContext = createContext<WorkoutHistoryState | null>(null);
@@ -50,9 +52,21 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
     if (history.errorCode) void refreshAccess();
   }, [history.errorCode, refreshAccess]);
 
+  const hideWorkouts = useCallback((workoutIds: readonly string[]) => {
+    setHistory((current) => ({
+      ...current,
+      summaries: current.summaries.filter(({ id }) => !workoutIds.includes(id)),
+    }));
+  }, []);
+
   const value = useMemo(
-    () => ({ ...history, reloadHistory, resumeHistory: () => loader.resumeLoading() }),
-    [history, reloadHistory, loader],
+    () => ({
+      ...history,
+      reloadHistory,
+      hideWorkouts,
+      resumeHistory: () => loader.resumeLoading(),
+    }),
+    [history, reloadHistory, hideWorkouts, loader],
   );
   return <WorkoutHistoryContext value={value}>{children}</WorkoutHistoryContext>;
 };

@@ -40,6 +40,16 @@ describe('WorkoutListScreen', () => {
     expect(screen.getByText('2 workouts · 12 mi')).toBeOnTheScreen();
   });
 
+  it('omits the 12-week card when every workout is older', async () => {
+    const healthStore = new InMemoryHealthStore();
+    seedPastRun(healthStore, 100);
+
+    await renderApp({ healthStore });
+
+    expect(await screen.findByRole('button', { name: /^Running, / })).toBeOnTheScreen();
+    expect(screen.queryByText('Last 12 weeks')).toBeNull();
+  });
+
   it('shows a skeleton until the first page arrives', async () => {
     const healthStore = createStore(1);
     jest.spyOn(healthStore, 'listWorkouts').mockReturnValue(new Promise(() => undefined));
