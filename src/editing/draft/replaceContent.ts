@@ -9,14 +9,14 @@ import { addManualSeries, extractManualStats } from './manualStats';
 import { isKindTransferable } from '../metricAvailability';
 import { updateDerivedValues } from './updateDerivedValues';
 
-/** Combines the typed figures of two joined workouts. `ownShare` is a fraction of active time. */
-function mergeStats(own: OptionalStats, joined: OptionalStats, ownShare: number): OptionalStats {
+/** Combines the typed figures of two joined workouts. `ownFraction` is a fraction of active time. */
+function mergeStats(own: OptionalStats, joined: OptionalStats, ownFraction: number): OptionalStats {
   const figures = [own.avg, own.max, joined.avg, joined.max].filter((figure) => figure !== null);
   return {
     avg:
       own.avg === null || joined.avg === null
         ? (own.avg ?? joined.avg)
-        : interpolateValue(joined.avg, own.avg, ownShare),
+        : interpolateValue(joined.avg, own.avg, ownFraction),
     max: own.max === null && joined.max === null ? null : Math.max(...figures),
   };
 }
@@ -29,11 +29,11 @@ async function replaceContent(
 ): Promise<DraftWorkout> {
   const { content, manualStats } = await extractManualStats(newContent, context);
   const { activityType, startMs } = draft.content;
-  const ownShare = getActiveMs(draft.content) / getActiveMs(content);
+  const ownFraction = getActiveMs(draft.content) / getActiveMs(content);
   for (const kind of SERIES_METRIC_KINDS) {
     const own = draft.manualStats[kind];
     if (own && isKindTransferable(kind, activityType, content.activityType, context.capabilities)) {
-      manualStats[kind] = manualStats[kind] ? mergeStats(own, manualStats[kind], ownShare) : own;
+      manualStats[kind] = manualStats[kind] ? mergeStats(own, manualStats[kind], ownFraction) : own;
     }
   }
   const defaultEndMs = content.startMs === startMs ? draft.defaultEndMs : null;

@@ -43,7 +43,7 @@ function formatPreviousTime(
 }
 
 /** Returns the baseline's text for each changed picker. An end that moved with the start has none. */
-export function formatPreviousPicks(
+export function formatPreviousPickerValues(
   { baseline, draft }: DraftHistory,
   { startMs, endMs }: TimeRange,
   format: DisplayFormat,

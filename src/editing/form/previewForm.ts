@@ -53,8 +53,9 @@ export function previewForm(
 
   for (const fieldId of FIELD_IDS) {
     const text = pendingTexts[fieldId];
-    if (text === undefined || !isFieldVisible(fieldId, values, activityType, capabilities))
+    if (text === undefined || !isFieldVisible(fieldId, values, activityType, capabilities)) {
       continue;
+    }
     const { value, error: parseError } = parseFieldText(fieldId, text, activityType, format);
     const setsDuration = getDurationFieldIds(values).includes(fieldId);
     const activeMs = getTypedActiveMs(fieldId, value, values.distance);

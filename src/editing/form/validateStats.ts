@@ -35,9 +35,10 @@ export function validateStats(
     if (isRecorded) return { [avg === null ? avgId : maxId]: EMPTY_RECORDING_ERROR };
     return max === null ? {} : { [avgId]: 'A maximum needs an average too.' };
   }
-  const blamedId = isAvgTyped ? avgId : maxId;
-  if (exceedsLimit(avg, max)) return { [blamedId]: 'The average can’t be above the maximum.' };
-  if (unscalableKinds.includes(kind)) return { [blamedId]: UNSCALABLE_RECORDING_ERROR };
+  const invalidFieldId = isAvgTyped ? avgId : maxId;
+  if (exceedsLimit(avg, max))
+    return { [invalidFieldId]: 'The average can’t be above the maximum.' };
+  if (unscalableKinds.includes(kind)) return { [invalidFieldId]: UNSCALABLE_RECORDING_ERROR };
   if (isRecorded || canGenerateSeries(kind, { avg, max })) return {};
-  return { [blamedId]: 'The maximum is too far above the average.' };
+  return { [invalidFieldId]: 'The maximum is too far above the average.' };
 }

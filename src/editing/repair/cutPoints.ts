@@ -35,7 +35,7 @@ export function parseCutOffset(text: string, minSec: number, maxSec: number): Pa
   return { value: null, error };
 }
 
-export function isLongEnough(part: TimeRange, pauses: readonly TimeRange[]): boolean {
+export function hasMinDuration(part: TimeRange, pauses: readonly TimeRange[]): boolean {
   return getActiveMs({ ...part, pauses }) >= MIN_PART_SEC * 1000;
 }
 
@@ -53,7 +53,7 @@ export function getSplitRanges(
 export function getInitialSplitMs(timeline: WorkoutTimeline): number {
   const [longestPause] = timeline.pauses
     .filter(({ endMs }) =>
-      getSplitRanges(timeline, endMs).every((part) => isLongEnough(part, timeline.pauses)),
+      getSplitRanges(timeline, endMs).every((part) => hasMinDuration(part, timeline.pauses)),
     )
     .sort((first, second) => second.endMs - second.startMs - (first.endMs - first.startMs));
   return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);

@@ -12,14 +12,21 @@ export interface FindingDescription extends Pick<CleanUpFinding, 'kind' | 'fault
   effect: string;
 }
 
-const SENSOR_REMEDY = 'Removes spikes and dropouts';
+const SENSOR_ACTION_TEXT = 'Removes spikes and dropouts';
 
 /** `figureLabel` names the figure that best shows the effect. */
-const FINDING_TEXTS: Record<CleanUpKind, { noun: string; remedy: string; figureLabel: string }> = {
-  gps: { noun: 'GPS spike', remedy: 'Removes the stray points', figureLabel: 'Distance' },
-  heartRate: { noun: 'heart rate error', remedy: SENSOR_REMEDY, figureLabel: 'Max heart rate' },
-  power: { noun: 'power error', remedy: SENSOR_REMEDY, figureLabel: 'Max power' },
-  stops: { noun: 'long stop', remedy: 'Counts the time as a pause', figureLabel: 'Time' },
+const FINDING_TEXTS: Record<
+  CleanUpKind,
+  { noun: string; actionText: string; figureLabel: string }
+> = {
+  gps: { noun: 'GPS spike', actionText: 'Removes the stray points', figureLabel: 'Distance' },
+  heartRate: {
+    noun: 'heart rate error',
+    actionText: SENSOR_ACTION_TEXT,
+    figureLabel: 'Max heart rate',
+  },
+  power: { noun: 'power error', actionText: SENSOR_ACTION_TEXT, figureLabel: 'Max power' },
+  stops: { noun: 'long stop', actionText: 'Counts the time as a pause', figureLabel: 'Time' },
 };
 
 export async function describeFinding(
@@ -27,7 +34,7 @@ export async function describeFinding(
   format: DisplayFormat,
   yieldControl: YieldControl,
 ): Promise<FindingDescription> {
-  const { noun, remedy, figureLabel } = FINDING_TEXTS[kind];
+  const { noun, actionText, figureLabel } = FINDING_TEXTS[kind];
   const changes = listFigureChanges(
     await computeRepairFigures(before, yieldControl),
     await computeRepairFigures(after, yieldControl),
@@ -38,5 +45,5 @@ export async function describeFinding(
     ? `${change.label} goes from ${change.before} to ${change.after}`
     : 'Your figures stay the same';
   const title = formatCount(faults.length, noun, format);
-  return { kind, faults, title, effect: `${remedy}. ${changeText}.` };
+  return { kind, faults, title, effect: `${actionText}. ${changeText}.` };
 }

@@ -34,7 +34,11 @@ function isJump({ route, maxSpeed }: SpikeSearch, fromIndex: number, toIndex: nu
   return getDistanceM(route[fromIndex], route[toIndex]) > reachableM;
 }
 
-function isBrief({ route }: SpikeSearch, startIndex: number, endIndex: number): boolean {
+function isWithinSpikeLimits(
+  { route }: SpikeSearch,
+  startIndex: number,
+  endIndex: number,
+): boolean {
   const durationMs = route[endIndex - 1].timeMs - route[startIndex].timeMs;
   return endIndex - startIndex <= MAX_SPIKE_POINT_COUNT && durationMs <= MAX_SPIKE_DURATION_MS;
 }
@@ -67,7 +71,7 @@ function isIsolatedJump(search: SpikeSearch, index: number): boolean {
 /** Counts the points from a jump away, at `index`, to the jump back. */
 function countDetourPoints(search: SpikeSearch, index: number): number {
   for (let endIndex = index + 1; endIndex < search.route.length; endIndex += 1) {
-    if (!isBrief(search, index, endIndex)) break;
+    if (!isWithinSpikeLimits(search, index, endIndex)) break;
     const isReturn = isJump(search, endIndex - 1, endIndex);
     if (isReturn && isDetour(search, index - 1, endIndex)) return endIndex - index;
   }
@@ -76,7 +80,11 @@ function countDetourPoints(search: SpikeSearch, index: number): number {
 
 /** Counts the points that were recorded before the receiver found its true position. */
 function countLeadingPoints(search: SpikeSearch): number {
-  for (let index = 1; index < search.route.length / 2 && isBrief(search, 0, index); index += 1) {
+  for (
+    let index = 1;
+    index < search.route.length / 2 && isWithinSpikeLimits(search, 0, index);
+    index += 1
+  ) {
     if (!isJump(search, index - 1, index)) continue;
     const isOneWay = countDetourPoints(search, index) === 0;
     return isOneWay && isIsolatedJump(search, index) ? index : 0;
@@ -86,12 +94,12 @@ function countLeadingPoints(search: SpikeSearch): number {
 
 function countTrailingPoints(search: SpikeSearch, index: number): number {
   const pointCount = search.route.length;
-  const isNearEnd = index > pointCount / 2 && isBrief(search, index, pointCount);
+  const isNearEnd = index > pointCount / 2 && isWithinSpikeLimits(search, index, pointCount);
   return isNearEnd && isIsolatedJump(search, index) ? pointCount - index : 0;
 }
 
 /** One stray point needs only one of its two steps to be a jump. */
-function countStrayPoint(search: SpikeSearch, index: number): number {
+function countSingleOutlier(search: SpikeSearch, index: number): number {
   return isDetour(search, index - 1, index + 1) ? 1 : 0;
 }
 
@@ -100,11 +108,11 @@ function countSpikePoints(search: SpikeSearch, index: number): number {
   if (isJump(search, index - 1, index)) {
     return (
       countDetourPoints(search, index) ||
-      countStrayPoint(search, index) ||
+      countSingleOutlier(search, index) ||
       countTrailingPoints(search, index)
     );
   }
-  return isJump(search, index, index + 1) ? countStrayPoint(search, index) : 0;
+  return isJump(search, index, index + 1) ? countSingleOutlier(search, index) : 0;
 }
 
 /** Finds where the route briefly leaves its course faster than the activity allows. */

@@ -6,7 +6,7 @@ import { getOverlapMs } from '@/utils/timeline';
 
 export const MAX_JOIN_GAP_HOURS = 6;
 /** Of the shorter workout. A join would discard most of a recording that overlaps more. */
-const MAX_OVERLAP_SHARE = 0.8;
+const MAX_OVERLAP_FRACTION = 0.8;
 
 /** Returns the time between two workouts. It is negative when they overlap. */
 export function getGapMs(first: TimeRange, second: TimeRange): number {
@@ -16,7 +16,7 @@ export function getGapMs(first: TimeRange, second: TimeRange): number {
 /** Returns why the two cannot be joined, in the athlete's words, or null if they can. */
 export function getJoinError(base: TimeRange, other: TimeRange): string | null {
   const shorterMs = Math.min(base.endMs - base.startMs, other.endMs - other.startMs);
-  if (getOverlapMs(base, other) >= shorterMs * MAX_OVERLAP_SHARE) {
+  if (getOverlapMs(base, other) >= shorterMs * MAX_OVERLAP_FRACTION) {
     return 'That workout was recorded at the same time as this one, so there is nothing to join. It may be a duplicate.';
   }
   const durationMs = Math.max(base.endMs, other.endMs) - Math.min(base.startMs, other.startMs);

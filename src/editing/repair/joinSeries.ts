@@ -12,7 +12,7 @@ import { mapInBatches } from '@/utils/batches';
 import { divideRange, subtractRanges } from '@/utils/timeRanges';
 import { isRecordedSeries } from '@/utils/workoutParts';
 import { setEntry } from '../setEntry';
-import { createFallbackCurves, getRangeShare } from './progressCurves';
+import { createFallbackCurves, getRangeFraction } from './progressCurves';
 import { refitManualSeries } from './refitManualSeries';
 
 const GENERATED_SAMPLE_DURATION_MS = 30_000;
@@ -21,7 +21,7 @@ const GENERATED_SAMPLE_DURATION_MS = 30_000;
  * Returns samples that sum to the total of `kind`. Without a route to follow there is one for each
  * stretch between pauses, so that no pace is invented.
  */
-async function spreadTotal(
+async function distributeTotal(
   content: WorkoutContent,
   kind: TotalMetricKind,
   yieldControl: YieldControl,
@@ -35,7 +35,7 @@ async function spreadTotal(
   );
   return mapInBatches(
     ranges,
-    (range) => ({ ...range, value: total * getRangeShare(content, range, curves) }),
+    (range) => ({ ...range, value: total * getRangeFraction(content, range, curves) }),
     yieldControl,
   );
 }
@@ -50,7 +50,7 @@ async function joinTotalSeries(
   let samples: readonly MetricSample[] = [];
   for (const part of parts) {
     samples = samples.concat(
-      part.series[kind]?.samples ?? (await spreadTotal(part, kind, yieldControl)),
+      part.series[kind]?.samples ?? (await distributeTotal(part, kind, yieldControl)),
     );
   }
   return { kind, samples, isManual: parts.every((part) => part.series[kind]?.isManual ?? true) };

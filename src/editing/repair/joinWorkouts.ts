@@ -30,8 +30,8 @@ function joinEffortScores(first: WorkoutContent, second: WorkoutContent): number
   if (first.effortScore === null || second.effortScore === null) {
     return first.effortScore ?? second.effortScore;
   }
-  const secondShare = getActiveMs(second) / (getActiveMs(first) + getActiveMs(second) || 1);
-  return Math.round(interpolateValue(first.effortScore, second.effortScore, secondShare));
+  const secondFraction = getActiveMs(second) / (getActiveMs(first) + getActiveMs(second) || 1);
+  return Math.round(interpolateValue(first.effortScore, second.effortScore, secondFraction));
 }
 
 function joinRoutes(first: readonly RoutePoint[], second: readonly RoutePoint[]): RoutePoint[] {

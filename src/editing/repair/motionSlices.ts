@@ -7,7 +7,7 @@ import { getActiveMs, getPausedMs } from '@/utils/timeline';
 import { clipRange } from '@/utils/timeRanges';
 import { isRecordedSeries } from '@/utils/workoutParts';
 import { getCurveGain } from './progressCurves';
-import { getPositionAt } from './routeSlices';
+import { getPositionAtTime } from './routeSlices';
 import { getSpeedLimits } from './speedLimits';
 import { createSampleSumCurve } from './totalDistribution';
 
@@ -54,8 +54,8 @@ async function createSpeedReader(
     if (!isOnRoute) return sampleSpeed;
     // The straight line leaves out the distance that drift adds to the path and to its samples.
     const straightM = getDistanceM(
-      getPositionAt(route, range.startMs),
-      getPositionAt(route, range.endMs),
+      getPositionAtTime(route, range.startMs),
+      getPositionAtTime(route, range.endMs),
     );
     const isBeyondDrift = sampleSpeed !== null && sampleSpeed > MAX_DRIFT_SPEED;
     return Math.max(straightM / durationSec, isBeyondDrift ? sampleSpeed : 0);

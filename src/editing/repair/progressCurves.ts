@@ -15,10 +15,10 @@ export function getCurveGain(curve: ProgressCurve, { startMs, endMs }: TimeRange
 }
 
 /**
- * Returns the share of `whole` that lies in `part`, by the first of `curves` that rises during
+ * Returns the fraction of `whole` that lies in `part`, by the first of `curves` that rises during
  * `whole`, or by elapsed time if none does. `whole` must have a duration.
  */
-export function getRangeShare(
+export function getRangeFraction(
   whole: TimeRange,
   part: TimeRange,
   curves: readonly ProgressCurve[],

@@ -15,7 +15,7 @@ export function sliceRoute(
 }
 
 /** Returns the position at `timeMs` on a `route` that is not empty. */
-export function getPositionAt(route: readonly RoutePoint[], timeMs: number): Coordinate {
+export function getPositionAtTime(route: readonly RoutePoint[], timeMs: number): Coordinate {
   return getCoordinateAtTime(route, timeMs) ?? route[0];
 }
 
@@ -24,8 +24,8 @@ export function clipLines(lines: readonly RoutePoint[][], range: TimeRange): Coo
   return lines
     .filter((line) => line[0].timeMs < range.endMs && line[line.length - 1].timeMs > range.startMs)
     .map((line) => [
-      getPositionAt(line, range.startMs),
+      getPositionAtTime(line, range.startMs),
       ...sliceRoute(line, range),
-      getPositionAt(line, range.endMs),
+      getPositionAtTime(line, range.endMs),
     ]);
 }

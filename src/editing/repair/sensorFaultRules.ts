@@ -9,7 +9,7 @@ const MAX_FAULT_SAMPLE_COUNT = 60;
 
 const MIN_HEART_RATE_JUMP_BPM = 30;
 const MAX_HEART_RATE_CHANGE_BPM_PER_SEC = 5;
-/** Two heart rates that are closer than this are on one level. */
+/** Two heart rates that differ by less than this count as the same level. */
 const HEART_RATE_LEVEL_TOLERANCE_BPM = 20;
 const HEART_RATE_HISTORY_SAMPLE_COUNT = 240;
 const MAX_HEART_RATE_FAULT_MS = 60_000;
@@ -44,25 +44,26 @@ function getRecentMedian(samples: Samples, index: number): number {
   return getMedian(values) ?? samples[index].value;
 }
 
-/** A fault begins with a change that no heart makes, and ends when the earlier level is back. */
+/** A fault begins with a physiologically impossible change, and ends when the earlier level is back. */
 export const countHeartRateOutliers: OutlierCounter<MetricSample> = (samples, index) => {
   if (index === 0) return 0;
   const previous = samples[index - 1];
   const { value, startMs } = samples[index];
   const possibleChange = (MAX_HEART_RATE_CHANGE_BPM_PER_SEC * (startMs - previous.startMs)) / 1000;
-  if (Math.abs(value - previous.value) < Math.max(MIN_HEART_RATE_JUMP_BPM, possibleChange))
+  if (Math.abs(value - previous.value) < Math.max(MIN_HEART_RATE_JUMP_BPM, possibleChange)) {
     return 0;
+  }
 
-  const isOnLevel = (first: number, second: number): boolean =>
+  const isWithinTolerance = (first: number, second: number): boolean =>
     Math.abs(first - second) < HEART_RATE_LEVEL_TOLERANCE_BPM;
   // A jump back to the usual level ends a long fault; it does not begin one.
-  if (isOnLevel(value, getRecentMedian(samples, index))) return 0;
+  if (isWithinTolerance(value, getRecentMedian(samples, index))) return 0;
   return countUntilRecovery(samples, index, MAX_HEART_RATE_FAULT_MS, (sample) =>
-    isOnLevel(sample.value, previous.value),
+    isWithinTolerance(sample.value, previous.value),
   );
 };
 
-function hasCadenceAt(cadenceSamples: Samples, timeMs: number): boolean {
+function hasCadenceAtTime(cadenceSamples: Samples, timeMs: number): boolean {
   const index = findFirstIndex(cadenceSamples, (sample) => sample.startMs > timeMs) - 1;
   if (index < 0) return false;
   const { value, endMs } = cadenceSamples[index];
@@ -76,7 +77,7 @@ export function createPowerOutlierCounter(cadenceSamples: Samples): OutlierCount
   const isDropoutEdge = (valid: MetricSample, faulty: MetricSample): boolean =>
     faulty.value === 0 &&
     valid.value >= MIN_POWER_AROUND_DROPOUT_W &&
-    hasCadenceAt(cadenceSamples, faulty.startMs);
+    hasCadenceAtTime(cadenceSamples, faulty.startMs);
 
   return (samples, index) => {
     if (index === 0) return 0;

@@ -12,10 +12,10 @@ describe('listTickOffsetsSec', () => {
 describe('buildChartPaths', () => {
   it('starts a new line after a gap', () => {
     const { linePath } = buildChartPaths(
-      { kind: 'speed', values: [0, null, 4] },
-      { width: 30, height: 100 },
+      { kind: 'speed', values: [0, 0, null, 4, 4] },
+      { width: 50, height: 100 },
     );
 
-    expect(linePath).toBe('M0.0 94.0L5.0 94.0H10.0M20.0 12.0L25.0 12.0H30.0');
+    expect(linePath).toBe('M5.0 94.0L15.0 94.0M35.0 12.0L45.0 12.0');
   });
 });

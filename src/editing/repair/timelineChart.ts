@@ -1,4 +1,6 @@
+import { buildCurvePaths } from '@/exporters/curvePaths';
 import type { MapSize } from '@/types/routeMap';
+import { interpolateValue } from '@/utils/math';
 import type { TimelineChartData } from './rangePreview';
 
 const TICK_STEPS_MIN = [0.25, 0.5, 1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 720];
@@ -20,28 +22,16 @@ export function listTickOffsetsSec(durationSec: number): number[] {
 /** Returns the SVG paths of the chart's line and of the area below it. Gaps stay gaps. */
 export function buildChartPaths(
   { kind, values }: TimelineChartData,
-  { width, height }: MapSize,
+  size: MapSize,
 ): { linePath: string; areaPath: string } {
   const knownValues = values.filter((value) => value !== null);
   const min = kind === 'speed' ? 0 : Math.min(...knownValues);
   const span = Math.max(...knownValues) - min || 1;
-  const sliceWidth = width / values.length;
-
-  let linePath = '';
-  let areaPath = '';
-  values.forEach((value, index) => {
-    if (value === null) return;
-    const level = BOTTOM_MARGIN + ((value - min) / span) * (1 - TOP_MARGIN - BOTTOM_MARGIN);
-    const y = (height * (1 - level)).toFixed(1);
-    const [left, center, right] = [0, 0.5, 1].map((part) =>
-      ((index + part) * sliceWidth).toFixed(1),
-    );
-    const isFirst = typeof values[index - 1] !== 'number';
-    const isLast = typeof values[index + 1] !== 'number';
-    const segment = `L${center} ${y}${isLast ? `H${right}` : ''}`;
-    linePath += (isFirst ? `M${left} ${y}` : '') + segment;
-    areaPath +=
-      (isFirst ? `M${left} ${height}V${y}` : '') + segment + (isLast ? `V${height}Z` : '');
-  });
-  return { linePath, areaPath };
+  const getLevel = (value: number): number =>
+    interpolateValue(BOTTOM_MARGIN, 1 - TOP_MARGIN, (value - min) / span);
+  const points = values.map((value, index) => ({
+    x: (index + 0.5) / values.length,
+    y: value === null ? null : getLevel(value),
+  }));
+  return buildCurvePaths(points, size);
 }

@@ -4,9 +4,9 @@ import type { TimeRange, YieldControl } from '@/types/time';
 import type { WorkoutContent } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { createFallbackCurves, getRangeShare, type ProgressCurve } from './progressCurves';
+import { createFallbackCurves, getRangeFraction, type ProgressCurve } from './progressCurves';
 
-/** How one total is spread over a workout. Each list has the best evidence first. */
+/** How one total is distributed over a workout. Each list has the most accurate curve first. */
 interface TotalDistribution {
   /** Divide the total or a lap. */
   curves: readonly ProgressCurve[];
@@ -38,13 +38,14 @@ export async function createSampleSumCurve(
     let sum = sums[Math.min(firstCutIndex, endIndex)];
     for (const sample of samples.slice(firstCutIndex, endIndex)) {
       const part = { startMs: sample.startMs, endMs: timeMs };
-      sum += sample.value * (sample.endMs > timeMs ? getRangeShare(sample, part, sampleCurves) : 1);
+      sum +=
+        sample.value * (sample.endMs > timeMs ? getRangeFraction(sample, part, sampleCurves) : 1);
     }
     return sum;
   };
 }
 
-/** The evidence for each total is its samples, then the route, then active time. */
+/** Each total is divided by its samples, else by the route, else by active time. */
 export async function createTotalDistributions(
   content: WorkoutContent,
   yieldControl: YieldControl,
@@ -69,8 +70,8 @@ export function getTotalsInRange(
   for (const kind of TOTAL_METRIC_KINDS) {
     const total = content.totals[kind];
     if (total === undefined) continue;
-    const share = getRangeShare(content, range, distributions[kind].curves);
-    if (share > 0) totals[kind] = total * share;
+    const fraction = getRangeFraction(content, range, distributions[kind].curves);
+    if (fraction > 0) totals[kind] = total * fraction;
   }
   return totals;
 }

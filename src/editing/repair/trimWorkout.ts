@@ -5,7 +5,7 @@ import type { WorkoutContent, WorkoutLap, WorkoutTimeline } from '@/types/workou
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getOverlapMs } from '@/utils/timeline';
 import { clipRange, clipRanges, containsRange } from '@/utils/timeRanges';
-import { getRangeShare, type ProgressCurve } from './progressCurves';
+import { getRangeFraction, type ProgressCurve } from './progressCurves';
 import { refitManualSeries } from './refitManualSeries';
 import { sliceRoute } from './routeSlices';
 import {
@@ -57,7 +57,7 @@ async function trimAllSeries(
     const series = content.series[kind];
     if (!series) continue;
     const prorateValue = (sample: MetricSample): number =>
-      sample.value * getRangeShare(sample, range, distributions[kind].sampleCurves);
+      sample.value * getRangeFraction(sample, range, distributions[kind].sampleCurves);
     const result = await clipSeries(series, range, prorateValue, yieldControl);
     if (result) trimmedSeries[kind] = result;
   }
@@ -73,7 +73,7 @@ function trimLaps(
     .filter((lap) => getOverlapMs(lap, range) > 0)
     .map((lap) => ({
       ...clipRange(lap, range),
-      distanceM: lap.distanceM && lap.distanceM * getRangeShare(lap, range, distanceCurves),
+      distanceM: lap.distanceM && lap.distanceM * getRangeFraction(lap, range, distanceCurves),
     }));
 }
 

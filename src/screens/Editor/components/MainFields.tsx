@@ -2,7 +2,7 @@ import React, { useMemo } from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { FormView } from '@/editing/form/describeForm';
-import { formatPreviousPicks } from '@/editing/form/editorTexts';
+import { formatPreviousPickerValues } from '@/editing/form/editorTexts';
 import type { DraftHistory } from '@/types/draft';
 import ActivityRow from './ActivityRow';
 import DateTimeRow from './DateTimeRow';
@@ -18,7 +18,7 @@ const MainFields: React.FC<MainFieldsProps> = ({ history, view: { fields, range,
   const format = useDisplayFormat();
   const { startMs, endMs } = range;
   const previousTexts = useMemo(
-    () => formatPreviousPicks(history, { startMs, endMs }, format),
+    () => formatPreviousPickerValues(history, { startMs, endMs }, format),
     [history, startMs, endMs, format],
   );
   const { content } = history.draft;

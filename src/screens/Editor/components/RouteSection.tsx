@@ -38,13 +38,13 @@ const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }
     if (fileUri) importOpenedFile(fileUri);
   }, [fileUri]);
 
-  const finishTyping = (): Promise<unknown> => {
+  const commitText = (): Promise<unknown> => {
     Keyboard.dismiss();
     return controller.commitFields();
   };
 
   const handleImport = async (): Promise<void> => {
-    await finishTyping();
+    await commitText();
     setImportedFile(await readFile());
   };
 
@@ -73,7 +73,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }
             <Button
               label="Remove route"
               variant="destructiveLink"
-              onPress={() => finishTyping().then(() => setIsRemoving(true))}
+              onPress={() => commitText().then(() => setIsRemoving(true))}
             />
           </View>
         </Card>

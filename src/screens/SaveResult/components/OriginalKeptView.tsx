@@ -89,7 +89,7 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({
       ))}
       {hasSavedWorkout && (
         <AppText variant="small" color="secondary">
-          While both are there, your totals may count this workout twice.
+          Until the original is removed, your totals may count this workout twice.
         </AppText>
       )}
     </ResultLayout>

@@ -36,8 +36,9 @@ interface StepListProps {
 const StepList: React.FC<StepListProps> = ({ action, job }) => {
   const { colors } = useTheme();
   const renderIcon = (status: StepStatus): React.ReactNode => {
-    if (status === 'running')
+    if (status === 'running') {
       return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
+    }
     const { Icon, color } = STATUS_ICONS[status];
     return <Icon size={ICON_SIZE} color={colors[color]} />;
   };

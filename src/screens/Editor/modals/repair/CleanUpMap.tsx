@@ -1,6 +1,6 @@
 import React from 'react';
 import type { FindingDescription } from '@/editing/repair/describeFinding';
-import { getPositionAt, sliceRoute } from '@/editing/repair/routeSlices';
+import { getPositionAtTime, sliceRoute } from '@/editing/repair/routeSlices';
 import { useRouteLines } from '@/hooks/useRouteLines';
 import type { CleanUpKind } from '@/types/repair';
 import type { TimeRange } from '@/types/time';
@@ -24,7 +24,7 @@ const CleanUpMap: React.FC<CleanUpMapProps> = ({ content, cleanContent, findings
       lines={lines}
       removedLines={getFaults('gps').map((spike) => sliceRoute(content.route, spike))}
       markers={getFaults('stops').map(({ startMs }, index) => ({
-        ...getPositionAt(cleanContent.route, startMs),
+        ...getPositionAtTime(cleanContent.route, startMs),
         label: String(index + 1),
       }))}
     />

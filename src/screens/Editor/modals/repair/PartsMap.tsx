@@ -1,6 +1,6 @@
 import React from 'react';
 import { getSplitRanges } from '@/editing/repair/cutPoints';
-import { getPositionAt } from '@/editing/repair/routeSlices';
+import { getPositionAtTime } from '@/editing/repair/routeSlices';
 import { useRouteLines } from '@/hooks/useRouteLines';
 import type { WorkoutContent } from '@/types/workout';
 import ToolMap from './ToolMap';
@@ -22,11 +22,15 @@ const PartsMap: React.FC<PartsMapProps> = ({ content, boundaryMs }) => {
   }
 
   const markers = getSplitRanges(routeRange, boundaryMs).map(({ startMs, endMs }, index) => ({
-    ...getPositionAt(route, (startMs + endMs) / 2),
+    ...getPositionAtTime(route, (startMs + endMs) / 2),
     label: String(index + 1),
   }));
   return (
-    <ToolMap lines={lines} markers={markers} highlightedPoint={getPositionAt(route, boundaryMs)} />
+    <ToolMap
+      lines={lines}
+      markers={markers}
+      highlightedPoint={getPositionAtTime(route, boundaryMs)}
+    />
   );
 };
 

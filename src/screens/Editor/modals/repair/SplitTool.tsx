@@ -6,7 +6,7 @@ import {
   getOffsetSec,
   getOffsetTimeMs,
   getSplitRanges,
-  isLongEnough,
+  hasMinDuration,
   MIN_PART_SEC,
 } from '@/editing/repair/cutPoints';
 import { formatMainFigures } from '@/editing/repair/describeSplit';
@@ -41,7 +41,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
 
   const splitMs = getOffsetTimeMs(content, splitSec);
   const ranges = getSplitRanges(content, splitMs);
-  const hasActiveTime = ranges.every((range) => isLongEnough(range, content.pauses));
+  const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
   const createResult: ResultFactory<RepairResult> = async (yieldControl) => {
     const context = { capabilities, yieldControl };
     const parts = await splitWorkout(content, splitMs, [firstType, secondType], context);

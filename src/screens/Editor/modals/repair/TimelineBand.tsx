@@ -21,10 +21,10 @@ const TimelineBand: React.FC<TimelineBandProps> = ({ fromSec, toSec, durationSec
     left: `${((fromSec?.get() ?? 0) / durationSec) * 100}%`,
     right: `${100 - ((toSec?.get() ?? durationSec) / durationSec) * 100}%`,
   }));
-  const lookStyle = isKept
+  const variantStyle = isKept
     ? [styles.kept, { borderColor: colors.primary }]
     : [styles.removed, { backgroundColor: colors.surface }];
-  return <Animated.View style={[styles.band, lookStyle, positionStyle]} />;
+  return <Animated.View style={[styles.band, variantStyle, positionStyle]} />;
 };
 
 const styles = StyleSheet.create({

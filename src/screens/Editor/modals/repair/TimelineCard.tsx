@@ -97,7 +97,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
               isChanged={cutPoint.offsetSec > 0 && cutPoint.offsetSec < durationSec}
               hasError={cutPoint.error !== null}
               onChangeText={cutPoint.changeText}
-              onBlur={cutPoint.finishTyping}
+              onBlur={cutPoint.commitText}
               style={[styles.input, { width: inputWidth }]}
             />
           </View>

@@ -6,7 +6,7 @@ import {
   describeTrimSuggestion,
   getOffsetSec,
   getOffsetTimeMs,
-  isLongEnough,
+  hasMinDuration,
   MIN_PART_SEC,
 } from '@/editing/repair/cutPoints';
 import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
@@ -54,7 +54,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
     [content, fromSec, toSec],
   );
   const mapRange = useDeferredValue(range);
-  const hasActiveTime = isLongEnough(range, content.pauses);
+  const hasActiveTime = hasMinDuration(range, content.pauses);
   const canApply = start.isValid && end.isValid && hasActiveTime && toSec - fromSec < durationSec;
   const createResult: ResultFactory<RepairResult> = async (yieldControl) => ({
     tool: 'trim',

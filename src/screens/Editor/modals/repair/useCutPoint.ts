@@ -27,7 +27,7 @@ export interface CutPoint extends Omit<CutPointOptions, 'onChange'> {
   error: string | null;
   moveTo: (offsetSec: number) => void;
   changeText: (text: string) => void;
-  finishTyping: () => void;
+  commitText: () => void;
 }
 
 interface TypedText {
@@ -53,8 +53,7 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
     setTyped({ text, error, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });
     if (value !== null) onChange(value);
   };
-  const finishTyping = (): void =>
-    setTyped(typed?.error ? { ...typed, isIncomplete: false } : null);
+  const commitText = (): void => setTyped(typed?.error ? { ...typed, isIncomplete: false } : null);
 
   return {
     ...options,
@@ -64,6 +63,6 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
     error: typed && !typed.isIncomplete ? typed.error : null,
     moveTo,
     changeText,
-    finishTyping,
+    commitText,
   };
 }
