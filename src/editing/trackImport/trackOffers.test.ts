@@ -70,6 +70,7 @@ describe('isAcceptedByDefault on a recorded run', () => {
 
   it.each([
     ['covers half of the workout', buildRange(0, 1800)],
+    ['has a long gap', { pauses: [buildRange(600, 3000)] }],
     ['has no route', { route: [] }],
   ])('declines the distance of a file that %s', (_description, overrides) => {
     expect(isAcceptedByDefault('distance', { ...run, ...overrides }, run, true)).toBe(false);

@@ -7,7 +7,7 @@ import type { ImportedTrack } from '@/types/track';
 import type { WorkoutContent } from '@/types/workout';
 import { resolveTrack } from '@/trackFormats/resolveTrack';
 import { computeWorkoutStats } from '@/utils/seriesStats';
-import { getOverlapMs } from '@/utils/timeline';
+import { getActiveMs, getOverlapMs, getPausedMs } from '@/utils/timeline';
 import { hasWorkoutPart, isRecordedSeries } from '@/utils/workoutParts';
 import { listDroppedKinds } from '../changeActivity';
 import { isCadenceStoredAsSteps, isKindEditable } from '../metricAvailability';
@@ -15,7 +15,7 @@ import { isCadenceStoredAsSteps, isKindEditable } from '../metricAvailability';
 /** A value of a file that the athlete accepts or declines. */
 export type OfferKey = 'route' | 'activityType' | 'times' | 'laps' | SampledMetricKind;
 
-type TrackExtent = Pick<ImportedTrack, 'startMs' | 'endMs' | 'route'>;
+type TrackExtent = Pick<ImportedTrack, 'startMs' | 'endMs' | 'pauses' | 'route'>;
 
 /** A file's track, read as one activity type. */
 export interface TrackOffers {
@@ -30,13 +30,14 @@ export interface TrackOffers {
   unusableKinds: SampledMetricKind[];
 }
 
-/** A track that spans less than this share of a workout's time holds only a part of it. */
+/** A track that covers less than this share of a workout's active time lacks a part of it. */
 const MIN_COVERED_SHARE = 0.95;
 
 /** The totals of a route are replaced with it, unless it lacks a part of the recorded distance. */
 function shouldReplaceRouteTotals(track: TrackExtent, content: WorkoutContent): boolean {
-  const isCovered =
-    getOverlapMs(track, content) >= (content.endMs - content.startMs) * MIN_COVERED_SHARE;
+  const coveredMs =
+    getOverlapMs(track, content) - getPausedMs(content.startMs, content.endMs, track.pauses);
+  const isCovered = coveredMs >= getActiveMs(content) * MIN_COVERED_SHARE;
   return track.route.length > 0 && (isCovered || !isRecordedSeries(content.series.distance));
 }
 

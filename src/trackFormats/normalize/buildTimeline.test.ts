@@ -125,6 +125,16 @@ describe('pauses from the timer time', () => {
     },
   );
 
+  it('pauses where the distance of the device is constant, when the points have no gap', async () => {
+    const points = buildFilePoints(101, (index) => ({
+      distanceM: 3 * (Math.min(index, 40) + Math.max(index - 70, 0)),
+    }));
+
+    const track = await importTrack(buildTcx([{ tracks: [points], timerSec: 70 }]));
+
+    expect(track.pauses).toEqual([buildRange(40, 70)]);
+  });
+
   it('ignores a timer time that the gaps do not explain', async () => {
     expect((await importTrack(buildTcx([{ tracks: [points], timerSec: 100 }]))).pauses).toEqual([]);
   });

@@ -75,8 +75,8 @@ function listDistantOutliers(outliers: readonly RawPoint[], neighbor: RawPoint):
 }
 
 /**
- * Gives `points` strictly increasing times without reordering them: a missing, duplicate or outlying
- * time is overwritten. Resolves null when the points have no usable times.
+ * Gives `points` strictly increasing times without reordering them: a missing, duplicate or
+ * outlying time is overwritten. Resolves null when the points have no usable times.
  */
 export async function repairTimes(
   points: readonly RawPoint[],

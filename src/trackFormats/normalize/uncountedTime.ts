@@ -1,5 +1,5 @@
 import type { TimeRange, YieldControl } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches } from '@/utils/batches';
 import type { TimedPoint } from '../rawTrack';
 import { appendPause } from './detectPauses';
 import type { StepStats } from './stepStats';
@@ -82,11 +82,19 @@ export async function findUncountedTime(
   const pausedMs = range.endMs - range.startMs - timerMs;
   const toleranceMs = Math.max(TIMER_TOLERANCE_MS, timerMs * TIMER_TOLERANCE_SHARE);
   if (timerMs <= 0 || pausedMs <= toleranceMs) return [];
-  const gaps = await findGaps(
-    points,
-    range,
-    stats.medianIntervalMs * MIN_GAP_INTERVAL_COUNT,
-    yieldControl,
-  );
-  return allocatePauses(gaps, pausedMs, yieldControl);
+  const minGapMs = stats.medianIntervalMs * MIN_GAP_INTERVAL_COUNT;
+  const findPauses = async (gapPoints: readonly TimedPoint[]): Promise<TimeRange[]> =>
+    allocatePauses(
+      await findGaps(gapPoints, range, minGapMs, yieldControl),
+      pausedMs,
+      yieldControl,
+    );
+  const pauses = await findPauses(points);
+  if (pauses.length > 0) return pauses;
+  // Some apps keep writing points while the timer is stopped, all with the same distance.
+  const isMoving = ({ distanceM }: TimedPoint, index: number): boolean =>
+    !distanceM ||
+    distanceM !== points[index - 1]?.distanceM ||
+    distanceM !== points[index + 1]?.distanceM;
+  return findPauses(await filterInBatches(points, isMoving, yieldControl));
 }
