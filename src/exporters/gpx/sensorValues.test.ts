@@ -23,10 +23,10 @@ describe('getSensorValue', () => {
     expect(listValues([buildSample(5, 60, 200)])).toEqual([null, 200, 200, 200]);
   });
 
-  it('gives no cadence between two intervals of steps', () => {
+  it('gives a cadence of 0 between two intervals of steps', () => {
     const samples = [buildSample(0, 10, 170), buildSample(25, 35, 160)];
 
-    expect(listValues(samples, 'cadence')).toEqual([170, null, null, 160]);
+    expect(listValues(samples, 'cadence')).toEqual([170, 0, 0, 160]);
   });
 
   it('does not fill a dropout of a sensor that was recorded with the points', () => {

@@ -23,7 +23,9 @@ export function getSensorValue(
   if (index < 0) return null;
   const { endMs, value } = samples[index];
   // Cadence intervals come from step samples, and no step was taken between two of them.
-  if (series.kind === 'cadence' && hasDuration(samples[index]) && timeMs >= endMs) return null;
+  if (series.kind === 'cadence' && hasDuration(samples[index]) && timeMs >= endMs) {
+    return index + 1 < samples.length ? 0 : null;
+  }
   if (timeMs <= endMs) return value;
   if (timeMs - endMs > MAX_SAMPLE_AGE_MS) return null;
   // Where the samples were recorded with the points, a point without one had no reading.
