@@ -4,6 +4,7 @@ import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { WorkoutSummary } from '@/types/workout';
@@ -30,6 +31,7 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   const nowMs = useNowMs();
   const format = useDisplayFormat();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const { label } = ACTIVITY_DEFINITIONS[summary.activityType];
   const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
   const figures = getSummaryFigures(summary, format).slice(0, badge ? 2 : 3);
@@ -72,7 +74,12 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
             {badge}
           </AppText>
         )}
-        <AppText variant="small" color="secondary" numberOfLines={1} style={styles.source}>
+        <AppText
+          variant="small"
+          color="secondary"
+          numberOfLines={1}
+          style={isLargeText ? styles.fullWidthSource : styles.source}
+        >
           {summary.sourceName}
         </AppText>
       </View>
@@ -119,6 +126,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   source: { flex: 1, minWidth: 56, textAlign: 'right' },
+  fullWidthSource: { width: '100%' },
 });
 
 export default React.memo(WorkoutCard);

@@ -4,6 +4,8 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { useTheme } from '@/context/ThemeContext';
 
+const INPUT_HEIGHT = 42;
+
 /** Paper's text input without its own frame. `style` sets the type, alignment and size. */
 const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
   const { colors, scheme } = useTheme();
@@ -25,7 +27,15 @@ const BareInput: React.FC<TextInputProps> = ({ style, ...inputProps }) => {
 };
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, height: 42, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: INPUT_HEIGHT,
+    // Paper takes `height` as a minimum, and its inner views grow into any free space.
+    maxHeight: INPUT_HEIGHT,
+    paddingHorizontal: 0,
+    backgroundColor: 'transparent',
+  },
   content: { minWidth: 0 },
   underline: { display: 'none' },
 });

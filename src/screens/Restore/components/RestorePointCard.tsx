@@ -7,6 +7,7 @@ import WorkoutRow from '@/components/WorkoutRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeRestorePoint } from '@/saveJob/describeRestorePoint';
 import type { RestorePoint } from '@/types/saveJob';
 
@@ -17,6 +18,7 @@ interface RestorePointCardProps {
 
 const RestorePointCard: React.FC<RestorePointCardProps> = ({ restorePoint, onRestore }) => {
   const { getNowMs } = useServices();
+  const isLargeText = useIsLargeText();
   const { heading, availability } = describeRestorePoint(
     restorePoint,
     useDisplayFormat(),
@@ -27,7 +29,7 @@ const RestorePointCard: React.FC<RestorePointCardProps> = ({ restorePoint, onRes
       {restorePoint.summaries.map((summary) => (
         <WorkoutRow key={summary.id} summary={summary} />
       ))}
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isLargeText && styles.row]}>
         <View accessible style={styles.texts}>
           <AppText variant="action" color="body">
             {heading}
@@ -49,14 +51,8 @@ const RestorePointCard: React.FC<RestorePointCardProps> = ({ restorePoint, onRes
 };
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE_SCALE.sm,
-    paddingVertical: SPACE_SCALE.md,
-  },
+  footer: { gap: SPACE_SCALE.sm, paddingVertical: SPACE_SCALE.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   texts: { flexShrink: 1, gap: 1 },
 });
 
