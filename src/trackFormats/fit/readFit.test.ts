@@ -228,6 +228,7 @@ describe('FIT timer', () => {
 });
 
 describe('unfinished FIT files', () => {
+  const DATA_SIZE_OFFSET = 4;
   /** The header, one definition, and 50 records of 13 bytes. */
   const OFFSET_AFTER_50_RECORDS = 14 + 15 + 50 * 13;
 
@@ -242,6 +243,14 @@ describe('unfinished FIT files', () => {
     bytes[OFFSET_AFTER_50_RECORDS] = 0x0f;
 
     expect(await importTrack(bytes)).toMatchObject({ isTruncated: true, route: { length: 50 } });
+  });
+
+  it('does not read the checksum as the missing field of the last record', async () => {
+    const points = buildFilePoints(2, () => ({ altM: 150 }));
+    const bytes = buildFit(points, []).slice(0, -2).fill(1, -2);
+    bytes[DATA_SIZE_OFFSET] -= 2;
+
+    expect((await importTrack(bytes)).route).toMatchObject([{ altM: 150 }, { altM: null }]);
   });
 
   it('reads a file whose header states a data size of 0', async () => {
