@@ -80,6 +80,14 @@ describe('removeSensorFaults for power', () => {
     expect(await listCleanValues('power', { power })).toEqual(values);
   });
 
+  it('keeps the zeros of a stop whose cadence lags', async () => {
+    const values = [200, 0, 0, 0, 0, 210];
+    const power = buildInstantSeries('power', values);
+    const cadence = buildInstantSeries('cadence', [85, 85, 0, 0, 8, 85]);
+
+    expect(await listCleanValues('power', { power, cadence })).toEqual(values);
+  });
+
   it.each([
     { name: 'removes zeros while the pedals turn', rpm: 85, expected: [200, 210] },
     { name: 'keeps zeros while coasting', rpm: 0, expected: [200, 0, 0, 210] },

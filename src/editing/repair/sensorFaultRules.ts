@@ -75,9 +75,9 @@ export function createPowerOutlierCounter(cadenceSamples: Samples): OutlierCount
   const isSpikeEdge = (valid: MetricSample, faulty: MetricSample): boolean =>
     faulty.value - valid.value >= MIN_POWER_JUMP_W;
   const isDropoutEdge = (valid: MetricSample, faulty: MetricSample): boolean =>
-    faulty.value === 0 &&
-    valid.value >= MIN_POWER_AROUND_DROPOUT_W &&
-    hasCadenceAtTime(cadenceSamples, faulty.startMs);
+    faulty.value === 0 && valid.value >= MIN_POWER_AROUND_DROPOUT_W;
+  const hasCadence = ({ startMs }: MetricSample): boolean =>
+    hasCadenceAtTime(cadenceSamples, startMs);
 
   return (samples, index) => {
     if (index === 0) return 0;
@@ -85,7 +85,9 @@ export function createPowerOutlierCounter(cadenceSamples: Samples): OutlierCount
       return countUntilRecovery(samples, index, MAX_POWER_SPIKE_MS, isSpikeEdge);
     }
     if (isDropoutEdge(samples[index - 1], samples[index])) {
-      return countUntilRecovery(samples, index, MAX_POWER_DROPOUT_MS, isDropoutEdge);
+      const count = countUntilRecovery(samples, index, MAX_POWER_DROPOUT_MS, isDropoutEdge);
+      // The cadence lags by a second or two, so it can be above zero at both edges of a real stop.
+      return samples.slice(index, index + count).every(hasCadence) ? count : 0;
     }
     return 0;
   };

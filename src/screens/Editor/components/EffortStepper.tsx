@@ -27,7 +27,6 @@ const EffortStepper: React.FC<EffortStepperProps> = ({ effortScore, onChange }) 
         onPress={() => onChange(lowerScore)}
       />
       <AppText
-        aria-live="polite"
         variant="action"
         color={effortScore === null ? 'secondary' : 'power'}
         style={styles.score}

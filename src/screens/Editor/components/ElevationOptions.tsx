@@ -1,5 +1,5 @@
 import React, { useCallback, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
 import Dialog, { type DialogAction } from '@/components/common/Dialog';
 import { useServices } from '@/context/ServicesContext';
@@ -48,7 +48,6 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiall
   if (route.length === 0) return null;
 
   const handleOpen = async (): Promise<void> => {
-    Keyboard.dismiss();
     await controller.commitFields();
     setIsOpen(true);
   };

@@ -1,5 +1,5 @@
 import React from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import type { ResetTarget } from '@/types/draft';
@@ -23,32 +23,30 @@ const PickerRow: React.FC<PickerRowProps> = ({
   previousText,
   resetTarget,
   onOpen,
-}) => {
-  const handlePress = (): void => {
-    Keyboard.dismiss();
-    onOpen();
-  };
-
-  return (
-    <>
-      <ListRow
-        label={icon ? text : label}
-        value={icon ? undefined : text}
-        leading={icon}
-        accessibilityLabel={`${label}, ${text}`}
-        onPress={handlePress}
-      />
-      {previousText !== undefined && (
-        <View style={styles.reset}>
-          <ResetLink label={label} previousText={previousText} target={resetTarget} />
-        </View>
-      )}
-    </>
-  );
-};
+}) => (
+  <>
+    <ListRow
+      label={icon ? text : label}
+      value={icon ? undefined : text}
+      leading={icon}
+      accessibilityLabel={`${label}, ${text}`}
+      onPress={onOpen}
+    />
+    {previousText !== undefined && (
+      <View style={styles.reset}>
+        <ResetLink label={label} previousText={previousText} target={resetTarget} />
+      </View>
+    )}
+  </>
+);
 
 const styles = StyleSheet.create({
-  reset: { alignSelf: 'flex-start', marginTop: -SPACE_SCALE.sm, marginBottom: SPACE_SCALE.md },
+  reset: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: -SPACE_SCALE.sm,
+    marginBottom: SPACE_SCALE.md,
+  },
 });
 
 export default PickerRow;

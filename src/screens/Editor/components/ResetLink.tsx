@@ -45,7 +45,13 @@ const ResetLink: React.FC<ResetLinkProps> = ({ label, previousText, target }) =>
 };
 
 const styles = StyleSheet.create({
-  link: { minHeight: LINK_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
+  link: {
+    maxWidth: '100%',
+    minHeight: LINK_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE_SCALE.xs,
+  },
   icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

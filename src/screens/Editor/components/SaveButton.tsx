@@ -2,6 +2,7 @@ import React from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Touchable from '@/components/common/Touchable';
+import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -31,7 +32,7 @@ const SaveButton: React.FC<SaveButtonProps> = ({ isBlocked, isBusy, onPress }) =
         {isBusy ? (
           <ActivityIndicator color={colors[labelColor]} />
         ) : (
-          <AppText variant="action" color={labelColor} maxFontSizeMultiplier={1.3}>
+          <AppText variant="action" color={labelColor} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             Save
           </AppText>
         )}

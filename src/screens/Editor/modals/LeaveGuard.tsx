@@ -5,7 +5,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import React, { useState } from 'react';
-import { Keyboard } from 'react-native';
 import Dialog from '@/components/common/Dialog';
 
 interface LeaveGuardProps {
@@ -19,10 +18,7 @@ const LeaveGuard: React.FC<LeaveGuardProps> = ({ hasChanges }) => {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   // A finished save resets the stack from the screen above the editor, and must not be blocked.
-  usePreventRemove(hasChanges && isFocused, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   const handleDiscard = (): void => {

@@ -1,5 +1,4 @@
-import React, { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import React from 'react';
 import Dialog from '@/components/common/Dialog';
 import type { OverrunPrompt } from '@/editing/form/DraftController';
 import { formatElapsedTime } from '@/utils/numberFormat';
@@ -9,9 +8,6 @@ interface OverrunDialogProps {
 }
 
 const OverrunDialog: React.FC<OverrunDialogProps> = ({ prompt: { overrunMs, resolve } }) => {
-  // The focus can have moved on to the next field, whose keyboard would cover the buttons.
-  useEffect(() => Keyboard.dismiss(), []);
-
   const overrunText = formatElapsedTime(Math.ceil(overrunMs / 1000));
   return (
     <Dialog

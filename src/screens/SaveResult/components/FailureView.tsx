@@ -24,6 +24,7 @@ const FailureView: React.FC<FailureViewProps> = ({ action, failure, onRetry, onL
   const { platform } = useServices().healthStore.capabilities;
   const { storeName } = useStoreTexts();
   const isAccessDenied = failure.errorCode === 'accessDenied';
+  const isStoreUnavailable = failure.errorCode === 'unavailable';
   const footer = (
     <>
       <Button
@@ -48,11 +49,9 @@ const FailureView: React.FC<FailureViewProps> = ({ action, failure, onRetry, onL
           message={`A partly saved workout is still in ${storeName}. Lapwright removes it when you retry, or the next time you open the app.`}
         />
       )}
-      {isAccessDenied ? (
-        <AccessBanner title="Allow access, then retry" />
-      ) : (
-        <StepList action={action} job={failure} />
-      )}
+      {isAccessDenied && <AccessBanner title="Allow access, then retry" />}
+      {isStoreUnavailable && <AccessBanner />}
+      {!isAccessDenied && !isStoreUnavailable && <StepList action={action} job={failure} />}
     </ResultLayout>
   );
 };

@@ -5,6 +5,7 @@ import Card from '@/components/common/Card';
 import FieldError from '@/components/common/FieldError';
 import Skeleton from '@/components/common/Skeleton';
 import ValueInput from '@/components/common/ValueInput';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import type { RangePreview } from '@/editing/repair/rangePreview';
@@ -46,7 +47,9 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
   const inputWidth =
-    formatElapsedTime(durationSec, true).length * INPUT_WIDTH_PER_CHARACTER * fontScale;
+    formatElapsedTime(durationSec, true).length *
+    INPUT_WIDTH_PER_CHARACTER *
+    Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
   const height = hasMap ? CHART_HEIGHTS.belowMap : CHART_HEIGHTS.alone;
   const trackWidth = size ? size.width - 2 * HANDLE_OVERHANG : 0;
   const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
@@ -113,7 +116,14 @@ const styles = StyleSheet.create({
   handleArea: { marginHorizontal: -HANDLE_OVERHANG, marginTop: SPACE_SCALE.xs },
   track: { marginHorizontal: HANDLE_OVERHANG },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE_SCALE.sm },
-  field: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
+  field: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE_SCALE.sm,
+  },
   input: { flexGrow: 1 },
 });
 

@@ -22,7 +22,7 @@ const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, offers }) => {
       <Card isPadded={false}>
         {track.route.length > 0 && <RoutePreview content={track} height={150} />}
         <View style={styles.caption}>
-          <AppText variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="rowTitle" numberOfLines={2}>
             {fileName}
           </AppText>
           <AppText variant="small" color="secondary">
