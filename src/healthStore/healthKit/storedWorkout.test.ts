@@ -7,8 +7,6 @@ import {
   type WorkoutOverrides,
 } from '@test/nativeFakes/healthKit/watchData';
 
-const STRAVA_SOURCE = { name: 'Strava', bundleIdentifier: 'com.strava.stravaride' };
-
 describe('effort of a HealthKit workout', () => {
   it.each([
     [{ WorkoutEffortScore: 8, EstimatedWorkoutEffortScore: 5 }, 8],
@@ -40,8 +38,9 @@ describe('uncopyable labels of a HealthKit workout', () => {
   it.each<[string, WorkoutOverrides]>([
     ['multisport segments', { activityType: 82, segmentActivityTypes: [46, 13, 37] }],
     ['intervals', { segmentActivityTypes: [37, 37] }],
-    ['segments', { events: [buildEvent('segment', 0, 300)], source: STRAVA_SOURCE }],
+    ['segments', { events: [buildEvent('segment', 0, 300), buildEvent('segment', 300, 600)] }],
     ['markers', { events: [buildEvent('marker', 60)] }],
+    ['auto-pause markers', { events: [buildEvent('motionPaused', 60)] }],
     ['stroke styles', { events: [{ ...lapEvent, metadata: { HKSwimmingStrokeStyle: 2 } }] }],
     ['lap details', { events: [{ ...lapEvent, metadata: { lapNumber: 1 } }] }],
     ['total descent', { quantities: { HKElevationDescended: { unit: 'm', value: 80 } } }],
@@ -55,6 +54,7 @@ describe('uncopyable labels of a HealthKit workout', () => {
   });
 
   it.each([
+    ['BasalEnergyBurned', 'resting energy'],
     ['DistanceCycling', 'distance readings'],
     ['WaterTemperature', 'other sensor readings'],
   ])('names %s samples of a run as %s', async (typeName, label) => {
@@ -63,15 +63,6 @@ describe('uncopyable labels of a HealthKit workout', () => {
     addWatchSample(healthKit, typeName, [buildSample(0, 60, 20)], { workoutId });
 
     expect((await readRecord(workoutId)).uncopyableLabels).toEqual([label]);
-  });
-
-  it('names nothing that Apple Watch generates for every run', async () => {
-    const { healthKit, readRecord } = createTestStore();
-    const events = [buildEvent('segment', 0, 300), buildEvent('motionPaused', 60)];
-    const workoutId = addWatchWorkout(healthKit, { events });
-    addWatchSample(healthKit, 'BasalEnergyBurned', [buildSample(0, 60, 1)], { workoutId });
-
-    expect((await readRecord(workoutId)).uncopyableLabels).toEqual([]);
   });
 
   it('names nothing that is copied or that only identifies the original', async () => {

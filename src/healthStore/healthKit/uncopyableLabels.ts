@@ -9,9 +9,6 @@ import { EVENT_TYPES } from './workoutEvents';
 const UNLISTED_KEY_PATTERN =
   /^(HKTimeZone|HKElevationAscended|HKExternalUUID|HK(MetadataKey)?Sync(Identifier|Version)|_HK.*)$/;
 
-/** Health estimates it all day, with or without a workout. */
-const RESTING_ENERGY_IDENTIFIER = 'HKQuantityTypeIdentifierBasalEnergyBurned';
-
 /** An edit can falsify these figures, so they are not passed through. */
 const METADATA_LABELS: Partial<Record<string, string>> = {
   HKElevationDescended: 'total descent',
@@ -27,15 +24,17 @@ function listActivityLabels({ activities = [] }: NativeWorkout): string[] {
   return [typeCount > 1 ? 'multisport segments' : 'intervals'];
 }
 
-function listEventLabels({ events = [], sourceRevision }: NativeWorkout): string[] {
-  // Apple's Workout app generates a segment for each kilometer and mile, which splits replace.
-  const isAppleWorkout = sourceRevision.source.bundleIdentifier.startsWith('com.apple.health');
-  return events.flatMap(({ type, metadata = {} }) => {
+function listEventLabels({ events = [] }: NativeWorkout, { pauses }: WorkoutAttributes): string[] {
+  const isPaused = (timeMs: number): boolean =>
+    pauses.some(({ startMs, endMs }) => startMs <= timeMs && timeMs <= endMs);
+  return events.flatMap(({ type, startDate, metadata = {} }) => {
     switch (type) {
       case EVENT_TYPES.segment:
-        return isAppleWorkout ? [] : 'segments';
+        return 'segments';
       case EVENT_TYPES.marker:
         return 'markers';
+      case EVENT_TYPES.motionPaused:
+        return isPaused(startDate.getTime()) ? [] : 'auto-pause markers';
       case EVENT_TYPES.lap:
         if ('HKSwimmingStrokeStyle' in metadata) return 'stroke styles';
         return Object.keys(metadata).length > 0 ? 'lap details' : [];
@@ -54,6 +53,7 @@ function listMetadataLabels({ metadata }: NativeWorkout, attributes: WorkoutAttr
 }
 
 function getSampleLabel(identifier: string): string {
+  if (identifier === 'HKQuantityTypeIdentifierBasalEnergyBurned') return 'resting energy';
   const kind = METRIC_TYPES.find((type) => type.identifier === identifier)?.kind;
   return `${kind ? METRIC_DEFINITIONS[kind].label.toLowerCase() : 'other sensor'} readings`;
 }
@@ -66,13 +66,12 @@ export function listUncopyableLabels(
   copiedTypes: readonly MetricType[],
 ): string[] {
   const sampleLabels = recordedIdentifiers
-    .filter((identifier) => identifier !== RESTING_ENERGY_IDENTIFIER)
     .filter((identifier) => !copiedTypes.some((type) => type.identifier === identifier))
     .sort()
     .map(getSampleLabel);
   const labels = new Set([
     ...listActivityLabels(workout),
-    ...listEventLabels(workout),
+    ...listEventLabels(workout, attributes),
     ...sampleLabels,
     ...listMetadataLabels(workout, attributes),
   ]);
