@@ -23,7 +23,8 @@ interface FieldRowProps {
 
 /** Returns the width below which a word would break, at the default text size. */
 function estimateMinTextWidth(label: string, hasResetLink: boolean): number {
-  const wordWidths = label.split(' ').map((word) => word.length * AVERAGE_CHARACTER_WIDTH);
+  // The extra character allows for a word of wide letters, such as "Pace".
+  const wordWidths = label.split(' ').map((word) => (word.length + 1) * AVERAGE_CHARACTER_WIDTH);
   return Math.max(...wordWidths, hasResetLink ? MIN_RESET_LINK_WIDTH : 0);
 }
 

@@ -20,6 +20,7 @@ import type { CutPoint } from './useCutPoint';
 const CHART_HEIGHTS = { belowMap: 96, alone: 200 };
 /** With the field's padding. Two fields that do not fit side by side wrap. */
 const INPUT_WIDTH_PER_CHARACTER = 12;
+const LABEL_WIDTH_PER_CHARACTER = 9;
 /** Android ignores touches outside a parent, so a handle at either end needs this much room. */
 const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
 
@@ -50,6 +51,9 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
     formatElapsedTime(durationSec, true).length *
     INPUT_WIDTH_PER_CHARACTER *
     Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
+  // Without a basis, Yoga gives each field the full width, and two fields never share a row.
+  const getFieldWidth = ({ label }: CutPoint): number =>
+    label.length * LABEL_WIDTH_PER_CHARACTER * fontScale + SPACE_SCALE.xs + inputWidth;
   const height = hasMap ? CHART_HEIGHTS.belowMap : CHART_HEIGHTS.alone;
   const trackWidth = size ? size.width - 2 * HANDLE_OVERHANG : 0;
   const boundsSec = [undefined, ...cutPoints.map((cutPoint) => cutPoint.handleOffsetSec)];
@@ -89,7 +93,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
       <TimelineAxis durationSec={durationSec} />
       <View style={styles.fields}>
         {cutPoints.map((cutPoint) => (
-          <View key={cutPoint.label} style={styles.field}>
+          <View key={cutPoint.label} style={[styles.field, { flexBasis: getFieldWidth(cutPoint) }]}>
             <AppText aria-hidden variant="secondary" color="secondary">
               {cutPoint.label}
             </AppText>
@@ -101,7 +105,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
               hasError={cutPoint.error !== null}
               onChangeText={cutPoint.changeText}
               onBlur={cutPoint.commitText}
-              style={[styles.input, { width: inputWidth }]}
+              style={styles.input}
             />
           </View>
         ))}
@@ -120,11 +124,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE_SCALE.sm,
+    gap: SPACE_SCALE.xs,
   },
-  input: { flexGrow: 1 },
+  input: { flex: 1 },
 });
 
 export default TimelineCard;
