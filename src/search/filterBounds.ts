@@ -26,9 +26,10 @@ export function formatBoundTexts(
   max: number | null,
   unit: DisplayUnit,
   format: DisplayFormat,
+  fractionDigits: number = MAX_FRACTION_DIGITS,
 ): BoundTexts {
   const formatBound = (value: number | null): string =>
-    value === null ? '' : formatInputDecimal(value / unit.factor, MAX_FRACTION_DIGITS, format);
+    value === null ? '' : formatInputDecimal(value / unit.factor, fractionDigits, format);
   return { minText: formatBound(min), maxText: formatBound(max) };
 }
 

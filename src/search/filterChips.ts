@@ -6,6 +6,8 @@ import { LONG_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
 import { CALENDAR_DATE_ZONE, getRecentDays } from './calendarDate';
 import { DURATION_UNIT, formatBoundTexts } from './filterBounds';
 
+const CHIP_FRACTION_DIGITS = 2;
+
 interface DatePreset extends DateRange {
   label: string;
 }
@@ -45,7 +47,7 @@ function formatBounds(
   unit: DisplayUnit,
   format: DisplayFormat,
 ): string {
-  const { minText, maxText } = formatBoundTexts(min, max, unit, format);
+  const { minText, maxText } = formatBoundTexts(min, max, unit, format, CHIP_FRACTION_DIGITS);
   if (minText && maxText) return `${minText}–${maxText} ${unit.label}`;
   if (minText) return `${minText} ${unit.label} or more`;
   return maxText && `Up to ${maxText} ${unit.label}`;
