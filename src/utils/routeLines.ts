@@ -8,7 +8,8 @@ import { splitRouteAtPauses } from './routeSegments';
 /** A drawn line deviates from the route by at most this fraction of the route's extent. */
 const DRAWING_TOLERANCE_RATIO = 1 / 1500;
 const EXTENT_SAMPLE_COUNT = 500;
-const SIMPLIFY_BATCH_SIZE = 400;
+/** Simplifying a zigzag takes quadratic time, so its batches are smaller than usual. */
+const SIMPLIFY_BATCH_SIZE = 200;
 
 /** Returns the points that keep the shape within `toleranceM`, always with the first and last. */
 export async function simplifyLine(
