@@ -1,13 +1,11 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { Settings } from '@/types/settings';
 import { buildRecordedRun } from './builders/workouts';
-import { pressButton, renderApp } from './renderApp';
+import { pressButton, renderApp, type RenderAppOptions } from './renderApp';
 
-interface DetailOptions {
+interface DetailOptions extends RenderAppOptions {
   healthStore?: InMemoryHealthStore;
   seedOptions?: Parameters<InMemoryHealthStore['seedWorkout']>[1];
-  settings?: Partial<Settings>;
   /** Runs after the list has loaded, and before its row is pressed. */
   beforeOpen?: (healthStore: InMemoryHealthStore, workoutId: string) => unknown;
 }
@@ -18,13 +16,13 @@ export async function openWorkoutDetail(
   {
     healthStore = new InMemoryHealthStore(),
     seedOptions,
-    settings,
     beforeOpen,
+    ...renderOptions
   }: DetailOptions = {},
 ) {
   const workoutId = healthStore.seedWorkout(content, seedOptions);
-  await renderApp({ healthStore, settings });
+  const services = await renderApp({ ...renderOptions, healthStore });
   await beforeOpen?.(healthStore, workoutId);
   await pressButton(new RegExp(`^${ACTIVITY_DEFINITIONS[content.activityType].label}, `));
-  return healthStore;
+  return { ...services, healthStore };
 }

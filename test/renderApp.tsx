@@ -7,7 +7,7 @@ import { writeSettings } from '@/utils/settingsStorage';
 import App from '../App';
 import { buildServices } from './builders/services';
 
-interface RenderAppOptions extends Partial<AppServices> {
+export interface RenderAppOptions extends Partial<AppServices> {
   /** Null renders a fresh install, with nothing stored. */
   settings?: Partial<Settings> | null;
 }

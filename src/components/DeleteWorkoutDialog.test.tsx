@@ -4,7 +4,7 @@ import { pressButton, returnToForeground } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 async function openDeleteDialog(seedOptions = {}) {
-  const healthStore = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
+  const { healthStore } = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
   await pressButton(/^More/);
   await pressButton('Delete workout');
   return healthStore;

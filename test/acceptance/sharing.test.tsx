@@ -1,12 +1,13 @@
 import { buildRecordedRun } from '@test/builders/workouts';
 import { FAKE_SNAPSHOT_URI } from '@test/FakeRouteMap';
-import { listSharedFiles, openExportActions } from '@test/openExportActions';
+import { listSharedFiles } from '@test/builders/services';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { pressButton } from '@test/renderApp';
 import { screen, within } from '@testing-library/react-native';
 
 describe('sharing', () => {
   it('check 11: Export GPX opens the share sheet with every point of the route', async () => {
-    const services = await openExportActions();
+    const services = await openWorkoutDetail();
 
     await pressButton('Export GPX');
 
@@ -21,7 +22,7 @@ describe('sharing', () => {
   ] as const)(
     'check 12: the shared card has the map, distance and pace in %s units',
     async (units, distance, pace) => {
-      const services = await openExportActions(buildRecordedRun(), { settings: { units } });
+      const services = await openWorkoutDetail(buildRecordedRun(), { settings: { units } });
 
       await pressButton('Share card');
       await pressButton('Share');

@@ -60,3 +60,8 @@ export function buildServices(overrides: Partial<AppServices> = {}): AppServices
     ...overrides,
   };
 }
+
+/** Returns the files that were given to the share sheet. */
+export function listSharedFiles({ exportFiles }: AppServices) {
+  return jest.mocked(exportFiles.shareFile).mock.calls.map(([file]) => file);
+}

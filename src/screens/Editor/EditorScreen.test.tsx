@@ -15,7 +15,7 @@ import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/cap
 import { skipYield } from '@/utils/batches';
 
 async function openEditor(...detailArguments: Parameters<typeof openWorkoutDetail>) {
-  const healthStore = await openWorkoutDetail(...detailArguments);
+  const { healthStore } = await openWorkoutDetail(...detailArguments);
   await pressButton('Edit');
   return healthStore;
 }

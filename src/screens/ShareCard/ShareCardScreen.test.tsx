@@ -1,6 +1,7 @@
 import { buildTrackLap } from '@test/builders/exports';
 import { buildContent, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
-import { listSharedFiles, openExportActions } from '@test/openExportActions';
+import { listSharedFiles } from '@test/builders/services';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { pressButton, pressControl } from '@test/renderApp';
 import { act, screen, within } from '@testing-library/react-native';
 import React from 'react';
@@ -25,7 +26,7 @@ function loadTiles(takeSnapshot: () => Promise<string>) {
 }
 
 async function openCard(content = buildRecordedRun(), seedOptions = {}) {
-  const services = await openExportActions(content, { RouteMap: ManualMap }, seedOptions);
+  const services = await openWorkoutDetail(content, { RouteMap: ManualMap, seedOptions });
   await pressButton('Share card');
   return services;
 }
@@ -77,7 +78,7 @@ describe('the card', () => {
   });
 
   it('appears after Retry when the first read fails', async () => {
-    const { healthStore } = await openExportActions();
+    const { healthStore } = await openWorkoutDetail();
     healthStore.injectFailure('getWorkout');
     await pressButton('Share card');
 

@@ -115,7 +115,7 @@ describe('WorkoutDetailScreen, when the workout cannot be read', () => {
   });
 
   it('recovers on return to the foreground with access granted', async () => {
-    const store = await openWorkoutDetail(RUN, { beforeOpen: revokeAccess });
+    const { healthStore: store } = await openWorkoutDetail(RUN, { beforeOpen: revokeAccess });
 
     store.setAccessStatus({ state: 'granted' });
     await returnToForeground();
@@ -159,7 +159,7 @@ describe('WorkoutDetailScreen, when a part cannot be read', () => {
   });
 
   it('reports a consent request that fails', async () => {
-    const store = await openWorkoutDetail(RUN, { seedOptions: CONSENT_SEED });
+    const { healthStore: store } = await openWorkoutDetail(RUN, { seedOptions: CONSENT_SEED });
     store.injectFailure('requestRouteConsent');
 
     await pressButton('Show route');
@@ -174,7 +174,7 @@ describe('WorkoutDetailScreen, when a part cannot be read', () => {
   });
 
   it('reads a denied part again on return to the foreground', async () => {
-    const store = await openWorkoutDetail(RUN, {
+    const { healthStore: store } = await openWorkoutDetail(RUN, {
       beforeOpen: (store) => store.setAccessStatus({ deniedReads: ['heartRate'] }),
     });
     expect(screen.getByText('Access to heart rate is off in Apple Health.')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { screen } from '@testing-library/react-native';
 
 describe('loading a workout into the editor', () => {
   it('can be retried after a failure', async () => {
-    const healthStore = await openWorkoutDetail();
+    const { healthStore } = await openWorkoutDetail();
     healthStore.injectFailure('getWorkout');
     await pressButton('Edit');
 
@@ -16,7 +16,7 @@ describe('loading a workout into the editor', () => {
   });
 
   it('shows the steps when access is off', async () => {
-    const healthStore = await openWorkoutDetail();
+    const { healthStore } = await openWorkoutDetail();
     healthStore.setAccessStatus({ state: 'denied' });
 
     await pressButton('Edit');
@@ -25,7 +25,7 @@ describe('loading a workout into the editor', () => {
   });
 
   it('names a part that could not be read', async () => {
-    const healthStore = await openWorkoutDetail();
+    const { healthStore } = await openWorkoutDetail();
     healthStore.injectFailure('getRoute');
 
     await pressButton('Edit');
@@ -49,7 +49,7 @@ describe('loading a workout into the editor', () => {
 
   it('applies earlier edits to a route that is allowed later', async () => {
     const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
-    const healthStore = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
+    const { healthStore } = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
     await pressButton('Edit');
     await pickDateTime(/^Start time/, 'time', '09:30');
 

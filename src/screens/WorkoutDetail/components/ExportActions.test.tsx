@@ -5,7 +5,8 @@ import {
   buildRecordedRun,
   GARMIN_SOURCE,
 } from '@test/builders/workouts';
-import { listSharedFiles, openExportActions } from '@test/openExportActions';
+import { listSharedFiles } from '@test/builders/services';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { flushPromises, pressButton, pressControl } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -15,7 +16,7 @@ const CONSENT_SEED = { source: GARMIN_SOURCE, needsRouteConsent: true };
 async function startLongExport() {
   const route = Array.from({ length: 5000 }, (_, index) => buildPoint(index, index * 3));
   const yieldControl = jest.fn().mockResolvedValue(undefined);
-  const services = await openExportActions(buildContent({ ...buildRange(0, 5000), route }), {
+  const services = await openWorkoutDetail(buildContent({ ...buildRange(0, 5000), route }), {
     yieldControl,
   });
 
@@ -34,7 +35,7 @@ async function startLongExport() {
 
 describe('Export GPX', () => {
   it('releases the file after the share sheet closes', async () => {
-    const services = await openExportActions();
+    const services = await openWorkoutDetail();
 
     await pressButton('Export GPX');
 
@@ -42,7 +43,7 @@ describe('Export GPX', () => {
   });
 
   it('releases the file when the share sheet fails', async () => {
-    const { exportFiles } = await openExportActions();
+    const { exportFiles } = await openWorkoutDetail();
     jest.mocked(exportFiles.shareFile).mockRejectedValue(new Error('shareAsync failed'));
 
     await pressButton('Export GPX');
@@ -51,7 +52,7 @@ describe('Export GPX', () => {
   });
 
   it('says so when the file cannot be written', async () => {
-    const { exportFiles } = await openExportActions();
+    const { exportFiles } = await openWorkoutDetail();
     jest.mocked(exportFiles.writeGpxFile).mockRejectedValue(new Error('ENOSPC'));
 
     await pressButton('Export GPX');
@@ -60,7 +61,7 @@ describe('Export GPX', () => {
   });
 
   it('says that a workout without a route has nothing to export', async () => {
-    await openExportActions(buildContent());
+    await openWorkoutDetail(buildContent());
 
     await pressButton('Export GPX');
 
@@ -68,7 +69,7 @@ describe('Export GPX', () => {
   });
 
   it('says how to allow a route that awaits consent', async () => {
-    await openExportActions(buildRecordedRun(), {}, CONSENT_SEED);
+    await openWorkoutDetail(buildRecordedRun(), { seedOptions: CONSENT_SEED });
 
     await pressButton('Export GPX');
 
@@ -104,7 +105,7 @@ describe('Export GPX', () => {
 
 describe('PDF summary', () => {
   it('hides the start and end by default', async () => {
-    const services = await openExportActions();
+    const services = await openWorkoutDetail();
 
     await pressButton('PDF summary');
     await pressButton('Create PDF');
@@ -113,7 +114,7 @@ describe('PDF summary', () => {
   });
 
   it('draws the whole route when Hide start and end is turned off', async () => {
-    const services = await openExportActions();
+    const services = await openWorkoutDetail();
 
     await pressButton('PDF summary');
     await pressControl('switch', /^Hide start and end/);
@@ -123,7 +124,7 @@ describe('PDF summary', () => {
   });
 
   it('uses the chosen units', async () => {
-    const services = await openExportActions(buildRecordedRun(), {
+    const services = await openWorkoutDetail(buildRecordedRun(), {
       settings: { units: 'imperial' },
     });
 
@@ -134,7 +135,7 @@ describe('PDF summary', () => {
   });
 
   it('shares a workout without a route at once', async () => {
-    const services = await openExportActions(buildContent({ activityType: 'yoga' }));
+    const services = await openWorkoutDetail(buildContent({ activityType: 'yoga' }));
 
     await pressButton('PDF summary');
 
@@ -142,7 +143,7 @@ describe('PDF summary', () => {
   });
 
   it('asks before omitting a route that awaits consent', async () => {
-    await openExportActions(buildRecordedRun(), {}, CONSENT_SEED);
+    await openWorkoutDetail(buildRecordedRun(), { seedOptions: CONSENT_SEED });
 
     await pressButton('PDF summary');
 
