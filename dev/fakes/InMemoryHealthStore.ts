@@ -52,6 +52,8 @@ interface InMemoryHealthStoreOptions {
 export class InMemoryHealthStore extends FaultInjector implements HealthStore {
   readonly capabilities: StoreCapabilities;
   readonly ownSourceId = OWN_SOURCE.sourceBundleId;
+  /** Used where the HealthKit adapter yields too: when it derives cadence from steps. */
+  yieldControl = skipYield;
   private readonly answerPrompt: NonNullable<InMemoryHealthStoreOptions['answerPrompt']>;
   private readonly entriesById = new Map<string, StoreEntry>();
   private createdCount = 0;
@@ -149,7 +151,7 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
       this.getEntry(id).summary.activityType,
       kind,
     );
-    if (storage === 'steps' && series.steps) return convertStepsToCadence(series.steps, skipYield);
+    if (storage === 'steps' && series.steps) return convertStepsToCadence(series.steps, this.yieldControl);
     return storage === 'samples' ? (series[kind] ?? null) : null;
   }
 
