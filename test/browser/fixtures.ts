@@ -1,5 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+const SCROLL_END_DELAY_MS = 300;
+
 /** Fails a test whose page logs an error or sends a request that leaves localhost. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -25,4 +27,11 @@ export async function openScenario(page: Page, scenarioName: string) {
 /** Clicks the topmost button named `name`. A string must match the whole name. */
 export async function clickButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Also waits for the list's scroll to its top, which would cancel a press on a row. */
+export async function searchWorkouts(page: Page, searchText: string) {
+  await page.getByRole('searchbox').fill(searchText);
+  await page.getByText(/ of [\d,]+ workouts$/).waitFor();
+  await page.waitForTimeout(SCROLL_END_DELAY_MS);
 }

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { clickButton, openScenario, test } from '../browser/fixtures';
+import { clickButton, openScenario, searchWorkouts, test } from '../browser/fixtures';
 
 /** Byte offsets in a PNG file's header. */
 const PNG_WIDTH_OFFSET = 16;
@@ -8,7 +8,7 @@ const PNG_HEIGHT_OFFSET = 20;
 
 async function openMarathon(page: Page) {
   await openScenario(page, 'sample-year');
-  await page.getByRole('searchbox').fill('run > 40 km');
+  await searchWorkouts(page, 'run > 40 km');
   await clickButton(page, /^Running, .*42\.20 km/);
 }
 

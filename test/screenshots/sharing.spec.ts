@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openScenario } from '../browser/fixtures';
+import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
 /** Opens the newest sample workout that a search for `query` finds. */
 async function openWorkout(page: Page, query: string, rowName: RegExp, scenario = 'sample-year') {
   await openScenario(page, scenario);
-  await page.getByRole('searchbox').fill(query);
+  await searchWorkouts(page, query);
   await page.getByRole('button', { name: rowName }).first().click();
 }
 

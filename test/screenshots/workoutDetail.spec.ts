@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openScenario } from '../browser/fixtures';
+import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
-const SEARCH_DURATION_MS = 500;
 const SEARCH_TEXTS = {
   run: 'running',
   ride: 'cycling > 200 km',
@@ -17,8 +16,7 @@ const SEARCH_TEXTS = {
 /** Opens the newest match. The first word of `searchText` starts the name of its row. */
 async function openWorkout(page: Page, scenarioName: string, searchText = SEARCH_TEXTS.run) {
   await openScenario(page, scenarioName);
-  await page.getByLabel('Search workouts').fill(searchText);
-  await page.waitForTimeout(SEARCH_DURATION_MS);
+  await searchWorkouts(page, searchText);
   const name = new RegExp(`^${searchText.split(' ')[0]}.*, `, 'i');
   await page.getByRole('button', { name }).first().click();
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openScenario } from '../browser/fixtures';
+import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
 const SCENARIOS_BY_PICTURE = {
@@ -86,7 +86,7 @@ for (const [pictureName, scenarioName] of Object.entries({
 
 test('suggestion in the detail screen', async ({ page }) => {
   await openScenario(page, 'sample-year');
-  await page.getByRole('searchbox').fill('run 1:17:20');
+  await searchWorkouts(page, 'run 1:17:20');
   await clickButton(page, /1:17:20.*Forgot to stop\?$/);
   await page.getByRole('button', { name: 'Trim workout' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'suggestion-in-detail');

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useNowMs } from '@/hooks/useNowMs';
 import { listFilterChips, type FilterChip } from '@/search/filterChips';
@@ -6,6 +6,8 @@ import { filterWorkouts } from '@/search/filterWorkouts';
 import type { IndexedWorkout } from '@/search/searchIndex';
 import { searchWorkouts } from '@/search/searchWorkouts';
 import type { FilterSet } from '@/types/filter';
+
+const SEARCH_DEBOUNCE_MS = 60;
 
 export interface WorkoutSearch {
   /** The workouts that match the search text, whatever the filter. */
@@ -16,6 +18,20 @@ export interface WorkoutSearch {
   searchKey: string;
 }
 
+/**
+ * Debounces `text`, so that the field shows a keystroke before the list renders.
+ * `useDeferredValue` would make that render interruptible, and an interrupted `SectionList` pairs
+ * its new sections with its old items.
+ */
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+  return debouncedText;
+}
+
 export function useWorkoutSearch(
   workouts: readonly IndexedWorkout[],
   searchText: string,
@@ -23,20 +39,19 @@ export function useWorkoutSearch(
 ): WorkoutSearch {
   const nowMs = useNowMs();
   const format = useDisplayFormat();
-  // The field shows each keystroke first, and the next keystroke can interrupt the list's render.
-  const deferredText = useDeferredValue(searchText);
+  const debouncedText = useDebouncedText(searchText);
   const textMatches = useMemo(
-    () => searchWorkouts(workouts, deferredText, { format, nowMs }),
-    [workouts, deferredText, format, nowMs],
+    () => searchWorkouts(workouts, debouncedText, { format, nowMs }),
+    [workouts, debouncedText, format, nowMs],
   );
   return useMemo(() => {
     const filterChips = listFilterChips(filter, format, nowMs);
-    const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
+    const searchKey = debouncedText.trim() + filterChips.map(({ label }) => label).join();
     return {
       textMatches,
       results: filterWorkouts(textMatches, filter, format.units),
       filterChips,
       searchKey,
     };
-  }, [textMatches, deferredText, filter, format, nowMs]);
+  }, [textMatches, debouncedText, filter, format, nowMs]);
 }
