@@ -1,6 +1,6 @@
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { NOW_MS, START_MS } from '@test/builders/workouts';
-import { formatRelativeDateTime, formatTimeZone } from './dateFormat';
+import { buildRange, NOW_MS, START_MS } from '@test/builders/workouts';
+import { formatClockRange, formatRelativeDateTime, formatTimeZone } from './dateFormat';
 
 describe('formatRelativeDateTime', () => {
   it.each([
@@ -35,5 +35,14 @@ describe('formatTimeZone', () => {
     [null, 'This phone’s (UTC+02:00)'],
   ])('formats %s as "%s"', (timeZone, expectedText) => {
     expect(formatTimeZone(START_MS, timeZone)).toBe(expectedText);
+  });
+});
+
+describe('formatClockRange', () => {
+  it.each([
+    [1, '7:30–8:30'],
+    [25, '7:30–8:30 (+1 day)'],
+  ])('formats %d hours as "%s"', (hours, expectedText) => {
+    expect(formatClockRange(buildRange(0, hours * 3600), null, METRIC_FORMAT)).toBe(expectedText);
   });
 });

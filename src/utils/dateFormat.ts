@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format as formatWithPattern } from 'date-fns/format';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange, TimeZoneId } from '@/types/time';
+import { formatCount } from './numberFormat';
 import { formatUtcOffset, getUtcOffsetMs, isKnownTimeZone, toWallClockMs } from './timeZone';
 
 const DATE_PATTERNS = {
@@ -37,13 +38,20 @@ export function formatClockTime(
   return formatWithPattern(toWallClockDate(timeMs, timeZone), pattern);
 }
 
-/** "7:12–8:07". */
+/** "7:12–8:07", or "22:00–6:15 (+1 day)" when it ends on a later day. */
 export function formatClockRange(
   { startMs, endMs }: TimeRange,
   timeZone: TimeZoneId,
   format: DisplayFormat,
 ): string {
-  return [startMs, endMs].map((timeMs) => formatClockTime(timeMs, timeZone, format)).join('–');
+  const text = [startMs, endMs]
+    .map((timeMs) => formatClockTime(timeMs, timeZone, format))
+    .join('–');
+  const dayCount = differenceInCalendarDays(
+    toWallClockDate(endMs, timeZone),
+    toWallClockDate(startMs, timeZone),
+  );
+  return dayCount > 0 ? `${text} (+${formatCount(dayCount, 'day', format)})` : text;
 }
 
 function formatRelativeDate(
