@@ -195,6 +195,16 @@ describe('FIT timer', () => {
     expect((await importTrack(buildFit(POINTS, events))).pauses).toEqual([buildRange(30, 35)]);
   });
 
+  it('does not pause for a stop that the timer time includes', async () => {
+    const messages = [
+      buildTimerEvent('stop', 30),
+      buildTimerEvent('start', 50),
+      buildFitSession({ elapsedSec: 100, timerSec: 100 }),
+    ];
+
+    expect((await importTrack(buildFit(POINTS, messages))).pauses).toEqual([]);
+  });
+
   it('ends at the final stop, not when the recording was saved', async () => {
     const messages = [buildTimerEvent('stop', 101), buildFitSession({ elapsedSec: 160 })];
 

@@ -9,6 +9,8 @@ import { isSegmentBoundary } from './splitPoints';
 import type { StepStats } from './stepStats';
 import { findUncountedTime } from './uncountedTime';
 
+const MAX_UNCOUNTED_PAUSE_SHARE = 0.05;
+
 export function isPlausibleRange(range: TimeRange | null): range is TimeRange {
   return (
     range !== null && range.endMs > range.startMs && range.endMs - range.startMs <= MAX_DURATION_MS
@@ -58,6 +60,14 @@ function removeFinalPause(
   return { ...timeline, endMs, pauses: timeline.pauses.slice(0, -1) };
 }
 
+/** Some swim watches write a stop event for each rest, and count the rests in `timerMs`. */
+function removeCountedPauses(timeline: WorkoutTimeline, timerMs: number): WorkoutTimeline {
+  const elapsedMs = timeline.endMs - timeline.startMs;
+  const pausedMs = elapsedMs - getActiveMs(timeline);
+  const isCounted = Math.abs(elapsedMs - timerMs) < pausedMs * MAX_UNCOUNTED_PAUSE_SHARE;
+  return isCounted ? { ...timeline, pauses: [] } : timeline;
+}
+
 /**
  * Takes the pauses from the best source that the file has: timer events, then the timer's total
  * time, then the gaps between `points`, of which there must be at least two.
@@ -73,7 +83,7 @@ export async function buildTimeline(
   const statedTimeline = { ...range, pauses: timerPauses };
   const isExact = track.isOwnExport && getActiveMs(statedTimeline) > 0;
   const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
-  if (timeline.pauses.length > 0) return timeline;
+  if (timeline.pauses.length > 0) return removeCountedPauses(timeline, track.timerMs ?? 0);
 
   const pauses = await findUncountedTime(points, timeline, track.timerMs ?? 0, stats, yieldControl);
   if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
