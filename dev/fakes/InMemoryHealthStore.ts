@@ -151,7 +151,8 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
       this.getEntry(id).summary.activityType,
       kind,
     );
-    if (storage === 'steps' && series.steps) return convertStepsToCadence(series.steps, this.yieldControl);
+    if (storage === 'steps' && series.steps)
+      return convertStepsToCadence(series.steps, this.yieldControl);
     return storage === 'samples' ? (series[kind] ?? null) : null;
   }
 
