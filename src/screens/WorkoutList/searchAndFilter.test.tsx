@@ -1,7 +1,7 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { seedDailyRuns, seedPastRun } from '@test/builders/history';
 import { pickDateTime, pressButton, pressControl, renderApp, typeText } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Settings } from '@/types/settings';
 
 /** Renders a 10 km run on 8 May, a 40 km ride on 7 May and a 4 km walk on 30 March. */
@@ -13,6 +13,11 @@ function renderHistory(settings: Partial<Settings> = {}) {
   return renderApp({ healthStore, settings });
 }
 
+async function searchWorkouts(searchText: string) {
+  await typeText('Search workouts', searchText);
+  await screen.findAllByText(/ of \d+ workouts$|^No workouts found$/);
+}
+
 function getListedActivities() {
   const rows = screen.queryAllByRole('button', { name: /, Lapwright$/ });
   return rows.map((row) => row.props.accessibilityLabel.split(',')[0]);
@@ -22,7 +27,7 @@ describe('the search field', () => {
   it('narrows the list as the athlete types', async () => {
     await renderHistory();
 
-    await typeText('Search workouts', 'over 5 km');
+    await searchWorkouts('over 5 km');
 
     expect(getListedActivities()).toEqual(['Running', 'Cycling']);
   });
@@ -33,25 +38,25 @@ describe('the search field', () => {
     seedPastRun(healthStore, 300, { activityType: 'hiking' });
     await renderApp({ healthStore });
 
-    await typeText('Search workouts', 'hike');
+    await searchWorkouts('hike');
 
     expect(getListedActivities()).toEqual(['Hiking']);
   });
 
   it('offers the whole list again when nothing matches', async () => {
     await renderHistory();
-    await typeText('Search workouts', 'curling');
+    await searchWorkouts('curling');
 
     await pressButton('Show all workouts');
 
-    expect(getListedActivities()).toEqual(['Running', 'Cycling', 'Walking']);
+    await waitFor(() => expect(getListedActivities()).toEqual(['Running', 'Cycling', 'Walking']));
   });
 });
 
 describe('the filter sheet', () => {
   it('counts only the workouts that also match the search text', async () => {
     await renderHistory();
-    await typeText('Search workouts', 'may');
+    await searchWorkouts('may');
     await pressButton('Filter');
 
     await typeText('Maximum distance', '20');
