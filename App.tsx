@@ -3,6 +3,7 @@ import React from 'react';
 import ErrorBoundary from '@/components/ErrorBoundary';
 import UiProviders from '@/components/UiProviders';
 import { AccessProvider } from '@/context/AccessContext';
+import type { AppServices } from '@/context/appServices';
 import { SaveJobProvider } from '@/context/SaveJobContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
@@ -11,7 +12,6 @@ import { ThemeProvider } from '@/context/ThemeContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { WorkoutHistoryProvider } from '@/context/WorkoutHistoryContext';
 import AppNavigator from '@/navigation/AppNavigator';
-import type { AppServices } from '@/types/services';
 
 interface AppProps {
   services: AppServices;

@@ -2,28 +2,33 @@ const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const listPaths = (directory) => readdirSync(directory).map((name) => `${directory}/${name}`);
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const BASE_DIRECTORIES = ['src/types', 'src/constants', 'src/utils'];
+/** Lowest first. */
 const PURE_DIRECTORIES = [
-  'src/analysis',
-  'src/editing',
-  'src/exporters',
+  'src/workout',
+  'src/formats',
   'src/saveJob',
-  'src/search',
-  'src/suggestions',
-  'src/trackFormats',
+  'src/history',
+  'src/editor',
+  'src/batchJob',
+  'src/presentation',
 ];
-const SHARED_UI_DIRECTORIES = ['src/components', 'src/context', 'src/hooks'];
-const SCREEN_DIRECTORIES = readdirSync('src/screens').map((name) => `src/screens/${name}`);
+const ROUTE_PARAMS_FILE = 'src/navigation/routeParams.ts';
+const SHARED_UI_PATHS = ['src/components', 'src/context', 'src/hooks', ROUTE_PARAMS_FILE];
+const NAVIGATOR_FILES = listPaths('src/navigation').filter((path) => path !== ROUTE_PARAMS_FILE);
+const SCREEN_DIRECTORIES = listPaths('src/screens');
 const DEVICE_DIRECTORIES = ['src/healthStore', 'src/platform', 'modules'];
 
 /** Lowest first. A layer imports only itself and the layers before it. */
 const LAYERS = [
   BASE_DIRECTORIES,
-  PURE_DIRECTORIES,
-  SHARED_UI_DIRECTORIES,
+  ...PURE_DIRECTORIES.map((directory) => [directory]),
+  SHARED_UI_PATHS,
   SCREEN_DIRECTORIES,
-  ['App.tsx', 'src/navigation'],
+  ['App.tsx', ...NAVIGATOR_FILES],
   DEVICE_DIRECTORIES,
   ['index.tsx'],
   ['dev', 'test', 'scripts', 'bench'],

@@ -1,3 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { registerRootComponent, requireNativeModule } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { NativeModules, Platform } from 'react-native';
+import NativeRouteMap from '@/platform/NativeRouteMap/NativeRouteMap';
 import { buildRecordedRun } from '@test/builders/workouts';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createFakeExtras } from '@test/nativeFakes/healthKit/fakeExtras';
@@ -5,13 +11,6 @@ import { FakeHealthKit } from '@test/nativeFakes/healthKit/FakeHealthKit';
 import { createFakeWrapper } from '@test/nativeFakes/healthKit/fakeWrapper';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { flushPromises, pressButton } from '@test/renderApp';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
-import { registerRootComponent, requireNativeModule } from 'expo';
-import * as SplashScreen from 'expo-splash-screen';
-import React from 'react';
-import { NativeModules, Platform } from 'react-native';
-import NativeRouteMap from '@/platform/NativeRouteMap/NativeRouteMap';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

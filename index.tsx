@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import React from 'react';
 import { Linking, Platform } from 'react-native';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
+import type { AppServices } from '@/context/appServices';
 import {
   createHealthConnectStore,
   openHealthAccess,
@@ -22,7 +23,6 @@ import { DEVICE_SNAPSHOT_FILES } from '@/platform/snapshotFiles';
 import { clearTemporaryFiles } from '@/platform/temporaryFiles';
 import { DEVICE_TRACK_FILES } from '@/platform/trackFiles';
 import { createYieldControl } from '@/platform/yieldControl';
-import type { AppServices } from '@/types/services';
 import App from './App';
 
 type PlatformServices = Pick<AppServices, 'healthStore' | 'links' | 'RouteMap' | 'DateTimePicker'>;

@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
+import type { AppServices } from '@/context/appServices';
 import { readDeviceLocale } from '@/platform/deviceLocale';
 import { DEVICE_HAPTICS } from '@/platform/haptics';
 import { createYieldControl } from '@/platform/yieldControl';
-import type { AppServices, SystemLinks } from '@/types/services';
+import type { SystemLinks } from '@/types/services';
 import { readSettings, writeSettings } from '@/utils/settingsStorage';
 import { DEV_EXPORT_FILES } from './fakes/devExportFiles';
 import { createDevTrackFiles } from './fakes/devTrackFiles';

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import React, { Suspense, use } from 'react';
 import { Linking } from 'react-native';
-import type { AppServices } from '@/types/services';
+import type { AppServices } from '@/context/appServices';
 import App from '../App';
 import { createDevServices } from './createDevServices';
 import PromptHost from './prompts/PromptHost';

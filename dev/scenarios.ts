@@ -1,8 +1,8 @@
+import type { AppServices } from '@/context/appServices';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import type { AccessStatus, StoreCapabilities } from '@/types/healthStore';
-import type { AppServices } from '@/types/services';
 import type { Settings } from '@/types/settings';
-import type { HealthStoreErrorCode } from '@/utils/healthStoreError';
+import type { AccessStatus, StoreCapabilities } from '@/workout/store/healthStore';
+import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import type { StoreMethod } from './fakes/FaultInjector';
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
 

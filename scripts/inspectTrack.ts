@@ -2,16 +2,13 @@
 // Usage: npm run --silent inspect:track -- FILE...
 import { createReadStream, statSync } from 'node:fs';
 import path from 'node:path';
-import { readTrackFile } from '@/trackFormats/readTrackFile';
-import {
-  assertTrackFileSize,
-  describeTrackFileError,
-  TrackFileError,
-} from '@/trackFormats/trackFileError';
-import type { ImportedTrack } from '@/types/track';
+import { readTrackFile } from '@/formats/readTrackFile';
+import type { ImportedTrack } from '@/formats/track';
+import { assertTrackFileSize, TrackFileError } from '@/formats/trackFileError';
+import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
 import { skipYield } from '@/utils/batches';
-import { computeWorkoutStats } from '@/utils/seriesStats';
-import { getActiveMs } from '@/utils/timeline';
+import { getActiveMs } from '@/workout/model/timeline';
+import { computeWorkoutStats } from '@/workout/series/seriesStats';
 
 function roundToTenth(value: number | undefined): number | null {
   return value === undefined ? null : Math.round(value * 10) / 10;

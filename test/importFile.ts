@@ -1,5 +1,6 @@
+import type { AppServices } from '@/context/appServices';
+import type { TrackFile } from '@/types/services';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
-import type { AppServices, TrackFile } from '@/types/services';
 import { buildFilePoints, buildGpx } from './builders/trackFiles';
 import { pressButton } from './renderApp';
 

@@ -1,5 +1,5 @@
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { buildRecordedRun } from './builders/workouts';
 import { pressButton, renderApp, type RenderAppOptions } from './renderApp';
 
@@ -23,6 +23,6 @@ export async function openWorkoutDetail(
   const workoutId = healthStore.seedWorkout(content, seedOptions);
   const services = await renderApp({ ...renderOptions, healthStore });
   await beforeOpen?.(healthStore, workoutId);
-  await pressButton(new RegExp(`^${ACTIVITY_DEFINITIONS[content.activityType].label}, `));
+  await pressButton(new RegExp(`^${ACTIVITY_APPEARANCE[content.activityType].label}, `));
   return { ...services, healthStore };
 }

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import React from 'react';
 import { AppState } from 'react-native';
-import type { AppServices } from '@/types/services';
+import type { AppServices } from '@/context/appServices';
 import type { Settings } from '@/types/settings';
 import { writeSettings } from '@/utils/settingsStorage';
 import App from '../App';

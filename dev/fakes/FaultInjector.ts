@@ -1,5 +1,5 @@
-import type { HealthStore } from '@/types/healthStore';
-import { HealthStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { HealthStoreError, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 export type StoreMethod = Exclude<keyof HealthStore, 'capabilities' | 'ownSourceId'>;
 

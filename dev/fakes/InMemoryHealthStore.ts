@@ -1,24 +1,24 @@
-import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
+import { skipYield } from '@/utils/batches';
+import type { MetricKind, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
+import type {
+  WorkoutAttributes,
+  WorkoutContent,
+  WorkoutPart,
+  WorkoutSummary,
+} from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
+import { convertStepsToCadence } from '@/workout/series/stepCadence';
 import type {
   AccessStatus,
   HealthStore,
   StoreCapabilities,
   StoredWorkout,
   WorkoutQuery,
-} from '@/types/healthStore';
-import type { MetricKind, MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type {
-  WorkoutAttributes,
-  WorkoutContent,
-  WorkoutPart,
-  WorkoutSummary,
-} from '@/types/workout';
-import { skipYield } from '@/utils/batches';
-import { HealthStoreError } from '@/utils/healthStoreError';
-import { convertStepsToCadence } from '@/utils/stepCadence';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+} from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { FaultInjector, type StoreMethod } from './FaultInjector';
 
 export type WorkoutSource = Pick<WorkoutSummary, 'sourceName' | 'sourceBundleId'>;

@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import React from 'react';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { getOpenPrompt } from '../prompts/promptStore';
 import { DEV_EXPORT_FILES } from './devExportFiles';

@@ -1,9 +1,9 @@
-import { TOTAL_METRIC_KINDS } from '@/constants/metrics';
-import type { MetricSample, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutContent } from '@/types/workout';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geo';
-import { sumSampleValues } from '@/utils/seriesStats';
+import type { MetricSample, SampledMetricKind } from '@/workout/model/metric';
+import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { sumSampleValues } from '@/workout/series/seriesStats';
 import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 
 const INTERVAL_MS = SAMPLE_INTERVAL_SEC * 1000;

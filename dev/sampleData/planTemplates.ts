@@ -1,11 +1,11 @@
-import type { ActivityType } from '@/types/activity';
+import type { ActivityType } from '@/workout/model/activity';
 import type { RandomSource } from './random';
 import { RECORDERS, type WorkoutPlan } from './workoutPlan';
 
-export type PlanFigures = Omit<WorkoutPlan, 'seed' | 'startMs'>;
-export type PlanTemplate = (getRandom: RandomSource) => PlanFigures;
+export type PlanStats = Omit<WorkoutPlan, 'seed' | 'startMs'>;
+export type PlanTemplate = (getRandom: RandomSource) => PlanStats;
 
-export function planRun(distanceKm: number, paceSecPerKm: number, climbPerKm: number): PlanFigures {
+export function planRun(distanceKm: number, paceSecPerKm: number, climbPerKm: number): PlanStats {
   const activeSec = Math.round(distanceKm * paceSecPerKm);
   const speed = 1000 / paceSecPerKm;
   const cadence = 140 + 8 * speed;
@@ -32,7 +32,7 @@ export function planRun(distanceKm: number, paceSecPerKm: number, climbPerKm: nu
   };
 }
 
-export function planRide(distanceKm: number, speedKmh: number, climbPerKm: number): PlanFigures {
+export function planRide(distanceKm: number, speedKmh: number, climbPerKm: number): PlanStats {
   const activeSec = Math.round((distanceKm / speedKmh) * 3600);
   const power = 6.6 * speedKmh;
   return {
@@ -49,11 +49,7 @@ export function planRide(distanceKm: number, speedKmh: number, climbPerKm: numbe
   };
 }
 
-export function planWalk(
-  distanceKm: number,
-  paceSecPerKm: number,
-  climbPerKm: number,
-): PlanFigures {
+export function planWalk(distanceKm: number, paceSecPerKm: number, climbPerKm: number): PlanStats {
   const activeSec = Math.round(distanceKm * paceSecPerKm);
   const elevation = Math.round(distanceKm * climbPerKm);
   const cadence = 108;
@@ -73,7 +69,7 @@ export function planWalk(
   };
 }
 
-export function planSwim(hundredCount: number, paceSecPer100: number): PlanFigures {
+export function planSwim(hundredCount: number, paceSecPer100: number): PlanStats {
   return {
     activityType: 'poolSwimming',
     recorder: RECORDERS.appleWatch,
@@ -92,7 +88,7 @@ export function planSession(
   activityType: ActivityType,
   durationMin: number,
   heartRate: number,
-): PlanFigures {
+): PlanStats {
   return {
     activityType,
     recorder: RECORDERS.appleWatch,
@@ -103,7 +99,7 @@ export function planSession(
 }
 
 /** Returns `plan` as `activityType` on a machine: without a route or a climb. */
-export function convertToIndoor(plan: PlanFigures, activityType: ActivityType): PlanFigures {
+export function convertToIndoor(plan: PlanStats, activityType: ActivityType): PlanStats {
   const { elevation, ...totals } = plan.totals;
   return { ...plan, activityType, totals, routeStyle: undefined };
 }

@@ -1,9 +1,9 @@
+import { skipYield } from '@/utils/batches';
+import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
+import { CLEAN_UP_KINDS, findRecordingFaults } from '@/workout/edits/cleanUpWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { buildProblemWorkout, buildSeedContent } from '@test/builders/repair';
 import { NOW_MS } from '@test/builders/workouts';
-import { CLEAN_UP_KINDS, findRecordingFaults } from '@/editing/repair/cleanUpWorkout';
-import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
-import type { WorkoutContent } from '@/types/workout';
-import { skipYield } from '@/utils/batches';
 import type { ProblemName } from './problemWorkouts';
 import { createSampleYear } from './sampleHistory';
 

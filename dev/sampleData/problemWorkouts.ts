@@ -1,7 +1,7 @@
-import type { WorkoutContent } from '@/types/workout';
+import type { WorkoutContent } from '@/workout/model/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { appendIdleTail, convertPauseToStop } from './idleRecording';
-import { planRide, planRun, planWalk, type PlanFigures } from './planTemplates';
+import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
 import {
   addGpsSpikes,
   addSensorFaults,
@@ -14,7 +14,7 @@ import { RECORDERS } from './workoutPlan';
 import { createWorkoutSeed } from './workoutSeed';
 
 interface Problem {
-  figures: PlanFigures;
+  figures: PlanStats;
   /** A time that the training schedule leaves free; see `getScheduledMs`. */
   start: [dayCount: number, hours: number, minutes: number];
   addFault: (content: WorkoutContent) => WorkoutContent | WorkoutContent[];

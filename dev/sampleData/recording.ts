@@ -1,7 +1,12 @@
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
-import type { MetricSample, SeriesByKind, SeriesMetricKind, TotalMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange } from '@/types/time';
+import type {
+  MetricSample,
+  SeriesByKind,
+  SeriesMetricKind,
+  TotalMetricKind,
+} from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
 import type { Recording } from '../fakes/InMemoryHealthStore';
 import { createCourse, type Course } from './course';
 import { getPlanRange, SAMPLE_INTERVAL_SEC } from './planTimeline';

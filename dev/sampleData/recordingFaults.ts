@@ -1,10 +1,10 @@
-import { replaceSamples } from '@/editing/repair/replaceSamples';
-import { sliceRoute } from '@/editing/repair/routeSlices';
-import { setEntry } from '@/editing/setEntry';
-import type { MetricSample, SampledMetricKind } from '@/types/metric';
-import type { WorkoutContent } from '@/types/workout';
 import { getDistanceM } from '@/utils/geo';
+import { setEntry } from '@/utils/setEntry';
 import { containsRange, subtractRanges } from '@/utils/timeRanges';
+import type { MetricSample, SampledMetricKind } from '@/workout/model/metric';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { sliceRoute } from '@/workout/route/routeSlices';
+import { replaceSamples } from '@/workout/series/replaceSamples';
 import { movePoint, sumTotals } from './idleRecording';
 import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 

@@ -1,4 +1,4 @@
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geo';
 import type { PlanePoint } from '@/utils/mapProjection';
 import { interpolateTable } from '@/utils/math';

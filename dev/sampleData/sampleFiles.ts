@@ -1,7 +1,7 @@
-import type { SeriesByKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { planRide, planRun, planWalk, type PlanFigures } from './planTemplates';
+import type { SeriesByKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
 import { createRecording } from './recording';
 import { getScheduledMs } from './sampleHistory';
 
@@ -28,7 +28,7 @@ function formatPoint({ lat, lon, altM, timeMs }: RoutePoint, series: SeriesByKin
 }
 
 /** Returns GPX text in the style of a sports watch. */
-function createGpxText(figures: PlanFigures, seed: number, startMs: number): string {
+function createGpxText(figures: PlanStats, seed: number, startMs: number): string {
   const { route, series } = createRecording({ ...figures, seed, startMs });
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Sample watch" xmlns="http://www.topografix.com/GPX/1/1"

@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
-import { planRide, planRun, type PlanFigures } from './planTemplates';
+import { planRide, planRun, type PlanStats } from './planTemplates';
 import { createRandomSource } from './random';
 import { WEEKLY_SCHEDULE } from './trainingSchedule';
 import { RECORDERS } from './workoutPlan';
@@ -11,7 +11,7 @@ import { createWorkoutSeed } from './workoutSeed';
 const WORKOUT_COUNT_PER_YEAR = 52 * WEEKLY_SCHEDULE.length;
 
 /** Events that replace the scheduled workout with the same index. */
-const EVENTS_BY_INDEX: Record<number, PlanFigures | undefined> = {
+const EVENTS_BY_INDEX: Record<number, PlanStats | undefined> = {
   23: { ...planRide(203.4, 26.1, 11), pauseSec: 2700, lapDistanceM: 25_000, effortScore: 9 },
   35: {
     ...planRun(42.195, 312, 4),

@@ -1,8 +1,8 @@
-import type { ActivityType } from '@/types/activity';
-import type { SeriesMetricKind, TotalsByKind } from '@/types/metric';
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 import type { TimeZoneId } from '@/types/time';
-import type { DeviceInfo } from '@/types/workout';
+import type { ActivityType } from '@/workout/model/activity';
+import type { SeriesMetricKind, TotalsByKind } from '@/workout/model/metric';
+import type { DeviceInfo } from '@/workout/model/workout';
 import { OWN_SOURCE, type WorkoutSource } from '../fakes/InMemoryHealthStore';
 import type { RouteStyle } from './routeShapes';
 

@@ -1,4 +1,4 @@
-import type { WorkoutLap } from '@/types/workout';
+import type { WorkoutLap } from '@/workout/model/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { createCourse } from './course';
 import { getPlanPauses, getPlanRange } from './planTimeline';

@@ -6,7 +6,7 @@ import { useAccess } from '@/context/AccessContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { AccessState } from '@/types/healthStore';
+import type { AccessState } from '@/workout/store/healthStore';
 import AccessSteps from './AccessSteps';
 import AppText from './common/AppText';
 import Button from './common/Button';

@@ -1,8 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import React from 'react';
-import { ACTIVITY_DEFINITIONS, ACTIVITY_GROUPS } from '@/constants/activities';
 import { useTheme } from '@/context/ThemeContext';
-import type { ActivityType } from '@/types/activity';
+import { ACTIVITY_APPEARANCE, ACTIVITY_GROUPS } from '@/presentation/activityAppearance';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
 import IconBadge from './common/IconBadge';
 
 const GLYPH_SIZE_RATIO = 0.56;
@@ -19,7 +20,8 @@ const ActivityIcon: React.FC<ActivityIconProps> = ({
   isMuted = false,
 }) => {
   const { colors } = useTheme();
-  const { icon, group } = ACTIVITY_DEFINITIONS[activityType];
+  const { icon } = ACTIVITY_APPEARANCE[activityType];
+  const { group } = ACTIVITY_DEFINITIONS[activityType];
   const color = isMuted ? 'secondary' : ACTIVITY_GROUPS[group].color;
   return (
     <IconBadge color={color} size={size}>

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import React, { useState } from 'react';
-import { ACTIVITY_DEFINITIONS, ACTIVITY_GROUPS, ACTIVITY_TYPES } from '@/constants/activities';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import type { ActivityType } from '@/types/activity';
+import { ACTIVITY_APPEARANCE, ACTIVITY_GROUPS } from '@/presentation/activityAppearance';
+import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
 import ActivityIcon from './ActivityIcon';
 import ListRow from './common/ListRow';
 import RowGroup from './common/RowGroup';
@@ -57,7 +58,7 @@ const ActivityPickerSheet: React.FC<ActivityPickerSheetProps> = ({
 
   const query = searchText.trim().toLowerCase();
   const matchingTypes = ACTIVITY_TYPES.filter((type) => {
-    const { label, noun, icon } = ACTIVITY_DEFINITIONS[type];
+    const { label, noun, icon } = ACTIVITY_APPEARANCE[type];
     const keywords = `${label} ${type} ${noun} ${icon}`.toLowerCase();
     return !activityFallbacks[type] && keywords.includes(query);
   });
@@ -79,7 +80,7 @@ const ActivityPickerSheet: React.FC<ActivityPickerSheetProps> = ({
             {types.map((type) => (
               <ListRow
                 key={type}
-                label={ACTIVITY_DEFINITIONS[type].label}
+                label={ACTIVITY_APPEARANCE[type].label}
                 leading={<ActivityIcon activityType={type} size={32} />}
                 trailing={type === selectedType ? <Check size={20} color={colors.accent} /> : null}
                 onPress={() => onSelect(type)}

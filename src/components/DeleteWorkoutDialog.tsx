@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsRemoved } from '@/hooks/useIsRemoved';
@@ -8,14 +7,15 @@ import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
-import { listUncopiedNames } from '@/saveJob/copyGaps';
+import type { StackNavigation } from '@/navigation/routeParams';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { formatCalendarDate, formatClockTime } from '@/presentation/format/dateFormat';
+import { formatWordList } from '@/presentation/format/textFormat';
+import { listUncopiedNames } from '@/presentation/saving/copyGaps';
+import { describeStoreError } from '@/presentation/store/storeTexts';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
-import type { StackNavigation } from '@/types/navigation';
-import type { WorkoutSummary } from '@/types/workout';
-import { formatCalendarDate, formatClockTime } from '@/utils/dateFormat';
-import { describeStoreError } from '@/utils/healthStoreError';
-import { formatWordList } from '@/utils/textFormat';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import Dialog from './common/Dialog';
 import Notice from './common/Notice';
 
@@ -45,7 +45,7 @@ const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose
 
   return (
     <Dialog
-      title={`Delete this ${ACTIVITY_DEFINITIONS[summary.activityType].noun}?`}
+      title={`Delete this ${ACTIVITY_APPEARANCE[summary.activityType].noun}?`}
       message={`It will be removed from ${storeName}. You can restore it from Settings for ${RESTORE_DAY_COUNT} days.`}
       actions={[errorCode ? { label: 'Retry', onPress: reloadRecord } : deleteAction]}
       onDismiss={onClose}

@@ -15,10 +15,10 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
 import React from 'react';
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
-import { useTheme } from '@/context/ThemeContext';
 import type { ColorToken } from '@/constants/theme';
-import type { MetricKind } from '@/types/metric';
+import { useTheme } from '@/context/ThemeContext';
+import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
+import type { MetricKind } from '@/workout/model/metric';
 
 export type MetricIconKind = MetricKind | 'pace' | 'time';
 
@@ -51,7 +51,7 @@ interface MetricIconProps {
 const MetricIcon: React.FC<MetricIconProps> = ({ kind, size = 20, color }) => {
   const { colors } = useTheme();
   const Icon = ICONS_BY_KIND[kind];
-  const metricColor = kind === 'pace' || kind === 'time' ? kind : METRIC_DEFINITIONS[kind].color;
+  const metricColor = METRIC_APPEARANCE[kind].color;
   return <Icon size={size} color={colors[color ?? metricColor]} />;
 };
 

@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
-import { joinMeasurement, type Measurement } from '@/utils/metricFormat';
+import { joinMeasurement, type Measurement } from '@/presentation/format/metricFormat';
 import AppText from './common/AppText';
 import MeasurementText from './common/MeasurementText';
 import MetricIcon, { type MetricIconKind } from './MetricIcon';

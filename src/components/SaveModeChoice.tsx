@@ -2,9 +2,9 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { describeSaveModes } from '@/saveJob/describeSaveModes';
+import { describeSaveModes } from '@/presentation/saving/describeSaveModes';
 import type { SaveMode } from '@/types/settings';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import RadioCard from './common/RadioCard';
 
 const SAVE_MODE_OPTIONS: readonly { mode: SaveMode; label: string }[] = [

@@ -1,16 +1,16 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNowMs } from '@/hooks/useNowMs';
-import type { WorkoutSummary } from '@/types/workout';
-import { formatRelativeDateTime } from '@/utils/dateFormat';
-import { joinMeasurement } from '@/utils/metricFormat';
-import { getSummaryFigures } from '@/utils/summaryFigures';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
+import { getSummaryStats } from '@/presentation/format/summaryStats';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
 import AppText from './common/AppText';
 import Card from './common/Card';
@@ -32,9 +32,9 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   const format = useDisplayFormat();
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
-  const { label } = ACTIVITY_DEFINITIONS[summary.activityType];
+  const { label } = ACTIVITY_APPEARANCE[summary.activityType];
   const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
-  const figures = getSummaryFigures(summary, format).slice(0, badge ? 2 : 3);
+  const figures = getSummaryStats(summary, format).slice(0, badge ? 2 : 3);
   const [headline, ...details] = figures;
   const figureTexts = figures.map((figure) => joinMeasurement(figure.measurement));
   const spokenLabel = [label, startText, ...figureTexts, summary.sourceName, badge]

@@ -1,12 +1,12 @@
 import React from 'react';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { WorkoutSummary } from '@/types/workout';
-import { formatRelativeDateTime } from '@/utils/dateFormat';
-import { joinMeasurement } from '@/utils/metricFormat';
-import { getSummaryFigures } from '@/utils/summaryFigures';
-import { joinWithDots } from '@/utils/textFormat';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
+import { getSummaryStats } from '@/presentation/format/summaryStats';
+import { joinWithDots } from '@/presentation/format/textFormat';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
 import ListRow from './common/ListRow';
 
@@ -19,13 +19,13 @@ const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary }) => {
   const { activityType, startMs, timeZone, sourceName } = summary;
   const format = useDisplayFormat();
   const startText = formatRelativeDateTime(startMs, timeZone, format, useServices().getNowMs());
-  const figureTexts = getSummaryFigures(summary, format)
+  const figureTexts = getSummaryStats(summary, format)
     .slice(0, 2)
     .map((figure) => joinMeasurement(figure.measurement));
   return (
     <ListRow
       leading={<ActivityIcon activityType={activityType} size={36} />}
-      label={joinWithDots([ACTIVITY_DEFINITIONS[activityType].label, ...figureTexts])}
+      label={joinWithDots([ACTIVITY_APPEARANCE[activityType].label, ...figureTexts])}
       description={joinWithDots([startText, sourceName])}
     />
   );

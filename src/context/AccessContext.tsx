@@ -1,6 +1,6 @@
 import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnForeground } from '@/hooks/useOnForeground';
-import type { AccessStatus } from '@/types/healthStore';
+import type { AccessStatus } from '@/workout/store/healthStore';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,11 +1,11 @@
 import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
 import Dialog from '@/components/common/Dialog';
-import { MAX_DURATION_MS } from '@/constants/metrics';
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { describeRecovery } from '@/presentation/saving/saveTexts';
+import type { RecoveredJob } from '@/saveJob/saveJob';
 import { SaveJobRunner, type ActiveJob } from '@/saveJob/SaveJobRunner';
 import { isJobRunning } from '@/saveJob/saveProgress';
-import { describeRecovery } from '@/saveJob/saveTexts';
-import type { RecoveredJob } from '@/types/saveJob';
+import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { useServices } from './ServicesContext';
 import { useDisplayFormat } from './SettingsContext';
 import { useRequiredContext } from './useRequiredContext';

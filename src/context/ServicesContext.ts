@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { AppServices } from '@/types/services';
+import type { AppServices } from './appServices';
 import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,9 +1,13 @@
 import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  addDismissalKeys,
+  getDismissalKey,
+  readDismissalKeys,
+} from '@/history/suggestions/dismissals';
+import { findHistorySuggestions } from '@/history/suggestions/findHistorySuggestions';
+import type { HistorySuggestion, Suggestion } from '@/history/suggestions/suggestion';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { addDismissalKeys, getDismissalKey, readDismissalKeys } from '@/suggestions/dismissals';
-import { findHistorySuggestions } from '@/suggestions/findHistorySuggestions';
-import { getBadgesById } from '@/suggestions/suggestionTexts';
-import type { HistorySuggestion, Suggestion } from '@/types/suggestion';
+import { getBadgesById } from '@/presentation/history/suggestionTexts';
 import type { YieldControl } from '@/types/time';
 import { useServices } from './ServicesContext';
 import { useShowToast } from './ToastContext';

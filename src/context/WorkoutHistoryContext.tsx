@@ -1,11 +1,11 @@
 import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
-import { useOnForeground } from '@/hooks/useOnForeground';
 import {
   HistoryLoader,
   INITIAL_HISTORY,
   type StartTimeRange,
   type WorkoutHistory,
-} from '@/search/HistoryLoader';
+} from '@/history/HistoryLoader';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { useAccess } from './AccessContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';

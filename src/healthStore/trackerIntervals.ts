@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
-import { getOverlapMs } from '@/utils/timeline';
+import { getOverlapMs } from '@/utils/timeRanges';
 
 /** The longest interval in which all-day trackers log distance, steps and energy. */
 export const MAX_TRACKER_INTERVAL_MS = 15 * millisecondsInMinute;

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import type { RoutePoint } from '@/types/route';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
-import { buildRouteLines } from '@/utils/routeLines';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { buildRouteLines } from '@/workout/route/routeLines';
 import { useAsyncValue } from './useAsyncValue';
 
 const NO_LINES: RoutePoint[][] = [];

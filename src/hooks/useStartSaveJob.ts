@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSaveJob } from '@/context/SaveJobContext';
-import type { StackNavigation } from '@/types/navigation';
-import type { SaveRequest } from '@/types/saveJob';
+import type { StackNavigation } from '@/navigation/routeParams';
+import type { SaveRequest } from '@/saveJob/saveJob';
 
 /** Returns a function that starts a job and opens its progress above the current screen. */
 export function useStartSaveJob(): (request: SaveRequest) => void {

@@ -2,9 +2,9 @@ import { useCallback, useState } from 'react';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
-import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { useAsyncValue } from './useAsyncValue';
 import { useOnForeground } from './useOnForeground';
 

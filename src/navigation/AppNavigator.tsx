@@ -18,7 +18,7 @@ import ShareCardScreen from '@/screens/ShareCard/ShareCardScreen';
 import SuggestionsScreen from '@/screens/Suggestions/SuggestionsScreen';
 import WorkoutDetailScreen from '@/screens/WorkoutDetail/WorkoutDetailScreen';
 import WorkoutListScreen from '@/screens/WorkoutList/WorkoutListScreen';
-import type { StackRouteParams } from '@/types/navigation';
+import type { StackRouteParams } from './routeParams';
 import { useOpenedFiles } from './useOpenedFiles';
 
 const AppStack = createNativeStackNavigator<StackRouteParams>();

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import type { StackRouteParams } from '@/types/navigation';
+import type { StackRouteParams } from './routeParams';
 
 /** A file waits while one of these screens is showing. */
 const UNINTERRUPTIBLE_ROUTES: readonly string[] = ['PermissionIntro', 'SaveResult'];

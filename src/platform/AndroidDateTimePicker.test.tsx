@@ -1,9 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { buildServices } from '@test/builders/services';
 import { render, screen } from '@testing-library/react-native';
-import React from 'react';
 import { ServicesContext } from '@/context/ServicesContext';
 import type { DateTimePickerProps } from '@/types/services';
+import { buildServices } from '@test/builders/services';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,9 +1,8 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { flushPromises, pressButton } from '@test/renderApp';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import React from 'react';
 import UiProviders from '@/components/UiProviders';
 import { ThemeProvider } from '@/context/ThemeContext';
+import { flushPromises, pressButton } from '@test/renderApp';
 import IosDateTimePicker from './IosDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn());

@@ -1,4 +1,4 @@
-import type { SaveErrorCode, SaveFailure } from '@/types/saveJob';
+import type { SaveErrorCode, SaveFailure } from './saveJob';
 
 interface SaveJobErrorOptions extends ErrorOptions {
   deniedParts?: SaveFailure['deniedParts'];

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   buildSaveRequest,
   buildSaveServices,
@@ -7,9 +8,8 @@ import {
 } from '@test/builders/saveJobs';
 import { buildContent, buildPoint, NOW_MS } from '@test/builders/workouts';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
-import { millisecondsInDay } from 'date-fns/constants';
-import type { SaveServices } from '@/types/saveJob';
 import { listRestorePoints } from './restorePoints';
+import type { SaveServices } from './saveJob';
 import { SaveJobRunner } from './SaveJobRunner';
 
 function createRunner(services: SaveServices) {

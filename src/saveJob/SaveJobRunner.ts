@@ -1,3 +1,7 @@
+import { recoverSaveJob } from './recoverSaveJob';
+import { deleteRestorePoints } from './restorePoints';
+import { retrySaveJob } from './retrySaveJob';
+import { runSaveJob } from './runSaveJob';
 import type {
   RecoveredJob,
   SaveJob,
@@ -5,11 +9,7 @@ import type {
   SaveRequest,
   SaveResult,
   SaveServices,
-} from '@/types/saveJob';
-import { recoverSaveJob } from './recoverSaveJob';
-import { deleteRestorePoints } from './restorePoints';
-import { retrySaveJob } from './retrySaveJob';
-import { runSaveJob } from './runSaveJob';
+} from './saveJob';
 import { createInitialProgress, isJobRunning } from './saveProgress';
 import { deleteUnusedSnapshots } from './snapshots';
 

@@ -1,7 +1,7 @@
-import type { HealthStore } from '@/types/healthStore';
-import type { SaveFailure } from '@/types/saveJob';
-import type { WorkoutContent } from '@/types/workout';
-import { hasWorkoutPart } from '@/utils/workoutParts';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { hasWorkoutPart } from '@/workout/model/workoutParts';
+import type { HealthStore } from '@/workout/store/healthStore';
+import type { SaveFailure } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 
 /** Rejects when the store is unavailable or workouts themselves are denied. */

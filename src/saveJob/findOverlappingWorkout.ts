@@ -1,8 +1,8 @@
-import { MAX_DURATION_MS } from '@/constants/metrics';
-import type { HealthStore } from '@/types/healthStore';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutSummary } from '@/types/workout';
-import { getOverlapMs } from '@/utils/timeline';
+import { getOverlapMs } from '@/utils/timeRanges';
+import { MAX_DURATION_MS } from '@/workout/model/metrics';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
 
 /** Consecutive workouts from two devices can overlap by less than this. */
 const MIN_OVERLAP_MS = 60_000;

@@ -1,5 +1,5 @@
-import type { SaveServices } from '@/types/saveJob';
 import { omitJob, updateJournal, type JournalEntry } from './journal';
+import type { SaveServices } from './saveJob';
 import { findWorkout, type WorkoutRef } from './workoutRef';
 
 /** Deletes whatever the job wrote, and then its entry. */

@@ -1,6 +1,6 @@
-import type { HealthStore } from '@/types/healthStore';
-import type { WorkoutContent, WorkoutSummary } from '@/types/workout';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
+import type { HealthStore } from '@/workout/store/healthStore';
 
 /** Both stores let an app delete only the workouts that it wrote. */
 export function isOwnWorkout(store: HealthStore, summary: WorkoutSummary): boolean {

@@ -1,7 +1,7 @@
-import type { SaveServices, WorkoutChanges } from '@/types/saveJob';
-import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/types/workout';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { readJournal, type JournalEntry } from './journal';
+import type { SaveServices, WorkoutChanges } from './saveJob';
 import { createErrorHandler, SaveJobError } from './SaveJobError';
 import { getSnapshotName, readSnapshot } from './snapshots';
 import { findWorkout, type WorkoutRef } from './workoutRef';

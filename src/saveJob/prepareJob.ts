@@ -1,13 +1,13 @@
-import type { SaveRequest, SaveServices } from '@/types/saveJob';
-import type { WorkoutContent } from '@/types/workout';
-import { getOverlapMs } from '@/utils/timeline';
+import { getOverlapMs } from '@/utils/timeRanges';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import { checkWriteAccess } from './checkWriteAccess';
-import { isOwnWorkout } from './ownWorkouts';
-import { readJournal, writeJournalEntry, type JournalEntry } from './journal';
-import { normalizeForStore } from './normalizeForStore';
-import { planRestore, type SavePlan } from './planRestore';
-import { createErrorHandler } from './SaveJobError';
 import { resumeRemoval, undoJob } from './jobTransitions';
+import { readJournal, writeJournalEntry, type JournalEntry } from './journal';
+import { isOwnWorkout } from './ownWorkouts';
+import { planRestore, type SavePlan } from './planRestore';
+import type { SaveRequest, SaveServices } from './saveJob';
+import { createErrorHandler } from './SaveJobError';
 import { getSnapshotName, writeSnapshot } from './snapshots';
 import { createWorkoutRef } from './workoutRef';
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   buildRestoreRequest,
   CREATE_CASE,
@@ -10,11 +11,10 @@ import {
 import { START_MS } from '@test/builders/workouts';
 import { CONTRACT_HARNESSES } from '@test/contract/contractSetup';
 import type { CallInterceptor, StoreHarness } from '@test/nativeFakes/storeHarness';
-import { isDeepStrictEqual } from 'node:util';
-import type { SaveRequest, SaveResult, SaveServices } from '@/types/saveJob';
 import { readJournal } from './journal';
 import { recoverSaveJob } from './recoverSaveJob';
 import { runSaveJob } from './runSaveJob';
+import type { SaveRequest, SaveResult, SaveServices } from './saveJob';
 
 interface JobSetup {
   services: SaveServices;

@@ -1,6 +1,6 @@
-import type { RecoveredJob, SaveServices } from '@/types/saveJob';
-import { readJournal, type JournalEntry } from './journal';
 import { resumeRemoval, undoJob } from './jobTransitions';
+import { readJournal, type JournalEntry } from './journal';
+import type { RecoveredJob, SaveServices } from './saveJob';
 
 /** Resolves null when there is nothing to tell the athlete. */
 async function recoverEntry(

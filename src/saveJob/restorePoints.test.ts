@@ -15,10 +15,10 @@ import {
 import { GARMIN_SOURCE } from '@test/builders/workouts';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { STORE_HARNESSES } from '@test/nativeFakes/storeHarnesses';
-import type { SaveServices, SaveSuccess } from '@/types/saveJob';
 import { recoverSaveJob } from './recoverSaveJob';
 import { listRestorePoints } from './restorePoints';
 import { runSaveJob } from './runSaveJob';
+import type { SaveServices, SaveSuccess } from './saveJob';
 
 async function restoreWorkout(services: SaveServices, distanceM: number) {
   return runSaveJob(services, await buildRestoreRequest(services, distanceM));

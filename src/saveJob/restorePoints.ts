@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { RestorePoint, SaveServices } from '@/types/saveJob';
 import { readJournal, updateJournal, type JournalEntry } from './journal';
+import type { RestorePoint, SaveServices } from './saveJob';
 import { deleteUnusedSnapshots, getSnapshotName, readSnapshotSummary } from './snapshots';
 
 export const RESTORE_DAY_COUNT = 30;

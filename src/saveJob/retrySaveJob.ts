@@ -1,14 +1,8 @@
-import type {
-  KeptOriginal,
-  SaveRequest,
-  SaveResult,
-  SaveServices,
-  SaveSuccess,
-} from '@/types/saveJob';
-import { getStoreErrorCode } from '@/utils/healthStoreError';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
+import { resumeRemoval } from './jobTransitions';
 import { readJournal } from './journal';
 import { runSaveJob, type SaveJobOptions } from './runSaveJob';
-import { resumeRemoval } from './jobTransitions';
+import type { KeptOriginal, SaveRequest, SaveResult, SaveServices, SaveSuccess } from './saveJob';
 
 /** A store that refuses a route this small has a fault other than the route's size. */
 const MIN_ROUTE_POINT_COUNT = 20;

@@ -1,3 +1,9 @@
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
+import { finishJob, undoJob } from './jobTransitions';
+import { readJournal, writeJournalEntry } from './journal';
+import { createOwnSummary } from './ownWorkouts';
+import { prepareJob, type PreparedJob } from './prepareJob';
 import type {
   KeptOriginal,
   SaveFailure,
@@ -6,15 +12,9 @@ import type {
   SaveResult,
   SaveServices,
   SaveStep,
-} from '@/types/saveJob';
-import type { WorkoutSummary } from '@/types/workout';
-import { getStoreErrorCode } from '@/utils/healthStoreError';
-import { readJournal, writeJournalEntry } from './journal';
-import { createOwnSummary } from './ownWorkouts';
-import { prepareJob, type PreparedJob } from './prepareJob';
+} from './saveJob';
 import { SaveJobError } from './SaveJobError';
 import { createInitialProgress } from './saveProgress';
-import { finishJob, undoJob } from './jobTransitions';
 import { verifyWorkout } from './verifyWorkout';
 import { writeWorkoutContent } from './writeWorkoutContent';
 

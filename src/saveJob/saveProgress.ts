@@ -1,4 +1,5 @@
-import type { HealthStore } from '@/types/healthStore';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { isOwnWorkout } from './ownWorkouts';
 import type {
   SaveFailure,
   SaveJob,
@@ -6,8 +7,7 @@ import type {
   SaveRequest,
   SaveStep,
   WorkoutChanges,
-} from '@/types/saveJob';
-import { isOwnWorkout } from './ownWorkouts';
+} from './saveJob';
 
 export type StepStatus = 'done' | 'undone' | 'running' | 'failed' | 'pending';
 

@@ -1,9 +1,9 @@
 import { z, type ZodType } from 'zod';
-import { ACTIVITY_TYPES } from '@/constants/activities';
-import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/constants/metrics';
-import type { MetricSample } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutAttributes } from '@/types/workout';
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { MetricSample } from '@/workout/model/metric';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 
 const TIME_RANGE_SCHEMA = z.object({ startMs: z.number(), endMs: z.number() });
 const NULLABLE_NUMBER = z.number().nullable();

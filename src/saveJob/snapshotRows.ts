@@ -1,5 +1,5 @@
-import type { SaveServices } from '@/types/saveJob';
 import { forEachBatch } from '@/utils/batches';
+import type { SaveServices } from './saveJob';
 import type { RowFormat } from './snapshotFormat';
 
 /** One file is serialized, written or parsed without yielding, so its size bounds the stall. */

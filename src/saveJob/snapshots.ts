@@ -1,8 +1,8 @@
-import type { SeriesByKind } from '@/types/metric';
-import type { SaveServices } from '@/types/saveJob';
-import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/types/workout';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+import type { SeriesByKind } from '@/workout/model/metric';
+import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { readJournal } from './journal';
+import type { SaveServices } from './saveJob';
 import {
   POINT_ROW_FORMAT,
   SAMPLE_ROW_FORMAT,

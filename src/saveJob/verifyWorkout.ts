@@ -1,9 +1,9 @@
-import type { SaveServices } from '@/types/saveJob';
-import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/types/workout';
-import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
-import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/utils/workoutParts';
-import { isSameTotal } from './isSameTotal';
+import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
+import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
+import { isSameTotal } from '@/workout/store/isSameTotal';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import type { SaveServices } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 
 /** These say nothing about what was written, and they would stop a rollback too. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { HealthStore } from '@/types/healthStore';
-import type { WorkoutSummary } from '@/types/workout';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
 
 /** HealthKit stores times as floating-point seconds, so an exact bound can miss the workout. */
 const START_MARGIN_MS = 1000;

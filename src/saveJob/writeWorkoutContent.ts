@@ -1,7 +1,7 @@
-import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
-import type { HealthStore } from '@/types/healthStore';
-import type { WriteStep } from '@/types/saveJob';
-import type { WorkoutContent } from '@/types/workout';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import type { WriteStep } from './saveJob';
 
 /**
  * Writes a result of `normalizeForStore`: the workout, then its samples, then its route. Resolves

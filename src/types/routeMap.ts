@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Coordinate } from './route';
+import type { Coordinate } from './coordinate';
 
 export type RouteLines = readonly (readonly Coordinate[])[];
 

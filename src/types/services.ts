@@ -1,9 +1,6 @@
-import type { ComponentType, RefObject } from 'react';
+import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { HealthStore } from './healthStore';
-import type { MapSize, RouteMapProps } from './routeMap';
-import type { DeviceLocale } from './settings';
-import type { YieldControl } from './time';
+import type { MapSize } from './routeMap';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -80,23 +77,4 @@ export interface DateTimePickerProps {
   wallClockMs: number;
   onConfirm: (wallClockMs: number) => void;
   onCancel: () => void;
-}
-
-/** Everything that the app takes from the device. Each entry point builds its own set. */
-export interface AppServices {
-  healthStore: HealthStore;
-  storage: KeyValueStorage;
-  snapshotFiles: SnapshotFiles;
-  trackFiles: TrackFileSource;
-  exportFiles: ExportFiles;
-  haptics: Haptics;
-  links: SystemLinks;
-  RouteMap: ComponentType<RouteMapProps>;
-  DateTimePicker: ComponentType<DateTimePickerProps>;
-  locale: DeviceLocale;
-  appVersion: string;
-  getNowMs: () => number;
-  /** Returns a new UUID. */
-  createId: () => string;
-  yieldControl: YieldControl;
 }

@@ -1,6 +1,7 @@
+import { computeCumulativeDistances } from '@/workout/route/routeLength';
 import { buildPoint, buildRange } from '@test/builders/workouts';
 import { skipYield } from './batches';
-import { computeCumulativeDistances, getDistanceM, wrapLongitude } from './geo';
+import { getDistanceM, wrapLongitude } from './geo';
 
 describe('getDistanceM', () => {
   it.each([

@@ -1,7 +1,4 @@
-import type { Coordinate, RoutePoint } from '@/types/route';
-import type { TimeRange, YieldControl } from '@/types/time';
-import { mapInBatches } from './batches';
-import { getPausedMs } from './timeline';
+import type { Coordinate } from '@/types/coordinate';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -20,21 +17,4 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
 /** Wraps `degrees` into the range from -180 to 180. */
 export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
-}
-
-/** Returns the distance from the start at each point. A step across a pause adds none. */
-export function computeCumulativeDistances(
-  route: readonly RoutePoint[],
-  pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<number[]> {
-  let distanceM = 0;
-  const addStep = (point: RoutePoint, index: number): number => {
-    if (index === 0) return 0;
-    const previous = route[index - 1];
-    const isPaused = getPausedMs(previous.timeMs, point.timeMs, pauses) > 0;
-    if (!isPaused) distanceM += getDistanceM(previous, point);
-    return distanceM;
-  };
-  return mapInBatches(route, addStep, yieldControl);
 }

@@ -29,7 +29,7 @@ describe('parseDecimal', () => {
   });
 
   it('rejects a number that would overflow', () => {
-    expect(parseDecimal('9'.repeat(400), METRIC_FORMAT).error).toBe('That number is too large.');
+    expect(parseDecimal('9'.repeat(400), METRIC_FORMAT).error).toBe('tooLarge');
   });
 
   it('reads empty text as no value', () => {
@@ -43,7 +43,7 @@ describe('parseDecimal', () => {
     ['٥٬٠٠٠', METRIC_FORMAT],
     ['5.000', GERMAN_FORMAT],
   ])('names the thousands separator in "%s"', (text, format) => {
-    expect(parseDecimal(text, format).error).toMatch(/^Leave out thousands separators/);
+    expect(parseDecimal(text, format).error).toBe('grouped');
   });
 
   it.each(['5k', '1e3', '1.2.3', '.', 'Infinity'])(
@@ -51,13 +51,13 @@ describe('parseDecimal', () => {
     (text) => {
       expect(parseDecimal(text, METRIC_FORMAT)).toEqual({
         value: null,
-        error: 'Enter a number, like 12.5.',
+        error: 'notDecimal',
       });
     },
   );
 
   it('rejects a negative number', () => {
-    expect(parseDecimal('-3', METRIC_FORMAT).error).toBe('Enter a number that is not negative.');
+    expect(parseDecimal('-3', METRIC_FORMAT).error).toBe('negative');
   });
 });
 
@@ -84,12 +84,12 @@ describe('parseElapsedTime', () => {
   });
 
   it.each([
-    ['1:5', 'Use two digits after each colon, like 5:05.'],
-    ['5:', 'Use two digits after each colon, like 5:05.'],
-    ['5:60', 'Minutes and seconds go up to 59.'],
-    ['5.30', 'Use a colon, like 5:30.'],
-    ['1,05,30', 'Use a colon, like 5:30.'],
-    ['52:18.4', 'Leave out fractions of a second.'],
+    ['1:5', 'timeDigitCount'],
+    ['5:', 'timeDigitCount'],
+    ['5:60', 'timePartRange'],
+    ['5.30', 'decimalTime'],
+    ['1,05,30', 'decimalTime'],
+    ['52:18.4', 'fractionalSeconds'],
   ])('names the cause of the error in "%s"', (text, expectedError) => {
     expect(parseElapsedTime(text)).toEqual({ value: null, error: expectedError });
   });
@@ -97,7 +97,7 @@ describe('parseElapsedTime', () => {
   it.each(['1:02:03:04', '1h75', '1 30', '5 km', '5 mi', "30''", 'h', '-5'])(
     'rejects "%s"',
     (text) => {
-      expect(parseElapsedTime(text).error).toBe('Enter a time like 52:18 or 1:05:30.');
+      expect(parseElapsedTime(text).error).toBe('notTime');
     },
   );
 });

@@ -1,9 +1,20 @@
 import type { DisplayFormat } from '@/types/settings';
 
-/** `value` is null for empty or invalid text. `error` is shown to the athlete. */
+export type InputErrorCode =
+  | 'tooLarge'
+  | 'negative'
+  | 'grouped'
+  | 'notDecimal'
+  | 'notTime'
+  | 'timeDigitCount'
+  | 'timePartRange'
+  | 'decimalTime'
+  | 'fractionalSeconds';
+
+/** `value` is null for empty or invalid text. */
 export interface ParsedInput {
   value: number | null;
-  error: string | null;
+  error: InputErrorCode | null;
 }
 
 /** The zero of each script that a phone's number pad types. Its other digits follow it. */
@@ -37,12 +48,12 @@ export function normalizeDigits(text: string): string {
   });
 }
 
-function createError(error: string): ParsedInput {
+function createError(error: InputErrorCode): ParsedInput {
   return { value: null, error };
 }
 
 function createResult(value: number): ParsedInput {
-  if (!Number.isFinite(value)) return createError('That number is too large.');
+  if (!Number.isFinite(value)) return createError('tooLarge');
   return { value, error: null };
 }
 
@@ -53,16 +64,14 @@ function createResult(value: number): ParsedInput {
 export function parseDecimal(rawText: string, format: DisplayFormat): ParsedInput {
   const text = normalizeDigits(rawText).trim();
   if (text === '') return { value: null, error: null };
-  if (/^[-−]/.test(text)) return createError('Enter a number that is not negative.');
+  if (/^[-−]/.test(text)) return createError('negative');
 
   const isDecimal = DECIMAL_PATTERN.test(text);
   const isLocalDecimal = isDecimal && text.includes(normalizeDigits(format.decimalSeparator));
   if (GROUPED_PATTERN.test(text) && !isLocalDecimal) {
-    return createError(
-      `Leave out thousands separators, and use “${format.decimalSeparator}” for decimals.`,
-    );
+    return createError('grouped');
   }
-  if (!isDecimal) return createError(`Enter a number, like 12${format.decimalSeparator}5.`);
+  if (!isDecimal) return createError('notDecimal');
   return createResult(Number(text.replace(',', '.')));
 }
 
@@ -70,10 +79,10 @@ function parseColonTime(text: string): ParsedInput {
   const parts = text.split(':');
   const laterParts = parts.slice(1);
   if (laterParts.some((part) => part.length !== 2)) {
-    return createError('Use two digits after each colon, like 5:05.');
+    return createError('timeDigitCount');
   }
   if (laterParts.some((part) => Number(part) > 59)) {
-    return createError('Minutes and seconds go up to 59.');
+    return createError('timePartRange');
   }
   return createResult(parts.reduce((sum, part) => sum * 60 + Number(part), 0));
 }
@@ -95,18 +104,15 @@ function parseUnitTime(text: string): ParsedInput | null {
 
 /**
  * Parses "h:mm:ss", "m:ss", whole minutes, or a time with units ("1h30", "45 min", "5'30") to
- * seconds. `fallbackError` is the error for text that resembles none of them.
+ * seconds.
  */
-export function parseElapsedTime(
-  rawText: string,
-  fallbackError = 'Enter a time like 52:18 or 1:05:30.',
-): ParsedInput {
+export function parseElapsedTime(rawText: string): ParsedInput {
   const text = normalizeDigits(rawText).trim();
   if (text === '') return { value: null, error: null };
   if (/^\d+$/.test(text)) return createResult(Number(text) * 60);
   if (/^\d+(:\d*){1,2}$/.test(text)) return parseColonTime(text);
   // "5.30" could be 5:30, or 5.3 minutes.
-  if (/^\d+([.,]\d+)+$/.test(text)) return createError('Use a colon, like 5:30.');
-  if (/:\d\d[.,]\d+$/.test(text)) return createError('Leave out fractions of a second.');
-  return parseUnitTime(text) ?? createError(fallbackError);
+  if (/^\d+([.,]\d+)+$/.test(text)) return createError('decimalTime');
+  if (/:\d\d[.,]\d+$/.test(text)) return createError('fractionalSeconds');
+  return parseUnitTime(text) ?? createError('notTime');
 }

@@ -1,4 +1,4 @@
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 import type { RouteMapProps } from '@/types/routeMap';
 
 export interface PositionedMarker {

@@ -1,4 +1,4 @@
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 import type { MapPadding, MapSize, RouteLines } from '@/types/routeMap';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from './geo';
 

@@ -1,10 +1,6 @@
+import { formatCount, formatHoursAndMinutes } from '@/presentation/format/textFormat';
 import { GERMAN_FORMAT, METRIC_FORMAT } from '@test/builders/formats';
-import {
-  formatCount,
-  formatDecimal,
-  formatElapsedTime,
-  formatHoursAndMinutes,
-} from './numberFormat';
+import { formatDecimal, formatElapsedTime } from './numberFormat';
 
 describe('formatDecimal', () => {
   it('uses the separators of the device', () => {

@@ -31,17 +31,3 @@ export function formatElapsedTime(durationSec: number, hasHours = false): string
   if (hours === 0 && !hasHours) return `${minutes}:${seconds}`;
   return `${hours}:${minutes.padStart(2, '0')}:${seconds}`;
 }
-
-/** "7 h 48 min", "2 h" or "45 min". */
-export function formatHoursAndMinutes(durationSec: number): string {
-  const totalMinutes = Math.round(durationSec / 60);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
-
-/** "1 pause" or "3,138 points". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string, format: DisplayFormat): string {
-  return `${formatDecimal(count, 0, format)} ${noun}${count === 1 ? '' : 's'}`;
-}

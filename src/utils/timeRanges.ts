@@ -1,5 +1,4 @@
 import type { TimeRange } from '@/types/time';
-import { getOverlapMs } from './timeline';
 
 export function hasDuration({ startMs, endMs }: TimeRange): boolean {
   return endMs > startMs;
@@ -43,4 +42,19 @@ export function divideRange({ startMs, endMs }: TimeRange, durationMs: number): 
     startMs: startMs + index * durationMs,
     endMs: Math.min(startMs + (index + 1) * durationMs, endMs),
   }));
+}
+
+export function getOverlapMs(first: TimeRange, second: TimeRange): number {
+  return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
+}
+
+/** Returns `ranges` sorted, with those that overlap or touch combined. */
+export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  for (const { startMs, endMs } of [...ranges].sort((a, b) => a.startMs - b.startMs)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else mergedRanges.push({ startMs, endMs });
+  }
+  return mergedRanges;
 }

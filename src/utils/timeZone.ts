@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { UTCDate } from '@date-fns/utc';
 import type { TimeZoneId } from '@/types/time';
 
 const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])(\d\d):?(\d\d)$/;
@@ -71,4 +72,9 @@ export function formatUtcOffset(offsetMs: number): string {
   const hours = String(Math.floor(totalMinutes / 60)).padStart(2, '0');
   const minutes = String(totalMinutes % 60).padStart(2, '0');
   return `${offsetMs < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
+/** Returns a date whose getters and date-fns functions work in `timeZone`. */
+export function toWallClockDate(timeMs: number, timeZone: TimeZoneId): Date {
+  return new UTCDate(toWallClockMs(timeMs, timeZone));
 }

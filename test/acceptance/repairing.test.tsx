@@ -1,10 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import type { AppServices } from '@/context/appServices';
+import { skipYield } from '@/utils/batches';
+import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { InMemoryHealthStore, OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
-import { screen } from '@testing-library/react-native';
-import type { AppServices } from '@/types/services';
-import { skipYield } from '@/utils/batches';
-import { computeWorkoutStats } from '@/utils/seriesStats';
 import { buildProblemWorkout } from '../builders/repair';
 import { readAllRecords } from '../builders/saveJobs';
 import { wrapGpx } from '../builders/trackFiles';

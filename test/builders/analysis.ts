@@ -1,8 +1,8 @@
-import { OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
-import { analyzeWorkout } from '@/analysis/analyzeWorkout';
-import type { ActivityType } from '@/types/activity';
-import type { WorkoutContent } from '@/types/workout';
+import { analyzeWorkout } from '@/presentation/detail/analyzeWorkout';
 import { skipYield } from '@/utils/batches';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
 import { METRIC_FORMAT } from './formats';
 import { buildContent, buildRange, buildRecord, buildSample, buildSeries } from './workouts';
 

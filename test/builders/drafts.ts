@@ -1,10 +1,10 @@
-import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { createDraft, createEmptyDraft } from '@/editing/draft/createDraft';
-import { DraftController, type ControllerContext } from '@/editing/form/DraftController';
+import { createDraft, createEmptyDraft } from '@/editor/draft/createDraft';
+import { DraftController, type ControllerContext } from '@/editor/form/DraftController';
+import type { FieldId, FieldTexts } from '@/editor/form/draftForm';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import type { FieldId, FieldTexts } from '@/types/draftForm';
 import { skipYield } from '@/utils/batches';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { METRIC_FORMAT } from './formats';
 import { buildRecordedRun, NOW_MS } from './workouts';
 

@@ -1,8 +1,9 @@
-import { generateGpx } from '@/exporters/gpx/generateGpx';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutContent } from '@/types/workout';
+import { generateGpx } from '@/formats/gpx/generateGpx';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { skipYield } from '@/utils/batches';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geo';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { buildPoint } from './workouts';
 
 /** Returns a route through `[eastM, northM]` offsets from 47°N 8°E, with a point every minute. */
@@ -30,6 +31,12 @@ export async function exportGpxText(
   onProgress = jest.fn(),
 ): Promise<string> {
   let text = '';
-  for await (const chunk of generateGpx(content, onProgress, skipYield)) text += chunk;
+  for await (const chunk of generateGpx(
+    content,
+    ACTIVITY_APPEARANCE[content.activityType].label,
+    onProgress,
+    skipYield,
+  ))
+    text += chunk;
   return text;
 }

@@ -1,7 +1,7 @@
-import type { InMemoryHealthStore, WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
-import { buildSearchIndex } from '@/search/searchIndex';
-import type { WorkoutContent, WorkoutSummary } from '@/types/workout';
+import { buildSearchIndex } from '@/history/search/searchIndex';
 import { skipYield } from '@/utils/batches';
+import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
+import type { InMemoryHealthStore, WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
 import { buildContent, buildRange, buildSummary } from './workouts';
 
 const SECONDS_PER_DAY = 86_400;

@@ -1,13 +1,13 @@
+import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
+import { skipYield } from '@/utils/batches';
+import { getDistanceM } from '@/utils/geo';
+import type { SeriesMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { sumSampleValues } from '@/workout/series/seriesStats';
 import type { WorkoutSeed } from '@dev/fakes/InMemoryHealthStore';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
-import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import type { SeriesMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutContent } from '@/types/workout';
-import { skipYield } from '@/utils/batches';
-import { getDistanceM } from '@/utils/geo';
-import { sumSampleValues } from '@/utils/seriesStats';
 import { buildContent, buildPoint, buildSample, buildSeries, NOW_MS } from './workouts';
 
 export const REPAIR_CONTEXT = {

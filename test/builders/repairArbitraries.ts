@@ -1,8 +1,8 @@
+import fc from 'fast-check';
+import type { SampledMetricKind } from '@/workout/model/metric';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { createRandomSource } from '@dev/sampleData/random';
 import { createRouteShape } from '@dev/sampleData/routeShapes';
-import fc from 'fast-check';
-import type { SampledMetricKind } from '@/types/metric';
 import { buildInstantSeries, buildRoute, buildRunAlong } from './repair';
 import { buildContent, buildPoint, buildRange, buildSample, buildSeries } from './workouts';
 

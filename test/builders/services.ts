@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import type { AppServices } from '@/context/appServices';
+import type { ExportFile, ExportFiles } from '@/types/services';
+import { skipYield } from '@/utils/batches';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import TextDateTimePicker from '@dev/fakes/TextDateTimePicker';
-import { randomUUID } from 'node:crypto';
-import type { AppServices, ExportFile, ExportFiles } from '@/types/services';
-import { skipYield } from '@/utils/batches';
 import FakeRouteMap from '../FakeRouteMap';
 import { METRIC_FORMAT } from './formats';
 import { NOW_MS } from './workouts';

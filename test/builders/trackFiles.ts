@@ -1,8 +1,8 @@
-import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
-import { readTrackFile } from '@/trackFormats/readTrackFile';
-import type { SampledMetricKind } from '@/types/metric';
-import type { ImportedTrack } from '@/types/track';
+import { readTrackFile } from '@/formats/readTrackFile';
+import type { ImportedTrack } from '@/formats/track';
 import { skipYield } from '@/utils/batches';
+import type { SampledMetricKind } from '@/workout/model/metric';
+import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
 import { buildPoint, START_MS } from './workouts';
 
 /** A point of a generated file. An omitted field is not written. */

@@ -1,10 +1,10 @@
-import { OWN_SOURCE, type WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
-import type { MetricSample, MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/types/workout';
 import { METERS_PER_DEGREE } from '@/utils/geo';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
+import { OWN_SOURCE, type WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
 
 /** 7:30 on Saturday 9 May 2026 in Berlin, the zone of the test process. */
 export const START_MS = Date.parse('2026-05-09T05:30:00Z');

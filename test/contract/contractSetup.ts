@@ -1,7 +1,7 @@
-import type { HealthStore } from '@/types/healthStore';
-import type { WorkoutRecord } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
 import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
 

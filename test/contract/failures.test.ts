@@ -1,6 +1,6 @@
-import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
-import type { WorkoutPart, WorkoutRecord } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { buildRecordedRun } from '../builders/workouts';
 import { failNativeCall, recordNativeCalls } from '../nativeFakes/nativeCalls';
 import { saveContent } from '../nativeFakes/saveContent';

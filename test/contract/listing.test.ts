@@ -1,4 +1,4 @@
-import type { HealthStore, WorkoutQuery } from '@/types/healthStore';
+import type { HealthStore, WorkoutQuery } from '@/workout/store/healthStore';
 import { buildContent, buildRange, buildRecordedRun, START_MS } from '../builders/workouts';
 import { saveContent } from '../nativeFakes/saveContent';
 import type { StoreHarness } from '../nativeFakes/storeHarness';

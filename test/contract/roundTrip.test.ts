@@ -1,9 +1,9 @@
-import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/constants/activities';
-import type { ActivityType } from '@/types/activity';
-import type { HealthStore } from '@/types/healthStore';
-import type { MetricSeries, SeriesMetricKind, TotalMetricKind } from '@/types/metric';
-import type { WorkoutContent } from '@/types/workout';
 import { getUtcOffsetMs } from '@/utils/timeZone';
+import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricSeries, SeriesMetricKind, TotalMetricKind } from '@/workout/model/metric';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
 import {
   buildContent,
   buildPoint,

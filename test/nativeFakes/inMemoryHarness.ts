@@ -1,8 +1,8 @@
-import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { normalizeForStore } from '@/saveJob/normalizeForStore';
-import type { HealthStore } from '@/types/healthStore';
 import { skipYield } from '@/utils/batches';
-import { getStoreErrorCode, HealthStoreError } from '@/utils/healthStoreError';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { getStoreErrorCode, HealthStoreError } from '@/workout/store/healthStoreError';
+import { normalizeForStore } from '@/workout/store/normalizeForStore';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { GARMIN_SOURCE } from '../builders/workouts';
 import type { CallInterceptor, StoreHarness } from './storeHarness';
 

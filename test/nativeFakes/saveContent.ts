@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { normalizeForStore } from '@/saveJob/normalizeForStore';
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import type { HealthStore } from '@/types/healthStore';
-import type { WorkoutContent } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { normalizeForStore } from '@/workout/store/normalizeForStore';
 
 interface SavedContent {
   id: string;

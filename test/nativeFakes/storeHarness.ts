@@ -1,5 +1,5 @@
-import type { HealthStore } from '@/types/healthStore';
-import type { WorkoutContent } from '@/types/workout';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
 
 /** Runs in place of each asynchronous native call. `runCall` performs the call itself. */
 export type CallInterceptor = (

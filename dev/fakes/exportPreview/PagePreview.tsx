@@ -2,8 +2,8 @@ import React, { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import { PDF_PAGE } from '@/constants/pdfPage';
-import { CONTENT_WIDTH, PAGE_COLORS } from '@/exporters/summary/pageStyles';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { CONTENT_WIDTH, PAGE_COLORS } from '@/presentation/pdf/pageStyles';
 
 interface PagePreviewProps {
   html: string;

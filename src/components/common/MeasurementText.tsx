@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { TEXT_VARIANTS, type ColorToken, type TextVariant } from '@/constants/theme';
-import type { Measurement } from '@/utils/metricFormat';
+import type { Measurement } from '@/presentation/format/metricFormat';
 import AppText from './AppText';
 
 const MIN_UNIT_FONT_SIZE = 13;

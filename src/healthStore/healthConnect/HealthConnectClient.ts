@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { toIsoRange } from './conversions';
 import {
   SDK_STATUS,

@@ -1,4 +1,7 @@
-import type { ActivityType } from '@/types/activity';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import type {
   AccessState,
   AccessStatus,
@@ -6,11 +9,8 @@ import type {
   StoreCapabilities,
   StoredWorkout,
   WorkoutQuery,
-} from '@/types/healthStore';
-import type { MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutAttributes, WorkoutSummary } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
+} from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
 import { createHealthConnectCapabilities } from './capabilities';
 import { deleteWorkout } from './deleteWorkout';

@@ -1,3 +1,4 @@
+import type { HealthStore } from '@/workout/store/healthStore';
 import {
   buildDistanceRecord,
   buildIsoRange,
@@ -5,7 +6,6 @@ import {
   seedRecords,
 } from '@test/nativeFakes/healthConnect/foreignRecords';
 import { createHealthConnectSetup } from '@test/nativeFakes/healthConnect/harness';
-import type { HealthStore } from '@/types/healthStore';
 
 const DAY_SEC = 86_400;
 

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { WorkoutQuery } from '@/types/healthStore';
-import type { WorkoutSummary } from '@/types/workout';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { WorkoutQuery } from '@/workout/store/healthStore';
 import type { AdapterContext } from './adapterContext';
 import { UNBOUNDED_RANGE } from './HealthConnectClient';
 import { readDistances } from './readDistances';

@@ -1,9 +1,9 @@
-import type { StoredWorkout } from '@/types/healthStore';
-import type { MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { UnreadableParts, WorkoutSummary } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
-import { getUnreadableReason } from '@/utils/readWorkoutRecord';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { UnreadableParts, WorkoutSummary } from '@/workout/model/workout';
+import type { StoredWorkout } from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { getUnreadableReason } from '@/workout/store/readWorkoutRecord';
 import type { AdapterContext } from './adapterContext';
 import type { SampleRecordType, SessionResult } from './library';
 import type { GrantedPermissions } from './permissions';

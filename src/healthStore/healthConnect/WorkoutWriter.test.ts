@@ -1,3 +1,4 @@
+import type { WorkoutContent } from '@/workout/model/workout';
 import {
   buildContent,
   buildRecordedRun,
@@ -12,7 +13,6 @@ import {
 } from '@test/nativeFakes/healthConnect/foreignRecords';
 import { createHealthConnectSetup } from '@test/nativeFakes/healthConnect/harness';
 import { saveContent } from '@test/nativeFakes/saveContent';
-import type { WorkoutContent } from '@/types/workout';
 
 /** Resolves the native records that `content` is stored as, the session first. */
 async function writeRecords(content: WorkoutContent) {

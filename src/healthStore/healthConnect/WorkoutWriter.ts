@@ -1,10 +1,10 @@
-import type { ActivityType } from '@/types/activity';
-import type { MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { WorkoutAttributes } from '@/types/workout';
 import { mapInBatches } from '@/utils/batches';
-import { HealthStoreError } from '@/utils/healthStoreError';
-import { isSeriesKind } from '@/utils/workoutParts';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutAttributes } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
 import { createClientRecordId } from './clientRecordIds';
 import {

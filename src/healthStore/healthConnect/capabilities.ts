@@ -1,4 +1,4 @@
-import type { StoreCapabilities } from '@/types/healthStore';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_FALLBACKS } from './exerciseTypes';
 import { getRecordTypes } from './recordTypes';
 

@@ -1,6 +1,6 @@
 import { ExerciseSegmentType, ExerciseType } from 'react-native-health-connect';
 import { skipYield } from '@/utils/batches';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { createHealthConnectStore } from './createHealthConnectStore';
 import { toActivityType } from './exerciseTypes';
 import { SEGMENT_TYPE } from './library';

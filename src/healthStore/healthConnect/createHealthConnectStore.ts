@@ -1,13 +1,13 @@
 import { applicationId } from 'expo-application';
 import { Linking, Platform } from 'react-native';
-// Safe to import on iOS, where only a call throws.
 import * as healthConnect from 'react-native-health-connect';
-import type { HealthStore } from '@/types/healthStore';
 import type { YieldControl } from '@/types/time';
+import type { HealthStore } from '@/workout/store/healthStore';
 import { HealthConnectStore } from './HealthConnectStore';
 import { createHealthLinks } from './healthLinks';
 import type { HealthConnectLibrary } from './library';
 import { waitUntilForeground } from './waitUntilForeground';
+// Safe to import on iOS, where only a call throws.
 
 // The annotation checks that each function exists; library.ts explains why the types differ.
 const libraryFunctions: Record<keyof HealthConnectLibrary, unknown> = healthConnect;

@@ -1,5 +1,5 @@
-import type { WorkoutSummary } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
 import { parseSaveId } from './clientRecordIds';
 import type { SampleRecordType } from './library';

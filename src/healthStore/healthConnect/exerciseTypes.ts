@@ -1,4 +1,4 @@
-import type { ActivityType } from '@/types/activity';
+import type { ActivityType } from '@/workout/model/activity';
 
 export const ACTIVITY_FALLBACKS = {
   crossCountrySkiing: 'skiing',

@@ -1,5 +1,5 @@
 import type { SystemLinks } from '@/types/services';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { SDK_STATUS, type HealthConnectLibrary } from './library';
 import { callNative } from './nativeErrors';
 

@@ -1,4 +1,4 @@
-import { HealthStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import { HealthStoreError, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 // The wrapper derives `code` from the Java exception class, and one class has several causes. Only
 // the message identifies a spent quota, an oversized record, a missing record or a refused route.

@@ -1,8 +1,8 @@
-import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
-import type { ActivityType } from '@/types/activity';
-import type { AccessStatus } from '@/types/healthStore';
-import type { SampledMetricKind } from '@/types/metric';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import type { ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind } from '@/workout/model/metric';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import type { AccessStatus } from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { Permission, RecordType } from './library';
 import { getRecordTypes, SAMPLE_RECORD_TYPES } from './recordTypes';
 

@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
-import type { WorkoutSummary } from '@/types/workout';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { sumSampleValues } from '@/utils/seriesStats';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { sumSampleValues } from '@/workout/series/seriesStats';
 import type { AdapterContext } from './adapterContext';
 import { isValidationError } from './nativeErrors';
 import { parseSamplePage, type StoredSample } from './sampleMapping';

@@ -1,6 +1,6 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { ActivityProfile, ActivityType } from '@/types/activity';
-import type { MetricKind, SampledMetricKind } from '@/types/metric';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityProfile, ActivityType } from '@/workout/model/activity';
+import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
 import { toLengthInput } from './conversions';
 import type { SampleRecordType, ValueFields } from './library';
 

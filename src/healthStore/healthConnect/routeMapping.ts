@@ -1,7 +1,7 @@
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { filterInBatches, forEachBatch } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
+import type { RoutePoint } from '@/workout/model/route';
 import { ISO_BATCH_SIZE, toIsoTime, toLengthInput } from './conversions';
 import type { LocationInput, LocationResult } from './library';
 

@@ -1,7 +1,7 @@
-import type { MetricSample } from '@/types/metric';
 import type { YieldControl } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
-import { isSeriesKind } from '@/utils/workoutParts';
+import type { MetricSample } from '@/workout/model/metric';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { parseSaveId } from './clientRecordIds';
 import { ISO_BATCH_SIZE, parseIsoRange, toIsoRange, toIsoTime } from './conversions';
 import {

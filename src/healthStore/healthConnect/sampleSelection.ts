@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
-import type { WorkoutSummary } from '@/types/workout';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import { compareRanges } from '@/utils/timeRanges';
-import { isSeriesKind } from '@/utils/workoutParts';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { isWorkoutInterval, MAX_TRACKER_INTERVAL_MS } from '../trackerIntervals';
 import type { StoredSample } from './sampleMapping';
 

@@ -1,7 +1,7 @@
-import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/types/workout';
 import { compareRanges } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { createClientRecordId, parseSaveId } from './clientRecordIds';
 import { parseIsoRange, toIsoRange, toLengthInput } from './conversions';
 import { toActivityType, toExerciseType } from './exerciseTypes';

@@ -1,7 +1,7 @@
+import type { HealthStore } from '@/workout/store/healthStore';
 import { buildContent, buildRange, buildRecordedRun, START_MS } from '@test/builders/workouts';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
 import { addWatchWorkout } from '@test/nativeFakes/healthKit/watchData';
-import type { HealthStore } from '@/types/healthStore';
 
 describe('HealthKitStore', () => {
   it('reads a recorded run back as written', async () => {

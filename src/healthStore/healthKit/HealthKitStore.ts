@@ -1,18 +1,18 @@
 import type { DateFilter } from '@kingstinct/react-native-healthkit';
-import type { ActivityType } from '@/types/activity';
+import type { YieldControl } from '@/types/time';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
+import { convertStepsToCadence } from '@/workout/series/stepCadence';
 import type {
   AccessStatus,
   HealthStore,
   StoreCapabilities,
   StoredWorkout,
   WorkoutQuery,
-} from '@/types/healthStore';
-import type { MetricSeries, SampledMetricKind } from '@/types/metric';
-import type { RoutePoint } from '@/types/route';
-import type { YieldControl } from '@/types/time';
-import type { WorkoutAttributes, WorkoutSummary } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
-import { convertStepsToCadence } from '@/utils/stepCadence';
+} from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import {
   assertAccess,
   assertHistoryAccess,

@@ -1,7 +1,7 @@
 import type { WorkoutActivityType } from '@kingstinct/react-native-healthkit';
-import { ACTIVITY_TYPES } from '@/constants/activities';
-import type { ActivityType } from '@/types/activity';
-import type { PassthroughFields } from '@/types/workout';
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import type { PassthroughFields } from '@/workout/model/workout';
 
 type ActivityCodes = typeof WorkoutActivityType;
 

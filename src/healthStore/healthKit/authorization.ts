@@ -2,10 +2,10 @@ import type {
   AuthorizationStatus,
   SampleTypeIdentifierWriteable,
 } from '@kingstinct/react-native-healthkit';
-import type { ActivityType } from '@/types/activity';
-import type { AccessState, AccessStatus } from '@/types/healthStore';
-import type { WorkoutPart } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutPart } from '@/workout/model/workout';
+import type { AccessState, AccessStatus } from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { NativeHealthKit } from './nativeTypes';
 import { ESTIMATED_EFFORT_TYPE, listMetricTypes } from './quantityTypes';
 

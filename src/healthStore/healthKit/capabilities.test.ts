@@ -1,7 +1,7 @@
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import { buildContent, buildSample, buildSeries } from '@test/builders/workouts';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
-import { ACTIVITY_TYPES } from '@/constants/activities';
-import { SAMPLED_METRIC_KINDS } from '@/constants/metrics';
 import { createHealthKitCapabilities } from './capabilities';
 
 const IOS_VERSIONS = [16, 17, 18];

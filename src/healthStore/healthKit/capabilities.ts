@@ -1,7 +1,7 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { ActivityType } from '@/types/activity';
-import type { MetricStorage, StoreCapabilities } from '@/types/healthStore';
-import type { MetricKind } from '@/types/metric';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricKind } from '@/workout/model/metric';
+import type { MetricStorage, StoreCapabilities } from '@/workout/store/healthStore';
 import { findMetricType } from './quantityTypes';
 
 export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapabilities {

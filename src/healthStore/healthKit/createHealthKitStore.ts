@@ -1,7 +1,7 @@
 import * as wrapper from '@kingstinct/react-native-healthkit';
 import { Platform } from 'react-native';
-import type { HealthStore } from '@/types/healthStore';
 import type { YieldControl } from '@/types/time';
+import type { HealthStore } from '@/workout/store/healthStore';
 import { loadHealthKitExtras } from '../../../modules/healthkit-extras';
 import { HealthKitStore } from './HealthKitStore';
 

@@ -2,8 +2,8 @@ import type {
   FilterForSamples,
   SampleTypeIdentifierWriteable,
 } from '@kingstinct/react-native-healthkit';
-import type { WorkoutSummary } from '@/types/workout';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { getAccessState, ROUTE_TYPE, WORKOUT_TYPE } from './authorization';
 import { isNoDataError } from './errors';
 import type { NativeHealthKit, WorkoutProxy } from './nativeTypes';

@@ -1,4 +1,4 @@
-import { HealthStoreError, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import { HealthStoreError, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 /** Native errors reach JavaScript as text only. */
 const NATIVE_CODE_PATTERN = /Domain=com\.apple\.healthkit Code=(\d+)/;

@@ -1,6 +1,6 @@
 import type { Quantity } from '@kingstinct/react-native-healthkit';
-import type { ActivityType } from '@/types/activity';
-import type { PassthroughFields, WorkoutAttributes } from '@/types/workout';
+import type { ActivityType } from '@/workout/model/activity';
+import type { PassthroughFields, WorkoutAttributes } from '@/workout/model/workout';
 import { ACTIVITY_FIELDS, getActivityType } from './activityMapping';
 import type { MetadataInput, NativeWorkout } from './nativeTypes';
 import { SWIMS } from './quantityTypes';

@@ -1,6 +1,6 @@
 import type { QuantityTypeIdentifierWriteable } from '@kingstinct/react-native-healthkit';
-import type { ActivityType } from '@/types/activity';
-import type { MetricKind } from '@/types/metric';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricKind } from '@/workout/model/metric';
 import type { SampleGroup } from './nativeTypes';
 
 const IDENTIFIER_PREFIX = 'HKQuantityTypeIdentifier';

@@ -1,4 +1,5 @@
 import type { LocationForSaving } from '@kingstinct/react-native-healthkit';
+import type { RoutePoint } from '@/workout/model/route';
 import { buildContent, buildPoint, buildRange, START_MS } from '@test/builders/workouts';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
 import {
@@ -6,7 +7,6 @@ import {
   addWatchWorkout,
   buildLocation,
 } from '@test/nativeFakes/healthKit/watchData';
-import type { RoutePoint } from '@/types/route';
 
 function readWatchRoutes(...routes: LocationForSaving[][]): Promise<readonly RoutePoint[]> {
   const { healthKit, store } = createTestStore();

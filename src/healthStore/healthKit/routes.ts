@@ -1,9 +1,9 @@
 import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-native-healthkit';
-import type { RoutePoint } from '@/types/route';
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
-import { HealthStoreError } from '@/utils/healthStoreError';
+import type { RoutePoint } from '@/workout/model/route';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { WorkoutProxy } from './nativeTypes';
 
 /**

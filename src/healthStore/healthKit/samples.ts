@@ -1,12 +1,11 @@
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
-import type { MetricSample, MetricSeries, SampledMetricKind } from '@/types/metric';
 import type { TimeRange, YieldControl } from '@/types/time';
-import type { WorkoutSummary } from '@/types/workout';
 import { forEachInBatches } from '@/utils/batches';
-import { HealthStoreError } from '@/utils/healthStoreError';
-import { getOverlapMs } from '@/utils/timeline';
-import { clipRange, containsRange } from '@/utils/timeRanges';
-import { isSeriesKind } from '@/utils/workoutParts';
+import { clipRange, containsRange, getOverlapMs } from '@/utils/timeRanges';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { isWorkoutInterval } from '../trackerIntervals';
 import { assertAccess } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';

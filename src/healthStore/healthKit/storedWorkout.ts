@@ -1,7 +1,7 @@
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
-import type { StoredWorkout } from '@/types/healthStore';
-import type { UnreadableParts, WorkoutSummary } from '@/types/workout';
-import { getUnreadableReason } from '@/utils/readWorkoutRecord';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import type { UnreadableParts, WorkoutSummary } from '@/workout/model/workout';
+import type { StoredWorkout } from '@/workout/store/healthStore';
+import { getUnreadableReason } from '@/workout/store/readWorkoutRecord';
 import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout } from './nativeTypes';
 import { ESTIMATED_EFFORT_TYPE, findMetricType, listMetricTypes } from './quantityTypes';

@@ -1,5 +1,5 @@
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
-import type { WorkoutAttributes } from '@/types/workout';
+import { getPartName } from '@/presentation/format/textFormat';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 import type { NativeWorkout } from './nativeTypes';
 import { resolveFields } from './passthrough';
 import { METRIC_TYPES, type MetricType } from './quantityTypes';
@@ -55,7 +55,7 @@ function listMetadataLabels({ metadata }: NativeWorkout, attributes: WorkoutAttr
 function getSampleLabel(identifier: string): string {
   if (identifier === 'HKQuantityTypeIdentifierBasalEnergyBurned') return 'resting energy';
   const kind = METRIC_TYPES.find((type) => type.identifier === identifier)?.kind;
-  return `${kind ? METRIC_DEFINITIONS[kind].label.toLowerCase() : 'other sensor'} readings`;
+  return `${kind ? getPartName(kind) : 'other sensor'} readings`;
 }
 
 /** `copiedTypes` are the sample types that a copy has, and `recordedIdentifiers` the original's. */

@@ -1,9 +1,9 @@
 import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutAttributes, WorkoutLap, WorkoutTimeline } from '@/types/workout';
 import { clampValue } from '@/utils/math';
-import { getActiveMs, getTimeAtActiveMs, mergeRanges } from '@/utils/timeline';
-import { hasDuration } from '@/utils/timeRanges';
+import { hasDuration, mergeRanges } from '@/utils/timeRanges';
+import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
+import type { WorkoutAttributes, WorkoutLap, WorkoutTimeline } from '@/workout/model/workout';
 import type { EventInput, NativeWorkout } from './nativeTypes';
 
 export const EVENT_TYPES = {

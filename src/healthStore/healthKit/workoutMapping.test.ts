@@ -1,8 +1,8 @@
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { buildContent } from '@test/builders/workouts';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
 import { addWatchWorkout, type WorkoutOverrides } from '@test/nativeFakes/healthKit/watchData';
-import type { ActivityType } from '@/types/activity';
-import type { WorkoutContent } from '@/types/workout';
 
 const ARCHERY = 2;
 const RUNNING = 37;

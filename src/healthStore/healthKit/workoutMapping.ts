@@ -1,6 +1,6 @@
-import type { TotalsByKind } from '@/types/metric';
-import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/types/workout';
-import { createWorkoutSummary } from '@/utils/workoutSummary';
+import type { TotalsByKind } from '@/workout/model/metric';
+import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
+import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { getActivityType } from './activityMapping';
 import type { NativeWorkout, WorkoutInput } from './nativeTypes';
 import {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';
 import MapMarker from '@/components/MapMarker';
 import { useTheme } from '@/context/ThemeContext';
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 import type { RouteLines, RouteMapProps } from '@/types/routeMap';
 import { listMapMarkers } from '@/utils/mapMarkers';
 

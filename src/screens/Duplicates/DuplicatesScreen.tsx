@@ -10,8 +10,8 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useIsRemoved } from '@/hooks/useIsRemoved';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
-import type { ScreenProps } from '@/types/navigation';
-import { formatCalendarDate } from '@/utils/dateFormat';
+import type { ScreenProps } from '@/navigation/routeParams';
+import { formatCalendarDate } from '@/presentation/format/dateFormat';
 import Comparison from './components/Comparison';
 import ComparisonSkeleton from './components/ComparisonSkeleton';
 

@@ -1,9 +1,9 @@
 import React, { useState } from 'react';
 import Screen from '@/components/common/Screen';
 import { useServices } from '@/context/ServicesContext';
-import { createEmptyDraft } from '@/editing/draft/createDraft';
-import { getDeviceTimeZone } from '@/editing/searchTimeZones';
-import type { ScreenProps } from '@/types/navigation';
+import { createEmptyDraft } from '@/editor/draft/createDraft';
+import type { ScreenProps } from '@/navigation/routeParams';
+import { getDeviceTimeZone } from '@/utils/searchTimeZones';
 import DraftEditor from './components/DraftEditor';
 import StoredWorkoutEditor from './components/StoredWorkoutEditor';
 

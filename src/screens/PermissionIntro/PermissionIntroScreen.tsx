@@ -11,7 +11,7 @@ import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps } from '@/navigation/routeParams';
 import AccessExplanation from './components/AccessExplanation';
 import IntroMap from './components/IntroMap';
 

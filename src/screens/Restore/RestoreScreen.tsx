@@ -15,10 +15,10 @@ import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
-import { describeRestorePoint } from '@/saveJob/describeRestorePoint';
+import type { ScreenProps } from '@/navigation/routeParams';
+import { describeRestorePoint } from '@/presentation/saving/describeRestorePoint';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
-import type { ScreenProps } from '@/types/navigation';
-import type { RestorePoint } from '@/types/saveJob';
+import type { RestorePoint } from '@/saveJob/saveJob';
 import RestorePointCard from './components/RestorePointCard';
 import { useRestorePoints } from './hooks/useRestorePoints';
 

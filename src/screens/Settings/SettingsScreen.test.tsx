@@ -1,10 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { readSettings } from '@/utils/settingsStorage';
+import type { AccessStatus } from '@/workout/store/healthStore';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { US_FORMAT } from '@test/builders/formats';
 import { buildRecordedRun } from '@test/builders/workouts';
 import { pressButton, pressControl, renderApp } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
-import type { AccessStatus } from '@/types/healthStore';
-import { readSettings } from '@/utils/settingsStorage';
 
 async function openSettings(accessStatus: Partial<AccessStatus> = {}, isPromptAllowed = true) {
   const healthStore = new InMemoryHealthStore({ answerPrompt: async () => isPromptAllowed });

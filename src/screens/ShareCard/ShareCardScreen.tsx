@@ -4,7 +4,7 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps } from '@/navigation/routeParams';
 import CardComposer from './components/CardComposer';
 
 const ShareCardScreen: React.FC<ScreenProps<'ShareCard'>> = ({ navigation, route }) => {

@@ -6,7 +6,7 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import SuggestionCard from '@/components/SuggestionCard';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useSuggestions } from '@/context/SuggestionsContext';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps } from '@/navigation/routeParams';
 import EmptySuggestions from './components/EmptySuggestions';
 import SuggestedWorkouts from './components/SuggestedWorkouts';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import Screen from '@/components/common/Screen';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps } from '@/navigation/routeParams';
 import DetailError from './components/DetailError';
 import DetailSkeleton from './components/DetailSkeleton';
 import WorkoutDetails from './components/WorkoutDetails';

@@ -1,12 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+import type { AccessStatus } from '@/workout/store/healthStore';
+import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { seedDailyRuns, seedPastRun } from '@test/builders/history';
 import { buildRecordedRun, GARMIN_SOURCE, NOW_MS } from '@test/builders/workouts';
 import { flushPromises, pressButton, renderApp, returnToForeground } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
-import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import type { AccessStatus } from '@/types/healthStore';
-import { HealthStoreError } from '@/utils/healthStoreError';
 
 const YESTERDAY_ROW = { name: /^Running, Yesterday/ };
 

@@ -1,6 +1,6 @@
 import { HealthConnectStore } from '@/healthStore/healthConnect/HealthConnectStore';
 import { skipYield } from '@/utils/batches';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
 import { FakeHealthConnect } from './FakeHealthConnect';

@@ -1,7 +1,7 @@
 import type { LocationForSaving, Source } from '@kingstinct/react-native-healthkit';
 import { randomUUID } from 'node:crypto';
 import type { EventInput, WorkoutInput } from '@/healthStore/healthKit/nativeTypes';
-import type { MetricSample } from '@/types/metric';
+import type { MetricSample } from '@/workout/model/metric';
 import type { CallInterceptor } from '../storeHarness';
 import { assertArgument, createNativeError } from './nativeErrors';
 import { isTypeAvailable, WORKOUT_IDENTIFIER } from './typeCatalog';

@@ -1,7 +1,7 @@
 import { HealthKitStore } from '@/healthStore/healthKit/HealthKitStore';
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import type { WorkoutContent } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { GARMIN_SOURCE } from '../../builders/workouts';
 import type { StoreHarness } from '../storeHarness';
 import { createFakeExtras } from './fakeExtras';

@@ -1,7 +1,7 @@
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import type { WorkoutContent } from '@/types/workout';
 import { skipYield } from '@/utils/batches';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { FakeHealthKit } from './FakeHealthKit';
 import { createHealthKitHarness } from './harness';
 

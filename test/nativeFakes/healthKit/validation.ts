@@ -1,7 +1,7 @@
 import type { LocationForSaving } from '@kingstinct/react-native-healthkit';
 import type { MetadataInput, WorkoutInput } from '@/healthStore/healthKit/nativeTypes';
-import type { MetricSample } from '@/types/metric';
 import type { TimeRange } from '@/types/time';
+import type { MetricSample } from '@/workout/model/metric';
 import { assertArgument } from './nativeErrors';
 import { parseUnit } from './typeCatalog';
 

@@ -1,7 +1,7 @@
 import type { LocationForSaving, Source } from '@kingstinct/react-native-healthkit';
 import type { EventInput, MetadataInput } from '@/healthStore/healthKit/nativeTypes';
 import { EVENT_TYPES } from '@/healthStore/healthKit/workoutEvents';
-import type { MetricSample } from '@/types/metric';
+import type { MetricSample } from '@/workout/model/metric';
 import { buildRange, START_MS } from '../../builders/workouts';
 import {
   createUuid,

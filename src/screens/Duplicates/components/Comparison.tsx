@@ -9,9 +9,9 @@ import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import type { StackNavigation } from '@/navigation/routeParams';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
-import type { StackNavigation } from '@/types/navigation';
-import type { WorkoutRecord, WorkoutSummary } from '@/types/workout';
+import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
 import ComparisonTable from './ComparisonTable';
 import DuplicateCard from './DuplicateCard';
 

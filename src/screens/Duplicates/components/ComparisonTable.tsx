@@ -7,9 +7,9 @@ import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { compareDuplicates, describeUniqueValues } from '@/suggestions/compareDuplicates';
+import { compareDuplicates, describeUniqueValues } from '@/presentation/history/compareDuplicates';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 interface ComparisonTableProps {
   first: WorkoutRecord;

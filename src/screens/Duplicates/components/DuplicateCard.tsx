@@ -9,7 +9,7 @@ import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useRouteLines } from '@/hooks/useRouteLines';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 const MAP_PADDING = { top: 14, right: 14, bottom: 14, left: 14 };
 

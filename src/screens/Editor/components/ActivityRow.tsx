@@ -2,12 +2,12 @@ import React, { useState } from 'react';
 import ActivityIcon from '@/components/ActivityIcon';
 import ActivityPickerSheet from '@/components/ActivityPickerSheet';
 import Dialog from '@/components/common/Dialog';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useServices } from '@/context/ServicesContext';
-import { listDroppedDraftKinds } from '@/editing/draft/changeDraftActivity';
-import { describeDroppedKinds } from '@/editing/form/editorTexts';
-import type { ActivityType } from '@/types/activity';
-import type { DraftWorkout } from '@/types/draft';
+import { listDroppedDraftKinds } from '@/editor/draft/changeDraftActivity';
+import type { DraftWorkout } from '@/editor/draft/draft';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { describeDroppedKinds } from '@/presentation/editor/editorTexts';
+import type { ActivityType } from '@/workout/model/activity';
 import { useEditorControls } from '../hooks/useEditorControls';
 import PickerRow from './PickerRow';
 
@@ -22,7 +22,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedType, setUnconfirmedType] = useState<ActivityType | null>(null);
   const { activityType } = draft.content;
-  const { label } = ACTIVITY_DEFINITIONS[activityType];
+  const { label } = ACTIVITY_APPEARANCE[activityType];
 
   const handleConfirm = (type: ActivityType): void => {
     setUnconfirmedType(null);
@@ -54,7 +54,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
       )}
       {unconfirmedType && (
         <Dialog
-          title={`Change to ${ACTIVITY_DEFINITIONS[unconfirmedType].label}?`}
+          title={`Change to ${ACTIVITY_APPEARANCE[unconfirmedType].label}?`}
           message={describeDroppedKinds(
             listDroppedDraftKinds(draft, unconfirmedType, capabilities),
           )}

@@ -1,9 +1,9 @@
 import React from 'react';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
-import { hasUnsavedChanges } from '@/editing/form/formState';
-import type { DraftWorkout } from '@/types/draft';
-import type { StackRouteParams } from '@/types/navigation';
+import type { DraftWorkout } from '@/editor/draft/draft';
+import { hasUnsavedChanges } from '@/editor/form/formState';
+import type { StackRouteParams } from '@/navigation/routeParams';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { EditorControlsContext } from '../hooks/useEditorControls';
 import { useSaveRequest } from '../hooks/useSaveRequest';

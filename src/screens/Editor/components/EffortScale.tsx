@@ -4,7 +4,7 @@ import AppText from '@/components/common/AppText';
 import Touchable from '@/components/common/Touchable';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { getEffortLabel } from '@/utils/metricFormat';
+import { getEffortLabel } from '@/presentation/format/metricFormat';
 
 const EFFORT_SCORES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 const EFFORT_BANDS = [...new Set(EFFORT_SCORES.map(getEffortLabel))].map((label) => ({

@@ -4,8 +4,8 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
-import { getEffortLabel } from '@/utils/metricFormat';
+import { getEffortLabel } from '@/presentation/format/metricFormat';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 
 const { min: MIN_SCORE, max: MAX_SCORE } = METRIC_DEFINITIONS.effortScore;
 

@@ -1,6 +1,6 @@
 import React from 'react';
 import ValueInput from '@/components/common/ValueInput';
-import type { FieldView } from '@/editing/form/describeForm';
+import type { FieldView } from '@/presentation/editor/describeForm';
 import { useEditorControls } from '../hooks/useEditorControls';
 import { useInputWidth, type InputLayout } from '../hooks/useInputWidth';
 

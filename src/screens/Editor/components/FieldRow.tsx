@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import FieldError from '@/components/common/FieldError';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
-import type { ResetTarget } from '@/types/draft';
+import type { ResetTarget } from '@/editor/draft/draft';
 import ResetLink from './ResetLink';
 
 const AVERAGE_CHARACTER_WIDTH = 7.5;

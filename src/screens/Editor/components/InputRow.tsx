@@ -1,7 +1,7 @@
 import React from 'react';
 import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
-import type { FieldView } from '@/editing/form/describeForm';
-import { formatPreviousTexts } from '@/editing/form/editorTexts';
+import type { FieldView } from '@/presentation/editor/describeForm';
+import { formatPreviousTexts } from '@/presentation/editor/editorTexts';
 import FieldInput from './FieldInput';
 import FieldRow from './FieldRow';
 

@@ -1,9 +1,9 @@
 import React, { useMemo } from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { FormView } from '@/editing/form/describeForm';
-import { formatPreviousPickerValues } from '@/editing/form/editorTexts';
-import type { DraftHistory } from '@/types/draft';
+import type { DraftHistory } from '@/editor/draft/draft';
+import type { FormView } from '@/presentation/editor/describeForm';
+import { formatPreviousPickerValues } from '@/presentation/editor/editorTexts';
 import ActivityRow from './ActivityRow';
 import DateTimeRow from './DateTimeRow';
 import InputRow from './InputRow';

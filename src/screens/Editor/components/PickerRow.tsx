@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { ResetTarget } from '@/types/draft';
+import type { ResetTarget } from '@/editor/draft/draft';
 import ResetLink from './ResetLink';
 
 interface PickerRowProps {

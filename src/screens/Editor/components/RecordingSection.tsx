@@ -1,6 +1,6 @@
 import React from 'react';
-import type { DraftHistory } from '@/types/draft';
-import type { StackRouteParams } from '@/types/navigation';
+import type { DraftHistory } from '@/editor/draft/draft';
+import type { StackRouteParams } from '@/navigation/routeParams';
 import RepairTools from './RepairTools';
 import RouteSection from './RouteSection';
 import SplitParts from './SplitParts';

@@ -6,7 +6,7 @@ import Touchable from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { ResetTarget } from '@/types/draft';
+import type { ResetTarget } from '@/editor/draft/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
 
 const LINK_HEIGHT = 18;

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useRouteLines } from '@/hooks/useRouteLines';
-import type { WorkoutContent } from '@/types/workout';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 interface RoutePreviewProps {
   content: Pick<WorkoutContent, 'route' | 'pauses'>;

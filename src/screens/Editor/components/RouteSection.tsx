@@ -5,15 +5,15 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RouteChange } from '@/types/routeEdit';
-import type { WorkoutContent } from '@/types/workout';
-import { formatCount } from '@/utils/numberFormat';
+import type { RouteChange } from '@/editor/draft/routeEdit';
+import { formatCount } from '@/presentation/format/textFormat';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile, type ImportedFile } from '../hooks/useTrackFile';
 import ImportReviewSheet from '../modals/trackImport/ImportReviewSheet';
 import RemoveRouteDialog from '../modals/trackImport/RemoveRouteDialog';
 import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
-import ImportInvitation from './ImportInvitation';
+import ImportButton from './ImportButton';
 import RoutePreview from './RoutePreview';
 
 interface RouteSectionProps {
@@ -61,7 +61,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }
   return (
     <>
       {content.route.length === 0 ? (
-        <ImportInvitation onPress={handleImport} />
+        <ImportButton onPress={handleImport} />
       ) : (
         <Card isPadded={false}>
           <RoutePreview content={content} height={132} />

@@ -8,8 +8,8 @@ import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import type { DraftDiff } from '@/editing/diffDraft';
-import { formatWordList } from '@/utils/textFormat';
+import { formatWordList } from '@/presentation/format/textFormat';
+import type { DraftDiff } from '@/presentation/saving/diffDraft';
 
 /** More rows would push the warnings and the save mode out of view. */
 const MAX_ROW_COUNT = 5;

@@ -1,8 +1,8 @@
 import React from 'react';
-import RowGroup from '@/components/common/RowGroup';
 import AppText from '@/components/common/AppText';
+import RowGroup from '@/components/common/RowGroup';
 import WorkoutRow from '@/components/WorkoutRow';
-import type { WorkoutSummary } from '@/types/workout';
+import type { WorkoutSummary } from '@/workout/model/workout';
 
 interface SaveWorkoutRowsProps {
   title: string;

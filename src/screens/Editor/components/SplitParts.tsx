@@ -4,8 +4,8 @@ import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeSplitPart } from '@/editing/repair/describeSplit';
-import type { WorkoutContent } from '@/types/workout';
+import { describeSplitPart } from '@/presentation/repair/describeSplit';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 interface SplitPartsProps {
   firstPart: WorkoutContent;

@@ -2,13 +2,13 @@ import React from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
 import MetricIcon from '@/components/MetricIcon';
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { FieldView } from '@/editing/form/describeForm';
-import { formatPreviousTexts } from '@/editing/form/editorTexts';
-import { isRecordingError } from '@/editing/form/validateStats';
-import type { SeriesMetricKind } from '@/types/metric';
-import { getPartName } from '@/utils/textFormat';
+import { isRecordingError } from '@/editor/form/validateStats';
+import type { FieldView } from '@/presentation/editor/describeForm';
+import { formatPreviousTexts } from '@/presentation/editor/editorTexts';
+import { getPartName } from '@/presentation/format/textFormat';
+import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
+import type { SeriesMetricKind } from '@/workout/model/metric';
 import { useEditorControls } from '../hooks/useEditorControls';
 import FieldInput from './FieldInput';
 import FieldRow from './FieldRow';
@@ -25,7 +25,7 @@ const StatsRow: React.FC<StatsRowProps> = ({ kind, avg, max }) => {
   return (
     <>
       <FieldRow
-        label={METRIC_DEFINITIONS[kind].label}
+        label={METRIC_APPEARANCE[kind].label}
         unit={avg.unit}
         icon={<MetricIcon kind={kind} />}
         previousText={formatPreviousTexts([avg, max])}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
-import { SERIES_METRIC_KINDS } from '@/constants/metrics';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { FormView } from '@/editing/form/describeForm';
-import { STAT_NAMES } from '@/editing/form/fields';
+import { STAT_NAMES } from '@/editor/form/fields';
+import type { FormView } from '@/presentation/editor/describeForm';
+import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
 import { useInputWidth } from '../hooks/useInputWidth';
 import StatsRow from './StatsRow';
 

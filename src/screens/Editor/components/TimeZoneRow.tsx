@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
-import type { WorkoutContent } from '@/types/workout';
-import { formatTimeZone } from '@/utils/dateFormat';
+import { formatTimeZone } from '@/presentation/format/dateFormat';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { useEditorControls } from '../hooks/useEditorControls';
 import TimeZoneSheet from '../modals/TimeZoneSheet';
 import PickerRow from './PickerRow';

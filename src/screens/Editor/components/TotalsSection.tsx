@@ -1,9 +1,9 @@
 import React from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
-import type { FormView } from '@/editing/form/describeForm';
-import { SECONDARY_TOTAL_KINDS } from '@/editing/form/fields';
-import type { DraftWorkout } from '@/types/draft';
+import type { DraftWorkout } from '@/editor/draft/draft';
+import { SECONDARY_TOTAL_KINDS } from '@/editor/form/fields';
+import type { FormView } from '@/presentation/editor/describeForm';
 import ElevationOptions from './ElevationOptions';
 import InputRow from './InputRow';
 

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import React, { useState } from 'react';
 import Dialog from '@/components/common/Dialog';
 import Notice from '@/components/common/Notice';
-import type { UndoableAction } from '@/types/draft';
+import type { UndoableAction } from '@/editor/draft/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
 
 const ACTION_TEXTS: Record<UndoableAction, { noun: string; message: string }> = {

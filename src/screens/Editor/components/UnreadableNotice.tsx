@@ -1,12 +1,12 @@
 import React from 'react';
 import Notice from '@/components/common/Notice';
-import { isHistoryReplayable } from '@/editing/draft/draftHistory';
-import { describeUnreadableParts } from '@/editing/form/editorTexts';
+import type { DraftHistory } from '@/editor/draft/draft';
+import { isHistoryReplayable } from '@/editor/draft/draftHistory';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { DraftHistory } from '@/types/draft';
-import type { WorkoutRecord } from '@/types/workout';
+import { describeUnreadableParts } from '@/presentation/editor/editorTexts';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import { useReloadOriginal } from '../hooks/useReloadOriginal';
 
 interface UnreadableNoticeProps {

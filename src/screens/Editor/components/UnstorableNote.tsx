@@ -1,8 +1,8 @@
 import React from 'react';
 import Notice from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
-import { describeUnstorableKinds } from '@/editing/form/editorTexts';
-import type { ActivityType } from '@/types/activity';
+import { describeUnstorableKinds } from '@/presentation/editor/editorTexts';
+import type { ActivityType } from '@/workout/model/activity';
 
 interface UnstorableNoteProps {
   activityType: ActivityType;

@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
-import type { FormView } from '@/editing/form/describeForm';
-import { DraftController, type EditorState } from '@/editing/form/DraftController';
-import type { DraftWorkout } from '@/types/draft';
+import type { DraftWorkout } from '@/editor/draft/draft';
+import { DraftController, type EditorState } from '@/editor/form/DraftController';
+import type { FormView } from '@/presentation/editor/describeForm';
 import type { EditorControls } from './useEditorControls';
 
 /** An edit that finishes sooner shows no busy state, which would only flicker. */

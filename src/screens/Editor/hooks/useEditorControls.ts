@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 import type { ValueInputHandle } from '@/components/common/ValueInput';
 import { useRequiredContext } from '@/context/useRequiredContext';
-import type { DraftController } from '@/editing/form/DraftController';
-import type { FieldId } from '@/types/draftForm';
+import type { DraftController } from '@/editor/form/DraftController';
+import type { FieldId } from '@/editor/form/draftForm';
 
 /** Constant for the life of an editor, so reading it causes no render. */
 export interface EditorControls {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
-import type { WorkoutRecord } from '@/types/workout';
-import { describeStoreError, getStoreErrorCode } from '@/utils/healthStoreError';
-import { readWorkoutRecord } from '@/utils/readWorkoutRecord';
+import { describeStoreError } from '@/presentation/store/storeTexts';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { useEditorControls } from './useEditorControls';
 
 interface OriginalReload {

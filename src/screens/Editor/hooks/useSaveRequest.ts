@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { WorkoutChanges } from '@/types/saveJob';
+import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { EditorControls } from './useEditorControls';
 
 interface SaveRequestState {

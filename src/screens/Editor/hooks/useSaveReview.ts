@@ -2,11 +2,11 @@ import { useCallback, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { reviewOverlapPatch } from '@/saveJob/reviewOverlapPatch';
-import { reviewSave, type SaveReview } from '@/saveJob/reviewSave';
-import type { WorkoutChanges } from '@/types/saveJob';
+import { reviewOverlapPatch } from '@/presentation/saving/reviewOverlapPatch';
+import { reviewSave, type SaveReview } from '@/presentation/saving/reviewSave';
+import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { YieldControl } from '@/types/time';
-import { getStoreErrorCode, type HealthStoreErrorCode } from '@/utils/healthStoreError';
+import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 interface PatchState {
   isLoading?: boolean;

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { importTrackFile } from '@/editing/trackImport/importTrackFile';
-import { describeTrackFileError, TrackFileError } from '@/trackFormats/trackFileError';
-import type { ImportedTrack } from '@/types/track';
+import { importTrackFile } from '@/formats/importTrackFile';
+import type { ImportedTrack } from '@/formats/track';
+import { TrackFileError } from '@/formats/trackFileError';
+import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
 import { createAbortableYield } from '@/utils/batches';
 
 const PROGRESS_INTERVAL_MS = 100;

@@ -5,11 +5,11 @@ import {
   isAcceptedByDefault,
   type OfferKey,
   type TrackOffers,
-} from '@/editing/trackImport/trackOffers';
+} from '@/editor/trackImport/importOptions';
+import type { ImportedTrack } from '@/formats/track';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { YieldControl } from '@/types/time';
-import type { ImportedTrack } from '@/types/track';
-import type { WorkoutContent } from '@/types/workout';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 interface TrackReview {
   /** Null without a track, and until it has been evaluated. */

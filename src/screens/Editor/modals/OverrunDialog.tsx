@@ -1,6 +1,6 @@
 import React from 'react';
 import Dialog from '@/components/common/Dialog';
-import type { OverrunPrompt } from '@/editing/form/DraftController';
+import type { OverrunPrompt } from '@/editor/form/DraftController';
 import { formatElapsedTime } from '@/utils/numberFormat';
 
 interface OverrunDialogProps {

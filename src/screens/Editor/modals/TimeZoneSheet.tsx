@@ -9,10 +9,14 @@ import Sheet from '@/components/common/Sheet';
 import StateMessage from '@/components/common/StateMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
-import { getDeviceTimeZone, searchTimeZones } from '@/editing/searchTimeZones';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import {
+  formatCalendarDate,
+  formatClockTime,
+  formatTimeZone,
+} from '@/presentation/format/dateFormat';
 import type { TimeZoneId, YieldControl } from '@/types/time';
-import { formatCalendarDate, formatClockTime, formatTimeZone } from '@/utils/dateFormat';
+import { getDeviceTimeZone, searchTimeZones } from '@/utils/searchTimeZones';
 
 interface TimeZoneSheetProps {
   startMs: number;

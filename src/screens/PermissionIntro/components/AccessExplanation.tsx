@@ -10,7 +10,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { HealthPlatform } from '@/types/healthStore';
+import type { HealthPlatform } from '@/workout/store/healthStore';
 
 const REQUESTED_TYPES_TEXTS: Record<HealthPlatform, string> = {
   healthKit:

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { Coordinate } from '@/types/route';
+import type { Coordinate } from '@/types/coordinate';
 
 const POINT_COUNT = 160;
 const START_ANGLE = 3.75;

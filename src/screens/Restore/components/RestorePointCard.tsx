@@ -8,8 +8,8 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { describeRestorePoint } from '@/saveJob/describeRestorePoint';
-import type { RestorePoint } from '@/types/saveJob';
+import { describeRestorePoint } from '@/presentation/saving/describeRestorePoint';
+import type { RestorePoint } from '@/saveJob/saveJob';
 
 interface RestorePointCardProps {
   restorePoint: RestorePoint;

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { listRestorePoints } from '@/saveJob/restorePoints';
-import type { RestorePoint } from '@/types/saveJob';
+import type { RestorePoint } from '@/saveJob/saveJob';
 
 interface RestorePointList {
   status: 'loading' | 'failed' | 'loaded';

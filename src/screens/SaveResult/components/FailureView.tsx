@@ -8,8 +8,8 @@ import Notice from '@/components/common/Notice';
 import StateMessage from '@/components/common/StateMessage';
 import { useServices } from '@/context/ServicesContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import { describeFailure } from '@/saveJob/saveTexts';
-import type { SaveAction, SaveFailure } from '@/types/saveJob';
+import { describeFailure } from '@/presentation/saving/saveTexts';
+import type { SaveAction, SaveFailure } from '@/saveJob/saveJob';
 import ResultLayout from './ResultLayout';
 import StepList from './StepList';
 

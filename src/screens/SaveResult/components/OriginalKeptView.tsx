@@ -11,10 +11,10 @@ import WorkoutCard from '@/components/WorkoutCard';
 import { useServices } from '@/context/ServicesContext';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import { describeCopyGaps } from '@/saveJob/copyGaps';
+import { describeCopyGaps } from '@/presentation/saving/copyGaps';
+import { describeKeptOriginals } from '@/presentation/saving/saveTexts';
 import { hasFailedDelete } from '@/saveJob/retrySaveJob';
-import { describeKeptOriginals } from '@/saveJob/saveTexts';
-import type { SaveRequest, SaveSuccess } from '@/types/saveJob';
+import type { SaveRequest, SaveSuccess } from '@/saveJob/saveJob';
 import ResultLayout from './ResultLayout';
 
 interface OriginalKeptViewProps {

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
 import StateMessage from '@/components/common/StateMessage';
-import { ACTION_VERBS } from '@/saveJob/saveTexts';
-import type { SaveAction, SaveProgress } from '@/types/saveJob';
+import { ACTION_VERBS } from '@/presentation/saving/saveTexts';
+import type { SaveAction, SaveProgress } from '@/saveJob/saveJob';
 import ResultLayout from './ResultLayout';
 import StepList from './StepList';
 

@@ -7,9 +7,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import { useTheme } from '@/context/ThemeContext';
+import { getStepLabel } from '@/presentation/saving/saveTexts';
+import type { SaveAction, SaveFailure, SaveProgress } from '@/saveJob/saveJob';
 import { listStepStatuses, type StepStatus } from '@/saveJob/saveProgress';
-import { getStepLabel } from '@/saveJob/saveTexts';
-import type { SaveAction, SaveFailure, SaveProgress } from '@/types/saveJob';
 
 const ICON_SIZE = 22;
 

@@ -5,12 +5,12 @@ import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useShowToast } from '@/context/ToastContext';
+import type { StackNavigation } from '@/navigation/routeParams';
+import { describeSuccess } from '@/presentation/saving/saveTexts';
 import { hasFailedDelete } from '@/saveJob/retrySaveJob';
+import type { SaveSuccess } from '@/saveJob/saveJob';
 import type { ActiveJob } from '@/saveJob/SaveJobRunner';
 import { isJobRunning } from '@/saveJob/saveProgress';
-import { describeSuccess } from '@/saveJob/saveTexts';
-import type { StackNavigation } from '@/types/navigation';
-import type { SaveSuccess } from '@/types/saveJob';
 
 /**
  * Reacts to the end of the job. A success removes every screen that could show a deleted workout

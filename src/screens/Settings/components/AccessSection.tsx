@@ -12,7 +12,7 @@ import { useAccess } from '@/context/AccessContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import { describeAccess } from '@/utils/describeAccess';
+import { describeAccess } from '@/presentation/store/describeAccess';
 import SettingsRow from './SettingsRow';
 
 const UNKNOWN_ACCESS = {

@@ -2,9 +2,10 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import ActivityIcon from '@/components/ActivityIcon';
-import { ACTIVITY_DEFINITIONS, ACTIVITY_GROUPS } from '@/constants/activities';
 import { useTheme } from '@/context/ThemeContext';
-import type { CardContent } from '@/exporters/cardContent';
+import { ACTIVITY_GROUPS } from '@/presentation/activityAppearance';
+import type { CardContent } from '@/presentation/card/cardContent';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { PICTURE_SIZE } from '../cardLayout';
 import CardCurve from './CardCurve';
 

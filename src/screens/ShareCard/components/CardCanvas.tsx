@@ -3,13 +3,13 @@ import { Image, StyleSheet, View } from 'react-native';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { describeCard, type CardContent } from '@/exporters/cardContent';
-import type { SharedRoute } from '@/exporters/sharedRoute';
+import { describeCard, type CardContent } from '@/presentation/card/cardContent';
 import type { RouteMapProps } from '@/types/routeMap';
+import type { SharedRoute } from '@/workout/route/sharedRoute';
 import { CARD_SIZE, PICTURE_SIZE, ROUTE_PADDING } from '../cardLayout';
 import { useMapSnapshot } from '../hooks/useMapSnapshot';
 import CardArtwork from './CardArtwork';
-import CardFigures from './CardFigures';
+import CardStats from './CardStats';
 
 interface CardCanvasProps {
   content: CardContent;
@@ -53,7 +53,7 @@ const CardCanvas: React.FC<CardCanvasProps> = ({ content, route, cardRef }) => {
             style={styles.pictureLayer}
           />
         )}
-        <CardFigures content={content} />
+        <CardStats content={content} />
       </View>
     </>
   );

@@ -1,9 +1,9 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import type { WorkoutChart } from '@/analysis/workoutCharts';
 import { SPACE_SCALE } from '@/constants/theme';
-import { buildCurvePaths } from '@/exporters/curvePaths';
+import { buildCurvePaths } from '@/presentation/charts/curvePaths';
+import type { WorkoutChart } from '@/presentation/charts/workoutCharts';
 import type { MapSize } from '@/types/routeMap';
 import { interpolateValue } from '@/utils/math';
 import { CARD_GUTTER, PICTURE_SIZE } from '../cardLayout';

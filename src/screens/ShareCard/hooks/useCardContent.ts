@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { buildCardContent, type CardContent } from '@/exporters/cardContent';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { buildCardContent, type CardContent } from '@/presentation/card/cardContent';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 /** Returns null until the card of `record` is computed. */
 export function useCardContent(record: WorkoutRecord | null): CardContent | null {

@@ -5,8 +5,8 @@ import Touchable from '@/components/common/Touchable';
 import WorkoutRow from '@/components/WorkoutRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import type { StackNavigation } from '@/types/navigation';
-import type { WorkoutSummary } from '@/types/workout';
+import type { StackNavigation } from '@/navigation/routeParams';
+import type { WorkoutSummary } from '@/workout/model/workout';
 
 interface SuggestedWorkoutsProps {
   workouts: readonly WorkoutSummary[];

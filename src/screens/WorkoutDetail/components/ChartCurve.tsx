@@ -1,8 +1,8 @@
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart, type LineChartInteractionConfig } from 'react-native-chart-kit/v2';
-import type { WorkoutChart } from '@/analysis/workoutCharts';
 import { useTheme } from '@/context/ThemeContext';
+import type { WorkoutChart } from '@/presentation/charts/workoutCharts';
 import { useCursorDispatch } from '../hooks/ChartCursorContext';
 import { useChartTouchHandlers } from '../hooks/useChartTouchHandlers';
 import { CURVE_RENDERER } from './curveRenderer';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
-import type { ChartTick } from '@/analysis/chartTicks';
 import AppText from '@/components/common/AppText';
 import { useTheme } from '@/context/ThemeContext';
+import type { ChartTick } from '@/presentation/charts/chartTicks';
 import { PLOT_INSETS } from './ChartCurve';
 
 /** The space for labels to the right of the plot. */

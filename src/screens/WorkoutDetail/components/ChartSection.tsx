@@ -1,13 +1,13 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
-import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
-import { formatAxisPosition, type ChartPosition } from '@/analysis/chartAxis';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import SectionHeading from '@/components/common/SectionHeading';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { formatAxisPosition, type ChartPosition } from '@/presentation/charts/chartAxis';
+import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
 import CursorChart from './CursorChart';
 import HeadingButton from './HeadingButton';

@@ -1,14 +1,14 @@
 import React from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import type { ChartAxis, ChartPosition } from '@/analysis/chartAxis';
-import type { WorkoutChart } from '@/analysis/workoutCharts';
 import AppText from '@/components/common/AppText';
 import MeasurementText from '@/components/common/MeasurementText';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { joinMeasurement, type Measurement } from '@/utils/metricFormat';
+import type { ChartAxis, ChartPosition } from '@/presentation/charts/chartAxis';
+import type { WorkoutChart } from '@/presentation/charts/workoutCharts';
+import { joinMeasurement, type Measurement } from '@/presentation/format/metricFormat';
 import { useCursorDispatch, useCursorState } from '../hooks/ChartCursorContext';
 import ChartCurve, { PLOT_INSETS } from './ChartCurve';
 import ChartGrid, { AXIS_LABEL_HEIGHT, VALUE_LABEL_WIDTH } from './ChartGrid';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WorkoutChart } from '@/analysis/workoutCharts';
 import { CORNER_RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import type { WorkoutChart } from '@/presentation/charts/workoutCharts';
 import { PLOT_INSETS } from './ChartCurve';
 
 const DOT_SIZE = 13;

@@ -1,8 +1,8 @@
 import React, { useMemo } from 'react';
-import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
-import { listDistanceMarkers } from '@/analysis/distanceMarkers';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
+import { listDistanceMarkers } from '@/presentation/detail/distanceMarkers';
 import type { RouteMapProps } from '@/types/routeMap';
 import { useCursorState } from '../hooks/ChartCursorContext';
 import { useDetailLayout } from '../hooks/useDetailLayout';

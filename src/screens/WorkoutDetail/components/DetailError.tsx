@@ -7,7 +7,7 @@ import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { HealthStoreErrorCode } from '@/utils/healthStoreError';
+import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 interface DetailErrorProps {
   errorCode: HealthStoreErrorCode;

@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import IconButton from '@/components/common/IconButton';
 import ScreenHeader from '@/components/common/ScreenHeader';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { WorkoutSummary } from '@/types/workout';
-import { joinMeasurement } from '@/utils/metricFormat';
-import { getSummaryFigures } from '@/utils/summaryFigures';
-import { joinWithDots } from '@/utils/textFormat';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
+import { getSummaryStats } from '@/presentation/format/summaryStats';
+import { joinWithDots } from '@/presentation/format/textFormat';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import FloatingBar from './FloatingBar';
 
 const FADE_IN = FadeIn.duration(150);
@@ -33,13 +33,13 @@ const DetailHeader: React.FC<DetailHeaderProps> = ({
   onExpandMap,
   onOpenMenu,
 }) => {
-  const figures = getSummaryFigures(summary, useDisplayFormat()).slice(0, 2);
+  const figures = getSummaryStats(summary, useDisplayFormat()).slice(0, 2);
 
   if (isSolid) {
     return (
       <Animated.View entering={FADE_IN} style={styles.solid}>
         <ScreenHeader
-          title={ACTIVITY_DEFINITIONS[summary.activityType].label}
+          title={ACTIVITY_APPEARANCE[summary.activityType].label}
           subtitle={joinWithDots(figures.map(({ measurement }) => joinMeasurement(measurement)))}
           onLeave={onLeave}
           trailing={<IconButton icon={Ellipsis} label="More" onPress={onOpenMenu} />}

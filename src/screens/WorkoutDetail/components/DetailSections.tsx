@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import { SPACE_SCALE } from '@/constants/theme';
+import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import ChartSection from './ChartSection';
 import LapSection from './LapSection';
 import MetricSection from './MetricSection';

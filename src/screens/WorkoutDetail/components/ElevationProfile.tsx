@@ -1,13 +1,13 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
-import { formatRoutePosition } from '@/analysis/chartAxis';
 import AppText from '@/components/common/AppText';
 import MetricIcon from '@/components/MetricIcon';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { formatRoutePosition } from '@/presentation/charts/chartAxis';
+import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import CursorChart from './CursorChart';
 
 interface ElevationProfileProps {

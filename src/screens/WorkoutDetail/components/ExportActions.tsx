@@ -7,11 +7,11 @@ import Dialog from '@/components/common/Dialog';
 import ProgressBar from '@/components/common/ProgressBar';
 import TileButton from '@/components/common/TileButton';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeUnreadableRoute } from '@/exporters/exportTexts';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { StackNavigation } from '@/types/navigation';
-import type { WorkoutRecord } from '@/types/workout';
-import { formatCount } from '@/utils/numberFormat';
+import type { StackNavigation } from '@/navigation/routeParams';
+import { describeUnreadableRoute } from '@/presentation/files/exportTexts';
+import { formatCount } from '@/presentation/format/textFormat';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import { useWorkoutExports } from '../hooks/useWorkoutExports';
 import PdfOptionsDialog from '../modals/PdfOptionsDialog';
 

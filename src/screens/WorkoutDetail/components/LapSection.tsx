@@ -1,10 +1,10 @@
 import React from 'react';
-import { describeSegmentFigures, type WorkoutSegment } from '@/analysis/segments';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { ActivityType } from '@/types/activity';
-import { getPaceOrSpeedLabel, joinMeasurement } from '@/utils/metricFormat';
+import { describeSegmentStats, type WorkoutSegment } from '@/presentation/detail/segments';
+import { getPaceOrSpeedLabel, joinMeasurement } from '@/presentation/format/metricFormat';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { getDisplayUnit } from '@/utils/units';
+import type { ActivityType } from '@/workout/model/activity';
+import { getDisplayUnit } from '@/workout/model/units';
 import SegmentTable, { type SegmentColumn } from './SegmentTable';
 
 interface LapSectionProps {
@@ -15,7 +15,7 @@ interface LapSectionProps {
 function describeLap(lap: WorkoutSegment): string {
   const texts = [formatElapsedTime(lap.activeSec)];
   if (lap.distance) texts.push(joinMeasurement(lap.distance));
-  return `Lap ${lap.label}: ${[...texts, ...describeSegmentFigures(lap)].join(', ')}`;
+  return `Lap ${lap.label}: ${[...texts, ...describeSegmentStats(lap)].join(', ')}`;
 }
 
 const LapSection: React.FC<LapSectionProps> = ({ laps, activityType }) => {

@@ -1,6 +1,5 @@
 import React from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
-import { listSeriesRows, listTotalRows } from '@/analysis/metricRows';
 import AppText from '@/components/common/AppText';
 import MeasurementText from '@/components/common/MeasurementText';
 import RowGroup from '@/components/common/RowGroup';
@@ -10,9 +9,10 @@ import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { StatsByKind } from '@/types/metric';
-import type { WorkoutAttributes } from '@/types/workout';
-import { joinMeasurement } from '@/utils/metricFormat';
+import { listSeriesRows, listTotalRows } from '@/presentation/detail/metricRows';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
+import type { StatsByKind } from '@/workout/model/metric';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 import { useTableFontScale } from '../hooks/useTableFontScale';
 
 const COLUMN_WIDTH = 48;

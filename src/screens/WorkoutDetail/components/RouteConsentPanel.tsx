@@ -8,7 +8,8 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useShowToast } from '@/context/ToastContext';
-import { describeStoreError, getStoreErrorCode } from '@/utils/healthStoreError';
+import { describeStoreError } from '@/presentation/store/storeTexts';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
 import { useDetailLayout } from '../hooks/useDetailLayout';
 
 interface RouteConsentPanelProps {

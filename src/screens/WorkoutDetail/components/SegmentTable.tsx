@@ -1,11 +1,11 @@
 import React, { useState } from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
-import type { WorkoutSegment } from '@/analysis/segments';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import SectionHeading from '@/components/common/SectionHeading';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
+import type { WorkoutSegment } from '@/presentation/detail/segments';
 import { useTableFontScale } from '../hooks/useTableFontScale';
 import HeadingButton from './HeadingButton';
 

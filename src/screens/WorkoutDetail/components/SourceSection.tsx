@@ -2,8 +2,8 @@ import React from 'react';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
-import type { WorkoutSummary } from '@/types/workout';
-import { formatTimeZone } from '@/utils/dateFormat';
+import { formatTimeZone } from '@/presentation/format/dateFormat';
+import type { WorkoutSummary } from '@/workout/model/workout';
 
 interface SourceSectionProps {
   summary: WorkoutSummary;

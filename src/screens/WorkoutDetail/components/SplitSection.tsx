@@ -1,10 +1,14 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeSegmentFigures, type WorkoutSegment } from '@/analysis/segments';
-import { describeFastestSplit, getBarFraction, type WorkoutSplits } from '@/analysis/splits';
 import { useTheme } from '@/context/ThemeContext';
-import type { ActivityType } from '@/types/activity';
-import { getPaceOrSpeedLabel } from '@/utils/metricFormat';
+import { describeSegmentStats, type WorkoutSegment } from '@/presentation/detail/segments';
+import {
+  describeFastestSplit,
+  getBarFraction,
+  type WorkoutSplits,
+} from '@/presentation/detail/splits';
+import { getPaceOrSpeedLabel } from '@/presentation/format/metricFormat';
+import type { ActivityType } from '@/workout/model/activity';
 import SegmentTable, { type SegmentColumn } from './SegmentTable';
 
 interface SplitSectionProps {
@@ -28,7 +32,7 @@ const SplitSection: React.FC<SplitSectionProps> = ({ splits, activityType }) => 
   );
   const describeSplit = (split: WorkoutSegment): string => {
     const name = split === fastestSplit ? 'Fastest split' : 'Split';
-    return `${name} to ${split.label} ${unitLabel}: ${describeSegmentFigures(split).join(', ')}`;
+    return `${name} to ${split.label} ${unitLabel}: ${describeSegmentStats(split).join(', ')}`;
   };
   const columns: SegmentColumn[] = [
     { heading: unitLabel, width: 52, isLeftAligned: true, getText: (split) => split.label },

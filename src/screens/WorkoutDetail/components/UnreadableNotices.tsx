@@ -4,8 +4,8 @@ import Notice from '@/components/common/Notice';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { UnreadableParts, UnreadableReason, WorkoutPart } from '@/types/workout';
-import { formatPartNames } from '@/utils/textFormat';
+import { formatPartNames } from '@/presentation/format/textFormat';
+import type { UnreadableParts, UnreadableReason, WorkoutPart } from '@/workout/model/workout';
 
 interface UnreadableNoticesProps {
   unreadableParts: UnreadableParts;

@@ -1,12 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import React, { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useRouteLines } from '@/hooks/useRouteLines';
+import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import { useDetailLayout } from '../hooks/useDetailLayout';
 import MapModal from '../modals/MapModal';
 import MoreMenu from '../modals/MoreMenu';

@@ -1,20 +1,20 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getHeaderFigures } from '@/analysis/workoutFigures';
 import ActivityIcon from '@/components/ActivityIcon';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import MeasurementText from '@/components/common/MeasurementText';
 import MetricTile from '@/components/MetricTile';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import type { StatsByKind } from '@/types/metric';
-import type { WorkoutAttributes } from '@/types/workout';
-import { formatCalendarDate, formatClockRange } from '@/utils/dateFormat';
-import { joinMeasurement } from '@/utils/metricFormat';
-import { joinWithDots } from '@/utils/textFormat';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { getHeaderStats } from '@/presentation/detail/workoutStats';
+import { formatCalendarDate, formatClockRange } from '@/presentation/format/dateFormat';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
+import { joinWithDots } from '@/presentation/format/textFormat';
+import type { StatsByKind } from '@/workout/model/metric';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 
 interface WorkoutOverviewProps {
   workout: WorkoutAttributes;
@@ -26,7 +26,7 @@ const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => 
   const format = useDisplayFormat();
   const isNarrow = useIsNarrow();
   const { activityType, startMs, timeZone } = workout;
-  const { hero, tiles } = getHeaderFigures(workout, stats, format);
+  const { hero, tiles } = getHeaderStats(workout, stats, format);
   // Four tiles fill two rows of two.
   const hasThreeColumns = !isNarrow && tiles.length !== 4;
 
@@ -36,7 +36,7 @@ const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => 
         <ActivityIcon activityType={activityType} />
         <View style={styles.titles}>
           <AppText role="heading" variant="section">
-            {ACTIVITY_DEFINITIONS[activityType].label}
+            {ACTIVITY_APPEARANCE[activityType].label}
           </AppText>
           <AppText variant="secondary" color="secondary">
             {joinWithDots([

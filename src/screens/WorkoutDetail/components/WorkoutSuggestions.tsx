@@ -1,11 +1,11 @@
 import React, { useCallback } from 'react';
 import SuggestionCard from '@/components/SuggestionCard';
 import { useSuggestions } from '@/context/SuggestionsContext';
+import { getDismissalKey } from '@/history/suggestions/dismissals';
+import { findRecordingSuggestions } from '@/history/suggestions/findRecordingSuggestions';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { getDismissalKey } from '@/suggestions/dismissals';
-import { findRecordingSuggestions } from '@/suggestions/findRecordingSuggestions';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 interface WorkoutSuggestionsProps {
   record: WorkoutRecord;

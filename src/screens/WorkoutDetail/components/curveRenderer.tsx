@@ -21,7 +21,7 @@ interface StopGradientProps extends LinearGradientProps {
 
 // On iOS a touch's `locationX` is relative to the SVG group that was hit, but LineChart takes it as
 // relative to the chart. With no touchable SVG element, the chart's own view is always the target.
-const UntouchableSurface: React.FC<SvgProps> = (svgProps) => (
+const NonInteractiveView: React.FC<SvgProps> = (svgProps) => (
   <View style={styles.surface}>
     <Svg {...svgProps} />
   </View>
@@ -37,7 +37,7 @@ const StopGradient: React.FC<StopGradientProps> = ({ stops, ...gradientProps }) 
 
 /** The primitives with which LineChart draws. */
 export const CURVE_RENDERER: LineChartRenderer = {
-  Surface: UntouchableSurface,
+  Surface: NonInteractiveView,
   LinearGradient: StopGradient,
   // LineChart renders for each touch event, with unchanged paths.
   Path: React.memo(Path),

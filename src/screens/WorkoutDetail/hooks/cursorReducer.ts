@@ -1,4 +1,4 @@
-import { POSITION_COUNT } from '@/analysis/chartAxis';
+import { POSITION_COUNT } from '@/presentation/charts/chartAxis';
 import { clampValue } from '@/utils/math';
 
 /** A screen reader crosses a chart in 20 steps. */

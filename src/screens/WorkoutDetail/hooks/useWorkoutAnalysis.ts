@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { analyzeWorkout, type WorkoutAnalysis } from '@/analysis/analyzeWorkout';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { analyzeWorkout, type WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 /** Returns null until `record` is analyzed. A reload of the same workout keeps the last result. */
 export function useWorkoutAnalysis(record: WorkoutRecord | null): WorkoutAnalysis | null {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { buildExportFileName } from '@/exporters/exportTexts';
-import { generateGpx } from '@/exporters/gpx/generateGpx';
-import { buildSummaryHtml } from '@/exporters/summary/buildSummaryHtml';
+import { generateGpx } from '@/formats/gpx/generateGpx';
 import { useFileExport } from '@/hooks/useFileExport';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { buildExportFileName } from '@/presentation/files/exportTexts';
+import { buildSummaryHtml } from '@/presentation/pdf/buildSummaryHtml';
 import type { ExportFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutRecord } from '@/types/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 
 /** A shorter route is written before a progress dialog could be read. */
 const MIN_PROGRESS_POINT_COUNT = 5000;
@@ -35,7 +36,12 @@ export function useWorkoutExports(record: WorkoutRecord): WorkoutExports {
 
   const exportGpx = (): void => {
     const createFile = (yieldControl: YieldControl): Promise<ExportFile> => {
-      const textChunks = generateGpx(content, handleProgress, yieldControl);
+      const textChunks = generateGpx(
+        content,
+        ACTIVITY_APPEARANCE[content.activityType].label,
+        handleProgress,
+        yieldControl,
+      );
       return exportFiles.writeGpxFile(buildExportFileName(content, 'gpx'), textChunks);
     };
     setWrittenFraction(0);

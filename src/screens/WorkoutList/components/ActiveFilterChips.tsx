@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import ChoiceChip from '@/components/common/ChoiceChip';
-import type { FilterChip } from '@/search/filterChips';
+import type { FilterChip } from '@/presentation/history/filterChips';
 import ChipGroup from './ChipGroup';
 
 interface ActiveFilterChipsProps {

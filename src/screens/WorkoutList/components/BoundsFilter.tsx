@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import FieldError from '@/components/common/FieldError';
 import ValueInput from '@/components/common/ValueInput';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { BoundTexts } from '@/search/filterBounds';
+import type { BoundTexts } from '@/presentation/history/filterBounds';
 import type { BoundsField } from '../hooks/useFilterForm';
 import RangeRow from './RangeRow';
 

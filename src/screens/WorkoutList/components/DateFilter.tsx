@@ -9,9 +9,9 @@ import {
   getRecentDays,
   moveRangeBound,
   toCalendarDate,
-} from '@/search/calendarDate';
-import { findDatePreset, listDatePresets } from '@/search/filterChips';
-import type { DateRange } from '@/types/filter';
+} from '@/history/search/calendarDate';
+import type { DateRange } from '@/history/search/filter';
+import { findDatePreset, listDatePresets } from '@/presentation/history/filterChips';
 import ChipGroup from './ChipGroup';
 import RangeRow from './RangeRow';
 

@@ -10,7 +10,7 @@ import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import type { StackNavigation } from '@/types/navigation';
+import type { StackNavigation } from '@/navigation/routeParams';
 import LimitedHistoryNotice from './LimitedHistoryNotice';
 import ListSkeleton from './ListSkeleton';
 

@@ -4,7 +4,7 @@ import Notice from '@/components/common/Notice';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import { describeStoreError } from '@/utils/healthStoreError';
+import { describeStoreError } from '@/presentation/store/storeTexts';
 import LimitedHistoryNotice from './LimitedHistoryNotice';
 
 /** Says why the listed workouts may not be all of them. */

@@ -6,10 +6,9 @@ import SectionHeading from '@/components/common/SectionHeading';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import type { MonthSection } from '@/history/historyTotals';
 import { useNowMs } from '@/hooks/useNowMs';
-import type { MonthSection } from '@/search/historyTotals';
-import { formatCount, formatHoursAndMinutes } from '@/utils/numberFormat';
-import { joinWithDots } from '@/utils/textFormat';
+import { formatCount, formatHoursAndMinutes, joinWithDots } from '@/presentation/format/textFormat';
 
 interface MonthHeadingProps {
   section: MonthSection;

@@ -8,11 +8,11 @@ import { useAccess } from '@/context/AccessContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { groupByMonth, type MonthSection } from '@/history/historyTotals';
+import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { groupByMonth, type MonthSection } from '@/search/historyTotals';
-import type { IndexedWorkout } from '@/search/searchIndex';
-import type { StackNavigation } from '@/types/navigation';
-import type { WorkoutSummary } from '@/types/workout';
+import type { StackNavigation } from '@/navigation/routeParams';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import MonthHeading from './MonthHeading';
 
 /** In screen heights. The default of 21 mounts about 150 cards again after each keystroke. */

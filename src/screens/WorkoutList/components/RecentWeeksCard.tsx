@@ -4,12 +4,12 @@ import AppText from '@/components/common/AppText';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/history/historyTotals';
+import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { useNowMs } from '@/hooks/useNowMs';
-import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/search/historyTotals';
-import type { IndexedWorkout } from '@/search/searchIndex';
-import { formatCount, formatDecimal, formatHoursAndMinutes } from '@/utils/numberFormat';
-import { joinWithDots } from '@/utils/textFormat';
-import { LONG_DISTANCE_UNITS } from '@/utils/units';
+import { formatCount, formatHoursAndMinutes, joinWithDots } from '@/presentation/format/textFormat';
+import { formatDecimal } from '@/utils/numberFormat';
+import { LONG_DISTANCE_UNITS } from '@/workout/model/units';
 
 const CHART_HEIGHT = 58;
 const MIN_BAR_HEIGHT = 4;

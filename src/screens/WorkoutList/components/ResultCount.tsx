@@ -2,7 +2,8 @@ import React from 'react';
 import AppText from '@/components/common/AppText';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatCount, formatDecimal } from '@/utils/numberFormat';
+import { formatCount } from '@/presentation/format/textFormat';
+import { formatDecimal } from '@/utils/numberFormat';
 
 interface ResultCountProps {
   resultCount: number;

@@ -10,8 +10,8 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { StackNavigation } from '@/types/navigation';
-import { formatCount } from '@/utils/numberFormat';
+import type { StackNavigation } from '@/navigation/routeParams';
+import { formatCount } from '@/presentation/format/textFormat';
 
 const SuggestionsNotice: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();

@@ -7,7 +7,7 @@ import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTopInset } from '@/hooks/useTopInset';
-import type { StackNavigation } from '@/types/navigation';
+import type { StackNavigation } from '@/navigation/routeParams';
 
 const TitleBar: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import type { FilterSet } from '@/history/search/filter';
+import { EMPTY_FILTER } from '@/history/search/filterWorkouts';
 import {
   DURATION_UNIT,
   formatBoundTexts,
   parseBoundTexts,
   type BoundTexts,
   type ParsedBounds,
-} from '@/search/filterBounds';
-import { EMPTY_FILTER } from '@/search/filterWorkouts';
-import type { FilterSet } from '@/types/filter';
-import { LONG_DISTANCE_UNITS, type DisplayUnit } from '@/utils/units';
+} from '@/presentation/history/filterBounds';
+import { LONG_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
 
 const EMPTY_TEXTS: BoundTexts = { minText: '', maxText: '' };
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { buildSearchIndex, type IndexedWorkout } from '@/history/search/searchIndex';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { buildSearchIndex, type IndexedWorkout } from '@/search/searchIndex';
 import type { YieldControl } from '@/types/time';
 
 const NO_WORKOUTS: readonly IndexedWorkout[] = [];

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import type { FilterSet } from '@/history/search/filter';
+import { filterWorkouts } from '@/history/search/filterWorkouts';
+import type { IndexedWorkout } from '@/history/search/searchIndex';
+import { searchWorkouts } from '@/history/search/searchWorkouts';
 import { useNowMs } from '@/hooks/useNowMs';
-import { listFilterChips, type FilterChip } from '@/search/filterChips';
-import { filterWorkouts } from '@/search/filterWorkouts';
-import type { IndexedWorkout } from '@/search/searchIndex';
-import { searchWorkouts } from '@/search/searchWorkouts';
-import type { FilterSet } from '@/types/filter';
+import { listFilterChips, type FilterChip } from '@/presentation/history/filterChips';
 
 const SEARCH_DEBOUNCE_MS = 60;
 

@@ -2,12 +2,12 @@ import React, { useMemo } from 'react';
 import Button from '@/components/common/Button';
 import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import Sheet from '@/components/common/Sheet';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { filterWorkouts, listByFrequency } from '@/search/filterWorkouts';
-import type { IndexedWorkout } from '@/search/searchIndex';
-import type { FilterSet } from '@/types/filter';
-import { formatCount } from '@/utils/numberFormat';
+import type { FilterSet } from '@/history/search/filter';
+import { filterWorkouts, listByFrequency } from '@/history/search/filterWorkouts';
+import type { IndexedWorkout } from '@/history/search/searchIndex';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { formatCount } from '@/presentation/format/textFormat';
 import BoundsFilter from '../components/BoundsFilter';
 import DateFilter from '../components/DateFilter';
 import MultiChoiceChips from '../components/MultiChoiceChips';
@@ -53,7 +53,7 @@ const FilterSheet: React.FC<FilterSheetProps> = ({
         title="Activity"
         options={activityOptions}
         selectedValues={filter.activityTypes}
-        getLabel={(activityType) => ACTIVITY_DEFINITIONS[activityType].label}
+        getLabel={(activityType) => ACTIVITY_APPEARANCE[activityType].label}
         onChange={(activityTypes) => changeChoices({ activityTypes })}
       />
       <DateFilter range={filter} onChange={changeChoices} />

@@ -1,10 +1,10 @@
 import React from 'react';
-import type { FindingDescription } from '@/editing/repair/describeFinding';
-import { getPositionAtTime, sliceRoute } from '@/editing/repair/routeSlices';
 import { useRouteLines } from '@/hooks/useRouteLines';
-import type { CleanUpKind } from '@/types/repair';
+import type { FindingDescription } from '@/presentation/repair/describeFinding';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
+import type { CleanUpKind } from '@/workout/detectors/findings';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { getPositionAtTime, sliceRoute } from '@/workout/route/routeSlices';
 import ToolMap from './ToolMap';
 
 interface CleanUpMapProps {

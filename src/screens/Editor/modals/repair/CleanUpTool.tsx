@@ -8,10 +8,11 @@ import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
 import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { CLEAN_UP_KINDS } from '@/editing/repair/cleanUpWorkout';
-import type { CleanUpKind, RepairToolProps } from '@/types/repair';
+import type { RepairToolProps } from '@/editor/draft/repair';
+import type { CleanUpKind } from '@/workout/detectors/findings';
+import { CLEAN_UP_KINDS } from '@/workout/edits/cleanUpWorkout';
 import CleanUpMap from './CleanUpMap';
-import FigureChanges from './FigureChanges';
+import StatChanges from './StatChanges';
 import ToolLayout from './ToolLayout';
 import { useCleanUpPreview } from './useCleanUpPreview';
 
@@ -77,7 +78,7 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
           ) : (
             <Skeleton height={76} radius={CORNER_RADII.card} />
           )}
-          <FigureChanges before={inspection?.figures} after={cleaned?.figures} />
+          <StatChanges before={inspection?.figures} after={cleaned?.figures} />
         </>
       )}
     </ToolLayout>

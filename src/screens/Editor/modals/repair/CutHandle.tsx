@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { getAdjustStepSec } from '@/editing/repair/cutPoints';
+import { getAdjustStepSec } from '@/presentation/repair/cutPoints';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { CutPoint } from './useCutPoint';
 

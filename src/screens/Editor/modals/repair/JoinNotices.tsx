@@ -5,9 +5,9 @@ import {
   describeJoinGap,
   describeUnreadableJoinParts,
   listJoinWarnings,
-} from '@/editing/repair/describeJoin';
-import type { ActivityType } from '@/types/activity';
-import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
+} from '@/presentation/repair/describeJoin';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 
 interface JoinNoticesProps {
   base: WorkoutContent;

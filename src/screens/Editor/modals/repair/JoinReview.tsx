@@ -4,16 +4,16 @@ import RadioCard from '@/components/common/RadioCard';
 import SectionHeading from '@/components/common/SectionHeading';
 import SegmentedControl from '@/components/common/SegmentedControl';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeJoinCandidate } from '@/editing/repair/describeJoin';
-import { getJoinError } from '@/editing/repair/joinCandidates';
+import type { RepairToolProps } from '@/editor/draft/repair';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
-import type { RepairToolProps } from '@/types/repair';
-import type { WorkoutSummary } from '@/types/workout';
-import FigureChanges from './FigureChanges';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
+import { getJoinError } from '@/workout/edits/joinCandidates';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import JoinNotices from './JoinNotices';
 import PartsMap from './PartsMap';
+import StatChanges from './StatChanges';
 import ToolLayout from './ToolLayout';
 import { useJoinPreview } from './useJoinPreview';
 
@@ -46,7 +46,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
 
   const renderOutcome = (): React.ReactNode => {
     const joinError = getJoinError(content, record?.content ?? selected);
-    if (joinError) return <Notice message={joinError} />;
+    if (joinError) return <Notice message={JOIN_ERROR_TEXTS[joinError]} />;
     if (errorCode) {
       return (
         <StoreErrorMessage
@@ -65,7 +65,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
               label="Save as"
               options={activityTypes.map((value) => ({
                 value,
-                label: ACTIVITY_DEFINITIONS[value].label,
+                label: ACTIVITY_APPEARANCE[value].label,
               }))}
               selectedValue={activityType}
               onSelect={setPreferredType}
@@ -80,7 +80,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
             onReload={reloadRecord}
           />
         )}
-        <FigureChanges before={preview?.before} after={preview?.after} />
+        <StatChanges before={preview?.before} after={preview?.after} />
       </>
     );
   };

@@ -6,9 +6,9 @@ import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/editing/repair/joinCandidates';
-import type { RepairToolProps } from '@/types/repair';
-import type { WorkoutRecord } from '@/types/workout';
+import type { RepairToolProps } from '@/editor/draft/repair';
+import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/workout/edits/joinCandidates';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import JoinReview, { JOIN_TITLES } from './JoinReview';
 import ToolLayout from './ToolLayout';
 

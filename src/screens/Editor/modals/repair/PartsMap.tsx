@@ -1,8 +1,8 @@
 import React from 'react';
-import { getSplitRanges } from '@/editing/repair/cutPoints';
-import { getPositionAtTime } from '@/editing/repair/routeSlices';
 import { useRouteLines } from '@/hooks/useRouteLines';
-import type { WorkoutContent } from '@/types/workout';
+import { getSplitRanges } from '@/workout/edits/splitWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { getPositionAtTime } from '@/workout/route/routeSlices';
 import ToolMap from './ToolMap';
 
 interface PartsMapProps {

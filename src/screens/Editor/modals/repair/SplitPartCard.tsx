@@ -7,19 +7,19 @@ import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
 import Skeleton from '@/components/common/Skeleton';
 import MetricTile from '@/components/MetricTile';
-import { ACTIVITY_DEFINITIONS } from '@/constants/activities';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeDroppedKinds } from '@/editing/form/editorTexts';
-import { listDroppedKinds } from '@/editing/changeActivity';
-import { listPartFigures } from '@/editing/repair/describeSplit';
-import type { RangePreview } from '@/editing/repair/rangePreview';
-import type { ActivityType } from '@/types/activity';
+import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import { describeDroppedKinds } from '@/presentation/editor/editorTexts';
+import { formatClockRange } from '@/presentation/format/dateFormat';
+import { joinWithDots } from '@/presentation/format/textFormat';
+import { listPartStats } from '@/presentation/repair/describeSplit';
+import type { RangePreview } from '@/presentation/repair/rangePreview';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
-import { formatClockRange } from '@/utils/dateFormat';
-import { joinWithDots } from '@/utils/textFormat';
+import { listDroppedKinds } from '@/workout/edits/changeActivity';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 interface SplitPartCardProps {
   title: string;
@@ -42,11 +42,10 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { label } = ACTIVITY_DEFINITIONS[activityType];
+  const { label } = ACTIVITY_APPEARANCE[activityType];
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
   const figures =
-    preview &&
-    listPartFigures({ ...preview.getFigures(range), activityType }, droppedKinds, format);
+    preview && listPartStats({ ...preview.getFigures(range), activityType }, droppedKinds, format);
 
   const handleSelect = (selectedType: ActivityType): void => {
     setIsPickerOpen(false);

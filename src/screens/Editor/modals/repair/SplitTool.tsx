@@ -1,17 +1,16 @@
 import React, { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
 import {
   getInitialSplitMs,
   getOffsetSec,
   getOffsetTimeMs,
-  getSplitRanges,
   hasMinDuration,
   MIN_PART_SEC,
-} from '@/editing/repair/cutPoints';
-import { formatMainFigures } from '@/editing/repair/describeSplit';
-import { splitWorkout } from '@/editing/repair/splitWorkout';
-import type { RepairResult, RepairToolProps } from '@/types/repair';
+} from '@/presentation/repair/cutPoints';
+import { formatMainStats } from '@/presentation/repair/describeSplit';
+import { getSplitRanges, splitWorkout } from '@/workout/edits/splitWorkout';
 import type { ResultFactory } from '../../hooks/useApplyResult';
 import PartsMap from './PartsMap';
 import SplitPartCard from './SplitPartCard';
@@ -54,7 +53,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       title="Split"
       subtitle={
         preview
-          ? `Now ${formatMainFigures(preview.getFigures(content), format)}`
+          ? `Now ${formatMainStats(preview.getFigures(content), format)}`
           : 'Reading the recording…'
       }
       createResult={cutPoint.isValid && hasActiveTime ? createResult : null}

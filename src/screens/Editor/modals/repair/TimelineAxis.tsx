@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import AppText from '@/components/common/AppText';
-import { listTickOffsetsSec } from '@/editing/repair/timelineChart';
+import { listTickOffsetsSec } from '@/presentation/repair/timelineChart';
 import { formatElapsedTime } from '@/utils/numberFormat';
 
 const TICK_WIDTH = 72;

@@ -6,10 +6,10 @@ import FieldError from '@/components/common/FieldError';
 import Skeleton from '@/components/common/Skeleton';
 import ValueInput from '@/components/common/ValueInput';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
-import type { RangePreview } from '@/editing/repair/rangePreview';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
+import type { RangePreview } from '@/presentation/repair/rangePreview';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import CutHandle from './CutHandle';
 import TimelineAxis from './TimelineAxis';
@@ -62,7 +62,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="secondary">
-        {preview?.chart ? METRIC_DEFINITIONS[preview.chart.kind].label : 'Timeline'}
+        {preview?.chart ? METRIC_APPEARANCE[preview.chart.kind].label : 'Timeline'}
       </AppText>
       <View onLayout={handleLayout} style={styles.handleArea}>
         <View aria-hidden style={[styles.track, { height }]}>

@@ -1,9 +1,9 @@
 import React from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
-import { METRIC_DEFINITIONS } from '@/constants/metrics';
 import { useTheme } from '@/context/ThemeContext';
-import type { TimelineChartData } from '@/editing/repair/rangePreview';
-import { buildChartPaths } from '@/editing/repair/timelineChart';
+import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
+import type { TimelineChartData } from '@/presentation/repair/rangePreview';
+import { buildChartPaths } from '@/presentation/repair/timelineChart';
 
 interface TimelineChartProps {
   /** Null draws a plain bar. */
@@ -22,7 +22,7 @@ const TimelineChart: React.FC<TimelineChartProps> = ({ chart, width, height }) =
     );
   }
 
-  const color = colors[METRIC_DEFINITIONS[chart.kind].color];
+  const color = colors[METRIC_APPEARANCE[chart.kind].color];
   const { linePath, areaPath } = buildChartPaths(chart, { width, height });
   return (
     <Svg width={width} height={height}>

@@ -2,7 +2,7 @@ import React from 'react';
 import Button from '@/components/common/Button';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
-import type { RepairResult, RepairToolProps } from '@/types/repair';
+import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
 import ApplyFailureNotice from '../../components/ApplyFailureNotice';
 import { useApplyResult, type ResultFactory } from '../../hooks/useApplyResult';
 

@@ -1,9 +1,9 @@
 import React from 'react';
-import { clipLines } from '@/editing/repair/routeSlices';
 import { useRouteLines } from '@/hooks/useRouteLines';
 import type { TimeRange } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
 import { subtractRanges } from '@/utils/timeRanges';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { clipLines } from '@/workout/route/routeSlices';
 import ToolMap from './ToolMap';
 
 interface TrimMapProps {

@@ -2,19 +2,20 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import React, { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import Notice from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
+import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import {
   describeTrimSuggestion,
   getOffsetSec,
   getOffsetTimeMs,
   hasMinDuration,
   MIN_PART_SEC,
-} from '@/editing/repair/cutPoints';
-import { findTrimSuggestions } from '@/editing/repair/findTrimSuggestions';
-import { trimWorkout } from '@/editing/repair/trimWorkout';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { RepairResult, RepairToolProps, TrimSuggestion } from '@/types/repair';
+} from '@/presentation/repair/cutPoints';
+import type { TrimSuggestion } from '@/workout/detectors/findings';
+import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { ResultFactory } from '../../hooks/useApplyResult';
-import FigureChanges from './FigureChanges';
+import StatChanges from './StatChanges';
 import TimelineCard from './TimelineCard';
 import ToolLayout from './ToolLayout';
 import TrimMap from './TrimMap';
@@ -96,7 +97,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
         keptBandIndexes={[1]}
         error={hasActiveTime ? null : `Keep at least ${MIN_PART_SEC} seconds outside a pause.`}
       />
-      <FigureChanges before={preview?.getFigures(content)} after={preview?.getFigures(range)} />
+      <StatChanges before={preview?.getFigures(content)} after={preview?.getFigures(range)} />
     </ToolLayout>
   );
 };

@@ -1,27 +1,27 @@
 import { useCallback } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { describeFinding, type FindingDescription } from '@/presentation/repair/describeFinding';
+import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
+import type { YieldControl } from '@/types/time';
+import type { CleanUpKind } from '@/workout/detectors/findings';
 import {
   CLEAN_UP_KINDS,
   cleanUpWorkout,
   findRecordingFaults,
-} from '@/editing/repair/cleanUpWorkout';
-import { describeFinding, type FindingDescription } from '@/editing/repair/describeFinding';
-import { computeRepairFigures, type RepairFigures } from '@/editing/repair/repairFigures';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { CleanUpKind } from '@/types/repair';
-import type { YieldControl } from '@/types/time';
-import type { WorkoutContent } from '@/types/workout';
+} from '@/workout/edits/cleanUpWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 interface Inspection {
   findings: FindingDescription[];
-  figures: RepairFigures;
+  figures: RepairStats;
 }
 
 interface CleanedWorkout {
   /** Differs from the hook's `kinds` until the result for those is ready. */
   kinds: readonly CleanUpKind[];
   content: WorkoutContent;
-  figures: RepairFigures;
+  figures: RepairStats;
 }
 
 /** Returns every kind of fault in `content`, and `content` without the faults of `kinds`. */
@@ -36,14 +36,14 @@ export function useCleanUpPreview(
       for (const finding of await findRecordingFaults(content, CLEAN_UP_KINDS, yieldControl)) {
         findings.push(await describeFinding(finding, format, yieldControl));
       }
-      return { findings, figures: await computeRepairFigures(content, yieldControl) };
+      return { findings, figures: await computeRepairStats(content, yieldControl) };
     },
     [content, format],
   );
   const cleanWorkout = useCallback(
     async (yieldControl: YieldControl) => {
       const cleanContent = await cleanUpWorkout(content, kinds, yieldControl);
-      const figures = await computeRepairFigures(cleanContent, yieldControl);
+      const figures = await computeRepairStats(cleanContent, yieldControl);
       return { kinds, content: cleanContent, figures };
     },
     [content, kinds],

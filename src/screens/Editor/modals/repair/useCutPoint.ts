@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { parseCutOffset } from '@/editing/repair/cutPoints';
+import { useSettings } from '@/context/SettingsContext';
+import { parseCutOffset } from '@/presentation/repair/cutPoints';
 import { clampValue } from '@/utils/math';
 import { formatElapsedTime } from '@/utils/numberFormat';
 
@@ -39,6 +40,7 @@ interface TypedText {
 export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
   const { offsetSec, minSec, maxSec } = options;
   const handleOffsetSec = useSharedValue(offsetSec);
+  const { format } = useSettings();
   const [typed, setTyped] = useState<TypedText | null>(null);
 
   const moveTo = useCallback(
@@ -49,7 +51,7 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
     [onChange, minSec, maxSec],
   );
   const changeText = (text: string): void => {
-    const { value, error } = parseCutOffset(text, minSec, maxSec);
+    const { value, error } = parseCutOffset(text, minSec, maxSec, format);
     setTyped({ text, error, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });
     if (value !== null) onChange(value);
   };

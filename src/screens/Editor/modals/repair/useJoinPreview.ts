@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { getJoinError } from '@/editing/repair/joinCandidates';
-import { joinWorkouts } from '@/editing/repair/joinWorkouts';
-import { computeRepairFigures, type RepairFigures } from '@/editing/repair/repairFigures';
+import type { RepairResult } from '@/editor/draft/repair';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { ActivityType } from '@/types/activity';
-import type { RepairResult } from '@/types/repair';
+import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
 import type { YieldControl } from '@/types/time';
-import type { WorkoutContent, WorkoutRecord } from '@/types/workout';
+import { getJoinError } from '@/workout/edits/joinCandidates';
+import { joinWorkouts } from '@/workout/edits/joinWorkouts';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 
 interface JoinPreview {
   result: Extract<RepairResult, { tool: 'join' }>;
-  before: RepairFigures;
-  after: RepairFigures;
+  before: RepairStats;
+  after: RepairStats;
 }
 
 /** Returns null until the join with `record` is computed, and when the two cannot be joined. */
@@ -29,8 +29,8 @@ export function useJoinPreview(
       const content = await joinWorkouts(base, record.content, activityType, context);
       return {
         result: { tool: 'join', content, joinedRecord: record },
-        before: await computeRepairFigures(base, yieldControl),
-        after: await computeRepairFigures(content, yieldControl),
+        before: await computeRepairStats(base, yieldControl),
+        after: await computeRepairStats(content, yieldControl),
       };
     },
     [base, record, activityType, capabilities],

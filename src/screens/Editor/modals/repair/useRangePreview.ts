@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { createRangePreview, type RangePreview } from '@/editing/repair/rangePreview';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { WorkoutContent } from '@/types/workout';
+import { createRangePreview, type RangePreview } from '@/presentation/repair/rangePreview';
+import type { WorkoutContent } from '@/workout/model/workout';
 
 export function useRangePreview(content: WorkoutContent): RangePreview | null {
   return useAsyncValue(

@@ -5,17 +5,17 @@ import Sheet from '@/components/common/Sheet';
 import Skeleton from '@/components/common/Skeleton';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { applyTrack, isRouteAccepted, listCutParts } from '@/editing/trackImport/applyTrack';
-import { describeSelection } from '@/editing/trackImport/describeTrack';
-import type { RouteChange } from '@/types/routeEdit';
-import type { WorkoutContent } from '@/types/workout';
+import type { RouteChange } from '@/editor/draft/routeEdit';
+import { applyTrack, isRouteAccepted, listCutParts } from '@/editor/trackImport/applyTrack';
+import { describeSelection } from '@/presentation/editor/describeTrack';
+import type { WorkoutContent } from '@/workout/model/workout';
 import ApplyFailureNotice from '../../components/ApplyFailureNotice';
 import { useApplyResult } from '../../hooks/useApplyResult';
 import type { ImportedFile } from '../../hooks/useTrackFile';
 import { useTrackReview } from '../../hooks/useTrackReview';
-import CutQuestion from './CutQuestion';
-import OfferList from './OfferList';
-import StartQuestion from './StartQuestion';
+import CutModeSelector from './CutModeSelector';
+import OptionList from './OptionList';
+import StartSelector from './StartSelector';
 import TrackChoices from './TrackChoices';
 import TrackOverview from './TrackOverview';
 
@@ -89,7 +89,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
     return (
       <Sheet title="Keep the rest of your recording?" footer={footer} onClose={onClose}>
         {status === 'failed' && <ApplyFailureNotice />}
-        <CutQuestion
+        <CutModeSelector
           cutParts={cutParts}
           isRecordingKept={isRecordingKept}
           onChange={setIsRecordingKept}
@@ -102,13 +102,13 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
       {status === 'failed' && <ApplyFailureNotice />}
       <TrackOverview fileName={file.fileName} offers={offers} />
       {needsStart && (
-        <StartQuestion
+        <StartSelector
           timeMs={pickedStartMs}
           timeZone={content.timeZone}
           onChange={setPickedStartMs}
         />
       )}
-      <OfferList
+      <OptionList
         offers={offers}
         content={content}
         acceptedKeys={acceptedKeys}

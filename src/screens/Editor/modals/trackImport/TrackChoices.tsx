@@ -4,9 +4,9 @@ import AppText from '@/components/common/AppText';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeTrackChoice } from '@/editing/trackImport/describeTrack';
-import type { ImportedTrack } from '@/types/track';
-import { formatCount } from '@/utils/numberFormat';
+import type { ImportedTrack } from '@/formats/track';
+import { describeTrackChoice } from '@/presentation/editor/describeTrack';
+import { formatCount } from '@/presentation/format/textFormat';
 import type { ImportedFile } from '../../hooks/useTrackFile';
 
 interface TrackChoicesProps {

@@ -5,8 +5,8 @@ import Card from '@/components/common/Card';
 import Notice from '@/components/common/Notice';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { describeTrackContents, listTrackNotes } from '@/editing/trackImport/describeTrack';
-import type { TrackOffers } from '@/editing/trackImport/trackOffers';
+import type { TrackOffers } from '@/editor/trackImport/importOptions';
+import { describeTrackContents, listTrackNotes } from '@/presentation/editor/describeTrack';
 import RoutePreview from '../../components/RoutePreview';
 
 interface TrackOverviewProps {

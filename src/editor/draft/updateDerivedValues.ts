@@ -1,0 +1,53 @@
+import type { YieldControl } from '@/types/time';
+import { setEntry } from '@/utils/setEntry';
+import type { SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import { computeSeriesStats } from '@/workout/series/seriesStats';
+import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
+import type { DraftWorkout, EditContext } from './draft';
+import { linkStepsAndCadence } from './linkStepsAndCadence';
+
+/** Removes a typed average, so that the total which implies one applies instead. */
+function removeManualAverage(draft: DraftWorkout, kind: SeriesMetricKind): DraftWorkout {
+  const max = draft.manualStats[kind]?.max ?? null;
+  const manual = max === null ? null : { avg: null, max };
+  return { ...draft, manualStats: setEntry(draft.manualStats, kind, manual) };
+}
+
+/** Recomputes the statistics of changed series. A recording replaces typed figures. */
+async function updateStats(
+  previous: DraftWorkout,
+  draft: DraftWorkout,
+  yieldControl: YieldControl,
+): Promise<DraftWorkout> {
+  const { series, pauses } = draft.content;
+  const recordedStats: StatsByKind = {};
+  const manualStats = { ...draft.manualStats };
+  for (const kind of SERIES_METRIC_KINDS) {
+    if (!series[kind]) continue;
+    const isUnchanged =
+      series[kind] === previous.content.series[kind] && pauses === previous.content.pauses;
+    recordedStats[kind] = isUnchanged
+      ? previous.recordedStats[kind]
+      : await computeSeriesStats(series[kind], pauses, yieldControl);
+    delete manualStats[kind];
+  }
+  return { ...draft, recordedStats, manualStats };
+}
+
+/** Updates all that depends on the values which differ between `previous` and `edited`. */
+export async function updateDerivedValues(
+  previous: DraftWorkout,
+  edited: DraftWorkout,
+  { capabilities, yieldControl }: EditContext,
+): Promise<DraftWorkout> {
+  const { totals, activityType } = edited.content;
+  const previousTotals = previous.content.totals;
+  let draft = edited;
+  if (totals.distance !== previousTotals.distance) draft = removeManualAverage(draft, 'speed');
+  if (isCadenceStoredAsSteps(activityType, capabilities)) {
+    if (totals.steps !== previousTotals.steps) draft = removeManualAverage(draft, 'cadence');
+    draft = { ...draft, content: await linkStepsAndCadence(previous, draft, yieldControl) };
+  }
+  return updateStats(previous, draft, yieldControl);
+}

@@ -1,0 +1,77 @@
+import { getPaceOrSpeedLabel } from '@/presentation/format/metricFormat';
+import { getPartName } from '@/presentation/format/textFormat';
+import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
+import type { UnitSystem } from '@/types/settings';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind, SeriesMetricKind } from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { getDisplayUnit, getPaceUnit, type PaceUnit } from '@/workout/model/units';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { isKindEditable } from '@/workout/store/metricAvailability';
+import type { FieldId, FieldValues, StatFieldId, StatName } from './draftForm';
+
+export const STAT_NAMES: readonly StatName[] = ['avg', 'max'];
+
+export function getStatFieldIds(kind: SeriesMetricKind): StatFieldId[] {
+  return STAT_NAMES.map((statName) => `${kind}.${statName}` as const);
+}
+
+/** The totals that are listed below the series. Distance is shown with the duration. */
+export const SECONDARY_TOTAL_KINDS = TOTAL_METRIC_KINDS.filter((kind) => kind !== 'distance');
+
+/** In screen order. */
+export const FIELD_IDS: readonly FieldId[] = [
+  'duration',
+  'distance',
+  'pace',
+  ...SERIES_METRIC_KINDS.flatMap(getStatFieldIds),
+  ...SECONDARY_TOTAL_KINDS,
+];
+
+export function getFieldKind(fieldId: Exclude<FieldId, 'duration'>): SampledMetricKind {
+  return fieldId === 'pace' ? 'speed' : (fieldId.split('.')[0] as SampledMetricKind);
+}
+
+/** Returns null unless the field takes a time per distance. */
+export function getFieldPaceUnit(
+  fieldId: FieldId,
+  activityType: ActivityType,
+  units: UnitSystem,
+): PaceUnit | null {
+  return fieldId === 'pace' ? getPaceUnit(activityType, units) : null;
+}
+
+export function getFieldLabel(fieldId: FieldId, activityType: ActivityType): string {
+  if (fieldId === 'duration') return 'Duration';
+  if (fieldId === 'pace') return getPaceOrSpeedLabel(activityType);
+  const kind = getFieldKind(fieldId);
+  if (kind === fieldId) return METRIC_APPEARANCE[kind].label;
+  return `${fieldId.endsWith('.avg') ? 'Average' : 'Maximum'} ${getPartName(kind)}`;
+}
+
+export function getFieldUnitLabel(
+  fieldId: FieldId,
+  activityType: ActivityType,
+  units: UnitSystem,
+): string {
+  if (fieldId === 'duration') return '';
+  const paceUnit = getFieldPaceUnit(fieldId, activityType, units);
+  return (paceUnit ?? getDisplayUnit(getFieldKind(fieldId), activityType, units)).label;
+}
+
+export function isFieldVisible(
+  fieldId: FieldId,
+  { distance }: Pick<FieldValues, 'distance'>,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  if (fieldId === 'duration') return true;
+  if (fieldId !== 'pace') return isKindEditable(getFieldKind(fieldId), activityType, capabilities);
+  return Boolean(distance) && ACTIVITY_DEFINITIONS[activityType].paceStyle !== 'none';
+}
+
+/** Returns the fields that set the duration. With a distance, a pace or an average speed does. */
+export function getDurationFieldIds({ distance }: Pick<FieldValues, 'distance'>): FieldId[] {
+  return distance ? ['duration', 'pace', 'speed.avg'] : ['duration'];
+}

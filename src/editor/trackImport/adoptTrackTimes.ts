@@ -1,0 +1,90 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { getDistanceM } from '@/utils/geo';
+import { clipRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { shiftWorkout } from '@/workout/edits/shiftWorkout';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
+import type { SampledMetricKind } from '@/workout/model/metric';
+import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { isRecordedSeries } from '@/workout/model/workoutParts';
+
+/** More than a stationary GPS receiver drifts. */
+const MAX_STATIONARY_DISTANCE_M = 100;
+
+/** A recording that overlaps the track keeps its own times. Any other moves to the track's start. */
+function getRecordingOffsetMs(content: TimeRange, track: TimeRange): number {
+  return getOverlapMs(content, track) > 0 ? 0 : track.startMs - content.startMs;
+}
+
+function isStationary(route: readonly RoutePoint[], { startMs, endMs }: TimeRange): boolean {
+  const startIndex = findFirstIndex(route, (point) => point.timeMs >= startMs);
+  const endIndex = findFirstIndex(route, (point) => point.timeMs > endMs) - 1;
+  const middleIndex = Math.floor((startIndex + endIndex) / 2);
+  const isNearStart = (index: number): boolean =>
+    getDistanceM(route[startIndex], route[index]) <= MAX_STATIONARY_DISTANCE_M;
+  return endIndex <= startIndex || (isNearStart(middleIndex) && isNearStart(endIndex));
+}
+
+/** Returns the recorded parts of `content` that would lose data if it took the range of `track`. */
+export function listPartsOutsideTrack(
+  content: WorkoutContent,
+  track: TimeRange,
+): (SampledMetricKind | 'route')[] {
+  const offsetMs = getRecordingOffsetMs(content, track);
+  const isOutside = (firstMs: number, lastMs: number): boolean =>
+    firstMs + offsetMs < track.startMs || lastMs + offsetMs > track.endMs;
+  const kinds = Object.values(content.series)
+    .filter(
+      ({ isManual, samples }) =>
+        !isManual && isOutside(samples[0].startMs, samples[samples.length - 1].endMs),
+    )
+    .map(({ kind }) => kind);
+  const { route } = content;
+  const isRouteOutside =
+    route.length > 0 && isOutside(route[0].timeMs, route[route.length - 1].timeMs);
+  return isRouteOutside ? [...kinds, 'route'] : kinds;
+}
+
+/**
+ * A distance that is kept also keeps its pauses, so that its pace holds. Otherwise the pauses of
+ * `track` are added, and one of `recording` is dropped if the track moves through it.
+ */
+function listPauses(
+  recording: WorkoutContent,
+  track: WorkoutContent,
+  isDistanceKept: boolean,
+): TimeRange[] {
+  if (isDistanceKept) {
+    return [
+      ...recording.pauses,
+      ...track.pauses.flatMap((pause) => subtractRanges(pause, [recording])),
+    ];
+  }
+  return [...recording.pauses.filter((pause) => isStationary(track.route, pause)), ...track.pauses];
+}
+
+/** Gives `content` the range of `track`, which with `isRecordingKept` also covers all of `content`. */
+export async function adoptTrackTimes(
+  content: WorkoutContent,
+  track: WorkoutContent,
+  { isRecordingKept, isDistanceKept }: { isRecordingKept: boolean; isDistanceKept: boolean },
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const aligned = await shiftWorkout(content, getRecordingOffsetMs(content, track), yieldControl);
+  const range = isRecordingKept ? mergeRanges([aligned, track])[0] : track;
+  const trimmed = await trimWorkout(aligned, range, yieldControl);
+
+  // A total without a recording describes the whole workout, whatever its times are.
+  const totals = { ...trimmed.totals };
+  const series = { ...trimmed.series };
+  for (const kind of TOTAL_METRIC_KINDS) {
+    if (content.totals[kind] === undefined || isRecordedSeries(content.series[kind])) continue;
+    totals[kind] = content.totals[kind];
+    delete series[kind];
+  }
+
+  const pauses = clipRanges(mergeRanges(listPauses(aligned, track, isDistanceKept)), range);
+  return { ...trimmed, totals, series, pauses };
+}

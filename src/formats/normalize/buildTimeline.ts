@@ -1,0 +1,114 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { getOverlapMs } from '@/utils/timeRanges';
+import { MAX_DURATION_MS } from '@/workout/model/metrics';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutLap, WorkoutTimeline } from '@/workout/model/workout';
+import type { RawLap, RawTrack, TimedPoint } from '../rawTrack';
+import { appendPause, detectPauses, isLikelyPause, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
+import { isSegmentBoundary } from './splitPoints';
+import type { StepStats } from './stepStats';
+import { findUncountedTime } from './uncountedTime';
+
+const MAX_UNCOUNTED_PAUSE_FRACTION = 0.05;
+
+export function isPlausibleRange(range: TimeRange | null): range is TimeRange {
+  return (
+    range !== null && range.endMs > range.startMs && range.endMs - range.startMs <= MAX_DURATION_MS
+  );
+}
+
+/** Returns the range of `points`, extended to `deviceRange` if that holds most of them. */
+function getTrackRange(points: readonly TimedPoint[], deviceRange: TimeRange | null): TimeRange {
+  const startMs = points[0].timeMs;
+  const endMs = points[points.length - 1].timeMs;
+  if (!isPlausibleRange(deviceRange)) return { startMs, endMs };
+  if (getOverlapMs({ startMs, endMs }, deviceRange) < (endMs - startMs) / 2)
+    return { startMs, endMs };
+  return {
+    startMs: Math.min(startMs, deviceRange.startMs),
+    endMs: Math.max(endMs, deviceRange.endMs),
+  };
+}
+
+/** Returns the parts of `pauses` that lie inside `range` and after the pause before them. */
+async function clipPauses(
+  pauses: readonly TimeRange[],
+  range: TimeRange,
+  yieldControl: YieldControl,
+): Promise<TimeRange[]> {
+  const clippedPauses: TimeRange[] = [];
+  const addPause = ({ startMs, endMs }: TimeRange): void => {
+    const minStartMs = clippedPauses.at(-1)?.endMs ?? range.startMs;
+    appendPause(clippedPauses, Math.max(startMs, minStartMs), Math.min(endMs, range.endMs));
+  };
+  await forEachInBatches(pauses, addPause, yieldControl);
+  return clippedPauses;
+}
+
+/** The time between the final stop and saving the recording is not part of the workout. */
+function removeFinalPause(
+  timeline: WorkoutTimeline,
+  points: readonly TimedPoint[],
+): WorkoutTimeline {
+  const lastPause = timeline.pauses.at(-1);
+  if (lastPause?.endMs !== timeline.endMs) return timeline;
+  const [previousMs, lastMs] = points.slice(-2).map((point) => point.timeMs);
+  const lateMs = lastPause.startMs + MAX_CONTINUOUS_GAP_MS;
+  // One late point was written on saving. More of them mean that a start event is missing.
+  if (previousMs <= lateMs && lastMs > lateMs && getActiveMs(timeline) > 0) return timeline;
+  const endMs = Math.max(lastPause.startMs, lastMs);
+  return { ...timeline, endMs, pauses: timeline.pauses.slice(0, -1) };
+}
+
+/** Some swim watches write a stop event for each rest, and count the rests in `timerMs`. */
+function removeCountedPauses(timeline: WorkoutTimeline, timerMs: number): WorkoutTimeline {
+  const elapsedMs = timeline.endMs - timeline.startMs;
+  const pausedMs = elapsedMs - getActiveMs(timeline);
+  const isCounted = Math.abs(elapsedMs - timerMs) < pausedMs * MAX_UNCOUNTED_PAUSE_FRACTION;
+  return isCounted ? { ...timeline, pauses: [] } : timeline;
+}
+
+/**
+ * Takes the pauses from the best source that the file has: timer events, then the timer's total
+ * time, then the gaps between `points`, of which there must be at least two.
+ */
+export async function buildTimeline(
+  track: RawTrack,
+  points: readonly TimedPoint[],
+  stats: StepStats,
+  yieldControl: YieldControl,
+): Promise<WorkoutTimeline> {
+  const range = getTrackRange(points, track.range);
+  const timerPauses = await clipPauses(track.timerPauses ?? [], range, yieldControl);
+  const statedTimeline = { ...range, pauses: timerPauses };
+  const isExact = track.isOwnExport && getActiveMs(statedTimeline) > 0;
+  const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
+  if (timeline.pauses.length > 0) return removeCountedPauses(timeline, track.timerMs ?? 0);
+
+  const pauses = await findUncountedTime(points, timeline, track.timerMs ?? 0, stats, yieldControl);
+  if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
+
+  const isPause = (from: TimedPoint, to: TimedPoint): boolean =>
+    track.isOwnExport ? isSegmentBoundary(from, to) : isLikelyPause(from, to, stats);
+  return { ...timeline, pauses: await detectPauses(points, isPause, yieldControl) };
+}
+
+/** A lap lasts until the next one starts. One that starts out of order or after `range` is omitted. */
+export async function buildLaps(
+  rawLaps: readonly RawLap[],
+  range: TimeRange,
+  yieldControl: YieldControl,
+): Promise<WorkoutLap[]> {
+  const laps: WorkoutLap[] = [];
+  const addLap = (lap: RawLap): void => {
+    const startMs = Math.max(lap.startMs, range.startMs);
+    const previous = laps.at(-1);
+    if (startMs >= range.endMs || (previous && startMs <= previous.startMs)) return;
+    if (previous) previous.endMs = startMs;
+    const distanceM = lap.distanceM !== null && lap.distanceM > 0 ? lap.distanceM : null;
+    laps.push({ startMs, endMs: range.endMs, distanceM });
+  };
+  await forEachInBatches(rawLaps, addLap, yieldControl);
+  return laps;
+}

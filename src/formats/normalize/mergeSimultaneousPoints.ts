@@ -1,0 +1,43 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import { hasPosition, type RawPoint, type RawPointField } from '../rawTrack';
+
+const VALUE_FIELDS: readonly RawPointField[] = [
+  'altM',
+  'hAcc',
+  'distanceM',
+  ...SERIES_METRIC_KINDS,
+];
+
+function isSameInstant(first: RawPoint, second: RawPoint): boolean {
+  if (first.timeMs !== second.timeMs || first.timeMs === null) return false;
+  if (!hasPosition(first) || !hasPosition(second)) return true;
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
+function copyMissingFields(target: RawPoint, source: RawPoint): void {
+  if (hasPosition(source)) {
+    target.lat = source.lat;
+    target.lon = source.lon;
+  }
+  for (const field of VALUE_FIELDS) target[field] ??= source[field];
+}
+
+/**
+ * Merges each run of points that describe one instant into its first point. Some devices write the
+ * position and the sensor values separately, and TCX repeats the point at which a lap ends.
+ */
+export async function mergeSimultaneousPoints(
+  points: readonly RawPoint[],
+  yieldControl: YieldControl,
+): Promise<RawPoint[]> {
+  const mergedPoints: RawPoint[] = [];
+  const addPoint = (point: RawPoint, index: number): void => {
+    const previous = mergedPoints[mergedPoints.length - 1];
+    if (index > 0 && isSameInstant(previous, point)) copyMissingFields(previous, point);
+    else mergedPoints.push(point);
+  };
+  await forEachInBatches(points, addPoint, yieldControl);
+  return mergedPoints;
+}

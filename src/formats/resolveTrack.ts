@@ -1,0 +1,38 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricSample } from '@/workout/model/metric';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import type { ImportedTrack } from './track';
+
+function replaceCadence(track: ImportedTrack, samples: readonly MetricSample[]): ImportedTrack {
+  const series = { ...track.series };
+  if (samples.length > 0) series.cadence = { kind: 'cadence', samples, isManual: false };
+  else delete series.cadence;
+  return { ...track, series, isCadencePerLeg: false };
+}
+
+/**
+ * Returns `track` with its cadence in the unit of `activityType`. On foot, cadence that counts one
+ * leg is doubled. Cadence that the file's own activity counts in another unit is removed.
+ */
+export async function resolveTrack(
+  track: ImportedTrack,
+  activityType: ActivityType,
+  yieldControl: YieldControl,
+): Promise<ImportedTrack> {
+  const { cadenceBasis } = ACTIVITY_DEFINITIONS[activityType];
+  const fileBasis = ACTIVITY_DEFINITIONS[track.activityType ?? activityType].cadenceBasis;
+  if (fileBasis !== cadenceBasis) return replaceCadence(track, []);
+  if (cadenceBasis !== 'steps' || !track.isCadencePerLeg) return track;
+
+  const samples: MetricSample[] = [];
+  let { droppedSampleCount } = track;
+  const addDoubledSample = ({ startMs, endMs, value }: MetricSample): void => {
+    if (2 * value > METRIC_DEFINITIONS.cadence.max) droppedSampleCount += 1;
+    else samples.push({ startMs, endMs, value: 2 * value });
+  };
+  await forEachInBatches(track.series.cadence?.samples ?? [], addDoubledSample, yieldControl);
+  return { ...replaceCadence(track, samples), droppedSampleCount };
+}

@@ -1,0 +1,34 @@
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutContent } from '@/workout/model/workout';
+
+/**
+ * - `real`: the file states when the workout happened.
+ * - `relative`: the intervals are real, but the device did not know the date.
+ * - `absent`: the file has no usable times. The points are evenly spaced from the epoch, and the
+ *   track has no distance samples, pauses or laps.
+ */
+type TrackTiming = 'real' | 'relative' | 'absent';
+
+/**
+ * One workout read from a file. Every time is an integer from `startMs` to `endMs`, `endMs` is
+ * greater than `startMs`, and route times increase strictly. `timeZone` is a fixed offset, or null
+ * when the file states none.
+ */
+export interface ImportedTrack extends Omit<
+  WorkoutContent,
+  'activityType' | 'effortScore' | 'passthrough'
+> {
+  /** Null when the file names no activity that the app knows. */
+  activityType: ActivityType | null;
+  timing: TrackTiming;
+  /** True when the cadence counts one leg if the activity is on foot; see `resolveTrack`. */
+  isCadencePerLeg: boolean;
+  /** Points whose position is missing or impossible. 0 for a workout with no route at all. */
+  unpositionedPointCount: number;
+  /** Samples outside the range that `METRIC_DEFINITIONS` gives for their kind. */
+  droppedSampleCount: number;
+  /** True when the file ends before the recording does, as after a dead battery. */
+  isTruncated: boolean;
+  /** True when the route covers clearly less than the device's totals. */
+  isRoutePartial: boolean;
+}

@@ -1,0 +1,30 @@
+import type { UnitSystem } from '@/types/settings';
+import { LONG_DISTANCE_UNITS } from '@/workout/model/units';
+import type { Quantity } from './quantity';
+import type { WorkoutPredicate } from './searchIndex';
+
+/** `max` is exclusive. A workout without a distance matches no distance, not even "under 5 km". */
+export function matchQuantity({ field, min, max }: Omit<Quantity, 'value'>): WorkoutPredicate {
+  return ({ summary }) => {
+    const value = summary[field];
+    return value !== null && value > 0 && value >= min && value < max;
+  };
+}
+
+/** `min` and `max` are inclusive; `above` and `below` are exclusive. */
+export type Bounds = Partial<Record<'min' | 'max' | 'above' | 'below', number | null>>;
+
+/** Compares values as a list row shows them: 4,998 m is listed as 5.00 km, so it is "5 km or more". */
+export function matchBounds(
+  field: Quantity['field'],
+  { min, max, above, below }: Bounds,
+  units: UnitSystem,
+): WorkoutPredicate {
+  const { factor, fractionDigits } = LONG_DISTANCE_UNITS[units];
+  const halfStep = field === 'durationSec' ? 0.5 : factor / 10 ** fractionDigits / 2;
+  return matchQuantity({
+    field,
+    min: Math.max((min ?? -Infinity) - halfStep, (above ?? -Infinity) + halfStep),
+    max: Math.min((max ?? Infinity) + halfStep, (below ?? Infinity) - halfStep),
+  });
+}

@@ -1,0 +1,40 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { getOverlapMs } from '@/utils/timeRanges';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { HistorySuggestion } from './suggestion';
+
+/** Keeps the search linear when many workouts overlap. */
+const MAX_CANDIDATE_COUNT = 6;
+const MIN_OVERLAP_RATIO = 0.7;
+
+/** Apps disagree on variants of a sport, such as a run and a treadmill run. */
+function isSameSport(first: WorkoutSummary, second: WorkoutSummary): boolean {
+  if (first.activityType === second.activityType) return true;
+  const { family } = ACTIVITY_DEFINITIONS[first.activityType];
+  return family !== null && family === ACTIVITY_DEFINITIONS[second.activityType].family;
+}
+
+/** One sport needs to cover most of the shorter workout, and two sports most of the longer one. */
+function isDuplicate(earlier: WorkoutSummary, later: WorkoutSummary): boolean {
+  if (earlier.endMs <= later.startMs) return false;
+  const selectSpan = isSameSport(earlier, later) ? Math.min : Math.max;
+  const spanMs = selectSpan(earlier.endMs - earlier.startMs, later.endMs - later.startMs);
+  return getOverlapMs(earlier, later) >= MIN_OVERLAP_RATIO * spanMs;
+}
+
+/** `summaries` must be newest first. Three copies give two pairs. */
+export async function findDuplicates(
+  summaries: readonly WorkoutSummary[],
+  yieldControl: YieldControl,
+): Promise<HistorySuggestion[]> {
+  const suggestions: HistorySuggestion[] = [];
+  const visitWorkout = (later: WorkoutSummary, index: number): void => {
+    const candidates = summaries.slice(index + 1, index + 1 + MAX_CANDIDATE_COUNT);
+    const earlier = candidates.find((candidate) => isDuplicate(candidate, later));
+    if (earlier) suggestions.push({ kind: 'duplicates', workouts: [earlier, later] });
+  };
+  await forEachInBatches(summaries, visitWorkout, yieldControl);
+  return suggestions;
+}

@@ -1,0 +1,35 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { findDuplicates } from './findDuplicates';
+import { findTwoParts } from './findTwoParts';
+import { findUnusualPaces } from './findUnusualPaces';
+import type { HistorySuggestion } from './suggestion';
+
+/** `summaries` must be newest first, and so is the result. */
+export async function findHistorySuggestions(
+  summaries: readonly WorkoutSummary[],
+  yieldControl: YieldControl,
+): Promise<HistorySuggestion[]> {
+  const duplicates = await findDuplicates(summaries, yieldControl);
+
+  // Another app's workout stays beside its repaired copy, and must not ask for that repair again.
+  const duplicatedWorkouts = new Set(duplicates.flatMap(({ workouts }) => workouts));
+  const summariesByType = new Map<ActivityType, WorkoutSummary[]>();
+  const addToGroup = (summary: WorkoutSummary): void => {
+    const group = summariesByType.get(summary.activityType) ?? [];
+    if (!duplicatedWorkouts.has(summary)) group.push(summary);
+    summariesByType.set(summary.activityType, group);
+  };
+  await forEachInBatches(summaries, addToGroup, yieldControl);
+
+  const suggestionLists = [duplicates];
+  for (const group of summariesByType.values()) {
+    suggestionLists.push(await findTwoParts(group, yieldControl));
+    suggestionLists.push(await findUnusualPaces(group, yieldControl));
+  }
+  return suggestionLists
+    .flat()
+    .sort((first, second) => second.workouts[0].startMs - first.workouts[0].startMs);
+}

@@ -1,0 +1,21 @@
+import type { CleanUpKind, TrimSuggestion } from '@/workout/detectors/findings';
+import type { WorkoutSummary } from '@/workout/model/workout';
+
+/** Found from summaries alone. A pair holds the earlier workout first. */
+export type HistorySuggestion =
+  | { kind: 'duplicates' | 'twoParts'; workouts: [WorkoutSummary, WorkoutSummary] }
+  | {
+      kind: 'unusualPace';
+      workouts: [WorkoutSummary];
+      /** The athlete's median for the activity, in meters per second. */
+      usualSpeed: number;
+    };
+
+/** Found from the samples and route of one workout. */
+export type RecordingSuggestion = { workouts: [WorkoutSummary] } & (
+  | { kind: 'idleEdges'; cuts: readonly TrimSuggestion[] }
+  | { kind: 'spikes'; faultCounts: readonly { kind: CleanUpKind; count: number }[] }
+  | { kind: 'missingElevation'; hasAltitudes: boolean }
+);
+
+export type Suggestion = HistorySuggestion | RecordingSuggestion;

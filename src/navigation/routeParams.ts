@@ -1,0 +1,34 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { RepairTool } from '@/editor/draft/repair';
+
+export type StackRouteParams = {
+  PermissionIntro: undefined;
+  WorkoutList: undefined;
+  WorkoutDetail: { workoutId: string };
+  /** Without `workoutId` the editor creates a new workout. */
+  Editor: {
+    workoutId?: string;
+    /** Opens a repair tool or the elevation options at once. */
+    tool?: RepairTool | 'elevation';
+    /** Preselects the other workout of the join tool. */
+    joinWorkoutId?: string;
+    /** Imports a file that another app opened. */
+    fileUri?: string;
+  };
+  SaveResult: undefined;
+  ShareCard: { workoutId: string };
+  Suggestions: undefined;
+  Duplicates: { workoutIds: [string, string] };
+  Settings: undefined;
+  Restore: undefined;
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackRouteParams>;
+
+export type ScreenProps<Name extends keyof StackRouteParams> = NativeStackScreenProps<
+  StackRouteParams,
+  Name
+>;

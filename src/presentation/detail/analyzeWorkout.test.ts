@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { analyzeContent, buildSteadyWorkout } from '@test/builders/analysis';
+import {
+  buildContent,
+  buildPoint,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  buildSeries,
+  GARMIN_SOURCE,
+} from '@test/builders/workouts';
+
+const { distance: RECORDED_DISTANCE } = buildRecordedRun().series;
+
+describe('analyzeWorkout', () => {
+  it.each([
+    ['no distance samples', undefined],
+    ['manual distance samples', { ...RECORDED_DISTANCE!, isManual: true }],
+    ['one distance sample', buildSeries('distance', [buildSample(0, 3600, 10_000)])],
+    [
+      'one distance sample for each half',
+      buildSeries('distance', [buildSample(0, 1500, 5000), buildSample(2100, 3600, 5000)]),
+    ],
+  ])('gives no splits or pace chart for an own workout with %s', async (_title, distance) => {
+    const analysis = await analyzeContent(buildRecordedRun({ series: { distance } }));
+
+    expect(analysis).toMatchObject({ splits: null, metricCharts: [] });
+  });
+
+  it('plots the elevation of an untimed route over its distance', async () => {
+    const { axis, elevationChart } = await analyzeContent(buildRecordedRun({ series: {} }));
+
+    expect([axis.kind, elevationChart?.getMeasurement(50)?.value]).toEqual(['distance', '425']);
+  });
+
+  it('takes splits from the route of another app’s workout without distance samples', async () => {
+    const content = buildRecordedRun({ series: {} });
+
+    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+
+    expect(splits?.segments.map(({ pace }) => pace?.value)).toEqual(Array(10).fill('5:00'));
+  });
+
+  it('prefers distance samples to the route', async () => {
+    const content = { ...buildSteadyWorkout(12_000), route: buildRecordedRun().route };
+
+    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+
+    expect(splits?.segments).toHaveLength(12);
+  });
+
+  it.each([
+    ['scales a route to a total that is close to its length', 10_300, '10.3'],
+    ['does not scale a route that covers only part of the total', 15_000, '10'],
+  ])('%s', async (_title, distance, expectedLabel) => {
+    const content = buildRecordedRun({ series: {}, totals: { distance } });
+
+    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+
+    expect(splits?.segments.at(-1)?.label).toBe(expectedLabel);
+  });
+
+  it('gives no splits from a route that is far longer than the total', async () => {
+    const content = buildRecordedRun({ series: {}, totals: { distance: 3000 } });
+
+    expect((await analyzeContent(content, { source: GARMIN_SOURCE })).splits).toBeNull();
+  });
+
+  it('takes the average speed from the distance and the active time', async () => {
+    const speed = buildSeries('speed', [buildSample(0, 0, 5), buildSample(10, 10, 7)]);
+
+    const { stats } = await analyzeContent(
+      buildContent({ totals: { distance: 12_000 }, series: { speed } }),
+    );
+
+    expect(stats.speed).toEqual({ avg: 4, max: 7 });
+  });
+
+  it('gives only finite figures for any samples, points and pauses', async () => {
+    const offsetSec = fc.integer({ min: 0, max: 2900 });
+    const listSorted = (maxValue: number) =>
+      fc
+        .array(fc.tuple(offsetSec, fc.nat(100), fc.nat(maxValue)), {
+          minLength: 1,
+          maxLength: 40,
+          size: 'max',
+        })
+        .map((rows) => rows.sort((first, second) => first[0] - second[0]));
+    const samples = (maxValue: number) =>
+      listSorted(maxValue).map((rows) =>
+        rows.map(([fromSec, spanSec, value]) => buildSample(fromSec, fromSec + spanSec, value)),
+      );
+    const contents = fc
+      .record({
+        activityType: fc.constantFrom('running', 'cycling', 'poolSwimming', 'rowing', 'tennis'),
+        pauses: fc.array(
+          offsetSec.map((fromSec) => buildRange(fromSec, fromSec + 100)),
+          { maxLength: 1 },
+        ),
+        route: listSorted(5000).map((rows) =>
+          rows.map(([timeSec, altM, northM]) =>
+            buildPoint(timeSec, northM, altM > 80 ? null : altM - 20),
+          ),
+        ),
+        series: fc.record(
+          {
+            distance: samples(400).map((values) => buildSeries('distance', values)),
+            power: samples(2).map((values) => buildSeries('power', values)),
+          },
+          { requiredKeys: [] },
+        ),
+      })
+      .map(buildContent);
+
+    await fc.assert(
+      fc.asyncProperty(contents, async (content) => {
+        const analysis = await analyzeContent(content, { source: GARMIN_SOURCE });
+
+        const text = JSON.stringify(analysis, (_key, value) =>
+          typeof value === 'number' ? String(value) : value,
+        );
+        expect(text).not.toMatch(/NaN|Infinity/);
+      }),
+      { seed: 1, numRuns: 100 },
+    );
+  });
+});

@@ -1,0 +1,115 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange, YieldControl } from '@/types/time';
+import { formatDecimal } from '@/utils/numberFormat';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { PaceStyle } from '@/workout/model/activity';
+import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
+import type { WorkoutContent } from '@/workout/model/workout';
+import {
+  coversWorkoutTime,
+  getTimeAtDistance,
+  type DistanceTrack,
+} from '@/workout/series/distanceTrack';
+import { countFractionDigits } from '../charts/chartTicks';
+import { joinMeasurement } from '../format/metricFormat';
+import { joinWithDots } from '../format/textFormat';
+import { measureSegments, type SegmentBounds, type WorkoutSegment } from './segments';
+
+/** A remainder below this fraction of a split is added to the last split. */
+const MIN_REMAINDER_RATIO = 0.01;
+
+interface SplitRule {
+  /** In the split's unit. The first that gives at most `maxCount` splits is used. */
+  lengths: readonly number[];
+  maxCount: number;
+  /** Replaces the activity's distance unit. */
+  unit?: DisplayUnit;
+}
+
+const SPLIT_RULES: Record<Exclude<PaceStyle, 'none'>, SplitRule> = {
+  perDistance: { lengths: [1, 5, 50], maxCount: 110 },
+  speed: { lengths: [1, 5, 10, 50], maxCount: 25 },
+  per100: { lengths: [100, 500, 1000], maxCount: 40 },
+  per500: { lengths: [500, 1000, 5000], maxCount: 40, unit: SHORT_DISTANCE_UNITS.metric },
+};
+
+export interface WorkoutSplits {
+  unitLabel: string;
+  /** Each is labelled with the distance at its end, in the unit of `unitLabel`. */
+  segments: readonly WorkoutSegment[];
+  /** A shorter last split is never the fastest. */
+  fastestIndex: number;
+}
+
+/** Time without movement at either end counts, so that the splits add up to the active time. */
+function getSplitTimeRange(content: WorkoutContent, track: DistanceTrack): TimeRange {
+  const missingM = (content.totals.distance ?? 0) - track.totalM;
+  return missingM < 1 && coversWorkoutTime(track, content) ? content : track;
+}
+
+function listSplitBounds(
+  content: WorkoutContent,
+  track: DistanceTrack,
+  lengthM: number,
+  unit: DisplayUnit,
+  format: DisplayFormat,
+): SegmentBounds[] {
+  const splitCount = Math.ceil(track.totalM / lengthM - MIN_REMAINDER_RATIO);
+  const { startMs, endMs } = getSplitTimeRange(content, track);
+  return Array.from({ length: splitCount }, (_, index) => {
+    const isLast = index === splitCount - 1;
+    const fromM = index * lengthM;
+    const toM = isLast ? track.totalM : (index + 1) * lengthM;
+    const endDistance = Number((toM / unit.factor).toFixed(unit.fractionDigits));
+    return {
+      label: formatDecimal(endDistance, countFractionDigits([endDistance]), format),
+      startMs: index === 0 ? startMs : getTimeAtDistance(track, fromM),
+      endMs: isLast ? endMs : getTimeAtDistance(track, toM),
+      distanceM: toM - fromM,
+    };
+  });
+}
+
+/** Returns null for an activity without a pace, and for a workout of only one split. */
+export async function computeSplits(
+  content: WorkoutContent,
+  track: DistanceTrack,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<WorkoutSplits | null> {
+  const { paceStyle } = ACTIVITY_DEFINITIONS[content.activityType];
+  if (paceStyle === 'none') return null;
+  const rule = SPLIT_RULES[paceStyle];
+  const unit = rule.unit ?? getDisplayUnit('distance', content.activityType, format.units);
+  const lengthsM = rule.lengths.map((length) => length * unit.factor);
+  const lengthM =
+    lengthsM.find(
+      (candidateM) => track.totalM / candidateM <= rule.maxCount + MIN_REMAINDER_RATIO,
+    ) ?? lengthsM[lengthsM.length - 1];
+
+  const boundsList = listSplitBounds(content, track, lengthM, unit, format);
+  if (boundsList.length < 2) return null;
+  const segments = await measureSegments(boundsList, content, format, yieldControl);
+  const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
+  const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
+  return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };
+}
+
+/** "Fastest: 2–3 km · 4:49 /km". */
+export function describeFastestSplit({ segments, fastestIndex, unitLabel }: WorkoutSplits): string {
+  const { label, pace } = segments[fastestIndex];
+  const startLabel = fastestIndex === 0 ? '0' : segments[fastestIndex - 1].label;
+  return joinWithDots([
+    `Fastest: ${startLabel}–${label} ${unitLabel}`,
+    pace && joinMeasurement(pace),
+  ]);
+}
+
+/** Returns the length of a split's bar, 1 for the fastest. The square shows small differences. */
+export function getBarFraction(
+  split: WorkoutSegment,
+  { segments, fastestIndex }: WorkoutSplits,
+): number {
+  if (split.speed === 0) return 0;
+  return Math.min(split.speed / segments[fastestIndex].speed, 1) ** 2;
+}

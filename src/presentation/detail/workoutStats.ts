@@ -1,0 +1,69 @@
+import type { DisplayFormat } from '@/types/settings';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import type { MetricKind, SeriesStats, StatsByKind } from '@/workout/model/metric';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutAttributes } from '@/workout/model/workout';
+import {
+  formatMetric,
+  formatPaceOrSpeed,
+  getPaceOrSpeedLabel,
+  type Measurement,
+} from '../format/metricFormat';
+
+const MAX_TILE_COUNT = 6;
+const ROUNDING_TOLERANCE = 1e-6;
+
+export interface WorkoutStat {
+  kind: MetricKind | 'pace' | 'time';
+  label: string;
+  measurement: Measurement;
+}
+
+interface HeaderStats {
+  /** The distance, or the active time of a workout without one. */
+  hero: WorkoutStat;
+  /** The most important first. */
+  tiles: WorkoutStat[];
+}
+
+/** Returns null for a constant series, such as a typed average: its maximum was never measured. */
+export function getKnownMaximum({ avg, max }: SeriesStats): number | null {
+  return max - avg > ROUNDING_TOLERANCE ? max : null;
+}
+
+export function createTimeStat(label: string, durationMs: number): WorkoutStat {
+  const measurement = { value: formatElapsedTime(durationMs / 1000), unit: '' };
+  return { kind: 'time', label, measurement };
+}
+
+export function getHeaderStats(
+  workout: WorkoutAttributes,
+  stats: StatsByKind,
+  format: DisplayFormat,
+): HeaderStats {
+  const { activityType, totals, effortScore } = workout;
+  const activeMs = getActiveMs(workout);
+  const pace = formatPaceOrSpeed(totals.distance, activeMs / 1000, activityType, format);
+  const createFigure = (
+    kind: MetricKind,
+    label: string,
+    value: number | null | undefined,
+  ): WorkoutStat | null =>
+    value ? { kind, label, measurement: formatMetric(kind, value, activityType, format) } : null;
+
+  const figures: (WorkoutStat | null)[] = [
+    createFigure('distance', 'Distance', totals.distance),
+    createTimeStat('Time', activeMs),
+    pace && { kind: 'pace', label: getPaceOrSpeedLabel(activityType), measurement: pace },
+    createFigure('elevation', 'Climb', totals.elevation),
+    createFigure('heartRate', 'Avg HR', stats.heartRate?.avg),
+    createFigure('energy', 'Energy', totals.energy),
+    createFigure('effortScore', 'Effort', effortScore),
+    createFigure('power', 'Power', stats.power?.avg),
+    createFigure('swimStrokes', 'Strokes', totals.swimStrokes),
+    createFigure('steps', 'Steps', totals.steps),
+    createFigure('heartRate', 'Max HR', stats.heartRate && getKnownMaximum(stats.heartRate)),
+  ];
+  const [hero, ...tiles] = figures.filter((figure) => figure !== null);
+  return { hero, tiles: tiles.slice(0, MAX_TILE_COUNT) };
+}

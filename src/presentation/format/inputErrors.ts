@@ -1,0 +1,20 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { InputErrorCode } from '@/utils/inputParsing';
+
+export function describeInputError(
+  code: InputErrorCode,
+  { decimalSeparator }: DisplayFormat,
+): string {
+  const messagesByCode: Record<InputErrorCode, string> = {
+    tooLarge: 'That number is too large.',
+    negative: 'Enter a number that is not negative.',
+    grouped: `Leave out thousands separators, and use “${decimalSeparator}” for decimals.`,
+    notDecimal: `Enter a number, like 12${decimalSeparator}5.`,
+    notTime: 'Enter a time like 52:18 or 1:05:30.',
+    timeDigitCount: 'Use two digits after each colon, like 5:05.',
+    timePartRange: 'Minutes and seconds go up to 59.',
+    decimalTime: 'Use a colon, like 5:30.',
+    fractionalSeconds: 'Leave out fractions of a second.',
+  };
+  return messagesByCode[code];
+}

@@ -1,0 +1,40 @@
+import type { DisplayFormat } from '@/types/settings';
+import { formatDecimal } from '@/utils/numberFormat';
+import type { WorkoutPart } from '@/workout/model/workout';
+import { METRIC_APPEARANCE } from '../metricAppearance';
+
+/** "heart rate, cadence and power". */
+export function formatWordList(words: readonly string[]): string {
+  if (words.length < 2) return words.join('');
+  return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
+
+/** "10.24 km · 52:18". Empty entries are omitted. */
+export function joinWithDots(texts: readonly (string | null | undefined | false)[]): string {
+  return texts.filter(Boolean).join(' · ');
+}
+
+/** Returns the lower-case name of `part`, for use in a sentence. */
+export function getPartName(part: WorkoutPart | 'workout'): string {
+  if (part === 'workout') return 'workouts';
+  return part === 'route' ? 'route' : METRIC_APPEARANCE[part].label.toLowerCase();
+}
+
+/** "heart rate and route". */
+export function formatPartNames(parts: readonly (WorkoutPart | 'workout')[]): string {
+  return formatWordList(parts.map(getPartName));
+}
+
+/** "7 h 48 min", "2 h" or "45 min". */
+export function formatHoursAndMinutes(durationSec: number): string {
+  const totalMinutes = Math.round(durationSec / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "1 pause" or "3,138 points". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string, format: DisplayFormat): string {
+  return `${formatDecimal(count, 0, format)} ${noun}${count === 1 ? '' : 's'}`;
+}

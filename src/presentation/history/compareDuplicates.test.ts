@@ -1,0 +1,47 @@
+import { skipYield } from '@/utils/batches';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildContent, buildRecord, buildRecordedRun } from '@test/builders/workouts';
+import { compareDuplicates, describeUniqueValues } from './compareDuplicates';
+
+const BARE_RECORD = buildRecord(buildContent({ totals: { distance: 9900 }, effortScore: 7 }));
+
+function compareWithBareRecord(record: WorkoutRecord) {
+  return compareDuplicates(record, BARE_RECORD, METRIC_FORMAT, skipYield);
+}
+
+describe('compareDuplicates', () => {
+  it('lists each value that either workout has', async () => {
+    expect(await compareWithBareRecord(buildRecord(buildRecordedRun()))).toEqual([
+      { label: 'Activity', texts: ['Running', 'Running'] },
+      { label: 'Start', texts: ['7:30', '7:30'] },
+      { label: 'Time', texts: ['50:00', '50:00'] },
+      { label: 'Distance', texts: ['10.00 km', '9.90 km'] },
+      { label: 'Energy', texts: ['700 kcal', null] },
+      { label: 'Elevation gain', texts: ['100 m', null] },
+      { label: 'Steps', texts: ['8,400', null] },
+      { label: 'Route', texts: ['102 points', null] },
+      { label: 'Heart rate', texts: ['150 bpm', null] },
+      { label: 'Effort', texts: [null, '7 Hard'] },
+    ]);
+  });
+});
+
+describe('describeUniqueValues', () => {
+  it('names what only each side has', async () => {
+    const record = buildRecord(buildContent({ totals: { distance: 10_000, energy: 700 } }));
+
+    expect(describeUniqueValues(await compareWithBareRecord(record))).toBe(
+      'Only the left one has energy. Only the right one has effort.',
+    );
+  });
+
+  it('treats an unreadable part as neither present nor absent', async () => {
+    const record: WorkoutRecord = {
+      ...buildRecord(buildContent({ totals: { distance: 10_000 } })),
+      unreadableParts: { route: 'consentRequired', effortScore: 'failed' },
+    };
+
+    expect(describeUniqueValues(await compareWithBareRecord(record))).toBe('');
+  });
+});

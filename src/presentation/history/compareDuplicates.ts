@@ -1,0 +1,78 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import type { MetricKind, StatsByKind } from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatClockTime } from '../format/dateFormat';
+import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatCount, formatWordList } from '../format/textFormat';
+import { METRIC_APPEARANCE } from '../metricAppearance';
+
+const UNREADABLE_TEXT = 'Not readable';
+
+/** A null text means that the workout lacks the value. */
+interface ComparisonRow {
+  label: string;
+  texts: [string | null, string | null];
+}
+
+type Figure = [label: string, text: string | null];
+
+/** Returns the same labels, in the same order, for every record. */
+function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayFormat): Figure[] {
+  const { activityType, startMs, timeZone, totals, route, effortScore } = record.content;
+  const describeAbsence = (part: WorkoutPart): string | null =>
+    record.unreadableParts[part] ? UNREADABLE_TEXT : null;
+  const createFigure = (kind: MetricKind, value: number | null | undefined): Figure => [
+    METRIC_APPEARANCE[kind].label,
+    value
+      ? joinMeasurement(formatMetric(kind, value, activityType, format))
+      : describeAbsence(kind),
+  ];
+  return [
+    ['Activity', ACTIVITY_APPEARANCE[activityType].label],
+    ['Start', formatClockTime(startMs, timeZone, format)],
+    ['Time', formatElapsedTime(record.summary.durationSec)],
+    ...TOTAL_METRIC_KINDS.map((kind) => createFigure(kind, totals[kind])),
+    [
+      'Route',
+      route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
+    ],
+    ...SERIES_METRIC_KINDS.map((kind) => createFigure(kind, stats[kind]?.avg)),
+    createFigure('effortScore', effortScore),
+  ];
+}
+
+/** Returns a row for each value that either workout has. A series is given by its average. */
+export async function compareDuplicates(
+  first: WorkoutRecord,
+  second: WorkoutRecord,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<ComparisonRow[]> {
+  const firstStats = await computeWorkoutStats(first.content, yieldControl);
+  const secondStats = await computeWorkoutStats(second.content, yieldControl);
+  const secondFigures = listFigures(second, secondStats, format);
+  return listFigures(first, firstStats, format)
+    .map(([label, text], index): ComparisonRow => ({
+      label,
+      texts: [text, secondFigures[index][1]],
+    }))
+    .filter(({ texts }) => texts.some((text) => text !== null));
+}
+
+/** Says what would be lost with each copy. Returns "" when neither has more than the other. */
+export function describeUniqueValues(rows: readonly ComparisonRow[]): string {
+  const sentences = ['left', 'right'].flatMap((side, columnIndex) => {
+    const labels = rows
+      .filter(
+        ({ texts }) => texts[1 - columnIndex] === null && texts[columnIndex] !== UNREADABLE_TEXT,
+      )
+      .map(({ label }) => label.toLowerCase());
+    return labels.length > 0 ? `Only the ${side} one has ${formatWordList(labels)}.` : [];
+  });
+  return sentences.join(' ');
+}

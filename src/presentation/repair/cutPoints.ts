@@ -1,0 +1,68 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange } from '@/types/time';
+import { parseElapsedTime } from '@/utils/inputParsing';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import type { TrimSuggestion } from '@/workout/detectors/findings';
+import { getSplitRanges } from '@/workout/edits/splitWorkout';
+import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
+import type { WorkoutTimeline } from '@/workout/model/workout';
+import { CLOCK_STEPS } from '../charts/chartTicks';
+import { describeInputError } from '../format/inputErrors';
+
+/** The least active time that a trim keeps, and that each part of a split has. */
+export const MIN_PART_SEC = 10;
+const MAX_ADJUST_STEP_COUNT = 100;
+
+/** A cut is chosen in whole seconds of elapsed time since the workout's start. */
+export function getOffsetSec(workout: TimeRange, timeMs: number): number {
+  return Math.round((timeMs - workout.startMs) / 1000);
+}
+
+/** The last offset is the workout's exact end, so an untouched handle cuts nothing. */
+export function getOffsetTimeMs(workout: TimeRange, offsetSec: number): number {
+  const isEnd = offsetSec >= getOffsetSec(workout, workout.endMs);
+  return isEnd ? workout.endMs : workout.startMs + offsetSec * 1000;
+}
+
+/** Returns the round step by which a screen reader moves a handle. */
+export function getAdjustStepSec(durationSec: number): number {
+  const minStepSec = Math.ceil(durationSec / MAX_ADJUST_STEP_COUNT);
+  return CLOCK_STEPS.find((stepSec) => stepSec >= minStepSec) ?? minStepSec;
+}
+
+export function parseCutOffset(
+  text: string,
+  minSec: number,
+  maxSec: number,
+  format: DisplayFormat,
+): { value: number | null; error: string | null } {
+  const parsed = parseElapsedTime(text);
+  const isInRange = parsed.value !== null && parsed.value >= minSec && parsed.value <= maxSec;
+  if (parsed.error) return { value: null, error: describeInputError(parsed.error, format) };
+  if (isInRange) return parsed;
+  const error = `Enter ${formatElapsedTime(minSec)} to ${formatElapsedTime(maxSec)}.`;
+  return { value: null, error };
+}
+
+export function hasMinDuration(part: TimeRange, pauses: readonly TimeRange[]): boolean {
+  return getActiveMs({ ...part, pauses }) >= MIN_PART_SEC * 1000;
+}
+
+/** A change of sport usually has a pause, so the longest one is the likeliest moment. */
+export function getInitialSplitMs(timeline: WorkoutTimeline): number {
+  const [longestPause] = timeline.pauses
+    .filter(({ endMs }) =>
+      getSplitRanges(timeline, endMs).every((part) => hasMinDuration(part, timeline.pauses)),
+    )
+    .sort((first, second) => second.endMs - second.startMs - (first.endMs - first.startMs));
+  return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);
+}
+
+export function describeTrimSuggestion(
+  { edge, reason, timeMs }: TrimSuggestion,
+  workout: TimeRange,
+): string {
+  const preposition = edge === 'start' ? 'Before' : 'After';
+  const finding = reason === 'drive' ? 'this looks like a drive' : 'you barely moved';
+  return `${preposition} ${formatElapsedTime(getOffsetSec(workout, timeMs))} ${finding}.`;
+}

@@ -1,0 +1,47 @@
+import type { WorkoutContent } from '@/workout/model/workout';
+import { buildInstantSeries, REPAIR_CONTEXT } from '@test/builders/repair';
+import { buildContent, buildRange, buildRecord } from '@test/builders/workouts';
+import { describeJoinGap, listJoinWarnings } from './describeJoin';
+
+describe('describeJoinGap', () => {
+  it.each([
+    [780, 'The gap of 3:00 becomes a pause and adds no distance.'],
+    [600, 'One starts just as the other ends.'],
+    [555, 'They overlap for 0:45. That time counts only once.'],
+  ])('describes a start at %i s after an end at 600 s', (startSec, expected) => {
+    expect(describeJoinGap(buildRange(0, 600), buildRange(startSec, 1200))).toBe(expected);
+  });
+});
+
+describe('listJoinWarnings', () => {
+  it.each<[string, Partial<WorkoutContent>, string[]]>([
+    ['nothing for two alike workouts', {}, []],
+    [
+      'what the other activity loses',
+      { activityType: 'cycling', series: { cadence: buildInstantSeries('cadence', [85]) } },
+      ['The ride’s cadence can’t carry over and will be removed.'],
+    ],
+    [
+      'a total of one part',
+      { totals: { distance: 900 } },
+      ['Only one part has distance, so the total counts that part alone.'],
+    ],
+    [
+      'a recording of one part',
+      { series: { power: buildInstantSeries('power', [250]) } },
+      ['Only one part recorded power. That recording replaces any typed figures.'],
+    ],
+    [
+      'store fields that differ',
+      { passthrough: { title: 'Cool-down' } },
+      ['Details such as the title and notes come from the workout you’re editing.'],
+    ],
+  ])('names %s', (_name, overrides, expected) => {
+    const base = buildContent({ passthrough: { title: 'Tempo' } });
+    const record = buildRecord(buildContent(overrides));
+
+    expect(listJoinWarnings(base, record, 'running', REPAIR_CONTEXT.capabilities)).toEqual(
+      expected,
+    );
+  });
+});

@@ -1,0 +1,106 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange } from '@/types/time';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { listDroppedKinds } from '@/workout/edits/changeActivity';
+import { getGapMs, type JoinError } from '@/workout/edits/joinCandidates';
+import { joinPassthrough } from '@/workout/edits/joinWorkouts';
+import type { ActivityType } from '@/workout/model/activity';
+import type { MetricKind } from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type {
+  WorkoutContent,
+  WorkoutPart,
+  WorkoutRecord,
+  WorkoutSummary,
+} from '@/workout/model/workout';
+import { isRecordedSeries } from '@/workout/model/workoutParts';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatClockRange } from '../format/dateFormat';
+import { joinMeasurement } from '../format/metricFormat';
+import { getSummaryStats } from '../format/summaryStats';
+import { formatPartNames, formatWordList, getPartName, joinWithDots } from '../format/textFormat';
+
+/** "Running, 9:51–10:18" and "5.20 km · 27:44 · Apple Watch". */
+export function describeJoinCandidate(
+  summary: WorkoutSummary,
+  format: DisplayFormat,
+): { label: string; description: string } {
+  const { activityType, timeZone, sourceName } = summary;
+  const figureTexts = getSummaryStats(summary, format).map((figure) =>
+    joinMeasurement(figure.measurement),
+  );
+  return {
+    label: `${ACTIVITY_APPEARANCE[activityType].label}, ${formatClockRange(summary, timeZone, format)}`,
+    description: joinWithDots([...figureTexts.slice(0, 2), sourceName]),
+  };
+}
+
+export function describeJoinGap(base: TimeRange, other: TimeRange): string {
+  const gapSec = Math.round(getGapMs(base, other) / 1000);
+  if (gapSec === 0) return 'One starts just as the other ends.';
+  return gapSec > 0
+    ? `The gap of ${formatElapsedTime(gapSec)} becomes a pause and adds no distance.`
+    : `They overlap for ${formatElapsedTime(-gapSec)}. That time counts only once.`;
+}
+
+/** Returns null when all of the other workout was read. */
+export function describeUnreadableJoinParts({ unreadableParts }: WorkoutRecord): string | null {
+  const names = (Object.keys(unreadableParts) as WorkoutPart[]).map(getPartName);
+  if (names.length === 0) return null;
+  return `The other workout’s ${formatWordList(names)} couldn’t be read and will be missing.`;
+}
+
+/** Names the totals and recordings that only one workout has, apart from `ignoredKinds`. */
+function listOneSidedWarnings(
+  base: WorkoutContent,
+  other: WorkoutContent,
+  ignoredKinds: readonly string[],
+): string[] {
+  const formatKinds = (kinds: readonly MetricKind[]): string =>
+    formatPartNames(kinds.filter((kind) => !ignoredKinds.includes(kind)));
+  const totalNames = formatKinds(
+    TOTAL_METRIC_KINDS.filter((kind) => Boolean(base.totals[kind]) !== Boolean(other.totals[kind])),
+  );
+  const recordingNames = formatKinds(
+    SERIES_METRIC_KINDS.filter(
+      (kind) => isRecordedSeries(base.series[kind]) !== isRecordedSeries(other.series[kind]),
+    ),
+  );
+  return [
+    totalNames && `Only one part has ${totalNames}, so the total counts that part alone.`,
+    recordingNames &&
+      `Only one part recorded ${recordingNames}. That recording replaces any typed figures.`,
+  ].filter(Boolean);
+}
+
+/** Names everything that a join drops, or that covers only one of its parts. */
+export function listJoinWarnings(
+  base: WorkoutContent,
+  { content: other, unreadableParts }: WorkoutRecord,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): string[] {
+  const convertedPart = base.activityType === activityType ? other : base;
+  const droppedKinds = listDroppedKinds(convertedPart, activityType, capabilities);
+  const warnings = listOneSidedWarnings(base, other, [
+    ...droppedKinds,
+    ...Object.keys(unreadableParts),
+  ]);
+  if (droppedKinds.length > 0) {
+    const { noun } = ACTIVITY_APPEARANCE[convertedPart.activityType];
+    const names = formatPartNames(droppedKinds);
+    warnings.unshift(`The ${noun}’s ${names} can’t carry over and will be removed.`);
+  }
+  const passthrough = joinPassthrough(base, other);
+  if (Object.entries(other.passthrough).some(([key, value]) => passthrough[key] !== value)) {
+    warnings.push('Details such as the title and notes come from the workout you’re editing.');
+  }
+  return warnings;
+}
+
+export const JOIN_ERROR_TEXTS: Record<JoinError, string> = {
+  simultaneous:
+    'That workout was recorded at the same time as this one, so there is nothing to join. It may be a duplicate.',
+  tooLong: 'Together they would last more than 48 hours.',
+};

@@ -1,0 +1,57 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { MetricKind } from '@/workout/model/metric';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import type { WorkoutStat } from '../detail/workoutStats';
+import { formatClockRange } from '../format/dateFormat';
+import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
+import { getSummaryStats } from '../format/summaryStats';
+import { joinWithDots } from '../format/textFormat';
+import type { RepairStats } from './repairStats';
+
+const MAX_STAT_COUNT = 3;
+
+/** Returns the main figures of one part of a split, without those that its activity drops. */
+export function listPartStats(
+  { activityType, activeSec, totals }: RepairStats,
+  droppedKinds: readonly MetricKind[],
+  format: DisplayFormat,
+): WorkoutStat[] {
+  const getTotal = (kind: 'distance' | 'energy'): number | null =>
+    droppedKinds.includes(kind) ? null : (totals[kind] ?? null);
+  const summary = {
+    activityType,
+    durationSec: activeSec,
+    distanceM: getTotal('distance'),
+    energyKcal: getTotal('energy'),
+  };
+  const pace = getPaceOrSpeedLabel(activityType);
+  const labels = { distance: 'Distance', time: 'Time', pace, energy: 'Energy' };
+  return getSummaryStats(summary, format)
+    .slice(0, MAX_STAT_COUNT)
+    .map((figure) => ({ ...figure, label: labels[figure.kind] }));
+}
+
+/** "10.00 km · 50:00". */
+export function formatMainStats(figures: RepairStats, format: DisplayFormat): string {
+  const mainFigures = listPartStats(figures, [], format).slice(0, 2);
+  return joinWithDots(mainFigures.map((figure) => joinMeasurement(figure.measurement)));
+}
+
+/** "First part · Running" and "7:30–7:55 · 5.00 km · 25:00". */
+export function describeSplitPart(
+  title: string,
+  part: WorkoutContent,
+  format: DisplayFormat,
+): { label: string; description: string } {
+  const { activityType, totals, timeZone } = part;
+  const figures = { activityType, totals, activeSec: getActiveMs(part) / 1000, stats: {} };
+  return {
+    label: joinWithDots([title, ACTIVITY_APPEARANCE[activityType].label]),
+    description: joinWithDots([
+      formatClockRange(part, timeZone, format),
+      formatMainStats(figures, format),
+    ]),
+  };
+}

@@ -1,0 +1,97 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import { forEachBatch, forEachInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { interpolateValue } from '@/utils/math';
+import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
+import type { MetricSample } from '@/workout/model/metric';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { isRecordedSeries } from '@/workout/model/workoutParts';
+import { getSampleWeight } from '@/workout/series/seriesStats';
+import { createTotalDistributions, getTotalsInRange } from '@/workout/series/totalDistribution';
+import type { RepairStats } from './repairStats';
+
+export interface TimelineChartData {
+  kind: 'speed' | 'heartRate';
+  /** The mean of each of equal slices of elapsed time; null for a pause or a gap. */
+  values: (number | null)[];
+}
+
+export interface RangePreview {
+  /** Returns what a trim to `range` gives. It takes logarithmic time, so a drag can call it. */
+  getFigures: (range: TimeRange) => RepairStats;
+  /** Null when the workout recorded neither speed nor heart rate. */
+  chart: TimelineChartData | null;
+}
+
+const CHART_VALUE_COUNT = 120;
+const CHART_BATCH_SIZE = 20;
+
+async function createHeartRateAverager(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<(range: TimeRange) => number | undefined> {
+  const series = content.series.heartRate;
+  if (!series) return () => undefined;
+  const weightSums = [0];
+  const weightedSums = [0];
+  const addSample = ({ value }: MetricSample, index: number): void => {
+    const weight = getSampleWeight(series, index, content.pauses);
+    weightSums.push(weightSums[index] + weight);
+    weightedSums.push(weightedSums[index] + weight * value);
+  };
+  await forEachInBatches(series.samples, addSample, yieldControl);
+
+  return (range) => {
+    const { startMs, endMs } = series.isManual ? content : range;
+    const startIndex = findFirstIndex(series.samples, (sample) => sample.startMs >= startMs);
+    const endIndex = findFirstIndex(series.samples, (sample) => sample.startMs >= endMs);
+    const weight = weightSums[endIndex] - weightSums[startIndex];
+    return weight > 0 ? (weightedSums[endIndex] - weightedSums[startIndex]) / weight : undefined;
+  };
+}
+
+function getChartKind(content: WorkoutContent): TimelineChartData['kind'] | null {
+  const hasSpeed = content.route.length > 1 || hasDetailedDistance(content);
+  if (content.totals.distance && hasSpeed) return 'speed';
+  return isRecordedSeries(content.series.heartRate) ? 'heartRate' : null;
+}
+
+async function computeChart(
+  content: WorkoutContent,
+  getFigures: RangePreview['getFigures'],
+  yieldControl: YieldControl,
+): Promise<TimelineChartData | null> {
+  const kind = getChartKind(content);
+  if (!kind) return null;
+  const getBoundMs = (index: number): number =>
+    Math.round(interpolateValue(content.startMs, content.endMs, index / CHART_VALUE_COUNT));
+  const getValue = (index: number): number | null => {
+    const range = { startMs: getBoundMs(index), endMs: getBoundMs(index + 1) };
+    const { activeSec, totals, stats } = getFigures(range);
+    if (activeSec === 0) return null;
+    return kind === 'speed' ? (totals.distance ?? 0) / activeSec : (stats.heartRate?.avg ?? null);
+  };
+  const values: TimelineChartData['values'] = [];
+  const addValues = (startIndex: number, endIndex: number): void => {
+    for (let index = startIndex; index < endIndex; index += 1) values.push(getValue(index));
+  };
+  await forEachBatch(CHART_VALUE_COUNT, addValues, yieldControl, CHART_BATCH_SIZE);
+  return { kind, values };
+}
+
+/** Walks the samples once, and builds the prefix sums from which Trim and Split preview a cut. */
+export async function createRangePreview(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<RangePreview> {
+  const distributions = await createTotalDistributions(content, yieldControl);
+  const getHeartRateAverage = await createHeartRateAverager(content, yieldControl);
+  const getFigures = (range: TimeRange): RepairStats => ({
+    activityType: content.activityType,
+    activeSec: getActiveMs({ ...range, pauses: content.pauses }) / 1000,
+    totals: getTotalsInRange(content, distributions, range),
+    stats: { heartRate: { avg: getHeartRateAverage(range) } },
+  });
+  return { getFigures, chart: await computeChart(content, getFigures, yieldControl) };
+}

@@ -1,0 +1,95 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import type { ActivityType } from '@/workout/model/activity';
+import type {
+  MetricKind,
+  SeriesMetricKind,
+  SeriesStats,
+  TotalsByKind,
+} from '@/workout/model/metric';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import {
+  formatMetric,
+  formatPaceOrSpeed,
+  getPaceOrSpeedLabel,
+  joinMeasurement,
+  type Measurement,
+} from '../format/metricFormat';
+
+/** The figures by which a repair tool shows its effect. */
+export interface RepairStats {
+  activityType: ActivityType;
+  activeSec: number;
+  totals: TotalsByKind;
+  stats: Partial<Record<SeriesMetricKind, Partial<SeriesStats>>>;
+}
+
+interface StatChange {
+  label: string;
+  before: string;
+  after: string;
+}
+
+interface StatRow {
+  label: string;
+  measurement: Measurement | null;
+  /** Shown only when a repair changes it. */
+  isMinor?: boolean;
+}
+
+const MISSING_MEASUREMENT: Measurement = { value: 'None', unit: '' };
+
+export async function computeRepairStats(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<RepairStats> {
+  const { activityType, totals } = content;
+  const stats = await computeWorkoutStats(content, yieldControl);
+  return { activityType, totals, stats, activeSec: getActiveMs(content) / 1000 };
+}
+
+function listStatRows(figures: RepairStats, format: DisplayFormat): StatRow[] {
+  const { activityType, activeSec, totals, stats } = figures;
+  const formatValue = (kind: MetricKind, value: number | undefined): Measurement | null =>
+    value === undefined ? null : formatMetric(kind, value, activityType, format);
+  return [
+    { label: 'Time', measurement: { value: formatElapsedTime(activeSec), unit: '' } },
+    { label: 'Distance', measurement: formatValue('distance', totals.distance) },
+    {
+      label: getPaceOrSpeedLabel(activityType),
+      measurement: formatPaceOrSpeed(totals.distance, activeSec, activityType, format),
+    },
+    { label: 'Max speed', measurement: formatValue('speed', stats.speed?.max), isMinor: true },
+    { label: 'Avg heart rate', measurement: formatValue('heartRate', stats.heartRate?.avg) },
+    {
+      label: 'Max heart rate',
+      measurement: formatValue('heartRate', stats.heartRate?.max),
+      isMinor: true,
+    },
+    { label: 'Avg power', measurement: formatValue('power', stats.power?.avg), isMinor: true },
+    { label: 'Max power', measurement: formatValue('power', stats.power?.max), isMinor: true },
+    { label: 'Elevation gain', measurement: formatValue('elevation', totals.elevation) },
+    { label: 'Energy', measurement: formatValue('energy', totals.energy) },
+  ];
+}
+
+/** Returns one entry for each figure that either side has. `before` omits a unit that is the same. */
+export function listStatChanges(
+  before: RepairStats,
+  after: RepairStats,
+  format: DisplayFormat,
+): StatChange[] {
+  const beforeRows = listStatRows(before, format);
+  return listStatRows(after, format).flatMap(({ label, measurement, isMinor }, index) => {
+    const from = beforeRows[index].measurement ?? MISSING_MEASUREMENT;
+    const to = measurement ?? MISSING_MEASUREMENT;
+    const [fromText, toText] = [joinMeasurement(from), joinMeasurement(to)];
+    if (fromText !== toText) {
+      return { label, before: from.unit === to.unit ? from.value : fromText, after: toText };
+    }
+    return measurement && !isMinor ? { label, before: fromText, after: toText } : [];
+  });
+}

@@ -1,0 +1,68 @@
+import { isOwnWorkout } from '@/saveJob/ownWorkouts';
+import type { WorkoutChanges } from '@/saveJob/saveJob';
+import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { hasWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { formatWordList, getPartName } from '../format/textFormat';
+import { STORE_TEXTS } from '../store/storeTexts';
+
+const OUTDOOR_ACTIVITY_TYPES: readonly ActivityType[] = [
+  'running',
+  'walking',
+  'hiking',
+  'cycling',
+  'openWaterSwimming',
+  'rowing',
+  'paddling',
+  'skiing',
+  'crossCountrySkiing',
+  'snowboarding',
+];
+
+/** Names what the originals have, or may have, that a copy of them lacks. */
+export function listUncopiedNames(originals: readonly WorkoutRecord[]): string[] {
+  const names = originals.flatMap(({ unreadableParts, uncopyableLabels }) => [
+    ...WORKOUT_PARTS.filter((part) => unreadableParts[part]).map(getPartName),
+    ...uncopyableLabels,
+  ]);
+  return [...new Set(names)];
+}
+
+/** HealthKit answers a denied read with no data, so a usual part that is absent may be hidden. */
+function listPossiblyHiddenParts(
+  store: HealthStore,
+  { outputs, originals }: WorkoutChanges,
+): WorkoutPart[] {
+  if (store.capabilities.platform !== 'healthKit') return [];
+  const parts = originals.flatMap(({ summary, content, unreadableParts }) => {
+    if (isOwnWorkout(store, summary)) return [];
+    const isOutdoor = OUTDOOR_ACTIVITY_TYPES.includes(content.activityType);
+    const usualParts: WorkoutPart[] = isOutdoor ? ['heartRate', 'route'] : ['heartRate'];
+    return usualParts.filter(
+      (part) =>
+        !unreadableParts[part] &&
+        ![content, ...outputs].some((workout) => hasWorkoutPart(workout, part)),
+    );
+  });
+  return [...new Set(parts)];
+}
+
+/** Returns the warnings that the athlete must read before an original is removed. */
+export function describeCopyGaps(store: HealthStore, changes: WorkoutChanges): string[] {
+  const uncopiedNames = listUncopiedNames(changes.originals);
+  const hiddenNames = listPossiblyHiddenParts(store, changes).map(getPartName);
+  const { accessSteps } = STORE_TEXTS[store.capabilities.platform];
+  const warnings: string[] = [];
+  if (uncopiedNames.length > 0) {
+    warnings.push(
+      `Couldn’t be copied: ${formatWordList(uncopiedNames)}. Removing the original loses that for good.`,
+    );
+  }
+  if (hiddenNames.length > 0) {
+    warnings.push(
+      `The copy has no ${hiddenNames.join(' or ')}. If the original does, check access before you remove it. ${accessSteps.join(' ')}`,
+    );
+  }
+  return warnings;
+}

@@ -1,0 +1,62 @@
+import { skipYield } from '@/utils/batches';
+import { scaleTotal } from '@/workout/edits/scaleTotal';
+import { shiftWorkout } from '@/workout/edits/shiftWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
+import { buildRecordedRun } from '@test/builders/workouts';
+import { diffDraft } from './diffDraft';
+
+const RUN = buildRecordedRun();
+
+function diffRun(changes: Partial<WorkoutContent>, format = METRIC_FORMAT) {
+  return diffDraft(RUN, { ...RUN, ...changes }, format, skipYield);
+}
+
+describe('diffDraft', () => {
+  it('lists a new distance with the pace over active time', async () => {
+    const { changes } = await diffRun({ totals: { ...RUN.totals, distance: 12_000 } });
+
+    expect(changes).toEqual([
+      { label: 'Distance', before: '10.00', after: '12.00 km' },
+      { label: 'Pace', before: '5:00', after: '4:10 /km' },
+    ]);
+  });
+
+  it('uses the units of the format', async () => {
+    const { changes } = await diffRun({ totals: { ...RUN.totals, elevation: 304.8 } }, US_FORMAT);
+
+    expect(changes).toEqual([{ label: 'Elevation gain', before: '328', after: '1,000 ft' }]);
+  });
+
+  it.each([
+    [{ effortScore: 7 }, { label: 'Effort', before: 'none', after: '7 Hard' }],
+    [{ route: [] }, { label: 'Route', before: '102 points', after: 'none' }],
+    [
+      { activityType: 'hiking' as const },
+      { label: 'Activity', before: 'Running', after: 'Hiking' },
+    ],
+  ])('lists %j as its only change', async (overrides, expectedChange) => {
+    expect((await diffRun(overrides)).changes).toEqual([expectedChange]);
+  });
+
+  it('lists altitudes that were added to the same route', async () => {
+    const flatRun = { ...RUN, route: RUN.route.map((point) => ({ ...point, altM: null })) };
+
+    const { changes } = await diffDraft(flatRun, RUN, METRIC_FORMAT, skipYield);
+
+    expect(changes).toEqual([{ label: 'Route altitudes', before: 'none', after: 'added' }]);
+  });
+
+  it('names a recording that only moved in time as kept', async () => {
+    expect(await diffRun(await shiftWorkout(RUN, 7_200_000, skipYield))).toEqual({
+      changes: [{ label: 'Start', before: '7:30', after: '9:30' }],
+      keptNames: ['heart rate', 'distance', 'energy', 'steps', 'route', '1 pause', '2 laps'],
+    });
+  });
+
+  it('does not name scaled samples as kept', async () => {
+    const { keptNames } = await diffRun(await scaleTotal(RUN, 'energy', 800, skipYield));
+
+    expect(keptNames).not.toContain('energy');
+  });
+});

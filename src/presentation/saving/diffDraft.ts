@@ -1,0 +1,162 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
+import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
+import {
+  SAMPLED_METRIC_KINDS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
+import type { RoutePoint } from '@/workout/model/route';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
+import {
+  formatMetric,
+  formatPaceOrSpeed,
+  getPaceOrSpeedLabel,
+  joinMeasurement,
+  type Measurement,
+} from '../format/metricFormat';
+import { formatCount, getPartName } from '../format/textFormat';
+import { METRIC_APPEARANCE } from '../metricAppearance';
+
+const ABSENT_TEXT = 'none';
+
+interface StatChange {
+  label: string;
+  before: string;
+  after: string;
+}
+
+export interface DraftDiff {
+  changes: StatChange[];
+  /** The recorded parts whose values are the same, though their times may have moved. */
+  keptNames: string[];
+}
+
+/** Every workout has the same figures in the same order. An absent one has no measurement. */
+type Figure = [label: string, measurement: Measurement | null];
+
+async function listFigures(
+  content: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<Figure[]> {
+  const { activityType, startMs, timeZone, totals, pauses, laps, route } = content;
+  const stats = await computeWorkoutStats(content, yieldControl);
+  const durationSec = getActiveMs(content) / 1000;
+  const formatText = (value: string): Measurement => ({ value, unit: '' });
+  const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
+    typeof value === 'number' ? formatMetric(kind, value, activityType, format) : null;
+  const formatItemCount = (count: number, unit = ''): Measurement | null =>
+    count > 0 ? { value: formatDecimal(count, 0, format), unit } : null;
+
+  return [
+    ['Activity', formatText(ACTIVITY_APPEARANCE[activityType].label)],
+    ['Date', formatText(formatCalendarDate(startMs, timeZone, format))],
+    ['Start', formatText(formatClockTime(startMs, timeZone, format))],
+    ['Time zone', formatText(formatTimeZone(startMs, timeZone))],
+    ['Duration', formatText(formatElapsedTime(durationSec))],
+    ...TOTAL_METRIC_KINDS.flatMap((kind): Figure[] => {
+      const total: Figure = [METRIC_APPEARANCE[kind].label, formatValue(kind, totals[kind])];
+      if (kind !== 'distance') return [total];
+      const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
+      return [total, [getPaceOrSpeedLabel(activityType), pace]];
+    }),
+    ...SERIES_METRIC_KINDS.flatMap((kind): Figure[] => [
+      [`Avg ${getPartName(kind)}`, formatValue(kind, stats[kind]?.avg)],
+      [`Max ${getPartName(kind)}`, formatValue(kind, stats[kind]?.max)],
+    ]),
+    ['Effort', formatValue('effortScore', content.effortScore)],
+    ['Pauses', formatItemCount(pauses.length)],
+    ['Laps', formatItemCount(laps.length)],
+    ['Route', formatItemCount(route.length, route.length === 1 ? 'point' : 'points')],
+  ];
+}
+
+function compareFigure([, before]: Figure, [label, after]: Figure): StatChange[] {
+  const [beforeText, afterText] = [before, after].map((measurement) =>
+    measurement ? joinMeasurement(measurement) : ABSENT_TEXT,
+  );
+  if (beforeText === afterText) return [];
+  const isUnitShared = before !== null && before.unit === after?.unit;
+  return [{ label, before: isUnitShared ? before.value : beforeText, after: afterText }];
+}
+
+async function hasSameField<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+  field: keyof Item,
+  yieldControl: YieldControl,
+): Promise<boolean> {
+  if (before.length !== after.length) return false;
+  let isSame = true;
+  const compareItem = (item: Item, index: number): void => {
+    isSame &&= item[field] === after[index][field];
+  };
+  await forEachInBatches(before, compareItem, yieldControl);
+  return isSame;
+}
+
+/** Describes an edit of the route that leaves its point count as it was. */
+async function compareRoutePoints(
+  before: readonly RoutePoint[],
+  after: readonly RoutePoint[],
+  yieldControl: YieldControl,
+): Promise<StatChange | null> {
+  const isSame = (field: keyof RoutePoint): Promise<boolean> =>
+    hasSameField(before, after, field, yieldControl);
+  if (!(await isSame('lat')) || !(await isSame('lon'))) {
+    return { label: 'Route', before: 'as recorded', after: 'changed' };
+  }
+  if (await isSame('altM')) return null;
+  return before.some((point) => point.altM !== null)
+    ? { label: 'Route altitudes', before: 'as recorded', after: 'changed' }
+    : { label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' };
+}
+
+async function listKeptKinds(
+  before: WorkoutContent,
+  after: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<SampledMetricKind[]> {
+  const keptKinds: SampledMetricKind[] = [];
+  for (const kind of SAMPLED_METRIC_KINDS) {
+    const [recorded, saved] = [before.series[kind], after.series[kind]];
+    if (!recorded || !saved || recorded.isManual) continue;
+    if (await hasSameField(recorded.samples, saved.samples, 'value', yieldControl)) {
+      keptKinds.push(kind);
+    }
+  }
+  return keptKinds;
+}
+
+/** Returns what the athlete will see differ between two workouts, and what stays as recorded. */
+export async function diffDraft(
+  before: WorkoutContent,
+  after: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<DraftDiff> {
+  const figuresBefore = await listFigures(before, format, yieldControl);
+  const figuresAfter = await listFigures(after, format, yieldControl);
+  const changes = figuresBefore.flatMap((figure, index) =>
+    compareFigure(figure, figuresAfter[index]),
+  );
+  const keptNames = (await listKeptKinds(before, after, yieldControl)).map(getPartName);
+  const hasSameCount = (field: 'route' | 'pauses' | 'laps'): boolean =>
+    after[field].length > 0 && after[field].length === before[field].length;
+
+  if (hasSameCount('route')) {
+    const routeChange = await compareRoutePoints(before.route, after.route, yieldControl);
+    if (routeChange) changes.push(routeChange);
+    else keptNames.push('route');
+  }
+  if (hasSameCount('pauses')) keptNames.push(formatCount(after.pauses.length, 'pause', format));
+  if (hasSameCount('laps')) keptNames.push(formatCount(after.laps.length, 'lap', format));
+  return { changes, keptNames };
+}

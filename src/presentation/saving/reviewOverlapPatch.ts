@@ -1,0 +1,30 @@
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getOverlapMs } from '@/utils/timeRanges';
+import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { reviewSave, type SaveReview } from './reviewSave';
+
+/** Reviews a patch of workout `workoutId` that carries the values of the new workout `draft`. */
+export async function reviewOverlapPatch(
+  store: HealthStore,
+  workoutId: string,
+  draft: WorkoutContent,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<SaveReview> {
+  const original = await readWorkoutRecord(store, workoutId, yieldControl);
+  const { content } = original;
+  const { capabilities } = store;
+  const output = await mergeIntoWorkout(content, draft, { capabilities, yieldControl });
+  const changes = { outputs: [output], originals: [original] };
+  const review = await reviewSave(store, changes, format, yieldControl);
+
+  const cutSec = (content.endMs - content.startMs - getOverlapMs(content, draft)) / 1000;
+  if (cutSec < 1) return review;
+  const warning = `${formatElapsedTime(cutSec)} of the original lies outside your new start and end, and is cut off.`;
+  return { ...review, warnings: [warning, ...review.warnings] };
+}

@@ -1,0 +1,115 @@
+import { findOverlappingWorkout } from '@/saveJob/findOverlappingWorkout';
+import { createOwnSummary } from '@/saveJob/ownWorkouts';
+import type { WorkoutChanges } from '@/saveJob/saveJob';
+import type { DisplayFormat } from '@/types/settings';
+import type { YieldControl } from '@/types/time';
+import { formatDecimal } from '@/utils/numberFormat';
+import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import { hasWorkoutPart } from '@/workout/model/workoutParts';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { normalizeForStore, normalizeTimeZone } from '@/workout/store/normalizeForStore';
+import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatCount, formatWordList, getPartName } from '../format/textFormat';
+import { STORE_TEXTS } from '../store/storeTexts';
+import { describeCopyGaps, listUncopiedNames } from './copyGaps';
+import { diffDraft, type DraftDiff } from './diffDraft';
+
+/** All that the save sheet shows. Its `outputs` are normalized. */
+export interface SaveReview extends WorkoutChanges {
+  outputSummaries: readonly WorkoutSummary[];
+  /** Null unless one workout replaces one original. */
+  diff: DraftDiff | null;
+  warnings: readonly string[];
+  /** True when an original has data that the outputs lack through no choice of the athlete. */
+  isCopyIncomplete: boolean;
+  /** Only a new workout is checked for an overlap. */
+  overlappingSummary: WorkoutSummary | null;
+}
+
+function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat): string[] {
+  switch (loss.type) {
+    case 'activityType': {
+      const requestedLabel = ACTIVITY_APPEARANCE[loss.requestedType].label;
+      const storedLabel = ACTIVITY_APPEARANCE[loss.storedType].label;
+      return [`${storeName} has no “${requestedLabel}”, so this is saved as “${storedLabel}”.`];
+    }
+    case 'routePoints': {
+      const requestedText = formatDecimal(loss.requestedCount, 0, format);
+      const storedText = formatCount(loss.storedCount, 'point', format);
+      return [
+        `The route is simplified from ${requestedText} to ${storedText} to fit ${storeName}.`,
+      ];
+    }
+    case 'distanceSamples':
+      return [`${storeName} keeps only the total distance for this activity.`];
+    case 'lapDistances':
+      return [`${storeName} keeps the times of your laps, but not their distances.`];
+    case 'metric':
+      return [];
+  }
+}
+
+/** Dropped metrics share one sentence. */
+function describeLosses(losses: StoreLoss[], storeName: string, format: DisplayFormat): string[] {
+  const texts = losses.flatMap((loss) => describeLoss(loss, storeName, format));
+  const names = losses.flatMap((loss) => (loss.type === 'metric' ? getPartName(loss.kind) : []));
+  if (names.length > 0) {
+    const namesText = formatWordList([...new Set(names)]);
+    texts.unshift(`Left out, because ${storeName} can’t store it for this activity: ${namesText}.`);
+  }
+  return [...new Set(texts)];
+}
+
+function isOriginalAffected({ content }: WorkoutRecord, loss: StoreLoss): boolean {
+  if (loss.type === 'routePoints') return content.route.length > loss.storedCount;
+  return loss.type === 'metric' && hasWorkoutPart(content, loss.kind);
+}
+
+export async function reviewSave(
+  store: HealthStore,
+  changes: WorkoutChanges,
+  format: DisplayFormat,
+  yieldControl: YieldControl,
+): Promise<SaveReview> {
+  const { originals } = changes;
+  const normalizedWorkouts: NormalizedWorkout[] = [];
+  for (const output of changes.outputs) {
+    normalizedWorkouts.push(await normalizeForStore(output, store.capabilities, yieldControl));
+  }
+  const outputs = normalizedWorkouts.map((workout) => workout.content);
+  const losses = normalizedWorkouts.flatMap((workout) => workout.losses);
+  const { storeName } = STORE_TEXTS[store.capabilities.platform];
+  const isPatch = outputs.length === 1 && originals.length === 1;
+  const isNew = outputs.length === 1 && originals.length === 0;
+  const diffWithOriginal = ({ content }: WorkoutRecord): Promise<DraftDiff> => {
+    // The same zone in the store's notation is not a change.
+    const timeZone = normalizeTimeZone(content, store.capabilities);
+    return diffDraft({ ...content, timeZone }, outputs[0], format, yieldControl);
+  };
+
+  return {
+    outputs,
+    originals,
+    outputSummaries: outputs.map((output, index) =>
+      createOwnSummary(store, output, { id: `output-${index}`, saveId: null }),
+    ),
+    diff: isPatch ? await diffWithOriginal(originals[0]) : null,
+    warnings: [...describeLosses(losses, storeName, format), ...describeCopyGaps(store, changes)],
+    isCopyIncomplete:
+      listUncopiedNames(originals).length > 0 ||
+      originals.some((original) => losses.some((loss) => isOriginalAffected(original, loss))),
+    // A store that cannot be listed must not block the save, which reports its own errors.
+    overlappingSummary: isNew
+      ? await findOverlappingWorkout(store, outputs[0]).catch(() => null)
+      : null,
+  };
+}
+
+export function needsConfirmation({
+  originals,
+  warnings,
+  overlappingSummary,
+}: SaveReview): boolean {
+  return originals.length > 0 || warnings.length > 0 || overlappingSummary !== null;
+}

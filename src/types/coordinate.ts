@@ -1,0 +1,4 @@
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}

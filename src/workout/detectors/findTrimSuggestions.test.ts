@@ -1,0 +1,112 @@
+import { skipYield } from '@/utils/batches';
+import {
+  buildInstantSeries,
+  buildRoute,
+  buildRunAlong,
+  displacePoints,
+} from '@test/builders/repair';
+import {
+  buildContent,
+  buildRange,
+  buildSample,
+  buildSeries,
+  START_MS,
+} from '@test/builders/workouts';
+import type { WorkoutContent } from '../model/workout';
+import { findTrimSuggestions } from './findTrimSuggestions';
+
+async function listCuts(content: WorkoutContent) {
+  const suggestions = await findTrimSuggestions(content, skipYield);
+  return suggestions.map(({ reason, edge, timeMs }) => [reason, edge, (timeMs - START_MS) / 1000]);
+}
+
+function buildGymSession(heartRatesPerMinute: number[]) {
+  return buildContent({
+    ...buildRange(0, heartRatesPerMinute.length * 60),
+    activityType: 'strengthTraining',
+    series: { heartRate: buildInstantSeries('heartRate', heartRatesPerMinute, 60) },
+  });
+}
+
+describe('findTrimSuggestions', () => {
+  it.each([
+    {
+      name: 'an idle end',
+      route: buildRoute([900, 3], [600, 0]),
+      expected: [['idle', 'end', 900]],
+    },
+    {
+      name: 'an idle start',
+      route: buildRoute([300, 0], [900, 3]),
+      expected: [['idle', 'start', 300]],
+    },
+    {
+      name: 'a drive and the wait before it',
+      route: buildRoute([900, 3], [120, 0], [20, 4], [300, 20], [60, 5], [120, 15]),
+      expected: [['drive', 'end', 900]],
+    },
+    {
+      name: 'both edges',
+      route: buildRoute([300, 20], [900, 3], [600, 0]),
+      expected: [
+        ['drive', 'start', 300],
+        ['idle', 'end', 1200],
+      ],
+    },
+    {
+      name: 'an idle end that has a GPS spike',
+      route: displacePoints(buildRoute([900, 3], [600, 0]), [1400], 200),
+      expected: [['idle', 'end', 900]],
+    },
+  ])('cuts off $name', async ({ route, expected }) => {
+    expect(await listCuts(buildRunAlong(route))).toEqual(expected);
+  });
+
+  it.each([
+    { name: 'a short rest at the end', route: buildRoute([900, 3], [120, 0]) },
+    { name: 'a finishing sprint', route: buildRoute([900, 3], [20, 8]) },
+    { name: 'a stop in the middle', route: buildRoute([600, 3], [600, 0], [600, 3]) },
+    { name: 'a route that never moves', route: buildRoute([900, 0]) },
+  ])('suggests nothing for $name', async ({ route }) => {
+    expect(await listCuts(buildRunAlong(route))).toEqual([]);
+  });
+
+  it('does not take a fast descent on a bike for a drive', async () => {
+    const content = buildRunAlong(buildRoute([900, 6], [300, 18]));
+
+    expect(await listCuts({ ...content, activityType: 'cycling' })).toEqual([]);
+  });
+
+  it('finds an idle end without a route', async () => {
+    const content = buildRunAlong(buildRoute([900, 3], [600, 0]));
+
+    expect(await listCuts({ ...content, route: [] })).toEqual([['idle', 'end', 900]]);
+  });
+
+  it('suggests nothing for an end that is already paused', async () => {
+    const content = buildRunAlong(buildRoute([900, 3], [600, 0]));
+
+    expect(await listCuts({ ...content, pauses: [buildRange(900, 1500)] })).toEqual([]);
+  });
+
+  it('does not take a lost GPS signal for an idle end', async () => {
+    const distance = buildSeries('distance', [buildSample(0, 3000, 9000)]);
+    const route = buildRoute([900, 3]);
+
+    const content = buildContent({ totals: { distance: 9000 }, series: { distance }, route });
+
+    expect(await listCuts(content)).toEqual([]);
+  });
+
+  it('finds the end of a gym session from its heart rate', async () => {
+    const content = buildGymSession([...Array(40).fill(130), ...Array(45).fill(72)]);
+
+    expect(await listCuts(content)).toEqual([['idle', 'end', 2400]]);
+  });
+
+  it('keeps the cool-down of a gym session', async () => {
+    const content = buildGymSession([...Array(40).fill(130), ...Array(10).fill(85)]);
+
+    expect(await listCuts(content)).toEqual([]);
+  });
+});

@@ -1,0 +1,49 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { removeGpsSpikes } from '../edits/removeGpsSpikes';
+import type { MetricSample } from '../model/metric';
+import { getActiveMs } from '../model/timeline';
+import type { WorkoutContent } from '../model/workout';
+import { isRecordedSeries } from '../model/workoutParts';
+import { sumSampleValues } from '../series/seriesStats';
+import { findIdleEdges } from './findIdleEdges';
+import type { TrimSuggestion } from './findings';
+import { computeMotionSlices } from './motionSlices';
+
+const MAX_RESTING_HEART_RATE = 100;
+const MIN_RESTING_DURATION_MS = 20 * 60_000;
+const MIN_RESTING_DROP_BPM = 30;
+
+/** For a workout without distance: finds where the heart rate fell to rest and stayed there. */
+async function findRestingEnd(
+  { series, pauses }: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<TrimSuggestion[]> {
+  const samples = isRecordedSeries(series.heartRate) ? series.heartRate.samples : [];
+  let restIndex = 0;
+  const visitSample = ({ value }: MetricSample, index: number): void => {
+    if (value > MAX_RESTING_HEART_RATE) restIndex = index + 1;
+  };
+  await forEachInBatches(samples, visitSample, yieldControl);
+  if (restIndex === 0 || restIndex === samples.length) return [];
+
+  const getMean = (part: MetricSample[]): number => sumSampleValues(part) / part.length;
+  const dropBpm = getMean(samples.slice(0, restIndex)) - getMean(samples.slice(restIndex));
+  const timeMs = samples[restIndex].startMs;
+  const restMs = getActiveMs({ startMs: timeMs, endMs: samples[samples.length - 1].endMs, pauses });
+  const isResting = restMs >= MIN_RESTING_DURATION_MS && dropBpm >= MIN_RESTING_DROP_BPM;
+  return isResting ? [{ edge: 'end', reason: 'idle', timeMs }] : [];
+}
+
+/** Returns a cut for the start, the end or both, where the recording is idle or is a drive. */
+export async function findTrimSuggestions(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<TrimSuggestion[]> {
+  if (content.route.length === 0 && !content.totals.distance) {
+    return findRestingEnd(content, yieldControl);
+  }
+  const { content: cleanContent } = await removeGpsSpikes(content, yieldControl);
+  const { start, end } = findIdleEdges(await computeMotionSlices(cleanContent, yieldControl));
+  return [start, end].filter((suggestion) => suggestion !== null);
+}

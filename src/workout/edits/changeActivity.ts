@@ -1,0 +1,42 @@
+import type { EditContext } from '@/editor/draft/draft';
+import { setEntry } from '@/utils/setEntry';
+import type { ActivityType } from '../model/activity';
+import type { MetricKind } from '../model/metric';
+import { METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
+import { hasWorkoutPart, isSeriesKind } from '../model/workoutParts';
+import type { StoreCapabilities } from '../store/healthStore';
+import { isKindTransferable } from '../store/metricAvailability';
+import { scaleTotal } from './scaleTotal';
+
+/** Returns the metrics that `content` has and would lose as an `activityType`. */
+export function listDroppedKinds(
+  content: WorkoutContent,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): MetricKind[] {
+  return METRIC_KINDS.filter(
+    (kind) =>
+      hasWorkoutPart(content, kind) &&
+      !isKindTransferable(kind, content.activityType, activityType, capabilities),
+  );
+}
+
+/** Sets `activityType`, and removes the metrics that `listDroppedKinds` names. */
+export async function changeActivity(
+  content: WorkoutContent,
+  activityType: ActivityType,
+  { capabilities, yieldControl }: EditContext,
+): Promise<WorkoutContent> {
+  let changed = { ...content, activityType };
+  for (const kind of listDroppedKinds(content, activityType, capabilities)) {
+    if (kind === 'effortScore') {
+      changed = { ...changed, effortScore: null };
+    } else if (isSeriesKind(kind)) {
+      changed = { ...changed, series: setEntry(changed.series, kind, null) };
+    } else {
+      changed = await scaleTotal(changed, kind, null, yieldControl);
+    }
+  }
+  return changed;
+}

@@ -1,0 +1,51 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import type { CleanUpKind, CleanUpResult } from '../detectors/findings';
+import type { WorkoutContent } from '../model/workout';
+import { pauseLongStops } from './pauseLongStops';
+import { removeGpsSpikes } from './removeGpsSpikes';
+import { removeSensorFaults } from './removeSensorFaults';
+
+type Cleaner = (content: WorkoutContent, yieldControl: YieldControl) => Promise<CleanUpResult>;
+
+/** One kind of fault that a workout has, with the workout before and after it is fixed. */
+export interface CleanUpFinding {
+  kind: CleanUpKind;
+  /** Never empty. */
+  faults: readonly TimeRange[];
+  before: WorkoutContent;
+  after: WorkoutContent;
+}
+
+/** In the order of application: a spike during a stop would hide the stop. */
+export const CLEAN_UP_KINDS: readonly CleanUpKind[] = ['gps', 'heartRate', 'power', 'stops'];
+
+const CLEANERS: Record<CleanUpKind, Cleaner> = {
+  gps: removeGpsSpikes,
+  heartRate: (content, yieldControl) => removeSensorFaults(content, 'heartRate', yieldControl),
+  power: (content, yieldControl) => removeSensorFaults(content, 'power', yieldControl),
+  stops: pauseLongStops,
+};
+
+/** Returns a finding for each of `kinds` that `content` has. Each builds on the one before it. */
+export async function findRecordingFaults(
+  content: WorkoutContent,
+  kinds: readonly CleanUpKind[],
+  yieldControl: YieldControl,
+): Promise<CleanUpFinding[]> {
+  const findings: CleanUpFinding[] = [];
+  for (const kind of CLEAN_UP_KINDS.filter((candidate) => kinds.includes(candidate))) {
+    const before = findings.at(-1)?.after ?? content;
+    const { content: after, faults } = await CLEANERS[kind](before, yieldControl);
+    if (faults.length > 0) findings.push({ kind, faults, before, after });
+  }
+  return findings;
+}
+
+export async function cleanUpWorkout(
+  content: WorkoutContent,
+  kinds: readonly CleanUpKind[],
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const findings = await findRecordingFaults(content, kinds, yieldControl);
+  return findings.at(-1)?.after ?? content;
+}

@@ -1,0 +1,32 @@
+import type { YieldControl } from '@/types/time';
+import { setEntry } from '@/utils/setEntry';
+import type { MetricSeries } from '../model/metric';
+import type { WorkoutContent } from '../model/workout';
+import { sumSampleValues } from '../series/seriesStats';
+import { convertCadenceToSteps } from '../series/stepCadence';
+
+export function setSteps(
+  content: WorkoutContent,
+  steps: MetricSeries | null,
+  total: number | null,
+): WorkoutContent {
+  return {
+    ...content,
+    series: setEntry(content.series, 'steps', steps),
+    totals: setEntry(content.totals, 'steps', total),
+  };
+}
+
+/** Replaces the step samples and their total with those that the cadence of `content` gives. */
+export async function deriveSteps(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<WorkoutContent> {
+  const { cadence } = content.series;
+  if (!cadence) return setSteps(content, null, null);
+  // An interval is a former step sample, whose rate covers all of it even if it spans a pause.
+  const hasIntervals = cadence.samples[0].endMs > cadence.samples[0].startMs;
+  const timeline = hasIntervals ? { ...content, pauses: [] } : content;
+  const steps = await convertCadenceToSteps(cadence, timeline, yieldControl);
+  return setSteps(content, steps, steps && sumSampleValues(steps.samples));
+}

@@ -1,0 +1,37 @@
+import type { EditContext } from '@/editor/draft/draft';
+import { SAMPLED_METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
+import { isRecordedSeries } from '../model/workoutParts';
+import { changeActivity } from './changeActivity';
+import { mergeMetrics } from './mergeMetrics';
+import { trimWorkout } from './trimWorkout';
+
+/** The pace depends on the pauses, so they come from the workout whose distance is recorded. */
+function selectPauses(existing: WorkoutContent, draft: WorkoutContent): WorkoutContent['pauses'] {
+  if (isRecordedSeries(draft.series.distance)) return draft.pauses;
+  const isExistingKept = isRecordedSeries(existing.series.distance) || draft.pauses.length === 0;
+  return isExistingKept ? existing.pauses : draft.pauses;
+}
+
+/**
+ * Returns a patch of `existing` with the times and values of the overlapping new workout `draft`.
+ * What `draft` lacks stays as recorded.
+ */
+export async function mergeIntoWorkout(
+  existing: WorkoutContent,
+  draft: WorkoutContent,
+  context: EditContext,
+): Promise<WorkoutContent> {
+  const retyped = await changeActivity(existing, draft.activityType, context);
+  const trimmed = await trimWorkout(retyped, draft, context.yieldControl);
+  const target = { ...trimmed, pauses: selectPauses(trimmed, draft) };
+  const merged = await mergeMetrics(target, draft, SAMPLED_METRIC_KINDS, context);
+  return {
+    ...merged,
+    effortScore: draft.effortScore ?? merged.effortScore,
+    laps: draft.laps.length > 0 ? draft.laps : merged.laps,
+    route: draft.route.length > 0 ? draft.route : merged.route,
+    device: merged.device ?? draft.device,
+    timeZone: merged.timeZone ?? draft.timeZone,
+  };
+}

@@ -1,0 +1,54 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { containsRange, mergeRanges } from '@/utils/timeRanges';
+import { findIdleEdges } from '../detectors/findIdleEdges';
+import type { CleanUpResult } from '../detectors/findings';
+import {
+  computeMotionSlices,
+  isStationary,
+  SLICE_DURATION_MS,
+  type MotionSlice,
+} from '../detectors/motionSlices';
+import type { WorkoutContent } from '../model/workout';
+
+/** Longer than a wait at a traffic light. */
+const MIN_STOP_DURATION_MS = 120_000;
+
+/** A stop has activity on both sides. An idle edge, or the wait before a drive, needs a trim. */
+async function findLongStops(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<TimeRange[]> {
+  const stops: TimeRange[] = [];
+  let stillSlices: MotionSlice[] = [];
+  let hasMoved = false;
+  const visitSlice = (slice: MotionSlice): void => {
+    if (slice.state === 'still' && hasMoved) stillSlices.push(slice);
+    if (isStationary(slice)) return;
+    if (stillSlices.length * SLICE_DURATION_MS >= MIN_STOP_DURATION_MS) {
+      const { endMs } = stillSlices[stillSlices.length - 1];
+      stops.push({ startMs: stillSlices[0].startMs, endMs });
+    }
+    stillSlices = [];
+    hasMoved = true;
+  };
+  const slices = await computeMotionSlices(content, yieldControl);
+  await forEachInBatches(slices, visitSlice, yieldControl);
+  const { start, end } = findIdleEdges(slices);
+  const activeRange = {
+    startMs: start?.timeMs ?? content.startMs,
+    endMs: end?.timeMs ?? content.endMs,
+  };
+  return stops.filter((stop) => containsRange(activeRange, stop));
+}
+
+/** Turns each long stop into a pause. Its samples and route points stay. */
+export async function pauseLongStops(
+  content: WorkoutContent,
+  yieldControl: YieldControl,
+): Promise<CleanUpResult> {
+  const stops = await findLongStops(content, yieldControl);
+  if (stops.length === 0) return { content, faults: [] };
+  const pauses = mergeRanges([...content.pauses, ...stops]);
+  return { content: { ...content, pauses }, faults: stops };
+}

@@ -1,0 +1,37 @@
+import type { YieldControl } from '@/types/time';
+import { filterInBatches } from '@/utils/batches';
+import type { CleanUpResult } from '../detectors/findings';
+import { listRemovedRuns, removeOutliers } from '../detectors/removeOutliers';
+import { countHeartRateOutliers, createPowerOutlierCounter } from '../detectors/sensorFaultRules';
+import type { MetricSample } from '../model/metric';
+import { METRIC_DEFINITIONS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
+import { isRecordedSeries } from '../model/workoutParts';
+import { replaceSamples } from '../series/replaceSamples';
+
+/** Removes the spikes and dropouts of a recorded series. No value is invented to replace them. */
+export async function removeSensorFaults(
+  content: WorkoutContent,
+  kind: 'heartRate' | 'power',
+  yieldControl: YieldControl,
+): Promise<CleanUpResult> {
+  const { [kind]: series, cadence } = content.series;
+  if (!isRecordedSeries(series)) return { content, faults: [] };
+  const { min, max } = METRIC_DEFINITIONS[kind];
+  const cadenceSamples = isRecordedSeries(cadence) ? cadence.samples : [];
+  const countOutliers =
+    kind === 'heartRate' ? countHeartRateOutliers : createPowerOutlierCounter(cadenceSamples);
+
+  const isInRange = ({ value }: MetricSample): boolean => value >= min && value <= max;
+  const samplesInRange = await filterInBatches(series.samples, isInRange, yieldControl);
+  const validSamples = await removeOutliers(samplesInRange, countOutliers, yieldControl);
+  const runs = await listRemovedRuns(series.samples, validSamples, yieldControl);
+  if (runs.length === 0) return { content, faults: [] };
+  return {
+    content: { ...content, series: replaceSamples(content.series, kind, validSamples) },
+    faults: runs.map(({ startIndex, endIndex }) => ({
+      startMs: series.samples[startIndex].startMs,
+      endMs: series.samples[endIndex - 1].endMs,
+    })),
+  };
+}

@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+import { skipYield } from '@/utils/batches';
+import { interpolateValue } from '@/utils/math';
+import { REPAIR_CONTEXT } from '@test/builders/repair';
+import {
+  faultyWorkoutArbitrary,
+  spikedTrackArbitrary,
+  workoutArbitrary,
+} from '@test/builders/repairArbitraries';
+import type { MetricSample } from '../model/metric';
+import { TOTAL_METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
+import { CLEAN_UP_KINDS, cleanUpWorkout } from './cleanUpWorkout';
+import { joinWorkouts } from './joinWorkouts';
+import { splitWorkout } from './splitWorkout';
+import { trimWorkout } from './trimWorkout';
+
+const RUN_OPTIONS = { seed: 7, numRuns: 100 };
+const percentArbitrary = fc.integer({ min: 1, max: 99 });
+
+function getTimeAtPercent({ startMs, endMs }: WorkoutContent, percent: number) {
+  return Math.round(interpolateValue(startMs, endMs, percent / 100) / 1000) * 1000;
+}
+
+function splitRun(content: WorkoutContent, splitMs: number) {
+  return splitWorkout(content, splitMs, ['running', 'running'], REPAIR_CONTEXT);
+}
+
+/** Rejoins the two halves of the one sample of `originals` that `splitMs` cuts, if there is one. */
+function rejoinCutSample(
+  samples: readonly MetricSample[],
+  originals: readonly MetricSample[],
+  splitMs: number,
+) {
+  const index = originals.findIndex(({ startMs, endMs }) => startMs < splitMs && endMs > splitMs);
+  if (index < 0) return samples;
+  const [first, second] = samples.slice(index);
+  const whole = { startMs: first.startMs, endMs: second.endMs, value: first.value + second.value };
+  return [...samples.slice(0, index), whole, ...samples.slice(index + 2)];
+}
+
+describe('properties of the repair tools', () => {
+  it('the totals of two parts add up to the whole', async () => {
+    const property = fc.asyncProperty(
+      workoutArbitrary,
+      percentArbitrary,
+      async (content, percent) => {
+        const [first, second] = await splitRun(content, getTimeAtPercent(content, percent));
+
+        for (const kind of TOTAL_METRIC_KINDS) {
+          const sum = (first.totals[kind] ?? 0) + (second.totals[kind] ?? 0);
+          expect(sum).toBeCloseTo(content.totals[kind] ?? 0, 6);
+        }
+      },
+    );
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('a split and a join restore the totals, samples, pauses and route', async () => {
+    const property = fc.asyncProperty(
+      workoutArbitrary,
+      percentArbitrary,
+      async (content, percent) => {
+        const splitMs = getTimeAtPercent(content, percent);
+        const [first, second] = await splitRun(content, splitMs);
+
+        const joined = await joinWorkouts(first, second, 'running', REPAIR_CONTEXT);
+
+        expect(joined.pauses).toEqual(content.pauses);
+        expect(joined.route).toEqual(content.route);
+        expect(joined.series.heartRate).toEqual(content.series.heartRate);
+        for (const kind of TOTAL_METRIC_KINDS) {
+          const originals = content.series[kind]?.samples ?? [];
+          expect(joined.totals[kind] ?? 0).toBeCloseTo(content.totals[kind] ?? 0, 6);
+          expect(rejoinCutSample(joined.series[kind]?.samples ?? [], originals, splitMs)).toEqual(
+            originals.map((sample) => ({ ...sample, value: expect.closeTo(sample.value, 6) })),
+          );
+        }
+      },
+    );
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('a trim leaves nothing outside its range', async () => {
+    const percentsArbitrary = fc.uniqueArray(percentArbitrary, { minLength: 2, maxLength: 2 });
+    const property = fc.asyncProperty(
+      workoutArbitrary,
+      percentsArbitrary,
+      async (content, percents) => {
+        const startMs = getTimeAtPercent(content, Math.min(...percents));
+        const endMs = getTimeAtPercent(content, Math.max(...percents));
+
+        const trimmed = await trimWorkout(content, { startMs, endMs }, skipYield);
+
+        const ranges = [
+          trimmed,
+          ...trimmed.pauses,
+          ...trimmed.laps,
+          ...Object.values(trimmed.series).flatMap((series) => series.samples),
+          ...trimmed.route.map(({ timeMs }) => ({ startMs: timeMs, endMs: timeMs })),
+        ];
+        expect(ranges.filter((range) => range.startMs < startMs || range.endMs > endMs)).toEqual(
+          [],
+        );
+      },
+    );
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('cleaning twice equals cleaning once', async () => {
+    const property = fc.asyncProperty(faultyWorkoutArbitrary, async (content) => {
+      const cleaned = await cleanUpWorkout(content, CLEAN_UP_KINDS, skipYield);
+
+      expect(await cleanUpWorkout(cleaned, CLEAN_UP_KINDS, skipYield)).toBe(cleaned);
+    });
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('cleaning brings the distance of a track with spikes within 1% of the true value', async () => {
+    const property = fc.asyncProperty(spikedTrackArbitrary, async ({ content, trueDistanceM }) => {
+      const { totals } = await cleanUpWorkout(content, CLEAN_UP_KINDS, skipYield);
+
+      expect(content.totals.distance).toBeGreaterThan(trueDistanceM * 1.01);
+      expect(Math.abs(totals.distance! / trueDistanceM - 1)).toBeLessThan(0.01);
+    });
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+});

@@ -1,0 +1,68 @@
+import { skipYield } from '@/utils/batches';
+import { buildInstantSeries, REPAIR_CONTEXT } from '@test/builders/repair';
+import {
+  buildContent,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  START_MS,
+} from '@test/builders/workouts';
+import type { ActivityType } from '../model/activity';
+import type { WorkoutContent } from '../model/workout';
+import { generateManualSeries } from '../series/generateManualSeries';
+import { computeWorkoutStats } from '../series/seriesStats';
+import { splitWorkout } from './splitWorkout';
+
+function splitAt(content: WorkoutContent, offsetSec: number, secondType: ActivityType = 'running') {
+  return splitWorkout(
+    content,
+    START_MS + offsetSec * 1000,
+    ['running', secondType],
+    REPAIR_CONTEXT,
+  );
+}
+
+describe('splitWorkout', () => {
+  it('divides the time and the totals at the chosen moment', async () => {
+    expect(await splitAt(buildRecordedRun(), 750)).toMatchObject([
+      { ...buildRange(0, 750), totals: { distance: 2500, energy: 175, steps: 2100 } },
+      { ...buildRange(750, 3600), totals: { distance: 7500, energy: 525, steps: 6300 } },
+    ]);
+  });
+
+  it('gives a sample at the chosen moment to the second part only', async () => {
+    const series = { heartRate: buildInstantSeries('heartRate', [140, 150], 1000) };
+
+    const parts = await splitAt(buildContent({ series }), 1000);
+
+    expect(parts.map((part) => part.series.heartRate?.samples)).toEqual([
+      [buildSample(0, 0, 140)],
+      [buildSample(1000, 1000, 150)],
+    ]);
+  });
+
+  it('gives each part its own activity type', async () => {
+    const parts = await splitAt(buildRecordedRun(), 750, 'walking');
+
+    expect(parts.map((part) => part.activityType)).toEqual(['running', 'walking']);
+  });
+
+  it('does not turn steps per minute into revolutions per minute', async () => {
+    const series = { cadence: buildInstantSeries('cadence', [170, 172], 2000) };
+
+    const parts = await splitAt(buildContent({ series }), 1000, 'cycling');
+
+    expect(parts.map((part) => Object.keys(part.series))).toEqual([['cadence'], []]);
+  });
+
+  it('gives a typed average and maximum to both parts', async () => {
+    const stats = { avg: 150, max: 181 };
+    const heartRate = generateManualSeries('heartRate', stats, buildRecordedRun(), 'instants');
+
+    const parts = await splitAt(buildRecordedRun({ series: { heartRate } }), 400);
+
+    const expected = { heartRate: { avg: expect.closeTo(150), max: 181 } };
+    expect(await computeWorkoutStats(parts[0], skipYield)).toEqual(expected);
+    expect(await computeWorkoutStats(parts[1], skipYield)).toEqual(expected);
+  });
+});

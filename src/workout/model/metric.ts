@@ -1,0 +1,46 @@
+import type { TimeRange } from '@/types/time';
+
+/** A rate measured over time, summarized by an average and a maximum. */
+export type SeriesMetricKind =
+  | 'heartRate'
+  | 'cadence'
+  | 'power'
+  | 'speed'
+  | 'strideLength'
+  | 'verticalOscillation'
+  | 'groundContactTime';
+
+/** An amount that accumulates over time, summarized by a total. */
+export type TotalMetricKind =
+  'distance' | 'energy' | 'elevation' | 'steps' | 'flightsClimbed' | 'swimStrokes';
+
+export type SampledMetricKind = SeriesMetricKind | TotalMetricKind;
+
+export type MetricKind = SampledMetricKind | 'effortScore';
+
+/**
+ * For a `TotalMetricKind`, `value` is the amount gained in the range. For a `SeriesMetricKind` it
+ * is the rate, usually at one instant (`startMs === endMs`). `METRIC_DEFINITIONS` gives the unit.
+ */
+export interface MetricSample extends TimeRange {
+  value: number;
+}
+
+export interface MetricSeries {
+  kind: SampledMetricKind;
+  /** Sorted by `startMs` and never empty. */
+  samples: readonly MetricSample[];
+  /** True when the samples were generated from typed figures. Never charted or exported. */
+  isManual: boolean;
+}
+
+export type SeriesByKind = Partial<Record<SampledMetricKind, MetricSeries>>;
+
+export type TotalsByKind = Partial<Record<TotalMetricKind, number>>;
+
+export interface SeriesStats {
+  avg: number;
+  max: number;
+}
+
+export type StatsByKind = Partial<Record<SeriesMetricKind, SeriesStats>>;

@@ -1,0 +1,54 @@
+import type { MetricKind, SampledMetricKind, SeriesMetricKind, TotalMetricKind } from './metric';
+
+interface MetricDefinition {
+  /** The unit of stored values, `min` and `max`. */
+  unit: string;
+  min: number;
+  max: number;
+}
+
+export const MAX_DURATION_MS = 48 * 3_600_000;
+
+/** The maximum of a total is far above any 48-hour effort, so it rejects only typing errors. */
+export const METRIC_DEFINITIONS: Record<MetricKind, MetricDefinition> = {
+  heartRate: { unit: '1/min', min: 25, max: 250 },
+  cadence: { unit: '1/min', min: 0, max: 250 },
+  power: { unit: 'W', min: 0, max: 2500 },
+  speed: { unit: 'm/s', min: 0, max: 120 / 3.6 },
+  strideLength: { unit: 'm', min: 0.2, max: 3 },
+  verticalOscillation: { unit: 'm', min: 0.02, max: 0.2 },
+  groundContactTime: { unit: 's', min: 0.1, max: 0.5 },
+  distance: { unit: 'm', min: 0, max: 6_000_000 },
+  energy: { unit: 'kcal', min: 0, max: 100_000 },
+  elevation: { unit: 'm', min: 0, max: 100_000 },
+  steps: { unit: 'count', min: 0, max: 1_000_000 },
+  flightsClimbed: { unit: 'count', min: 0, max: 30_000 },
+  swimStrokes: { unit: 'count', min: 0, max: 1_000_000 },
+  effortScore: { unit: 'score', min: 1, max: 10 },
+};
+
+export const SERIES_METRIC_KINDS: readonly SeriesMetricKind[] = [
+  'heartRate',
+  'cadence',
+  'power',
+  'speed',
+  'strideLength',
+  'verticalOscillation',
+  'groundContactTime',
+];
+
+export const TOTAL_METRIC_KINDS: readonly TotalMetricKind[] = [
+  'distance',
+  'energy',
+  'elevation',
+  'steps',
+  'flightsClimbed',
+  'swimStrokes',
+];
+
+export const SAMPLED_METRIC_KINDS: readonly SampledMetricKind[] = [
+  ...SERIES_METRIC_KINDS,
+  ...TOTAL_METRIC_KINDS,
+];
+
+export const METRIC_KINDS: readonly MetricKind[] = [...SAMPLED_METRIC_KINDS, 'effortScore'];

@@ -1,0 +1,81 @@
+import type { TimeRange, TimeZoneId } from '@/types/time';
+import type { ActivityType } from './activity';
+import type { MetricKind, SeriesByKind, TotalsByKind } from './metric';
+import type { RoutePoint } from './route';
+
+export interface WorkoutLap extends TimeRange {
+  distanceM: number | null;
+}
+
+export interface DeviceInfo {
+  /** Can hold a person's name, so it never enters an export. */
+  name: string | null;
+  model: string | null;
+  manufacturer: string | null;
+}
+
+/**
+ * Store fields that the app does not model (indoor flag, pool length, weather, title, notes, an
+ * unlisted activity type). Only the adapter that read them interprets the keys. They hold no times,
+ * because edits do not move them.
+ */
+export type PassthroughFields = Readonly<Record<string, string | number | boolean>>;
+
+export interface WorkoutTimeline extends TimeRange {
+  /** Sorted, not overlapping, and inside the workout. */
+  pauses: readonly TimeRange[];
+}
+
+/** A workout without its samples and route. */
+export interface WorkoutAttributes extends WorkoutTimeline {
+  activityType: ActivityType;
+  timeZone: TimeZoneId;
+  /** A total can exist without samples. A total from the store can differ from their sum. */
+  totals: TotalsByKind;
+  effortScore: number | null;
+  laps: readonly WorkoutLap[];
+  device: DeviceInfo | null;
+  passthrough: PassthroughFields;
+}
+
+/** Everything that is written for one workout. Immutable: an edit returns a new object. */
+export interface WorkoutContent extends WorkoutAttributes {
+  series: SeriesByKind;
+  /** Sorted by `timeMs`. Empty when there is no route. */
+  route: readonly RoutePoint[];
+}
+
+/** A part of a workout that the store reads, writes and authorizes separately. */
+export type WorkoutPart = MetricKind | 'route';
+
+export type UnreadableReason = 'accessDenied' | 'consentRequired' | 'failed';
+
+/** Parts that may exist but could not be read. A part in neither this nor the content is absent. */
+export type UnreadableParts = Partial<Record<WorkoutPart, UnreadableReason>>;
+
+export interface WorkoutSummary extends TimeRange {
+  id: string;
+  /** The id that `writeWorkout` was given; null for another app's workout. */
+  saveId: string | null;
+  activityType: ActivityType;
+  timeZone: TimeZoneId;
+  /** Active time: elapsed time less pauses. */
+  durationSec: number;
+  distanceM: number | null;
+  energyKcal: number | null;
+  sourceName: string;
+  sourceBundleId: string;
+  deviceName: string | null;
+  deviceModel: string | null;
+  /** Null when the store cannot tell without loading the route. */
+  hasRoute: boolean | null;
+}
+
+/** All that the store holds about one workout. */
+export interface WorkoutRecord {
+  summary: WorkoutSummary;
+  content: WorkoutContent;
+  unreadableParts: UnreadableParts;
+  /** What a copy will lack, in the athlete's words and in lower case: "multisport segments". */
+  uncopyableLabels: readonly string[];
+}

@@ -1,0 +1,35 @@
+import type { MetricKind, MetricSeries, SeriesMetricKind } from './metric';
+import { METRIC_KINDS, SERIES_METRIC_KINDS } from './metrics';
+import type { WorkoutContent, WorkoutPart } from './workout';
+
+export const WORKOUT_PARTS: readonly WorkoutPart[] = [...METRIC_KINDS, 'route'];
+
+interface PartSize {
+  /** The number of samples or points. */
+  itemCount: number;
+  /** The total or the effort score; zero for a part that has neither. */
+  total: number;
+}
+
+export function isSeriesKind(kind: string): kind is SeriesMetricKind {
+  return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
+}
+
+/** False for an absent series, and for one that was generated from typed figures. */
+export function isRecordedSeries(
+  series: MetricSeries | undefined,
+): series is MetricSeries & { isManual: false } {
+  return series?.isManual === false;
+}
+
+export function measureWorkoutPart(content: WorkoutContent, part: WorkoutPart): PartSize {
+  if (part === 'route') return { itemCount: content.route.length, total: 0 };
+  if (part === 'effortScore') return { itemCount: 0, total: content.effortScore ?? 0 };
+  const totals: Partial<Record<MetricKind, number>> = content.totals;
+  return { itemCount: content.series[part]?.samples.length ?? 0, total: totals[part] ?? 0 };
+}
+
+export function hasWorkoutPart(content: WorkoutContent, part: WorkoutPart): boolean {
+  const { itemCount, total } = measureWorkoutPart(content, part);
+  return itemCount > 0 || total > 0;
+}

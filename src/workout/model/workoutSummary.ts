@@ -1,0 +1,26 @@
+import { getActiveMs } from './timeline';
+import type { WorkoutAttributes, WorkoutSummary } from './workout';
+
+type WorkoutIdentity = Pick<
+  WorkoutSummary,
+  'id' | 'saveId' | 'sourceName' | 'sourceBundleId' | 'hasRoute'
+>;
+
+export function createWorkoutSummary(
+  attributes: WorkoutAttributes,
+  identity: WorkoutIdentity,
+): WorkoutSummary {
+  const { activityType, startMs, endMs, timeZone, totals, device } = attributes;
+  return {
+    ...identity,
+    activityType,
+    startMs,
+    endMs,
+    timeZone,
+    durationSec: getActiveMs(attributes) / 1000,
+    distanceM: totals.distance ?? null,
+    energyKcal: totals.energy ?? null,
+    deviceName: device?.name ?? null,
+    deviceModel: device?.model ?? null,
+  };
+}

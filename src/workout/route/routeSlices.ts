@@ -1,0 +1,32 @@
+import type { Coordinate } from '@/types/coordinate';
+import type { TimeRange } from '@/types/time';
+import { findFirstIndex } from '@/utils/binarySearch';
+import type { RoutePoint } from '../model/route';
+import { getCoordinateAtTime } from './routePosition';
+
+/** Returns the points of `route` in the range, both ends included. */
+export function sliceRoute(
+  route: readonly RoutePoint[],
+  { startMs, endMs }: TimeRange,
+): RoutePoint[] {
+  return route.slice(
+    findFirstIndex(route, (point) => point.timeMs >= startMs),
+    findFirstIndex(route, (point) => point.timeMs > endMs),
+  );
+}
+
+/** Returns the position at `timeMs` on a `route` that is not empty. */
+export function getPositionAtTime(route: readonly RoutePoint[], timeMs: number): Coordinate {
+  return getCoordinateAtTime(route, timeMs) ?? route[0];
+}
+
+/** Returns the parts of the map's `lines` that lie in `range`, each ending exactly at its bounds. */
+export function clipLines(lines: readonly RoutePoint[][], range: TimeRange): Coordinate[][] {
+  return lines
+    .filter((line) => line[0].timeMs < range.endMs && line[line.length - 1].timeMs > range.startMs)
+    .map((line) => [
+      getPositionAtTime(line, range.startMs),
+      ...sliceRoute(line, range),
+      getPositionAtTime(line, range.endMs),
+    ]);
+}

@@ -1,0 +1,85 @@
+import type { Coordinate } from '@/types/coordinate';
+import type { RouteLines } from '@/types/routeMap';
+import type { YieldControl } from '@/types/time';
+import { getDistanceM } from '@/utils/geo';
+import { METRIC_DEFINITIONS } from '../model/metrics';
+import type { RoutePoint } from '../model/route';
+import type { WorkoutContent } from '../model/workout';
+import { clipLinesOutsideCircle } from './clipLines';
+import { buildRouteLines } from './routeLines';
+
+/** The promised 200 m, and a margin for the error of the plane projection. */
+const HIDDEN_RADIUS_M = 205;
+/** A visible part that stays within this distance of its first point gives `shapeOnly`. */
+const MIN_VISIBLE_EXTENT_M = 200;
+/** The number of points at each end that are checked for a GPS jump. */
+const EDGE_POINT_COUNT = 30;
+const MIN_JUMP_DISTANCE_M = 100;
+
+/** A route as the card and the PDF draw it. */
+export interface SharedRoute {
+  /**
+   * - `complete`: the whole route, with its ends marked.
+   * - `endsHidden`: nothing near the start or the end.
+   * - `shapeOnly`: the whole route, without map tiles or markers that would locate it.
+   */
+  kind: 'complete' | 'endsHidden' | 'shapeOnly';
+  lines: RouteLines;
+  /** Tells whether a marker may be drawn at `coordinate`. */
+  canMark: (coordinate: Coordinate) => boolean;
+}
+
+/**
+ * A receiver can report a stale position before its first fix, so the true end lies beyond the jump.
+ * `points` run from the recorded end inward.
+ */
+function findPointAfterJump(points: readonly RoutePoint[]): RoutePoint | undefined {
+  return points.slice(1).find((point, index) => {
+    const distanceM = getDistanceM(points[index], point);
+    const durationSec = Math.abs(point.timeMs - points[index].timeMs) / 1000;
+    return distanceM > Math.max(MIN_JUMP_DISTANCE_M, durationSec * METRIC_DEFINITIONS.speed.max);
+  });
+}
+
+/** The drawn ends differ from the recorded ones when the route starts or ends inside a pause. */
+function listEnds(route: readonly RoutePoint[], lines: RouteLines): Coordinate[] {
+  const ends = [
+    route.at(0),
+    route.at(-1),
+    lines.at(0)?.at(0),
+    lines.at(-1)?.at(-1),
+    findPointAfterJump(route.slice(0, EDGE_POINT_COUNT)),
+    findPointAfterJump(route.slice(-EDGE_POINT_COUNT).reverse()),
+  ];
+  return [...new Set(ends)].filter((end) => end !== undefined);
+}
+
+function hasMinimumExtent(lines: RouteLines): boolean {
+  const isDistant = (coordinate: Coordinate): boolean =>
+    getDistanceM(lines[0][0], coordinate) >= MIN_VISIBLE_EXTENT_M;
+  return lines.some((line) => line.some(isDistant));
+}
+
+/** Resolves null for a workout with no line to draw. */
+export async function buildSharedRoute(
+  { route, pauses }: Pick<WorkoutContent, 'route' | 'pauses'>,
+  { areEndsHidden }: { areEndsHidden: boolean },
+  yieldControl: YieldControl,
+): Promise<SharedRoute | null> {
+  const lines: RouteLines = await buildRouteLines(route, pauses, yieldControl);
+  if (!lines.some((line) => line.length > 1)) return null;
+  if (!areEndsHidden) return { kind: 'complete', lines, canMark: () => true };
+
+  // Simplifying after the clip could cut a corner back into a hidden circle.
+  const ends = listEnds(route, lines);
+  let visibleLines = lines;
+  for (const end of ends) {
+    visibleLines = await clipLinesOutsideCircle(visibleLines, end, HIDDEN_RADIUS_M, yieldControl);
+  }
+  if (!hasMinimumExtent(visibleLines)) return { kind: 'shapeOnly', lines, canMark: () => false };
+  return {
+    kind: 'endsHidden',
+    lines: visibleLines,
+    canMark: (coordinate) => ends.every((end) => getDistanceM(end, coordinate) > HIDDEN_RADIUS_M),
+  };
+}

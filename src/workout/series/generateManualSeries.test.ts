@@ -1,0 +1,41 @@
+import { skipYield } from '@/utils/batches';
+import { buildContent, buildRange } from '@test/builders/workouts';
+import { generateManualSeries } from './generateManualSeries';
+import { computeSeriesStats } from './seriesStats';
+
+describe('generateManualSeries', () => {
+  it.each([
+    ['50 minutes', buildContent()],
+    ['5 seconds', buildContent(buildRange(0, 5))],
+    ['uneven pauses', buildContent({ pauses: [buildRange(7, 400), buildRange(2950, 2990)] })],
+  ])('has exactly the typed figures over %s', async (_name, content) => {
+    const series = generateManualSeries('heartRate', { avg: 150, max: 178 }, content, 'instants');
+
+    expect(await computeSeriesStats(series, content.pauses, skipYield)).toEqual({
+      avg: expect.closeTo(150, 9),
+      max: 178,
+    });
+  });
+
+  it('stays in range when the maximum is far above the average', () => {
+    const { samples } = generateManualSeries(
+      'power',
+      { avg: 80, max: 1500 },
+      buildContent(),
+      'instants',
+    );
+
+    expect(Math.min(...samples.map((sample) => sample.value))).toBeGreaterThan(0);
+  });
+
+  it('flags the samples as manual', () => {
+    const series = generateManualSeries(
+      'power',
+      { avg: 200, max: 200 },
+      buildContent(),
+      'instants',
+    );
+
+    expect(series.isManual).toBe(true);
+  });
+});

@@ -1,0 +1,70 @@
+import type { TimeRange } from '@/types/time';
+import { interpolateValue } from '@/utils/math';
+import { subtractRanges } from '@/utils/timeRanges';
+import type { MetricSeries, SeriesMetricKind, SeriesStats } from '../model/metric';
+import { METRIC_DEFINITIONS } from '../model/metrics';
+import { getActiveMs } from '../model/timeline';
+import type { WorkoutTimeline } from '../model/workout';
+import { getSampleWeight } from './seriesStats';
+
+const MIN_SAMPLE_COUNT = 10;
+const MAX_SAMPLE_COUNT = 200;
+
+/** One sample has the maximum. The others offset it, and must stay above the metric's minimum. */
+function getRequiredSampleCount(kind: SeriesMetricKind, { avg, max }: SeriesStats): number {
+  if (max <= avg) return MIN_SAMPLE_COUNT;
+  const { min } = METRIC_DEFINITIONS[kind];
+  return Math.max(MIN_SAMPLE_COUNT, Math.ceil((2 * (max - min)) / (avg - min)));
+}
+
+/** False when the average is so near the metric's minimum that nothing can offset the maximum. */
+export function canGenerateSeries(kind: SeriesMetricKind, stats: SeriesStats): boolean {
+  return getRequiredSampleCount(kind, stats) <= MAX_SAMPLE_COUNT;
+}
+
+/** Divides the active time into at least `minCount` ranges of about equal length. */
+function divideActiveTime(timeline: WorkoutTimeline, minCount: number): TimeRange[] {
+  const activeMs = getActiveMs(timeline);
+  return subtractRanges(timeline, timeline.pauses).flatMap(({ startMs, endMs }) => {
+    const count = Math.ceil((minCount * (endMs - startMs)) / activeMs);
+    const getBoundaryMs = (index: number): number =>
+      Math.round(interpolateValue(startMs, endMs, index / count));
+    return Array.from({ length: count }, (_, index) => ({
+      startMs: getBoundaryMs(index),
+      endMs: getBoundaryMs(index + 1),
+    }));
+  });
+}
+
+/**
+ * Returns evenly spaced samples whose time-weighted mean and maximum are `stats`. `intervals` cover
+ * all of the active time, of which `timeline` must have some.
+ */
+export function generateManualSeries(
+  kind: SeriesMetricKind,
+  stats: SeriesStats,
+  timeline: WorkoutTimeline,
+  sampleShape: 'instants' | 'intervals',
+): MetricSeries {
+  const sampleCount = Math.min(getRequiredSampleCount(kind, stats), MAX_SAMPLE_COUNT);
+  const samples = divideActiveTime(timeline, sampleCount).map(({ startMs, endMs }) => ({
+    startMs,
+    endMs: sampleShape === 'intervals' ? endMs : startMs,
+    value: stats.avg,
+  }));
+  const flatSeries = { kind, samples, isManual: true };
+  if (stats.max <= stats.avg) return flatSeries;
+
+  const weights = samples.map((_, index) => getSampleWeight(flatSeries, index, timeline.pauses));
+  const peakWeight = Math.min(...weights);
+  const peakIndex = weights.lastIndexOf(peakWeight);
+  const otherWeight = weights.reduce((sum, weight) => sum + weight) - peakWeight;
+  const otherValue = stats.avg - ((stats.max - stats.avg) * peakWeight) / otherWeight;
+  return {
+    ...flatSeries,
+    samples: samples.map((sample, index) => ({
+      ...sample,
+      value: index === peakIndex ? stats.max : otherValue,
+    })),
+  };
+}

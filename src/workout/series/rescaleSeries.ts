@@ -1,0 +1,124 @@
+import type { TimeRange, YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { interpolateValue } from '@/utils/math';
+import type { MetricSample, MetricSeries, SeriesStats } from '../model/metric';
+import { METRIC_DEFINITIONS } from '../model/metrics';
+import { mapSeriesValues } from './scaleSeries';
+import { getSampleWeight } from './seriesStats';
+
+/** Beyond this exponent, or its inverse, the curve no longer resembles the recording. */
+const MAX_EXPONENT = 16;
+const BISECTION_STEP_COUNT = 36;
+const MIN_VALUE_TOLERANCE = 1e-6;
+
+interface ValueDistribution {
+  min: number;
+  max: number;
+  /** Each distinct value with its weight in the average. */
+  entries: readonly { value: number; weight: number }[];
+}
+
+/** Maps the lowest recorded value to `min`, and bends the values above it by `exponent`. */
+interface PowerCurve {
+  min: number;
+  exponent: number;
+}
+
+/** A cadence of zero is a stop. It is not part of the average, and it stays zero. */
+function isStop({ kind }: MetricSeries, value: number): boolean {
+  return kind === 'cadence' && value === 0;
+}
+
+async function computeDistribution(
+  series: MetricSeries,
+  pauses: readonly TimeRange[],
+  yieldControl: YieldControl,
+): Promise<ValueDistribution> {
+  const entriesByValue = new Map<number, { value: number; weight: number }>();
+  let min = Infinity;
+  let max = -Infinity;
+  const addSample = ({ value }: MetricSample, index: number): void => {
+    if (isStop(series, value)) return;
+    const weight =
+      (entriesByValue.get(value)?.weight ?? 0) + getSampleWeight(series, index, pauses);
+    entriesByValue.set(value, { value, weight });
+    if (value < min) min = value;
+    if (value > max) max = value;
+  };
+  await forEachInBatches(series.samples, addSample, yieldControl);
+  return { min, max, entries: [...entriesByValue.values()] };
+}
+
+/** Returns the weighted mean of the values after scaling them to 0..1 and applying `exponent`. */
+async function computeMeanFraction(
+  { min, max, entries }: ValueDistribution,
+  exponent: number,
+  yieldControl: YieldControl,
+): Promise<number> {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  await forEachInBatches(
+    entries,
+    ({ value, weight }) => {
+      weightedSum += weight * ((value - min) / (max - min)) ** exponent;
+      totalWeight += weight;
+    },
+    yieldControl,
+  );
+  return weightedSum / totalWeight;
+}
+
+/**
+ * Each exponent has one minimum that gives the target average. This bisects for the exponent whose
+ * minimum moves in proportion to the average, and returns null if no minimum is in range.
+ */
+async function fitPowerCurve(
+  distribution: ValueDistribution,
+  target: SeriesStats,
+  lowerLimit: number,
+  yieldControl: YieldControl,
+): Promise<PowerCurve | null> {
+  const meanFraction = await computeMeanFraction(distribution, 1, yieldControl);
+  const recordedAvg = interpolateValue(distribution.min, distribution.max, meanFraction);
+  const preferredMin = Math.max(lowerLimit, (distribution.min * target.avg) / recordedAvg);
+
+  let lowExponent = 1 / MAX_EXPONENT;
+  let highExponent = MAX_EXPONENT;
+  let curve: PowerCurve | null = null;
+  for (let stepIndex = 0; stepIndex < BISECTION_STEP_COUNT; stepIndex += 1) {
+    const exponent = Math.sqrt(lowExponent * highExponent);
+    const fraction = await computeMeanFraction(distribution, exponent, yieldControl);
+    const min = (target.avg - target.max * fraction) / (1 - fraction);
+    if (Math.abs(min - preferredMin) < MIN_VALUE_TOLERANCE) return { min: preferredMin, exponent };
+    if (min < preferredMin) lowExponent = exponent;
+    else highExponent = exponent;
+    curve = min > lowerLimit ? { min, exponent } : null;
+  }
+  return curve;
+}
+
+/**
+ * Returns `series` with the average and maximum of `target`, at the same times and with the same
+ * order of highs and lows. Returns null if that needs values below the metric's range.
+ */
+export async function rescaleSeries(
+  series: MetricSeries,
+  pauses: readonly TimeRange[],
+  target: SeriesStats,
+  yieldControl: YieldControl,
+): Promise<MetricSeries | null> {
+  const distribution = await computeDistribution(series, pauses, yieldControl);
+  const { min, max } = distribution;
+  const mapMovingValues = (mapValue: (value: number) => number): Promise<MetricSeries> =>
+    mapSeriesValues(series, (value) => (isStop(series, value) ? 0 : mapValue(value)), yieldControl);
+
+  if (min === max && target.avg === target.max) return mapMovingValues(() => target.max);
+  if (min >= max || target.avg >= target.max) return null;
+
+  const lowerLimit = METRIC_DEFINITIONS[series.kind].min;
+  const curve = await fitPowerCurve(distribution, target, lowerLimit, yieldControl);
+  if (!curve) return null;
+  return mapMovingValues((value) =>
+    interpolateValue(curve.min, target.max, ((value - min) / (max - min)) ** curve.exponent),
+  );
+}

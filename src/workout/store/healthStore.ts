@@ -1,0 +1,104 @@
+import type { ActivityType } from '../model/activity';
+import type { MetricKind, MetricSeries, SampledMetricKind, TotalMetricKind } from '../model/metric';
+import type { RoutePoint } from '../model/route';
+import type {
+  WorkoutAttributes,
+  WorkoutPart,
+  WorkoutRecord,
+  WorkoutSummary,
+} from '../model/workout';
+
+export type HealthPlatform = 'healthKit' | 'healthConnect';
+
+export type AccessState = 'granted' | 'denied' | 'notDetermined' | 'unavailable' | 'updateRequired';
+
+export interface AccessStatus {
+  /** Access to workouts themselves. */
+  state: AccessState;
+  /** Always empty on HealthKit, which hides read denial. */
+  deniedReads: readonly WorkoutPart[];
+  deniedWrites: readonly (WorkoutPart | 'workout')[];
+  /** True when the store is known to hide older workouts. */
+  isHistoryLimited: boolean;
+}
+
+/**
+ * - `samples`: as a series, through `writeSamples`.
+ * - `attribute`: as one value of `WorkoutAttributes`; samples of this kind are not stored.
+ * - `steps`: cadence only. It is never written; `getSeries` derives it from the step samples.
+ */
+export type MetricStorage = 'samples' | 'attribute' | 'steps';
+
+export interface StoreCapabilities {
+  platform: HealthPlatform;
+  /** Returns null when the store cannot hold `kind` for `activityType`. */
+  getMetricStorage(activityType: ActivityType, kind: MetricKind): MetricStorage | null;
+  /** Activity types that the store lacks, each with the type that is stored instead. */
+  activityFallbacks: Partial<Record<ActivityType, ActivityType>>;
+  /** Kinds whose sample values are stored as positive integers. */
+  integerKinds: readonly SampledMetricKind[];
+  /** Kinds whose total is stored on the workout too, so it can differ from the sum of the samples. */
+  workoutTotalKinds?: readonly TotalMetricKind[];
+  /**
+   * The largest value of one lap or one sample of a total. A store with this limit also requires
+   * each to have a duration, and laps not to overlap.
+   */
+  maxIntervalValue?: number;
+  maxRoutePointCount: number;
+  /** True when a route point must be earlier than the workout's `endMs`. */
+  isRouteEndExclusive: boolean;
+  /** False when only the UTC offset of a time zone is stored. */
+  hasZoneNames: boolean;
+  /** False when a sample of a `SeriesMetricKind` is stored as the instant `startMs`. */
+  hasSeriesIntervals: boolean;
+  /** False when `WorkoutLap.distanceM` is not stored. */
+  hasLapDistances: boolean;
+  /** False when `DeviceInfo.name` is not stored. */
+  hasDeviceNames: boolean;
+}
+
+/** Selects workouts by their start time. Both bounds are inclusive. */
+export interface WorkoutQuery {
+  fromMs?: number;
+  toMs?: number;
+  limit?: number;
+}
+
+export interface StoredWorkout extends Omit<WorkoutRecord, 'content'> {
+  /** `totals` may omit a kind whose total is the sum of its samples; see `readWorkoutRecord`. */
+  attributes: WorkoutAttributes;
+}
+
+/**
+ * The device's health store. Every read and write checks access first, and every failure is a
+ * `HealthStoreError`. A read that fails or is refused rejects; it never resolves as "no data".
+ */
+export interface HealthStore {
+  readonly capabilities: StoreCapabilities;
+  /** The `sourceBundleId` of workouts that this app wrote. */
+  readonly ownSourceId: string;
+
+  /** With `activityType`, denied parts are limited to the store types which that activity uses. */
+  getAccessStatus(activityType?: ActivityType): Promise<AccessStatus>;
+  requestAccess(): Promise<AccessStatus>;
+  /** Asks for a route that `getRoute` refused with `consentRequired`. Resolves true if granted. */
+  requestRouteConsent(id: string): Promise<boolean>;
+
+  /** Resolves the newest `limit` matches, newest first. */
+  listWorkouts(query: WorkoutQuery): Promise<WorkoutSummary[]>;
+  /** Resolves null when no workout has this `id`. */
+  getWorkout(id: string): Promise<StoredWorkout | null>;
+  getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null>;
+  getRoute(id: string): Promise<readonly RoutePoint[]>;
+
+  /** Resolves the new workout's id. `listWorkouts` finds it by `saveId` if the process is killed. */
+  writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string>;
+  writeSamples(id: string, series: MetricSeries): Promise<void>;
+  /** Resolves the workout's id, which Health Connect may change. */
+  writeRoute(id: string, route: readonly RoutePoint[]): Promise<string>;
+  /**
+   * Deletes the samples, route and effort, and the workout last, so that a second call completes an
+   * interrupted one. Resolves when `id` does not exist, and rejects for another app's workout.
+   */
+  deleteWorkout(id: string): Promise<void>;
+}

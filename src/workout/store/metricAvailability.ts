@@ -1,0 +1,53 @@
+import { ACTIVITY_DEFINITIONS } from '../model/activities';
+import type { ActivityType } from '../model/activity';
+import type { MetricKind } from '../model/metric';
+import { METRIC_KINDS } from '../model/metrics';
+import type { StoreCapabilities } from './healthStore';
+
+function isKindAllowed(kind: MetricKind, activityType: ActivityType): boolean {
+  return ACTIVITY_DEFINITIONS[activityType].metricKinds.includes(kind);
+}
+
+/** True when the activity has this metric and the store can hold it. */
+export function isKindEditable(
+  kind: MetricKind,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  return (
+    isKindAllowed(kind, activityType) && capabilities.getMetricStorage(activityType, kind) !== null
+  );
+}
+
+/** Returns the metrics of the activity that have no field because the store would drop them. */
+export function listUnstorableKinds(
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): MetricKind[] {
+  return METRIC_KINDS.filter(
+    (kind) =>
+      isKindAllowed(kind, activityType) && !isKindEditable(kind, activityType, capabilities),
+  );
+}
+
+/** True when a value of `kind` survives a change of type. So does data that never had a field. */
+export function isKindTransferable(
+  kind: MetricKind,
+  fromType: ActivityType,
+  toType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  if (fromType === toType) return true;
+  if (capabilities.getMetricStorage(toType, kind) === null) return false;
+  const hasSameCadenceBasis =
+    ACTIVITY_DEFINITIONS[fromType].cadenceBasis === ACTIVITY_DEFINITIONS[toType].cadenceBasis;
+  if (kind === 'cadence' && !hasSameCadenceBasis) return false;
+  return isKindAllowed(kind, toType) || !isKindAllowed(kind, fromType);
+}
+
+export function isCadenceStoredAsSteps(
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  return capabilities.getMetricStorage(activityType, 'cadence') === 'steps';
+}

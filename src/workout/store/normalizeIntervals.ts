@@ -1,0 +1,62 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { interpolateValue } from '@/utils/math';
+import { hasDuration } from '@/utils/timeRanges';
+import type { MetricSample, MetricSeries } from '../model/metric';
+import type { WorkoutAttributes, WorkoutLap } from '../model/workout';
+import type { StoreCapabilities } from './healthStore';
+
+/** Returns `partCount` equal parts of `sample`, each at least 1 ms long, that end by `maxEndMs`. */
+function divideSample(sample: MetricSample, partCount: number, maxEndMs: number): MetricSample[] {
+  const startMs = Math.min(sample.startMs, maxEndMs - partCount);
+  const endMs = Math.max(sample.endMs, startMs + partCount);
+  const getBoundaryMs = (index: number): number =>
+    Math.round(interpolateValue(startMs, endMs, index / partCount));
+  return Array.from({ length: partCount }, (_, index) => ({
+    startMs: getBoundaryMs(index),
+    endMs: getBoundaryMs(index + 1),
+    value: sample.value / partCount,
+  }));
+}
+
+/** Applies `maxIntervalValue` to the samples of a total. Their sum stays the same. */
+export async function normalizeIntervalSamples(
+  series: MetricSeries,
+  workoutEndMs: number,
+  { maxIntervalValue }: StoreCapabilities,
+  yieldControl: YieldControl,
+): Promise<MetricSeries> {
+  if (maxIntervalValue === undefined) return series;
+  const samples: MetricSample[] = [];
+  const addSample = (sample: MetricSample): void => {
+    const partCount = Math.max(1, Math.ceil(sample.value / maxIntervalValue));
+    if (partCount === 1 && hasDuration(sample)) samples.push(sample);
+    else samples.push(...divideSample(sample, partCount, workoutEndMs));
+  };
+  await forEachInBatches(series.samples, addSample, yieldControl);
+  return { ...series, samples };
+}
+
+function separateLaps(laps: readonly WorkoutLap[]): WorkoutLap[] {
+  const separatedLaps: WorkoutLap[] = [];
+  for (const lap of laps) {
+    const startMs = Math.max(lap.startMs, separatedLaps.at(-1)?.endMs ?? lap.startMs);
+    if (lap.endMs > startMs) separatedLaps.push({ ...lap, startMs });
+  }
+  return separatedLaps;
+}
+
+export function normalizeLapsAndPauses(
+  content: WorkoutAttributes,
+  { hasLapDistances, maxIntervalValue }: StoreCapabilities,
+): Pick<WorkoutAttributes, 'laps' | 'pauses'> {
+  const isDistanceStored = ({ distanceM }: WorkoutLap): boolean =>
+    hasLapDistances && (distanceM ?? 0) <= (maxIntervalValue ?? Infinity);
+  const laps = content.laps.map((lap) =>
+    isDistanceStored(lap) ? lap : { ...lap, distanceM: null },
+  );
+  return {
+    laps: maxIntervalValue === undefined ? laps : separateLaps(laps),
+    pauses: content.pauses.filter(hasDuration),
+  };
+}

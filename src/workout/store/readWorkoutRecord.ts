@@ -1,0 +1,54 @@
+import type { YieldControl } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import type { SeriesByKind } from '../model/metric';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
+import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '../model/workout';
+import type { HealthStore } from './healthStore';
+import { getStoreErrorCode, HealthStoreError } from './healthStoreError';
+
+/** Rethrows an error that concerns the whole store or workout, such as a locked phone. */
+export function getUnreadableReason(error: unknown): UnreadableReason {
+  const code = getStoreErrorCode(error);
+  if (code === 'accessDenied' || code === 'consentRequired' || code === 'failed') return code;
+  throw error;
+}
+
+/** Reads a workout with every series and its route. A part whose read fails is marked unreadable. */
+export async function readWorkoutRecord(
+  store: HealthStore,
+  id: string,
+  yieldControl: YieldControl,
+): Promise<WorkoutRecord> {
+  const workout = await store.getWorkout(id);
+  if (!workout) throw new HealthStoreError('notFound', `No workout has id ${id}`);
+  const { attributes, uncopyableLabels } = workout;
+  const unreadableParts = { ...workout.unreadableParts };
+
+  const markUnreadable = (part: WorkoutPart, error: unknown): null => {
+    unreadableParts[part] = getUnreadableReason(error);
+    return null;
+  };
+
+  const series: SeriesByKind = {};
+  for (const kind of SAMPLED_METRIC_KINDS) {
+    const result = await store.getSeries(id, kind).catch((error) => markUnreadable(kind, error));
+    if (result) series[kind] = result;
+  }
+  const route = await store.getRoute(id).catch((error) => markUnreadable('route', error));
+
+  const totals = { ...attributes.totals };
+  for (const kind of TOTAL_METRIC_KINDS) {
+    if (!series[kind] || totals[kind] !== undefined) continue;
+    let sum = 0;
+    await forEachInBatches(series[kind].samples, ({ value }) => (sum += value), yieldControl);
+    totals[kind] = sum;
+  }
+
+  const content = { ...attributes, totals, series, route: route ?? [] };
+  const summary = {
+    ...workout.summary,
+    distanceM: totals.distance ?? null,
+    energyKcal: totals.energy ?? null,
+  };
+  return { summary, content, unreadableParts, uncopyableLabels };
+}
