@@ -87,6 +87,14 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.name=/^(forEach[A-Z]|ensureSorted)/]',
+          message: 'This call returns a Task, which does not run without yield* or runTask.',
+        },
+      ],
     },
   },
   {

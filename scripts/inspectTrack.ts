@@ -6,7 +6,7 @@ import { readTrackFile } from '@/formats/readTrackFile';
 import type { ImportedTrack } from '@/formats/track';
 import { assertTrackFileSize, TrackFileError } from '@/formats/trackFileError';
 import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
-import { skipYield } from '@/utils/batches';
+import { completeTask, skipYield } from '@/utils/task';
 import { getActiveMs } from '@/workout/model/timeline';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 
@@ -15,7 +15,7 @@ function roundToTenth(value: number | undefined): number | null {
 }
 
 async function summarizeTrack(track: ImportedTrack): Promise<object> {
-  const { heartRate, cadence, power } = await computeWorkoutStats(track, skipYield);
+  const { heartRate, cadence, power } = completeTask(computeWorkoutStats(track));
   return {
     activityType: track.activityType,
     start: track.timing === 'real' ? new Date(track.startMs).toISOString() : null,

@@ -1,5 +1,5 @@
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { runTask, skipYield } from '@/utils/task';
 import type { MetricKind, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -76,7 +76,7 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
 
   /** Adds a workout without access checks or faults, and returns its id. */
   seedWorkout(
-    { series, route, ...attributes }: WorkoutContent,
+    { series, summaryStats, route, ...attributes }: WorkoutContent,
     options: Omit<WorkoutSeed, 'attributes' | 'createRecording'> = {},
   ): string {
     return this.addSeed({ attributes, createRecording: () => ({ series, route }), ...options });
@@ -152,7 +152,7 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
       kind,
     );
     if (storage === 'steps' && series.steps)
-      return convertStepsToCadence(series.steps, this.yieldControl);
+      return runTask(convertStepsToCadence(series.steps), this.yieldControl);
     return storage === 'samples' ? (series[kind] ?? null) : null;
   }
 

@@ -1,15 +1,16 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
 import { CLEAN_UP_KINDS, findRecordingFaults } from '@/workout/edits/cleanUpWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { buildProblemWorkout, buildSeedContent } from '@test/builders/repair';
+import { buildProblemWorkout } from '@test/builders/repair';
 import { NOW_MS } from '@test/builders/workouts';
 import type { ProblemName } from './problemWorkouts';
 import { createSampleYear } from './sampleHistory';
+import { createSeedContent } from './workoutSeed';
 
-async function listDetections(content: WorkoutContent) {
-  const findings = await findRecordingFaults(content, CLEAN_UP_KINDS, skipYield);
-  const suggestions = await findTrimSuggestions(content, skipYield);
+function listDetections(content: WorkoutContent) {
+  const findings = completeTask(findRecordingFaults(content, CLEAN_UP_KINDS));
+  const suggestions = completeTask(findTrimSuggestions(content));
   return [
     ...findings.map(({ kind, faults }) => `${faults.length} ${kind}`),
     ...suggestions.map(({ reason, edge }) => `${reason} ${edge}`),
@@ -26,14 +27,14 @@ describe('the detectors on the sample data', () => {
     ['twoParts', []],
     ['missingElevationGain', []],
     ['missingAltitudes', []],
-  ])('find in the %s workout exactly %j', async (name, expected) => {
-    expect(await listDetections(buildProblemWorkout(name))).toEqual(expected);
+  ])('find in the %s workout exactly %j', (name, expected) => {
+    expect(listDetections(buildProblemWorkout(name))).toEqual(expected);
   });
 
-  it('find nothing in the sample year', async () => {
+  it('find nothing in the sample year', () => {
     const detections: string[] = [];
     for (const seed of createSampleYear(NOW_MS)) {
-      detections.push(...(await listDetections(buildSeedContent(seed))));
+      detections.push(...listDetections(createSeedContent(seed)));
     }
 
     expect(detections).toEqual([]);

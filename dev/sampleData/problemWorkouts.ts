@@ -11,7 +11,7 @@ import {
 } from './recordingFaults';
 import { getScheduledMs } from './sampleHistory';
 import { RECORDERS } from './workoutPlan';
-import { createWorkoutSeed } from './workoutSeed';
+import { createSeedContent, createWorkoutSeed } from './workoutSeed';
 
 interface Problem {
   figures: PlanStats;
@@ -86,8 +86,8 @@ export function createProblemSeeds(name: ProblemName, nowMs: number): WorkoutSee
   const [dayCount] = start;
   const startMs = getScheduledMs(nowMs, ...start);
   const cleanSeed = createWorkoutSeed({ ...figures, seed: 9100 + dayCount, startMs });
-  const contents = [addFault({ ...cleanSeed.attributes, ...cleanSeed.createRecording() })].flat();
-  return contents.map(({ series, route, ...attributes }) => ({
+  const contents = [addFault(createSeedContent(cleanSeed))].flat();
+  return contents.map(({ series, summaryStats, route, ...attributes }) => ({
     ...cleanSeed,
     attributes,
     createRecording: () => ({ series, route }),

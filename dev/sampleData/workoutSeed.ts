@@ -1,4 +1,5 @@
-import type { WorkoutLap } from '@/workout/model/workout';
+import { createLap, type WorkoutLap } from '@/workout/model/laps';
+import type { WorkoutContent } from '@/workout/model/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { createCourse } from './course';
 import { getPlanPauses, getPlanRange } from './planTimeline';
@@ -16,7 +17,7 @@ function createLaps(plan: WorkoutPlan): WorkoutLap[] {
     const fromM = index * lapDistanceM;
     const toM = Math.min(fromM + lapDistanceM, totalM);
     const range = getPlanRange(plan, getActiveSec(fromM / totalM), getActiveSec(toM / totalM));
-    return { ...range, distanceM: toM - fromM };
+    return createLap({ ...range, distanceM: toM - fromM });
   });
 }
 
@@ -33,10 +34,17 @@ export function createWorkoutSeed(plan: WorkoutPlan): WorkoutSeed {
       effortScore: plan.effortScore ?? null,
       pauses: getPlanPauses(plan),
       laps: createLaps(plan),
+      title: null,
+      notes: null,
+      poolLengthM: null,
       device: plan.recorder.device,
       passthrough: {},
     },
   };
+}
+
+export function createSeedContent(seed: WorkoutSeed): WorkoutContent {
+  return { ...seed.attributes, ...seed.createRecording(), summaryStats: {} };
 }
 
 /** Replaces an Apple Watch with a watch that writes to Health Connect. */

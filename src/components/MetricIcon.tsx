@@ -32,6 +32,7 @@ const ICONS_BY_KIND: Record<MetricIconKind, LucideIcon> = {
   groundContactTime: ArrowDownToLine,
   distance: Route,
   energy: Flame,
+  restingEnergy: Flame,
   elevation: Mountain,
   steps: Footprints,
   flightsClimbed: ChevronsUp,

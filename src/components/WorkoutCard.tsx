@@ -9,7 +9,7 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { getSummaryStats } from '@/presentation/format/summaryStats';
+import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
 import AppText from './common/AppText';
@@ -34,7 +34,7 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   const isLargeText = useIsLargeText();
   const { label } = ACTIVITY_APPEARANCE[summary.activityType];
   const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
-  const figures = getSummaryStats(summary, format).slice(0, badge ? 2 : 3);
+  const figures = getHeadlineStats(summary, format).slice(0, badge ? 2 : 3);
   const [headline, ...details] = figures;
   const figureTexts = figures.map((figure) => joinMeasurement(figure.measurement));
   const spokenLabel = [label, startText, ...figureTexts, summary.sourceName, badge]

@@ -4,7 +4,7 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { getSummaryStats } from '@/presentation/format/summaryStats';
+import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
@@ -19,7 +19,7 @@ const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary }) => {
   const { activityType, startMs, timeZone, sourceName } = summary;
   const format = useDisplayFormat();
   const startText = formatRelativeDateTime(startMs, timeZone, format, useServices().getNowMs());
-  const figureTexts = getSummaryStats(summary, format)
+  const figureTexts = getHeadlineStats(summary, format)
     .slice(0, 2)
     .map((figure) => joinMeasurement(figure.measurement));
   return (

@@ -6,9 +6,8 @@ import {
 } from '@/history/suggestions/dismissals';
 import { findHistorySuggestions } from '@/history/suggestions/findHistorySuggestions';
 import type { HistorySuggestion, Suggestion } from '@/history/suggestions/suggestion';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { getBadgesById } from '@/presentation/history/suggestionTexts';
-import type { YieldControl } from '@/types/time';
 import { useServices } from './ServicesContext';
 import { useShowToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -37,11 +36,8 @@ export const SuggestionsProvider: React.FC<React.PropsWithChildren> = ({ childre
     );
   }, [storage]);
 
-  const computeSuggestions = useCallback(
-    (yieldControl: YieldControl) => findHistorySuggestions(summaries, yieldControl),
-    [summaries],
-  );
-  const allSuggestions = useAsyncValue(computeSuggestions);
+  const computeSuggestions = useCallback(() => findHistorySuggestions(summaries), [summaries]);
+  const allSuggestions = useTaskResult(computeSuggestions);
 
   const value = useMemo(() => {
     // Nothing is shown before the stored keys are read, so a dismissed suggestion never flashes.

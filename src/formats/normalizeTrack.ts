@@ -1,5 +1,6 @@
 import type { TimeRange, YieldControl } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
+import { runTask, type Task } from '@/utils/task';
 import { isPlausibleRange } from './normalize/buildTimeline';
 import { buildTrack } from './normalize/buildTrack';
 import { mergeSimultaneousPoints } from './normalize/mergeSimultaneousPoints';
@@ -34,15 +35,15 @@ async function* buildUntimedTrack(
   recording: readonly RawPoint[],
   yieldControl: YieldControl,
 ): AsyncGenerator<ImportedTrack> {
-  const positionedPoints = await filterInBatches(recording, hasPosition, yieldControl);
+  const positionedPoints = await runTask(filterInBatches(recording, hasPosition), yieldControl);
   if (positionedPoints.length === 0) return;
   const setTime = (point: RawPoint, index: number): TimedPoint =>
     Object.assign(point, { timeMs: index * UNTIMED_INTERVAL_MS });
-  const points = await mapInBatches(positionedPoints, setTime, yieldControl);
+  const points = await runTask(mapInBatches(positionedPoints, setTime), yieldControl);
   if (points.length === 1) points.push(createEmptyPoint(UNTIMED_INTERVAL_MS));
 
   const untimedTrack = { ...removeDeviceTimes(rawTrack), timerPauses: null, timeZone: null };
-  const track = await buildTrack(untimedTrack, points, yieldControl);
+  const track = await runTask(buildTrack(untimedTrack, points), yieldControl);
   delete track.series.distance;
   const unpositionedPointCount = recording.length - positionedPoints.length;
   yield { ...track, timing: 'absent', pauses: [], unpositionedPointCount };
@@ -52,32 +53,34 @@ async function* buildRecordedTracks(
   rawTrack: RawTrack,
   yieldControl: YieldControl,
 ): AsyncGenerator<ImportedTrack> {
-  const recordings = await splitRecordings(rawTrack.points, yieldControl);
+  const recordings = await runTask(splitRecordings(rawTrack.points), yieldControl);
   // The device's figures describe the whole recording, and no single part of it.
   const partTrack = { ...removeDeviceTimes(rawTrack), totals: {} };
   for (const recording of recordings) {
-    const points = await repairTimes(
-      await mergeSimultaneousPoints(recording, yieldControl),
+    const points = await runTask(
+      repairTimes(await runTask(mergeSimultaneousPoints(recording), yieldControl)),
       yieldControl,
     );
-    const parts = await splitAtWorkoutGaps(points ?? [], yieldControl);
+    const parts = await runTask(splitAtWorkoutGaps(points ?? []), yieldControl);
     const source = recordings.length > 1 || parts.length > 1 ? partTrack : rawTrack;
     if (!points) yield* buildUntimedTrack(source, recording, yieldControl);
-    for (const part of await filterInBatches(parts, ({ length }) => length > 1, yieldControl)) {
-      yield await buildTrack(source, part, yieldControl);
+    for (const part of await runTask(
+      filterInBatches(parts, ({ length }) => length > 1),
+      yieldControl,
+    )) {
+      yield await runTask(buildTrack(source, part), yieldControl);
     }
   }
 }
 
 /** A gym machine or a pool watch may write a summary with one point, or with no usable one. */
-async function buildSummaryTrack(
+function* buildSummaryTrack(
   rawTrack: RawTrack,
   { startMs, endMs }: TimeRange,
-  yieldControl: YieldControl,
-): Promise<ImportedTrack> {
+): Task<ImportedTrack> {
   const firstPoint = rawTrack.points.length === 1 ? rawTrack.points[0] : createRawPoint(0);
   const points = [{ ...firstPoint, timeMs: startMs }, createEmptyPoint(endMs)];
-  return { ...(await buildTrack(rawTrack, points, yieldControl)), unpositionedPointCount: 0 };
+  return { ...(yield* buildTrack(rawTrack, points)), unpositionedPointCount: 0 };
 }
 
 /**
@@ -94,5 +97,5 @@ export async function normalizeTrack(
     if (hasContent(track)) tracks.push(track);
   }
   const isSummary = (tracks.length === 0 || points.length === 1) && isPlausibleRange(range);
-  return isSummary ? [await buildSummaryTrack(rawTrack, range, yieldControl)] : tracks;
+  return isSummary ? [await runTask(buildSummaryTrack(rawTrack, range), yieldControl)] : tracks;
 }

@@ -1,8 +1,9 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { ActivityType } from '@/workout/model/activity';
+import type { WorkoutLap } from '@/workout/model/laps';
 import type { SeriesMetricKind, TotalsByKind } from '@/workout/model/metric';
-import type { DeviceInfo, WorkoutLap } from '@/workout/model/workout';
+import type { DeviceInfo } from '@/workout/model/workout';
 
 /** One point as the file states it, in SI units. Each number is finite, and null is missing. */
 export interface RawPoint extends Record<SeriesMetricKind, number | null> {
@@ -21,7 +22,7 @@ export type RawPointField = Exclude<keyof RawPoint, 'segmentIndex'>;
 
 export type TimedPoint = RawPoint & { timeMs: number };
 
-export type RawLap = Omit<WorkoutLap, 'endMs'>;
+export type RawLap = Pick<WorkoutLap, 'startMs' | 'distanceM'>;
 
 /** What the reader of each format passes to `normalizeTrack`. */
 export interface RawTrack {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
 import type { TimeRange } from '@/types/time';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { getActiveMs } from '@/workout/model/timeline';
 import {
   buildFit,

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { buildFit, buildFitMessage } from '@test/builders/fitFiles';
 import {
   buildFilePoints,

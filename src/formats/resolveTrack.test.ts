@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildFilePoints,
   buildGpx,
@@ -60,7 +60,7 @@ describe('resolveTrack', () => {
     async (type, activityType, expected) => {
       const track = await importTrack(buildGpx(buildPoints([80, 80]), { type }));
 
-      const resolvedTrack = await resolveTrack(track, activityType, skipYield);
+      const resolvedTrack = completeTask(resolveTrack(track, activityType));
 
       expect(listSampleValues(resolvedTrack, 'cadence')).toEqual(expected);
     },

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSample } from '@/workout/model/metric';
@@ -17,11 +17,10 @@ function replaceCadence(track: ImportedTrack, samples: readonly MetricSample[]):
  * Returns `track` with its cadence in the unit of `activityType`. On foot, cadence that counts one
  * leg is doubled. Cadence that the file's own activity counts in another unit is removed.
  */
-export async function resolveTrack(
+export function* resolveTrack(
   track: ImportedTrack,
   activityType: ActivityType,
-  yieldControl: YieldControl,
-): Promise<ImportedTrack> {
+): Task<ImportedTrack> {
   const { cadenceBasis } = ACTIVITY_DEFINITIONS[activityType];
   const fileBasis = ACTIVITY_DEFINITIONS[track.activityType ?? activityType].cadenceBasis;
   if (fileBasis !== cadenceBasis) return replaceCadence(track, []);
@@ -33,6 +32,6 @@ export async function resolveTrack(
     if (2 * value > METRIC_DEFINITIONS.cadence.max) droppedSampleCount += 1;
     else samples.push({ startMs, endMs, value: 2 * value });
   };
-  await forEachInBatches(track.series.cadence?.samples ?? [], addDoubledSample, yieldControl);
+  yield* forEachInBatches(track.series.cadence?.samples ?? [], addDoubledSample);
   return { ...replaceCadence(track, samples), droppedSampleCount };
 }

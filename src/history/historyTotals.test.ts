@@ -4,8 +4,8 @@ import { NOW_MS } from '@test/builders/workouts';
 import { groupByMonth, sumRecentWeeks } from './historyTotals';
 
 describe('groupByMonth', () => {
-  it('separates the same month of different years', async () => {
-    const workouts = await buildIndex({
+  it('separates the same month of different years', () => {
+    const workouts = buildIndex({
       a: { startMs: Date.parse('2026-05-09T07:00'), durationSec: 600 },
       b: { startMs: Date.parse('2026-05-01T07:00'), durationSec: 900 },
       c: { startMs: Date.parse('2025-05-20T07:00'), durationSec: 60 },
@@ -17,8 +17,8 @@ describe('groupByMonth', () => {
     ]);
   });
 
-  it('makes one section of a month that another zone interrupts', async () => {
-    const workouts = await buildIndex({
+  it('makes one section of a month that another zone interrupts', () => {
+    const workouts = buildIndex({
       berlin: { startMs: Date.parse('2026-05-01T08:00:00Z') },
       denver: { startMs: Date.parse('2026-05-01T02:00:00Z'), timeZone: 'America/Denver' },
       tokyo: { startMs: Date.parse('2026-04-30T16:00:00Z'), timeZone: 'Asia/Tokyo' },
@@ -30,8 +30,8 @@ describe('groupByMonth', () => {
     ]);
   });
 
-  it('puts the later month first when the newest workout is in the earlier one', async () => {
-    const workouts = await buildIndex({
+  it('puts the later month first when the newest workout is in the earlier one', () => {
+    const workouts = buildIndex({
       denver: { startMs: Date.parse('2026-01-01T02:00:00Z'), timeZone: 'America/Denver' },
       tokyo: { startMs: Date.parse('2025-12-31T16:00:00Z'), timeZone: 'Asia/Tokyo' },
     });
@@ -41,8 +41,8 @@ describe('groupByMonth', () => {
 });
 
 describe('sumRecentWeeks', () => {
-  it('counts from the first day of the twelfth week back', async () => {
-    const workouts = await buildIndex({
+  it('counts from the first day of the twelfth week back', () => {
+    const workouts = buildIndex({
       inside: { startMs: Date.parse('2026-02-16T00:00') },
       outside: { startMs: Date.parse('2026-02-15T23:59') },
     });
@@ -58,8 +58,8 @@ describe('sumRecentWeeks', () => {
   it.each([
     ['Monday', METRIC_FORMAT, [3000, 0]],
     ['Sunday', US_FORMAT, [0, 3000]],
-  ])('starts a week on %s when the device does', async (_day, format, expectedDurationsSec) => {
-    const workouts = await buildIndex({ sunday: { startMs: Date.parse('2026-05-03T10:00') } });
+  ])('starts a week on %s when the device does', (_day, format, expectedDurationsSec) => {
+    const workouts = buildIndex({ sunday: { startMs: Date.parse('2026-05-03T10:00') } });
 
     const { weeklyDurationsSec } = sumRecentWeeks(workouts, format, NOW_MS);
 

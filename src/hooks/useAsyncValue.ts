@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { YieldControl } from '@/types/time';
-import { createAbortableYield } from '@/utils/batches';
+import { createAbortableYield } from '@/utils/task';
 
 /**
  * Runs a pure computation that yields the thread, and cancels it when `computeValue` changes, so

@@ -3,7 +3,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { ExportFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
-import { createAbortableYield } from '@/utils/batches';
+import { createAbortableYield } from '@/utils/task';
 
 interface ExportJob<JobName> {
   name: JobName;

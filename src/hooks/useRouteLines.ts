@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
-import type { YieldControl } from '@/types/time';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { buildRouteLines } from '@/workout/route/routeLines';
-import { useAsyncValue } from './useAsyncValue';
+import { useTaskResult } from './useTaskResult';
 
 const NO_LINES: RoutePoint[][] = [];
 
@@ -12,9 +11,6 @@ export function useRouteLines({
   route,
   pauses,
 }: Pick<WorkoutContent, 'route' | 'pauses'>): RoutePoint[][] {
-  const computeLines = useCallback(
-    (yieldControl: YieldControl) => buildRouteLines(route, pauses, yieldControl),
-    [route, pauses],
-  );
-  return useAsyncValue(computeLines) ?? NO_LINES;
+  const computeLines = useCallback(() => buildRouteLines(route, pauses), [route, pauses]);
+  return useTaskResult(computeLines) ?? NO_LINES;
 }

@@ -18,6 +18,7 @@ export const METRIC_APPEARANCE: Record<StatKind, { label: string; color: ColorTo
   steps: { label: 'Steps', color: 'cadence' },
   flightsClimbed: { label: 'Flights climbed', color: 'elevation' },
   swimStrokes: { label: 'Strokes', color: 'pace' },
+  restingEnergy: { label: 'Resting energy', color: 'energy' },
   effortScore: { label: 'Effort', color: 'power' },
   pace: { label: 'Pace', color: 'pace' },
   time: { label: 'Time', color: 'time' },

@@ -3,8 +3,8 @@ import { buildChanges } from '@/editor/draft/buildChanges';
 import { createDraft } from '@/editor/draft/createDraft';
 import type { DraftEdit } from '@/editor/draft/draft';
 import { reduceDraft } from '@/editor/draft/reduceDraft';
-import { skipYield } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
+import { completeTask, skipYield } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { SampledMetricKind } from '@/workout/model/metric';
@@ -88,10 +88,16 @@ const WORKOUT = fc
 /** Saves one edit as the editor does, and resolves the new workout as the store returns it. */
 async function patchWorkout(store: HealthStore, original: WorkoutRecord, edit: DraftEdit) {
   const context = { capabilities: store.capabilities, yieldControl: skipYield };
-  const draft = await reduceDraft(await createDraft(original, context), edit, context);
+  const draft = completeTask(
+    reduceDraft(
+      completeTask(createDraft(original, context.capabilities)),
+      edit,
+      context.capabilities,
+    ),
+  );
   await runSaveJob(buildSaveServices(store), {
     action: 'save',
-    ...(await buildChanges(draft!, context)),
+    ...completeTask(buildChanges(draft!, context.capabilities)),
   });
   const records = await readAllRecords(store);
   return records.find(({ summary }) => summary.id !== original.summary.id)!.content;
@@ -137,7 +143,7 @@ describe.each(STORE_HARNESSES)('on %s', (_storeName, createHarness) => {
       fc.asyncProperty(WORKOUT, async (content) => {
         const harness = createHarness();
         const store = harness.createStore();
-        const normalized = await normalizeForStore(content, store.capabilities, skipYield);
+        const normalized = completeTask(normalizeForStore(content, store.capabilities));
         await harness.seedForeignWorkout(normalized.content);
         await expectLosslessPatch(store);
       }),
@@ -148,8 +154,8 @@ describe.each(STORE_HARNESSES)('on %s', (_storeName, createHarness) => {
     const { capabilities } = createHarness().createStore();
     return fc.assert(
       fc.asyncProperty(WORKOUT, async (workout) => {
-        const { content } = await normalizeForStore(workout, capabilities, skipYield);
-        expect(await normalizeForStore(content, capabilities, skipYield)).toEqual({
+        const { content } = completeTask(normalizeForStore(workout, capabilities));
+        expect(completeTask(normalizeForStore(content, capabilities))).toEqual({
           content,
           losses: [],
         });

@@ -1,5 +1,5 @@
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { readJournal, type JournalEntry } from './journal';
 import type { SaveServices, WorkoutChanges } from './saveJob';
 import { createErrorHandler, SaveJobError } from './SaveJobError';
@@ -20,7 +20,7 @@ async function readExistingRecords(
   for (const ref of refs) {
     const summary = await findWorkout(healthStore, ref);
     if (!summary) continue;
-    const record = await readWorkoutRecord(healthStore, summary.id, yieldControl);
+    const record = await readStoredRecord(healthStore, summary.id, yieldControl);
     if (Object.values(record.unreadableParts).includes('failed')) {
       throw new SaveJobError('failed', `Reading a part of workout ${summary.id} failed`);
     }

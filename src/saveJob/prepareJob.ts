@@ -1,3 +1,4 @@
+import { runTask } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
@@ -39,7 +40,7 @@ async function normalizeOutputs(
   const capabilities = { ...healthStore.capabilities, maxRoutePointCount };
   const contents: WorkoutContent[] = [];
   for (const output of outputs) {
-    contents.push((await normalizeForStore(output, capabilities, yieldControl)).content);
+    contents.push((await runTask(normalizeForStore(output, capabilities), yieldControl)).content);
   }
   return contents;
 }

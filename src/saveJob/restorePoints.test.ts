@@ -116,7 +116,7 @@ describe('listRestorePoints', () => {
 
     await services.snapshotFiles.writeFile(
       `${jobId}.0.json`,
-      header.replace('"version":1', '"version":2'),
+      header.replace('"version":2', '"version":99'),
     );
 
     expect(await listRestorePoints(services)).toEqual([]);

@@ -1,7 +1,12 @@
-import { z, type ZodType } from 'zod';
+import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
-import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import {
+  SAMPLED_METRIC_KINDS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 
@@ -9,13 +14,35 @@ const TIME_RANGE_SCHEMA = z.object({ startMs: z.number(), endMs: z.number() });
 const NULLABLE_NUMBER = z.number().nullable();
 const NULLABLE_STRING = z.string().nullable();
 
-const ATTRIBUTES_SCHEMA: ZodType<WorkoutAttributes> = TIME_RANGE_SCHEMA.extend({
+/** A field with a default is absent in version 1. */
+const LAP_SCHEMA = TIME_RANGE_SCHEMA.extend({
+  kind: z.enum(LAP_KINDS).default('lap'),
+  distanceM: NULLABLE_NUMBER,
+  energyKcal: NULLABLE_NUMBER.default(null),
+  stroke: z.enum(SWIM_STROKES).nullable().default(null),
+});
+
+/** Version 1 has the title and the notes among the passthrough fields. */
+function moveTextFields(attributes: WorkoutAttributes): WorkoutAttributes {
+  const { title, notes, ...passthrough } = attributes.passthrough;
+  return {
+    ...attributes,
+    passthrough,
+    title: typeof title === 'string' ? title : attributes.title,
+    notes: typeof notes === 'string' ? notes : attributes.notes,
+  };
+}
+
+const ATTRIBUTES_SCHEMA = TIME_RANGE_SCHEMA.extend({
   activityType: z.enum(ACTIVITY_TYPES),
   timeZone: NULLABLE_STRING,
   totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
   effortScore: NULLABLE_NUMBER,
   pauses: z.array(TIME_RANGE_SCHEMA),
-  laps: z.array(TIME_RANGE_SCHEMA.extend({ distanceM: NULLABLE_NUMBER })),
+  laps: z.array(LAP_SCHEMA),
+  poolLengthM: NULLABLE_NUMBER.default(null),
+  title: NULLABLE_STRING.default(null),
+  notes: NULLABLE_STRING.default(null),
   device: z
     .object({ name: NULLABLE_STRING, model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
     .nullable(),
@@ -23,14 +50,14 @@ const ATTRIBUTES_SCHEMA: ZodType<WorkoutAttributes> = TIME_RANGE_SCHEMA.extend({
 });
 
 export const SNAPSHOT_HEADER_SCHEMA = z.object({
-  version: z.literal(1),
+  version: z.literal([1, 2]),
   identity: z.object({
     id: z.string(),
     saveId: NULLABLE_STRING,
     sourceName: z.string(),
     sourceBundleId: z.string(),
   }),
-  attributes: ATTRIBUTES_SCHEMA,
+  attributes: ATTRIBUTES_SCHEMA.transform(moveTextFields),
   series: z.array(
     z.object({
       kind: z.enum(SAMPLED_METRIC_KINDS),
@@ -38,6 +65,12 @@ export const SNAPSHOT_HEADER_SCHEMA = z.object({
       sampleCount: z.int().positive(),
     }),
   ),
+  summaryStats: z
+    .partialRecord(
+      z.enum(SERIES_METRIC_KINDS),
+      z.object({ avg: NULLABLE_NUMBER, max: NULLABLE_NUMBER }),
+    )
+    .default({}),
   pointCount: z.int().nonnegative(),
 });
 
@@ -45,7 +78,7 @@ export type SnapshotHeader = z.infer<typeof SNAPSHOT_HEADER_SCHEMA>;
 
 /** Stores an item as an array without keys, which halves the size of a snapshot. */
 export interface RowFormat<Item> {
-  encodeItem(item: Item): (number | null)[];
+  encodeItem(item: Item): unknown[];
   /** Throws a `ZodError` for a malformed `row`. */
   decodeRow(row: unknown): Item;
 }
@@ -66,12 +99,20 @@ const POINT_ROW_SCHEMA = z.tuple([
   z.number(),
   NULLABLE_NUMBER,
   NULLABLE_NUMBER,
+  z.object({ vAcc: z.number(), speed: z.number(), course: z.number() }).partial().optional(),
 ]);
 
 export const POINT_ROW_FORMAT: RowFormat<RoutePoint> = {
-  encodeItem: ({ timeMs, lat, lon, altM, hAcc }) => [timeMs, lat, lon, altM, hAcc],
+  encodeItem: ({ timeMs, lat, lon, altM, hAcc, ...optionalFields }) => [
+    timeMs,
+    lat,
+    lon,
+    altM,
+    hAcc,
+    optionalFields,
+  ],
   decodeRow: (row) => {
-    const [timeMs, lat, lon, altM, hAcc] = POINT_ROW_SCHEMA.parse(row);
-    return { timeMs, lat, lon, altM, hAcc };
+    const [timeMs, lat, lon, altM, hAcc, optionalFields] = POINT_ROW_SCHEMA.parse(row);
+    return { timeMs, lat, lon, altM, hAcc, ...optionalFields };
   },
 };

@@ -1,4 +1,5 @@
 import { forEachBatch } from '@/utils/batches';
+import { runTask } from '@/utils/task';
 import type { SaveServices } from './saveJob';
 import type { RowFormat } from './snapshotFormat';
 
@@ -43,7 +44,7 @@ export async function readRows<Item>(
     const decodeBatch = (startIndex: number, endIndex: number): void => {
       items.push(...rows.slice(startIndex, endIndex).map(rowFormat.decodeRow));
     };
-    await forEachBatch(rows.length, decodeBatch, yieldControl, VALIDATION_BATCH_SIZE);
+    await runTask(forEachBatch(rows.length, decodeBatch, VALIDATION_BATCH_SIZE), yieldControl);
   }
   return items;
 }

@@ -8,7 +8,8 @@ describe('snapshots', () => {
     const content = buildRecordedRun({
       route: Array.from({ length: 4001 }, (_, index) => buildPoint(index / 2, index / 3)),
       device: { name: 'Watch', model: null, manufacturer: 'Apple' },
-      passthrough: { title: 'Lunch "run"', isIndoor: false, lapLengthM: 25 },
+      title: 'Lunch "run"',
+      passthrough: { isIndoor: false, lapLengthM: 25 },
     });
 
     await writeSnapshot(services, 'job.0', buildRecord(content));

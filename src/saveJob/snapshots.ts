@@ -22,9 +22,10 @@ export async function writeSnapshot(
   { summary, content }: WorkoutRecord,
 ): Promise<void> {
   const { id, saveId, sourceName, sourceBundleId } = summary;
-  const { series, route, ...attributes } = content;
+  const { series, summaryStats, route, ...attributes } = content;
   const header: SnapshotHeader = {
-    version: 1,
+    version: 2,
+    summaryStats,
     identity: { id, saveId, sourceName, sourceBundleId },
     attributes,
     series: [],
@@ -69,7 +70,7 @@ export async function readSnapshot(
   }
   const routeName = `${snapshotName}.route`;
   const route = await readRows(services, routeName, header.pointCount, POINT_ROW_FORMAT);
-  return { ...header.attributes, series, route };
+  return { ...header.attributes, summaryStats: header.summaryStats, series, route };
 }
 
 /** Deletes the files of every job that is not in the journal. The caller must hold the job lock. */

@@ -2,7 +2,7 @@ import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/workout/model
 import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import { isSameTotal } from '@/workout/store/isSameTotal';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import type { SaveServices } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 
@@ -15,7 +15,7 @@ async function readBackRecord(
   id: string,
 ): Promise<WorkoutRecord | null> {
   try {
-    return await readWorkoutRecord(healthStore, id, yieldControl);
+    return await readStoredRecord(healthStore, id, yieldControl);
   } catch (error) {
     const code = getStoreErrorCode(error);
     if (REFUSAL_CODES.includes(code)) return null;

@@ -10,7 +10,7 @@ import type { WriteStep } from './saveJob';
 export async function writeWorkoutContent(
   store: HealthStore,
   saveId: string,
-  { series, route, ...attributes }: WorkoutContent,
+  { series, summaryStats, route, ...attributes }: WorkoutContent,
   onStep?: (step: WriteStep) => void,
 ): Promise<string> {
   onStep?.('writingWorkout');

@@ -1,7 +1,7 @@
 import { computeCumulativeDistances } from '@/workout/route/routeLength';
 import { buildPoint, buildRange } from '@test/builders/workouts';
-import { skipYield } from './batches';
 import { getDistanceM, wrapLongitude } from './geo';
+import { completeTask } from './task';
 
 describe('getDistanceM', () => {
   it.each([
@@ -25,7 +25,7 @@ describe('wrapLongitude', () => {
 });
 
 describe('computeCumulativeDistances', () => {
-  it('sums every step that is not across a pause', async () => {
+  it('sums every step that is not across a pause', () => {
     const route = [
       buildPoint(0, 0),
       buildPoint(10, 30),
@@ -33,7 +33,7 @@ describe('computeCumulativeDistances', () => {
       buildPoint(110, 540),
     ];
 
-    const distancesM = await computeCumulativeDistances(route, [buildRange(10, 100)], skipYield);
+    const distancesM = completeTask(computeCumulativeDistances(route, [buildRange(10, 100)]));
 
     expect(distancesM.map(Math.round)).toEqual([0, 30, 30, 70]);
   });

@@ -1,5 +1,5 @@
-import { skipYield } from './batches';
 import { searchTimeZones } from './searchTimeZones';
+import { completeTask } from './task';
 
 describe('searchTimeZones', () => {
   it.each([
@@ -8,17 +8,17 @@ describe('searchTimeZones', () => {
     ['Zürich', 'Europe/Zurich'],
     ['buenos', 'America/Argentina/Buenos_Aires'],
     ['Mumbai', 'Asia/Kolkata'],
-  ])('finds “%s”', async (searchText, expectedZone) => {
-    expect(await searchTimeZones(searchText, [], skipYield)).toEqual([expectedZone]);
+  ])('finds “%s”', (searchText, expectedZone) => {
+    expect(completeTask(searchTimeZones(searchText, []))).toEqual([expectedZone]);
   });
 
-  it('lists the preferred zones first', async () => {
-    const zones = await searchTimeZones('', ['Europe/Oslo'], skipYield);
+  it('lists the preferred zones first', () => {
+    const zones = completeTask(searchTimeZones('', ['Europe/Oslo']));
 
     expect(zones.slice(0, 2)).toEqual(['Europe/Oslo', 'Pacific/Honolulu']);
   });
 
-  it('omits a zone that the device does not know', async () => {
-    expect(await searchTimeZones('olympus', ['Mars/Olympus'], skipYield)).toEqual([]);
+  it('omits a zone that the device does not know', () => {
+    expect(completeTask(searchTimeZones('olympus', ['Mars/Olympus']))).toEqual([]);
   });
 });

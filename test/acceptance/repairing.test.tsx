@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { AppServices } from '@/context/appServices';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { InMemoryHealthStore, OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
@@ -82,7 +82,7 @@ describe('repairing the sample problems', () => {
     await pressApply();
 
     const [{ content }] = await saveDraft(services);
-    const { heartRate, power } = await computeWorkoutStats(content, skipYield);
+    const { heartRate, power } = completeTask(computeWorkoutStats(content));
     expect(heartRate?.max).toBeLessThan(170);
     expect(power?.max).toBeLessThan(400);
   });
@@ -162,7 +162,7 @@ describe('splitting', () => {
 
     const records = await saveDraft(services);
     const stats = await Promise.all(
-      records.map(({ content }) => computeWorkoutStats(content, skipYield)),
+      records.map(({ content }) => completeTask(computeWorkoutStats(content))),
     );
     const expected = { heartRate: { avg: expect.closeTo(110), max: 135 } };
     expect(stats).toMatchObject([expected, expected]);

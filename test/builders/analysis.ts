@@ -1,5 +1,5 @@
 import { analyzeWorkout } from '@/presentation/detail/analyzeWorkout';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
@@ -12,7 +12,7 @@ export function analyzeContent(
 ) {
   const record = buildRecord(content, source);
   const summary = { ...record.summary, saveId: source === OWN_SOURCE ? 'save-1' : null };
-  return analyzeWorkout({ ...record, summary }, format, skipYield);
+  return completeTask(analyzeWorkout({ ...record, summary }, format));
 }
 
 /** Returns a workout without a route, which covers each of `distancesM` in one minute. */

@@ -2,7 +2,7 @@ import { createDraft, createEmptyDraft } from '@/editor/draft/createDraft';
 import { DraftController, type ControllerContext } from '@/editor/form/DraftController';
 import type { FieldId, FieldTexts } from '@/editor/form/draftForm';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { completeTask, skipYield } from '@/utils/task';
 import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { METRIC_FORMAT } from './formats';
@@ -36,7 +36,7 @@ export async function openDraft(
   const context = buildEditContext(overrides);
   const store = new InMemoryHealthStore({ capabilities: context.capabilities });
   const record = await readWorkoutRecord(store, store.seedWorkout(content), skipYield);
-  return new DraftController(await createDraft(record, context), context);
+  return new DraftController(completeTask(createDraft(record, context.capabilities)), context);
 }
 
 /** Types each text and blurs its field, in order. */

@@ -1,7 +1,7 @@
 import { generateGpx } from '@/formats/gpx/generateGpx';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
-import { skipYield } from '@/utils/batches';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geo';
+import { skipYield } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { buildPoint } from './workouts';

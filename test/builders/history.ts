@@ -1,5 +1,5 @@
 import { buildSearchIndex } from '@/history/search/searchIndex';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
 import type { InMemoryHealthStore, WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
 import { buildContent, buildRange, buildSummary } from './workouts';
@@ -31,5 +31,5 @@ export function buildIndex(overridesById: Record<string, Partial<WorkoutSummary>
   const summaries = Object.entries(overridesById).map(([id, overrides]) =>
     buildSummary({ id, ...overrides }),
   );
-  return buildSearchIndex(summaries, skipYield);
+  return completeTask(buildSearchIndex(summaries));
 }

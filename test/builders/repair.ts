@@ -1,26 +1,15 @@
-import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { sumSampleValues } from '@/workout/series/seriesStats';
-import type { WorkoutSeed } from '@dev/fakes/InMemoryHealthStore';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
+import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { buildContent, buildPoint, buildSample, buildSeries, NOW_MS } from './workouts';
 
-export const REPAIR_CONTEXT = {
-  capabilities: createHealthKitCapabilities(18),
-  yieldControl: skipYield,
-};
-
-export function buildSeedContent(seed: WorkoutSeed): WorkoutContent {
-  return { ...seed.attributes, ...seed.createRecording() };
-}
-
 export function buildProblemWorkout(name: ProblemName): WorkoutContent {
-  return buildSeedContent(createProblemSeeds(name, NOW_MS)[0]);
+  return createSeedContent(createProblemSeeds(name, NOW_MS)[0]);
 }
 
 /** Returns a series with one of `values` every `intervalSec` from the start. */

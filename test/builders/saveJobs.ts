@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { listRestorePoints } from '@/saveJob/restorePoints';
 import { runSaveJob } from '@/saveJob/runSaveJob';
 import type { SaveRequest, SaveServices } from '@/saveJob/saveJob';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { saveContent } from '../nativeFakes/saveContent';
@@ -58,7 +58,7 @@ export async function readAllRecords(store: HealthStore) {
   const summaries = (await store.listWorkouts({})).sort(
     (first, second) => first.startMs - second.startMs,
   );
-  return Promise.all(summaries.map(({ id }) => readWorkoutRecord(store, id, skipYield)));
+  return Promise.all(summaries.map(({ id }) => readStoredRecord(store, id, skipYield)));
 }
 
 /** Resolves the distance of every workout in `store`, smallest first. */

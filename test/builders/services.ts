@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppServices } from '@/context/appServices';
 import type { ExportFile, ExportFiles } from '@/types/services';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import TextDateTimePicker from '@dev/fakes/TextDateTimePicker';

@@ -1,6 +1,6 @@
 import { readTrackFile } from '@/formats/readTrackFile';
 import type { ImportedTrack } from '@/formats/track';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
 import { buildPoint, START_MS } from './workouts';

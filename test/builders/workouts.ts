@@ -1,5 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { METERS_PER_DEGREE } from '@/utils/geo';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
+import { createLap } from '@/workout/model/laps';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
@@ -47,17 +49,10 @@ export function buildPoint(
 /** Returns a 50-minute run with no totals, samples or route. */
 export function buildContent(overrides: Partial<WorkoutContent> = {}): WorkoutContent {
   return {
+    ...EMPTY_CONTENT,
     ...buildRange(0, 3000),
     activityType: 'running',
     timeZone: 'Europe/Berlin',
-    totals: {},
-    effortScore: null,
-    pauses: [],
-    laps: [],
-    device: null,
-    passthrough: {},
-    series: {},
-    route: [],
     ...overrides,
   };
 }
@@ -81,10 +76,12 @@ export function buildRecordedRun(overrides: Partial<WorkoutContent> = {}): Worko
     ...buildRange(0, 3600),
     totals: { distance: 10_000, energy: 700, elevation: 100, steps: 8400 },
     pauses: [buildRange(1500, 2100)],
-    laps: lapStartsSec.map((startSec) => ({
-      ...buildRange(startSec, startSec + 1500),
-      distanceM: null,
-    })),
+    laps: lapStartsSec.map((startSec) =>
+      createLap({
+        ...buildRange(startSec, startSec + 1500),
+        distanceM: null,
+      }),
+    ),
     series: {
       heartRate: buildSeries(
         'heartRate',

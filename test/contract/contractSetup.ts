@@ -1,7 +1,7 @@
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
 import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
 
@@ -12,5 +12,5 @@ export const CONTRACT_HARNESSES: typeof STORE_HARNESSES = [
 ];
 
 export function readRecord(store: HealthStore, id: string): Promise<WorkoutRecord> {
-  return readWorkoutRecord(store, id, skipYield);
+  return readStoredRecord(store, id, skipYield);
 }

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { getStoreErrorCode, HealthStoreError } from '@/workout/store/healthStoreError';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
@@ -45,7 +45,7 @@ export function createInMemoryHarness(): StoreHarness {
   return {
     createStore,
     seedForeignWorkout: async (givenContent) => {
-      const { content } = await normalizeForStore(givenContent, store.capabilities, skipYield);
+      const { content } = completeTask(normalizeForStore(givenContent, store.capabilities));
       return store.seedWorkout(content, { source: GARMIN_SOURCE });
     },
     setCallInterceptor: (interceptor) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
@@ -17,7 +17,7 @@ export async function saveContent(
   store: HealthStore,
   content: WorkoutContent,
 ): Promise<SavedContent> {
-  const { content: written } = await normalizeForStore(content, store.capabilities, skipYield);
+  const { content: written } = completeTask(normalizeForStore(content, store.capabilities));
   const saveId = randomUUID();
   return { id: await writeWorkoutContent(store, saveId, written), saveId, written };
 }

@@ -2,7 +2,7 @@ import React, { useMemo } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '@/context/ThemeContext';
 import type { MapSize, RouteLines } from '@/types/routeMap';
-import { buildGridPath } from '@/utils/mapGrid';
+import { buildGridPath } from '@/presentation/charts/mapGrid';
 import { buildSvgPath, type MapProjection } from '@/utils/mapProjection';
 import type { MapCamera } from './useMapCamera';
 

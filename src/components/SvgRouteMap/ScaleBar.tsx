@@ -4,7 +4,7 @@ import AppText from '@/components/common/AppText';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
-import { getScaleBar } from '@/utils/mapGrid';
+import { getScaleBar } from '@/presentation/charts/mapGrid';
 
 interface ScaleBarProps {
   metersPerPixel: number;

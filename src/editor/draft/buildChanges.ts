@@ -1,13 +1,15 @@
 import type { WorkoutChanges } from '@/saveJob/saveJob';
-import type { DraftWorkout, EditContext } from './draft';
+import type { Task } from '@/utils/task';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import type { DraftWorkout } from './draft';
 import { addManualSeries } from './manualStats';
 
 /** Returns the workouts that saving `draft` writes (two after a split) and those it replaces. */
-export async function buildChanges(
+export function* buildChanges(
   draft: DraftWorkout,
-  context: EditContext,
-): Promise<WorkoutChanges> {
+  capabilities: StoreCapabilities,
+): Task<WorkoutChanges> {
   const { secondPart, originals } = draft;
-  const content = await addManualSeries(draft, context);
+  const content = yield* addManualSeries(draft, capabilities);
   return { outputs: secondPart ? [content, secondPart] : [content], originals };
 }

@@ -1,3 +1,4 @@
+import type { Task } from '@/utils/task';
 import { changeActivity, listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricKind } from '@/workout/model/metric';
@@ -5,7 +6,7 @@ import { METRIC_KINDS } from '@/workout/model/metrics';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindTransferable } from '@/workout/store/metricAvailability';
-import type { DraftWorkout, EditContext } from './draft';
+import type { DraftWorkout } from './draft';
 
 /** Like `listDroppedKinds`, and includes typed figures. */
 export function listDroppedDraftKinds(
@@ -21,16 +22,16 @@ export function listDroppedDraftKinds(
   );
 }
 
-export async function changeDraftActivity(
+export function* changeDraftActivity(
   draft: DraftWorkout,
   activityType: ActivityType,
-  context: EditContext,
-): Promise<DraftWorkout> {
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
   if (activityType === draft.content.activityType) return draft;
   const manualStats = { ...draft.manualStats };
-  for (const kind of listDroppedDraftKinds(draft, activityType, context.capabilities)) {
+  for (const kind of listDroppedDraftKinds(draft, activityType, capabilities)) {
     if (isSeriesKind(kind)) delete manualStats[kind];
   }
-  const content = await changeActivity(draft.content, activityType, context);
+  const content = yield* changeActivity(draft.content, activityType, capabilities);
   return { ...draft, content, manualStats };
 }

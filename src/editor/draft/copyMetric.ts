@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import { scaleTotal } from '@/workout/edits/scaleTotal';
 import { stretchWorkout } from '@/workout/edits/stretchWorkout';
 import type { SampledMetricKind, SeriesByKind } from '@/workout/model/metric';
@@ -7,26 +7,24 @@ import { isSeriesKind } from '@/workout/model/workoutParts';
 import type { DraftWorkout } from './draft';
 
 /** Replaces the samples and figures of `kind` with those of `source`, moved to the draft's times. */
-export async function copyMetric(
+export function* copyMetric(
   draft: DraftWorkout,
   kind: SampledMetricKind,
   source: DraftWorkout,
-  yieldControl: YieldControl,
-): Promise<DraftWorkout> {
+): Task<DraftWorkout> {
   const sourceSeries = setEntry<SeriesByKind, SampledMetricKind>(
     {},
     kind,
     source.content.series[kind],
   );
-  const moved = await stretchWorkout(
+  const moved = yield* stretchWorkout(
     { ...source.content, series: sourceSeries, route: [] },
     draft.content,
-    yieldControl,
   );
   // `scaleTotal` also updates what follows a total, such as the speed.
   const content = isSeriesKind(kind)
     ? draft.content
-    : await scaleTotal(draft.content, kind, source.content.totals[kind] ?? null, yieldControl);
+    : yield* scaleTotal(draft.content, kind, source.content.totals[kind] ?? null);
   const manualStats = isSeriesKind(kind)
     ? setEntry(draft.manualStats, kind, source.manualStats[kind])
     : draft.manualStats;

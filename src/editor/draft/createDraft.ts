@@ -1,8 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeZoneId } from '@/types/time';
+import type { Task } from '@/utils/task';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
-import type { DraftWorkout, EditContext } from './draft';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import type { DraftWorkout } from './draft';
 import { extractManualStats } from './manualStats';
 
 const DEFAULT_DURATION_MS = 30 * millisecondsInMinute;
@@ -12,18 +15,11 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
   const endMs = nowMs - (nowMs % millisecondsInMinute);
   return {
     content: {
+      ...EMPTY_CONTENT,
       activityType: 'running',
       startMs: endMs - DEFAULT_DURATION_MS,
       endMs,
       timeZone,
-      totals: {},
-      effortScore: null,
-      pauses: [],
-      laps: [],
-      device: null,
-      passthrough: {},
-      series: {},
-      route: [],
     },
     recordedStats: {},
     manualStats: {},
@@ -36,14 +32,14 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
 }
 
 /** Returns the draft that patches `record`. */
-export async function createDraft(
+export function* createDraft(
   record: WorkoutRecord,
-  context: EditContext,
-): Promise<DraftWorkout> {
-  const { content, manualStats } = await extractManualStats(record.content, context);
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
+  const { content, manualStats } = yield* extractManualStats(record.content, capabilities);
   return {
     content,
-    recordedStats: await computeWorkoutStats(content, context.yieldControl),
+    recordedStats: yield* computeWorkoutStats(content),
     manualStats,
     routeOrigin: content.route.length > 0 ? 'original' : 'none',
     isRouteUntimed: false,

@@ -1,14 +1,9 @@
+import type { Task } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindTransferable } from '@/workout/store/metricAvailability';
 import { createDraft } from './createDraft';
-import type {
-  DraftEdit,
-  DraftHistory,
-  DraftWorkout,
-  EditContext,
-  LoggedEdit,
-  ResizeEdit,
-} from './draft';
+import type { DraftEdit, DraftHistory, DraftWorkout, LoggedEdit, ResizeEdit } from './draft';
 import { reduceDraft } from './reduceDraft';
 import type { RepairResult } from './repair';
 import { applyRepairResult, applyRouteChange } from './replaceContent';
@@ -22,69 +17,70 @@ function isActivityEntry({ edit }: LoggedEdit): boolean {
   return edit.type === 'activity';
 }
 
-async function appendEdit(
+function* appendEdit(
   history: DraftHistory,
   edit: DraftEdit,
-  context: EditContext,
-): Promise<DraftHistory | null> {
-  const draft = await reduceDraft(history.draft, edit, context);
+  capabilities: StoreCapabilities,
+): Task<DraftHistory | null> {
+  const draft = yield* reduceDraft(history.draft, edit, capabilities);
   if (draft === history.draft) return history;
   const { activityType } = history.draft.content;
   return draft && { ...history, draft, log: [...history.log, { edit, activityType }] };
 }
 
 /** Rebuilds the draft from the checkpoint and `log`. An edit that no longer applies is omitted. */
-async function replayEdits(
+function* replayEdits(
   history: DraftHistory,
   log: readonly LoggedEdit[],
-  context: EditContext,
-): Promise<DraftHistory> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
   let replayed: DraftHistory = { ...history, log: [], draft: history.checkpoint };
   for (const { edit, activityType } of log) {
     const currentType = replayed.draft.content.activityType;
     const isApplicable =
-      !('kind' in edit) ||
-      isKindTransferable(edit.kind, activityType, currentType, context.capabilities);
-    if (isApplicable) replayed = (await appendEdit(replayed, edit, context)) ?? replayed;
+      !('kind' in edit) || isKindTransferable(edit.kind, activityType, currentType, capabilities);
+    if (isApplicable) replayed = (yield* appendEdit(replayed, edit, capabilities)) ?? replayed;
   }
   return replayed;
 }
 
 /** Returns `history` as if the edits that match `isRemoved` had never been made. */
-export async function removeEdits(
+export function* removeEdits(
   history: DraftHistory,
   isRemoved: (edit: DraftEdit) => boolean,
-  context: EditContext,
-): Promise<DraftHistory> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
   const log = history.log.filter(({ edit }) => !isRemoved(edit));
-  return log.length === history.log.length ? history : replayEdits(history, log, context);
+  return log.length === history.log.length
+    ? history
+    : yield* replayEdits(history, log, capabilities);
 }
 
 /**
  * Removes the last edit if `edit` corrects it. The mistyped value may have cut or compressed the
  * recording, which a second resize would not undo.
  */
-export function removeCorrectedResize(
+export function* removeCorrectedResize(
   history: DraftHistory,
   edit: ResizeEdit,
-  context: EditContext,
-): Promise<DraftHistory> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
   const lastEdit = history.log.at(-1)?.edit;
   const isCorrected = (earlier: DraftEdit): boolean =>
     earlier === lastEdit && earlier.type === edit.type;
-  return removeEdits(history, isCorrected, context);
+  return yield* removeEdits(history, isCorrected, capabilities);
 }
 
 /** Applies `edit`. Returns null if a recording cannot be rescaled as it requires. */
-export async function recordEdit(
+export function* recordEdit(
   history: DraftHistory,
   edit: DraftEdit,
-  context: EditContext,
-): Promise<DraftHistory | null> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory | null> {
   // A second activity edit replaces the first, so that only the final type drops values.
   if (edit.type === 'activity' && history.log.some(isActivityEntry)) {
     const log = history.log.map((entry) => (isActivityEntry(entry) ? { ...entry, edit } : entry));
-    return replayEdits(history, log, context);
+    return yield* replayEdits(history, log, capabilities);
   }
   // Clearing a total removes its samples. A total typed after that gets them back.
   const isSuperseded = (earlier: DraftEdit): boolean =>
@@ -92,15 +88,19 @@ export async function recordEdit(
     earlier.type === 'total' &&
     earlier.kind === edit.kind &&
     !earlier.total;
-  return appendEdit(await removeEdits(history, isSuperseded, context), edit, context);
+  return yield* appendEdit(
+    yield* removeEdits(history, isSuperseded, capabilities),
+    edit,
+    capabilities,
+  );
 }
 
-export async function recordRouteChange(
+export function* recordRouteChange(
   history: DraftHistory,
   change: RouteChange,
-  context: EditContext,
-): Promise<DraftHistory> {
-  const draft = await applyRouteChange(history.draft, change, context);
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
+  const draft = yield* applyRouteChange(history.draft, change, capabilities);
   const type = change.routeOrigin === 'none' ? 'removeRoute' : 'import';
   return {
     ...createHistory(draft),
@@ -109,12 +109,12 @@ export async function recordRouteChange(
   };
 }
 
-export async function recordRepair(
+export function* recordRepair(
   history: DraftHistory,
   result: RepairResult,
-  context: EditContext,
-): Promise<DraftHistory> {
-  const draft = await applyRepairResult(history.draft, result, context);
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
+  const draft = yield* applyRepairResult(history.draft, result, capabilities);
   return { ...createHistory(draft), lastAction: { type: result.tool, previousHistory: history } };
 }
 
@@ -124,11 +124,15 @@ export function isHistoryReplayable({ lastAction }: DraftHistory): boolean {
 }
 
 /** Repeats the edits on `record`, a newer read of the original, if `history` is replayable. */
-export async function rebaseHistory(
+export function* rebaseHistory(
   history: DraftHistory,
   record: WorkoutRecord,
-  context: EditContext,
-): Promise<DraftHistory> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
   if (!isHistoryReplayable(history)) return history;
-  return replayEdits(createHistory(await createDraft(record, context)), history.log, context);
+  return yield* replayEdits(
+    createHistory(yield* createDraft(record, capabilities)),
+    history.log,
+    capabilities,
+  );
 }

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import {
@@ -14,7 +14,7 @@ const HEART_RATE_TEXTS = { 'heartRate.avg': '150', 'heartRate.max': '178' };
 const EXPECTED_STATS = { heartRate: { avg: expect.closeTo(150, 9), max: 178 } };
 
 function computeStats(content: WorkoutContent) {
-  return computeWorkoutStats(content, skipYield);
+  return completeTask(computeWorkoutStats(content));
 }
 
 async function buildSavedContent() {
@@ -29,7 +29,7 @@ describe('figures without a recording', () => {
 
     await enterTexts(controller, { ...HEART_RATE_TEXTS, duration: '7:13' });
 
-    expect(await computeStats(await prepareOutput(controller))).toEqual(EXPECTED_STATS);
+    expect(computeStats(await prepareOutput(controller))).toEqual(EXPECTED_STATS);
   });
 
   it('take the average speed from the distance when only a maximum is typed', async () => {
@@ -37,7 +37,7 @@ describe('figures without a recording', () => {
 
     await enterTexts(controller, { distance: '5.4', 'speed.max': '18' });
 
-    expect(await computeStats(await prepareOutput(controller))).toEqual({
+    expect(computeStats(await prepareOutput(controller))).toEqual({
       speed: { avg: expect.closeTo(3, 9), max: 5 },
     });
   });
@@ -88,6 +88,6 @@ describe('figures from an earlier save', () => {
 
     await enterTexts(controller, { duration: '10:00' });
 
-    expect(await computeStats(await prepareOutput(controller))).toEqual(EXPECTED_STATS);
+    expect(computeStats(await prepareOutput(controller))).toEqual(EXPECTED_STATS);
   });
 });

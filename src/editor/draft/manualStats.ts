@@ -1,5 +1,6 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import { mapSeriesTimes } from '@/workout/edits/mapWorkoutTimes';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
@@ -10,7 +11,7 @@ import { computeSeriesStats } from '@/workout/series/seriesStats';
 import { convertCadenceToSteps } from '@/workout/series/stepCadence';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
-import type { DraftWorkout, EditContext, ManualStats } from './draft';
+import type { DraftWorkout, ManualStats } from './draft';
 
 /** A constant cadence that is derived from step samples has floating-point errors. */
 const CONSTANT_SERIES_TOLERANCE = 1e-6;
@@ -35,17 +36,17 @@ export function getImpliedAverage(
 }
 
 /** Replaces each series that an earlier save generated with the figures that it was made from. */
-export async function extractManualStats(
+export function* extractManualStats(
   content: WorkoutContent,
-  { capabilities, yieldControl }: EditContext,
-): Promise<ContentWithStats> {
+  capabilities: StoreCapabilities,
+): Task<ContentWithStats> {
   const { startMs, endMs, pauses } = content;
   const recordedSeries = { ...content.series };
   const manualStats: DraftWorkout['manualStats'] = {};
   for (const kind of SERIES_METRIC_KINDS) {
     const series = content.series[kind];
     if (!series?.isManual) continue;
-    const { avg, max } = await computeSeriesStats(series, pauses, yieldControl);
+    const { avg, max } = yield* computeSeriesStats(series, pauses);
     manualStats[kind] = {
       avg: getImpliedAverage(content, kind, capabilities) === null ? avg : null,
       max: max - avg > CONSTANT_SERIES_TOLERANCE ? max : null,
@@ -73,21 +74,17 @@ export function hasStoredSamples(
 }
 
 /** The inverse of `extractManualStats`: returns the content with samples for all typed figures. */
-export async function addManualSeries(
+export function* addManualSeries(
   { content, manualStats }: ContentWithStats,
-  { capabilities, yieldControl }: EditContext,
-): Promise<WorkoutContent> {
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
   let series = { ...content.series };
   for (const kind of SERIES_METRIC_KINDS) {
     const manual = manualStats[kind];
     if (!manual) continue;
     if (hasStoredSamples(manual, content)) {
       const offsetMs = content.startMs - manual.stored.timeline.startMs;
-      series[kind] = await mapSeriesTimes(
-        manual.stored.series,
-        (timeMs) => timeMs + offsetMs,
-        yieldControl,
-      );
+      series[kind] = yield* mapSeriesTimes(manual.stored.series, (timeMs) => timeMs + offsetMs);
       continue;
     }
     const avg = manual.avg ?? getImpliedAverage(content, kind, capabilities);
@@ -102,7 +99,7 @@ export async function addManualSeries(
       isStepRate ? 'intervals' : 'instants',
     );
     if (isStepRate) {
-      const steps = await convertCadenceToSteps(series[kind], content, yieldControl);
+      const steps = yield* convertCadenceToSteps(series[kind], content);
       series = setEntry(series, 'steps', steps);
     }
   }

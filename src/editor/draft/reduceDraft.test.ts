@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
+import { completeTask } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -65,7 +66,9 @@ function checkEditSequences(
         : controller.applyEdit(action));
     }
     const { draft } = controller.getState().history;
-    checkOutput((await buildChanges(draft, buildEditContext({ capabilities }))).outputs[0]);
+    checkOutput(
+      completeTask(buildChanges(draft, buildEditContext({ capabilities }).capabilities)).outputs[0],
+    );
   });
   return fc.assert(property, { seed: 4, numRuns: 200 });
 }

@@ -1,9 +1,11 @@
 import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindTransferable } from '@/workout/store/metricAvailability';
-import type { DraftWorkout, EditContext, OptionalStats } from './draft';
+import type { DraftWorkout, OptionalStats } from './draft';
 import { addManualSeries, extractManualStats } from './manualStats';
 import type { RepairResult } from './repair';
 import type { RouteChange } from './routeEdit';
@@ -22,49 +24,53 @@ function mergeStats(own: OptionalStats, joined: OptionalStats, ownFraction: numb
 }
 
 /** Gives `draft` content that was built elsewhere, and keeps the typed figures that still apply. */
-async function replaceContent(
+function* replaceContent(
   draft: DraftWorkout,
   newContent: WorkoutContent,
-  context: EditContext,
-): Promise<DraftWorkout> {
-  const { content, manualStats } = await extractManualStats(newContent, context);
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
+  const { content, manualStats } = yield* extractManualStats(newContent, capabilities);
   const { activityType, startMs } = draft.content;
   const ownFraction = getActiveMs(draft.content) / getActiveMs(content);
   for (const kind of SERIES_METRIC_KINDS) {
     const own = draft.manualStats[kind];
-    if (own && isKindTransferable(kind, activityType, content.activityType, context.capabilities)) {
+    if (own && isKindTransferable(kind, activityType, content.activityType, capabilities)) {
       manualStats[kind] = manualStats[kind] ? mergeStats(own, manualStats[kind], ownFraction) : own;
     }
   }
   const defaultEndMs = content.startMs === startMs ? draft.defaultEndMs : null;
-  return updateDerivedValues(draft, { ...draft, content, manualStats, defaultEndMs }, context);
+  return yield* updateDerivedValues(
+    draft,
+    { ...draft, content, manualStats, defaultEndMs },
+    capabilities,
+  );
 }
 
-export async function applyRouteChange(
+export function* applyRouteChange(
   draft: DraftWorkout,
   { content, routeOrigin, isRouteUntimed }: RouteChange,
-  context: EditContext,
-): Promise<DraftWorkout> {
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
   const isSameRoute = routeOrigin === undefined;
   return {
-    ...(await replaceContent(draft, content, context)),
+    ...(yield* replaceContent(draft, content, capabilities)),
     routeOrigin: routeOrigin ?? draft.routeOrigin,
     isRouteUntimed: isRouteUntimed ?? (isSameRoute && draft.isRouteUntimed),
   };
 }
 
-export async function applyRepairResult(
+export function* applyRepairResult(
   draft: DraftWorkout,
   result: RepairResult,
-  context: EditContext,
-): Promise<DraftWorkout> {
-  const repaired = await replaceContent(draft, result.content, context);
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
+  const repaired = yield* replaceContent(draft, result.content, capabilities);
   if (result.tool === 'join') {
     return { ...repaired, originals: [...draft.originals, result.joinedRecord] };
   }
   if (result.tool === 'split') {
-    const secondDraft = await replaceContent(draft, result.secondPart, context);
-    return { ...repaired, secondPart: await addManualSeries(secondDraft, context) };
+    const secondDraft = yield* replaceContent(draft, result.secondPart, capabilities);
+    return { ...repaired, secondPart: yield* addManualSeries(secondDraft, capabilities) };
   }
   return repaired;
 }

@@ -1,8 +1,10 @@
+import type { Task } from '@/utils/task';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
-import type { DraftEdit, DraftHistory, DraftWorkout, EditContext, ResetTarget } from './draft';
+import type { DraftEdit, DraftHistory, DraftWorkout, ResetTarget } from './draft';
 import { recordEdit, removeEdits } from './draftHistory';
 
 function getEditTarget(edit: DraftEdit): ResetTarget {
@@ -72,23 +74,20 @@ function createRestoringEdit(history: DraftHistory, target: ResetTarget): DraftE
  * Gives `target` its baseline value. Removing its own edits does that exactly. If another edit or a
  * route change also affected it, one more edit sets the value.
  */
-export async function resetValue(
+export function* resetValue(
   history: DraftHistory,
   target: ResetTarget,
-  context: EditContext,
-): Promise<DraftHistory> {
+  capabilities: StoreCapabilities,
+): Task<DraftHistory> {
   const { activityType } = history.draft.content;
-  const targets = getLinkedTargets(
-    target,
-    isCadenceStoredAsSteps(activityType, context.capabilities),
-  );
+  const targets = getLinkedTargets(target, isCadenceStoredAsSteps(activityType, capabilities));
   const isRemoved = (edit: DraftEdit): boolean => targets.includes(getEditTarget(edit));
-  const replayed = await removeEdits(history, isRemoved, context);
+  const replayed = yield* removeEdits(history, isRemoved, capabilities);
 
   const edit = createRestoringEdit(replayed, target);
   if (!edit) return replayed;
-  const restored = await recordEdit(replayed, edit, context);
+  const restored = yield* recordEdit(replayed, edit, capabilities);
   if (restored || edit.type !== 'stats') return restored ?? replayed;
   const copyEdit: DraftEdit = { type: 'copyMetric', kind: edit.kind, source: history.baseline };
-  return (await recordEdit(replayed, copyEdit, context)) ?? replayed;
+  return (yield* recordEdit(replayed, copyEdit, capabilities)) ?? replayed;
 }

@@ -1,4 +1,5 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { fitTrack } from '@/workout/edits/fitTrack';
 import { findRecordingEnd, moveEnd } from '@/workout/edits/moveEnd';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
@@ -35,49 +36,37 @@ function getRecording({ content, isRouteUntimed }: DraftWorkout): WorkoutContent
 }
 
 /** Returns how far the recording passes the end that `edit` sets, or 0 if it does not. */
-export async function measureOverrunMs(
-  draft: DraftWorkout,
-  edit: ResizeEdit,
-  yieldControl: YieldControl,
-): Promise<number> {
+export function* measureOverrunMs(draft: DraftWorkout, edit: ResizeEdit): Task<number> {
   if (edit.mode === 'fit') return 0;
-  const recordingEndMs = await findRecordingEnd(getRecording(draft), yieldControl);
+  const recordingEndMs = yield* findRecordingEnd(getRecording(draft));
   return Math.max(0, recordingEndMs - getNewEndMs(draft.content, edit));
 }
 
-async function resizeContent(
-  draft: DraftWorkout,
-  edit: ResizeEdit,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
+function* resizeContent(draft: DraftWorkout, edit: ResizeEdit): Task<WorkoutContent> {
   const { content } = draft;
   const range = { startMs: content.startMs, endMs: getNewEndMs(content, edit) };
-  if (edit.mode === 'fit') return stretchWorkout(content, range, yieldControl);
+  if (edit.mode === 'fit') return yield* stretchWorkout(content, range);
 
   const resized =
     edit.mode === 'cut'
-      ? await trimWorkout(getRecording(draft), range, yieldControl)
+      ? yield* trimWorkout(getRecording(draft), range)
       : moveEnd(getRecording(draft), range.endMs);
   if (!draft.isRouteUntimed) return resized;
-  const { route } = await fitTrack({ ...content, series: {} }, resized, yieldControl);
+  const { route } = yield* fitTrack({ ...content, series: {} }, resized);
   return { ...resized, route };
 }
 
 /** Applies a new end, duration or pace. */
-export async function resizeDraft(
-  draft: DraftWorkout,
-  edit: ResizeEdit,
-  yieldControl: YieldControl,
-): Promise<DraftWorkout> {
+export function* resizeDraft(draft: DraftWorkout, edit: ResizeEdit): Task<DraftWorkout> {
   if (getNewEndMs(draft.content, edit) === draft.content.endMs) return draft;
-  if (edit.mode === 'keep' && (await measureOverrunMs(draft, edit, yieldControl)) > 0) {
-    return resizeDraft(draft, { ...edit, mode: 'fit' }, yieldControl);
+  if (edit.mode === 'keep' && (yield* measureOverrunMs(draft, edit)) > 0) {
+    return yield* resizeDraft(draft, { ...edit, mode: 'fit' });
   }
-  const resized = await resizeContent(draft, edit, yieldControl);
+  const resized = yield* resizeContent(draft, edit);
   const offsetMs = getResizedRange(draft, edit).startMs - resized.startMs;
   return {
     ...draft,
-    content: await shiftWorkout(resized, offsetMs, yieldControl),
+    content: yield* shiftWorkout(resized, offsetMs),
     defaultEndMs: edit.type === 'end' ? null : draft.defaultEndMs,
   };
 }

@@ -1,10 +1,11 @@
-import type { YieldControl } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import type { SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
 import { computeSeriesStats } from '@/workout/series/seriesStats';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
-import type { DraftWorkout, EditContext } from './draft';
+import type { DraftWorkout } from './draft';
 import { linkStepsAndCadence } from './linkStepsAndCadence';
 
 /** Removes a typed average, so that the total which implies one applies instead. */
@@ -15,11 +16,7 @@ function removeManualAverage(draft: DraftWorkout, kind: SeriesMetricKind): Draft
 }
 
 /** Recomputes the statistics of changed series. A recording replaces typed figures. */
-async function updateStats(
-  previous: DraftWorkout,
-  draft: DraftWorkout,
-  yieldControl: YieldControl,
-): Promise<DraftWorkout> {
+function* updateStats(previous: DraftWorkout, draft: DraftWorkout): Task<DraftWorkout> {
   const { series, pauses } = draft.content;
   const recordedStats: StatsByKind = {};
   const manualStats = { ...draft.manualStats };
@@ -29,25 +26,25 @@ async function updateStats(
       series[kind] === previous.content.series[kind] && pauses === previous.content.pauses;
     recordedStats[kind] = isUnchanged
       ? previous.recordedStats[kind]
-      : await computeSeriesStats(series[kind], pauses, yieldControl);
+      : yield* computeSeriesStats(series[kind], pauses);
     delete manualStats[kind];
   }
   return { ...draft, recordedStats, manualStats };
 }
 
 /** Updates all that depends on the values which differ between `previous` and `edited`. */
-export async function updateDerivedValues(
+export function* updateDerivedValues(
   previous: DraftWorkout,
   edited: DraftWorkout,
-  { capabilities, yieldControl }: EditContext,
-): Promise<DraftWorkout> {
+  capabilities: StoreCapabilities,
+): Task<DraftWorkout> {
   const { totals, activityType } = edited.content;
   const previousTotals = previous.content.totals;
   let draft = edited;
   if (totals.distance !== previousTotals.distance) draft = removeManualAverage(draft, 'speed');
   if (isCadenceStoredAsSteps(activityType, capabilities)) {
     if (totals.steps !== previousTotals.steps) draft = removeManualAverage(draft, 'cadence');
-    draft = { ...draft, content: await linkStepsAndCadence(previous, draft, yieldControl) };
+    draft = { ...draft, content: yield* linkStepsAndCadence(previous, draft) };
   }
-  return updateStats(previous, draft, yieldControl);
+  return yield* updateStats(previous, draft);
 }

@@ -1,5 +1,5 @@
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import {
   answerOverrunPrompts,
   enterTexts,

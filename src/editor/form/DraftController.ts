@@ -1,5 +1,6 @@
 import { describeForm, type FormView } from '@/presentation/editor/describeForm';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
+import { runTask } from '@/utils/task';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { buildChanges } from '../draft/buildChanges';
@@ -93,12 +94,19 @@ export class DraftController {
   /** Applies all pending text, and resolves what to save. Null if Save is blocked. */
   prepareChanges(): Promise<WorkoutChanges | null> {
     return this.enqueue(async () =>
-      (await this.applyAllTexts()) ? buildChanges(this.state.history.draft, this.context) : null,
+      (await this.applyAllTexts())
+        ? runTask(
+            buildChanges(this.state.history.draft, this.context.capabilities),
+            this.context.yieldControl,
+          )
+        : null,
     );
   }
 
   applyEdit(edit: DraftEdit): Promise<void> {
-    return this.changeHistory((history) => recordEdit(history, edit, this.context));
+    return this.changeHistory((history) =>
+      runTask(recordEdit(history, edit, this.context.capabilities), this.context.yieldControl),
+    );
   }
 
   pickEnd(endMs: number): Promise<void> {
@@ -113,14 +121,19 @@ export class DraftController {
 
   resetTarget(target: ResetTarget): Promise<void> {
     this.setState(clearTargetTexts(this.state, target));
-    return this.changeHistory((history) => resetValue(history, target, this.context));
+    return this.changeHistory((history) =>
+      runTask(resetValue(history, target, this.context.capabilities), this.context.yieldControl),
+    );
   }
 
   /** Removes a recorded series. Figures that were typed for it become manual figures. */
   async removeRecording(kind: SeriesMetricKind): Promise<void> {
     await this.enqueue(async () => {
       const edit: DraftEdit = { type: 'removeRecording', kind };
-      const history = await recordEdit(this.state.history, edit, this.context);
+      const history = await runTask(
+        recordEdit(this.state.history, edit, this.context.capabilities),
+        this.context.yieldControl,
+      );
       const unscalableKinds = this.state.unscalableKinds.filter((other) => other !== kind);
       if (history) this.setState({ history, unscalableKinds });
       await this.applyTexts(getStatFieldIds(kind));
@@ -128,11 +141,18 @@ export class DraftController {
   }
 
   applyRouteChange(change: RouteChange): Promise<void> {
-    return this.changeHistory((history) => recordRouteChange(history, change, this.context));
+    return this.changeHistory((history) =>
+      runTask(
+        recordRouteChange(history, change, this.context.capabilities),
+        this.context.yieldControl,
+      ),
+    );
   }
 
   applyRepair(result: RepairResult): Promise<void> {
-    return this.changeHistory((history) => recordRepair(history, result, this.context));
+    return this.changeHistory((history) =>
+      runTask(recordRepair(history, result, this.context.capabilities), this.context.yieldControl),
+    );
   }
 
   undoAction(): Promise<void> {
@@ -141,7 +161,9 @@ export class DraftController {
 
   /** Replaces the original with a newer read of it, and keeps the edits. */
   replaceOriginal(record: WorkoutRecord): Promise<void> {
-    return this.changeHistory((history) => rebaseHistory(history, record, this.context));
+    return this.changeHistory((history) =>
+      runTask(rebaseHistory(history, record, this.context.capabilities), this.context.yieldControl),
+    );
   }
 
   private setState(changes: Partial<EditorState>): void {
@@ -149,12 +171,12 @@ export class DraftController {
     this.listeners.forEach((listener) => listener());
   }
 
-  /** Resolves null if `runTask` rejects. */
-  private enqueue<Result>(runTask: () => Promise<Result>): Promise<Result | null> {
+  /** Resolves null if `runChange` rejects. */
+  private enqueue<Result>(runChange: () => Promise<Result>): Promise<Result | null> {
     const result = this.queue.then(async () => {
       this.setState({ isApplying: true });
       try {
-        return await runTask();
+        return await runChange();
       } catch (error) {
         this.context.onError(error);
         return null;
@@ -188,16 +210,34 @@ export class DraftController {
 
   /** Prompts if `edit` ends the workout before its recording ends. Resolves null on cancel. */
   private async recordResize(edit: ResizeEdit): Promise<DraftHistory | null> {
-    const history = await removeCorrectedResize(this.state.history, edit, this.context);
-    const overrunMs = await measureOverrunMs(history.draft, edit, this.context.yieldControl);
+    const history = await runTask(
+      removeCorrectedResize(this.state.history, edit, this.context.capabilities),
+      this.context.yieldControl,
+    );
+    const overrunMs = await runTask(
+      measureOverrunMs(history.draft, edit),
+      this.context.yieldControl,
+    );
     const mode = overrunMs > 0 ? await this.requestOverrunMode(overrunMs) : edit.mode;
-    return mode && recordEdit(history, { ...edit, mode }, this.context);
+    return (
+      mode &&
+      runTask(
+        recordEdit(history, { ...edit, mode }, this.context.capabilities),
+        this.context.yieldControl,
+      )
+    );
   }
 
   private recordTextEdit({ edit, resetTarget }: TextEdit): Promise<DraftHistory | null> {
     const { history } = this.state;
-    if (resetTarget) return resetValue(history, resetTarget, this.context);
-    return 'mode' in edit ? this.recordResize(edit) : recordEdit(history, edit, this.context);
+    if (resetTarget)
+      return runTask(
+        resetValue(history, resetTarget, this.context.capabilities),
+        this.context.yieldControl,
+      );
+    return 'mode' in edit
+      ? this.recordResize(edit)
+      : runTask(recordEdit(history, edit, this.context.capabilities), this.context.yieldControl);
   }
 
   private async applyAllTexts(): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { completeTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import {
   buildEditContext,
@@ -116,9 +117,11 @@ describe('validateDraft', () => {
     expect(controller.getView().firstInvalidFieldId).toBe('speed.max');
   });
 
-  it('rejects a stored workout of zero length', async () => {
+  it('rejects a stored workout of zero length', () => {
     const context = buildEditContext();
-    const draft = await createDraft(buildRecord(buildContent(buildRange(0, 0))), context);
+    const draft = completeTask(
+      createDraft(buildRecord(buildContent(buildRange(0, 0))), context.capabilities),
+    );
 
     const { errors } = new DraftController(draft, context).getView();
 

@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import { clipRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
@@ -66,15 +67,14 @@ function listPauses(
 }
 
 /** Gives `content` the range of `track`, which with `isRecordingKept` also covers all of `content`. */
-export async function adoptTrackTimes(
+export function* adoptTrackTimes(
   content: WorkoutContent,
   track: WorkoutContent,
   { isRecordingKept, isDistanceKept }: { isRecordingKept: boolean; isDistanceKept: boolean },
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
-  const aligned = await shiftWorkout(content, getRecordingOffsetMs(content, track), yieldControl);
+): Task<WorkoutContent> {
+  const aligned = yield* shiftWorkout(content, getRecordingOffsetMs(content, track));
   const range = isRecordingKept ? mergeRanges([aligned, track])[0] : track;
-  const trimmed = await trimWorkout(aligned, range, yieldControl);
+  const trimmed = yield* trimWorkout(aligned, range);
 
   // A total without a recording describes the whole workout, whatever its times are.
   const totals = { ...trimmed.totals };

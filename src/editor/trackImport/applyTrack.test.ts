@@ -1,5 +1,5 @@
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { completeTask, skipYield } from '@/utils/task';
 import {
   buildFilePoints,
   buildGpx,
@@ -36,19 +36,15 @@ function buildRunGpx(fromSec: number, toSec: number) {
 
 async function buildSelection(content, gpx: string, acceptedKeys, isRecordingKept = false) {
   const imported = await importTrack(gpx);
-  const { track } = await createTrackOffers(
-    imported,
-    imported.activityType,
-    content,
-    capabilities,
-    skipYield,
+  const { track } = completeTask(
+    createTrackOffers(imported, imported.activityType, content, capabilities),
   );
   return { track, acceptedKeys, startMs: track.startMs, isRecordingKept, isPatch: true };
 }
 
 async function applyGpx(content, gpx: string, acceptedKeys, isRecordingKept = false) {
   const selection = await buildSelection(content, gpx, acceptedKeys, isRecordingKept);
-  return (await applyTrack(content, selection, CONTEXT)).content;
+  return completeTask(applyTrack(content, selection, CONTEXT.capabilities)).content;
 }
 
 describe('applyTrack with the times accepted', () => {
@@ -112,7 +108,9 @@ describe('applyTrack with the times accepted', () => {
     const run = buildRecordedRun();
     const selection = await buildSelection(run, buildRunGpx(DAY_SEC, DAY_SEC + 600), ['times']);
 
-    const { content } = await applyTrack(run, { ...selection, isPatch: false }, CONTEXT);
+    const { content } = completeTask(
+      applyTrack(run, { ...selection, isPatch: false }, CONTEXT.capabilities),
+    );
 
     expect([content.series, content.totals, content.laps]).toEqual([{}, {}, []]);
   });

@@ -1,4 +1,5 @@
 import type { TimeZoneId } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { getUtcOffsetMs } from '@/utils/timeZone';
 import { changeActivity } from '@/workout/edits/changeActivity';
@@ -8,7 +9,7 @@ import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
 import { isRecordedSeries } from '@/workout/model/workoutParts';
-import type { EditContext } from '../draft/draft';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import type { RouteChange } from '../draft/routeEdit';
 import { adoptTrackTimes, listPartsOutsideTrack } from './adoptTrackTimes';
 import type { OfferKey, TrackOffers } from './importOptions';
@@ -63,14 +64,14 @@ function chooseTimeZone(
 }
 
 /** `content` and `track` must already share one timeline. */
-async function copyAcceptedValues(
+function* copyAcceptedValues(
   content: WorkoutContent,
   track: WorkoutContent,
   acceptedKeys: readonly OfferKey[],
-  context: EditContext,
-): Promise<WorkoutContent> {
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
   const kinds = SAMPLED_METRIC_KINDS.filter((kind) => acceptedKeys.includes(kind));
-  const merged = await mergeMetrics(content, track, kinds, context);
+  const merged = yield* mergeMetrics(content, track, kinds, capabilities);
   // A workout that has a recording was not recorded by the file's device.
   const hasRecording = content.route.length > 0 || Object.keys(content.series).length > 0;
   return {
@@ -81,17 +82,16 @@ async function copyAcceptedValues(
 }
 
 /** Returns `content` with the accepted values of a file's track. */
-export async function applyTrack(
+export function* applyTrack(
   content: WorkoutContent,
   selection: TrackSelection,
-  context: EditContext,
-): Promise<RouteChange> {
-  const { yieldControl } = context;
+  capabilities: StoreCapabilities,
+): Task<RouteChange> {
   const { acceptedKeys, startMs } = selection;
   let track: WorkoutContent = selection.track;
   let target = isEarlierFileReplaced(content, selection) ? removeFileValues(content) : content;
   if (acceptedKeys.includes('activityType')) {
-    target = await changeActivity(target, track.activityType, context);
+    target = yield* changeActivity(target, track.activityType, capabilities);
   }
   if (acceptedKeys.includes('times')) {
     const options = {
@@ -99,14 +99,14 @@ export async function applyTrack(
       isDistanceKept:
         isRecordedSeries(target.series.distance) && !acceptedKeys.includes('distance'),
     };
-    track = await shiftWorkout(track, startMs - track.startMs, yieldControl);
-    const retimed = await adoptTrackTimes(target, track, options, yieldControl);
+    track = yield* shiftWorkout(track, startMs - track.startMs);
+    const retimed = yield* adoptTrackTimes(target, track, options);
     target = { ...retimed, timeZone: chooseTimeZone(content, track) };
   } else {
-    track = await fitTrack(track, content, yieldControl);
+    track = yield* fitTrack(track, content);
   }
 
-  const result = await copyAcceptedValues(target, track, acceptedKeys, context);
+  const result = yield* copyAcceptedValues(target, track, acceptedKeys, capabilities);
   if (!isRouteAccepted(content, selection)) return { content: result };
   return {
     content: { ...result, route: track.route },

@@ -1,5 +1,5 @@
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildFit, buildFitSession } from '@test/builders/fitFiles';
 import { buildFilePoints, buildGpx, importTrack } from '@test/builders/trackFiles';
 import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
@@ -12,12 +12,13 @@ async function createRideOffers(iosMajorVersion: number) {
       { type: 'cycling' },
     ),
   );
-  return createTrackOffers(
-    track,
-    'cycling',
-    buildContent(),
-    createHealthKitCapabilities(iosMajorVersion),
-    skipYield,
+  return completeTask(
+    createTrackOffers(
+      track,
+      'cycling',
+      buildContent(),
+      createHealthKitCapabilities(iosMajorVersion),
+    ),
   );
 }
 
@@ -37,13 +38,7 @@ describe('createTrackOffers', () => {
     const track = await importTrack(buildFit(points, [buildFitSession({ cycleCount: 14 })]));
     const capabilities = createHealthKitCapabilities(18);
 
-    const offers = await createTrackOffers(
-      track,
-      'running',
-      buildContent(),
-      capabilities,
-      skipYield,
-    );
+    const offers = completeTask(createTrackOffers(track, 'running', buildContent(), capabilities));
 
     expect(offers.offerKeys).toEqual(['times', 'distance', 'cadence']);
   });

@@ -1,6 +1,6 @@
 import { resolveTrack } from '@/formats/resolveTrack';
 import type { ImportedTrack } from '@/formats/track';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
@@ -58,14 +58,13 @@ export function isAcceptedByDefault(
   return !hasWorkoutPart(content, key);
 }
 
-export async function createTrackOffers(
+export function* createTrackOffers(
   importedTrack: ImportedTrack,
   activityType: ActivityType,
   content: WorkoutContent,
   capabilities: StoreCapabilities,
-  yieldControl: YieldControl,
-): Promise<TrackOffers> {
-  const resolved = await resolveTrack(importedTrack, activityType, yieldControl);
+): Task<TrackOffers> {
+  const resolved = yield* resolveTrack(importedTrack, activityType);
   const track = { ...resolved, activityType, effortScore: null, passthrough: {} };
   const fileActivityType = importedTrack.activityType;
   // The device's step total differs from what its cadence adds up to, and only one can be saved.
@@ -87,7 +86,7 @@ export async function createTrackOffers(
 
   return {
     track,
-    stats: await computeWorkoutStats(track, yieldControl),
+    stats: yield* computeWorkoutStats(track),
     fileActivityType,
     droppedKinds: fileActivityType ? listDroppedKinds(content, fileActivityType, capabilities) : [],
     offerKeys,

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { RawPoint } from '../rawTrack';
 import type { FitMessage } from './decodeFit';
 import { advanceCounter, readFitNumber, readFitTime, unpackUint12 } from './fitValues';
@@ -31,10 +31,7 @@ function convertRecord(record: FitRecord): RawPoint {
   };
 }
 
-export function readFitPoints(
-  records: readonly FitRecord[],
-  yieldControl: YieldControl,
-): Promise<RawPoint[]> {
+export function* readFitPoints(records: readonly FitRecord[]): Task<RawPoint[]> {
   let packedDistance = 0;
   const readPoint = (record: FitRecord): RawPoint => {
     const point = convertRecord(record);
@@ -47,5 +44,5 @@ export function readFitPoints(
     point.distanceM ??= packedDistance / PACKED_DISTANCE_SCALE;
     return point;
   };
-  return mapInBatches(records, readPoint, yieldControl);
+  return yield* mapInBatches(records, readPoint);
 }

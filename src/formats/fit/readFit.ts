@@ -1,6 +1,7 @@
 import type { YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { runTask, type Task } from '@/utils/task';
 import { createRawTrack, type RawTrack } from '../rawTrack';
 import { assertTrackFileSize, TrackFileError } from '../trackFileError';
 import { decodeFit, type FitMessage, type FitMessages } from './decodeFit';
@@ -59,13 +60,9 @@ function createSessionTrack(fileTrack: RawTrack, { startMs, message }: FitSessio
 }
 
 /** A session lasts until the next one starts: the end that devices state is unreliable. */
-async function splitAtSessions(
-  fileTrack: RawTrack,
-  sessions: readonly FitSession[],
-  yieldControl: YieldControl,
-): Promise<RawTrack[]> {
+function* splitAtSessions(fileTrack: RawTrack, sessions: readonly FitSession[]): Task<RawTrack[]> {
   const createTrack = (session: FitSession): RawTrack => createSessionTrack(fileTrack, session);
-  const tracks = await mapInBatches(sessions, createTrack, yieldControl);
+  const tracks = yield* mapInBatches(sessions, createTrack);
   const findTrack = (timeMs: number | null): RawTrack => {
     const nextIndex = findFirstIndex(
       sessions,
@@ -74,19 +71,15 @@ async function splitAtSessions(
     return tracks[Math.max(nextIndex - 1, 0)];
   };
   const { points, laps } = fileTrack;
-  await forEachInBatches(
-    points,
-    (point) => findTrack(point.timeMs).points.push(point),
-    yieldControl,
-  );
-  await forEachInBatches(laps, (lap) => findTrack(lap.startMs).laps.push(lap), yieldControl);
+  yield* forEachInBatches(points, (point) => findTrack(point.timeMs).points.push(point));
+  yield* forEachInBatches(laps, (lap) => findTrack(lap.startMs).laps.push(lap));
   return tracks;
 }
 
-async function readFileTrack(messages: FitMessages, yieldControl: YieldControl): Promise<RawTrack> {
+function* readFileTrack(messages: FitMessages): Task<RawTrack> {
   return {
     ...createRawTrack(),
-    points: await readFitPoints(messages.record ?? [], yieldControl),
+    points: yield* readFitPoints(messages.record ?? []),
     activityType: readActivityType(messages.sport?.at(0) ?? messages.course?.at(0) ?? {}),
     timeZone: readTimeZone(messages),
     device: readDevice(messages),
@@ -109,12 +102,12 @@ export async function readFit(
   const strapMessages = files.flatMap((messages) => messages.hr ?? []);
   const tracksByFile: RawTrack[][] = [];
   for (const messages of recordings) {
-    const track = await readFileTrack(messages, yieldControl);
+    const track = await runTask(readFileTrack(messages), yieldControl);
     track.isTruncated ||= hasLostData;
-    await applyStrapHeartRate(track.points, strapMessages, yieldControl);
+    await runTask(applyStrapHeartRate(track.points, strapMessages), yieldControl);
     const sessions = listSessions(messages);
     tracksByFile.push(
-      sessions.length > 0 ? await splitAtSessions(track, sessions, yieldControl) : [track],
+      sessions.length > 0 ? await runTask(splitAtSessions(track, sessions), yieldControl) : [track],
     );
   }
   return tracksByFile.flat();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { SeriesByKind } from '@/workout/model/metric';

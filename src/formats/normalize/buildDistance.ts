@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import type { MetricSample } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -24,12 +25,11 @@ interface MeasuredDistance {
 }
 
 /** Sums the steps between `points` into samples. A step that overlaps a pause adds nothing. */
-async function measureSteps<Point extends { timeMs: number }>(
+function* measureSteps<Point extends { timeMs: number }>(
   points: readonly Point[],
   getStepM: (from: Point, to: Point) => number,
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<MeasuredDistance> {
+): Task<MeasuredDistance> {
   const samples: MetricSample[] = [];
   let totalM = 0;
   const addStep = (to: Point, index: number): void => {
@@ -46,26 +46,25 @@ async function measureSteps<Point extends { timeMs: number }>(
       samples.push({ startMs: from.timeMs, endMs: to.timeMs, value: stepM });
     }
   };
-  await forEachInBatches(points, addStep, yieldControl);
+  yield* forEachInBatches(points, addStep);
   return { samples, totalM };
 }
 
-async function measureOdometer(
+function* measureOdometer(
   points: readonly TimedPoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<MeasuredDistance> {
+): Task<MeasuredDistance> {
   const readings: OdometerReading[] = [];
   const addReading = ({ timeMs, distanceM }: TimedPoint): void => {
     if (distanceM === null || distanceM < 0 || distanceM > METRIC_DEFINITIONS.distance.max) return;
     const isDropout = distanceM === 0 && (readings.at(-1)?.distanceM ?? 0) > 0;
     if (!isDropout) readings.push({ timeMs, distanceM });
   };
-  await forEachInBatches(points, addReading, yieldControl);
+  yield* forEachInBatches(points, addReading);
   // Some devices restart the count at each lap.
   const getStepM = (from: OdometerReading, to: OdometerReading): number =>
     Math.max(to.distanceM - from.distanceM, 0);
-  return measureSteps(readings, getStepM, pauses, yieldControl);
+  return yield* measureSteps(readings, getStepM, pauses);
 }
 
 function coversRange({ samples, totalM }: MeasuredDistance, range: TimeRange): boolean {
@@ -78,14 +77,13 @@ function coversRange({ samples, totalM }: MeasuredDistance, range: TimeRange): b
  * Prefers `deviceTotalM`, then the device's distance at each point, then the length of `route`. The
  * samples sum to the total. A partial recording gets none, since scaling them would invent a pace.
  */
-export async function buildDistance(
+export function* buildDistance(
   { points, route }: { points: readonly TimedPoint[]; route: readonly RoutePoint[] },
   timeline: WorkoutTimeline,
   deviceTotalM: number | undefined,
-  yieldControl: YieldControl,
-): Promise<MeasuredDistance & { isRoutePartial: boolean }> {
-  const byRoute = await measureSteps(route, getDistanceM, timeline.pauses, yieldControl);
-  const byOdometer = await measureOdometer(points, timeline.pauses, yieldControl);
+): Task<MeasuredDistance & { isRoutePartial: boolean }> {
+  const byRoute = yield* measureSteps(route, getDistanceM, timeline.pauses);
+  const byOdometer = yield* measureOdometer(points, timeline.pauses);
   // A speed sensor that fails leaves the odometer far behind the route.
   const measured = byOdometer.totalM > byRoute.totalM / 2 ? byOdometer : byRoute;
   const totalM = deviceTotalM ?? measured.totalM;
@@ -95,6 +93,6 @@ export async function buildDistance(
     measured.totalM > totalM * MIN_COVERED_FRACTION || coversRange(measured, timeline);
   const samples = isComplete ? measured.samples : [];
   const scale = totalM / measured.totalM;
-  await forEachInBatches(samples, (sample) => (sample.value *= scale), yieldControl);
+  yield* forEachInBatches(samples, (sample) => (sample.value *= scale));
   return { samples, totalM, isRoutePartial };
 }

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachBatch, forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS, SERIES_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -15,10 +15,7 @@ const MIN_TWO_LEG_WALKING_CADENCE = 90;
 /** In meters per second. */
 const MAX_WALKING_SPEED = 1.8;
 
-export async function buildRoute(
-  points: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<RoutePoint[]> {
+export function* buildRoute(points: readonly TimedPoint[]): Task<RoutePoint[]> {
   const route: RoutePoint[] = [];
   const addPoint = (point: TimedPoint): void => {
     if (!hasPosition(point)) return;
@@ -31,15 +28,14 @@ export async function buildRoute(
       hAcc: hAcc !== null && hAcc > 0 ? hAcc : null,
     });
   };
-  await forEachInBatches(points, addPoint, yieldControl);
+  yield* forEachInBatches(points, addPoint);
   return route;
 }
 
 /** Devices write 0 for a sensor that is absent, so a 0 below the range is missing, not dropped. */
-export async function buildSensorSeries(
+export function* buildSensorSeries(
   points: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<{ series: SeriesByKind; droppedSampleCount: number }> {
+): Task<{ series: SeriesByKind; droppedSampleCount: number }> {
   const series: SeriesByKind = {};
   let droppedSampleCount = 0;
   for (const kind of SERIES_METRIC_KINDS) {
@@ -59,7 +55,7 @@ export async function buildSensorSeries(
         }
       }
     };
-    await forEachBatch(points.length, addSamples, yieldControl);
+    yield* forEachBatch(points.length, addSamples);
     if (hasReading) series[kind] = { kind, samples, isManual: false };
   }
   return { series, droppedSampleCount };

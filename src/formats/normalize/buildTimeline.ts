@@ -1,9 +1,11 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
+import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
-import type { WorkoutLap, WorkoutTimeline } from '@/workout/model/workout';
+import type { WorkoutTimeline } from '@/workout/model/workout';
 import type { RawLap, RawTrack, TimedPoint } from '../rawTrack';
 import { appendPause, detectPauses, isLikelyPause, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
 import { isSegmentBoundary } from './splitPoints';
@@ -32,17 +34,13 @@ function getTrackRange(points: readonly TimedPoint[], deviceRange: TimeRange | n
 }
 
 /** Returns the parts of `pauses` that lie inside `range` and after the pause before them. */
-async function clipPauses(
-  pauses: readonly TimeRange[],
-  range: TimeRange,
-  yieldControl: YieldControl,
-): Promise<TimeRange[]> {
+function* clipPauses(pauses: readonly TimeRange[], range: TimeRange): Task<TimeRange[]> {
   const clippedPauses: TimeRange[] = [];
   const addPause = ({ startMs, endMs }: TimeRange): void => {
     const minStartMs = clippedPauses.at(-1)?.endMs ?? range.startMs;
     appendPause(clippedPauses, Math.max(startMs, minStartMs), Math.min(endMs, range.endMs));
   };
-  await forEachInBatches(pauses, addPause, yieldControl);
+  yield* forEachInBatches(pauses, addPause);
   return clippedPauses;
 }
 
@@ -73,33 +71,28 @@ function removeCountedPauses(timeline: WorkoutTimeline, timerMs: number): Workou
  * Takes the pauses from the best source that the file has: timer events, then the timer's total
  * time, then the gaps between `points`, of which there must be at least two.
  */
-export async function buildTimeline(
+export function* buildTimeline(
   track: RawTrack,
   points: readonly TimedPoint[],
   stats: StepStats,
-  yieldControl: YieldControl,
-): Promise<WorkoutTimeline> {
+): Task<WorkoutTimeline> {
   const range = getTrackRange(points, track.range);
-  const timerPauses = await clipPauses(track.timerPauses ?? [], range, yieldControl);
+  const timerPauses = yield* clipPauses(track.timerPauses ?? [], range);
   const statedTimeline = { ...range, pauses: timerPauses };
   const isExact = track.isOwnExport && getActiveMs(statedTimeline) > 0;
   const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
   if (timeline.pauses.length > 0) return removeCountedPauses(timeline, track.timerMs ?? 0);
 
-  const pauses = await findUncountedTime(points, timeline, track.timerMs ?? 0, stats, yieldControl);
+  const pauses = yield* findUncountedTime(points, timeline, track.timerMs ?? 0, stats);
   if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
 
   const isPause = (from: TimedPoint, to: TimedPoint): boolean =>
     track.isOwnExport ? isSegmentBoundary(from, to) : isLikelyPause(from, to, stats);
-  return { ...timeline, pauses: await detectPauses(points, isPause, yieldControl) };
+  return { ...timeline, pauses: yield* detectPauses(points, isPause) };
 }
 
 /** A lap lasts until the next one starts. One that starts out of order or after `range` is omitted. */
-export async function buildLaps(
-  rawLaps: readonly RawLap[],
-  range: TimeRange,
-  yieldControl: YieldControl,
-): Promise<WorkoutLap[]> {
+export function* buildLaps(rawLaps: readonly RawLap[], range: TimeRange): Task<WorkoutLap[]> {
   const laps: WorkoutLap[] = [];
   const addLap = (lap: RawLap): void => {
     const startMs = Math.max(lap.startMs, range.startMs);
@@ -107,8 +100,8 @@ export async function buildLaps(
     if (startMs >= range.endMs || (previous && startMs <= previous.startMs)) return;
     if (previous) previous.endMs = startMs;
     const distanceM = lap.distanceM !== null && lap.distanceM > 0 ? lap.distanceM : null;
-    laps.push({ startMs, endMs: range.endMs, distanceM });
+    laps.push(createLap({ startMs, endMs: range.endMs, distanceM }));
   };
-  await forEachInBatches(rawLaps, addLap, yieldControl);
+  yield* forEachInBatches(rawLaps, addLap);
   return laps;
 }

@@ -1,4 +1,4 @@
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { computeElevationGain } from '@/workout/route/elevationGain';
@@ -25,27 +25,24 @@ function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKi
 }
 
 /** Builds one workout from at least two `points` with strictly increasing times. */
-export async function buildTrack(
+export function* buildTrack(
   rawTrack: RawTrack,
   points: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<ImportedTrack> {
+): Task<ImportedTrack> {
   const stats = computeStepStats(points);
-  const timeline = await buildTimeline(rawTrack, points, stats, yieldControl);
-  const route = await buildRoute(points, yieldControl);
-  const { series, droppedSampleCount } = await buildSensorSeries(points, yieldControl);
+  const timeline = yield* buildTimeline(rawTrack, points, stats);
+  const route = yield* buildRoute(points);
+  const { series, droppedSampleCount } = yield* buildSensorSeries(points);
 
   const totals = selectDeviceTotals(rawTrack.totals, route.length > 0);
-  const { totalM, samples, isRoutePartial } = await buildDistance(
+  const { totalM, samples, isRoutePartial } = yield* buildDistance(
     { points, route },
     timeline,
     totals.distance,
-    yieldControl,
   );
   if (totalM > 0) totals.distance = totalM;
   if (samples.length > 0) series.distance = { kind: 'distance', samples, isManual: false };
-  const gainM =
-    totals.elevation ?? (await computeElevationGain(route, timeline.pauses, yieldControl));
+  const gainM = totals.elevation ?? (yield* computeElevationGain(route, timeline.pauses));
   if (gainM !== null) totals.elevation = gainM;
 
   const meanSpeed = totalM > 0 ? (totalM * 1000) / (timeline.endMs - timeline.startMs) : null;
@@ -60,7 +57,11 @@ export async function buildTrack(
     timing: timeline.startMs < MIN_REAL_TIME_MS ? 'relative' : 'real',
     timeZone: rawTrack.timeZone,
     device: rawTrack.device,
-    laps: await buildLaps(rawTrack.laps, timeline, yieldControl),
+    title: null,
+    notes: null,
+    poolLengthM: null,
+    summaryStats: {},
+    laps: yield* buildLaps(rawTrack.laps, timeline),
     route,
     series,
     totals,
@@ -70,5 +71,5 @@ export async function buildTrack(
     isTruncated: rawTrack.isTruncated,
     isRoutePartial,
   };
-  return track.activityType ? resolveTrack(track, track.activityType, yieldControl) : track;
+  return track.activityType ? yield* resolveTrack(track, track.activityType) : track;
 }

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
 import { hasPosition, type RawPoint, type RawPointField } from '../rawTrack';
 
@@ -28,16 +28,13 @@ function copyMissingFields(target: RawPoint, source: RawPoint): void {
  * Merges each run of points that describe one instant into its first point. Some devices write the
  * position and the sensor values separately, and TCX repeats the point at which a lap ends.
  */
-export async function mergeSimultaneousPoints(
-  points: readonly RawPoint[],
-  yieldControl: YieldControl,
-): Promise<RawPoint[]> {
+export function* mergeSimultaneousPoints(points: readonly RawPoint[]): Task<RawPoint[]> {
   const mergedPoints: RawPoint[] = [];
   const addPoint = (point: RawPoint, index: number): void => {
     const previous = mergedPoints[mergedPoints.length - 1];
     if (index > 0 && isSameInstant(previous, point)) copyMissingFields(previous, point);
     else mergedPoints.push(point);
   };
-  await forEachInBatches(points, addPoint, yieldControl);
+  yield* forEachInBatches(points, addPoint);
   return mergedPoints;
 }

@@ -1,6 +1,6 @@
-import type { YieldControl } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import { hasPosition, type RawPoint, type TimedPoint } from '../rawTrack';
 import { MAX_CONTINUOUS_DISTANCE_M, MAX_SPEED_RATIO, MIN_PAUSE_GAP_MS } from './detectPauses';
 import { computeStepStats, getStepDistanceM } from './stepStats';
@@ -10,11 +10,7 @@ import { findTrustedTimes } from './trustedTimes';
 const MIN_ASSUMED_SPEED = 0.5;
 
 /** Returns the time from the first point to each point at `speed`, with at least 1 ms a step. */
-function estimateOffsetsMs(
-  points: readonly RawPoint[],
-  speed: number,
-  yieldControl: YieldControl,
-): Promise<number[]> {
+function* estimateOffsetsMs(points: readonly RawPoint[], speed: number): Task<number[]> {
   let offsetMs = 0;
   const addStep = (to: RawPoint, index: number): number => {
     if (index === 0) return 0;
@@ -23,7 +19,7 @@ function estimateOffsetsMs(
     offsetMs += Math.max((distanceM * 1000) / speed, 1);
     return offsetMs;
   };
-  return mapInBatches(points, addStep, yieldControl);
+  return yield* mapInBatches(points, addStep);
 }
 
 /** Returns the factor that fits `estimatedMs` into `gapMs`, or 1 if the gap also holds a pause. */
@@ -33,13 +29,12 @@ function getTimeScale(gapMs: number, estimatedMs: number): number {
 }
 
 /** Interpolates between `trustedPoints` by distance, and extrapolates at their median speed. */
-async function fillTimes(
+function* fillTimes(
   points: readonly RawPoint[],
   trustedPoints: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<TimedPoint[]> {
+): Task<TimedPoint[]> {
   const speed = Math.max(computeStepStats(trustedPoints).medianSpeed ?? 0, MIN_ASSUMED_SPEED);
-  const offsetsMs = await estimateOffsetsMs(points, speed, yieldControl);
+  const offsetsMs = yield* estimateOffsetsMs(points, speed);
   let nextTrustedIndex = 0;
   let originMs = trustedPoints[0].timeMs;
   let originOffsetMs = offsetsMs[points.indexOf(trustedPoints[0])];
@@ -64,7 +59,7 @@ async function fillTimes(
     previousMs = Math.max(estimateMs, previousMs + 1);
     return Object.assign(point, { timeMs: previousMs });
   };
-  return mapInBatches(points, setTime, yieldControl);
+  return yield* mapInBatches(points, setTime);
 }
 
 /** An outlier with a distant position is a fix left over from another day. */
@@ -78,11 +73,8 @@ function listDistantOutliers(outliers: readonly RawPoint[], neighbor: RawPoint):
  * Gives `points` strictly increasing times without reordering them: a missing, duplicate or
  * outlying time is overwritten. Resolves null when the points have no usable times.
  */
-export async function repairTimes(
-  points: readonly RawPoint[],
-  yieldControl: YieldControl,
-): Promise<TimedPoint[] | null> {
-  const trustedTimes = await findTrustedTimes(points, yieldControl);
+export function* repairTimes(points: readonly RawPoint[]): Task<TimedPoint[] | null> {
+  const trustedTimes = yield* findTrustedTimes(points);
   if (!trustedTimes) return null;
   const { trustedPoints, leadingOutliers, trailingOutliers } = trustedTimes;
   if (trustedPoints.length === points.length) return trustedPoints;
@@ -92,9 +84,5 @@ export async function repairTimes(
     ...listDistantOutliers(trailingOutliers, trustedPoints[trustedPoints.length - 1]),
   ];
   const isKept = (point: RawPoint): boolean => !distantOutliers.includes(point);
-  return fillTimes(
-    await filterInBatches(points, isKept, yieldControl),
-    trustedPoints,
-    yieldControl,
-  );
+  return yield* fillTimes(yield* filterInBatches(points, isKept), trustedPoints);
 }

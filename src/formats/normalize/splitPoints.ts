@@ -1,23 +1,22 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { RawPoint, TimedPoint } from '../rawTrack';
 
 const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;
 /** Sorting is synchronous. A file with more segments is read in file order. */
 const MAX_SORTED_SEGMENT_COUNT = 500;
 
-async function splitPoints<Point>(
+function* splitPoints<Point>(
   points: readonly Point[],
   isBoundary: (from: Point, to: Point) => boolean,
-  yieldControl: YieldControl,
-): Promise<Point[][]> {
+): Task<Point[][]> {
   const parts: Point[][] = [];
   const addPoint = (point: Point, index: number): void => {
     if (index === 0 || isBoundary(points[index - 1], point)) parts.push([point]);
     else parts[parts.length - 1].push(point);
   };
-  await forEachInBatches(points, addPoint, yieldControl);
+  yield* forEachInBatches(points, addPoint);
   return parts;
 }
 
@@ -29,11 +28,8 @@ export function isWorkoutGap(from: TimedPoint, to: TimedPoint): boolean {
   return Math.abs(to.timeMs - from.timeMs) > MAX_WORKOUT_GAP_MS;
 }
 
-export function splitAtWorkoutGaps(
-  points: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<TimedPoint[][]> {
-  return splitPoints(points, isWorkoutGap, yieldControl);
+export function* splitAtWorkoutGaps(points: readonly TimedPoint[]): Task<TimedPoint[][]> {
+  return yield* splitPoints(points, isWorkoutGap);
 }
 
 /** Returns the time at `fraction` of the segment's points, or NaN if that point has none. */
@@ -57,11 +53,8 @@ function areSimultaneous(earlier: readonly RawPoint[], later: readonly RawPoint[
  * Puts the segments of `points` in time order, as a merged file may list the newest first. A segment
  * that covers the same time as the one before it starts a recording of its own.
  */
-export async function splitRecordings(
-  points: readonly RawPoint[],
-  yieldControl: YieldControl,
-): Promise<(readonly RawPoint[])[]> {
-  const segments = await splitPoints(points, isSegmentBoundary, yieldControl);
+export function* splitRecordings(points: readonly RawPoint[]): Task<(readonly RawPoint[])[]> {
+  const segments = yield* splitPoints(points, isSegmentBoundary);
   if (segments.length === 1 || segments.length > MAX_SORTED_SEGMENT_COUNT) return [points];
   if (segments.map(getMiddleTimeMs).some(Number.isNaN)) return [points];
   segments.sort((first, second) => getMiddleTimeMs(first) - getMiddleTimeMs(second));
@@ -70,7 +63,7 @@ export async function splitRecordings(
   for (const [index, segment] of segments.entries()) {
     if (index === 0 || areSimultaneous(segments[index - 1], segment)) recordings.push([]);
     const recording = recordings[recordings.length - 1];
-    await forEachInBatches(segment, (point) => recording.push(point), yieldControl);
+    yield* forEachInBatches(segment, (point) => recording.push(point));
   }
   return recordings;
 }

@@ -1,6 +1,6 @@
-import type { YieldControl } from '@/types/time';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
+import type { Task } from '@/utils/task';
 import { hasTime, type RawPoint, type TimedPoint } from '../rawTrack';
 import { isWorkoutGap } from './splitPoints';
 
@@ -22,10 +22,7 @@ interface TrustedTimes {
 }
 
 /** Returns the longest subsequence of `points` whose times increase strictly. */
-async function findIncreasingPoints(
-  points: readonly TimedPoint[],
-  yieldControl: YieldControl,
-): Promise<TimedPoint[]> {
+function* findIncreasingPoints(points: readonly TimedPoint[]): Task<TimedPoint[]> {
   // `tails[index]` ends the subsequence of length `index + 1` that has the earliest last time.
   const tails: SequenceNode[] = [];
   const addPoint = (point: TimedPoint): void => {
@@ -37,7 +34,7 @@ async function findIncreasingPoints(
       tails[index] = { point, previous: tails[index - 1] };
     }
   };
-  await forEachInBatches(points, addPoint, yieldControl);
+  yield* forEachInBatches(points, addPoint);
 
   let node = tails[tails.length - 1];
   const takeLastPoint = (): TimedPoint => {
@@ -45,7 +42,7 @@ async function findIncreasingPoints(
     node = previous ?? node;
     return point;
   };
-  return (await mapInBatches(tails, takeLastPoint, yieldControl)).reverse();
+  return (yield* mapInBatches(tails, takeLastPoint)).reverse();
 }
 
 /** `endPoints` run inward from one end of the recording, and the last of them is not an outlier. */
@@ -54,19 +51,12 @@ function countOutliers(endPoints: readonly TimedPoint[]): number {
 }
 
 /** Selects the points whose times agree with the file order. Resolves null if too few do. */
-export async function findTrustedTimes(
-  points: readonly RawPoint[],
-  yieldControl: YieldControl,
-): Promise<TrustedTimes | null> {
+export function* findTrustedTimes(points: readonly RawPoint[]): Task<TrustedTimes | null> {
   const timedPoints: TimedPoint[] = [];
-  await forEachInBatches(
-    points,
-    (point) => hasTime(point) && timedPoints.push(point),
-    yieldControl,
-  );
+  yield* forEachInBatches(points, (point) => hasTime(point) && timedPoints.push(point));
   const middleMs = timedPoints.at(timedPoints.length / 2)?.timeMs;
   const hasMiddleTime = (point: TimedPoint): boolean => point.timeMs === middleMs;
-  const equalPoints = await filterInBatches(timedPoints, hasMiddleTime, yieldControl);
+  const equalPoints = yield* filterInBatches(timedPoints, hasMiddleTime);
   if (equalPoints.length >= timedPoints.length * MAX_EQUAL_TIME_FRACTION) return null;
 
   const endCount = Math.min(MAX_OUTLIER_COUNT + 1, Math.ceil(timedPoints.length / 2));
@@ -74,6 +64,6 @@ export async function findTrustedTimes(
   const trailingCount = countOutliers(timedPoints.slice(-endCount).reverse());
   const trailingOutliers = timedPoints.splice(timedPoints.length - trailingCount);
   const leadingOutliers = timedPoints.splice(0, leadingCount);
-  const trustedPoints = await findIncreasingPoints(timedPoints, yieldControl);
+  const trustedPoints = yield* findIncreasingPoints(timedPoints);
   return trustedPoints.length > 1 ? { trustedPoints, leadingOutliers, trailingOutliers } : null;
 }

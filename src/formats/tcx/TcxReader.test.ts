@@ -1,3 +1,4 @@
+import { createLap } from '@/workout/model/laps';
 import {
   buildFilePoints,
   buildStretch,
@@ -65,8 +66,8 @@ describe('TcxReader', () => {
     const track = await importTrack(buildTcx(TWO_LAPS));
 
     expect(track.laps).toEqual([
-      { ...buildRange(0, 100), distanceM: 310 },
-      { ...buildRange(100, 200), distanceM: 305 },
+      createLap({ ...buildRange(0, 100), distanceM: 310 }),
+      createLap({ ...buildRange(100, 200), distanceM: 305 }),
     ]);
   });
 

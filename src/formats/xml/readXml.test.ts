@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { XMLParser } from 'fast-xml-parser';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { buildFilePoints, buildGpx, buildTcx, importTrack } from '@test/builders/trackFiles';
 import { readXml, type XmlRule } from './readXml';
 

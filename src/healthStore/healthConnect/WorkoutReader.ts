@@ -1,3 +1,4 @@
+import { runTask } from '@/utils/task';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { UnreadableParts, WorkoutSummary } from '@/workout/model/workout';
@@ -80,7 +81,10 @@ export class WorkoutReader {
     if (this.needsRouteConsent) {
       throw new HealthStoreError('consentRequired', `Route of ${this.summary.id} needs consent`);
     }
-    return parseRoute(this.session.exerciseRoute.route, this.summary, this.context.yieldControl);
+    return runTask(
+      parseRoute(this.session.exerciseRoute.route, this.summary),
+      this.context.yieldControl,
+    );
   }
 
   /** One read serves `getWorkout` and `getSeries`, so `isTotalEnergy` always fits the samples. */
@@ -102,8 +106,10 @@ export class WorkoutReader {
     const range = getSearchRange(this.summary, kind);
     let samples: StoredSample[] = [];
     for await (const page of client.readPages(recordType, range, this.summary.sourceBundleId)) {
-      samples = (await parseSamplePage(recordType, page.records, yieldControl)).concat(samples);
+      samples = (await runTask(parseSamplePage(recordType, page.records), yieldControl)).concat(
+        samples,
+      );
     }
-    return selectSeries(samples, this.summary, kind, yieldControl);
+    return runTask(selectSeries(samples, this.summary, kind), yieldControl);
   }
 }

@@ -1,4 +1,5 @@
 import { mapInBatches } from '@/utils/batches';
+import { runTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
@@ -71,8 +72,8 @@ export class WorkoutWriter {
         recordingMethod: isManual ? manualEntry : activelyRecorded,
       },
     });
-    const bodies = await buildRecordBodies(recordType, samples, yieldControl);
-    const records = await mapInBatches(bodies, buildRecord, yieldControl);
+    const bodies = await runTask(buildRecordBodies(recordType, samples), yieldControl);
+    const records = await runTask(mapInBatches(bodies, buildRecord), yieldControl);
 
     const batchSize = isSeriesKind(kind) ? SERIES_RECORDS_PER_CALL : INTERVAL_RECORDS_PER_CALL;
     for (let index = 0; index < records.length; index += batchSize) {
@@ -87,7 +88,7 @@ export class WorkoutWriter {
     const { metadata } = this.session;
     const session: SessionInput = {
       ...this.session,
-      exerciseRoute: { route: await buildLocationInputs(route, yieldControl) },
+      exerciseRoute: { route: await runTask(buildLocationInputs(route), yieldControl) },
       metadata: { ...metadata, clientRecordVersion: metadata.clientRecordVersion + 1 },
     };
     try {

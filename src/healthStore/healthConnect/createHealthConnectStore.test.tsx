@@ -1,5 +1,5 @@
 import { ExerciseSegmentType, ExerciseType } from 'react-native-health-connect';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { createHealthConnectStore } from './createHealthConnectStore';
 import { toActivityType } from './exerciseTypes';

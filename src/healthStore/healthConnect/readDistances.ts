@@ -1,5 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { runTask } from '@/utils/task';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { sumSampleValues } from '@/workout/series/seriesStats';
 import type { AdapterContext } from './adapterContext';
@@ -27,7 +28,7 @@ async function sumDistance(
     findFirstIndex(samples, (sample) => sample.startMs >= startMs),
     findFirstIndex(samples, (sample) => sample.startMs >= endMs),
   );
-  const series = await selectSeries(candidates, workout, 'distance', yieldControl);
+  const series = await runTask(selectSeries(candidates, workout, 'distance'), yieldControl);
   return series && sumSampleValues(series.samples);
 }
 
@@ -52,7 +53,9 @@ async function readLeadingDistances(
   let samples: StoredSample[] = [];
   let coveredFromMs = endMs;
   for await (const { records, isLast } of pages) {
-    samples = (await parseSamplePage('Distance', records, context.yieldControl)).concat(samples);
+    samples = (await runTask(parseSamplePage('Distance', records), context.yieldControl)).concat(
+      samples,
+    );
     // The next page can hold more records with the oldest start time so far.
     coveredFromMs = isLast ? startMs : (samples.at(0)?.startMs ?? endMs) + 1;
     if (coveredFromMs <= ranges[0].startMs) break;

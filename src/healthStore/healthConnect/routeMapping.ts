@@ -1,20 +1,20 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachBatch } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import { ISO_BATCH_SIZE, toIsoTime, toLengthInput } from './conversions';
 import type { LocationInput, LocationResult } from './library';
 
-async function convertPoints<Point, Result>(
+function* convertPoints<Point, Result>(
   points: readonly Point[],
   convertPoint: (point: Point) => Result,
-  yieldControl: YieldControl,
-): Promise<Result[]> {
+): Task<Result[]> {
   const results: Result[] = [];
   const convertBatch = (startIndex: number, endIndex: number): void => {
     results.push(...points.slice(startIndex, endIndex).map(convertPoint));
   };
-  await forEachBatch(points.length, convertBatch, yieldControl, ISO_BATCH_SIZE);
+  yield* forEachBatch(points.length, convertBatch, ISO_BATCH_SIZE);
   return results;
 }
 
@@ -28,11 +28,8 @@ function buildLocationInput(point: RoutePoint): LocationInput {
   };
 }
 
-export function buildLocationInputs(
-  route: readonly RoutePoint[],
-  yieldControl: YieldControl,
-): Promise<LocationInput[]> {
-  return convertPoints(route, buildLocationInput, yieldControl);
+export function* buildLocationInputs(route: readonly RoutePoint[]): Task<LocationInput[]> {
+  return yield* convertPoints(route, buildLocationInput);
 }
 
 function parseLocation(location: LocationResult): RoutePoint {
@@ -46,13 +43,12 @@ function parseLocation(location: LocationResult): RoutePoint {
 }
 
 /** Returns the points inside the workout, sorted. Health Connect does not order `locations`. */
-export async function parseRoute(
+export function* parseRoute(
   locations: readonly LocationResult[],
   { startMs, endMs }: TimeRange,
-  yieldControl: YieldControl,
-): Promise<RoutePoint[]> {
-  const points = await convertPoints(locations, parseLocation, yieldControl);
-  await ensureSorted(points, (first, second) => first.timeMs - second.timeMs, yieldControl);
+): Task<RoutePoint[]> {
+  const points = yield* convertPoints(locations, parseLocation);
+  yield* ensureSorted(points, (first, second) => first.timeMs - second.timeMs);
   const isInside = ({ timeMs }: RoutePoint): boolean => timeMs >= startMs && timeMs <= endMs;
-  return filterInBatches(points, isInside, yieldControl);
+  return yield* filterInBatches(points, isInside);
 }

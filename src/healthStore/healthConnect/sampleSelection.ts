@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
+import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -19,36 +20,34 @@ export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind)
   return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
 }
 
-async function selectForeignInstants(
+function* selectForeignInstants(
   candidates: readonly StoredSample[],
   workout: TimeRange,
-  yieldControl: YieldControl,
-): Promise<StoredSample[]> {
+): Task<StoredSample[]> {
   const isInside = ({ startMs }: StoredSample): boolean =>
     startMs >= workout.startMs && startMs <= workout.endMs;
-  const samples = await filterInBatches(candidates, isInside, yieldControl);
-  await ensureSorted(samples, compareRanges, yieldControl);
+  const samples = yield* filterInBatches(candidates, isInside);
+  yield* ensureSorted(samples, compareRanges);
   const isFirstAtItsTime = ({ startMs }: StoredSample, index: number): boolean =>
     index === 0 || startMs > samples[index - 1].startMs;
-  return filterInBatches(samples, isFirstAtItsTime, yieldControl);
+  return yield* filterInBatches(samples, isFirstAtItsTime);
 }
 
 /**
  * Counts each instant of the workout once, and prorates an interval that is clipped. An app that
  * logs both a workout total and all-day intervals would otherwise have its amount doubled.
  */
-async function selectForeignIntervals(
+function* selectForeignIntervals(
   candidates: readonly StoredSample[],
   workout: TimeRange,
   kind: SampledMetricKind,
-  yieldControl: YieldControl,
-): Promise<StoredSample[]> {
+): Task<StoredSample[]> {
   const isIncluded = (sample: StoredSample): boolean => isWorkoutInterval(sample, workout);
   const getClippedStartMs = ({ startMs }: TimeRange): number => Math.max(startMs, workout.startMs);
   const comparePriority = (first: TimeRange, second: TimeRange): number =>
     getClippedStartMs(first) - getClippedStartMs(second) || second.endMs - first.endMs;
-  const intervals = await filterInBatches(candidates, isIncluded, yieldControl);
-  await ensureSorted(intervals, comparePriority, yieldControl);
+  const intervals = yield* filterInBatches(candidates, isIncluded);
+  yield* ensureSorted(intervals, comparePriority);
 
   const samples: StoredSample[] = [];
   const addUncountedPart = (interval: StoredSample): void => {
@@ -60,43 +59,41 @@ async function selectForeignIntervals(
     const value = kind === 'steps' ? Math.round(share) : share;
     if (kind !== 'steps' || value > 0) samples.push({ ...interval, startMs, endMs, value });
   };
-  await forEachInBatches(intervals, addUncountedPart, yieldControl);
+  yield* forEachInBatches(intervals, addUncountedPart);
   return samples;
 }
 
-async function selectSamples(
+function* selectSamples(
   candidates: readonly StoredSample[],
   workout: WorkoutSummary,
   kind: SampledMetricKind,
-  yieldControl: YieldControl,
-): Promise<StoredSample[]> {
+): Task<StoredSample[]> {
   if (workout.saveId !== null) {
     const hasSaveId = (sample: StoredSample): boolean => sample.saveId === workout.saveId;
-    const samples = await filterInBatches(candidates, hasSaveId, yieldControl);
-    await ensureSorted(samples, compareRanges, yieldControl);
+    const samples = yield* filterInBatches(candidates, hasSaveId);
+    yield* ensureSorted(samples, compareRanges);
     return samples;
   }
   return isSeriesKind(kind)
-    ? selectForeignInstants(candidates, workout, yieldControl)
-    : selectForeignIntervals(candidates, workout, kind, yieldControl);
+    ? yield* selectForeignInstants(candidates, workout)
+    : yield* selectForeignIntervals(candidates, workout, kind);
 }
 
 /**
  * Returns the series of `workout` among `candidates`, which must come from its source app. This
  * app's samples are matched by save id, and another app's by time.
  */
-export async function selectSeries(
+export function* selectSeries(
   candidates: readonly StoredSample[],
   workout: WorkoutSummary,
   kind: SampledMetricKind,
-  yieldControl: YieldControl,
-): Promise<MetricSeries | null> {
-  const selected = await selectSamples(candidates, workout, kind, yieldControl);
+): Task<MetricSeries | null> {
+  const selected = yield* selectSamples(candidates, workout, kind);
   if (selected.length === 0) return null;
-  const samples = await mapInBatches(
-    selected,
-    ({ startMs, endMs, value }) => ({ startMs, endMs, value }),
-    yieldControl,
-  );
+  const samples = yield* mapInBatches(selected, ({ startMs, endMs, value }) => ({
+    startMs,
+    endMs,
+    value,
+  }));
   return { kind, samples, isManual: selected.every((sample) => sample.isManual) };
 }

@@ -1,5 +1,6 @@
 import { compareRanges } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
+import { createLap } from '@/workout/model/laps';
 import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { createClientRecordId, parseSaveId } from './clientRecordIds';
@@ -10,8 +11,6 @@ import { getSourceName } from './sourceNames';
 
 /** This adapter's `PassthroughFields`. A field with its default value is omitted. */
 export type SessionPassthrough = {
-  title?: string;
-  notes?: string;
   /** An exercise type that has no `ActivityType` of its own. */
   exerciseType?: number;
   recordingMethod?: number;
@@ -30,10 +29,9 @@ function parseDevice({ metadata: { device } }: SessionResult): DeviceInfo | null
 }
 
 function parsePassthrough(session: SessionResult): SessionPassthrough {
-  const { title, notes, exerciseType, metadata } = session;
+  const { exerciseType, metadata } = session;
   const passthrough: SessionPassthrough = {};
-  if (title) passthrough.title = title;
-  if (notes) passthrough.notes = notes;
+
   if (exerciseType !== toExerciseType(toActivityType(exerciseType))) {
     passthrough.exerciseType = exerciseType;
   }
@@ -46,16 +44,21 @@ function parsePassthrough(session: SessionResult): SessionPassthrough {
 export function parseAttributes(session: SessionResult): WorkoutAttributes {
   const { startZoneOffset, segments } = session;
   const pauses = segments.filter(({ segmentType }) => INACTIVE_SEGMENT_TYPES.includes(segmentType));
-  const laps = session.laps.map((lap) => ({
-    ...parseIsoRange(lap),
-    distanceM: lap.length?.inMeters ?? null,
-  }));
+  const laps = session.laps.map((lap) =>
+    createLap({
+      ...parseIsoRange(lap),
+      distanceM: lap.length?.inMeters ?? null,
+    }),
+  );
   return {
     ...parseIsoRange(session),
     activityType: toActivityType(session.exerciseType),
     timeZone: startZoneOffset && formatUtcOffset(startZoneOffset.totalSeconds * 1000),
     totals: {},
     effortScore: null,
+    title: session.title || null,
+    notes: session.notes || null,
+    poolLengthM: null,
     pauses: pauses.map(parseIsoRange).sort(compareRanges),
     laps: laps.sort(compareRanges),
     device: parseDevice(session),
@@ -97,8 +100,8 @@ export function buildSessionInput(saveId: string, attributes: WorkoutAttributes)
     startZoneOffset: { totalSeconds: getUtcOffsetMs(startMs, timeZone) / 1000 },
     endZoneOffset: { totalSeconds: getUtcOffsetMs(endMs, timeZone) / 1000 },
     exerciseType: isTypeUnchanged ? exerciseType : toExerciseType(activityType),
-    title: passthrough.title,
-    notes: passthrough.notes,
+    title: attributes.title ?? undefined,
+    notes: attributes.notes ?? undefined,
     segments: pauses.map((pause) => ({ ...toIsoRange(pause), segmentType: SEGMENT_TYPE.pause })),
     laps: laps.map((lap) => ({ ...toIsoRange(lap), length: toLengthInput(lap.distanceM) })),
     metadata: {

@@ -1,5 +1,6 @@
 import type { DateFilter } from '@kingstinct/react-native-healthkit';
 import type { YieldControl } from '@/types/time';
+import { runTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
@@ -113,7 +114,7 @@ export class HealthKitStore implements HealthStore {
         return readSeries(native, summary, kind, isOwn, yieldControl);
       }
       const steps = await readSeries(native, summary, 'steps', isOwn, yieldControl);
-      return steps && convertStepsToCadence(steps, yieldControl);
+      return steps && runTask(convertStepsToCadence(steps), yieldControl);
     });
   }
 

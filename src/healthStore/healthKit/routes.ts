@@ -2,6 +2,7 @@ import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
+import { runTask } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { WorkoutProxy } from './nativeTypes';
@@ -67,9 +68,12 @@ async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Prom
       if (reportsValidity && !isValidLocation(location)) return;
       points.push(parseLocation(location));
     };
-    await forEachInBatches(locations, addPoint, yieldControl);
+    await runTask(forEachInBatches(locations, addPoint), yieldControl);
   }
-  await ensureSorted(points, (first, second) => first.timeMs - second.timeMs, yieldControl);
+  await runTask(
+    ensureSorted(points, (first, second) => first.timeMs - second.timeMs),
+    yieldControl,
+  );
   return points;
 }
 
@@ -86,7 +90,7 @@ export async function readRoute(
     const isRepeat = previous?.timeMs === timeMs && previous.lat === lat && previous.lon === lon;
     if (!isRepeat && timeMs >= startMs && timeMs <= endMs) route.push(point);
   };
-  await forEachInBatches(points, addPoint, yieldControl);
+  await runTask(forEachInBatches(points, addPoint), yieldControl);
   if (route.length === 0 && points.length > 0) {
     throw new HealthStoreError(
       'failed',
@@ -103,6 +107,8 @@ export async function saveRoute(
 ): Promise<void> {
   for (let startIndex = 0; startIndex < route.length; startIndex += POINTS_PER_ROUTE) {
     const points = route.slice(startIndex, startIndex + POINTS_PER_ROUTE);
-    await proxy.saveWorkoutRoute(await mapInBatches(points, buildLocationInput, yieldControl));
+    await proxy.saveWorkoutRoute(
+      await runTask(mapInBatches(points, buildLocationInput), yieldControl),
+    );
   }
 }

@@ -1,5 +1,6 @@
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import { runTask } from '@/utils/task';
 import { clipRange, containsRange, getOverlapMs } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
@@ -43,7 +44,7 @@ async function readGroup(
     const share = isSeriesKind(kind) ? 1 : overlapMs / (stored.endMs - stored.startMs);
     samples.push({ ...clipRange(stored, range), value: value * share });
   };
-  await forEachInBatches(values, addSample, yieldControl);
+  await runTask(forEachInBatches(values, addSample), yieldControl);
   return samples.length > 0 ? { kind, samples, isManual: wasUserEntered } : null;
 }
 

@@ -2,8 +2,9 @@ import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
 import { clampValue } from '@/utils/math';
 import { hasDuration, mergeRanges } from '@/utils/timeRanges';
+import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
-import type { WorkoutAttributes, WorkoutLap, WorkoutTimeline } from '@/workout/model/workout';
+import type { WorkoutAttributes, WorkoutTimeline } from '@/workout/model/workout';
 import type { EventInput, NativeWorkout } from './nativeTypes';
 
 export const EVENT_TYPES = {
@@ -88,7 +89,7 @@ function parseLaps(events: EventInput[], range: TimeRange): WorkoutLap[] {
   for (const event of lapEvents) {
     const previousEndMs = laps.at(-1)?.endMs ?? range.startMs;
     const startMs = areEndMarks ? previousEndMs : Math.max(event.startMs, previousEndMs);
-    if (event.endMs > startMs) laps.push({ startMs, endMs: event.endMs, distanceM: null });
+    if (event.endMs > startMs) laps.push(createLap({ startMs, endMs: event.endMs }));
   }
   return laps;
 }

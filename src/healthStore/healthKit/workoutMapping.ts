@@ -48,6 +48,9 @@ export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
     timeZone: metadata.HKTimeZone ? convertFromZoneName(metadata.HKTimeZone) : null,
     totals: parseTotals(workout),
     effortScore: null,
+    title: null,
+    notes: null,
+    poolLengthM: null,
     device: parseDevice(workout),
     passthrough: parsePassthrough(workout, activityType),
   };

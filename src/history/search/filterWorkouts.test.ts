@@ -15,7 +15,7 @@ async function findIds(
   history = HISTORY,
   units: UnitSystem = 'metric',
 ) {
-  const results = filterWorkouts(await buildIndex(history), { ...EMPTY_FILTER, ...changes }, units);
+  const results = filterWorkouts(buildIndex(history), { ...EMPTY_FILTER, ...changes }, units);
   return results.map(({ summary }) => summary.id);
 }
 
@@ -62,7 +62,7 @@ describe('filterWorkouts', () => {
 });
 
 describe('listByFrequency', () => {
-  it('lists the most frequent value first', async () => {
-    expect(listByFrequency(await buildIndex(HISTORY), 'sourceName')).toEqual(['Zwift', 'Strava']);
+  it('lists the most frequent value first', () => {
+    expect(listByFrequency(buildIndex(HISTORY), 'sourceName')).toEqual(['Zwift', 'Strava']);
   });
 });

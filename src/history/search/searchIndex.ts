@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { toWallClockDate } from '@/utils/timeZone';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { toCalendarDate } from './calendarDate';
@@ -40,10 +40,7 @@ function indexWorkout(summary: WorkoutSummary): IndexedWorkout {
   };
 }
 
-export async function buildSearchIndex(
-  summaries: readonly WorkoutSummary[],
-  yieldControl: YieldControl,
-): Promise<IndexedWorkout[]> {
+export function* buildSearchIndex(summaries: readonly WorkoutSummary[]): Task<IndexedWorkout[]> {
   const workouts: IndexedWorkout[] = [];
   const indexBatch = (startIndex: number, endIndex: number): void => {
     for (const summary of summaries.slice(startIndex, endIndex)) {
@@ -52,6 +49,6 @@ export async function buildSearchIndex(
       workouts.push(workout);
     }
   };
-  await forEachBatch(summaries.length, indexBatch, yieldControl, INDEX_BATCH_SIZE);
+  yield* forEachBatch(summaries.length, indexBatch, INDEX_BATCH_SIZE);
   return workouts;
 }

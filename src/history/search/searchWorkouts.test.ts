@@ -32,7 +32,7 @@ async function findIds(
   format = METRIC_FORMAT,
   history: Record<string, Partial<WorkoutSummary>> = HISTORY,
 ) {
-  const results = searchWorkouts(await buildIndex(history), searchText, { format, nowMs: NOW_MS });
+  const results = searchWorkouts(buildIndex(history), searchText, { format, nowMs: NOW_MS });
   return results.map(({ summary }) => summary.id);
 }
 

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -25,16 +25,13 @@ function isDuplicate(earlier: WorkoutSummary, later: WorkoutSummary): boolean {
 }
 
 /** `summaries` must be newest first. Three copies give two pairs. */
-export async function findDuplicates(
-  summaries: readonly WorkoutSummary[],
-  yieldControl: YieldControl,
-): Promise<HistorySuggestion[]> {
+export function* findDuplicates(summaries: readonly WorkoutSummary[]): Task<HistorySuggestion[]> {
   const suggestions: HistorySuggestion[] = [];
   const visitWorkout = (later: WorkoutSummary, index: number): void => {
     const candidates = summaries.slice(index + 1, index + 1 + MAX_CANDIDATE_COUNT);
     const earlier = candidates.find((candidate) => isDuplicate(candidate, later));
     if (earlier) suggestions.push({ kind: 'duplicates', workouts: [earlier, later] });
   };
-  await forEachInBatches(summaries, visitWorkout, yieldControl);
+  yield* forEachInBatches(summaries, visitWorkout);
   return suggestions;
 }

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { findDuplicates } from './findDuplicates';
@@ -8,11 +8,10 @@ import { findUnusualPaces } from './findUnusualPaces';
 import type { HistorySuggestion } from './suggestion';
 
 /** `summaries` must be newest first, and so is the result. */
-export async function findHistorySuggestions(
+export function* findHistorySuggestions(
   summaries: readonly WorkoutSummary[],
-  yieldControl: YieldControl,
-): Promise<HistorySuggestion[]> {
-  const duplicates = await findDuplicates(summaries, yieldControl);
+): Task<HistorySuggestion[]> {
+  const duplicates = yield* findDuplicates(summaries);
 
   // Another app's workout stays beside its repaired copy, and must not ask for that repair again.
   const duplicatedWorkouts = new Set(duplicates.flatMap(({ workouts }) => workouts));
@@ -22,12 +21,12 @@ export async function findHistorySuggestions(
     if (!duplicatedWorkouts.has(summary)) group.push(summary);
     summariesByType.set(summary.activityType, group);
   };
-  await forEachInBatches(summaries, addToGroup, yieldControl);
+  yield* forEachInBatches(summaries, addToGroup);
 
   const suggestionLists = [duplicates];
   for (const group of summariesByType.values()) {
-    suggestionLists.push(await findTwoParts(group, yieldControl));
-    suggestionLists.push(await findUnusualPaces(group, yieldControl));
+    suggestionLists.push(yield* findTwoParts(group));
+    suggestionLists.push(yield* findUnusualPaces(group));
   }
   return suggestionLists
     .flat()

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HistorySuggestion } from './suggestion';
 
@@ -12,10 +12,7 @@ function isContinuation(earlier: WorkoutSummary, later: WorkoutSummary): boolean
 }
 
 /** `summaries` must be newest first, and of one activity type. */
-export async function findTwoParts(
-  summaries: readonly WorkoutSummary[],
-  yieldControl: YieldControl,
-): Promise<HistorySuggestion[]> {
+export function* findTwoParts(summaries: readonly WorkoutSummary[]): Task<HistorySuggestion[]> {
   const suggestions: HistorySuggestion[] = [];
   const visitWorkout = (later: WorkoutSummary, index: number): void => {
     const earlier = summaries.at(index + 1);
@@ -23,6 +20,6 @@ export async function findTwoParts(
       suggestions.push({ kind: 'twoParts', workouts: [earlier, later] });
     }
   };
-  await forEachInBatches(summaries, visitWorkout, yieldControl);
+  yield* forEachInBatches(summaries, visitWorkout);
   return suggestions;
 }

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HistorySuggestion } from './suggestion';
@@ -24,11 +24,8 @@ function hasPace({ activityType, distanceM, durationSec }: WorkoutSummary): bool
  * Finds workouts far slower than usual (a watch left running) or far faster (the drive home).
  * `summaries` must be of one activity type.
  */
-export async function findUnusualPaces(
-  summaries: readonly WorkoutSummary[],
-  yieldControl: YieldControl,
-): Promise<HistorySuggestion[]> {
-  const workouts = await filterInBatches(summaries, hasPace, yieldControl);
+export function* findUnusualPaces(summaries: readonly WorkoutSummary[]): Task<HistorySuggestion[]> {
+  const workouts = yield* filterInBatches(summaries, hasPace);
   if (workouts.length < MIN_WORKOUT_COUNT) return [];
 
   const speeds = new Float64Array(workouts.map(getSpeed)).sort();
@@ -44,6 +41,6 @@ export async function findUnusualPaces(
     const timeDifferenceSec = workout.durationSec * Math.abs(1 - speed / usualSpeed);
     return (speed < minSpeed || speed > maxSpeed) && timeDifferenceSec >= MIN_TIME_DIFFERENCE_SEC;
   };
-  const outliers = await filterInBatches(workouts, isUnusual, yieldControl);
+  const outliers = yield* filterInBatches(workouts, isUnusual);
   return outliers.map((workout) => ({ kind: 'unusualPace', workouts: [workout], usualSpeed }));
 }

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { buildSharedRoute, type SharedRoute } from '@/workout/route/sharedRoute';
@@ -28,19 +28,15 @@ export interface CardContent {
   heartRateChart: WorkoutChart | null;
 }
 
-export async function buildCardContent(
-  record: WorkoutRecord,
-  format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<CardContent> {
+export function* buildCardContent(record: WorkoutRecord, format: DisplayFormat): Task<CardContent> {
   const { content } = record;
   const { activityType, startMs, timeZone } = content;
   const routes = {
-    complete: await buildSharedRoute(content, { areEndsHidden: false }, yieldControl),
-    hidden: await buildSharedRoute(content, { areEndsHidden: true }, yieldControl),
+    complete: yield* buildSharedRoute(content, { areEndsHidden: false }),
+    hidden: yield* buildSharedRoute(content, { areEndsHidden: true }),
   };
-  const analysis = routes.complete ? null : await analyzeWorkout(record, format, yieldControl);
-  const stats = analysis?.stats ?? (await computeWorkoutStats(content, yieldControl));
+  const analysis = routes.complete ? null : yield* analyzeWorkout(record, format);
+  const stats = analysis?.stats ?? (yield* computeWorkoutStats(content));
   const { hero, tiles } = getHeaderStats(content, stats, format);
   return {
     fileName: buildExportFileName(content, 'png'),

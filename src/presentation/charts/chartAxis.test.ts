@@ -23,17 +23,17 @@ describe('buildChartAxis', () => {
       METRIC_FORMAT,
       '0 10 20 30 40 50 60 min',
     ],
-  ])('labels %s', async (_title, content, format, expectedLabels) => {
-    const { axis } = await analyzeContent(content, { format });
+  ])('labels %s', (_title, content, format, expectedLabels) => {
+    const { axis } = analyzeContent(content, { format });
 
     expect(axis.ticks.map(({ label }) => label).join(' ')).toBe(expectedLabels);
   });
 });
 
 describe('formatAxisPosition', () => {
-  it('gives the elapsed time on a time axis', async () => {
+  it('gives the elapsed time on a time axis', () => {
     const content = buildContent();
-    const { axis } = await analyzeContent(content);
+    const { axis } = analyzeContent(content);
 
     expect(formatAxisPosition(axis.positions[50], axis.kind, content, METRIC_FORMAT)).toBe(
       'after 12:30',
@@ -42,8 +42,8 @@ describe('formatAxisPosition', () => {
 });
 
 describe('formatRoutePosition', () => {
-  it('includes an earlier pause in the clock time', async () => {
-    const { axis } = await analyzeContent(RUN);
+  it('includes an earlier pause in the clock time', () => {
+    const { axis } = analyzeContent(RUN);
 
     expect(formatRoutePosition(axis.positions[120], RUN, METRIC_FORMAT)).toBe('at 6.00 km · 8:10');
   });

@@ -1,7 +1,8 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachBatch, forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { clampValue, getMedian, interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import type { MetricSample } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
@@ -67,12 +68,11 @@ function interpolateSamples(
 }
 
 /** Averages the samples around each position, and interpolates where a position has none. */
-export async function resampleSeries(
+export function* resampleSeries(
   samples: readonly MetricSample[],
   positions: readonly ChartPosition[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<ChartValues> {
+): Task<ChartValues> {
   const gapThresholdMs = getGapThresholdMs(samples, MIN_SENSOR_GAP_MS);
   const getValue = (position: ChartPosition): number | null => {
     if (isInsidePause(position.timeMs, pauses)) return null;
@@ -89,21 +89,20 @@ export async function resampleSeries(
   const addValues = (startIndex: number, endIndex: number): void => {
     values.push(...positions.slice(startIndex, endIndex).map(getValue));
   };
-  await forEachBatch(positions.length, addValues, yieldControl, POSITION_BATCH_SIZE);
+  yield* forEachBatch(positions.length, addValues, POSITION_BATCH_SIZE);
   return values;
 }
 
 /** Returns the altitude in meters at each position. */
-export async function resampleAltitude(
+export function* resampleAltitude(
   route: readonly RoutePoint[],
   positions: readonly ChartPosition[],
-  yieldControl: YieldControl,
-): Promise<ChartValues> {
+): Task<ChartValues> {
   const samples: MetricSample[] = [];
   const addSample = ({ timeMs, altM }: RoutePoint): void => {
     if (altM !== null) samples.push({ startMs: timeMs, endMs: timeMs, value: altM });
   };
-  await forEachInBatches(route, addSample, yieldControl);
+  yield* forEachInBatches(route, addSample);
   if (samples.length === 0) return positions.map(() => null);
   const gapThresholdMs = getGapThresholdMs(samples, MIN_ALTITUDE_GAP_MS);
   return positions.map(({ timeMs }) => interpolateSamples(samples, timeMs, gapThresholdMs));

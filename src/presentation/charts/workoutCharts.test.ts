@@ -24,7 +24,7 @@ function buildSteadySeries(kind: SeriesMetricKind, value: number, intervalSec = 
 }
 
 async function getFirstChart(content: WorkoutContent) {
-  return (await analyzeContent(content)).metricCharts[0];
+  return analyzeContent(content).metricCharts[0];
 }
 
 function getTickLabels(chart: WorkoutChart | null) {
@@ -32,8 +32,8 @@ function getTickLabels(chart: WorkoutChart | null) {
 }
 
 describe('buildMetricCharts', () => {
-  it('charts the pace and each recorded series', async () => {
-    const { metricCharts } = await analyzeContent(buildRecordedRun());
+  it('charts the pace and each recorded series', () => {
+    const { metricCharts } = analyzeContent(buildRecordedRun());
 
     expect(metricCharts.map(({ label }) => label)).toEqual(['Pace', 'Heart rate']);
   });
@@ -41,17 +41,17 @@ describe('buildMetricCharts', () => {
   it.each([
     ['a manual series', { ...buildSteadySeries('heartRate', 150), isManual: true }],
     ['one sample for the whole workout', buildSeries('heartRate', [buildSample(0, 3000, 150)])],
-  ])('does not chart %s', async (_title, heartRate) => {
-    const { metricCharts } = await analyzeContent(buildContent({ series: { heartRate } }));
+  ])('does not chart %s', (_title, heartRate) => {
+    const { metricCharts } = analyzeContent(buildContent({ series: { heartRate } }));
 
     expect(metricCharts).toEqual([]);
   });
 
-  it('charts only the recorded speed of a ride that also has distance samples', async () => {
+  it('charts only the recorded speed of a ride that also has distance samples', () => {
     const ride = buildSteadyWorkout(20_000, 'cycling');
     const series = { ...ride.series, speed: buildSteadySeries('speed', 10) };
 
-    const { metricCharts } = await analyzeContent({ ...ride, series });
+    const { metricCharts } = analyzeContent({ ...ride, series });
 
     expect(metricCharts.map((chart) => chart.getMeasurement(100))).toEqual([
       { value: '36.0', unit: 'km/h' },
@@ -132,23 +132,23 @@ describe('buildMetricCharts', () => {
 });
 
 describe('buildElevationChart', () => {
-  it('gives the highest altitude in the athlete’s units', async () => {
-    const { elevationChart } = await analyzeContent(buildRecordedRun(), { format: US_FORMAT });
+  it('gives the highest altitude in the athlete’s units', () => {
+    const { elevationChart } = analyzeContent(buildRecordedRun(), { format: US_FORMAT });
 
     expect(elevationChart?.summary.measurement).toEqual({ value: '1,640', unit: 'ft' });
   });
 
-  it('does not magnify a flat route', async () => {
+  it('does not magnify a flat route', () => {
     const route = [buildPoint(0, 0, 404), buildPoint(3000, 5000, 406)];
 
-    const { elevationChart } = await analyzeContent(buildContent({ route }));
+    const { elevationChart } = analyzeContent(buildContent({ route }));
 
     expect(getTickLabels(elevationChart)).toEqual(['390', '400', '410', '420']);
   });
 
-  it('returns null for a route without altitudes', async () => {
+  it('returns null for a route without altitudes', () => {
     const route = [buildPoint(0, 0), buildPoint(3000, 5000)];
 
-    expect((await analyzeContent(buildContent({ route }))).elevationChart).toBeNull();
+    expect(analyzeContent(buildContent({ route })).elevationChart).toBeNull();
   });
 });

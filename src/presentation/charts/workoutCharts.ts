@@ -1,7 +1,7 @@
 import type { ColorToken } from '@/constants/theme';
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
@@ -55,20 +55,17 @@ function createMeasurementGetter(
 }
 
 /** Returns null for a workout without a route or without altitudes. */
-export async function buildElevationChart(
-  { content: { route, activityType }, axis, format }: ChartInput,
-  yieldControl: YieldControl,
-): Promise<WorkoutChart | null> {
-  const altitudesM = await resampleAltitude(route, axis.positions, yieldControl);
+export function* buildElevationChart({
+  content: { route, activityType },
+  axis,
+  format,
+}: ChartInput): Task<WorkoutChart | null> {
+  const altitudesM = yield* resampleAltitude(route, axis.positions);
   if (route.length < 2 || !hasCurve(altitudesM)) return null;
   let maxAltitudeM = -Infinity;
-  await forEachInBatches(
-    route,
-    ({ altM }) => {
-      if (altM !== null && altM > maxAltitudeM) maxAltitudeM = altM;
-    },
-    yieldControl,
-  );
+  yield* forEachInBatches(route, ({ altM }) => {
+    if (altM !== null && altM > maxAltitudeM) maxAltitudeM = altM;
+  });
   const unit = getDisplayUnit('elevation', activityType, format.units);
   const formatAltitude = (altitudeM: number): Measurement =>
     formatMetric('elevation', altitudeM, activityType, format);
@@ -81,15 +78,14 @@ export async function buildElevationChart(
   };
 }
 
-async function buildSeriesChart(
+function* buildSeriesChart(
   kind: SeriesMetricKind,
   { content, stats, axis, format }: ChartInput,
-  yieldControl: YieldControl,
-): Promise<WorkoutChart | null> {
+): Task<WorkoutChart | null> {
   const { activityType, pauses } = content;
   const series = content.series[kind];
   if (!isRecordedSeries(series) || series.samples.length < MIN_SAMPLE_COUNT) return null;
-  const values = await resampleSeries(series.samples, axis.positions, pauses, yieldControl);
+  const values = yield* resampleSeries(series.samples, axis.positions, pauses);
   if (!hasCurve(values)) return null;
   const { label, color } = METRIC_APPEARANCE[kind];
   const formatValue = (value: number): Measurement =>
@@ -124,13 +120,10 @@ function buildPaceChart({ content, axis, paceTrack, format }: ChartInput): Worko
 }
 
 /** Returns the pace chart and one for each recorded series. A recorded speed replaces a derived one. */
-export async function buildMetricCharts(
-  input: ChartInput,
-  yieldControl: YieldControl,
-): Promise<WorkoutChart[]> {
+export function* buildMetricCharts(input: ChartInput): Task<WorkoutChart[]> {
   const charts: WorkoutChart[] = [];
   for (const kind of SERIES_METRIC_KINDS) {
-    const chart = await buildSeriesChart(kind, input, yieldControl);
+    const chart = yield* buildSeriesChart(kind, input);
     if (chart) charts.push(chart);
   }
   const paceLabel = getPaceOrSpeedLabel(input.content.activityType);

@@ -21,30 +21,30 @@ describe('analyzeWorkout', () => {
       'one distance sample for each half',
       buildSeries('distance', [buildSample(0, 1500, 5000), buildSample(2100, 3600, 5000)]),
     ],
-  ])('gives no splits or pace chart for an own workout with %s', async (_title, distance) => {
-    const analysis = await analyzeContent(buildRecordedRun({ series: { distance } }));
+  ])('gives no splits or pace chart for an own workout with %s', (_title, distance) => {
+    const analysis = analyzeContent(buildRecordedRun({ series: { distance } }));
 
     expect(analysis).toMatchObject({ splits: null, metricCharts: [] });
   });
 
-  it('plots the elevation of an untimed route over its distance', async () => {
-    const { axis, elevationChart } = await analyzeContent(buildRecordedRun({ series: {} }));
+  it('plots the elevation of an untimed route over its distance', () => {
+    const { axis, elevationChart } = analyzeContent(buildRecordedRun({ series: {} }));
 
     expect([axis.kind, elevationChart?.getMeasurement(50)?.value]).toEqual(['distance', '425']);
   });
 
-  it('takes splits from the route of another app’s workout without distance samples', async () => {
+  it('takes splits from the route of another app’s workout without distance samples', () => {
     const content = buildRecordedRun({ series: {} });
 
-    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+    const { splits } = analyzeContent(content, { source: GARMIN_SOURCE });
 
     expect(splits?.segments.map(({ pace }) => pace?.value)).toEqual(Array(10).fill('5:00'));
   });
 
-  it('prefers distance samples to the route', async () => {
+  it('prefers distance samples to the route', () => {
     const content = { ...buildSteadyWorkout(12_000), route: buildRecordedRun().route };
 
-    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+    const { splits } = analyzeContent(content, { source: GARMIN_SOURCE });
 
     expect(splits?.segments).toHaveLength(12);
   });
@@ -52,24 +52,24 @@ describe('analyzeWorkout', () => {
   it.each([
     ['scales a route to a total that is close to its length', 10_300, '10.3'],
     ['does not scale a route that covers only part of the total', 15_000, '10'],
-  ])('%s', async (_title, distance, expectedLabel) => {
+  ])('%s', (_title, distance, expectedLabel) => {
     const content = buildRecordedRun({ series: {}, totals: { distance } });
 
-    const { splits } = await analyzeContent(content, { source: GARMIN_SOURCE });
+    const { splits } = analyzeContent(content, { source: GARMIN_SOURCE });
 
     expect(splits?.segments.at(-1)?.label).toBe(expectedLabel);
   });
 
-  it('gives no splits from a route that is far longer than the total', async () => {
+  it('gives no splits from a route that is far longer than the total', () => {
     const content = buildRecordedRun({ series: {}, totals: { distance: 3000 } });
 
-    expect((await analyzeContent(content, { source: GARMIN_SOURCE })).splits).toBeNull();
+    expect(analyzeContent(content, { source: GARMIN_SOURCE }).splits).toBeNull();
   });
 
-  it('takes the average speed from the distance and the active time', async () => {
+  it('takes the average speed from the distance and the active time', () => {
     const speed = buildSeries('speed', [buildSample(0, 0, 5), buildSample(10, 10, 7)]);
 
-    const { stats } = await analyzeContent(
+    const { stats } = analyzeContent(
       buildContent({ totals: { distance: 12_000 }, series: { speed } }),
     );
 
@@ -114,7 +114,7 @@ describe('analyzeWorkout', () => {
 
     await fc.assert(
       fc.asyncProperty(contents, async (content) => {
-        const analysis = await analyzeContent(content, { source: GARMIN_SOURCE });
+        const analysis = analyzeContent(content, { source: GARMIN_SOURCE });
 
         const text = JSON.stringify(analysis, (_key, value) =>
           typeof value === 'number' ? String(value) : value,

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { StatsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
@@ -29,39 +29,35 @@ export interface WorkoutAnalysis {
 }
 
 /** The average speed is distance over active time, as in the header, whatever its samples average. */
-async function computeDisplayedStats(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<StatsByKind> {
-  const stats = await computeWorkoutStats(content, yieldControl);
+function* computeDisplayedStats(content: WorkoutContent): Task<StatsByKind> {
+  const stats = yield* computeWorkoutStats(content);
   const activeSec = getActiveMs(content) / 1000;
   if (!stats.speed || !content.totals.distance || activeSec === 0) return stats;
   return { ...stats, speed: { ...stats.speed, avg: content.totals.distance / activeSec } };
 }
 
-export async function analyzeWorkout(
+export function* analyzeWorkout(
   record: WorkoutRecord,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<WorkoutAnalysis> {
+): Task<WorkoutAnalysis> {
   const { content, summary } = record;
-  const sampleTrack = await buildSampleTrack(content, yieldControl);
-  const track = sampleTrack ?? (await buildRouteTrack(content, yieldControl));
+  const sampleTrack = yield* buildSampleTrack(content);
+  const track = sampleTrack ?? (yield* buildRouteTrack(content));
   // This app generates the times of an untimed track, so the route of its own workout gives no pace.
   const isOwnWorkout = summary.saveId !== null;
   const paceTrack = isOwnWorkout ? sampleTrack : track;
 
   const axis = buildChartAxis(content, track, format);
-  const stats = await computeDisplayedStats(content, yieldControl);
+  const stats = yield* computeDisplayedStats(content);
   const chartInput = { content, stats, axis, paceTrack, format };
   return {
     record,
     stats,
     track,
     axis,
-    elevationChart: await buildElevationChart(chartInput, yieldControl),
-    metricCharts: await buildMetricCharts(chartInput, yieldControl),
-    splits: paceTrack && (await computeSplits(content, paceTrack, format, yieldControl)),
-    laps: await computeLaps(content, paceTrack, format, yieldControl),
+    elevationChart: yield* buildElevationChart(chartInput),
+    metricCharts: yield* buildMetricCharts(chartInput),
+    splits: paceTrack && (yield* computeSplits(content, paceTrack, format)),
+    laps: yield* computeLaps(content, paceTrack, format),
   };
 }

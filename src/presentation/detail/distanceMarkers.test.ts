@@ -5,7 +5,7 @@ import { buildContent, buildPoint, buildRecordedRun } from '@test/builders/worko
 import { listDistanceMarkers } from './distanceMarkers';
 
 async function listMarkers(content: WorkoutContent, units: UnitSystem) {
-  const { track } = await analyzeContent(content);
+  const { track } = analyzeContent(content);
   return listDistanceMarkers(content.route, track, units, 6);
 }
 

@@ -1,9 +1,10 @@
+import { createLap } from '@/workout/model/laps';
 import { analyzeContent } from '@test/builders/analysis';
 import { buildRange, buildRecordedRun } from '@test/builders/workouts';
 
 describe('computeLaps', () => {
-  it('measures a lap without a stored distance from the samples', async () => {
-    const { laps } = await analyzeContent(buildRecordedRun());
+  it('measures a lap without a stored distance from the samples', () => {
+    const { laps } = analyzeContent(buildRecordedRun());
 
     expect(laps[1]).toMatchObject({
       label: '2',
@@ -14,21 +15,25 @@ describe('computeLaps', () => {
     });
   });
 
-  it('prefers the stored distance of a lap', async () => {
-    const content = buildRecordedRun({ laps: [{ ...buildRange(0, 1500), distanceM: 4800 }] });
+  it('prefers the stored distance of a lap', () => {
+    const content = buildRecordedRun({
+      laps: [createLap({ ...buildRange(0, 1500), distanceM: 4800 })],
+    });
 
-    expect((await analyzeContent(content)).laps[0].distance?.value).toBe('4.80');
+    expect(analyzeContent(content).laps[0].distance?.value).toBe('4.80');
   });
 
-  it('takes no lap distance from the route of an own workout', async () => {
-    const { laps } = await analyzeContent(buildRecordedRun({ series: {} }));
+  it('takes no lap distance from the route of an own workout', () => {
+    const { laps } = analyzeContent(buildRecordedRun({ series: {} }));
 
     expect(laps[0].distance).toBeNull();
   });
 
-  it.each([3600, 3598])('omits a single lap of %d s in a workout of 3600 s', async (endSec) => {
-    const content = buildRecordedRun({ laps: [{ ...buildRange(0, endSec), distanceM: 10_000 }] });
+  it.each([3600, 3598])('omits a single lap of %d s in a workout of 3600 s', (endSec) => {
+    const content = buildRecordedRun({
+      laps: [createLap({ ...buildRange(0, endSec), distanceM: 10_000 })],
+    });
 
-    expect((await analyzeContent(content)).laps).toEqual([]);
+    expect(analyzeContent(content).laps).toEqual([]);
   });
 });

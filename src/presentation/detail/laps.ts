@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getDistanceInRange, type DistanceTrack } from '@/workout/series/distanceTrack';
@@ -15,17 +15,16 @@ function isWholeWorkoutOneLap(content: WorkoutContent): boolean {
 }
 
 /** A lap without a stored distance takes it from `track`. */
-export async function computeLaps(
+export function* computeLaps(
   content: WorkoutContent,
   track: DistanceTrack | null,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<WorkoutSegment[]> {
+): Task<WorkoutSegment[]> {
   if (isWholeWorkoutOneLap(content)) return [];
   const boundsList = content.laps.map((lap, index) => ({
     ...lap,
     label: String(index + 1),
     distanceM: lap.distanceM ?? (track && getDistanceInRange(track, lap)),
   }));
-  return measureSegments(boundsList, content, format, yieldControl);
+  return yield* measureSegments(boundsList, content, format);
 }

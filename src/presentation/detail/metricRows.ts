@@ -1,6 +1,10 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { MetricKind, SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import {
+  METRIC_DEFINITIONS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { formatMetric, type Measurement } from '../format/metricFormat';
@@ -41,7 +45,7 @@ export function listTotalRows(workout: WorkoutAttributes, format: DisplayFormat)
   if (elapsedTime.measurement.value !== activeTime.measurement.value) rows.push(elapsedTime);
 
   const addRow = (kind: MetricKind, value: number | null): void => {
-    if (value === null) return;
+    if (value === null || METRIC_DEFINITIONS[kind].isCarried) return;
     const measurement = formatMetric(kind, value, activityType, format);
     rows.push({ kind, label: METRIC_APPEARANCE[kind].label, measurement });
   };

@@ -7,8 +7,8 @@ import { describeFastestSplit, getBarFraction } from './splits';
 const PROGRESSION_RUN = buildPacedWorkout([200, 200, 200, 200, 200, 250, 250, 250, 250, 500]);
 
 describe('computeSplits', () => {
-  it('gives the pace of each kilometer and of the remainder', async () => {
-    const { splits } = await analyzeContent(PROGRESSION_RUN);
+  it('gives the pace of each kilometer and of the remainder', () => {
+    const { splits } = analyzeContent(PROGRESSION_RUN);
 
     expect(splits?.segments.map(({ label, pace }) => [label, pace?.value])).toEqual([
       ['1', '5:00'],
@@ -17,32 +17,32 @@ describe('computeSplits', () => {
     ]);
   });
 
-  it('does not count a pause in the time of a split', async () => {
-    const { splits } = await analyzeContent(buildRecordedRun(), { format: US_FORMAT });
+  it('does not count a pause in the time of a split', () => {
+    const { splits } = analyzeContent(buildRecordedRun(), { format: US_FORMAT });
 
     expect(splits?.segments.map(({ pace }) => pace?.value)).toEqual(Array(7).fill('8:03'));
   });
 
-  it('counts the time without movement at the start and the end', async () => {
-    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, ...buildRange(-10, 620) });
+  it('counts the time without movement at the start and the end', () => {
+    const { splits } = analyzeContent({ ...PROGRESSION_RUN, ...buildRange(-10, 620) });
 
     expect(splits?.segments.map(({ activeSec }) => activeSec)).toEqual([310, 240, 80]);
   });
 
-  it('ends the last split with a recording that stops long before the workout', async () => {
-    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, ...buildRange(0, 3000) });
+  it('ends the last split with a recording that stops long before the workout', () => {
+    const { splits } = analyzeContent({ ...PROGRESSION_RUN, ...buildRange(0, 3000) });
 
     expect(splits?.segments.at(-1)?.activeSec).toBe(60);
   });
 
-  it('ends at a total that differs slightly from the sum of the samples', async () => {
-    const { splits } = await analyzeContent({ ...PROGRESSION_RUN, totals: { distance: 2600 } });
+  it('ends at a total that differs slightly from the sum of the samples', () => {
+    const { splits } = analyzeContent({ ...PROGRESSION_RUN, totals: { distance: 2600 } });
 
     expect(splits?.segments.at(-1)?.label).toBe('2.6');
   });
 
-  it('gives the elevation change and average heart rate of a split', async () => {
-    const { splits } = await analyzeContent(buildRecordedRun());
+  it('gives the elevation change and average heart rate of a split', () => {
+    const { splits } = analyzeContent(buildRecordedRun());
 
     expect(splits?.segments[6]).toMatchObject({
       elevationChange: { value: '+10', unit: 'm' },
@@ -50,11 +50,11 @@ describe('computeSplits', () => {
     });
   });
 
-  it('gives no heart rate from a manual series', async () => {
+  it('gives no heart rate from a manual series', () => {
     const { series } = buildRecordedRun();
     const heartRate = { ...series.heartRate!, isManual: true };
 
-    const { splits } = await analyzeContent(buildRecordedRun({ series: { ...series, heartRate } }));
+    const { splits } = analyzeContent(buildRecordedRun({ series: { ...series, heartRate } }));
 
     expect(splits?.segments[0].heartRate).toBeNull();
   });
@@ -72,8 +72,8 @@ describe('computeSplits', () => {
     ['indoorRowing', 6000, '500 m', 12, US_FORMAT],
   ] as const)(
     'divides %s of %d m by %s into %d splits',
-    async (activityType, totalM, expectedLength, expectedCount, format) => {
-      const { splits } = await analyzeContent(buildSteadyWorkout(totalM, activityType), { format });
+    (activityType, totalM, expectedLength, expectedCount, format) => {
+      const { splits } = analyzeContent(buildSteadyWorkout(totalM, activityType), { format });
 
       expect(`${splits?.segments[0].label} ${splits?.unitLabel}`).toBe(expectedLength);
       expect(splits?.segments).toHaveLength(expectedCount);
@@ -83,22 +83,22 @@ describe('computeSplits', () => {
   it.each([
     ['a run shorter than one split', buildSteadyWorkout(800)],
     ['an activity without a pace', buildSteadyWorkout(4000, 'tennis')],
-  ])('gives no splits for %s', async (_title, content) => {
-    expect((await analyzeContent(content)).splits).toBeNull();
+  ])('gives no splits for %s', (_title, content) => {
+    expect(analyzeContent(content).splits).toBeNull();
   });
 });
 
 describe('describeFastestSplit', () => {
-  it('names the fastest full split, and not a faster remainder', async () => {
-    const { splits } = await analyzeContent(PROGRESSION_RUN);
+  it('names the fastest full split, and not a faster remainder', () => {
+    const { splits } = analyzeContent(PROGRESSION_RUN);
 
     expect(describeFastestSplit(splits!)).toBe('Fastest: 1–2 km · 4:00 /km');
   });
 });
 
 describe('getBarFraction', () => {
-  it('does not shorten the other bars for a faster remainder', async () => {
-    const { splits } = await analyzeContent(PROGRESSION_RUN);
+  it('does not shorten the other bars for a faster remainder', () => {
+    const { splits } = analyzeContent(PROGRESSION_RUN);
 
     const fractions = splits?.segments.map((split) => getBarFraction(split, splits));
 

@@ -1,6 +1,7 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { formatDecimal } from '@/utils/numberFormat';
+import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { PaceStyle } from '@/workout/model/activity';
 import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
@@ -71,12 +72,11 @@ function listSplitBounds(
 }
 
 /** Returns null for an activity without a pace, and for a workout of only one split. */
-export async function computeSplits(
+export function* computeSplits(
   content: WorkoutContent,
   track: DistanceTrack,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<WorkoutSplits | null> {
+): Task<WorkoutSplits | null> {
   const { paceStyle } = ACTIVITY_DEFINITIONS[content.activityType];
   if (paceStyle === 'none') return null;
   const rule = SPLIT_RULES[paceStyle];
@@ -89,7 +89,7 @@ export async function computeSplits(
 
   const boundsList = listSplitBounds(content, track, lengthM, unit, format);
   if (boundsList.length < 2) return null;
-  const segments = await measureSegments(boundsList, content, format, yieldControl);
+  const segments = yield* measureSegments(boundsList, content, format);
   const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
   const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
   return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };

@@ -22,7 +22,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { joinMeasurement } from '../format/metricFormat';
-import { getSummaryStats } from '../format/summaryStats';
+import { getHeadlineStats } from '../format/headlineStats';
 import { joinWithDots } from '../format/textFormat';
 
 export interface FieldView {
@@ -121,7 +121,7 @@ function formatSummary(values: FieldValues, { history }: DraftForm, format: Disp
     durationSec: values.duration ?? 0,
     energyKcal: values.energy,
   };
-  const figures = getSummaryStats(summary, format).slice(0, 3);
+  const figures = getHeadlineStats(summary, format).slice(0, 3);
   return joinWithDots(figures.map(({ measurement }) => joinMeasurement(measurement)));
 }
 

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildContent, buildRecord, buildRecordedRun } from '@test/builders/workouts';
@@ -7,12 +7,12 @@ import { compareDuplicates, describeUniqueValues } from './compareDuplicates';
 const BARE_RECORD = buildRecord(buildContent({ totals: { distance: 9900 }, effortScore: 7 }));
 
 function compareWithBareRecord(record: WorkoutRecord) {
-  return compareDuplicates(record, BARE_RECORD, METRIC_FORMAT, skipYield);
+  return completeTask(compareDuplicates(record, BARE_RECORD, METRIC_FORMAT));
 }
 
 describe('compareDuplicates', () => {
-  it('lists each value that either workout has', async () => {
-    expect(await compareWithBareRecord(buildRecord(buildRecordedRun()))).toEqual([
+  it('lists each value that either workout has', () => {
+    expect(compareWithBareRecord(buildRecord(buildRecordedRun()))).toEqual([
       { label: 'Activity', texts: ['Running', 'Running'] },
       { label: 'Start', texts: ['7:30', '7:30'] },
       { label: 'Time', texts: ['50:00', '50:00'] },
@@ -28,20 +28,20 @@ describe('compareDuplicates', () => {
 });
 
 describe('describeUniqueValues', () => {
-  it('names what only each side has', async () => {
+  it('names what only each side has', () => {
     const record = buildRecord(buildContent({ totals: { distance: 10_000, energy: 700 } }));
 
-    expect(describeUniqueValues(await compareWithBareRecord(record))).toBe(
+    expect(describeUniqueValues(compareWithBareRecord(record))).toBe(
       'Only the left one has energy. Only the right one has effort.',
     );
   });
 
-  it('treats an unreadable part as neither present nor absent', async () => {
+  it('treats an unreadable part as neither present nor absent', () => {
     const record: WorkoutRecord = {
       ...buildRecord(buildContent({ totals: { distance: 10_000 } })),
       unreadableParts: { route: 'consentRequired', effortScore: 'failed' },
     };
 
-    expect(describeUniqueValues(await compareWithBareRecord(record))).toBe('');
+    expect(describeUniqueValues(compareWithBareRecord(record))).toBe('');
   });
 });

@@ -1,6 +1,6 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import type { Task } from '@/utils/task';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
@@ -47,14 +47,13 @@ function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayF
 }
 
 /** Returns a row for each value that either workout has. A series is given by its average. */
-export async function compareDuplicates(
+export function* compareDuplicates(
   first: WorkoutRecord,
   second: WorkoutRecord,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<ComparisonRow[]> {
-  const firstStats = await computeWorkoutStats(first.content, yieldControl);
-  const secondStats = await computeWorkoutStats(second.content, yieldControl);
+): Task<ComparisonRow[]> {
+  const firstStats = yield* computeWorkoutStats(first.content);
+  const secondStats = yield* computeWorkoutStats(second.content);
   const secondFigures = listFigures(second, secondStats, format);
   return listFigures(first, firstStats, format)
     .map(([label, text], index): ComparisonRow => ({

@@ -1,5 +1,5 @@
 import { DOMParser, type Element } from '@xmldom/xmldom';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildRouteThrough } from '@test/builders/exports';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
 import {
@@ -12,11 +12,11 @@ import {
 import { buildSummaryHtml } from './buildSummaryHtml';
 
 /** Resolves the `body` element of the summary. */
-async function renderSummary(
+function renderSummary(
   record = buildRecord(),
   { format = METRIC_FORMAT, areEndsHidden = true } = {},
 ) {
-  const text = await buildSummaryHtml(record, { format, areEndsHidden }, skipYield);
+  const text = completeTask(buildSummaryHtml(record, { format, areEndsHidden }));
   return new DOMParser().parseFromString(text, 'text/html').getElementsByTagName('body')[0];
 }
 
@@ -42,8 +42,8 @@ function buildLongRun(distanceKm: number) {
 }
 
 describe('buildSummaryHtml', () => {
-  it('has the elevation profile, charts, metrics and splits of a recorded run', async () => {
-    expect(listTexts(await renderSummary(), 'h2')).toEqual([
+  it('has the elevation profile, charts, metrics and splits of a recorded run', () => {
+    expect(listTexts(renderSummary(), 'h2')).toEqual([
       'Elevation',
       'Pace',
       'Heart rate',
@@ -52,10 +52,10 @@ describe('buildSummaryHtml', () => {
     ]);
   });
 
-  it('has only the metrics of a workout without a recording', async () => {
+  it('has only the metrics of a workout without a recording', () => {
     const record = buildRecord(buildContent({ activityType: 'strengthTraining' }));
 
-    expect(listTexts(await renderSummary(record), 'h2')).toEqual(['Metrics']);
+    expect(listTexts(renderSummary(record), 'h2')).toEqual(['Metrics']);
   });
 
   it.each([
@@ -67,14 +67,14 @@ describe('buildSummaryHtml', () => {
       format: US_FORMAT,
       expected: ['6.21 mi', '50:00', '8:03 /mi', '328 ft', '150 bpm', '700 kcal', '8,400'],
     },
-  ])('gives the main figures in $format.units units', async ({ format, expected }) => {
-    const body = await renderSummary(buildRecord(), { format });
+  ])('gives the main figures in $format.units units', ({ format, expected }) => {
+    const body = renderSummary(buildRecord(), { format });
 
     expect(listTexts(body.getElementsByClassName('figures')[0], 'b')).toEqual(expected);
   });
 
-  it('gives a split for each mile in imperial units', async () => {
-    const body = await renderSummary(buildRecord(), { format: US_FORMAT });
+  it('gives a split for each mile in imperial units', () => {
+    const body = renderSummary(buildRecord(), { format: US_FORMAT });
 
     const [headings, firstRow] = body
       .getElementsByClassName('splits')[0]
@@ -86,37 +86,37 @@ describe('buildSummaryHtml', () => {
   it.each([
     [14, 0],
     [42, 1],
-  ])('gives %i splits %i forced page breaks', async (distanceKm, expectedCount) => {
-    const body = await renderSummary(buildLongRun(distanceKm));
+  ])('gives %i splits %i forced page breaks', (distanceKm, expectedCount) => {
+    const body = renderSummary(buildLongRun(distanceKm));
 
     expect(body.getElementsByClassName('next-page')).toHaveLength(expectedCount);
   });
 
-  it('continues splits that overflow a page under a new heading', async () => {
-    const body = await renderSummary(buildLongRun(100));
+  it('continues splits that overflow a page under a new heading', () => {
+    const body = renderSummary(buildLongRun(100));
 
     expect(listTexts(body, 'h2').slice(-2)).toEqual(['Splits', 'Splits, continued']);
   });
 
-  it('refers to no other resource', async () => {
-    const { ownerDocument } = await renderSummary();
+  it('refers to no other resource', () => {
+    const { ownerDocument } = renderSummary();
 
     expect(String(ownerDocument)).not.toMatch(/\b(src|href)=|url\(|@import|<script/);
   });
 
-  it('keeps markup in the device model as text', async () => {
+  it('keeps markup in the device model as text', () => {
     const device = { name: null, model: '<img src=x onerror="run()">', manufacturer: null };
 
-    const body = await renderSummary(buildRecord(buildRecordedRun({ device })));
+    const body = renderSummary(buildRecord(buildRecordedRun({ device })));
 
     expect(listTexts(body, 'p')).toContain('Device: <img src=x onerror="run()">');
   });
 
-  it('omits the device name and the source name', async () => {
+  it('omits the device name and the source name', () => {
     const device = { name: 'Anna’s Apple Watch', model: null, manufacturer: null };
     const source = { sourceName: 'Anna’s iPhone', sourceBundleId: 'com.apple.health' };
 
-    const body = await renderSummary(buildRecord(buildRecordedRun({ device }), source));
+    const body = renderSummary(buildRecord(buildRecordedRun({ device }), source));
 
     expect(String(body.ownerDocument)).not.toContain('Anna');
   });
@@ -136,16 +136,16 @@ describe('buildSummaryHtml', () => {
       { areEndsHidden: false, lineCount: 1 },
     ])(
       'draws $lineCount lines when areEndsHidden is $areEndsHidden',
-      async ({ areEndsHidden, lineCount }) => {
-        const map = getMap(await renderSummary(record, { areEndsHidden }));
+      ({ areEndsHidden, lineCount }) => {
+        const map = getMap(renderSummary(record, { areEndsHidden }));
 
         const [routePath] = map.getElementsByTagName('g')[0].getElementsByTagName('path');
         expect(routePath.getAttribute('d')!.match(/M/g)).toHaveLength(lineCount);
       },
     );
 
-    it('marks only the kilometers away from the hidden ends', async () => {
-      const map = getMap(await renderSummary(record));
+    it('marks only the kilometers away from the hidden ends', () => {
+      const map = getMap(renderSummary(record));
 
       const markers = [...map.getElementsByTagName('circle')];
       expect(markers.map(({ parentNode }) => readText(parentNode as Element))).toEqual(['1', '3']);

@@ -1,6 +1,6 @@
 import type { MapPadding, MapSize } from '@/types/routeMap';
 import type { DisplayFormat } from '@/types/settings';
-import { buildGridPath, getScaleBar } from '@/utils/mapGrid';
+import { buildGridPath, getScaleBar } from '../charts/mapGrid';
 import { listMapMarkers, type PositionedMarker } from '@/utils/mapMarkers';
 import { buildSvgPath, fitProjection, type MapProjection } from '@/utils/mapProjection';
 import type { SharedRoute } from '@/workout/route/sharedRoute';

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { findRecordingFaults } from '@/workout/edits/cleanUpWorkout';
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildInstantSeries } from '@test/builders/repair';
@@ -31,11 +31,11 @@ describe('describeFinding', () => {
       [...Array(999).fill(150), 0],
       'Your figures stay the same.',
     ],
-  ])('names %s', async (_name, kind, values, expected) => {
+  ])('names %s', (_name, kind, values, expected) => {
     const content = buildContent({ series: { [kind]: buildInstantSeries(kind, values) } });
-    const [finding] = await findRecordingFaults(content, [kind], skipYield);
+    const [finding] = completeTask(findRecordingFaults(content, [kind]));
 
-    const { effect } = await describeFinding(finding, METRIC_FORMAT, skipYield);
+    const { effect } = completeTask(describeFinding(finding, METRIC_FORMAT));
 
     expect(effect).toBe(`Removes spikes and dropouts. ${expected}`);
   });

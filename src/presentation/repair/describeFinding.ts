@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { CleanUpKind } from '@/workout/detectors/findings';
 import type { CleanUpFinding } from '@/workout/edits/cleanUpWorkout';
 import { formatCount } from '../format/textFormat';
@@ -29,15 +29,14 @@ const FINDING_TEXTS: Record<
   stops: { noun: 'long stop', actionText: 'Counts the time as a pause', figureLabel: 'Time' },
 };
 
-export async function describeFinding(
+export function* describeFinding(
   { kind, faults, before, after }: CleanUpFinding,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<FindingDescription> {
+): Task<FindingDescription> {
   const { noun, actionText, figureLabel } = FINDING_TEXTS[kind];
   const changes = listStatChanges(
-    await computeRepairStats(before, yieldControl),
-    await computeRepairStats(after, yieldControl),
+    yield* computeRepairStats(before),
+    yield* computeRepairStats(after),
     format,
   ).filter((figure) => figure.before !== figure.after);
   const change = changes.find(({ label }) => label === figureLabel) ?? changes.at(0);

@@ -1,5 +1,6 @@
 import type { WorkoutContent } from '@/workout/model/workout';
-import { buildInstantSeries, REPAIR_CONTEXT } from '@test/builders/repair';
+import { IOS_CAPABILITIES } from '@test/builders/capabilities';
+import { buildInstantSeries } from '@test/builders/repair';
 import { buildContent, buildRange, buildRecord } from '@test/builders/workouts';
 import { describeJoinGap, listJoinWarnings } from './describeJoin';
 
@@ -40,8 +41,6 @@ describe('listJoinWarnings', () => {
     const base = buildContent({ passthrough: { title: 'Tempo' } });
     const record = buildRecord(buildContent(overrides));
 
-    expect(listJoinWarnings(base, record, 'running', REPAIR_CONTEXT.capabilities)).toEqual(
-      expected,
-    );
+    expect(listJoinWarnings(base, record, 'running', IOS_CAPABILITIES)).toEqual(expected);
   });
 });

@@ -18,7 +18,7 @@ import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
 import { joinMeasurement } from '../format/metricFormat';
-import { getSummaryStats } from '../format/summaryStats';
+import { getHeadlineStats } from '../format/headlineStats';
 import { formatPartNames, formatWordList, getPartName, joinWithDots } from '../format/textFormat';
 
 /** "Running, 9:51–10:18" and "5.20 km · 27:44 · Apple Watch". */
@@ -27,7 +27,7 @@ export function describeJoinCandidate(
   format: DisplayFormat,
 ): { label: string; description: string } {
   const { activityType, timeZone, sourceName } = summary;
-  const figureTexts = getSummaryStats(summary, format).map((figure) =>
+  const figureTexts = getHeadlineStats(summary, format).map((figure) =>
     joinMeasurement(figure.measurement),
   );
   return {

@@ -6,7 +6,7 @@ import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutStat } from '../detail/workoutStats';
 import { formatClockRange } from '../format/dateFormat';
 import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
-import { getSummaryStats } from '../format/summaryStats';
+import { getHeadlineStats } from '../format/headlineStats';
 import { joinWithDots } from '../format/textFormat';
 import type { RepairStats } from './repairStats';
 
@@ -28,7 +28,7 @@ export function listPartStats(
   };
   const pace = getPaceOrSpeedLabel(activityType);
   const labels = { distance: 'Distance', time: 'Time', pace, energy: 'Energy' };
-  return getSummaryStats(summary, format)
+  return getHeadlineStats(summary, format)
     .slice(0, MAX_STAT_COUNT)
     .map((figure) => ({ ...figure, label: labels[figure.kind] }));
 }

@@ -1,10 +1,10 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { createRangePreview } from './rangePreview';
 
 describe('createRangePreview', () => {
-  it('gives the figures of a range', async () => {
-    const { getFigures } = await createRangePreview(buildRecordedRun(), skipYield);
+  it('gives the figures of a range', () => {
+    const { getFigures } = completeTask(createRangePreview(buildRecordedRun()));
 
     expect(getFigures(buildRange(600, 2400))).toMatchObject({
       activeSec: 1200,
@@ -13,21 +13,21 @@ describe('createRangePreview', () => {
     });
   });
 
-  it('charts the speed, with a gap for a pause', async () => {
-    const { chart } = await createRangePreview(buildRecordedRun(), skipYield);
+  it('charts the speed, with a gap for a pause', () => {
+    const { chart } = completeTask(createRangePreview(buildRecordedRun()));
 
     expect(chart?.values.slice(49, 51)).toEqual([expect.closeTo(3.33), null]);
   });
 
-  it('charts the heart rate of a workout without a distance', async () => {
-    const { chart } = await createRangePreview(buildRecordedRun({ totals: {} }), skipYield);
+  it('charts the heart rate of a workout without a distance', () => {
+    const { chart } = completeTask(createRangePreview(buildRecordedRun({ totals: {} })));
 
     expect([chart?.kind, chart?.values[0]]).toEqual(['heartRate', 140]);
   });
 
-  it('has no chart for a typed distance', async () => {
+  it('has no chart for a typed distance', () => {
     const content = buildContent({ totals: { distance: 5000 } });
 
-    expect((await createRangePreview(content, skipYield)).chart).toBeNull();
+    expect(completeTask(createRangePreview(content)).chart).toBeNull();
   });
 });

@@ -1,7 +1,8 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachBatch, forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
 import type { MetricSample } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -27,10 +28,9 @@ export interface RangePreview {
 const CHART_VALUE_COUNT = 120;
 const CHART_BATCH_SIZE = 20;
 
-async function createHeartRateAverager(
+function* createHeartRateAverager(
   content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<(range: TimeRange) => number | undefined> {
+): Task<(range: TimeRange) => number | undefined> {
   const series = content.series.heartRate;
   if (!series) return () => undefined;
   const weightSums = [0];
@@ -40,7 +40,7 @@ async function createHeartRateAverager(
     weightSums.push(weightSums[index] + weight);
     weightedSums.push(weightedSums[index] + weight * value);
   };
-  await forEachInBatches(series.samples, addSample, yieldControl);
+  yield* forEachInBatches(series.samples, addSample);
 
   return (range) => {
     const { startMs, endMs } = series.isManual ? content : range;
@@ -57,11 +57,10 @@ function getChartKind(content: WorkoutContent): TimelineChartData['kind'] | null
   return isRecordedSeries(content.series.heartRate) ? 'heartRate' : null;
 }
 
-async function computeChart(
+function* computeChart(
   content: WorkoutContent,
   getFigures: RangePreview['getFigures'],
-  yieldControl: YieldControl,
-): Promise<TimelineChartData | null> {
+): Task<TimelineChartData | null> {
   const kind = getChartKind(content);
   if (!kind) return null;
   const getBoundMs = (index: number): number =>
@@ -76,22 +75,19 @@ async function computeChart(
   const addValues = (startIndex: number, endIndex: number): void => {
     for (let index = startIndex; index < endIndex; index += 1) values.push(getValue(index));
   };
-  await forEachBatch(CHART_VALUE_COUNT, addValues, yieldControl, CHART_BATCH_SIZE);
+  yield* forEachBatch(CHART_VALUE_COUNT, addValues, CHART_BATCH_SIZE);
   return { kind, values };
 }
 
 /** Walks the samples once, and builds the prefix sums from which Trim and Split preview a cut. */
-export async function createRangePreview(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<RangePreview> {
-  const distributions = await createTotalDistributions(content, yieldControl);
-  const getHeartRateAverage = await createHeartRateAverager(content, yieldControl);
+export function* createRangePreview(content: WorkoutContent): Task<RangePreview> {
+  const distributions = yield* createTotalDistributions(content);
+  const getHeartRateAverage = yield* createHeartRateAverager(content);
   const getFigures = (range: TimeRange): RepairStats => ({
     activityType: content.activityType,
     activeSec: getActiveMs({ ...range, pauses: content.pauses }) / 1000,
     totals: getTotalsInRange(content, distributions, range),
     stats: { heartRate: { avg: getHeartRateAverage(range) } },
   });
-  return { getFigures, chart: await computeChart(content, getFigures, yieldControl) };
+  return { getFigures, chart: yield* computeChart(content, getFigures) };
 }

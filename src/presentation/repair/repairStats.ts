@@ -1,6 +1,6 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type {
   MetricKind,
@@ -42,12 +42,9 @@ interface StatRow {
 
 const MISSING_MEASUREMENT: Measurement = { value: 'None', unit: '' };
 
-export async function computeRepairStats(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<RepairStats> {
+export function* computeRepairStats(content: WorkoutContent): Task<RepairStats> {
   const { activityType, totals } = content;
-  const stats = await computeWorkoutStats(content, yieldControl);
+  const stats = yield* computeWorkoutStats(content);
   return { activityType, totals, stats, activeSec: getActiveMs(content) / 1000 };
 }
 

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { scaleTotal } from '@/workout/edits/scaleTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -9,12 +9,12 @@ import { diffDraft } from './diffDraft';
 const RUN = buildRecordedRun();
 
 function diffRun(changes: Partial<WorkoutContent>, format = METRIC_FORMAT) {
-  return diffDraft(RUN, { ...RUN, ...changes }, format, skipYield);
+  return completeTask(diffDraft(RUN, { ...RUN, ...changes }, format));
 }
 
 describe('diffDraft', () => {
-  it('lists a new distance with the pace over active time', async () => {
-    const { changes } = await diffRun({ totals: { ...RUN.totals, distance: 12_000 } });
+  it('lists a new distance with the pace over active time', () => {
+    const { changes } = diffRun({ totals: { ...RUN.totals, distance: 12_000 } });
 
     expect(changes).toEqual([
       { label: 'Distance', before: '10.00', after: '12.00 km' },
@@ -22,8 +22,8 @@ describe('diffDraft', () => {
     ]);
   });
 
-  it('uses the units of the format', async () => {
-    const { changes } = await diffRun({ totals: { ...RUN.totals, elevation: 304.8 } }, US_FORMAT);
+  it('uses the units of the format', () => {
+    const { changes } = diffRun({ totals: { ...RUN.totals, elevation: 304.8 } }, US_FORMAT);
 
     expect(changes).toEqual([{ label: 'Elevation gain', before: '328', after: '1,000 ft' }]);
   });
@@ -35,27 +35,27 @@ describe('diffDraft', () => {
       { activityType: 'hiking' as const },
       { label: 'Activity', before: 'Running', after: 'Hiking' },
     ],
-  ])('lists %j as its only change', async (overrides, expectedChange) => {
-    expect((await diffRun(overrides)).changes).toEqual([expectedChange]);
+  ])('lists %j as its only change', (overrides, expectedChange) => {
+    expect(diffRun(overrides).changes).toEqual([expectedChange]);
   });
 
-  it('lists altitudes that were added to the same route', async () => {
+  it('lists altitudes that were added to the same route', () => {
     const flatRun = { ...RUN, route: RUN.route.map((point) => ({ ...point, altM: null })) };
 
-    const { changes } = await diffDraft(flatRun, RUN, METRIC_FORMAT, skipYield);
+    const { changes } = completeTask(diffDraft(flatRun, RUN, METRIC_FORMAT));
 
     expect(changes).toEqual([{ label: 'Route altitudes', before: 'none', after: 'added' }]);
   });
 
-  it('names a recording that only moved in time as kept', async () => {
-    expect(await diffRun(await shiftWorkout(RUN, 7_200_000, skipYield))).toEqual({
+  it('names a recording that only moved in time as kept', () => {
+    expect(diffRun(completeTask(shiftWorkout(RUN, 7_200_000)))).toEqual({
       changes: [{ label: 'Start', before: '7:30', after: '9:30' }],
       keptNames: ['heart rate', 'distance', 'energy', 'steps', 'route', '1 pause', '2 laps'],
     });
   });
 
-  it('does not name scaled samples as kept', async () => {
-    const { keptNames } = await diffRun(await scaleTotal(RUN, 'energy', 800, skipYield));
+  it('does not name scaled samples as kept', () => {
+    const { keptNames } = diffRun(completeTask(scaleTotal(RUN, 'energy', 800)));
 
     expect(keptNames).not.toContain('energy');
   });

@@ -1,7 +1,7 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
+import type { Task } from '@/utils/task';
 import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
 import {
   SAMPLED_METRIC_KINDS,
@@ -41,13 +41,9 @@ export interface DraftDiff {
 /** Every workout has the same figures in the same order. An absent one has no measurement. */
 type Figure = [label: string, measurement: Measurement | null];
 
-async function listFigures(
-  content: WorkoutContent,
-  format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<Figure[]> {
+function* listFigures(content: WorkoutContent, format: DisplayFormat): Task<Figure[]> {
   const { activityType, startMs, timeZone, totals, pauses, laps, route } = content;
-  const stats = await computeWorkoutStats(content, yieldControl);
+  const stats = yield* computeWorkoutStats(content);
   const durationSec = getActiveMs(content) / 1000;
   const formatText = (value: string): Measurement => ({ value, unit: '' });
   const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
@@ -87,48 +83,41 @@ function compareFigure([, before]: Figure, [label, after]: Figure): StatChange[]
   return [{ label, before: isUnitShared ? before.value : beforeText, after: afterText }];
 }
 
-async function hasSameField<Item>(
+function* hasSameField<Item>(
   before: readonly Item[],
   after: readonly Item[],
   field: keyof Item,
-  yieldControl: YieldControl,
-): Promise<boolean> {
+): Task<boolean> {
   if (before.length !== after.length) return false;
   let isSame = true;
   const compareItem = (item: Item, index: number): void => {
     isSame &&= item[field] === after[index][field];
   };
-  await forEachInBatches(before, compareItem, yieldControl);
+  yield* forEachInBatches(before, compareItem);
   return isSame;
 }
 
 /** Describes an edit of the route that leaves its point count as it was. */
-async function compareRoutePoints(
+function* compareRoutePoints(
   before: readonly RoutePoint[],
   after: readonly RoutePoint[],
-  yieldControl: YieldControl,
-): Promise<StatChange | null> {
-  const isSame = (field: keyof RoutePoint): Promise<boolean> =>
-    hasSameField(before, after, field, yieldControl);
-  if (!(await isSame('lat')) || !(await isSame('lon'))) {
+): Task<StatChange | null> {
+  const isSame = (field: keyof RoutePoint): Task<boolean> => hasSameField(before, after, field);
+  if (!(yield* isSame('lat')) || !(yield* isSame('lon'))) {
     return { label: 'Route', before: 'as recorded', after: 'changed' };
   }
-  if (await isSame('altM')) return null;
+  if (yield* isSame('altM')) return null;
   return before.some((point) => point.altM !== null)
     ? { label: 'Route altitudes', before: 'as recorded', after: 'changed' }
     : { label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' };
 }
 
-async function listKeptKinds(
-  before: WorkoutContent,
-  after: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<SampledMetricKind[]> {
+function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<SampledMetricKind[]> {
   const keptKinds: SampledMetricKind[] = [];
   for (const kind of SAMPLED_METRIC_KINDS) {
     const [recorded, saved] = [before.series[kind], after.series[kind]];
     if (!recorded || !saved || recorded.isManual) continue;
-    if (await hasSameField(recorded.samples, saved.samples, 'value', yieldControl)) {
+    if (yield* hasSameField(recorded.samples, saved.samples, 'value')) {
       keptKinds.push(kind);
     }
   }
@@ -136,23 +125,22 @@ async function listKeptKinds(
 }
 
 /** Returns what the athlete will see differ between two workouts, and what stays as recorded. */
-export async function diffDraft(
+export function* diffDraft(
   before: WorkoutContent,
   after: WorkoutContent,
   format: DisplayFormat,
-  yieldControl: YieldControl,
-): Promise<DraftDiff> {
-  const figuresBefore = await listFigures(before, format, yieldControl);
-  const figuresAfter = await listFigures(after, format, yieldControl);
+): Task<DraftDiff> {
+  const figuresBefore = yield* listFigures(before, format);
+  const figuresAfter = yield* listFigures(after, format);
   const changes = figuresBefore.flatMap((figure, index) =>
     compareFigure(figure, figuresAfter[index]),
   );
-  const keptNames = (await listKeptKinds(before, after, yieldControl)).map(getPartName);
+  const keptNames = (yield* listKeptKinds(before, after)).map(getPartName);
   const hasSameCount = (field: 'route' | 'pauses' | 'laps'): boolean =>
     after[field].length > 0 && after[field].length === before[field].length;
 
   if (hasSameCount('route')) {
-    const routeChange = await compareRoutePoints(before.route, after.route, yieldControl);
+    const routeChange = yield* compareRoutePoints(before.route, after.route);
     if (routeChange) changes.push(routeChange);
     else keptNames.push('route');
   }

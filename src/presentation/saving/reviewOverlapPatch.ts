@@ -1,6 +1,7 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import { runTask } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -19,7 +20,7 @@ export async function reviewOverlapPatch(
   const original = await readWorkoutRecord(store, workoutId, yieldControl);
   const { content } = original;
   const { capabilities } = store;
-  const output = await mergeIntoWorkout(content, draft, { capabilities, yieldControl });
+  const output = await runTask(mergeIntoWorkout(content, draft, capabilities), yieldControl);
   const changes = { outputs: [output], originals: [original] };
   const review = await reviewSave(store, changes, format, yieldControl);
 

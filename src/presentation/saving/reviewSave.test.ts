@@ -1,5 +1,5 @@
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { METRIC_FORMAT } from '@test/builders/formats';

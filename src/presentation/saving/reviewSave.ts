@@ -4,6 +4,7 @@ import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import { formatDecimal } from '@/utils/numberFormat';
+import { runTask } from '@/utils/task';
 import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { HealthStore } from '@/workout/store/healthStore';
@@ -75,7 +76,9 @@ export async function reviewSave(
   const { originals } = changes;
   const normalizedWorkouts: NormalizedWorkout[] = [];
   for (const output of changes.outputs) {
-    normalizedWorkouts.push(await normalizeForStore(output, store.capabilities, yieldControl));
+    normalizedWorkouts.push(
+      await runTask(normalizeForStore(output, store.capabilities), yieldControl),
+    );
   }
   const outputs = normalizedWorkouts.map((workout) => workout.content);
   const losses = normalizedWorkouts.flatMap((workout) => workout.losses);
@@ -85,7 +88,7 @@ export async function reviewSave(
   const diffWithOriginal = ({ content }: WorkoutRecord): Promise<DraftDiff> => {
     // The same zone in the store's notation is not a change.
     const timeZone = normalizeTimeZone(content, store.capabilities);
-    return diffDraft({ ...content, timeZone }, outputs[0], format, yieldControl);
+    return runTask(diffDraft({ ...content, timeZone }, outputs[0], format), yieldControl);
   };
 
   return {

@@ -1,3 +1,7 @@
+import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { buildRecordedRun } from '@test/builders/workouts';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
@@ -9,10 +13,6 @@ import {
   renderApp,
   typeText,
 } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
-import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import { skipYield } from '@/utils/batches';
 
 async function openEditor(...detailArguments: Parameters<typeof openWorkoutDetail>) {
   const { healthStore } = await openWorkoutDetail(...detailArguments);

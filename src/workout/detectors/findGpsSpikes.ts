@@ -1,5 +1,6 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import { getPausedMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
@@ -116,17 +117,16 @@ function countSpikePoints(search: SpikeSearch, index: number): number {
 }
 
 /** Finds where the route briefly leaves its course faster than the activity allows. */
-export async function findGpsSpikes(
-  { route, pauses, activityType }: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<GpsSpikeReport> {
+export function* findGpsSpikes({
+  route,
+  pauses,
+  activityType,
+}: WorkoutContent): Task<GpsSpikeReport> {
   const maxSpeed = getSpeedLimits(activityType).spikeSpeed;
-  const cleanRoute = await removeOutliers(
-    route,
-    (points, index) => countSpikePoints({ route: points, pauses, maxSpeed }, index),
-    yieldControl,
+  const cleanRoute = yield* removeOutliers(route, (points, index) =>
+    countSpikePoints({ route: points, pauses, maxSpeed }, index),
   );
-  const runs = await listRemovedRuns(route, cleanRoute, yieldControl);
+  const runs = yield* listRemovedRuns(route, cleanRoute);
   const spikes = runs.map(({ startIndex, endIndex }) => ({
     startMs: route[Math.max(startIndex - 1, 0)].timeMs,
     endMs: route[Math.min(endIndex, route.length - 1)].timeMs,

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildInstantSeries,
   buildRoute,
@@ -15,8 +15,8 @@ import {
 import type { WorkoutContent } from '../model/workout';
 import { findTrimSuggestions } from './findTrimSuggestions';
 
-async function listCuts(content: WorkoutContent) {
-  const suggestions = await findTrimSuggestions(content, skipYield);
+function listCuts(content: WorkoutContent) {
+  const suggestions = completeTask(findTrimSuggestions(content));
   return suggestions.map(({ reason, edge, timeMs }) => [reason, edge, (timeMs - START_MS) / 1000]);
 }
 
@@ -58,8 +58,8 @@ describe('findTrimSuggestions', () => {
       route: displacePoints(buildRoute([900, 3], [600, 0]), [1400], 200),
       expected: [['idle', 'end', 900]],
     },
-  ])('cuts off $name', async ({ route, expected }) => {
-    expect(await listCuts(buildRunAlong(route))).toEqual(expected);
+  ])('cuts off $name', ({ route, expected }) => {
+    expect(listCuts(buildRunAlong(route))).toEqual(expected);
   });
 
   it.each([
@@ -67,46 +67,46 @@ describe('findTrimSuggestions', () => {
     { name: 'a finishing sprint', route: buildRoute([900, 3], [20, 8]) },
     { name: 'a stop in the middle', route: buildRoute([600, 3], [600, 0], [600, 3]) },
     { name: 'a route that never moves', route: buildRoute([900, 0]) },
-  ])('suggests nothing for $name', async ({ route }) => {
-    expect(await listCuts(buildRunAlong(route))).toEqual([]);
+  ])('suggests nothing for $name', ({ route }) => {
+    expect(listCuts(buildRunAlong(route))).toEqual([]);
   });
 
-  it('does not take a fast descent on a bike for a drive', async () => {
+  it('does not take a fast descent on a bike for a drive', () => {
     const content = buildRunAlong(buildRoute([900, 6], [300, 18]));
 
-    expect(await listCuts({ ...content, activityType: 'cycling' })).toEqual([]);
+    expect(listCuts({ ...content, activityType: 'cycling' })).toEqual([]);
   });
 
-  it('finds an idle end without a route', async () => {
+  it('finds an idle end without a route', () => {
     const content = buildRunAlong(buildRoute([900, 3], [600, 0]));
 
-    expect(await listCuts({ ...content, route: [] })).toEqual([['idle', 'end', 900]]);
+    expect(listCuts({ ...content, route: [] })).toEqual([['idle', 'end', 900]]);
   });
 
-  it('suggests nothing for an end that is already paused', async () => {
+  it('suggests nothing for an end that is already paused', () => {
     const content = buildRunAlong(buildRoute([900, 3], [600, 0]));
 
-    expect(await listCuts({ ...content, pauses: [buildRange(900, 1500)] })).toEqual([]);
+    expect(listCuts({ ...content, pauses: [buildRange(900, 1500)] })).toEqual([]);
   });
 
-  it('does not take a lost GPS signal for an idle end', async () => {
+  it('does not take a lost GPS signal for an idle end', () => {
     const distance = buildSeries('distance', [buildSample(0, 3000, 9000)]);
     const route = buildRoute([900, 3]);
 
     const content = buildContent({ totals: { distance: 9000 }, series: { distance }, route });
 
-    expect(await listCuts(content)).toEqual([]);
+    expect(listCuts(content)).toEqual([]);
   });
 
-  it('finds the end of a gym session from its heart rate', async () => {
+  it('finds the end of a gym session from its heart rate', () => {
     const content = buildGymSession([...Array(40).fill(130), ...Array(45).fill(72)]);
 
-    expect(await listCuts(content)).toEqual([['idle', 'end', 2400]]);
+    expect(listCuts(content)).toEqual([['idle', 'end', 2400]]);
   });
 
-  it('keeps the cool-down of a gym session', async () => {
+  it('keeps the cool-down of a gym session', () => {
     const content = buildGymSession([...Array(40).fill(130), ...Array(10).fill(85)]);
 
-    expect(await listCuts(content)).toEqual([]);
+    expect(listCuts(content)).toEqual([]);
   });
 });

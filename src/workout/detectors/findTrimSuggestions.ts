@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { removeGpsSpikes } from '../edits/removeGpsSpikes';
 import type { MetricSample } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
@@ -15,16 +15,13 @@ const MIN_RESTING_DURATION_MS = 20 * 60_000;
 const MIN_RESTING_DROP_BPM = 30;
 
 /** For a workout without distance: finds where the heart rate fell to rest and stayed there. */
-async function findRestingEnd(
-  { series, pauses }: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<TrimSuggestion[]> {
+function* findRestingEnd({ series, pauses }: WorkoutContent): Task<TrimSuggestion[]> {
   const samples = isRecordedSeries(series.heartRate) ? series.heartRate.samples : [];
   let restIndex = 0;
   const visitSample = ({ value }: MetricSample, index: number): void => {
     if (value > MAX_RESTING_HEART_RATE) restIndex = index + 1;
   };
-  await forEachInBatches(samples, visitSample, yieldControl);
+  yield* forEachInBatches(samples, visitSample);
   if (restIndex === 0 || restIndex === samples.length) return [];
 
   const getMean = (part: MetricSample[]): number => sumSampleValues(part) / part.length;
@@ -36,14 +33,11 @@ async function findRestingEnd(
 }
 
 /** Returns a cut for the start, the end or both, where the recording is idle or is a drive. */
-export async function findTrimSuggestions(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<TrimSuggestion[]> {
+export function* findTrimSuggestions(content: WorkoutContent): Task<TrimSuggestion[]> {
   if (content.route.length === 0 && !content.totals.distance) {
-    return findRestingEnd(content, yieldControl);
+    return yield* findRestingEnd(content);
   }
-  const { content: cleanContent } = await removeGpsSpikes(content, yieldControl);
-  const { start, end } = findIdleEdges(await computeMotionSlices(cleanContent, yieldControl));
+  const { content: cleanContent } = yield* removeGpsSpikes(content);
+  const { start, end } = findIdleEdges(yield* computeMotionSlices(cleanContent));
   return [start, end].filter((suggestion) => suggestion !== null);
 }

@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import { clipRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import { getActiveMs, getPausedMs } from '../model/timeline';
@@ -34,14 +35,11 @@ export function hasDetailedDistance(content: WorkoutContent): boolean {
 }
 
 /** Returns a function that gives the speed in a range, or null where nothing recorded one. */
-async function createSpeedReader(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<(range: TimeRange) => number | null> {
+function* createSpeedReader(content: WorkoutContent): Task<(range: TimeRange) => number | null> {
   const { route, series, endMs } = content;
   const sumCurve =
     series.distance && hasDetailedDistance(content)
-      ? await createSampleSumCurve(series.distance.samples, endMs, [], yieldControl)
+      ? yield* createSampleSumCurve(series.distance.samples, endMs, [])
       : null;
 
   return (range) => {
@@ -63,13 +61,10 @@ async function createSpeedReader(
 }
 
 /** Divides the workout into slices of equal length. Returns none for an activity without a pace. */
-export async function computeMotionSlices(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<MotionSlice[]> {
+export function* computeMotionSlices(content: WorkoutContent): Task<MotionSlice[]> {
   if (ACTIVITY_DEFINITIONS[content.activityType].paceStyle === 'none') return [];
   const { vehicleSpeed } = getSpeedLimits(content.activityType);
-  const getSpeed = await createSpeedReader(content, yieldControl);
+  const getSpeed = yield* createSpeedReader(content);
 
   const getState = ({ startMs, endMs }: TimeRange): MotionSlice['state'] => {
     if (getPausedMs(startMs, endMs, content.pauses) > 0) return 'paused';
@@ -93,7 +88,7 @@ export async function computeMotionSlices(
     }
   };
   const sliceCount = Math.ceil((content.endMs - content.startMs) / SLICE_DURATION_MS);
-  await forEachBatch(sliceCount, addSlices, yieldControl, SLICE_BATCH_SIZE);
+  yield* forEachBatch(sliceCount, addSlices, SLICE_BATCH_SIZE);
   return slices;
 }
 

@@ -1,4 +1,5 @@
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+import { completeTask } from '@/utils/task';
 import { buildEditContext } from '@test/builders/drafts';
 import { buildContent, buildRecordedRun, buildSample, buildSeries } from '@test/builders/workouts';
 import type { ActivityType } from '../model/activity';
@@ -36,8 +37,10 @@ describe('listDroppedKinds', () => {
 });
 
 describe('changeActivity', () => {
-  it('removes the totals and samples that the new type lacks', async () => {
-    const { totals, series } = await changeActivity(buildRecordedRun(), 'yoga', buildEditContext());
+  it('removes the totals and samples that the new type lacks', () => {
+    const { totals, series } = completeTask(
+      changeActivity(buildRecordedRun(), 'yoga', buildEditContext().capabilities),
+    );
 
     expect(totals).toEqual({ energy: 700 });
     expect(Object.keys(series)).toEqual(['heartRate', 'energy']);

@@ -1,5 +1,5 @@
-import type { EditContext } from '@/editor/draft/draft';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
 import type { MetricKind } from '../model/metric';
 import { METRIC_KINDS } from '../model/metrics';
@@ -23,11 +23,11 @@ export function listDroppedKinds(
 }
 
 /** Sets `activityType`, and removes the metrics that `listDroppedKinds` names. */
-export async function changeActivity(
+export function* changeActivity(
   content: WorkoutContent,
   activityType: ActivityType,
-  { capabilities, yieldControl }: EditContext,
-): Promise<WorkoutContent> {
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
   let changed = { ...content, activityType };
   for (const kind of listDroppedKinds(content, activityType, capabilities)) {
     if (kind === 'effortScore') {
@@ -35,7 +35,7 @@ export async function changeActivity(
     } else if (isSeriesKind(kind)) {
       changed = { ...changed, series: setEntry(changed.series, kind, null) };
     } else {
-      changed = await scaleTotal(changed, kind, null, yieldControl);
+      changed = yield* scaleTotal(changed, kind, null);
     }
   }
   return changed;

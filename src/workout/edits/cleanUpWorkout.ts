@@ -1,11 +1,12 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { CleanUpKind, CleanUpResult } from '../detectors/findings';
 import type { WorkoutContent } from '../model/workout';
 import { pauseLongStops } from './pauseLongStops';
 import { removeGpsSpikes } from './removeGpsSpikes';
 import { removeSensorFaults } from './removeSensorFaults';
 
-type Cleaner = (content: WorkoutContent, yieldControl: YieldControl) => Promise<CleanUpResult>;
+type Cleaner = (content: WorkoutContent) => Task<CleanUpResult>;
 
 /** One kind of fault that a workout has, with the workout before and after it is fixed. */
 export interface CleanUpFinding {
@@ -21,31 +22,29 @@ export const CLEAN_UP_KINDS: readonly CleanUpKind[] = ['gps', 'heartRate', 'powe
 
 const CLEANERS: Record<CleanUpKind, Cleaner> = {
   gps: removeGpsSpikes,
-  heartRate: (content, yieldControl) => removeSensorFaults(content, 'heartRate', yieldControl),
-  power: (content, yieldControl) => removeSensorFaults(content, 'power', yieldControl),
+  heartRate: (content) => removeSensorFaults(content, 'heartRate'),
+  power: (content) => removeSensorFaults(content, 'power'),
   stops: pauseLongStops,
 };
 
 /** Returns a finding for each of `kinds` that `content` has. Each builds on the one before it. */
-export async function findRecordingFaults(
+export function* findRecordingFaults(
   content: WorkoutContent,
   kinds: readonly CleanUpKind[],
-  yieldControl: YieldControl,
-): Promise<CleanUpFinding[]> {
+): Task<CleanUpFinding[]> {
   const findings: CleanUpFinding[] = [];
   for (const kind of CLEAN_UP_KINDS.filter((candidate) => kinds.includes(candidate))) {
     const before = findings.at(-1)?.after ?? content;
-    const { content: after, faults } = await CLEANERS[kind](before, yieldControl);
+    const { content: after, faults } = yield* CLEANERS[kind](before);
     if (faults.length > 0) findings.push({ kind, faults, before, after });
   }
   return findings;
 }
 
-export async function cleanUpWorkout(
+export function* cleanUpWorkout(
   content: WorkoutContent,
   kinds: readonly CleanUpKind[],
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
-  const findings = await findRecordingFaults(content, kinds, yieldControl);
+): Task<WorkoutContent> {
+  const findings = yield* findRecordingFaults(content, kinds);
   return findings.at(-1)?.after ?? content;
 }

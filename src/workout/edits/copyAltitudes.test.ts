@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildContent, buildPoint } from '@test/builders/workouts';
 import { copyAltitudes } from './copyAltitudes';
 
@@ -7,15 +7,12 @@ const CONTENT = buildContent({
 });
 
 function copyFromRoute(route) {
-  return copyAltitudes(CONTENT, [{ route }], skipYield);
+  return completeTask(copyAltitudes(CONTENT, [{ route }]));
 }
 
 describe('copyAltitudes', () => {
-  it('changes only the altitudes of the points, from a file of another day', async () => {
-    const { content } = await copyFromRoute([
-      buildPoint(90_000, 0, 400),
-      buildPoint(90_500, 4000, 480),
-    ]);
+  it('changes only the altitudes of the points, from a file of another day', () => {
+    const { content } = copyFromRoute([buildPoint(90_000, 0, 400), buildPoint(90_500, 4000, 480)]);
 
     expect(content.route).toEqual([
       buildPoint(0, 0, 400),
@@ -24,8 +21,8 @@ describe('copyAltitudes', () => {
     ]);
   });
 
-  it('matches a longer recording of the same workout by time', async () => {
-    const { content } = await copyFromRoute([
+  it('matches a longer recording of the same workout by time', () => {
+    const { content } = copyFromRoute([
       buildPoint(-900, -3000, 100),
       buildPoint(0, 0, 400),
       buildPoint(1000, 2000, 410),
@@ -35,13 +32,13 @@ describe('copyAltitudes', () => {
     expect(content.totals.elevation).toBe(20);
   });
 
-  it('refuses a file of another course', async () => {
-    expect(await copyFromRoute([buildPoint(0, 9000, 400), buildPoint(3000, 13_000, 480)])).toEqual({
+  it('refuses a file of another course', () => {
+    expect(copyFromRoute([buildPoint(0, 9000, 400), buildPoint(3000, 13_000, 480)])).toEqual({
       refusal: 'otherCourse',
     });
   });
 
-  it('refuses a file without altitudes', async () => {
-    expect(await copyFromRoute(CONTENT.route)).toEqual({ refusal: 'noAltitudes' });
+  it('refuses a file without altitudes', () => {
+    expect(copyFromRoute(CONTENT.route)).toEqual({ refusal: 'noAltitudes' });
   });
 });

@@ -1,7 +1,7 @@
-import type { YieldControl } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { interpolateTable } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
 import { computeElevationGain } from '../route/elevationGain';
@@ -16,32 +16,27 @@ const MAX_SEPARATION_M = 300;
 type AltitudeResult = { content: WorkoutContent } | { refusal: 'noAltitudes' | 'otherCourse' };
 
 /** Returns, for each point, a position that is comparable between two recordings of one course. */
-type ComputePositions = (
-  route: readonly RoutePoint[],
-  yieldControl: YieldControl,
-) => Promise<number[]>;
+type ComputePositions = (route: readonly RoutePoint[]) => Task<number[]>;
 
-const computeTimes: ComputePositions = (route, yieldControl) =>
-  mapInBatches(route, (point) => point.timeMs, yieldControl);
+const computeTimes: ComputePositions = (route) => mapInBatches(route, (point) => point.timeMs);
 
-const computeDistanceFractions: ComputePositions = async (route, yieldControl) => {
-  const distancesM = await computeCumulativeDistances(route, [], yieldControl);
+function* computeDistanceFractions(route: readonly RoutePoint[]): Task<number[]> {
+  const distancesM = yield* computeCumulativeDistances(route, []);
   const totalM = Math.max(distancesM[distancesM.length - 1], 1);
-  return mapInBatches(distancesM, (distanceM) => distanceM / totalM, yieldControl);
-};
+  return yield* mapInBatches(distancesM, (distanceM) => distanceM / totalM);
+}
 
 /** Returns `route` with the altitudes of `source`, or null if equal positions lie far apart. */
-async function transferAltitudes(
+function* transferAltitudes(
   route: readonly RoutePoint[],
   source: readonly RoutePoint[],
   computePositions: ComputePositions,
-  yieldControl: YieldControl,
-): Promise<RoutePoint[] | null> {
-  const positions = await computePositions(route, yieldControl);
-  const sourcePositions = await computePositions(source, yieldControl);
-  const lats = await mapInBatches(source, (point) => point.lat, yieldControl);
-  const lons = await mapInBatches(source, (point) => point.lon, yieldControl);
-  const altitudes = await mapInBatches(source, (point) => point.altM ?? 0, yieldControl);
+): Task<RoutePoint[] | null> {
+  const positions = yield* computePositions(route);
+  const sourcePositions = yield* computePositions(source);
+  const lats = yield* mapInBatches(source, (point) => point.lat);
+  const lons = yield* mapInBatches(source, (point) => point.lon);
+  const altitudes = yield* mapInBatches(source, (point) => point.altM ?? 0);
   const readSource = (values: number[], index: number): number =>
     interpolateTable(sourcePositions, values, positions[index]);
 
@@ -53,33 +48,31 @@ async function transferAltitudes(
     return getDistanceM(route[index], coordinate) <= MAX_SEPARATION_M;
   });
   if (matchingIndexes.length < PROBE_COUNT * MIN_MATCHING_FRACTION) return null;
-  return mapInBatches(
-    route,
-    (point, index) => ({ ...point, altM: readSource(altitudes, index) }),
-    yieldControl,
-  );
+  return yield* mapInBatches(route, (point, index) => ({
+    ...point,
+    altM: readSource(altitudes, index),
+  }));
 }
 
 /**
  * Gives the route of `content` the altitudes of the first track that follows the same course, and
  * recomputes the elevation gain. Points are matched by time, or else by share of the distance.
  */
-export async function copyAltitudes(
+export function* copyAltitudes(
   content: WorkoutContent,
   tracks: readonly Pick<WorkoutContent, 'route'>[],
-  yieldControl: YieldControl,
-): Promise<AltitudeResult> {
+): Task<AltitudeResult> {
   let hasAltitudes = false;
   for (const track of tracks) {
-    const source = await filterInBatches(track.route, (point) => point.altM !== null, yieldControl);
+    const source = yield* filterInBatches(track.route, (point) => point.altM !== null);
     if (source.length === 0) continue;
     hasAltitudes = true;
     const route =
-      (await transferAltitudes(content.route, source, computeTimes, yieldControl)) ??
-      (await transferAltitudes(content.route, source, computeDistanceFractions, yieldControl));
+      (yield* transferAltitudes(content.route, source, computeTimes)) ??
+      (yield* transferAltitudes(content.route, source, computeDistanceFractions));
     if (!route) continue;
-    const gainM = await computeElevationGain(route, content.pauses, yieldControl);
-    return { content: await scaleTotal({ ...content, route }, 'elevation', gainM, yieldControl) };
+    const gainM = yield* computeElevationGain(route, content.pauses);
+    return { content: yield* scaleTotal({ ...content, route }, 'elevation', gainM) };
   }
   return { refusal: hasAltitudes ? 'otherCourse' : 'noAltitudes' };
 }

@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import type { MetricSeries } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { sumSampleValues } from '../series/seriesStats';
@@ -18,15 +18,12 @@ export function setSteps(
 }
 
 /** Replaces the step samples and their total with those that the cadence of `content` gives. */
-export async function deriveSteps(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
+export function* deriveSteps(content: WorkoutContent): Task<WorkoutContent> {
   const { cadence } = content.series;
   if (!cadence) return setSteps(content, null, null);
   // An interval is a former step sample, whose rate covers all of it even if it spans a pause.
   const hasIntervals = cadence.samples[0].endMs > cadence.samples[0].startMs;
   const timeline = hasIntervals ? { ...content, pauses: [] } : content;
-  const steps = await convertCadenceToSteps(cadence, timeline, yieldControl);
+  const steps = yield* convertCadenceToSteps(cadence, timeline);
   return setSteps(content, steps, steps && sumSampleValues(steps.samples));
 }

@@ -1,6 +1,6 @@
-import type { YieldControl } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
 import { divideRange, subtractRanges } from '@/utils/timeRanges';
 import type {
   MetricSample,
@@ -21,37 +21,29 @@ const GENERATED_SAMPLE_DURATION_MS = 30_000;
  * Returns samples that sum to the total of `kind`. Without a route to follow there is one for each
  * stretch between pauses, so that no pace is invented.
  */
-async function distributeTotal(
-  content: WorkoutContent,
-  kind: TotalMetricKind,
-  yieldControl: YieldControl,
-): Promise<MetricSample[]> {
+function* distributeTotal(content: WorkoutContent, kind: TotalMetricKind): Task<MetricSample[]> {
   const total = content.totals[kind];
   if (!total) return [];
-  const curves = await createFallbackCurves(content, kind, yieldControl);
+  const curves = yield* createFallbackCurves(content, kind);
   const followsRoute = content.route.length > 0 && (kind === 'distance' || kind === 'elevation');
   const ranges = subtractRanges(content, content.pauses).flatMap((activeRange) =>
     followsRoute ? divideRange(activeRange, GENERATED_SAMPLE_DURATION_MS) : activeRange,
   );
-  return mapInBatches(
-    ranges,
-    (range) => ({ ...range, value: total * getRangeFraction(content, range, curves) }),
-    yieldControl,
-  );
+  return yield* mapInBatches(ranges, (range) => ({
+    ...range,
+    value: total * getRangeFraction(content, range, curves),
+  }));
 }
 
 /** A store derives a total from its samples, so a part that has only a total gets samples too. */
-async function joinTotalSeries(
+function* joinTotalSeries(
   kind: TotalMetricKind,
   parts: readonly WorkoutContent[],
-  yieldControl: YieldControl,
-): Promise<MetricSeries | null> {
+): Task<MetricSeries | null> {
   if (parts.every((part) => !part.series[kind])) return null;
   let samples: readonly MetricSample[] = [];
   for (const part of parts) {
-    samples = samples.concat(
-      part.series[kind]?.samples ?? (await distributeTotal(part, kind, yieldControl)),
-    );
+    samples = samples.concat(part.series[kind]?.samples ?? (yield* distributeTotal(part, kind)));
   }
   return { kind, samples, isManual: parts.every((part) => part.series[kind]?.isManual ?? true) };
 }
@@ -69,19 +61,17 @@ function joinRecordings(
 }
 
 /** Returns the series of two `parts`, which are in order and do not overlap, on one `timeline`. */
-export async function joinSeries(
+export function* joinSeries(
   parts: readonly WorkoutContent[],
   timeline: WorkoutTimeline,
-  yieldControl: YieldControl,
-): Promise<SeriesByKind> {
+): Task<SeriesByKind> {
   let series: SeriesByKind = {};
   for (const kind of SERIES_METRIC_KINDS) {
-    const joined =
-      joinRecordings(kind, parts) ?? (await refitManualSeries(kind, parts, timeline, yieldControl));
+    const joined = joinRecordings(kind, parts) ?? (yield* refitManualSeries(kind, parts, timeline));
     series = setEntry(series, kind, joined);
   }
   for (const kind of TOTAL_METRIC_KINDS) {
-    series = setEntry(series, kind, await joinTotalSeries(kind, parts, yieldControl));
+    series = setEntry(series, kind, yield* joinTotalSeries(kind, parts));
   }
   return series;
 }

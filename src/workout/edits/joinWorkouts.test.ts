@@ -1,5 +1,6 @@
-import { skipYield } from '@/utils/batches';
-import { buildInstantSeries, REPAIR_CONTEXT } from '@test/builders/repair';
+import { completeTask } from '@/utils/task';
+import { IOS_CAPABILITIES } from '@test/builders/capabilities';
+import { buildInstantSeries } from '@test/builders/repair';
 import {
   buildContent,
   buildPoint,
@@ -21,7 +22,9 @@ const EARLIER_DISTANCE = {
 };
 
 function joinRuns(base: Partial<WorkoutContent>, other: Partial<WorkoutContent>) {
-  return joinWorkouts({ ...EARLIER, ...base }, { ...LATER, ...other }, 'running', REPAIR_CONTEXT);
+  return completeTask(
+    joinWorkouts({ ...EARLIER, ...base }, { ...LATER, ...other }, 'running', IOS_CAPABILITIES),
+  );
 }
 
 function buildTypedHeartRate(content: WorkoutContent, avg: number, max: number) {
@@ -34,30 +37,30 @@ describe('joinWorkouts', () => {
   it.each([
     { name: 'a later', base: EARLIER, other: LATER },
     { name: 'an earlier', base: LATER, other: EARLIER },
-  ])('turns the gap to $name workout into a pause', async ({ base, other }) => {
-    expect(await joinRuns(base, other)).toMatchObject({
+  ])('turns the gap to $name workout into a pause', ({ base, other }) => {
+    expect(joinRuns(base, other)).toMatchObject({
       ...buildRange(0, 1200),
       pauses: [buildRange(600, 900)],
     });
   });
 
-  it('adds no route distance for the gap', async () => {
-    const { route, pauses } = await joinRuns(
+  it('adds no route distance for the gap', () => {
+    const { route, pauses } = joinRuns(
       { route: [buildPoint(0, 0), buildPoint(600, 2000)] },
       { route: [buildPoint(900, 5000), buildPoint(1200, 6000)] },
     );
 
-    expect((await computeCumulativeDistances(route, pauses, skipYield)).at(-1)).toBeCloseTo(3000);
+    expect(completeTask(computeCumulativeDistances(route, pauses)).at(-1)).toBeCloseTo(3000);
   });
 
-  it('adds the totals, also those that only one part has', async () => {
-    const joined = await joinRuns(EARLIER_DISTANCE, { totals: { distance: 900, energy: 70 } });
+  it('adds the totals, also those that only one part has', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, { totals: { distance: 900, energy: 70 } });
 
     expect(joined.totals).toEqual({ distance: 2900, energy: 70 });
   });
 
-  it('takes overlapping time from the base alone', async () => {
-    const joined = await joinRuns(EARLIER_DISTANCE, {
+  it('takes overlapping time from the base alone', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, {
       ...buildRange(300, 900),
       totals: { distance: 1800 },
     });
@@ -65,8 +68,8 @@ describe('joinWorkouts', () => {
     expect(joined).toMatchObject({ ...buildRange(0, 900), pauses: [], totals: { distance: 2900 } });
   });
 
-  it('takes overlapping time from the other workout if the base was left paused', async () => {
-    const joined = await joinRuns(
+  it('takes overlapping time from the other workout if the base was left paused', () => {
+    const joined = joinRuns(
       { totals: { distance: 1000 }, pauses: [buildRange(200, 600)] },
       { ...buildRange(300, 900), totals: { distance: 1800 } },
     );
@@ -74,8 +77,8 @@ describe('joinWorkouts', () => {
     expect(joined).toMatchObject({ pauses: [buildRange(200, 300)], totals: { distance: 2800 } });
   });
 
-  it('cuts an earlier workout where the base starts', async () => {
-    const joined = await joinRuns(EARLIER_DISTANCE, {
+  it('cuts an earlier workout where the base starts', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, {
       ...buildRange(-300, 300),
       totals: { distance: 1800 },
     });
@@ -83,12 +86,12 @@ describe('joinWorkouts', () => {
     expect(joined).toMatchObject({ ...buildRange(-300, 600), totals: { distance: 2900 } });
   });
 
-  it('rejects a workout that lies inside the base', async () => {
-    await expect(joinRuns({}, buildRange(100, 200))).rejects.toThrow(RangeError);
+  it('rejects a workout that lies inside the base', () => {
+    expect(() => joinRuns({}, buildRange(100, 200))).toThrow(RangeError);
   });
 
-  it('adds one sample for a part that has only a total', async () => {
-    const joined = await joinRuns(EARLIER_DISTANCE, { totals: { distance: 900 } });
+  it('adds one sample for a part that has only a total', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, { totals: { distance: 900 } });
 
     expect(joined.series.distance?.samples).toEqual([
       buildSample(0, 600, 2000),
@@ -96,8 +99,8 @@ describe('joinWorkouts', () => {
     ]);
   });
 
-  it('spreads a total without samples along its route', async () => {
-    const joined = await joinRuns(EARLIER_DISTANCE, {
+  it('spreads a total without samples along its route', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, {
       ...buildRange(900, 960),
       totals: { distance: 200 },
       route: [buildPoint(900, 0), buildPoint(930, 50), buildPoint(960, 200)],
@@ -108,10 +111,10 @@ describe('joinWorkouts', () => {
     ]);
   });
 
-  it('does not mix revolutions per minute into steps per minute', async () => {
+  it('does not mix revolutions per minute into steps per minute', () => {
     const cadence = buildInstantSeries('cadence', [170]);
 
-    const joined = await joinRuns(
+    const joined = joinRuns(
       { series: { cadence } },
       {
         activityType: 'cycling',
@@ -122,31 +125,31 @@ describe('joinWorkouts', () => {
     expect(joined.series).toEqual({ cadence });
   });
 
-  it('does not mix typed figures into a recording', async () => {
+  it('does not mix typed figures into a recording', () => {
     const heartRate = buildInstantSeries('heartRate', [140, 150]);
 
-    const joined = await joinRuns({ series: { heartRate } }, buildTypedHeartRate(LATER, 120, 160));
+    const joined = joinRuns({ series: { heartRate } }, buildTypedHeartRate(LATER, 120, 160));
 
     expect(joined.series).toEqual({ heartRate });
   });
 
-  it('weights two typed averages by active time and keeps the higher maximum', async () => {
-    const joined = await joinRuns(
+  it('weights two typed averages by active time and keeps the higher maximum', () => {
+    const joined = joinRuns(
       buildTypedHeartRate(EARLIER, 150, 170),
       buildTypedHeartRate(LATER, 120, 180),
     );
 
-    expect(await computeWorkoutStats(joined, skipYield)).toEqual({
+    expect(completeTask(computeWorkoutStats(joined))).toEqual({
       heartRate: { avg: expect.closeTo(140), max: 180 },
     });
   });
 
-  it('weights the effort scores by active time', async () => {
-    expect((await joinRuns({ effortScore: 8 }, { effortScore: 2 })).effortScore).toBe(6);
+  it('weights the effort scores by active time', () => {
+    expect(joinRuns({ effortScore: 8 }, { effortScore: 2 }).effortScore).toBe(6);
   });
 
-  it('keeps the store fields of both, and those of the base where they differ', async () => {
-    const joined = await joinRuns(
+  it('keeps the store fields of both, and those of the base where they differ', () => {
+    const joined = joinRuns(
       { passthrough: { title: 'Tempo' } },
       { passthrough: { title: 'Run', notes: 'Windy' } },
     );

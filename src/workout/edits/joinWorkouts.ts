@@ -1,6 +1,6 @@
-import type { EditContext } from '@/editor/draft/draft';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import { containsRange, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import type { ActivityType } from '../model/activity';
 import type { TotalsByKind } from '../model/metric';
@@ -8,6 +8,7 @@ import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { RoutePoint } from '../model/route';
 import { getActiveMs } from '../model/timeline';
 import type { PassthroughFields, WorkoutContent, WorkoutTimeline } from '../model/workout';
+import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { joinSeries } from './joinSeries';
 import { trimWorkout } from './trimWorkout';
@@ -54,17 +55,16 @@ function getBoundaryMs(base: WorkoutTimeline, other: TimeRange): number {
 }
 
 /** Returns the two workouts in order of time, trimmed so that they do not overlap. */
-async function removeOverlap(
+function* removeOverlap(
   base: WorkoutContent,
   other: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<[WorkoutContent, WorkoutContent]> {
+): Task<[WorkoutContent, WorkoutContent]> {
   const [first, second] = base.startMs < other.startMs ? [base, other] : [other, base];
   if (getOverlapMs(first, second) === 0) return [first, second];
   const boundaryMs = getBoundaryMs(base, other);
   return [
-    await trimWorkout(first, { startMs: first.startMs, endMs: boundaryMs }, yieldControl),
-    await trimWorkout(second, { startMs: boundaryMs, endMs: second.endMs }, yieldControl),
+    yield* trimWorkout(first, { startMs: first.startMs, endMs: boundaryMs }),
+    yield* trimWorkout(second, { startMs: boundaryMs, endMs: second.endMs }),
   ];
 }
 
@@ -72,19 +72,18 @@ async function removeOverlap(
  * Returns both workouts as one `activityType`. A gap becomes a pause, and time that both cover
  * counts once. Neither may contain the other; see `getJoinError`.
  */
-export async function joinWorkouts(
+export function* joinWorkouts(
   base: WorkoutContent,
   other: WorkoutContent,
   activityType: ActivityType,
-  context: EditContext,
-): Promise<WorkoutContent> {
-  const { yieldControl } = context;
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
   if (containsRange(base, other) || containsRange(other, base)) {
     throw new RangeError('base and other must not contain each other');
   }
-  const parts = await removeOverlap(base, other, yieldControl);
-  const first = await changeActivity(parts[0], activityType, context);
-  const second = await changeActivity(parts[1], activityType, context);
+  const parts = yield* removeOverlap(base, other);
+  const first = yield* changeActivity(parts[0], activityType, capabilities);
+  const second = yield* changeActivity(parts[1], activityType, capabilities);
   const timeline = joinTimelines(first, second);
 
   return {
@@ -94,9 +93,13 @@ export async function joinWorkouts(
     totals: addTotals(first.totals, second.totals),
     effortScore: joinEffortScores(first, second),
     laps: [...first.laps, ...second.laps],
+    title: base.title ?? other.title,
+    notes: base.notes ?? other.notes,
+    poolLengthM: base.poolLengthM ?? other.poolLengthM,
+    summaryStats: {},
     device: base.device ?? other.device,
     passthrough: joinPassthrough(base, other),
-    series: await joinSeries([first, second], timeline, yieldControl),
+    series: yield* joinSeries([first, second], timeline),
     route: joinRoutes(first.route, second.route),
   };
 }

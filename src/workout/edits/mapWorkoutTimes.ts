@@ -1,27 +1,26 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { MetricSeries, SeriesByKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 
-export async function mapSeriesTimes(
+export function* mapSeriesTimes(
   series: MetricSeries,
   mapTime: (timeMs: number) => number,
-  yieldControl: YieldControl,
-): Promise<MetricSeries> {
-  const samples = await mapInBatches(
-    series.samples,
-    ({ startMs, endMs, value }) => ({ startMs: mapTime(startMs), endMs: mapTime(endMs), value }),
-    yieldControl,
-  );
+): Task<MetricSeries> {
+  const samples = yield* mapInBatches(series.samples, ({ startMs, endMs, value }) => ({
+    startMs: mapTime(startMs),
+    endMs: mapTime(endMs),
+    value,
+  }));
   return { ...series, samples };
 }
 
 /** Applies `mapTime`, which must not decrease, to every instant of `content`. */
-export async function mapWorkoutTimes(
+export function* mapWorkoutTimes(
   content: WorkoutContent,
   mapTime: (timeMs: number) => number,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
+): Task<WorkoutContent> {
   const mapRange = <Range extends TimeRange>(range: Range): Range => ({
     ...range,
     startMs: mapTime(range.startMs),
@@ -30,13 +29,12 @@ export async function mapWorkoutTimes(
 
   const series: SeriesByKind = {};
   for (const source of Object.values(content.series)) {
-    series[source.kind] = await mapSeriesTimes(source, mapTime, yieldControl);
+    series[source.kind] = yield* mapSeriesTimes(source, mapTime);
   }
-  const route = await mapInBatches(
-    content.route,
-    (point) => ({ ...point, timeMs: mapTime(point.timeMs) }),
-    yieldControl,
-  );
+  const route = yield* mapInBatches(content.route, (point) => ({
+    ...point,
+    timeMs: mapTime(point.timeMs),
+  }));
   return {
     ...mapRange(content),
     pauses: content.pauses.map(mapRange),

@@ -1,5 +1,5 @@
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildContent,
   buildPoint,
@@ -16,59 +16,56 @@ const HEART_RATE = buildSeries('heartRate', [buildSample(0, 0, 120)]);
 
 function mergeIntoRun(draftValues: Partial<WorkoutContent>) {
   const draft = buildContent({ ...buildRange(0, 3600), ...draftValues });
-  return mergeIntoWorkout(RUN, draft, {
-    capabilities: createHealthKitCapabilities(18),
-    yieldControl: skipYield,
-  });
+  return completeTask(mergeIntoWorkout(RUN, draft, createHealthKitCapabilities(18)));
 }
 
 describe('mergeIntoWorkout', () => {
-  it('takes the route of the draft and keeps all that the draft lacks', async () => {
+  it('takes the route of the draft and keeps all that the draft lacks', () => {
     const route = [buildPoint(0, 0), buildPoint(3600, 9000)];
 
-    expect(await mergeIntoRun({ route })).toEqual({ ...RUN, route });
+    expect(mergeIntoRun({ route })).toEqual({ ...RUN, route });
   });
 
-  it('scales recorded samples to a typed total', async () => {
-    const { series } = await mergeIntoRun({ totals: { distance: 20_000 } });
+  it('scales recorded samples to a typed total', () => {
+    const { series } = mergeIntoRun({ totals: { distance: 20_000 } });
 
     expect(series.distance?.samples[0]).toEqual(buildSample(0, 30, 200));
   });
 
-  it('replaces a recording with that of the draft', async () => {
-    const { series } = await mergeIntoRun({ series: { heartRate: HEART_RATE } });
+  it('replaces a recording with that of the draft', () => {
+    const { series } = mergeIntoRun({ series: { heartRate: HEART_RATE } });
 
     expect(series.heartRate).toEqual(HEART_RATE);
   });
 
-  it('does not replace a recording with a typed average', async () => {
-    const { series } = await mergeIntoRun({
+  it('does not replace a recording with a typed average', () => {
+    const { series } = mergeIntoRun({
       series: { heartRate: { ...HEART_RATE, isManual: true } },
     });
 
     expect(series.heartRate).toEqual(RUN.series.heartRate);
   });
 
-  it('keeps the pauses when the draft has no recorded distance', async () => {
-    const { pauses } = await mergeIntoRun({ series: { heartRate: HEART_RATE } });
+  it('keeps the pauses when the draft has no recorded distance', () => {
+    const { pauses } = mergeIntoRun({ series: { heartRate: HEART_RATE } });
 
     expect(pauses).toEqual([buildRange(1500, 2100)]);
   });
 
-  it('cuts the recording to the times of the draft', async () => {
-    expect((await mergeIntoRun(buildRange(0, 1500))).totals.distance).toBe(5000);
+  it('cuts the recording to the times of the draft', () => {
+    expect(mergeIntoRun(buildRange(0, 1500)).totals.distance).toBe(5000);
   });
 
-  it('replaces the steps with those that the cadence of the draft gives', async () => {
-    const { series } = await mergeIntoRun({
+  it('replaces the steps with those that the cadence of the draft gives', () => {
+    const { series } = mergeIntoRun({
       series: { cadence: buildSeries('cadence', [buildSample(0, 60, 170)]) },
     });
 
     expect(series.steps?.samples).toEqual([buildSample(0, 60, 170)]);
   });
 
-  it('removes metrics that the activity of the draft does not have', async () => {
-    expect((await mergeIntoRun({ activityType: 'cycling' })).totals).toEqual({
+  it('removes metrics that the activity of the draft does not have', () => {
+    expect(mergeIntoRun({ activityType: 'cycling' }).totals).toEqual({
       distance: 10_000,
       energy: 700,
       elevation: 100,

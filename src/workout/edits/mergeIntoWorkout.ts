@@ -1,7 +1,8 @@
-import type { EditContext } from '@/editor/draft/draft';
+import type { Task } from '@/utils/task';
 import { SAMPLED_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { isRecordedSeries } from '../model/workoutParts';
+import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { mergeMetrics } from './mergeMetrics';
 import { trimWorkout } from './trimWorkout';
@@ -17,15 +18,15 @@ function selectPauses(existing: WorkoutContent, draft: WorkoutContent): WorkoutC
  * Returns a patch of `existing` with the times and values of the overlapping new workout `draft`.
  * What `draft` lacks stays as recorded.
  */
-export async function mergeIntoWorkout(
+export function* mergeIntoWorkout(
   existing: WorkoutContent,
   draft: WorkoutContent,
-  context: EditContext,
-): Promise<WorkoutContent> {
-  const retyped = await changeActivity(existing, draft.activityType, context);
-  const trimmed = await trimWorkout(retyped, draft, context.yieldControl);
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
+  const retyped = yield* changeActivity(existing, draft.activityType, capabilities);
+  const trimmed = yield* trimWorkout(retyped, draft);
   const target = { ...trimmed, pauses: selectPauses(trimmed, draft) };
-  const merged = await mergeMetrics(target, draft, SAMPLED_METRIC_KINDS, context);
+  const merged = yield* mergeMetrics(target, draft, SAMPLED_METRIC_KINDS, capabilities);
   return {
     ...merged,
     effortScore: draft.effortScore ?? merged.effortScore,

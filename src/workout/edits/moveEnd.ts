@@ -1,20 +1,18 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 
 /** Returns the time of the last recorded sample, point, pause or lap; without any, the start. */
-export async function findRecordingEnd(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<number> {
+export function* findRecordingEnd(content: WorkoutContent): Task<number> {
   let latestMs = content.route.at(-1)?.timeMs ?? content.startMs;
   const includeRange = ({ endMs }: TimeRange): void => {
     if (endMs > latestMs) latestMs = endMs;
   };
   const recordings = Object.values(content.series).filter((series) => !series.isManual);
   const rangeLists = [content.pauses, content.laps, ...recordings.map(({ samples }) => samples)];
-  for (const ranges of rangeLists) await forEachInBatches(ranges, includeRange, yieldControl);
+  for (const ranges of rangeLists) yield* forEachInBatches(ranges, includeRange);
   return Math.min(latestMs, content.endMs);
 }
 

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { buildRoute, buildRunAlong } from '@test/builders/repair';
 import { buildRange } from '@test/builders/workouts';
@@ -7,31 +7,31 @@ import { pauseLongStops } from './pauseLongStops';
 
 const RUN_WITH_STOP = buildRunAlong(buildRoute([600, 3], [300, 0], [600, 3]));
 
-async function listPauses(content: WorkoutContent) {
-  return (await pauseLongStops(content, skipYield)).content.pauses;
+function listPauses(content: WorkoutContent) {
+  return completeTask(pauseLongStops(content)).content.pauses;
 }
 
 describe('pauseLongStops', () => {
-  it('adds a pause for a five-minute stop and changes nothing else', async () => {
-    const { content } = await pauseLongStops(RUN_WITH_STOP, skipYield);
+  it('adds a pause for a five-minute stop and changes nothing else', () => {
+    const { content } = completeTask(pauseLongStops(RUN_WITH_STOP));
 
     expect(content).toEqual({ ...RUN_WITH_STOP, pauses: [buildRange(600, 900)] });
   });
 
-  it('finds a stop from distance samples alone', async () => {
-    expect(await listPauses({ ...RUN_WITH_STOP, route: [] })).toEqual([buildRange(600, 900)]);
+  it('finds a stop from distance samples alone', () => {
+    expect(listPauses({ ...RUN_WITH_STOP, route: [] })).toEqual([buildRange(600, 900)]);
   });
 
-  it('finds a stop during which the position drifts', async () => {
+  it('finds a stop during which the position drifts', () => {
     const route = RUN_WITH_STOP.route.map((point, index) => movePoint(point, 4, index / 4));
 
-    expect(await listPauses(buildRunAlong(route))).toEqual([buildRange(630, 870)]);
+    expect(listPauses(buildRunAlong(route))).toEqual([buildRange(630, 870)]);
   });
 
-  it('extends a pause that covers a part of the stop', async () => {
+  it('extends a pause that covers a part of the stop', () => {
     const content = { ...RUN_WITH_STOP, pauses: [buildRange(850, 900)] };
 
-    expect(await listPauses(content)).toEqual([buildRange(600, 900)]);
+    expect(listPauses(content)).toEqual([buildRange(600, 900)]);
   });
 
   it.each([
@@ -39,13 +39,13 @@ describe('pauseLongStops', () => {
     { name: 'a slow climb', route: buildRoute([600, 3], [300, 0.4], [600, 3]) },
     { name: 'an idle end', route: buildRoute([600, 3], [300, 0]) },
     { name: 'the wait before a drive', route: buildRoute([600, 3], [300, 0], [300, 20]) },
-  ])('adds no pause for $name', async ({ route }) => {
-    expect(await listPauses(buildRunAlong(route))).toEqual([]);
+  ])('adds no pause for $name', ({ route }) => {
+    expect(listPauses(buildRunAlong(route))).toEqual([]);
   });
 
-  it('adds no pause where distance is gained on the spot, as on a treadmill', async () => {
+  it('adds no pause where distance is gained on the spot, as on a treadmill', () => {
     const content = { ...buildRunAlong(buildRoute([1500, 3])), route: RUN_WITH_STOP.route };
 
-    expect(await listPauses(content)).toEqual([]);
+    expect(listPauses(content)).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { containsRange, mergeRanges } from '@/utils/timeRanges';
 import { findIdleEdges } from '../detectors/findIdleEdges';
 import type { CleanUpResult } from '../detectors/findings';
@@ -15,10 +16,7 @@ import type { WorkoutContent } from '../model/workout';
 const MIN_STOP_DURATION_MS = 120_000;
 
 /** A stop has activity on both sides. An idle edge, or the wait before a drive, needs a trim. */
-async function findLongStops(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<TimeRange[]> {
+function* findLongStops(content: WorkoutContent): Task<TimeRange[]> {
   const stops: TimeRange[] = [];
   let stillSlices: MotionSlice[] = [];
   let hasMoved = false;
@@ -32,8 +30,8 @@ async function findLongStops(
     stillSlices = [];
     hasMoved = true;
   };
-  const slices = await computeMotionSlices(content, yieldControl);
-  await forEachInBatches(slices, visitSlice, yieldControl);
+  const slices = yield* computeMotionSlices(content);
+  yield* forEachInBatches(slices, visitSlice);
   const { start, end } = findIdleEdges(slices);
   const activeRange = {
     startMs: start?.timeMs ?? content.startMs,
@@ -43,11 +41,8 @@ async function findLongStops(
 }
 
 /** Turns each long stop into a pause. Its samples and route points stay. */
-export async function pauseLongStops(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<CleanUpResult> {
-  const stops = await findLongStops(content, yieldControl);
+export function* pauseLongStops(content: WorkoutContent): Task<CleanUpResult> {
+  const stops = yield* findLongStops(content);
   if (stops.length === 0) return { content, faults: [] };
   const pauses = mergeRanges([...content.pauses, ...stops]);
   return { content: { ...content, pauses }, faults: stops };

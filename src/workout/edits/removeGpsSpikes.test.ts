@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildInstantSeries,
   buildRoute,
@@ -7,6 +7,7 @@ import {
 } from '@test/builders/repair';
 import { buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import type { ActivityType } from '../model/activity';
+import { createLap } from '../model/laps';
 import type { WorkoutContent } from '../model/workout';
 import { sumSampleValues } from '../series/seriesStats';
 import { removeGpsSpikes } from './removeGpsSpikes';
@@ -17,7 +18,7 @@ const TRUE_ROUTE = buildRoute([300, 3]);
 const SPIKED_ROUTE = displacePoints(TRUE_ROUTE, [100], 200);
 
 function removeSpikes(route = SPIKED_ROUTE, overrides: Partial<WorkoutContent> = {}) {
-  return removeGpsSpikes({ ...buildRunAlong(route), ...overrides }, skipYield);
+  return completeTask(removeGpsSpikes({ ...buildRunAlong(route), ...overrides }));
 }
 
 describe('removeGpsSpikes', () => {
@@ -28,47 +29,47 @@ describe('removeGpsSpikes', () => {
     { name: 'the points before the first true fix', indexes: [0, 1, 2] },
     { name: 'a spike soon after the start', indexes: [5, 6, 7] },
     { name: 'stray points at the end', indexes: [299, 300] },
-  ])('removes $name', async ({ indexes }) => {
-    const { content } = await removeSpikes(displacePoints(TRUE_ROUTE, indexes, 200));
+  ])('removes $name', ({ indexes }) => {
+    const { content } = removeSpikes(displacePoints(TRUE_ROUTE, indexes, 200));
 
     expect(content.route).toEqual(TRUE_ROUTE.filter((_, index) => !indexes.includes(index)));
   });
 
-  it('reports a spike from the last valid point to the next', async () => {
-    expect((await removeSpikes()).faults).toEqual([buildRange(99, 101)]);
+  it('reports a spike from the last valid point to the next', () => {
+    expect(removeSpikes().faults).toEqual([buildRange(99, 101)]);
   });
 
   it.each<[ActivityType, number]>([
     ['walking', 1],
     ['running', 1],
     ['cycling', 0],
-  ])('counts a 40 m offset during %s as %i spikes', async (activityType, expected) => {
-    const { faults } = await removeSpikes(displacePoints(TRUE_ROUTE, [100], 40), { activityType });
+  ])('counts a 40 m offset during %s as %i spikes', (activityType, expected) => {
+    const { faults } = removeSpikes(displacePoints(TRUE_ROUTE, [100], 40), { activityType });
 
     expect(faults).toHaveLength(expected);
   });
 
-  it('leaves a drive alone', async () => {
-    expect((await removeSpikes(buildRoute([300, 3], [20, 35]))).faults).toEqual([]);
+  it('leaves a drive alone', () => {
+    expect(removeSpikes(buildRoute([300, 3], [20, 35])).faults).toEqual([]);
   });
 
-  it('leaves a change of position during a pause alone', async () => {
+  it('leaves a change of position during a pause alone', () => {
     const route = displacePoints(TRUE_ROUTE, [299, 300], 5000);
 
-    expect((await removeSpikes(route, { pauses: [buildRange(298, 299)] })).faults).toEqual([]);
+    expect(removeSpikes(route, { pauses: [buildRange(298, 299)] }).faults).toEqual([]);
   });
 
-  it('corrects a total and samples that hold the spike', async () => {
-    const { totals, series } = (await removeSpikes()).content;
+  it('corrects a total and samples that hold the spike', () => {
+    const { totals, series } = removeSpikes().content;
 
     expect(totals.distance).toBeCloseTo(900);
     expect(sumSampleValues(series.distance!.samples)).toBeCloseTo(900);
   });
 
-  it('keeps a total and samples that the watch had already filtered', async () => {
+  it('keeps a total and samples that the watch had already filtered', () => {
     const { totals, series } = buildRunAlong(TRUE_ROUTE);
 
-    const { content } = await removeSpikes(SPIKED_ROUTE, { totals, series });
+    const { content } = removeSpikes(SPIKED_ROUTE, { totals, series });
 
     expect(content).toMatchObject({ totals, series });
   });
@@ -80,8 +81,8 @@ describe('removeGpsSpikes', () => {
     { recordedM: 920, expected: 920 },
   ])(
     'turns a total of $recordedM m without samples into $expected m',
-    async ({ recordedM, expected }) => {
-      const { content } = await removeSpikes(SPIKED_ROUTE, {
+    ({ recordedM, expected }) => {
+      const { content } = removeSpikes(SPIKED_ROUTE, {
         totals: { distance: recordedM },
         series: {},
       });
@@ -90,21 +91,21 @@ describe('removeGpsSpikes', () => {
     },
   );
 
-  it('corrects one distance sample that spans the workout', async () => {
+  it('corrects one distance sample that spans the workout', () => {
     const series = { distance: buildSeries('distance', [buildSample(0, 300, 1294)]) };
 
-    const { content } = await removeSpikes(SPIKED_ROUTE, { totals: { distance: 1294 }, series });
+    const { content } = removeSpikes(SPIKED_ROUTE, { totals: { distance: 1294 }, series });
 
     expect(content.series.distance?.samples[0].value).toBeCloseTo(900);
   });
 
-  it('corrects only the lap that holds the spike', async () => {
+  it('corrects only the lap that holds the spike', () => {
     const laps = [
-      { ...buildRange(0, 150), distanceM: 844 },
-      { ...buildRange(150, 300), distanceM: 460 },
+      createLap({ ...buildRange(0, 150), distanceM: 844 }),
+      createLap({ ...buildRange(150, 300), distanceM: 460 }),
     ];
 
-    const { content } = await removeSpikes(SPIKED_ROUTE, { laps });
+    const { content } = removeSpikes(SPIKED_ROUTE, { laps });
 
     expect(content.laps.map((lap) => lap.distanceM)).toEqual([expect.closeTo(450), 460]);
   });
@@ -114,10 +115,10 @@ describe('removeGpsSpikes', () => {
     { recorded: [3, 3.2, 9], expected: [3, 3.2, 9] },
   ])(
     'turns the speeds $recorded, the second at the spike, into $expected',
-    async ({ recorded, expected }) => {
+    ({ recorded, expected }) => {
       const series = { speed: buildInstantSeries('speed', recorded, 100) };
 
-      const { content } = await removeSpikes(SPIKED_ROUTE, { series });
+      const { content } = removeSpikes(SPIKED_ROUTE, { series });
 
       expect(content.series.speed?.samples.map((sample) => sample.value)).toEqual(expected);
     },

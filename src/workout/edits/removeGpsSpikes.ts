@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
+import type { Task } from '@/utils/task';
 import { findGpsSpikes } from '../detectors/findGpsSpikes';
 import type { CleanUpResult } from '../detectors/findings';
 import { getSpeedLimits } from '../detectors/speedLimits';
@@ -39,11 +40,10 @@ function correctDistance(distanceM: number, range: TimeRange, context: SpikeCont
   return hasDetour ? distanceM - Math.min(surplusM, detourM) : distanceM;
 }
 
-async function correctAllDistances(
+function* correctAllDistances(
   content: WorkoutContent,
   context: SpikeContext,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
+): Task<WorkoutContent> {
   const totalM = content.totals.distance;
   if (totalM === undefined) return content;
   const recordedSamples = content.series.distance?.samples ?? [];
@@ -51,7 +51,7 @@ async function correctAllDistances(
     const value = correctDistance(sample.value, sample, context);
     return value === sample.value ? sample : { ...sample, value };
   };
-  const samples = await mapInBatches(recordedSamples, correctSample, yieldControl);
+  const samples = yield* mapInBatches(recordedSamples, correctSample);
 
   const recordedSumM = sumSampleValues(recordedSamples);
   const isSumOfSamples = Math.abs(totalM - recordedSumM) <= SUM_TOLERANCE_M;
@@ -66,11 +66,10 @@ async function correctAllDistances(
   return { ...content, totals: { ...content.totals, distance }, laps, series };
 }
 
-async function removeSpikeSpeeds(
+function* removeSpikeSpeeds(
   { series, activityType }: WorkoutContent,
   { spikes, cleanCurve }: SpikeContext,
-  yieldControl: YieldControl,
-): Promise<SeriesByKind> {
+): Task<SeriesByKind> {
   const plausibleSpeed = getSpeedLimits(activityType).spikeSpeed * MIN_SPEED_LIMIT_FRACTION;
   const isValid = (sample: MetricSample): boolean => {
     const spike = sample.value > plausibleSpeed && findSpikeInRange(sample, spikes);
@@ -78,24 +77,21 @@ async function removeSpikeSpeeds(
     const trueSpeed = getCurveGain(cleanCurve, spike) / ((spike.endMs - spike.startMs) / 1000);
     return sample.value <= trueSpeed * MIN_TRUE_SPEED_RATIO;
   };
-  const samples = await filterInBatches(series.speed?.samples ?? [], isValid, yieldControl);
+  const samples = yield* filterInBatches(series.speed?.samples ?? [], isValid);
   return replaceSamples(series, 'speed', samples);
 }
 
 /** Removes the points of each GPS spike, and what the spike added to the distance and the speed. */
-export async function removeGpsSpikes(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<CleanUpResult> {
-  const { spikes, cleanRoute } = await findGpsSpikes(content, yieldControl);
+export function* removeGpsSpikes(content: WorkoutContent): Task<CleanUpResult> {
+  const { spikes, cleanRoute } = yield* findGpsSpikes(content);
   if (spikes.length === 0) return { content, faults: [] };
   const withCleanRoute = { ...content, route: cleanRoute };
   const context = {
     spikes,
-    recordedCurve: await createRouteCurve(content, 'distance', yieldControl),
-    cleanCurve: await createRouteCurve(withCleanRoute, 'distance', yieldControl),
+    recordedCurve: yield* createRouteCurve(content, 'distance'),
+    cleanCurve: yield* createRouteCurve(withCleanRoute, 'distance'),
   };
-  const corrected = await correctAllDistances(withCleanRoute, context, yieldControl);
-  const series = await removeSpikeSpeeds(corrected, context, yieldControl);
+  const corrected = yield* correctAllDistances(withCleanRoute, context);
+  const series = yield* removeSpikeSpeeds(corrected, context);
   return { content: { ...corrected, series }, faults: spikes };
 }

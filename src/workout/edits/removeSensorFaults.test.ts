@@ -1,11 +1,11 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildInstantSeries } from '@test/builders/repair';
 import { buildContent, buildRange } from '@test/builders/workouts';
 import type { SeriesByKind } from '../model/metric';
 import { removeSensorFaults } from './removeSensorFaults';
 
-async function listCleanValues(kind: 'heartRate' | 'power', series: SeriesByKind) {
-  const { content } = await removeSensorFaults(buildContent({ series }), kind, skipYield);
+function listCleanValues(kind: 'heartRate' | 'power', series: SeriesByKind) {
+  const { content } = completeTask(removeSensorFaults(buildContent({ series }), kind));
   return content.series[kind]?.samples.map((sample) => sample.value);
 }
 
@@ -19,10 +19,10 @@ describe('removeSensorFaults for heart rate', () => {
       expected: [149, 140],
     },
     { name: 'an impossible last value', values: [140, 255], expected: [140] },
-  ])('removes $name', async ({ values, expected }) => {
+  ])('removes $name', ({ values, expected }) => {
     const heartRate = buildInstantSeries('heartRate', values);
 
-    expect(await listCleanValues('heartRate', { heartRate })).toEqual(expected);
+    expect(listCleanValues('heartRate', { heartRate })).toEqual(expected);
   });
 
   it.each([
@@ -38,63 +38,63 @@ describe('removeSensorFaults for heart rate', () => {
       values: [...Array(150).fill(150), ...Array(80).fill(70), 150, 150, ...Array(80).fill(70)],
       intervalSec: 1,
     },
-  ])('keeps $name', async ({ values, intervalSec }) => {
+  ])('keeps $name', ({ values, intervalSec }) => {
     const heartRate = buildInstantSeries('heartRate', values, intervalSec);
 
-    expect(await listCleanValues('heartRate', { heartRate })).toEqual(values);
+    expect(listCleanValues('heartRate', { heartRate })).toEqual(values);
   });
 
-  it('keeps a typed maximum', async () => {
+  it('keeps a typed maximum', () => {
     const heartRate = { ...buildInstantSeries('heartRate', [140, 195, 140]), isManual: true };
 
-    expect(await listCleanValues('heartRate', { heartRate })).toEqual([140, 195, 140]);
+    expect(listCleanValues('heartRate', { heartRate })).toEqual([140, 195, 140]);
   });
 
-  it('removes a series that has only impossible values', async () => {
+  it('removes a series that has only impossible values', () => {
     const heartRate = buildInstantSeries('heartRate', [0, 0]);
 
-    expect(await listCleanValues('heartRate', { heartRate })).toBeUndefined();
+    expect(listCleanValues('heartRate', { heartRate })).toBeUndefined();
   });
 
-  it('reports consecutive samples as one fault', async () => {
+  it('reports consecutive samples as one fault', () => {
     const series = { heartRate: buildInstantSeries('heartRate', [140, 215, 220, 143]) };
 
-    const { faults } = await removeSensorFaults(buildContent({ series }), 'heartRate', skipYield);
+    const { faults } = completeTask(removeSensorFaults(buildContent({ series }), 'heartRate'));
 
     expect(faults).toEqual([buildRange(1, 2)]);
   });
 });
 
 describe('removeSensorFaults for power', () => {
-  it('removes a spike', async () => {
+  it('removes a spike', () => {
     const power = buildInstantSeries('power', [200, 1900, 210]);
 
-    expect(await listCleanValues('power', { power })).toEqual([200, 210]);
+    expect(listCleanValues('power', { power })).toEqual([200, 210]);
   });
 
-  it('keeps a sprint', async () => {
+  it('keeps a sprint', () => {
     const values = [200, 1100, 1200, 1050, 800, 400, 150];
 
     const power = buildInstantSeries('power', values);
 
-    expect(await listCleanValues('power', { power })).toEqual(values);
+    expect(listCleanValues('power', { power })).toEqual(values);
   });
 
-  it('keeps the zeros of a stop whose cadence lags', async () => {
+  it('keeps the zeros of a stop whose cadence lags', () => {
     const values = [200, 0, 0, 0, 0, 210];
     const power = buildInstantSeries('power', values);
     const cadence = buildInstantSeries('cadence', [85, 85, 0, 0, 8, 85]);
 
-    expect(await listCleanValues('power', { power, cadence })).toEqual(values);
+    expect(listCleanValues('power', { power, cadence })).toEqual(values);
   });
 
   it.each([
     { name: 'removes zeros while the pedals turn', rpm: 85, expected: [200, 210] },
     { name: 'keeps zeros while coasting', rpm: 0, expected: [200, 0, 0, 210] },
-  ])('$name', async ({ rpm, expected }) => {
+  ])('$name', ({ rpm, expected }) => {
     const power = buildInstantSeries('power', [200, 0, 0, 210]);
     const cadence = buildInstantSeries('cadence', [85, rpm, rpm, 85]);
 
-    expect(await listCleanValues('power', { power, cadence })).toEqual(expected);
+    expect(listCleanValues('power', { power, cadence })).toEqual(expected);
   });
 });

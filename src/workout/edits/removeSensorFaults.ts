@@ -1,5 +1,5 @@
-import type { YieldControl } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { CleanUpResult } from '../detectors/findings';
 import { listRemovedRuns, removeOutliers } from '../detectors/removeOutliers';
 import { countHeartRateOutliers, createPowerOutlierCounter } from '../detectors/sensorFaultRules';
@@ -10,11 +10,10 @@ import { isRecordedSeries } from '../model/workoutParts';
 import { replaceSamples } from '../series/replaceSamples';
 
 /** Removes the spikes and dropouts of a recorded series. No value is invented to replace them. */
-export async function removeSensorFaults(
+export function* removeSensorFaults(
   content: WorkoutContent,
   kind: 'heartRate' | 'power',
-  yieldControl: YieldControl,
-): Promise<CleanUpResult> {
+): Task<CleanUpResult> {
   const { [kind]: series, cadence } = content.series;
   if (!isRecordedSeries(series)) return { content, faults: [] };
   const { min, max } = METRIC_DEFINITIONS[kind];
@@ -23,9 +22,9 @@ export async function removeSensorFaults(
     kind === 'heartRate' ? countHeartRateOutliers : createPowerOutlierCounter(cadenceSamples);
 
   const isInRange = ({ value }: MetricSample): boolean => value >= min && value <= max;
-  const samplesInRange = await filterInBatches(series.samples, isInRange, yieldControl);
-  const validSamples = await removeOutliers(samplesInRange, countOutliers, yieldControl);
-  const runs = await listRemovedRuns(series.samples, validSamples, yieldControl);
+  const samplesInRange = yield* filterInBatches(series.samples, isInRange);
+  const validSamples = yield* removeOutliers(samplesInRange, countOutliers);
+  const runs = yield* listRemovedRuns(series.samples, validSamples);
   if (runs.length === 0) return { content, faults: [] };
   return {
     content: { ...content, series: replaceSamples(content.series, kind, validSamples) },

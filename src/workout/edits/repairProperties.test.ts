@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { skipYield } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
-import { REPAIR_CONTEXT } from '@test/builders/repair';
+import { completeTask } from '@/utils/task';
+import { IOS_CAPABILITIES } from '@test/builders/capabilities';
 import {
   faultyWorkoutArbitrary,
   spikedTrackArbitrary,
@@ -23,7 +23,7 @@ function getTimeAtPercent({ startMs, endMs }: WorkoutContent, percent: number) {
 }
 
 function splitRun(content: WorkoutContent, splitMs: number) {
-  return splitWorkout(content, splitMs, ['running', 'running'], REPAIR_CONTEXT);
+  return completeTask(splitWorkout(content, splitMs, ['running', 'running'], IOS_CAPABILITIES));
 }
 
 /** Rejoins the two halves of the one sample of `originals` that `splitMs` cuts, if there is one. */
@@ -45,7 +45,7 @@ describe('properties of the repair tools', () => {
       workoutArbitrary,
       percentArbitrary,
       async (content, percent) => {
-        const [first, second] = await splitRun(content, getTimeAtPercent(content, percent));
+        const [first, second] = splitRun(content, getTimeAtPercent(content, percent));
 
         for (const kind of TOTAL_METRIC_KINDS) {
           const sum = (first.totals[kind] ?? 0) + (second.totals[kind] ?? 0);
@@ -63,9 +63,9 @@ describe('properties of the repair tools', () => {
       percentArbitrary,
       async (content, percent) => {
         const splitMs = getTimeAtPercent(content, percent);
-        const [first, second] = await splitRun(content, splitMs);
+        const [first, second] = splitRun(content, splitMs);
 
-        const joined = await joinWorkouts(first, second, 'running', REPAIR_CONTEXT);
+        const joined = completeTask(joinWorkouts(first, second, 'running', IOS_CAPABILITIES));
 
         expect(joined.pauses).toEqual(content.pauses);
         expect(joined.route).toEqual(content.route);
@@ -92,7 +92,7 @@ describe('properties of the repair tools', () => {
         const startMs = getTimeAtPercent(content, Math.min(...percents));
         const endMs = getTimeAtPercent(content, Math.max(...percents));
 
-        const trimmed = await trimWorkout(content, { startMs, endMs }, skipYield);
+        const trimmed = completeTask(trimWorkout(content, { startMs, endMs }));
 
         const ranges = [
           trimmed,
@@ -112,9 +112,9 @@ describe('properties of the repair tools', () => {
 
   it('cleaning twice equals cleaning once', async () => {
     const property = fc.asyncProperty(faultyWorkoutArbitrary, async (content) => {
-      const cleaned = await cleanUpWorkout(content, CLEAN_UP_KINDS, skipYield);
+      const cleaned = completeTask(cleanUpWorkout(content, CLEAN_UP_KINDS));
 
-      expect(await cleanUpWorkout(cleaned, CLEAN_UP_KINDS, skipYield)).toBe(cleaned);
+      expect(completeTask(cleanUpWorkout(cleaned, CLEAN_UP_KINDS))).toBe(cleaned);
     });
 
     await fc.assert(property, RUN_OPTIONS);
@@ -122,7 +122,7 @@ describe('properties of the repair tools', () => {
 
   it('cleaning brings the distance of a track with spikes within 1% of the true value', async () => {
     const property = fc.asyncProperty(spikedTrackArbitrary, async ({ content, trueDistanceM }) => {
-      const { totals } = await cleanUpWorkout(content, CLEAN_UP_KINDS, skipYield);
+      const { totals } = completeTask(cleanUpWorkout(content, CLEAN_UP_KINDS));
 
       expect(content.totals.distance).toBeGreaterThan(trueDistanceM * 1.01);
       expect(Math.abs(totals.distance! / trueDistanceM - 1)).toBeLessThan(0.01);

@@ -1,10 +1,10 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildRange, buildRecordedRun, buildSample, START_MS } from '@test/builders/workouts';
 import { shiftWorkout } from './shiftWorkout';
 
 describe('shiftWorkout', () => {
-  it('moves the workout, samples, points, pauses and laps by one offset', async () => {
-    const shifted = await shiftWorkout(buildRecordedRun(), 100_000, skipYield);
+  it('moves the workout, samples, points, pauses and laps by one offset', () => {
+    const shifted = completeTask(shiftWorkout(buildRecordedRun(), 100_000));
 
     expect(shifted).toMatchObject({
       ...buildRange(100, 3700),

@@ -1,13 +1,9 @@
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { WorkoutContent } from '../model/workout';
 import { mapWorkoutTimes } from './mapWorkoutTimes';
 
 /** Adds `offsetMs` to the times of the workout and of its samples, points, pauses and laps. */
-export async function shiftWorkout(
-  content: WorkoutContent,
-  offsetMs: number,
-  yieldControl: YieldControl,
-): Promise<WorkoutContent> {
+export function* shiftWorkout(content: WorkoutContent, offsetMs: number): Task<WorkoutContent> {
   if (offsetMs === 0) return content;
-  return mapWorkoutTimes(content, (timeMs) => timeMs + offsetMs, yieldControl);
+  return yield* mapWorkoutTimes(content, (timeMs) => timeMs + offsetMs);
 }

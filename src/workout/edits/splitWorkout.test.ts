@@ -1,5 +1,6 @@
-import { skipYield } from '@/utils/batches';
-import { buildInstantSeries, REPAIR_CONTEXT } from '@test/builders/repair';
+import { completeTask } from '@/utils/task';
+import { IOS_CAPABILITIES } from '@test/builders/capabilities';
+import { buildInstantSeries } from '@test/builders/repair';
 import {
   buildContent,
   buildRange,
@@ -14,26 +15,23 @@ import { computeWorkoutStats } from '../series/seriesStats';
 import { splitWorkout } from './splitWorkout';
 
 function splitAt(content: WorkoutContent, offsetSec: number, secondType: ActivityType = 'running') {
-  return splitWorkout(
-    content,
-    START_MS + offsetSec * 1000,
-    ['running', secondType],
-    REPAIR_CONTEXT,
+  return completeTask(
+    splitWorkout(content, START_MS + offsetSec * 1000, ['running', secondType], IOS_CAPABILITIES),
   );
 }
 
 describe('splitWorkout', () => {
-  it('divides the time and the totals at the chosen moment', async () => {
-    expect(await splitAt(buildRecordedRun(), 750)).toMatchObject([
+  it('divides the time and the totals at the chosen moment', () => {
+    expect(splitAt(buildRecordedRun(), 750)).toMatchObject([
       { ...buildRange(0, 750), totals: { distance: 2500, energy: 175, steps: 2100 } },
       { ...buildRange(750, 3600), totals: { distance: 7500, energy: 525, steps: 6300 } },
     ]);
   });
 
-  it('gives a sample at the chosen moment to the second part only', async () => {
+  it('gives a sample at the chosen moment to the second part only', () => {
     const series = { heartRate: buildInstantSeries('heartRate', [140, 150], 1000) };
 
-    const parts = await splitAt(buildContent({ series }), 1000);
+    const parts = splitAt(buildContent({ series }), 1000);
 
     expect(parts.map((part) => part.series.heartRate?.samples)).toEqual([
       [buildSample(0, 0, 140)],
@@ -41,28 +39,28 @@ describe('splitWorkout', () => {
     ]);
   });
 
-  it('gives each part its own activity type', async () => {
-    const parts = await splitAt(buildRecordedRun(), 750, 'walking');
+  it('gives each part its own activity type', () => {
+    const parts = splitAt(buildRecordedRun(), 750, 'walking');
 
     expect(parts.map((part) => part.activityType)).toEqual(['running', 'walking']);
   });
 
-  it('does not turn steps per minute into revolutions per minute', async () => {
+  it('does not turn steps per minute into revolutions per minute', () => {
     const series = { cadence: buildInstantSeries('cadence', [170, 172], 2000) };
 
-    const parts = await splitAt(buildContent({ series }), 1000, 'cycling');
+    const parts = splitAt(buildContent({ series }), 1000, 'cycling');
 
     expect(parts.map((part) => Object.keys(part.series))).toEqual([['cadence'], []]);
   });
 
-  it('gives a typed average and maximum to both parts', async () => {
+  it('gives a typed average and maximum to both parts', () => {
     const stats = { avg: 150, max: 181 };
     const heartRate = generateManualSeries('heartRate', stats, buildRecordedRun(), 'instants');
 
-    const parts = await splitAt(buildRecordedRun({ series: { heartRate } }), 400);
+    const parts = splitAt(buildRecordedRun({ series: { heartRate } }), 400);
 
     const expected = { heartRate: { avg: expect.closeTo(150), max: 181 } };
-    expect(await computeWorkoutStats(parts[0], skipYield)).toEqual(expected);
-    expect(await computeWorkoutStats(parts[1], skipYield)).toEqual(expected);
+    expect(completeTask(computeWorkoutStats(parts[0]))).toEqual(expected);
+    expect(completeTask(computeWorkoutStats(parts[1]))).toEqual(expected);
   });
 });

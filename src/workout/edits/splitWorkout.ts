@@ -1,23 +1,24 @@
-import type { EditContext } from '@/editor/draft/draft';
 import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
 import type { WorkoutContent } from '../model/workout';
+import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { trimWorkout } from './trimWorkout';
 
 /** Returns the workouts before and after `splitMs`. Their totals add up to those of `content`. */
-export async function splitWorkout(
+export function* splitWorkout(
   content: WorkoutContent,
   splitMs: number,
   activityTypes: readonly ActivityType[],
-  context: EditContext,
-): Promise<[WorkoutContent, WorkoutContent]> {
+  capabilities: StoreCapabilities,
+): Task<[WorkoutContent, WorkoutContent]> {
   const ranges = getSplitRanges(content, splitMs);
-  const createPart = async (index: number): Promise<WorkoutContent> => {
-    const part = await trimWorkout(content, ranges[index], context.yieldControl);
-    return changeActivity(part, activityTypes[index], context);
-  };
-  return [await createPart(0), await createPart(1)];
+  function* createPart(index: number): Task<WorkoutContent> {
+    const part = yield* trimWorkout(content, ranges[index]);
+    return yield* changeActivity(part, activityTypes[index], capabilities);
+  }
+  return [yield* createPart(0), yield* createPart(1)];
 }
 
 export function getSplitRanges(

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildContent,
   buildRange,
@@ -10,8 +10,8 @@ import {
 import { stretchWorkout } from './stretchWorkout';
 
 describe('stretchWorkout', () => {
-  it('maps samples, points, pauses and laps into the target range', async () => {
-    const stretched = await stretchWorkout(buildRecordedRun(), buildRange(100, 1900), skipYield);
+  it('maps samples, points, pauses and laps into the target range', () => {
+    const stretched = completeTask(stretchWorkout(buildRecordedRun(), buildRange(100, 1900)));
 
     expect(stretched).toMatchObject({
       ...buildRange(100, 1900),
@@ -22,26 +22,26 @@ describe('stretchWorkout', () => {
     expect(stretched.route.at(-1)?.timeMs).toBe(START_MS + 1_900_000);
   });
 
-  it('doubles the speed samples when it halves the time', async () => {
+  it('doubles the speed samples when it halves the time', () => {
     const content = buildContent({
       series: { speed: buildSeries('speed', [buildSample(60, 60, 3)]) },
     });
 
-    const { series } = await stretchWorkout(content, buildRange(0, 1500), skipYield);
+    const { series } = completeTask(stretchWorkout(content, buildRange(0, 1500)));
 
     expect(series.speed?.samples).toEqual([buildSample(30, 30, 6)]);
   });
 
-  it('removes a pause that shrinks to nothing', async () => {
+  it('removes a pause that shrinks to nothing', () => {
     const content = buildContent({ pauses: [buildRange(100, 100.001)] });
 
-    expect((await stretchWorkout(content, buildRange(0, 300), skipYield)).pauses).toEqual([]);
+    expect(completeTask(stretchWorkout(content, buildRange(0, 300))).pauses).toEqual([]);
   });
 
-  it('gives the target range to a workout without a duration', async () => {
+  it('gives the target range to a workout without a duration', () => {
     const content = buildContent(buildRange(0, 0));
 
-    expect(await stretchWorkout(content, buildRange(0, 60), skipYield)).toMatchObject(
+    expect(completeTask(stretchWorkout(content, buildRange(0, 60)))).toMatchObject(
       buildRange(0, 60),
     );
   });

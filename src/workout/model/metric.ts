@@ -12,7 +12,13 @@ export type SeriesMetricKind =
 
 /** An amount that accumulates over time, summarized by a total. */
 export type TotalMetricKind =
-  'distance' | 'energy' | 'elevation' | 'steps' | 'flightsClimbed' | 'swimStrokes';
+  | 'distance'
+  | 'energy'
+  | 'elevation'
+  | 'steps'
+  | 'flightsClimbed'
+  | 'swimStrokes'
+  | 'restingEnergy';
 
 export type SampledMetricKind = SeriesMetricKind | TotalMetricKind;
 
@@ -30,7 +36,7 @@ export interface MetricSeries {
   kind: SampledMetricKind;
   /** Sorted by `startMs` and never empty. */
   samples: readonly MetricSample[];
-  /** True when the samples were generated from typed figures. Never charted or exported. */
+  /** The store's flag for entered values. It is carried, and does not prove that they were typed. */
   isManual: boolean;
 }
 
@@ -44,3 +50,11 @@ export interface SeriesStats {
 }
 
 export type StatsByKind = Partial<Record<SeriesMetricKind, SeriesStats>>;
+
+/** An average and a maximum without samples: typed, or from a file's summary. Not both are null. */
+export interface SummaryStats {
+  avg: number | null;
+  max: number | null;
+}
+
+export type SummaryStatsByKind = Partial<Record<SeriesMetricKind, SummaryStats>>;

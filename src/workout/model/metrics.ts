@@ -5,6 +5,8 @@ interface MetricDefinition {
   unit: string;
   min: number;
   max: number;
+  /** True for a metric that edits and copies keep, and that no screen shows. */
+  isCarried?: boolean;
 }
 
 export const MAX_DURATION_MS = 48 * 3_600_000;
@@ -24,6 +26,7 @@ export const METRIC_DEFINITIONS: Record<MetricKind, MetricDefinition> = {
   steps: { unit: 'count', min: 0, max: 1_000_000 },
   flightsClimbed: { unit: 'count', min: 0, max: 30_000 },
   swimStrokes: { unit: 'count', min: 0, max: 1_000_000 },
+  restingEnergy: { unit: 'kcal', min: 0, max: 100_000, isCarried: true },
   effortScore: { unit: 'score', min: 1, max: 10 },
 };
 
@@ -44,6 +47,7 @@ export const TOTAL_METRIC_KINDS: readonly TotalMetricKind[] = [
   'steps',
   'flightsClimbed',
   'swimStrokes',
+  'restingEnergy',
 ];
 
 export const SAMPLED_METRIC_KINDS: readonly SampledMetricKind[] = [

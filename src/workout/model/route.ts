@@ -5,4 +5,10 @@ export interface RoutePoint extends Coordinate {
   altM: number | null;
   /** Horizontal accuracy in meters. */
   hAcc: number | null;
+  /** Vertical accuracy in meters. This and the next two are only carried, and absent if unknown. */
+  vAcc?: number;
+  /** In meters per second. */
+  speed?: number;
+  /** In degrees clockwise from north. */
+  course?: number;
 }

@@ -58,6 +58,7 @@ const UNITS_BY_KIND: Record<MetricKind, UnitPair> = {
   steps: COUNT_UNITS,
   flightsClimbed: COUNT_UNITS,
   swimStrokes: COUNT_UNITS,
+  restingEnergy: createUnitPair(createUnit('kcal')),
   effortScore: COUNT_UNITS,
 };
 

@@ -1,11 +1,8 @@
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { ActivityType } from './activity';
-import type { MetricKind, SeriesByKind, TotalsByKind } from './metric';
+import type { WorkoutLap } from './laps';
+import type { MetricKind, SeriesByKind, SummaryStatsByKind, TotalsByKind } from './metric';
 import type { RoutePoint } from './route';
-
-export interface WorkoutLap extends TimeRange {
-  distanceM: number | null;
-}
 
 export interface DeviceInfo {
   /** Can hold a person's name, so it never enters an export. */
@@ -15,9 +12,8 @@ export interface DeviceInfo {
 }
 
 /**
- * Store fields that the app does not model (indoor flag, pool length, weather, title, notes, an
- * unlisted activity type). Only the adapter that read them interprets the keys. They hold no times,
- * because edits do not move them.
+ * Store fields that the app does not model (indoor flag, weather, an unlisted activity type). Only
+ * the adapter that read them interprets the keys. They hold no times, because edits do not move them.
  */
 export type PassthroughFields = Readonly<Record<string, string | number | boolean>>;
 
@@ -30,10 +26,14 @@ export interface WorkoutTimeline extends TimeRange {
 export interface WorkoutAttributes extends WorkoutTimeline {
   activityType: ActivityType;
   timeZone: TimeZoneId;
+  title: string | null;
+  notes: string | null;
   /** A total can exist without samples. A total from the store can differ from their sum. */
   totals: TotalsByKind;
   effortScore: number | null;
+  /** Laps of every kind, sorted by `startMs`. */
   laps: readonly WorkoutLap[];
+  poolLengthM: number | null;
   device: DeviceInfo | null;
   passthrough: PassthroughFields;
 }
@@ -41,6 +41,8 @@ export interface WorkoutAttributes extends WorkoutTimeline {
 /** Everything that is written for one workout. Immutable: an edit returns a new object. */
 export interface WorkoutContent extends WorkoutAttributes {
   series: SeriesByKind;
+  /** Holds no kind that `series` has. */
+  summaryStats: SummaryStatsByKind;
   /** Sorted by `timeMs`. Empty when there is no route. */
   route: readonly RoutePoint[];
 }
@@ -59,6 +61,8 @@ export interface WorkoutSummary extends TimeRange {
   saveId: string | null;
   activityType: ActivityType;
   timeZone: TimeZoneId;
+  title: string | null;
+  notes: string | null;
   /** Active time: elapsed time less pauses. */
   durationSec: number;
   distanceM: number | null;

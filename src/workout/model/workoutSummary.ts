@@ -10,13 +10,15 @@ export function createWorkoutSummary(
   attributes: WorkoutAttributes,
   identity: WorkoutIdentity,
 ): WorkoutSummary {
-  const { activityType, startMs, endMs, timeZone, totals, device } = attributes;
+  const { activityType, startMs, endMs, timeZone, title, notes, totals, device } = attributes;
   return {
     ...identity,
     activityType,
     startMs,
     endMs,
     timeZone,
+    title,
+    notes,
     durationSec: getActiveMs(attributes) / 1000,
     distanceM: totals.distance ?? null,
     energyKcal: totals.energy ?? null,

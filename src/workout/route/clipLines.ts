@@ -1,8 +1,8 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { RouteLines } from '@/types/routeMap';
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { createPlaneProjector, type PlanePoint } from '@/utils/mapProjection';
+import type { Task } from '@/utils/task';
 import { interpolateCoordinate } from './routePosition';
 
 /** The fractions of a step at which it enters and exits a circle. They can lie beyond 0 and 1. */
@@ -26,12 +26,11 @@ function findCrossing(from: PlanePoint, to: PlanePoint, radius: number): Crossin
 }
 
 /** Returns the pieces of `lines` that lie at least `radiusM` from `center`. */
-export async function clipLinesOutsideCircle(
+export function* clipLinesOutsideCircle(
   lines: RouteLines,
   center: Coordinate,
   radiusM: number,
-  yieldControl: YieldControl,
-): Promise<RouteLines> {
+): Task<RouteLines> {
   const projectToPlane = createPlaneProjector(center);
   const pieces: Coordinate[][] = [];
   for (const line of lines) {
@@ -47,7 +46,7 @@ export async function clipLinesOutsideCircle(
       pieces.push(crossing.exit < 1 ? [interpolateCoordinate(from, to, crossing.exit), to] : []);
     };
     pieces.push([line[0]]);
-    await forEachInBatches(line.slice(1), addStep, yieldControl);
+    yield* forEachInBatches(line.slice(1), addStep);
   }
   // The first point of a line that starts inside the circle is alone in its piece.
   return pieces.filter((piece) => piece.length > 1);

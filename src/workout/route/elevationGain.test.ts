@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildPoint, buildRange } from '@test/builders/workouts';
 import { computeCumulativeClimbs, computeElevationGain } from './elevationGain';
 
@@ -21,34 +21,28 @@ describe('computeElevationGain', () => {
     ['a dip under 3 m as part of one climb', buildPlateaus([0, 10, 8, 20]), 20],
     ['nothing for a one-point spike of 10 m', buildRoute([0, 0, 0, 0, 10, 0, 0, 0, 0]), 0],
     ['nothing for a missing altitude', buildRoute([400, null, 400]), 0],
-  ])('counts %s', async (_behavior, route, expectedM) => {
-    expect(await computeElevationGain(route, [], skipYield)).toBeCloseTo(expectedM);
+  ])('counts %s', (_behavior, route, expectedM) => {
+    expect(completeTask(computeElevationGain(route, []))).toBeCloseTo(expectedM);
   });
 
-  it('adds no climb across a pause', async () => {
-    expect(await computeElevationGain(buildPlateaus([0, 500]), [buildRange(4, 5)], skipYield)).toBe(
-      0,
-    );
+  it('adds no climb across a pause', () => {
+    expect(completeTask(computeElevationGain(buildPlateaus([0, 500]), [buildRange(4, 5)]))).toBe(0);
   });
 
-  it('adds no climb for points inside a pause', async () => {
+  it('adds no climb for points inside a pause', () => {
     expect(
-      await computeElevationGain(
-        buildRoute([0, 0, 50, 100, 150, 150]),
-        [buildRange(1, 4)],
-        skipYield,
-      ),
+      completeTask(computeElevationGain(buildRoute([0, 0, 50, 100, 150, 150]), [buildRange(1, 4)])),
     ).toBe(0);
   });
 
-  it('returns null when no point has an altitude', async () => {
-    expect(await computeElevationGain(buildRoute([null, null]), [], skipYield)).toBeNull();
+  it('returns null when no point has an altitude', () => {
+    expect(completeTask(computeElevationGain(buildRoute([null, null]), []))).toBeNull();
   });
 });
 
 describe('computeCumulativeClimbs', () => {
-  it('returns the climb up to each point, with or without an altitude', async () => {
-    expect(await computeCumulativeClimbs(buildRoute([0, 10, null, 20]), [], skipYield)).toEqual([
+  it('returns the climb up to each point, with or without an altitude', () => {
+    expect(completeTask(computeCumulativeClimbs(buildRoute([0, 10, null, 20]), []))).toEqual([
       0, 10, 10, 20,
     ]);
   });

@@ -1,5 +1,6 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import { getPausedMs } from '../model/timeline';
 
@@ -9,11 +10,10 @@ const DIRECTION_THRESHOLD_M = 3;
 /** The altitudes between two pauses, each with the index of its point in the route. */
 type AltitudeProfile = { altM: number; routeIndex: number }[];
 
-async function listProfiles(
+function* listProfiles(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<AltitudeProfile[]> {
+): Task<AltitudeProfile[]> {
   const profiles: AltitudeProfile[] = [];
   let previousMs = 0;
   const addPoint = ({ altM, timeMs }: RoutePoint, routeIndex: number): void => {
@@ -22,7 +22,7 @@ async function listProfiles(
     profiles[profiles.length - 1].push({ altM, routeIndex });
     previousMs = timeMs;
   };
-  await forEachInBatches(route, addPoint, yieldControl);
+  yield* forEachInBatches(route, addPoint);
   return profiles;
 }
 
@@ -35,11 +35,10 @@ function getSmoothedAltitude(profile: AltitudeProfile, index: number): number {
 }
 
 /** A change of direction counts once it passes the threshold, and then the whole climb counts. */
-async function forEachClimb(
+function* forEachClimb(
   profiles: readonly AltitudeProfile[],
   addClimb: (climbM: number, routeIndex: number) => void,
-  yieldControl: YieldControl,
-): Promise<void> {
+): Task<void> {
   for (const profile of profiles) {
     let isClimbing = false;
     // The highest altitude of the current climb, or the lowest of the current descent.
@@ -53,31 +52,29 @@ async function forEachClimb(
       isClimbing = isRising;
       extremeM = altitudeM;
     };
-    await forEachInBatches(profile, visitPoint, yieldControl);
+    yield* forEachInBatches(profile, visitPoint);
   }
 }
 
 /** Returns the climb in meters, or null if no point has an altitude. A pause adds no climb. */
-export async function computeElevationGain(
+export function* computeElevationGain(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<number | null> {
-  const profiles = await listProfiles(route, pauses, yieldControl);
+): Task<number | null> {
+  const profiles = yield* listProfiles(route, pauses);
   let gainM = 0;
-  await forEachClimb(profiles, (climbM) => (gainM += climbM), yieldControl);
+  yield* forEachClimb(profiles, (climbM) => (gainM += climbM));
   return profiles.length > 0 ? gainM : null;
 }
 
 /** Returns the climb from the start at each point. */
-export async function computeCumulativeClimbs(
+export function* computeCumulativeClimbs(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<number[]> {
-  const profiles = await listProfiles(route, pauses, yieldControl);
+): Task<number[]> {
+  const profiles = yield* listProfiles(route, pauses);
   const climbsM = new Float64Array(route.length);
-  await forEachClimb(profiles, (climbM, index) => (climbsM[index] = climbM), yieldControl);
+  yield* forEachClimb(profiles, (climbM, index) => (climbsM[index] = climbM));
   let gainM = 0;
-  return mapInBatches(route, (_point, index) => (gainM += climbsM[index]), yieldControl);
+  return yield* mapInBatches(route, (_point, index) => (gainM += climbsM[index]));
 }

@@ -1,15 +1,15 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import { getPausedMs } from '../model/timeline';
 
 /** Returns the distance from the start at each point. A step across a pause adds none. */
-export function computeCumulativeDistances(
+export function* computeCumulativeDistances(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<number[]> {
+): Task<number[]> {
   let distanceM = 0;
   const addStep = (point: RoutePoint, index: number): number => {
     if (index === 0) return 0;
@@ -18,5 +18,5 @@ export function computeCumulativeDistances(
     if (!isPaused) distanceM += getDistanceM(previous, point);
     return distanceM;
   };
-  return mapInBatches(route, addStep, yieldControl);
+  return yield* mapInBatches(route, addStep);
 }

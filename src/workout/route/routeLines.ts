@@ -1,7 +1,8 @@
 import simplify from 'simplify-js';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachBatch } from '@/utils/batches';
 import { createPlaneProjector, getPlaneBounds } from '@/utils/mapProjection';
+import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import { splitRouteAtPauses } from './routeSegments';
 
@@ -12,11 +13,7 @@ const EXTENT_SAMPLE_COUNT = 500;
 const SIMPLIFY_BATCH_SIZE = 200;
 
 /** Returns the points that keep the shape within `toleranceM`, always with the first and last. */
-export async function simplifyLine(
-  line: readonly RoutePoint[],
-  toleranceM: number,
-  yieldControl: YieldControl,
-): Promise<RoutePoint[]> {
+export function* simplifyLine(line: readonly RoutePoint[], toleranceM: number): Task<RoutePoint[]> {
   const simplifiedLine: RoutePoint[] = [];
   const simplifyBatch = (startIndex: number, endIndex: number): void => {
     const projectToPlane = createPlaneProjector(line[startIndex]);
@@ -28,25 +25,24 @@ export async function simplifyLine(
     const keptVertices = simplify(vertices, toleranceM) as typeof vertices;
     for (const { point } of keptVertices) simplifiedLine.push(point);
   };
-  await forEachBatch(line.length, simplifyBatch, yieldControl, SIMPLIFY_BATCH_SIZE);
+  yield* forEachBatch(line.length, simplifyBatch, SIMPLIFY_BATCH_SIZE);
   return simplifiedLine;
 }
 
 /** Returns `route` simplified for drawing, with one line per stretch between pauses. */
-export async function buildRouteLines(
+export function* buildRouteLines(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<RoutePoint[][]> {
+): Task<RoutePoint[][]> {
   if (route.length === 0) return [];
   const stride = Math.ceil(route.length / EXTENT_SAMPLE_COUNT);
-  const sample = await filterInBatches(route, (_, index) => index % stride === 0, yieldControl);
+  const sample = yield* filterInBatches(route, (_, index) => index % stride === 0);
   const { width, height } = getPlaneBounds(sample.map(createPlaneProjector(route[0])));
   const toleranceM = Math.max(width, height) * DRAWING_TOLERANCE_RATIO;
 
   const lines: RoutePoint[][] = [];
   for (const segment of splitRouteAtPauses(route, pauses)) {
-    lines.push(await simplifyLine(segment, toleranceM, yieldControl));
+    lines.push(yield* simplifyLine(segment, toleranceM));
   }
   return lines;
 }

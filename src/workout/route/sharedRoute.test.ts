@@ -2,17 +2,17 @@ import fc from 'fast-check';
 import type { Coordinate } from '@/types/coordinate';
 import type { RouteLines } from '@/types/routeMap';
 import type { TimeRange } from '@/types/time';
-import { skipYield } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { createPlaneProjector } from '@/utils/mapProjection';
 import { interpolateValue } from '@/utils/math';
+import { completeTask } from '@/utils/task';
 import { buildRouteThrough, buildTrackLap } from '@test/builders/exports';
 import { buildPoint, buildRange } from '@test/builders/workouts';
 import type { RoutePoint } from '../model/route';
 import { buildSharedRoute } from './sharedRoute';
 
-async function hideEnds(route: RoutePoint[], pauses: TimeRange[] = []) {
-  return (await buildSharedRoute({ route, pauses }, { areEndsHidden: true }, skipYield))!;
+function hideEnds(route: RoutePoint[], pauses: TimeRange[] = []) {
+  return completeTask(buildSharedRoute({ route, pauses }, { areEndsHidden: true }))!;
 }
 
 /** Returns each line as "eastM,northM" pairs. */
@@ -42,21 +42,21 @@ const STRAIGHT_ROUTE = buildRouteThrough([
 ]);
 
 describe('buildSharedRoute', () => {
-  it('keeps the whole route when the ends are not hidden', async () => {
+  it('keeps the whole route when the ends are not hidden', () => {
     const content = { route: STRAIGHT_ROUTE, pauses: [] };
 
-    const sharedRoute = await buildSharedRoute(content, { areEndsHidden: false }, skipYield);
+    const sharedRoute = completeTask(buildSharedRoute(content, { areEndsHidden: false }));
 
     expect(sharedRoute).toMatchObject({ kind: 'complete', lines: [STRAIGHT_ROUTE] });
   });
 
-  it('cuts a step where it leaves and enters the hidden areas', async () => {
-    const { lines } = await hideEnds(STRAIGHT_ROUTE);
+  it('cuts a step where it leaves and enters the hidden areas', () => {
+    const { lines } = hideEnds(STRAIGHT_ROUTE);
 
     expect(formatLines(lines)).toEqual(['0,205 0,795']);
   });
 
-  it('hides a later step that passes the start without a point near it', async () => {
+  it('hides a later step that passes the start without a point near it', () => {
     const route = buildRouteThrough([
       [0, 0],
       [0, 1000],
@@ -64,39 +64,39 @@ describe('buildSharedRoute', () => {
       [-1000, 0],
     ]);
 
-    const { lines } = await hideEnds(route);
+    const { lines } = hideEnds(route);
 
     expect(formatLines(lines)).toEqual(['0,205 0,1000 1000,0 205,0', '-205,0 -795,0']);
   });
 
-  it('hides the last drawn point of a route that continues inside a final pause', async () => {
+  it('hides the last drawn point of a route that continues inside a final pause', () => {
     const route = buildRouteThrough([
       [0, 0],
       [0, 1000],
       [0, 5000],
     ]);
 
-    const { lines } = await hideEnds(route, [buildRange(60, 300)]);
+    const { lines } = hideEnds(route, [buildRange(60, 300)]);
 
     expect(formatLines(lines)).toEqual(['0,205 0,795']);
   });
 
-  it('hides the true start of a route whose first point is a stale position', async () => {
+  it('hides the true start of a route whose first point is a stale position', () => {
     const route = [buildPoint(0, -1000), buildPoint(1, 0), buildPoint(300, 1000)];
 
-    const { lines } = await hideEnds(route);
+    const { lines } = hideEnds(route);
 
     expect(formatLines(lines)).toEqual(['0,-795 0,-205', '0,205 0,795']);
   });
 
-  it('hides the ends of a route that crosses the antimeridian', async () => {
+  it('hides the ends of a route that crosses the antimeridian', () => {
     const route = STRAIGHT_ROUTE.map((point, index) => ({
       ...point,
       lat: 0,
       lon: [179.999, -179.99][index],
     }));
 
-    const { lines } = await hideEnds(route);
+    const { lines } = hideEnds(route);
 
     expect(lines[0].map(({ lon }) => lon.toFixed(4))).toEqual(['-179.9992', '-179.9918']);
   });
@@ -111,12 +111,12 @@ describe('buildSharedRoute', () => {
         [10, 0],
       ]),
     ],
-  ])('gives only the shape of %s', async (_, route) => {
-    expect(await hideEnds(route)).toMatchObject({ kind: 'shapeOnly', lines: [route] });
+  ])('gives only the shape of %s', (_, route) => {
+    expect(hideEnds(route)).toMatchObject({ kind: 'shapeOnly', lines: [route] });
   });
 
-  it('allows a marker only away from both ends', async () => {
-    const { canMark } = await hideEnds(STRAIGHT_ROUTE);
+  it('allows a marker only away from both ends', () => {
+    const { canMark } = hideEnds(STRAIGHT_ROUTE);
     const markers = buildRouteThrough([
       [0, 190],
       [0, 500],
@@ -126,8 +126,8 @@ describe('buildSharedRoute', () => {
     expect(markers.map(canMark)).toEqual([false, true, false]);
   });
 
-  it.each([0, 1])('resolves null for a route of %i points', async (pointCount) => {
-    expect(await hideEnds(STRAIGHT_ROUTE.slice(0, pointCount))).toBeNull();
+  it.each([0, 1])('resolves null for a route of %i points', (pointCount) => {
+    expect(hideEnds(STRAIGHT_ROUTE.slice(0, pointCount))).toBeNull();
   });
 
   it('draws nothing within 200 m of either end of any route that a map locates', async () => {
@@ -137,7 +137,7 @@ describe('buildSharedRoute', () => {
       .map(buildRouteThrough);
 
     const property = fc.asyncProperty(routes, async (route) => {
-      const { kind, lines } = await hideEnds(route);
+      const { kind, lines } = hideEnds(route);
       fc.pre(kind !== 'shapeOnly');
 
       const distancesM = lines

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { RouteLines } from '@/types/routeMap';
-import type { YieldControl } from '@/types/time';
 import { getDistanceM } from '@/utils/geo';
+import type { Task } from '@/utils/task';
 import { METRIC_DEFINITIONS } from '../model/metrics';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
@@ -61,12 +61,11 @@ function hasMinimumExtent(lines: RouteLines): boolean {
 }
 
 /** Resolves null for a workout with no line to draw. */
-export async function buildSharedRoute(
+export function* buildSharedRoute(
   { route, pauses }: Pick<WorkoutContent, 'route' | 'pauses'>,
   { areEndsHidden }: { areEndsHidden: boolean },
-  yieldControl: YieldControl,
-): Promise<SharedRoute | null> {
-  const lines: RouteLines = await buildRouteLines(route, pauses, yieldControl);
+): Task<SharedRoute | null> {
+  const lines: RouteLines = yield* buildRouteLines(route, pauses);
   if (!lines.some((line) => line.length > 1)) return null;
   if (!areEndsHidden) return { kind: 'complete', lines, canMark: () => true };
 
@@ -74,7 +73,7 @@ export async function buildSharedRoute(
   const ends = listEnds(route, lines);
   let visibleLines = lines;
   for (const end of ends) {
-    visibleLines = await clipLinesOutsideCircle(visibleLines, end, HIDDEN_RADIUS_M, yieldControl);
+    visibleLines = yield* clipLinesOutsideCircle(visibleLines, end, HIDDEN_RADIUS_M);
   }
   if (!hasMinimumExtent(visibleLines)) return { kind: 'shapeOnly', lines, canMark: () => false };
   return {

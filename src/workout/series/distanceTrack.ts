@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { interpolateTable } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import type { MetricSample } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
@@ -24,26 +25,26 @@ export interface DistanceTrack extends TimeRange {
 }
 
 /** A track that is about as long as the workout's total is scaled to end at that total. */
-async function createTrack(
+function* createTrack(
   timesMs: readonly number[],
   measuredM: readonly number[],
   workoutTotalM: number | undefined,
-  yieldControl: YieldControl,
-): Promise<DistanceTrack | null> {
+): Task<DistanceTrack | null> {
   const [startMs, endMs] = [timesMs[0], timesMs[timesMs.length - 1]];
   const lengthM = measuredM[measuredM.length - 1];
   const totalRatio = workoutTotalM ? workoutTotalM / lengthM : 1;
   if (lengthM <= 0 || endMs <= startMs || totalRatio < MIN_SCALE) return null;
   const scale = totalRatio <= MAX_SCALE ? totalRatio : 1;
-  const distancesM = await mapInBatches(measuredM, (distanceM) => distanceM * scale, yieldControl);
+  const distancesM = yield* mapInBatches(measuredM, (distanceM) => distanceM * scale);
   return { timesMs, distancesM, startMs, endMs, totalM: lengthM * scale };
 }
 
 /** Returns null unless the distance samples are a recording, rather than typed or summed totals. */
-export async function buildSampleTrack(
-  { series, pauses, totals }: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<DistanceTrack | null> {
+export function* buildSampleTrack({
+  series,
+  pauses,
+  totals,
+}: WorkoutContent): Task<DistanceTrack | null> {
   if (!isRecordedSeries(series.distance)) return null;
   const { samples } = series.distance;
   if (samples.length === 1) return null;
@@ -62,19 +63,20 @@ export async function buildSampleTrack(
     totalM += value;
     if (getActiveMs({ startMs, endMs, pauses }) <= MAX_RECORDED_SAMPLE_MS) recordedM += value;
   };
-  await forEachInBatches(samples, addSample, yieldControl);
+  yield* forEachInBatches(samples, addSample);
   const isRecording = recordedM >= totalM * MIN_RECORDED_DISTANCE_RATIO;
-  return isRecording ? createTrack(timesMs, distancesM, totals.distance, yieldControl) : null;
+  return isRecording ? yield* createTrack(timesMs, distancesM, totals.distance) : null;
 }
 
-export async function buildRouteTrack(
-  { route, pauses, totals }: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<DistanceTrack | null> {
+export function* buildRouteTrack({
+  route,
+  pauses,
+  totals,
+}: WorkoutContent): Task<DistanceTrack | null> {
   if (route.length === 0) return null;
-  const timesMs = await mapInBatches(route, (point) => point.timeMs, yieldControl);
-  const distancesM = await computeCumulativeDistances(route, pauses, yieldControl);
-  return createTrack(timesMs, distancesM, totals.distance, yieldControl);
+  const timesMs = yield* mapInBatches(route, (point) => point.timeMs);
+  const distancesM = yield* computeCumulativeDistances(route, pauses);
+  return yield* createTrack(timesMs, distancesM, totals.distance);
 }
 
 /** False for a track that starts long after the workout, or ends long before it. */

@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildContent, buildRange } from '@test/builders/workouts';
 import { generateManualSeries } from './generateManualSeries';
 import { computeSeriesStats } from './seriesStats';
@@ -8,10 +8,10 @@ describe('generateManualSeries', () => {
     ['50 minutes', buildContent()],
     ['5 seconds', buildContent(buildRange(0, 5))],
     ['uneven pauses', buildContent({ pauses: [buildRange(7, 400), buildRange(2950, 2990)] })],
-  ])('has exactly the typed figures over %s', async (_name, content) => {
+  ])('has exactly the typed figures over %s', (_name, content) => {
     const series = generateManualSeries('heartRate', { avg: 150, max: 178 }, content, 'instants');
 
-    expect(await computeSeriesStats(series, content.pauses, skipYield)).toEqual({
+    expect(completeTask(computeSeriesStats(series, content.pauses))).toEqual({
       avg: expect.closeTo(150, 9),
       max: 178,
     });

@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { clampValue, interpolateTable } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import type { TotalMetricKind } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
@@ -35,15 +36,14 @@ function createActiveTimeCurve({ startMs, pauses }: WorkoutTimeline): ProgressCu
 }
 
 /** Returns the distance or the climb along the route. It stays at 0 without a route. */
-export async function createRouteCurve(
+export function* createRouteCurve(
   { route, pauses }: WorkoutContent,
   kind: 'distance' | 'elevation',
-  yieldControl: YieldControl,
-): Promise<ProgressCurve> {
+): Task<ProgressCurve> {
   if (route.length === 0) return () => 0;
   const computeAmounts = kind === 'distance' ? computeCumulativeDistances : computeCumulativeClimbs;
-  const amounts = await computeAmounts(route, pauses, yieldControl);
-  const timesMs = await mapInBatches(route, (point) => point.timeMs, yieldControl);
+  const amounts = yield* computeAmounts(route, pauses);
+  const timesMs = yield* mapInBatches(route, (point) => point.timeMs);
   return (timeMs) => interpolateTable(timesMs, amounts, timeMs);
 }
 
@@ -72,13 +72,12 @@ function extendRouteCurve(
 }
 
 /** Returns the curves that divide an amount of `kind` where samples do not, the best one first. */
-export async function createFallbackCurves(
+export function* createFallbackCurves(
   content: WorkoutContent,
   kind: TotalMetricKind,
-  yieldControl: YieldControl,
-): Promise<ProgressCurve[]> {
+): Task<ProgressCurve[]> {
   const activeTimeCurve = createActiveTimeCurve(content);
   if (kind !== 'distance' && kind !== 'elevation') return [activeTimeCurve];
-  const routeCurve = await createRouteCurve(content, kind, yieldControl);
+  const routeCurve = yield* createRouteCurve(content, kind);
   return [extendRouteCurve(routeCurve, content.totals[kind] ?? 0, content), activeTimeCurve];
 }

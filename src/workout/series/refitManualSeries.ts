@@ -1,4 +1,4 @@
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import type { MetricSeries, SeriesMetricKind } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
@@ -9,12 +9,11 @@ import { computeSeriesStats } from './seriesStats';
  * Generates samples on `timeline` for the typed average and maximum of `sources`. Several averages
  * are weighted by active time. Returns null if no source has a series of `kind`.
  */
-export async function refitManualSeries(
+export function* refitManualSeries(
   kind: SeriesMetricKind,
   sources: readonly WorkoutContent[],
   timeline: WorkoutTimeline,
-  yieldControl: YieldControl,
-): Promise<MetricSeries | null> {
+): Task<MetricSeries | null> {
   let weightedSum = 0;
   let activeMs = 0;
   let max = 0;
@@ -22,7 +21,7 @@ export async function refitManualSeries(
   for (const source of sources) {
     const series = source.series[kind];
     if (!series) continue;
-    const stats = await computeSeriesStats(series, source.pauses, yieldControl);
+    const stats = yield* computeSeriesStats(series, source.pauses);
     weightedSum += stats.avg * getActiveMs(source);
     activeMs += getActiveMs(source);
     max = Math.max(max, stats.max);

@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SeriesStats } from '../model/metric';
 import { METRIC_DEFINITIONS } from '../model/metrics';
 import { mapSeriesValues } from './scaleSeries';
@@ -29,11 +30,10 @@ function isStop({ kind }: MetricSeries, value: number): boolean {
   return kind === 'cadence' && value === 0;
 }
 
-async function computeDistribution(
+function* computeDistribution(
   series: MetricSeries,
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<ValueDistribution> {
+): Task<ValueDistribution> {
   const entriesByValue = new Map<number, { value: number; weight: number }>();
   let min = Infinity;
   let max = -Infinity;
@@ -45,26 +45,21 @@ async function computeDistribution(
     if (value < min) min = value;
     if (value > max) max = value;
   };
-  await forEachInBatches(series.samples, addSample, yieldControl);
+  yield* forEachInBatches(series.samples, addSample);
   return { min, max, entries: [...entriesByValue.values()] };
 }
 
 /** Returns the weighted mean of the values after scaling them to 0..1 and applying `exponent`. */
-async function computeMeanFraction(
+function* computeMeanFraction(
   { min, max, entries }: ValueDistribution,
   exponent: number,
-  yieldControl: YieldControl,
-): Promise<number> {
+): Task<number> {
   let weightedSum = 0;
   let totalWeight = 0;
-  await forEachInBatches(
-    entries,
-    ({ value, weight }) => {
-      weightedSum += weight * ((value - min) / (max - min)) ** exponent;
-      totalWeight += weight;
-    },
-    yieldControl,
-  );
+  yield* forEachInBatches(entries, ({ value, weight }) => {
+    weightedSum += weight * ((value - min) / (max - min)) ** exponent;
+    totalWeight += weight;
+  });
   return weightedSum / totalWeight;
 }
 
@@ -72,13 +67,12 @@ async function computeMeanFraction(
  * Each exponent has one minimum that gives the target average. This bisects for the exponent whose
  * minimum moves in proportion to the average, and returns null if no minimum is in range.
  */
-async function fitPowerCurve(
+function* fitPowerCurve(
   distribution: ValueDistribution,
   target: SeriesStats,
   lowerLimit: number,
-  yieldControl: YieldControl,
-): Promise<PowerCurve | null> {
-  const meanFraction = await computeMeanFraction(distribution, 1, yieldControl);
+): Task<PowerCurve | null> {
+  const meanFraction = yield* computeMeanFraction(distribution, 1);
   const recordedAvg = interpolateValue(distribution.min, distribution.max, meanFraction);
   const preferredMin = Math.max(lowerLimit, (distribution.min * target.avg) / recordedAvg);
 
@@ -87,7 +81,7 @@ async function fitPowerCurve(
   let curve: PowerCurve | null = null;
   for (let stepIndex = 0; stepIndex < BISECTION_STEP_COUNT; stepIndex += 1) {
     const exponent = Math.sqrt(lowExponent * highExponent);
-    const fraction = await computeMeanFraction(distribution, exponent, yieldControl);
+    const fraction = yield* computeMeanFraction(distribution, exponent);
     const min = (target.avg - target.max * fraction) / (1 - fraction);
     if (Math.abs(min - preferredMin) < MIN_VALUE_TOLERANCE) return { min: preferredMin, exponent };
     if (min < preferredMin) lowExponent = exponent;
@@ -101,24 +95,23 @@ async function fitPowerCurve(
  * Returns `series` with the average and maximum of `target`, at the same times and with the same
  * order of highs and lows. Returns null if that needs values below the metric's range.
  */
-export async function rescaleSeries(
+export function* rescaleSeries(
   series: MetricSeries,
   pauses: readonly TimeRange[],
   target: SeriesStats,
-  yieldControl: YieldControl,
-): Promise<MetricSeries | null> {
-  const distribution = await computeDistribution(series, pauses, yieldControl);
+): Task<MetricSeries | null> {
+  const distribution = yield* computeDistribution(series, pauses);
   const { min, max } = distribution;
-  const mapMovingValues = (mapValue: (value: number) => number): Promise<MetricSeries> =>
-    mapSeriesValues(series, (value) => (isStop(series, value) ? 0 : mapValue(value)), yieldControl);
+  const mapMovingValues = (mapValue: (value: number) => number): Task<MetricSeries> =>
+    mapSeriesValues(series, (value) => (isStop(series, value) ? 0 : mapValue(value)));
 
-  if (min === max && target.avg === target.max) return mapMovingValues(() => target.max);
+  if (min === max && target.avg === target.max) return yield* mapMovingValues(() => target.max);
   if (min >= max || target.avg >= target.max) return null;
 
   const lowerLimit = METRIC_DEFINITIONS[series.kind].min;
-  const curve = await fitPowerCurve(distribution, target, lowerLimit, yieldControl);
+  const curve = yield* fitPowerCurve(distribution, target, lowerLimit);
   if (!curve) return null;
-  return mapMovingValues((value) =>
+  return yield* mapMovingValues((value) =>
     interpolateValue(curve.min, target.max, ((value - min) / (max - min)) ** curve.exponent),
   );
 }

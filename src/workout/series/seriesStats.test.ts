@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import { computeSeriesStats } from './seriesStats';
 
@@ -7,37 +7,35 @@ function computeStats(kind, valuesBySec: Record<number, number>, pauses = []) {
   const samples = Object.entries(valuesBySec).map(([offsetSec, value]) =>
     buildSample(Number(offsetSec), Number(offsetSec), value),
   );
-  return computeSeriesStats(buildSeries(kind, samples), pauses, skipYield);
+  return completeTask(computeSeriesStats(buildSeries(kind, samples), pauses));
 }
 
 describe('computeSeriesStats', () => {
-  it('weights each sample by the time until the next one', async () => {
-    expect(await computeStats('heartRate', { 0: 100, 30: 200, 35: 200 })).toEqual({
+  it('weights each sample by the time until the next one', () => {
+    expect(computeStats('heartRate', { 0: 100, 30: 200, 35: 200 })).toEqual({
       avg: 125,
       max: 200,
     });
   });
 
-  it('gives a sample inside a pause no weight', async () => {
-    const stats = await computeStats('heartRate', { 0: 150, 10: 80, 20: 150 }, [
-      buildRange(10, 20),
-    ]);
+  it('gives a sample inside a pause no weight', () => {
+    const stats = computeStats('heartRate', { 0: 150, 10: 80, 20: 150 }, [buildRange(10, 20)]);
 
     expect(stats.avg).toBe(150);
   });
 
-  it('counts the last sample before a dropout for one minute at most', async () => {
-    expect((await computeStats('heartRate', { 0: 100, 600: 200, 630: 200 })).avg).toBe(150);
+  it('counts the last sample before a dropout for one minute at most', () => {
+    expect(computeStats('heartRate', { 0: 100, 600: 200, 630: 200 }).avg).toBe(150);
   });
 
   it.each([
     ['cadence', 90],
     ['power', 45],
-  ])('averages %s samples of 90 and 0 to %d', async (kind, expectedAvg) => {
-    expect((await computeStats(kind, { 0: 90, 10: 0 })).avg).toBe(expectedAvg);
+  ])('averages %s samples of 90 and 0 to %d', (kind, expectedAvg) => {
+    expect(computeStats(kind, { 0: 90, 10: 0 }).avg).toBe(expectedAvg);
   });
 
-  it('averages a single sample to its value', async () => {
-    expect((await computeStats('heartRate', { 0: 140 })).avg).toBe(140);
+  it('averages a single sample to its value', () => {
+    expect(computeStats('heartRate', { 0: 140 }).avg).toBe(140);
   });
 });

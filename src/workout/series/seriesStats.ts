@@ -1,5 +1,6 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SeriesStats, StatsByKind } from '../model/metric';
 import { SERIES_METRIC_KINDS } from '../model/metrics';
 import { getPausedMs } from '../model/timeline';
@@ -35,11 +36,10 @@ export function getSampleWeight(
 }
 
 /** The average is time-weighted over active time, or the plain mean if no sample has weight. */
-export async function computeSeriesStats(
+export function* computeSeriesStats(
   series: MetricSeries,
   pauses: readonly TimeRange[],
-  yieldControl: YieldControl,
-): Promise<SeriesStats> {
+): Task<SeriesStats> {
   const { samples } = series;
   let weightedSum = 0;
   let totalWeight = 0;
@@ -50,19 +50,19 @@ export async function computeSeriesStats(
     totalWeight += weight;
     if (value > max) max = value;
   };
-  await forEachInBatches(samples, addSample, yieldControl);
+  yield* forEachInBatches(samples, addSample);
   const avg =
     totalWeight > 0 ? weightedSum / totalWeight : sumSampleValues(samples) / samples.length;
   return { avg, max };
 }
 
-export async function computeWorkoutStats(
-  { series, pauses }: Pick<WorkoutContent, 'series' | 'pauses'>,
-  yieldControl: YieldControl,
-): Promise<StatsByKind> {
+export function* computeWorkoutStats({
+  series,
+  pauses,
+}: Pick<WorkoutContent, 'series' | 'pauses'>): Task<StatsByKind> {
   const stats: StatsByKind = {};
   for (const kind of SERIES_METRIC_KINDS) {
-    if (series[kind]) stats[kind] = await computeSeriesStats(series[kind], pauses, yieldControl);
+    if (series[kind]) stats[kind] = yield* computeSeriesStats(series[kind], pauses);
   }
   return stats;
 }

@@ -1,12 +1,11 @@
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import { buildContent, buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import { convertCadenceToSteps, convertStepsToCadence } from './stepCadence';
 
 describe('convertStepsToCadence', () => {
-  it('returns the steps per minute of each sample', async () => {
-    const cadence = await convertStepsToCadence(
-      buildSeries('steps', [buildSample(0, 30, 84)]),
-      skipYield,
+  it('returns the steps per minute of each sample', () => {
+    const cadence = completeTask(
+      convertStepsToCadence(buildSeries('steps', [buildSample(0, 30, 84)])),
     );
 
     expect(cadence.samples).toEqual([buildSample(0, 30, 168)]);
@@ -16,16 +15,16 @@ describe('convertStepsToCadence', () => {
 describe('convertCadenceToSteps', () => {
   const cadence = buildSeries('cadence', [buildSample(0, 0, 120), buildSample(30, 30, 180)]);
 
-  it('ends the last step sample with the workout', async () => {
-    const steps = await convertCadenceToSteps(cadence, buildContent(buildRange(0, 40)), skipYield);
+  it('ends the last step sample with the workout', () => {
+    const steps = completeTask(convertCadenceToSteps(cadence, buildContent(buildRange(0, 40))));
 
     expect(steps.samples).toEqual([buildSample(0, 30, 60), buildSample(30, 40, 30)]);
   });
 
-  it('counts no steps in a pause', async () => {
+  it('counts no steps in a pause', () => {
     const content = buildContent({ pauses: [buildRange(10, 30)] });
 
-    const steps = await convertCadenceToSteps(cadence, content, skipYield);
+    const steps = completeTask(convertCadenceToSteps(cadence, content));
 
     expect(steps.samples[0]).toEqual(buildSample(0, 10, 20));
   });

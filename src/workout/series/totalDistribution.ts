@@ -1,6 +1,7 @@
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
+import type { Task } from '@/utils/task';
 import type { MetricSample, TotalMetricKind, TotalsByKind } from '../model/metric';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -17,19 +18,18 @@ interface TotalDistribution {
 export type TotalDistributions = Record<TotalMetricKind, TotalDistribution>;
 
 /** Returns the prefix sum of `samples`, which may overlap. `sampleCurves` divide a cut sample. */
-export async function createSampleSumCurve(
+export function* createSampleSumCurve(
   samples: readonly MetricSample[],
   workoutEndMs: number,
   sampleCurves: readonly ProgressCurve[],
-  yieldControl: YieldControl,
-): Promise<ProgressCurve> {
+): Task<ProgressCurve> {
   const sums = [0];
   const latestEndsMs: number[] = [];
   const addSample = ({ value, endMs }: MetricSample, index: number): void => {
     sums.push(sums[index] + value);
     latestEndsMs.push(Math.max(endMs, latestEndsMs[index - 1] ?? endMs));
   };
-  await forEachInBatches(samples, addSample, yieldControl);
+  yield* forEachInBatches(samples, addSample);
 
   return (timeMs) => {
     if (timeMs >= workoutEndMs) return sums[samples.length];
@@ -46,15 +46,12 @@ export async function createSampleSumCurve(
 }
 
 /** Each total is divided by its samples, else by the route, else by active time. */
-export async function createTotalDistributions(
-  content: WorkoutContent,
-  yieldControl: YieldControl,
-): Promise<TotalDistributions> {
+export function* createTotalDistributions(content: WorkoutContent): Task<TotalDistributions> {
   const distributions = {} as TotalDistributions;
   for (const kind of TOTAL_METRIC_KINDS) {
     const samples = content.series[kind]?.samples ?? [];
-    const sampleCurves = await createFallbackCurves(content, kind, yieldControl);
-    const sumCurve = await createSampleSumCurve(samples, content.endMs, sampleCurves, yieldControl);
+    const sampleCurves = yield* createFallbackCurves(content, kind);
+    const sumCurve = yield* createSampleSumCurve(samples, content.endMs, sampleCurves);
     distributions[kind] = { curves: [sumCurve, ...sampleCurves], sampleCurves };
   }
   return distributions;

@@ -1,6 +1,6 @@
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
-import { skipYield } from '@/utils/batches';
+import { completeTask } from '@/utils/task';
 import {
   buildContent,
   buildPoint,
@@ -9,6 +9,7 @@ import {
   buildSeries,
   START_MS,
 } from '@test/builders/workouts';
+import { createLap } from '../model/laps';
 import type { WorkoutContent } from '../model/workout';
 import type { StoreCapabilities } from './healthStore';
 import { normalizeForStore } from './normalizeForStore';
@@ -17,61 +18,63 @@ const HEALTH_KIT = createHealthKitCapabilities(18);
 const HEALTH_CONNECT = createHealthConnectCapabilities(34);
 
 function normalizeRun(overrides: Partial<WorkoutContent>, capabilities: StoreCapabilities) {
-  return normalizeForStore(buildContent(overrides), capabilities, skipYield);
+  return completeTask(normalizeForStore(buildContent(overrides), capabilities));
 }
 
 describe('normalizeForStore', () => {
-  it('drops and names a metric that the store lacks', async () => {
-    expect(await normalizeRun({ effortScore: 7 }, HEALTH_CONNECT)).toMatchObject({
+  it('drops and names a metric that the store lacks', () => {
+    expect(normalizeRun({ effortScore: 7 }, HEALTH_CONNECT)).toMatchObject({
       content: { effortScore: null },
       losses: [{ type: 'metric', kind: 'effortScore' }],
     });
   });
 
-  it('replaces and names an activity type that the store lacks', async () => {
-    expect(await normalizeRun({ activityType: 'kickboxing' }, HEALTH_CONNECT)).toMatchObject({
+  it('replaces and names an activity type that the store lacks', () => {
+    expect(normalizeRun({ activityType: 'kickboxing' }, HEALTH_CONNECT)).toMatchObject({
       content: { activityType: 'martialArts' },
       losses: [{ type: 'activityType', requestedType: 'kickboxing', storedType: 'martialArts' }],
     });
   });
 
-  it('converts a zone name to its offset where names are not stored', async () => {
-    const { content } = await normalizeRun({ timeZone: 'Asia/Tokyo' }, HEALTH_CONNECT);
+  it('converts a zone name to its offset where names are not stored', () => {
+    const { content } = normalizeRun({ timeZone: 'Asia/Tokyo' }, HEALTH_CONNECT);
 
     expect(content.timeZone).toBe('+09:00');
   });
 
-  it('separates overlapping laps and drops empty ones on Health Connect', async () => {
+  it('separates overlapping laps and drops empty ones on Health Connect', () => {
     const laps = [buildRange(0, 100), buildRange(90, 200), buildRange(200, 200)].map((range) => ({
       ...range,
       distanceM: null,
     }));
 
-    const { content } = await normalizeRun({ laps }, HEALTH_CONNECT);
+    const { content } = normalizeRun({ laps }, HEALTH_CONNECT);
 
     expect(content.laps).toMatchObject([buildRange(0, 100), buildRange(100, 200)]);
   });
 
-  it('names lap distances that no distance samples can replace', async () => {
-    const laps = [0, 100].map((fromSec) => ({
-      ...buildRange(fromSec, fromSec + 100),
-      distanceM: 400,
-    }));
+  it('names lap distances that no distance samples can replace', () => {
+    const laps = [0, 100].map((fromSec) =>
+      createLap({
+        ...buildRange(fromSec, fromSec + 100),
+        distanceM: 400,
+      }),
+    );
 
-    expect((await normalizeRun({ laps }, HEALTH_KIT)).losses).toEqual([{ type: 'lapDistances' }]);
+    expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([{ type: 'lapDistances' }]);
   });
 
-  it('does not name the distance of an only lap', async () => {
-    const laps = [{ ...buildRange(0, 3000), distanceM: 400 }];
+  it('does not name the distance of an only lap', () => {
+    const laps = [createLap({ ...buildRange(0, 3000), distanceM: 400 })];
 
-    expect((await normalizeRun({ laps }, HEALTH_KIT)).losses).toEqual([]);
+    expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([]);
   });
 
   describe('totals', () => {
     const distance = buildSeries('distance', [buildSample(0, 60, 100), buildSample(60, 120, 300)]);
 
-    it('writes a total without samples as one manual sample', async () => {
-      const { content } = await normalizeRun({ totals: { energy: 500 } }, HEALTH_KIT);
+    it('writes a total without samples as one manual sample', () => {
+      const { content } = normalizeRun({ totals: { energy: 500 } }, HEALTH_KIT);
 
       expect(content.series.energy).toEqual({
         kind: 'energy',
@@ -80,16 +83,16 @@ describe('normalizeForStore', () => {
       });
     });
 
-    it('keeps only the total of a kind that is stored as an attribute', async () => {
+    it('keeps only the total of a kind that is stored as an attribute', () => {
       const elevation = buildSeries('elevation', [buildSample(0, 60, 4), buildSample(60, 120, 6)]);
 
-      const { content } = await normalizeRun({ series: { elevation } }, HEALTH_KIT);
+      const { content } = normalizeRun({ series: { elevation } }, HEALTH_KIT);
 
       expect([content.totals, content.series]).toEqual([{ elevation: 10 }, {}]);
     });
 
-    it('keeps a total that differs from its samples where the workout stores it', async () => {
-      const { content } = await normalizeRun(
+    it('keeps a total that differs from its samples where the workout stores it', () => {
+      const { content } = normalizeRun(
         { totals: { distance: 800 }, series: { distance } },
         HEALTH_KIT,
       );
@@ -97,8 +100,8 @@ describe('normalizeForStore', () => {
       expect(content).toMatchObject({ totals: { distance: 800 }, series: { distance } });
     });
 
-    it('scales the samples to the total where only samples are stored', async () => {
-      const { content } = await normalizeRun(
+    it('scales the samples to the total where only samples are stored', () => {
+      const { content } = normalizeRun(
         { totals: { distance: 800 }, series: { distance } },
         HEALTH_CONNECT,
       );
@@ -106,12 +109,12 @@ describe('normalizeForStore', () => {
       expect(content.series.distance?.samples.map(({ value }) => value)).toEqual([200, 600]);
     });
 
-    it('rounds steps to positive integers with the same total', async () => {
+    it('rounds steps to positive integers with the same total', () => {
       const samples = [0.4, 0.4, 0.4, 1.8].map((value, index) =>
         buildSample(index, index + 1, value),
       );
 
-      const { content } = await normalizeRun(
+      const { content } = normalizeRun(
         { series: { steps: buildSeries('steps', samples) } },
         HEALTH_CONNECT,
       );
@@ -119,8 +122,8 @@ describe('normalizeForStore', () => {
       expect(content.series.steps?.samples).toEqual([buildSample(1, 2, 1), buildSample(3, 4, 2)]);
     });
 
-    it('divides a sample above the largest interval value', async () => {
-      const { content } = await normalizeRun({ totals: { distance: 1_200_000 } }, HEALTH_CONNECT);
+    it('divides a sample above the largest interval value', () => {
+      const { content } = normalizeRun({ totals: { distance: 1_200_000 } }, HEALTH_CONNECT);
 
       expect(content.series.distance?.samples).toEqual([
         buildSample(0, 1500, 600_000),
@@ -128,10 +131,10 @@ describe('normalizeForStore', () => {
       ]);
     });
 
-    it('widens an instant sample at the end to the last millisecond', async () => {
+    it('widens an instant sample at the end to the last millisecond', () => {
       const energy = buildSeries('energy', [buildSample(3000, 3000, 5)]);
 
-      const { content } = await normalizeRun({ series: { energy } }, HEALTH_CONNECT);
+      const { content } = normalizeRun({ series: { energy } }, HEALTH_CONNECT);
 
       expect(content.series.energy?.samples).toEqual([buildSample(2999.999, 3000, 5)]);
     });
@@ -141,20 +144,20 @@ describe('normalizeForStore', () => {
     const cadence = buildSeries('cadence', [buildSample(0, 30, 180)]);
     const steps = buildSeries('steps', [buildSample(0, 30, 80)]);
 
-    it('is written as steps', async () => {
-      const { content } = await normalizeRun({ series: { cadence } }, HEALTH_KIT);
+    it('is written as steps', () => {
+      const { content } = normalizeRun({ series: { cadence } }, HEALTH_KIT);
 
       expect(content.series.steps?.samples).toEqual([buildSample(0, 30, 90)]);
     });
 
-    it('follows recorded steps', async () => {
-      const { content } = await normalizeRun({ series: { cadence, steps } }, HEALTH_KIT);
+    it('follows recorded steps', () => {
+      const { content } = normalizeRun({ series: { cadence, steps } }, HEALTH_KIT);
 
       expect(content.series.cadence?.samples).toEqual([buildSample(0, 30, 160)]);
     });
 
-    it('replaces manual steps when it is recorded', async () => {
-      const { content } = await normalizeRun(
+    it('replaces manual steps when it is recorded', () => {
+      const { content } = normalizeRun(
         { series: { cadence, steps: { ...steps, isManual: true } } },
         HEALTH_KIT,
       );
@@ -172,26 +175,26 @@ describe('normalizeForStore', () => {
       ['Health Connect', HEALTH_CONNECT, [0, 1, 2_999_998, 2_999_999]],
     ])(
       'gets increasing times inside the workout for %s',
-      async (_name, capabilities, expectedOffsetsMs) => {
+      (_name, capabilities, expectedOffsetsMs) => {
         const points = [0, 0, 3000, 3000].map((offsetSec) => buildPoint(offsetSec, 0));
 
-        const { content } = await normalizeRun({ route: points }, capabilities);
+        const { content } = normalizeRun({ route: points }, capabilities);
 
         expect(content.route.map(({ timeMs }) => timeMs - START_MS)).toEqual(expectedOffsetsMs);
       },
     );
 
-    it('is reduced to the point limit, which is named', async () => {
-      const { losses } = await normalizeRun({ route }, limitedStore);
+    it('is reduced to the point limit, which is named', () => {
+      const { losses } = normalizeRun({ route }, limitedStore);
 
       expect(losses).toEqual([{ type: 'routePoints', requestedCount: 1000, storedCount: 30 }]);
     });
 
-    it('keeps its ends and a corner when it is reduced', async () => {
+    it('keeps its ends and a corner when it is reduced', () => {
       const corner = { ...route[517], lon: 8.01 };
       const detour = route.map((point, index) => (index === 517 ? corner : point));
 
-      const { content } = await normalizeRun({ route: detour }, limitedStore);
+      const { content } = normalizeRun({ route: detour }, limitedStore);
 
       expect(content.route).toEqual(expect.arrayContaining([route[0], corner, route[999]]));
     });

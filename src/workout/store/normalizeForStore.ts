@@ -1,4 +1,5 @@
-import type { TimeZoneId, YieldControl } from '@/types/time';
+import type { TimeZoneId } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { METRIC_KINDS } from '../model/metrics';
 import type { DeviceInfo, WorkoutContent } from '../model/workout';
@@ -61,19 +62,18 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
  * Applies the limits of a store. The result is what `readWorkoutRecord` reads back after
  * `writeWorkoutContent`, and normalizing it again changes nothing.
  */
-export async function normalizeForStore(
+export function* normalizeForStore(
   requested: WorkoutContent,
   capabilities: StoreCapabilities,
-  yieldControl: YieldControl,
-): Promise<NormalizedWorkout> {
+): Task<NormalizedWorkout> {
   const { effortScore, device } = requested;
   const activityType =
     capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
   const content: WorkoutContent = {
     ...requested,
-    ...(await normalizeMetrics({ ...requested, activityType }, capabilities, yieldControl)),
+    ...(yield* normalizeMetrics({ ...requested, activityType }, capabilities)),
     ...normalizeLapsAndPauses(requested, capabilities),
-    route: await normalizeRoute(requested, capabilities, yieldControl),
+    route: yield* normalizeRoute(requested, capabilities),
     activityType,
     timeZone: normalizeTimeZone(requested, capabilities),
     effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,

@@ -1,9 +1,10 @@
-import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
+import type { WorkoutLap } from '../model/laps';
 import type { MetricSample, MetricSeries } from '../model/metric';
-import type { WorkoutAttributes, WorkoutLap } from '../model/workout';
+import type { WorkoutAttributes } from '../model/workout';
 import type { StoreCapabilities } from './healthStore';
 
 /** Returns `partCount` equal parts of `sample`, each at least 1 ms long, that end by `maxEndMs`. */
@@ -20,12 +21,11 @@ function divideSample(sample: MetricSample, partCount: number, maxEndMs: number)
 }
 
 /** Applies `maxIntervalValue` to the samples of a total. Their sum stays the same. */
-export async function normalizeIntervalSamples(
+export function* normalizeIntervalSamples(
   series: MetricSeries,
   workoutEndMs: number,
   { maxIntervalValue }: StoreCapabilities,
-  yieldControl: YieldControl,
-): Promise<MetricSeries> {
+): Task<MetricSeries> {
   if (maxIntervalValue === undefined) return series;
   const samples: MetricSample[] = [];
   const addSample = (sample: MetricSample): void => {
@@ -33,7 +33,7 @@ export async function normalizeIntervalSamples(
     if (partCount === 1 && hasDuration(sample)) samples.push(sample);
     else samples.push(...divideSample(sample, partCount, workoutEndMs));
   };
-  await forEachInBatches(series.samples, addSample, yieldControl);
+  yield* forEachInBatches(series.samples, addSample);
   return { ...series, samples };
 }
 

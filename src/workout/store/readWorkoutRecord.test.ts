@@ -1,4 +1,4 @@
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { buildRecordedRun } from '@test/builders/workouts';
 import { readWorkoutRecord } from './readWorkoutRecord';

@@ -1,5 +1,6 @@
 import type { YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import { runTask } from '@/utils/task';
 import type { SeriesByKind } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '../model/workout';
@@ -13,8 +14,8 @@ export function getUnreadableReason(error: unknown): UnreadableReason {
   throw error;
 }
 
-/** Reads a workout with every series and its route. A part whose read fails is marked unreadable. */
-export async function readWorkoutRecord(
+/** Reads a workout exactly as the store holds it. A part whose read fails is marked unreadable. */
+export async function readStoredRecord(
   store: HealthStore,
   id: string,
   yieldControl: YieldControl,
@@ -40,15 +41,27 @@ export async function readWorkoutRecord(
   for (const kind of TOTAL_METRIC_KINDS) {
     if (!series[kind] || totals[kind] !== undefined) continue;
     let sum = 0;
-    await forEachInBatches(series[kind].samples, ({ value }) => (sum += value), yieldControl);
+    await runTask(
+      forEachInBatches(series[kind].samples, ({ value }) => (sum += value)),
+      yieldControl,
+    );
     totals[kind] = sum;
   }
 
-  const content = { ...attributes, totals, series, route: route ?? [] };
+  const content = { ...attributes, totals, series, summaryStats: {}, route: route ?? [] };
   const summary = {
     ...workout.summary,
     distanceM: totals.distance ?? null,
     energyKcal: totals.energy ?? null,
   };
   return { summary, content, unreadableParts, uncopyableLabels };
+}
+
+/** Reads a workout as the app shows and edits it. */
+export function readWorkoutRecord(
+  store: HealthStore,
+  id: string,
+  yieldControl: YieldControl,
+): Promise<WorkoutRecord> {
+  return readStoredRecord(store, id, yieldControl);
 }

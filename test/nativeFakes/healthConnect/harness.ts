@@ -1,6 +1,6 @@
 import { HealthConnectStore } from '@/healthStore/healthConnect/HealthConnectStore';
-import { skipYield } from '@/utils/batches';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { skipYield } from '@/utils/task';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
 import { FakeHealthConnect } from './FakeHealthConnect';
@@ -46,6 +46,6 @@ export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness 
 export function createHealthConnectSetup(apiLevel?: number) {
   const harness = createHealthConnectHarness(apiLevel);
   const store = harness.createStore();
-  const readRecord = (id: string) => readWorkoutRecord(store, id, skipYield);
+  const readRecord = (id: string) => readStoredRecord(store, id, skipYield);
   return { harness, library: harness.library, store, readRecord };
 }

@@ -1,6 +1,6 @@
 import { HealthKitStore } from '@/healthStore/healthKit/HealthKitStore';
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { GARMIN_SOURCE } from '../../builders/workouts';
 import type { StoreHarness } from '../storeHarness';

@@ -1,7 +1,7 @@
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
-import { skipYield } from '@/utils/batches';
+import { skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { FakeHealthKit } from './FakeHealthKit';
 import { createHealthKitHarness } from './harness';
 
@@ -10,7 +10,7 @@ export function createTestStore(initialState: Partial<FakeHealthKit> = {}) {
   const healthKit = Object.assign(new FakeHealthKit(), initialState);
   const harness = createHealthKitHarness(healthKit);
   const store = harness.createStore();
-  const readRecord = (id: string) => readWorkoutRecord(store, id, skipYield);
+  const readRecord = (id: string) => readStoredRecord(store, id, skipYield);
   const writeContent = (content: WorkoutContent) => writeWorkoutContent(store, 'save-1', content);
   return { healthKit, harness, store, readRecord, writeContent };
 }

@@ -6,9 +6,8 @@ import RowGroup from '@/components/common/RowGroup';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { compareDuplicates, describeUniqueValues } from '@/presentation/history/compareDuplicates';
-import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
 interface ComparisonTableProps {
@@ -19,10 +18,10 @@ interface ComparisonTableProps {
 const ComparisonTable: React.FC<ComparisonTableProps> = ({ first, second }) => {
   const format = useDisplayFormat();
   const computeRows = useCallback(
-    (yieldControl: YieldControl) => compareDuplicates(first, second, format, yieldControl),
+    () => compareDuplicates(first, second, format),
     [first, second, format],
   );
-  const rows = useAsyncValue(computeRows);
+  const rows = useTaskResult(computeRows);
   if (!rows) return null;
   const uniqueValuesText = describeUniqueValues(rows);
 

@@ -4,9 +4,9 @@ import Button from '@/components/common/Button';
 import Dialog, { type DialogAction } from '@/components/common/Dialog';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { formatMetric, joinMeasurement } from '@/presentation/format/metricFormat';
-import type { YieldControl } from '@/types/time';
+import { runTask } from '@/utils/task';
 import { copyAltitudes } from '@/workout/edits/copyAltitudes';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeElevationGain } from '@/workout/route/elevationGain';
@@ -40,11 +40,12 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiall
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
   const computeGain = useCallback(
-    async (abortableYield: YieldControl) =>
-      isOpen ? { gainM: await computeElevationGain(route, pauses, abortableYield) } : null,
+    function* () {
+      return isOpen ? { gainM: yield* computeElevationGain(route, pauses) } : null;
+    },
     [isOpen, route, pauses],
   );
-  const computed = useAsyncValue(computeGain);
+  const computed = useTaskResult(computeGain);
   if (route.length === 0) return null;
 
   const handleOpen = async (): Promise<void> => {
@@ -63,7 +64,7 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiall
     setIsOpen(false);
     const file = await readFile();
     if (!file) return;
-    const result = await copyAltitudes(content, file.tracks, yieldControl);
+    const result = await runTask(copyAltitudes(content, file.tracks), yieldControl);
     if ('refusal' in result) {
       refuseFile(REFUSALS[result.refusal]);
       return;

@@ -4,10 +4,9 @@ import ScrollBody from '@/components/common/ScrollBody';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useServices } from '@/context/ServicesContext';
 import { createDraft } from '@/editor/draft/createDraft';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { StackRouteParams } from '@/navigation/routeParams';
-import type { YieldControl } from '@/types/time';
 import DraftEditor from './DraftEditor';
 import EditorSkeleton from './EditorSkeleton';
 
@@ -26,11 +25,10 @@ const StoredWorkoutEditor: React.FC<StoredWorkoutEditorProps> = ({
   const { capabilities } = useServices().healthStore;
   const { record, errorCode, reloadRecord } = useWorkoutRecord(workoutId);
   const loadDraft = useCallback(
-    async (yieldControl: YieldControl) =>
-      record && createDraft(record, { capabilities, yieldControl }),
+    () => record && createDraft(record, capabilities),
     [record, capabilities],
   );
-  const draft = useAsyncValue(loadDraft);
+  const draft = useTaskResult(loadDraft);
 
   if (draft) return <DraftEditor initialDraft={draft} params={params} onClose={onClose} />;
   return (

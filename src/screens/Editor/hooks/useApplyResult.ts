@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { YieldControl } from '@/types/time';
-import { createAbortableYield } from '@/utils/batches';
+import { createAbortableYield } from '@/utils/task';
 
 export type ResultFactory<Result> = (yieldControl: YieldControl) => Promise<Result>;
 

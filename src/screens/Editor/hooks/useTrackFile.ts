@@ -4,7 +4,7 @@ import { importTrackFile } from '@/formats/importTrackFile';
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
 import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
-import { createAbortableYield } from '@/utils/batches';
+import { createAbortableYield } from '@/utils/task';
 
 const PROGRESS_INTERVAL_MS = 100;
 

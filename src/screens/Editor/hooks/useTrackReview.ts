@@ -7,8 +7,7 @@ import {
   type TrackOffers,
 } from '@/editor/trackImport/importOptions';
 import type { ImportedTrack } from '@/formats/track';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { YieldControl } from '@/types/time';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 interface TrackReview {
@@ -33,11 +32,10 @@ export function useTrackReview(
   const activityType = (isAccepted('activityType') && track?.activityType) || content.activityType;
 
   const computeOffers = useCallback(
-    async (yieldControl: YieldControl) =>
-      track && createTrackOffers(track, activityType, content, capabilities, yieldControl),
+    () => track && createTrackOffers(track, activityType, content, capabilities),
     [track, activityType, content, capabilities],
   );
-  const offers = useAsyncValue(computeOffers);
+  const offers = useTaskResult(computeOffers);
 
   return {
     offers,

@@ -9,13 +9,13 @@ import Sheet from '@/components/common/Sheet';
 import StateMessage from '@/components/common/StateMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import {
   formatCalendarDate,
   formatClockTime,
   formatTimeZone,
 } from '@/presentation/format/dateFormat';
-import type { TimeZoneId, YieldControl } from '@/types/time';
+import type { TimeZoneId } from '@/types/time';
 import { getDeviceTimeZone, searchTimeZones } from '@/utils/searchTimeZones';
 
 interface TimeZoneSheetProps {
@@ -35,14 +35,11 @@ const TimeZoneSheet: React.FC<TimeZoneSheetProps> = ({
   const format = useDisplayFormat();
   const [searchText, setSearchText] = useState('');
 
-  const findZones = useCallback(
-    (yieldControl: YieldControl) => {
-      const preferredZones = [selectedZone, getDeviceTimeZone()].filter((zone) => zone !== null);
-      return searchTimeZones(searchText, preferredZones, yieldControl);
-    },
-    [searchText, selectedZone],
-  );
-  const zones = useAsyncValue(findZones);
+  const findZones = useCallback(() => {
+    const preferredZones = [selectedZone, getDeviceTimeZone()].filter((zone) => zone !== null);
+    return searchTimeZones(searchText, preferredZones);
+  }, [searchText, selectedZone]);
+  const zones = useTaskResult(findZones);
 
   const renderZone = (zone: string): React.ReactNode => {
     const dateText = formatCalendarDate(startMs, zone, format, 'weekday');

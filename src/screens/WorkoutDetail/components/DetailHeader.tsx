@@ -9,7 +9,7 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { getSummaryStats } from '@/presentation/format/summaryStats';
+import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import FloatingBar from './FloatingBar';
@@ -33,7 +33,7 @@ const DetailHeader: React.FC<DetailHeaderProps> = ({
   onExpandMap,
   onOpenMenu,
 }) => {
-  const figures = getSummaryStats(summary, useDisplayFormat()).slice(0, 2);
+  const figures = getHeadlineStats(summary, useDisplayFormat()).slice(0, 2);
 
   if (isSolid) {
     return (

@@ -3,8 +3,7 @@ import SuggestionCard from '@/components/SuggestionCard';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { getDismissalKey } from '@/history/suggestions/dismissals';
 import { findRecordingSuggestions } from '@/history/suggestions/findRecordingSuggestions';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { YieldControl } from '@/types/time';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
 interface WorkoutSuggestionsProps {
@@ -14,11 +13,8 @@ interface WorkoutSuggestionsProps {
 /** What may need a fix in this workout. */
 const WorkoutSuggestions: React.FC<WorkoutSuggestionsProps> = ({ record }) => {
   const { suggestions, isDismissed } = useSuggestions();
-  const computeSuggestions = useCallback(
-    (yieldControl: YieldControl) => findRecordingSuggestions(record, yieldControl),
-    [record],
-  );
-  const recordingSuggestions = useAsyncValue(computeSuggestions);
+  const computeSuggestions = useCallback(() => findRecordingSuggestions(record), [record]);
+  const recordingSuggestions = useTaskResult(computeSuggestions);
   if (!recordingSuggestions) return null;
 
   const openSuggestions = [

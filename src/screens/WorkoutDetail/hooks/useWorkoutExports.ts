@@ -8,6 +8,7 @@ import { buildExportFileName } from '@/presentation/files/exportTexts';
 import { buildSummaryHtml } from '@/presentation/pdf/buildSummaryHtml';
 import type { ExportFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
+import { runTask } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
 /** A shorter route is written before a progress dialog could be read. */
@@ -54,7 +55,7 @@ export function useWorkoutExports(record: WorkoutRecord): WorkoutExports {
 
   const exportPdf = (areEndsHidden: boolean): void => {
     const createFile = async (yieldControl: YieldControl): Promise<ExportFile> => {
-      const html = await buildSummaryHtml(record, { format, areEndsHidden }, yieldControl);
+      const html = await runTask(buildSummaryHtml(record, { format, areEndsHidden }), yieldControl);
       return exportFiles.printPdfFile(buildExportFileName(content, 'pdf'), html);
     };
     void runExport({ name: 'pdf', createFile, failureSentence: 'The PDF couldn’t be shared.' });

@@ -10,6 +10,7 @@ import {
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
 import { formatMainStats } from '@/presentation/repair/describeSplit';
+import { runTask } from '@/utils/task';
 import { getSplitRanges, splitWorkout } from '@/workout/edits/splitWorkout';
 import type { ResultFactory } from '../../hooks/useApplyResult';
 import PartsMap from './PartsMap';
@@ -43,7 +44,10 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
   const createResult: ResultFactory<RepairResult> = async (yieldControl) => {
     const context = { capabilities, yieldControl };
-    const parts = await splitWorkout(content, splitMs, [firstType, secondType], context);
+    const parts = await runTask(
+      splitWorkout(content, splitMs, [firstType, secondType], context.capabilities),
+      context.yieldControl,
+    );
     return { tool: 'split', content: parts[0], secondPart: parts[1] };
   };
 

@@ -3,7 +3,7 @@ import React, { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import Notice from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
 import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import {
   describeTrimSuggestion,
   getOffsetSec,
@@ -11,6 +11,7 @@ import {
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
+import { runTask } from '@/utils/task';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
@@ -26,9 +27,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const { haptics } = useServices();
   const hasMap = content.route.length > 0;
   const preview = useRangePreview(content);
-  const suggestions = useAsyncValue(
-    useCallback((yieldControl) => findTrimSuggestions(content, yieldControl), [content]),
-  );
+  const suggestions = useTaskResult(useCallback(() => findTrimSuggestions(content), [content]));
 
   const durationSec = getOffsetSec(content, content.endMs);
   const [fromSec, setFromSec] = useState(0);
@@ -59,7 +58,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const canApply = start.isValid && end.isValid && hasActiveTime && toSec - fromSec < durationSec;
   const createResult: ResultFactory<RepairResult> = async (yieldControl) => ({
     tool: 'trim',
-    content: await trimWorkout(content, range, yieldControl),
+    content: await runTask(trimWorkout(content, range), yieldControl),
   });
 
   const renderSuggestion = (suggestion: TrimSuggestion): React.ReactNode => {

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { describeFinding, type FindingDescription } from '@/presentation/repair/describeFinding';
 import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
-import type { YieldControl } from '@/types/time';
 import type { CleanUpKind } from '@/workout/detectors/findings';
 import {
   CLEAN_UP_KINDS,
@@ -31,22 +30,22 @@ export function useCleanUpPreview(
 ): { inspection: Inspection | null; cleaned: CleanedWorkout | null } {
   const format = useDisplayFormat();
   const inspectWorkout = useCallback(
-    async (yieldControl: YieldControl) => {
+    function* () {
       const findings: FindingDescription[] = [];
-      for (const finding of await findRecordingFaults(content, CLEAN_UP_KINDS, yieldControl)) {
-        findings.push(await describeFinding(finding, format, yieldControl));
+      for (const finding of yield* findRecordingFaults(content, CLEAN_UP_KINDS)) {
+        findings.push(yield* describeFinding(finding, format));
       }
-      return { findings, figures: await computeRepairStats(content, yieldControl) };
+      return { findings, figures: yield* computeRepairStats(content) };
     },
     [content, format],
   );
   const cleanWorkout = useCallback(
-    async (yieldControl: YieldControl) => {
-      const cleanContent = await cleanUpWorkout(content, kinds, yieldControl);
-      const figures = await computeRepairStats(cleanContent, yieldControl);
+    function* () {
+      const cleanContent = yield* cleanUpWorkout(content, kinds);
+      const figures = yield* computeRepairStats(cleanContent);
       return { kinds, content: cleanContent, figures };
     },
     [content, kinds],
   );
-  return { inspection: useAsyncValue(inspectWorkout), cleaned: useAsyncValue(cleanWorkout) };
+  return { inspection: useTaskResult(inspectWorkout), cleaned: useTaskResult(cleanWorkout) };
 }

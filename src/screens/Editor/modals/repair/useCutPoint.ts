@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useSettings } from '@/context/SettingsContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
 import { parseCutOffset } from '@/presentation/repair/cutPoints';
 import { clampValue } from '@/utils/math';
 import { formatElapsedTime } from '@/utils/numberFormat';
@@ -40,7 +40,7 @@ interface TypedText {
 export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
   const { offsetSec, minSec, maxSec } = options;
   const handleOffsetSec = useSharedValue(offsetSec);
-  const { format } = useSettings();
+  const format = useDisplayFormat();
   const [typed, setTyped] = useState<TypedText | null>(null);
 
   const moveTo = useCallback(

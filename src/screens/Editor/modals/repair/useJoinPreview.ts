@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { RepairResult } from '@/editor/draft/repair';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
-import type { YieldControl } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import type { ActivityType } from '@/workout/model/activity';
@@ -23,19 +23,18 @@ export function useJoinPreview(
 ): JoinPreview | null {
   const { capabilities } = useServices().healthStore;
   const computePreview = useCallback(
-    async (yieldControl: YieldControl): Promise<JoinPreview | null> => {
+    function* (): Task<JoinPreview | null> {
       if (!record || getJoinError(base, record.content)) return null;
-      const context = { capabilities, yieldControl };
-      const content = await joinWorkouts(base, record.content, activityType, context);
+      const content = yield* joinWorkouts(base, record.content, activityType, capabilities);
       return {
         result: { tool: 'join', content, joinedRecord: record },
-        before: await computeRepairStats(base, yieldControl),
-        after: await computeRepairStats(content, yieldControl),
+        before: yield* computeRepairStats(base),
+        after: yield* computeRepairStats(content),
       };
     },
     [base, record, activityType, capabilities],
   );
-  const preview = useAsyncValue(computePreview);
+  const preview = useTaskResult(computePreview);
   const isCurrent =
     preview?.result.joinedRecord === record && preview.result.content.activityType === activityType;
   return isCurrent ? preview : null;

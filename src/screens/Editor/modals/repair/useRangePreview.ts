@@ -1,10 +1,8 @@
 import { useCallback } from 'react';
-import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTaskResult } from '@/hooks/useTaskResult';
 import { createRangePreview, type RangePreview } from '@/presentation/repair/rangePreview';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 export function useRangePreview(content: WorkoutContent): RangePreview | null {
-  return useAsyncValue(
-    useCallback((yieldControl) => createRangePreview(content, yieldControl), [content]),
-  );
+  return useTaskResult(useCallback(() => createRangePreview(content), [content]));
 }

@@ -8,6 +8,7 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import type { RouteChange } from '@/editor/draft/routeEdit';
 import { applyTrack, isRouteAccepted, listCutParts } from '@/editor/trackImport/applyTrack';
 import { describeSelection } from '@/presentation/editor/describeTrack';
+import { runTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import ApplyFailureNotice from '../../components/ApplyFailureNotice';
 import { useApplyResult } from '../../hooks/useApplyResult';
@@ -66,7 +67,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
       return;
     }
     void applyResult((yieldControl) =>
-      applyTrack(content, selection, { capabilities, yieldControl }),
+      runTask(applyTrack(content, selection, capabilities), yieldControl),
     );
   };
 

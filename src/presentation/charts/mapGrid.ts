@@ -1,9 +1,9 @@
 import type { MapSize } from '@/types/routeMap';
 import type { DisplayFormat } from '@/types/settings';
 import { LONG_DISTANCE_UNITS, SHORT_DISTANCE_UNITS } from '@/workout/model/units';
-import type { PlanePoint } from './mapProjection';
-import { getRoundStep } from './math';
-import { formatDecimal } from './numberFormat';
+import type { PlanePoint } from '@/utils/mapProjection';
+import { getRoundStep } from '@/utils/math';
+import { formatDecimal } from '@/utils/numberFormat';
 
 const CELL_SIZE = 32;
 const MIN_SCALE_BAR_WIDTH = 40;

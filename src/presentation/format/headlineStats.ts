@@ -3,19 +3,19 @@ import { formatElapsedTime } from '@/utils/numberFormat';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { formatMetric, formatPaceOrSpeed, type Measurement } from './metricFormat';
 
-interface SummaryStat {
+interface HeadlineStat {
   kind: 'distance' | 'time' | 'pace' | 'energy';
   measurement: Measurement;
 }
 
 /** Returns the figures that a workout has, the most important first. Time is always among them. */
-export function getSummaryStats(
+export function getHeadlineStats(
   summary: Pick<WorkoutSummary, 'activityType' | 'distanceM' | 'durationSec' | 'energyKcal'>,
   format: DisplayFormat,
-): SummaryStat[] {
+): HeadlineStat[] {
   const { activityType, distanceM, durationSec, energyKcal } = summary;
   const pace = formatPaceOrSpeed(distanceM, durationSec, activityType, format);
-  const figures: SummaryStat[] = [];
+  const figures: HeadlineStat[] = [];
   if (distanceM) {
     figures.push({
       kind: 'distance',
