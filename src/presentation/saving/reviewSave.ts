@@ -3,15 +3,12 @@ import { createOwnSummary } from '@/saveJob/ownWorkouts';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
-import { formatDecimal } from '@/utils/numberFormat';
 import { runTask } from '@/utils/task';
 import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { normalizeForStore, normalizeTimeZone } from '@/workout/store/normalizeForStore';
-import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCount, formatWordList, getPartName } from '../format/textFormat';
+import type { NormalizedWorkout } from '@/workout/store/storeLoss';
+import { describeLosses, isOriginalAffected } from '../store/describeLosses';
 import { STORE_TEXTS } from '../store/storeTexts';
 import { describeCopyGaps, listUncopiedNames } from './copyGaps';
 import { diffDraft, type DraftDiff } from './diffDraft';
@@ -26,45 +23,6 @@ export interface SaveReview extends WorkoutChanges {
   isCopyIncomplete: boolean;
   /** Only a new workout is checked for an overlap. */
   overlappingSummary: WorkoutSummary | null;
-}
-
-function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat): string[] {
-  switch (loss.type) {
-    case 'activityType': {
-      const requestedLabel = ACTIVITY_APPEARANCE[loss.requestedType].label;
-      const storedLabel = ACTIVITY_APPEARANCE[loss.storedType].label;
-      return [`${storeName} has no “${requestedLabel}”, so this is saved as “${storedLabel}”.`];
-    }
-    case 'routePoints': {
-      const requestedText = formatDecimal(loss.requestedCount, 0, format);
-      const storedText = formatCount(loss.storedCount, 'point', format);
-      return [
-        `The route is simplified from ${requestedText} to ${storedText} to fit ${storeName}.`,
-      ];
-    }
-    case 'distanceSamples':
-      return [`${storeName} keeps only the total distance for this activity.`];
-    case 'lapDistances':
-      return [`${storeName} keeps the times of your laps, but not their distances.`];
-    case 'metric':
-      return [];
-  }
-}
-
-/** Dropped metrics share one sentence. */
-function describeLosses(losses: StoreLoss[], storeName: string, format: DisplayFormat): string[] {
-  const texts = losses.flatMap((loss) => describeLoss(loss, storeName, format));
-  const names = losses.flatMap((loss) => (loss.type === 'metric' ? getPartName(loss.kind) : []));
-  if (names.length > 0) {
-    const namesText = formatWordList([...new Set(names)]);
-    texts.unshift(`Left out, because ${storeName} can’t store it for this activity: ${namesText}.`);
-  }
-  return [...new Set(texts)];
-}
-
-function isOriginalAffected({ content }: WorkoutRecord, loss: StoreLoss): boolean {
-  if (loss.type === 'routePoints') return content.route.length > loss.storedCount;
-  return loss.type === 'metric' && hasWorkoutPart(content, loss.kind);
 }
 
 export async function reviewSave(
