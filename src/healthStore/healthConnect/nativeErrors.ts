@@ -9,6 +9,7 @@ const STORE_CODES_BY_NATIVE_CODE: Record<string, HealthStoreErrorCode> = {
 };
 
 function getMessage(error: unknown): string {
+  if (error instanceof HealthStoreError) return getMessage(error.cause);
   return error instanceof Error ? error.message : String(error);
 }
 
@@ -22,11 +23,11 @@ export async function callNative<Result>(runCall: () => Promise<Result>): Promis
   try {
     return await runCall();
   } catch (cause) {
-    const message = getMessage(cause);
-    const code = /quota/i.test(message)
+    const nativeError = { code: getNativeCode(cause), text: getMessage(cause) };
+    const code = /quota/i.test(nativeError.text)
       ? 'quotaExceeded'
-      : (STORE_CODES_BY_NATIVE_CODE[getNativeCode(cause)] ?? 'failed');
-    throw new HealthStoreError(code, message, { cause });
+      : (STORE_CODES_BY_NATIVE_CODE[nativeError.code] ?? 'failed');
+    throw new HealthStoreError(code, 'A Health Connect call failed', { cause, nativeError });
   }
 }
 

@@ -1,7 +1,7 @@
 import { HealthStoreError, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 /** Native errors reach JavaScript as text only. */
-const NATIVE_CODE_PATTERN = /Domain=com\.apple\.healthkit Code=(\d+)/;
+const NATIVE_CODE_PATTERN = /(?:Error )?Domain=com\.apple\.healthkit Code=(\d+) ?/;
 
 /** The keys are raw values of `HKError.Code`. */
 const ERROR_CODES: Partial<Record<number, HealthStoreErrorCode>> = {
@@ -28,7 +28,14 @@ export async function translateErrors<Result>(operation: () => Promise<Result>):
     return await operation();
   } catch (error) {
     if (error instanceof HealthStoreError) throw error;
-    const code = ERROR_CODES[getNativeCode(error)] ?? 'failed';
-    throw new HealthStoreError(code, `HealthKit call failed: ${String(error)}`, { cause: error });
+    const nativeCode = getNativeCode(error);
+    const text = error instanceof Error ? error.message : String(error);
+    throw new HealthStoreError(ERROR_CODES[nativeCode] ?? 'failed', 'A HealthKit call failed', {
+      cause: error,
+      nativeError: {
+        code: nativeCode ? `HKError ${nativeCode}` : undefined,
+        text: text.replace(NATIVE_CODE_PATTERN, ''),
+      },
+    });
   }
 }
