@@ -81,10 +81,7 @@ export class WorkoutReader {
     if (this.needsRouteConsent) {
       throw new HealthStoreError('consentRequired', `Route of ${this.summary.id} needs consent`);
     }
-    return runTask(
-      parseRoute(this.session.exerciseRoute.route, this.summary),
-      this.context.yieldControl,
-    );
+    return runTask(parseRoute(this.session.exerciseRoute.route), this.context.yieldControl);
   }
 
   /** One read serves `getWorkout` and `getSeries`, so `isTotalEnergy` always fits the samples. */

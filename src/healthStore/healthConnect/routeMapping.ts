@@ -1,5 +1,4 @@
-import type { TimeRange } from '@/types/time';
-import { filterInBatches, forEachBatch } from '@/utils/batches';
+import { forEachBatch } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
@@ -42,13 +41,9 @@ function parseLocation(location: LocationResult): RoutePoint {
   };
 }
 
-/** Returns the points inside the workout, sorted. Health Connect does not order `locations`. */
-export function* parseRoute(
-  locations: readonly LocationResult[],
-  { startMs, endMs }: TimeRange,
-): Task<RoutePoint[]> {
+/** Health Connect does not order `locations`. */
+export function* parseRoute(locations: readonly LocationResult[]): Task<RoutePoint[]> {
   const points = yield* convertPoints(locations, parseLocation);
   yield* ensureSorted(points, (first, second) => first.timeMs - second.timeMs);
-  const isInside = ({ timeMs }: RoutePoint): boolean => timeMs >= startMs && timeMs <= endMs;
-  return yield* filterInBatches(points, isInside);
+  return points;
 }

@@ -119,9 +119,7 @@ export class HealthKitStore implements HealthStore {
   }
 
   getRoute(id: string): Promise<readonly RoutePoint[]> {
-    return this.runOnWorkout(id, ({ proxy, summary }) =>
-      readRoute(proxy, summary, this.yieldControl),
-    );
+    return this.runOnWorkout(id, ({ proxy }) => readRoute(proxy, this.yieldControl));
   }
 
   writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string> {

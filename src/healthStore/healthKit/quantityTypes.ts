@@ -41,6 +41,7 @@ export const SWIMS: readonly ActivityType[] = ['poolSwimming', 'openWaterSwimmin
 export const METRIC_TYPES: readonly MetricType[] = [
   defineType('heartRate', 'HeartRate', 'count/min', 16),
   defineType('energy', 'ActiveEnergyBurned', 'kcal', 16),
+  defineType('restingEnergy', 'BasalEnergyBurned', 'kcal', 16),
   defineType('steps', 'StepCount', 'count', 16),
   defineType('flightsClimbed', 'FlightsClimbed', 'count', 16),
   defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, SWIMS),

@@ -1,10 +1,9 @@
 import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-native-healthkit';
-import type { TimeRange, YieldControl } from '@/types/time';
+import type { YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import { runTask } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { WorkoutProxy } from './nativeTypes';
 
 /**
@@ -79,7 +78,6 @@ async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Prom
 
 export async function readRoute(
   proxy: WorkoutProxy,
-  { startMs, endMs }: TimeRange,
   yieldControl: YieldControl,
 ): Promise<RoutePoint[]> {
   const points = await readPoints(proxy, yieldControl);
@@ -88,15 +86,9 @@ export async function readRoute(
     const { lat, lon, timeMs } = point;
     const previous = route.at(-1);
     const isRepeat = previous?.timeMs === timeMs && previous.lat === lat && previous.lon === lon;
-    if (!isRepeat && timeMs >= startMs && timeMs <= endMs) route.push(point);
+    if (!isRepeat) route.push(point);
   };
   await runTask(forEachInBatches(points, addPoint), yieldControl);
-  if (route.length === 0 && points.length > 0) {
-    throw new HealthStoreError(
-      'failed',
-      `All ${points.length} route points are outside the workout`,
-    );
-  }
   return route;
 }
 

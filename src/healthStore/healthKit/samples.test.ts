@@ -77,26 +77,28 @@ describe('HealthKitStore.getSeries', () => {
     expect(await store.getSeries(overlappingId, 'heartRate')).toBeNull();
   });
 
-  it.each([
-    ['keeps the inner share of an amount', 'steps', 'StepCount', 40],
-    ['keeps the value of a rate', 'heartRate', 'HeartRate', 160],
-  ] as const)('%s that crosses the start', async (_title, kind, typeName, expectedValue) => {
+  it('returns associated samples outside the workout whole', async () => {
     const { healthKit, store, workoutId } = createStoreWithWatchRun();
-    addWatchSample(healthKit, typeName, [buildSample(-45, 15, 160)], { workoutId });
+    const samples = [buildSample(-45, 15, 160), buildSample(3000, 3060, 170)];
+    addWatchSample(healthKit, 'StepCount', samples, { workoutId });
 
-    const series = await store.getSeries(workoutId, kind);
-
-    expect(series?.samples).toEqual([buildSample(0, 15, expectedValue)]);
+    expect((await store.getSeries(workoutId, 'steps'))?.samples).toEqual(samples);
   });
 
-  it('omits samples outside the workout', async () => {
+  it('keeps the value of an unassociated rate that crosses the start', async () => {
     const { healthKit, store, workoutId } = createStoreWithWatchRun();
-    const entries = [-1, 3000, 3001].map((offsetSec) => buildSample(offsetSec, offsetSec, 140));
-    addWatchSample(healthKit, 'HeartRate', entries, { workoutId });
+    addWatchSample(healthKit, 'HeartRate', [buildSample(-45, 15, 160)]);
 
     const series = await store.getSeries(workoutId, 'heartRate');
 
-    expect(series?.samples).toEqual([buildSample(3000, 3000, 140)]);
+    expect(series?.samples).toEqual([buildSample(0, 15, 160)]);
+  });
+
+  it('reads a type that was never requested as absent from its own workout', async () => {
+    const { healthKit, store, writeContent } = createTestStore();
+    healthKit.permissions.set('HKQuantityTypeIdentifierBasalEnergyBurned', null);
+
+    expect(await store.getSeries(await writeContent(buildContent()), 'restingEnergy')).toBeNull();
   });
 
   it('keeps the whole of a sample that shares fractional times with its workout', async () => {

@@ -8,7 +8,7 @@ import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { isWorkoutInterval } from '../trackerIntervals';
-import { assertAccess } from './authorization';
+import { assertAccess, getAccessState } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
 
@@ -22,7 +22,7 @@ function truncateTime(timeMs: number): number {
   return Math.floor(timeMs + TIME_EPSILON_MS);
 }
 
-/** Clips samples to `range`. An amount keeps the share that lies inside, and a rate is unchanged. */
+/** Clips a sample that is matched by time to `range`: an amount is prorated, and a rate is not. */
 async function readGroup(
   { extras }: NativeHealthKit,
   group: SampleGroup,
@@ -35,14 +35,14 @@ async function readGroup(
   const samples: MetricSample[] = [];
   const addSample = (value: number, index: number): void => {
     const stored = { startMs: truncateTime(startsMs[index]), endMs: truncateTime(endsMs[index]) };
-    if (containsRange(range, stored)) {
+    if (!isMatchedByTime || containsRange(range, stored)) {
       samples.push({ startMs: stored.startMs, endMs: stored.endMs, value });
       return;
     }
+    if (!isWorkoutInterval(stored, range)) return;
     const overlapMs = getOverlapMs(stored, range);
-    if (overlapMs === 0 || (isMatchedByTime && !isWorkoutInterval(stored, range))) return;
-    const share = isSeriesKind(kind) ? 1 : overlapMs / (stored.endMs - stored.startMs);
-    samples.push({ ...clipRange(stored, range), value: value * share });
+    const fraction = isSeriesKind(kind) ? 1 : overlapMs / (stored.endMs - stored.startMs);
+    samples.push({ ...clipRange(stored, range), value: value * fraction });
   };
   await runTask(forEachInBatches(values, addSample), yieldControl);
   return samples.length > 0 ? { kind, samples, isManual: wasUserEntered } : null;
@@ -57,7 +57,8 @@ export async function readSeries(
 ): Promise<MetricSeries | null> {
   const { id: workoutId, activityType } = workout;
   const type = findMetricType(native.iosMajorVersion, activityType, kind);
-  if (!type) return null;
+  // This app cannot have written a type that it never requested, and reading one rejects.
+  if (!type || (isOwnWorkout && getAccessState(native, type) === 'notDetermined')) return null;
   const readByRelation = (relation: SampleGroup['relation']): Promise<MetricSeries | null> =>
     readGroup(native, { ...type, workoutId, relation }, kind, workout, yieldControl);
 

@@ -54,7 +54,6 @@ describe('uncopyable labels of a HealthKit workout', () => {
   });
 
   it.each([
-    ['BasalEnergyBurned', 'resting energy'],
     ['DistanceCycling', 'distance readings'],
     ['WaterTemperature', 'other sensor readings'],
   ])('names %s samples of a run as %s', async (typeName, label) => {

@@ -53,7 +53,6 @@ function listMetadataLabels({ metadata }: NativeWorkout, attributes: WorkoutAttr
 }
 
 function getSampleLabel(identifier: string): string {
-  if (identifier === 'HKQuantityTypeIdentifierBasalEnergyBurned') return 'resting energy';
   const kind = METRIC_TYPES.find((type) => type.identifier === identifier)?.kind;
   return `${kind ? getPartName(kind) : 'other sensor'} readings`;
 }

@@ -3,9 +3,13 @@ import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
 import { addWatchWorkout, buildEvent } from '@test/nativeFakes/healthKit/watchData';
 import type { EventInput } from './nativeTypes';
 
-async function readWatchRun(events: EventInput[], durationSec?: number) {
+function readWatchRecord(events: EventInput[], durationSec?: number) {
   const { healthKit, readRecord } = createTestStore();
-  return (await readRecord(addWatchWorkout(healthKit, { events, durationSec }))).content;
+  return readRecord(addWatchWorkout(healthKit, { events, durationSec }));
+}
+
+async function readWatchRun(events: EventInput[], durationSec?: number) {
+  return (await readWatchRecord(events, durationSec)).content;
 }
 
 const MANUAL_PAUSE = [buildEvent('pause', 100), buildEvent('resume', 200)];
@@ -38,14 +42,14 @@ describe('pauses of a HealthKit workout', () => {
     expect(pauses).toEqual([buildRange(100, 450)]);
   });
 
-  it('puts paused time that no event marks at the end', async () => {
-    const { pauses } = await readWatchRun(MANUAL_PAUSE, 2400);
+  it('reports a shorter stored duration without adding a pause', async () => {
+    const { content, summary } = await readWatchRecord(MANUAL_PAUSE, 2400);
 
-    expect(pauses).toEqual([buildRange(100, 200), buildRange(2500, 3000)]);
+    expect([summary.durationSec, content.pauses]).toEqual([2400, [buildRange(100, 200)]]);
   });
 
-  it('adds no pause for a duration that was only rounded', async () => {
-    expect((await readWatchRun([], 2999.2)).pauses).toEqual([]);
+  it('ignores a stored duration that was only rounded', async () => {
+    expect((await readWatchRecord([], 2999.2)).summary.durationSec).toBe(3000);
   });
 });
 

@@ -1,9 +1,9 @@
 import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
 import { clampValue } from '@/utils/math';
-import { hasDuration, mergeRanges } from '@/utils/timeRanges';
+import { hasDuration } from '@/utils/timeRanges';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
-import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
+import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes, WorkoutTimeline } from '@/workout/model/workout';
 import type { EventInput, NativeWorkout } from './nativeTypes';
 
@@ -59,26 +59,14 @@ function findPauses(events: EventInput[], range: TimeRange, pauseTypes: PauseTyp
   return pauses.filter(hasDuration);
 }
 
-/** Returns the pauses of `timeline`, with all that follows `activeMs` of activity paused too. */
-function appendFinalPause(timeline: WorkoutTimeline, activeMs: number): TimeRange[] {
-  const finalPause = { startMs: getTimeAtActiveMs(timeline, activeMs), endMs: timeline.endMs };
-  return mergeRanges([...timeline.pauses, finalPause]);
-}
-
-/**
- * Returns pauses that reproduce the stored `durationMs`, so that a copy keeps its pace. Whether
- * the duration excludes automatic pauses is undocumented, so the closer reading is taken. An app
- * can also store a shorter duration with no events; that time becomes a pause at the end.
- */
+/** Whether `durationMs` excludes automatic pauses is undocumented, so the closer reading is taken. */
 function parsePauses(events: EventInput[], range: TimeRange, durationMs: number): TimeRange[] {
   const getExcessMs = (pauses: TimeRange[]): number =>
     getActiveMs({ ...range, pauses }) - durationMs;
   const manualPauses = findPauses(events, range, MANUAL_PAUSE_TYPES);
   const allPauses = findPauses(events, range, ALL_PAUSE_TYPES);
   const isManualCloser = Math.abs(getExcessMs(manualPauses)) <= Math.abs(getExcessMs(allPauses));
-  const pauses = isManualCloser ? manualPauses : allPauses;
-  const hasUnmarkedPause = durationMs > 0 && getExcessMs(pauses) > DURATION_TOLERANCE_MS;
-  return hasUnmarkedPause ? appendFinalPause({ ...range, pauses }, durationMs) : pauses;
+  return isManualCloser ? manualPauses : allPauses;
 }
 
 /** A lap from before iOS 11 is an instant that marks its end. */
@@ -103,6 +91,14 @@ export function parseTimeline(workout: NativeWorkout): WorkoutTimeline & { laps:
     pauses: parsePauses(events, range, durationMs),
     laps: parseLaps(events, range),
   };
+}
+
+/** An app can store a moving time that is shorter than its pause events explain. */
+export function parseDurationSec({ duration }: NativeWorkout, timeline: WorkoutTimeline): number {
+  const activeMs = getActiveMs(timeline);
+  const storedMs = Math.round(duration.quantity * 1000);
+  const hasUnmarkedPause = storedMs > 0 && activeMs - storedMs > DURATION_TOLERANCE_MS;
+  return (hasUnmarkedPause ? storedMs : activeMs) / 1000;
 }
 
 export function buildEventInputs({ pauses, laps }: WorkoutAttributes): EventInput[] {

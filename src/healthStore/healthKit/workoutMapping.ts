@@ -10,7 +10,7 @@ import {
   resolveFields,
 } from './passthrough';
 import { SWIMS } from './quantityTypes';
-import { buildEventInputs, parseTimeline } from './workoutEvents';
+import { buildEventInputs, parseDurationSec, parseTimeline } from './workoutEvents';
 
 /** Foundation names the fixed offset "+09:00" as "GMT+0900". */
 function convertToZoneName(timeZone: string): string {
@@ -58,13 +58,15 @@ export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
 
 export function parseSummary(workout: NativeWorkout, ownSourceId: string): WorkoutSummary {
   const { name, bundleIdentifier } = workout.sourceRevision.source;
-  return createWorkoutSummary(parseAttributes(workout), {
+  const attributes = parseAttributes(workout);
+  const summary = createWorkoutSummary(attributes, {
     id: workout.uuid,
     saveId: bundleIdentifier === ownSourceId ? (workout.metadata.HKExternalUUID ?? null) : null,
     sourceName: name,
     sourceBundleId: bundleIdentifier,
     hasRoute: null,
   });
+  return { ...summary, durationSec: parseDurationSec(workout, attributes) };
 }
 
 export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes): WorkoutInput {

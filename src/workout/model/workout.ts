@@ -63,7 +63,7 @@ export interface WorkoutSummary extends TimeRange {
   timeZone: TimeZoneId;
   title: string | null;
   notes: string | null;
-  /** Active time: elapsed time less pauses. */
+  /** Active time. Below the elapsed time less pauses when the source stored no event for a pause. */
   durationSec: number;
   distanceM: number | null;
   energyKcal: number | null;

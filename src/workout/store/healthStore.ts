@@ -88,6 +88,7 @@ export interface HealthStore {
   listWorkouts(query: WorkoutQuery): Promise<WorkoutSummary[]>;
   /** Resolves null when no workout has this `id`. */
   getWorkout(id: string): Promise<StoredWorkout | null>;
+  /** Samples and route points that the store links to the workout can lie outside its times. */
   getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null>;
   getRoute(id: string): Promise<readonly RoutePoint[]>;
 
