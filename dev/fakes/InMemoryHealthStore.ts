@@ -34,6 +34,8 @@ export interface WorkoutSeed {
   attributes: WorkoutAttributes;
   createRecording: () => Recording;
   source?: WorkoutSource;
+  /** A moving time that is shorter than `attributes.pauses` explain. */
+  durationSec?: number;
   uncopyableLabels?: readonly string[];
   needsRouteConsent?: boolean;
 }
@@ -74,6 +76,17 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     this.accessStatus = { ...this.accessStatus, ...changes };
   }
 
+  /** Turns reading and writing `part` on or off, as the athlete does in the system settings. */
+  setAccess(part: WorkoutPart | 'workout', isGranted: boolean): void {
+    if (part === 'workout') {
+      this.setAccessStatus({ state: isGranted ? 'granted' : 'denied' });
+      return;
+    }
+    const otherParts = this.accessStatus.deniedReads.filter((denied) => denied !== part);
+    const deniedParts = isGranted ? otherParts : [...otherParts, part];
+    this.setAccessStatus({ deniedReads: deniedParts, deniedWrites: deniedParts });
+  }
+
   /** Adds a workout without access checks or faults, and returns its id. */
   seedWorkout(
     { series, summaryStats, route, ...attributes }: WorkoutContent,
@@ -90,8 +103,14 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     const attributes = this.dropUnsupportedValues(seed.attributes);
     const identity = { id, saveId: isOwn ? (saveId ?? `seed-${id}`) : null, hasRoute: null };
     const summary = createWorkoutSummary(attributes, { ...identity, ...source });
+    summary.durationSec = seed.durationSec ?? summary.durationSec;
     this.entriesById.set(id, { ...seed, attributes, summary });
     return id;
+  }
+
+  /** Deletes any app's workout with its data, as the athlete does in the health app. */
+  deleteExternally(id: string): void {
+    this.entriesById.delete(id);
   }
 
   /** Counts every workout, sample and route. */

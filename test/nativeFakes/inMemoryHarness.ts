@@ -48,6 +48,9 @@ export function createInMemoryHarness(): StoreHarness {
       const { content } = completeTask(normalizeForStore(givenContent, store.capabilities));
       return store.seedWorkout(content, { source: GARMIN_SOURCE });
     },
+    deleteExternally: (id) => store.deleteExternally(id),
+    setAccess: (part, isGranted) => store.setAccess(part, isGranted),
+    setQuota: (callCount) => store.setQuota(callCount),
     setCallInterceptor: (interceptor) => {
       callInterceptor = interceptor;
     },

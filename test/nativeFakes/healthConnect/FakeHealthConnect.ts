@@ -35,6 +35,8 @@ export class FakeHealthConnect implements HealthConnectLibrary {
   canReadAllRoutes = true;
   /** Without the history permission, earlier records are hidden. */
   historyStartMs = 0;
+  /** The calls that the quota still allows. */
+  remainingCallCount = Infinity;
   callInterceptor: CallInterceptor | null = null;
   private isInitialized = false;
   private isRouteDialogOpen = false;
@@ -200,9 +202,23 @@ export class FakeHealthConnect implements HealthConnectLibrary {
 
   private runClientCall<Result>(callName: string, getResult: () => unknown): Promise<Result> {
     return this.runCall(callName, () => {
-      if (this.isInitialized) return getResult();
-      throw createNativeError('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
+      if (!this.isInitialized) {
+        throw createNativeError(
+          'CLIENT_NOT_INITIALIZED',
+          'Health Connect client is not initialized',
+        );
+      }
+      this.chargeQuota();
+      return getResult();
     });
+  }
+
+  private chargeQuota(): void {
+    this.remainingCallCount -= 1;
+    if (this.remainingCallCount >= 0) return;
+    throw this.database.isSystemModule
+      ? createNativeError('SERVICE_UNAVAILABLE', 'API call quota exceeded')
+      : createNativeError('UNDERLYING_ERROR', 'Rate limited request quota has been exceeded');
   }
 
   /** The result is untyped, as it is when it crosses the native bridge. */

@@ -63,6 +63,14 @@ export class FakePermissions {
     this.grantedNames.delete(getPermissionName(accessType, recordType));
   }
 
+  /** Turns both read and write access on or off. */
+  setAccess(recordType: Permission['recordType'], isGranted: boolean): void {
+    for (const accessType of ['read', 'write'] as const) {
+      if (isGranted) this.grantedNames.add(getPermissionName(accessType, recordType));
+      else this.revokePermission(accessType, recordType);
+    }
+  }
+
   revokeAllPermissions(): void {
     this.grantedNames.clear();
   }

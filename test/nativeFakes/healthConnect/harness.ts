@@ -1,5 +1,8 @@
 import { HealthConnectStore } from '@/healthStore/healthConnect/HealthConnectStore';
+import type { Permission } from '@/healthStore/healthConnect/library';
+import { getRecordTypes } from '@/healthStore/healthConnect/recordTypes';
 import { skipYield } from '@/utils/task';
+import type { WorkoutPart } from '@/workout/model/workout';
 import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
@@ -10,6 +13,11 @@ export const FOREIGN_PACKAGE_NAME = 'com.garmin.android.apps.connectmobile';
 
 interface HealthConnectHarness extends StoreHarness {
   library: FakeHealthConnect;
+}
+
+function listPermissionTypes(part: WorkoutPart | 'workout'): Permission['recordType'][] {
+  if (part === 'workout') return ['ExerciseSession'];
+  return part === 'route' ? ['ExerciseRoute'] : getRecordTypes(part);
 }
 
 export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness {
@@ -35,6 +43,17 @@ export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness 
     createStore: () => createStore(ownLibrary),
     seedForeignWorkout: async (content) =>
       (await saveContent(createStore(foreignLibrary), content)).id,
+    deleteExternally: (id) => {
+      const session = database.findRecord('ExerciseSession', id);
+      if (session) database.deleteRecords(session.dataOrigin, 'ExerciseSession', [id]);
+    },
+    setAccess: (part, isGranted) => {
+      for (const type of listPermissionTypes(part))
+        ownLibrary.permissions.setAccess(type, isGranted);
+    },
+    setQuota: (callCount) => {
+      ownLibrary.remainingCallCount = callCount;
+    },
     setCallInterceptor: (interceptor) => {
       ownLibrary.callInterceptor = interceptor;
     },

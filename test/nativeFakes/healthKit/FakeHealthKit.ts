@@ -39,7 +39,7 @@ interface Permission {
   canShare: boolean;
 }
 
-const ALLOWED: Permission = { canRead: true, canShare: true };
+export const ALLOWED: Permission = { canRead: true, canShare: true };
 export const DENIED: Permission = { canRead: false, canShare: false };
 
 export function createUuid(): string {
@@ -51,6 +51,8 @@ export class FakeHealthKit {
   iosMajorVersion = 18;
   isAvailable = true;
   isLocked = false;
+  /** The phone locks after this many more calls. */
+  unlockedCallCount = Infinity;
   /** Set when the user shares only the history from this time on. */
   historyStartMs: number | null = null;
   /** Applies to each type without an entry in `permissions`. Null means not determined. */
@@ -67,7 +69,10 @@ export class FakeHealthKit {
 
   /** Runs `operation` as one asynchronous native call. */
   runCall<Result>(callName: string, operation: () => Result): Promise<Result> {
-    const runOperation = async () => operation();
+    const runOperation = async () => {
+      this.unlockedCallCount -= 1;
+      return operation();
+    };
     if (!this.interceptor) return runOperation();
     return this.interceptor(callName, runOperation) as Promise<Result>;
   }
@@ -87,7 +92,8 @@ export class FakeHealthKit {
   }
 
   assertUnlocked(): void {
-    if (this.isLocked) throw createNativeError('locked', 'Protected health data is inaccessible');
+    if (!this.isLocked && this.unlockedCallCount >= 0) return;
+    throw createNativeError('locked', 'Protected health data is inaccessible');
   }
 
   /** Without read access a query succeeds, and returns only what the app itself shares. */
@@ -105,6 +111,16 @@ export class FakeHealthKit {
     const workout = workouts.find((candidate) => candidate.uuid === uuid);
     assertArgument(workout, `No workout has UUID ${uuid}`);
     return workout;
+  }
+
+  /** "Delete Workout & Data" in the Health app. */
+  deleteWorkoutAndData(workoutId: string): void {
+    const collections: Set<StoredObject>[] = [this.workouts, this.samples, this.routes];
+    for (const objects of collections) {
+      for (const object of objects) {
+        if (object.uuid === workoutId || object.workoutId === workoutId) objects.delete(object);
+      }
+    }
   }
 
   private getDeterminedPermission(identifier: string): Permission {

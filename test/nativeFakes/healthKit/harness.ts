@@ -1,11 +1,13 @@
+import { ROUTE_TYPE, WORKOUT_TYPE } from '@/healthStore/healthKit/authorization';
 import { HealthKitStore } from '@/healthStore/healthKit/HealthKitStore';
+import { METRIC_TYPES } from '@/healthStore/healthKit/quantityTypes';
 import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { skipYield } from '@/utils/task';
-import type { WorkoutContent } from '@/workout/model/workout';
+import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
 import { GARMIN_SOURCE } from '../../builders/workouts';
 import type { StoreHarness } from '../storeHarness';
 import { createFakeExtras } from './fakeExtras';
-import { FakeHealthKit } from './FakeHealthKit';
+import { ALLOWED, DENIED, FakeHealthKit } from './FakeHealthKit';
 import { createFakeWrapper } from './fakeWrapper';
 
 const FOREIGN_SOURCE = {
@@ -37,11 +39,22 @@ async function seedForeignWorkout(healthKit: FakeHealthKit, content: WorkoutCont
   return id;
 }
 
+function setAccess(healthKit: FakeHealthKit, part: WorkoutPart | 'workout', isGranted: boolean) {
+  for (const { kind, identifier } of [WORKOUT_TYPE, ROUTE_TYPE, ...METRIC_TYPES]) {
+    if (kind === part) healthKit.permissions.set(identifier, isGranted ? ALLOWED : DENIED);
+  }
+}
+
 export function createHealthKitHarness(healthKit = new FakeHealthKit()): StoreHarness {
   const { workouts, samples, routes } = healthKit;
   return {
     createStore: () => createStoreOnFake(healthKit),
     seedForeignWorkout: (content) => seedForeignWorkout(healthKit, content),
+    deleteExternally: (id) => healthKit.deleteWorkoutAndData(id),
+    setAccess: (part, isGranted) => setAccess(healthKit, part, isGranted),
+    setQuota: (callCount) => {
+      healthKit.unlockedCallCount = callCount;
+    },
     setCallInterceptor: (interceptor) => {
       healthKit.interceptor = interceptor;
     },
