@@ -3,7 +3,7 @@ import type { MetricSample, SampledMetricKind } from '@/workout/model/metric';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { sumSampleValues } from '@/workout/series/seriesStats';
+import { sumSampleValues } from '@/workout/series/samples';
 import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 
 const INTERVAL_MS = SAMPLE_INTERVAL_SEC * 1000;

@@ -1,7 +1,7 @@
 import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
 import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
-import { isSameTotal } from '@/workout/store/isSameTotal';
+import { isSameTotal } from '@/workout/series/isSameTotal';
 import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import type { SaveServices } from './saveJob';
 import { SaveJobError } from './SaveJobError';

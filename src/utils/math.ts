@@ -29,8 +29,19 @@ export function interpolateTable(
   return interpolateValue(outputs[index - 1], outputs[index], fraction);
 }
 
-/** Returns the lower median, or null if `values` is empty. */
-export function getMedian(values: readonly number[]): number | null {
+/** Returns the largest of the lowest `fraction` of `values`, or null if there are none. */
+export function getQuantile(values: readonly number[], fraction: number): number | null {
   if (values.length === 0) return null;
-  return new Float64Array(values).sort()[Math.floor((values.length - 1) / 2)];
+  return new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)];
+}
+
+export function getMedian(values: readonly number[]): number | null {
+  return getQuantile(values, 0.5);
+}
+
+/** Returns `count` evenly spaced items, the first and the last among them. */
+export function selectEvenly<Item>(items: readonly Item[], count: number): readonly Item[] {
+  if (items.length <= count) return items;
+  const stride = (items.length - 1) / Math.max(count - 1, 1);
+  return Array.from({ length: count }, (_, index) => items[Math.round(index * stride)]);
 }

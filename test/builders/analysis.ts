@@ -2,17 +2,11 @@ import { analyzeWorkout } from '@/presentation/detail/analyzeWorkout';
 import { completeTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
 import { METRIC_FORMAT } from './formats';
 import { buildContent, buildRange, buildRecord, buildSample, buildSeries } from './workouts';
 
-export function analyzeContent(
-  content: WorkoutContent,
-  { source = OWN_SOURCE, format = METRIC_FORMAT } = {},
-) {
-  const record = buildRecord(content, source);
-  const summary = { ...record.summary, saveId: source === OWN_SOURCE ? 'save-1' : null };
-  return completeTask(analyzeWorkout({ ...record, summary }, format));
+export function analyzeContent(content: WorkoutContent, { format = METRIC_FORMAT } = {}) {
+  return completeTask(analyzeWorkout(buildRecord(content), format));
 }
 
 /** Returns a workout without a route, which covers each of `distancesM` in one minute. */

@@ -2,7 +2,7 @@ import { getDistanceM } from '@/utils/geo';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { sumSampleValues } from '@/workout/series/seriesStats';
+import { sumSampleValues } from '@/workout/series/samples';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
 import { createSeedContent } from '@dev/sampleData/workoutSeed';

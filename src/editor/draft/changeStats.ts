@@ -34,7 +34,7 @@ export function* changeStats(
   const recorded = draft.recordedStats[kind];
   if (!recording || !recorded) return yield* changeManualStats(draft, kind, stats, capabilities);
 
-  const target = { avg: stats.avg ?? recorded.avg, max: stats.max ?? recorded.max };
+  const target = { avg: stats.avg ?? recorded.avg, max: stats.max ?? recorded.max ?? recorded.avg };
   const rescaled = yield* rescaleSeries(recording, content.pauses, target);
   if (!rescaled) return null;
   return { ...draft, content: { ...content, series: setEntry(content.series, kind, rescaled) } };

@@ -5,7 +5,7 @@ import { completeTask } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { sumSampleValues } from '@/workout/series/seriesStats';
+import { sumSampleValues } from '@/workout/series/samples';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { buildEditContext, getFieldText, openDraft, prepareOutput } from '@test/builders/drafts';
 import { buildRecordedRun, START_MS } from '@test/builders/workouts';

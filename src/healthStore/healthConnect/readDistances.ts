@@ -2,7 +2,7 @@ import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { runTask } from '@/utils/task';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { sumSampleValues } from '@/workout/series/seriesStats';
+import { sumSampleValues } from '@/workout/series/samples';
 import type { AdapterContext } from './adapterContext';
 import { isValidationError } from './nativeErrors';
 import { parseSamplePage, type StoredSample } from './sampleMapping';

@@ -18,8 +18,8 @@ describe('buildChartAxis', () => {
     ['minutes without a route', buildSteadyWorkout(8000), METRIC_FORMAT, '0 10 20 30 40 50 min'],
     ['hours for a long workout', buildContent(buildRange(0, 15_000)), METRIC_FORMAT, '0 1 2 3 4 h'],
     [
-      'minutes when the route ends halfway',
-      buildRecordedRun({ series: {}, route: RUN.route.slice(0, 50) }),
+      'minutes when the movement ends halfway',
+      buildRecordedRun({ totals: { distance: 4900 }, series: {}, route: RUN.route.slice(0, 50) }),
       METRIC_FORMAT,
       '0 10 20 30 40 50 60 min',
     ],

@@ -5,15 +5,12 @@ import type { TimeRange } from '@/types/time';
 import { clampValue, interpolateValue } from '@/utils/math';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit } from '@/workout/model/units';
 import type { WorkoutAttributes, WorkoutContent } from '@/workout/model/workout';
 import { getCoordinateAtTime } from '@/workout/route/routePosition';
-import {
-  coversWorkoutTime,
-  getDistanceAtTime,
-  getTimeAtDistance,
-  type DistanceTrack,
-} from '@/workout/series/distanceTrack';
+import { getAmountAtTime, getTimeAtAmount } from '@/workout/series/curve';
+import type { TotalCurve } from '@/workout/series/totalCurve';
 import { formatClockTime } from '../format/dateFormat';
 import { formatMetric, joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
@@ -29,6 +26,8 @@ import {
 export const POSITION_COUNT = 201;
 
 const MAX_TICK_INTERVAL_COUNT = 6;
+const MIN_MOVING_FRACTION = 0.8;
+const MOVEMENT_TOLERANCE_M = 0.001;
 
 /** The time range reaches halfway to each neighboring position. */
 export interface ChartPosition extends TimeRange {
@@ -83,7 +82,7 @@ function createTimeTicks({ startMs, endMs }: TimeRange, format: DisplayFormat): 
 function createPositions(
   getTimeAtFraction: (fraction: number) => number,
   { route }: WorkoutContent,
-  track: DistanceTrack | null,
+  distanceCurve: TotalCurve,
 ): ChartPosition[] {
   return Array.from({ length: POSITION_COUNT }, (_, index) => {
     const timeMs = getTimeAtFraction(getPositionFraction(index));
@@ -91,33 +90,37 @@ function createPositions(
       timeMs,
       startMs: getTimeAtFraction(getPositionFraction(index - 0.5)),
       endMs: getTimeAtFraction(getPositionFraction(index + 0.5)),
-      distanceM: track && getDistanceAtTime(track, timeMs),
+      distanceM: distanceCurve.total > 0 ? getAmountAtTime(distanceCurve, timeMs) : null,
       coordinate: getCoordinateAtTime(route, timeMs),
     };
   });
 }
 
-function hasDistanceAxis(content: WorkoutContent, track: DistanceTrack): boolean {
-  const { activityType, route } = content;
-  if (route.length === 0 || ACTIVITY_DEFINITIONS[activityType].paceStyle === 'none') return false;
-  // A distance axis would hide what was recorded before or after a shorter track.
-  return coversWorkoutTime(track, content);
-}
-
 /** Returns a distance axis for a workout that travels along a route, and elapsed time otherwise. */
 export function buildChartAxis(
   content: WorkoutContent,
-  track: DistanceTrack | null,
+  distanceCurve: TotalCurve,
   format: DisplayFormat,
 ): ChartAxis {
-  if (track && hasDistanceAxis(content, track)) {
+  const hasPace = ACTIVITY_DEFINITIONS[content.activityType].paceStyle !== 'none';
+  // A distance axis would hide what was recorded before the first movement or after the last.
+  const movingMs = getActiveMs({
+    startMs: getTimeAtAmount(distanceCurve, MOVEMENT_TOLERANCE_M),
+    endMs: getTimeAtAmount(distanceCurve, distanceCurve.total - MOVEMENT_TOLERANCE_M),
+    pauses: content.pauses,
+  });
+  if (
+    hasPace &&
+    content.route.length > 0 &&
+    movingMs >= getActiveMs(content) * MIN_MOVING_FRACTION
+  ) {
     const unit = getDisplayUnit('distance', content.activityType, format.units);
-    const total = track.totalM / unit.factor;
-    const getTrackTime = (fraction: number): number =>
-      getTimeAtDistance(track, fraction * track.totalM);
+    const total = distanceCurve.total / unit.factor;
+    const getDistanceTime = (fraction: number): number =>
+      getTimeAtAmount(distanceCurve, fraction * distanceCurve.total);
     return {
       kind: 'distance',
-      positions: createPositions(getTrackTime, content, track),
+      positions: createPositions(getDistanceTime, content, distanceCurve),
       ticks: createTicks(listTickValues(total, DECIMAL_STEPS), total, unit.label, format),
     };
   }
@@ -125,7 +128,7 @@ export function buildChartAxis(
     Math.round(interpolateValue(content.startMs, content.endMs, fraction));
   return {
     kind: 'time',
-    positions: createPositions(getWorkoutTime, content, track),
+    positions: createPositions(getWorkoutTime, content, distanceCurve),
     ticks: createTimeTicks(content, format),
   };
 }

@@ -9,7 +9,7 @@ import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit, getPaceUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isRecordedSeries } from '@/workout/model/workoutParts';
-import type { DistanceTrack } from '@/workout/series/distanceTrack';
+import type { TotalCurve } from '@/workout/series/totalCurve';
 import {
   formatMetric,
   formatPaceOrSpeed,
@@ -39,7 +39,7 @@ interface ChartInput {
   content: WorkoutContent;
   stats: StatsByKind;
   axis: ChartAxis;
-  paceTrack: DistanceTrack | null;
+  distanceCurve: TotalCurve;
   format: DisplayFormat;
 }
 
@@ -85,7 +85,7 @@ function* buildSeriesChart(
   const { activityType, pauses } = content;
   const series = content.series[kind];
   if (!isRecordedSeries(series) || series.samples.length < MIN_SAMPLE_COUNT) return null;
-  const values = yield* resampleSeries(series.samples, axis.positions, pauses);
+  const values = yield* resampleSeries(series, axis.positions, pauses);
   if (!hasCurve(values)) return null;
   const { label, color } = METRIC_APPEARANCE[kind];
   const formatValue = (value: number): Measurement =>
@@ -100,16 +100,20 @@ function* buildSeriesChart(
 }
 
 /** Derives pace, or speed for wheels and snow, from the distance covered. */
-function buildPaceChart({ content, axis, paceTrack, format }: ChartInput): WorkoutChart | null {
-  const { activityType, pauses, totals } = content;
-  if (!paceTrack || ACTIVITY_DEFINITIONS[activityType].paceStyle === 'none') return null;
-  const speeds = resampleSpeed(paceTrack, axis.positions, pauses);
+function buildPaceChart({ content, axis, distanceCurve, format }: ChartInput): WorkoutChart | null {
+  const { activityType } = content;
+  if (
+    distanceCurve.resolution !== 'fine' ||
+    ACTIVITY_DEFINITIONS[activityType].paceStyle === 'none'
+  )
+    return null;
+  const speeds = resampleSpeed(distanceCurve, axis.positions, content);
   if (!hasCurve(speeds)) return null;
   const paceUnit = getPaceUnit(activityType, format.units);
   const speedUnit = getDisplayUnit('speed', activityType, format.units);
   const formatPace = (distanceM: number, durationSec: number): Measurement | null =>
     formatPaceOrSpeed(distanceM, durationSec, activityType, format);
-  const average = formatPace(totals.distance ?? paceTrack.totalM, getActiveMs(content) / 1000);
+  const average = formatPace(distanceCurve.total, getActiveMs(content) / 1000);
   return {
     ...(paceUnit ? plotPace(speeds, paceUnit) : plotValues(speeds, speedUnit, format)),
     label: getPaceOrSpeedLabel(activityType),

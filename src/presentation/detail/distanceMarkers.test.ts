@@ -5,8 +5,8 @@ import { buildContent, buildPoint, buildRecordedRun } from '@test/builders/worko
 import { listDistanceMarkers } from './distanceMarkers';
 
 async function listMarkers(content: WorkoutContent, units: UnitSystem) {
-  const { track } = analyzeContent(content);
-  return listDistanceMarkers(content.route, track, units, 6);
+  const { distanceCurve } = analyzeContent(content);
+  return listDistanceMarkers(content.route, distanceCurve, units, 6);
 }
 
 describe('listDistanceMarkers', () => {

@@ -7,7 +7,8 @@ import { getRoundStep } from '@/utils/math';
 import type { RoutePoint } from '@/workout/model/route';
 import { LONG_DISTANCE_UNITS } from '@/workout/model/units';
 import { getCoordinateAtTime } from '@/workout/route/routePosition';
-import { getTimeAtDistance, type DistanceTrack } from '@/workout/series/distanceTrack';
+import { getTimeAtAmount } from '@/workout/series/curve';
+import type { TotalCurve } from '@/workout/series/totalCurve';
 
 /** About the width of a marker, as a fraction of the extent of a route that fills a phone's map. */
 const MIN_SPACING_RATIO = 0.08;
@@ -27,17 +28,20 @@ function removeOverlaps(markers: LabelledMarker[], endpoints: Coordinate[]): Lab
 /** Returns at most `maxCount` markers, at round numbers of kilometers or miles. */
 export function listDistanceMarkers(
   route: readonly RoutePoint[],
-  track: DistanceTrack | null,
+  distanceCurve: TotalCurve,
   units: UnitSystem,
   maxCount: number,
 ): LabelledMarker[] {
-  if (!track || route.length === 0) return [];
+  if (route.length === 0) return [];
   const { factor } = LONG_DISTANCE_UNITS[units];
-  const total = track.totalM / factor;
+  const total = distanceCurve.total / factor;
   const step = getRoundStep(Math.max(total / (maxCount + 1), 1));
   const markers: LabelledMarker[] = [];
   for (let distance = step; distance < total; distance += step) {
-    const coordinate = getCoordinateAtTime(route, getTimeAtDistance(track, distance * factor));
+    const coordinate = getCoordinateAtTime(
+      route,
+      getTimeAtAmount(distanceCurve, distance * factor),
+    );
     if (coordinate) markers.push({ ...coordinate, label: String(distance) });
   }
   return removeOverlaps(markers, [route[0], route[route.length - 1]]);

@@ -23,8 +23,8 @@ describe('computeLaps', () => {
     expect(analyzeContent(content).laps[0].distance?.value).toBe('4.80');
   });
 
-  it('takes no lap distance from the route of an own workout', () => {
-    const { laps } = analyzeContent(buildRecordedRun({ series: {} }));
+  it('gives no lap distance where nothing divides the total', () => {
+    const { laps } = analyzeContent(buildRecordedRun({ route: [], series: {} }));
 
     expect(laps[0].distance).toBeNull();
   });

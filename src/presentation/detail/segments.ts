@@ -5,10 +5,8 @@ import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
 import { findRouteStep } from '@/workout/route/routePosition';
-import { computeSeriesStats } from '@/workout/series/seriesStats';
-import { sliceSamples } from '../charts/resampling';
+import { createAverager } from '@/workout/series/seriesStats';
 import {
   formatMetric,
   formatPaceOrSpeed,
@@ -54,35 +52,27 @@ function formatElevationChange(
   return { value: toM > fromM && value !== '0' ? `+${value}` : value, unit };
 }
 
-function* formatAverageHeartRate(
-  range: TimeRange,
-  { series: { heartRate }, pauses, activityType }: WorkoutContent,
-  format: DisplayFormat,
-): Task<Measurement | null> {
-  if (!isRecordedSeries(heartRate)) return null;
-  const samples = sliceSamples(heartRate.samples, range);
-  if (samples.length === 0) return null;
-  const { avg } = yield* computeSeriesStats({ ...heartRate, samples }, pauses);
-  return formatMetric('heartRate', avg, activityType, format);
-}
-
 export function* measureSegments(
   boundsList: readonly SegmentBounds[],
   content: WorkoutContent,
   format: DisplayFormat,
 ): Task<WorkoutSegment[]> {
   const { activityType, pauses } = content;
+  const { heartRate } = content.series;
+  const getHeartRate = heartRate && (yield* createAverager(heartRate, pauses));
   const segments: WorkoutSegment[] = [];
   for (const { label, distanceM, ...range } of boundsList) {
     const activeSec = getActiveMs({ ...range, pauses }) / 1000;
+    const averageBpm = getHeartRate?.(range);
     segments.push({
       label,
       activeSec,
       speed: distanceM && activeSec > 0 ? distanceM / activeSec : 0,
-      distance: distanceM ? formatMetric('distance', distanceM, activityType, format) : null,
+      distance:
+        distanceM !== null ? formatMetric('distance', distanceM, activityType, format) : null,
       pace: formatPaceOrSpeed(distanceM, activeSec, activityType, format),
       elevationChange: formatElevationChange(range, content, format),
-      heartRate: yield* formatAverageHeartRate(range, content, format),
+      heartRate: averageBpm ? formatMetric('heartRate', averageBpm, activityType, format) : null,
     });
     yield;
   }

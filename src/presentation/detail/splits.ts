@@ -1,16 +1,12 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { TimeRange } from '@/types/time';
 import { formatDecimal } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { PaceStyle } from '@/workout/model/activity';
 import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
-import {
-  coversWorkoutTime,
-  getTimeAtDistance,
-  type DistanceTrack,
-} from '@/workout/series/distanceTrack';
+import { getTimeAtAmount } from '@/workout/series/curve';
+import type { TotalCurve } from '@/workout/series/totalCurve';
 import { countFractionDigits } from '../charts/chartTicks';
 import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
@@ -42,55 +38,49 @@ export interface WorkoutSplits {
   fastestIndex: number;
 }
 
-/** Time without movement at either end counts, so that the splits add up to the active time. */
-function getSplitTimeRange(content: WorkoutContent, track: DistanceTrack): TimeRange {
-  const missingM = (content.totals.distance ?? 0) - track.totalM;
-  return missingM < 1 && coversWorkoutTime(track, content) ? content : track;
-}
-
 function listSplitBounds(
   content: WorkoutContent,
-  track: DistanceTrack,
+  distanceCurve: TotalCurve,
   lengthM: number,
   unit: DisplayUnit,
   format: DisplayFormat,
 ): SegmentBounds[] {
-  const splitCount = Math.ceil(track.totalM / lengthM - MIN_REMAINDER_RATIO);
-  const { startMs, endMs } = getSplitTimeRange(content, track);
+  const splitCount = Math.ceil(distanceCurve.total / lengthM - MIN_REMAINDER_RATIO);
+  const { startMs, endMs } = content;
   return Array.from({ length: splitCount }, (_, index) => {
     const isLast = index === splitCount - 1;
     const fromM = index * lengthM;
-    const toM = isLast ? track.totalM : (index + 1) * lengthM;
+    const toM = isLast ? distanceCurve.total : (index + 1) * lengthM;
     const endDistance = Number((toM / unit.factor).toFixed(unit.fractionDigits));
     return {
       label: formatDecimal(endDistance, countFractionDigits([endDistance]), format),
-      startMs: index === 0 ? startMs : getTimeAtDistance(track, fromM),
-      endMs: isLast ? endMs : getTimeAtDistance(track, toM),
+      startMs: index === 0 ? startMs : getTimeAtAmount(distanceCurve, fromM),
+      endMs: isLast ? endMs : getTimeAtAmount(distanceCurve, toM),
       distanceM: toM - fromM,
     };
   });
 }
 
-/** Returns null for an activity without a pace, and for a workout of only one split. */
+/** Returns null without a pace, without a recording of it, and for a workout of only one split. */
 export function* computeSplits(
   content: WorkoutContent,
-  track: DistanceTrack,
+  distanceCurve: TotalCurve,
   format: DisplayFormat,
 ): Task<WorkoutSplits | null> {
   const { paceStyle } = ACTIVITY_DEFINITIONS[content.activityType];
-  if (paceStyle === 'none') return null;
+  if (paceStyle === 'none' || distanceCurve.resolution !== 'fine') return null;
   const rule = SPLIT_RULES[paceStyle];
   const unit = rule.unit ?? getDisplayUnit('distance', content.activityType, format.units);
   const lengthsM = rule.lengths.map((length) => length * unit.factor);
   const lengthM =
     lengthsM.find(
-      (candidateM) => track.totalM / candidateM <= rule.maxCount + MIN_REMAINDER_RATIO,
+      (candidateM) => distanceCurve.total / candidateM <= rule.maxCount + MIN_REMAINDER_RATIO,
     ) ?? lengthsM[lengthsM.length - 1];
 
-  const boundsList = listSplitBounds(content, track, lengthM, unit, format);
+  const boundsList = listSplitBounds(content, distanceCurve, lengthM, unit, format);
   if (boundsList.length < 2) return null;
   const segments = yield* measureSegments(boundsList, content, format);
-  const fullSplitCount = Math.floor(track.totalM / lengthM + MIN_REMAINDER_RATIO);
+  const fullSplitCount = Math.floor(distanceCurve.total / lengthM + MIN_REMAINDER_RATIO);
   const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
   return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };
 }

@@ -1,6 +1,6 @@
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import type { MetricKind, SeriesStats, StatsByKind } from '@/workout/model/metric';
+import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import {
@@ -27,8 +27,8 @@ interface HeaderStats {
 }
 
 /** Returns null for a constant series, such as a typed average: its maximum was never measured. */
-export function getKnownMaximum({ avg, max }: SeriesStats): number | null {
-  return max - avg > ROUNDING_TOLERANCE ? max : null;
+export function getKnownMaximum({ avg, max }: { avg: number; max: number | null }): number | null {
+  return max !== null && max - avg > ROUNDING_TOLERANCE ? max : null;
 }
 
 export function createTimeStat(label: string, durationMs: number): WorkoutStat {

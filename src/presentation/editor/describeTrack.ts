@@ -2,7 +2,7 @@ import type { OfferKey, TrackOffers } from '@/editor/trackImport/importOptions';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import type { SampledMetricKind, SeriesStats } from '@/workout/model/metric';
+import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
@@ -30,7 +30,7 @@ function describeMetric(
 ): string {
   const formatValue = (value: number): string =>
     joinMeasurement(formatMetric(kind, value, offers.track.activityType, format));
-  const stats: ValuesByKind<SeriesStats> = offers.stats;
+  const stats: ValuesByKind<{ avg: number }> = offers.stats;
   if (stats[kind]) {
     return describeReplacement(
       `Average ${formatValue(stats[kind].avg)}`,

@@ -50,7 +50,7 @@ function renderLegend(
 /** The route on the grid. Map tiles would be a remote resource. */
 export function renderMap(
   route: SharedRoute,
-  { record, track }: WorkoutAnalysis,
+  { record, distanceCurve }: WorkoutAnalysis,
   size: MapSize,
   format: DisplayFormat,
 ): Markup {
@@ -59,7 +59,7 @@ export function renderMap(
   const routePath = buildSvgPath(lines, projection);
   const distanceMarkers = listDistanceMarkers(
     record.content.route,
-    track,
+    distanceCurve,
     format.units,
     MAX_MARKER_COUNT,
   );

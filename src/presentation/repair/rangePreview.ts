@@ -1,14 +1,12 @@
 import type { TimeRange } from '@/types/time';
-import { forEachBatch, forEachInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
+import { forEachBatch } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
-import type { MetricSample } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isRecordedSeries } from '@/workout/model/workoutParts';
-import { getSampleWeight } from '@/workout/series/seriesStats';
+import { createAverager } from '@/workout/series/seriesStats';
 import { createTotalDistributions, getTotalsInRange } from '@/workout/series/totalDistribution';
 import type { RepairStats } from './repairStats';
 
@@ -27,29 +25,6 @@ export interface RangePreview {
 
 const CHART_VALUE_COUNT = 120;
 const CHART_BATCH_SIZE = 20;
-
-function* createHeartRateAverager(
-  content: WorkoutContent,
-): Task<(range: TimeRange) => number | undefined> {
-  const series = content.series.heartRate;
-  if (!series) return () => undefined;
-  const weightSums = [0];
-  const weightedSums = [0];
-  const addSample = ({ value }: MetricSample, index: number): void => {
-    const weight = getSampleWeight(series, index, content.pauses);
-    weightSums.push(weightSums[index] + weight);
-    weightedSums.push(weightedSums[index] + weight * value);
-  };
-  yield* forEachInBatches(series.samples, addSample);
-
-  return (range) => {
-    const { startMs, endMs } = series.isManual ? content : range;
-    const startIndex = findFirstIndex(series.samples, (sample) => sample.startMs >= startMs);
-    const endIndex = findFirstIndex(series.samples, (sample) => sample.startMs >= endMs);
-    const weight = weightSums[endIndex] - weightSums[startIndex];
-    return weight > 0 ? (weightedSums[endIndex] - weightedSums[startIndex]) / weight : undefined;
-  };
-}
 
 function getChartKind(content: WorkoutContent): TimelineChartData['kind'] | null {
   const hasSpeed = content.route.length > 1 || hasDetailedDistance(content);
@@ -82,12 +57,18 @@ function* computeChart(
 /** Walks the samples once, and builds the prefix sums from which Trim and Split preview a cut. */
 export function* createRangePreview(content: WorkoutContent): Task<RangePreview> {
   const distributions = yield* createTotalDistributions(content);
-  const getHeartRateAverage = yield* createHeartRateAverager(content);
+  const getHeartRateAverage =
+    content.series.heartRate && (yield* createAverager(content.series.heartRate, content.pauses));
   const getFigures = (range: TimeRange): RepairStats => ({
     activityType: content.activityType,
     activeSec: getActiveMs({ ...range, pauses: content.pauses }) / 1000,
     totals: getTotalsInRange(content, distributions, range),
-    stats: { heartRate: { avg: getHeartRateAverage(range) } },
+    stats: {
+      heartRate: {
+        avg:
+          getHeartRateAverage?.(content.series.heartRate?.isManual ? content : range) ?? undefined,
+      },
+    },
   });
   return { getFigures, chart: yield* computeChart(content, getFigures) };
 }

@@ -5,7 +5,7 @@ import type { ActivityType } from '@/workout/model/activity';
 import type {
   MetricKind,
   SeriesMetricKind,
-  SeriesStats,
+  SummaryStats,
   TotalsByKind,
 } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -24,7 +24,7 @@ export interface RepairStats {
   activityType: ActivityType;
   activeSec: number;
   totals: TotalsByKind;
-  stats: Partial<Record<SeriesMetricKind, Partial<SeriesStats>>>;
+  stats: Partial<Record<SeriesMetricKind, Partial<SummaryStats>>>;
 }
 
 interface StatChange {
@@ -50,8 +50,8 @@ export function* computeRepairStats(content: WorkoutContent): Task<RepairStats> 
 
 function listStatRows(figures: RepairStats, format: DisplayFormat): StatRow[] {
   const { activityType, activeSec, totals, stats } = figures;
-  const formatValue = (kind: MetricKind, value: number | undefined): Measurement | null =>
-    value === undefined ? null : formatMetric(kind, value, activityType, format);
+  const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
+    typeof value !== 'number' ? null : formatMetric(kind, value, activityType, format);
   return [
     { label: 'Time', measurement: { value: formatElapsedTime(activeSec), unit: '' } },
     { label: 'Distance', measurement: formatValue('distance', totals.distance) },

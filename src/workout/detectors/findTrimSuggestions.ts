@@ -5,7 +5,7 @@ import type { MetricSample } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isRecordedSeries } from '../model/workoutParts';
-import { sumSampleValues } from '../series/seriesStats';
+import { sumSampleValues } from '../series/samples';
 import { findIdleEdges } from './findIdleEdges';
 import type { TrimSuggestion } from './findings';
 import { computeMotionSlices } from './motionSlices';

@@ -2,7 +2,7 @@ import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { MetricSeries } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
-import { sumSampleValues } from '../series/seriesStats';
+import { sumSampleValues } from '../series/samples';
 import { convertCadenceToSteps } from '../series/stepCadence';
 
 export function setSteps(

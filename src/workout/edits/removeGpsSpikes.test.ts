@@ -9,7 +9,7 @@ import { buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import type { ActivityType } from '../model/activity';
 import { createLap } from '../model/laps';
 import type { WorkoutContent } from '../model/workout';
-import { sumSampleValues } from '../series/seriesStats';
+import { sumSampleValues } from '../series/samples';
 import { removeGpsSpikes } from './removeGpsSpikes';
 
 /** 900 m in 300 s. */

@@ -9,7 +9,7 @@ import type { MetricSample, SeriesByKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { createRouteCurve, getCurveGain, type ProgressCurve } from '../series/progressCurves';
 import { replaceSamples } from '../series/replaceSamples';
-import { sumSampleValues } from '../series/seriesStats';
+import { sumSampleValues } from '../series/samples';
 
 /** A distance with a smaller fraction of the detour than this differs from the route by chance. */
 const MIN_DETOUR_FRACTION = 0.25;

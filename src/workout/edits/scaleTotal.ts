@@ -2,8 +2,8 @@ import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { TotalMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
+import { sumSampleValues } from '../series/samples';
 import { scaleSeries } from '../series/scaleSeries';
-import { sumSampleValues } from '../series/seriesStats';
 
 /** A `factor` of 0 removes the lap distances and leaves the speed recording as it is. */
 function* scaleSpeedAndLaps(content: WorkoutContent, factor: number): Task<WorkoutContent> {

@@ -49,7 +49,8 @@ export interface SeriesStats {
   max: number;
 }
 
-export type StatsByKind = Partial<Record<SeriesMetricKind, SeriesStats>>;
+/** A maximum is null where only an average was given. */
+export type StatsByKind = Partial<Record<SeriesMetricKind, { avg: number; max: number | null }>>;
 
 /** An average and a maximum without samples: typed, or from a file's summary. Not both are null. */
 export interface SummaryStats {

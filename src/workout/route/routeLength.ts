@@ -2,8 +2,11 @@ import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
+import type { MetricSample } from '../model/metric';
 import type { RoutePoint } from '../model/route';
 import { getPausedMs } from '../model/timeline';
+import type { WorkoutContent } from '../model/workout';
+import { computeCumulativeClimbs } from './elevationGain';
 
 /** Returns the distance from the start at each point. A step across a pause adds none. */
 export function* computeCumulativeDistances(
@@ -19,4 +22,25 @@ export function* computeCumulativeDistances(
     return distanceM;
   };
   return yield* mapInBatches(route, addStep);
+}
+
+export function* computeRouteLength({
+  route,
+  pauses,
+}: Pick<WorkoutContent, 'route' | 'pauses'>): Task<number> {
+  return (yield* computeCumulativeDistances(route, pauses)).at(-1) ?? 0;
+}
+
+/** Returns the distance or the climb from each point to the next. */
+export function* listRouteSteps(
+  { route, pauses }: Pick<WorkoutContent, 'route' | 'pauses'>,
+  kind: 'distance' | 'elevation',
+): Task<MetricSample[]> {
+  const computeAmounts = kind === 'distance' ? computeCumulativeDistances : computeCumulativeClimbs;
+  const amounts = yield* computeAmounts(route, pauses);
+  return yield* mapInBatches(route.slice(1), ({ timeMs }, index) => ({
+    startMs: route[index].timeMs,
+    endMs: timeMs,
+    value: amounts[index + 1] - amounts[index],
+  }));
 }

@@ -5,7 +5,7 @@ import type { MetricSeries, SeriesMetricKind, SeriesStats } from '../model/metri
 import { METRIC_DEFINITIONS } from '../model/metrics';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutTimeline } from '../model/workout';
-import { getSampleWeight } from './seriesStats';
+import { createWeightGetter } from './seriesStats';
 
 const MIN_SAMPLE_COUNT = 10;
 const MAX_SAMPLE_COUNT = 200;
@@ -55,7 +55,8 @@ export function generateManualSeries(
   const flatSeries = { kind, samples, isManual: true };
   if (stats.max <= stats.avg) return flatSeries;
 
-  const weights = samples.map((_, index) => getSampleWeight(flatSeries, index, timeline.pauses));
+  const getWeight = createWeightGetter(flatSeries, timeline.pauses);
+  const weights = samples.map((_, index) => getWeight(index));
   const peakWeight = Math.min(...weights);
   const peakIndex = weights.lastIndexOf(peakWeight);
   const otherWeight = weights.reduce((sum, weight) => sum + weight) - peakWeight;

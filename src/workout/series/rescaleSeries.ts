@@ -5,7 +5,7 @@ import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SeriesStats } from '../model/metric';
 import { METRIC_DEFINITIONS } from '../model/metrics';
 import { mapSeriesValues } from './scaleSeries';
-import { getSampleWeight } from './seriesStats';
+import { createWeightGetter } from './seriesStats';
 
 /** Beyond this exponent, or its inverse, the curve no longer resembles the recording. */
 const MAX_EXPONENT = 16;
@@ -35,12 +35,12 @@ function* computeDistribution(
   pauses: readonly TimeRange[],
 ): Task<ValueDistribution> {
   const entriesByValue = new Map<number, { value: number; weight: number }>();
+  const getWeight = createWeightGetter(series, pauses);
   let min = Infinity;
   let max = -Infinity;
   const addSample = ({ value }: MetricSample, index: number): void => {
     if (isStop(series, value)) return;
-    const weight =
-      (entriesByValue.get(value)?.weight ?? 0) + getSampleWeight(series, index, pauses);
+    const weight = (entriesByValue.get(value)?.weight ?? 0) + getWeight(index);
     entriesByValue.set(value, { value, weight });
     if (value < min) min = value;
     if (value > max) max = value;

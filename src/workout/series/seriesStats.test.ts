@@ -12,10 +12,7 @@ function computeStats(kind, valuesBySec: Record<number, number>, pauses = []) {
 
 describe('computeSeriesStats', () => {
   it('weights each sample by the time until the next one', () => {
-    expect(computeStats('heartRate', { 0: 100, 30: 200, 35: 200 })).toEqual({
-      avg: 125,
-      max: 200,
-    });
+    expect(computeStats('heartRate', { 0: 100, 15: 200, 20: 200 })).toEqual({ avg: 140, max: 200 });
   });
 
   it('gives a sample inside a pause no weight', () => {
@@ -24,8 +21,8 @@ describe('computeSeriesStats', () => {
     expect(stats.avg).toBe(150);
   });
 
-  it('counts the last sample before a dropout for one minute at most', () => {
-    expect(computeStats('heartRate', { 0: 100, 600: 200, 630: 200 }).avg).toBe(150);
+  it('counts the last sample before a dropout for one usual interval', () => {
+    expect(computeStats('heartRate', { 0: 110, 600: 200, 630: 200 }).avg).toBe(170);
   });
 
   it.each([

@@ -1,11 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import type { MetricSample, MetricSeries } from '../model/metric';
 import type { WorkoutTimeline } from '../model/workout';
-import { getSampleWeight } from './seriesStats';
+import { integrateRates } from './sampleSpans';
 
 /** Returns the step rate of each step sample, or null if no sample has a duration. */
 export function* convertStepsToCadence(steps: MetricSeries): Task<MetricSeries | null> {
@@ -26,16 +25,9 @@ export function* convertStepsToCadence(steps: MetricSeries): Task<MetricSeries |
  */
 export function* convertCadenceToSteps(
   cadence: MetricSeries,
-  { pauses, endMs: workoutEndMs }: WorkoutTimeline,
+  timeline: WorkoutTimeline,
 ): Task<MetricSeries | null> {
-  const samples: MetricSample[] = [];
-  const addSteps = ({ startMs, value }: MetricSample, index: number): void => {
-    const nextPause = pauses.at(findFirstIndex(pauses, (pause) => pause.endMs > startMs));
-    const spanEndMs = startMs + getSampleWeight(cadence, index, pauses);
-    const endMs = Math.min(spanEndMs, nextPause?.startMs ?? workoutEndMs);
-    if (endMs <= startMs) return;
-    samples.push({ startMs, endMs, value: (value * (endMs - startMs)) / millisecondsInMinute });
-  };
-  yield* forEachInBatches(cadence.samples, addSteps);
+  const amounts = yield* integrateRates(cadence.samples, timeline, millisecondsInMinute);
+  const samples = yield* filterInBatches(amounts, ({ value }) => value > 0);
   return samples.length > 0 ? { kind: 'steps', samples, isManual: cadence.isManual } : null;
 }

@@ -12,7 +12,7 @@ import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { convertStepsToCadence } from '../series/stepCadence';
 import type { StoreCapabilities } from './healthStore';
-import { isSameTotal } from './isSameTotal';
+import { isSameTotal } from '../series/isSameTotal';
 import { isCadenceStoredAsSteps } from './metricAvailability';
 import { normalizeIntervalSamples } from './normalizeIntervals';
 

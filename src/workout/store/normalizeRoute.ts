@@ -1,5 +1,5 @@
 import { filterInBatches, mapInBatches } from '@/utils/batches';
-import { clampValue } from '@/utils/math';
+import { clampValue, selectEvenly } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
@@ -7,13 +7,6 @@ import { simplifyLine } from '../route/routeLines';
 import type { StoreCapabilities } from './healthStore';
 
 const CORNER_TOLERANCES_M = [2, 5, 10, 25, 50];
-
-/** Returns `count` evenly spaced items, the first and the last among them. */
-function selectEvenly<Item>(items: readonly Item[], count: number): readonly Item[] {
-  if (items.length <= count) return items;
-  const stride = (items.length - 1) / Math.max(count - 1, 1);
-  return Array.from({ length: count }, (_, index) => items[Math.round(index * stride)]);
-}
 
 /**
  * Spends up to half of `maxCount` on corners, which hold the shape, and the rest on evenly spaced

@@ -18,10 +18,10 @@ const CursorMap: React.FC<CursorMapProps> = ({ analysis, maxMarkerCount, ...mapP
   const { units } = useDisplayFormat();
   const { mapPadding } = useDetailLayout();
   const { index } = useCursorState();
-  const { record, track, axis } = analysis;
+  const { record, distanceCurve, axis } = analysis;
   const markers = useMemo(
-    () => listDistanceMarkers(record.content.route, track, units, maxMarkerCount),
-    [record, track, units, maxMarkerCount],
+    () => listDistanceMarkers(record.content.route, distanceCurve, units, maxMarkerCount),
+    [record, distanceCurve, units, maxMarkerCount],
   );
 
   return (

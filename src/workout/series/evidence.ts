@@ -1,0 +1,93 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
+import { subtractRanges } from '@/utils/timeRanges';
+import type { WorkoutLap } from '../model/laps';
+import type { MetricSample, TotalMetricKind } from '../model/metric';
+import type { WorkoutContent } from '../model/workout';
+import { hasGeneratedTimes } from '../route/generatedTimes';
+import { listRouteSteps } from '../route/routeLength';
+import { estimateRestingHeartRate } from './restingHeartRate';
+import { mapSampleValues } from './samples';
+import { integrateRates } from './sampleSpans';
+
+/** Amounts that show how a total was spread over time. */
+export interface Evidence {
+  samples: readonly MetricSample[];
+  /**
+   * - `part`: they are parts of the total, in its unit.
+   * - `estimate`: they measure the same quantity in another way, and can contradict the total.
+   * - `proportional`: they are in another unit.
+   */
+  relation: 'part' | 'estimate' | 'proportional';
+}
+
+export type EvidenceSource = (content: WorkoutContent, kind: TotalMetricKind) => Task<Evidence>;
+
+export const LAP_FIELDS_BY_KIND: Partial<Record<TotalMetricKind, 'distanceM' | 'energyKcal'>> = {
+  distance: 'distanceM',
+  energy: 'energyKcal',
+};
+
+export function* getSampleEvidence(
+  { series }: WorkoutContent,
+  kind: TotalMetricKind,
+): Task<Evidence> {
+  return { samples: series[kind]?.samples ?? [], relation: 'part' };
+}
+
+export function createLapEvidenceSource(isIncluded: (lap: WorkoutLap) => boolean): EvidenceSource {
+  return function* ({ laps }, kind) {
+    const field = LAP_FIELDS_BY_KIND[kind];
+    const samples: MetricSample[] = [];
+    yield* forEachInBatches(laps, (lap) => {
+      const value = field && isIncluded(lap) ? lap[field] : null;
+      if (value !== null) samples.push({ startMs: lap.startMs, endMs: lap.endMs, value });
+    });
+    return { samples, relation: 'part' };
+  };
+}
+
+export function* getRouteEvidence(content: WorkoutContent): Task<Evidence> {
+  const samples = hasGeneratedTimes(content) ? [] : yield* listRouteSteps(content, 'distance');
+  return { samples, relation: 'estimate' };
+}
+
+export function* getClimbEvidence(content: WorkoutContent): Task<Evidence> {
+  return { samples: yield* listRouteSteps(content, 'elevation'), relation: 'part' };
+}
+
+export function* getSpeedEvidence(content: WorkoutContent): Task<Evidence> {
+  const rates = content.series.speed?.samples ?? [];
+  return {
+    samples: yield* integrateRates(rates, content, millisecondsInSecond),
+    relation: 'estimate',
+  };
+}
+
+export function* getCadenceEvidence(content: WorkoutContent): Task<Evidence> {
+  const rates = content.series.cadence?.samples ?? [];
+  return {
+    samples: yield* integrateRates(rates, content, millisecondsInMinute),
+    relation: 'proportional',
+  };
+}
+
+/** Active energy is about proportional to the heartbeats above the resting rate. */
+export function* getHeartRateEvidence(content: WorkoutContent): Task<Evidence> {
+  const heartRates = content.series.heartRate?.samples ?? [];
+  const restingRate = estimateRestingHeartRate(heartRates);
+  const rates = yield* mapSampleValues(heartRates, ({ value }) => Math.max(value - restingRate, 0));
+  return {
+    samples: yield* integrateRates(rates, content, millisecondsInMinute),
+    relation: 'proportional',
+  };
+}
+
+export function* getActiveTimeEvidence(content: WorkoutContent): Task<Evidence> {
+  const samples = yield* mapInBatches(subtractRanges(content, content.pauses), (range) => ({
+    ...range,
+    value: range.endMs - range.startMs,
+  }));
+  return { samples, relation: 'proportional' };
+}
