@@ -29,12 +29,13 @@ describe('iOS configuration', () => {
     ['NSHealthShareUsageDescription', /reads your workouts with their routes, heart rate/],
     ['NSHealthUpdateUsageDescription', /saves the workouts you create or fix/],
     ['NSPhotoLibraryAddUsageDescription', /adds a workout card to your photos/],
+    ['NSPhotoLibraryUsageDescription', /never reads them/],
   ])('explains %s', (key, expectedText) => {
     expect(infoPlist[key]).toMatch(expectedText);
   });
 
-  it('does not ask to read photos', () => {
-    expect(infoPlist).not.toHaveProperty('NSPhotoLibraryUsageDescription');
+  it('adopts the scene lifecycle, without which an Xcode 27 build stops at launch', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
 
   it('opens GPX, TCX, FIT and gzip documents', () => {
