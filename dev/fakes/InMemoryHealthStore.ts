@@ -4,11 +4,13 @@ import type { MetricKind, MetricSeries, SampledMetricKind } from '@/workout/mode
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type {
+  UncopyablePart,
   WorkoutAttributes,
   WorkoutContent,
   WorkoutPart,
   WorkoutSummary,
 } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { convertStepsToCadence } from '@/workout/series/stepCadence';
 import type {
@@ -19,6 +21,7 @@ import type {
   WorkoutQuery,
 } from '@/workout/store/healthStore';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { FaultInjector, type StoreMethod } from './FaultInjector';
 
 export type WorkoutSource = Pick<WorkoutSummary, 'sourceName' | 'sourceBundleId'>;
@@ -36,12 +39,14 @@ export interface WorkoutSeed {
   source?: WorkoutSource;
   /** A moving time that is shorter than `attributes.pauses` explain. */
   durationSec?: number;
-  uncopyableLabels?: readonly string[];
+  uncopyableParts?: readonly UncopyablePart[];
   needsRouteConsent?: boolean;
 }
 
 interface StoreEntry extends WorkoutSeed {
   summary: WorkoutSummary;
+  /** False for a seed. */
+  isWritten: boolean;
   recording?: Recording;
 }
 
@@ -54,7 +59,7 @@ interface InMemoryHealthStoreOptions {
 export class InMemoryHealthStore extends FaultInjector implements HealthStore {
   readonly capabilities: StoreCapabilities;
   readonly ownSourceId = OWN_SOURCE.sourceBundleId;
-  /** Used where the HealthKit adapter yields too: when it derives cadence from steps. */
+  /** Used where the adapters yield too: when they derive cadence or resolve nested samples. */
   yieldControl = skipYield;
   private readonly answerPrompt: NonNullable<InMemoryHealthStoreOptions['answerPrompt']>;
   private readonly entriesById = new Map<string, StoreEntry>();
@@ -104,7 +109,7 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     const identity = { id, saveId: isOwn ? (saveId ?? `seed-${id}`) : null, hasRoute: null };
     const summary = createWorkoutSummary(attributes, { ...identity, ...source });
     summary.durationSec = seed.durationSec ?? summary.durationSec;
-    this.entriesById.set(id, { ...seed, attributes, summary });
+    this.entriesById.set(id, { ...seed, attributes, summary, isWritten: saveId !== undefined });
     return id;
   }
 
@@ -159,8 +164,8 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
   async getWorkout(id: string): Promise<StoredWorkout | null> {
     await this.beginRead('getWorkout');
     if (!this.entriesById.has(id)) return null;
-    const { summary, attributes, uncopyableLabels = [] } = this.getEntry(id);
-    return { summary, attributes, uncopyableLabels, unreadableParts: {} };
+    const { summary, attributes, uncopyableParts = [] } = this.getEntry(id);
+    return { summary, attributes, uncopyableParts, unreadableParts: {} };
   }
 
   async getSeries(id: string, kind: SampledMetricKind): Promise<MetricSeries | null> {
@@ -172,7 +177,10 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     );
     if (storage === 'steps' && series.steps)
       return runTask(convertStepsToCadence(series.steps), this.yieldControl);
-    return storage === 'samples' ? (series[kind] ?? null) : null;
+    if (storage !== 'samples' || !series[kind]) return null;
+    if (isSeriesKind(kind) || this.getEntry(id).isWritten) return series[kind];
+    const samples = await runTask(resolveNestedSamples(series[kind].samples), this.yieldControl);
+    return { ...series[kind], samples };
   }
 
   async getRoute(id: string): Promise<readonly RoutePoint[]> {

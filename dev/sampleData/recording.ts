@@ -2,10 +2,10 @@ import type { TimeRange } from '@/types/time';
 import type {
   MetricSample,
   SeriesByKind,
-  SeriesMetricKind,
+  PrimarySeriesKind,
   TotalMetricKind,
 } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type { Recording } from '../fakes/InMemoryHealthStore';
 import { createCourse, type Course } from './course';
@@ -32,7 +32,7 @@ interface SensorModel {
 
 const STEADY_SENSOR = { responsiveness: 0.3, noiseRatio: 0.04, initialRatio: 1 };
 
-const SENSOR_MODELS: Record<SeriesMetricKind, SensorModel> = {
+const SENSOR_MODELS: Record<PrimarySeriesKind, SensorModel> = {
   heartRate: { speedExponent: -0.3, responsiveness: 0.04, noiseRatio: 0.16, initialRatio: 0.68 },
   cadence: { ...STEADY_SENSOR, speedExponent: 0.2 },
   power: { ...STEADY_SENSOR, speedExponent: -0.7, noiseRatio: 0.25 },
@@ -56,7 +56,7 @@ function createIntervals(plan: WorkoutPlan, course: Course): RecordingInterval[]
 }
 
 function createSensorSamples(
-  kind: SeriesMetricKind,
+  kind: PrimarySeriesKind,
   level: number,
   intervals: RecordingInterval[],
   getRandom: RandomSource,
@@ -135,7 +135,7 @@ export function createRecording(plan: WorkoutPlan): Recording {
   const intervals = createIntervals(plan, course);
   const getRandom = createRandomSource(plan.seed);
   const series: SeriesByKind = {};
-  for (const kind of SERIES_METRIC_KINDS) {
+  for (const kind of PRIMARY_SERIES_KINDS) {
     const level = plan.levels[kind];
     if (!level) continue;
     series[kind] = {

@@ -30,7 +30,7 @@ const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose
   const { storeName } = useStoreTexts();
   const startSaveJob = useStartSaveJob();
   const { record, errorCode, reloadRecord } = useWorkoutRecord(summary.id);
-  const uncopiedNames = record ? listUncopiedNames([record]) : [];
+  const uncopiedNames = record ? listUncopiedNames({ originals: [record], outputs: [] }) : [];
 
   const handleDelete = (): void => {
     if (record) startSaveJob({ action: 'delete', outputs: [], originals: [record] });

@@ -2,11 +2,11 @@ import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutLap } from '@/workout/model/laps';
-import type { SeriesMetricKind, TotalsByKind } from '@/workout/model/metric';
+import type { PrimarySeriesKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
 
 /** One point as the file states it, in SI units. Each number is finite, and null is missing. */
-export interface RawPoint extends Record<SeriesMetricKind, number | null> {
+export interface RawPoint extends Record<PrimarySeriesKind, number | null> {
   /** Changes at each boundary that the file draws between stretches of recording. */
   segmentIndex: number;
   timeMs: number | null;

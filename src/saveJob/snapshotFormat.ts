@@ -13,6 +13,7 @@ import type { WorkoutAttributes } from '@/workout/model/workout';
 const TIME_RANGE_SCHEMA = z.object({ startMs: z.number(), endMs: z.number() });
 const NULLABLE_NUMBER = z.number().nullable();
 const NULLABLE_STRING = z.string().nullable();
+const PASSTHROUGH_SCHEMA = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
 
 /** A field with a default is absent in version 1. */
 const LAP_SCHEMA = TIME_RANGE_SCHEMA.extend({
@@ -20,16 +21,18 @@ const LAP_SCHEMA = TIME_RANGE_SCHEMA.extend({
   distanceM: NULLABLE_NUMBER,
   energyKcal: NULLABLE_NUMBER.default(null),
   stroke: z.enum(SWIM_STROKES).nullable().default(null),
+  passthrough: PASSTHROUGH_SCHEMA.optional(),
 });
 
-/** Version 1 has the title and the notes among the passthrough fields. */
-function moveTextFields(attributes: WorkoutAttributes): WorkoutAttributes {
-  const { title, notes, ...passthrough } = attributes.passthrough;
+/** Version 1 has the title, the notes and the pool length among the passthrough fields. */
+function movePassthroughFields(attributes: WorkoutAttributes): WorkoutAttributes {
+  const { title, notes, HKLapLength, ...passthrough } = attributes.passthrough;
   return {
     ...attributes,
     passthrough,
     title: typeof title === 'string' ? title : attributes.title,
     notes: typeof notes === 'string' ? notes : attributes.notes,
+    poolLengthM: typeof HKLapLength === 'number' ? HKLapLength : attributes.poolLengthM,
   };
 }
 
@@ -38,6 +41,7 @@ const ATTRIBUTES_SCHEMA = TIME_RANGE_SCHEMA.extend({
   timeZone: NULLABLE_STRING,
   totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
   effortScore: NULLABLE_NUMBER,
+  estimatedEffortScore: z.number().optional(),
   pauses: z.array(TIME_RANGE_SCHEMA),
   laps: z.array(LAP_SCHEMA),
   poolLengthM: NULLABLE_NUMBER.default(null),
@@ -46,7 +50,7 @@ const ATTRIBUTES_SCHEMA = TIME_RANGE_SCHEMA.extend({
   device: z
     .object({ name: NULLABLE_STRING, model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
     .nullable(),
-  passthrough: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
+  passthrough: PASSTHROUGH_SCHEMA,
 });
 
 export const SNAPSHOT_HEADER_SCHEMA = z.object({
@@ -57,7 +61,7 @@ export const SNAPSHOT_HEADER_SCHEMA = z.object({
     sourceName: z.string(),
     sourceBundleId: z.string(),
   }),
-  attributes: ATTRIBUTES_SCHEMA.transform(moveTextFields),
+  attributes: ATTRIBUTES_SCHEMA.transform(movePassthroughFields),
   series: z.array(
     z.object({
       kind: z.enum(SAMPLED_METRIC_KINDS),

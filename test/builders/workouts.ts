@@ -112,7 +112,7 @@ export function buildRecord(content = buildRecordedRun(), source = OWN_SOURCE): 
     summary: createWorkoutSummary(content, identity),
     content,
     unreadableParts: {},
-    uncopyableLabels: [],
+    uncopyableParts: [],
   };
 }
 

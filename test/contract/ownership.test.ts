@@ -118,6 +118,16 @@ describe.each(CONTRACT_HARNESSES)('%s', (_name, createHarness) => {
       expect(content.route).toHaveLength(102);
     });
 
+    it('is read with a total beside its parts counted once', async () => {
+      const parts = [buildSample(0, 600, 1000), buildSample(600, 1200, 3000)];
+      const steps = buildSeries('steps', [buildSample(0, 3000, 4000), ...parts]);
+      const id = await harness.seedForeignWorkout(buildContent({ series: { steps } }));
+
+      const { content } = await readRecord(store, id);
+
+      expect([content.totals.steps, content.series.steps?.samples]).toEqual([4000, parts]);
+    });
+
     it('is refused by deleteWorkout with notOwner, and stays whole', async () => {
       const id = await harness.seedForeignWorkout(buildRecordedRun());
       const recordBefore = await readRecord(store, id);

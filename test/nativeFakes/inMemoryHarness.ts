@@ -46,7 +46,10 @@ export function createInMemoryHarness(): StoreHarness {
     createStore,
     seedForeignWorkout: async (givenContent) => {
       const { content } = completeTask(normalizeForStore(givenContent, store.capabilities));
-      return store.seedWorkout(content, { source: GARMIN_SOURCE });
+      return store.seedWorkout(
+        { ...content, totals: givenContent.totals },
+        { source: GARMIN_SOURCE },
+      );
     },
     deleteExternally: (id) => store.deleteExternally(id),
     setAccess: (part, isGranted) => store.setAccess(part, isGranted),

@@ -1,9 +1,9 @@
-import type { MetricSample, SeriesMetricKind } from '@/workout/model/metric';
+import type { MetricSample, PrimarySeriesKind } from '@/workout/model/metric';
 import { buildPoint, buildSample, buildSeries } from '@test/builders/workouts';
 import { getSensorValue } from './sensorValues';
 
 /** Returns the value at the points after 0, 10, 20 and 30 seconds. */
-function listValues(samples: MetricSample[], kind: SeriesMetricKind = 'power') {
+function listValues(samples: MetricSample[], kind: PrimarySeriesKind = 'power') {
   const route = [0, 10, 20, 30].map((offsetSec) => buildPoint(offsetSec, 0));
   return route.map(({ timeMs }) => getSensorValue(buildSeries(kind, samples), route, timeMs));
 }

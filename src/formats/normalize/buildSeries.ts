@@ -1,7 +1,7 @@
 import { forEachBatch, forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
-import { METRIC_DEFINITIONS, SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import { METRIC_DEFINITIONS, PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import { hasPosition, type TimedPoint } from '../rawTrack';
 import { estimateMedian } from './stepStats';
@@ -38,7 +38,7 @@ export function* buildSensorSeries(
 ): Task<{ series: SeriesByKind; droppedSampleCount: number }> {
   const series: SeriesByKind = {};
   let droppedSampleCount = 0;
-  for (const kind of SERIES_METRIC_KINDS) {
+  for (const kind of PRIMARY_SERIES_KINDS) {
     const { min, max } = METRIC_DEFINITIONS[kind];
     const samples: MetricSample[] = [];
     let hasReading = false;

@@ -1,13 +1,13 @@
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import { hasPosition, type RawPoint, type RawPointField } from '../rawTrack';
 
 const VALUE_FIELDS: readonly RawPointField[] = [
   'altM',
   'hAcc',
   'distanceM',
-  ...SERIES_METRIC_KINDS,
+  ...PRIMARY_SERIES_KINDS,
 ];
 
 function isSameInstant(first: RawPoint, second: RawPoint): boolean {

@@ -9,15 +9,11 @@ import type { AdapterContext } from './adapterContext';
 import type { SampleRecordType, SessionResult } from './library';
 import type { GrantedPermissions } from './permissions';
 import { getRecordTypes, RECORD_FORMATS } from './recordTypes';
+import { subtractActiveEnergy } from './restingEnergy';
 import { parseRoute } from './routeMapping';
 import { parseSamplePage, type StoredSample } from './sampleMapping';
 import { getSearchRange, selectSeries } from './sampleSelection';
-import {
-  getUncopyableSegmentLabels,
-  parseAttributes,
-  parseSummary,
-  type SessionPassthrough,
-} from './sessionMapping';
+import { parseAttributes, parseSummary, type SessionPassthrough } from './sessionMapping';
 
 interface EnergySeries {
   active: MetricSeries | null;
@@ -55,16 +51,11 @@ export class WorkoutReader {
     const passthrough: SessionPassthrough = { ...attributes.passthrough };
     if (total && !active) passthrough.isTotalEnergy = true;
 
-    const uncopyableLabels = getUncopyableSegmentLabels(session);
-    if (total && active) uncopyableLabels.push('resting energy');
-    if (session.exerciseRoute.route.some((location) => location.verticalAccuracy?.inMeters)) {
-      uncopyableLabels.push('altitude accuracy');
-    }
     return {
       summary,
       attributes: { ...attributes, passthrough },
       unreadableParts,
-      uncopyableLabels,
+      uncopyableParts: [],
     };
   }
 
@@ -73,6 +64,7 @@ export class WorkoutReader {
       const { active, total } = await this.getEnergy();
       return active ?? total;
     }
+    if (kind === 'restingEnergy') return this.readRestingEnergy();
     const recordType = getRecordTypes(kind, this.summary.activityType).at(0);
     return recordType ? this.readSeries(recordType) : null;
   }
@@ -94,6 +86,14 @@ export class WorkoutReader {
     const active = await this.readSeries('ActiveCaloriesBurned');
     const canSkipTotal = active && !this.permissions.hasAccess('read', 'TotalCaloriesBurned');
     return { active, total: canSkipTotal ? null : await this.readSeries('TotalCaloriesBurned') };
+  }
+
+  private async readRestingEnergy(): Promise<MetricSeries | null> {
+    const { active, total } = await this.getEnergy();
+    if (active) this.permissions.requireAccess('read', 'TotalCaloriesBurned');
+    return (
+      active && total && runTask(subtractActiveEnergy(total, active), this.context.yieldControl)
+    );
   }
 
   private async readSeries(recordType: SampleRecordType): Promise<MetricSeries | null> {

@@ -8,6 +8,7 @@ import {
 } from '@test/builders/workouts';
 import {
   buildIsoRange,
+  buildIsoTime,
   buildSessionRecord,
   seedRecords,
 } from '@test/nativeFakes/healthConnect/foreignRecords';
@@ -63,6 +64,54 @@ describe('copying another app’s session', () => {
     expect(session.fields.exerciseType).toBe(37);
   });
 
+  const sets = [
+    { ...buildIsoRange(0, 40), segmentType: 51, repetitions: 8 },
+    { ...buildIsoRange(40, 160), segmentType: 44, repetitions: 0 },
+    { ...buildIsoRange(160, 200), segmentType: 5, repetitions: 10 },
+    { ...buildIsoRange(200, 300), segmentType: 39, repetitions: 0 },
+  ];
+  const strengthSession = buildSessionRecord({ exerciseType: 70, segments: sets });
+
+  it.each([
+    ['strengthTraining', ['51x8', '44x0', '5x10', '39x0']],
+    ['functionalTraining', ['51x8', '44x0', '5x10', '39x0']],
+    ['yoga', ['0x8', '44x0', '0x10', '39x0']],
+  ] as const)('writes sets and rests for %s as %j', async (activityType, expected) => {
+    const [{ fields }] = await copyRecords([strengthSession], { activityType });
+
+    expect(fields.segments.map((set) => `${set.segmentType}x${set.repetitions}`)).toEqual(expected);
+  });
+
+  it('keeps the altitude accuracy of a route', async () => {
+    const verticalAccuracy = { value: 3, unit: 'meters' };
+    const route = [{ time: buildIsoTime(0), latitude: 47, longitude: 8, verticalAccuracy }];
+
+    const [session] = await copyRecords([buildSessionRecord({ exerciseRoute: { route } })]);
+
+    expect(session.route).toMatchObject([{ verticalAccuracy: { inMeters: 3 } }]);
+  });
+
+  it.each([
+    [640, [640, 700]],
+    [320, [320, 380]],
+  ])('writes an active energy of %i kcal with its total calories', async (energy, expected) => {
+    const buildCalories = (recordType: string, value: number) => ({
+      recordType,
+      ...buildIsoRange(0, 3000),
+      energy: { value, unit: 'kilocalories' },
+    });
+    const calories = [
+      buildCalories('ActiveCaloriesBurned', 640),
+      buildCalories('TotalCaloriesBurned', 700),
+    ];
+
+    const [, ...records] = await copyRecords([buildSessionRecord(), ...calories], {
+      totals: { energy },
+    });
+
+    expect(records.map(({ fields }) => fields.energy.inKilocalories)).toEqual(expected);
+  });
+
   it.each(['ActiveCaloriesBurned', 'TotalCaloriesBurned'])(
     'writes energy that was read from %s as that type',
     async (recordType) => {
@@ -94,6 +143,37 @@ describe('writing a workout', () => {
     const [, record] = await writeRecords(buildContent({ totals: { distance: 5000 } }));
 
     expect(record.metadata.recordingMethod).toBe(3);
+  });
+
+  it.each([
+    ['a typed workout', buildContent({ totals: { distance: 5000 } }), 3, 2],
+    ['a file without a device', buildRecordedRun(), 1, 0],
+    [
+      'a file from a watch',
+      buildRecordedRun({ device: { name: null, model: 'Forerunner 965', manufacturer: 'Garmin' } }),
+      1,
+      1,
+    ],
+  ])(
+    'gives %s its recording method and device type',
+    async (_title, content, recordingMethod, type) => {
+      const session = (await writeRecords(content)).find(
+        ({ recordType }) => recordType === 'ExerciseSession',
+      );
+
+      expect(session?.metadata).toMatchObject({ recordingMethod, device: { type } });
+    },
+  );
+
+  it('gives samples the zone offset of the workout', async () => {
+    const [, record] = await writeRecords(
+      buildContent({ timeZone: 'Asia/Tokyo', totals: { distance: 5000 } }),
+    );
+
+    expect(record.fields).toMatchObject({
+      startZoneOffset: { id: '+09:00' },
+      endZoneOffset: { id: '+09:00' },
+    });
   });
 
   it('rejects a series that Health Connect has no record type for', async () => {

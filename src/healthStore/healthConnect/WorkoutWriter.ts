@@ -1,7 +1,7 @@
 import { mapInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
-import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
@@ -18,6 +18,7 @@ import {
 import { isSizeLimitError } from './nativeErrors';
 import type { GrantedPermissions } from './permissions';
 import { getRecordTypes } from './recordTypes';
+import { addActiveEnergy } from './restingEnergy';
 import { buildLocationInputs } from './routeMapping';
 import { buildRecordBodies } from './sampleMapping';
 import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
@@ -34,6 +35,7 @@ export class WorkoutWriter {
   private readonly activityType: ActivityType;
   private readonly passthrough: SessionPassthrough;
   private readonly session: SessionInput;
+  private activeEnergy: MetricSeries | null = null;
 
   constructor(
     context: AdapterContext,
@@ -57,7 +59,8 @@ export class WorkoutWriter {
     return id;
   }
 
-  async writeSamples({ kind, samples, isManual }: MetricSeries): Promise<void> {
+  async writeSamples(series: MetricSeries): Promise<void> {
+    const { kind, isManual } = series;
     const { client, yieldControl } = this.context;
     const recordType = this.getRecordType(kind);
     this.permissions.requireAccess('write', recordType);
@@ -66,12 +69,15 @@ export class WorkoutWriter {
     const buildRecord = (body: IsoRange, index: number): RecordInput => ({
       ...body,
       recordType,
+      startZoneOffset: this.session.startZoneOffset,
+      endZoneOffset: this.session.startZoneOffset,
       metadata: {
         ...this.session.metadata,
         clientRecordId: createClientRecordId(this.saveId, recordType, index),
         recordingMethod: isManual ? manualEntry : activelyRecorded,
       },
     });
+    const samples = await this.getRecordSamples(series);
     const bodies = await runTask(buildRecordBodies(recordType, samples), yieldControl);
     const records = await runTask(mapInBatches(bodies, buildRecord), yieldControl);
 
@@ -113,6 +119,19 @@ export class WorkoutWriter {
       await client.deleteRecords('ExerciseSession', [id]);
       throw error;
     }
+  }
+
+  /** Active energy must be written before resting energy, whose records hold the sum of both. */
+  private async getRecordSamples(series: MetricSeries): Promise<readonly MetricSample[]> {
+    if (series.kind === 'energy') this.activeEnergy = series;
+    if (series.kind !== 'restingEnergy') return series.samples;
+    if (!this.activeEnergy) {
+      throw new HealthStoreError(
+        'failed',
+        `Workout ${this.saveId} has restingEnergy and no energy`,
+      );
+    }
+    return runTask(addActiveEnergy(series, this.activeEnergy), this.context.yieldControl);
   }
 
   private getRecordType(kind: SampledMetricKind): SampleRecordType {

@@ -3,7 +3,7 @@ import { skipYield } from '@/utils/task';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { createHealthConnectStore } from './createHealthConnectStore';
 import { toActivityType } from './exerciseTypes';
-import { SEGMENT_TYPE } from './library';
+import { SEGMENT_TYPE } from './segmentTypes';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.lapwright' }));
 

@@ -25,7 +25,7 @@ export interface Permission {
 
 export const SDK_STATUS = { unavailable: 1, updateRequired: 2, available: 3 };
 export const RECORDING_METHOD = { unknown: 0, activelyRecorded: 1, manualEntry: 3 };
-export const SEGMENT_TYPE = { pause: 39, rest: 44 };
+export const DEVICE_TYPE = { unknown: 0, watch: 1, phone: 2 };
 
 export interface IsoRange {
   startTime: string;
@@ -43,6 +43,7 @@ export interface LocationInput {
   longitude: number;
   altitude?: LengthInput;
   horizontalAccuracy?: LengthInput;
+  verticalAccuracy?: LengthInput;
 }
 
 interface MetadataInput {
@@ -55,17 +56,17 @@ interface MetadataInput {
 /** An optional field must be omitted: the Kotlin throws for a null number. */
 export interface RecordInput extends IsoRange {
   recordType: RecordType;
+  startZoneOffset: { totalSeconds: number };
+  endZoneOffset: { totalSeconds: number };
   metadata: MetadataInput;
 }
 
 export interface SessionInput extends RecordInput {
   exerciseType: number;
-  startZoneOffset: { totalSeconds: number };
-  endZoneOffset: { totalSeconds: number };
   title?: string;
   notes?: string;
   laps: (IsoRange & { length?: LengthInput })[];
-  segments: (IsoRange & { segmentType: number })[];
+  segments: (IsoRange & { segmentType: number; repetitions: number })[];
   exerciseRoute?: { route: LocationInput[] };
 }
 
@@ -100,7 +101,7 @@ export interface SessionResult extends RecordResult {
   title: string | null;
   notes: string | null;
   laps: (IsoRange & { length: LengthResult | null })[];
-  segments: (IsoRange & { segmentType: number })[];
+  segments: (IsoRange & { segmentType: number; repetitions: number })[];
   exerciseRoute: { type: 'DATA' | 'NO_DATA' | 'CONSENT_REQUIRED'; route: LocationResult[] };
 }
 

@@ -75,6 +75,7 @@ export const SAMPLE_RECORD_TYPES = Object.keys(RECORD_FORMATS) as SampleRecordTy
 
 /** Returns the record types that can hold `kind`, the preferred one first. */
 export function getRecordTypes(kind: MetricKind, activityType?: ActivityType): SampleRecordType[] {
+  if (kind === 'restingEnergy') return ['TotalCaloriesBurned'];
   return SAMPLE_RECORD_TYPES.filter((recordType) => {
     const format = RECORD_FORMATS[recordType];
     if (format.kind !== kind) return false;

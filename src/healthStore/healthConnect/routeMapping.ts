@@ -17,6 +17,12 @@ function* convertPoints<Point, Result>(
   return results;
 }
 
+export function normalizePoint(point: RoutePoint): RoutePoint {
+  if (point.speed === undefined && point.course === undefined) return point;
+  const { speed, course, ...storedFields } = point;
+  return storedFields;
+}
+
 function buildLocationInput(point: RoutePoint): LocationInput {
   return {
     time: toIsoTime(point.timeMs),
@@ -24,6 +30,7 @@ function buildLocationInput(point: RoutePoint): LocationInput {
     longitude: point.lon,
     altitude: toLengthInput(point.altM),
     horizontalAccuracy: toLengthInput(point.hAcc),
+    verticalAccuracy: toLengthInput(point.vAcc ?? null),
   };
 }
 
@@ -32,13 +39,15 @@ export function* buildLocationInputs(route: readonly RoutePoint[]): Task<Locatio
 }
 
 function parseLocation(location: LocationResult): RoutePoint {
-  return {
+  const point: RoutePoint = {
     lat: location.latitude,
     lon: location.longitude,
     timeMs: Date.parse(location.time),
     altM: location.altitude?.inMeters ?? null,
     hAcc: location.horizontalAccuracy?.inMeters ?? null,
   };
+  if (location.verticalAccuracy) point.vAcc = location.verticalAccuracy.inMeters;
+  return point;
 }
 
 /** Health Connect does not order `locations`. */

@@ -3,10 +3,12 @@ import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges } from '@/utils/timeRanges';
-import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import { clipRange, compareRanges, containsRange, hasDuration } from '@/utils/timeRanges';
+import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import { prorateByTime } from '@/workout/series/samples';
+import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { isWorkoutInterval, MAX_TRACKER_INTERVAL_MS } from '../trackerIntervals';
 import type { StoredSample } from './sampleMapping';
 
@@ -33,33 +35,19 @@ function* selectForeignInstants(
   return yield* filterInBatches(samples, isFirstAtItsTime);
 }
 
-/**
- * Counts each instant of the workout once, and prorates an interval that is clipped. An app that
- * logs both a workout total and all-day intervals would otherwise have its amount doubled.
- */
-function* selectForeignIntervals(
-  candidates: readonly StoredSample[],
+/** Counts each instant of the workout once, and prorates an interval that is clipped. */
+function* countIntervalsOnce(
+  intervals: readonly MetricSample[],
   workout: TimeRange,
-  kind: SampledMetricKind,
-): Task<StoredSample[]> {
-  const isIncluded = (sample: StoredSample): boolean => isWorkoutInterval(sample, workout);
-  const getClippedStartMs = ({ startMs }: TimeRange): number => Math.max(startMs, workout.startMs);
-  const comparePriority = (first: TimeRange, second: TimeRange): number =>
-    getClippedStartMs(first) - getClippedStartMs(second) || second.endMs - first.endMs;
-  const intervals = yield* filterInBatches(candidates, isIncluded);
-  yield* ensureSorted(intervals, comparePriority);
-
-  const samples: StoredSample[] = [];
-  const addUncountedPart = (interval: StoredSample): void => {
-    const startMs = Math.max(interval.startMs, samples.at(-1)?.endMs ?? workout.startMs);
-    const endMs = Math.min(interval.endMs, workout.endMs);
-    if (endMs <= startMs) return;
-    const share = interval.value * ((endMs - startMs) / (interval.endMs - interval.startMs));
-    // A step count is a positive integer, and the copy of this sample must be storable.
-    const value = kind === 'steps' ? Math.round(share) : share;
-    if (kind !== 'steps' || value > 0) samples.push({ ...interval, startMs, endMs, value });
+): Task<MetricSample[]> {
+  const samples: MetricSample[] = [];
+  const addUncountedPart = (interval: MetricSample): void => {
+    const startMs = samples.at(-1)?.endMs ?? workout.startMs;
+    const part = clipRange(interval, { startMs, endMs: workout.endMs });
+    if (containsRange(part, interval)) samples.push(interval);
+    else if (hasDuration(part)) samples.push({ ...part, value: prorateByTime(interval, part) });
   };
-  yield* forEachInBatches(intervals, addUncountedPart);
+  yield* forEachInBatches(yield* resolveNestedSamples(intervals), addUncountedPart);
   return samples;
 }
 
@@ -68,15 +56,14 @@ function* selectSamples(
   workout: WorkoutSummary,
   kind: SampledMetricKind,
 ): Task<StoredSample[]> {
-  if (workout.saveId !== null) {
-    const hasSaveId = (sample: StoredSample): boolean => sample.saveId === workout.saveId;
-    const samples = yield* filterInBatches(candidates, hasSaveId);
-    yield* ensureSorted(samples, compareRanges);
-    return samples;
+  if (workout.saveId === null && isSeriesKind(kind)) {
+    return yield* selectForeignInstants(candidates, workout);
   }
-  return isSeriesKind(kind)
-    ? yield* selectForeignInstants(candidates, workout)
-    : yield* selectForeignIntervals(candidates, workout, kind);
+  const isIncluded = (sample: StoredSample): boolean =>
+    workout.saveId === null ? isWorkoutInterval(sample, workout) : sample.saveId === workout.saveId;
+  const samples = yield* filterInBatches(candidates, isIncluded);
+  yield* ensureSorted(samples, compareRanges);
+  return samples;
 }
 
 /**
@@ -89,11 +76,13 @@ export function* selectSeries(
   kind: SampledMetricKind,
 ): Task<MetricSeries | null> {
   const selected = yield* selectSamples(candidates, workout, kind);
-  if (selected.length === 0) return null;
-  const samples = yield* mapInBatches(selected, ({ startMs, endMs, value }) => ({
+  const storedSamples = yield* mapInBatches(selected, ({ startMs, endMs, value }) => ({
     startMs,
     endMs,
     value,
   }));
+  const mayOverlap = workout.saveId === null && !isSeriesKind(kind);
+  const samples = mayOverlap ? yield* countIntervalsOnce(storedSamples, workout) : storedSamples;
+  if (samples.length === 0) return null;
   return { kind, samples, isManual: selected.every((sample) => sample.isManual) };
 }

@@ -95,6 +95,7 @@ export class HealthKitStore implements HealthStore {
         proxy.dispose();
         await this.yieldControl();
       }
+      assertAccess(this.native, WORKOUT_TYPE);
       return summaries;
     });
   }
@@ -177,7 +178,11 @@ export class HealthKitStore implements HealthStore {
       const options = { filter: { uuids: [id] }, limit: 1 };
       const proxy = (await this.native.wrapper.queryWorkoutSamples(options)).at(0);
       try {
-        if (proxy?.uuid !== id) return handleMissing(id);
+        if (proxy?.uuid !== id) {
+          // A query during which access was revoked finds nothing, and reports no error.
+          assertAccess(this.native, WORKOUT_TYPE);
+          return handleMissing(id);
+        }
         const workout = proxy.toJSON();
         const summary = parseSummary(workout, this.ownSourceId);
         const isOwn = summary.sourceBundleId === this.ownSourceId;

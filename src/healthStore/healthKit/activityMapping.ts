@@ -1,7 +1,7 @@
 import type { WorkoutActivityType } from '@kingstinct/react-native-healthkit';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
-import type { PassthroughFields } from '@/workout/model/workout';
+import type { PassthroughFields } from '@/workout/model/passthrough';
 
 type ActivityCodes = typeof WorkoutActivityType;
 

@@ -3,11 +3,17 @@ import type {
   SampleTypeIdentifierWriteable,
 } from '@kingstinct/react-native-healthkit';
 import type { ActivityType } from '@/workout/model/activity';
+import type { MetricKind } from '@/workout/model/metric';
 import type { WorkoutPart } from '@/workout/model/workout';
 import type { AccessState, AccessStatus } from '@/workout/store/healthStore';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { NativeHealthKit } from './nativeTypes';
-import { ESTIMATED_EFFORT_TYPE, listMetricTypes } from './quantityTypes';
+import {
+  ESTIMATED_EFFORT_TYPE,
+  findMetricType,
+  listMetricTypes,
+  type MetricType,
+} from './quantityTypes';
 
 interface ObjectType {
   kind: WorkoutPart | 'workout';
@@ -80,4 +86,26 @@ export async function promptForAccess({
   const hasEstimates = iosMajorVersion >= ESTIMATED_EFFORT_TYPE.minIosVersion;
   const toRead = hasEstimates ? [...toShare, ESTIMATED_EFFORT_TYPE.identifier] : toShare;
   await wrapper.requestAuthorization({ toShare, toRead });
+}
+
+/**
+ * An update of the app or of iOS adds types. Until they are requested, reading them rejects, and
+ * the Health app has no switch for them.
+ */
+export async function promptForNewTypes(native: NativeHealthKit): Promise<void> {
+  const isNew = (type: ObjectType): boolean => getAccessState(native, type) === 'notDetermined';
+  if (listMetricTypes(native.iosMajorVersion).some(isNew)) await promptForAccess(native);
+}
+
+/** Omits a type that this app never requested from its own workout, which cannot have it. */
+export function findReadableType(
+  native: NativeHealthKit,
+  activityType: ActivityType,
+  kind: MetricKind,
+  isOwnWorkout: boolean,
+): MetricType | undefined {
+  const type = findMetricType(native.iosMajorVersion, activityType, kind);
+  return type && isOwnWorkout && getAccessState(native, type) === 'notDetermined'
+    ? undefined
+    : type;
 }

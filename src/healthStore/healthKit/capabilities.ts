@@ -2,14 +2,16 @@ import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricKind } from '@/workout/model/metric';
 import type { MetricStorage, StoreCapabilities } from '@/workout/store/healthStore';
+import { normalizeFields } from './normalizeFields';
 import { findMetricType } from './quantityTypes';
+import { normalizePoint } from './routes';
 
 export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapabilities {
   const getMetricStorage = (activityType: ActivityType, kind: MetricKind): MetricStorage | null => {
     if (findMetricType(iosMajorVersion, activityType, kind)) {
       return kind === 'effortScore' ? 'attribute' : 'samples';
     }
-    if (kind === 'distance' || kind === 'elevation') return 'attribute';
+    if (['distance', 'elevation', 'descent'].includes(kind)) return 'attribute';
     const countsSteps = ACTIVITY_DEFINITIONS[activityType].cadenceBasis === 'steps';
     return kind === 'cadence' && countsSteps ? 'steps' : null;
   };
@@ -23,7 +25,7 @@ export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapab
     isRouteEndExclusive: false,
     hasZoneNames: true,
     hasSeriesIntervals: true,
-    hasLapDistances: false,
-    hasDeviceNames: true,
+    normalizePoint,
+    normalizeFields,
   };
 }

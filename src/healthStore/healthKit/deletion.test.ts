@@ -55,6 +55,16 @@ describe('HealthKitStore.deleteWorkout', () => {
     await expect(store.deleteWorkout(id)).rejects.toMatchObject({ code: 'failed' });
   });
 
+  it('rejects when access is revoked during its query, which then finds nothing', async () => {
+    const { harness, store, id } = await createStoreWithRun();
+    harness.setCallInterceptor((_callName, runCall) => {
+      harness.setAccess('workout', false);
+      return runCall();
+    });
+
+    await expect(store.deleteWorkout(id)).rejects.toMatchObject({ code: 'accessDenied' });
+  });
+
   it('deletes nothing for a malformed id', async () => {
     const { harness, store } = await createStoreWithRun();
 

@@ -21,31 +21,47 @@ const INVALID_MEASUREMENT = -1;
  */
 const NOMINAL_ACCURACY_M = 4.9375;
 
-function buildLocationInput({ lat, lon, timeMs, altM, hAcc }: RoutePoint): LocationForSaving {
+function isKnownAccuracy(accuracyM: number): boolean {
+  return accuracyM > 0 && accuracyM !== NOMINAL_ACCURACY_M;
+}
+
+/** An accuracy of 0 would mark an altitude as invalid, and reads back as unknown. */
+export function normalizePoint(point: RoutePoint): RoutePoint {
+  const isVerticalStored = point.vAcc === undefined || (point.altM !== null && point.vAcc > 0);
+  if (isVerticalStored) return point.hAcc === 0 ? { ...point, hAcc: null } : point;
+  const { vAcc, ...otherFields } = point;
+  return normalizePoint(otherFields);
+}
+
+function buildLocationInput(point: RoutePoint): LocationForSaving {
+  const { lat, lon, timeMs, altM, hAcc, vAcc = NOMINAL_ACCURACY_M } = point;
   return {
     latitude: lat,
     longitude: lon,
     date: new Date(timeMs),
     altitude: altM ?? 0,
     horizontalAccuracy: hAcc ?? NOMINAL_ACCURACY_M,
-    verticalAccuracy: altM === null ? INVALID_MEASUREMENT : NOMINAL_ACCURACY_M,
-    course: INVALID_MEASUREMENT,
-    speed: INVALID_MEASUREMENT,
+    verticalAccuracy: altM === null ? INVALID_MEASUREMENT : vAcc,
+    course: point.course ?? INVALID_MEASUREMENT,
+    speed: point.speed ?? INVALID_MEASUREMENT,
   };
 }
 
 function parseLocation(location: WorkoutRouteLocation): RoutePoint {
-  const { altitude, horizontalAccuracy, verticalAccuracy } = location;
+  const { altitude, horizontalAccuracy, verticalAccuracy, speed, course } = location;
   // An importer that knows no accuracy can write 0 beside a real altitude.
   const hasAltitude = verticalAccuracy > 0 || (verticalAccuracy === 0 && altitude !== 0);
-  const hasAccuracy = horizontalAccuracy > 0 && horizontalAccuracy !== NOMINAL_ACCURACY_M;
-  return {
+  const point: RoutePoint = {
     lat: location.latitude,
     lon: location.longitude,
     timeMs: location.date.getTime(),
     altM: hasAltitude ? altitude : null,
-    hAcc: hasAccuracy ? horizontalAccuracy : null,
+    hAcc: isKnownAccuracy(horizontalAccuracy) ? horizontalAccuracy : null,
   };
+  if (isKnownAccuracy(verticalAccuracy)) point.vAcc = verticalAccuracy;
+  if (speed >= 0) point.speed = speed;
+  if (course >= 0) point.course = course;
+  return point;
 }
 
 function isValidLocation(location: WorkoutRouteLocation): boolean {

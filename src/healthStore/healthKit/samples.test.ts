@@ -51,6 +51,23 @@ describe('HealthKitStore.getSeries', () => {
     expect(await store.getSeries(workoutId, 'steps')).toBeNull();
   });
 
+  it.each([
+    ['Watch7,5', [buildSample(60, 60, 150)]],
+    [undefined, undefined],
+  ])(
+    'matches the heart rate of the Watch to an app that ran on %s',
+    async (watchProductType, expected) => {
+      const { healthKit, store } = createTestStore();
+      const source = { name: 'Trail Tracker', bundleIdentifier: 'org.example.trail' };
+      const workoutId = addWatchWorkout(healthKit, { source, watchProductType });
+      addWatchSample(healthKit, 'HeartRate', [buildSample(60, 60, 150)], {
+        watchProductType: 'Watch7,5',
+      });
+
+      expect((await store.getSeries(workoutId, 'heartRate'))?.samples).toEqual(expected);
+    },
+  );
+
   it('ignores unassociated samples when the workout has associated ones', async () => {
     const { healthKit, store, workoutId } = createStoreWithWatchRun();
     const samples = [buildSample(0, 60, 10)];

@@ -1,14 +1,16 @@
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
-import { clipRange, containsRange, getOverlapMs } from '@/utils/timeRanges';
+import { clipRange, containsRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import { prorateByTime } from '@/workout/series/samples';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { isWorkoutInterval } from '../trackerIntervals';
-import { assertAccess, getAccessState } from './authorization';
+import { assertAccess, findReadableType } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
 
@@ -31,7 +33,7 @@ async function readGroup(
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
   const { startsMs, endsMs, values, wasUserEntered } = await extras.getSamples(group);
-  const isMatchedByTime = group.relation === 'sameSourceAndTime';
+  const isMatchedByTime = group.relation !== 'associated';
   const samples: MetricSample[] = [];
   const addSample = (value: number, index: number): void => {
     const stored = { startMs: truncateTime(startsMs[index]), endMs: truncateTime(endsMs[index]) };
@@ -40,9 +42,11 @@ async function readGroup(
       return;
     }
     if (!isWorkoutInterval(stored, range)) return;
-    const overlapMs = getOverlapMs(stored, range);
-    const fraction = isSeriesKind(kind) ? 1 : overlapMs / (stored.endMs - stored.startMs);
-    samples.push({ ...clipRange(stored, range), value: value * fraction });
+    const part = clipRange(stored, range);
+    samples.push({
+      ...part,
+      value: isSeriesKind(kind) ? value : prorateByTime({ ...stored, value }, part),
+    });
   };
   await runTask(forEachInBatches(values, addSample), yieldControl);
   return samples.length > 0 ? { kind, samples, isManual: wasUserEntered } : null;
@@ -56,17 +60,21 @@ export async function readSeries(
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
   const { id: workoutId, activityType } = workout;
-  const type = findMetricType(native.iosMajorVersion, activityType, kind);
-  // This app cannot have written a type that it never requested, and reading one rejects.
-  if (!type || (isOwnWorkout && getAccessState(native, type) === 'notDetermined')) return null;
+  const type = findReadableType(native, activityType, kind, isOwnWorkout);
+  if (!type) return null;
   const readByRelation = (relation: SampleGroup['relation']): Promise<MetricSeries | null> =>
     readGroup(native, { ...type, workoutId, relation }, kind, workout, yieldControl);
 
   const associatedSeries = await readByRelation('associated');
   // Some apps associate no samples. This app always does, and its workouts can overlap each other.
-  if (associatedSeries || isOwnWorkout) return associatedSeries;
+  if (isOwnWorkout) return associatedSeries;
   const isKindExpected = ACTIVITY_DEFINITIONS[activityType].metricKinds.includes(kind);
-  return isKindExpected ? readByRelation('sameSourceAndTime') : null;
+  let series = associatedSeries;
+  if (isKindExpected) series ??= await readByRelation('sameSourceAndTime');
+  // A third-party Watch app owns its workout, and the Watch owns the heart rate.
+  if (kind === 'heartRate') series ??= await readByRelation('sameDeviceAndTime');
+  if (!series || isSeriesKind(kind)) return series;
+  return { ...series, samples: await runTask(resolveNestedSamples(series.samples), yieldControl) };
 }
 
 export function buildColumns(samples: readonly MetricSample[], isManual: boolean): SampleColumns {

@@ -6,6 +6,7 @@ import {
   buildEvent,
   type WorkoutOverrides,
 } from '@test/nativeFakes/healthKit/watchData';
+import { addWatchRun } from '@test/nativeFakes/healthKit/watchWorkouts';
 
 describe('effort of a HealthKit workout', () => {
   it.each([
@@ -22,58 +23,54 @@ describe('effort of a HealthKit workout', () => {
     expect((await readRecord(workoutId)).content.effortScore).toBe(expectedScore);
   });
 
-  it('is unreadable after an update to iOS 18, until access to it is requested', async () => {
+  it.each([
+    ['EstimatedWorkoutEffortScore', 5],
+    ['WorkoutEffortScore', undefined],
+  ])('reads a %s of 5 with the estimate %p', async (typeName, expectedEstimate) => {
     const { healthKit, readRecord } = createTestStore();
-    healthKit.permissions.set('HKQuantityTypeIdentifierWorkoutEffortScore', null);
+    const workoutId = addWatchWorkout(healthKit);
+    addWatchSample(healthKit, typeName, [buildSample(0, 3000, 5)], { workoutId });
 
-    const { unreadableParts } = await readRecord(addWatchWorkout(healthKit));
-
-    expect(unreadableParts).toEqual({ effortScore: 'accessDenied' });
+    expect((await readRecord(workoutId)).content.estimatedEffortScore).toBe(expectedEstimate);
   });
 });
 
-describe('uncopyable labels of a HealthKit workout', () => {
-  const lapEvent = buildEvent('lap', 0, 30);
+describe('a type that an update added', () => {
+  it('is requested before another app’s workout is read', async () => {
+    const { healthKit, readRecord } = createTestStore();
+    healthKit.permissions.set('HKQuantityTypeIdentifierBasalEnergyBurned', null);
 
-  it.each<[string, WorkoutOverrides]>([
-    ['multisport segments', { activityType: 82, segmentActivityTypes: [46, 13, 37] }],
-    ['intervals', { segmentActivityTypes: [37, 37] }],
-    ['segments', { events: [buildEvent('segment', 0, 300), buildEvent('segment', 300, 600)] }],
-    ['markers', { events: [buildEvent('marker', 60)] }],
-    ['auto-pause markers', { events: [buildEvent('motionPaused', 60)] }],
-    ['stroke styles', { events: [{ ...lapEvent, metadata: { HKSwimmingStrokeStyle: 2 } }] }],
-    ['lap details', { events: [{ ...lapEvent, metadata: { lapNumber: 1 } }] }],
-    ['total descent', { quantities: { HKElevationDescended: { unit: 'm', value: 80 } } }],
-    ['extra details from the source app', { strings: { shoe: 'Trail 3' } }],
-  ])('names %s', async (label, overrides) => {
+    const { content } = await readRecord(addWatchRun(healthKit));
+
+    expect(content.totals.restingEnergy).toBe(60);
+  });
+});
+
+describe('uncopyable parts of a HealthKit workout', () => {
+  it.each<[string, WorkoutOverrides, string[]]>([
+    ['multisport legs', { activityType: 82, segmentActivityTypes: [46, 13] }, ['multisportLegs']],
+    ['intervals', { segmentActivityTypes: [37, 37] }, []],
+    ['an auto-pause marker', { events: [buildEvent('motionPaused', 60)] }, []],
+    ['a custom field', { strings: { shoe: 'Trail 3' } }, ['sourceDetails']],
+    ['a custom id', { strings: { activityId: '81' } }, []],
+    ['a sync identifier', { strings: { HKMetadataKeySyncIdentifier: 'run-1' } }, []],
+    ['a private field', { booleans: { _HKPrivateWorkoutWasInDaytime: true } }, []],
+  ])('with %s are as listed', async (_title, overrides, expectedParts) => {
     const { healthKit, readRecord } = createTestStore();
 
-    const { uncopyableLabels } = await readRecord(addWatchWorkout(healthKit, overrides));
+    const { uncopyableParts } = await readRecord(addWatchWorkout(healthKit, overrides));
 
-    expect(uncopyableLabels).toEqual([label]);
+    expect(uncopyableParts).toEqual(expectedParts);
   });
 
   it.each([
-    ['DistanceCycling', 'distance readings'],
-    ['WaterTemperature', 'other sensor readings'],
-  ])('names %s samples of a run as %s', async (typeName, label) => {
+    ['RespiratoryRate', ['otherSamples']],
+    ['AppleExerciseTime', []],
+  ])('with %s samples are %j', async (typeName, expectedParts) => {
     const { healthKit, readRecord } = createTestStore();
     const workoutId = addWatchWorkout(healthKit);
     addWatchSample(healthKit, typeName, [buildSample(0, 60, 20)], { workoutId });
 
-    expect((await readRecord(workoutId)).uncopyableLabels).toEqual([label]);
-  });
-
-  it('names nothing that is copied or that only identifies the original', async () => {
-    const { healthKit, readRecord } = createTestStore();
-    const workoutId = addWatchWorkout(healthKit, {
-      events: [lapEvent],
-      strings: { HKTimeZone: 'Asia/Tokyo', HKMetadataKeySyncIdentifier: 'run-1' },
-      booleans: { HKIndoorWorkout: false },
-      quantities: { HKWeatherTemperature: { unit: 'degC', value: 12 } },
-    });
-    addWatchSample(healthKit, 'HeartRate', [buildSample(0, 0, 140)], { workoutId });
-
-    expect((await readRecord(workoutId)).uncopyableLabels).toEqual([]);
+    expect((await readRecord(workoutId)).uncopyableParts).toEqual(expectedParts);
   });
 });

@@ -1,31 +1,37 @@
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
-import type { UnreadableParts, WorkoutSummary } from '@/workout/model/workout';
+import type { UnreadableParts, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import type { StoredWorkout } from '@/workout/store/healthStore';
 import { getUnreadableReason } from '@/workout/store/readWorkoutRecord';
+import { findReadableType, promptForNewTypes } from './authorization';
 import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout } from './nativeTypes';
-import { ESTIMATED_EFFORT_TYPE, findMetricType, listMetricTypes } from './quantityTypes';
-import { listUncopyableLabels } from './uncopyableLabels';
+import { ESTIMATED_EFFORT_TYPE, listMetricTypes, type MetricType } from './quantityTypes';
+import { listUncopyableParts } from './uncopyableParts';
 import { parseAttributes } from './workoutMapping';
 
 /**
  * Resolves the score that Apple's Fitness app shows: the athlete's, or else the estimate. This
  * app's workouts ignore estimates, so that they read back as written.
  */
-async function readEffortScore(
-  { extras, iosMajorVersion }: NativeHealthKit,
+async function readEffort(
+  native: NativeHealthKit,
   { id, activityType }: WorkoutSummary,
   isOwnWorkout: boolean,
-): Promise<number | null> {
-  const ratedType = findMetricType(iosMajorVersion, activityType, 'effortScore');
-  if (!ratedType) return null;
-  for (const type of isOwnWorkout ? [ratedType] : [ratedType, ESTIMATED_EFFORT_TYPE]) {
-    const { values } = await extras.getSamples({ ...type, workoutId: id });
+): Promise<Pick<WorkoutAttributes, 'effortScore' | 'estimatedEffortScore'>> {
+  const readScore = async (type: MetricType): Promise<number | null> => {
+    const { values } = await native.extras.getSamples({ ...type, workoutId: id });
     // HealthKit also accepts 0 and fractions.
     const score = Math.round(values.at(-1) ?? 0);
-    if (score >= METRIC_DEFINITIONS.effortScore.min) return score;
-  }
-  return null;
+    return score >= METRIC_DEFINITIONS.effortScore.min ? score : null;
+  };
+  const ratedType = findReadableType(native, activityType, 'effortScore', isOwnWorkout);
+  if (!ratedType) return { effortScore: null };
+  const effortScore = await readScore(ratedType);
+  if (effortScore !== null || isOwnWorkout) return { effortScore };
+  const estimate = await readScore(ESTIMATED_EFFORT_TYPE);
+  return estimate === null
+    ? { effortScore }
+    : { effortScore: estimate, estimatedEffortScore: estimate };
 }
 
 export async function readStoredWorkout(
@@ -34,22 +40,23 @@ export async function readStoredWorkout(
   summary: WorkoutSummary,
   isOwnWorkout: boolean,
 ): Promise<StoredWorkout> {
+  if (!isOwnWorkout) await promptForNewTypes(native);
   const attributes = parseAttributes(workout);
   const unreadableParts: UnreadableParts = {};
   try {
-    attributes.effortScore = await translateErrors(() =>
-      readEffortScore(native, summary, isOwnWorkout),
+    Object.assign(
+      attributes,
+      await translateErrors(() => readEffort(native, summary, isOwnWorkout)),
     );
   } catch (error) {
     unreadableParts.effortScore = getUnreadableReason(error);
   }
-  const uncopyableLabels = isOwnWorkout
+  const uncopyableParts = isOwnWorkout
     ? []
-    : listUncopyableLabels(
+    : listUncopyableParts(
         workout,
-        attributes,
         await native.extras.getRecordedIdentifiers(summary.id),
         listMetricTypes(native.iosMajorVersion, summary.activityType),
       );
-  return { summary, attributes, unreadableParts, uncopyableLabels };
+  return { summary, attributes, unreadableParts, uncopyableParts };
 }

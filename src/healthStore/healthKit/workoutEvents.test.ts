@@ -1,6 +1,7 @@
 import { buildRange } from '@test/builders/workouts';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
 import { addWatchWorkout, buildEvent } from '@test/nativeFakes/healthKit/watchData';
+import { addWatchPoolSwim } from '@test/nativeFakes/healthKit/watchWorkouts';
 import type { EventInput } from './nativeTypes';
 
 function readWatchRecord(events: EventInput[], durationSec?: number) {
@@ -64,5 +65,34 @@ describe('laps of a HealthKit workout', () => {
     const { laps } = await readWatchRun([buildEvent('lap', -5, 301), buildEvent('lap', 300, 3005)]);
 
     expect(laps).toMatchObject([buildRange(0, 301), buildRange(301, 3000)]);
+  });
+});
+
+describe('laps of a HealthKit pool swim', () => {
+  it('are lengths, sets and the rests between sets', async () => {
+    const { healthKit, readRecord } = createTestStore();
+
+    const { laps } = (await readRecord(addWatchPoolSwim(healthKit))).content;
+
+    expect(laps.map(({ kind, distanceM, stroke }) => `${kind} ${distanceM} ${stroke}`)).toEqual([
+      'length 25 freestyle',
+      'lap 50 freestyle',
+      'length 25 freestyle',
+      'rest 0 null',
+      'length 25 breaststroke',
+      'lap 50 breaststroke',
+      'length 25 breaststroke',
+    ]);
+  });
+
+  it('take no distance from a pool length that contradicts the total', async () => {
+    const { healthKit, readRecord } = createTestStore();
+    const id = addWatchPoolSwim(healthKit);
+    healthKit.getWorkout(id).distanceM = 200;
+
+    expect((await readRecord(id)).content.laps[0]).toMatchObject({
+      kind: 'length',
+      distanceM: null,
+    });
   });
 });

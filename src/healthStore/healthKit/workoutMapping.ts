@@ -2,15 +2,19 @@ import type { TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { getActivityType } from './activityMapping';
+import { buildLapEvents, parseLaps } from './lapEvents';
+import { buildMetadataInput, WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout, WorkoutInput } from './nativeTypes';
-import {
-  buildDeviceInput,
-  buildMetadataInput,
-  parsePassthrough,
-  resolveFields,
-} from './passthrough';
+import { buildDeviceInput, parsePassthrough, resolveFields } from './passthrough';
 import { SWIMS } from './quantityTypes';
-import { buildEventInputs, parseDurationSec, parseTimeline } from './workoutEvents';
+import { updateWorkoutSummaries } from './summaries';
+import {
+  buildEventInputs,
+  EVENT_TYPES,
+  parseDurationSec,
+  parseEvents,
+  parseTimeline,
+} from './workoutEvents';
 
 /** Foundation names the fixed offset "+09:00" as "GMT+0900". */
 function convertToZoneName(timeZone: string): string {
@@ -26,6 +30,7 @@ function parseTotals(workout: NativeWorkout): TotalsByKind {
     distance: workout.totalDistance?.quantity,
     energy: workout.totalEnergyBurned?.quantity,
     elevation: workout.metadata.HKElevationAscended?.quantity,
+    descent: workout.metadata.HKElevationDescended?.quantity,
     flightsClimbed: workout.totalFlightsClimbed?.quantity,
     swimStrokes: workout.totalSwimmingStrokeCount?.quantity,
   };
@@ -38,27 +43,48 @@ function parseDevice({ device }: NativeWorkout): DeviceInfo | null {
   return { name, model, manufacturer };
 }
 
-/** `effortScore` is null, because HealthKit stores it apart from the workout. */
-export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
+/** Returns the attributes that a summary needs. The others are empty. */
+function parseSummaryAttributes(workout: NativeWorkout): WorkoutAttributes {
   const { workoutActivityType, metadata } = workout;
-  const activityType = getActivityType({ ...metadata, workoutActivityType });
   return {
     ...parseTimeline(workout),
-    activityType,
+    activityType: getActivityType({ ...metadata, workoutActivityType }),
     timeZone: metadata.HKTimeZone ? convertFromZoneName(metadata.HKTimeZone) : null,
     totals: parseTotals(workout),
-    effortScore: null,
+    device: parseDevice(workout),
     title: null,
     notes: null,
+    effortScore: null,
     poolLengthM: null,
-    device: parseDevice(workout),
-    passthrough: parsePassthrough(workout, activityType),
+    laps: [],
+    passthrough: {},
+  };
+}
+
+/** Only `HKWorkoutBuilder` can write intervals and multisport legs, so segments stand for them. */
+function listEvents({ events = [], activities = [] }: NativeWorkout): NativeWorkout['events'] {
+  if (activities.length <= 1) return events;
+  return [...events, ...activities.map((activity) => ({ ...activity, type: EVENT_TYPES.segment }))];
+}
+
+/** `effortScore` is null, because HealthKit stores it apart from the workout. */
+export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
+  const attributes = parseSummaryAttributes(workout);
+  const { activityType, totals } = attributes;
+  if (activityType === 'poolSwimming') {
+    attributes.poolLengthM = workout.metadata.HKLapLength?.quantity || null;
+  }
+  const basis = { durationMs: Math.round(parseDurationSec(workout, attributes) * 1000), totals };
+  return {
+    ...attributes,
+    laps: parseLaps(parseEvents(listEvents(workout), attributes), attributes),
+    passthrough: updateWorkoutSummaries(parsePassthrough(workout, activityType), basis),
   };
 }
 
 export function parseSummary(workout: NativeWorkout, ownSourceId: string): WorkoutSummary {
   const { name, bundleIdentifier } = workout.sourceRevision.source;
-  const attributes = parseAttributes(workout);
+  const attributes = parseSummaryAttributes(workout);
   const summary = createWorkoutSummary(attributes, {
     id: workout.uuid,
     saveId: bundleIdentifier === ownSourceId ? (workout.metadata.HKExternalUUID ?? null) : null,
@@ -72,11 +98,16 @@ export function parseSummary(workout: NativeWorkout, ownSourceId: string): Worko
 export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes): WorkoutInput {
   const { activityType, startMs, endMs, timeZone, totals } = attributes;
   const fields = resolveFields(attributes);
-  const metadata = buildMetadataInput(fields);
+  const metadata = buildMetadataInput(fields, WORKOUT_METADATA);
   metadata.strings.HKExternalUUID = saveId;
   if (timeZone !== null) metadata.strings.HKTimeZone = convertToZoneName(timeZone);
-  if (totals.elevation !== undefined) {
-    metadata.quantities.HKElevationAscended = { unit: 'm', value: totals.elevation };
+  const lengthsM = {
+    HKElevationAscended: totals.elevation,
+    HKElevationDescended: totals.descent,
+    HKLapLength: attributes.poolLengthM,
+  };
+  for (const [key, value] of Object.entries(lengthsM)) {
+    if (typeof value === 'number') metadata.quantities[key] = { unit: 'm', value };
   }
   const count = SWIMS.includes(activityType)
     ? { strokeCount: totals.swimStrokes }
@@ -85,7 +116,7 @@ export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes)
     activityType: Number(fields.workoutActivityType),
     startMs,
     endMs,
-    events: buildEventInputs(attributes),
+    events: buildEventInputs(attributes.pauses, buildLapEvents(attributes)),
     energyKcal: totals.energy,
     distanceM: totals.distance,
     ...count,

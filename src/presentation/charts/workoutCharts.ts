@@ -4,7 +4,7 @@ import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit, getPaceUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -126,7 +126,7 @@ function buildPaceChart({ content, axis, distanceCurve, format }: ChartInput): W
 /** Returns the pace chart and one for each recorded series. A recorded speed replaces a derived one. */
 export function* buildMetricCharts(input: ChartInput): Task<WorkoutChart[]> {
   const charts: WorkoutChart[] = [];
-  for (const kind of SERIES_METRIC_KINDS) {
+  for (const kind of PRIMARY_SERIES_KINDS) {
     const chart = yield* buildSeriesChart(kind, input);
     if (chart) charts.push(chart);
   }

@@ -2,11 +2,12 @@ import type { DisplayFormat } from '@/types/settings';
 import type { MetricKind, SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
 import {
   METRIC_DEFINITIONS,
-  SERIES_METRIC_KINDS,
+  PRIMARY_SERIES_KINDS,
   TOTAL_METRIC_KINDS,
 } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
+import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { formatMetric, type Measurement } from '../format/metricFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 import { createTimeStat, getKnownMaximum, type WorkoutStat } from './workoutStats';
@@ -24,7 +25,7 @@ export function listSeriesRows(
   stats: StatsByKind,
   format: DisplayFormat,
 ): SeriesRow[] {
-  return SERIES_METRIC_KINDS.flatMap((kind) => {
+  return PRIMARY_SERIES_KINDS.flatMap((kind) => {
     if (!stats[kind]) return [];
     const max = getKnownMaximum(stats[kind]);
     return {
@@ -47,7 +48,9 @@ export function listTotalRows(workout: WorkoutAttributes, format: DisplayFormat)
   const addRow = (kind: MetricKind, value: number | null): void => {
     if (value === null || METRIC_DEFINITIONS[kind].isCarried) return;
     const measurement = formatMetric(kind, value, activityType, format);
-    rows.push({ kind, label: METRIC_APPEARANCE[kind].label, measurement });
+    const isEstimate = kind === 'effortScore' && isEffortEstimated(workout);
+    const label = isEstimate ? 'Estimated effort' : METRIC_APPEARANCE[kind].label;
+    rows.push({ kind, label, measurement });
   };
   for (const kind of TOTAL_METRIC_KINDS) addRow(kind, totals[kind] ?? null);
   addRow('effortScore', effortScore);

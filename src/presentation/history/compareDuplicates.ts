@@ -2,7 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
@@ -41,7 +41,7 @@ function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayF
       'Route',
       route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
     ],
-    ...SERIES_METRIC_KINDS.map((kind) => createFigure(kind, stats[kind]?.avg)),
+    ...PRIMARY_SERIES_KINDS.map((kind) => createFigure(kind, stats[kind]?.avg)),
     createFigure('effortScore', effortScore),
   ];
 }

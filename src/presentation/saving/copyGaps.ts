@@ -1,7 +1,7 @@
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { ActivityType } from '@/workout/model/activity';
-import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import type { UncopyablePart, WorkoutPart } from '@/workout/model/workout';
 import { hasWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { formatWordList, getPartName } from '../format/textFormat';
@@ -20,12 +20,32 @@ const OUTDOOR_ACTIVITY_TYPES: readonly ActivityType[] = [
   'snowboarding',
 ];
 
-/** Names what the originals have, or may have, that a copy of them lacks. */
-export function listUncopiedNames(originals: readonly WorkoutRecord[]): string[] {
-  const names = originals.flatMap(({ unreadableParts, uncopyableLabels }) => [
-    ...WORKOUT_PARTS.filter((part) => unreadableParts[part]).map(getPartName),
-    ...uncopyableLabels,
-  ]);
+const UNCOPYABLE_PART_NAMES: Record<UncopyablePart, string> = {
+  multisportLegs: 'the sport of each leg',
+  otherSamples: 'other sensor readings',
+  sourceDetails: 'extra details from the source app',
+};
+
+/**
+ * Names what the originals have, or may have, that the outputs lack. A part that the athlete has
+ * replaced is not named, nor are the legs of a workout that they gave another activity.
+ */
+export function listUncopiedNames({ originals, outputs }: WorkoutChanges): string[] {
+  const isReplaced = (part: WorkoutPart): boolean =>
+    outputs.some((output) => hasWorkoutPart(output, part)) &&
+    !originals.some(({ content }) => hasWorkoutPart(content, part));
+  const names = originals.flatMap(({ content, unreadableParts, uncopyableParts }) => {
+    const isActivityReplaced =
+      outputs.length > 0 && outputs.every((output) => output.activityType !== content.activityType);
+    return [
+      ...WORKOUT_PARTS.filter((part) => unreadableParts[part] && !isReplaced(part)).map(
+        getPartName,
+      ),
+      ...uncopyableParts
+        .filter((part) => part !== 'multisportLegs' || !isActivityReplaced)
+        .map((part) => UNCOPYABLE_PART_NAMES[part]),
+    ];
+  });
   return [...new Set(names)];
 }
 
@@ -50,7 +70,7 @@ function listPossiblyHiddenParts(
 
 /** Returns the warnings that the athlete must read before an original is removed. */
 export function describeCopyGaps(store: HealthStore, changes: WorkoutChanges): string[] {
-  const uncopiedNames = listUncopiedNames(changes.originals);
+  const uncopiedNames = listUncopiedNames(changes);
   const hiddenNames = listPossiblyHiddenParts(store, changes).map(getPartName);
   const { accessSteps } = STORE_TEXTS[store.capabilities.platform];
   const warnings: string[] = [];

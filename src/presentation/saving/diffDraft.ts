@@ -4,13 +4,14 @@ import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
 import {
+  PRIMARY_SERIES_KINDS,
   SAMPLED_METRIC_KINDS,
-  SERIES_METRIC_KINDS,
   TOTAL_METRIC_KINDS,
 } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
@@ -63,7 +64,7 @@ function* listFigures(content: WorkoutContent, format: DisplayFormat): Task<Figu
       const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
       return [total, [getPaceOrSpeedLabel(activityType), pace]];
     }),
-    ...SERIES_METRIC_KINDS.flatMap((kind): Figure[] => [
+    ...PRIMARY_SERIES_KINDS.flatMap((kind): Figure[] => [
       [`Avg ${getPartName(kind)}`, formatValue(kind, stats[kind]?.avg)],
       [`Max ${getPartName(kind)}`, formatValue(kind, stats[kind]?.max)],
     ]),
@@ -135,6 +136,14 @@ export function* diffDraft(
   const changes = figuresBefore.flatMap((figure, index) =>
     compareFigure(figure, figuresAfter[index]),
   );
+  if (isEffortEstimated(before) && after.effortScore === before.effortScore) {
+    const score = before.effortScore;
+    changes.push({
+      label: 'Effort',
+      before: `${score}, estimated`,
+      after: `${score}, as your rating`,
+    });
+  }
   const keptNames = (yield* listKeptKinds(before, after)).map(getPartName);
   const hasSameCount = (field: 'route' | 'pauses' | 'laps'): boolean =>
     after[field].length > 0 && after[field].length === before[field].length;

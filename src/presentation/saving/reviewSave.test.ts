@@ -55,12 +55,12 @@ describe('reviewSave', () => {
     const review = await reviewCopy({
       ...buildRecord(),
       unreadableParts: { power: 'failed' },
-      uncopyableLabels: ['multisport segments'],
+      uncopyableParts: ['multisportLegs'],
     });
 
     expect(review).toMatchObject({
       isCopyIncomplete: true,
-      warnings: [expect.stringContaining('Couldn’t be copied: power and multisport segments.')],
+      warnings: [expect.stringContaining('Couldn’t be copied: power and the sport of each leg.')],
     });
   });
 

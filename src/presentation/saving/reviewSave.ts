@@ -58,7 +58,7 @@ export async function reviewSave(
     diff: isPatch ? await diffWithOriginal(originals[0]) : null,
     warnings: [...describeLosses(losses, storeName, format), ...describeCopyGaps(store, changes)],
     isCopyIncomplete:
-      listUncopiedNames(originals).length > 0 ||
+      listUncopiedNames(changes).length > 0 ||
       originals.some((original) => losses.some((loss) => isOriginalAffected(original, loss))),
     // A store that cannot be listed must not block the save, which reports its own errors.
     overlappingSummary: isNew

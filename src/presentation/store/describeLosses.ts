@@ -24,6 +24,12 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
       return [`${storeName} keeps only the total distance for this activity.`];
     case 'lapDistances':
       return [`${storeName} keeps the times of your laps, but not their distances.`];
+    case 'markers':
+      return [`${storeName} can’t store the moments that you marked.`];
+    case 'setExercises':
+      return [
+        `${storeName} keeps the times of your sets for this activity, but not their exercises.`,
+      ];
     case 'metric':
       return [];
   }

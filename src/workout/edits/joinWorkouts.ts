@@ -5,9 +5,10 @@ import { containsRange, getOverlapMs, mergeRanges, subtractRanges } from '@/util
 import type { ActivityType } from '../model/activity';
 import type { TotalsByKind } from '../model/metric';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
+import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import { getActiveMs } from '../model/timeline';
-import type { PassthroughFields, WorkoutContent, WorkoutTimeline } from '../model/workout';
+import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { joinSeries } from './joinSeries';

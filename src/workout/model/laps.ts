@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import type { PassthroughFields } from './passthrough';
 
 /**
  * - `lap` and `rest` divide a workout, and do not overlap each other. A rest has no distance.
@@ -27,6 +28,8 @@ export interface WorkoutLap extends TimeRange {
   distanceM: number | null;
   energyKcal: number | null;
   stroke: SwimStroke | null;
+  /** Absent when the store has no further fields for this lap. */
+  passthrough?: PassthroughFields;
 }
 
 export function createLap(fields: TimeRange & Partial<WorkoutLap>): WorkoutLap {

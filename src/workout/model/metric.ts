@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
 
-/** A rate measured over time, summarized by an average and a maximum. */
-export type SeriesMetricKind =
+/** A series that screens show and track files hold. */
+export type PrimarySeriesKind =
   | 'heartRate'
   | 'cadence'
   | 'power'
@@ -9,6 +9,15 @@ export type SeriesMetricKind =
   | 'strideLength'
   | 'verticalOscillation'
   | 'groundContactTime';
+
+/** A rate measured over time, summarized by an average and a maximum. */
+export type SeriesMetricKind =
+  | PrimarySeriesKind
+  | 'waterTemperature'
+  | 'underwaterDepth'
+  | 'runPower'
+  | 'ridePower'
+  | 'rideCadence';
 
 /** An amount that accumulates over time, summarized by a total. */
 export type TotalMetricKind =
@@ -18,7 +27,11 @@ export type TotalMetricKind =
   | 'steps'
   | 'flightsClimbed'
   | 'swimStrokes'
-  | 'restingEnergy';
+  | 'restingEnergy'
+  | 'descent'
+  | 'footDistance'
+  | 'rideDistance'
+  | 'swimDistance';
 
 export type SampledMetricKind = SeriesMetricKind | TotalMetricKind;
 

@@ -1,4 +1,10 @@
-import type { MetricKind, SampledMetricKind, SeriesMetricKind, TotalMetricKind } from './metric';
+import type {
+  MetricKind,
+  PrimarySeriesKind,
+  SampledMetricKind,
+  SeriesMetricKind,
+  TotalMetricKind,
+} from './metric';
 
 interface MetricDefinition {
   /** The unit of stored values, `min` and `max`. */
@@ -27,10 +33,20 @@ export const METRIC_DEFINITIONS: Record<MetricKind, MetricDefinition> = {
   flightsClimbed: { unit: 'count', min: 0, max: 30_000 },
   swimStrokes: { unit: 'count', min: 0, max: 1_000_000 },
   restingEnergy: { unit: 'kcal', min: 0, max: 100_000, isCarried: true },
+  descent: { unit: 'm', min: 0, max: 100_000, isCarried: true },
+  waterTemperature: { unit: '°C', min: -5, max: 60, isCarried: true },
+  underwaterDepth: { unit: 'm', min: 0, max: 500, isCarried: true },
+  // The next six belong to one sport within another activity, such as a leg of a triathlon.
+  footDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
+  rideDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
+  swimDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
+  runPower: { unit: 'W', min: 0, max: 2500, isCarried: true },
+  ridePower: { unit: 'W', min: 0, max: 2500, isCarried: true },
+  rideCadence: { unit: '1/min', min: 0, max: 250, isCarried: true },
   effortScore: { unit: 'score', min: 1, max: 10 },
 };
 
-export const SERIES_METRIC_KINDS: readonly SeriesMetricKind[] = [
+export const PRIMARY_SERIES_KINDS: readonly PrimarySeriesKind[] = [
   'heartRate',
   'cadence',
   'power',
@@ -38,6 +54,15 @@ export const SERIES_METRIC_KINDS: readonly SeriesMetricKind[] = [
   'strideLength',
   'verticalOscillation',
   'groundContactTime',
+];
+
+export const SERIES_METRIC_KINDS: readonly SeriesMetricKind[] = [
+  ...PRIMARY_SERIES_KINDS,
+  'waterTemperature',
+  'underwaterDepth',
+  'runPower',
+  'ridePower',
+  'rideCadence',
 ];
 
 export const TOTAL_METRIC_KINDS: readonly TotalMetricKind[] = [
@@ -48,6 +73,10 @@ export const TOTAL_METRIC_KINDS: readonly TotalMetricKind[] = [
   'flightsClimbed',
   'swimStrokes',
   'restingEnergy',
+  'descent',
+  'footDistance',
+  'rideDistance',
+  'swimDistance',
 ];
 
 export const SAMPLED_METRIC_KINDS: readonly SampledMetricKind[] = [

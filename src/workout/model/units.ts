@@ -59,6 +59,15 @@ const UNITS_BY_KIND: Record<MetricKind, UnitPair> = {
   flightsClimbed: COUNT_UNITS,
   swimStrokes: COUNT_UNITS,
   restingEnergy: createUnitPair(createUnit('kcal')),
+  descent: SHORT_DISTANCE_UNITS,
+  waterTemperature: createUnitPair(createUnit('°C')),
+  underwaterDepth: SHORT_DISTANCE_UNITS,
+  footDistance: LONG_DISTANCE_UNITS,
+  rideDistance: LONG_DISTANCE_UNITS,
+  swimDistance: SWIM_DISTANCE_UNITS,
+  runPower: createUnitPair(createUnit('W')),
+  ridePower: createUnitPair(createUnit('W')),
+  rideCadence: createUnitPair(REVOLUTION_UNIT),
   effortScore: COUNT_UNITS,
 };
 

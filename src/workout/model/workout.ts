@@ -2,6 +2,7 @@ import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { ActivityType } from './activity';
 import type { WorkoutLap } from './laps';
 import type { MetricKind, SeriesByKind, SummaryStatsByKind, TotalsByKind } from './metric';
+import type { PassthroughFields } from './passthrough';
 import type { RoutePoint } from './route';
 
 export interface DeviceInfo {
@@ -10,12 +11,6 @@ export interface DeviceInfo {
   model: string | null;
   manufacturer: string | null;
 }
-
-/**
- * Store fields that the app does not model (indoor flag, weather, an unlisted activity type). Only
- * the adapter that read them interprets the keys. They hold no times, because edits do not move them.
- */
-export type PassthroughFields = Readonly<Record<string, string | number | boolean>>;
 
 export interface WorkoutTimeline extends TimeRange {
   /** Sorted, not overlapping, and inside the workout. */
@@ -31,6 +26,8 @@ export interface WorkoutAttributes extends WorkoutTimeline {
   /** A total can exist without samples. A total from the store can differ from their sum. */
   totals: TotalsByKind;
   effortScore: number | null;
+  /** The device's estimate. It stands in `effortScore` too until the athlete changes that. */
+  estimatedEffortScore?: number;
   /** Laps of every kind, sorted by `startMs`. */
   laps: readonly WorkoutLap[];
   poolLengthM: number | null;
@@ -75,11 +72,18 @@ export interface WorkoutSummary extends TimeRange {
   hasRoute: boolean | null;
 }
 
+/**
+ * What the store lets no other app write, and the athlete could miss in a copy.
+ * - `multisportLegs`: the sport of each leg. The legs' times stay, as segments.
+ * - `otherSamples`: samples of a type that has no `MetricKind`.
+ * - `sourceDetails`: fields that the source app defined.
+ */
+export type UncopyablePart = 'multisportLegs' | 'otherSamples' | 'sourceDetails';
+
 /** All that the store holds about one workout. */
 export interface WorkoutRecord {
   summary: WorkoutSummary;
   content: WorkoutContent;
   unreadableParts: UnreadableParts;
-  /** What a copy will lack, in the athlete's words and in lower case: "multisport segments". */
-  uncopyableLabels: readonly string[];
+  uncopyableParts: readonly UncopyablePart[];
 }

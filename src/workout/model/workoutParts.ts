@@ -1,6 +1,6 @@
 import type { MetricKind, MetricSeries, SeriesMetricKind } from './metric';
 import { METRIC_KINDS, SERIES_METRIC_KINDS } from './metrics';
-import type { WorkoutContent, WorkoutPart } from './workout';
+import type { WorkoutAttributes, WorkoutContent, WorkoutPart } from './workout';
 
 export const WORKOUT_PARTS: readonly WorkoutPart[] = [...METRIC_KINDS, 'route'];
 
@@ -32,4 +32,11 @@ export function measureWorkoutPart(content: WorkoutContent, part: WorkoutPart): 
 export function hasWorkoutPart(content: WorkoutContent, part: WorkoutPart): boolean {
   const { itemCount, total } = measureWorkoutPart(content, part);
   return itemCount > 0 || total > 0;
+}
+
+export function isEffortEstimated({
+  effortScore,
+  estimatedEffortScore,
+}: WorkoutAttributes): boolean {
+  return effortScore === estimatedEffortScore;
 }

@@ -2,5 +2,7 @@
 const RELATIVE_TOLERANCE = 1e-6;
 
 export function isSameTotal(first: number, second: number): boolean {
-  return Math.abs(first - second) <= Math.max(first, second) * RELATIVE_TOLERANCE;
+  return (
+    Math.abs(first - second) <= Math.max(Math.abs(first), Math.abs(second)) * RELATIVE_TOLERANCE
+  );
 }

@@ -3,10 +3,12 @@ import type { MetricKind, MetricSeries, SampledMetricKind, TotalMetricKind } fro
 import type { RoutePoint } from '../model/route';
 import type {
   WorkoutAttributes,
+  WorkoutContent,
   WorkoutPart,
   WorkoutRecord,
   WorkoutSummary,
 } from '../model/workout';
+import type { NormalizedWorkout } from './storeLoss';
 
 export type HealthPlatform = 'healthKit' | 'healthConnect';
 
@@ -39,10 +41,7 @@ export interface StoreCapabilities {
   integerKinds: readonly SampledMetricKind[];
   /** Kinds whose total is stored on the workout too, so it can differ from the sum of the samples. */
   workoutTotalKinds?: readonly TotalMetricKind[];
-  /**
-   * The largest value of one lap or one sample of a total. A store with this limit also requires
-   * each to have a duration, and laps not to overlap.
-   */
+  /** The largest value of one sample of a total. A store with this limit requires a duration too. */
   maxIntervalValue?: number;
   maxRoutePointCount: number;
   /** True when a route point must be earlier than the workout's `endMs`. */
@@ -51,10 +50,10 @@ export interface StoreCapabilities {
   hasZoneNames: boolean;
   /** False when a sample of a `SeriesMetricKind` is stored as the instant `startMs`. */
   hasSeriesIntervals: boolean;
-  /** False when `WorkoutLap.distanceM` is not stored. */
-  hasLapDistances: boolean;
-  /** False when `DeviceInfo.name` is not stored. */
-  hasDeviceNames: boolean;
+  /** Returns `point` without the optional fields that the store drops. */
+  normalizePoint(point: RoutePoint): RoutePoint;
+  /** Applies the rules that only the adapter knows: those of laps, devices and passthrough fields. */
+  normalizeFields(content: WorkoutContent): NormalizedWorkout;
 }
 
 /** Selects workouts by their start time. Both bounds are inclusive. */

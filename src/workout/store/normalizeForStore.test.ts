@@ -43,10 +43,7 @@ describe('normalizeForStore', () => {
   });
 
   it('separates overlapping laps and drops empty ones on Health Connect', () => {
-    const laps = [buildRange(0, 100), buildRange(90, 200), buildRange(200, 200)].map((range) => ({
-      ...range,
-      distanceM: null,
-    }));
+    const laps = [buildRange(0, 100), buildRange(90, 200), buildRange(200, 200)].map(createLap);
 
     const { content } = normalizeRun({ laps }, HEALTH_CONNECT);
 
@@ -68,6 +65,21 @@ describe('normalizeForStore', () => {
     const laps = [createLap({ ...buildRange(0, 3000), distanceM: 400 })];
 
     expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([]);
+  });
+
+  it.each([
+    ['markers', { kind: 'marker' }],
+    ['setExercises', { kind: 'segment', passthrough: { segmentType: 51, exerciseType: 70 } }],
+  ] as const)('names the %s that a run in Health Connect cannot hold', (type, fields) => {
+    const laps = [createLap({ ...buildRange(60, 90), ...fields })];
+
+    expect(normalizeRun({ laps }, HEALTH_CONNECT).losses).toEqual([{ type }]);
+  });
+
+  it('drops resting energy without active energy on Health Connect, and does not name it', () => {
+    const { content, losses } = normalizeRun({ totals: { restingEnergy: 60 } }, HEALTH_CONNECT);
+
+    expect([content.totals, losses]).toEqual([{}, []]);
   });
 
   describe('totals', () => {

@@ -1,11 +1,12 @@
 import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
+import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
-import { METRIC_KINDS } from '../model/metrics';
-import type { DeviceInfo, WorkoutContent } from '../model/workout';
+import { isLapOrRest } from '../model/laps';
+import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
 import { hasWorkoutPart, isRecordedSeries } from '../model/workoutParts';
 import type { StoreCapabilities } from './healthStore';
-import { normalizeLapsAndPauses } from './normalizeIntervals';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import type { NormalizedWorkout, StoreLoss } from './storeLoss';
@@ -17,23 +18,23 @@ export function normalizeTimeZone(
   return hasZoneNames ? timeZone : formatUtcOffset(getUtcOffsetMs(startMs, timeZone));
 }
 
-function removeDeviceName(device: DeviceInfo | null): DeviceInfo | null {
-  return device?.model || device?.manufacturer ? { ...device, name: null } : null;
-}
-
 function hasRecordedDistance({ series }: WorkoutContent): boolean {
   return isRecordedSeries(series.distance);
 }
 
 /** A lap without a stored distance gets it from the distance samples. An only lap has the total. */
 function hasLapDistances(content: WorkoutContent): boolean {
-  const { laps } = content;
+  const laps = content.laps.filter(isLapOrRest);
   return laps.length > 1 && (hasRecordedDistance(content) || laps.some((lap) => lap.distanceM));
 }
 
+/** A carried metric is not named: no screen showed it, and its own store always holds it. */
 function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
   const losses: StoreLoss[] = METRIC_KINDS.filter(
-    (kind) => hasWorkoutPart(requested, kind) && !hasWorkoutPart(stored, kind),
+    (kind) =>
+      !METRIC_DEFINITIONS[kind].isCarried &&
+      hasWorkoutPart(requested, kind) &&
+      !hasWorkoutPart(stored, kind),
   ).map((kind) => ({ type: 'metric', kind }));
 
   if (stored.activityType !== requested.activityType) {
@@ -52,32 +53,33 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
   }
   if (hasRecordedDistance(requested) && stored.totals.distance && !stored.series.distance) {
     losses.push({ type: 'distanceSamples' });
-  } else if (hasLapDistances(requested) && !hasLapDistances(stored)) {
+  } else if (stored.laps.length > 1 && hasLapDistances(requested) && !hasLapDistances(stored)) {
     losses.push({ type: 'lapDistances' });
   }
   return losses;
 }
 
 /**
- * Applies the limits of a store. The result is what `readWorkoutRecord` reads back after
- * `writeWorkoutContent`, and normalizing it again changes nothing.
+ * Applies the limits of a store. The result is what `readStoredRecord` reads back after
+ * `writeWorkoutContent`, and normalizing it again changes nothing. Only `title` and `notes` stay
+ * where the store drops them, because the app keeps them itself.
  */
 export function* normalizeForStore(
   requested: WorkoutContent,
   capabilities: StoreCapabilities,
 ): Task<NormalizedWorkout> {
-  const { effortScore, device } = requested;
+  // No app can write an estimate, so the effort score is saved as the athlete's own.
+  const { effortScore, estimatedEffortScore, ...otherFields } = requested;
   const activityType =
     capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
-  const content: WorkoutContent = {
-    ...requested,
+  const { content, losses } = capabilities.normalizeFields({
+    ...otherFields,
     ...(yield* normalizeMetrics({ ...requested, activityType }, capabilities)),
-    ...normalizeLapsAndPauses(requested, capabilities),
     route: yield* normalizeRoute(requested, capabilities),
     activityType,
+    pauses: requested.pauses.filter(hasDuration),
     timeZone: normalizeTimeZone(requested, capabilities),
     effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,
-    device: capabilities.hasDeviceNames ? device : removeDeviceName(device),
-  };
-  return { content, losses: findLosses(requested, content) };
+  });
+  return { content, losses: [...findLosses(requested, content), ...losses] };
 }

@@ -1,10 +1,10 @@
+import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
-import type { WorkoutLap } from '../model/laps';
 import type { MetricSample, MetricSeries } from '../model/metric';
-import type { WorkoutAttributes } from '../model/workout';
 import type { StoreCapabilities } from './healthStore';
 
 /** Returns `partCount` equal parts of `sample`, each at least 1 ms long, that end by `maxEndMs`. */
@@ -37,8 +37,9 @@ export function* normalizeIntervalSamples(
   return { ...series, samples };
 }
 
-function separateLaps(laps: readonly WorkoutLap[]): WorkoutLap[] {
-  const separatedLaps: WorkoutLap[] = [];
+/** Makes each of the sorted `laps` start when the one before has ended, and drops empty ones. */
+export function separateLaps<Lap extends TimeRange>(laps: readonly Lap[]): Lap[] {
+  const separatedLaps: Lap[] = [];
   for (const lap of laps) {
     const startMs = Math.max(lap.startMs, separatedLaps.at(-1)?.endMs ?? lap.startMs);
     if (lap.endMs > startMs) separatedLaps.push({ ...lap, startMs });
@@ -46,17 +47,12 @@ function separateLaps(laps: readonly WorkoutLap[]): WorkoutLap[] {
   return separatedLaps;
 }
 
-export function normalizeLapsAndPauses(
-  content: WorkoutAttributes,
-  { hasLapDistances, maxIntervalValue }: StoreCapabilities,
-): Pick<WorkoutAttributes, 'laps' | 'pauses'> {
-  const isDistanceStored = ({ distanceM }: WorkoutLap): boolean =>
-    hasLapDistances && (distanceM ?? 0) <= (maxIntervalValue ?? Infinity);
-  const laps = content.laps.map((lap) =>
-    isDistanceStored(lap) ? lap : { ...lap, distanceM: null },
-  );
-  return {
-    laps: maxIntervalValue === undefined ? laps : separateLaps(laps),
-    pauses: content.pauses.filter(hasDuration),
-  };
+/** Returns the sorted `lengths` whose midpoint lies in `range`. Devices round their boundaries. */
+export function selectLengths<Length extends TimeRange>(
+  lengths: readonly Length[],
+  range: TimeRange,
+): Length[] {
+  const findIndex = (timeMs: number): number =>
+    findFirstIndex(lengths, ({ startMs, endMs }) => (startMs + endMs) / 2 >= timeMs);
+  return lengths.slice(findIndex(range.startMs), findIndex(range.endMs));
 }

@@ -30,7 +30,7 @@ function* reduceRoute(route: readonly RoutePoint[], maxCount: number): Task<read
 /** Returns the route within the store's point limit, with increasing times inside the workout. */
 export function* normalizeRoute(
   { route, startMs, endMs }: WorkoutContent,
-  { maxRoutePointCount, isRouteEndExclusive }: StoreCapabilities,
+  { maxRoutePointCount, isRouteEndExclusive, normalizePoint }: StoreCapabilities,
 ): Task<RoutePoint[]> {
   const maxTimeMs = isRouteEndExclusive ? endMs - 1 : endMs;
   const maxCount = Math.min(maxRoutePointCount, maxTimeMs - startMs + 1);
@@ -42,7 +42,7 @@ export function* normalizeRoute(
     const latestMs = maxTimeMs - (points.length - 1 - index);
     const timeMs = clampValue(point.timeMs, earliestMs, latestMs);
     earliestMs = timeMs + 1;
-    return timeMs === point.timeMs ? point : { ...point, timeMs };
+    return normalizePoint(timeMs === point.timeMs ? point : { ...point, timeMs });
   };
   return yield* mapInBatches(points, constrainTime);
 }

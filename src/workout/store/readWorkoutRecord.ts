@@ -22,7 +22,7 @@ export async function readStoredRecord(
 ): Promise<WorkoutRecord> {
   const workout = await store.getWorkout(id);
   if (!workout) throw new HealthStoreError('notFound', `No workout has id ${id}`);
-  const { attributes, uncopyableLabels } = workout;
+  const { attributes, uncopyableParts } = workout;
   const unreadableParts = { ...workout.unreadableParts };
 
   const markUnreadable = (part: WorkoutPart, error: unknown): null => {
@@ -32,6 +32,7 @@ export async function readStoredRecord(
 
   const series: SeriesByKind = {};
   for (const kind of SAMPLED_METRIC_KINDS) {
+    if (!store.capabilities.getMetricStorage(attributes.activityType, kind)) continue;
     const result = await store.getSeries(id, kind).catch((error) => markUnreadable(kind, error));
     if (result) series[kind] = result;
   }
@@ -54,7 +55,7 @@ export async function readStoredRecord(
     distanceM: totals.distance ?? null,
     energyKcal: totals.energy ?? null,
   };
-  return { summary, content, unreadableParts, uncopyableLabels };
+  return { summary, content, unreadableParts, uncopyableParts };
 }
 
 /** Reads a workout as the app shows and edits it. */

@@ -8,7 +8,9 @@ export type StoreLoss =
   | { type: 'distanceSamples' }
   | { type: 'activityType'; requestedType: ActivityType; storedType: ActivityType }
   | { type: 'routePoints'; requestedCount: number; storedCount: number }
-  | { type: 'lapDistances' };
+  | { type: 'lapDistances' }
+  | { type: 'markers' }
+  | { type: 'setExercises' };
 
 export interface NormalizedWorkout {
   content: WorkoutContent;

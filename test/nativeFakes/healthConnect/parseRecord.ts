@@ -72,8 +72,10 @@ function parseValue({ key, min, max, quantity, isLong }: ValueRule, map: Readabl
 function parseSampleFields(recordType: string, map: ReadableMap, range: TimeRange): ReadableMap {
   const rule = VALUE_RULES[recordType];
   if (!rule) throw createNativeError('INVALID_RECORD_TYPE', 'Record type is not valid');
-  // The Kotlin passes null zone offsets for every record type but the session.
-  const offsets = { startZoneOffset: parseZoneOffset(null), endZoneOffset: parseZoneOffset(null) };
+  const offsets = {
+    startZoneOffset: parseZoneOffset(getMap(map, 'startZoneOffset')),
+    endZoneOffset: parseZoneOffset(getMap(map, 'endZoneOffset')),
+  };
   if (!rule.isSeries) return { ...offsets, ...parseValue(rule, map) };
 
   const samples = getMapList(map, 'samples').map((sample) => {

@@ -24,6 +24,25 @@ function parseExerciseType(map: ReadableMap): number {
   return type > MAX_EXERCISE_TYPE || OBSOLETE_EXERCISE_TYPES.includes(type) ? 0 : type;
 }
 
+const SWIM_STROKE_SEGMENTS = [55, 56, 57, 58, 59, 61];
+/** Bench press, deadlift and squat stand for all strength exercises. */
+const STRENGTH_SEGMENTS = [5, 11, 51];
+const SEGMENT_TYPES_BY_EXERCISE_TYPE: Partial<Record<number, number[]>> = {
+  13: STRENGTH_SEGMENTS,
+  56: [46, 64],
+  70: STRENGTH_SEGMENTS,
+  73: [60, ...SWIM_STROKE_SEGMENTS],
+  74: [62, ...SWIM_STROKE_SEGMENTS],
+};
+
+function parseSegmentType(segment: ReadableMap, exerciseType: number): number {
+  const type = getDouble(segment, 'segmentType', 0);
+  const allowedTypes = [0, 38, 39, 44, 54, ...(SEGMENT_TYPES_BY_EXERCISE_TYPE[exerciseType] ?? [])];
+  const isCompatible = [0, 10, 36].includes(exerciseType) || allowedTypes.includes(type);
+  requireArgument(isCompatible, 'segmentType and sessionType is not compatible.');
+  return type;
+}
+
 function parseOptionalLength(map: ReadableMap, key: string, min: number): ReadableMap | null {
   const length = getMap(map, key);
   if (!length) return null;
@@ -80,7 +99,7 @@ export function parseSessionFields(map: ReadableMap, session: TimeRange): Readab
       length: parseOptionalLength(lap, 'length', 0),
     })),
     segments: parseIntervals(map, 'segments', session, (segment) => ({
-      segmentType: getDouble(segment, 'segmentType', 0),
+      segmentType: parseSegmentType(segment, parseExerciseType(map)),
       repetitions: getDouble(segment, 'repetitions', 0),
     })),
   };

@@ -1,6 +1,6 @@
 import type { LocationForSaving, Source } from '@kingstinct/react-native-healthkit';
 import { randomUUID } from 'node:crypto';
-import type { EventInput, WorkoutInput } from '@/healthStore/healthKit/nativeTypes';
+import type { WorkoutInput } from '@/healthStore/healthKit/nativeTypes';
 import type { MetricSample } from '@/workout/model/metric';
 import type { CallInterceptor } from '../storeHarness';
 import { assertArgument, createNativeError } from './nativeErrors';
@@ -12,15 +12,16 @@ export interface StoredObject {
   uuid: string;
   identifier: string;
   source: Source;
+  /** The model of the device that saved the object. Absent for an iPhone. */
+  watchProductType?: string;
   /** The workout that the object was added or related to. It stays set when that is deleted. */
   workoutId?: string;
 }
 
 export interface WorkoutObject extends StoredObject, WorkoutInput {
-  events: (EventInput & { metadata?: Record<string, number> })[];
   /** By default, the elapsed time less the time between pause and resume events. */
   durationSec?: number;
-  /** The type of each `HKWorkoutActivity`. By default there is one, of the workout's type. */
+  /** The type of each equally long `HKWorkoutActivity`. By default there is one. */
   segmentActivityTypes?: number[];
 }
 

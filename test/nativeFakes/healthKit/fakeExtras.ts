@@ -46,12 +46,20 @@ function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
   const isEffort = group.relation === 'effort';
   const isLinked = ({ workoutId, identifier }: SampleObject) =>
     workoutId === workout.uuid && isEffortType(identifier) === isEffort;
-  const hasSameSourceAndTime = ({ source, entries }: SampleObject) =>
-    source === workout.source &&
+  const isOverlapping = ({ entries }: SampleObject) =>
     entries.some(({ startMs, endMs }) => endMs >= workout.startMs && startMs < workout.endMs);
+  const predicates: Record<SampleGroup['relation'], (sample: SampleObject) => unknown> = {
+    associated: isLinked,
+    effort: isLinked,
+    sameSourceAndTime: (sample) => sample.source === workout.source && isOverlapping(sample),
+    sameDeviceAndTime: (sample) =>
+      workout.watchProductType &&
+      sample.watchProductType === workout.watchProductType &&
+      isOverlapping(sample),
+  };
   const samples = healthKit
     .queryObjects(healthKit.samples, group.identifier)
-    .filter(group.relation === 'sameSourceAndTime' ? hasSameSourceAndTime : isLinked);
+    .filter(predicates[group.relation]);
   const entries = samples
     .flatMap((sample) => sample.entries)
     .sort((first, second) => first.startMs - second.startMs);

@@ -5,6 +5,7 @@ import type {
   WorkoutProxy,
 } from '@/healthStore/healthKit/nativeTypes';
 import type { TimeRange } from '@/types/time';
+import { divideRange } from '@/utils/timeRanges';
 import { APP_SOURCE, createUuid, type FakeHealthKit, type WorkoutObject } from './FakeHealthKit';
 import { parseUnit, ROUTE_IDENTIFIER } from './typeCatalog';
 import { validateLocations } from './validation';
@@ -34,8 +35,8 @@ function serializeQuantity(quantity: number | undefined, unit: string): Quantity
   return quantity === undefined ? undefined : { unit, quantity };
 }
 
-function serializeMetadata({ strings, booleans, integers, quantities }: MetadataInput) {
-  const metadata: NativeWorkout['metadata'] = { ...strings, ...booleans, ...integers };
+function serializeMetadata({ strings, booleans, numbers, quantities }: MetadataInput) {
+  const metadata: NativeWorkout['metadata'] = { ...strings, ...booleans, ...numbers };
   for (const [key, { unit, value }] of Object.entries(quantities)) {
     const { baseUnit, size } = parseUnit(unit);
     metadata[key] = { unit: baseUnit, quantity: value * size };
@@ -46,6 +47,10 @@ function serializeMetadata({ strings, booleans, integers, quantities }: Metadata
 function serializeWorkout(workout: WorkoutObject): NativeWorkout {
   const { uuid, identifier, activityType, segmentActivityTypes = [activityType] } = workout;
   const duration = workout.durationSec ?? computeDurationSec(workout);
+  const activityRanges = divideRange(
+    workout,
+    (workout.endMs - workout.startMs) / segmentActivityTypes.length,
+  );
   return {
     ...serializeRange(workout),
     uuid,
@@ -58,10 +63,10 @@ function serializeWorkout(workout: WorkoutObject): NativeWorkout {
     events: workout.events.map((event) => ({
       ...serializeRange(event),
       type: event.type,
-      metadata: event.metadata ?? {},
+      metadata: serializeMetadata(event.metadata),
     })),
-    activities: segmentActivityTypes.map((segmentType) => ({
-      ...serializeRange(workout),
+    activities: segmentActivityTypes.map((segmentType, index) => ({
+      ...serializeRange(activityRanges[index]),
       uuid,
       duration,
       activityType: segmentType,

@@ -54,6 +54,7 @@ const QUANTITY_TYPES: Partial<Record<string, [baseUnit: string, minIosVersion: n
   DistanceCrossCountrySkiing: ['m', 18],
   DistanceSkatingSports: ['m', 18],
   WaterTemperature: ['degC', 16],
+  UnderwaterDepth: ['m', 16],
   WorkoutEffortScore: ['appleEffortScore', 18],
   EstimatedWorkoutEffortScore: ['appleEffortScore', 18],
 };

@@ -20,12 +20,20 @@ const STRING_KEYS = [
 const BOOLEAN_KEYS = ['HKIndoorWorkout', 'HKCoachedWorkout', 'HKGroupFitness', 'HKWasUserEntered'];
 const ENUM_RANGES: Partial<Record<string, [min: number, max: number]>> = {
   HKSwimmingLocationType: [0, 2],
+  HKSwimmingStrokeStyle: [0, 6],
   HKWaterSalinity: [1, 2],
   HKWeatherCondition: [0, 27],
 };
 const QUANTITY_BASE_UNITS: Partial<Record<string, string>> = {
   HKElevationAscended: 'm',
+  HKElevationDescended: 'm',
   HKLapLength: 'm',
+  HKIndoorBikeDistance: 'm',
+  HKCrossTrainerDistance: 'm',
+  HKFitnessMachineDuration: 's',
+  HKAverageSpeed: 'm/s',
+  HKMaximumSpeed: 'm/s',
+  HKAlpineSlopeGrade: '%',
   HKWeatherTemperature: 'degC',
   HKWeatherHumidity: '%',
   HKMetadataKeyBarometricPressure: 'atm',
@@ -55,7 +63,7 @@ function isZoneName(name: string): boolean {
 }
 
 /** Rejects custom keys and the sync identifier too, which this app must never write. */
-function validateMetadata({ strings, booleans, integers, quantities }: MetadataInput): void {
+function validateMetadata({ strings, booleans, numbers, quantities }: MetadataInput): void {
   for (const [key, value] of Object.entries(strings)) {
     assertArgument(STRING_KEYS.includes(key), `${key} does not take a string`);
     assertArgument(key !== 'HKTimeZone' || isZoneName(value), `${value} is not a time zone name`);
@@ -63,7 +71,8 @@ function validateMetadata({ strings, booleans, integers, quantities }: MetadataI
   for (const key of Object.keys(booleans)) {
     assertArgument(BOOLEAN_KEYS.includes(key), `${key} does not take a boolean`);
   }
-  for (const [key, value] of Object.entries(integers)) {
+  for (const [key, value] of Object.entries(numbers)) {
+    if (key === 'HKSWOLFScore' && isAmount(value)) continue;
     const [min, max] = ENUM_RANGES[key] ?? [Infinity, Infinity];
     assertArgument(Number.isInteger(value) && value >= min && value <= max, `${key} is ${value}`);
   }
@@ -83,6 +92,8 @@ function validateEvents(workout: WorkoutInput): void {
     assertArgument(startMs >= previousStartMs, 'Events are not sorted');
     assertArgument(allowsDuration || startMs === endMs, `Event type ${type} has a duration`);
     assertArgument(type !== LAP_EVENT || startMs >= lapEndMs, 'Laps overlap');
+    assertArgument(type !== SEGMENT_EVENT || endMs > startMs, 'A segment has no duration');
+    validateMetadata(event.metadata);
     previousStartMs = startMs;
     if (type === LAP_EVENT) lapEndMs = endMs;
   }

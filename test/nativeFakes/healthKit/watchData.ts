@@ -22,7 +22,7 @@ export function addWatchWorkout(
   healthKit: FakeHealthKit,
   overrides: WorkoutOverrides = {},
 ): string {
-  const { strings = {}, booleans = {}, integers = {}, quantities = {}, ...fields } = overrides;
+  const { strings = {}, booleans = {}, numbers = {}, quantities = {}, ...fields } = overrides;
   const uuid = createUuid();
   healthKit.workouts.add({
     ...buildRange(0, 3000),
@@ -32,7 +32,7 @@ export function addWatchWorkout(
     activityType: 37,
     events: [],
     device: {},
-    metadata: { strings, booleans, integers, quantities },
+    metadata: { strings, booleans, numbers, quantities },
     ...fields,
   });
   return uuid;
@@ -85,6 +85,11 @@ export function buildEvent(
   name: keyof typeof EVENT_TYPES,
   fromSec: number,
   toSec = fromSec,
+  metadata: Partial<MetadataInput> = {},
 ): EventInput {
-  return { type: EVENT_TYPES[name], ...buildRange(fromSec, toSec) };
+  return {
+    type: EVENT_TYPES[name],
+    ...buildRange(fromSec, toSec),
+    metadata: { strings: {}, booleans: {}, numbers: {}, quantities: {}, ...metadata },
+  };
 }

@@ -1,0 +1,153 @@
+import { reviewSave } from '@/presentation/saving/reviewSave';
+import { skipYield } from '@/utils/task';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildRange, buildSample, buildSeries } from '@test/builders/workouts';
+import type { FakeHealthKit } from '@test/nativeFakes/healthKit/FakeHealthKit';
+import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
+import { addWatchSample, addWatchWorkout } from '@test/nativeFakes/healthKit/watchData';
+import {
+  addWatchPoolSwim,
+  addWatchRide,
+  addWatchRun,
+  addWatchSoccerMatch,
+  addWatchTriathlon,
+} from '@test/nativeFakes/healthKit/watchWorkouts';
+import { saveContent } from '@test/nativeFakes/saveContent';
+
+type WorkoutAdder = (healthKit: FakeHealthKit) => string;
+
+/** Returns all that HealthKit holds about a workout, except its identity and its source. */
+function getNativeData(healthKit: FakeHealthKit, id: string) {
+  const { uuid, source, metadata, ...workout } = healthKit.getWorkout(id);
+  const { HKExternalUUID, ...strings } = metadata.strings;
+  const samples = {};
+  for (const { workoutId, identifier, entries, wasUserEntered } of healthKit.samples) {
+    if (workoutId !== id) continue;
+    (samples[identifier] ??= []).push(...entries.map((entry) => ({ ...entry, wasUserEntered })));
+  }
+  const locations = [...healthKit.routes].find((route) => route.workoutId === id)?.locations;
+  return { ...workout, ...metadata, strings, samples, locations };
+}
+
+async function copyWorkout(
+  addWorkout: WorkoutAdder,
+  getChanges: (content: WorkoutContent) => Partial<WorkoutContent> = () => ({}),
+) {
+  const { healthKit, store, readRecord } = createTestStore();
+  const originalId = addWorkout(healthKit);
+  const { content } = await readRecord(originalId);
+  const { id } = await saveContent(store, { ...content, ...getChanges(content) });
+  return { original: getNativeData(healthKit, originalId), copy: getNativeData(healthKit, id) };
+}
+
+async function reviewCopy(addWorkout: WorkoutAdder) {
+  const { healthKit, store, readRecord } = createTestStore();
+  const workoutId = addWorkout(healthKit);
+  addWatchSample(healthKit, 'EstimatedWorkoutEffortScore', [buildSample(0, 300, 6)], { workoutId });
+  const original = await readRecord(workoutId);
+  const changes = { outputs: [original.content], originals: [original] };
+  return reviewSave(store, changes, METRIC_FORMAT, skipYield);
+}
+
+describe.each([
+  ['run', addWatchRun],
+  ['ride', addWatchRide],
+  ['pool swim', addWatchPoolSwim],
+  ['soccer match', addWatchSoccerMatch],
+])('a copy of an Apple Watch %s', (_name, addWorkout) => {
+  it('equals the original in HealthKit', async () => {
+    const { original, copy } = await copyWorkout(addWorkout);
+
+    expect(copy).toEqual(original);
+  });
+
+  it('has nothing to warn about', async () => {
+    expect(await reviewCopy(addWorkout)).toMatchObject({ warnings: [], isCopyIncomplete: false });
+  });
+});
+
+describe('a copy of an estimated effort', () => {
+  it('is shown as a change', async () => {
+    const { diff } = await reviewCopy(addWatchRun);
+
+    expect(diff?.changes).toEqual([
+      { label: 'Effort', before: '6, estimated', after: '6, as your rating' },
+    ]);
+  });
+});
+
+describe('a copy of an Apple Watch triathlon', () => {
+  it('has the samples of each leg', async () => {
+    const { original, copy } = await copyWorkout(addWatchTriathlon);
+
+    expect(copy.samples).toEqual(original.samples);
+  });
+
+  it('has a segment for each leg', async () => {
+    const { copy } = await copyWorkout(addWatchTriathlon);
+
+    expect(copy.events).toMatchObject(
+      [0, 1000, 2000].map((sec) => ({ type: 7, ...buildRange(sec, sec + 1000) })),
+    );
+  });
+});
+
+describe('the summaries of an edited copy', () => {
+  const addSkiDay: WorkoutAdder = (healthKit) =>
+    addWatchWorkout(healthKit, {
+      activityType: 61,
+      distanceM: 15_000,
+      quantities: {
+        HKAverageSpeed: { unit: 'm/s', value: 5 },
+        HKMaximumSpeed: { unit: 'm/s', value: 18 },
+      },
+    });
+
+  it('stay when the workout only moves', async () => {
+    const { original, copy } = await copyWorkout(addSkiDay, () => buildRange(-7200, -4200));
+
+    expect(copy.quantities).toEqual(original.quantities);
+  });
+
+  it('have the new average speed and no maximum after a change of duration', async () => {
+    const { copy } = await copyWorkout(addSkiDay, () => buildRange(0, 1500));
+
+    expect(copy.quantities).toEqual({ HKAverageSpeed: { unit: 'm/s', value: 10 } });
+  });
+
+  it('have no maximum speed beside speed samples', async () => {
+    const series = { speed: buildSeries('speed', [buildSample(0, 0, 6)]) };
+
+    const { copy } = await copyWorkout(addSkiDay, () => ({
+      activityType: 'crossCountrySkiing',
+      series,
+    }));
+
+    expect(copy.quantities).toEqual({ HKAverageSpeed: { unit: 'm/s', value: 5 } });
+  });
+
+  it('have METs that follow the energy', async () => {
+    const { copy } = await copyWorkout(addWatchRun, ({ totals }) => ({
+      totals: { ...totals, energy: 240 },
+    }));
+
+    expect(copy.quantities.HKAverageMETs.value).toBe(6);
+  });
+
+  it('have a descent that follows the climb', async () => {
+    const { copy } = await copyWorkout(addWatchRun, ({ totals }) => ({
+      totals: { ...totals, elevation: 300 },
+    }));
+
+    expect(copy.quantities.HKElevationDescended.value).toBe(280);
+  });
+
+  it('have no SWOLF scores after a change of the stroke count', async () => {
+    const { copy } = await copyWorkout(addWatchPoolSwim, ({ totals }) => ({
+      totals: { ...totals, swimStrokes: 60 },
+    }));
+
+    expect(copy.events[0].metadata.numbers).toEqual({ HKSwimmingStrokeStyle: 2 });
+  });
+});

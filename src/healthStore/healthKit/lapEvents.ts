@@ -1,0 +1,127 @@
+import type { TimeRange } from '@/types/time';
+import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
+import { createLap, isPoolLength, type LapKind, type WorkoutLap } from '@/workout/model/laps';
+import type { WorkoutAttributes } from '@/workout/model/workout';
+import { selectLengths, separateLaps } from '@/workout/store/normalizeIntervals';
+import { EVENT_METADATA } from './metadataRules';
+import { updateSummaries } from './summaries';
+import { EVENT_TYPES, type WorkoutEvent } from './workoutEvents';
+
+// A pool swim is stored as Apple Watch stores it: a lap event for each length and a segment event
+// for each set, both with a stroke style. A rest is the time between two sets.
+
+type LapContext = Omit<WorkoutAttributes, 'laps'>;
+
+const EVENT_TYPES_BY_KIND: Record<LapKind, number | null> = {
+  lap: EVENT_TYPES.lap,
+  rest: EVENT_TYPES.lap,
+  length: EVENT_TYPES.segment,
+  segment: EVENT_TYPES.segment,
+  marker: EVENT_TYPES.marker,
+};
+
+const POOL_EVENT_TYPES_BY_KIND: typeof EVENT_TYPES_BY_KIND = {
+  ...EVENT_TYPES_BY_KIND,
+  lap: EVENT_TYPES.segment,
+  rest: null,
+  length: EVENT_TYPES.lap,
+};
+
+/** A shorter gap between two sets comes from rounded times. */
+const MIN_REST_MS = 2000;
+/** Covers a pool length that is stored with two decimals, such as 33.33 m. */
+const SWIM_DISTANCE_TOLERANCE_M = 1;
+
+export function buildLapEvents(workout: WorkoutAttributes): WorkoutEvent[] {
+  const laps = workout.laps.filter((lap) => lap.kind === 'marker' || hasDuration(lap));
+  const isPoolSwim = workout.activityType === 'poolSwimming';
+  const hasLengths = isPoolSwim && laps.some(isPoolLength);
+  const getStroke = ({ kind, stroke }: WorkoutLap): WorkoutEvent['stroke'] => {
+    if (!isPoolSwim) return stroke ?? undefined;
+    return hasLengths && (kind === 'length' || kind === 'lap') ? stroke : undefined;
+  };
+  return laps.flatMap((lap) => {
+    const { kind, startMs, endMs, passthrough } = lap;
+    const type = (hasLengths ? POOL_EVENT_TYPES_BY_KIND : EVENT_TYPES_BY_KIND)[kind];
+    if (type === null) return [];
+    const range = { startMs, endMs: kind === 'marker' ? startMs : endMs };
+    return { ...range, type, stroke: getStroke(lap), fields: passthrough };
+  });
+}
+
+function parseLap(event: WorkoutEvent, kind: LapKind, { totals }: LapContext): WorkoutLap {
+  const { startMs, endMs, stroke = null, fields = {} } = event;
+  const lap = createLap({ kind, startMs, endMs, stroke });
+  const basis = { durationMs: endMs - startMs, totals };
+  const passthrough = updateSummaries(fields, EVENT_METADATA, basis);
+  return Object.keys(passthrough).length > 0 ? { ...lap, passthrough } : lap;
+}
+
+/** A lap from before iOS 11 is an instant that marks its end. */
+function selectLapEvents(events: readonly WorkoutEvent[], { startMs }: TimeRange): WorkoutEvent[] {
+  const lapEvents = events.filter(({ type }) => type === EVENT_TYPES.lap);
+  const areEndMarks = !lapEvents.some(hasDuration);
+  return separateLaps(areEndMarks ? lapEvents.map((event) => ({ ...event, startMs })) : lapEvents);
+}
+
+/** Returns the pool length if `lengthCount` lengths add up to the workout's distance. */
+function getLengthDistance(
+  lengthCount: number,
+  { poolLengthM, totals }: LapContext,
+): number | null {
+  if (poolLengthM === null || totals.distance === undefined) return null;
+  const errorM = Math.abs(lengthCount * poolLengthM - totals.distance);
+  return errorM <= SWIM_DISTANCE_TOLERANCE_M ? poolLengthM : null;
+}
+
+function parsePoolLaps(
+  lengthEvents: readonly WorkoutEvent[],
+  setEvents: readonly WorkoutEvent[],
+  workout: LapContext,
+): WorkoutLap[] {
+  const lengthM = getLengthDistance(lengthEvents.length, workout);
+  const countLengths = (range: TimeRange): number => selectLengths(lengthEvents, range).length;
+  const sets = setEvents.map((event) => ({
+    ...parseLap(event, 'lap', workout),
+    distanceM: lengthM && lengthM * countLengths(event),
+  }));
+  const rests = subtractRanges(workout, setEvents)
+    .filter((gap) => gap.endMs - gap.startMs >= MIN_REST_MS && countLengths(gap) === 0)
+    .map((gap) => createLap({ ...gap, kind: 'rest', distanceM: 0 }));
+  const lengths = lengthEvents.map((event) => ({
+    ...parseLap(event, 'length', workout),
+    distanceM: lengthM,
+  }));
+  return [...sets, ...rests, ...lengths];
+}
+
+function hasStrokeStyle({ stroke }: WorkoutEvent): boolean {
+  return stroke !== undefined;
+}
+
+/** `events` must be sorted by start. */
+export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext): WorkoutLap[] {
+  const lapEvents = selectLapEvents(events, workout);
+  const segmentEvents = events.filter(
+    (event) => event.type === EVENT_TYPES.segment && hasDuration(event),
+  );
+  const markerEvents = events.filter(({ type }) => type === EVENT_TYPES.marker);
+  const hasLengths =
+    workout.activityType === 'poolSwimming' &&
+    lapEvents.length > 0 &&
+    (lapEvents.some(hasStrokeStyle) || getLengthDistance(lapEvents.length, workout) !== null);
+  const isSet = (event: WorkoutEvent): boolean => hasLengths && hasStrokeStyle(event);
+  const parseAs = (kind: LapKind, selected: readonly WorkoutEvent[]): WorkoutLap[] =>
+    selected.map((event) => parseLap(event, kind, workout));
+
+  return [
+    ...(hasLengths
+      ? parsePoolLaps(lapEvents, separateLaps(segmentEvents.filter(isSet)), workout)
+      : parseAs('lap', lapEvents)),
+    ...parseAs(
+      'segment',
+      segmentEvents.filter((event) => !isSet(event)),
+    ),
+    ...parseAs('marker', markerEvents),
+  ].sort(compareRanges);
+}
