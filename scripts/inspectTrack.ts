@@ -1,61 +1,69 @@
 // Prints one JSON line for each track file: what the app's import reads from it.
-// Usage: npm run --silent inspect:track -- FILE...
-import { createReadStream, statSync } from 'node:fs';
-import path from 'node:path';
-import { readTrackFile } from '@/formats/readTrackFile';
 import type { ImportedTrack } from '@/formats/track';
-import { assertTrackFileSize, TrackFileError } from '@/formats/trackFileError';
-import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
-import { completeTask, skipYield } from '@/utils/task';
+import { TrackFileError } from '@/formats/trackFileError';
+import { completeTask } from '@/utils/task';
+import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import { printFileError, readTracks } from './trackFiles';
 
-function roundToTenth(value: number | undefined): number | null {
-  return value === undefined ? null : Math.round(value * 10) / 10;
+const USAGE = 'Usage: npm run --silent inspect:track -- [--recover] FILE...';
+const FLAGS = ['--recover'];
+
+function roundToTenth(value: number | null = null): number | null {
+  return value === null ? null : Math.round(value * 10) / 10;
 }
 
-async function summarizeTrack(track: ImportedTrack): Promise<object> {
-  const { heartRate, cadence, power } = completeTask(computeWorkoutStats(track));
+function summarizeTrack(track: ImportedTrack): object {
+  const recordedStats = completeTask(computeWorkoutStats(track));
+  const { heartRate, cadence, power } = { ...track.summaryStats, ...recordedStats };
   return {
+    title: track.title,
     activityType: track.activityType,
     start: track.timing === 'real' ? new Date(track.startMs).toISOString() : null,
+    timeZone: track.timeZone,
     durationSec: track.timing === 'absent' ? null : getActiveMs(track) / 1000,
     routePointCount: track.route.length,
     pauseCount: track.pauses.length,
-    lapCount: track.laps.length,
+    lapCount: track.laps.filter(isLapOrRest).length,
+    lengthCount: track.laps.filter(isPoolLength).length,
     distanceM: roundToTenth(track.totals.distance),
     elevationGainM: roundToTenth(track.totals.elevation),
+    energyKcal: roundToTenth(track.totals.energy),
     heartRateAvg: roundToTenth(heartRate?.avg),
     heartRateMax: roundToTenth(heartRate?.max),
     cadenceAvg: roundToTenth(cadence?.avg),
+    powerAvg: roundToTenth(power?.avg),
     powerMax: roundToTenth(power?.max),
   };
 }
 
-async function inspectFile(file: string): Promise<object> {
-  // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', file);
+async function inspectFile(file: string, flags: readonly string[]): Promise<object> {
+  const recoverTracks = (error: unknown): ImportedTrack[] => {
+    const tracks = error instanceof TrackFileError ? error.recoverableTracks : [];
+    if (tracks.length === 0 || !flags.includes('--recover')) throw error;
+    return tracks;
+  };
   try {
-    assertTrackFileSize(statSync(filePath).size);
-    const tracks = await readTrackFile(createReadStream(filePath), skipYield);
-    return { file, error: null, tracks: await Promise.all(tracks.map(summarizeTrack)) };
+    const tracks = await readTracks(file).catch(recoverTracks);
+    return { file, error: null, tracks: tracks.map(summarizeTrack) };
   } catch (error) {
-    if (error instanceof TrackFileError) {
-      console.error(`${file}: ${describeTrackFileError(error).message}`);
-      return { file, error: error.code, tracks: [] };
-    }
-    console.error(`${file}: ${error}`);
+    printFileError(file, error);
+    if (error instanceof TrackFileError) return { file, error: error.code, tracks: [] };
     process.exitCode = 1;
     return { file, error: 'unexpected', tracks: [] };
   }
 }
 
-async function inspectFiles(files: readonly string[]): Promise<void> {
-  if (files.length === 0) {
-    console.error('Usage: npm run --silent inspect:track -- FILE...');
+async function inspectFiles(args: readonly string[]): Promise<void> {
+  const flags = args.filter((arg) => arg.startsWith('--'));
+  const files = args.filter((arg) => !flags.includes(arg));
+  if (files.length === 0 || flags.some((flag) => !FLAGS.includes(flag))) {
+    console.error(USAGE);
     process.exitCode = 2;
+    return;
   }
-  for (const file of files) console.log(JSON.stringify(await inspectFile(file)));
+  for (const file of files) console.log(JSON.stringify(await inspectFile(file, flags)));
 }
 
 void inspectFiles(process.argv.slice(2));

@@ -1,5 +1,6 @@
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
-import { findActivityType } from './activityNames';
+import { ACTIVITY_NAMES_BY_CODE } from './activityCodes';
+import { extractActivityName, findActivityType } from './activityNames';
 
 describe('findActivityType', () => {
   it.each([
@@ -22,20 +23,55 @@ describe('findActivityType', () => {
     ['9', 'running'],
     ['16', 'openWaterSwimming'],
     ['17', 'indoorCycling'],
+    ['7', 'crossCountrySkiing'],
+    ['29', 'stairStepper'],
+    ['1001', 'walking'],
+    ['skitour', 'skiing'],
+    ['nordic', 'crossCountrySkiing'],
+    ['nordicwalking', 'walking'],
+    ['snow_shoe_ws', 'snowshoeing'],
+    ['HighIntensityIntervalTraining', 'hiit'],
   ])('reads "%s" as %s', (name, expectedType) => {
     expect(findActivityType(name)).toBe(expectedType);
   });
 
-  it.each(['', 'Other', 'generic', 'motorcycling', 'brunch', '19'])(
+  it.each(['', 'Other', 'generic', 'motorcycling', 'brunch', '11', '99'])(
     'finds no type in "%s"',
     (name) => {
       expect(findActivityType(name)).toBeNull();
     },
   );
 
+  it.each([
+    ['Swimming', 'poolSwimming'],
+    ['swimming open_water', 'openWaterSwimming'],
+  ])('reads "%s" without a route as %s', (name, expectedType) => {
+    expect(findActivityType(name, false)).toBe(expectedType);
+  });
+
+  it('knows the name of every numeric code', () => {
+    expect([...ACTIVITY_NAMES_BY_CODE.keys()].filter((code) => !findActivityType(code))).toEqual(
+      [],
+    );
+  });
+
   it('reads back each id that an export writes', () => {
     const types = ACTIVITY_TYPES.filter((type) => type !== 'other');
 
     expect(types.map(findActivityType)).toEqual(types);
+  });
+});
+
+describe('extractActivityName', () => {
+  it.each([
+    ['Running 4/11/26 8:40 am', 'running'],
+    ['Cross-Country Skiing 1/2/26', 'cross country skiing'],
+    ['Morning Ride', 'morning ride'],
+    ['Runnymede', null],
+    ['Golf course loop', null],
+    ['Abundance', null],
+    ['9', null],
+  ])('reads "%s" as %s', (text, expectedName) => {
+    expect(extractActivityName(text)).toBe(expectedName);
   });
 });

@@ -1,31 +1,34 @@
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
+import { ACTIVITY_NAMES_BY_CODE } from './activityCodes';
 
 const MAX_NAME_LENGTH = 80;
 
-/** Matched in order against lower-case words. The numbers are Strava's. */
-const NAME_PATTERNS: readonly (readonly [RegExp, ActivityType | null])[] = [
+/** Matched in order against lower-case words. A third entry is the activity without a route. */
+const NAME_PATTERNS: readonly (readonly [RegExp, ActivityType | null, ActivityType?])[] = [
   [/motor|transition/, null],
   [/wheelchair/, 'wheelchair'],
-  [/^10$|\bwalk/, 'walking'],
+  [/\bwalk|nordicwalk/, 'walking'],
   [/treadmill|(indoor|virtual) run|running virtual/, 'treadmillRunning'],
-  [/^9$|\b(run|jog)/, 'running'],
-  [/^4$|\b(hik|trek)|mountaineering/, 'hiking'],
-  [/^17$|indoor (cycl|bik)|virtual ride|cycling virtual|\bspin/, 'indoorCycling'],
-  [/^1$|cycl|bik(e|ing)|\b(ride|mtb)\b/, 'cycling'],
-  [/(lap|pool|indoor) swim/, 'poolSwimming'],
-  [/^16$|swim|open water/, 'openWaterSwimming'],
+  [/\b(run|jog)/, 'running'],
+  [/\b(hik|trek)|mountaineering/, 'hiking'],
+  [/indoor (cycl|bik)|virtual ride|cycling virtual|\bspin/, 'indoorCycling'],
+  [/cycl|bik(e|ing)|\b(ride|mtb)\b|velomobile/, 'cycling'],
+  [/(lap|pool|indoor) swim|swimming pool/, 'poolSwimming'],
+  [/open ?water/, 'openWaterSwimming'],
+  [/swim/, 'openWaterSwimming', 'poolSwimming'],
   [/(indoor|virtual) row|rowing machine/, 'indoorRowing'],
   [/\brow\b/, 'rowing'],
   [/paddl|kayak|canoe|rafting|\bsup\b/, 'paddling'],
   [/\bsail/, 'sailing'],
   [/surf\b|wakeboard|water ski/, 'surfing'],
-  [/(cross country|nordic|skate|roller|xc) ski/, 'crossCountrySkiing'],
+  [/(cross country|skate|roller|xc) ski|nordic/, 'crossCountrySkiing'],
   [/snowboard/, 'snowboarding'],
-  [/snowshoe/, 'snowshoeing'],
-  [/\bski\b/, 'skiing'],
+  [/snow ?shoe/, 'snowshoeing'],
+  [/\bski(\b|tour|alpin)/, 'skiing'],
   [/skate/, 'skating'],
   [/strength|weight/, 'strengthTraining'],
+  [/high intensity/, 'hiit'],
   [/flexibility|mobility/, 'stretching'],
   [/cardio|crossfit/, 'crossTraining'],
   [/floor climb/, 'stairClimbing'],
@@ -38,15 +41,38 @@ const NAMED_TYPES = ACTIVITY_TYPES.filter((type) => type !== 'other').sort(
   (first, second) => second.length - first.length,
 );
 
+function splitWords(text: string): string[] {
+  const spacedText = text.slice(0, MAX_NAME_LENGTH).replace(/([a-z])([A-Z])/g, '$1 $2');
+  return spacedText.toLowerCase().match(/[a-z]+/g) ?? [];
+}
+
+/** The words that a name of an activity ends in. */
+const FINAL_WORDS = new Set([
+  ...NAMED_TYPES.map((type) => splitWords(type).at(-1)),
+  ...['run', 'jog', 'walk', 'hike', 'ride', 'bike', 'swim', 'ski', 'treadmill'],
+  ...['jogging', 'trekking', 'biking', 'spinning', 'kayaking', 'canoeing'],
+]);
+
 /** Returns the activity for a name such as "road_biking", "TrailRun" or "9", or null. */
-export function findActivityType(name: string): ActivityType | null {
-  const words = name
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replace(/[\W_]+/g, ' ')
-    .toLowerCase();
-  const match = NAME_PATTERNS.find(([pattern]) => pattern.test(words));
-  if (match) return match[1];
-  const letters = words.replaceAll(' ', '');
+export function findActivityType(name: string, hasRoute = true): ActivityType | null {
+  const words = splitWords(ACTIVITY_NAMES_BY_CODE.get(name) ?? name);
+  const phrase = words.join(' ');
+  const match = NAME_PATTERNS.find(([pattern]) => pattern.test(phrase));
+  if (match) return hasRoute ? match[1] : (match[2] ?? match[1]);
+  const letters = words.join('');
   return NAMED_TYPES.find((type) => letters.includes(type.toLowerCase())) ?? null;
+}
+
+/** Returns `name` if `findActivityType` knows it, or else null. */
+export function selectActivityName(name: string): string | null {
+  return findActivityType(name) ? name : null;
+}
+
+/**
+ * Returns the activity's name in a title or a note, or null. The text up to its first digit must end
+ * in that name: "Running 4/11/26" and "Morning Run" do, and "Runnymede" and "Golf course" do not.
+ */
+export function extractActivityName(text: string | null): string | null {
+  const words = splitWords(text?.split(/\d/, 1)[0] ?? '');
+  return FINAL_WORDS.has(words.at(-1)) ? selectActivityName(words.join(' ')) : null;
 }

@@ -7,6 +7,10 @@ const SLICE_SIZE_BYTES = 64;
 /** Above the longest stored deflate block. fflate rescans its pending input on every push. */
 const MAX_PENDING_BYTES = 66 * 1024;
 
+export function hasGzipSignature(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
 function pushSlice(gunzip: Gunzip, slice: Uint8Array, isLast: boolean): void {
   try {
     gunzip.push(slice, isLast);

@@ -42,6 +42,14 @@ describe('several workouts in one file', () => {
     expect(track).toMatchObject({ ...buildRange(0, 300), pauses: [buildRange(100, 200)] });
   });
 
+  it('counts a point that a later segment repeats once', async () => {
+    const segments = [buildFilePoints(10), buildFilePoints(40), buildFilePoints(101)];
+
+    expect(await importTrack(buildSegmentedGpx(segments))).toEqual(
+      await importTrack(buildGpx(segments[2])),
+    );
+  });
+
   it('reads two recordings of the same time as two tracks', async () => {
     const tracks = await importTracks(buildSegmentedGpx([buildStretch(0, 0), buildStretch(2, 0)]));
 

@@ -1,94 +1,96 @@
-import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange, TimeZoneId } from '@/types/time';
-import type { ActivityType } from '@/workout/model/activity';
-import type { WorkoutLap } from '@/workout/model/laps';
-import type { PrimarySeriesKind, TotalsByKind } from '@/workout/model/metric';
+import type { Task } from '@/utils/task';
+import type { SwimStroke } from '@/workout/model/laps';
+import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
+import type { Points } from './points';
 
-/** One point as the file states it, in SI units. Each number is finite, and null is missing. */
-export interface RawPoint extends Record<PrimarySeriesKind, number | null> {
-  /** Changes at each boundary that the file draws between stretches of recording. */
-  segmentIndex: number;
-  timeMs: number | null;
-  lat: number | null;
-  lon: number | null;
-  altM: number | null;
-  hAcc: number | null;
-  /** The device's cumulative distance. */
-  distanceM: number | null;
+export interface RawLabels {
+  /** A name for `findActivityType`. Null when the file has none that it knows. */
+  activityName: string | null;
+  title: string | null;
+  notes: string | null;
 }
 
-export type RawPointField = Exclude<keyof RawPoint, 'segmentIndex'>;
+/** The labels of the element that starts at `firstSegmentIndex`. */
+export interface SegmentLabels extends RawLabels {
+  firstSegmentIndex: number;
+}
 
-export type TimedPoint = RawPoint & { timeMs: number };
+export interface RawLap {
+  startMs: number;
+  /** The active time that the device states, or 0. */
+  timerMs: number;
+  distanceM: number | null;
+  energyKcal: number | null;
+  isRest: boolean;
+  stroke: SwimStroke | null;
+  stats: SummaryStatsByKind;
+}
 
-export type RawLap = Pick<WorkoutLap, 'startMs' | 'distanceM'>;
+/** One length of a pool that was swum. */
+export interface RawLength extends TimeRange {
+  stroke: SwimStroke | null;
+  strokeCount: number;
+}
 
-/** What the reader of each format passes to `normalizeTrack`. */
+/** What the reader of each format passes to `normalizeTrack`: the values as the file states them. */
 export interface RawTrack {
   /** In file order. */
-  points: RawPoint[];
-  activityType: ActivityType | null;
-  /** By `segmentIndex`. Overrides `activityType` for a workout that starts in that segment. */
-  segmentActivityTypes: (ActivityType | null)[];
+  points: Points;
+  labels: RawLabels;
+  /** Sorted. They override `labels` for a workout that starts in their element. */
+  segmentLabels: SegmentLabels[];
   timeZone: TimeZoneId;
   device: DeviceInfo | null;
   totals: TotalsByKind;
+  stats: SummaryStatsByKind;
   laps: RawLap[];
+  lengths: RawLength[];
+  poolLengthM: number | null;
   /** The start and end that the device states. */
   range: TimeRange | null;
   /** The active time that the device states. */
   timerMs: number | null;
   /** Sorted. Null when the file does not say when the timer stopped. */
   timerPauses: TimeRange[] | null;
+  /** False for GPX, where no schema fixes the unit or the meaning of a distance. */
+  hasStandardDistance: boolean;
   /** True for a file that this app exported. */
   isOwnExport: boolean;
   isTruncated: boolean;
 }
 
-export function createRawPoint(segmentIndex: number): RawPoint {
-  return {
-    segmentIndex,
-    timeMs: null,
-    lat: null,
-    lon: null,
-    altM: null,
-    hAcc: null,
-    distanceM: null,
-    heartRate: null,
-    cadence: null,
-    power: null,
-    speed: null,
-    strideLength: null,
-    verticalOscillation: null,
-    groundContactTime: null,
-  };
+/** Reads one format from the blocks of a file. */
+export interface TrackReader {
+  readBlock(block: Uint8Array): Task<void>;
+  /** Called after the last block. Throws a `TrackFileError` if the file is incomplete or damaged. */
+  finish(): Task<void>;
+  /** Returns what was read, also after another method has thrown. Called once. */
+  takeTracks(): Task<RawTrack[]>;
 }
 
-export function createRawTrack(): RawTrack {
+export function createRawTrack(points: Points): RawTrack {
   return {
-    points: [],
-    activityType: null,
-    segmentActivityTypes: [],
+    points,
+    labels: createRawLabels(),
+    segmentLabels: [],
     timeZone: null,
     device: null,
     totals: {},
+    stats: {},
     laps: [],
+    lengths: [],
+    poolLengthM: null,
     range: null,
     timerMs: null,
     timerPauses: null,
+    hasStandardDistance: true,
     isOwnExport: false,
     isTruncated: false,
   };
 }
 
-/** Devices write (0, 0) while they have no GPS fix. */
-export function hasPosition<Point extends RawPoint>(point: Point): point is Point & Coordinate {
-  const { lat, lon } = point;
-  if (lat === null || lon === null || (lat === 0 && lon === 0)) return false;
-  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
-}
-
-export function hasTime(point: RawPoint): point is TimedPoint {
-  return point.timeMs !== null;
+export function createRawLabels(): RawLabels {
+  return { activityName: null, title: null, notes: null };
 }

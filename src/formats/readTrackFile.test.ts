@@ -5,6 +5,7 @@ import {
   buildFilePoints,
   buildGpx,
   buildTcx,
+  importRejection,
   importTracks,
   wrapGpx,
 } from '@test/builders/trackFiles';
@@ -55,7 +56,7 @@ describe('readTrackFile', () => {
   });
 });
 
-describe('refusals', () => {
+describe('rejections', () => {
   it.each([
     ['an empty file', 'empty', ''],
     ['a gzip of nothing', 'empty', gzipSync('')],
@@ -74,7 +75,9 @@ describe('refusals', () => {
       GPX.replace(/<\/ele>(?![^]*<ele>)/, '</elev>'),
     ],
     ['an unquoted attribute', 'malformed', GPX.replace('lon="8"', 'lon=8')],
-    ['two documents in one file', 'malformed', GPX + GPX],
+    ['two documents in one file', 'trailingText', GPX + GPX],
+    ['words after the root', 'trailingText', `${GPX}Sent from my phone`],
+    ['a bare ampersand', 'bareAmpersand', GPX.replace('<trk>', '<trk><name>Mill & back</name>')],
     [
       'a gzip header without end',
       'malformed',
@@ -94,15 +97,33 @@ describe('refusals', () => {
       'noPoints',
       buildFit([], [buildFitMessage('fileId', { manufacturer: 1 })]),
     ],
-  ])('refuses %s with the reason %s', async (_content, reason, content) => {
+  ])('rejects %s with the reason %s', async (_content, reason, content) => {
     await expect(importTracks(content)).rejects.toMatchObject({ code: 'noUsableTrack', reason });
   });
 
   it.each([
     ['fileSize', createEndlessSource('<gpx>')],
     ['unpackedSize', createEndlessSource(gzipSync('<gpx>'), gzipSync(Buffer.alloc(10 * MB, ' ')))],
-    ['fitSize', createEndlessSource(buildFit(POINTS))],
   ])('stops reading at the limit %s', async (reason, source) => {
+    await expect(readTrackFile(source.readChunks(), skipYield)).rejects.toMatchObject({
+      code: 'fileTooLarge',
+      reason,
+    });
+  });
+
+  it.each([
+    ['recordCount', 20],
+    ['lapCount', 19],
+    ['workoutCount', 18],
+    ['messageCount', 233],
+  ])('stops reading one-byte FIT messages at the limit %s', async (reason, messageNumber) => {
+    const header = [12, 0x20, 0, 0, 0, 0, 0, 0, ...Buffer.from('.FIT')];
+    const emptyDefinition = [0x40, 0, 0, messageNumber, 0, 0];
+    const source = createEndlessSource(
+      Uint8Array.of(...header, ...emptyDefinition),
+      Buffer.alloc(MB),
+    );
+
     await expect(readTrackFile(source.readChunks(), skipYield)).rejects.toMatchObject({
       code: 'fileTooLarge',
       reason,
@@ -115,6 +136,50 @@ describe('refusals', () => {
     await expect(readTrackFile(source.readChunks(), skipYield)).rejects.toThrow();
 
     expect(source).toMatchObject({ chunkCount: 1, isClosed: true });
+  });
+});
+
+describe('the recoverable tracks of a damaged file', () => {
+  const TCX = buildTcx([{ tracks: [POINTS] }]);
+
+  it.each([
+    ['a second document', GPX + GPX],
+    ['a missing end', GPX.slice(0, GPX.indexOf('</trkseg>'))],
+    [
+      'zero bytes in place of its end',
+      GPX.slice(0, GPX.indexOf('</trkseg>')) + '\0'.repeat(30_000),
+    ],
+    ['a bare ampersand in each point', GPX.replaceAll('</ele>', '</ele><desc>Up & down</desc>')],
+  ])('equal the undamaged ones after %s', async (_damage, text) => {
+    expect((await importRejection(text)).recoverableTracks).toEqual(await importTracks(GPX));
+  });
+
+  it.each([
+    ['an attribute', GPX.slice(0, GPX.lastIndexOf('" lon='))],
+    ['a heart rate', GPX.slice(0, GPX.lastIndexOf('0</ns3:hr>'))],
+    ['a TCX position', TCX.slice(0, TCX.lastIndexOf('</LatitudeDegrees>'))],
+  ])('omit the point that is cut inside %s', async (_value, text) => {
+    expect((await importRejection(text)).recoverableTracks).toMatchObject([
+      { route: { length: 299 } },
+    ]);
+  });
+
+  it('keep a name with a bare ampersand', async () => {
+    const error = await importRejection(GPX.replace('<trk>', '<trk><name>Mill & back</name>'));
+
+    expect(error.recoverableTracks).toMatchObject([{ title: 'Mill & back' }]);
+  });
+
+  it('hold the points that a truncated gzip unpacks to', async () => {
+    const error = await importRejection(gzipSync(GPX).subarray(0, -200));
+
+    expect(error.recoverableTracks[0].route.length).toBeGreaterThan(200);
+  });
+
+  it('are none without a complete point', async () => {
+    const error = await importRejection(GPX.slice(0, GPX.indexOf('</trkpt>')));
+
+    expect(error.recoverableTracks).toEqual([]);
   });
 });
 

@@ -2,15 +2,27 @@ import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
-import type { MetricSample } from '@/workout/model/metric';
+import type { MetricSample, SummaryStats } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { ImportedTrack } from './track';
 
-function replaceCadence(track: ImportedTrack, samples: readonly MetricSample[]): ImportedTrack {
+function replaceCadence(
+  track: ImportedTrack,
+  samples: readonly MetricSample[],
+  stats?: SummaryStats,
+): ImportedTrack {
   const series = { ...track.series };
   if (samples.length > 0) series.cadence = { kind: 'cadence', samples, isManual: false };
   else delete series.cadence;
-  return { ...track, series, isCadencePerLeg: false };
+  const summaryStats = { ...track.summaryStats };
+  if (stats?.avg || stats?.max) summaryStats.cadence = stats;
+  else delete summaryStats.cadence;
+  return { ...track, series, summaryStats, isCadencePerLeg: false };
+}
+
+/** Returns null for a missing value, and for one that would be out of range. */
+function doubleCadence(value: number | null = null): number | null {
+  return value !== null && 2 * value <= METRIC_DEFINITIONS.cadence.max ? 2 * value : null;
 }
 
 /**
@@ -29,9 +41,12 @@ export function* resolveTrack(
   const samples: MetricSample[] = [];
   let { droppedSampleCount } = track;
   const addDoubledSample = ({ startMs, endMs, value }: MetricSample): void => {
-    if (2 * value > METRIC_DEFINITIONS.cadence.max) droppedSampleCount += 1;
-    else samples.push({ startMs, endMs, value: 2 * value });
+    const doubledValue = doubleCadence(value);
+    if (doubledValue === null) droppedSampleCount += 1;
+    else samples.push({ startMs, endMs, value: doubledValue });
   };
   yield* forEachInBatches(track.series.cadence?.samples ?? [], addDoubledSample);
-  return { ...replaceCadence(track, samples), droppedSampleCount };
+  const stats = track.summaryStats.cadence;
+  const doubledStats = { avg: doubleCadence(stats?.avg), max: doubleCadence(stats?.max) };
+  return { ...replaceCadence(track, samples, doubledStats), droppedSampleCount };
 }

@@ -14,7 +14,7 @@ describe('assertTrackFileSize', () => {
 describe('describeTrackFileError', () => {
   it.each([
     ['fileSize', 'This file is too large.', 'Lapwright opens files of up to 50 MB.'],
-    ['fitSize', 'This file is too large.', 'Lapwright opens FIT files of up to 15 MB.'],
+    ['recordCount', 'This file is too large.', 'It has far more points than a 48-hour recording.'],
     ['truncated', 'This file has no usable track.', 'It ends early. Export or download it again.'],
   ] as const)('describes %s', (reason, title, message) => {
     expect(describeTrackFileError(new TrackFileError(reason))).toEqual({ title, message });

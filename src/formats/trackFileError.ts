@@ -1,42 +1,74 @@
+import type { ImportedTrack } from './track';
+
 export type TrackFileErrorCode = 'noUsableTrack' | 'fileTooLarge';
 
 const BYTES_PER_MB = 1024 * 1024;
 export const MAX_FILE_SIZE_MB = 50;
-/** 48 hours of one record a second, at up to 90 bytes a record. */
-export const MAX_FIT_SIZE_MB = 15;
 
-const SIZE_LIMITS_MB = {
-  fileSize: MAX_FILE_SIZE_MB,
-  unpackedSize: MAX_FILE_SIZE_MB,
-  fitSize: MAX_FIT_SIZE_MB,
+export type SizeLimit = 'fileSize' | 'unpackedSize';
+
+/** A file's size does not bound these: a FIT message can be one byte. Each is for a whole file. */
+export const COUNT_LIMITS = {
+  /** 48 hours are 172,800 records at one a second, and some watches write two. */
+  recordCount: 400_000,
+  /** Of any type. A watch writes up to about ten a second. */
+  messageCount: 5_000_000,
+  /** 48 hours at 250 bpm are 720,000. */
+  heartbeatCount: 1_000_000,
+  /** Laps, pool lengths and timer events together. 48 hours are about 9,000 lengths. */
+  lapCount: 50_000,
+  workoutCount: 10_000,
 };
 
-export type SizeLimit = keyof typeof SIZE_LIMITS_MB;
+export type CountLimit = keyof typeof COUNT_LIMITS;
+
+/** Faults that leave the points before them readable. */
+const DAMAGE_REASONS = ['truncated', 'malformed', 'bareAmpersand', 'trailingText'] as const;
 
 export type TrackFileErrorReason =
   | SizeLimit
+  | CountLimit
+  | (typeof DAMAGE_REASONS)[number]
   | 'empty'
   | 'unknownFormat'
-  | 'truncated'
-  | 'malformed'
   | 'entityDefinitions'
   | 'nestingDepth'
   | 'onlyWaypoints'
   | 'noPoints';
 
+interface TrackFileErrorOptions extends ErrorOptions {
+  recoverableTracks?: ImportedTrack[];
+}
+
 export class TrackFileError extends Error {
   override readonly name = 'TrackFileError';
   readonly code: TrackFileErrorCode;
   readonly reason: TrackFileErrorReason;
+  /** The workouts in the complete points of a damaged file. */
+  readonly recoverableTracks: ImportedTrack[];
 
-  constructor(reason: TrackFileErrorReason, options?: ErrorOptions) {
+  constructor(reason: TrackFileErrorReason, options: TrackFileErrorOptions = {}) {
     super(`track file was rejected with reason "${reason}"`, options);
-    this.code = reason in SIZE_LIMITS_MB ? 'fileTooLarge' : 'noUsableTrack';
+    const isOverLimit =
+      reason === 'fileSize' || reason === 'unpackedSize' || reason in COUNT_LIMITS;
+    this.code = isOverLimit ? 'fileTooLarge' : 'noUsableTrack';
     this.reason = reason;
+    this.recoverableTracks = options.recoverableTracks ?? [];
   }
 }
 
-/** Throws a `TrackFileError` when `sizeBytes` exceeds `limit`. */
+export function isDamageError(error: unknown): error is TrackFileError {
+  return (
+    error instanceof TrackFileError && DAMAGE_REASONS.some((reason) => reason === error.reason)
+  );
+}
+
+/** Throws a `TrackFileError` when `sizeBytes` exceeds `MAX_FILE_SIZE_MB`. */
 export function assertTrackFileSize(sizeBytes: number, limit: SizeLimit = 'fileSize'): void {
-  if (sizeBytes > SIZE_LIMITS_MB[limit] * BYTES_PER_MB) throw new TrackFileError(limit);
+  if (sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) throw new TrackFileError(limit);
+}
+
+/** Throws a `TrackFileError` when `count` exceeds `limit`. */
+export function assertCount(count: number, limit: CountLimit): void {
+  if (count > COUNT_LIMITS[limit]) throw new TrackFileError(limit);
 }

@@ -9,12 +9,20 @@ import type { FilePoint } from './trackFiles';
 import { buildPoint, START_MS } from './workouts';
 
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
-const { Enum, Uint8, Uint16, Sint32, Uint32, Byte } = FitBaseType;
-const TYPE_SIZES = { [Enum]: 1, [Uint8]: 1, [Byte]: 1, [Uint16]: 2, [Sint32]: 4, [Uint32]: 4 };
+const { Enum, Uint8, Uint16, Sint32, Uint32, Byte, String: Text } = FitBaseType;
+const TYPE_SIZES = {
+  [Enum]: 1,
+  [Uint8]: 1,
+  [Byte]: 1,
+  [Text]: 1,
+  [Uint16]: 2,
+  [Sint32]: 4,
+  [Uint32]: 4,
+};
 
 type FieldDefinition = [number: number, baseType: keyof typeof TYPE_SIZES, scale?: number];
 
-/** The message and field numbers of the FIT profile. */
+/** Stated apart from the app's own table, so that a wrong number there fails a test. */
 const PROFILE = {
   fileId: { number: 0, fields: { manufacturer: [1, Uint16], product: [2, Uint16] } },
   sport: { number: 12, fields: { sport: [0, Enum] } },
@@ -29,10 +37,36 @@ const PROFILE = {
       distanceM: [9, Uint32, 100],
       cycleCount: [10, Uint32],
       energyKcal: [11, Uint16],
+      avgHeartRate: [16, Uint8],
+      maxHeartRate: [17, Uint8],
+      avgCadence: [18, Uint8],
+      avgPower: [20, Uint16],
       ascentM: [22, Uint16],
+      poolLengthM: [44, Uint16, 100],
     },
   },
-  lap: { number: 19, fields: { startTime: [2, Uint32], distanceM: [9, Uint32, 100] } },
+  lap: {
+    number: 19,
+    fields: {
+      startTime: [2, Uint32],
+      timerSec: [8, Uint32, 1000],
+      distanceM: [9, Uint32, 100],
+      energyKcal: [11, Uint16],
+      avgHeartRate: [15, Uint8],
+      stroke: [38, Enum],
+    },
+  },
+  length: {
+    number: 101,
+    fields: {
+      startTime: [2, Uint32],
+      elapsedSec: [3, Uint32, 1000],
+      strokeCount: [5, Uint16],
+      stroke: [7, Enum],
+      lengthType: [12, Enum],
+    },
+  },
+  workout: { number: 26, fields: { name: [8, Text], description: [17, Text] } },
   record: {
     number: 20,
     fields: {

@@ -1,5 +1,6 @@
 import { readTrackFile } from '@/formats/readTrackFile';
 import type { ImportedTrack } from '@/formats/track';
+import { TrackFileError } from '@/formats/trackFileError';
 import { skipYield } from '@/utils/task';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
@@ -12,7 +13,7 @@ export interface FilePoint {
   /** Meters north of 47°N 8°E. */
   northM?: number;
   altM?: number;
-  /** The device's cumulative distance, which GPX lacks. */
+  /** The device's cumulative distance. */
   distanceM?: number;
   heartRate?: number;
   cadence?: number;
@@ -32,6 +33,8 @@ interface TcxLap {
   timerSec?: number;
   distanceM?: number;
   energyKcal?: number;
+  /** Further children of the lap. */
+  xml?: string;
 }
 
 /** Returns one point a second, due north at 3 m/s. `getFields` adds or replaces fields. */
@@ -73,7 +76,9 @@ function formatGpxPoint(point: FilePoint): string {
   const sensors =
     formatElement('ns3:hr', point.heartRate) + formatElement('ns3:cad', point.cadence);
   const extensions =
-    formatElement('ns3:TrackPointExtension', sensors) + formatElement('power', point.power);
+    formatElement('ns3:TrackPointExtension', sensors) +
+    formatElement('power', point.power) +
+    formatElement('ns2:distance', point.distanceM);
   const children =
     formatElement('ele', point.altM) +
     formatElement('time', formatOffset(point.offsetSec)) +
@@ -130,6 +135,7 @@ function formatTcxLap(lap: TcxLap): string {
     formatElement('TotalTimeSeconds', lap.timerSec),
     formatElement('DistanceMeters', lap.distanceM),
     formatElement('Calories', lap.energyKcal),
+    lap.xml ?? '',
     ...lap.tracks.map((points) => formatElement('Track', points.map(formatTcxPoint).join('\n'))),
   ];
   return `<Lap StartTime="${formatOffset(lap.startSec ?? 0)}">${children.join('\n')}</Lap>`;
@@ -171,4 +177,11 @@ export async function importTrack(content: string | Uint8Array): Promise<Importe
 
 export function listSampleValues(track: ImportedTrack, kind: SampledMetricKind): number[] {
   return track.series[kind]?.samples.map((sample) => sample.value) ?? [];
+}
+
+/** Resolves the error with which the import of `content` is rejected. */
+export async function importRejection(content: string | Uint8Array): Promise<TrackFileError> {
+  const result = await importTracks(content).catch((error: unknown) => error);
+  if (result instanceof TrackFileError) return result;
+  throw new Error(`expected a TrackFileError, received ${result}`);
 }

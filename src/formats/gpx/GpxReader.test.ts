@@ -8,7 +8,7 @@ import {
   listSampleValues,
   wrapGpx,
 } from '@test/builders/trackFiles';
-import { START_MS } from '@test/builders/workouts';
+import { buildPoint, START_MS } from '@test/builders/workouts';
 
 const ROUTE = '<rte><rtept lat="46" lon="7"/><rtept lat="46.1" lon="7"/></rte>';
 
@@ -140,6 +140,69 @@ describe('GpxReader', () => {
     );
 
     expect(await importTrack(text)).toMatchObject({ activityType: 'hiking' });
+  });
+
+  it.each([
+    ['the name of the track', '<trk>', '<trk><name>Hiking 5/9/26 7:30 am</name>'],
+    [
+      'the metadata',
+      '<trk>',
+      '<metadata><extensions><o:activity>hiking</o:activity></extensions></metadata><trk>',
+    ],
+    [
+      'a code after the track',
+      '</trk>',
+      '</trk><exerciseinfo><exercisetype>13001</exercisetype></exerciseinfo>',
+    ],
+  ])('reads the activity from %s when there is no type', async (_source, tag, replacement) => {
+    const text = buildGpx(buildFilePoints(2), { type: null }).replace(tag, replacement);
+
+    expect(await importTrack(text)).toMatchObject({ activityType: 'hiking' });
+  });
+
+  it.each([
+    ['<name>Lake &amp; back</name>', 'Lake & back'],
+    ['<name><![CDATA[<3 &amp; more]]></name>', '<3 &amp; more'],
+    ['<name>10x400</name>', '10x400'],
+    ['<name>2026-05-09 07:30:00</name>', null],
+  ])('reads %s as the title %j', async (element, title) => {
+    const text = buildGpx(buildFilePoints(2)).replace('<trk>', `<trk>${element}`);
+
+    expect(await importTrack(text)).toMatchObject({ title });
+  });
+
+  it('reads the description as notes, with its line breaks', async () => {
+    const text = buildGpx(buildFilePoints(2)).replace(
+      '<trk>',
+      '<trk><desc>Wet.\r\nNew shoes.</desc>',
+    );
+
+    expect(await importTrack(text)).toMatchObject({ notes: 'Wet.\nNew shoes.' });
+  });
+
+  it('carries the speed, course and vertical accuracy of a point', async () => {
+    const track = await importTrack(
+      buildGpxWith('<extensions><speed>3.1</speed><course>-1</course><vAcc>2</vAcc></extensions>'),
+    );
+
+    expect(track.route[0]).toEqual({
+      ...buildPoint(0, 0),
+      altM: null,
+      hAcc: null,
+      speed: 3.1,
+      vAcc: 2,
+    });
+  });
+
+  it('lists an untimed track after the timed one beside it', async () => {
+    const course = formatGpxTrack([[{ northM: 5000 }, { northM: 5100 }]]);
+
+    expect(
+      await importTracks(wrapGpx(course + formatGpxTrack([buildStretch(0, 0)]))),
+    ).toMatchObject([
+      { timing: 'real', route: { length: 101 } },
+      { timing: 'absent', route: { length: 2 } },
+    ]);
   });
 
   it('gives the workout of each day the type of its own track', async () => {

@@ -61,6 +61,31 @@ describe('buildDistance', () => {
     ).toBeCloseTo(30);
   });
 
+  it.each([
+    ['<totalDistance>320</totalDistance>', 320],
+    ['<x:TrackStatsExtension><x:Distance>320</x:Distance></x:TrackStatsExtension>', 320],
+    ['<totalDistance>0.32</totalDistance>', 300],
+    ['<totalDistance>984</totalDistance>', 300],
+  ])('reads a 300 m GPX route with %s as %d m', async (element, expectedM) => {
+    const text = buildGpx(buildStretch(0, 0)).replace(
+      '<trk>',
+      `<trk><extensions>${element}</extensions>`,
+    );
+
+    expect((await importTrack(text)).totals.distance).toBeCloseTo(expectedM);
+  });
+
+  it.each([
+    ['a running total', (index: number) => index * 3.2, 320],
+    ['equal steps', () => 3.2, 320],
+    ['varying steps', (index: number) => (index % 2) * 6.4, 320],
+    ['kilometers', (index: number) => index * 0.0032, 300],
+  ])('reads the distances of GPX points that are %s', async (_form, getDistanceM, expectedM) => {
+    const points = buildFilePoints(101, (index) => ({ distanceM: getDistanceM(index) }));
+
+    expect((await importTrack(buildGpx(points))).totals.distance).toBeCloseTo(expectedM);
+  });
+
   describe('when the points cover less than the totals of the device', () => {
     const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 1000, distanceM: 3000 }]);
 

@@ -1,70 +1,35 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
-import { getDistanceM } from '@/utils/geo';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import type { MetricSample } from '@/workout/model/metric';
-import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
-import { getPausedMs } from '@/workout/model/timeline';
-import type { WorkoutTimeline } from '@/workout/model/workout';
-import type { TimedPoint } from '../rawTrack';
+import type { Points } from '../points';
+import type { RawTrack } from '../rawTrack';
+import {
+  measureOdometer,
+  measureRoute,
+  type MeasuredDistance,
+  type SampleBreaks,
+} from './measureDistance';
 
-/** Keeps splits exact to about a second, with a tenth of the samples of a 1 Hz recording. */
-const MIN_SAMPLE_SPAN_MS = 10_000;
-/** Points that cover less than this share of a device total are a partial recording. */
+/** Points that cover less than this fraction of a device total are a partial recording. */
 const MIN_COVERED_FRACTION = 0.8;
+/** A device's distance that differs from the route's by more than this factor is not believed. */
+const MAX_ROUTE_RATIO = 2;
 
-interface OdometerReading {
-  timeMs: number;
-  distanceM: number;
+interface DistanceEvidence extends TimeRange, SampleBreaks {
+  points: Points;
+  route: readonly RoutePoint[];
+  lengths: readonly TimeRange[];
+  deviceTotalM: number | undefined;
 }
 
-interface MeasuredDistance {
-  samples: MetricSample[];
-  totalM: number;
-}
-
-/** Sums the steps between `points` into samples. A step that overlaps a pause adds nothing. */
-function* measureSteps<Point extends { timeMs: number }>(
-  points: readonly Point[],
-  getStepM: (from: Point, to: Point) => number,
-  pauses: readonly TimeRange[],
-): Task<MeasuredDistance> {
-  const samples: MetricSample[] = [];
-  let totalM = 0;
-  const addStep = (to: Point, index: number): void => {
-    if (index === 0) return;
-    const from = points[index - 1];
-    if (getPausedMs(from.timeMs, to.timeMs, pauses) > 0) return;
-    const stepM = getStepM(from, to);
-    totalM += stepM;
-    const sample = samples.at(-1);
-    if (sample?.endMs === from.timeMs && sample.endMs - sample.startMs < MIN_SAMPLE_SPAN_MS) {
-      sample.endMs = to.timeMs;
-      sample.value += stepM;
-    } else {
-      samples.push({ startMs: from.timeMs, endMs: to.timeMs, value: stepM });
-    }
-  };
-  yield* forEachInBatches(points, addStep);
-  return { samples, totalM };
-}
-
-function* measureOdometer(
-  points: readonly TimedPoint[],
-  pauses: readonly TimeRange[],
-): Task<MeasuredDistance> {
-  const readings: OdometerReading[] = [];
-  const addReading = ({ timeMs, distanceM }: TimedPoint): void => {
-    if (distanceM === null || distanceM < 0 || distanceM > METRIC_DEFINITIONS.distance.max) return;
-    const isDropout = distanceM === 0 && (readings.at(-1)?.distanceM ?? 0) > 0;
-    if (!isDropout) readings.push({ timeMs, distanceM });
-  };
-  yield* forEachInBatches(points, addReading);
-  // Some devices restart the count at each lap.
-  const getStepM = (from: OdometerReading, to: OdometerReading): number =>
-    Math.max(to.distanceM - from.distanceM, 0);
-  return yield* measureSteps(readings, getStepM, pauses);
+function* measureLengths(lengths: readonly TimeRange[], lengthM: number): Task<MeasuredDistance> {
+  const samples = yield* mapInBatches(lengths, ({ startMs, endMs }) => ({
+    startMs,
+    endMs,
+    value: lengthM,
+  }));
+  return { samples, totalM: lengths.length * lengthM };
 }
 
 function coversRange({ samples, totalM }: MeasuredDistance, range: TimeRange): boolean {
@@ -74,23 +39,33 @@ function coversRange({ samples, totalM }: MeasuredDistance, range: TimeRange): b
 }
 
 /**
- * Prefers `deviceTotalM`, then the device's distance at each point, then the length of `route`. The
- * samples sum to the total. A partial recording gets none, since scaling them would invent a pace.
+ * Prefers the device's total, then pool lengths, then the device's distance at each point, then the
+ * route. The samples sum to the total. A partial recording gets none: they would invent a pace.
  */
 export function* buildDistance(
-  { points, route }: { points: readonly TimedPoint[]; route: readonly RoutePoint[] },
-  timeline: WorkoutTimeline,
-  deviceTotalM: number | undefined,
+  evidence: DistanceEvidence,
+  { hasStandardDistance, poolLengthM }: RawTrack,
 ): Task<MeasuredDistance & { isRoutePartial: boolean }> {
-  const byRoute = yield* measureSteps(route, getDistanceM, timeline.pauses);
-  const byOdometer = yield* measureOdometer(points, timeline.pauses);
+  const { points, route, lengths, deviceTotalM = 0 } = evidence;
+  const byRoute = yield* measureRoute(route, evidence);
+  const minM = byRoute.totalM / MAX_ROUTE_RATIO;
+  const maxM =
+    hasStandardDistance || route.length === 0 ? Infinity : byRoute.totalM * MAX_ROUTE_RATIO;
+  const isNearRoute = (distanceM: number): boolean =>
+    distanceM > 0 && distanceM >= minM && distanceM <= maxM;
+
+  const byDevice =
+    lengths.length > 0
+      ? yield* measureLengths(lengths, poolLengthM ?? deviceTotalM / lengths.length)
+      : yield* measureOdometer(points, evidence);
   // A speed sensor that fails leaves the odometer far behind the route.
-  const measured = byOdometer.totalM > byRoute.totalM / 2 ? byOdometer : byRoute;
-  const totalM = deviceTotalM ?? measured.totalM;
+  const measured = isNearRoute(byDevice.totalM) ? byDevice : byRoute;
+  const isTotalUsable = hasStandardDistance ? deviceTotalM > 0 : isNearRoute(deviceTotalM);
+  const totalM = isTotalUsable ? deviceTotalM : measured.totalM;
   const isRoutePartial = route.length > 0 && byRoute.totalM < totalM * MIN_COVERED_FRACTION;
 
   const isComplete =
-    measured.totalM > totalM * MIN_COVERED_FRACTION || coversRange(measured, timeline);
+    measured.totalM > totalM * MIN_COVERED_FRACTION || coversRange(measured, evidence);
   const samples = isComplete ? measured.samples : [];
   const scale = totalM / measured.totalM;
   yield* forEachInBatches(samples, (sample) => (sample.value *= scale));

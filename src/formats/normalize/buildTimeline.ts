@@ -2,14 +2,13 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
-import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
-import type { RawLap, RawTrack, TimedPoint } from '../rawTrack';
-import { appendPause, detectPauses, isLikelyPause, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
-import { isSegmentBoundary } from './splitPoints';
-import type { StepStats } from './stepStats';
+import type { Points } from '../points';
+import type { RawTrack } from '../rawTrack';
+import { appendPause, createPauseTest, detectPauses, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
+import { isSegmentStart } from './splitPoints';
 import { findUncountedTime } from './uncountedTime';
 
 const MAX_UNCOUNTED_PAUSE_FRACTION = 0.05;
@@ -21,9 +20,9 @@ export function isPlausibleRange(range: TimeRange | null): range is TimeRange {
 }
 
 /** Returns the range of `points`, extended to `deviceRange` if that holds most of them. */
-function getTrackRange(points: readonly TimedPoint[], deviceRange: TimeRange | null): TimeRange {
-  const startMs = points[0].timeMs;
-  const endMs = points[points.length - 1].timeMs;
+function getTrackRange({ timeMs }: Points, deviceRange: TimeRange | null): TimeRange {
+  const startMs = timeMs[0];
+  const endMs = timeMs[timeMs.length - 1];
   if (!isPlausibleRange(deviceRange)) return { startMs, endMs };
   if (getOverlapMs({ startMs, endMs }, deviceRange) < (endMs - startMs) / 2)
     return { startMs, endMs };
@@ -45,13 +44,10 @@ function* clipPauses(pauses: readonly TimeRange[], range: TimeRange): Task<TimeR
 }
 
 /** The time between the final stop and saving the recording is not part of the workout. */
-function removeFinalPause(
-  timeline: WorkoutTimeline,
-  points: readonly TimedPoint[],
-): WorkoutTimeline {
+function removeFinalPause(timeline: WorkoutTimeline, points: Points): WorkoutTimeline {
   const lastPause = timeline.pauses.at(-1);
   if (lastPause?.endMs !== timeline.endMs) return timeline;
-  const [previousMs, lastMs] = points.slice(-2).map((point) => point.timeMs);
+  const [previousMs, lastMs] = points.timeMs.subarray(-2);
   const lateMs = lastPause.startMs + MAX_CONTINUOUS_GAP_MS;
   // One late point was written on saving. More of them mean that a start event is missing.
   if (previousMs <= lateMs && lastMs > lateMs && getActiveMs(timeline) > 0) return timeline;
@@ -71,11 +67,7 @@ function removeCountedPauses(timeline: WorkoutTimeline, timerMs: number): Workou
  * Takes the pauses from the best source that the file has: timer events, then the timer's total
  * time, then the gaps between `points`, of which there must be at least two.
  */
-export function* buildTimeline(
-  track: RawTrack,
-  points: readonly TimedPoint[],
-  stats: StepStats,
-): Task<WorkoutTimeline> {
+export function* buildTimeline(track: RawTrack, points: Points): Task<WorkoutTimeline> {
   const range = getTrackRange(points, track.range);
   const timerPauses = yield* clipPauses(track.timerPauses ?? [], range);
   const statedTimeline = { ...range, pauses: timerPauses };
@@ -83,25 +75,11 @@ export function* buildTimeline(
   const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
   if (timeline.pauses.length > 0) return removeCountedPauses(timeline, track.timerMs ?? 0);
 
-  const pauses = yield* findUncountedTime(points, timeline, track.timerMs ?? 0, stats);
+  const pauses = yield* findUncountedTime(points, timeline, track.timerMs ?? 0);
   if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
 
-  const isPause = (from: TimedPoint, to: TimedPoint): boolean =>
-    track.isOwnExport ? isSegmentBoundary(from, to) : isLikelyPause(from, to, stats);
+  const isPause = track.isOwnExport
+    ? (index: number): boolean => isSegmentStart(points, index)
+    : createPauseTest(points);
   return { ...timeline, pauses: yield* detectPauses(points, isPause) };
-}
-
-/** A lap lasts until the next one starts. One that starts out of order or after `range` is omitted. */
-export function* buildLaps(rawLaps: readonly RawLap[], range: TimeRange): Task<WorkoutLap[]> {
-  const laps: WorkoutLap[] = [];
-  const addLap = (lap: RawLap): void => {
-    const startMs = Math.max(lap.startMs, range.startMs);
-    const previous = laps.at(-1);
-    if (startMs >= range.endMs || (previous && startMs <= previous.startMs)) return;
-    if (previous) previous.endMs = startMs;
-    const distanceM = lap.distanceM !== null && lap.distanceM > 0 ? lap.distanceM : null;
-    laps.push(createLap({ startMs, endMs: range.endMs, distanceM }));
-  };
-  yield* forEachInBatches(rawLaps, addLap);
-  return laps;
 }

@@ -2,13 +2,19 @@ import type { Task } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { computeElevationGain } from '@/workout/route/elevationGain';
-import type { RawTrack, TimedPoint } from '../rawTrack';
+import type { Points } from '../points';
+import type { RawTrack } from '../rawTrack';
 import { resolveTrack } from '../resolveTrack';
 import type { ImportedTrack } from '../track';
 import { buildDistance } from './buildDistance';
-import { buildRoute, buildSensorSeries, isLikelyPerLeg } from './buildSeries';
-import { buildLaps, buildTimeline } from './buildTimeline';
-import { computeStepStats } from './stepStats';
+import { buildLaps, removeUnreliableEnergy } from './buildLaps';
+import { buildRoute, buildSensorSeries } from './buildSeries';
+import { buildSummaryStats } from './buildSummaryStats';
+import { buildTimeline } from './buildTimeline';
+import { isLikelyPerLeg } from './isLikelyPerLeg';
+import { alignLengths, buildStrokeSeries, insertLengths } from './poolLengths';
+import { reconcileLapDistances } from './reconcileLapDistances';
+import { selectLabels } from './selectLabels';
 
 /** FIT timestamp 0x10000000. An earlier time counts from when the device was switched on. */
 const MIN_REAL_TIME_MS = Date.parse('1998-07-03T21:24:16Z');
@@ -25,51 +31,47 @@ function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKi
 }
 
 /** Builds one workout from at least two `points` with strictly increasing times. */
-export function* buildTrack(
-  rawTrack: RawTrack,
-  points: readonly TimedPoint[],
-): Task<ImportedTrack> {
-  const stats = computeStepStats(points);
-  const timeline = yield* buildTimeline(rawTrack, points, stats);
+export function* buildTrack(rawTrack: RawTrack, points: Points): Task<ImportedTrack> {
+  const timeline = yield* buildTimeline(rawTrack, points);
+  const { pauses } = timeline;
   const route = yield* buildRoute(points);
+  const hasRoute = route.length > 0;
   const { series, droppedSampleCount } = yield* buildSensorSeries(points);
+  const summaryStats = yield* buildSummaryStats(rawTrack, series);
+  const totals = selectDeviceTotals(rawTrack.totals, hasRoute);
 
-  const totals = selectDeviceTotals(rawTrack.totals, route.length > 0);
-  const { totalM, samples, isRoutePartial } = yield* buildDistance(
-    { points, route },
-    timeline,
-    totals.distance,
-  );
-  if (totalM > 0) totals.distance = totalM;
+  const laps = yield* buildLaps(rawTrack.laps, timeline);
+  const lengths = yield* alignLengths(rawTrack.lengths, laps, timeline);
+  const evidence = { ...timeline, laps, lengths, points, route, deviceTotalM: totals.distance };
+  const distance = yield* buildDistance(evidence, rawTrack);
+  const samples = yield* reconcileLapDistances(distance, laps, { pauses, hasRoute });
+  removeUnreliableEnergy(laps, totals.energy);
+  if (distance.totalM > 0) totals.distance = distance.totalM;
+  else delete totals.distance;
   if (samples.length > 0) series.distance = { kind: 'distance', samples, isManual: false };
-  const gainM = totals.elevation ?? (yield* computeElevationGain(route, timeline.pauses));
+
+  const strokes = yield* buildStrokeSeries(lengths, totals.swimStrokes);
+  if (strokes) {
+    series.swimStrokes = strokes.series;
+    totals.swimStrokes = strokes.total;
+  }
+  const gainM = totals.elevation ?? (yield* computeElevationGain(route, pauses));
   if (gainM !== null) totals.elevation = gainM;
 
-  const meanSpeed = totalM > 0 ? (totalM * 1000) / (timeline.endMs - timeline.startMs) : null;
-  const isCadencePerLeg =
-    series.cadence !== undefined &&
-    (rawTrack.isOwnExport ||
-      isLikelyPerLeg(series.cadence.samples, stats.medianSpeed ?? meanSpeed));
-
+  const content = { ...timeline, route, series, summaryStats, totals };
   const track: ImportedTrack = {
-    ...timeline,
-    activityType: rawTrack.segmentActivityTypes[points[0].segmentIndex] ?? rawTrack.activityType,
+    ...content,
+    ...selectLabels(rawTrack, points, hasRoute),
     timing: timeline.startMs < MIN_REAL_TIME_MS ? 'relative' : 'real',
     timeZone: rawTrack.timeZone,
     device: rawTrack.device,
-    title: null,
-    notes: null,
-    poolLengthM: null,
-    summaryStats: {},
-    laps: yield* buildLaps(rawTrack.laps, timeline),
-    route,
-    series,
-    totals,
-    isCadencePerLeg,
-    unpositionedPointCount: route.length > 0 ? points.length - route.length : 0,
+    poolLengthM: hasRoute ? null : rawTrack.poolLengthM,
+    laps: yield* insertLengths(laps, lengths, samples),
+    isCadencePerLeg: isLikelyPerLeg(content, points, rawTrack.isOwnExport),
+    unpositionedPointCount: hasRoute ? points.timeMs.length - route.length : 0,
     droppedSampleCount,
     isTruncated: rawTrack.isTruncated,
-    isRoutePartial,
+    isRoutePartial: distance.isRoutePartial,
   };
   return track.activityType ? yield* resolveTrack(track, track.activityType) : track;
 }

@@ -1,69 +1,93 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import type { RawPoint, TimedPoint } from '../rawTrack';
+import {
+  countPoints,
+  filterIndexes,
+  forEachIndex,
+  selectPoints,
+  slicePoints,
+  type Points,
+} from '../points';
+import { assertCount } from '../trackFileError';
 
 const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;
 /** Sorting is synchronous. A file with more segments is read in file order. */
 const MAX_SORTED_SEGMENT_COUNT = 500;
 
-function* splitPoints<Point>(
-  points: readonly Point[],
-  isBoundary: (from: Point, to: Point) => boolean,
-): Task<Point[][]> {
-  const parts: Point[][] = [];
-  const addPoint = (point: Point, index: number): void => {
-    if (index === 0 || isBoundary(points[index - 1], point)) parts.push([point]);
-    else parts[parts.length - 1].push(point);
-  };
-  yield* forEachInBatches(points, addPoint);
+interface Segment {
+  startIndex: number;
+  count: number;
+  firstMs: number;
+  /** Outliers are usually at the ends of a segment. */
+  middleMs: number;
+  lastMs: number;
+}
+
+/** True when the point at `index` starts a segment other than the first. */
+export function isSegmentStart({ segmentIndex }: Points, index: number): boolean {
+  return index > 0 && segmentIndex[index] !== segmentIndex[index - 1];
+}
+
+export function isWorkoutGap(fromMs: number, toMs: number): boolean {
+  return toMs - fromMs > MAX_WORKOUT_GAP_MS || fromMs - toMs > MAX_WORKOUT_GAP_MS;
+}
+
+export function* splitAtWorkoutGaps(points: Points): Task<Points[]> {
+  const { timeMs } = points;
+  const isStart = (index: number): boolean =>
+    index === 0 || isWorkoutGap(timeMs[index - 1], timeMs[index]);
+  const startIndexes = yield* filterIndexes(timeMs.length, isStart);
+  assertCount(startIndexes.length, 'workoutCount');
+  const parts: Points[] = [];
+  for (const [index, startIndex] of startIndexes.entries()) {
+    parts.push(slicePoints(points, startIndex, startIndexes.at(index + 1)));
+    yield;
+  }
   return parts;
 }
 
-export function isSegmentBoundary(from: RawPoint, to: RawPoint): boolean {
-  return from.segmentIndex !== to.segmentIndex;
+function describeSegment(
+  { timeMs }: Points,
+  startIndex: number,
+  endIndex = timeMs.length,
+): Segment {
+  return {
+    startIndex,
+    count: endIndex - startIndex,
+    firstMs: timeMs[startIndex],
+    middleMs: timeMs[Math.floor((startIndex + endIndex - 1) / 2)],
+    lastMs: timeMs[endIndex - 1],
+  };
 }
 
-export function isWorkoutGap(from: TimedPoint, to: TimedPoint): boolean {
-  return Math.abs(to.timeMs - from.timeMs) > MAX_WORKOUT_GAP_MS;
-}
-
-export function* splitAtWorkoutGaps(points: readonly TimedPoint[]): Task<TimedPoint[][]> {
-  return yield* splitPoints(points, isWorkoutGap);
-}
-
-/** Returns the time at `fraction` of the segment's points, or NaN if that point has none. */
-function getSegmentTimeMs(segment: readonly RawPoint[], fraction: number): number {
-  return segment[Math.floor((segment.length - 1) * fraction)].timeMs ?? NaN;
-}
-
-/** Outliers are usually at the ends of a segment. */
-function getMiddleTimeMs(segment: readonly RawPoint[]): number {
-  return getSegmentTimeMs(segment, 0.5);
-}
-
-function areSimultaneous(earlier: readonly RawPoint[], later: readonly RawPoint[]): boolean {
-  return (
-    getSegmentTimeMs(later, 0) < getMiddleTimeMs(earlier) &&
-    getMiddleTimeMs(later) < getSegmentTimeMs(earlier, 1)
-  );
+function areSimultaneous(earlier: Segment, later: Segment): boolean {
+  return later.firstMs < earlier.middleMs && later.middleMs < earlier.lastMs;
 }
 
 /**
  * Puts the segments of `points` in time order, as a merged file may list the newest first. A segment
  * that covers the same time as the one before it starts a recording of its own.
  */
-export function* splitRecordings(points: readonly RawPoint[]): Task<(readonly RawPoint[])[]> {
-  const segments = yield* splitPoints(points, isSegmentBoundary);
-  if (segments.length === 1 || segments.length > MAX_SORTED_SEGMENT_COUNT) return [points];
-  if (segments.map(getMiddleTimeMs).some(Number.isNaN)) return [points];
-  segments.sort((first, second) => getMiddleTimeMs(first) - getMiddleTimeMs(second));
+export function* splitRecordings(points: Points): Task<Points[]> {
+  if (points.segmentIndex[0] === points.segmentIndex.at(-1)) return [points];
+  const isStart = (index: number): boolean => index === 0 || isSegmentStart(points, index);
+  const startIndexes = yield* filterIndexes(countPoints(points), isStart);
+  if (startIndexes.length > MAX_SORTED_SEGMENT_COUNT) return [points];
+  const segments = startIndexes.map((startIndex, index) =>
+    describeSegment(points, startIndex, startIndexes.at(index + 1)),
+  );
+  if (segments.some(({ middleMs }) => Number.isNaN(middleMs))) return [points];
+  segments.sort((first, second) => first.middleMs - second.middleMs);
 
-  const recordings: RawPoint[][] = [];
+  const recordings: Points[] = [];
+  const indexes: number[] = [];
   for (const [index, segment] of segments.entries()) {
-    if (index === 0 || areSimultaneous(segments[index - 1], segment)) recordings.push([]);
-    const recording = recordings[recordings.length - 1];
-    yield* forEachInBatches(segment, (point) => recording.push(point));
+    yield* forEachIndex(segment.count, (offset) => indexes.push(segment.startIndex + offset));
+    const next = segments.at(index + 1);
+    if (!next || areSimultaneous(segment, next)) {
+      recordings.push(yield* selectPoints(points, indexes));
+      indexes.length = 0;
+    }
   }
   return recordings;
 }

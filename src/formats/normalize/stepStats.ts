@@ -1,16 +1,8 @@
-import { getDistanceM } from '@/utils/geo';
 import { getMedian } from '@/utils/math';
-import { hasPosition, type RawPoint, type TimedPoint } from '../rawTrack';
+import { getPointDistanceM, type Points } from '../points';
 
 /** Sorting every value of a long recording would block the thread. */
-const MAX_MEDIAN_SAMPLE_COUNT = 500;
-
-/** The typical step from one point to the next. */
-export interface StepStats {
-  medianIntervalMs: number;
-  /** In meters per second, over the steps that move. Null when none does. */
-  medianSpeed: number | null;
-}
+const MAX_MEDIAN_SAMPLE_COUNT = 200;
 
 /** Returns the median of the positive values at evenly spaced indexes below `count`, or null. */
 export function estimateMedian(count: number, getValue: (index: number) => number): number | null {
@@ -24,24 +16,23 @@ export function estimateMedian(count: number, getValue: (index: number) => numbe
 }
 
 /** Returns 0 when the points have neither positions nor device distances. */
-export function getStepDistanceM(from: RawPoint, to: RawPoint): number {
-  if (hasPosition(from) && hasPosition(to)) return getDistanceM(from, to);
-  if (from.distanceM === null || to.distanceM === null) return 0;
-  return Math.max(to.distanceM - from.distanceM, 0);
+export function getStepDistanceM(points: Points, fromIndex: number, toIndex: number): number {
+  const { distanceM } = points;
+  const deviceStepM = distanceM ? distanceM[toIndex] - distanceM[fromIndex] : 0;
+  return getPointDistanceM(points, fromIndex, toIndex) ?? (deviceStepM > 0 ? deviceStepM : 0);
 }
 
-export function getStepSpeed(from: TimedPoint, to: TimedPoint): number {
-  return (getStepDistanceM(from, to) * 1000) / (to.timeMs - from.timeMs);
+/** Returns the speed from the point before `index` to that point, in meters per second. */
+export function getStepSpeed(points: Points, index: number): number {
+  const durationMs = points.timeMs[index] - points.timeMs[index - 1];
+  return (getStepDistanceM(points, index - 1, index) * 1000) / durationMs;
 }
 
-/** The times of `points` must increase strictly. */
-export function computeStepStats(points: readonly TimedPoint[]): StepStats {
-  const stepCount = points.length - 1;
-  const getIntervalMs = (index: number): number => points[index + 1].timeMs - points[index].timeMs;
-  return {
-    medianIntervalMs: estimateMedian(stepCount, getIntervalMs) ?? 0,
-    medianSpeed: estimateMedian(stepCount, (index) =>
-      getStepSpeed(points[index], points[index + 1]),
-    ),
-  };
+export function estimateMedianIntervalMs({ timeMs }: Points): number {
+  return estimateMedian(timeMs.length - 1, (index) => timeMs[index + 1] - timeMs[index]) ?? 0;
+}
+
+/** Counts the steps that move, and returns null when none does. Times must increase strictly. */
+export function estimateMedianSpeed(points: Points): number | null {
+  return estimateMedian(points.timeMs.length - 1, (index) => getStepSpeed(points, index + 1));
 }

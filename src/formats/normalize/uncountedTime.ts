@@ -1,9 +1,9 @@
 import type { TimeRange } from '@/types/time';
-import { filterInBatches, forEachInBatches } from '@/utils/batches';
+import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import type { TimedPoint } from '../rawTrack';
+import { filterPoints, forEachIndex, type Points } from '../points';
 import { appendPause } from './detectPauses';
-import type { StepStats } from './stepStats';
+import { estimateMedianIntervalMs } from './stepStats';
 
 /** A timer time this close to the elapsed time differs only by rounding. */
 const TIMER_TOLERANCE_MS = 5000;
@@ -12,18 +12,14 @@ const TIMER_TOLERANCE_FRACTION = 0.003;
 const MIN_GAP_INTERVAL_COUNT = 2;
 
 /** Returns the stretches of `range` without a point that are longer than `minGapMs`. */
-function* findGaps(
-  points: readonly TimedPoint[],
-  range: TimeRange,
-  minGapMs: number,
-): Task<TimeRange[]> {
+function* findGaps({ timeMs }: Points, range: TimeRange, minGapMs: number): Task<TimeRange[]> {
   const gaps: TimeRange[] = [];
   let { startMs } = range;
   const visitTime = (endMs: number): void => {
     if (endMs - startMs > minGapMs) gaps.push({ startMs, endMs });
     startMs = endMs;
   };
-  yield* forEachInBatches(points, (point) => visitTime(point.timeMs));
+  yield* forEachIndex(timeMs.length, (index) => visitTime(timeMs[index]));
   visitTime(range.endMs);
   return gaps;
 }
@@ -69,24 +65,24 @@ function* allocatePauses(gaps: readonly TimeRange[], pausedMs: number): Task<Tim
 
 /** Returns the pauses that reduce `range` to the device's `timerMs`, if the gaps allow it. */
 export function* findUncountedTime(
-  points: readonly TimedPoint[],
+  points: Points,
   range: TimeRange,
   timerMs: number,
-  stats: StepStats,
 ): Task<TimeRange[]> {
   const pausedMs = range.endMs - range.startMs - timerMs;
   const toleranceMs = Math.max(TIMER_TOLERANCE_MS, timerMs * TIMER_TOLERANCE_FRACTION);
   if (timerMs <= 0 || pausedMs <= toleranceMs) return [];
-  const minGapMs = stats.medianIntervalMs * MIN_GAP_INTERVAL_COUNT;
-  function* findPauses(gapPoints: readonly TimedPoint[]): Task<TimeRange[]> {
+  const minGapMs = estimateMedianIntervalMs(points) * MIN_GAP_INTERVAL_COUNT;
+  function* findPauses(gapPoints: Points): Task<TimeRange[]> {
     return yield* allocatePauses(yield* findGaps(gapPoints, range, minGapMs), pausedMs);
   }
   const pauses = yield* findPauses(points);
-  if (pauses.length > 0) return pauses;
+  const { distanceM } = points;
+  if (pauses.length > 0 || !distanceM) return pauses;
   // Some apps keep writing points while the timer is stopped, all with the same distance.
-  const isMoving = ({ distanceM }: TimedPoint, index: number): boolean =>
-    !distanceM ||
-    distanceM !== points[index - 1]?.distanceM ||
-    distanceM !== points[index + 1]?.distanceM;
-  return yield* findPauses(yield* filterInBatches(points, isMoving));
+  const isMoving = (index: number): boolean =>
+    !distanceM[index] ||
+    distanceM[index] !== distanceM[index - 1] ||
+    distanceM[index] !== distanceM[index + 1];
+  return yield* findPauses(yield* filterPoints(points, isMoving));
 }

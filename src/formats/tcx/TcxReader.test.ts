@@ -66,9 +66,45 @@ describe('TcxReader', () => {
     const track = await importTrack(buildTcx(TWO_LAPS));
 
     expect(track.laps).toEqual([
-      createLap({ ...buildRange(0, 100), distanceM: 310 }),
-      createLap({ ...buildRange(100, 200), distanceM: 305 }),
+      createLap({ ...buildRange(0, 100), distanceM: 310, energyKcal: 20 }),
+      createLap({ ...buildRange(100, 200), distanceM: 305, energyKcal: 22 }),
     ]);
+  });
+
+  it('starts laps without a StartTime at the Id of the activity, one after the other', async () => {
+    const laps = [600, 300].map((timerSec) => ({ tracks: [], timerSec }));
+    const text = buildTcx(laps)
+      .replace(/ StartTime="[^"]*"/g, '')
+      .replace('<Lap>', '<Id>2026-05-09T07:30:00+02:00</Id><Lap>');
+
+    expect(await importTrack(text)).toMatchObject({
+      timeZone: '+02:00',
+      laps: [buildRange(0, 600), buildRange(600, 900)],
+    });
+  });
+
+  it('reads the name of the plan and the notes', async () => {
+    const labels =
+      '<Notes>Windy &amp; wet</Notes><Training><Plan><Name>Tempo</Name></Plan></Training>';
+
+    const track = await importTrack(buildTcx(TWO_LAPS).replace('<Creator>', `${labels}<Creator>`));
+
+    expect(track).toMatchObject({ title: 'Tempo', notes: 'Windy & wet' });
+  });
+
+  it.each([
+    ['Other', 'walking'],
+    ['Running', 'running'],
+  ])('reads the sport %s with the notes "Walking" as %s', async (sport, activityType) => {
+    const text = buildTcx(TWO_LAPS, sport).replace('<Creator>', '<Notes>Walking</Notes><Creator>');
+
+    expect(await importTrack(text)).toMatchObject({ activityType });
+  });
+
+  it('reads "Swimming" without positions as a pool swim', async () => {
+    const text = buildTcx([{ tracks: [], timerSec: 600, distanceM: 500 }], 'Swimming');
+
+    expect(await importTrack(text)).toMatchObject({ activityType: 'poolSwimming' });
   });
 
   it('counts the point that two laps share once', async () => {

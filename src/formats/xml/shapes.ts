@@ -1,46 +1,62 @@
-/**
- * The shape of a text is the text with each number replaced by 0. The points of one device have
- * only a few shapes, so each is parsed once, and a point's numbers are put back into that result.
- */
+/** A prefix declaration, a quoted value, or a text node that is not blank with the ">" before it. */
+const VALUE_PATTERN = /( xmlns:[\w.-]+="[^"]*"|"[^"]*"|'[^']*'|>\s*[^\s<][^<]*)/;
+/** FitoTrack declares new prefixes in each point, which differ only in their number. */
+const PREFIX_NUMBER_PATTERN = /(<\/?[a-z]+)\d+:/g;
 
-/** An unsigned decimal, or a whole date and time. */
-const NUMBER_PATTERN = /\d+(?:[.:T+-]\d+)*/g;
-const TAG_NAME_PATTERN = /<[^\s>]+/g;
-const FREE_TEXT_PATTERN = /(<(?:name|desc|cmt)>)[^<&]+/g;
-
-/** Literal text, and indexes into the result of `listNumbers`. */
-export type TextTemplate = readonly (string | number)[];
-
-export function getShape(text: string): string {
-  return text.replace(NUMBER_PATTERN, '0');
+interface ValueKind {
+  /** What stands for the value in a shape. */
+  placeholder: string;
+  /** What fast-xml-parser gets in place of the value. */
+  formatIndex: (index: number) => string;
+  patternSource: string;
 }
 
-/** Empties GPX names and notes. No reader uses them, and they give each point its own shape. */
-export function removeFreeText(text: string): string {
-  return text.replace(FREE_TEXT_PATTERN, '$1');
+/** By the first character of a match of `VALUE_PATTERN`. */
+const VALUE_KINDS: Record<string, ValueKind> = {
+  ' ': {
+    placeholder: ' xmlns:x=""',
+    formatIndex: () => '',
+    patternSource: ' xmlns:[\\w.-]+="([^"<]*)"',
+  },
+  '"': { placeholder: '""', formatIndex: (index) => `"${index}"`, patternSource: '"([^"<]*)"' },
+  "'": { placeholder: "''", formatIndex: (index) => `'${index}'`, patternSource: "'([^'<]*)'" },
+  // Text with an entity does not match the pattern, so that `XmlStream` checks it.
+  '>': { placeholder: '>&', formatIndex: (index) => `>${index}`, patternSource: '>([^<&]*)' },
+};
+const PLACEHOLDER_PATTERN = / xmlns:x=""|""|''|>&/g;
+
+interface SplitFragment {
+  /** The markup, with a placeholder for each value: `<wpt lat=""><ele>&</ele></wpt>`. */
+  shape: string;
+  /** In document order, from index 1, as in the match of a pattern. */
+  values: string[];
 }
 
-export function listNumbers(text: string): string[] {
-  return text.match(NUMBER_PATTERN) ?? [];
-}
-
-/** Replaces each 0 by its index. Tag names keep 0, so that start and end tags still match. */
-export function indexShape(shape: string): string {
-  let numberIndex = 0;
-  return shape.replace(/0/g, () => String(numberIndex++)).replace(TAG_NAME_PATTERN, getShape);
-}
-
-/** `indexedText` is a text node or an attribute value in the result of `indexShape`. */
-export function createTemplate(indexedText: string): TextTemplate {
-  const parts = indexedText.match(/\d+|\D+/g) ?? [];
-  return parts.map((part) => (/^\d/.test(part) ? Number(part) : part));
-}
-
-export function fillTemplate(template: TextTemplate, numbers: readonly string[]): string {
-  let text = '';
-  for (let index = 0; index < template.length; index += 1) {
-    const part = template[index];
-    text += typeof part === 'number' ? numbers[part] : part;
+export function splitFragment(fragment: string): SplitFragment {
+  const parts = fragment.split(VALUE_PATTERN);
+  const values = [''];
+  for (let index = 1; index < parts.length; index += 2) {
+    const delimiter = parts[index][0];
+    values.push(delimiter === '>' ? parts[index].slice(1) : parts[index].slice(1, -1));
+    parts[index] = VALUE_KINDS[delimiter].placeholder;
   }
-  return text;
+  return { shape: parts.join('').replace(PREFIX_NUMBER_PATTERN, '$1:'), values };
+}
+
+/** Returns `shape` as XML in which each value is its own index. */
+export function numberValues(shape: string): string {
+  let index = 0;
+  return shape.replace(PLACEHOLDER_PATTERN, (placeholder) => {
+    index += 1;
+    return VALUE_KINDS[placeholder[0]].formatIndex(index);
+  });
+}
+
+/** Returns a sticky pattern that matches a fragment of `shape`, and captures its values. */
+export function createShapePattern(shape: string): RegExp {
+  const source = shape
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(/(<\/?[a-z]+):/g, '$1\\d*:')
+    .replace(PLACEHOLDER_PATTERN, (placeholder) => VALUE_KINDS[placeholder[0]].patternSource);
+  return new RegExp(`${source}(?=<)`, 'y');
 }

@@ -1,6 +1,5 @@
 import {
   MAX_FILE_SIZE_MB,
-  MAX_FIT_SIZE_MB,
   type TrackFileError,
   type TrackFileErrorCode,
   type TrackFileErrorReason,
@@ -14,11 +13,18 @@ const TITLES: Record<TrackFileErrorCode, string> = {
 const MESSAGES: Record<TrackFileErrorReason, string> = {
   fileSize: `Lapwright opens files of up to ${MAX_FILE_SIZE_MB} MB.`,
   unpackedSize: `Unpacked, it’s over the limit of ${MAX_FILE_SIZE_MB} MB.`,
-  fitSize: `Lapwright opens FIT files of up to ${MAX_FIT_SIZE_MB} MB.`,
+  recordCount: 'It has far more points than a 48-hour recording.',
+  messageCount: 'It has far more data than a 48-hour recording.',
+  heartbeatCount: 'It has far more heartbeats than a 48-hour recording.',
+  lapCount: 'It has far more laps and pauses than a 48-hour recording.',
+  workoutCount:
+    'It holds more workouts than Lapwright opens from one file. Export fewer at a time.',
   empty: 'It’s empty. Export or download it again.',
   unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, and unzip a ZIP first.',
   truncated: 'It ends early. Export or download it again.',
   malformed: 'Part of it is damaged. Export or download it again.',
+  bareAmpersand: 'A name or note in it has an “&” that the exporting app wrote incorrectly.',
+  trailingText: 'It has extra text after its end.',
   entityDefinitions: 'It has XML entity definitions, which workout files don’t use.',
   nestingDepth: 'It’s nested far more deeply than a workout file.',
   onlyWaypoints: 'It has only waypoints, with no recorded track or route.',

@@ -1,0 +1,200 @@
+import { FitBaseType } from 'fit-file-parser/encoder';
+import type { SwimStroke } from '@/workout/model/laps';
+
+const { Byte, Enum, Sint32, String: Text, Uint8, Uint16, Uint32 } = FitBaseType;
+
+const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
+const FIT_EPOCH_MS = Date.parse('1989-12-31T00:00:00Z');
+
+export const TIMESTAMP_FIELD_NUMBER = 253;
+export const TIMER_EVENT = 0;
+export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4, stopDisable: 8, stopDisableAll: 9 };
+export const INTENSITIES = { active: 0, rest: 1 };
+export const LENGTH_TYPES = { idle: 0, active: 1 };
+
+/** By FIT's number. The last three are kinds of medley. */
+export const FIT_STROKES: readonly SwimStroke[] = [
+  'freestyle',
+  'backstroke',
+  'breaststroke',
+  'butterfly',
+  'drill',
+  'mixed',
+  'mixed',
+  'mixed',
+  'mixed',
+];
+
+interface FitValueTypes {
+  number: number;
+  numbers: number[];
+  text: string;
+  bytes: Uint8Array;
+}
+
+/** The file stores `(value + offset) * scale`. */
+export interface FitFieldSpec<Form extends keyof FitValueTypes = keyof FitValueTypes> {
+  form: Form;
+  number: number;
+  baseType: FitBaseType;
+  scale: number;
+  offset: number;
+}
+
+export interface FitMessageSpec {
+  number: number;
+  fields: Record<string, FitFieldSpec>;
+}
+
+/** The values of one message. A field that is absent or invalid is undefined. */
+export type FitValues<Spec extends FitMessageSpec> = {
+  [Name in keyof Spec['fields']]?: FitValueTypes[Spec['fields'][Name]['form']];
+};
+
+export type FitMessage<Name extends keyof typeof FIT_PROFILE> = FitValues<
+  (typeof FIT_PROFILE)[Name]
+>;
+
+function defineNumber(
+  number: number,
+  baseType: FitBaseType,
+  scale = 1,
+  offset = 0,
+): FitFieldSpec<'number'> {
+  return { form: 'number', number, baseType, scale, offset };
+}
+
+function defineNumbers(number: number, baseType: FitBaseType): FitFieldSpec<'numbers'> {
+  return { ...defineNumber(number, baseType), form: 'numbers' };
+}
+
+function defineText(number: number): FitFieldSpec<'text'> {
+  return { ...defineNumber(number, Text), form: 'text' };
+}
+
+function defineBytes(number: number): FitFieldSpec<'bytes'> {
+  return { ...defineNumber(number, Byte), form: 'bytes' };
+}
+
+const timestamp = defineNumber(TIMESTAMP_FIELD_NUMBER, Uint32);
+
+const INTERVAL_FIELDS = {
+  startTime: defineNumber(2, Uint32),
+  elapsedMs: defineNumber(7, Uint32),
+  timerMs: defineNumber(8, Uint32),
+  distanceM: defineNumber(9, Uint32, 100),
+  cycleCount: defineNumber(10, Uint32),
+  energyKcal: defineNumber(11, Uint16),
+};
+
+/** The messages and fields that the app uses. Each scale gives the app's own unit. */
+export const FIT_PROFILE = {
+  fileId: {
+    number: 0,
+    fields: {
+      type: defineNumber(0, Enum),
+      manufacturer: defineNumber(1, Uint16),
+      product: defineNumber(2, Uint16),
+      productName: defineText(8),
+    },
+  },
+  sport: { number: 12, fields: { sport: defineNumber(0, Enum), subSport: defineNumber(1, Enum) } },
+  session: {
+    number: 18,
+    fields: {
+      ...INTERVAL_FIELDS,
+      sport: defineNumber(5, Enum),
+      subSport: defineNumber(6, Enum),
+      avgHeartRate: defineNumber(16, Uint8),
+      maxHeartRate: defineNumber(17, Uint8),
+      avgCadence: defineNumber(18, Uint8),
+      maxCadence: defineNumber(19, Uint8),
+      avgPower: defineNumber(20, Uint16),
+      maxPower: defineNumber(21, Uint16),
+      ascentM: defineNumber(22, Uint16),
+      poolLengthM: defineNumber(44, Uint16, 100),
+    },
+  },
+  lap: {
+    number: 19,
+    fields: {
+      ...INTERVAL_FIELDS,
+      avgHeartRate: defineNumber(15, Uint8),
+      maxHeartRate: defineNumber(16, Uint8),
+      avgCadence: defineNumber(17, Uint8),
+      maxCadence: defineNumber(18, Uint8),
+      avgPower: defineNumber(19, Uint16),
+      maxPower: defineNumber(20, Uint16),
+      intensity: defineNumber(23, Enum),
+      stroke: defineNumber(38, Enum),
+    },
+  },
+  record: {
+    number: 20,
+    fields: {
+      timestamp,
+      lat: defineNumber(0, Sint32, SEMICIRCLES_PER_DEGREE),
+      lon: defineNumber(1, Sint32, SEMICIRCLES_PER_DEGREE),
+      altM: defineNumber(2, Uint16, 5, 500),
+      heartRate: defineNumber(3, Uint8),
+      cadence: defineNumber(4, Uint8),
+      distanceM: defineNumber(5, Uint32, 100),
+      speed: defineNumber(6, Uint16, 1000),
+      power: defineNumber(7, Uint16),
+      packedSpeedDistance: defineBytes(8),
+      hAcc: defineNumber(31, Uint8),
+      verticalOscillation: defineNumber(39, Uint16, 10_000),
+      groundContactTime: defineNumber(41, Uint16, 10_000),
+      fractionalCadence: defineNumber(53, Uint8, 128),
+      enhancedSpeed: defineNumber(73, Uint32, 1000),
+      enhancedAltM: defineNumber(78, Uint32, 5, 500),
+      strideLength: defineNumber(85, Uint16, 10_000),
+    },
+  },
+  event: {
+    number: 21,
+    fields: { timestamp, event: defineNumber(0, Enum), eventType: defineNumber(1, Enum) },
+  },
+  workout: { number: 26, fields: { name: defineText(8), description: defineText(17) } },
+  course: {
+    number: 31,
+    fields: { sport: defineNumber(4, Enum), name: defineText(5), subSport: defineNumber(7, Enum) },
+  },
+  activity: { number: 34, fields: { timestamp, localTimestamp: defineNumber(5, Uint32) } },
+  length: {
+    number: 101,
+    fields: {
+      startTime: defineNumber(2, Uint32),
+      elapsedMs: defineNumber(3, Uint32),
+      timerMs: defineNumber(4, Uint32),
+      strokeCount: defineNumber(5, Uint16),
+      stroke: defineNumber(7, Enum),
+      lengthType: defineNumber(12, Enum),
+    },
+  },
+  heartbeats: {
+    number: 132,
+    fields: {
+      timestamp,
+      fractionalTimestamp: defineNumber(0, Uint16, 32_768),
+      heartRates: defineNumbers(6, Uint8),
+      ticks: defineNumbers(9, Uint32),
+      packedTicks: defineBytes(10),
+    },
+  },
+  fieldDescription: {
+    number: 206,
+    fields: {
+      developerIndex: defineNumber(0, Uint8),
+      fieldNumber: defineNumber(1, Uint8),
+      baseType: defineNumber(2, Uint8),
+      name: defineText(3),
+      scale: defineNumber(6, Uint8),
+    },
+  },
+} satisfies Record<string, FitMessageSpec>;
+
+/** A FIT time counts seconds. */
+export function fromFitTime(fitTime: number): number {
+  return FIT_EPOCH_MS + fitTime * 1000;
+}

@@ -1,0 +1,159 @@
+import type { TimeRange } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { ensureSorted } from '@/utils/ensureSorted';
+import type { Task } from '@/utils/task';
+import { countPoints, forEachIndex, selectPoints, type Points } from '../points';
+import { createRawTrack, type RawLabels, type RawTrack } from '../rawTrack';
+import { fromFitTime, LENGTH_TYPES, type FitMessage } from './fitProfile';
+import {
+  readActivityName,
+  readDevice,
+  readLap,
+  readLength,
+  readSessionTotals,
+  readStats,
+  readTimerPauses,
+  readTimeZone,
+} from './fitSummary';
+import type { RecordContext } from './recordHandler';
+
+/** The messages of one file, other than its records. Of a single message, the first counts. */
+export interface FitFile extends RecordContext {
+  firstPointIndex: number;
+  fileId?: FitMessage<'fileId'>;
+  sport?: FitMessage<'sport'>;
+  workout?: FitMessage<'workout'>;
+  course?: FitMessage<'course'>;
+  activity?: FitMessage<'activity'>;
+  sessions: FitMessage<'session'>[];
+  laps: FitMessage<'lap'>[];
+  lengths: FitMessage<'length'>[];
+  timerEvents: FitMessage<'event'>[];
+}
+
+/** A session lasts until the next one starts: the end that devices state is unreliable. */
+interface Session {
+  startMs: number;
+  track: RawTrack;
+}
+
+export function createFitFile(firstPointIndex: number): FitFile {
+  return {
+    firstPointIndex,
+    powerDescription: null,
+    packedDistance: 0,
+    sessions: [],
+    laps: [],
+    lengths: [],
+    timerEvents: [],
+  };
+}
+
+function readLabels({ workout, course }: FitFile, sport: FitMessage<'sport'>): RawLabels {
+  return {
+    activityName: readActivityName(sport),
+    title: workout?.name?.trim() || course?.name?.trim() || null,
+    notes: workout?.description?.trim() || null,
+  };
+}
+
+function readSessionTrack(
+  file: FitFile,
+  session: FitMessage<'session'>,
+  startMs: number,
+): Partial<RawTrack> {
+  const { timerMs = null, elapsedMs = timerMs ?? 0, poolLengthM } = session;
+  return {
+    labels: readLabels(file, session),
+    totals: readSessionTotals(session),
+    stats: readStats(session),
+    laps: [],
+    lengths: [],
+    poolLengthM: poolLengthM || null,
+    range: { startMs, endMs: startMs + elapsedMs },
+    timerMs,
+    timerPauses: timerMs ? [] : null,
+  };
+}
+
+/** Returns the sessions in time order, without their laps and pauses, or else the whole file. */
+function* listSessions(file: FitFile, fileTrack: RawTrack): Task<Session[]> {
+  const sessions: Session[] = [];
+  for (const [index, session] of file.sessions.entries()) {
+    const defaultStartMs = index === 0 ? fileTrack.points.timeMs[0] : NaN;
+    const startMs =
+      session.startTime === undefined ? defaultStartMs : fromFitTime(session.startTime);
+    if (!Number.isFinite(startMs)) continue;
+    sessions.push({
+      startMs,
+      track: { ...fileTrack, ...readSessionTrack(file, session, startMs) },
+    });
+    yield;
+  }
+  yield* ensureSorted(sessions, (first, second) => first.startMs - second.startMs);
+  return sessions.length > 0 ? sessions : [{ startMs: 0, track: fileTrack }];
+}
+
+/** A missing time, or one before every session, belongs to the first. */
+function findSessionIndex(sessions: readonly Session[], timeMs: number): number {
+  if (Number.isNaN(timeMs)) return 0;
+  return Math.max(findFirstIndex(sessions, ({ startMs }) => startMs > timeMs) - 1, 0);
+}
+
+function* distributePoints(sessions: readonly Session[], points: Points): Task<void> {
+  const indexesBySession = sessions.map((): number[] => []);
+  yield* forEachIndex(countPoints(points), (index) => {
+    indexesBySession[findSessionIndex(sessions, points.timeMs[index])].push(index);
+  });
+  for (const [index, { track }] of sessions.entries()) {
+    track.points = yield* selectPoints(points, indexesBySession[index]);
+    yield;
+  }
+}
+
+function* distributePauses(sessions: readonly Session[], pauses: readonly TimeRange[]): Task<void> {
+  for (const { track } of sessions) track.timerPauses = [];
+  yield* forEachInBatches(pauses, (pause) => {
+    const endIndex = findSessionIndex(sessions, pause.endMs) + 1;
+    for (const { track } of sessions.slice(findSessionIndex(sessions, pause.startMs), endIndex)) {
+      track.timerPauses?.push(pause);
+    }
+  });
+}
+
+function* distributeLaps(sessions: readonly Session[], { laps, lengths }: FitFile): Task<void> {
+  const findTrack = (timeMs: number): RawTrack =>
+    sessions[findSessionIndex(sessions, timeMs)].track;
+  yield* forEachInBatches(laps, (lap) => {
+    if (lap.startTime === undefined) return;
+    const startMs = fromFitTime(lap.startTime);
+    findTrack(startMs).laps.push(readLap(lap, startMs));
+  });
+  yield* forEachInBatches(lengths, (length) => {
+    if (length.startTime === undefined || length.lengthType === LENGTH_TYPES.idle) return;
+    const startMs = fromFitTime(length.startTime);
+    findTrack(startMs).lengths.push(readLength(length, startMs));
+  });
+}
+
+/** Returns one track for each session of `file`, or one for a file without sessions. */
+export function* buildFileTracks(
+  file: FitFile,
+  points: Points,
+  hasLostData: boolean,
+): Task<RawTrack[]> {
+  const sessions = yield* listSessions(file, {
+    ...createRawTrack(points),
+    labels: readLabels(file, file.sport ?? file.course ?? {}),
+    timeZone: readTimeZone(file.activity ?? {}),
+    device: readDevice(file.fileId ?? {}),
+    // A device writes the session when the athlete saves the recording.
+    isTruncated: hasLostData || (file.sessions.length === 0 && !file.course),
+  });
+  if (sessions.length > 1) yield* distributePoints(sessions, points);
+  const pauses = yield* readTimerPauses(file.timerEvents);
+  if (pauses) yield* distributePauses(sessions, pauses);
+  yield* distributeLaps(sessions, file);
+  return sessions.map(({ track }) => track);
+}

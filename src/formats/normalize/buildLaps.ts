@@ -1,0 +1,48 @@
+import type { TimeRange } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
+import { createLap, type WorkoutLap } from '@/workout/model/laps';
+import type { RawLap } from '../rawTrack';
+
+/** Devices round each lap's energy to whole kilocalories. */
+const ENERGY_TOLERANCE_KCAL_PER_LAP = 1;
+
+function addOptional(first: number | null, second: number | null): number | null {
+  return first === null ? second : first + (second ?? 0);
+}
+
+/**
+ * Returns laps that cover `range`, each until the next one starts. One that starts out of order or
+ * after `range` is added to the lap before it.
+ */
+export function* buildLaps(rawLaps: readonly RawLap[], range: TimeRange): Task<WorkoutLap[]> {
+  const laps: WorkoutLap[] = [];
+  yield* forEachInBatches(rawLaps, ({ startMs, distanceM, energyKcal, isRest, stroke }) => {
+    const previous = laps.at(-1);
+    if (previous && (startMs <= previous.startMs || startMs >= range.endMs)) {
+      previous.distanceM = addOptional(previous.distanceM, distanceM);
+      previous.energyKcal = addOptional(previous.energyKcal, energyKcal);
+      return;
+    }
+    if (previous) previous.endMs = startMs;
+    const lapRange = { startMs: previous ? startMs : range.startMs, endMs: range.endMs };
+    laps.push(
+      createLap({ ...lapRange, kind: isRest ? 'rest' : 'lap', distanceM, energyKcal, stroke }),
+    );
+  });
+  return laps;
+}
+
+/**
+ * Clears the energy of `laps` unless it divides `totalKcal` between them. Polar writes the whole
+ * workout's energy into the first lap.
+ */
+export function removeUnreliableEnergy(laps: readonly WorkoutLap[], totalKcal = 0): void {
+  const sumKcal = laps.reduce((sum, { energyKcal }) => sum + (energyKcal ?? 0), 0);
+  const isAllInOneLap =
+    laps.some(({ energyKcal }) => energyKcal === sumKcal) &&
+    laps.some(({ energyKcal, kind }) => !energyKcal && kind === 'lap');
+  const isNearTotal = Math.abs(sumKcal - totalKcal) <= laps.length * ENERGY_TOLERANCE_KCAL_PER_LAP;
+  if (sumKcal > 0 && isNearTotal && !isAllInOneLap) return;
+  for (const lap of laps) lap.energyKcal = null;
+}

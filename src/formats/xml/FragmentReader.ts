@@ -1,0 +1,126 @@
+import { POINT_TAG_PATTERN } from './fragments';
+import { assertWellFormed, parseFragment } from './parseFragment';
+import { createShapePattern, numberValues, splitFragment } from './shapes';
+
+/** Bounds the memory for a file whose shapes do not repeat. */
+const MAX_CACHED_SHAPE_COUNT = 256;
+/** Bounds the patterns that are tried at each point. */
+const MAX_REPEATED_SHAPE_COUNT = 16;
+
+/** Receives a value, trimmed and with its entities not decoded, or an empty string for a start tag. */
+export type XmlListener = (text: string) => void;
+
+/**
+ * The pattern is matched against a path of lower-case local names: "/gpx/wpt" for a start tag,
+ * "/gpx/wpt/@lat" for an attribute, "/gpx/wpt/ele/#text" for text. The first matching rule applies.
+ * A blank value is not passed on.
+ */
+export type XmlRule = readonly [pathPattern: RegExp, listener: XmlListener];
+
+interface ParsedShape {
+  /** A start tag has no `valueIndex`. */
+  calls: { listener: XmlListener; valueIndex: number | null }[];
+  openTagsBefore: string;
+  openTagsAfter: string;
+  /** Created when the shape occurs for the second time. */
+  pattern: RegExp | null;
+}
+
+/**
+ * Reads consecutive fragments of one document. The points of a device have only a few shapes, so
+ * fast-xml-parser parses and validates each shape once, and the result serves all of its points.
+ */
+export class FragmentReader {
+  private readonly selectRules: (rootName: string) => readonly XmlRule[];
+  private rules: readonly XmlRule[] | null = null;
+  private readonly listenersByPath = new Map<string, XmlListener | undefined>();
+  private readonly parsedShapes = new Map<string, ParsedShape>();
+  private repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
+  private openTags = '';
+
+  constructor(selectRules: (rootName: string) => readonly XmlRule[]) {
+    this.selectRules = selectRules;
+  }
+
+  isAfterRoot(): boolean {
+    return this.rules !== null && this.openTags === '';
+  }
+
+  readFragment(fragment: string): void {
+    const { shape, values } = splitFragment(fragment);
+    const key = `${this.openTags} ${shape}`;
+    let parsed = this.parsedShapes.get(key);
+    if (parsed) {
+      parsed.pattern ??= createShapePattern(shape);
+      this.addRepeatedShape(parsed.pattern, parsed);
+    } else {
+      parsed = this.parseShape(shape);
+      if (this.parsedShapes.size === MAX_CACHED_SHAPE_COUNT) this.parsedShapes.clear();
+      this.parsedShapes.set(key, parsed);
+    }
+    this.applyShape(parsed, values);
+  }
+
+  /** Reads the last fragment of a document that was cut short, unless it ends inside a point. */
+  readCutFragment(fragment: string): void {
+    const { shape, values } = splitFragment(fragment);
+    const parsed = this.parseShape(shape);
+    if (!POINT_TAG_PATTERN.test(parsed.openTagsAfter)) this.applyShape(parsed, values);
+  }
+
+  /**
+   * Reads the fragments from `startOffset` on for as long as their shapes have repeated before, and
+   * returns the offset after them. One match takes a fifth of the time of `splitFragment`.
+   */
+  readRepeatedShapes(text: string, startOffset: number): number {
+    let offset = startOffset;
+    let index = 0;
+    while (index < this.repeatedShapes.length) {
+      const { pattern, parsed } = this.repeatedShapes[index];
+      pattern.lastIndex = offset;
+      const match = parsed.openTagsBefore === this.openTags && pattern.exec(text);
+      if (match) {
+        this.applyShape(parsed, match);
+        offset = pattern.lastIndex;
+      }
+      index = match ? 0 : index + 1;
+    }
+    return offset;
+  }
+
+  private addRepeatedShape(pattern: RegExp, parsed: ParsedShape): void {
+    if (this.repeatedShapes.some((shape) => shape.parsed === parsed)) return;
+    this.repeatedShapes = [...this.repeatedShapes, { pattern, parsed }].slice(
+      -MAX_REPEATED_SHAPE_COUNT,
+    );
+  }
+
+  private applyShape({ calls, openTagsAfter }: ParsedShape, values: readonly string[]): void {
+    for (let index = 0; index < calls.length; index += 1) {
+      const { listener, valueIndex } = calls[index];
+      const text = valueIndex === null ? '' : values[valueIndex].trim();
+      if (valueIndex === null || text !== '') listener(text);
+    }
+    this.openTags = openTagsAfter;
+  }
+
+  private parseShape(shape: string): ParsedShape {
+    const xml = numberValues(shape);
+    const { events, openTags } = parseFragment(this.openTags, xml);
+    // Before validation, so that an HTML page is rejected for its root and not as damaged XML.
+    const calls = events.flatMap(({ path, text }) => {
+      const listener = this.findListener(path);
+      return listener ? [{ listener, valueIndex: text === '' ? null : Number(text) }] : [];
+    });
+    assertWellFormed(this.openTags + xml, openTags);
+    return { calls, openTagsBefore: this.openTags, openTagsAfter: openTags, pattern: null };
+  }
+
+  private findListener(path: string): XmlListener | undefined {
+    this.rules ??= this.selectRules(path.slice(1));
+    if (!this.listenersByPath.has(path)) {
+      this.listenersByPath.set(path, this.rules.find((rule) => rule[0].test(path))?.[1]);
+    }
+    return this.listenersByPath.get(path);
+  }
+}
