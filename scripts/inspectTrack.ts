@@ -2,6 +2,7 @@
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
 import { completeTask } from '@/utils/task';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
@@ -15,7 +16,13 @@ function roundToTenth(value: number | null = null): number | null {
 }
 
 function summarizeTrack(track: ImportedTrack): object {
-  const recordedStats = completeTask(computeWorkoutStats(track));
+  const recordedStats = completeTask(
+    computeWorkoutStats({
+      ...EMPTY_CONTENT,
+      ...track,
+      activityType: track.activityType ?? 'other',
+    }),
+  );
   const { heartRate, cadence, power } = { ...track.summaryStats, ...recordedStats };
   return {
     title: track.title,
