@@ -89,6 +89,23 @@ describe('buildSharedRoute', () => {
     expect(formatLines(lines)).toEqual(['0,-795 0,-205', '0,205 0,795']);
   });
 
+  it.each([
+    ['300 m away and 10 s earlier', [buildPoint(-10, -300)]],
+    ['300 m away and 5 minutes earlier', [buildPoint(-300, -300)]],
+    ['80 m away', [buildPoint(-10, -80)]],
+    [
+      'repeated for a minute',
+      Array.from({ length: 60 }, (_, index) => buildPoint(index - 60, -300)),
+    ],
+    ['corrected twice', [buildPoint(-20, -900), buildPoint(-10, -300)]],
+  ])('hides the true start after a first fix that is %s', (_title, stalePoints) => {
+    const run = Array.from({ length: 400 }, (_, second) => buildPoint(second, second * 3));
+
+    const { lines } = hideEnds([...stalePoints, ...run]);
+
+    expect(formatLines(lines).at(-1)).toMatch(/^0,205 /);
+  });
+
   it('hides the ends of a route that crosses the antimeridian', () => {
     const route = STRAIGHT_ROUTE.map((point, index) => ({
       ...point,

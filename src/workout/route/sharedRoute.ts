@@ -2,19 +2,16 @@ import type { Coordinate } from '@/types/coordinate';
 import type { RouteLines } from '@/types/routeMap';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
-import { METRIC_DEFINITIONS } from '../model/metrics';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
 import { clipLinesOutsideCircle } from './clipLines';
+import { findPointsAfterJumps } from './findPointsAfterJumps';
 import { buildRouteLines } from './routeLines';
 
 /** The promised 200 m, and a margin for the error of the plane projection. */
 const HIDDEN_RADIUS_M = 205;
 /** A visible part that stays within this distance of its first point gives `shapeOnly`. */
 const MIN_VISIBLE_EXTENT_M = 200;
-/** The number of points at each end that are checked for a GPS jump. */
-const EDGE_POINT_COUNT = 30;
-const MIN_JUMP_DISTANCE_M = 100;
 
 /** A route as the card and the PDF draw it. */
 export interface SharedRoute {
@@ -29,27 +26,15 @@ export interface SharedRoute {
   canMark: (coordinate: Coordinate) => boolean;
 }
 
-/**
- * A receiver can report a stale position before its first fix, so the true end lies beyond the jump.
- * `points` run from the recorded end inward.
- */
-function findPointAfterJump(points: readonly RoutePoint[]): RoutePoint | undefined {
-  return points.slice(1).find((point, index) => {
-    const distanceM = getDistanceM(points[index], point);
-    const durationSec = Math.abs(point.timeMs - points[index].timeMs) / 1000;
-    return distanceM > Math.max(MIN_JUMP_DISTANCE_M, durationSec * METRIC_DEFINITIONS.speed.max);
-  });
-}
-
 /** The drawn ends differ from the recorded ones when the route starts or ends inside a pause. */
-function listEnds(route: readonly RoutePoint[], lines: RouteLines): Coordinate[] {
+function* listEnds(route: readonly RoutePoint[], lines: RouteLines): Task<Coordinate[]> {
   const ends = [
     route.at(0),
     route.at(-1),
     lines.at(0)?.at(0),
     lines.at(-1)?.at(-1),
-    findPointAfterJump(route.slice(0, EDGE_POINT_COUNT)),
-    findPointAfterJump(route.slice(-EDGE_POINT_COUNT).reverse()),
+    ...(yield* findPointsAfterJumps(route, HIDDEN_RADIUS_M)),
+    ...(yield* findPointsAfterJumps([...route].reverse(), HIDDEN_RADIUS_M)),
   ];
   return [...new Set(ends)].filter((end) => end !== undefined);
 }
@@ -70,7 +55,7 @@ export function* buildSharedRoute(
   if (!areEndsHidden) return { kind: 'complete', lines, canMark: () => true };
 
   // Simplifying after the clip could cut a corner back into a hidden circle.
-  const ends = listEnds(route, lines);
+  const ends = yield* listEnds(route, lines);
   let visibleLines = lines;
   for (const end of ends) {
     visibleLines = yield* clipLinesOutsideCircle(visibleLines, end, HIDDEN_RADIUS_M);
