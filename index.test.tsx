@@ -42,6 +42,7 @@ function installFakeHealthKit() {
 function installFakeHealthConnect() {
   const harness = createHealthConnectHarness();
   NativeModules.HealthConnect = harness.library;
+  jest.mocked(requireNativeModule).mockReturnValue(harness.library);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   return harness;
 }

@@ -83,6 +83,15 @@ describe('Android configuration', () => {
     });
   });
 
+  it.each(['android.intent.action.SEND', 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE'])(
+    'receives the intent %s',
+    (name) => {
+      const actions = application.activity[0]['intent-filter'].flatMap(({ action }) => action);
+
+      expect(getNames(actions)).toContain(name);
+    },
+  );
+
   it('tells the app when there is no Google Maps key', () => {
     expect(extra.hasGoogleMapsKey).toBe(false);
   });

@@ -1,9 +1,11 @@
+import { requireNativeModule } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { clearTemporaryFiles } from './temporaryFiles';
 import { DEVICE_TRACK_FILES } from './trackFiles';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 jest.mock('expo-document-picker');
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -52,6 +54,15 @@ describe('DEVICE_TRACK_FILES', () => {
     await DEVICE_TRACK_FILES.openFile(source.uri);
 
     expect(source.exists).toBe(expectedExists);
+  });
+
+  it('opens all that a content provider streams', async () => {
+    const copyContent = async (_contentUri, fileUri) => new File(fileUri).write(new Uint8Array(10));
+    jest.mocked(requireNativeModule).mockReturnValue({ copyContent });
+
+    const file = await DEVICE_TRACK_FILES.openFile('content://mail/attachment/7');
+
+    expect(file.sizeBytes).toBe(10);
   });
 
   it.each([

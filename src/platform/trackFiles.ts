@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { TrackFile, TrackFileSource } from '@/types/services';
+import { copyContent } from '../../modules/android-extras';
 import { createTemporaryFile, deleteTemporaryFile, moveToTemporaryFile } from './temporaryFiles';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
@@ -46,7 +47,7 @@ async function openFile(uri: string): Promise<TrackFile> {
   const source = new File(uri);
   // `open` rejects a content:// URI, so the file is read from a copy.
   const copy = createTemporaryFile(COPY_FILE_NAME);
-  await source.copy(copy);
+  await (uri.startsWith('content:') ? copyContent(uri, copy.uri) : source.copy(copy));
 
   if (isInboxFile(uri)) source.delete();
 

@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import { createPromiseQueue } from '@/utils/promiseQueue';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { toIsoRange } from './conversions';
 import {
@@ -12,15 +13,16 @@ import {
   type SessionResult,
 } from './library';
 import { callNative, isMissingRecordError, isRemoteError, isRouteRefusal } from './nativeErrors';
-import { GrantedPermissions, REQUESTED_PERMISSIONS } from './permissions';
+import { GrantedPermissions, HISTORY_PERMISSION, REQUESTED_PERMISSIONS } from './permissions';
+import { readValidSessions } from './readValidSessions';
 
 /** Health Connect loads the route of each session in a page, even when no point is returned. */
-const SESSION_PAGE_SIZE = 50;
+const SESSION_PAGE_SIZE = 20;
 /** A page is converted on the JavaScript thread in one step, so it is below the 5,000 maximum. */
 const SAMPLE_PAGE_SIZE = 2000;
 const DELETE_BATCH_SIZE = 1000;
 
-export const UNBOUNDED_RANGE: TimeRange = { startMs: 0, endMs: Date.UTC(9999, 0) };
+export const UNBOUNDED_RANGE: TimeRange = { startMs: 0, endMs: Date.UTC(2200, 0) };
 
 interface RecordPage<Type extends RecordType> {
   records: ResultOf<Type>[];
@@ -32,7 +34,7 @@ export class HealthConnectClient {
   private readonly library: HealthConnectLibrary;
   private readonly waitUntilForeground: () => Promise<void>;
   private isInitialized = false;
-  private lastRouteRequest: Promise<unknown> = Promise.resolve();
+  private readonly enqueueRouteRequest = createPromiseQueue();
 
   constructor(library: HealthConnectLibrary, waitUntilForeground: () => Promise<void>) {
     this.library = library;
@@ -56,19 +58,25 @@ export class HealthConnectClient {
     return new GrantedPermissions(await callNative(() => this.library.getGrantedPermissions()));
   }
 
+  /** False on a phone whose Health Connect has no permission for past data. */
+  hasHistoryFeature(): Promise<boolean> {
+    return callNative(() => this.library.hasHistoryFeature());
+  }
+
   async requestPermissions(): Promise<void> {
-    await callNative(() => this.library.requestPermission(REQUESTED_PERMISSIONS));
+    const permissions = (await this.hasHistoryFeature())
+      ? [...REQUESTED_PERMISSIONS, HISTORY_PERMISSION]
+      : REQUESTED_PERMISSIONS;
+    await callNative(() => this.library.requestPermission(permissions));
   }
 
   /** Resolves null when the athlete refuses. */
   requestRoute(sessionId: string): Promise<LocationResult[] | null> {
     // The Kotlin passes every dialog result through one channel, so concurrent requests could
     // receive each other's route.
-    const request = this.lastRouteRequest
-      .then(() => callNative(() => this.library.requestExerciseRoute(sessionId)))
-      .catch((error) => (isRouteRefusal(error) ? null : Promise.reject(error)));
-    this.lastRouteRequest = request.catch(() => undefined);
-    return request;
+    return this.enqueueRouteRequest(() =>
+      callNative(() => this.library.requestExerciseRoute(sessionId)),
+    ).catch((error) => (isRouteRefusal(error) ? null : Promise.reject(error)));
   }
 
   /** Resolves null only when the session is known to be absent. */
@@ -83,11 +91,12 @@ export class HealthConnectClient {
     }
   }
 
-  /** Yields the records that start in `range`, newest first. `range.endMs` is exclusive. */
+  /** Yields the records that start in `range`, by default newest first. `range.endMs` is exclusive. */
   async *readPages<Type extends RecordType>(
     recordType: Type,
     range: TimeRange,
     dataOrigin?: string,
+    paging: Pick<ReadOptions, 'ascendingOrder' | 'pageSize'> = {},
   ): AsyncGenerator<RecordPage<Type>> {
     let options: ReadOptions = {
       timeRangeFilter: { operator: 'between', ...toIsoRange(range) },
@@ -95,6 +104,7 @@ export class HealthConnectClient {
       ascendingOrder: false,
       pageSize: recordType === 'ExerciseSession' ? SESSION_PAGE_SIZE : SAMPLE_PAGE_SIZE,
       includeRoutePoints: false,
+      ...paging,
     };
     while (true) {
       const { records, pageToken } = await this.runRead(() =>
@@ -120,8 +130,8 @@ export class HealthConnectClient {
   }
 
   private async isSessionListed(id: string): Promise<boolean> {
-    for await (const { records } of this.readPages('ExerciseSession', UNBOUNDED_RANGE)) {
-      if (records.some((record) => record.metadata.id === id)) return true;
+    for await (const session of readValidSessions(this, UNBOUNDED_RANGE)) {
+      if (session.metadata.id === id) return true;
     }
     return false;
   }

@@ -65,6 +65,17 @@ describe('HealthConnectStore access', () => {
     expect((await store.getAccessStatus()).isHistoryLimited).toBe(true);
   });
 
+  it('has a fixed history limit on a phone without the history feature', async () => {
+    const { library, store } = createHealthConnectSetup();
+    library.permissions.revokeAllPermissions();
+    library.isHistoryFeatureAvailable = false;
+
+    expect(await store.requestAccess()).toMatchObject({
+      state: 'granted',
+      isHistoryLimitFixed: true,
+    });
+  });
+
   it.each([
     ['Steps', 'running', ['cadence', 'steps']],
     ['Steps', 'cycling', ['steps']],

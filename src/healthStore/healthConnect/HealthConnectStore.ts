@@ -16,6 +16,7 @@ import { createHealthConnectCapabilities } from './capabilities';
 import { deleteWorkout } from './deleteWorkout';
 import { HealthConnectClient } from './HealthConnectClient';
 import { SDK_STATUS, type HealthConnectLibrary, type LocationResult } from './library';
+import { OrphanCollector } from './OrphanCollector';
 import type { GrantedPermissions } from './permissions';
 import { WorkoutLister } from './WorkoutLister';
 import { WorkoutReader } from './WorkoutReader';
@@ -35,6 +36,7 @@ export class HealthConnectStore implements HealthStore {
   readonly capabilities: StoreCapabilities;
   readonly ownSourceId: string;
   private readonly context: AdapterContext;
+  private readonly orphanCollector: OrphanCollector;
   private readonly lister: WorkoutLister;
   private readonly readersById = new Map<string, WorkoutReader>();
   private readonly writersById = new Map<string, WorkoutWriter>();
@@ -46,7 +48,8 @@ export class HealthConnectStore implements HealthStore {
     this.capabilities = createHealthConnectCapabilities(apiLevel);
     this.ownSourceId = options.packageName;
     this.context = { ...options, client: new HealthConnectClient(library, waitUntilForeground) };
-    this.lister = new WorkoutLister(this.context);
+    this.orphanCollector = new OrphanCollector(this.context);
+    this.lister = new WorkoutLister(this.context, this.orphanCollector);
   }
 
   async getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {
@@ -58,11 +61,14 @@ export class HealthConnectStore implements HealthStore {
       return { state, deniedReads: [], deniedWrites: [], isHistoryLimited: false };
     }
     const permissions = await this.context.client.getPermissions();
-    return {
+    const status: AccessStatus = {
       state: this.getAccessState(permissions),
       ...permissions.getDeniedParts(activityType),
       isHistoryLimited: permissions.isHistoryLimited,
     };
+    const isLimitFixed =
+      status.isHistoryLimited && !(await this.context.client.hasHistoryFeature());
+    return isLimitFixed ? { ...status, isHistoryLimitFixed: true } : status;
   }
 
   async requestAccess(): Promise<AccessStatus> {
@@ -121,8 +127,9 @@ export class HealthConnectStore implements HealthStore {
     return newId;
   }
 
-  deleteWorkout(id: string): Promise<void> {
-    return deleteWorkout(this.context, id).finally(() => this.evictWorkout(id));
+  async deleteWorkout(id: string): Promise<void> {
+    const saveId = await deleteWorkout(this.context, id).finally(() => this.evictWorkout(id));
+    if (saveId) this.orphanCollector.untrackWorkout(saveId);
   }
 
   private getAccessState(permissions: GrantedPermissions): AccessState {

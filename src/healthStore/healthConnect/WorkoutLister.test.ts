@@ -66,6 +66,39 @@ describe('listing sessions', () => {
   });
 });
 
+describe('listing around an invalid session', () => {
+  it.each([[[0]], [[37]], [[99]], [[3, 4, 60]]])(
+    'omits only the sessions of %j days ago',
+    async (invalidAges) => {
+      const { library, store, ids } = createSeededSetup(buildDailyRuns(100));
+      const sessionIds = ids.filter((_, index) => index % 2 === 0);
+      for (const age of invalidAges) library.invalidRecordIds.add(sessionIds[age]);
+
+      const summaries = await store.listWorkouts({});
+
+      expect(summaries.map(({ id }) => id)).toEqual(
+        sessionIds.filter((_, age) => !invalidAges.includes(age)),
+      );
+    },
+  );
+
+  it('lists the sessions a second before and after it', async () => {
+    const sessions = [2, 1, 0].map((startSec) => buildSessionRecord(buildIsoRange(startSec, 60)));
+    const { library, store, ids } = createSeededSetup(sessions);
+    library.invalidRecordIds.add(ids[1]);
+
+    expect(await store.listWorkouts({})).toMatchObject([{ id: ids[0] }, { id: ids[2] }]);
+  });
+
+  it('takes fewer than 50 calls of the quota', async () => {
+    const { library, store, ids } = createSeededSetup(buildDailyRuns(100));
+    library.invalidRecordIds.add(ids[74]);
+    library.remainingCallCount = 49;
+
+    expect(await store.listWorkouts({})).toHaveLength(99);
+  });
+});
+
 describe('listing distances', () => {
   it('gives each workout its own distance', async () => {
     const { store } = createSeededSetup(buildDailyRuns(3));

@@ -193,6 +193,16 @@ describe('writing a workout', () => {
     });
   });
 
+  it('does not take another error that mentions a size for a route too large', async () => {
+    const { harness, store } = createHealthConnectSetup();
+    const { id } = await saveContent(store, buildContent());
+    harness.setCallInterceptor(() => Promise.reject(new Error('Index 3 out of bounds for size 3')));
+
+    await expect(store.writeRoute(id, buildRecordedRun().route)).rejects.toMatchObject({
+      code: 'failed',
+    });
+  });
+
   it.each(['ExerciseSession', 'HeartRate', 'ExerciseRoute'] as const)(
     'rejects with accessDenied without write access to %s',
     async (recordType) => {

@@ -3,7 +3,7 @@ import { skipYield } from '@/utils/task';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { createHealthConnectStore } from './createHealthConnectStore';
 import { toActivityType } from './exerciseTypes';
-import { SEGMENT_TYPE } from './segmentTypes';
+import { SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.lapwright' }));
 
@@ -21,7 +21,15 @@ describe('createHealthConnectStore', () => {
 
 describe('the constants of react-native-health-connect', () => {
   it('has the segment types that the adapter uses', () => {
-    expect(SEGMENT_TYPE).toEqual({
+    expect({ ...SEGMENT_TYPE, ...STROKE_SEGMENT_TYPES }).toEqual({
+      unknown: ExerciseSegmentType.UNKNOWN,
+      poolSwimming: ExerciseSegmentType.SWIMMING_POOL,
+      backstroke: ExerciseSegmentType.SWIMMING_BACKSTROKE,
+      breaststroke: ExerciseSegmentType.SWIMMING_BREASTSTROKE,
+      butterfly: ExerciseSegmentType.SWIMMING_BUTTERFLY,
+      freestyle: ExerciseSegmentType.SWIMMING_FREESTYLE,
+      mixed: ExerciseSegmentType.SWIMMING_MIXED,
+      drill: ExerciseSegmentType.SWIMMING_OTHER,
       pause: ExerciseSegmentType.PAUSE,
       rest: ExerciseSegmentType.REST,
     });

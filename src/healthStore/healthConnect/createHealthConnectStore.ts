@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import * as healthConnect from 'react-native-health-connect';
 import type { YieldControl } from '@/types/time';
 import type { HealthStore } from '@/workout/store/healthStore';
+import { hasHistoryFeature } from '../../../modules/android-extras';
 import { HealthConnectStore } from './HealthConnectStore';
 import { createHealthLinks } from './healthLinks';
 import type { HealthConnectLibrary } from './library';
@@ -10,7 +11,10 @@ import { waitUntilForeground } from './waitUntilForeground';
 // Safe to import on iOS, where only a call throws.
 
 // The annotation checks that each function exists; library.ts explains why the types differ.
-const libraryFunctions: Record<keyof HealthConnectLibrary, unknown> = healthConnect;
+const libraryFunctions: Record<keyof HealthConnectLibrary, unknown> = {
+  ...healthConnect,
+  hasHistoryFeature,
+};
 const library = libraryFunctions as HealthConnectLibrary;
 
 export function createHealthConnectStore(yieldControl: YieldControl): HealthStore {

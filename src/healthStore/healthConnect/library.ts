@@ -140,6 +140,8 @@ export interface ReadOptions {
 export interface HealthConnectLibrary {
   getSdkStatus(): Promise<number>;
   initialize(): Promise<boolean>;
+  /** From modules/android-extras. */
+  hasHistoryFeature(): Promise<boolean>;
   getGrantedPermissions(): Promise<Permission[]>;
   requestPermission(permissions: Permission[]): Promise<Permission[]>;
   requestExerciseRoute(recordId: string): Promise<LocationResult[]>;

@@ -8,6 +8,10 @@ const STORE_CODES_BY_NATIVE_CODE: Record<string, HealthStoreErrorCode> = {
   SDK_VERSION_ERROR: 'unavailable',
 };
 
+/** In both patterns, the first text is from Android 14 and the second from before. */
+const QUOTA_PATTERN = /API call quota exceeded|Rate limited request quota has been exceeded/;
+const RECORD_SIZE_PATTERN = /exceeded the single record size limit|data parcel size \d+ bytes/;
+
 function getMessage(error: unknown): string {
   if (error instanceof HealthStoreError) return getMessage(error.cause);
   return error instanceof Error ? error.message : String(error);
@@ -24,7 +28,7 @@ export async function callNative<Result>(runCall: () => Promise<Result>): Promis
     return await runCall();
   } catch (cause) {
     const nativeError = { code: getNativeCode(cause), text: getMessage(cause) };
-    const code = /quota/i.test(nativeError.text)
+    const code = QUOTA_PATTERN.test(nativeError.text)
       ? 'quotaExceeded'
       : (STORE_CODES_BY_NATIVE_CODE[nativeError.code] ?? 'failed');
     throw new HealthStoreError(code, 'A Health Connect call failed', { cause, nativeError });
@@ -32,7 +36,7 @@ export async function callNative<Result>(runCall: () => Promise<Result>): Promis
 }
 
 export function isSizeLimitError(error: unknown): boolean {
-  return /size|too ?large|too big/i.test(getMessage(error));
+  return RECORD_SIZE_PATTERN.test(getMessage(error));
 }
 
 export function isRouteRefusal(error: unknown): boolean {

@@ -15,8 +15,12 @@ export const REQUESTED_PERMISSIONS: Permission[] = [
     { accessType: 'write', recordType },
   ]),
   { accessType: 'write', recordType: 'ExerciseRoute' },
-  { accessType: 'read', recordType: 'ReadHealthDataHistory' },
 ];
+
+export const HISTORY_PERMISSION: Permission = {
+  accessType: 'read',
+  recordType: 'ReadHealthDataHistory',
+};
 
 /**
  * The permissions that were granted at one instant. A read must be checked against them: with only

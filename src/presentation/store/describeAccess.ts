@@ -7,11 +7,12 @@ interface AccessDescription {
   isComplete: boolean;
 }
 
-function describeLimits({ deniedReads, deniedWrites, isHistoryLimited }: AccessStatus): string {
+function describeLimits(status: AccessStatus): string {
+  const { deniedReads, deniedWrites, isHistoryLimited, isHistoryLimitFixed } = status;
   const sentences = [
     deniedReads.length > 0 && `Can’t read: ${formatPartNames(deniedReads)}.`,
     deniedWrites.length > 0 && `Can’t save: ${formatPartNames(deniedWrites)}.`,
-    isHistoryLimited && 'Older workouts are hidden.',
+    isHistoryLimited && !isHistoryLimitFixed && 'Older workouts are hidden.',
   ];
   return sentences.filter(Boolean).join(' ');
 }

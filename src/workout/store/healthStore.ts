@@ -22,6 +22,8 @@ export interface AccessStatus {
   deniedWrites: readonly (WorkoutPart | 'workout')[];
   /** True when the store is known to hide older workouts. */
   isHistoryLimited: boolean;
+  /** True when this phone has no permission that would lift that limit. */
+  isHistoryLimitFixed?: boolean;
 }
 
 /**

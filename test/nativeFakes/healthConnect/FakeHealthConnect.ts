@@ -35,6 +35,7 @@ export class FakeHealthConnect implements HealthConnectLibrary {
   canReadAllRoutes = true;
   /** Without the history permission, earlier records are hidden. */
   historyStartMs = 0;
+  isHistoryFeatureAvailable = true;
   /** The calls that the quota still allows. */
   remainingCallCount = Infinity;
   callInterceptor: CallInterceptor | null = null;
@@ -56,6 +57,10 @@ export class FakeHealthConnect implements HealthConnectLibrary {
       if (this.isInitialized) return true;
       throw createNativeError('SERVICE_UNAVAILABLE', 'Service not available');
     });
+  }
+
+  hasHistoryFeature(): Promise<boolean> {
+    return this.runCall('hasHistoryFeature', () => this.isHistoryFeatureAvailable);
   }
 
   getGrantedPermissions(): Promise<Permission[]> {
@@ -173,9 +178,11 @@ export class FakeHealthConnect implements HealthConnectLibrary {
   private findMatches(recordType: string, options: ReadOptions): StoredRecord[] {
     const { timeRangeFilter, dataOriginFilter = [], ascendingOrder = true } = options;
     const range = parseRange({ ...timeRangeFilter });
+    const isEndTested = recordType === 'ExerciseSession' && !this.database.isSystemModule;
     const matches = this.database
       .getRecords(recordType)
       .filter(({ startMs }) => startMs >= range.startMs && startMs < range.endMs)
+      .filter(({ endMs }) => !isEndTested || endMs <= range.endMs)
       .filter(
         ({ dataOrigin }) => dataOriginFilter.length === 0 || dataOriginFilter.includes(dataOrigin),
       )

@@ -9,6 +9,11 @@ const LimitedHistoryNotice: React.FC = () => {
   const { storeName } = useStoreTexts();
   const openLink = useOpenLink();
   if (!accessStatus?.isHistoryLimited) return null;
+  if (accessStatus.isHistoryLimitFixed) {
+    return (
+      <Notice tone="info" message={`${storeName} on this phone doesn’t share older workouts.`} />
+    );
+  }
   return (
     <Notice
       tone="info"
