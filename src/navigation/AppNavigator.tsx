@@ -11,6 +11,7 @@ import { useTheme } from '@/context/ThemeContext';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
 import PermissionIntroScreen from '@/screens/PermissionIntro/PermissionIntroScreen';
+import PrivacyScreen from '@/screens/Privacy/PrivacyScreen';
 import RestoreScreen from '@/screens/Restore/RestoreScreen';
 import SaveResultScreen from '@/screens/SaveResult/SaveResultScreen';
 import SettingsScreen from '@/screens/Settings/SettingsScreen';
@@ -20,6 +21,7 @@ import WorkoutDetailScreen from '@/screens/WorkoutDetail/WorkoutDetailScreen';
 import WorkoutListScreen from '@/screens/WorkoutList/WorkoutListScreen';
 import type { StackRouteParams } from './routeParams';
 import { useOpenedFiles } from './useOpenedFiles';
+import { usePrivacyLink } from './usePrivacyLink';
 
 const AppStack = createNativeStackNavigator<StackRouteParams>();
 
@@ -28,6 +30,7 @@ const AppNavigator: React.FC = () => {
   const { permissionAsked } = useSettings().settings;
   const navigationRef = useNavigationContainerRef<StackRouteParams>();
   const openPendingFile = useOpenedFiles(navigationRef);
+  usePrivacyLink(navigationRef);
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -68,6 +71,7 @@ const AppNavigator: React.FC = () => {
         <AppStack.Screen name="Suggestions" component={SuggestionsScreen} />
         <AppStack.Screen name="Duplicates" component={DuplicatesScreen} />
         <AppStack.Screen name="Settings" component={SettingsScreen} />
+        <AppStack.Screen name="Privacy" component={PrivacyScreen} />
         <AppStack.Screen name="Restore" component={RestoreScreen} />
       </AppStack.Navigator>
     </NavigationContainer>

@@ -23,6 +23,7 @@ export type StackRouteParams = {
   Suggestions: undefined;
   Duplicates: { workoutIds: [string, string] };
   Settings: undefined;
+  Privacy: undefined;
   Restore: undefined;
 };
 

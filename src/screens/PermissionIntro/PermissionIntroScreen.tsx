@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
@@ -32,7 +33,11 @@ const PermissionIntroScreen: React.FC<ScreenProps<'PermissionIntro'>> = ({ navig
     }
     // The list explains a denied, unavailable or outdated store.
     saveSettings({ permissionAsked: true });
-    navigation.replace('WorkoutList');
+    // Without a target, the action would replace the privacy policy if that is open on top.
+    navigation.dispatch({
+      ...StackActions.replace('WorkoutList'),
+      target: navigation.getState().key,
+    });
   };
 
   return (
@@ -45,6 +50,11 @@ const PermissionIntroScreen: React.FC<ScreenProps<'PermissionIntro'>> = ({ navig
             {'Every workout,\nthe way it happened'}
           </AppText>
           <AccessExplanation />
+          <Button
+            label="Privacy policy"
+            variant="link"
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </View>
       </ScrollView>
       <FooterBar>

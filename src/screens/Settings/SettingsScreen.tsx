@@ -69,7 +69,7 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
         </RowGroup>
 
         <AccessSection />
-        <PrivacySection />
+        <PrivacySection onOpenPolicy={() => navigation.navigate('Privacy')} />
 
         <SectionHeading title="About" />
         <RowGroup>

@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import MapIcon from 'lucide-react-native/icons/map';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import React from 'react';
@@ -7,7 +8,11 @@ import SectionHeading from '@/components/common/SectionHeading';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import SettingsRow from './SettingsRow';
 
-const PrivacySection: React.FC = () => (
+interface PrivacySectionProps {
+  onOpenPolicy: () => void;
+}
+
+const PrivacySection: React.FC<PrivacySectionProps> = ({ onOpenPolicy }) => (
   <>
     <SectionHeading title="Privacy" />
     <RowGroup>
@@ -24,7 +29,13 @@ const PrivacySection: React.FC = () => (
       <SettingsRow
         icon={Clock}
         label="Safety copies expire"
-        description={`Copies for Restore are left out of backups and erased after ${RESTORE_DAY_COUNT} days.`}
+        description={`Copies for Restore are left out of backups and erased ${RESTORE_DAY_COUNT} days after the original is gone.`}
+      />
+      <SettingsRow
+        icon={FileText}
+        label="Privacy policy"
+        description="What is read, saved and kept"
+        onPress={onOpenPolicy}
       />
     </RowGroup>
   </>
