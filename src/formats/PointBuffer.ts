@@ -1,52 +1,66 @@
 import type { Task } from '@/utils/task';
-import { createColumn, createPoints, type PointField, type Points } from './points';
+import { createColumn, createPoints, listColumns, type PointField, type Points } from './points';
 
 const PAGE_LENGTH = 1024;
+
+export interface ColumnBuffer {
+  /** The page that holds the last point. */
+  page: Float64Array;
+  /** By page index. A column has no pages from before it was opened. */
+  pages: Map<number, Float64Array>;
+}
 
 /** Collects the points of a file. It grows by pages, because copying a long column would block. */
 export class PointBuffer {
   length = 0;
-  private page = createPoints(PAGE_LENGTH);
-  private readonly pages = [this.page];
-  private readonly fields = new Set(Object.keys(this.page) as PointField[]);
-  private rowIndex = -1;
+  /** The index of the last point in each column's `page`. */
+  rowIndex = -1;
+  private pageIndex = 0;
+  private readonly columns = new Map<PointField, ColumnBuffer>();
+  private readonly segmentColumn = this.openColumn('segmentIndex');
 
   addPoint(segmentIndex: number): void {
     this.length += 1;
     this.rowIndex += 1;
     if (this.rowIndex === PAGE_LENGTH) {
-      this.page = createPoints(PAGE_LENGTH);
-      this.pages.push(this.page);
+      this.pageIndex += 1;
       this.rowIndex = 0;
+      for (const column of this.columns.values()) {
+        column.page = createColumn(PAGE_LENGTH);
+        column.pages.set(this.pageIndex, column.page);
+      }
     }
-    this.page.segmentIndex[this.rowIndex] = segmentIndex;
+    this.segmentColumn.page[this.rowIndex] = segmentIndex;
   }
 
-  /** Sets a value of the last point. */
-  setValue(field: PointField, value: number): void {
-    const column = this.page[field] ?? this.addColumn(field);
-    column[this.rowIndex] = value;
+  openColumn(field: PointField): ColumnBuffer {
+    const openedColumn = this.columns.get(field);
+    if (openedColumn) return openedColumn;
+    const page = createColumn(PAGE_LENGTH);
+    const column = { page, pages: new Map([[this.pageIndex, page]]) };
+    this.columns.set(field, column);
+    return column;
+  }
+
+  /** Returns a function that sets `field` of the last point to what `parseValue` gives. */
+  createSetter(field: PointField, parseValue: (text: string) => number): (text: string) => void {
+    const column = this.openColumn(field);
+    return (text) => (column.page[this.rowIndex] = parseValue(text));
   }
 
   /** Returns the points, and releases the pages. The buffer cannot be used afterwards. */
   *takePoints(): Task<Points> {
     const points = createPoints(0);
-    const pages = this.pages.splice(0);
-    for (const field of this.fields) {
-      const column = new Float64Array(pages.length * PAGE_LENGTH);
-      for (const [index, page] of pages.entries()) {
-        column.set(page[field] ?? createColumn(PAGE_LENGTH), index * PAGE_LENGTH);
+    for (const [field] of listColumns(points)) this.openColumn(field);
+    for (const [field, { pages }] of this.columns) {
+      const column = new Float64Array((this.pageIndex + 1) * PAGE_LENGTH);
+      for (let index = 0; index <= this.pageIndex; index += 1) {
+        column.set(pages.get(index) ?? createColumn(PAGE_LENGTH), index * PAGE_LENGTH);
         yield;
       }
+      pages.clear();
       points[field] = column.subarray(0, this.length);
     }
     return points;
-  }
-
-  private addColumn(field: PointField): Float64Array {
-    const column = createColumn(PAGE_LENGTH);
-    this.page[field] = column;
-    this.fields.add(field);
-    return column;
   }
 }

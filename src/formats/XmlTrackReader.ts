@@ -3,13 +3,13 @@ import { GpxReader } from './gpx/GpxReader';
 import type { RawTrack, TrackReader } from './rawTrack';
 import { TcxReader } from './tcx/TcxReader';
 import { TrackFileError } from './trackFileError';
-import type { XmlRule } from './xml/FragmentReader';
+import type { XmlHandler } from './xml/xmlRules';
 import { XmlStream } from './xml/XmlStream';
 
 /** Reads GPX or TCX, whichever the document's root names. */
 export class XmlTrackReader implements TrackReader {
   private readonly decoder = new TextDecoder();
-  private readonly stream = new XmlStream((rootName) => this.selectRules(rootName));
+  private readonly stream = new XmlStream((rootName) => this.createReader(rootName));
   private reader: GpxReader | TcxReader | null = null;
 
   readBlock(block: Uint8Array): Task<void> {
@@ -27,10 +27,10 @@ export class XmlTrackReader implements TrackReader {
     return this.reader ? yield* this.reader.takeTracks() : [];
   }
 
-  private selectRules(rootName: string): readonly XmlRule[] {
+  private createReader(rootName: string): XmlHandler {
     if (rootName === 'gpx') this.reader = new GpxReader();
     else if (rootName === 'trainingcenterdatabase') this.reader = new TcxReader();
     else throw new TrackFileError('unknownFormat');
-    return this.reader.rules;
+    return this.reader;
   }
 }

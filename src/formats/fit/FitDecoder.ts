@@ -1,12 +1,13 @@
 import { assertCount } from '../trackFileError';
 import { measureDefinition, parseDefinition, type FitDefinition } from './fitDefinition';
-import { createNumberReader, findField, type FieldReader } from './fitFields';
-import { TIMESTAMP_FIELD_NUMBER } from './fitProfile';
+import { findNumberField, readNumber, type NumberField } from './fitFields';
+import { FIT_PROFILE } from './fitProfile';
 
 const MIN_HEADER_SIZE = 12;
 const DATA_SIZE_OFFSET = 4;
 const SIGNATURE_OFFSET = 8;
 const CHECKSUM_SIZE = 2;
+const MAX_CACHED_DEFINITION_COUNT = 500;
 
 const COMPRESSED_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
@@ -27,7 +28,7 @@ export interface FitListener {
 
 interface LocalMessage {
   size: number;
-  readTimestamp: FieldReader<number> | undefined;
+  timestampField: NumberField | null;
   handler: MessageHandler | null;
 }
 
@@ -43,6 +44,8 @@ export class FitDecoder {
   private readonly listener: FitListener;
   private pendingBytes: Uint8Array = new Uint8Array(0);
   private localMessages: (LocalMessage | undefined)[] = [];
+  /** Suunto repeats a definition before nearly every message. */
+  private readonly messagesByDefinition = new Map<string, LocalMessage>();
   /** What is left of the current file's data: 0 between files, and infinite if it is not stated. */
   private remainingSize = 0;
   private lastTimestamp = NaN;
@@ -98,6 +101,7 @@ export class FitDecoder {
     // A device writes the data size last, so it is 0 in a file that was never closed.
     this.remainingSize = view.getUint32(headerOffset + DATA_SIZE_OFFSET, true) || Infinity;
     this.localMessages = [];
+    this.messagesByDefinition.clear();
     this.lastTimestamp = NaN;
     this.isFirstFile = false;
     this.listener.startFile();
@@ -116,9 +120,10 @@ export class FitDecoder {
     if (!message || message.size > this.remainingSize) return this.stop();
     if (offset + message.size > bytes.length) return 0;
 
-    const timestamp = isCompressed
-      ? this.lastTimestamp + ((header - this.lastTimestamp) & TIME_OFFSET_MASK)
-      : (message.readTimestamp?.(view, offset + 1) ?? NaN);
+    const { timestampField } = message;
+    let timestamp = timestampField ? readNumber(timestampField, view, offset + 1) : NaN;
+    if (isCompressed)
+      timestamp = this.lastTimestamp + ((header - this.lastTimestamp) & TIME_OFFSET_MASK);
     if (timestamp >= 0) this.lastTimestamp = timestamp;
     message.handler?.(view, offset + 1, timestamp);
     return message.size;
@@ -129,13 +134,21 @@ export class FitDecoder {
     if (size > this.remainingSize) return this.stop();
     if (Number.isNaN(size) || offset + size > bytes.length) return 0;
 
-    const definition = parseDefinition(bytes.subarray(offset, offset + size));
-    const timestampField = findField(definition.fields, TIMESTAMP_FIELD_NUMBER);
-    this.localMessages[bytes[offset] & LOCAL_NUMBER_MASK] = {
+    const definitionBytes = bytes.subarray(offset, offset + size);
+    const key: string = Reflect.apply(String.fromCharCode, null, definitionBytes);
+    const message = this.messagesByDefinition.get(key) ?? this.createLocalMessage(definitionBytes);
+    if (this.messagesByDefinition.size < MAX_CACHED_DEFINITION_COUNT)
+      this.messagesByDefinition.set(key, message);
+    this.localMessages[bytes[offset] & LOCAL_NUMBER_MASK] = message;
+    return size;
+  }
+
+  private createLocalMessage(definitionBytes: Uint8Array): LocalMessage {
+    const definition = parseDefinition(definitionBytes);
+    return {
       size: 1 + definition.messageSize,
-      readTimestamp: timestampField && createNumberReader(timestampField, { scale: 1, offset: 0 }),
+      timestampField: findNumberField(definition.fields, FIT_PROFILE.record.fields.timestamp),
       handler: this.listener.createHandler(definition),
     };
-    return size;
   }
 }

@@ -21,26 +21,52 @@ export interface FitField {
 export type FieldReader<Value> = (view: DataView, messageOffset: number) => Value;
 
 interface NumberType {
-  name: 'Int8' | 'Uint8' | 'Int16' | 'Uint16' | 'Int32' | 'Uint32' | 'Float32' | 'Float64';
   size: number;
   /** What a device writes for a missing value. */
   invalidValue: number;
+  readValue: (view: DataView, offset: number, isLittleEndian: boolean) => number;
 }
 
+function defineType(
+  size: number,
+  invalidValue: number,
+  readValue: NumberType['readValue'],
+): NumberType {
+  return { size, invalidValue, readValue };
+}
+
+const UINT8 = defineType(1, 0xff, (view, offset) => view.getUint8(offset));
+const UINT16 = defineType(2, 0xffff, (view, offset, isLittle) => view.getUint16(offset, isLittle));
+const UINT32 = defineType(4, 0xffffffff, (view, offset, isLittle) =>
+  view.getUint32(offset, isLittle),
+);
+
 const NUMBER_TYPE_ENTRIES: [FitBaseType, NumberType][] = [
-  [FitBaseType.Enum, { name: 'Uint8', size: 1, invalidValue: 0xff }],
-  [FitBaseType.Byte, { name: 'Uint8', size: 1, invalidValue: 0xff }],
-  [FitBaseType.Sint8, { name: 'Int8', size: 1, invalidValue: 0x7f }],
-  [FitBaseType.Uint8, { name: 'Uint8', size: 1, invalidValue: 0xff }],
-  [FitBaseType.Uint8z, { name: 'Uint8', size: 1, invalidValue: 0 }],
-  [FitBaseType.Sint16, { name: 'Int16', size: 2, invalidValue: 0x7fff }],
-  [FitBaseType.Uint16, { name: 'Uint16', size: 2, invalidValue: 0xffff }],
-  [FitBaseType.Uint16z, { name: 'Uint16', size: 2, invalidValue: 0 }],
-  [FitBaseType.Sint32, { name: 'Int32', size: 4, invalidValue: 0x7fffffff }],
-  [FitBaseType.Uint32, { name: 'Uint32', size: 4, invalidValue: 0xffffffff }],
-  [FitBaseType.Uint32z, { name: 'Uint32', size: 4, invalidValue: 0 }],
-  [FitBaseType.Float32, { name: 'Float32', size: 4, invalidValue: NaN }],
-  [FitBaseType.Float64, { name: 'Float64', size: 8, invalidValue: NaN }],
+  [FitBaseType.Enum, UINT8],
+  [FitBaseType.Byte, UINT8],
+  [FitBaseType.Uint8, UINT8],
+  [FitBaseType.Uint16, UINT16],
+  [FitBaseType.Uint32, UINT32],
+  [FitBaseType.Uint8z, { ...UINT8, invalidValue: 0 }],
+  [FitBaseType.Uint16z, { ...UINT16, invalidValue: 0 }],
+  [FitBaseType.Uint32z, { ...UINT32, invalidValue: 0 }],
+  [FitBaseType.Sint8, defineType(1, 0x7f, (view, offset) => view.getInt8(offset))],
+  [
+    FitBaseType.Sint16,
+    defineType(2, 0x7fff, (view, offset, isLittle) => view.getInt16(offset, isLittle)),
+  ],
+  [
+    FitBaseType.Sint32,
+    defineType(4, 0x7fffffff, (view, offset, isLittle) => view.getInt32(offset, isLittle)),
+  ],
+  [
+    FitBaseType.Float32,
+    defineType(4, NaN, (view, offset, isLittle) => view.getFloat32(offset, isLittle)),
+  ],
+  [
+    FitBaseType.Float64,
+    defineType(8, NaN, (view, offset, isLittle) => view.getFloat64(offset, isLittle)),
+  ],
 ];
 
 const NUMBER_TYPES = new Map(
@@ -55,20 +81,31 @@ export function findField(fields: readonly FitField[], number: number): FitField
   return fields.find((field) => field.number === number);
 }
 
-/** The reader returns NaN for a missing value, and for a field too small for its type. */
-export function createNumberReader(
-  field: FitField,
-  { scale, offset }: Pick<FitFieldSpec, 'scale' | 'offset'>,
-): FieldReader<number> {
-  const type = findNumberType(field.baseType);
-  if (!type || field.size < type.size) return () => NaN;
-  const { offset: fieldOffset, isLittleEndian } = field;
-  const { invalidValue } = type;
-  const methodName = `get${type.name}` as const;
-  return (view, messageOffset) => {
-    const value = view[methodName](messageOffset + fieldOffset, isLittleEndian);
-    return value === invalidValue ? NaN : value / scale - offset;
-  };
+/** All that reading one number from a message needs. */
+export interface NumberField extends NumberType {
+  byteOffset: number;
+  isLittleEndian: boolean;
+  scale: number;
+  valueOffset: number;
+}
+
+/** Returns null for a field that is absent, is no number, or is too small for its type. */
+export function findNumberField(
+  fields: readonly FitField[],
+  { number, scale, offset: valueOffset }: Pick<FitFieldSpec, 'number' | 'scale' | 'offset'>,
+): NumberField | null {
+  const field = findField(fields, number);
+  const type = field && findNumberType(field.baseType);
+  if (!type || field.size < type.size) return null;
+  const { size, invalidValue, readValue } = type;
+  const { offset: byteOffset, isLittleEndian } = field;
+  return { size, invalidValue, readValue, byteOffset, isLittleEndian, scale, valueOffset };
+}
+
+/** Returns NaN for a missing value. */
+export function readNumber(field: NumberField, view: DataView, messageOffset: number): number {
+  const value = field.readValue(view, messageOffset + field.byteOffset, field.isLittleEndian);
+  return value === field.invalidValue ? NaN : value / field.scale - field.valueOffset;
 }
 
 export function createBytesReader({ offset, size }: FitField): FieldReader<Uint8Array> {
@@ -76,20 +113,27 @@ export function createBytesReader({ offset, size }: FitField): FieldReader<Uint8
     new Uint8Array(view.buffer, view.byteOffset + messageOffset + offset, size);
 }
 
-function createNumbersReader(field: FitField, spec: FitFieldSpec): FieldReader<number[]> {
-  const size = findNumberType(field.baseType)?.size ?? 1;
-  const readNumber = createNumberReader(field, spec);
-  const offsets = Array.from({ length: field.size / size }, (_, index) => index * size);
-  return (view, messageOffset) => offsets.map((offset) => readNumber(view, messageOffset + offset));
-}
-
 function createValueReader(field: FitField, spec: FitFieldSpec): FieldReader<unknown> {
-  if (spec.form === 'number') return createNumberReader(field, spec);
-  if (spec.form === 'numbers') return createNumbersReader(field, spec);
-  const readBytes = createBytesReader(field);
-  if (spec.form === 'bytes') return readBytes;
-  // Devices leave old bytes after the terminator.
-  return (view, offset) => new TextDecoder().decode(readBytes(view, offset)).split('\0')[0];
+  if (spec.form === 'bytes') return createBytesReader(field);
+  if (spec.form === 'text') {
+    const readBytes = createBytesReader(field);
+    // Devices leave old bytes after the terminator.
+    return (view, offset) => new TextDecoder().decode(readBytes(view, offset)).split('\0')[0];
+  }
+  const numberField = findNumberField([field], spec);
+  if (!numberField) return () => NaN;
+  if (spec.form === 'number') return (view, offset) => readNumber(numberField, view, offset);
+  return (view, offset) => {
+    const values: number[] = [];
+    for (
+      let itemOffset = 0;
+      itemOffset + numberField.size <= field.size;
+      itemOffset += numberField.size
+    ) {
+      values.push(readNumber(numberField, view, offset + itemOffset));
+    }
+    return values;
+  };
 }
 
 /** Returns a reader of the values that `spec` lists, for messages with `fields`. */

@@ -6,7 +6,6 @@ const { Byte, Enum, Sint32, String: Text, Uint8, Uint16, Uint32 } = FitBaseType;
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 const FIT_EPOCH_MS = Date.parse('1989-12-31T00:00:00Z');
 
-export const TIMESTAMP_FIELD_NUMBER = 253;
 export const TIMER_EVENT = 0;
 export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4, stopDisable: 8, stopDisableAll: 9 };
 export const INTENSITIES = { active: 0, rest: 1 };
@@ -76,7 +75,7 @@ function defineBytes(number: number): FitFieldSpec<'bytes'> {
   return { ...defineNumber(number, Byte), form: 'bytes' };
 }
 
-const timestamp = defineNumber(TIMESTAMP_FIELD_NUMBER, Uint32);
+const timestamp = defineNumber(253, Uint32);
 
 const INTERVAL_FIELDS = {
   startTime: defineNumber(2, Uint32),

@@ -1,18 +1,19 @@
-import type { PointBuffer } from '../PointBuffer';
+import type { ColumnBuffer, PointBuffer } from '../PointBuffer';
 import type { PointField } from '../points';
 import type { MessageHandler } from './FitDecoder';
 import type { FitDefinition } from './fitDefinition';
 import {
   advanceCounter,
-  createBytesReader,
-  createNumberReader,
   findField,
-  unpackUint12,
+  findNumberField,
+  readNumber,
   type FieldReader,
   type FitField,
+  type NumberField,
 } from './fitFields';
 import { FIT_PROFILE, fromFitTime, type FitFieldSpec, type FitMessage } from './fitProfile';
 
+const INVALID_PACKED_BITS = 0xffffff;
 const PACKED_SPEED_SCALE = 100;
 const PACKED_DISTANCE_SCALE = 16;
 
@@ -27,6 +28,7 @@ const POINT_FIELD_SPECS: readonly (readonly [PointField, FitFieldSpec])[] = [
   ['hAcc', SPECS.hAcc],
   ['distanceM', SPECS.distanceM],
   ['heartRate', SPECS.heartRate],
+  ['cadence', SPECS.cadence],
   ['power', SPECS.power],
   ['speed', SPECS.speed],
   ['speed', SPECS.enhancedSpeed],
@@ -43,40 +45,32 @@ export interface RecordContext {
   packedDistance: number;
 }
 
-type OptionalReader = FieldReader<number> | undefined;
-
-function findReader(fields: readonly FitField[], spec: FitFieldSpec): OptionalReader {
-  const field = findField(fields, spec.number);
-  return field && createNumberReader(field, spec);
-}
-
-function findCadenceReader(fields: readonly FitField[]): OptionalReader {
-  const readWhole = findReader(fields, SPECS.cadence);
-  const readFraction = findReader(fields, SPECS.fractionalCadence);
-  if (!readWhole || !readFraction) return readWhole;
-  return (view, offset) => {
-    const cadence = readWhole(view, offset);
-    return cadence > 0 ? cadence + (readFraction(view, offset) || 0) : cadence;
-  };
-}
-
-function findDeveloperReader(
+function findPowerField(
   developerFields: readonly FitField[],
-  { developerIndex, fieldNumber, baseType = 0, scale }: FitMessage<'fieldDescription'>,
-): OptionalReader {
-  const field = developerFields.find(
-    (candidate) => candidate.number === fieldNumber && candidate.baseType === developerIndex,
-  );
-  return field && createNumberReader({ ...field, baseType }, { scale: scale || 1, offset: 0 });
+  { developerIndex, fieldNumber = -1, baseType = 0, scale }: FitMessage<'fieldDescription'>,
+): NumberField | null {
+  const fields = developerFields
+    .filter((field) => field.baseType === developerIndex)
+    .map((field) => ({ ...field, baseType }));
+  return findNumberField(fields, { number: fieldNumber, scale: scale || 1, offset: 0 });
 }
 
 /** Watches without GPS pack speed and distance into three bytes. */
-function setPackedValues(bytes: Uint8Array, points: PointBuffer, context: RecordContext): void {
-  const packedValues = unpackUint12(bytes);
-  if (packedValues.length < 2) return;
-  context.packedDistance = advanceCounter(context.packedDistance, packedValues[1]);
-  points.setValue('speed', packedValues[0] / PACKED_SPEED_SCALE);
-  points.setValue('distanceM', context.packedDistance / PACKED_DISTANCE_SCALE);
+function createPackedHandler(
+  field: FitField,
+  points: PointBuffer,
+  context: RecordContext,
+): FieldReader<void> {
+  const speedColumn = points.openColumn('speed');
+  const distanceColumn = points.openColumn('distanceM');
+  return (view, messageOffset) => {
+    const offset = messageOffset + field.offset;
+    const bits = view.getUint16(offset, true) | (view.getUint8(offset + 2) << 16);
+    if (bits === INVALID_PACKED_BITS) return;
+    context.packedDistance = advanceCounter(context.packedDistance, bits >> 12);
+    speedColumn.page[points.rowIndex] = (bits & 0xfff) / PACKED_SPEED_SCALE;
+    distanceColumn.page[points.rowIndex] = context.packedDistance / PACKED_DISTANCE_SCALE;
+  };
 }
 
 /** Returns the handler that adds each record of `definition` to `points`. */
@@ -85,24 +79,33 @@ export function createRecordHandler(
   points: PointBuffer,
   context: RecordContext,
 ): MessageHandler {
-  const readers: { field: PointField; readValue: FieldReader<number> }[] = [];
-  const addReader = (field: PointField, readValue: OptionalReader): void => {
-    if (readValue) readers.push({ field, readValue });
+  const targets: { field: NumberField; column: ColumnBuffer }[] = [];
+  const addTarget = (name: PointField, field: NumberField | null): void => {
+    if (field) targets.push({ field, column: points.openColumn(name) });
   };
-  addReader('power', findDeveloperReader(developerFields, context.powerDescription ?? {}));
-  addReader('cadence', findCadenceReader(fields));
-  for (const [field, spec] of POINT_FIELD_SPECS) addReader(field, findReader(fields, spec));
+  addTarget('power', findPowerField(developerFields, context.powerDescription ?? {}));
+  for (const [name, spec] of POINT_FIELD_SPECS) addTarget(name, findNumberField(fields, spec));
+
+  const timeColumn = points.openColumn('timeMs');
+  const fractionField = findNumberField(fields, SPECS.fractionalCadence);
+  const cadenceColumn = fractionField && points.openColumn('cadence');
   const packedField = findField(fields, SPECS.packedSpeedDistance.number);
-  const readPackedBytes = packedField && createBytesReader(packedField);
+  const setPackedValues =
+    packedField?.size === 3 && createPackedHandler(packedField, points, context);
 
   return (view, offset, timestamp) => {
     points.addPoint(0);
-    points.setValue('timeMs', fromFitTime(timestamp));
-    if (readPackedBytes) setPackedValues(readPackedBytes(view, offset), points, context);
-    for (let index = 0; index < readers.length; index += 1) {
-      const { field, readValue } = readers[index];
-      const value = readValue(view, offset);
-      if (!Number.isNaN(value)) points.setValue(field, value);
+    const { rowIndex } = points;
+    timeColumn.page[rowIndex] = fromFitTime(timestamp);
+    if (setPackedValues) setPackedValues(view, offset);
+    for (let index = 0; index < targets.length; index += 1) {
+      const { field, column } = targets[index];
+      const value = readNumber(field, view, offset);
+      // False for NaN, which must not overwrite another field's value.
+      if (value > -Infinity) column.page[rowIndex] = value;
+    }
+    if (cadenceColumn && cadenceColumn.page[rowIndex] > 0) {
+      cadenceColumn.page[rowIndex] += readNumber(fractionField, view, offset) || 0;
     }
   };
 }

@@ -4,7 +4,7 @@ import { selectActivityName } from '../activityNames';
 import { PointBuffer } from '../PointBuffer';
 import type { PointField } from '../points';
 import { createRawLabels, createRawTrack, type RawLabels, type RawTrack } from '../rawTrack';
-import type { XmlListener, XmlRule } from '../xml/FragmentReader';
+import { createRuleFinder, type XmlHandler, type XmlListener } from '../xml/xmlRules';
 import {
   parseXmlName,
   parseXmlNumber,
@@ -15,6 +15,24 @@ import {
 import { accumulateStepDistances } from './accumulateStepDistances';
 import { GPX_CREATOR } from './gpxCreator';
 import { createGpxTrack, groupGpxTracks, type GpxTrack } from './groupGpxTracks';
+
+const POINT_NAME_PATTERN = /\/(trkpt|rtept)\//;
+
+/** Extensions match at any depth in the point. */
+const findPointField = createRuleFinder<PointField>([
+  ['point/@lat', 'lat'],
+  ['point/@lon', 'lon'],
+  ['point/ele', 'altM'],
+  ['point/time', 'timeMs'],
+  ['hr heartrate bpm', 'heartRate'],
+  ['cad cadence runcadence', 'cadence'],
+  ['power powerinwatts watts', 'power'],
+  ['hacc accuracy_horizontal', 'hAcc'],
+  ['vacc accuracy_vertical', 'vAcc'],
+  ['speed', 'gpsSpeed'],
+  ['course', 'course'],
+  ['distance', 'distanceM'],
+]);
 
 /** Many recorders name a track after its start. */
 const TIME_NAME_PATTERN = /^\d{4}-?\d\d-?\d\d[\d\s_:.+TZ-]*(gpx)?$/;
@@ -30,7 +48,7 @@ interface PointSource {
 }
 
 /** Collects the points of a GPX 1.0 or 1.1 document. */
-export class GpxReader {
+export class GpxReader implements XmlHandler {
   private readonly recorded: PointSource = { points: new PointBuffer(), tracks: [] };
   private readonly planned: PointSource = { points: new PointBuffer(), tracks: [] };
   /** What the file states outside of its tracks. */
@@ -41,61 +59,56 @@ export class GpxReader {
   private hasWaypoints = false;
   private readonly listedPauses: TimeRange[] = [];
   private pauseStartMs = NaN;
-  private points = this.recorded.points;
   private track = createGpxTrack(0);
   private segmentIndex = 0;
 
-  readonly rules: readonly XmlRule[] = [
-    [/\/trkpt$/, () => this.startPoint(this.recorded)],
-    [/\/rtept$/, () => this.startPoint(this.planned)],
-    [/\/(trk|rte)pt\/@lat$/, this.createSetter('lat')],
-    [/\/(trk|rte)pt\/@lon$/, this.createSetter('lon')],
-    [/\/(trk|rte)pt\/ele\/#text$/, this.createSetter('altM')],
-    [/\/(trk|rte)pt\/time\/#text$/, (text) => this.setTime(text)],
-    [/\/(trk|rte)pt\/(.+\/)?(hr|heartrate|bpm)\/#text$/, this.createSetter('heartRate')],
-    [/\/(trk|rte)pt\/(.+\/)?(cad|cadence|runcadence)\/#text$/, this.createSetter('cadence')],
-    [/\/(trk|rte)pt\/(.+\/)?(power|powerinwatts|watts)\/#text$/, this.createSetter('power')],
-    [/\/(trk|rte)pt\/(.+\/)?(hacc|accuracy_horizontal)\/#text$/, this.createSetter('hAcc')],
-    [/\/trkpt\/(.+\/)?(vacc|accuracy_vertical)\/#text$/, this.createSetter('vAcc')],
-    [/\/trkpt\/(.+\/)?speed\/#text$/, this.createSetter('gpsSpeed')],
-    [/\/trkpt\/(.+\/)?course\/#text$/, this.createSetter('course')],
-    [/\/trkpt\/(.+\/)?distance\/#text$/, this.createSetter('distanceM')],
+  private readonly findRule = createRuleFinder<XmlListener>([
+    ['trkpt/#start', () => this.startPoint(this.recorded)],
+    ['rtept/#start', () => this.startPoint(this.planned)],
+    ['trk/trkseg/#start', () => (this.segmentIndex += 1)],
 
-    [/^\/gpx\/(trk|rte)$/, () => this.startTrack()],
-    [/^\/gpx\/trk\/trkseg$/, () => (this.segmentIndex += 1)],
-    [/^\/gpx\/(trk|rte)\/name\/#text$/, (text) => (this.track.title = parseTitle(text))],
-    [/^\/gpx\/(trk|rte)\/desc\/#text$/, (text) => (this.track.notes = parseXmlText(text))],
-    [/^\/gpx\/(trk|rte)\/cmt\/#text$/, (text) => (this.track.notes ??= parseXmlText(text))],
+    ['gpx/trk/#start gpx/rte/#start', () => this.startTrack()],
+    ['trk/name rte/name', (text) => (this.track.title = parseTitle(text))],
+    ['trk/desc rte/desc', (text) => (this.track.notes = parseXmlText(text))],
+    ['trk/cmt rte/cmt', (text) => (this.track.notes ??= parseXmlText(text))],
     [
-      /^\/gpx\/(trk|rte)\/(type|extensions\/activity)\/#text$/,
+      'trk/type rte/type trk/extensions/activity rte/extensions/activity',
       (text) => this.setActivity(this.track, text),
     ],
     [
-      /^\/gpx\/trk\/extensions\/(trackstatsextension\/)?(total)?distance\/#text$/,
+      'trk/extensions/distance trk/extensions/totaldistance trackstatsextension/distance',
       (text) => (this.track.distanceM = parseXmlNumber(text)),
     ],
-    [
-      /^\/gpx\/trk\/extensions\/pause\/start\/#text$/,
-      (text) => (this.pauseStartMs = parseXmlTime(text)),
-    ],
-    [/^\/gpx\/trk\/extensions\/pause\/end\/#text$/, (text) => this.addPause(parseXmlTime(text))],
+    ['trk/extensions/pause/start', (text) => (this.pauseStartMs = parseXmlTime(text))],
+    ['trk/extensions/pause/end', (text) => this.addPause(parseXmlTime(text))],
 
-    [/^\/gpx\/@creator$/, (text) => (this.creator = parseXmlName(text))],
-    [/^\/gpx\/wpt$/, () => (this.hasWaypoints = true)],
-    [/^\/gpx\/(metadata\/)?name\/#text$/, (text) => (this.fileLabels.title = parseTitle(text))],
-    [/^\/gpx\/(metadata\/)?desc\/#text$/, (text) => (this.fileLabels.notes = parseXmlText(text))],
+    ['gpx/@creator', (text) => (this.creator = parseXmlName(text))],
+    ['gpx/wpt/#start', () => (this.hasWaypoints = true)],
+    ['gpx/name metadata/name', (text) => (this.fileLabels.title = parseTitle(text))],
+    ['gpx/desc metadata/desc', (text) => (this.fileLabels.notes = parseXmlText(text))],
     [
-      /^\/gpx\/((metadata\/)?extensions\/activity|exerciseinfo\/exercisetype)\/#text$/,
+      'gpx/extensions/activity metadata/extensions/activity exerciseinfo/exercisetype',
       (text) => this.setActivity(this.fileLabels, text),
     ],
     [
-      /^\/gpx\/((metadata\/)?extensions|exerciseinfo)\/(total)?distance\/#text$/,
+      'gpx/extensions/totaldistance metadata/extensions/totaldistance exerciseinfo/distance',
       (text) => (this.fileDistanceM = parseXmlNumber(text)),
     ],
-  ];
+  ]);
+
+  findListener(path: string): XmlListener | undefined {
+    const [, pointName, childPath] = path.split(POINT_NAME_PATTERN);
+    const field = childPath && findPointField(`/point/${childPath}`);
+    if (!field) return this.findRule(path);
+    const { points } = pointName === 'trkpt' ? this.recorded : this.planned;
+    return points.createSetter(
+      field,
+      field === 'timeMs' ? (text) => this.parseTime(text) : parseXmlNumber,
+    );
+  }
 
   hasOnlyWaypoints(): boolean {
-    return this.hasWaypoints && this.points.length === 0;
+    return this.hasWaypoints && this.recorded.points.length + this.planned.points.length === 0;
   }
 
   /** Route points count only in a file without track points. */
@@ -139,17 +152,12 @@ export class GpxReader {
       track.firstPointIndex = points.length;
       tracks.push(track);
     }
-    this.points = points;
     points.addPoint(this.segmentIndex);
   }
 
-  private setTime(text: string): void {
+  private parseTime(text: string): number {
     this.firstTimeText ||= text;
     this.track.hasTimes = true;
-    this.points.setValue('timeMs', parseXmlTime(text));
-  }
-
-  private createSetter(field: PointField): XmlListener {
-    return (text) => this.points.setValue(field, parseXmlNumber(text));
+    return parseXmlTime(text);
   }
 }

@@ -1,23 +1,11 @@
-import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
-import type {
-  SeriesMetricKind,
-  SummaryStats,
-  TotalMetricKind,
-  TotalsByKind,
-} from '@/workout/model/metric';
+import type { SeriesMetricKind, SummaryStats, TotalMetricKind } from '@/workout/model/metric';
 import { selectActivityName } from '../activityNames';
 import { PointBuffer } from '../PointBuffer';
-import { slicePoints, type PointField, type Points } from '../points';
-import {
-  createRawLabels,
-  createRawTrack,
-  type RawLabels,
-  type RawLap,
-  type RawTrack,
-} from '../rawTrack';
+import { slicePoints, type PointField } from '../points';
+import type { RawTrack } from '../rawTrack';
 import { assertCount } from '../trackFileError';
-import type { XmlListener, XmlRule } from '../xml/FragmentReader';
+import { createRuleFinder, type XmlHandler, type XmlListener } from '../xml/xmlRules';
 import {
   parseXmlName,
   parseXmlNumber,
@@ -25,47 +13,22 @@ import {
   parseXmlTime,
   parseXmlTimeZone,
 } from '../xml/xmlValues';
+import { convertActivity, createActivity, createTcxLap, type TcxActivity } from './tcxActivity';
 
-/** An activity, a transition or a course. */
-interface TcxActivity extends RawLabels {
-  firstPointIndex: number;
-  /** The time in its `Id`, or NaN. */
-  idMs: number;
-  timeZone: TimeZoneId;
-  deviceName: string | null;
-  totals: TotalsByKind;
-  /** The laps of a course have no start, which is NaN. */
-  laps: RawLap[];
-}
-
-function createActivity(firstPointIndex: number): TcxActivity {
-  const details = { idMs: NaN, timeZone: null, deviceName: null, totals: {}, laps: [] };
-  return { ...createRawLabels(), ...details, firstPointIndex };
-}
-
-function createTcxLap(startMs: number): RawLap {
-  const summary = { timerMs: 0, distanceM: null, energyKcal: null, stats: {} };
-  return { ...summary, startMs, isRest: false, stroke: null };
-}
-
-function convertActivity(activity: TcxActivity, points: Points): RawTrack {
-  const { timeZone, deviceName: name, totals } = activity;
-  const laps = activity.laps.filter(({ startMs }) => !Number.isNaN(startMs));
-  const lastLap = laps.at(-1);
-  return {
-    ...createRawTrack(points),
-    labels: activity,
-    timeZone,
-    device: name ? { name, model: null, manufacturer: null } : null,
-    totals,
-    laps,
-    range: lastLap ? { startMs: laps[0].startMs, endMs: lastLap.startMs + lastLap.timerMs } : null,
-    timerMs: activity.laps.reduce((sum, { timerMs }) => sum + timerMs, 0),
-  };
-}
+const findPointField = createRuleFinder<PointField>([
+  ['trackpoint/time', 'timeMs'],
+  ['position/latitudedegrees', 'lat'],
+  ['position/longitudedegrees', 'lon'],
+  ['trackpoint/altitudemeters', 'altM'],
+  ['trackpoint/distancemeters', 'distanceM'],
+  ['heartratebpm', 'heartRate'],
+  ['cadence runcadence', 'cadence'],
+  ['power powerinwatts watts', 'power'],
+  ['speed', 'speed'],
+]);
 
 /** Collects one track for each activity or course of a TCX document. */
-export class TcxReader {
+export class TcxReader implements XmlHandler {
   private readonly points = new PointBuffer();
   private readonly activities: TcxActivity[] = [];
   private activity = createActivity(0);
@@ -74,50 +37,48 @@ export class TcxReader {
   private segmentIndex = 0;
   private hasLapPoints = false;
 
-  readonly rules: readonly XmlRule[] = [
-    [/\/trackpoint$/, () => this.startPoint()],
-    [/\/trackpoint\/time\/#text$/, (text) => this.setTime(text)],
-    [/\/trackpoint\/position\/latitudedegrees\/#text$/, this.createSetter('lat')],
-    [/\/trackpoint\/position\/longitudedegrees\/#text$/, this.createSetter('lon')],
-    [/\/trackpoint\/altitudemeters\/#text$/, this.createSetter('altM')],
-    [/\/trackpoint\/distancemeters\/#text$/, this.createSetter('distanceM')],
-    [/\/trackpoint\/heartratebpm\/(value\/)?#text$/, this.createSetter('heartRate')],
-    [/\/trackpoint\/(.+\/)?(run)?cadence\/(value\/)?#text$/, this.createSetter('cadence')],
-    [/\/trackpoint\/(.+\/)?(power|powerinwatts|watts)\/#text$/, this.createSetter('power')],
-    [/\/trackpoint\/(.+\/)?speed\/#text$/, this.createSetter('speed')],
-    [/\/track$/, () => this.startSegment()],
+  private readonly findRule = createRuleFinder<XmlListener>([
+    ['trackpoint/#start', () => this.startPoint()],
+    ['track/#start', () => this.startSegment()],
 
-    [/\/lap$/, () => this.startLap()],
-    [/\/lap\/@starttime$/, (text) => (this.lap.startMs = parseXmlTime(text) || this.lap.startMs)],
-    [/\/lap\/totaltimeseconds\/#text$/, (text) => this.setLapTime(text)],
-    [
-      /\/lap\/distancemeters\/#text$/,
-      (text) => (this.lap.distanceM = this.addTo('distance', text)),
-    ],
-    [/\/lap\/calories\/#text$/, (text) => (this.lap.energyKcal = this.addTo('energy', text))],
-    [/\/lap\/steps\/#text$/, (text) => this.addTo('steps', text)],
-    [/\/lap\/intensity\/#text$/, (text) => (this.lap.isRest = text === 'Resting')],
-    [/\/lap\/(average)?heartratebpm\/(value\/)?#text$/, this.createStatSetter('heartRate', 'avg')],
-    [/\/lap\/maximumheartratebpm\/(value\/)?#text$/, this.createStatSetter('heartRate', 'max')],
-    [/\/lap\/(cadence|.+\/avgruncadence)\/#text$/, this.createStatSetter('cadence', 'avg')],
-    [/\/lap\/.+\/max(run|bike)cadence\/#text$/, this.createStatSetter('cadence', 'max')],
-    [/\/lap\/.+\/avgwatts\/#text$/, this.createStatSetter('power', 'avg')],
-    [/\/lap\/.+\/maxwatts\/#text$/, this.createStatSetter('power', 'max')],
+    ['lap/#start', () => this.startLap()],
+    ['lap/@starttime', (text) => (this.lap.startMs = parseXmlTime(text) || this.lap.startMs)],
+    ['lap/totaltimeseconds', (text) => this.setLapTime(text)],
+    ['lap/distancemeters', (text) => (this.lap.distanceM = this.addToTotal('distance', text))],
+    ['lap/calories', (text) => (this.lap.energyKcal = this.addToTotal('energy', text))],
+    ['lap/steps', (text) => this.addToTotal('steps', text)],
+    ['lap/intensity', (text) => (this.lap.isRest = text === 'Resting')],
+    ['lap/averageheartratebpm lap/heartratebpm', this.createStatSetter('heartRate', 'avg')],
+    ['lap/maximumheartratebpm', this.createStatSetter('heartRate', 'max')],
+    ['lap/cadence avgruncadence', this.createStatSetter('cadence', 'avg')],
+    ['maxruncadence maxbikecadence', this.createStatSetter('cadence', 'max')],
+    ['avgwatts', this.createStatSetter('power', 'avg')],
+    ['maxwatts', this.createStatSetter('power', 'max')],
 
-    [/\/(activities|firstsport|nextsport)\/(activity|transition)$/, () => this.startActivity()],
-    [/\/courses\/course$/, () => this.startActivity()],
-    [/\/activity\/@sport$/, (text) => (this.activity.activityName = selectActivityName(text))],
-    [/\/activity\/id\/#text$/, (text) => this.setId(text)],
+    ['activities/activity/#start courses/course/#start', () => this.startActivity()],
     [
-      /\/(course|training\/plan)\/name\/#text$/,
-      (text) => (this.activity.title = parseXmlName(text)),
+      'firstsport/activity/#start nextsport/activity/#start nextsport/transition/#start',
+      () => this.startActivity(),
     ],
-    [/\/(activity|course)\/notes\/#text$/, (text) => (this.activity.notes = parseXmlText(text))],
-    [
-      /\/activity\/creator\/name\/#text$/,
-      (text) => (this.activity.deviceName = parseXmlName(text)),
-    ],
-  ];
+    ['activity/@sport', (text) => (this.activity.activityName = selectActivityName(text))],
+    ['activity/id', (text) => this.setId(text)],
+    ['course/name training/plan/name', (text) => (this.activity.title = parseXmlName(text))],
+    ['activity/notes course/notes', (text) => (this.activity.notes = parseXmlText(text))],
+    ['activity/creator/name', (text) => (this.activity.deviceName = parseXmlName(text))],
+  ]);
+
+  findListener(fullPath: string): XmlListener | undefined {
+    // Apps differ in which numbers they wrap in a `Value` element.
+    const path = fullPath.endsWith('/value')
+      ? fullPath.slice(0, fullPath.lastIndexOf('/'))
+      : fullPath;
+    const field = path.includes('/trackpoint/') && findPointField(path);
+    if (!field) return this.findRule(path);
+    return this.points.createSetter(
+      field,
+      field === 'timeMs' ? (text) => this.parseTime(text) : parseXmlNumber,
+    );
+  }
 
   *takeTracks(): Task<RawTrack[]> {
     const points = yield* this.points.takePoints();
@@ -159,7 +120,7 @@ export class TcxReader {
   }
 
   /** Adds a lap's value to the activity's total, and returns that value or null. */
-  private addTo(kind: TotalMetricKind, text: string): number | null {
+  private addToTotal(kind: TotalMetricKind, text: string): number | null {
     const value = parseXmlNumber(text);
     if (!(value >= 0)) return null;
     this.activity.totals[kind] = (this.activity.totals[kind] ?? 0) + value;
@@ -176,15 +137,11 @@ export class TcxReader {
     this.hasLapPoints = true;
   }
 
-  private setTime(text: string): void {
+  private parseTime(text: string): number {
     const { activity, points } = this;
-    if (points.length === activity.firstPointIndex + 1)
-      activity.timeZone ??= parseXmlTimeZone(text);
-    points.setValue('timeMs', parseXmlTime(text));
-  }
-
-  private createSetter(field: PointField): XmlListener {
-    return (text) => this.points.setValue(field, parseXmlNumber(text));
+    const isFirstPoint = points.length === activity.firstPointIndex + 1;
+    if (isFirstPoint) activity.timeZone ??= parseXmlTimeZone(text);
+    return parseXmlTime(text);
   }
 
   private createStatSetter(kind: SeriesMetricKind, stat: keyof SummaryStats): XmlListener {

@@ -1,21 +1,12 @@
 import { POINT_TAG_PATTERN } from './fragments';
 import { assertWellFormed, parseFragment } from './parseFragment';
 import { createShapePattern, numberValues, splitFragment } from './shapes';
+import type { XmlHandler, XmlListener } from './xmlRules';
 
 /** Bounds the memory for a file whose shapes do not repeat. */
 const MAX_CACHED_SHAPE_COUNT = 256;
 /** Bounds the patterns that are tried at each point. */
 const MAX_REPEATED_SHAPE_COUNT = 16;
-
-/** Receives a value, trimmed and with its entities not decoded, or an empty string for a start tag. */
-export type XmlListener = (text: string) => void;
-
-/**
- * The pattern is matched against a path of lower-case local names: "/gpx/wpt" for a start tag,
- * "/gpx/wpt/@lat" for an attribute, "/gpx/wpt/ele/#text" for text. The first matching rule applies.
- * A blank value is not passed on.
- */
-export type XmlRule = readonly [pathPattern: RegExp, listener: XmlListener];
 
 interface ParsedShape {
   /** A start tag has no `valueIndex`. */
@@ -31,19 +22,19 @@ interface ParsedShape {
  * fast-xml-parser parses and validates each shape once, and the result serves all of its points.
  */
 export class FragmentReader {
-  private readonly selectRules: (rootName: string) => readonly XmlRule[];
-  private rules: readonly XmlRule[] | null = null;
+  private readonly createHandler: (rootName: string) => XmlHandler;
+  private handler: XmlHandler | null = null;
   private readonly listenersByPath = new Map<string, XmlListener | undefined>();
   private readonly parsedShapes = new Map<string, ParsedShape>();
   private repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
   private openTags = '';
 
-  constructor(selectRules: (rootName: string) => readonly XmlRule[]) {
-    this.selectRules = selectRules;
+  constructor(createHandler: (rootName: string) => XmlHandler) {
+    this.createHandler = createHandler;
   }
 
   isAfterRoot(): boolean {
-    return this.rules !== null && this.openTags === '';
+    return this.handler !== null && this.openTags === '';
   }
 
   readFragment(fragment: string): void {
@@ -117,9 +108,9 @@ export class FragmentReader {
   }
 
   private findListener(path: string): XmlListener | undefined {
-    this.rules ??= this.selectRules(path.slice(1));
+    this.handler ??= this.createHandler(path.split('/')[1]);
     if (!this.listenersByPath.has(path)) {
-      this.listenersByPath.set(path, this.rules.find((rule) => rule[0].test(path))?.[1]);
+      this.listenersByPath.set(path, this.handler.findListener(path));
     }
     return this.listenersByPath.get(path);
   }

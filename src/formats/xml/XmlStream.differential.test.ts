@@ -20,7 +20,7 @@ const WHOLE_DOCUMENT_PARSER = new XMLParser({
 
 function listEvents(nodes: XmlNode[], parentPath = ''): XmlEvent[] {
   return nodes.flatMap(({ ':@': attributes = {}, '#text': text, ...element }): XmlEvent[] => {
-    if (text !== undefined) return [[`${parentPath}/#text`, text]];
+    if (text !== undefined) return [[parentPath, text]];
     const [[name, children]] = Object.entries(element);
     const path = `${parentPath}/${name}`;
     const values = Object.entries(attributes).map(([key, value]): XmlEvent => [
@@ -28,21 +28,18 @@ function listEvents(nodes: XmlNode[], parentPath = ''): XmlEvent[] {
       value,
     ]);
     return [
-      [path, ''],
+      [`${path}/#start`, ''],
       ...values.filter(([, value]) => value !== ''),
       ...listEvents(children, path),
     ];
   });
 }
 
-function streamEvents(text: string, paths: string[], pieceLength: number): XmlEvent[] {
+function streamEvents(text: string, pieceLength: number): XmlEvent[] {
   const events: XmlEvent[] = [];
-  const stream = new XmlStream(() =>
-    paths.map((path) => [
-      new RegExp(`^${path}$`),
-      (value) => events.push([path, parseXmlText(value)]),
-    ]),
-  );
+  const stream = new XmlStream(() => ({
+    findListener: (path) => (value) => events.push([path, parseXmlText(value)]),
+  }));
   for (let offset = 0; offset < text.length; offset += pieceLength) {
     completeTask(stream.write(text.slice(offset, offset + pieceLength)));
   }
@@ -52,7 +49,7 @@ function streamEvents(text: string, paths: string[], pieceLength: number): XmlEv
 
 function isStreamAccepted(text: string): boolean {
   try {
-    streamEvents(text, [], 500);
+    streamEvents(text, 500);
     return true;
   } catch (error) {
     if (isDamageError(error)) return false;
@@ -88,9 +85,8 @@ describe('XmlStream beside fast-xml-parser on the whole document', () => {
       fc.property(body, fc.integer({ min: 1, max: 600 }), (points, pieceLength) => {
         const text = `<gpx><trkseg>${points}</trkseg></gpx>`;
         const expectedEvents = listEvents(WHOLE_DOCUMENT_PARSER.parse(text));
-        const paths = [...new Set(expectedEvents.map(([path]) => path))];
 
-        expect(streamEvents(text, paths, pieceLength)).toEqual(expectedEvents);
+        expect(streamEvents(text, pieceLength)).toEqual(expectedEvents);
       }),
       { seed: 11, numRuns: 150 },
     );

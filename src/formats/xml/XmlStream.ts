@@ -1,14 +1,15 @@
 import type { Task } from '@/utils/task';
 import { TrackFileError } from '../trackFileError';
 import { cutFragment, shortenFragment } from './fragments';
-import { FragmentReader, type XmlRule } from './FragmentReader';
+import { FragmentReader } from './FragmentReader';
 import { SectionFilter } from './SectionFilter';
+import type { XmlHandler } from './xmlRules';
 
 /** A file that was being written when the battery died can end in zero bytes. */
 const CONTENT_PATTERN = /[^\s\0]/;
 const BARE_AMPERSAND_PATTERN = />[^<>]*&(?!#?\w+;)/;
 
-/** Passes a document to the rules for its root, without ever holding the whole text. */
+/** Passes a document to the handler for its root, without ever holding the whole text. */
 export class XmlStream {
   private readonly sectionFilter = new SectionFilter();
   private readonly fragmentReader: FragmentReader;
@@ -18,8 +19,8 @@ export class XmlStream {
   private skipTerminator: string | null = null;
   private hasBareAmpersand = false;
 
-  constructor(selectRules: (rootName: string) => readonly XmlRule[]) {
-    this.fragmentReader = new FragmentReader(selectRules);
+  constructor(createHandler: (rootName: string) => XmlHandler) {
+    this.fragmentReader = new FragmentReader(createHandler);
   }
 
   /** Throws a `TrackFileError` at damage that it cannot read past. */

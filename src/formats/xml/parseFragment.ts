@@ -25,7 +25,7 @@ type XmlNode = Record<string, XmlNode[]> & {
 };
 
 interface XmlEvent {
-  /** Lower-case local names: "/gpx/wpt" (a start tag), "/gpx/wpt/@lat" or "/gpx/wpt/ele/#text". */
+  /** See `XmlHandler`. */
   path: string;
   /** Empty for a start tag. */
   text: string;
@@ -59,7 +59,7 @@ export function parseFragment(openTags: string, fragment: string): ParsedFragmen
   let nextOpenTags = '';
   const visitElement = (node: XmlNode, name: string, path: string, tags: string): void => {
     if (tags.length > MAX_OPEN_TAGS_LENGTH) throw new TrackFileError('nestingDepth');
-    events.push({ path, text: '' });
+    events.push({ path: `${path}/#start`, text: '' });
     for (const [attributeName, text] of Object.entries(node[ATTRIBUTES_KEY] ?? {})) {
       events.push({ path: `${path}/@${getLocalName(attributeName)}`, text });
     }
@@ -69,7 +69,7 @@ export function parseFragment(openTags: string, fragment: string): ParsedFragmen
     for (const node of nodes) {
       const [name] = Object.keys(node).filter((key) => key !== ATTRIBUTES_KEY);
       const text = node[TEXT_KEY];
-      if (typeof text === 'string') events.push({ path: `${path}/${TEXT_KEY}`, text });
+      if (typeof text === 'string') events.push({ path, text });
       else if (name === END_MARKER) nextOpenTags = tags;
       else visitElement(node, name, `${path}/${getLocalName(name)}`, `${tags}<${name}>`);
     }

@@ -33,7 +33,7 @@ interface SplitFragment {
 }
 
 export function splitFragment(fragment: string): SplitFragment {
-  const parts = fragment.split(VALUE_PATTERN);
+  const parts = fragment.trimEnd().split(VALUE_PATTERN);
   const values = [''];
   for (let index = 1; index < parts.length; index += 2) {
     const delimiter = parts[index][0];
@@ -58,5 +58,5 @@ export function createShapePattern(shape: string): RegExp {
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
     .replace(/(<\/?[a-z]+):/g, '$1\\d*:')
     .replace(PLACEHOLDER_PATTERN, (placeholder) => VALUE_KINDS[placeholder[0]].patternSource);
-  return new RegExp(`${source}(?=<)`, 'y');
+  return new RegExp(`${source}\\s*(?=<)`, 'y');
 }

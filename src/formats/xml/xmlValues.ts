@@ -18,9 +18,22 @@ const entityParser = new XMLParser({ htmlEntities: true, parseTagValue: false })
 
 /** Returns NaN unless `text` is a finite number. One comma between digits is a decimal point. */
 export function parseXmlNumber(text: string): number {
-  const value = Number(text);
+  const value = +text;
   if (Number.isFinite(value)) return value;
   return /^[+-]?\d{1,15},\d+$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+/** Tests for "2026-05-09T05:30:00Z", with or without milliseconds, far faster than a pattern can. */
+function isCanonicalTime(text: string): boolean {
+  const { length } = text;
+  const hasLength = length === 20 || (length === 24 && text[19] === '.');
+  return (
+    hasLength &&
+    text[length - 1] === 'Z' &&
+    text[10] === 'T' &&
+    text[4] === '-' &&
+    text.slice(5, 7) <= '12'
+  );
 }
 
 function getUtcOffset(timeMatch: RegExpExecArray): string {
@@ -29,6 +42,7 @@ function getUtcOffset(timeMatch: RegExpExecArray): string {
 
 /** Returns the epoch milliseconds of an ISO 8601 time, or NaN. No zone means UTC. */
 export function parseXmlTime(text: string): number {
+  if (isCanonicalTime(text)) return Date.parse(text);
   const match = TIME_PATTERN.exec(text.replace(',', '.'));
   return match ? Date.parse(`${match[1]}T${match[2]}${getUtcOffset(match)}`) : NaN;
 }
