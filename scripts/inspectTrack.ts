@@ -2,11 +2,10 @@
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
 import { completeTask } from '@/utils/task';
-import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
-import { printFileError, readTracks } from './trackFiles';
+import { printFileError, readTracks, toWorkoutContent } from './trackFiles';
 
 const USAGE = 'Usage: npm run --silent inspect:track -- [--recover] FILE...';
 const FLAGS = ['--recover'];
@@ -16,13 +15,7 @@ function roundToTenth(value: number | null = null): number | null {
 }
 
 function summarizeTrack(track: ImportedTrack): object {
-  const recordedStats = completeTask(
-    computeWorkoutStats({
-      ...EMPTY_CONTENT,
-      ...track,
-      activityType: track.activityType ?? 'other',
-    }),
-  );
+  const recordedStats = completeTask(computeWorkoutStats(toWorkoutContent(track)));
   const { heartRate, cadence, power } = { ...track.summaryStats, ...recordedStats };
   return {
     title: track.title,

@@ -11,14 +11,14 @@ const IS_BROWSER = Platform.OS === 'web';
 
 /** Keeps each file in a data URI. The summary stays HTML, which a phone would print to a PDF. */
 export const DEV_EXPORT_FILES: ExportFiles = {
-  async writeGpxFile(name, textChunks) {
-    let text = '';
-    for await (const chunk of textChunks) text += chunk;
-    return { name, kind: 'gpx', uri: createDataUri('application/gpx+xml', text) };
+  async writeTrackFile(name, kind, chunks) {
+    const allChunks: Uint8Array[] = [];
+    for await (const chunk of chunks) allChunks.push(chunk);
+    return { name, kind, uri: createDataUri('application/octet-stream', allChunks) };
   },
 
   async printPdfFile(name, html) {
-    return { name, kind: 'pdf', uri: createDataUri('text/html', html) };
+    return { name, kind: 'pdf', uri: createDataUri('text/html', [new TextEncoder().encode(html)]) };
   },
 
   async capturePngFile(name, viewRef, sizePx) {

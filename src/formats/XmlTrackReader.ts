@@ -24,7 +24,9 @@ export class XmlTrackReader implements TrackReader {
   }
 
   *takeTracks(): Task<RawTrack[]> {
-    return this.reader ? yield* this.reader.takeTracks() : [];
+    const tracks = this.reader ? yield* this.reader.takeTracks() : [];
+    for (const track of tracks) track.isTruncated = !this.stream.isComplete();
+    return tracks;
   }
 
   private createReader(rootName: string): XmlHandler {

@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
 import type { Task } from '@/utils/task';
+import { restoreTrack } from './extension/restoreTrack';
 import { isPlausibleRange } from './normalize/buildTimeline';
 import { buildTrack } from './normalize/buildTrack';
 import { mergeRepeatedPoints } from './normalize/mergeRepeatedPoints';
@@ -99,7 +100,9 @@ function* buildSummaryTrack(
  * points are modified in place: a copy would double the memory that a large file needs.
  */
 export function* normalizeTrack(rawTrack: RawTrack): Task<ImportedTrack[]> {
-  const { points, range } = rawTrack;
+  const { points, range, isOwnExport, extension } = rawTrack;
+  const restoredTrack = isOwnExport ? yield* restoreTrack(points, extension) : null;
+  if (restoredTrack) return [restoredTrack];
   const tracks = (yield* buildRecordedTracks(rawTrack)).filter(hasContent);
   const isSummary = (tracks.length === 0 || countPoints(points) === 1) && isPlausibleRange(range);
   return isSummary ? [yield* buildSummaryTrack(rawTrack, range)] : tracks;

@@ -68,6 +68,17 @@ export function* forEachIndex(count: number, visitIndex: (index: number) => void
   });
 }
 
+export function* createColumnFrom(
+  length: number,
+  getValue: (index: number) => number,
+): Task<Float64Array> {
+  const column = new Float64Array(length);
+  yield* forEachBatch(length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) column[index] = getValue(index);
+  });
+  return column;
+}
+
 export function* filterIndexes(
   count: number,
   isIncluded: (index: number) => boolean,

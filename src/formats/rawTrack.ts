@@ -3,6 +3,7 @@ import type { Task } from '@/utils/task';
 import type { SwimStroke } from '@/workout/model/laps';
 import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
+import type { ExtensionLists } from './extension/ExtensionParser';
 import type { Points } from './points';
 
 export interface RawLabels {
@@ -58,6 +59,8 @@ export interface RawTrack {
   hasStandardDistance: boolean;
   /** True for a file that this app exported. */
   isOwnExport: boolean;
+  /** The lists of an export's extension. Empty for any other file, and for exports of version 1. */
+  extension: ExtensionLists;
   isTruncated: boolean;
 }
 
@@ -87,6 +90,7 @@ export function createRawTrack(points: Points): RawTrack {
     timerPauses: null,
     hasStandardDistance: true,
     isOwnExport: false,
+    extension: new Map(),
     isTruncated: false,
   };
 }

@@ -1,18 +1,21 @@
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent } from '@/workout/model/workout';
 
+/** FIT timestamp 0x10000000. An earlier time counts from when the device was switched on. */
+export const MIN_REAL_TIME_MS = Date.parse('1998-07-03T21:24:16Z');
+
 /**
  * - `real`: the file states when the workout happened.
  * - `relative`: the intervals are real, but the device did not know the date.
  * - `absent`: the file has no usable times. The points are evenly spaced from the epoch, and the
  *   track has no distance samples, pauses or laps.
  */
-type TrackTiming = 'real' | 'relative' | 'absent';
+export type TrackTiming = 'real' | 'relative' | 'absent';
 
 /**
  * One workout read from a file. Every time is an integer from `startMs` to `endMs`, `endMs` is
  * greater than `startMs`, and route times increase strictly. `timeZone` is a fixed offset, or null
- * when the file states none.
+ * when the file states none. An export of this app is instead the workout as its store held it.
  */
 export interface ImportedTrack extends Omit<
   WorkoutContent,
@@ -20,6 +23,8 @@ export interface ImportedTrack extends Omit<
 > {
   /** Null when the file names no activity that the app knows. */
   activityType: ActivityType | null;
+  /** Only an export of this app has one. */
+  effortScore?: number | null;
   timing: TrackTiming;
   /** True when the cadence counts one leg if the activity is on foot; see `resolveTrack`. */
   isCadencePerLeg: boolean;

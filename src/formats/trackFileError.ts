@@ -11,7 +11,7 @@ export type SizeLimit = 'fileSize' | 'unpackedSize';
 export const COUNT_LIMITS = {
   /** 48 hours are 172,800 records at one a second, and some watches write two. */
   recordCount: 400_000,
-  /** Of any type. A watch writes up to about ten a second. */
+  /** Of any type: a watch writes up to about ten a second. Also the items of an export's extension. */
   messageCount: 5_000_000,
   /** 48 hours at 250 bpm are 720,000. */
   heartbeatCount: 1_000_000,

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { useShowToast } from '@/context/ToastContext';
 import type { ExportFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
 import { createAbortableYield } from '@/utils/task';
@@ -21,10 +20,11 @@ interface FileExport<JobName> {
   cancelExport: () => void;
 }
 
-/** Creates a file, delivers it and releases it. A job is cancelled when its screen closes. */
-export function useFileExport<JobName extends string>(): FileExport<JobName> {
+/** Creates a file, delivers it and releases it. A job is cancelled when its component unmounts. */
+export function useFileExport<JobName extends string>(
+  showFailure: (message: string) => void,
+): FileExport<JobName> {
   const { exportFiles, haptics, yieldControl } = useServices();
-  const showToast = useShowToast();
   const [runningJobName, setRunningJobName] = useState<JobName | null>(null);
   const controllerRef = useRef<AbortController>(null);
 
@@ -49,7 +49,7 @@ export function useFileExport<JobName extends string>(): FileExport<JobName> {
     } catch {
       if (!signal.aborted) {
         haptics.playError();
-        showToast(`${failureSentence} Check your phone’s free storage and try again.`);
+        showFailure(`${failureSentence} Check your phone’s free storage and try again.`);
       }
     }
     if (!signal.aborted) setRunningJobName(null);

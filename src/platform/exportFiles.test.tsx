@@ -15,24 +15,24 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 async function* generateChunks(finalError?: Error) {
-  yield '<gpx>';
-  yield '</gpx>';
+  yield new TextEncoder().encode('<gpx>');
+  yield new TextEncoder().encode('</gpx>');
   if (finalError) throw finalError;
 }
 
 describe('DEVICE_EXPORT_FILES', () => {
   beforeEach(clearTemporaryFiles);
 
-  it('appends every chunk to the GPX file', async () => {
-    const { uri } = await DEVICE_EXPORT_FILES.writeGpxFile('run.gpx', generateChunks());
+  it('appends every chunk to the track file', async () => {
+    const { uri } = await DEVICE_EXPORT_FILES.writeTrackFile('run.gpx', 'gpx', generateChunks());
 
     expect(await new File(uri).text()).toBe('<gpx></gpx>');
   });
 
-  it('leaves no partial GPX file when the chunks reject', async () => {
-    const textChunks = generateChunks(new Error('signal was aborted'));
+  it('leaves no partial track file when the chunks reject', async () => {
+    const chunks = generateChunks(new Error('signal was aborted'));
 
-    await expect(DEVICE_EXPORT_FILES.writeGpxFile('run.gpx', textChunks)).rejects.toThrow(
+    await expect(DEVICE_EXPORT_FILES.writeTrackFile('run.gpx', 'gpx', chunks)).rejects.toThrow(
       'aborted',
     );
 
@@ -81,7 +81,7 @@ describe('DEVICE_EXPORT_FILES', () => {
   });
 
   it('keeps a released file only on Android, where another app can still read it', async () => {
-    const file = await DEVICE_EXPORT_FILES.writeGpxFile('run.gpx', generateChunks());
+    const file = await DEVICE_EXPORT_FILES.writeTrackFile('run.gpx', 'gpx', generateChunks());
 
     await DEVICE_EXPORT_FILES.releaseFile(file);
 

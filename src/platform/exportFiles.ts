@@ -8,22 +8,24 @@ import type { ExportFile, ExportFiles } from '@/types/services';
 import { createTemporaryFile, deleteTemporaryFile, moveToTemporaryFile } from './temporaryFiles';
 
 const SHARING_OPTIONS: Record<ExportFile['kind'], SharingOptions> = {
+  fit: { mimeType: 'application/vnd.ant.fit', UTI: 'com.garmin.fit' },
+  tcx: { mimeType: 'application/vnd.garmin.tcx+xml', UTI: 'com.garmin.tcx' },
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 
 export const DEVICE_EXPORT_FILES: ExportFiles = {
-  async writeGpxFile(name, textChunks) {
+  async writeTrackFile(name, kind, chunks) {
     const file = createTemporaryFile(name);
     try {
       file.create();
-      for await (const text of textChunks) file.write(text, { append: true });
+      for await (const chunk of chunks) file.write(chunk, { append: true });
     } catch (error) {
       deleteTemporaryFile(file.uri);
       throw error;
     }
-    return { name, kind: 'gpx', uri: file.uri };
+    return { name, kind, uri: file.uri };
   },
 
   async printPdfFile(name, html) {

@@ -1,7 +1,7 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildSegmentedGpx, buildStretch } from '../builders/trackFiles';
+import { buildFilePoints, buildGpx, buildSegmentedGpx, buildStretch } from '../builders/trackFiles';
 import { buildRecordedRun } from '../builders/workouts';
 import { buildRunFile, importFile } from '../importFile';
 import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
@@ -75,6 +75,18 @@ describe('importing a file into a new workout', () => {
     expect(screen.getByText(/^It’s not a workout file/)).toBeOnTheScreen();
     await pressButton('Cancel');
     await expectFieldText('Distance', '5');
+  });
+
+  it('offers to recover the complete points of a file that is cut short', async () => {
+    const text = buildGpx(buildFilePoints(102));
+    const file = createMemoryTrackFile('run.gpx', text.slice(0, text.lastIndexOf('lon=')));
+
+    await importFile(await openNewEditor(), file);
+
+    expect(await screen.findByLabelText('Distance: 0.30 km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 1:40')).toBeOnTheScreen();
+    await pressButton('Recover');
+    expect(await screen.findByText('Use from this file')).toBeOnTheScreen();
   });
 
   it('refuses a file over 50 MB before reading it', async () => {

@@ -9,6 +9,7 @@ describe('sharing', () => {
   it('check 11: Export GPX opens the share sheet with every point of the route', async () => {
     const services = await openWorkoutDetail();
 
+    await pressButton('Export');
     await pressButton('Export GPX');
 
     const [file] = listSharedFiles(services);

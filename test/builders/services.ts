@@ -6,17 +6,18 @@ import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import TextDateTimePicker from '@dev/fakes/TextDateTimePicker';
 import FakeRouteMap from '../FakeRouteMap';
+import { joinChunks } from './exports';
 import { METRIC_FORMAT } from './formats';
 import { NOW_MS } from './workouts';
 
 /** A text file's `uri` is its content, so a test reads it from the `shareFile` call. */
 function buildExportFiles(): ExportFiles {
   return {
-    writeGpxFile: jest.fn(async (name, textChunks): Promise<ExportFile> => {
-      let text = '';
-      for await (const chunk of textChunks) text += chunk;
-      return { name, kind: 'gpx', uri: text };
-    }),
+    writeTrackFile: jest.fn(async (name, kind, chunks): Promise<ExportFile> => ({
+      name,
+      kind,
+      uri: new TextDecoder().decode(await joinChunks(chunks)),
+    })),
     printPdfFile: jest.fn(async (name, html): Promise<ExportFile> => ({
       name,
       kind: 'pdf',

@@ -21,6 +21,7 @@ async function downloadSharedFile(page: Page) {
 test('downloads a GPX file with every point of the route', async ({ page }) => {
   await openMarathon(page);
 
+  await clickButton(page, 'Export');
   await clickButton(page, 'Export GPX');
   const gpxText = String(await downloadSharedFile(page));
 
@@ -30,6 +31,7 @@ test('downloads a GPX file with every point of the route', async ({ page }) => {
 test('downloads a marathon summary that prints on two pages', async ({ page }) => {
   await openMarathon(page);
 
+  await clickButton(page, 'Export');
   await clickButton(page, 'PDF summary');
   await clickButton(page, 'Create PDF');
   const summaryHtml = String(await downloadSharedFile(page));

@@ -24,38 +24,51 @@ async function captureSharedFile(page: Page, name: string) {
   await clickButton(page, 'Done');
 }
 
-test('GPX and PDF of a run', async ({ page }) => {
+test('exports of a run', async ({ page }) => {
   await openRun(page);
+  await clickButton(page, 'Export');
+  await captureScreen(page, 'export');
   await clickButton(page, 'Export GPX');
   await captureSharedFile(page, 'export-gpx-shared');
+  await clickButton(page, 'Export');
   await clickButton(page, 'PDF summary');
   await captureScreen(page, 'export-pdf-options');
   await clickButton(page, 'Create PDF');
   await captureSharedFile(page, 'export-pdf-shared');
 });
 
-test('GPX of a long ride', async ({ page }) => {
+test('export of a long ride', async ({ page }) => {
   await openWorkout(page, '> 200 km', /^Cycling, .*203\.40 km/);
-  await page.getByRole('button', { name: 'Export GPX' }).waitFor();
+  await clickButton(page, 'Export');
   // Slows each yield of the thread, so that the export lasts long enough to capture.
   await page.evaluate(() => {
-    window.requestIdleCallback = (callback) => window.setTimeout(callback, 150);
+    window.requestIdleCallback = (callback) => window.setTimeout(callback, 300);
   });
-  await clickButton(page, 'Export GPX');
-  await captureScreen(page, 'export-gpx-progress');
+  await clickButton(page, 'Export TCX');
+  await page.locator('[aria-label="Export progress"]:not([aria-valuenow="0"])').waitFor();
+  await captureScreen(page, 'export-progress');
 });
 
-test('GPX without a route', async ({ page }) => {
+test('export without a route', async ({ page }) => {
   await openWorkout(page, 'swim', /^Pool swim, /);
-  await clickButton(page, 'Export GPX');
-  await captureScreen(page, 'export-gpx-no-route');
+  await clickButton(page, 'Export');
+  await captureScreen(page, 'export-no-route');
+});
+
+test('export that fails', async ({ page }) => {
+  await openRun(page);
+  await clickButton(page, 'Export');
+  // The preview keeps each file in base 64.
+  await page.evaluate(() => Reflect.deleteProperty(window, 'btoa'));
+  await clickButton(page, 'Export FIT');
+  await captureScreen(page, 'export-failed');
 });
 
 test('a route that awaits consent', async ({ page }) => {
   await openRun(page, 'android');
-  await clickButton(page, 'PDF summary');
-  await captureScreen(page, 'export-pdf-consent');
-  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Export');
+  await captureScreen(page, 'export-consent');
+  await clickButton(page, 'Close');
   await openCard(page);
   await captureScreen(page, 'card-consent');
 });

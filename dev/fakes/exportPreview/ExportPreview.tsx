@@ -15,7 +15,11 @@ interface ExportPreviewProps {
 
 function renderContent({ kind, name, uri }: ExportFile): React.ReactNode {
   if (kind === 'png') return <Image alt={name} source={{ uri }} style={styles.image} />;
-  const text = readDataUri(uri);
+  const bytes = readDataUri(uri);
+  const text =
+    kind === 'fit'
+      ? `A binary file of ${Math.ceil(bytes.length / 1024)} KB`
+      : new TextDecoder().decode(bytes);
   if (kind === 'pdf' && Platform.OS === 'web') return <PagePreview html={text} />;
   return (
     <AppText selectable variant="small" color="body" style={styles.text}>

@@ -1,4 +1,5 @@
 import type { Task } from '@/utils/task';
+import { ExtensionParser } from '../extension/ExtensionParser';
 import { PointBuffer } from '../PointBuffer';
 import { slicePoints } from '../points';
 import type { RawTrack, TrackReader } from '../rawTrack';
@@ -6,8 +7,8 @@ import { assertCount, TrackFileError } from '../trackFileError';
 import { FitDecoder, type MessageHandler } from './FitDecoder';
 import type { FitDefinition } from './fitDefinition';
 import { createValuesReader } from './fitFields';
-import { FIT_PROFILE, TIMER_EVENT, type FitMessageSpec, type FitValues } from './fitProfile';
-import { buildFileTracks, createFitFile, type FitFile } from './fitTracks';
+import { FIT_PROFILE, EVENTS, type FitMessageSpec, type FitValues } from './fitProfile';
+import { buildFileTracks, createFitFile, isOwnFile, type FitFile } from './fitTracks';
 import { createRecordHandler } from './recordHandler';
 import { StrapHeartRate } from './StrapHeartRate';
 
@@ -22,6 +23,7 @@ export class FitReader implements TrackReader {
   });
   private readonly points = new PointBuffer();
   private readonly strap = new StrapHeartRate();
+  private readonly extension = new ExtensionParser();
   private readonly files: FitFile[] = [];
   private readonly counts = { lapCount: 0, workoutCount: 0 };
 
@@ -47,6 +49,7 @@ export class FitReader implements TrackReader {
       tracks.push(...(yield* buildFileTracks(file, filePoints, hasLostData && !nextFile)));
       yield;
     }
+    for (const track of tracks) track.extension = this.extension.lists;
     return tracks;
   }
 
@@ -100,7 +103,7 @@ export class FitReader implements TrackReader {
         );
       case FIT_PROFILE.event.number:
         return handleAs(FIT_PROFILE.event, (event) => {
-          if (event.event === TIMER_EVENT) this.addCounted(file.timerEvents, event, 'lapCount');
+          if (event.event === EVENTS.timer) this.addCounted(file.timerEvents, event, 'lapCount');
         });
       case FIT_PROFILE.heartbeats.number:
         return handleAs(FIT_PROFILE.heartbeats, (beats) => this.strap.addBeats(beats));
@@ -109,6 +112,10 @@ export class FitReader implements TrackReader {
           if (POWER_FIELD_NAMES.includes(description.name ?? ''))
             file.powerDescription ??= description;
         });
+      case FIT_PROFILE.extension.number:
+        return isOwnFile(file)
+          ? handleAs(FIT_PROFILE.extension, ({ text }) => this.extension.write(text ?? ''))
+          : null;
       default:
         return null;
     }

@@ -1,12 +1,12 @@
 import { FitBaseType } from 'fit-file-parser/encoder';
 import type { SwimStroke } from '@/workout/model/laps';
 
-const { Byte, Enum, Sint32, String: Text, Uint8, Uint16, Uint32 } = FitBaseType;
+const { Byte, Enum, Sint32, String: Text, Uint8, Uint16, Uint32, Uint32z } = FitBaseType;
 
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 const FIT_EPOCH_MS = Date.parse('1989-12-31T00:00:00Z');
 
-export const TIMER_EVENT = 0;
+export const EVENTS = { timer: 0, session: 8, lap: 9, activity: 26, length: 28 };
 export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4, stopDisable: 8, stopDisableAll: 9 };
 export const INTENSITIES = { active: 0, rest: 1 };
 export const LENGTH_TYPES = { idle: 0, active: 1 };
@@ -77,8 +77,14 @@ function defineBytes(number: number): FitFieldSpec<'bytes'> {
 
 const timestamp = defineNumber(253, Uint32);
 
-const INTERVAL_FIELDS = {
+const EVENT_FIELDS = { timestamp, event: defineNumber(0, Enum), eventType: defineNumber(1, Enum) };
+const SUMMARY_FIELDS = {
+  ...EVENT_FIELDS,
+  messageIndex: defineNumber(254, Uint16),
   startTime: defineNumber(2, Uint32),
+};
+const INTERVAL_FIELDS = {
+  ...SUMMARY_FIELDS,
   elapsedMs: defineNumber(7, Uint32),
   timerMs: defineNumber(8, Uint32),
   distanceM: defineNumber(9, Uint32, 100),
@@ -94,6 +100,8 @@ export const FIT_PROFILE = {
       type: defineNumber(0, Enum),
       manufacturer: defineNumber(1, Uint16),
       product: defineNumber(2, Uint16),
+      serialNumber: defineNumber(3, Uint32z),
+      timeCreated: defineNumber(4, Uint32),
       productName: defineText(8),
     },
   },
@@ -104,6 +112,7 @@ export const FIT_PROFILE = {
       ...INTERVAL_FIELDS,
       sport: defineNumber(5, Enum),
       subSport: defineNumber(6, Enum),
+      avgSpeed: defineNumber(14, Uint16, 1000),
       avgHeartRate: defineNumber(16, Uint8),
       maxHeartRate: defineNumber(17, Uint8),
       avgCadence: defineNumber(18, Uint8),
@@ -111,13 +120,19 @@ export const FIT_PROFILE = {
       avgPower: defineNumber(20, Uint16),
       maxPower: defineNumber(21, Uint16),
       ascentM: defineNumber(22, Uint16),
+      firstLapIndex: defineNumber(25, Uint16),
+      lapCount: defineNumber(26, Uint16),
       poolLengthM: defineNumber(44, Uint16, 100),
+      poolLengthUnit: defineNumber(46, Enum),
+      activeLengthCount: defineNumber(47, Uint16),
+      effortScore: defineNumber(193, Uint8, 10),
     },
   },
   lap: {
     number: 19,
     fields: {
       ...INTERVAL_FIELDS,
+      avgSpeed: defineNumber(13, Uint16, 1000),
       avgHeartRate: defineNumber(15, Uint8),
       maxHeartRate: defineNumber(16, Uint8),
       avgCadence: defineNumber(17, Uint8),
@@ -125,7 +140,12 @@ export const FIT_PROFILE = {
       avgPower: defineNumber(19, Uint16),
       maxPower: defineNumber(20, Uint16),
       intensity: defineNumber(23, Enum),
+      sport: defineNumber(25, Enum),
+      lengthCount: defineNumber(32, Uint16),
+      firstLengthIndex: defineNumber(35, Uint16),
       stroke: defineNumber(38, Enum),
+      subSport: defineNumber(39, Enum),
+      activeLengthCount: defineNumber(40, Uint16),
     },
   },
   record: {
@@ -150,23 +170,31 @@ export const FIT_PROFILE = {
       strideLength: defineNumber(85, Uint16, 10_000),
     },
   },
-  event: {
-    number: 21,
-    fields: { timestamp, event: defineNumber(0, Enum), eventType: defineNumber(1, Enum) },
-  },
+  event: { number: 21, fields: EVENT_FIELDS },
   workout: { number: 26, fields: { name: defineText(8), description: defineText(17) } },
   course: {
     number: 31,
     fields: { sport: defineNumber(4, Enum), name: defineText(5), subSport: defineNumber(7, Enum) },
   },
-  activity: { number: 34, fields: { timestamp, localTimestamp: defineNumber(5, Uint32) } },
+  activity: {
+    number: 34,
+    fields: {
+      timestamp,
+      timerMs: defineNumber(0, Uint32),
+      sessionCount: defineNumber(1, Uint16),
+      event: defineNumber(3, Enum),
+      eventType: defineNumber(4, Enum),
+      localTimestamp: defineNumber(5, Uint32),
+    },
+  },
   length: {
     number: 101,
     fields: {
-      startTime: defineNumber(2, Uint32),
+      ...SUMMARY_FIELDS,
       elapsedMs: defineNumber(3, Uint32),
       timerMs: defineNumber(4, Uint32),
       strokeCount: defineNumber(5, Uint16),
+      avgSpeed: defineNumber(6, Uint16, 1000),
       stroke: defineNumber(7, Enum),
       lengthType: defineNumber(12, Enum),
     },
@@ -191,9 +219,15 @@ export const FIT_PROFILE = {
       scale: defineNumber(6, Uint8),
     },
   },
+  /** The numbers from 0xff00 are for each manufacturer's own messages, which other readers skip. */
+  extension: { number: 0xff4c, fields: { text: { ...defineText(0), baseType: Byte } } },
 } satisfies Record<string, FitMessageSpec>;
 
 /** A FIT time counts seconds. */
 export function fromFitTime(fitTime: number): number {
   return FIT_EPOCH_MS + fitTime * 1000;
+}
+
+export function toFitTime(timeMs: number): number {
+  return Math.floor((timeMs - FIT_EPOCH_MS) / 1000);
 }

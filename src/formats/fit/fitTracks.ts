@@ -3,6 +3,7 @@ import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
+import { EXPORT_CREATOR } from '../extension/extensionFormat';
 import { countPoints, forEachIndex, selectPoints, type Points } from '../points';
 import { createRawTrack, type RawLabels, type RawTrack } from '../rawTrack';
 import { fromFitTime, LENGTH_TYPES, type FitMessage } from './fitProfile';
@@ -48,6 +49,10 @@ export function createFitFile(firstPointIndex: number): FitFile {
     lengths: [],
     timerEvents: [],
   };
+}
+
+export function isOwnFile({ fileId }: FitFile): boolean {
+  return fileId?.productName === EXPORT_CREATOR;
 }
 
 function readLabels({ workout, course }: FitFile, sport: FitMessage<'sport'>): RawLabels {
@@ -147,7 +152,8 @@ export function* buildFileTracks(
     ...createRawTrack(points),
     labels: readLabels(file, file.sport ?? file.course ?? {}),
     timeZone: readTimeZone(file.activity ?? {}),
-    device: readDevice(file.fileId ?? {}),
+    device: isOwnFile(file) ? null : readDevice(file.fileId ?? {}),
+    isOwnExport: isOwnFile(file),
     // A device writes the session when the athlete saves the recording.
     isTruncated: hasLostData || (file.sessions.length === 0 && !file.course),
   });

@@ -1,6 +1,8 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { selectActivityName } from '../activityNames';
+import { EXPORT_CREATOR } from '../extension/extensionFormat';
+import { ExtensionParser } from '../extension/ExtensionParser';
 import { PointBuffer } from '../PointBuffer';
 import type { PointField } from '../points';
 import { createRawLabels, createRawTrack, type RawLabels, type RawTrack } from '../rawTrack';
@@ -13,7 +15,6 @@ import {
   parseXmlTimeZone,
 } from '../xml/xmlValues';
 import { accumulateStepDistances } from './accumulateStepDistances';
-import { GPX_CREATOR } from './gpxCreator';
 import { createGpxTrack, groupGpxTracks, type GpxTrack } from './groupGpxTracks';
 
 const POINT_NAME_PATTERN = /\/(trkpt|rtept)\//;
@@ -54,6 +55,7 @@ export class GpxReader implements XmlHandler {
   /** What the file states outside of its tracks. */
   private readonly fileLabels = createRawLabels();
   private fileDistanceM = NaN;
+  private readonly extension = new ExtensionParser();
   private creator: string | null = null;
   private firstTimeText = '';
   private hasWaypoints = false;
@@ -83,6 +85,7 @@ export class GpxReader implements XmlHandler {
     ['trk/extensions/pause/end', (text) => this.addPause(parseXmlTime(text))],
 
     ['gpx/@creator', (text) => (this.creator = parseXmlName(text))],
+    ['gpx/extensions/data', (text) => this.extension.write(parseXmlText(text) ?? '')],
     ['gpx/wpt/#start', () => (this.hasWaypoints = true)],
     ['gpx/name metadata/name', (text) => (this.fileLabels.title = parseTitle(text))],
     ['gpx/desc metadata/desc', (text) => (this.fileLabels.notes = parseXmlText(text))],
@@ -117,7 +120,7 @@ export class GpxReader implements XmlHandler {
     const source = this.recorded.points.length > 0 ? this.recorded : this.planned;
     const points = yield* source.points.takePoints();
     if (points.distanceM) yield* accumulateStepDistances(points.distanceM);
-    const isOwnExport = creator === GPX_CREATOR;
+    const isOwnExport = creator === EXPORT_CREATOR;
     return yield* groupGpxTracks(source.tracks, {
       ...createRawTrack(points),
       labels: this.fileLabels,
@@ -127,6 +130,7 @@ export class GpxReader implements XmlHandler {
       timerPauses: isOwnExport && listedPauses.length > 0 ? listedPauses : null,
       hasStandardDistance: false,
       isOwnExport,
+      extension: this.extension.lists,
     });
   }
 

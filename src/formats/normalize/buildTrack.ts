@@ -5,7 +5,7 @@ import { computeElevationGain } from '@/workout/route/elevationGain';
 import type { Points } from '../points';
 import type { RawTrack } from '../rawTrack';
 import { resolveTrack } from '../resolveTrack';
-import type { ImportedTrack } from '../track';
+import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
 import { buildDistance } from './buildDistance';
 import { buildLaps, removeUnreliableEnergy } from './buildLaps';
 import { buildRoute, buildSensorSeries } from './buildSeries';
@@ -15,9 +15,6 @@ import { isLikelyPerLeg } from './isLikelyPerLeg';
 import { alignLengths, buildStrokeSeries, insertLengths } from './poolLengths';
 import { reconcileLapDistances } from './reconcileLapDistances';
 import { selectLabels } from './selectLabels';
-
-/** FIT timestamp 0x10000000. An earlier time counts from when the device was switched on. */
-const MIN_REAL_TIME_MS = Date.parse('1998-07-03T21:24:16Z');
 
 /** Devices write 0 for a total that they did not measure. Only a route can be truly flat. */
 function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKind {

@@ -9,7 +9,7 @@ import type { ImportedTrack } from '../track';
  * stated activity, the title or the notes can name one.
  */
 export function selectLabels(
-  { labels, segmentLabels, isOwnExport }: RawTrack,
+  { labels, segmentLabels, isOwnExport, extension }: RawTrack,
   points: Points,
   hasRoute: boolean,
 ): Pick<ImportedTrack, 'activityType' | 'title' | 'notes'> {
@@ -25,8 +25,8 @@ export function selectLabels(
     extractActivityName(notes);
   return {
     activityType: activityName === null ? null : findActivityType(activityName, hasRoute),
-    // An export without a title is named after its activity.
-    title: isOwnExport ? null : title,
+    // An export of version 1 is named after its activity.
+    title: isOwnExport && extension.size === 0 ? null : title,
     notes,
   };
 }

@@ -1,5 +1,6 @@
 import type { TimeZoneId } from '@/types/time';
 import type { TotalsByKind } from '@/workout/model/metric';
+import { EXPORT_CREATOR } from '../extension/extensionFormat';
 import type { Points } from '../points';
 import {
   createRawLabels,
@@ -34,12 +35,14 @@ export function createTcxLap(startMs: number): RawLap {
 export function convertActivity(activity: TcxActivity, points: Points): RawTrack {
   const { timeZone, deviceName: name, totals } = activity;
   const laps = activity.laps.filter(({ startMs }) => !Number.isNaN(startMs));
+  const isOwnExport = name === EXPORT_CREATOR;
   const lastLap = laps.at(-1);
   return {
     ...createRawTrack(points),
     labels: activity,
     timeZone,
-    device: name ? { name, model: null, manufacturer: null } : null,
+    isOwnExport,
+    device: name && !isOwnExport ? { name, model: null, manufacturer: null } : null,
     totals,
     laps,
     range: lastLap ? { startMs: laps[0].startMs, endMs: lastLap.startMs + lastLap.timerMs } : null,

@@ -23,6 +23,11 @@ export class XmlStream {
     this.fragmentReader = new FragmentReader(createHandler);
   }
 
+  /** True once the root's end tag has been read. */
+  isComplete(): boolean {
+    return this.fragmentReader.isAfterRoot();
+  }
+
   /** Throws a `TrackFileError` at damage that it cannot read past. */
   write(input: string): Task<void> {
     return this.readText(this.sectionFilter.filterText(input));

@@ -1,8 +1,29 @@
 import { format as formatWithPattern } from 'date-fns/format';
-import type { ExportFile } from '@/types/services';
+import type { ExportObstacle } from '@/formats/export/trackWriter';
+import { findExportObstacle } from '@/formats/exportWorkout';
+import type { ExportFile, TrackFormat } from '@/types/services';
 import { toWallClockDate } from '@/utils/timeZone';
-import type { UnreadableReason, WorkoutAttributes } from '@/workout/model/workout';
+import type {
+  UnreadableParts,
+  UnreadableReason,
+  WorkoutAttributes,
+  WorkoutRecord,
+} from '@/workout/model/workout';
+import { WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatPartNames } from '../format/textFormat';
+
+const FORMAT_DESCRIPTIONS: Record<TrackFormat, string> = {
+  fit: 'Everything. Best for Strava or Garmin',
+  gpx: 'The route, for any map app',
+  tcx: 'Laps and sensors, for older apps',
+};
+
+const OBSTACLE_TEXTS: Record<ExportObstacle, string> = {
+  noRoute: 'Only for workouts with a route',
+  noTimes: 'Only for workouts with times',
+  dateTooEarly: 'Only for workouts after July 1998',
+};
 
 /** "pool-swim-2026-05-09-0730.gpx", in the workout's zone. It holds no text from the store. */
 export function buildExportFileName(
@@ -22,4 +43,35 @@ export function describeUnreadableRoute(reason: UnreadableReason, storeName: str
     failed: 'The route couldn’t be read. Tap “Retry” on the workout.',
   };
   return messagesByReason[reason];
+}
+
+/** Says what a file will lack because it could not be read, or returns null. */
+export function describeMissingParts(
+  unreadableParts: UnreadableParts,
+  storeName: string,
+): string | null {
+  const parts = WORKOUT_PARTS.filter((part) => unreadableParts[part]);
+  if (parts.length === 0) return null;
+  const lack = `The file won’t have this workout’s ${formatPartNames(parts)}`;
+  const { route } = unreadableParts;
+  return route
+    ? `${lack}. ${describeUnreadableRoute(route, storeName)}`
+    : `${lack}, which Lapwright couldn’t read from ${storeName}.`;
+}
+
+export function describeExportObstacle(obstacle: ExportObstacle): string {
+  return OBSTACLE_TEXTS[obstacle];
+}
+
+/** Returns the row of the Export sheet for `format`. */
+export function describeTrackExport(
+  { content, unreadableParts }: WorkoutRecord,
+  format: TrackFormat,
+): { label: string; description: string; isUnavailable: boolean } {
+  const label = `Export ${format.toUpperCase()}`;
+  const obstacle = findExportObstacle(content, format);
+  if (!obstacle) return { label, description: FORMAT_DESCRIPTIONS[format], isUnavailable: false };
+  const isRouteUnreadable = obstacle === 'noRoute' && unreadableParts.route !== undefined;
+  const description = isRouteUnreadable ? 'Needs this workout’s route' : OBSTACLE_TEXTS[obstacle];
+  return { label, description, isUnavailable: true };
 }

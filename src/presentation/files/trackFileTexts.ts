@@ -1,9 +1,15 @@
+import type { ImportedTrack } from '@/formats/track';
 import {
   MAX_FILE_SIZE_MB,
   type TrackFileError,
   type TrackFileErrorCode,
   type TrackFileErrorReason,
 } from '@/formats/trackFileError';
+import type { DisplayFormat } from '@/types/settings';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getActiveMs } from '@/workout/model/timeline';
+import { formatMetric, type Measurement } from '../format/metricFormat';
+import { formatCount } from '../format/textFormat';
 
 const TITLES: Record<TrackFileErrorCode, string> = {
   noUsableTrack: 'This file has no usable track.',
@@ -31,7 +37,42 @@ const MESSAGES: Record<TrackFileErrorReason, string> = {
   noPoints: 'It has no recorded points.',
 };
 
-/** Returns the refusal and its cause in the athlete's words. */
+/** Returns the error and its cause in the athlete's words. */
 export function describeTrackFileError(error: TrackFileError): { title: string; message: string } {
   return { title: TITLES[error.code], message: MESSAGES[error.reason] };
+}
+
+export interface RecoveryText {
+  heading: string;
+  stats: { kind: 'distance' | 'time'; label: string; measurement: Measurement }[];
+}
+
+/** Returns the distance and the time that Recover would give. */
+export function describeRecovery(
+  tracks: readonly ImportedTrack[],
+  format: DisplayFormat,
+): RecoveryText {
+  const distanceM = tracks.reduce((sum, { totals }) => sum + (totals.distance ?? 0), 0);
+  const activeMs = tracks
+    .filter(({ timing }) => timing !== 'absent')
+    .reduce((sum, track) => sum + getActiveMs(track), 0);
+  const stats: RecoveryText['stats'] = [];
+  if (distanceM > 0) {
+    const measurement = formatMetric(
+      'distance',
+      distanceM,
+      tracks[0].activityType ?? 'other',
+      format,
+    );
+    stats.push({ kind: 'distance', label: 'Distance', measurement });
+  }
+  if (activeMs > 0) {
+    stats.push({
+      kind: 'time',
+      label: 'Time',
+      measurement: { value: formatElapsedTime(activeMs / 1000), unit: '' },
+    });
+  }
+  const subject = tracks.length > 1 ? formatCount(tracks.length, 'workout', format) : 'This much';
+  return { heading: `${subject} can be recovered`, stats };
 }

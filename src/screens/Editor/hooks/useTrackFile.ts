@@ -18,6 +18,12 @@ interface Refusal {
   message: string;
 }
 
+/** What a damaged file still holds. */
+interface Recovery {
+  tracks: ImportedTrack[];
+  onRecover: () => void;
+}
+
 export interface ImportedFile {
   fileName: string;
   tracks: ImportedTrack[];
@@ -26,11 +32,11 @@ export interface ImportedFile {
 export type TrackFileStatus =
   | { step: 'idle' }
   | { step: 'reading'; fileName: string; fraction: number }
-  | ({ step: 'refused' } & Refusal);
+  | ({ step: 'refused'; recovery?: Recovery } & Refusal);
 
 interface TrackFileControls {
   status: TrackFileStatus;
-  /** Opens `fileUri`, or the picker. Resolves null when cancelled or refused. */
+  /** Opens `fileUri`, or the picker. Resolves null when cancelled, or refused and not recovered. */
   readFile: (fileUri?: string) => Promise<ImportedFile | null>;
   refuseFile: (refusal: Refusal) => void;
   /** Cancels the read, or clears the refusal. */
@@ -49,9 +55,9 @@ export function useTrackFile(): TrackFileControls {
     setStatus({ step: 'idle' });
   };
 
-  const refuseFile = (refusal: Refusal): void => {
+  const refuseFile = (refusal: Refusal, recovery?: Recovery): void => {
     haptics.playError();
-    setStatus({ step: 'refused', ...refusal });
+    setStatus({ step: 'refused', ...refusal, recovery });
   };
 
   const createProgressHandler = (fileName: string): ((fraction: number) => void) => {
@@ -65,10 +71,27 @@ export function useTrackFile(): TrackFileControls {
     };
   };
 
+  /** Shows `error`, and resolves its tracks if the athlete then chooses Recover. */
+  const offerRecovery = (
+    error: TrackFileError,
+    signal: AbortSignal,
+  ): Promise<ImportedTrack[] | null> =>
+    new Promise((resolve) => {
+      const tracks = error.recoverableTracks;
+      signal.addEventListener('abort', () => resolve(null));
+      refuseFile(describeTrackFileError(error), { tracks, onRecover: () => resolve(tracks) });
+    });
+
   const readFile = async (fileUri?: string): Promise<ImportedFile | null> => {
     resetStatus();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
+    const recoverTracks = (error: unknown): Promise<ImportedTrack[] | null> => {
+      const isRecoverable = error instanceof TrackFileError && error.recoverableTracks.length > 0;
+      return isRecoverable && !signal.aborted
+        ? offerRecovery(error, signal)
+        : Promise.reject(error);
+    };
     try {
       const file = await (fileUri ? trackFiles.openFile(fileUri) : trackFiles.pickFile());
       if (!file) return null;
@@ -77,7 +100,8 @@ export function useTrackFile(): TrackFileControls {
         file,
         createProgressHandler(file.name),
         createAbortableYield(yieldControl, signal),
-      );
+      ).catch(recoverTracks);
+      if (!tracks) return null;
       setStatus({ step: 'idle' });
       return { fileName: file.name, tracks };
     } catch (error) {

@@ -24,7 +24,7 @@ interface CardExport {
 export function useCardExport(cardRef: RefObject<View | null>): CardExport {
   const { exportFiles, haptics } = useServices();
   const showToast = useShowToast();
-  const { runningJobName, runExport, cancelExport } = useFileExport<CardJobName>();
+  const { runningJobName, runExport, cancelExport } = useFileExport<CardJobName>(showToast);
   const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
 
   const saveFile = async (file: ExportFile): Promise<void> => {

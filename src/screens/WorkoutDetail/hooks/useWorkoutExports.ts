@@ -1,68 +1,71 @@
 import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { generateGpx } from '@/formats/gpx/generateGpx';
+import { exportWorkout } from '@/formats/exportWorkout';
 import { useFileExport } from '@/hooks/useFileExport';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { buildExportFileName } from '@/presentation/files/exportTexts';
 import { buildSummaryHtml } from '@/presentation/pdf/buildSummaryHtml';
-import type { ExportFile } from '@/types/services';
+import type { ExportFile, TrackFormat } from '@/types/services';
 import type { YieldControl } from '@/types/time';
 import { runTask } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
-/** A shorter route is written before a progress dialog could be read. */
-const MIN_PROGRESS_POINT_COUNT = 5000;
 /** Limits how often progress is rendered. */
-const PROGRESS_STEP_COUNT = 25;
+const PROGRESS_STEP_COUNT = 20;
 
 interface WorkoutExports {
-  runningJobName: 'gpx' | 'pdf' | null;
-  /** From 0 to 1 while a long route is being written, and null otherwise. */
-  gpxProgress: number | null;
-  exportGpx: () => void;
+  runningJobName: TrackFormat | 'pdf' | null;
+  /** How much of the running track file is written, from 0 to 1. */
+  writtenFraction: number;
+  failureMessage: string | null;
+  exportTrack: (trackFormat: TrackFormat) => void;
   exportPdf: (areEndsHidden: boolean) => void;
   cancelExport: () => void;
 }
 
-export function useWorkoutExports(record: WorkoutRecord): WorkoutExports {
+/** `onShared` is called after the share sheet has closed. */
+export function useWorkoutExports(record: WorkoutRecord, onShared: () => void): WorkoutExports {
   const { exportFiles } = useServices();
   const format = useDisplayFormat();
-  const { runningJobName, runExport, cancelExport } = useFileExport<'gpx' | 'pdf'>();
   const [writtenFraction, setWrittenFraction] = useState(0);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { runningJobName, runExport, cancelExport } = useFileExport<TrackFormat | 'pdf'>(
+    setFailureMessage,
+  );
   const { content } = record;
+
+  const startJob = (
+    name: TrackFormat | 'pdf',
+    createFile: (yieldControl: YieldControl) => Promise<ExportFile>,
+  ): void => {
+    setWrittenFraction(0);
+    setFailureMessage(null);
+    void runExport({
+      name,
+      createFile,
+      deliverFile: (file) => exportFiles.shareFile(file).then(onShared),
+      failureSentence: `The ${name.toUpperCase()} file couldn’t be shared.`,
+    });
+  };
 
   const handleProgress = (fraction: number): void =>
     setWrittenFraction(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
 
-  const exportGpx = (): void => {
-    const createFile = (yieldControl: YieldControl): Promise<ExportFile> => {
-      const textChunks = generateGpx(
-        content,
-        ACTIVITY_APPEARANCE[content.activityType].label,
-        handleProgress,
-        yieldControl,
+  const exportTrack = (trackFormat: TrackFormat): void =>
+    startJob(trackFormat, (yieldControl) => {
+      const chunks = exportWorkout(content, trackFormat, yieldControl, handleProgress);
+      return exportFiles.writeTrackFile(
+        buildExportFileName(content, trackFormat),
+        trackFormat,
+        chunks,
       );
-      return exportFiles.writeGpxFile(buildExportFileName(content, 'gpx'), textChunks);
-    };
-    setWrittenFraction(0);
-    void runExport({
-      name: 'gpx',
-      createFile,
-      failureSentence: 'The GPX file couldn’t be shared.',
     });
-  };
 
-  const exportPdf = (areEndsHidden: boolean): void => {
-    const createFile = async (yieldControl: YieldControl): Promise<ExportFile> => {
+  const exportPdf = (areEndsHidden: boolean): void =>
+    startJob('pdf', async (yieldControl) => {
       const html = await runTask(buildSummaryHtml(record, { format, areEndsHidden }), yieldControl);
       return exportFiles.printPdfFile(buildExportFileName(content, 'pdf'), html);
-    };
-    void runExport({ name: 'pdf', createFile, failureSentence: 'The PDF couldn’t be shared.' });
-  };
+    });
 
-  const isWriting = runningJobName === 'gpx' && writtenFraction < 1;
-  const isLongRoute = content.route.length >= MIN_PROGRESS_POINT_COUNT;
-  const gpxProgress = isWriting && isLongRoute ? writtenFraction : null;
-  return { runningJobName, gpxProgress, exportGpx, exportPdf, cancelExport };
+  return { runningJobName, writtenFraction, failureMessage, exportTrack, exportPdf, cancelExport };
 }

@@ -1,7 +1,8 @@
 import React from 'react';
-import Dialog from '@/components/common/Dialog';
+import Dialog, { type DialogAction } from '@/components/common/Dialog';
 import ProgressBar from '@/components/common/ProgressBar';
 import type { TrackFileStatus } from '../../hooks/useTrackFile';
+import RecoveryCard from './RecoveryCard';
 
 interface TrackFileDialogProps {
   status: TrackFileStatus;
@@ -23,13 +24,18 @@ const TrackFileDialog: React.FC<TrackFileDialogProps> = ({
       </Dialog>
     );
   }
+  const { title, message, recovery } = status;
+  const chooseAction = { label: 'Choose another file', onPress: onChooseAnother };
+  const actions: DialogAction[] = recovery
+    ? [
+        { label: 'Recover', onPress: recovery.onRecover },
+        { ...chooseAction, variant: 'tinted' },
+      ]
+    : [chooseAction];
   return (
-    <Dialog
-      title={status.title}
-      message={status.message}
-      actions={[{ label: 'Choose another file', onPress: onChooseAnother }]}
-      onDismiss={onDismiss}
-    />
+    <Dialog title={title} message={message} actions={actions} onDismiss={onDismiss}>
+      {recovery && <RecoveryCard tracks={recovery.tracks} />}
+    </Dialog>
   );
 };
 

@@ -1,0 +1,66 @@
+// Lapwright's extension holds what a format lacks. It is one ASCII text in all three formats: a
+// sequence of entries `["name",[item,…]];`. The items of entries with the same name form one list.
+import { z } from 'zod';
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
+import {
+  SAMPLED_METRIC_KINDS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
+import type { Points } from '../points';
+
+/** How an export names the app that wrote it. */
+export const EXPORT_CREATOR = 'Lapwright';
+export const EXTENSION_NAMESPACE = 'urn:lapwright:workout:2';
+export const ENTRY_SEPARATOR = ';';
+
+/** Each of these names a list with one value, or null, for each point of the file. */
+export const CARRIED_POINT_FIELDS = ['hAcc', 'vAcc', 'gpsSpeed', 'course'] as const;
+
+/**
+ * The list named after a metric kind has three numbers for each sample: the time since the previous
+ * sample's start (or the workout's), the duration, and the value.
+ */
+export const SAMPLE_ITEM_COUNT = 3;
+
+const amountSchema = z.number().nonnegative();
+const optionalText = z.string().nullable();
+
+/** An item of the list "pauses". */
+export const RANGE_SCHEMA = z.object({ startMs: z.int(), endMs: z.int() });
+
+/** An item of the list "laps". */
+export const LAP_SCHEMA = RANGE_SCHEMA.extend({
+  kind: z.enum(LAP_KINDS),
+  distanceM: amountSchema.nullable(),
+  energyKcal: amountSchema.nullable(),
+  stroke: z.enum(SWIM_STROKES).nullable(),
+});
+
+/** The only item of the list "workout". It is written last, so it shows that nothing is missing. */
+export const WORKOUT_SCHEMA = RANGE_SCHEMA.extend({
+  activityType: z.enum(ACTIVITY_TYPES),
+  timing: z.enum(['real', 'relative', 'absent']),
+  timeZone: optionalText,
+  title: optionalText,
+  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), amountSchema),
+  summaryStats: z.partialRecord(
+    z.enum(SERIES_METRIC_KINDS),
+    z.object({ avg: z.number().nullable(), max: z.number().nullable() }),
+  ),
+  effortScore: amountSchema.optional(),
+  estimatedEffortScore: amountSchema.optional(),
+  poolLengthM: amountSchema.nullable(),
+  device: z.object({ name: z.null(), model: optionalText, manufacturer: optionalText }).nullable(),
+  manualKinds: z.array(z.enum(SAMPLED_METRIC_KINDS)),
+  pointSignature: z.string(),
+});
+
+/** Changes when another app crops, thins or shifts the points, and leaves the extension as it was. */
+export function getPointSignature({ timeMs }: Points): string {
+  const endTimesSec = [timeMs[0], timeMs[timeMs.length - 1]].map((value) =>
+    Math.floor(value / 1000),
+  );
+  return [timeMs.length, ...endTimesSec].join('/');
+}

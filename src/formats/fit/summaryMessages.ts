@@ -1,0 +1,155 @@
+import type { TimeRange } from '@/types/time';
+import { filterInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import { isPoolLength, type SwimStroke, type WorkoutLap } from '@/workout/model/laps';
+import { getActiveMs } from '@/workout/model/timeline';
+import { METERS_PER_YARD } from '@/workout/model/units';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { createTotalCurve } from '@/workout/series/totalCurve';
+import { getRoundedAmount, type LapSummary, type RangeSummary } from '../export/summarizeLaps';
+import {
+  EVENT_TYPES,
+  EVENTS,
+  FIT_STROKES,
+  INTENSITIES,
+  LENGTH_TYPES,
+  toFitTime,
+  type FitMessage,
+} from './fitProfile';
+import { getFitSport } from './fitSports';
+
+const POOL_UNITS = { meters: 0, yards: 1 };
+/** A shorter time between two lengths is a turn. */
+const MIN_IDLE_MS = 1000;
+
+interface SummaryMessages {
+  lengths: FitMessage<'length'>[];
+  laps: FitMessage<'lap'>[];
+  session: FitMessage<'session'>;
+}
+
+function getFitStroke(stroke: SwimStroke | null = null): number | undefined {
+  return stroke ? FIT_STROKES.indexOf(stroke) : undefined;
+}
+
+function describeTimes(
+  { startMs, endMs }: TimeRange,
+  activeMs: number,
+): FitMessage<'length'> & FitMessage<'lap'> {
+  return {
+    timestamp: toFitTime(endMs),
+    eventType: EVENT_TYPES.stop,
+    startTime: toFitTime(startMs),
+    elapsedMs: endMs - startMs,
+    timerMs: activeMs,
+  };
+}
+
+/** A total that the workout lacks is left out, so that no app shows it as 0. */
+function describeRange(
+  range: RangeSummary,
+  workout: RangeSummary,
+): FitMessage<'lap'> & FitMessage<'session'> {
+  const { heartRate, cadence, power, activeMs } = range;
+  const distanceM = workout.distanceM > 0 ? range.distanceM : undefined;
+  return {
+    ...describeTimes(range, activeMs),
+    distanceM,
+    energyKcal: workout.energyKcal > 0 ? range.energyKcal : undefined,
+    avgSpeed: distanceM && (distanceM * 1000) / activeMs,
+    avgHeartRate: heartRate.avg,
+    maxHeartRate: heartRate.max,
+    avgCadence: cadence.avg,
+    maxCadence: cadence.max,
+    avgPower: power.avg,
+    maxPower: power.max,
+  };
+}
+
+function describeSession(content: WorkoutContent): FitMessage<'session'> {
+  const { activityType, totals, poolLengthM, effortScore } = content;
+  const isOnFoot = ACTIVITY_DEFINITIONS[activityType].group === 'foot';
+  const poolLengthYd = (poolLengthM ?? 0) / METERS_PER_YARD;
+  const poolUnit = Math.abs(poolLengthYd - Math.round(poolLengthYd)) < 0.01 ? 'yards' : 'meters';
+  return {
+    ...getFitSport(activityType),
+    messageIndex: 0,
+    event: EVENTS.session,
+    firstLapIndex: 0,
+    // A cycle is two steps on foot, and one stroke in the water.
+    cycleCount: isOnFoot ? totals.steps && totals.steps / 2 : totals.swimStrokes,
+    ascentM: totals.elevation,
+    poolLengthM: poolLengthM ?? undefined,
+    poolLengthUnit: poolLengthM ? POOL_UNITS[poolUnit] : undefined,
+    effortScore: effortScore ?? undefined,
+  };
+}
+
+/** In a pool swim, each lap consists of lengths, and an idle length stands for each rest. */
+export function* buildSummaryMessages(
+  content: WorkoutContent,
+  summaries: { workout: RangeSummary; laps: readonly LapSummary[] },
+): Task<SummaryMessages> {
+  const { pauses, totals } = content;
+  const swumLengths = yield* filterInBatches(content.laps, isPoolLength);
+  const hasLengths = swumLengths.length > 0;
+  const strokes =
+    hasLengths && totals.swimStrokes ? yield* createTotalCurve(content, 'swimStrokes') : null;
+
+  const lengths: FitMessage<'length'>[] = [];
+  const addLength = (range: TimeRange, swum: WorkoutLap | null): void => {
+    const activeMs = getActiveMs({ startMs: range.startMs, endMs: range.endMs, pauses });
+    if (!swum && activeMs < MIN_IDLE_MS) return;
+    lengths.push({
+      ...describeTimes(range, activeMs),
+      messageIndex: lengths.length,
+      event: EVENTS.length,
+      lengthType: swum ? LENGTH_TYPES.active : LENGTH_TYPES.idle,
+      stroke: getFitStroke(swum?.stroke),
+      strokeCount: swum && strokes ? getRoundedAmount(strokes, range) : undefined,
+      avgSpeed: swum?.distanceM ? (swum.distanceM * 1000) / activeMs : undefined,
+    });
+  };
+
+  let swumCount = 0;
+  const addLapLengths = (lap: TimeRange): FitMessage<'lap'> => {
+    const firstLengthIndex = lengths.length;
+    const firstSwumIndex = swumCount;
+    let coveredMs = lap.startMs;
+    for (; swumLengths[swumCount]?.startMs < lap.endMs; swumCount += 1) {
+      const swum = swumLengths[swumCount];
+      addLength({ startMs: coveredMs, endMs: swum.startMs }, null);
+      addLength(swum, swum);
+      coveredMs = swum.endMs;
+    }
+    addLength({ startMs: coveredMs, endMs: lap.endMs }, null);
+    return {
+      firstLengthIndex,
+      lengthCount: lengths.length - firstLengthIndex,
+      activeLengthCount: swumCount - firstSwumIndex,
+    };
+  };
+
+  const sport = getFitSport(content.activityType);
+  const laps: FitMessage<'lap'>[] = [];
+  for (const lap of summaries.laps) {
+    laps.push({
+      ...describeRange(lap, summaries.workout),
+      ...(hasLengths ? addLapLengths(lap) : {}),
+      ...sport,
+      messageIndex: laps.length,
+      event: EVENTS.lap,
+      intensity: lap.kind === 'rest' ? INTENSITIES.rest : INTENSITIES.active,
+      stroke: getFitStroke(lap.stroke),
+    });
+    yield;
+  }
+  const session = {
+    ...describeRange(summaries.workout, summaries.workout),
+    ...describeSession(content),
+    lapCount: laps.length,
+    activeLengthCount: hasLengths ? swumCount : undefined,
+  };
+  return { lengths, laps, session };
+}
