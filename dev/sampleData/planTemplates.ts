@@ -74,7 +74,7 @@ export function planSwim(hundredCount: number, paceSecPer100: number): PlanStats
     activityType: 'poolSwimming',
     recorder: RECORDERS.appleWatch,
     activeSec: Math.round(hundredCount * paceSecPer100),
-    lapDistanceM: 100,
+    sourceStyle: 'poolLengths',
     totals: {
       distance: hundredCount * 100,
       energy: hundredCount * 22,

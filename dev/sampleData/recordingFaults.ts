@@ -4,7 +4,7 @@ import { containsRange, subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample, SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { sliceRoute } from '@/workout/route/routeSlices';
-import { replaceSamples } from '@/workout/series/replaceSamples';
+import { setSamples } from '@/workout/series/contentSeries';
 import { movePoint, sumTotals } from './idleRecording';
 import { SAMPLE_INTERVAL_SEC } from './planTimeline';
 
@@ -30,7 +30,7 @@ function replaceValues(
     ...sample,
     value: getValue(index) ?? sample.value,
   }));
-  return { ...content, series: replaceSamples(content.series, kind, samples) };
+  return setSamples(content, kind, samples);
 }
 
 /** Moves a few points off course. Distance and speed follow, as in an app that filters nothing. */
@@ -67,7 +67,7 @@ export function separateAtPauses(content: WorkoutContent): WorkoutContent[] {
     let { series } = content;
     for (const { kind, samples } of Object.values(content.series)) {
       const keptSamples = samples.filter((sample) => containsRange(range, sample));
-      series = replaceSamples(series, kind, keptSamples);
+      series = setSamples({ ...content, series }, kind, keptSamples).series;
     }
     const route = sliceRoute(content.route, range);
     return sumTotals({ ...content, ...range, pauses: [], series, route });

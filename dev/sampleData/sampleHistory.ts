@@ -4,9 +4,9 @@ import { subHours } from 'date-fns/subHours';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { planRide, planRun, type PlanStats } from './planTemplates';
 import { createRandomSource } from './random';
+import { createSourceSeed } from './sourceStyles';
 import { WEEKLY_SCHEDULE } from './trainingSchedule';
 import { RECORDERS } from './workoutPlan';
-import { createWorkoutSeed } from './workoutSeed';
 
 const WORKOUT_COUNT_PER_YEAR = 52 * WEEKLY_SCHEDULE.length;
 
@@ -51,7 +51,7 @@ export function createSampleHistory(nowMs: number, workoutCount: number): Workou
       startHour,
       Math.floor(getRandom(0, 45)),
     );
-    return createWorkoutSeed({ ...figures, seed: index, startMs });
+    return createSourceSeed({ ...figures, seed: index, startMs });
   });
 }
 

@@ -18,6 +18,7 @@ interface ScheduleSlot {
 const planParkRun: PlanTemplate = (getRandom) => ({
   ...planRun(getRandom(8, 12), getRandom(295, 325), getRandom(12, 20)),
   pauseSec: Math.round(getRandom(60, 200)),
+  sourceStyle: 'watch',
   lapDistanceM: 2000,
   effortScore: Math.round(getRandom(6, 8)),
 });
@@ -40,6 +41,24 @@ const planPhoneRun: PlanTemplate = (getRandom) => ({
   recorder: RECORDERS.strava,
   levels: {},
   effortScore: undefined,
+  sourceStyle: 'routeOnly',
+});
+
+const planMovingTimeRun: PlanTemplate = (getRandom) => ({
+  ...planPhoneRun(getRandom),
+  pauseSec: 240,
+  sourceStyle: 'movingTime',
+});
+
+const planOverrunRun: PlanTemplate = (getRandom) => ({
+  ...planRun(getRandom(8, 10), getRandom(370, 390), 8),
+  recorder: RECORDERS.strava,
+  sourceStyle: 'overrun',
+});
+
+const planSyncedRun: PlanTemplate = (getRandom) => ({
+  ...planLongRun(getRandom),
+  sourceStyle: 'syncApp',
 });
 
 const planTreadmillRun: PlanTemplate = (getRandom) =>
@@ -66,7 +85,7 @@ const planHike: PlanTemplate = (getRandom) => ({
 /** One slot per day, counted back from the newest workout. The seventh day is a rest day. */
 export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
   { startHour: 7, templates: [planParkRun, planParkRun, planTreadmillRun] },
-  { startHour: 12, templates: [planStreetRun, planPhoneRun, planPhoneRun, planPhoneRun] },
+  { startHour: 12, templates: [planStreetRun, planPhoneRun, planMovingTimeRun, planOverrunRun] },
   { startHour: 16, templates: [planRoadRide, planTrainerRide] },
   {
     startHour: 6,
@@ -90,8 +109,11 @@ export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
     templates: [
       planLongRun,
       planHike,
-      planLongRun,
-      (getRandom) => planWalk(getRandom(4, 7), getRandom(660, 720), getRandom(6, 12)),
+      planSyncedRun,
+      (getRandom) => ({
+        ...planWalk(getRandom(4, 7), getRandom(660, 720), getRandom(6, 12)),
+        sourceStyle: 'totalAndMinutes',
+      }),
     ],
   },
 ];

@@ -5,6 +5,7 @@ import type { SeriesMetricKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
 import { OWN_SOURCE, type WorkoutSource } from '../fakes/InMemoryHealthStore';
 import type { RouteStyle } from './routeShapes';
+import type { SourceStyle } from './sourceStyles';
 
 interface Recorder {
   source: WorkoutSource;
@@ -28,6 +29,7 @@ export interface WorkoutPlan {
   pauseSec?: number;
   lapDistanceM?: number;
   effortScore?: number;
+  sourceStyle?: SourceStyle;
 }
 
 export const HOME_COORDINATE: Coordinate = { lat: 47.3769, lon: 8.5417 };

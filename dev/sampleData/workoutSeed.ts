@@ -49,7 +49,8 @@ export function createSeedContent(seed: WorkoutSeed): WorkoutContent {
 
 /** Replaces an Apple Watch with a watch that writes to Health Connect. */
 export function convertToAndroidSeed(seed: WorkoutSeed): WorkoutSeed {
-  if (seed.source !== RECORDERS.appleWatch.source) return seed;
+  // A session has no duration apart from its times and pauses.
+  if (seed.source !== RECORDERS.appleWatch.source) return { ...seed, durationSec: undefined };
   const { source, device } = RECORDERS.galaxyWatch;
   return { ...seed, source, attributes: { ...seed.attributes, device } };
 }

@@ -18,7 +18,7 @@ import StateMessage from './common/StateMessage';
 const RECENT_TYPE_COUNT = 4;
 
 interface ActivityPickerSheetProps {
-  selectedType: ActivityType;
+  selectedType: ActivityType | null;
   onSelect: (activityType: ActivityType) => void;
   onClose: () => void;
 }

@@ -4,7 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import { useAsyncValue } from './useAsyncValue';
 import { useOnForeground } from './useOnForeground';
 

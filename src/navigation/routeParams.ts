@@ -2,7 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { RepairTool } from '@/editor/draft/repair';
+import type { RepairTool } from '@/editor/commands/command';
 
 export type StackRouteParams = {
   PermissionIntro: undefined;

@@ -3,20 +3,31 @@ import { getOverlapMs } from '@/utils/timeRanges';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
+import type { WorkoutChanges } from './saveJob';
 
 /** Consecutive workouts from two devices can overlap by less than this. */
 const MIN_OVERLAP_MS = 60_000;
 
-/** Resolves the stored workout that shares the most time with `range`. */
+function isOverlapping(summary: TimeRange, range: TimeRange): boolean {
+  return getOverlapMs(summary, range) >= Math.min(MIN_OVERLAP_MS, range.endMs - range.startMs);
+}
+
+/** Resolves the stored workout that an output overlaps the most, among those that no original did. */
 export async function findOverlappingWorkout(
   store: HealthStore,
-  range: TimeRange,
+  { outputs, originals }: WorkoutChanges,
 ): Promise<WorkoutSummary | null> {
-  const { startMs, endMs } = range;
-  const minOverlapMs = Math.min(MIN_OVERLAP_MS, endMs - startMs);
-  const summaries = await store.listWorkouts({ fromMs: startMs - MAX_DURATION_MS, toMs: endMs });
-  const overlappingSummaries = summaries
-    .filter((summary) => getOverlapMs(summary, range) >= minOverlapMs)
-    .sort((first, second) => getOverlapMs(second, range) - getOverlapMs(first, range));
-  return overlappingSummaries.at(0) ?? null;
+  const isKnown = (summary: WorkoutSummary): boolean =>
+    originals.some((original) => isOverlapping(summary, original.summary));
+  for (const output of outputs) {
+    const summaries = await store.listWorkouts({
+      fromMs: output.startMs - MAX_DURATION_MS,
+      toMs: output.endMs,
+    });
+    const [mostOverlapping] = summaries
+      .filter((summary) => isOverlapping(summary, output) && !isKnown(summary))
+      .sort((first, second) => getOverlapMs(second, output) - getOverlapMs(first, output));
+    if (mostOverlapping) return mostOverlapping;
+  }
+  return null;
 }

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
-import { buildChanges } from '@/editor/draft/buildChanges';
-import { createDraft } from '@/editor/draft/createDraft';
-import type { DraftEdit } from '@/editor/draft/draft';
-import { reduceDraft } from '@/editor/draft/reduceDraft';
+import type { DraftCommand } from '@/editor/commands/command';
 import { interpolateValue } from '@/utils/math';
-import { completeTask, skipYield } from '@/utils/task';
+import { completeTask } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { SampledMetricKind } from '@/workout/model/metric';
@@ -12,7 +9,9 @@ import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import type { HealthStore } from '@/workout/store/healthStore';
+import { interpretRecord } from '@/workout/store/interpretRecord';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
+import { openRecord } from '@test/builders/drafts';
 import { buildSaveServices, readAllRecords } from '@test/builders/saveJobs';
 import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
 import { saveContent } from '@test/nativeFakes/saveContent';
@@ -86,18 +85,14 @@ const WORKOUT = fc
   .chain(generateWorkout);
 
 /** Saves one edit as the editor does, and resolves the new workout as the store returns it. */
-async function patchWorkout(store: HealthStore, original: WorkoutRecord, edit: DraftEdit) {
-  const context = { capabilities: store.capabilities, yieldControl: skipYield };
-  const draft = completeTask(
-    reduceDraft(
-      completeTask(createDraft(original, context.capabilities)),
-      edit,
-      context.capabilities,
-    ),
-  );
+async function patchWorkout(store: HealthStore, original: WorkoutRecord, command: DraftCommand) {
+  const controller = openRecord(completeTask(interpretRecord(original)), {
+    capabilities: store.capabilities,
+  });
+  await controller.applyCommand({ activityType: original.content.activityType, ...command });
   await runSaveJob(buildSaveServices(store), {
     action: 'save',
-    ...completeTask(buildChanges(draft!, context.capabilities)),
+    ...(await controller.prepareChanges()),
   });
   const records = await readAllRecords(store);
   return records.find(({ summary }) => summary.id !== original.summary.id)!.content;

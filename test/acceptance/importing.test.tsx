@@ -147,6 +147,7 @@ describe('importing a file into a stored workout', () => {
 
   it('cuts off the recording only after asking', async () => {
     await importFile(await openPatchEditor(), buildRunFile());
+    await pressControl('switch', /^Start and end/);
     await pressButton(/^Use route/);
 
     await pressControl('radio', 'Cut off the rest');

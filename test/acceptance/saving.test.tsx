@@ -77,9 +77,7 @@ describe('the save sheet', () => {
 
     expect(screen.getByLabelText('Pace: from 5:00 to 4:10 /km')).toBeOnTheScreen();
     expect(
-      screen.getByText(
-        'Kept as recorded: heart rate, cadence, energy, steps, route, 1 pause and 2 laps.',
-      ),
+      screen.getByText('Kept as recorded: heart rate, cadence, energy, steps, route and 1 pause.'),
     ).toBeOnTheScreen();
   });
 

@@ -23,7 +23,7 @@ interface DialogProps {
   actions?: readonly DialogAction[];
   /** The label of the last button, which calls `onDismiss`. */
   dismissLabel?: string;
-  /** Also called for a tap on the scrim and for Android's back button. */
+  /** Also called for Android's back button. The scrim ignores taps, so a double tap cancels nothing. */
   onDismiss: () => void;
   children?: React.ReactNode;
 }
@@ -49,7 +49,8 @@ const Dialog: React.FC<DialogProps> = ({
   return (
     <Overlay
       onDismiss={onDismiss}
-      overlayAccessibilityLabel="Dismiss dialog"
+      dismissable={false}
+      dismissableBackButton
       contentContainerStyle={styles.container}
     >
       <Card role="alertdialog" aria-label={title} isPadded={false} style={[styles.card, sizeStyle]}>

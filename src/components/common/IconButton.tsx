@@ -10,6 +10,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'plain' | 'outlined' | 'primary';
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,6 +19,7 @@ const IconButton: React.FC<IconButtonProps> = ({
   label,
   onPress,
   variant = 'plain',
+  isDisabled = false,
   style,
 }) => {
   const { colors } = useTheme();
@@ -29,8 +31,9 @@ const IconButton: React.FC<IconButtonProps> = ({
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, variantStyles[variant], style]}
+      style={[styles.button, variantStyles[variant], isDisabled && styles.disabled, style]}
     >
       <Icon
         size={variant === 'outlined' ? 20 : 24}
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.25 },
 });
 
 export default IconButton;

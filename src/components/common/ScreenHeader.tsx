@@ -21,6 +21,8 @@ interface ScreenHeaderProps {
   subtitle?: string;
   leaveKind?: keyof typeof LEAVE_BUTTONS;
   onLeave: () => void;
+  /** Icon buttons before `trailing`. The title then starts at the left, where there is room. */
+  actions?: React.ReactNode;
   trailing?: React.ReactNode;
 }
 
@@ -29,6 +31,7 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
   subtitle,
   leaveKind = 'back',
   onLeave,
+  actions,
   trailing,
 }) => {
   const { colors } = useTheme();
@@ -36,10 +39,10 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <View style={[styles.header, colorStyle, { paddingTop: top + SPACE_SCALE.xs }]}>
-      <View style={styles.side}>
+      <View style={!actions && styles.side}>
         <IconButton {...LEAVE_BUTTONS[leaveKind]} onPress={onLeave} />
       </View>
-      <View style={styles.titles}>
+      <View style={[styles.titles, !actions && styles.centered]}>
         <AppText
           role="heading"
           variant="section"
@@ -53,12 +56,13 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
             variant="small"
             color="secondary"
             maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-            style={styles.subtitle}
+            style={[styles.subtitle, !actions && styles.centeredText]}
           >
             {subtitle}
           </AppText>
         )}
       </View>
+      {actions}
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
     </View>
   );
@@ -74,8 +78,10 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: 68 },
   trailing: { alignItems: 'flex-end', paddingRight: SPACE_SCALE.sm },
-  titles: { flex: 1, alignItems: 'center' },
-  subtitle: { fontSize: 12, textAlign: 'center' },
+  titles: { flex: 1 },
+  centered: { alignItems: 'center' },
+  subtitle: { fontSize: 12 },
+  centeredText: { textAlign: 'center' },
 });
 
 export default ScreenHeader;

@@ -11,6 +11,7 @@ import IconButton from './IconButton';
 import SheetBody from './SheetBody';
 
 const MAX_HEIGHT_RATIO = 0.86;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface SheetProps {
   title: string;
@@ -42,6 +43,12 @@ const Sheet: React.FC<SheetProps> = ({
   const [isDismissed, setIsDismissed] = useState(false);
   const handleClose = (): void => sheetRef.current?.hide();
 
+  const [openedAtMs] = useState(Date.now);
+  // The second tap of a double tap on the button that opens a sheet lands on the scrim.
+  const handleScrimPress = (): void => {
+    if (Date.now() - openedAtMs > DOUBLE_TAP_INTERVAL_MS) handleClose();
+  };
+
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.show();
@@ -58,6 +65,8 @@ const Sheet: React.FC<SheetProps> = ({
       ref={sheetRef}
       gestureEnabled={isDraggable}
       disableElevation
+      closeOnTouchBackdrop={false}
+      onTouchBackdrop={handleScrimPress}
       drawUnderStatusBar={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}

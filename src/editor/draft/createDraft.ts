@@ -1,12 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
+import { getUtcOffsetMs } from '@/utils/timeZone';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import type { WorkoutRecord } from '@/workout/model/workout';
-import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import type { DraftWorkout } from './draft';
-import { extractManualStats } from './manualStats';
+import { computeRecordedStats } from './recordedStats';
 
 const DEFAULT_DURATION_MS = 30 * millisecondsInMinute;
 
@@ -22,13 +22,22 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
       timeZone,
     },
     recordedStats: {},
-    manualStats: {},
     routeOrigin: 'none',
     isRouteUntimed: false,
     defaultEndMs: endMs,
+    hasDefaultDuration: true,
     secondPart: null,
     originals: [],
   };
+}
+
+/** Where only an offset is stored, the device's own stands for its zone, with its summer time. */
+function resolveStoredZone(
+  { startMs, timeZone }: WorkoutContent,
+  { hasZoneNames }: StoreCapabilities,
+): TimeZoneId {
+  const isDeviceOffset = getUtcOffsetMs(startMs, timeZone) === getUtcOffsetMs(startMs, null);
+  return !hasZoneNames && isDeviceOffset ? null : timeZone;
 }
 
 /** Returns the draft that patches `record`. */
@@ -36,14 +45,14 @@ export function* createDraft(
   record: WorkoutRecord,
   capabilities: StoreCapabilities,
 ): Task<DraftWorkout> {
-  const { content, manualStats } = yield* extractManualStats(record.content, capabilities);
+  const content = { ...record.content, timeZone: resolveStoredZone(record.content, capabilities) };
   return {
     content,
-    recordedStats: yield* computeWorkoutStats(content),
-    manualStats,
+    recordedStats: yield* computeRecordedStats(content),
     routeOrigin: content.route.length > 0 ? 'original' : 'none',
     isRouteUntimed: false,
     defaultEndMs: null,
+    hasDefaultDuration: false,
     secondPart: null,
     originals: [record],
   };

@@ -1,33 +1,43 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { fitTrack } from '@/workout/edits/fitTrack';
-import { findRecordingEnd, moveEnd } from '@/workout/edits/moveEnd';
+import { getRecordingEndMs, moveEnd } from '@/workout/edits/moveEnd';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
+import { spreadRoute } from '@/workout/edits/spreadRoute';
 import { stretchWorkout } from '@/workout/edits/stretchWorkout';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
-import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
-import type { DraftWorkout, ResizeEdit } from './draft';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { ResizeCommand, ResizeMode } from '../commands/command';
+import type { DraftWorkout } from './draft';
 
-function getNewEndMs(timeline: WorkoutTimeline, edit: ResizeEdit): number {
-  const { startMs, endMs } = timeline;
-  if (edit.type === 'end') return startMs + edit.elapsedMs;
-  const activeMs = getActiveMs(timeline);
-  if (edit.mode === 'fit' && activeMs > 0) {
-    return startMs + Math.round(((endMs - startMs) * edit.activeMs) / activeMs);
-  }
-  return getTimeAtActiveMs(timeline, edit.activeMs);
+function getNewEndMs(content: WorkoutContent, command: ResizeCommand): number {
+  const { startMs, endMs, totals } = content;
+  if (command.type === 'end') return startMs + command.elapsedMs;
+  const newActiveMs =
+    command.type === 'pace'
+      ? Math.round(((totals.distance ?? 0) / command.speed) * millisecondsInSecond)
+      : command.activeMs;
+  const activeMs = getActiveMs(content);
+  return command.mode === 'fit' && activeMs > 0
+    ? startMs + Math.round(((endMs - startMs) * newActiveMs) / activeMs)
+    : getTimeAtActiveMs(content, newActiveMs);
+}
+
+/** Returns where `draft` starts if it lasts `elapsedMs`. A default start keeps the end in the past. */
+export function getStartForLength(
+  { content, defaultEndMs }: DraftWorkout,
+  elapsedMs: number,
+): number {
+  return Math.min(content.startMs, (defaultEndMs ?? Infinity) - elapsedMs);
 }
 
 /** Returns the start and end that `resizeDraft` gives, without walking any samples. */
-export function getResizedRange(
-  { content, defaultEndMs }: DraftWorkout,
-  edit: ResizeEdit,
-): TimeRange {
-  const endMs = getNewEndMs(content, edit);
-  const isEndLimited = defaultEndMs !== null && edit.type !== 'end';
-  const excessMs = isEndLimited ? Math.max(0, endMs - defaultEndMs) : 0;
-  return { startMs: content.startMs - excessMs, endMs: endMs - excessMs };
+export function getResizedRange(draft: DraftWorkout, command: ResizeCommand): TimeRange {
+  const elapsedMs = getNewEndMs(draft.content, command) - draft.content.startMs;
+  const startMs =
+    command.type === 'end' ? draft.content.startMs : getStartForLength(draft, elapsedMs);
+  return { startMs, endMs: startMs + elapsedMs };
 }
 
 /** The times of an untimed route are generated, so it is not part of the recording. */
@@ -35,38 +45,44 @@ function getRecording({ content, isRouteUntimed }: DraftWorkout): WorkoutContent
   return isRouteUntimed ? { ...content, route: [] } : content;
 }
 
-/** Returns how far the recording passes the end that `edit` sets, or 0 if it does not. */
-export function* measureOverrunMs(draft: DraftWorkout, edit: ResizeEdit): Task<number> {
-  if (edit.mode === 'fit') return 0;
-  const recordingEndMs = yield* findRecordingEnd(getRecording(draft));
-  return Math.max(0, recordingEndMs - getNewEndMs(draft.content, edit));
+/** Returns how far the recording passes the end that `command` sets, or 0 if it does not. */
+export function getOverrunMs(draft: DraftWorkout, command: ResizeCommand): number {
+  if (command.mode === 'fit') return 0;
+  return Math.max(0, getRecordingEndMs(getRecording(draft)) - getNewEndMs(draft.content, command));
 }
 
-function* resizeContent(draft: DraftWorkout, edit: ResizeEdit): Task<WorkoutContent> {
-  const { content } = draft;
-  const range = { startMs: content.startMs, endMs: getNewEndMs(content, edit) };
-  if (edit.mode === 'fit') return yield* stretchWorkout(content, range);
-
-  const resized =
-    edit.mode === 'cut'
-      ? yield* trimWorkout(getRecording(draft), range)
-      : moveEnd(getRecording(draft), range.endMs);
-  if (!draft.isRouteUntimed) return resized;
-  const { route } = yield* fitTrack({ ...content, series: {} }, resized);
-  return { ...resized, route };
+function* resizeContent(
+  draft: DraftWorkout,
+  endMs: number,
+  mode: ResizeMode,
+): Task<WorkoutContent> {
+  const { content, isRouteUntimed } = draft;
+  const range = { startMs: content.startMs, endMs };
+  if (endMs === content.endMs && mode !== 'cut') return content;
+  if (mode === 'fit') return yield* stretchWorkout(content, range);
+  const recording = getRecording(draft);
+  const resized = yield* mode === 'cut' ? trimWorkout(recording, range) : moveEnd(recording, endMs);
+  return isRouteUntimed
+    ? { ...resized, route: yield* spreadRoute({ ...content, pauses: [] }, resized) }
+    : resized;
 }
 
-/** Applies a new end, duration or pace. */
-export function* resizeDraft(draft: DraftWorkout, edit: ResizeEdit): Task<DraftWorkout> {
-  if (getNewEndMs(draft.content, edit) === draft.content.endMs) return draft;
-  if (edit.mode === 'keep' && (yield* measureOverrunMs(draft, edit)) > 0) {
-    return yield* resizeDraft(draft, { ...edit, mode: 'fit' });
+/** Applies a new end, duration or pace. Returns null for a pace without a distance. */
+export function* resizeDraft(
+  draft: DraftWorkout,
+  command: ResizeCommand,
+): Task<DraftWorkout | null> {
+  const endMs = getNewEndMs(draft.content, command);
+  if (endMs <= draft.content.startMs) return null;
+  if (command.mode === 'keep' && getOverrunMs(draft, command) > 0) {
+    return yield* resizeDraft(draft, { ...command, mode: 'fit' });
   }
-  const resized = yield* resizeContent(draft, edit);
-  const offsetMs = getResizedRange(draft, edit).startMs - resized.startMs;
+  const resized = yield* resizeContent(draft, endMs, command.mode);
+  const offsetMs = getResizedRange(draft, command).startMs - resized.startMs;
   return {
     ...draft,
     content: yield* shiftWorkout(resized, offsetMs),
-    defaultEndMs: edit.type === 'end' ? null : draft.defaultEndMs,
+    defaultEndMs: command.type === 'end' ? null : draft.defaultEndMs,
+    hasDefaultDuration: false,
   };
 }

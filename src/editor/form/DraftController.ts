@@ -1,42 +1,37 @@
-import { describeForm, type FormView } from '@/presentation/editor/describeForm';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
-import { runTask } from '@/utils/task';
+import type { YieldControl } from '@/types/time';
+import { createPromiseQueue } from '@/utils/promiseQueue';
+import { runTask, type Task } from '@/utils/task';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import type { WorkoutRecord } from '@/workout/model/workout';
-import { buildChanges } from '../draft/buildChanges';
-import type {
-  DraftEdit,
-  DraftHistory,
-  DraftWorkout,
-  EditContext,
-  ResetTarget,
-  ResizeEdit,
-} from '../draft/draft';
+import type { DraftCommand, EditorField, ResizeCommand } from '../commands/command';
+import type { DraftWorkout } from '../draft/draft';
+import { getOverrunMs } from '../draft/resizeDraft';
 import {
-  rebaseHistory,
-  recordEdit,
-  recordRepair,
-  recordRouteChange,
-  removeCorrectedResize,
-} from '../draft/draftHistory';
-import type { RepairResult } from '../draft/repair';
-import { resetValue } from '../draft/resetValue';
-import { measureOverrunMs } from '../draft/resizeDraft';
-import type { RouteChange } from '../draft/routeEdit';
+  addVersion,
+  replaceOriginal,
+  replayInHistory,
+  selectVersion,
+  type DraftHistory,
+} from '../history/draftHistory';
+import { insertCommand } from '../history/insertCommand';
+import { getFieldReset, listCommandsWithout } from '../history/resetField';
 import { createTextEdit, type TextEdit } from './createTextEdit';
 import type { DraftForm, FieldId, FormContext } from './draftForm';
 import { FIELD_IDS, getStatFieldIds } from './fields';
 import {
+  clearFieldTexts,
   clearPendingTexts,
-  clearTargetTexts,
   createForm,
+  hasPendingInput,
   markTextsApplied,
   replaceHistory,
   setPendingText,
 } from './formState';
-import { validateRange } from './validateDraft';
+import { previewForm } from './previewForm';
+import { findFirstInvalidField, validateDraft, validateRange } from './validateDraft';
 
-/** Null cancels the edit. */
+/** Null cancels the command. */
 type OverrunAnswer = 'cut' | 'fit' | null;
 
 /** Asks what happens to a recording that passes a new end. */
@@ -50,21 +45,26 @@ export interface EditorState extends DraftForm {
   overrunPrompt: OverrunPrompt | null;
 }
 
-export interface ControllerContext extends EditContext, FormContext {
-  /** Called when a change throws. The draft stays as it was. */
+export interface ControllerContext extends FormContext {
+  yieldControl: YieldControl;
+  /** Called when a change cannot be made. The draft stays as it was. */
   onError: (error: unknown) => void;
 }
 
 /** Holds the editor's state, and runs its asynchronous changes one at a time, in call order. */
 export class DraftController {
-  private readonly context: ControllerContext;
+  readonly context: ControllerContext;
   private readonly listeners = new Set<() => void>();
+  private readonly runInQueue = createPromiseQueue();
   private state: EditorState;
-  private queue: Promise<unknown> = Promise.resolve();
 
   constructor(draft: DraftWorkout, context: ControllerContext) {
     this.context = context;
-    this.state = { ...createForm(draft), isApplying: false, overrunPrompt: null };
+    this.state = {
+      ...createForm(draft, context.capabilities),
+      isApplying: false,
+      overrunPrompt: null,
+    };
   }
 
   readonly getState = (): EditorState => this.state;
@@ -74,12 +74,14 @@ export class DraftController {
     return () => this.listeners.delete(listener);
   };
 
-  getView(): FormView {
-    return describeForm(this.state, this.context);
+  findInvalidField(): FieldId | null {
+    return findFirstInvalidField(
+      validateDraft(this.state, previewForm(this.state, this.context), this.context),
+    );
   }
 
   typeText(fieldId: FieldId, text: string): void {
-    this.setState(setPendingText(this.state, fieldId, text, this.context));
+    this.setState(setPendingText(this.state, fieldId, text, this.context.format));
   }
 
   async commitField(fieldId: FieldId): Promise<void> {
@@ -88,25 +90,26 @@ export class DraftController {
 
   /** Applies all valid pending text. Resolves false if an error remains or a prompt is canceled. */
   async commitFields(): Promise<boolean> {
-    return (await this.enqueue(() => this.applyAllTexts())) ?? false;
+    const isApplied = await this.enqueue(() => this.applyTexts(FIELD_IDS));
+    return isApplied === true && this.findInvalidField() === null;
   }
 
   /** Applies all pending text, and resolves what to save. Null if Save is blocked. */
-  prepareChanges(): Promise<WorkoutChanges | null> {
-    return this.enqueue(async () =>
-      (await this.applyAllTexts())
-        ? runTask(
-            buildChanges(this.state.history.draft, this.context.capabilities),
-            this.context.yieldControl,
-          )
-        : null,
-    );
+  async prepareChanges(): Promise<WorkoutChanges | null> {
+    if (!(await this.commitFields())) return null;
+    const { content, secondPart, originals } = this.state.history.draft;
+    return { outputs: secondPart ? [content, secondPart] : [content], originals };
   }
 
-  applyEdit(edit: DraftEdit): Promise<void> {
-    return this.changeHistory((history) =>
-      runTask(recordEdit(history, edit, this.context.capabilities), this.context.yieldControl),
-    );
+  applyCommand(command: DraftCommand): Promise<void> {
+    return this.changeHistory((history) => this.setCommands(insertCommand(history, command)));
+  }
+
+  /** An end that was picked while it lay before the start applies once the start is before it. */
+  async pickStart(startMs: number): Promise<void> {
+    const { pendingEndMs: endMs } = this.state;
+    await this.applyCommand({ type: 'start', startMs });
+    if (endMs !== null) await this.pickEnd(endMs);
   }
 
   pickEnd(endMs: number): Promise<void> {
@@ -115,54 +118,55 @@ export class DraftController {
       const isValid = validateRange({ startMs, endMs }) === null;
       this.setState({ pendingEndMs: isValid ? null : endMs });
       if (!isValid || endMs === content.endMs) return null;
-      return this.recordResize({ type: 'end', elapsedMs: endMs - startMs, mode: 'keep' });
+      return this.resize({ type: 'end', elapsedMs: endMs - startMs, mode: 'keep' });
     });
   }
 
-  resetTarget(target: ResetTarget): Promise<void> {
-    this.setState(clearTargetTexts(this.state, target));
-    return this.changeHistory((history) =>
-      runTask(resetValue(history, target, this.context.capabilities), this.context.yieldControl),
+  resetField(field: EditorField): Promise<void> {
+    this.setState(clearFieldTexts(this.state, field));
+    return this.changeHistory(async (history) =>
+      getFieldReset(history, field)
+        ? this.setCommands(listCommandsWithout(history.commands, field))
+        : null,
     );
   }
 
-  /** Removes a recorded series. Figures that were typed for it become manual figures. */
+  /** Removes a recorded series. Values that were typed for it become its summary. */
   async removeRecording(kind: SeriesMetricKind): Promise<void> {
     await this.enqueue(async () => {
-      const edit: DraftEdit = { type: 'removeRecording', kind };
-      const history = await runTask(
-        recordEdit(this.state.history, edit, this.context.capabilities),
-        this.context.yieldControl,
-      );
-      const unscalableKinds = this.state.unscalableKinds.filter((other) => other !== kind);
-      if (history) this.setState({ history, unscalableKinds });
+      const { activityType } = this.state.history.draft.content;
+      const command: DraftCommand = {
+        type: 'stats',
+        kind,
+        stats: {},
+        isRecordingRemoved: true,
+        activityType,
+      };
+      const history = await this.setCommands(insertCommand(this.state.history, command));
+      this.setState({
+        history,
+        unscalableKinds: this.state.unscalableKinds.filter((other) => other !== kind),
+      });
       await this.applyTexts(getStatFieldIds(kind));
     });
   }
 
-  applyRouteChange(change: RouteChange): Promise<void> {
-    return this.changeHistory((history) =>
-      runTask(
-        recordRouteChange(history, change, this.context.capabilities),
-        this.context.yieldControl,
-      ),
-    );
+  /** Takes back input that is not applied yet, or else the last change. */
+  async undo(): Promise<void> {
+    await this.enqueue(async () => {
+      if (hasPendingInput(this.state)) this.setState(clearPendingTexts(this.state, FIELD_IDS));
+      else await this.stepVersion(-1);
+    });
   }
 
-  applyRepair(result: RepairResult): Promise<void> {
-    return this.changeHistory((history) =>
-      runTask(recordRepair(history, result, this.context.capabilities), this.context.yieldControl),
-    );
+  async redo(): Promise<void> {
+    await this.enqueue(() => this.stepVersion(1));
   }
 
-  undoAction(): Promise<void> {
-    return this.changeHistory(async ({ lastAction }) => lastAction?.previousHistory ?? null);
-  }
-
-  /** Replaces the original with a newer read of it, and keeps the edits. */
+  /** Replaces an original with a newer read of it, and replays the commands. */
   replaceOriginal(record: WorkoutRecord): Promise<void> {
     return this.changeHistory((history) =>
-      runTask(rebaseHistory(history, record, this.context.capabilities), this.context.yieldControl),
+      this.run(replaceOriginal(history, record, this.context.capabilities)),
     );
   }
 
@@ -171,9 +175,13 @@ export class DraftController {
     this.listeners.forEach((listener) => listener());
   }
 
+  private run<Result>(task: Task<Result>): Promise<Result> {
+    return runTask(task, this.context.yieldControl);
+  }
+
   /** Resolves null if `runChange` rejects. */
   private enqueue<Result>(runChange: () => Promise<Result>): Promise<Result | null> {
-    const result = this.queue.then(async () => {
+    return this.runInQueue(async () => {
       this.setState({ isApplying: true });
       try {
         return await runChange();
@@ -184,8 +192,6 @@ export class DraftController {
         this.setState({ isApplying: false });
       }
     });
-    this.queue = result;
-    return result;
   }
 
   /** Applies the text that is pending now, then `computeHistory`, where null means no change. */
@@ -200,49 +206,51 @@ export class DraftController {
     });
   }
 
-  private async requestOverrunMode(overrunMs: number): Promise<OverrunAnswer> {
+  private async stepVersion(offset: 1 | -1): Promise<void> {
+    const { history } = this.state;
+    const selected = await this.run(
+      selectVersion(history, history.versionIndex + offset, this.context.capabilities),
+    );
+    if (selected) this.setState(replaceHistory(this.state, selected, this.context));
+  }
+
+  private tryCommands(commands: readonly DraftCommand[]): Promise<DraftHistory | null> {
+    return this.run(addVersion(this.state.history, commands, this.context.capabilities));
+  }
+
+  private async setCommands(commands: readonly DraftCommand[]): Promise<DraftHistory> {
+    const history = await this.tryCommands(commands);
+    if (!history)
+      throw new Error(
+        `commands (${commands.map(({ type }) => type).join(', ')}) cannot be applied`,
+      );
+    return history;
+  }
+
+  /** Prompts if `command` ends the workout before its recording ends. Resolves null on cancel. */
+  private async resize(command: ResizeCommand): Promise<DraftHistory | null> {
+    const { history } = this.state;
+    const commands = insertCommand(history, command);
+    const earlierCommands = commands.slice(0, commands.indexOf(command));
+    const { draft } = await this.run(
+      replayInHistory(history, earlierCommands, this.context.capabilities),
+    );
+    const overrunMs = getOverrunMs(draft, command);
+    if (overrunMs === 0 || command.type === 'pace') return this.setCommands(commands);
+
     const mode = await new Promise<OverrunAnswer>((resolve) =>
       this.setState({ overrunPrompt: { overrunMs, resolve }, isApplying: false }),
     );
     this.setState({ overrunPrompt: null, isApplying: true });
-    return mode;
+    return mode && this.setCommands(insertCommand(history, { ...command, mode }));
   }
 
-  /** Prompts if `edit` ends the workout before its recording ends. Resolves null on cancel. */
-  private async recordResize(edit: ResizeEdit): Promise<DraftHistory | null> {
-    const history = await runTask(
-      removeCorrectedResize(this.state.history, edit, this.context.capabilities),
-      this.context.yieldControl,
-    );
-    const overrunMs = await runTask(
-      measureOverrunMs(history.draft, edit),
-      this.context.yieldControl,
-    );
-    const mode = overrunMs > 0 ? await this.requestOverrunMode(overrunMs) : edit.mode;
-    return (
-      mode &&
-      runTask(
-        recordEdit(history, { ...edit, mode }, this.context.capabilities),
-        this.context.yieldControl,
-      )
-    );
-  }
-
-  private recordTextEdit({ edit, resetTarget }: TextEdit): Promise<DraftHistory | null> {
+  private applyTextEdit({ command, resetField }: TextEdit): Promise<DraftHistory | null> {
     const { history } = this.state;
-    if (resetTarget)
-      return runTask(
-        resetValue(history, resetTarget, this.context.capabilities),
-        this.context.yieldControl,
-      );
-    return 'mode' in edit
-      ? this.recordResize(edit)
-      : runTask(recordEdit(history, edit, this.context.capabilities), this.context.yieldControl);
-  }
-
-  private async applyAllTexts(): Promise<boolean> {
-    const isConfirmed = await this.applyTexts(FIELD_IDS);
-    return isConfirmed && this.getView().firstInvalidFieldId === null;
+    if (resetField) return this.setCommands(listCommandsWithout(history.commands, resetField));
+    if ('mode' in command) return this.resize(command);
+    const commands = insertCommand(history, command);
+    return command.type === 'stats' ? this.tryCommands(commands) : this.setCommands(commands);
   }
 
   /** Resolves false if a prompt was canceled, which discards the text that caused it. */
@@ -250,12 +258,12 @@ export class DraftController {
     for (const fieldId of fieldIds) {
       const textEdit = createTextEdit(fieldId, this.state, this.context);
       if (!textEdit) continue;
-      const { edit, texts } = textEdit;
-      const history = await this.recordTextEdit(textEdit);
+      const { command, texts } = textEdit;
+      const history = await this.applyTextEdit(textEdit);
       if (history) {
-        this.setState(markTextsApplied(this.state, history, texts, this.context.capabilities));
-      } else if (edit.type === 'stats') {
-        this.setState({ unscalableKinds: [...this.state.unscalableKinds, edit.kind] });
+        this.setState(markTextsApplied(this.state, history, texts));
+      } else if (command.type === 'stats') {
+        this.setState({ unscalableKinds: [...this.state.unscalableKinds, command.kind] });
       } else {
         this.setState(clearPendingTexts(this.state, [fieldId]));
         return false;

@@ -1,18 +1,18 @@
-import type { SeriesMetricKind } from '@/workout/model/metric';
+import type { SeriesMetricKind, SummaryStats } from '@/workout/model/metric';
 import { isSeriesKind } from '@/workout/model/workoutParts';
-import type { DraftEdit, OptionalStats, ResetTarget } from '../draft/draft';
+import type { EditorField, FieldCommand } from '../commands/command';
 import type { DraftForm, FieldId, FieldTexts, FormContext } from './draftForm';
 import { getDurationFieldIds, getFieldKind, STAT_NAMES } from './fields';
-import { findResetTarget } from './findResetTarget';
+import { findResetField } from './findResetField';
 import { previewForm, type FormPreview } from './previewForm';
 import { validateStats } from './validateStats';
 
 export interface TextEdit {
-  edit: DraftEdit;
-  /** The pending text that `edit` applies. */
+  command: FieldCommand;
+  /** The pending text that `command` applies. */
   texts: FieldTexts;
-  /** If set, this is reset and `edit` is not applied. */
-  resetTarget: ResetTarget | null;
+  /** If set, this is reset and `command` is not applied. */
+  resetField: EditorField | null;
 }
 
 /** An average and a maximum constrain each other, so they are applied together or not at all. */
@@ -20,10 +20,10 @@ function createStatsEdit(
   kind: SeriesMetricKind,
   form: DraftForm,
   preview: FormPreview,
-): Omit<TextEdit, 'resetTarget'> | null {
+): Omit<TextEdit, 'resetField'> | null {
   const { values, typedFieldIds, textErrors } = preview;
   const errors = { ...textErrors, ...validateStats(kind, form, preview) };
-  const stats: Partial<OptionalStats> = {};
+  const stats: Partial<SummaryStats> = {};
   const texts: FieldTexts = {};
   for (const statName of STAT_NAMES) {
     const fieldId = `${kind}.${statName}` as const;
@@ -32,7 +32,8 @@ function createStatsEdit(
     stats[statName] = values[fieldId];
     texts[fieldId] = form.pendingTexts[fieldId];
   }
-  return { edit: { type: 'stats', kind, stats }, texts };
+  const { activityType } = form.history.draft.content;
+  return { command: { type: 'stats', kind, stats, activityType }, texts };
 }
 
 /** Returns the edit for the pending text of a field, or null if it has none that is valid. */
@@ -42,18 +43,23 @@ export function createTextEdit(
   context: FormContext,
 ): TextEdit | null {
   const preview = previewForm(form, context);
-  const { values, typedFieldIds, resizeEdit } = preview;
+  const { values, typedFieldIds, resizeCommand } = preview;
   if (!typedFieldIds.includes(fieldId)) return null;
-
   const texts = { [fieldId]: form.pendingTexts[fieldId] };
-  const resetTarget = findResetTarget(fieldId, values, form, context);
+  const resetField = findResetField(fieldId, values, form, context);
+
   if (fieldId === 'duration' || getDurationFieldIds(values).includes(fieldId)) {
-    return resizeEdit && { edit: resizeEdit, texts, resetTarget };
+    return resizeCommand && { command: resizeCommand, texts, resetField };
   }
   const kind = getFieldKind(fieldId);
   if (!isSeriesKind(kind)) {
-    return { edit: { type: 'total', kind, total: values[kind] }, texts, resetTarget };
+    const { activityType } = form.history.draft.content;
+    return {
+      command: { type: 'total', kind, total: values[kind], activityType },
+      texts,
+      resetField,
+    };
   }
   const statsEdit = createStatsEdit(kind, form, preview);
-  return statsEdit && { ...statsEdit, resetTarget };
+  return statsEdit && { ...statsEdit, resetField };
 }

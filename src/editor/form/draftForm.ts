@@ -1,7 +1,8 @@
 import type { DisplayFormat } from '@/types/settings';
+import type { InputErrorCode } from '@/utils/inputParsing';
 import type { SeriesMetricKind, SeriesStats, TotalMetricKind } from '@/workout/model/metric';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import type { DraftHistory } from '../draft/draft';
+import type { DraftHistory } from '../history/draftHistory';
 
 export type StatName = keyof SeriesStats;
 
@@ -15,7 +16,28 @@ export type FieldValues = Record<FieldId, number | null>;
 
 export type FieldTexts = Partial<Record<FieldId, string>>;
 
-export type FormErrors = Partial<Record<FieldId | 'end', string>>;
+export type FormErrorCode =
+  | InputErrorCode
+  | 'notWholeNumber'
+  | 'notPace'
+  | 'outOfRange'
+  | 'pushedOutOfRange'
+  | 'noDuration'
+  | 'zeroSpeed'
+  | 'tooShort'
+  | 'tooLong'
+  | 'endBeforeStart'
+  | 'endInFuture'
+  | 'overlapsSecondPart'
+  | 'tooFast'
+  | 'tooManySteps'
+  | 'emptyRecording'
+  | 'unscalableRecording'
+  | 'maxWithoutAvg'
+  | 'avgAboveMax'
+  | 'maxTooHigh';
+
+export type FormErrors = Partial<Record<FieldId | 'end', FormErrorCode>>;
 
 export interface DraftForm {
   history: DraftHistory;
@@ -25,7 +47,7 @@ export interface DraftForm {
   pendingEndMs: number | null;
   /** Text that is shown as it was typed for as long as its field has this value. */
   appliedTexts: Partial<Record<FieldId, { text: string; value: number | null }>>;
-  /** Recorded series that no curve fits to their pending figures. */
+  /** Recorded series that no curve fits to their pending values. */
   unscalableKinds: readonly SeriesMetricKind[];
 }
 

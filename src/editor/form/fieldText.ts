@@ -1,32 +1,24 @@
-import { describeInputError } from '@/presentation/format/inputErrors';
-import { joinMeasurement } from '@/presentation/format/metricFormat';
 import type { DisplayFormat } from '@/types/settings';
-import {
-  normalizeDigits,
-  parseDecimal,
-  parseElapsedTime,
-  type ParsedInput,
-} from '@/utils/inputParsing';
+import { normalizeDigits, parseDecimal, parseElapsedTime } from '@/utils/inputParsing';
 import { formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
 import type { ActivityType } from '@/workout/model/activity';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { getDisplayUnit, type DisplayUnit, type PaceUnit } from '@/workout/model/units';
-import type { FieldId } from './draftForm';
+import { isSeriesKind } from '@/workout/model/workoutParts';
+import type { DraftForm, FieldId, FormErrorCode } from './draftForm';
 import { getFieldKind, getFieldPaceUnit } from './fields';
 
 /** Covers the floating-point error of a unit conversion. */
-const COMPARISON_TOLERANCE = 1e-9;
+export const COMPARISON_TOLERANCE = 1e-9;
+/** Enough for a half marathon, 21.0975 km. */
+const MAX_TYPED_FRACTION_DIGITS = 4;
+/** Covers a store's own unit conversions and sums. */
+const TYPED_VALUE_TOLERANCE = 1e-8;
 interface ParsedField {
   value: number | null;
-  error: string | null;
+  error: FormErrorCode | null;
 }
-
-function describeParsedInput({ value, error }: ParsedInput, format: DisplayFormat): ParsedField {
-  return { value, error: error && describeInputError(error, format) };
-}
-
-const PACE_ERROR = 'Enter a pace like 5:30.';
 
 export function exceedsLimit(value: number | null, limit: number): boolean {
   return value !== null && value > limit + COMPARISON_TOLERANCE;
@@ -43,19 +35,15 @@ export function formatFieldValue(
   if (fieldId === 'duration') return formatElapsedTime(value, true);
   const paceUnit = getFieldPaceUnit(fieldId, activityType, format.units);
   if (paceUnit) return formatElapsedTime(paceUnit.distanceM / value);
-  const unit = getDisplayUnit(getFieldKind(fieldId), activityType, format.units);
-  return formatInputDecimal(value / unit.factor, unit.fractionDigits, format);
-}
-
-/** The limits are rounded inward, so that each of them is accepted when it is typed. */
-function describeRange(kind: SampledMetricKind, unit: DisplayUnit, format: DisplayFormat): string {
-  const { min, max } = METRIC_DEFINITIONS[kind];
-  const scale = 10 ** unit.fractionDigits;
-  const formatLimit = (limit: number, round: (value: number) => number): string =>
-    formatInputDecimal(round((limit / unit.factor) * scale) / scale, unit.fractionDigits, format);
-  const minText = formatLimit(min - COMPARISON_TOLERANCE, Math.ceil);
-  const maxText = formatLimit(max + COMPARISON_TOLERANCE, Math.floor);
-  return `Enter ${minText} to ${joinMeasurement({ value: maxText, unit: unit.label })}.`;
+  const kind = getFieldKind(fieldId);
+  const { factor, fractionDigits } = getDisplayUnit(kind, activityType, format.units);
+  const displayed = value / factor;
+  // A value that a few more decimals give exactly was typed, or may as well have been.
+  const maxDigits = isSeriesKind(kind) ? fractionDigits + 1 : MAX_TYPED_FRACTION_DIGITS;
+  const isExact =
+    Math.abs(displayed - Number(displayed.toFixed(maxDigits))) < TYPED_VALUE_TOLERANCE;
+  const isCount = METRIC_DEFINITIONS[kind].unit === 'count';
+  return formatInputDecimal(displayed, isExact && !isCount ? maxDigits : fractionDigits, format);
 }
 
 function parseMetric(
@@ -66,23 +54,23 @@ function parseMetric(
 ): ParsedField {
   const definition = METRIC_DEFINITIONS[kind];
   if (definition.unit === 'count' && /\D/.test(normalizeDigits(text).trim())) {
-    return { value: null, error: 'Enter a whole number, with digits only.' };
+    return { value: null, error: 'notWholeNumber' };
   }
   const parsed = parseDecimal(text, format);
-  if (parsed.value === null) return describeParsedInput(parsed, format);
+  if (parsed.value === null) return parsed;
   const value = parsed.value * unit.factor;
   if (exceedsLimit(value, definition.max) || exceedsLimit(definition.min, value)) {
-    return { value: null, error: describeRange(kind, unit, format) };
+    return { value: null, error: 'outOfRange' };
   }
   return { value, error: null };
 }
 
-function parsePace(text: string, paceUnit: PaceUnit, format: DisplayFormat): ParsedField {
+function parsePace(text: string, paceUnit: PaceUnit): ParsedField {
   const { value: paceSec, error } = parseElapsedTime(text);
   if (!paceSec)
     return {
       value: null,
-      error: error && error !== 'notTime' ? describeInputError(error, format) : PACE_ERROR,
+      error: error && error !== 'notTime' ? error : 'notPace',
     };
   return { value: paceUnit.distanceM / paceSec, error: null };
 }
@@ -94,9 +82,30 @@ export function parseFieldText(
   activityType: ActivityType,
   format: DisplayFormat,
 ): ParsedField {
-  if (fieldId === 'duration') return describeParsedInput(parseElapsedTime(text), format);
+  if (fieldId === 'duration') return parseElapsedTime(text);
   const paceUnit = getFieldPaceUnit(fieldId, activityType, format.units);
-  if (paceUnit) return parsePace(text, paceUnit, format);
+  if (paceUnit) return parsePace(text, paceUnit);
   const kind = getFieldKind(fieldId);
   return parseMetric(kind, text, getDisplayUnit(kind, activityType, format.units), format);
+}
+
+export function isTimeField(
+  fieldId: FieldId,
+  { history }: DraftForm,
+  format: DisplayFormat,
+): boolean {
+  const { activityType } = history.draft.content;
+  return fieldId === 'duration' || getFieldPaceUnit(fieldId, activityType, format.units) !== null;
+}
+
+/** A number stays as it was typed. A time is reformatted, which shows how it was understood. */
+export function getAppliedText(
+  fieldId: FieldId,
+  value: number | null,
+  form: DraftForm,
+  format: DisplayFormat,
+): string {
+  const applied = form.appliedTexts[fieldId];
+  if (applied?.value === value && !isTimeField(fieldId, form, format)) return applied.text;
+  return formatFieldValue(fieldId, value, form.history.draft.content.activityType, format);
 }

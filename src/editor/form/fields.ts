@@ -1,6 +1,3 @@
-import { getPaceOrSpeedLabel } from '@/presentation/format/metricFormat';
-import { getPartName } from '@/presentation/format/textFormat';
-import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
 import type { UnitSystem } from '@/types/settings';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
@@ -9,6 +6,7 @@ import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics
 import { getDisplayUnit, getPaceUnit, type PaceUnit } from '@/workout/model/units';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindEditable } from '@/workout/store/metricAvailability';
+import type { EditorField } from '../commands/command';
 import type { FieldId, FieldValues, StatFieldId, StatName } from './draftForm';
 
 export const STAT_NAMES: readonly StatName[] = ['avg', 'max'];
@@ -42,14 +40,6 @@ export function getFieldPaceUnit(
   return fieldId === 'pace' ? getPaceUnit(activityType, units) : null;
 }
 
-export function getFieldLabel(fieldId: FieldId, activityType: ActivityType): string {
-  if (fieldId === 'duration') return 'Duration';
-  if (fieldId === 'pace') return getPaceOrSpeedLabel(activityType);
-  const kind = getFieldKind(fieldId);
-  if (kind === fieldId) return METRIC_APPEARANCE[kind].label;
-  return `${fieldId.endsWith('.avg') ? 'Average' : 'Maximum'} ${getPartName(kind)}`;
-}
-
 export function getFieldUnitLabel(
   fieldId: FieldId,
   activityType: ActivityType,
@@ -74,4 +64,9 @@ export function isFieldVisible(
 /** Returns the fields that set the duration. With a distance, a pace or an average speed does. */
 export function getDurationFieldIds({ distance }: Pick<FieldValues, 'distance'>): FieldId[] {
   return distance ? ['duration', 'pace', 'speed.avg'] : ['duration'];
+}
+
+/** Returns the field of the command history that `fieldId` belongs to. */
+export function getEditorField(fieldId: FieldId): EditorField {
+  return fieldId === 'duration' || fieldId === 'pace' ? 'duration' : getFieldKind(fieldId);
 }

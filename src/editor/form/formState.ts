@@ -1,22 +1,24 @@
-import { getAppliedText } from '@/presentation/editor/describeForm';
+import type { DisplayFormat } from '@/types/settings';
 import { setEntry } from '@/utils/setEntry';
-import { isSeriesKind } from '@/workout/model/workoutParts';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import type { DraftHistory, DraftWorkout, ResetTarget } from '../draft/draft';
-import { createHistory } from '../draft/draftHistory';
+import type { EditorField } from '../commands/command';
+import type { DraftWorkout } from '../draft/draft';
+import { createHistory, type DraftHistory } from '../history/draftHistory';
+import { getCurrentValues } from '../history/replay';
 import type { DraftForm, FieldId, FormContext } from './draftForm';
 import {
   FIELD_IDS,
   getDurationFieldIds,
+  getEditorField,
   getFieldUnitLabel,
   getStatFieldIds,
   isFieldVisible,
 } from './fields';
-import { getFieldValues } from './fieldValues';
+import { getAppliedText } from './fieldText';
 
-export function createForm(draft: DraftWorkout): DraftForm {
+export function createForm(draft: DraftWorkout, capabilities: StoreCapabilities): DraftForm {
   return {
-    history: createHistory(draft),
+    history: createHistory(draft, capabilities),
     pendingTexts: {},
     pendingEndMs: null,
     appliedTexts: {},
@@ -24,9 +26,12 @@ export function createForm(draft: DraftWorkout): DraftForm {
   };
 }
 
-export function hasUnsavedChanges({ history, pendingTexts }: DraftForm): boolean {
-  const hasPendingText = Object.keys(pendingTexts).length > 0;
-  return hasPendingText || history.draft !== history.baseline || history.lastAction !== null;
+export function hasPendingInput({ pendingTexts, pendingEndMs }: DraftForm): boolean {
+  return Object.keys(pendingTexts).length > 0 || pendingEndMs !== null;
+}
+
+export function hasUnsavedChanges(form: DraftForm): boolean {
+  return hasPendingInput(form) || form.history.commands.length > 0 || form.history.isBaseEdited;
 }
 
 export function clearPendingTexts(form: DraftForm, fieldIds: readonly FieldId[]): DraftForm {
@@ -48,12 +53,12 @@ function clearTexts(form: DraftForm, fieldIds: readonly FieldId[]): DraftForm {
   return { ...clearPendingTexts(form, fieldIds), appliedTexts };
 }
 
-/** Removes all text that was typed in the fields of `target`. */
-export function clearTargetTexts(form: DraftForm, target: ResetTarget): DraftForm {
-  const fieldIds = isSeriesKind(target)
-    ? getStatFieldIds(target)
-    : FIELD_IDS.filter((fieldId) => fieldId === target);
-  return clearTexts(form, fieldIds);
+/** Removes all text that was typed in the inputs of `field`. */
+export function clearFieldTexts(form: DraftForm, field: EditorField): DraftForm {
+  return clearTexts(
+    form,
+    FIELD_IDS.filter((fieldId) => getEditorField(fieldId) === field),
+  );
 }
 
 /** Stores a keystroke. Text that the field already shows is no change, so its value stays exact. */
@@ -61,9 +66,9 @@ export function setPendingText(
   form: DraftForm,
   fieldId: FieldId,
   text: string,
-  { capabilities, format }: FormContext,
+  format: DisplayFormat,
 ): DraftForm {
-  const values = getFieldValues(form.history.draft, capabilities);
+  const values = getCurrentValues(form.history);
   const durationFieldIds = getDurationFieldIds(values);
   const replacedIds = durationFieldIds.includes(fieldId) ? durationFieldIds : [fieldId];
   const cleared = clearPendingTexts(form, replacedIds);
@@ -76,9 +81,8 @@ export function markTextsApplied(
   form: DraftForm,
   history: DraftHistory,
   texts: DraftForm['pendingTexts'],
-  capabilities: StoreCapabilities,
 ): DraftForm {
-  const values = getFieldValues(history.draft, capabilities);
+  const values = getCurrentValues(history);
   const pendingTexts = { ...form.pendingTexts };
   const appliedTexts = { ...form.appliedTexts };
   for (const fieldId of FIELD_IDS) {
@@ -96,8 +100,8 @@ export function replaceHistory(
   history: DraftHistory,
   { capabilities, format: { units } }: FormContext,
 ): DraftForm {
-  const previousValues = getFieldValues(form.history.draft, capabilities);
-  const values = getFieldValues(history.draft, capabilities);
+  const previousValues = getCurrentValues(form.history);
+  const values = getCurrentValues(history);
   const previousType = form.history.draft.content.activityType;
   const { activityType } = history.draft.content;
   const changedIds = FIELD_IDS.filter(

@@ -1,25 +1,30 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
-import type { ResizeEdit } from '../draft/draft';
+import type { ResizeCommand } from '../commands/command';
 import { getResizedRange } from '../draft/resizeDraft';
-import type { DraftForm, FieldId, FieldValues, FormContext, FormErrors } from './draftForm';
+import { getCurrentValues } from '../history/replay';
+import type {
+  DraftForm,
+  FieldId,
+  FieldValues,
+  FormContext,
+  FormErrorCode,
+  FormErrors,
+} from './draftForm';
 import { FIELD_IDS, getDurationFieldIds, isFieldVisible } from './fields';
 import { parseFieldText } from './fieldText';
-import { getFieldValues } from './fieldValues';
 
-/** The figures that the draft will have when its valid pending text is applied. */
+/** The values that the draft will have when its valid pending text is applied. */
 export interface FormPreview {
   values: FieldValues;
   range: TimeRange;
   /** The visible fields whose pending text is valid. */
   typedFieldIds: readonly FieldId[];
   textErrors: FormErrors;
-  /** The edit for a pending duration, pace or average speed. */
-  resizeEdit: ResizeEdit | null;
+  /** The command for a pending duration, pace or average speed. */
+  resizeCommand: ResizeCommand | null;
 }
-
-export const MAX_DURATION_ERROR = 'A workout can last up to 48 hours.';
 
 function getTypedActiveMs(
   fieldId: FieldId,
@@ -31,25 +36,24 @@ function getTypedActiveMs(
   return Math.round(durationSec * millisecondsInSecond);
 }
 
-function validateTypedDuration(fieldId: FieldId, activeMs: number): string | null {
-  if (activeMs > MAX_DURATION_MS) return MAX_DURATION_ERROR;
+function validateTypedDuration(fieldId: FieldId, activeMs: number): FormErrorCode | null {
+  if (activeMs > MAX_DURATION_MS) return 'tooLong';
   if (activeMs >= millisecondsInSecond) return null;
-  if (fieldId === 'duration') return 'Enter a duration, like 52:18 or 1:05:30.';
-  return activeMs === 0
-    ? 'Enter a speed above 0.'
-    : 'That makes the workout shorter than a second.';
+  if (fieldId === 'duration') return 'noDuration';
+  return activeMs === 0 ? 'zeroSpeed' : 'tooShort';
 }
 
 /** Runs on every keystroke, so it walks no samples. */
 export function previewForm(
-  { history: { draft }, pendingTexts, pendingEndMs }: DraftForm,
+  { history, pendingTexts, pendingEndMs }: DraftForm,
   { capabilities, format }: FormContext,
 ): FormPreview {
+  const { draft } = history;
   const { activityType, startMs, endMs } = draft.content;
-  const values = getFieldValues(draft, capabilities);
+  const values: FieldValues = { ...getCurrentValues(history) };
   const typedFieldIds: FieldId[] = [];
   const textErrors: FormErrors = {};
-  let resizeEdit: ResizeEdit | null = null;
+  let resizeCommand: ResizeCommand | null = null;
 
   for (const fieldId of FIELD_IDS) {
     const text = pendingTexts[fieldId];
@@ -68,21 +72,21 @@ export function previewForm(
     values[fieldId] = value;
     if (setsDuration) {
       values.duration = activeMs / millisecondsInSecond;
-      resizeEdit =
+      resizeCommand =
         fieldId === 'duration'
           ? { type: 'duration', activeMs, mode: 'keep' }
-          : { type: 'pace', activeMs, mode: 'fit' };
+          : { type: 'pace', speed: value ?? 0, mode: 'fit' };
     }
   }
 
   const pace = values.distance && values.duration ? values.distance / values.duration : null;
   return {
     values: { ...values, pace, 'speed.avg': pace ?? values['speed.avg'] },
-    range: resizeEdit
-      ? getResizedRange(draft, resizeEdit)
+    range: resizeCommand
+      ? getResizedRange(draft, resizeCommand)
       : { startMs, endMs: pendingEndMs ?? endMs },
     typedFieldIds,
     textErrors,
-    resizeEdit,
+    resizeCommand,
   };
 }

@@ -1,10 +1,10 @@
-import { completeTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import {
-  buildEditContext,
   enterTexts,
+  getView,
   openDraft,
   openNewDraft,
+  openRecord,
   prepareOutput,
 } from '@test/builders/drafts';
 import { US_FORMAT } from '@test/builders/formats';
@@ -17,8 +17,6 @@ import {
   NOW_MS,
   START_MS,
 } from '@test/builders/workouts';
-import { createDraft } from '../draft/createDraft';
-import { DraftController } from './DraftController';
 import type { FieldId, FieldTexts, FormErrors } from './draftForm';
 
 describe('validateDraft', () => {
@@ -41,7 +39,7 @@ describe('validateDraft', () => {
 
     controller.typeText(fieldId, text);
 
-    expect(controller.getView().errors).toEqual({ [fieldId]: expectedError });
+    expect(getView(controller).errors).toEqual({ [fieldId]: expectedError });
   });
 
   it.each<[FieldId, string]>([
@@ -55,7 +53,7 @@ describe('validateDraft', () => {
 
     controller.typeText(fieldId, text);
 
-    expect(controller.getView().errors).toEqual({});
+    expect(getView(controller).errors).toEqual({});
   });
 
   it('states a range in the athlete’s units', () => {
@@ -63,7 +61,7 @@ describe('validateDraft', () => {
 
     controller.typeText('strideLength.avg', '12');
 
-    expect(controller.getView().errors).toEqual({ 'strideLength.avg': 'Enter 0.66 to 9.84 ft.' });
+    expect(getView(controller).errors).toEqual({ 'strideLength.avg': 'Enter 0.66 to 9.84 ft.' });
   });
 
   it.each<[FieldTexts, FormErrors]>([
@@ -91,7 +89,7 @@ describe('validateDraft', () => {
 
     await enterTexts(controller, texts);
 
-    expect(controller.getView().errors).toEqual(expectedErrors);
+    expect(getView(controller).errors).toEqual(expectedErrors);
   });
 
   it.each([
@@ -103,7 +101,7 @@ describe('validateDraft', () => {
 
     await controller.pickEnd(endMs);
 
-    expect(controller.getView().errors).toEqual({ end: expectedError });
+    expect(getView(controller).errors).toEqual({ end: expectedError });
   });
 
   it('rejects a distance that scales the recorded speed out of range', async () => {
@@ -114,32 +112,28 @@ describe('validateDraft', () => {
 
     await enterTexts(controller, { distance: '20' });
 
-    expect(controller.getView().firstInvalidFieldId).toBe('speed.max');
+    expect(getView(controller).firstInvalidFieldId).toBe('speed.max');
   });
 
   it('rejects a stored workout of zero length', () => {
-    const context = buildEditContext();
-    const draft = completeTask(
-      createDraft(buildRecord(buildContent(buildRange(0, 0))), context.capabilities),
-    );
-
-    const { errors } = new DraftController(draft, context).getView();
+    const { errors } = getView(openRecord(buildRecord(buildContent(buildRange(0, 0)))));
 
     expect(errors).toEqual({ end: 'The end must be after the start.' });
   });
 
   it('rejects a first part that overlaps the second', async () => {
     const controller = await openDraft(buildContent());
-    const secondPart = buildContent(buildRange(600, 3000));
-    await controller.applyRepair({
-      tool: 'split',
-      content: buildContent(buildRange(0, 600)),
-      secondPart,
+    await controller.applyCommand({
+      type: 'split',
+      elapsedMs: 3_000_000,
+      offsetMs: 600_000,
+      activityTypes: ['running', 'running'],
+      firstTotals: {},
     });
 
     controller.typeText('duration', '11:00');
 
-    expect(controller.getView().errors).toEqual({
+    expect(getView(controller).errors).toEqual({
       end: 'This part can’t overlap the second part.',
     });
   });
@@ -168,7 +162,7 @@ describe('validateDraft', () => {
   ])('does not let %s in the store block an effort edit', async (_name, overrides) => {
     const controller = await openDraft(buildContent(overrides));
 
-    await controller.applyEdit({ type: 'effort', kind: 'effortScore', effortScore: 7 });
+    await controller.applyCommand({ type: 'effort', kind: 'effortScore', effortScore: 7 });
 
     expect(await prepareOutput(controller)).toEqual(buildContent({ ...overrides, effortScore: 7 }));
   });

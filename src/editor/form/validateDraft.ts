@@ -1,79 +1,91 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { joinMeasurement } from '@/presentation/format/metricFormat';
 import type { TimeRange } from '@/types/time';
 import { getOverlapMs, hasDuration } from '@/utils/timeRanges';
+import { findImplausibleTotals } from '@/workout/detectors/findImplausibleTotals';
+import type { TotalMetricKind } from '@/workout/model/metric';
 import { MAX_DURATION_MS, METRIC_DEFINITIONS, SERIES_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps, isKindEditable } from '@/workout/store/metricAvailability';
-import type { DraftHistory } from '../draft/draft';
-import type { DraftForm, FieldId, FormContext, FormErrors } from './draftForm';
-import { getFieldUnitLabel, isFieldVisible } from './fields';
-import { exceedsLimit, formatFieldValue } from './fieldText';
-import { getFieldValues } from './fieldValues';
-import { MAX_DURATION_ERROR, type FormPreview } from './previewForm';
+import type { DraftHistory } from '../history/draftHistory';
+import type {
+  DraftForm,
+  FieldId,
+  FieldValues,
+  FormContext,
+  FormErrorCode,
+  FormErrors,
+} from './draftForm';
+import { FIELD_IDS, isFieldVisible } from './fields';
+import { exceedsLimit } from './fieldText';
+import type { FormPreview } from './previewForm';
 import { validateStats } from './validateStats';
 
 /** Returns the error of a new start and end, or null if they are valid. */
-export function validateRange({ startMs, endMs }: TimeRange): string | null {
-  if (endMs <= startMs) return 'The end must be after the start.';
-  return endMs - startMs > MAX_DURATION_MS ? MAX_DURATION_ERROR : null;
+export function validateRange({ startMs, endMs }: TimeRange): FormErrorCode | null {
+  if (endMs <= startMs) return 'endBeforeStart';
+  return endMs - startMs > MAX_DURATION_MS ? 'tooLong' : null;
 }
 
-function validateEnd(
-  range: TimeRange,
-  { baseline, draft }: DraftHistory,
-  nowMs: number,
-): FormErrors {
-  const stored = draft.originals.at(0)?.content ?? baseline.content;
+function validateEnd(range: TimeRange, { base, draft }: DraftHistory, nowMs: number): FormErrors {
+  const stored = base.draft.content;
   const isElapsedTimeChanged = range.endMs - range.startMs !== stored.endMs - stored.startMs;
   // Another app can store a workout of zero length, but its copy cannot be written.
   const rangeError = isElapsedTimeChanged || !hasDuration(range) ? validateRange(range) : null;
   if (rangeError) return { end: rangeError };
-  if (range.endMs !== stored.endMs && range.endMs > nowMs) {
-    return { end: 'A workout can’t end in the future.' };
-  }
-  if (draft.secondPart && getOverlapMs(range, draft.secondPart) > 0) {
-    return { end: 'This part can’t overlap the second part.' };
-  }
-  return {};
+  if (range.endMs !== stored.endMs && range.endMs > nowMs) return { end: 'endInFuture' };
+  const isOverlapping = draft.secondPart && getOverlapMs(range, draft.secondPart) > 0;
+  return isOverlapping ? { end: 'overlapsSecondPart' } : {};
+}
+
+/**
+ * True when `values` are invalid through a command or pending text. What a store held already does
+ * not block a save, and a join only brings in more of that.
+ */
+function isNewlyInvalid(
+  values: FieldValues,
+  history: DraftHistory,
+  isInvalid: (values: FieldValues) => boolean,
+): boolean {
+  const lastValidIndex = history.values.map(isInvalid).lastIndexOf(false);
+  return (
+    isInvalid(values) && lastValidIndex >= 0 && history.commands.at(lastValidIndex)?.type !== 'join'
+  );
 }
 
 /** Checks the rates that follow from the distance, the steps and the duration. */
 function validateDerivedRates(
   { values }: FormPreview,
-  { baseline, draft }: DraftHistory,
-  { capabilities, format }: FormContext,
+  history: DraftHistory,
+  capabilities: StoreCapabilities,
 ): FormErrors {
-  const { activityType } = draft.content;
-  const baselineValues = getFieldValues(baseline, capabilities);
-  const isChanged = (fieldId: FieldId): boolean => values[fieldId] !== baselineValues[fieldId];
-  const isVisible = (fieldId: FieldId): boolean =>
-    isFieldVisible(fieldId, values, activityType, capabilities);
+  const { activityType } = history.draft.content;
   const errors: FormErrors = {};
+  const checkField = (
+    fieldId: FieldId,
+    code: FormErrorCode,
+    isInvalid: (values: FieldValues) => boolean,
+  ): void => {
+    const isVisible = isFieldVisible(fieldId, values, activityType, capabilities);
+    if (isVisible && isNewlyInvalid(values, history, isInvalid)) errors[fieldId] = code;
+  };
 
-  const maxSpeed = METRIC_DEFINITIONS.speed.max;
-  const maxSpeedText = joinMeasurement({
-    value: formatFieldValue('speed.max', maxSpeed, activityType, format),
-    unit: getFieldUnitLabel('speed.max', activityType, format.units),
-  });
-  if (isChanged('pace') && exceedsLimit(values.pace, maxSpeed)) {
-    const fieldId = isVisible('pace') ? 'pace' : 'duration';
-    errors[fieldId] = `That’s faster than ${maxSpeedText}. Check the distance and duration.`;
-  } else if (
-    isVisible('speed.max') &&
-    exceedsLimit(values['speed.max'], maxSpeed) &&
-    !exceedsLimit(baselineValues['speed.max'], maxSpeed)
-  ) {
-    errors['speed.max'] = `Your changes raised this above ${maxSpeedText}. Enter a lower maximum.`;
+  const { speed, cadence } = METRIC_DEFINITIONS;
+  const paceFieldId = isFieldVisible('pace', values, activityType, capabilities)
+    ? 'pace'
+    : 'duration';
+  checkField(paceFieldId, 'tooFast', ({ pace }) => exceedsLimit(pace, speed.max));
+  if (isCadenceStoredAsSteps(activityType, capabilities)) {
+    checkField('steps', 'tooManySteps', ({ steps, duration }) =>
+      exceedsLimit(steps, (cadence.max * (duration ?? 0)) / secondsInMinute),
+    );
   }
-
-  const maxCadence = METRIC_DEFINITIONS.cadence.max;
-  if (
-    isVisible('steps') &&
-    isCadenceStoredAsSteps(activityType, capabilities) &&
-    (isChanged('steps') || isChanged('duration')) &&
-    exceedsLimit(values.steps, (maxCadence * (values.duration ?? 0)) / secondsInMinute)
-  ) {
-    errors.steps = `That’s over ${maxCadence} steps a minute. Check the steps and duration.`;
+  if (Object.keys(errors).length > 0) return errors;
+  for (const kind of SERIES_METRIC_KINDS) {
+    const fieldId = `${kind}.max` as const;
+    checkField(fieldId, 'pushedOutOfRange', (checked) =>
+      exceedsLimit(checked[fieldId], METRIC_DEFINITIONS[kind].max),
+    );
   }
   return errors;
 }
@@ -82,16 +94,30 @@ function validateDerivedRates(
 export function validateDraft(
   form: DraftForm,
   preview: FormPreview,
-  context: FormContext,
+  { capabilities, getNowMs }: FormContext,
 ): FormErrors {
   const { activityType } = form.history.draft.content;
   const errors = {
-    ...validateEnd(preview.range, form.history, context.getNowMs()),
-    ...validateDerivedRates(preview, form.history, context),
+    ...validateEnd(preview.range, form.history, getNowMs()),
+    ...validateDerivedRates(preview, form.history, capabilities),
   };
   for (const kind of SERIES_METRIC_KINDS) {
-    if (!isKindEditable(kind, activityType, context.capabilities)) continue;
-    Object.assign(errors, validateStats(kind, form, preview));
+    if (isKindEditable(kind, activityType, capabilities))
+      Object.assign(errors, validateStats(kind, form, preview));
   }
   return { ...errors, ...preview.textErrors };
+}
+
+/** Returns the field to focus when Save is blocked. The end takes no focus; the duration is next to it. */
+export function findFirstInvalidField(errors: FormErrors): FieldId | null {
+  return errors.end ? 'duration' : (FIELD_IDS.find((id) => errors[id]) ?? null);
+}
+
+/** Returns the totals to confirm before a save: implausible ones that no original had already. */
+export function listTotalsToConfirm(
+  output: WorkoutContent,
+  originals: readonly WorkoutRecord[],
+): TotalMetricKind[] {
+  const storedKinds = originals.flatMap(({ content }) => findImplausibleTotals(content));
+  return findImplausibleTotals(output).filter((kind) => !storedKinds.includes(kind));
 }

@@ -1,23 +1,15 @@
 import type { SeriesMetricKind } from '@/workout/model/metric';
-import { canGenerateSeries } from '@/workout/series/generateManualSeries';
-import { hasStoredSamples } from '../draft/manualStats';
+import { canGenerateSeries } from '@/workout/store/generateSeries';
+import { getCurrentValues } from '../history/replay';
 import type { DraftForm, FormErrors } from './draftForm';
 import { getDurationFieldIds } from './fields';
 import { exceedsLimit } from './fieldText';
 import type { FormPreview } from './previewForm';
 
-const EMPTY_RECORDING_ERROR = 'This was recorded, so it needs a value.';
-const UNSCALABLE_RECORDING_ERROR = 'The recording can’t be adjusted to these values.';
-
-/** True for an error that removing the recorded series resolves. */
-export function isRecordingError(error: string | undefined): boolean {
-  return error === EMPTY_RECORDING_ERROR || error === UNSCALABLE_RECORDING_ERROR;
-}
-
 /** Checks the average and the maximum of `kind` against each other and against the recording. */
 export function validateStats(
   kind: SeriesMetricKind,
-  { history: { draft }, unscalableKinds }: DraftForm,
+  { history: { draft, base }, unscalableKinds }: DraftForm,
   { values, typedFieldIds, textErrors }: FormPreview,
 ): FormErrors {
   const avgId = `${kind}.avg` as const;
@@ -28,17 +20,17 @@ export function validateStats(
   const isAvgTyped = typedFieldIds.includes(avgId) && !getDurationFieldIds(values).includes(avgId);
   const isMaxTyped = typedFieldIds.includes(maxId);
   const isRecorded = kind in draft.recordedStats;
-  const hasSamples = isRecorded || hasStoredSamples(draft.manualStats[kind], draft.content);
-  if (hasSamples && !isAvgTyped && !isMaxTyped) return {};
+  const storedValues = getCurrentValues(base);
+  const isAsStored = avg === storedValues[avgId] && max === storedValues[maxId];
+  if ((isRecorded || isAsStored) && !isAvgTyped && !isMaxTyped) return {};
 
   if (avg === null || max === null) {
-    if (isRecorded) return { [avg === null ? avgId : maxId]: EMPTY_RECORDING_ERROR };
-    return max === null ? {} : { [avgId]: 'A maximum needs an average too.' };
+    if (isRecorded) return { [avg === null ? avgId : maxId]: 'emptyRecording' };
+    return max === null ? {} : { [avgId]: 'maxWithoutAvg' };
   }
   const invalidFieldId = isAvgTyped ? avgId : maxId;
-  if (exceedsLimit(avg, max))
-    return { [invalidFieldId]: 'The average can’t be above the maximum.' };
-  if (unscalableKinds.includes(kind)) return { [invalidFieldId]: UNSCALABLE_RECORDING_ERROR };
+  if (exceedsLimit(avg, max)) return { [invalidFieldId]: 'avgAboveMax' };
+  if (unscalableKinds.includes(kind)) return { [invalidFieldId]: 'unscalableRecording' };
   if (isRecorded || canGenerateSeries(kind, { avg, max })) return {};
-  return { [invalidFieldId]: 'The maximum is too far above the average.' };
+  return { [invalidFieldId]: 'maxTooHigh' };
 }

@@ -3,13 +3,14 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
 import { clipRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { updateDependents } from '@/workout/edits/dependents/updateDependents';
+import { keepUnrecordedTotals } from '@/workout/edits/moveEnd';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { SampledMetricKind } from '@/workout/model/metric';
-import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
+import { listRecordings } from '@/workout/series/contentSeries';
 
 /** More than a stationary GPS receiver drifts. */
 const MAX_STATIONARY_DISTANCE_M = 100;
@@ -36,11 +37,8 @@ export function listPartsOutsideTrack(
   const offsetMs = getRecordingOffsetMs(content, track);
   const isOutside = (firstMs: number, lastMs: number): boolean =>
     firstMs + offsetMs < track.startMs || lastMs + offsetMs > track.endMs;
-  const kinds = Object.values(content.series)
-    .filter(
-      ({ isManual, samples }) =>
-        !isManual && isOutside(samples[0].startMs, samples[samples.length - 1].endMs),
-    )
+  const kinds = listRecordings(content)
+    .filter(({ samples }) => isOutside(samples[0].startMs, samples[samples.length - 1].endMs))
     .map(({ kind }) => kind);
   const { route } = content;
   const isRouteOutside =
@@ -76,15 +74,6 @@ export function* adoptTrackTimes(
   const range = isRecordingKept ? mergeRanges([aligned, track])[0] : track;
   const trimmed = yield* trimWorkout(aligned, range);
 
-  // A total without a recording describes the whole workout, whatever its times are.
-  const totals = { ...trimmed.totals };
-  const series = { ...trimmed.series };
-  for (const kind of TOTAL_METRIC_KINDS) {
-    if (content.totals[kind] === undefined || isRecordedSeries(content.series[kind])) continue;
-    totals[kind] = content.totals[kind];
-    delete series[kind];
-  }
-
   const pauses = clipRanges(mergeRanges(listPauses(aligned, track, isDistanceKept)), range);
-  return { ...trimmed, totals, series, pauses };
+  return yield* updateDependents(aligned, { ...keepUnrecordedTotals(aligned, trimmed), pauses });
 }

@@ -1,54 +1,49 @@
+import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
 import { getUtcOffsetMs } from '@/utils/timeZone';
 import { changeActivity } from '@/workout/edits/changeActivity';
-import { fitTrack } from '@/workout/edits/fitTrack';
-import { mergeMetrics } from '@/workout/edits/mergeMetrics';
+import { mergeParts } from '@/workout/edits/mergeParts';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
-import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import { spreadRoute } from '@/workout/edits/spreadRoute';
+import { fitToTimeline } from '@/workout/edits/stretchWorkout';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
+import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
+import { getRecordedRange, hasRecording } from '@/workout/series/contentSeries';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import type { RouteChange } from '../draft/routeEdit';
+import type { DraftWorkout } from '../draft/draft';
+import { getStartForLength } from '../draft/resizeDraft';
 import { adoptTrackTimes, listPartsOutsideTrack } from './adoptTrackTimes';
-import type { OfferKey, TrackOffers } from './importOptions';
+import { isSameEffort } from './compareTrack';
+import {
+  createTrackContent,
+  isRecordingKey,
+  type ImportKey,
+  type TrackContent,
+} from './trackContent';
 
 export interface TrackSelection {
-  track: TrackOffers['track'];
-  acceptedKeys: readonly OfferKey[];
+  track: ImportedTrack;
+  acceptedKeys: readonly ImportKey[];
   /** When the track starts. It differs from `track.startMs` when the file has no date. */
   startMs: number;
   /** Extends the workout instead of cutting off what `listCutParts` names. */
   isRecordingKept: boolean;
-  isPatch: boolean;
 }
 
-export function isRouteAccepted(
-  content: WorkoutContent,
-  { track, acceptedKeys }: TrackSelection,
-): boolean {
-  return track.route.length > 0 && (content.route.length === 0 || acceptedKeys.includes('route'));
-}
-
-/** True when a new workout holds an earlier file of another time, which was picked by mistake. */
-function isEarlierFileReplaced(
-  content: WorkoutContent,
-  { track, acceptedKeys, isPatch }: TrackSelection,
-): boolean {
-  const isOtherTime = track.timing === 'real' && getOverlapMs(content, track) === 0;
-  const hasEarlierFile = !isPatch && Object.values(content.series).some(isRecordedSeries);
-  return hasEarlierFile && isOtherTime && acceptedKeys.includes('times');
-}
-
-function removeFileValues(content: WorkoutContent): WorkoutContent {
-  return { ...content, series: {}, totals: {}, route: [], pauses: [], laps: [], device: null };
+/** A workout and a track on one timeline. */
+interface Alignment {
+  target: WorkoutContent;
+  source: WorkoutContent;
 }
 
 /** Returns the recorded parts that `applyTrack` would shorten rather than replace. */
-export function listCutParts(content: WorkoutContent, selection: TrackSelection): WorkoutPart[] {
-  const { track, acceptedKeys, startMs } = selection;
-  if (!acceptedKeys.includes('times') || isEarlierFileReplaced(content, selection)) return [];
+export function listCutParts(
+  content: WorkoutContent,
+  { track, acceptedKeys, startMs }: TrackSelection,
+): WorkoutPart[] {
+  if (!acceptedKeys.includes('times')) return [];
   const range = { startMs, endMs: startMs + track.endMs - track.startMs };
   return listPartsOutsideTrack(content, range).filter((part) => !acceptedKeys.includes(part));
 }
@@ -63,54 +58,103 @@ function chooseTimeZone(
   return timeZone === null || isSameOffset ? content.timeZone : timeZone;
 }
 
-/** `content` and `track` must already share one timeline. */
-function* copyAcceptedValues(
+/** Gives the workout the timeline of `track`, moved to `startMs`. */
+function* alignWorkoutToTrack(
   content: WorkoutContent,
-  track: WorkoutContent,
-  acceptedKeys: readonly OfferKey[],
-  capabilities: StoreCapabilities,
-): Task<WorkoutContent> {
-  const kinds = SAMPLED_METRIC_KINDS.filter((kind) => acceptedKeys.includes(kind));
-  const merged = yield* mergeMetrics(content, track, kinds, capabilities);
-  // A workout that has a recording was not recorded by the file's device.
-  const hasRecording = content.route.length > 0 || Object.keys(content.series).length > 0;
+  track: TrackContent,
+  startMs: number,
+  selection: TrackSelection,
+): Task<Alignment> {
+  const { acceptedKeys, isRecordingKept } = selection;
+  const source = yield* shiftWorkout(track, startMs - track.startMs);
+  const retimed = yield* adoptTrackTimes(content, source, {
+    isRecordingKept: isRecordingKept && listCutParts(content, selection).length > 0,
+    isDistanceKept: hasRecording(content, 'distance') && !acceptedKeys.includes('distance'),
+  });
+  const timeZone = acceptedKeys.includes('times')
+    ? chooseTimeZone(content, source)
+    : content.timeZone;
+  return { source, target: { ...retimed, timeZone } };
+}
+
+/** A course keeps its shape and its totals, and takes its pace from the workout. */
+function* convertToCourse(track: TrackContent, content: WorkoutContent): Task<WorkoutContent> {
+  const { startMs, endMs, pauses } = content;
   return {
-    ...merged,
-    laps: acceptedKeys.includes('laps') ? track.laps : merged.laps,
-    device: content.device ?? (hasRecording ? null : track.device),
+    ...track,
+    startMs,
+    endMs,
+    pauses,
+    series: {},
+    route: yield* spreadRoute(track, content),
   };
 }
 
-/** Returns `content` with the accepted values of a file's track. */
+function* alignTrack(
+  draft: DraftWorkout,
+  track: TrackContent,
+  selection: TrackSelection,
+): Task<Alignment> {
+  const { content: target, hasDefaultDuration, originals } = draft;
+  const { acceptedKeys } = selection;
+  const isTimed = track.timing !== 'absent';
+  if (acceptedKeys.includes('times'))
+    return yield* alignWorkoutToTrack(target, track, selection.startMs, selection);
+  if (isTimed && hasDefaultDuration) {
+    return yield* alignWorkoutToTrack(
+      target,
+      track,
+      getStartForLength(draft, track.endMs - track.startMs),
+      selection,
+    );
+  }
+  if (originals.length > 0 || getRecordedRange(target)) {
+    if (yield* isSameEffort(target, track))
+      return { target, source: yield* trimWorkout(track, target) };
+  }
+  const isRecording = acceptedKeys.some(isRecordingKey) || (isTimed && originals.length === 0);
+  return {
+    target,
+    source: yield* isRecording ? fitToTimeline(track, target) : convertToCourse(track, target),
+  };
+}
+
+/** A new workout is the file's, so it also takes what has no switch in the review. */
+function* copyFileDetails(content: WorkoutContent, track: WorkoutContent): Task<WorkoutContent> {
+  const carriedKinds = SAMPLED_METRIC_KINDS.filter((kind) => METRIC_DEFINITIONS[kind].isCarried);
+  return {
+    ...(yield* mergeParts(content, track, carriedKinds)),
+    title: content.title ?? track.title,
+    notes: content.notes ?? track.notes,
+    effortScore: content.effortScore ?? track.effortScore,
+    poolLengthM: content.poolLengthM ?? track.poolLengthM,
+    device: content.device ?? track.device,
+  };
+}
+
+/** Returns `draft` with the accepted values of a file's track. */
 export function* applyTrack(
-  content: WorkoutContent,
+  draft: DraftWorkout,
   selection: TrackSelection,
   capabilities: StoreCapabilities,
-): Task<RouteChange> {
-  const { acceptedKeys, startMs } = selection;
-  let track: WorkoutContent = selection.track;
-  let target = isEarlierFileReplaced(content, selection) ? removeFileValues(content) : content;
-  if (acceptedKeys.includes('activityType')) {
-    target = yield* changeActivity(target, track.activityType, capabilities);
-  }
-  if (acceptedKeys.includes('times')) {
-    const options = {
-      isRecordingKept: selection.isRecordingKept && listCutParts(content, selection).length > 0,
-      isDistanceKept:
-        isRecordedSeries(target.series.distance) && !acceptedKeys.includes('distance'),
-    };
-    track = yield* shiftWorkout(track, startMs - track.startMs);
-    const retimed = yield* adoptTrackTimes(target, track, options);
-    target = { ...retimed, timeZone: chooseTimeZone(content, track) };
-  } else {
-    track = yield* fitTrack(track, content);
-  }
+): Task<DraftWorkout> {
+  const { acceptedKeys } = selection;
+  const activityType =
+    (acceptedKeys.includes('activityType') && selection.track.activityType) ||
+    draft.content.activityType;
+  const retyped = yield* changeActivity(draft.content, activityType, capabilities);
+  const track = yield* createTrackContent(selection.track, activityType);
+  const { target, source } = yield* alignTrack({ ...draft, content: retyped }, track, selection);
+  const parts = acceptedKeys.filter((key) => key !== 'activityType' && key !== 'times');
+  const merged = yield* mergeParts(target, source, parts);
 
-  const result = yield* copyAcceptedValues(target, track, acceptedKeys, capabilities);
-  if (!isRouteAccepted(content, selection)) return { content: result };
+  const isRouteTaken = acceptedKeys.includes('route');
   return {
-    content: { ...result, route: track.route },
-    routeOrigin: 'gpx',
-    isRouteUntimed: selection.track.timing === 'absent',
+    ...draft,
+    content: draft.originals.length === 0 ? yield* copyFileDetails(merged, source) : merged,
+    routeOrigin: isRouteTaken ? 'gpx' : draft.routeOrigin,
+    isRouteUntimed: isRouteTaken ? track.timing === 'absent' : draft.isRouteUntimed,
+    defaultEndMs: acceptedKeys.includes('times') ? null : draft.defaultEndMs,
+    hasDefaultDuration: draft.hasDefaultDuration && track.timing === 'absent',
   };
 }

@@ -8,7 +8,6 @@ import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit, getPaceUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import {
   formatMetric,
@@ -84,7 +83,7 @@ function* buildSeriesChart(
 ): Task<WorkoutChart | null> {
   const { activityType, pauses } = content;
   const series = content.series[kind];
-  if (!isRecordedSeries(series) || series.samples.length < MIN_SAMPLE_COUNT) return null;
+  if (!series || series.samples.length < MIN_SAMPLE_COUNT) return null;
   const values = yield* resampleSeries(series, axis.positions, pauses);
   if (!hasCurve(values)) return null;
   const { label, color } = METRIC_APPEARANCE[kind];

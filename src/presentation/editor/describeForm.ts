@@ -1,29 +1,20 @@
-import type { DraftWorkout, ResetTarget } from '@/editor/draft/draft';
-import type {
-  DraftForm,
-  FieldId,
-  FieldValues,
-  FormContext,
-  FormErrors,
-} from '@/editor/form/draftForm';
-import {
-  FIELD_IDS,
-  getFieldKind,
-  getFieldLabel,
-  getFieldPaceUnit,
-  getFieldUnitLabel,
-  isFieldVisible,
-} from '@/editor/form/fields';
-import { formatFieldValue } from '@/editor/form/fieldText';
-import { getFieldValues } from '@/editor/form/fieldValues';
+import type { EditorField } from '@/editor/commands/command';
+import type { DraftForm, FieldId, FieldValues, FormContext } from '@/editor/form/draftForm';
+import { FIELD_IDS, getEditorField, getFieldUnitLabel, isFieldVisible } from '@/editor/form/fields';
+import { formatFieldValue, getAppliedText, isTimeField } from '@/editor/form/fieldText';
 import { previewForm } from '@/editor/form/previewForm';
-import { validateDraft } from '@/editor/form/validateDraft';
+import { findFirstInvalidField, validateDraft } from '@/editor/form/validateDraft';
+import { getCurrentValues } from '@/editor/history/replay';
+import { getFieldReset, type FieldReset } from '@/editor/history/resetField';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
-import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import { joinMeasurement } from '../format/metricFormat';
+import type { ActivityType } from '@/workout/model/activity';
 import { getHeadlineStats } from '../format/headlineStats';
+import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
+import { getFieldLabel } from './editorTexts';
+import { describeFormError } from './formErrorTexts';
+import { formatResetText, type ResetText } from './resetTexts';
 
 export interface FieldView {
   id: FieldId;
@@ -32,9 +23,12 @@ export interface FieldView {
   isTime: boolean;
   text: string;
   error: string | undefined;
-  /** The baseline's text, which is empty if it had no value. Null when the field is unchanged. */
-  previousText: string | null;
-  resetTarget: ResetTarget;
+  /** True when removing the recorded series resolves `error`. */
+  isRecordingError: boolean;
+  isChanged: boolean;
+  /** The text that a reset gives; see `ResetText`. */
+  resetText: ResetText;
+  resetField: EditorField;
 }
 
 /** What the editor shows for a form. */
@@ -42,111 +36,95 @@ export interface FormView {
   /** The visible fields. */
   fields: Partial<Record<FieldId, FieldView>>;
   range: TimeRange;
-  errors: FormErrors;
+  errors: Partial<Record<FieldId | 'end', string>>;
   /** The field to focus when Save is blocked; null when it is not. */
   firstInvalidFieldId: FieldId | null;
   /** "10.24 km · 52:18 · 5:06 /km". */
   summary: string;
 }
 
-function isTimeField(fieldId: FieldId, { history }: DraftForm, format: DisplayFormat): boolean {
-  const { activityType } = history.draft.content;
-  return fieldId === 'duration' || getFieldPaceUnit(fieldId, activityType, format.units) !== null;
-}
-
-/** A number stays as it was typed. A time is reformatted, which shows how it was understood. */
-export function getAppliedText(
-  fieldId: FieldId,
-  value: number | null,
-  form: DraftForm,
-  format: DisplayFormat,
-): string {
-  const applied = form.appliedTexts[fieldId];
-  if (applied?.value === value && !isTimeField(fieldId, form, format)) return applied.text;
-  return formatFieldValue(fieldId, value, form.history.draft.content.activityType, format);
-}
-
-function hasCadenceAverage({ recordedStats, manualStats }: DraftWorkout): boolean {
-  return typeof (recordedStats.cadence ?? manualStats.cadence)?.avg === 'number';
-}
-
-/** False when the baseline has no comparable value, or when another field shows the same change. */
-function isComparable(
-  fieldId: FieldId,
+/** A pace has a reset of its own only while it differs by the duration alone. */
+function getInputReset(
+  id: FieldId,
   values: FieldValues,
-  baselineValues: FieldValues,
-  { history: { baseline, draft }, pendingTexts }: DraftForm,
-): boolean {
-  if (draft.originals.length === 0) return false;
-  if (fieldId === 'speed.avg') return values.pace === null && baselineValues.pace === null;
-  if (fieldId === 'pace') {
-    return baselineValues.pace !== null && values.duration !== baselineValues.duration;
-  }
-  if (fieldId === 'cadence.avg' && !(fieldId in pendingTexts)) {
-    // Without a recording or a typed figure, it only follows the steps and the duration.
-    if (![baseline, draft].some(hasCadenceAverage)) return false;
-  }
-  const [baselineBasis, basis] = [baseline, draft].map(
-    ({ content }) => ACTIVITY_DEFINITIONS[content.activityType].cadenceBasis,
-  );
-  return !fieldId.startsWith('cadence') || basis === baselineBasis;
+  { history, pendingTexts }: DraftForm,
+): FieldReset | null {
+  if (history.draft.originals.length === 0 || (id === 'speed.avg' && values.pace !== null))
+    return null;
+  const pendingReset =
+    id in pendingTexts ? { isAvailable: true, previousValues: getCurrentValues(history) } : null;
+  const reset = getFieldReset(history, getEditorField(id)) ?? pendingReset;
+  return id === 'pace' && reset?.previousValues?.distance !== values.distance ? null : reset;
 }
 
 function describeField(
   id: FieldId,
   values: FieldValues,
-  baselineValues: FieldValues,
   form: DraftForm,
   format: DisplayFormat,
-): Omit<FieldView, 'error'> {
+): Omit<FieldView, 'error' | 'isRecordingError'> {
   const { activityType } = form.history.draft.content;
   const text = form.pendingTexts[id] ?? getAppliedText(id, values[id], form, format);
-  const baselineText = formatFieldValue(id, baselineValues[id], activityType, format);
-  const isChanged = text !== baselineText && isComparable(id, values, baselineValues, form);
+  const reset = getInputReset(id, values, form);
+  const formatValue = (fieldValues: FieldValues): string =>
+    formatFieldValue(id, fieldValues[id], activityType, format);
+  const isChanged =
+    reset !== null && (!reset.previousValues || formatValue(reset.previousValues) !== text);
   return {
     id,
     label: getFieldLabel(id, activityType),
     unit: getFieldUnitLabel(id, activityType, format.units),
     isTime: isTimeField(id, form, format),
     text,
-    previousText: isChanged ? baselineText : null,
-    resetTarget: id === 'duration' || id === 'pace' ? id : getFieldKind(id),
+    isChanged,
+    resetText: formatResetText(isChanged ? reset : null, formatValue),
+    resetField: getEditorField(id),
   };
 }
 
-function formatSummary(values: FieldValues, { history }: DraftForm, format: DisplayFormat): string {
+function formatSummary(
+  values: FieldValues,
+  activityType: ActivityType,
+  format: DisplayFormat,
+): string {
   const summary = {
-    activityType: history.draft.content.activityType,
+    activityType,
     distanceM: values.distance,
     durationSec: values.duration ?? 0,
     energyKcal: values.energy,
   };
-  const figures = getHeadlineStats(summary, format).slice(0, 3);
-  return joinWithDots(figures.map(({ measurement }) => joinMeasurement(measurement)));
+  const stats = getHeadlineStats(summary, format).slice(0, 3);
+  return joinWithDots(stats.map(({ measurement }) => joinMeasurement(measurement)));
 }
 
 export function describeForm(form: DraftForm, context: FormContext): FormView {
   const { capabilities, format } = context;
-  const { baseline, draft } = form.history;
+  const { activityType } = form.history.draft.content;
   const preview = previewForm(form, context);
   const { values, range } = preview;
-  const baselineValues = getFieldValues(baseline, capabilities);
-  const errors = validateDraft(form, preview, context);
+  const errorCodes = validateDraft(form, preview, context);
 
+  const errors: FormView['errors'] = {};
+  if (errorCodes.end)
+    errors.end = describeFormError(errorCodes.end, 'duration', activityType, format);
   const fields: FormView['fields'] = {};
   for (const id of FIELD_IDS) {
-    if (!isFieldVisible(id, values, draft.content.activityType, capabilities)) continue;
-    fields[id] = { ...describeField(id, values, baselineValues, form, format), error: errors[id] };
+    if (!isFieldVisible(id, values, activityType, capabilities)) continue;
+    const code = errorCodes[id];
+    if (code) errors[id] = describeFormError(code, id, activityType, format);
+    const isRecordingError =
+      code === 'emptyRecording' || code === 'unscalableRecording' || code === 'pushedOutOfRange';
+    fields[id] = {
+      ...describeField(id, values, form, format),
+      error: errors[id],
+      isRecordingError,
+    };
   }
-  // The end takes no focus, and the duration is next to it.
-  const firstInvalidFieldId = errors.end
-    ? 'duration'
-    : (FIELD_IDS.find((id) => errors[id]) ?? null);
   return {
     fields,
     range,
     errors,
-    firstInvalidFieldId,
-    summary: formatSummary(values, form, format),
+    firstInvalidFieldId: findFirstInvalidField(errorCodes),
+    summary: formatSummary(values, activityType, format),
   };
 }

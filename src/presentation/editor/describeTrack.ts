@@ -1,4 +1,5 @@
-import type { OfferKey, TrackOffers } from '@/editor/trackImport/importOptions';
+import type { ImportOptions } from '@/editor/trackImport/importOptions';
+import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
@@ -13,7 +14,7 @@ import { METRIC_APPEARANCE } from '../metricAppearance';
 
 type ValuesByKind<Value> = Partial<Record<SampledMetricKind, Value>>;
 
-interface OfferText {
+interface OptionText {
   label: string;
   description: string;
 }
@@ -24,20 +25,20 @@ function describeReplacement(newText: string, oldText: string | false): string {
 
 function describeMetric(
   kind: SampledMetricKind,
-  offers: TrackOffers,
+  options: ImportOptions,
   content: WorkoutContent,
   format: DisplayFormat,
 ): string {
   const formatValue = (value: number): string =>
-    joinMeasurement(formatMetric(kind, value, offers.track.activityType, format));
-  const stats: ValuesByKind<{ avg: number }> = offers.stats;
+    joinMeasurement(formatMetric(kind, value, options.track.activityType, format));
+  const stats: ValuesByKind<{ avg: number }> = options.stats;
   if (stats[kind]) {
     return describeReplacement(
       `Average ${formatValue(stats[kind].avg)}`,
       kind in content.series && 'your recording',
     );
   }
-  const newTotals: ValuesByKind<number> = offers.track.totals;
+  const newTotals: ValuesByKind<number> = options.track.totals;
   const oldTotals: ValuesByKind<number> = content.totals;
   const oldTotal = oldTotals[kind];
   return describeReplacement(
@@ -51,19 +52,19 @@ function describeTimes(track: ImportedTrack, format: DisplayFormat): string {
   return `${dateText}, ${formatClockRange(track, track.timeZone, format)}`;
 }
 
-function describeActivity({ track, fileActivityType, droppedKinds }: TrackOffers): string {
+function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptions): string {
   const { label } = ACTIVITY_APPEARANCE[fileActivityType ?? track.activityType];
   if (droppedKinds.length === 0) return label;
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
-export function describeOffer(
-  key: OfferKey,
-  offers: TrackOffers,
+export function describeOption(
+  key: ImportKey,
+  options: ImportOptions,
   content: WorkoutContent,
   format: DisplayFormat,
-): OfferText {
-  const { track } = offers;
+): OptionText {
+  const { track } = options;
   const describeCounts = (newCount: number, oldCount: number, noun: string): string =>
     describeReplacement(
       formatCount(newCount, noun, format),
@@ -84,7 +85,7 @@ export function describeOffer(
     case 'activityType':
       return {
         label: 'Activity',
-        description: describeActivity(offers),
+        description: describeActivity(options),
       };
     case 'times':
       return track.timing === 'real'
@@ -99,13 +100,13 @@ export function describeOffer(
     default:
       return {
         label: METRIC_APPEARANCE[key].label,
-        description: describeMetric(key, offers, content, format),
+        description: describeMetric(key, options, content, format),
       };
   }
 }
 
 /** Tells apart the workouts of a file that holds several. */
-export function describeTrackChoice(track: ImportedTrack, format: DisplayFormat): OfferText {
+export function describeTrackChoice(track: ImportedTrack, format: DisplayFormat): OptionText {
   const { activityType, totals, timing } = track;
   const distance = totals.distance
     ? formatMetric('distance', totals.distance, activityType ?? 'other', format)
@@ -134,8 +135,7 @@ export function describeTrackContents(track: ImportedTrack, format: DisplayForma
 }
 
 /** Returns what the athlete should know before using the track. */
-export function listTrackNotes({ track, fileActivityType, unusableKinds }: TrackOffers): string[] {
-  const { label } = ACTIVITY_APPEARANCE[track.activityType];
+export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOptions): string[] {
   const unusableText = formatPartNames(unusableKinds);
   return [
     track.isTruncated &&
@@ -144,19 +144,17 @@ export function listTrackNotes({ track, fileActivityType, unusableKinds }: Track
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
-    fileActivityType === null &&
-      'cadence' in track.series &&
-      `This file names no activity, so it’s read as “${label}”. If that’s wrong, choose the activity first, then import it again.`,
+    hasSameRoute && 'This workout already has the route of this file.',
     unusableKinds.length > 0 && `Can’t be saved with this activity on this phone: ${unusableText}.`,
   ].filter((note) => note !== false);
 }
 
 /** "Use route and 3 values". */
 export function describeSelection(
-  hasRoute: boolean,
-  acceptedKeys: readonly OfferKey[],
+  acceptedKeys: readonly ImportKey[],
   format: DisplayFormat,
 ): string {
+  const hasRoute = acceptedKeys.includes('route');
   const valueCount = acceptedKeys.filter((key) => key !== 'route').length;
   const valuesText = formatCount(valueCount, 'value', format);
   if (!hasRoute) return valueCount > 0 ? `Use ${valuesText}` : 'Nothing selected';

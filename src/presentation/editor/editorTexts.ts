@@ -1,76 +1,27 @@
-import type { DraftHistory } from '@/editor/draft/draft';
-import type { RouteOrigin } from '@/editor/draft/routeEdit';
+import type { RouteOrigin } from '@/editor/draft/draft';
+import type { FieldId } from '@/editor/form/draftForm';
+import { getFieldKind } from '@/editor/form/fields';
 import type { DisplayFormat } from '@/types/settings';
-import type { TimeRange, TimeZoneId } from '@/types/time';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getOutsideDataMs } from '@/workout/edits/outsideData';
 import type { ActivityType } from '@/workout/model/activity';
-import type { MetricKind } from '@/workout/model/metric';
-import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import type { MetricKind, TotalMetricKind } from '@/workout/model/metric';
+import { getActiveMs } from '@/workout/model/timeline';
+import type {
+  UnreadableReason,
+  WorkoutContent,
+  WorkoutPart,
+  WorkoutRecord,
+} from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { listUnstorableKinds } from '@/workout/store/metricAvailability';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
-import { joinMeasurement } from '../format/metricFormat';
-import { formatPartNames } from '../format/textFormat';
+import { formatMetric, getPaceOrSpeedLabel } from '../format/metricFormat';
+import { formatPartNames, formatWordList, getPartName } from '../format/textFormat';
+import { METRIC_APPEARANCE } from '../metricAppearance';
 import { STORE_TEXTS } from '../store/storeTexts';
-import type { FieldView } from './describeForm';
-
-const NO_VALUE_TEXT = 'empty';
 /** The reason that is quickest to resolve comes first. */
 const REASON_PRIORITY: readonly UnreadableReason[] = ['consentRequired', 'failed', 'accessDenied'];
-
-type PickerId = 'activity' | 'start' | 'end' | 'timeZone';
-
-/** "9.21 km", or "150 / 178" for two fields of one row. Undefined if none of `fields` changed. */
-export function formatPreviousTexts(fields: readonly FieldView[], unit = ''): string | undefined {
-  const texts = fields
-    .map((field) => field.previousText)
-    .filter((text) => text !== null)
-    .map((text) => (text === '' ? NO_VALUE_TEXT : joinMeasurement({ value: text, unit })));
-  return texts.length > 0 ? texts.join(' / ') : undefined;
-}
-
-/** Names the date only when it is not the date of `currentMs`. */
-function formatPreviousTime(
-  previousMs: number,
-  currentMs: number,
-  timeZone: TimeZoneId,
-  format: DisplayFormat,
-): string {
-  const dateText = formatCalendarDate(previousMs, timeZone, format);
-  const timeText = formatClockTime(previousMs, timeZone, format);
-  const isSameDate = dateText === formatCalendarDate(currentMs, timeZone, format);
-  return isSameDate ? timeText : `${dateText}, ${timeText}`;
-}
-
-/** Returns the baseline's text for each changed picker. An end that moved with the start has none. */
-export function formatPreviousPickerValues(
-  { baseline, draft }: DraftHistory,
-  { startMs, endMs }: TimeRange,
-  format: DisplayFormat,
-): Partial<Record<PickerId, string>> {
-  if (draft.originals.length === 0) return {};
-  const { activityType, timeZone } = draft.content;
-  const previous = baseline.content;
-  const previousEndMs = startMs + previous.endMs - previous.startMs;
-  const texts: Partial<Record<PickerId, string>> = {};
-  if (activityType !== previous.activityType) {
-    texts.activity = ACTIVITY_APPEARANCE[previous.activityType].label;
-  }
-  if (startMs !== previous.startMs) {
-    texts.start = formatPreviousTime(previous.startMs, startMs, timeZone, format);
-  }
-  if (endMs !== previousEndMs) {
-    texts.end = formatPreviousTime(previousEndMs, endMs, timeZone, format);
-  }
-  if (timeZone !== previous.timeZone) texts.timeZone = formatTimeZone(startMs, previous.timeZone);
-  return texts;
-}
-
-export function formatPreviousEffort({ baseline, draft }: DraftHistory): string | undefined {
-  const { effortScore } = baseline.content;
-  if (draft.originals.length === 0 || draft.content.effortScore === effortScore) return undefined;
-  return String(effortScore ?? NO_VALUE_TEXT);
-}
 
 export function describeDroppedKinds(droppedKinds: readonly MetricKind[]): string {
   return `Your ${formatPartNames(droppedKinds)} can’t carry over and will be removed.`;
@@ -105,4 +56,39 @@ export function describeUnreadableParts(
     message: `${cause}, so your copy won’t have ${parts.length > 1 ? 'them' : 'it'}.`,
     reason,
   };
+}
+
+export function getFieldLabel(fieldId: FieldId, activityType: ActivityType): string {
+  if (fieldId === 'duration') return 'Duration';
+  if (fieldId === 'pace') return getPaceOrSpeedLabel(activityType);
+  const kind = getFieldKind(fieldId);
+  if (kind === fieldId) return METRIC_APPEARANCE[kind].label;
+  return `${fieldId.endsWith('.avg') ? 'Average' : 'Maximum'} ${getPartName(kind)}`;
+}
+
+/** "50.00 km and 45,000 kcal in 30:00 would beat the world’s best." */
+export function describeImplausibleTotals(
+  workout: WorkoutContent,
+  kinds: readonly TotalMetricKind[],
+  format: DisplayFormat,
+): string {
+  const texts = kinds.map((kind) => {
+    const { value, unit } = formatMetric(
+      kind,
+      workout.totals[kind] ?? 0,
+      workout.activityType,
+      format,
+    );
+    return `${value} ${unit || getPartName(kind)}${kind === 'elevation' ? ' of climbing' : ''}`;
+  });
+  const timeText = formatElapsedTime(getActiveMs(workout) / 1000);
+  const { noun } = ACTIVITY_APPEARANCE[workout.activityType];
+  return `${formatWordList(texts)} in ${timeText} is more than anyone manages in a ${noun}. Check the numbers and the duration.`;
+}
+
+/** Returns null unless a part of the recording lies outside the workout's times. */
+export function describeOutsideData(content: WorkoutContent): string | null {
+  const outsideMs = getOutsideDataMs(content);
+  if (outsideMs === 0) return null;
+  return `${formatElapsedTime(outsideMs / 1000)} of the recording lies outside this workout’s start and end.`;
 }

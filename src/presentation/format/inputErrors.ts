@@ -1,11 +1,10 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { InputErrorCode } from '@/utils/inputParsing';
 
-export function describeInputError(
-  code: InputErrorCode,
-  { decimalSeparator }: DisplayFormat,
-): string {
-  const messagesByCode: Record<InputErrorCode, string> = {
+export function getInputErrorTexts({
+  decimalSeparator,
+}: DisplayFormat): Record<InputErrorCode, string> {
+  return {
     tooLarge: 'That number is too large.',
     negative: 'Enter a number that is not negative.',
     grouped: `Leave out thousands separators, and use “${decimalSeparator}” for decimals.`,
@@ -16,5 +15,4 @@ export function describeInputError(
     decimalTime: 'Use a colon, like 5:30.',
     fractionalSeconds: 'Leave out fractions of a second.',
   };
-  return messagesByCode[code];
 }

@@ -2,7 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { parseDecimal } from '@/utils/inputParsing';
 import { formatInputDecimal } from '@/utils/numberFormat';
 import type { DisplayUnit } from '@/workout/model/units';
-import { describeInputError } from '../format/inputErrors';
+import { getInputErrorTexts } from '../format/inputErrors';
 
 export const DURATION_UNIT: DisplayUnit = { label: 'min', factor: 60, fractionDigits: 0 };
 
@@ -45,8 +45,8 @@ export function parseBoundTexts(
 ): ParsedBounds {
   const { value: min, error: minError } = parseDecimal(minText, format);
   const { value: max, error: maxError } = parseDecimal(maxText, format);
-  if (minError) return createError('minText', describeInputError(minError, format));
-  if (maxError) return createError('maxText', describeInputError(maxError, format));
+  if (minError) return createError('minText', getInputErrorTexts(format)[minError]);
+  if (maxError) return createError('maxText', getInputErrorTexts(format)[maxError]);
   if (min !== null && max !== null && max < min) {
     return createError('maxText', `Enter ${minText.trim()} ${unit.label} or more.`);
   }

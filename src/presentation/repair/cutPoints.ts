@@ -7,7 +7,7 @@ import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
-import { describeInputError } from '../format/inputErrors';
+import { getInputErrorTexts } from '../format/inputErrors';
 
 /** The least active time that a trim keeps, and that each part of a split has. */
 export const MIN_PART_SEC = 10;
@@ -38,7 +38,7 @@ export function parseCutOffset(
 ): { value: number | null; error: string | null } {
   const parsed = parseElapsedTime(text);
   const isInRange = parsed.value !== null && parsed.value >= minSec && parsed.value <= maxSec;
-  if (parsed.error) return { value: null, error: describeInputError(parsed.error, format) };
+  if (parsed.error) return { value: null, error: getInputErrorTexts(format)[parsed.error] };
   if (isInRange) return parsed;
   const error = `Enter ${formatElapsedTime(minSec)} to ${formatElapsedTime(maxSec)}.`;
   return { value: null, error };

@@ -35,7 +35,7 @@ describe('listJoinWarnings', () => {
     [
       'store fields that differ',
       { passthrough: { title: 'Cool-down' } },
-      ['Details such as the title and notes come from the workout you’re editing.'],
+      ['Details such as the weather come from the workout you’re editing.'],
     ],
   ])('names %s', (_name, overrides, expected) => {
     const base = buildContent({ passthrough: { title: 'Tempo' } });

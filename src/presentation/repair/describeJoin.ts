@@ -3,6 +3,7 @@ import type { TimeRange } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import { getGapMs, type JoinError } from '@/workout/edits/joinCandidates';
+import { hasTotalOrRate } from '@/workout/edits/joinMetrics';
 import { joinPassthrough } from '@/workout/edits/joinWorkouts';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricKind } from '@/workout/model/metric';
@@ -13,12 +14,12 @@ import type {
   WorkoutRecord,
   WorkoutSummary,
 } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
+import { hasRecording } from '@/workout/series/contentSeries';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
-import { joinMeasurement } from '../format/metricFormat';
 import { getHeadlineStats } from '../format/headlineStats';
+import { joinMeasurement } from '../format/metricFormat';
 import { formatPartNames, formatWordList, getPartName, joinWithDots } from '../format/textFormat';
 
 /** "Running, 9:51–10:18" and "5.20 km · 27:44 · Apple Watch". */
@@ -60,12 +61,14 @@ function listOneSidedWarnings(
   const formatKinds = (kinds: readonly MetricKind[]): string =>
     formatPartNames(kinds.filter((kind) => !ignoredKinds.includes(kind)));
   const totalNames = formatKinds(
-    TOTAL_METRIC_KINDS.filter((kind) => Boolean(base.totals[kind]) !== Boolean(other.totals[kind])),
+    TOTAL_METRIC_KINDS.filter(
+      (kind) =>
+        (base.totals[kind] || other.totals[kind]) &&
+        hasTotalOrRate(base, kind) !== hasTotalOrRate(other, kind),
+    ),
   );
   const recordingNames = formatKinds(
-    SERIES_METRIC_KINDS.filter(
-      (kind) => isRecordedSeries(base.series[kind]) !== isRecordedSeries(other.series[kind]),
-    ),
+    SERIES_METRIC_KINDS.filter((kind) => hasRecording(base, kind) !== hasRecording(other, kind)),
   );
   return [
     totalNames && `Only one part has ${totalNames}, so the total counts that part alone.`,
@@ -94,7 +97,7 @@ export function listJoinWarnings(
   }
   const passthrough = joinPassthrough(base, other);
   if (Object.entries(other.passthrough).some(([key, value]) => passthrough[key] !== value)) {
-    warnings.push('Details such as the title and notes come from the workout you’re editing.');
+    warnings.push('Details such as the weather come from the workout you’re editing.');
   }
   return warnings;
 }

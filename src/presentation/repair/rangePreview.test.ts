@@ -4,9 +4,9 @@ import { createRangePreview } from './rangePreview';
 
 describe('createRangePreview', () => {
   it('gives the figures of a range', () => {
-    const { getFigures } = completeTask(createRangePreview(buildRecordedRun()));
+    const { getStats } = completeTask(createRangePreview(buildRecordedRun()));
 
-    expect(getFigures(buildRange(600, 2400))).toMatchObject({
+    expect(getStats(buildRange(600, 2400))).toMatchObject({
       activeSec: 1200,
       totals: { distance: 4000, energy: 280 },
       stats: { heartRate: { avg: 145 } },

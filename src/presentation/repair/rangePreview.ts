@@ -2,12 +2,16 @@ import type { TimeRange } from '@/types/time';
 import { forEachBatch } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
-import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
+import type { TotalsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
+import {
+  createTotalCurves,
+  getTotalsInRange,
+  type TotalCurves,
+  type UndividedTotalRule,
+} from '@/workout/series/rangeTotals';
 import { createAverager } from '@/workout/series/seriesStats';
-import { createTotalDistributions, getTotalsInRange } from '@/workout/series/totalDistribution';
 import type { RepairStats } from './repairStats';
 
 export interface TimelineChartData {
@@ -17,8 +21,9 @@ export interface TimelineChartData {
 }
 
 export interface RangePreview {
-  /** Returns what a trim to `range` gives. It takes logarithmic time, so a drag can call it. */
-  getFigures: (range: TimeRange) => RepairStats;
+  /** Returns what a cut to `range` gives. It takes logarithmic time, so a drag can call it. */
+  getStats: (range: TimeRange, typedTotals?: TotalsByKind) => RepairStats;
+  curves: TotalCurves;
   /** Null when the workout recorded neither speed nor heart rate. */
   chart: TimelineChartData | null;
 }
@@ -26,23 +31,24 @@ export interface RangePreview {
 const CHART_VALUE_COUNT = 120;
 const CHART_BATCH_SIZE = 20;
 
-function getChartKind(content: WorkoutContent): TimelineChartData['kind'] | null {
-  const hasSpeed = content.route.length > 1 || hasDetailedDistance(content);
-  if (content.totals.distance && hasSpeed) return 'speed';
-  return isRecordedSeries(content.series.heartRate) ? 'heartRate' : null;
+function getChartKind(
+  { series }: WorkoutContent,
+  curves: TotalCurves,
+): TimelineChartData['kind'] | null {
+  if (curves.distance?.resolution === 'fine') return 'speed';
+  return series.heartRate ? 'heartRate' : null;
 }
 
 function* computeChart(
   content: WorkoutContent,
-  getFigures: RangePreview['getFigures'],
-): Task<TimelineChartData | null> {
-  const kind = getChartKind(content);
-  if (!kind) return null;
+  kind: TimelineChartData['kind'],
+  getStats: RangePreview['getStats'],
+): Task<TimelineChartData> {
   const getBoundMs = (index: number): number =>
     Math.round(interpolateValue(content.startMs, content.endMs, index / CHART_VALUE_COUNT));
   const getValue = (index: number): number | null => {
     const range = { startMs: getBoundMs(index), endMs: getBoundMs(index + 1) };
-    const { activeSec, totals, stats } = getFigures(range);
+    const { activeSec, totals, stats } = getStats(range);
     if (activeSec === 0) return null;
     return kind === 'speed' ? (totals.distance ?? 0) / activeSec : (stats.heartRate?.avg ?? null);
   };
@@ -55,20 +61,23 @@ function* computeChart(
 }
 
 /** Walks the samples once, and builds the prefix sums from which Trim and Split preview a cut. */
-export function* createRangePreview(content: WorkoutContent): Task<RangePreview> {
-  const distributions = yield* createTotalDistributions(content);
+export function* createRangePreview(
+  content: WorkoutContent,
+  rule: UndividedTotalRule,
+): Task<RangePreview> {
+  const curves = yield* createTotalCurves(content);
   const getHeartRateAverage =
     content.series.heartRate && (yield* createAverager(content.series.heartRate, content.pauses));
-  const getFigures = (range: TimeRange): RepairStats => ({
+  const getStats = (range: TimeRange, typedTotals?: TotalsByKind): RepairStats => ({
     activityType: content.activityType,
     activeSec: getActiveMs({ ...range, pauses: content.pauses }) / 1000,
-    totals: getTotalsInRange(content, distributions, range),
+    totals: { ...getTotalsInRange(curves, range, rule), ...typedTotals },
     stats: {
       heartRate: {
-        avg:
-          getHeartRateAverage?.(content.series.heartRate?.isManual ? content : range) ?? undefined,
+        avg: getHeartRateAverage?.(range) ?? undefined,
       },
     },
   });
-  return { getFigures, chart: yield* computeChart(content, getFigures) };
+  const kind = getChartKind(content, curves);
+  return { getStats, curves, chart: kind && (yield* computeChart(content, kind, getStats)) };
 }

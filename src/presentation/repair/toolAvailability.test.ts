@@ -1,5 +1,5 @@
+import type { RepairTool } from '@/editor/commands/command';
 import { createEmptyDraft } from '@/editor/draft/createDraft';
-import type { RepairTool } from '@/editor/draft/repair';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { buildContent, buildRange, buildRecordedRun, NOW_MS } from '@test/builders/workouts';
 import { getUnavailableReason } from './toolAvailability';

@@ -1,8 +1,7 @@
+import type { RepairTool } from '@/editor/commands/command';
 import type { DraftWorkout } from '@/editor/draft/draft';
-import type { RepairTool } from '@/editor/draft/repair';
 import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
 import { getActiveMs } from '@/workout/model/timeline';
-import { isRecordedSeries } from '@/workout/model/workoutParts';
 import { MIN_PART_SEC } from './cutPoints';
 
 /** Returns why `tool` cannot apply to the draft, in the athlete's words, or null if it can. */
@@ -26,7 +25,7 @@ export function getUnavailableReason(
     case 'join':
       return secondPart ? 'This workout is split in two. Save it, then join a part.' : null;
     case 'cleanUp': {
-      const hasSensor = [series.heartRate, series.power].some(isRecordedSeries);
+      const hasSensor = Boolean(series.heartRate ?? series.power);
       return route.length > 0 || hasSensor || hasDetailedDistance(content)
         ? null
         : 'Clean up checks a recorded route, heart rate or power, and this workout has none.';

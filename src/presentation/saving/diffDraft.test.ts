@@ -1,5 +1,5 @@
 import { completeTask } from '@/utils/task';
-import { scaleTotal } from '@/workout/edits/scaleTotal';
+import { setTotal } from '@/workout/edits/setTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
@@ -55,7 +55,7 @@ describe('diffDraft', () => {
   });
 
   it('does not name scaled samples as kept', () => {
-    const { keptNames } = diffRun(completeTask(scaleTotal(RUN, 'energy', 800)));
+    const { keptNames } = diffRun(completeTask(setTotal(RUN, 'energy', 800)));
 
     expect(keptNames).not.toContain('energy');
   });

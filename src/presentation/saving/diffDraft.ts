@@ -12,6 +12,7 @@ import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isEffortEstimated } from '@/workout/model/workoutParts';
+import { isTotalSample } from '@/workout/series/contentSeries';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
@@ -39,11 +40,15 @@ export interface DraftDiff {
   keptNames: string[];
 }
 
-/** Every workout has the same figures in the same order. An absent one has no measurement. */
-type Figure = [label: string, measurement: Measurement | null];
+/** Every workout has the same stats in the same order. An absent one has no measurement. */
+type LabelledStat = [label: string, measurement: Measurement | null];
 
-function* listFigures(content: WorkoutContent, format: DisplayFormat): Task<Figure[]> {
-  const { activityType, startMs, timeZone, totals, pauses, laps, route } = content;
+function countLaps({ laps }: WorkoutContent): number {
+  return laps.filter(({ kind }) => kind === 'lap').length;
+}
+
+function* listStats(content: WorkoutContent, format: DisplayFormat): Task<LabelledStat[]> {
+  const { activityType, startMs, timeZone, totals, pauses, route } = content;
   const stats = yield* computeWorkoutStats(content);
   const durationSec = getActiveMs(content) / 1000;
   const formatText = (value: string): Measurement => ({ value, unit: '' });
@@ -58,24 +63,24 @@ function* listFigures(content: WorkoutContent, format: DisplayFormat): Task<Figu
     ['Start', formatText(formatClockTime(startMs, timeZone, format))],
     ['Time zone', formatText(formatTimeZone(startMs, timeZone))],
     ['Duration', formatText(formatElapsedTime(durationSec))],
-    ...TOTAL_METRIC_KINDS.flatMap((kind): Figure[] => {
-      const total: Figure = [METRIC_APPEARANCE[kind].label, formatValue(kind, totals[kind])];
+    ...TOTAL_METRIC_KINDS.flatMap((kind): LabelledStat[] => {
+      const total: LabelledStat = [METRIC_APPEARANCE[kind].label, formatValue(kind, totals[kind])];
       if (kind !== 'distance') return [total];
       const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
       return [total, [getPaceOrSpeedLabel(activityType), pace]];
     }),
-    ...PRIMARY_SERIES_KINDS.flatMap((kind): Figure[] => [
+    ...PRIMARY_SERIES_KINDS.flatMap((kind): LabelledStat[] => [
       [`Avg ${getPartName(kind)}`, formatValue(kind, stats[kind]?.avg)],
       [`Max ${getPartName(kind)}`, formatValue(kind, stats[kind]?.max)],
     ]),
     ['Effort', formatValue('effortScore', content.effortScore)],
     ['Pauses', formatItemCount(pauses.length)],
-    ['Laps', formatItemCount(laps.length)],
+    ['Laps', formatItemCount(countLaps(content))],
     ['Route', formatItemCount(route.length, route.length === 1 ? 'point' : 'points')],
   ];
 }
 
-function compareFigure([, before]: Figure, [label, after]: Figure): StatChange[] {
+function compareStat([, before]: LabelledStat, [label, after]: LabelledStat): StatChange[] {
   const [beforeText, afterText] = [before, after].map((measurement) =>
     measurement ? joinMeasurement(measurement) : ABSENT_TEXT,
   );
@@ -117,7 +122,7 @@ function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<Sam
   const keptKinds: SampledMetricKind[] = [];
   for (const kind of SAMPLED_METRIC_KINDS) {
     const [recorded, saved] = [before.series[kind], after.series[kind]];
-    if (!recorded || !saved || recorded.isManual) continue;
+    if (!recorded || !saved || (recorded.isManual && isTotalSample(recorded, before))) continue;
     if (yield* hasSameField(recorded.samples, saved.samples, 'value')) {
       keptKinds.push(kind);
     }
@@ -131,11 +136,9 @@ export function* diffDraft(
   after: WorkoutContent,
   format: DisplayFormat,
 ): Task<DraftDiff> {
-  const figuresBefore = yield* listFigures(before, format);
-  const figuresAfter = yield* listFigures(after, format);
-  const changes = figuresBefore.flatMap((figure, index) =>
-    compareFigure(figure, figuresAfter[index]),
-  );
+  const statsBefore = yield* listStats(before, format);
+  const statsAfter = yield* listStats(after, format);
+  const changes = statsBefore.flatMap((stat, index) => compareStat(stat, statsAfter[index]));
   if (isEffortEstimated(before) && after.effortScore === before.effortScore) {
     const score = before.effortScore;
     changes.push({
@@ -154,6 +157,14 @@ export function* diffDraft(
     else keptNames.push('route');
   }
   if (hasSameCount('pauses')) keptNames.push(formatCount(after.pauses.length, 'pause', format));
-  if (hasSameCount('laps')) keptNames.push(formatCount(after.laps.length, 'lap', format));
+  if (hasSameCount('laps') && !(yield* hasSameField(before.laps, after.laps, 'distanceM'))) {
+    changes.push({ label: 'Lap distances', before: 'as recorded', after: 'changed' });
+  } else if (
+    hasSameCount('laps') &&
+    before.totals.distance === after.totals.distance &&
+    countLaps(after) > 0
+  ) {
+    keptNames.push(formatCount(countLaps(after), 'lap', format));
+  }
   return { changes, keptNames };
 }

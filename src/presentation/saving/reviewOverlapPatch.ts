@@ -6,7 +6,7 @@ import { getOverlapMs } from '@/utils/timeRanges';
 import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readWorkoutRecord } from '@/workout/store/readWorkoutRecord';
+import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import { reviewSave, type SaveReview } from './reviewSave';
 
 /** Reviews a patch of workout `workoutId` that carries the values of the new workout `draft`. */
@@ -22,7 +22,10 @@ export async function reviewOverlapPatch(
   const { capabilities } = store;
   const output = await runTask(mergeIntoWorkout(content, draft, capabilities), yieldControl);
   const changes = { outputs: [output], originals: [original] };
-  const review = await reviewSave(store, changes, format, yieldControl);
+  const review = {
+    ...(await reviewSave(store, changes, format, yieldControl)),
+    overlappingSummary: null,
+  };
 
   const cutSec = (content.endMs - content.startMs - getOverlapMs(content, draft)) / 1000;
   if (cutSec < 1) return review;

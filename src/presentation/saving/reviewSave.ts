@@ -3,11 +3,16 @@ import { createOwnSummary } from '@/saveJob/ownWorkouts';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
-import { runTask } from '@/utils/task';
-import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import type { HealthStore } from '@/workout/store/healthStore';
+import { runTask, type Task } from '@/utils/task';
+import { getOutsideDataMs } from '@/workout/edits/outsideData';
+import { METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import type { HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
 import { normalizeForStore, normalizeTimeZone } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout } from '@/workout/store/storeLoss';
+import { extractSummaryStats } from '@/workout/store/summarySeries';
+import { describeOutsideData } from '../editor/editorTexts';
+import { formatPartNames } from '../format/textFormat';
 import { describeLosses, isOriginalAffected } from '../store/describeLosses';
 import { STORE_TEXTS } from '../store/storeTexts';
 import { describeCopyGaps, listUncopiedNames } from './copyGaps';
@@ -21,8 +26,39 @@ export interface SaveReview extends WorkoutChanges {
   warnings: readonly string[];
   /** True when an original has data that the outputs lack through no choice of the athlete. */
   isCopyIncomplete: boolean;
-  /** Only a new workout is checked for an overlap. */
+  /** A stored workout that an output overlaps, and that no original overlapped. */
   overlappingSummary: WorkoutSummary | null;
+}
+
+/** Names what the store drops of `requested` without a `StoreLoss`. */
+function describeOmissions(
+  requested: WorkoutContent,
+  stored: WorkoutContent,
+  storeName: string,
+): string[] {
+  const outsideText = describeOutsideData(requested);
+  const zeroKinds = TOTAL_METRIC_KINDS.filter(
+    (kind) =>
+      requested.totals[kind] === 0 &&
+      !(kind in stored.totals) &&
+      !METRIC_DEFINITIONS[kind].isCarried,
+  );
+  return [
+    outsideText !== null && `${outsideText} The copy leaves it out.`,
+    zeroKinds.length > 0 &&
+      `${storeName} can’t store 0 for ${formatPartNames(zeroKinds)}, so that stays empty.`,
+  ].filter((text) => text !== false);
+}
+
+function* diffWithOriginal(
+  { content }: WorkoutRecord,
+  output: WorkoutContent,
+  capabilities: StoreCapabilities,
+  format: DisplayFormat,
+): Task<DraftDiff> {
+  // The same zone in the store's notation is not a change.
+  const timeZone = normalizeTimeZone(content, capabilities);
+  return yield* diffDraft({ ...content, timeZone }, yield* extractSummaryStats(output), format);
 }
 
 export async function reviewSave(
@@ -42,12 +78,6 @@ export async function reviewSave(
   const losses = normalizedWorkouts.flatMap((workout) => workout.losses);
   const { storeName } = STORE_TEXTS[store.capabilities.platform];
   const isPatch = outputs.length === 1 && originals.length === 1;
-  const isNew = outputs.length === 1 && originals.length === 0;
-  const diffWithOriginal = ({ content }: WorkoutRecord): Promise<DraftDiff> => {
-    // The same zone in the store's notation is not a change.
-    const timeZone = normalizeTimeZone(content, store.capabilities);
-    return runTask(diffDraft({ ...content, timeZone }, outputs[0], format), yieldControl);
-  };
 
   return {
     outputs,
@@ -55,15 +85,25 @@ export async function reviewSave(
     outputSummaries: outputs.map((output, index) =>
       createOwnSummary(store, output, { id: `output-${index}`, saveId: null }),
     ),
-    diff: isPatch ? await diffWithOriginal(originals[0]) : null,
-    warnings: [...describeLosses(losses, storeName, format), ...describeCopyGaps(store, changes)],
+    diff: isPatch
+      ? await runTask(
+          diffWithOriginal(originals[0], outputs[0], store.capabilities, format),
+          yieldControl,
+        )
+      : null,
+    warnings: [
+      ...changes.outputs.flatMap((output, index) =>
+        describeOmissions(output, outputs[index], storeName),
+      ),
+      ...describeLosses(losses, storeName, format),
+      ...describeCopyGaps(store, changes),
+    ],
     isCopyIncomplete:
       listUncopiedNames(changes).length > 0 ||
+      changes.outputs.some((output) => getOutsideDataMs(output) > 0) ||
       originals.some((original) => losses.some((loss) => isOriginalAffected(original, loss))),
     // A store that cannot be listed must not block the save, which reports its own errors.
-    overlappingSummary: isNew
-      ? await findOverlappingWorkout(store, outputs[0]).catch(() => null)
-      : null,
+    overlappingSummary: await findOverlappingWorkout(store, changes).catch(() => null),
   };
 }
 

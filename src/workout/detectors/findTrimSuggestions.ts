@@ -4,19 +4,17 @@ import { removeGpsSpikes } from '../edits/removeGpsSpikes';
 import type { MetricSample } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { isRecordedSeries } from '../model/workoutParts';
+import { getSamples } from '../series/contentSeries';
+import { MAX_RESTING_HEART_RATE, MIN_RESTING_DROP_BPM } from '../series/restingHeartRate';
 import { sumSampleValues } from '../series/samples';
 import { findIdleEdges } from './findIdleEdges';
 import type { TrimSuggestion } from './findings';
 import { computeMotionSlices } from './motionSlices';
-
-const MAX_RESTING_HEART_RATE = 100;
 const MIN_RESTING_DURATION_MS = 20 * 60_000;
-const MIN_RESTING_DROP_BPM = 30;
 
 /** For a workout without distance: finds where the heart rate fell to rest and stayed there. */
 function* findRestingEnd({ series, pauses }: WorkoutContent): Task<TrimSuggestion[]> {
-  const samples = isRecordedSeries(series.heartRate) ? series.heartRate.samples : [];
+  const samples = getSamples({ series }, 'heartRate');
   let restIndex = 0;
   const visitSample = ({ value }: MetricSample, index: number): void => {
     if (value > MAX_RESTING_HEART_RATE) restIndex = index + 1;

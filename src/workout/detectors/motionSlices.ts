@@ -6,10 +6,9 @@ import { clipRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import { getActiveMs, getPausedMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { isRecordedSeries } from '../model/workoutParts';
 import { getPositionAtTime } from '../route/routeSlices';
-import { getCurveGain } from '../series/progressCurves';
-import { createSampleSumCurve } from '../series/totalDistribution';
+import { getAmountInRange } from '../series/curve';
+import { createTotalCurve } from '../series/totalCurve';
 import { getSpeedLimits } from './speedLimits';
 
 export interface MotionSlice extends TimeRange {
@@ -28,7 +27,7 @@ const MAX_DETAILED_SAMPLE_INTERVAL_MS = 90_000;
 /** False for one distance sample per workout or per lap, which cannot show a change of speed. */
 export function hasDetailedDistance(content: WorkoutContent): boolean {
   const series = content.series.distance;
-  if (!isRecordedSeries(series)) return false;
+  if (!series) return false;
   const endMs = series.samples[series.samples.length - 1].endMs;
   const sampledMs = getActiveMs({ ...content, startMs: series.samples[0].startMs, endMs });
   return sampledMs > 0 && sampledMs / series.samples.length <= MAX_DETAILED_SAMPLE_INTERVAL_MS;
@@ -36,15 +35,12 @@ export function hasDetailedDistance(content: WorkoutContent): boolean {
 
 /** Returns a function that gives the speed in a range, or null where nothing recorded one. */
 function* createSpeedReader(content: WorkoutContent): Task<(range: TimeRange) => number | null> {
-  const { route, series, endMs } = content;
-  const sumCurve =
-    series.distance && hasDetailedDistance(content)
-      ? yield* createSampleSumCurve(series.distance.samples, endMs, [])
-      : null;
+  const { route } = content;
+  const curve = hasDetailedDistance(content) ? yield* createTotalCurve(content, 'distance') : null;
 
   return (range) => {
     const durationSec = (range.endMs - range.startMs) / 1000;
-    const sampleSpeed = sumCurve && getCurveGain(sumCurve, range) / durationSec;
+    const sampleSpeed = curve && getAmountInRange(curve, range) / durationSec;
     const isOnRoute =
       route.length > 0 &&
       range.startMs >= route[0].timeMs - SLICE_DURATION_MS &&

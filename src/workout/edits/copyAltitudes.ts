@@ -6,14 +6,12 @@ import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
 import { computeElevationGain } from '../route/elevationGain';
 import { computeCumulativeDistances } from '../route/routeLength';
-import { scaleTotal } from './scaleTotal';
+import { setTotal } from './setTotal';
 
 const PROBE_COUNT = 50;
-/** Two routes are the same course when this share of the probes is within `MAX_SEPARATION_M`. */
+/** Two routes are the same course when this fraction of the probes is within `MAX_SEPARATION_M`. */
 const MIN_MATCHING_FRACTION = 0.9;
 const MAX_SEPARATION_M = 300;
-
-type AltitudeResult = { content: WorkoutContent } | { refusal: 'noAltitudes' | 'otherCourse' };
 
 /** Returns, for each point, a position that is comparable between two recordings of one course. */
 type ComputePositions = (route: readonly RoutePoint[]) => Task<number[]>;
@@ -55,24 +53,36 @@ function* transferAltitudes(
 }
 
 /**
- * Gives the route of `content` the altitudes of the first track that follows the same course, and
- * recomputes the elevation gain. Points are matched by time, or else by share of the distance.
+ * Gives the route of `content` the altitudes of `sourceRoute`, and recomputes the elevation gain.
+ * Points are matched by time, or else by fraction of the distance. Returns null if `sourceRoute`
+ * has no altitudes or follows another course.
  */
 export function* copyAltitudes(
   content: WorkoutContent,
-  tracks: readonly Pick<WorkoutContent, 'route'>[],
-): Task<AltitudeResult> {
-  let hasAltitudes = false;
-  for (const track of tracks) {
-    const source = yield* filterInBatches(track.route, (point) => point.altM !== null);
-    if (source.length === 0) continue;
-    hasAltitudes = true;
-    const route =
-      (yield* transferAltitudes(content.route, source, computeTimes)) ??
-      (yield* transferAltitudes(content.route, source, computeDistanceFractions));
-    if (!route) continue;
-    const gainM = yield* computeElevationGain(route, content.pauses);
-    return { content: yield* scaleTotal({ ...content, route }, 'elevation', gainM) };
+  sourceRoute: readonly RoutePoint[],
+): Task<WorkoutContent | null> {
+  const source = yield* filterInBatches(sourceRoute, (point) => point.altM !== null);
+  if (source.length === 0 || content.route.length === 0) return null;
+  const route =
+    (yield* transferAltitudes(content.route, source, computeTimes)) ??
+    (yield* transferAltitudes(content.route, source, computeDistanceFractions));
+  if (!route) return null;
+  return yield* setTotal(
+    { ...content, route },
+    'elevation',
+    yield* computeElevationGain(route, content.pauses),
+  );
+}
+
+/** Returns the first of `routes` whose altitudes `copyAltitudes` can use, or why there is none. */
+export function* findAltitudeSource(
+  content: WorkoutContent,
+  routes: readonly (readonly RoutePoint[])[],
+): Task<readonly RoutePoint[] | 'noAltitudes' | 'otherCourse'> {
+  for (const route of routes) {
+    if (yield* copyAltitudes(content, route)) return route;
   }
-  return { refusal: hasAltitudes ? 'otherCourse' : 'noAltitudes' };
+  return routes.some((route) => route.some((point) => point.altM !== null))
+    ? 'otherCourse'
+    : 'noAltitudes';
 }

@@ -7,11 +7,13 @@ import {
   buildRange,
   buildSample,
   buildSeries,
+  START_MS,
 } from '@test/builders/workouts';
 import type { WorkoutContent } from '../model/workout';
 import { computeCumulativeDistances } from '../route/routeLength';
-import { generateManualSeries } from '../series/generateManualSeries';
+import { getAmountAtTime } from '../series/curve';
 import { computeWorkoutStats } from '../series/seriesStats';
+import { createTotalCurve } from '../series/totalCurve';
 import { joinWorkouts } from './joinWorkouts';
 
 const EARLIER = buildContent(buildRange(0, 600));
@@ -25,12 +27,6 @@ function joinRuns(base: Partial<WorkoutContent>, other: Partial<WorkoutContent>)
   return completeTask(
     joinWorkouts({ ...EARLIER, ...base }, { ...LATER, ...other }, 'running', IOS_CAPABILITIES),
   );
-}
-
-function buildTypedHeartRate(content: WorkoutContent, avg: number, max: number) {
-  return {
-    series: { heartRate: generateManualSeries('heartRate', { avg, max }, content, 'instants') },
-  };
 }
 
 describe('joinWorkouts', () => {
@@ -106,9 +102,8 @@ describe('joinWorkouts', () => {
       route: [buildPoint(900, 0), buildPoint(930, 50), buildPoint(960, 200)],
     });
 
-    expect(joined.series.distance?.samples.map(({ value }) => Math.round(value))).toEqual([
-      2000, 50, 150,
-    ]);
+    const curve = completeTask(createTotalCurve(joined, 'distance'));
+    expect(getAmountAtTime(curve, START_MS + 930_000)).toBeCloseTo(2050);
   });
 
   it('does not mix revolutions per minute into steps per minute', () => {
@@ -128,15 +123,18 @@ describe('joinWorkouts', () => {
   it('does not mix typed figures into a recording', () => {
     const heartRate = buildInstantSeries('heartRate', [140, 150]);
 
-    const joined = joinRuns({ series: { heartRate } }, buildTypedHeartRate(LATER, 120, 160));
+    const joined = joinRuns(
+      { series: { heartRate } },
+      { summaryStats: { heartRate: { avg: 120, max: 160 } } },
+    );
 
     expect(joined.series).toEqual({ heartRate });
   });
 
   it('weights two typed averages by active time and keeps the higher maximum', () => {
     const joined = joinRuns(
-      buildTypedHeartRate(EARLIER, 150, 170),
-      buildTypedHeartRate(LATER, 120, 180),
+      { summaryStats: { heartRate: { avg: 150, max: 170 } } },
+      { summaryStats: { heartRate: { avg: 120, max: 180 } } },
     );
 
     expect(completeTask(computeWorkoutStats(joined))).toEqual({

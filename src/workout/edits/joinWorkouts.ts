@@ -1,18 +1,23 @@
 import type { TimeRange } from '@/types/time';
-import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
-import { containsRange, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import {
+  clipRange,
+  containsRange,
+  getOverlapMs,
+  mergeRanges,
+  subtractRanges,
+} from '@/utils/timeRanges';
 import type { ActivityType } from '../model/activity';
-import type { TotalsByKind } from '../model/metric';
-import { TOTAL_METRIC_KINDS } from '../model/metrics';
+import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
-import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
-import { joinSeries } from './joinSeries';
-import { trimWorkout } from './trimWorkout';
+import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
+import { extendWorkout } from './moveEnd';
+import { getFullRange } from './outsideData';
+import { sliceWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
   const range = { startMs: first.startMs, endMs: second.endMs };
@@ -20,20 +25,14 @@ function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): Workout
   return { ...range, pauses: mergeRanges([...first.pauses, ...gaps, ...second.pauses]) };
 }
 
-function addTotals(first: TotalsByKind, second: TotalsByKind): TotalsByKind {
-  const totals = { ...first };
-  for (const kind of TOTAL_METRIC_KINDS) {
-    if (second[kind] !== undefined) totals[kind] = (first[kind] ?? 0) + second[kind];
-  }
-  return totals;
-}
-
-function joinEffortScores(first: WorkoutContent, second: WorkoutContent): number | null {
-  if (first.effortScore === null || second.effortScore === null) {
-    return first.effortScore ?? second.effortScore;
-  }
-  const secondFraction = getActiveMs(second) / (getActiveMs(first) + getActiveMs(second) || 1);
-  return Math.round(interpolateValue(first.effortScore, second.effortScore, secondFraction));
+/** Beside a part with laps, a part without any becomes one lap. */
+function joinLaps(parts: readonly WorkoutContent[]): WorkoutLap[] {
+  const hasLaps = ({ laps }: WorkoutContent): boolean => laps.some(isLapOrRest);
+  return parts.flatMap((part) => {
+    if (hasLaps(part) || !parts.some(hasLaps)) return part.laps;
+    const { startMs, endMs, totals } = part;
+    return [createLap({ startMs, endMs, distanceM: totals.distance ?? null }), ...part.laps];
+  });
 }
 
 function joinRoutes(first: readonly RoutePoint[], second: readonly RoutePoint[]): RoutePoint[] {
@@ -55,17 +54,33 @@ function getBoundaryMs(base: WorkoutTimeline, other: TimeRange): number {
     : Math.min(other.endMs, activeRanges.at(0)?.startMs ?? Infinity);
 }
 
+/** Extends `part` to what it recorded outside its own times, as far as `bounds` allow. */
+function* includeOutsideData(part: WorkoutContent, bounds: TimeRange): Task<WorkoutContent> {
+  const fullRange = getFullRange(part);
+  return containsRange(part, fullRange)
+    ? part
+    : yield* extendWorkout(part, clipRange(fullRange, bounds));
+}
+
 /** Returns the two workouts in order of time, trimmed so that they do not overlap. */
 function* removeOverlap(
   base: WorkoutContent,
   other: WorkoutContent,
 ): Task<[WorkoutContent, WorkoutContent]> {
-  const [first, second] = base.startMs < other.startMs ? [base, other] : [other, base];
+  const [earlier, later] = base.startMs < other.startMs ? [base, other] : [other, base];
+  const first = yield* includeOutsideData(earlier, {
+    startMs: -Infinity,
+    endMs: Math.max(earlier.endMs, later.startMs),
+  });
+  const second = yield* includeOutsideData(later, {
+    startMs: Math.min(later.startMs, first.endMs),
+    endMs: Infinity,
+  });
   if (getOverlapMs(first, second) === 0) return [first, second];
   const boundaryMs = getBoundaryMs(base, other);
   return [
-    yield* trimWorkout(first, { startMs: first.startMs, endMs: boundaryMs }),
-    yield* trimWorkout(second, { startMs: boundaryMs, endMs: second.endMs }),
+    yield* sliceWorkout(first, { startMs: first.startMs, endMs: boundaryMs }, 'prorate'),
+    yield* sliceWorkout(second, { startMs: boundaryMs, endMs: second.endMs }, 'prorate'),
   ];
 }
 
@@ -80,27 +95,34 @@ export function* joinWorkouts(
   capabilities: StoreCapabilities,
 ): Task<WorkoutContent> {
   if (containsRange(base, other) || containsRange(other, base)) {
-    throw new RangeError('base and other must not contain each other');
+    throw new RangeError(
+      `base (${base.startMs} to ${base.endMs}) and other (${other.startMs} to ${other.endMs}) must not contain each other`,
+    );
   }
   const parts = yield* removeOverlap(base, other);
-  const first = yield* changeActivity(parts[0], activityType, capabilities);
-  const second = yield* changeActivity(parts[1], activityType, capabilities);
-  const timeline = joinTimelines(first, second);
-
+  function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
+    return yield* changeActivity(
+      yield* addTotalsFromRates(part, otherPart),
+      activityType,
+      capabilities,
+    );
+  }
+  const first = yield* convertPart(parts[0], parts[1]);
+  const second = yield* convertPart(parts[1], parts[0]);
+  const effortScore = averageParts([first, second], (part) => part.effortScore);
   return {
-    ...timeline,
+    ...base,
+    ...joinTimelines(first, second),
+    ...joinMetrics([first, second]),
     activityType,
     timeZone: first.timeZone ?? second.timeZone,
-    totals: addTotals(first.totals, second.totals),
-    effortScore: joinEffortScores(first, second),
-    laps: [...first.laps, ...second.laps],
     title: base.title ?? other.title,
-    notes: base.notes ?? other.notes,
+    notes: [...new Set([first.notes, second.notes])].filter(Boolean).join('\n\n') || null,
+    effortScore: effortScore && Math.round(effortScore),
+    laps: joinLaps([first, second]),
     poolLengthM: base.poolLengthM ?? other.poolLengthM,
-    summaryStats: {},
     device: base.device ?? other.device,
     passthrough: joinPassthrough(base, other),
-    series: yield* joinSeries([first, second], timeline),
     route: joinRoutes(first.route, second.route),
   };
 }

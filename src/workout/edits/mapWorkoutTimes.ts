@@ -1,20 +1,10 @@
 import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import type { MetricSeries, SeriesByKind } from '../model/metric';
+import { hasDuration } from '@/utils/timeRanges';
+import type { MetricSample } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
-
-export function* mapSeriesTimes(
-  series: MetricSeries,
-  mapTime: (timeMs: number) => number,
-): Task<MetricSeries> {
-  const samples = yield* mapInBatches(series.samples, ({ startMs, endMs, value }) => ({
-    startMs: mapTime(startMs),
-    endMs: mapTime(endMs),
-    value,
-  }));
-  return { ...series, samples };
-}
+import { setSamples } from '../series/contentSeries';
 
 /** Applies `mapTime`, which must not decrease, to every instant of `content`. */
 export function* mapWorkoutTimes(
@@ -26,20 +16,24 @@ export function* mapWorkoutTimes(
     startMs: mapTime(range.startMs),
     endMs: mapTime(range.endMs),
   });
+  const mapSample = ({ startMs, endMs, value }: MetricSample): MetricSample => ({
+    startMs: mapTime(startMs),
+    endMs: mapTime(endMs),
+    value,
+  });
 
-  const series: SeriesByKind = {};
-  for (const source of Object.values(content.series)) {
-    series[source.kind] = yield* mapSeriesTimes(source, mapTime);
+  let mapped = mapRange(content);
+  for (const { kind, samples } of Object.values(content.series)) {
+    mapped = setSamples(mapped, kind, yield* mapInBatches(samples, mapSample));
   }
-  const route = yield* mapInBatches(content.route, (point) => ({
-    ...point,
-    timeMs: mapTime(point.timeMs),
-  }));
   return {
-    ...mapRange(content),
-    pauses: content.pauses.map(mapRange),
-    laps: content.laps.map(mapRange),
-    series,
-    route,
+    ...mapped,
+    // Rounding to milliseconds can collapse a short pause or lap, which the stores reject.
+    pauses: content.pauses.map(mapRange).filter(hasDuration),
+    laps: content.laps.map(mapRange).filter((lap) => hasDuration(lap) || lap.kind === 'marker'),
+    route: yield* mapInBatches(content.route, (point) => ({
+      ...point,
+      timeMs: mapTime(point.timeMs),
+    })),
   };
 }

@@ -1,5 +1,7 @@
 import { createHealthKitCapabilities } from '@/healthStore/healthKit/capabilities';
 import { completeTask } from '@/utils/task';
+import { buildInstantSeries } from '@test/builders/repair';
+import { saveAndRead } from '@test/builders/sourceWorkouts';
 import {
   buildContent,
   buildPoint,
@@ -40,7 +42,7 @@ describe('mergeIntoWorkout', () => {
 
   it('does not replace a recording with a typed average', () => {
     const { series } = mergeIntoRun({
-      series: { heartRate: { ...HEART_RATE, isManual: true } },
+      summaryStats: { heartRate: { avg: 120, max: null } },
     });
 
     expect(series.heartRate).toEqual(RUN.series.heartRate);
@@ -56,12 +58,15 @@ describe('mergeIntoWorkout', () => {
     expect(mergeIntoRun(buildRange(0, 1500)).totals.distance).toBe(5000);
   });
 
-  it('replaces the steps with those that the cadence of the draft gives', () => {
-    const { series } = mergeIntoRun({
-      series: { cadence: buildSeries('cadence', [buildSample(0, 60, 170)]) },
-    });
+  it('saves the cadence of the draft beside the recorded steps', async () => {
+    const cadence = buildInstantSeries('cadence', Array(360).fill(170), 10);
 
-    expect(series.steps?.samples).toEqual([buildSample(0, 60, 170)]);
+    const { content } = await saveAndRead(mergeIntoRun({ series: { cadence } }));
+
+    expect([content.totals.steps, content.series.cadence.samples[0].value]).toEqual([
+      expect.closeTo(8400),
+      expect.closeTo(170, 1),
+    ]);
   });
 
   it('removes metrics that the activity of the draft does not have', () => {

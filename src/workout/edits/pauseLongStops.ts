@@ -11,6 +11,7 @@ import {
   type MotionSlice,
 } from '../detectors/motionSlices';
 import type { WorkoutContent } from '../model/workout';
+import { updateDependents } from './dependents/updateDependents';
 
 /** Longer than a wait at a traffic light. */
 const MIN_STOP_DURATION_MS = 120_000;
@@ -45,5 +46,5 @@ export function* pauseLongStops(content: WorkoutContent): Task<CleanUpResult> {
   const stops = yield* findLongStops(content);
   if (stops.length === 0) return { content, faults: [] };
   const pauses = mergeRanges([...content.pauses, ...stops]);
-  return { content: { ...content, pauses }, faults: stops };
+  return { content: yield* updateDependents(content, { ...content, pauses }), faults: stops };
 }

@@ -6,18 +6,17 @@ import { countHeartRateOutliers, createPowerOutlierCounter } from '../detectors/
 import type { MetricSample } from '../model/metric';
 import { METRIC_DEFINITIONS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
-import { isRecordedSeries } from '../model/workoutParts';
-import { replaceSamples } from '../series/replaceSamples';
+import { getSamples, setSamples } from '../series/contentSeries';
 
 /** Removes the spikes and dropouts of a recorded series. No value is invented to replace them. */
 export function* removeSensorFaults(
   content: WorkoutContent,
   kind: 'heartRate' | 'power',
 ): Task<CleanUpResult> {
-  const { [kind]: series, cadence } = content.series;
-  if (!isRecordedSeries(series)) return { content, faults: [] };
+  const series = content.series[kind];
+  if (!series) return { content, faults: [] };
   const { min, max } = METRIC_DEFINITIONS[kind];
-  const cadenceSamples = isRecordedSeries(cadence) ? cadence.samples : [];
+  const cadenceSamples = getSamples(content, 'cadence');
   const countOutliers =
     kind === 'heartRate' ? countHeartRateOutliers : createPowerOutlierCounter(cadenceSamples);
 
@@ -27,7 +26,7 @@ export function* removeSensorFaults(
   const runs = yield* listRemovedRuns(series.samples, validSamples);
   if (runs.length === 0) return { content, faults: [] };
   return {
-    content: { ...content, series: replaceSamples(content.series, kind, validSamples) },
+    content: setSamples(content, kind, validSamples),
     faults: runs.map(({ startIndex, endIndex }) => ({
       startMs: series.samples[startIndex].startMs,
       endMs: series.samples[endIndex - 1].endMs,

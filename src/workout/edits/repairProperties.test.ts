@@ -10,6 +10,7 @@ import {
 import type { MetricSample } from '../model/metric';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
+import { sumSampleValues } from '../series/samples';
 import { CLEAN_UP_KINDS, cleanUpWorkout } from './cleanUpWorkout';
 import { joinWorkouts } from './joinWorkouts';
 import { splitWorkout } from './splitWorkout';
@@ -73,6 +74,8 @@ describe('properties of the repair tools', () => {
         for (const kind of TOTAL_METRIC_KINDS) {
           const originals = content.series[kind]?.samples ?? [];
           expect(joined.totals[kind] ?? 0).toBeCloseTo(content.totals[kind] ?? 0, 6);
+          // A total above its samples has a part outside them, which gets a sample of its own.
+          if (sumSampleValues(originals) < (content.totals[kind] ?? 0)) continue;
           expect(rejoinCutSample(joined.series[kind]?.samples ?? [], originals, splitMs)).toEqual(
             originals.map((sample) => ({ ...sample, value: expect.closeTo(sample.value, 6) })),
           );

@@ -10,7 +10,6 @@ import {
 } from '@test/builders/workouts';
 import type { ActivityType } from '../model/activity';
 import type { WorkoutContent } from '../model/workout';
-import { generateManualSeries } from '../series/generateManualSeries';
 import { computeWorkoutStats } from '../series/seriesStats';
 import { splitWorkout } from './splitWorkout';
 
@@ -54,10 +53,9 @@ describe('splitWorkout', () => {
   });
 
   it('gives a typed average and maximum to both parts', () => {
-    const stats = { avg: 150, max: 181 };
-    const heartRate = generateManualSeries('heartRate', stats, buildRecordedRun(), 'instants');
+    const heartRate = { avg: 150, max: 181 };
 
-    const parts = splitAt(buildRecordedRun({ series: { heartRate } }), 400);
+    const parts = splitAt(buildRecordedRun({ series: {}, summaryStats: { heartRate } }), 400);
 
     const expected = { heartRate: { avg: expect.closeTo(150), max: 181 } };
     expect(completeTask(computeWorkoutStats(parts[0]))).toEqual(expected);

@@ -1,25 +1,13 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
+import type { TotalsByKind } from '../model/metric';
+import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
-import { trimWorkout } from './trimWorkout';
-
-/** Returns the workouts before and after `splitMs`. Their totals add up to those of `content`. */
-export function* splitWorkout(
-  content: WorkoutContent,
-  splitMs: number,
-  activityTypes: readonly ActivityType[],
-  capabilities: StoreCapabilities,
-): Task<[WorkoutContent, WorkoutContent]> {
-  const ranges = getSplitRanges(content, splitMs);
-  function* createPart(index: number): Task<WorkoutContent> {
-    const part = yield* trimWorkout(content, ranges[index]);
-    return yield* changeActivity(part, activityTypes[index], capabilities);
-  }
-  return [yield* createPart(0), yield* createPart(1)];
-}
+import { setTotals } from './setTotal';
+import { sliceWorkout } from './trimWorkout';
 
 export function getSplitRanges(
   { startMs, endMs }: TimeRange,
@@ -29,4 +17,38 @@ export function getSplitRanges(
     { startMs, endMs: splitMs },
     { startMs: splitMs, endMs },
   ];
+}
+
+/** Returns what is left of `totals` for each kind in `firstTotals`. */
+export function getRemainingTotals(totals: TotalsByKind, firstTotals: TotalsByKind): TotalsByKind {
+  const remaining: TotalsByKind = {};
+  for (const kind of TOTAL_METRIC_KINDS) {
+    if (firstTotals[kind] !== undefined)
+      remaining[kind] = Math.max((totals[kind] ?? 0) - firstTotals[kind], 0);
+  }
+  return remaining;
+}
+
+/**
+ * Returns the workouts before and after `splitMs`. Their totals add up to those of `content`;
+ * `firstTotals` are those that the athlete gave for the first.
+ */
+export function* splitWorkout(
+  content: WorkoutContent,
+  splitMs: number,
+  activityTypes: readonly ActivityType[],
+  capabilities: StoreCapabilities,
+  firstTotals: TotalsByKind = {},
+): Task<[WorkoutContent, WorkoutContent]> {
+  const ranges = getSplitRanges(content, splitMs);
+  const givenTotals = [firstTotals, getRemainingTotals(content.totals, firstTotals)];
+  function* createPart(index: number): Task<WorkoutContent> {
+    const part = yield* sliceWorkout(content, ranges[index], 'prorate');
+    return yield* changeActivity(
+      yield* setTotals(part, givenTotals[index]),
+      activityTypes[index],
+      capabilities,
+    );
+  }
+  return [yield* createPart(0), yield* createPart(1)];
 }

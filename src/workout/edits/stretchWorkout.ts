@@ -1,24 +1,39 @@
 import type { TimeRange } from '@/types/time';
-import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
-import type { WorkoutContent } from '../model/workout';
-import { scaleSeries } from '../series/scaleSeries';
+import { getActiveMs, getTimeAtActiveMs } from '../model/timeline';
+import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
+import { updateDependents } from './dependents/updateDependents';
 import { mapWorkoutTimes } from './mapWorkoutTimes';
 
-/** Maps all times linearly into `targetRange`. Totals stay, so speed samples scale inversely. */
+/** Maps all times linearly into the given range. Totals stay. */
 export function* stretchWorkout(
   content: WorkoutContent,
   { startMs, endMs }: TimeRange,
 ): Task<WorkoutContent> {
   if (startMs === content.startMs && endMs === content.endMs) return content;
   const ratio = hasDuration(content) ? (endMs - startMs) / (content.endMs - content.startMs) : 1;
-  const mapTime = (timeMs: number): number =>
-    clampValue(startMs + Math.round((timeMs - content.startMs) * ratio), startMs, endMs);
+  const mapped = yield* mapWorkoutTimes(
+    content,
+    (timeMs) => startMs + Math.round((timeMs - content.startMs) * ratio),
+  );
+  return yield* updateDependents(content, { ...mapped, endMs }, { isScaled: true });
+}
 
-  const mapped = yield* mapWorkoutTimes(content, mapTime);
-  // Rounding to milliseconds can collapse a short pause or lap, which the stores reject.
-  const pauses = mapped.pauses.filter(hasDuration);
-  const laps = mapped.laps.filter(hasDuration);
-  return yield* scaleSeries({ ...mapped, endMs, pauses, laps }, 'speed', 1 / ratio);
+/** Maps the active time of `content` linearly onto that of `target`, whose range and pauses it takes. */
+export function* fitToTimeline(
+  content: WorkoutContent,
+  target: WorkoutTimeline,
+): Task<WorkoutContent> {
+  const getActiveOffsetMs = (timeMs: number): number =>
+    getActiveMs({ startMs: content.startMs, endMs: timeMs, pauses: content.pauses });
+  const withoutPauses = yield* mapWorkoutTimes(content, getActiveOffsetMs);
+  const stretched = yield* stretchWorkout(withoutPauses, {
+    startMs: 0,
+    endMs: getActiveMs(target),
+  });
+  const mapped = yield* mapWorkoutTimes(stretched, (activeMs) =>
+    getTimeAtActiveMs(target, activeMs),
+  );
+  return { ...mapped, startMs: target.startMs, endMs: target.endMs, pauses: target.pauses };
 }

@@ -56,7 +56,7 @@ function* forEachClimb(
   }
 }
 
-/** Returns the climb in meters, or null if no point has an altitude. A pause adds no climb. */
+/** Returns the climb in whole meters, or null if no point has an altitude. A pause adds no climb. */
 export function* computeElevationGain(
   route: readonly RoutePoint[],
   pauses: readonly TimeRange[],
@@ -64,7 +64,7 @@ export function* computeElevationGain(
   const profiles = yield* listProfiles(route, pauses);
   let gainM = 0;
   yield* forEachClimb(profiles, (climbM) => (gainM += climbM));
-  return profiles.length > 0 ? gainM : null;
+  return profiles.length > 0 ? Math.round(gainM) : null;
 }
 
 /** Returns the climb from the start at each point. */

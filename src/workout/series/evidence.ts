@@ -24,10 +24,11 @@ export interface Evidence {
 
 export type EvidenceSource = (content: WorkoutContent, kind: TotalMetricKind) => Task<Evidence>;
 
-export const LAP_FIELDS_BY_KIND: Partial<Record<TotalMetricKind, 'distanceM' | 'energyKcal'>> = {
-  distance: 'distanceM',
-  energy: 'energyKcal',
-};
+/** The totals of which a lap states its part, each with the lap's field. */
+export const LAP_TOTALS = [
+  ['distance', 'distanceM'],
+  ['energy', 'energyKcal'],
+] as const;
 
 export function* getSampleEvidence(
   { series }: WorkoutContent,
@@ -38,7 +39,7 @@ export function* getSampleEvidence(
 
 export function createLapEvidenceSource(isIncluded: (lap: WorkoutLap) => boolean): EvidenceSource {
   return function* ({ laps }, kind) {
-    const field = LAP_FIELDS_BY_KIND[kind];
+    const field = LAP_TOTALS.find(([lapKind]) => lapKind === kind)?.[1];
     const samples: MetricSample[] = [];
     yield* forEachInBatches(laps, (lap) => {
       const value = field && isIncluded(lap) ? lap[field] : null;

@@ -4,7 +4,7 @@ import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SeriesStats } from '../model/metric';
 import { METRIC_DEFINITIONS } from '../model/metrics';
-import { mapSeriesValues } from './scaleSeries';
+import { mapSampleValues } from './samples';
 import { createWeightGetter } from './seriesStats';
 
 /** Beyond this exponent, or its inverse, the curve no longer resembles the recording. */
@@ -102,8 +102,12 @@ export function* rescaleSeries(
 ): Task<MetricSeries | null> {
   const distribution = yield* computeDistribution(series, pauses);
   const { min, max } = distribution;
-  const mapMovingValues = (mapValue: (value: number) => number): Task<MetricSeries> =>
-    mapSeriesValues(series, (value) => (isStop(series, value) ? 0 : mapValue(value)));
+  function* mapMovingValues(mapValue: (value: number) => number): Task<MetricSeries> {
+    const samples = yield* mapSampleValues(series.samples, ({ value }) =>
+      isStop(series, value) ? 0 : mapValue(value),
+    );
+    return { ...series, samples };
+  }
 
   if (min === max && target.avg === target.max) return yield* mapMovingValues(() => target.max);
   if (min >= max || target.avg >= target.max) return null;

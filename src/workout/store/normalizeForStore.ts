@@ -2,6 +2,7 @@ import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
+import { clipOutsideData } from '../edits/outsideData';
 import { isLapOrRest } from '../model/laps';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -65,9 +66,10 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
  * where the store drops them, because the app keeps them itself.
  */
 export function* normalizeForStore(
-  requested: WorkoutContent,
+  given: WorkoutContent,
   capabilities: StoreCapabilities,
 ): Task<NormalizedWorkout> {
+  const requested = clipOutsideData(given);
   // No app can write an estimate, so the effort score is saved as the athlete's own.
   const { effortScore, estimatedEffortScore, ...otherFields } = requested;
   const activityType =

@@ -1,6 +1,5 @@
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { deriveSteps } from '../edits/deriveSteps';
 import type {
   MetricSample,
   MetricSeries,
@@ -10,19 +9,16 @@ import type {
 } from '../model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
+import { isSameTotal } from '../series/isSameTotal';
+import { scaleSamples, sumSamples } from '../series/samples';
 import { convertStepsToCadence } from '../series/stepCadence';
 import type { StoreCapabilities } from './healthStore';
-import { isSameTotal } from '../series/isSameTotal';
 import { isCadenceStoredAsSteps } from './metricAvailability';
 import { normalizeIntervalSamples } from './normalizeIntervals';
+import { storeCadenceAsSteps } from './storeCadenceAsSteps';
+import { addSummarySeries } from './summarySeries';
 
-type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'totals'>;
-
-function* sumSeries({ samples }: MetricSeries): Task<number> {
-  let sum = 0;
-  yield* forEachInBatches(samples, ({ value }) => (sum += value));
-  return sum;
-}
+type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'>;
 
 /** Carries each rounding remainder to the next sample, so that the sum and the mean hold. */
 function* roundSeries(
@@ -59,17 +55,13 @@ function* fitSamplesToTotal(
   kind: TotalMetricKind,
 ): Task<MetricSeries | null> {
   const series = seriesByKind[kind] ?? null;
-  const sum = series ? yield* sumSeries(series) : 0;
+  const sum = series ? yield* sumSamples(series.samples) : 0;
   const total = totals[kind] ?? sum;
   if (isSameTotal(total, sum)) return series;
   if (!series || sum === 0) {
     return { kind, samples: [{ startMs, endMs, value: total }], isManual: true };
   }
-  const scaleSample = (sample: MetricSample): MetricSample => ({
-    ...sample,
-    value: (sample.value * total) / sum,
-  });
-  return { ...series, samples: yield* mapInBatches(series.samples, scaleSample) };
+  return { ...series, samples: yield* scaleSamples(series.samples, total / sum) };
 }
 
 function* normalizeTotal(
@@ -80,22 +72,17 @@ function* normalizeTotal(
   const storage = capabilities.getMetricStorage(content.activityType, kind);
   if (storage === null) return {};
   const givenSeries = content.series[kind];
-  const total = content.totals[kind] ?? (givenSeries && (yield* sumSeries(givenSeries)));
+  const total = content.totals[kind] ?? (givenSeries && (yield* sumSamples(givenSeries.samples)));
   if (storage === 'attribute') return { total };
 
   const isTotalStored = capabilities.workoutTotalKinds?.includes(kind);
-  const fittedSeries =
-    isTotalStored && givenSeries ? givenSeries : yield* fitSamplesToTotal(content, kind);
+  // A total that its source stored without samples did not count in daily totals, nor may its copy.
+  const fittedSeries = isTotalStored ? givenSeries : yield* fitSamplesToTotal(content, kind);
   const intervalSeries =
     fittedSeries && (yield* normalizeIntervalSamples(fittedSeries, content.endMs, capabilities));
   const series = intervalSeries && (yield* roundSeries(intervalSeries, capabilities));
   if (isTotalStored) return { total, series };
-  return series ? { total: yield* sumSeries(series), series } : {};
-}
-
-/** True when there is a cadence, and no step samples of the same or a better origin. */
-function needsStepSamples({ cadence, steps }: SeriesByKind): boolean {
-  return cadence !== undefined && (!steps || (steps.isManual && !cadence.isManual));
+  return series ? { total: yield* sumSamples(series.samples), series } : {};
 }
 
 /** Returns the series and totals that the store will hold for `givenContent`. */
@@ -105,10 +92,8 @@ export function* normalizeMetrics(
 ): Task<WorkoutMetrics> {
   const { activityType } = givenContent;
   const isCadenceDerived = isCadenceStoredAsSteps(activityType, capabilities);
-  const content =
-    isCadenceDerived && needsStepSamples(givenContent.series)
-      ? yield* deriveSteps(givenContent)
-      : givenContent;
+  const withSummaries = addSummarySeries(givenContent, capabilities);
+  const content = isCadenceDerived ? yield* storeCadenceAsSteps(withSummaries) : withSummaries;
   const series: SeriesByKind = {};
   const totals: TotalsByKind = {};
   const addSeries = (storedSeries: MetricSeries | null | undefined): void => {
@@ -128,5 +113,5 @@ export function* normalizeMetrics(
   if (isCadenceDerived && series.steps) {
     addSeries(yield* convertStepsToCadence(series.steps));
   }
-  return { series, totals };
+  return { series, summaryStats: {}, totals };
 }

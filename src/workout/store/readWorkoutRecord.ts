@@ -57,12 +57,3 @@ export async function readStoredRecord(
   };
   return { summary, content, unreadableParts, uncopyableParts };
 }
-
-/** Reads a workout as the app shows and edits it. */
-export function readWorkoutRecord(
-  store: HealthStore,
-  id: string,
-  yieldControl: YieldControl,
-): Promise<WorkoutRecord> {
-  return readStoredRecord(store, id, yieldControl);
-}

@@ -3,20 +3,21 @@ import ActivityIcon from '@/components/ActivityIcon';
 import ActivityPickerSheet from '@/components/ActivityPickerSheet';
 import Dialog from '@/components/common/Dialog';
 import { useServices } from '@/context/ServicesContext';
-import { listDroppedDraftKinds } from '@/editor/draft/changeDraftActivity';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { describeDroppedKinds } from '@/presentation/editor/editorTexts';
+import type { ResetText } from '@/presentation/editor/resetTexts';
+import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import { useEditorControls } from '../hooks/useEditorControls';
 import PickerRow from './PickerRow';
 
 interface ActivityRowProps {
   draft: DraftWorkout;
-  previousText?: string;
+  resetText?: ResetText;
 }
 
-const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
+const ActivityRow: React.FC<ActivityRowProps> = ({ draft, resetText }) => {
   const { capabilities } = useServices().healthStore;
   const { controller } = useEditorControls();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -26,12 +27,12 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
 
   const handleConfirm = (type: ActivityType): void => {
     setUnconfirmedType(null);
-    void controller.applyEdit({ type: 'activity', activityType: type });
+    void controller.applyCommand({ type: 'activity', activityType: type });
   };
 
   const handleSelect = (type: ActivityType): void => {
     setIsPickerOpen(false);
-    if (listDroppedDraftKinds(draft, type, capabilities).length > 0) setUnconfirmedType(type);
+    if (listDroppedKinds(draft.content, type, capabilities).length > 0) setUnconfirmedType(type);
     else handleConfirm(type);
   };
 
@@ -41,8 +42,8 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
         label="Activity"
         text={label}
         icon={<ActivityIcon activityType={activityType} size={36} />}
-        previousText={previousText}
-        resetTarget="activity"
+        resetText={resetText}
+        resetField="activity"
         onOpen={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
@@ -56,7 +57,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, previousText }) => {
         <Dialog
           title={`Change to ${ACTIVITY_APPEARANCE[unconfirmedType].label}?`}
           message={describeDroppedKinds(
-            listDroppedDraftKinds(draft, unconfirmedType, capabilities),
+            listDroppedKinds(draft.content, unconfirmedType, capabilities),
           )}
           actions={[
             {

@@ -1,5 +1,6 @@
 import React from 'react';
 import DateTimeButton from '@/components/DateTimeButton';
+import type { ResetText } from '@/presentation/editor/resetTexts';
 import type { TimeZoneId } from '@/types/time';
 import { useEditorControls } from '../hooks/useEditorControls';
 import FieldRow from './FieldRow';
@@ -10,31 +11,23 @@ interface DateTimeRowProps {
   edge: 'start' | 'end';
   timeMs: number;
   timeZone: TimeZoneId;
-  previousText?: string;
+  resetText?: ResetText;
   error?: string;
 }
 
-const DateTimeRow: React.FC<DateTimeRowProps> = ({
-  edge,
-  timeMs,
-  timeZone,
-  previousText,
-  error,
-}) => {
+const DateTimeRow: React.FC<DateTimeRowProps> = ({ edge, timeMs, timeZone, resetText, error }) => {
   const { controller } = useEditorControls();
   const isStart = edge === 'start';
   const label = isStart ? 'Start' : 'End';
 
   const handleChange = (pickedMs: number): Promise<void> =>
-    isStart
-      ? controller.applyEdit({ type: 'start', startMs: pickedMs })
-      : controller.pickEnd(pickedMs);
+    isStart ? controller.pickStart(pickedMs) : controller.pickEnd(pickedMs);
 
   return (
     <FieldRow
       label={label}
-      previousText={previousText}
-      resetTarget={isStart ? 'start' : 'duration'}
+      resetText={resetText}
+      resetField={isStart ? 'start' : 'duration'}
       error={error}
     >
       {PICKER_MODES.map((mode) => (
@@ -44,7 +37,7 @@ const DateTimeRow: React.FC<DateTimeRowProps> = ({
           mode={mode}
           timeMs={timeMs}
           timeZone={timeZone}
-          isChanged={previousText !== undefined}
+          isChanged={resetText !== undefined}
           hasError={error !== undefined}
           onChange={handleChange}
         />

@@ -2,16 +2,18 @@ import React from 'react';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import type { DraftWorkout } from '@/editor/draft/draft';
-import { hasUnsavedChanges } from '@/editor/form/formState';
+import { hasPendingInput, hasUnsavedChanges } from '@/editor/form/formState';
 import type { StackRouteParams } from '@/navigation/routeParams';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { EditorControlsContext } from '../hooks/useEditorControls';
 import { useSaveRequest } from '../hooks/useSaveRequest';
 import LeaveGuard from '../modals/LeaveGuard';
 import OverrunDialog from '../modals/OverrunDialog';
+import PlausibilityGuard from '../modals/PlausibilityGuard';
 import SaveFlow from '../modals/SaveFlow';
 import EffortSection from './EffortSection';
 import FieldToolbar from './FieldToolbar';
+import HistoryButtons from './HistoryButtons';
 import MainFields from './MainFields';
 import RecordingSection from './RecordingSection';
 import SaveButton from './SaveButton';
@@ -27,7 +29,7 @@ interface DraftEditorProps {
 
 const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose }) => {
   const { controls, state, view, isBusy } = useDraftEditor(initialDraft);
-  const { changes, requestSave, closeSave } = useSaveRequest(controls);
+  const { changes, isPreparing, requestSave, closeSave } = useSaveRequest(controls);
   const { history, overrunPrompt } = state;
   const { content, originals } = history.draft;
 
@@ -38,10 +40,16 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
         subtitle={isBusy ? 'Updating the recording…' : view.summary}
         leaveKind="dismiss"
         onLeave={onClose}
+        actions={
+          <HistoryButtons
+            canUndo={history.versionIndex > 0 || hasPendingInput(state)}
+            canRedo={history.versionIndex < history.versions.length - 1}
+          />
+        }
         trailing={
           <SaveButton
             isBlocked={view.firstInvalidFieldId !== null}
-            isBusy={isBusy}
+            isBusy={isBusy || isPreparing}
             onPress={requestSave}
           />
         }
@@ -60,7 +68,11 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
       </ScrollBody>
       <FieldToolbar />
       {overrunPrompt && <OverrunDialog prompt={overrunPrompt} />}
-      {changes && <SaveFlow {...changes} onClose={closeSave} />}
+      {changes && (
+        <PlausibilityGuard changes={changes} onCancel={closeSave}>
+          <SaveFlow {...changes} onClose={closeSave} />
+        </PlausibilityGuard>
+      )}
       <LeaveGuard hasChanges={hasUnsavedChanges(state)} />
     </EditorControlsContext>
   );

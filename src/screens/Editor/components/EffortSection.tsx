@@ -4,8 +4,8 @@ import Card from '@/components/common/Card';
 import MetricIcon from '@/components/MetricIcon';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import type { DraftHistory } from '@/editor/draft/draft';
-import { formatPreviousEffort } from '@/presentation/editor/editorTexts';
+import type { DraftHistory } from '@/editor/history/draftHistory';
+import { formatEffortReset } from '@/presentation/editor/resetTexts';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import { useEditorControls } from '../hooks/useEditorControls';
 import EffortScale from './EffortScale';
@@ -25,7 +25,7 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
   const handleChange = (score: number | null): void => {
     if (score === effortScore) return;
     haptics.playSelection();
-    void controller.applyEdit({ type: 'effort', kind: 'effortScore', effortScore: score });
+    void controller.applyCommand({ type: 'effort', effortScore: score });
   };
 
   return (
@@ -33,8 +33,8 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
       <FieldRow
         label="Effort"
         icon={<MetricIcon kind="effortScore" />}
-        previousText={formatPreviousEffort(history)}
-        resetTarget="effortScore"
+        resetText={formatEffortReset(history)}
+        resetField="effortScore"
       >
         <EffortStepper effortScore={effortScore} onChange={handleChange} />
       </FieldRow>

@@ -7,14 +7,14 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import { formatMetric, joinMeasurement } from '@/presentation/format/metricFormat';
 import { runTask } from '@/utils/task';
-import { copyAltitudes } from '@/workout/edits/copyAltitudes';
+import { findAltitudeSource } from '@/workout/edits/copyAltitudes';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeElevationGain } from '@/workout/route/elevationGain';
 import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile } from '../hooks/useTrackFile';
 import TrackFileDialog from '../modals/trackImport/TrackFileDialog';
 
-const REFUSALS = {
+const FILE_ERRORS = {
   noAltitudes: {
     title: 'This file has no altitudes.',
     message: 'Choose a recording or a planned route that includes elevation.',
@@ -57,20 +57,21 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiall
   const handleUseRoute = (): void => {
     setIsOpen(false);
     haptics.playConfirmation();
-    void controller.applyEdit({ type: 'total', kind: 'elevation', total: gainM });
+    void controller.applyCommand({ type: 'total', kind: 'elevation', total: gainM, activityType });
   };
 
   const handleUseFile = async (): Promise<void> => {
     setIsOpen(false);
     const file = await readFile();
     if (!file) return;
-    const result = await runTask(copyAltitudes(content, file.tracks), yieldControl);
-    if ('refusal' in result) {
-      refuseFile(REFUSALS[result.refusal]);
+    const fileRoutes = file.tracks.map((track) => track.route);
+    const source = await runTask(findAltitudeSource(content, fileRoutes), yieldControl);
+    if (typeof source === 'string') {
+      refuseFile(FILE_ERRORS[source]);
       return;
     }
     haptics.playConfirmation();
-    await controller.applyRouteChange({ content: result.content });
+    await controller.applyCommand({ type: 'altitudes', route: source });
   };
 
   const gainText =

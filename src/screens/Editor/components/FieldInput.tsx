@@ -18,7 +18,7 @@ const FieldInput: React.FC<FieldInputProps> = ({ layout, ...field }) => {
       text={field.text}
       unit={layout === 'single' ? field.unit : undefined}
       keyboard={field.isTime ? 'time' : 'decimal'}
-      isChanged={field.previousText !== null}
+      isChanged={field.isChanged}
       hasError={field.error !== undefined}
       onChangeText={(text) => controller.typeText(field.id, text)}
       onBlur={() => controller.commitField(field.id)}

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import FieldError from '@/components/common/FieldError';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
-import type { ResetTarget } from '@/editor/draft/draft';
+import type { EditorField } from '@/editor/commands/command';
+import type { ResetText } from '@/presentation/editor/resetTexts';
 import ResetLink from './ResetLink';
 
 const AVERAGE_CHARACTER_WIDTH = 7.5;
@@ -15,8 +16,8 @@ interface FieldRowProps {
   /** Shown after the label, for controls that have no room for it. */
   unit?: string;
   icon?: React.ReactNode;
-  previousText?: string;
-  resetTarget: ResetTarget;
+  resetText?: ResetText;
+  resetField: EditorField;
   error?: string;
   children: React.ReactNode;
 }
@@ -33,13 +34,13 @@ const FieldRow: React.FC<FieldRowProps> = ({
   label,
   unit,
   icon,
-  previousText,
-  resetTarget,
+  resetText,
+  resetField,
   error,
   children,
 }) => {
   const { fontScale } = useWindowDimensions();
-  const textWidth = estimateMinTextWidth(label, previousText !== undefined) * fontScale;
+  const textWidth = estimateMinTextWidth(label, resetText !== undefined) * fontScale;
   // With less room than this, the controls move below the label.
   const flexBasis = textWidth + (icon ? ICON_COLUMN_WIDTH : 0);
   return (
@@ -54,8 +55,8 @@ const FieldRow: React.FC<FieldRowProps> = ({
                 <AppText variant="secondary" color="secondary">{` ${unit}`}</AppText>
               )}
             </AppText>
-            {previousText !== undefined && (
-              <ResetLink label={label} previousText={previousText} target={resetTarget} />
+            {resetText !== undefined && (
+              <ResetLink label={label} resetText={resetText} target={resetField} />
             )}
           </View>
         </View>

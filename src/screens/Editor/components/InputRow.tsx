@@ -1,7 +1,7 @@
 import React from 'react';
 import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
 import type { FieldView } from '@/presentation/editor/describeForm';
-import { formatPreviousTexts } from '@/presentation/editor/editorTexts';
+import { joinResetTexts } from '@/presentation/editor/resetTexts';
 import FieldInput from './FieldInput';
 import FieldRow from './FieldRow';
 
@@ -13,8 +13,8 @@ const InputRow: React.FC<InputRowProps> = ({ iconKind, ...field }) => (
   <FieldRow
     label={field.label}
     icon={iconKind && <MetricIcon kind={iconKind} />}
-    previousText={formatPreviousTexts([field], field.unit)}
-    resetTarget={field.resetTarget}
+    resetText={joinResetTexts([field], field.unit)}
+    resetField={field.resetField}
     error={field.error}
   >
     <FieldInput {...field} layout="single" />

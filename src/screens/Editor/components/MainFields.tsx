@@ -1,9 +1,9 @@
 import React, { useMemo } from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { DraftHistory } from '@/editor/draft/draft';
+import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { FormView } from '@/presentation/editor/describeForm';
-import { formatPreviousPickerValues } from '@/presentation/editor/editorTexts';
+import { formatPickerResets } from '@/presentation/editor/resetTexts';
 import ActivityRow from './ActivityRow';
 import DateTimeRow from './DateTimeRow';
 import InputRow from './InputRow';
@@ -17,31 +17,28 @@ interface MainFieldsProps {
 const MainFields: React.FC<MainFieldsProps> = ({ history, view: { fields, range, errors } }) => {
   const format = useDisplayFormat();
   const { startMs, endMs } = range;
-  const previousTexts = useMemo(
-    () => formatPreviousPickerValues(history, { startMs, endMs }, format),
-    [history, startMs, endMs, format],
-  );
+  const resetTexts = useMemo(() => formatPickerResets(history, format), [history, format]);
   const { content } = history.draft;
   return (
     <RowGroup>
-      <ActivityRow draft={history.draft} previousText={previousTexts.activity} />
+      <ActivityRow draft={history.draft} resetText={resetTexts.activity} />
       <DateTimeRow
         edge="start"
         timeMs={startMs}
         timeZone={content.timeZone}
-        previousText={previousTexts.start}
+        resetText={resetTexts.start}
       />
       <DateTimeRow
         edge="end"
         timeMs={endMs}
         timeZone={content.timeZone}
-        previousText={previousTexts.end}
+        resetText={resetTexts.end}
         error={errors.end}
       />
       {[fields.duration, fields.distance, fields.pace].map(
         (field) => field && <InputRow key={field.id} {...field} />,
       )}
-      <TimeZoneRow content={content} previousText={previousTexts.timeZone} />
+      <TimeZoneRow content={content} resetText={resetTexts.timeZone} />
     </RowGroup>
   );
 };

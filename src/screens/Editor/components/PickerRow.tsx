@@ -2,7 +2,8 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import { SPACE_SCALE } from '@/constants/theme';
-import type { ResetTarget } from '@/editor/draft/draft';
+import type { EditorField } from '@/editor/commands/command';
+import type { ResetText } from '@/presentation/editor/resetTexts';
 import ResetLink from './ResetLink';
 
 interface PickerRowProps {
@@ -10,8 +11,8 @@ interface PickerRowProps {
   text: string;
   /** Replaces the visible label. */
   icon?: React.ReactNode;
-  previousText?: string;
-  resetTarget: ResetTarget;
+  resetText?: ResetText;
+  resetField: EditorField;
   onOpen: () => void;
 }
 
@@ -20,8 +21,8 @@ const PickerRow: React.FC<PickerRowProps> = ({
   label,
   text,
   icon,
-  previousText,
-  resetTarget,
+  resetText,
+  resetField,
   onOpen,
 }) => (
   <>
@@ -32,9 +33,9 @@ const PickerRow: React.FC<PickerRowProps> = ({
       accessibilityLabel={`${label}, ${text}`}
       onPress={onOpen}
     />
-    {previousText !== undefined && (
+    {resetText !== undefined && (
       <View style={styles.reset}>
-        <ResetLink label={label} previousText={previousText} target={resetTarget} />
+        <ResetLink label={label} resetText={resetText} target={resetField} />
       </View>
     )}
   </>

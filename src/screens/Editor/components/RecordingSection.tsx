@@ -1,10 +1,12 @@
 import React from 'react';
-import type { DraftHistory } from '@/editor/draft/draft';
+import { isFieldCommand } from '@/editor/commands/command';
+import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { StackRouteParams } from '@/navigation/routeParams';
+import OutsideDataNotice from './OutsideDataNotice';
 import RepairTools from './RepairTools';
 import RouteSection from './RouteSection';
 import SplitParts from './SplitParts';
-import UndoNotice from './UndoNotice';
+import ToolNotice from './ToolNotice';
 import UnreadableNotice from './UnreadableNotice';
 
 interface RecordingSectionProps {
@@ -14,21 +16,27 @@ interface RecordingSectionProps {
 
 /** The route, the repair tools and their results. */
 const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) => {
-  const { checkpoint, draft, lastAction } = history;
+  const { draft, commands } = history;
+  const lastCommand = commands.at(-1);
   const { content, originals, secondPart } = draft;
 
   return (
     <>
       {originals.map((original) => (
-        <UnreadableNotice key={original.summary.id} original={original} history={history} />
+        <UnreadableNotice
+          key={original.summary.id}
+          original={original}
+          routeOrigin={draft.routeOrigin}
+        />
       ))}
-      <RouteSection content={content} isPatch={originals.length > 0} fileUri={params.fileUri} />
+      <OutsideDataNotice content={content} />
+      <RouteSection history={history} fileUri={params.fileUri} />
       <RepairTools
         draft={draft}
         initialTool={params.tool === 'elevation' ? undefined : params.tool}
         joinWorkoutId={params.joinWorkoutId}
       />
-      {lastAction && <UndoNotice action={lastAction.type} hasLaterChanges={draft !== checkpoint} />}
+      {lastCommand && !isFieldCommand(lastCommand) && <ToolNotice command={lastCommand} />}
       {secondPart && <SplitParts firstPart={content} secondPart={secondPart} />}
     </>
   );

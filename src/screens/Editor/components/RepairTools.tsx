@@ -9,8 +9,8 @@ import Dialog from '@/components/common/Dialog';
 import FullScreenModal from '@/components/common/FullScreenModal';
 import TileButton from '@/components/common/TileButton';
 import { SPACE_SCALE } from '@/constants/theme';
+import type { RepairCommand, RepairTool } from '@/editor/commands/command';
 import type { DraftWorkout } from '@/editor/draft/draft';
-import type { RepairResult, RepairTool } from '@/editor/draft/repair';
 import { getUnavailableReason } from '@/presentation/repair/toolAvailability';
 import { useEditorControls } from '../hooks/useEditorControls';
 import CleanUpTool from '../modals/repair/CleanUpTool';
@@ -48,9 +48,9 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, initialTool, joinWorko
     setOpenTool(tool);
   };
   const handleClose = (): void => setOpenTool(null);
-  const handleApply = (result: RepairResult): void => {
+  const handleApply = (command: RepairCommand): void => {
     setOpenTool(null);
-    void controller.applyRepair(result);
+    void controller.applyCommand(command);
   };
   const toolProps = { content, onApply: handleApply, onClose: handleClose };
 

@@ -6,7 +6,7 @@ import Touchable from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { ResetTarget } from '@/editor/draft/draft';
+import type { EditorField } from '@/editor/commands/command';
 import { useEditorControls } from '../hooks/useEditorControls';
 
 const LINK_HEIGHT = 18;
@@ -14,31 +14,33 @@ const HIT_SLOP = (MIN_TOUCH_SIZE - LINK_HEIGHT) / 2;
 
 interface ResetLinkProps {
   label: string;
-  previousText: string;
-  target: ResetTarget;
+  resetText: string | null;
+  target: EditorField;
 }
 
 /** Shows the old value of a changed field, and restores it when pressed. */
-const ResetLink: React.FC<ResetLinkProps> = ({ label, previousText, target }) => {
+const ResetLink: React.FC<ResetLinkProps> = ({ label, resetText, target }) => {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const { controller } = useEditorControls();
 
+  const linkText = resetText === null ? 'Reset' : `was ${resetText}`;
+
   const handlePress = (): void => {
     haptics.playSelection();
-    void controller.resetTarget(target);
+    void controller.resetField(target);
   };
 
   return (
     <Touchable
-      aria-label={`Reset ${label.toLowerCase()}, was ${previousText}`}
+      aria-label={`Reset ${label.toLowerCase()}${resetText === null ? '' : `, ${linkText}`}`}
       hitSlop={HIT_SLOP}
       onPress={handlePress}
       style={styles.link}
     >
       <Undo2 size={13} color={colors.accent} style={styles.icon} />
       <AppText variant="badge" color="accent" style={styles.text}>
-        was {previousText}
+        {linkText}
       </AppText>
     </Touchable>
   );

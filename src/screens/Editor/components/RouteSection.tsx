@@ -5,9 +5,9 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RouteChange } from '@/editor/draft/routeEdit';
+import type { DraftHistory } from '@/editor/history/draftHistory';
+import type { TrackSelection } from '@/editor/trackImport/applyTrack';
 import { formatCount } from '@/presentation/format/textFormat';
-import type { WorkoutContent } from '@/workout/model/workout';
 import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile, type ImportedFile } from '../hooks/useTrackFile';
 import ImportReviewSheet from '../modals/trackImport/ImportReviewSheet';
@@ -17,14 +17,14 @@ import ImportButton from './ImportButton';
 import RoutePreview from './RoutePreview';
 
 interface RouteSectionProps {
-  content: WorkoutContent;
-  isPatch: boolean;
+  history: DraftHistory;
   /** A file that another app opened. It is imported at once. */
   fileUri?: string;
 }
 
-/** The route preview with Import GPX and Remove route, or the invitation to import one. */
-const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }) => {
+/** The route preview with Import GPX and Remove route, or the button that imports one. */
+const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri }) => {
+  const { content } = history.draft;
   const { controller } = useEditorControls();
   const format = useDisplayFormat();
   const { status, readFile, resetStatus } = useTrackFile();
@@ -48,14 +48,14 @@ const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }
     setImportedFile(await readFile());
   };
 
-  const handleApply = (change: RouteChange): void => {
+  const handleApply = (selection: TrackSelection): void => {
     setImportedFile(null);
-    void controller.applyRouteChange(change);
+    void controller.applyCommand({ type: 'import', ...selection });
   };
 
   const handleRemove = (): void => {
     setIsRemoving(false);
-    void controller.applyRouteChange({ content: { ...content, route: [] }, routeOrigin: 'none' });
+    void controller.applyCommand({ type: 'removeRoute' });
   };
 
   return (
@@ -82,8 +82,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({ content, isPatch, fileUri }
       {importedFile && (
         <ImportReviewSheet
           file={importedFile}
-          content={content}
-          isPatch={isPatch}
+          history={history}
           onApply={handleApply}
           onClose={() => setImportedFile(null)}
         />

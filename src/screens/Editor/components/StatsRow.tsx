@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
 import MetricIcon from '@/components/MetricIcon';
 import { SPACE_SCALE } from '@/constants/theme';
-import { isRecordingError } from '@/editor/form/validateStats';
 import type { FieldView } from '@/presentation/editor/describeForm';
-import { formatPreviousTexts } from '@/presentation/editor/editorTexts';
+import { joinResetTexts } from '@/presentation/editor/resetTexts';
 import { getPartName } from '@/presentation/format/textFormat';
 import { METRIC_APPEARANCE } from '@/presentation/metricAppearance';
 import type { SeriesMetricKind } from '@/workout/model/metric';
@@ -28,14 +27,14 @@ const StatsRow: React.FC<StatsRowProps> = ({ kind, avg, max }) => {
         label={METRIC_APPEARANCE[kind].label}
         unit={avg.unit}
         icon={<MetricIcon kind={kind} />}
-        previousText={formatPreviousTexts([avg, max])}
-        resetTarget={kind}
+        resetText={joinResetTexts([avg, max])}
+        resetField={kind}
         error={error}
       >
         <FieldInput {...avg} layout="paired" />
         <FieldInput {...max} layout="paired" />
       </FieldRow>
-      {isRecordingError(error) && (
+      {(avg.isRecordingError || max.isRecordingError) && (
         <Button
           label={`Remove the ${getPartName(kind)} recording`}
           variant="link"

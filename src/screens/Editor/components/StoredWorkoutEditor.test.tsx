@@ -1,8 +1,10 @@
-import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
-import { openWorkoutDetail } from '@test/openWorkoutDetail';
-import { pickDateTime, pressButton, returnToForeground } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildInstantSeries } from '@test/builders/repair';
+import { readAllRecords } from '@test/builders/saveJobs';
+import { buildContent, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
+import { enterText, pickDateTime, pressButton, returnToForeground } from '@test/renderApp';
 
 describe('loading a workout into the editor', () => {
   it('can be retried after a failure', async () => {
@@ -47,9 +49,24 @@ describe('loading a workout into the editor', () => {
     expect(screen.getByLabelText('Average heart rate')).toHaveDisplayValue('150');
   });
 
+  it('saves a heart rate that synced while the editor was open', async () => {
+    const { healthStore } = await openWorkoutDetail(buildContent());
+    await pressButton('Edit');
+    await enterText('Energy', '300');
+    const heartRate = buildInstantSeries('heartRate', [140, 150]);
+    await healthStore.writeSamples('workout-1', heartRate);
+
+    await pressButton('Save');
+    await pressButton('Confirm');
+
+    const [saved] = await readAllRecords(healthStore);
+    expect(saved.content).toMatchObject({ totals: { energy: 300 }, series: { heartRate } });
+  });
+
   it('applies earlier edits to a route that is allowed later', async () => {
     const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
     const { healthStore } = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
+    jest.spyOn(healthStore, 'requestRouteConsent').mockResolvedValueOnce(false);
     await pressButton('Edit');
     await pickDateTime(/^Start time/, 'time', '09:30');
 

@@ -5,8 +5,8 @@ import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useServices } from '@/context/ServicesContext';
 import { createDraft } from '@/editor/draft/createDraft';
 import { useTaskResult } from '@/hooks/useTaskResult';
-import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { StackRouteParams } from '@/navigation/routeParams';
+import { useConsentedRecord } from '../hooks/useConsentedRecord';
 import DraftEditor from './DraftEditor';
 import EditorSkeleton from './EditorSkeleton';
 
@@ -23,7 +23,7 @@ const StoredWorkoutEditor: React.FC<StoredWorkoutEditorProps> = ({
   onClose,
 }) => {
   const { capabilities } = useServices().healthStore;
-  const { record, errorCode, reloadRecord } = useWorkoutRecord(workoutId);
+  const { record, errorCode, reloadRecord } = useConsentedRecord(workoutId);
   const loadDraft = useCallback(
     () => record && createDraft(record, capabilities),
     [record, capabilities],

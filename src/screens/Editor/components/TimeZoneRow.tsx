@@ -1,4 +1,5 @@
 import React, { useState } from 'react';
+import type { ResetText } from '@/presentation/editor/resetTexts';
 import { formatTimeZone } from '@/presentation/format/dateFormat';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { useEditorControls } from '../hooks/useEditorControls';
@@ -7,20 +8,17 @@ import PickerRow from './PickerRow';
 
 interface TimeZoneRowProps {
   content: WorkoutContent;
-  previousText?: string;
+  resetText?: ResetText;
 }
 
-const TimeZoneRow: React.FC<TimeZoneRowProps> = ({
-  content: { startMs, timeZone },
-  previousText,
-}) => {
+const TimeZoneRow: React.FC<TimeZoneRowProps> = ({ content: { startMs, timeZone }, resetText }) => {
   const { controller } = useEditorControls();
   const [isOpen, setIsOpen] = useState(false);
 
   const handleSelect = (selectedZone: string): void => {
     setIsOpen(false);
     if (selectedZone === timeZone) return;
-    void controller.applyEdit({ type: 'timeZone', timeZone: selectedZone });
+    void controller.applyCommand({ type: 'timeZone', timeZone: selectedZone });
   };
 
   return (
@@ -28,8 +26,8 @@ const TimeZoneRow: React.FC<TimeZoneRowProps> = ({
       <PickerRow
         label="Time zone"
         text={formatTimeZone(startMs, timeZone)}
-        previousText={previousText}
-        resetTarget="timeZone"
+        resetText={resetText}
+        resetField="timeZone"
         onOpen={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,39 +1,53 @@
-import React from 'react';
+import type React from 'react';
+import { useState } from 'react';
 import Notice from '@/components/common/Notice';
-import type { DraftHistory } from '@/editor/draft/draft';
-import { isHistoryReplayable } from '@/editor/draft/draftHistory';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
+import type { RouteOrigin } from '@/editor/draft/draft';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { describeUnreadableParts } from '@/presentation/editor/editorTexts';
+import { describeStoreError } from '@/presentation/store/storeTexts';
 import type { WorkoutRecord } from '@/workout/model/workout';
-import { useReloadOriginal } from '../hooks/useReloadOriginal';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
+import { useEditorControls } from '../hooks/useEditorControls';
 
 interface UnreadableNoticeProps {
   original: WorkoutRecord;
-  history: DraftHistory;
+  routeOrigin: RouteOrigin;
 }
 
-const UnreadableNotice: React.FC<UnreadableNoticeProps> = ({ original, history }) => {
+const UnreadableNotice: React.FC<UnreadableNoticeProps> = ({ original, routeOrigin }) => {
+  const { healthStore } = useServices();
+  const { refreshOriginals } = useEditorControls();
   const openLink = useOpenLink();
+  const showToast = useShowToast();
   const { storeName } = useStoreTexts();
-  const { isReloading, reloadOriginal } = useReloadOriginal(original);
-  const description = describeUnreadableParts(original, history.draft.routeOrigin, storeName);
-  const canReload = isHistoryReplayable(history);
-
-  useOnForeground(() => {
-    if (canReload && description?.reason === 'accessDenied') void reloadOriginal();
-  });
+  const [isReloading, setIsReloading] = useState(false);
+  const description = describeUnreadableParts(original, routeOrigin, storeName);
 
   if (!description) return null;
   if (isReloading) return <Notice tone="info" message="Reading the workout again…" />;
+
+  const handleReload = async (): Promise<void> => {
+    setIsReloading(true);
+    try {
+      if (description.reason === 'consentRequired')
+        await healthStore.requestRouteConsent(original.summary.id);
+      await refreshOriginals();
+    } catch (error) {
+      showToast(describeStoreError(getStoreErrorCode(error), healthStore.capabilities.platform));
+    } finally {
+      setIsReloading(false);
+    }
+  };
+
   const actionsByReason = {
-    consentRequired: { label: 'Allow', onPress: reloadOriginal },
-    failed: { label: 'Retry', onPress: reloadOriginal },
+    consentRequired: { label: 'Allow', onPress: handleReload },
+    failed: { label: 'Retry', onPress: handleReload },
     accessDenied: { label: 'Turn on', onPress: () => openLink('openHealthAccess') },
   };
-  const action = canReload ? actionsByReason[description.reason] : undefined;
-  return <Notice message={description.message} action={action} />;
+  return <Notice message={description.message} action={actionsByReason[description.reason]} />;
 };
 
 export default UnreadableNotice;

@@ -1,11 +1,13 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { DraftController, type EditorState } from '@/editor/form/DraftController';
-import type { FormView } from '@/presentation/editor/describeForm';
+import { refreshOriginals } from '@/editor/refreshOriginals';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { describeForm, type FormView } from '@/presentation/editor/describeForm';
 import type { EditorControls } from './useEditorControls';
 
 /** An edit that finishes sooner shows no busy state, which would only flicker. */
@@ -45,16 +47,26 @@ export function useDraftEditor(initialDraft: DraftWorkout): DraftEditorState {
     const controller = new DraftController(initialDraft, { ...context, yieldControl, onError });
     const inputsById: EditorControls['inputsById'] = new Map();
     const focusInvalidField = (): void => {
-      const { firstInvalidFieldId } = controller.getView();
+      const firstInvalidFieldId = controller.findInvalidField();
       if (firstInvalidFieldId === null) return;
       haptics.playError();
       // Only a new focus scrolls the field into view, and it may be the focused one.
       Keyboard.dismiss();
       inputsById.get(firstInvalidFieldId)?.focus();
     };
-    return { controller, inputsById, focusInvalidField };
+    return {
+      controller,
+      inputsById,
+      focusInvalidField,
+      refreshOriginals: () => refreshOriginals(controller, healthStore, yieldControl),
+    };
   });
+
+  // Access may have been granted, or a watch may have synced. Save repeats a read that fails here.
+  useOnForeground(
+    useCallback(() => void controls.refreshOriginals().catch(() => undefined), [controls]),
+  );
   const state = useSyncExternalStore(controls.controller.subscribe, controls.controller.getState);
   const isBusy = useDelayedFlag(state.isApplying, BUSY_DELAY_MS);
-  return { controls, state, view: controls.controller.getView(), isBusy };
+  return { controls, state, view: describeForm(state, context), isBusy };
 }

@@ -11,6 +11,8 @@ export interface EditorControls {
   inputsById: Map<FieldId, ValueInputHandle | null>;
   /** Does nothing while all fields are valid. */
   focusInvalidField: () => void;
+  /** Rejects when an original cannot be read. */
+  refreshOriginals: () => Promise<void>;
 }
 
 export const EditorControlsContext = createContext<EditorControls | null>(null);

@@ -6,6 +6,7 @@ import type { EditorControls } from './useEditorControls';
 interface SaveRequestState {
   /** What the open save flow is about to save; null while it is closed. */
   changes: WorkoutChanges | null;
+  isPreparing: boolean;
   /** Opens the save flow, or focuses the first invalid field. */
   requestSave: () => Promise<void>;
   closeSave: () => void;
@@ -14,6 +15,7 @@ interface SaveRequestState {
 export function useSaveRequest({
   controller,
   focusInvalidField,
+  refreshOriginals,
 }: EditorControls): SaveRequestState {
   const [changes, setChanges] = useState<WorkoutChanges | null>(null);
   const [isPreparing, setIsPreparing] = useState(false);
@@ -22,13 +24,17 @@ export function useSaveRequest({
     if (isPreparing || changes) return;
     setIsPreparing(true);
     // Queued before the blur, so that canceling a prompt for the focused field cancels the save.
-    const preparation = controller.prepareChanges();
+    const commit = controller.commitFields();
     Keyboard.dismiss();
-    setChanges(await preparation);
+    if (await commit) {
+      // The save job reads the originals too, and reports a failure to do so.
+      await refreshOriginals().catch(() => undefined);
+      setChanges(await controller.prepareChanges());
+    }
     setIsPreparing(false);
     focusInvalidField();
   };
 
   const closeSave = useCallback(() => setChanges(null), []);
-  return { changes, requestSave, closeSave };
+  return { changes, isPreparing, requestSave, closeSave };
 }

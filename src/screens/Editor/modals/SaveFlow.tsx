@@ -33,7 +33,7 @@ function getSheetTitle({ originals, overlappingSummary }: SaveReview): string {
   return originals.length > 0 ? 'Save changes' : 'Save workout';
 }
 
-/** Mounted on Save: asks what must be asked, then starts the save job. */
+/** Mounted on Save: shows the confirmation sheet if one is needed, then starts the save job. */
 const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
   const { colors } = useTheme();
   const { platform } = useServices().healthStore.capabilities;
@@ -64,24 +64,26 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
   }
 
   const { overlappingSummary, diff } = review;
-  const footer = overlappingSummary ? (
-    <>
-      <Button
-        label="Save as new"
-        variant="tinted"
-        onPress={handleConfirm}
-        style={FOOTER_BUTTON_STYLE}
-      />
-      <Button
-        label="Patch that one"
-        isBusy={patch.isLoading}
-        onPress={() => reviewPatch(overlappingSummary.id)}
-        style={FOOTER_BUTTON_STYLE}
-      />
-    </>
-  ) : (
-    <Button label="Confirm" onPress={handleConfirm} style={FOOTER_BUTTON_STYLE} />
-  );
+  const canPatch = outputs.length === 1 && originals.length === 0;
+  const footer =
+    overlappingSummary && canPatch ? (
+      <>
+        <Button
+          label="Save as new"
+          variant="tinted"
+          onPress={handleConfirm}
+          style={FOOTER_BUTTON_STYLE}
+        />
+        <Button
+          label="Patch that one"
+          isBusy={patch.isLoading}
+          onPress={() => reviewPatch(overlappingSummary.id)}
+          style={FOOTER_BUTTON_STYLE}
+        />
+      </>
+    ) : (
+      <Button label="Confirm" onPress={handleConfirm} style={FOOTER_BUTTON_STYLE} />
+    );
 
   return (
     <Sheet title={getSheetTitle(review)} footer={footer} onClose={onClose}>
@@ -91,8 +93,9 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
       {overlappingSummary && (
         <>
           <AppText variant="paragraph" color="body">
-            This overlaps a workout in your history. Patch that one with your new values, and it
-            won’t count twice.
+            {canPatch
+              ? 'This overlaps a workout in your history. Patch that one with your new values, and it won’t count twice.'
+              : 'This overlaps a workout in your history, so that time may count twice.'}
           </AppText>
           <SaveWorkoutRows title="In your history" summaries={[overlappingSummary]} />
         </>

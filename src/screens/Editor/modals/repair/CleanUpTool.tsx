@@ -8,12 +8,11 @@ import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
 import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import type { RepairToolProps } from '@/editor/draft/repair';
 import type { CleanUpKind } from '@/workout/detectors/findings';
 import { CLEAN_UP_KINDS } from '@/workout/edits/cleanUpWorkout';
 import CleanUpMap from './CleanUpMap';
 import StatChanges from './StatChanges';
-import ToolLayout from './ToolLayout';
+import ToolLayout, { type RepairToolProps } from './ToolLayout';
 import { useCleanUpPreview } from './useCleanUpPreview';
 
 const ICON_KINDS: Record<CleanUpKind, MetricIconKind> = {
@@ -40,7 +39,9 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
       {...layoutProps}
       title="Clean up"
       subtitle={inspection ? 'Spikes and long stops' : 'Checking…'}
-      createResult={canApply ? async () => ({ tool: 'cleanUp', content: cleaned.content }) : null}
+      command={
+        canApply ? { type: 'cleanUp', kinds: enabledFindings.map(({ kind }) => kind) } : null
+      }
       map={
         content.route.length > 0 && (
           <CleanUpMap

@@ -5,16 +5,15 @@ import SectionHeading from '@/components/common/SectionHeading';
 import SegmentedControl from '@/components/common/SegmentedControl';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RepairToolProps } from '@/editor/draft/repair';
-import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import type { WorkoutSummary } from '@/workout/model/workout';
+import { useConsentedRecord } from '../../hooks/useConsentedRecord';
 import JoinNotices from './JoinNotices';
 import PartsMap from './PartsMap';
 import StatChanges from './StatChanges';
-import ToolLayout from './ToolLayout';
+import ToolLayout, { type RepairToolProps } from './ToolLayout';
 import { useJoinPreview } from './useJoinPreview';
 
 export const JOIN_TITLES = { title: 'Join', subtitle: 'Turn two into one' };
@@ -39,9 +38,9 @@ const JoinReview: React.FC<JoinReviewProps> = ({
   const activityTypes = [...new Set([content.activityType, selected.activityType])];
   const activityType = activityTypes.includes(preferredType) ? preferredType : content.activityType;
 
-  const { record, errorCode, reloadRecord } = useWorkoutRecord(selected.id);
+  const { record, errorCode, reloadRecord } = useConsentedRecord(selected.id);
   const preview = useJoinPreview(content, record, activityType);
-  const mappedContent = preview?.result.content ?? content;
+  const mappedContent = preview?.content ?? content;
   const boundaryMs = preview && Math.max(content.startMs, selected.startMs);
 
   const renderOutcome = (): React.ReactNode => {
@@ -89,7 +88,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
     <ToolLayout
       {...layoutProps}
       {...JOIN_TITLES}
-      createResult={preview && (async () => preview.result)}
+      command={preview && { type: 'join', record: preview.record, activityType }}
       map={
         mappedContent.route.length > 0 && (
           <PartsMap content={mappedContent} boundaryMs={boundaryMs} />

@@ -6,11 +6,10 @@ import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import type { RepairToolProps } from '@/editor/draft/repair';
 import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/workout/edits/joinCandidates';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import JoinReview, { JOIN_TITLES } from './JoinReview';
-import ToolLayout from './ToolLayout';
+import ToolLayout, { type RepairToolProps } from './ToolLayout';
 
 interface JoinToolProps extends RepairToolProps {
   originals: readonly WorkoutRecord[];
@@ -50,7 +49,7 @@ const JoinTool: React.FC<JoinToolProps> = ({ originals, ...reviewProps }) => {
   };
 
   return (
-    <ToolLayout {...JOIN_TITLES} createResult={null} onApply={onApply} onClose={onClose}>
+    <ToolLayout {...JOIN_TITLES} command={null} onApply={onApply} onClose={onClose}>
       {renderState()}
     </ToolLayout>
   );

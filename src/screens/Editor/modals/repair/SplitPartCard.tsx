@@ -19,6 +19,7 @@ import type { RangePreview } from '@/presentation/repair/rangePreview';
 import type { TimeRange } from '@/types/time';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
+import type { TotalsByKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 interface SplitPartCardProps {
@@ -27,6 +28,7 @@ interface SplitPartCardProps {
   content: WorkoutContent;
   preview: RangePreview | null;
   range: TimeRange;
+  typedTotals: TotalsByKind;
   activityType: ActivityType;
   onChangeActivity: (activityType: ActivityType) => void;
 }
@@ -36,6 +38,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   content,
   preview,
   range,
+  typedTotals,
   activityType,
   onChangeActivity,
 }) => {
@@ -45,7 +48,8 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const { label } = ACTIVITY_APPEARANCE[activityType];
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
   const figures =
-    preview && listPartStats({ ...preview.getFigures(range), activityType }, droppedKinds, format);
+    preview &&
+    listPartStats({ ...preview.getStats(range, typedTotals), activityType }, droppedKinds, format);
 
   const handleSelect = (selectedType: ActivityType): void => {
     setIsPickerOpen(false);

@@ -1,7 +1,6 @@
 import React, { useState } from 'react';
-import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
+import type { RepairCommand } from '@/editor/commands/command';
 import {
   getInitialSplitMs,
   getOffsetSec,
@@ -10,21 +9,21 @@ import {
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
 import { formatMainStats } from '@/presentation/repair/describeSplit';
-import { runTask } from '@/utils/task';
-import { getSplitRanges, splitWorkout } from '@/workout/edits/splitWorkout';
-import type { ResultFactory } from '../../hooks/useApplyResult';
+import { getRemainingTotals, getSplitRanges } from '@/workout/edits/splitWorkout';
 import PartsMap from './PartsMap';
+import PartTotalFields from './PartTotalFields';
 import SplitPartCard from './SplitPartCard';
 import TimelineCard from './TimelineCard';
-import ToolLayout from './ToolLayout';
+import ToolLayout, { type RepairToolProps } from './ToolLayout';
 import { useCutPoint } from './useCutPoint';
 import { useRangePreview } from './useRangePreview';
+import { useTypedTotals } from './useTypedTotals';
 
 const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
-  const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
   const hasMap = content.route.length > 0;
-  const preview = useRangePreview(content);
+  const preview = useRangePreview(content, 'prorate');
+  const typedTotals = useTypedTotals(content);
   const [firstType, setFirstType] = useState(content.activityType);
   const [secondType, setSecondType] = useState(content.activityType);
 
@@ -42,13 +41,12 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const splitMs = getOffsetTimeMs(content, splitSec);
   const ranges = getSplitRanges(content, splitMs);
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
-  const createResult: ResultFactory<RepairResult> = async (yieldControl) => {
-    const context = { capabilities, yieldControl };
-    const parts = await runTask(
-      splitWorkout(content, splitMs, [firstType, secondType], context.capabilities),
-      context.yieldControl,
-    );
-    return { tool: 'split', content: parts[0], secondPart: parts[1] };
+  const command: RepairCommand = {
+    type: 'split',
+    elapsedMs: content.endMs - content.startMs,
+    offsetMs: splitMs - content.startMs,
+    activityTypes: [firstType, secondType],
+    firstTotals: typedTotals.totals,
   };
 
   return (
@@ -57,10 +55,10 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       title="Split"
       subtitle={
         preview
-          ? `Now ${formatMainStats(preview.getFigures(content), format)}`
+          ? `Now ${formatMainStats(preview.getStats(content), format)}`
           : 'Reading the recording…'
       }
-      createResult={cutPoint.isValid && hasActiveTime ? createResult : null}
+      command={cutPoint.isValid && hasActiveTime && typedTotals.isValid ? command : null}
       map={hasMap && <PartsMap content={content} boundaryMs={splitMs} />}
     >
       <TimelineCard
@@ -76,6 +74,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
         content={content}
         preview={preview}
         range={ranges[0]}
+        typedTotals={typedTotals.totals}
         activityType={firstType}
         onChangeActivity={setFirstType}
       />
@@ -84,9 +83,19 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
         content={content}
         preview={preview}
         range={ranges[1]}
+        typedTotals={getRemainingTotals(content.totals, typedTotals.totals)}
         activityType={secondType}
         onChangeActivity={setSecondType}
       />
+      {preview && (
+        <PartTotalFields
+          title="First part"
+          preview={preview}
+          range={ranges[0]}
+          rule="prorate"
+          typedTotals={typedTotals}
+        />
+      )}
     </ToolLayout>
   );
 };

@@ -2,15 +2,21 @@ import React from 'react';
 import Button from '@/components/common/Button';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
-import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
-import ApplyFailureNotice from '../../components/ApplyFailureNotice';
-import { useApplyResult, type ResultFactory } from '../../hooks/useApplyResult';
+import { useServices } from '@/context/ServicesContext';
+import type { RepairCommand } from '@/editor/commands/command';
+import type { WorkoutContent } from '@/workout/model/workout';
+
+export interface RepairToolProps {
+  content: WorkoutContent;
+  onApply: (command: RepairCommand) => void;
+  onClose: () => void;
+}
 
 interface ToolLayoutProps extends Omit<RepairToolProps, 'content'> {
   title: string;
   subtitle: string;
   /** Null disables Apply. */
-  createResult: ResultFactory<RepairResult> | null;
+  command: RepairCommand | null;
   /** A `ToolMap`, for a workout with a route. */
   map?: React.ReactNode;
   children: React.ReactNode;
@@ -19,13 +25,19 @@ interface ToolLayoutProps extends Omit<RepairToolProps, 'content'> {
 const ToolLayout: React.FC<ToolLayoutProps> = ({
   title,
   subtitle,
-  createResult,
+  command,
   map,
   onApply,
   onClose,
   children,
 }) => {
-  const { status, applyResult } = useApplyResult(onApply);
+  const { haptics } = useServices();
+
+  const handleApply = (): void => {
+    if (!command) return;
+    haptics.playConfirmation();
+    onApply(command);
+  };
   return (
     <>
       <ScreenHeader
@@ -33,19 +45,10 @@ const ToolLayout: React.FC<ToolLayoutProps> = ({
         subtitle={subtitle}
         leaveKind="close"
         onLeave={onClose}
-        trailing={
-          <Button
-            label="Apply"
-            isCompact
-            isDisabled={!createResult}
-            isBusy={status === 'busy'}
-            onPress={() => createResult && void applyResult(createResult)}
-          />
-        }
+        trailing={<Button label="Apply" isCompact isDisabled={!command} onPress={handleApply} />}
       />
       <ScrollBody>
         {map}
-        {status === 'failed' && <ApplyFailureNotice />}
         {children}
       </ScrollBody>
     </>

@@ -111,10 +111,10 @@ describe('TrimTool', () => {
     expect(screen.getByLabelText('From')).toHaveDisplayValue('0:00:00');
   });
 
-  it('trims a workout that has only totals', async () => {
+  it('takes a typed distance for a workout that has only totals', async () => {
     await openRepairTool('Trim', buildContent({ totals: { distance: 10_000 } }));
-
     await enterText('From', '10:00');
+    await enterText('Kept part, distance', '8');
     await pressButton('Apply');
 
     expect(screen.getByLabelText('Distance')).toHaveDisplayValue(/^8(\.00)?$/);

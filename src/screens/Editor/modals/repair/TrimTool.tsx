@@ -2,7 +2,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import React, { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import Notice from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
-import type { RepairResult, RepairToolProps } from '@/editor/draft/repair';
+import { createTrimCommand } from '@/editor/commands/command';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import {
   describeTrimSuggestion,
@@ -11,22 +11,22 @@ import {
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
-import { runTask } from '@/utils/task';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
-import { trimWorkout } from '@/workout/edits/trimWorkout';
-import type { ResultFactory } from '../../hooks/useApplyResult';
+import PartTotalFields from './PartTotalFields';
 import StatChanges from './StatChanges';
 import TimelineCard from './TimelineCard';
-import ToolLayout from './ToolLayout';
+import ToolLayout, { type RepairToolProps } from './ToolLayout';
 import TrimMap from './TrimMap';
 import { useCutPoint } from './useCutPoint';
 import { useRangePreview } from './useRangePreview';
+import { useTypedTotals } from './useTypedTotals';
 
 const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const { haptics } = useServices();
   const hasMap = content.route.length > 0;
-  const preview = useRangePreview(content);
+  const preview = useRangePreview(content, 'keep');
+  const typedTotals = useTypedTotals(content);
   const suggestions = useTaskResult(useCallback(() => findTrimSuggestions(content), [content]));
 
   const durationSec = getOffsetSec(content, content.endMs);
@@ -56,10 +56,6 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const mapRange = useDeferredValue(range);
   const hasActiveTime = hasMinDuration(range, content.pauses);
   const canApply = start.isValid && end.isValid && hasActiveTime && toSec - fromSec < durationSec;
-  const createResult: ResultFactory<RepairResult> = async (yieldControl) => ({
-    tool: 'trim',
-    content: await runTask(trimWorkout(content, range), yieldControl),
-  });
 
   const renderSuggestion = (suggestion: TrimSuggestion): React.ReactNode => {
     const [cutPoint, uncutSec] = suggestion.edge === 'start' ? [start, 0] : [end, durationSec];
@@ -84,7 +80,11 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       {...layoutProps}
       title="Trim"
       subtitle="Drag or type a time"
-      createResult={canApply ? createResult : null}
+      command={
+        canApply && typedTotals.isValid
+          ? createTrimCommand(content, range, typedTotals.totals)
+          : null
+      }
       map={hasMap && <TrimMap content={content} keptRange={mapRange} />}
     >
       {suggestions?.map(renderSuggestion)}
@@ -96,7 +96,19 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
         keptBandIndexes={[1]}
         error={hasActiveTime ? null : `Keep at least ${MIN_PART_SEC} seconds outside a pause.`}
       />
-      <StatChanges before={preview?.getFigures(content)} after={preview?.getFigures(range)} />
+      <StatChanges
+        before={preview?.getStats(content)}
+        after={preview?.getStats(range, typedTotals.totals)}
+      />
+      {preview && (
+        <PartTotalFields
+          title="Kept part"
+          preview={preview}
+          range={range}
+          rule="keep"
+          typedTotals={typedTotals}
+        />
+      )}
     </ToolLayout>
   );
 };

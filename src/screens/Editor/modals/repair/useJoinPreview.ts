@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import type { RepairResult } from '@/editor/draft/repair';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
 import type { Task } from '@/utils/task';
@@ -10,7 +9,8 @@ import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 
 interface JoinPreview {
-  result: Extract<RepairResult, { tool: 'join' }>;
+  record: WorkoutRecord;
+  content: WorkoutContent;
   before: RepairStats;
   after: RepairStats;
 }
@@ -27,7 +27,8 @@ export function useJoinPreview(
       if (!record || getJoinError(base, record.content)) return null;
       const content = yield* joinWorkouts(base, record.content, activityType, capabilities);
       return {
-        result: { tool: 'join', content, joinedRecord: record },
+        record,
+        content,
         before: yield* computeRepairStats(base),
         after: yield* computeRepairStats(content),
       };
@@ -35,7 +36,6 @@ export function useJoinPreview(
     [base, record, activityType, capabilities],
   );
   const preview = useTaskResult(computePreview);
-  const isCurrent =
-    preview?.result.joinedRecord === record && preview.result.content.activityType === activityType;
+  const isCurrent = preview?.record === record && preview.content.activityType === activityType;
   return isCurrent ? preview : null;
 }

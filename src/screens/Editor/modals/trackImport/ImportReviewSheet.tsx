@@ -1,19 +1,20 @@
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
+import ActivityPickerSheet from '@/components/ActivityPickerSheet';
 import Button from '@/components/common/Button';
 import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import Sheet from '@/components/common/Sheet';
 import Skeleton from '@/components/common/Skeleton';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { RouteChange } from '@/editor/draft/routeEdit';
-import { applyTrack, isRouteAccepted, listCutParts } from '@/editor/trackImport/applyTrack';
+import type { DraftHistory } from '@/editor/history/draftHistory';
+import { listCutParts, type TrackSelection } from '@/editor/trackImport/applyTrack';
+import { hasDefaultActivity } from '@/editor/trackImport/defaultKeys';
+import type { ImportKey } from '@/editor/trackImport/trackContent';
 import { describeSelection } from '@/presentation/editor/describeTrack';
-import { runTask } from '@/utils/task';
-import type { WorkoutContent } from '@/workout/model/workout';
-import ApplyFailureNotice from '../../components/ApplyFailureNotice';
-import { useApplyResult } from '../../hooks/useApplyResult';
+import type { ActivityType } from '@/workout/model/activity';
 import type { ImportedFile } from '../../hooks/useTrackFile';
 import { useTrackReview } from '../../hooks/useTrackReview';
+import ActivitySelector from './ActivitySelector';
 import CutModeSelector from './CutModeSelector';
 import OptionList from './OptionList';
 import StartSelector from './StartSelector';
@@ -24,51 +25,66 @@ const REVIEW_TITLE = 'Use from this file';
 
 interface ImportReviewSheetProps {
   file: ImportedFile;
-  content: WorkoutContent;
-  isPatch: boolean;
-  onApply: (change: RouteChange) => void;
+  history: DraftHistory;
+  onApply: (selection: TrackSelection) => void;
   onClose: () => void;
 }
 
 /** Every step returns a `Sheet`, so that one native modal stays open while its content changes. */
 const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   file,
-  content,
-  isPatch,
+  history,
   onApply,
   onClose,
 }) => {
-  const { capabilities } = useServices().healthStore;
+  const { haptics } = useServices();
   const format = useDisplayFormat();
-  const [track, setTrack] = useState(file.tracks.length === 1 ? file.tracks[0] : null);
-  const [pickedStartMs, setPickedStartMs] = useState(content.startMs);
+  const [fileTrack, setFileTrack] = useState(file.tracks.length === 1 ? file.tracks[0] : null);
+  const [pickedStartMs, setPickedStartMs] = useState(history.draft.content.startMs);
+  const [pickedType, setPickedType] = useState<ActivityType | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isAskingToCut, setIsAskingToCut] = useState(false);
   const [isRecordingKept, setIsRecordingKept] = useState(true);
-  const { status, applyResult } = useApplyResult(onApply);
-  const { offers, isUpdating, acceptedKeys, setAccepted } = useTrackReview(track, content, isPatch);
+  const track = useMemo(
+    () => fileTrack && { ...fileTrack, activityType: fileTrack.activityType ?? pickedType },
+    [fileTrack, pickedType],
+  );
+  const { evaluation, isUpdating, acceptedKeys, setAccepted } = useTrackReview(track, history);
 
-  if (!track || !offers) {
+  if (!track || !evaluation) {
     return (
       <Sheet title={track ? REVIEW_TITLE : 'Choose a workout'} onClose={onClose}>
-        {track ? <Skeleton height={420} /> : <TrackChoices file={file} onSelect={setTrack} />}
+        {track ? <Skeleton height={420} /> : <TrackChoices file={file} onSelect={setFileTrack} />}
       </Sheet>
     );
   }
 
+  const { base, options } = evaluation;
+  const { content } = base.draft;
+  const needsActivity = fileTrack?.activityType === null && hasDefaultActivity(base);
+  const isActivityMissing = needsActivity && pickedType === null;
   const needsStart = track.timing === 'relative' && acceptedKeys.includes('times');
   const startMs = needsStart ? pickedStartMs : track.startMs;
-  const selection = { track: offers.track, acceptedKeys, startMs, isRecordingKept, isPatch };
+  const selection = { track, acceptedKeys, startMs, isRecordingKept };
   const cutParts = listCutParts(content, selection);
-  const hasRoute = isRouteAccepted(content, selection);
+  // A first route needs no switch, because it is what the import is for.
+  const hasSwitch = (key: ImportKey): boolean =>
+    key === 'route' ? content.route.length > 0 : key !== 'activityType' || !needsActivity;
 
   const handleConfirm = (): void => {
-    if (cutParts.length > 0 && !isAskingToCut) {
+    if (isActivityMissing) {
+      setIsPickerOpen(true);
+    } else if (cutParts.length > 0 && !isAskingToCut) {
       setIsAskingToCut(true);
-      return;
+    } else {
+      haptics.playConfirmation();
+      onApply(selection);
     }
-    void applyResult((yieldControl) =>
-      runTask(applyTrack(content, selection, capabilities), yieldControl),
-    );
+  };
+
+  const handleSelectActivity = (activityType: ActivityType): void => {
+    setIsPickerOpen(false);
+    setPickedType(activityType);
   };
 
   const footer = (
@@ -77,9 +93,9 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
         <Button label="Back" variant="tinted" onPress={() => setIsAskingToCut(false)} />
       )}
       <Button
-        label={describeSelection(hasRoute, acceptedKeys, format)}
-        isDisabled={!hasRoute && acceptedKeys.length === 0}
-        isBusy={status === 'busy' || isUpdating}
+        label={isActivityMissing ? 'Choose the activity' : describeSelection(acceptedKeys, format)}
+        isDisabled={acceptedKeys.length === 0}
+        isBusy={isUpdating}
         onPress={handleConfirm}
         style={FOOTER_BUTTON_STYLE}
       />
@@ -89,7 +105,6 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   if (isAskingToCut) {
     return (
       <Sheet title="Keep the rest of your recording?" footer={footer} onClose={onClose}>
-        {status === 'failed' && <ApplyFailureNotice />}
         <CutModeSelector
           cutParts={cutParts}
           isRecordingKept={isRecordingKept}
@@ -100,8 +115,10 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   }
   return (
     <Sheet title={REVIEW_TITLE} footer={footer} onClose={onClose}>
-      {status === 'failed' && <ApplyFailureNotice />}
-      <TrackOverview fileName={file.fileName} offers={offers} />
+      {needsActivity && (
+        <ActivitySelector selectedType={pickedType} onOpen={() => setIsPickerOpen(true)} />
+      )}
+      <TrackOverview fileName={file.fileName} options={options} />
       {needsStart && (
         <StartSelector
           timeMs={pickedStartMs}
@@ -109,12 +126,22 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
           onChange={setPickedStartMs}
         />
       )}
-      <OptionList
-        offers={offers}
-        content={content}
-        acceptedKeys={acceptedKeys}
-        onChange={setAccepted}
-      />
+      {!isActivityMissing && (
+        <OptionList
+          keys={options.keys.filter(hasSwitch)}
+          options={options}
+          content={content}
+          acceptedKeys={acceptedKeys}
+          onChange={setAccepted}
+        />
+      )}
+      {isPickerOpen && (
+        <ActivityPickerSheet
+          selectedType={pickedType}
+          onSelect={handleSelectActivity}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Sheet>
   );
 };

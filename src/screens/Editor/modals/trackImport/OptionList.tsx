@@ -7,25 +7,33 @@ import SwitchRow from '@/components/common/SwitchRow';
 import MetricIcon from '@/components/MetricIcon';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { OfferKey, TrackOffers } from '@/editor/trackImport/importOptions';
-import { describeOffer } from '@/presentation/editor/describeTrack';
+import type { ImportOptions } from '@/editor/trackImport/importOptions';
+import type { ImportKey } from '@/editor/trackImport/trackContent';
+import { describeOption } from '@/presentation/editor/describeTrack';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 const NON_METRIC_ICONS = { route: MapPinned, activityType: Shapes, laps: Flag };
 
 interface OptionListProps {
-  offers: TrackOffers;
+  keys: readonly ImportKey[];
+  options: ImportOptions;
   content: WorkoutContent;
-  acceptedKeys: readonly OfferKey[];
-  onChange: (key: OfferKey, isAccepted: boolean) => void;
+  acceptedKeys: readonly ImportKey[];
+  onChange: (key: ImportKey, isAccepted: boolean) => void;
 }
 
-const OptionList: React.FC<OptionListProps> = ({ offers, content, acceptedKeys, onChange }) => {
+const OptionList: React.FC<OptionListProps> = ({
+  keys,
+  options,
+  content,
+  acceptedKeys,
+  onChange,
+}) => {
   const { colors } = useTheme();
   const format = useDisplayFormat();
-  if (offers.offerKeys.length === 0) return null;
+  if (keys.length === 0) return null;
 
-  const renderIcon = (key: OfferKey): React.ReactNode => {
+  const renderIcon = (key: ImportKey): React.ReactNode => {
     if (key === 'route' || key === 'activityType' || key === 'laps') {
       const Icon = NON_METRIC_ICONS[key];
       return <Icon size={20} color={colors.accent} />;
@@ -35,10 +43,10 @@ const OptionList: React.FC<OptionListProps> = ({ offers, content, acceptedKeys, 
 
   return (
     <RowGroup>
-      {offers.offerKeys.map((key) => (
+      {keys.map((key) => (
         <SwitchRow
           key={key}
-          {...describeOffer(key, offers, content, format)}
+          {...describeOption(key, options, content, format)}
           leading={renderIcon(key)}
           isOn={acceptedKeys.includes(key)}
           onChange={(isOn) => onChange(key, isOn)}

@@ -5,18 +5,18 @@ import Card from '@/components/common/Card';
 import Notice from '@/components/common/Notice';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import type { TrackOffers } from '@/editor/trackImport/importOptions';
+import type { ImportOptions } from '@/editor/trackImport/importOptions';
 import { describeTrackContents, listTrackNotes } from '@/presentation/editor/describeTrack';
 import RoutePreview from '../../components/RoutePreview';
 
 interface TrackOverviewProps {
   fileName: string;
-  offers: TrackOffers;
+  options: ImportOptions;
 }
 
-const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, offers }) => {
+const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, options }) => {
   const format = useDisplayFormat();
-  const { track } = offers;
+  const { track } = options;
   return (
     <>
       <Card isPadded={false}>
@@ -30,7 +30,7 @@ const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, offers }) => {
           </AppText>
         </View>
       </Card>
-      {listTrackNotes(offers).map((note) => (
+      {listTrackNotes(options).map((note) => (
         <Notice key={note} message={note} />
       ))}
     </>

@@ -1,0 +1,62 @@
+import type { FieldId, FormErrorCode } from '@/editor/form/draftForm';
+import { getFieldKind } from '@/editor/form/fields';
+import { COMPARISON_TOLERANCE } from '@/editor/form/fieldText';
+import type { DisplayFormat } from '@/types/settings';
+import { formatInputDecimal } from '@/utils/numberFormat';
+import type { ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind } from '@/workout/model/metric';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import { getDisplayUnit, type DisplayUnit } from '@/workout/model/units';
+import { getInputErrorTexts } from '../format/inputErrors';
+import { joinMeasurement } from '../format/metricFormat';
+
+/** The limits are rounded inward, so that each of them is accepted when it is typed. */
+function describeRange(kind: SampledMetricKind, unit: DisplayUnit, format: DisplayFormat): string {
+  const { min, max } = METRIC_DEFINITIONS[kind];
+  const scale = 10 ** unit.fractionDigits;
+  const formatLimit = (limit: number, round: (value: number) => number): string =>
+    formatInputDecimal(round((limit / unit.factor) * scale) / scale, unit.fractionDigits, format);
+  const minText = formatLimit(min - COMPARISON_TOLERANCE, Math.ceil);
+  const maxText = formatLimit(max + COMPARISON_TOLERANCE, Math.floor);
+  return `Enter ${minText} to ${joinMeasurement({ value: maxText, unit: unit.label })}.`;
+}
+
+export function describeFormError(
+  code: FormErrorCode,
+  fieldId: FieldId,
+  activityType: ActivityType,
+  format: DisplayFormat,
+): string {
+  const kind = fieldId === 'duration' ? 'speed' : getFieldKind(fieldId);
+  const unit = getDisplayUnit(kind, activityType, format.units);
+  const maxText = joinMeasurement({
+    value: formatInputDecimal(
+      METRIC_DEFINITIONS[kind].max / unit.factor,
+      unit.fractionDigits,
+      format,
+    ),
+    unit: unit.label,
+  });
+  const messagesByCode: Record<FormErrorCode, string> = {
+    ...getInputErrorTexts(format),
+    notWholeNumber: 'Enter a whole number, with digits only.',
+    notPace: 'Enter a pace like 5:30.',
+    outOfRange: describeRange(kind, unit, format),
+    pushedOutOfRange: `Your changes raised this above ${maxText}. Enter a lower maximum.`,
+    noDuration: 'Enter a duration, like 52:18 or 1:05:30.',
+    zeroSpeed: 'Enter a speed above 0.',
+    tooShort: 'That makes the workout shorter than a second.',
+    tooLong: 'A workout can last up to 48 hours.',
+    endBeforeStart: 'The end must be after the start.',
+    endInFuture: 'A workout can’t end in the future.',
+    overlapsSecondPart: 'This part can’t overlap the second part.',
+    tooFast: `That’s faster than ${maxText}. Check the distance and duration.`,
+    tooManySteps: `That’s over ${METRIC_DEFINITIONS.cadence.max} steps a minute. Check the steps and duration.`,
+    emptyRecording: 'This was recorded, so it needs a value.',
+    unscalableRecording: 'The recording can’t be adjusted to these values.',
+    maxWithoutAvg: 'A maximum needs an average too.',
+    avgAboveMax: 'The average can’t be above the maximum.',
+    maxTooHigh: 'The maximum is too far above the average.',
+  };
+  return messagesByCode[code];
+}

@@ -1,0 +1,62 @@
+import { mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
+import { hasDuration } from '@/utils/timeRanges';
+import { isPoolLength, type WorkoutLap } from '@/workout/model/laps';
+import type { TotalMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { scaleSeries } from '@/workout/series/contentSeries';
+import { LAP_TOTALS } from '@/workout/series/evidence';
+import { isCadenceStepRate } from '@/workout/series/stepCadence';
+
+/** Returns 1 where either total is absent or zero. */
+function getTotalFactor(
+  before: WorkoutContent,
+  edited: WorkoutContent,
+  kind: TotalMetricKind,
+): number {
+  const [previousTotal, total] = [before.totals[kind], edited.totals[kind]];
+  return previousTotal && total ? total / previousTotal : 1;
+}
+
+/** Laps lose their values with the total that they were parts of. */
+function scaleLaps(before: WorkoutContent, edited: WorkoutContent): readonly WorkoutLap[] {
+  let { laps } = edited;
+  for (const [kind, field] of LAP_TOTALS) {
+    const [previousTotal, total] = [before.totals[kind], edited.totals[kind]];
+    if (!previousTotal || total === previousTotal) continue;
+    laps = laps.map((lap) => ({
+      ...lap,
+      [field]: total && lap[field] !== null ? (lap[field] * total) / previousTotal : null,
+    }));
+  }
+  return laps;
+}
+
+/** Scales each rate by the factors of the two quantities that it relates. */
+export function* scaleDependents(
+  before: WorkoutContent,
+  edited: WorkoutContent,
+): Task<WorkoutContent> {
+  const timeFactor = hasDuration(before)
+    ? (edited.endMs - edited.startMs) / (before.endMs - before.startMs)
+    : 1;
+  const distanceFactor = getTotalFactor(before, edited, 'distance');
+  const stepFactor = getTotalFactor(before, edited, 'steps');
+
+  let content = yield* scaleSeries(edited, 'speed', distanceFactor / timeFactor);
+  content = yield* scaleSeries(content, 'strideLength', distanceFactor / stepFactor);
+  if (isCadenceStepRate(content))
+    content = yield* scaleSeries(content, 'cadence', stepFactor / timeFactor);
+
+  const scalePointSpeed = (point: RoutePoint): RoutePoint =>
+    point.speed ? { ...point, speed: point.speed / timeFactor } : point;
+  const { route, laps, poolLengthM } = content;
+  return {
+    ...content,
+    route: timeFactor === 1 ? route : yield* mapInBatches(route, scalePointSpeed),
+    laps: scaleLaps(before, content),
+    poolLengthM:
+      poolLengthM && laps.some(isPoolLength) ? poolLengthM * distanceFactor : poolLengthM,
+  };
+}

@@ -1,0 +1,105 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
+import { ACTIVITY_DEFINITIONS } from '../model/activities';
+import type {
+  MetricSample,
+  SeriesByKind,
+  SeriesMetricKind,
+  SummaryStats,
+  SummaryStatsByKind,
+  TotalMetricKind,
+} from '../model/metric';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
+import { getActiveMs } from '../model/timeline';
+import type { WorkoutContent } from '../model/workout';
+import { isSeriesKind } from '../model/workoutParts';
+import { getSamples, setSamples } from '../series/contentSeries';
+import { sumSamples } from '../series/samples';
+import { integrateRates } from '../series/sampleSpans';
+
+type Parts = readonly [first: WorkoutContent, second: WorkoutContent];
+
+const RATES_BY_TOTAL: Partial<Record<TotalMetricKind, { kind: SeriesMetricKind; unitMs: number }>> =
+  {
+    distance: { kind: 'speed', unitMs: millisecondsInSecond },
+    steps: { kind: 'cadence', unitMs: millisecondsInMinute },
+  };
+
+/** True when `part` has the total of `kind`, or recorded the rate that gives it. */
+export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boolean {
+  const rate = RATES_BY_TOTAL[kind];
+  const isOtherCadence =
+    kind === 'steps' && ACTIVITY_DEFINITIONS[part.activityType].cadenceBasis !== 'steps';
+  return Boolean(part.totals[kind] || (rate && part.series[rate.kind] && !isOtherCadence));
+}
+
+/** Gives `part` each total that `otherPart` has, and of which it recorded only the rate. */
+export function* addTotalsFromRates(
+  part: WorkoutContent,
+  otherPart: WorkoutContent,
+): Task<WorkoutContent> {
+  let completed = part;
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const rate = RATES_BY_TOTAL[kind];
+    if (!rate || part.totals[kind] || !otherPart.totals[kind] || !hasTotalOrRate(part, kind))
+      continue;
+    const samples = yield* integrateRates(getSamples(part, rate.kind), part, rate.unitMs);
+    const totals = { ...completed.totals, [kind]: yield* sumSamples(samples) };
+    completed = setSamples({ ...completed, totals }, kind, samples);
+  }
+  return completed;
+}
+
+/** Returns the mean of the values that `parts` have, weighted by active time. */
+export function averageParts(
+  parts: Parts,
+  getValue: (part: WorkoutContent) => number | null | undefined,
+): number | null {
+  const [first, second] = parts.map((part) => getValue(part) ?? null);
+  if (first === null || second === null) return first ?? second;
+  const [firstMs, secondMs] = parts.map(getActiveMs);
+  return interpolateValue(first, second, secondMs / (firstMs + secondMs || 1));
+}
+
+function joinSummaryStats(parts: Parts, kind: SeriesMetricKind): SummaryStats | null {
+  const summaries = parts.flatMap((part) => part.summaryStats[kind] ?? []);
+  if (summaries.length === 0) return null;
+  const hasMax = summaries.some(({ max }) => max !== null);
+  return {
+    avg: averageParts(parts, (part) => part.summaryStats[kind]?.avg),
+    max: hasMax ? Math.max(...summaries.map(({ avg, max }) => max ?? avg ?? 0)) : null,
+  };
+}
+
+/** Samples must add up to their total, so beside samples a part with only a total gets one too. */
+function listAmounts(part: WorkoutContent, kind: TotalMetricKind): readonly MetricSample[] {
+  const { startMs, endMs, totals, series } = part;
+  return series[kind]?.samples ?? (totals[kind] ? [{ startMs, endMs, value: totals[kind] }] : []);
+}
+
+/** Returns the metrics of two consecutive workouts. Beside a recording, a summary is dropped. */
+export function joinMetrics(
+  parts: Parts,
+): Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'> {
+  const [first, second] = parts;
+  const series: SeriesByKind = {};
+  const summaryStats: SummaryStatsByKind = {};
+  const totals = { ...first.totals };
+  for (const kind of SAMPLED_METRIC_KINDS) {
+    if (first.series[kind] || second.series[kind]) {
+      const [earlier, later] = parts.map((part) =>
+        isSeriesKind(kind) ? getSamples(part, kind) : listAmounts(part, kind),
+      );
+      const isManual = parts.every((part) => part.series[kind]?.isManual ?? true);
+      series[kind] = { kind, samples: earlier.concat(later), isManual };
+    }
+    if (isSeriesKind(kind)) {
+      const stats = series[kind] ? null : joinSummaryStats(parts, kind);
+      if (stats) summaryStats[kind] = stats;
+    } else if (second.totals[kind] !== undefined) {
+      totals[kind] = (totals[kind] ?? 0) + second.totals[kind];
+    }
+  }
+  return { series, summaryStats, totals };
+}

@@ -1,0 +1,57 @@
+import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
+import type { SampledMetricKind } from '../model/metric';
+import { SAMPLED_METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
+import { isSeriesKind } from '../model/workoutParts';
+import { hasRecording } from '../series/contentSeries';
+import { hasMetric } from './changeActivity';
+import { DEPENDENT_PARTS, type DependentPart } from './dependents/followDistance';
+import { updateDependents } from './dependents/updateDependents';
+import { setTotal } from './setTotal';
+
+export type MergedPart = SampledMetricKind | 'route' | 'laps';
+
+/**
+ * Returns `target` with the values that `source` has for `parts`. The two must have one timeline.
+ * Only a recording replaces a recording: a total without one scales it, and an average leaves it.
+ */
+export function* mergeParts(
+  target: WorkoutContent,
+  source: WorkoutContent,
+  parts: readonly MergedPart[],
+): Task<WorkoutContent> {
+  const kinds = SAMPLED_METRIC_KINDS.filter(
+    (kind) => parts.includes(kind) && hasMetric(source, kind),
+  );
+  const recordedKinds = kinds.filter((kind) => hasRecording(source, kind));
+  let scaled = target;
+  for (const kind of kinds.filter((candidate) => !recordedKinds.includes(candidate))) {
+    if (!isSeriesKind(kind)) scaled = yield* setTotal(scaled, kind, source.totals[kind] ?? null);
+    else if (!scaled.series[kind])
+      scaled = {
+        ...scaled,
+        summaryStats: setEntry(scaled.summaryStats, kind, source.summaryStats[kind]),
+      };
+  }
+
+  const merged = { ...scaled };
+  for (const kind of recordedKinds) {
+    merged.series = setEntry(merged.series, kind, source.series[kind]);
+    if (isSeriesKind(kind)) merged.summaryStats = setEntry(merged.summaryStats, kind, null);
+    else merged.totals = setEntry(merged.totals, kind, source.totals[kind]);
+  }
+  if (parts.includes('route') && source.route.length > 0) merged.route = source.route;
+  if (parts.includes('laps') && source.laps.length > 0) {
+    merged.laps = source.laps;
+    merged.poolLengthM = source.poolLengthM ?? target.poolLengthM;
+  }
+
+  const isGiven = (part: DependentPart): boolean =>
+    part === 'laps' ? merged.laps === source.laps : recordedKinds.includes(part);
+  return yield* updateDependents(scaled, merged, {
+    distanceRanges: recordedKinds.includes('distance') ? [target] : undefined,
+    isCadenceReplaced: recordedKinds.includes('cadence') && !kinds.includes('steps'),
+    givenParts: kinds.includes('distance') ? DEPENDENT_PARTS.filter(isGiven) : [],
+  });
+}

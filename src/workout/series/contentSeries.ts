@@ -1,0 +1,63 @@
+import type { TimeRange } from '@/types/time';
+import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
+import type { MetricSample, MetricSeries, SampledMetricKind } from '../model/metric';
+import type { WorkoutContent } from '../model/workout';
+import { isSeriesKind } from '../model/workoutParts';
+import { scaleSamples } from './samples';
+
+/** Returns `content` with `samples` as those of `kind`. A series is never empty, so none removes it. */
+export function setSamples(
+  content: WorkoutContent,
+  kind: SampledMetricKind,
+  samples: readonly MetricSample[],
+  isManual: boolean = content.series[kind]?.isManual ?? false,
+): WorkoutContent {
+  if (samples === content.series[kind]?.samples) return content;
+  const series = samples.length > 0 ? { kind, samples, isManual } : null;
+  return { ...content, series: setEntry(content.series, kind, series) };
+}
+
+export function getSamples(
+  { series }: Pick<WorkoutContent, 'series'>,
+  kind: SampledMetricKind,
+): readonly MetricSample[] {
+  return series[kind]?.samples ?? [];
+}
+
+export function* scaleSeries(
+  content: WorkoutContent,
+  kind: SampledMetricKind,
+  factor: number,
+): Task<WorkoutContent> {
+  return setSamples(content, kind, yield* scaleSamples(getSamples(content, kind), factor));
+}
+
+/** True for one sample that restates a total, and so tells nothing about when it was gained. */
+export function isTotalSample(
+  { kind, samples }: MetricSeries,
+  { startMs, endMs }: TimeRange,
+): boolean {
+  const isLong = samples[0].endMs - samples[0].startMs >= (endMs - startMs) / 2;
+  return !isSeriesKind(kind) && samples.length === 1 && isLong;
+}
+
+export function hasRecording(content: WorkoutContent, kind: SampledMetricKind): boolean {
+  const series = content.series[kind];
+  return series !== undefined && !isTotalSample(series, content);
+}
+
+export function listRecordings(content: WorkoutContent): MetricSeries[] {
+  return Object.values(content.series).filter((series) => !isTotalSample(series, content));
+}
+
+/** Returns the range from the first recorded sample or point to the last, or null without any. */
+export function getRecordedRange(content: WorkoutContent): TimeRange | null {
+  const { route } = content;
+  const timesMs = listRecordings(content).flatMap(({ samples }) => [
+    samples[0].startMs,
+    samples[samples.length - 1].endMs,
+  ]);
+  if (route.length > 0) timesMs.push(route[0].timeMs, route[route.length - 1].timeMs);
+  return timesMs.length > 0 ? { startMs: Math.min(...timesMs), endMs: Math.max(...timesMs) } : null;
+}

@@ -1,0 +1,134 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { DraftCommand } from '@/editor/commands/command';
+import { computeSplits } from '@/presentation/detail/splits';
+import { completeTask } from '@/utils/task';
+import { containsRange } from '@/utils/timeRanges';
+import { isLapOrRest } from '@/workout/model/laps';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { getAmountInRange } from '@/workout/series/curve';
+import { integrateRates } from '@/workout/series/sampleSpans';
+import { createTotalCurve } from '@/workout/series/totalCurve';
+import { METRIC_FORMAT } from '../builders/formats';
+
+const SUM_TOLERANCE = 0.003;
+const SPEED_TOLERANCE = 0.03;
+
+function sumValues(values: readonly number[]) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function isClose(actual: number, expected: number, tolerance: number) {
+  return Math.abs(actual - expected) <= Math.abs(expected) * tolerance + 1e-6;
+}
+
+/**
+ * The rules that no command may break. `strictness` below 1 narrows the tolerance, so that a workout
+ * at the very edge of a rule does not count as having met it.
+ */
+export const WORKOUT_RULES: Record<
+  string,
+  (content: WorkoutContent, strictness: number) => boolean
+> = {
+  'samples, points, pauses and laps lie inside the workout': (content) =>
+    [
+      ...Object.values(content.series).flatMap(({ samples }) => samples),
+      ...content.route.map(({ timeMs }) => ({ startMs: timeMs, endMs: timeMs })),
+      ...content.pauses,
+      ...content.laps,
+    ].every((range) => containsRange(content, range)),
+
+  'samples add up to their total': ({ series, totals }, strictness) =>
+    TOTAL_METRIC_KINDS.every(
+      (kind) =>
+        !series[kind] ||
+        isClose(
+          sumValues(series[kind].samples.map(({ value }) => value)),
+          totals[kind] ?? 0,
+          SUM_TOLERANCE * strictness,
+        ),
+    ),
+
+  'laps that cover the workout add up to its distance': (content, strictness) => {
+    const { pauses, totals } = content;
+    const laps = content.laps.filter((lap) => isLapOrRest(lap) && lap.distanceM !== null);
+    const isCovered =
+      sumValues(laps.map((lap) => getActiveMs({ ...lap, pauses }))) >= getActiveMs(content) - 5000;
+    const sum = sumValues(laps.map((lap) => lap.distanceM!));
+    return (
+      !isCovered ||
+      !totals.distance ||
+      sum === 0 ||
+      isClose(sum, totals.distance, SUM_TOLERANCE * strictness)
+    );
+  },
+
+  'splits add up to the distance and the time': (content) => {
+    const splits = completeTask(
+      computeSplits(content, completeTask(createTotalCurve(content, 'distance')), METRIC_FORMAT),
+    );
+    if (
+      !splits ||
+      !content.totals.distance ||
+      splits.segments.some(({ activeSec }) => activeSec === 0)
+    )
+      return true;
+    return (
+      isClose(
+        sumValues(splits.segments.map(({ speed, activeSec }) => speed * activeSec)),
+        content.totals.distance,
+        1e-6,
+      ) &&
+      isClose(
+        sumValues(splits.segments.map(({ activeSec }) => activeSec)),
+        getActiveMs(content) / 1000,
+        1e-6,
+      )
+    );
+  },
+
+  'speed samples give the distance of the time that they cover': (content, strictness) => {
+    if (!content.series.speed || !content.totals.distance) return true;
+    const parts = completeTask(integrateRates(content.series.speed.samples, content, 1000));
+    const curve = completeTask(createTotalCurve(content, 'distance'));
+    const distanceM = sumValues(parts.map((part) => getAmountInRange(curve, part)));
+    return isClose(
+      sumValues(parts.map(({ value }) => value)),
+      distanceM,
+      SPEED_TOLERANCE * strictness,
+    );
+  },
+};
+
+const DEPENDENT_PARTS_BY_KIND = {
+  distance: ['speed', 'strideLength', 'laps'],
+  energy: ['laps'],
+  steps: ['cadence', 'strideLength', 'speed'],
+  cadence: ['steps', 'strideLength', 'speed'],
+};
+
+/** Returns the parts that `command` may change, or null if it may change any. */
+export function listConcernedParts(command: DraftCommand): string[] | null {
+  if ('kind' in command) return [command.kind, ...(DEPENDENT_PARTS_BY_KIND[command.kind] ?? [])];
+  if (command.type === 'timeZone' || command.type === 'effort') return [];
+  if (command.type === 'altitudes') return ['route', 'elevation'];
+  if (command.type === 'removeRoute') return ['route', 'speed'];
+  if (
+    command.type !== 'import' ||
+    command.acceptedKeys.some((key) => key === 'times' || key === 'activityType')
+  )
+    return null;
+  return [
+    'speed',
+    ...command.acceptedKeys.flatMap((key) => [key, ...(DEPENDENT_PARTS_BY_KIND[key] ?? [])]),
+  ];
+}
+
+export function listChangedParts(before: WorkoutContent, after: WorkoutContent): string[] {
+  const getPart = (content: WorkoutContent, part: string) =>
+    content[part] ?? [content.series[part], content.totals[part], content.summaryStats[part]];
+  return ['route', 'laps', 'pauses', 'startMs', 'endMs', ...SAMPLED_METRIC_KINDS].filter(
+    (part) => !isDeepStrictEqual(getPart(before, part), getPart(after, part)),
+  );
+}
