@@ -1,5 +1,12 @@
+import { createLap } from '@/workout/model/laps';
 import { buildSaveServices } from '@test/builders/saveJobs';
-import { buildPoint, buildRecord, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import {
+  buildPoint,
+  buildRange,
+  buildRecord,
+  buildRecordedRun,
+  GARMIN_SOURCE,
+} from '@test/builders/workouts';
 import { readSnapshot, readSnapshotSummary, writeSnapshot } from './snapshots';
 
 describe('snapshots', () => {
@@ -9,6 +16,8 @@ describe('snapshots', () => {
       route: Array.from({ length: 4001 }, (_, index) => buildPoint(index / 2, index / 3)),
       device: { name: 'Watch', model: null, manufacturer: 'Apple' },
       title: 'Lunch "run"',
+      estimatedEffortScore: 6,
+      laps: [createLap({ ...buildRange(0, 40), kind: 'segment', passthrough: { repetitions: 8 } })],
       passthrough: { isIndoor: false, lapLengthM: 25 },
     });
 

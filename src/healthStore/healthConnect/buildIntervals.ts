@@ -1,5 +1,6 @@
 import type { TimeRange } from '@/types/time';
-import { compareRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { compareRanges, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { isLapOrRest, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
@@ -38,10 +39,21 @@ function isRestLabel({ passthrough }: WorkoutLap): boolean {
   return passthrough?.segmentType === SEGMENT_TYPE.rest;
 }
 
+/** `ranges` must be sorted and disjoint. */
+function selectOverlapping(
+  ranges: readonly TimeRange[],
+  { startMs, endMs }: TimeRange,
+): TimeRange[] {
+  return ranges.slice(
+    findFirstIndex(ranges, (range) => range.endMs > startMs),
+    findFirstIndex(ranges, (range) => range.startMs >= endMs),
+  );
+}
+
 function buildPauseSegments({ pauses, laps }: WorkoutAttributes): SessionSegment[] {
-  const restLabels = laps.filter(isRestLabel);
+  const restLabels = mergeRanges(laps.filter(isRestLabel));
   return pauses.map(({ startMs, endMs }) => {
-    const isRest = restLabels.some((label) => getOverlapMs(label, { startMs, endMs }) > 0);
+    const isRest = selectOverlapping(restLabels, { startMs, endMs }).length > 0;
     const segmentType = isRest ? SEGMENT_TYPE.rest : SEGMENT_TYPE.pause;
     return { startMs, endMs, segmentType, repetitions: 0 };
   });
@@ -58,7 +70,7 @@ function addSegments(
   const addedSegments = separateLaps(laps).flatMap((lap) => {
     const segmentType = getSegmentType(lap, workout);
     const repetitions = isPoolLength(lap) ? 1 : Number(lap.passthrough?.repetitions ?? 0);
-    return subtractRanges(lap, coveredRanges)
+    return subtractRanges(lap, selectOverlapping(coveredRanges, lap))
       .sort((first, second) => getDurationMs(second) - getDurationMs(first))
       .slice(0, repetitions > 0 ? 1 : undefined)
       .map((part) => ({ ...part, segmentType, repetitions }));

@@ -30,6 +30,15 @@ describe('normalizeForStore', () => {
     });
   });
 
+  it('does not name a speed that the distance samples still show', () => {
+    const series = {
+      speed: buildSeries('speed', [buildSample(0, 0, 1.5)]),
+      distance: buildSeries('distance', [buildSample(0, 60, 90), buildSample(60, 120, 80)]),
+    };
+
+    expect(normalizeRun({ activityType: 'hiking', series }, HEALTH_KIT).losses).toEqual([]);
+  });
+
   it('replaces and names an activity type that the store lacks', () => {
     expect(normalizeRun({ activityType: 'kickboxing' }, HEALTH_CONNECT)).toMatchObject({
       content: { activityType: 'martialArts' },

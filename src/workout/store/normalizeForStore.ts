@@ -4,6 +4,7 @@ import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { clipOutsideData } from '../edits/outsideData';
 import { isLapOrRest } from '../model/laps';
+import type { MetricKind } from '../model/metric';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { hasWorkoutPart, isRecordedSeries } from '../model/workoutParts';
@@ -29,13 +30,16 @@ function hasLapDistances(content: WorkoutContent): boolean {
   return laps.length > 1 && (hasRecordedDistance(content) || laps.some((lap) => lap.distanceM));
 }
 
-/** A carried metric is not named: no screen showed it, and its own store always holds it. */
+/** No screen showed a carried metric, and a rate still shows in the samples of its amount. */
+function isMissed(kind: MetricKind, stored: WorkoutContent): boolean {
+  if (METRIC_DEFINITIONS[kind].isCarried || hasWorkoutPart(stored, kind)) return false;
+  if (kind === 'speed') return !hasRecordedDistance(stored);
+  return kind !== 'cadence' || !isRecordedSeries(stored.series.swimStrokes);
+}
+
 function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
   const losses: StoreLoss[] = METRIC_KINDS.filter(
-    (kind) =>
-      !METRIC_DEFINITIONS[kind].isCarried &&
-      hasWorkoutPart(requested, kind) &&
-      !hasWorkoutPart(stored, kind),
+    (kind) => hasWorkoutPart(requested, kind) && isMissed(kind, stored),
   ).map((kind) => ({ type: 'metric', kind }));
 
   if (stored.activityType !== requested.activityType) {

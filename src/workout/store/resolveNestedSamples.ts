@@ -1,4 +1,5 @@
-import { filterInBatches, forEachInBatches } from '@/utils/batches';
+import type { TimeRange } from '@/types/time';
+import { filterInBatches, forEachBatch, forEachInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
@@ -38,6 +39,16 @@ function* separateLevels(intervals: MetricSample[]): Task<SampleLevels> {
   return levels;
 }
 
+function* findGaps(outer: TimeRange, parts: readonly TimeRange[]): Task<TimeRange[]> {
+  const gaps: TimeRange[] = [];
+  yield* forEachBatch(parts.length, (startIndex, endIndex) => {
+    const startMs = startIndex === 0 ? outer.startMs : parts[startIndex].startMs;
+    const endMs = parts.at(endIndex)?.startMs ?? outer.endMs;
+    gaps.push(...subtractRanges({ startMs, endMs }, parts.slice(startIndex, endIndex)));
+  });
+  return gaps;
+}
+
 /**
  * Returns `parts` scaled to the value of `outer`. The time that they leave uncovered was either idle
  * or not recorded; the reading whose sum is closer to that value is taken.
@@ -46,7 +57,7 @@ function* fitParts(outer: MetricSample, parts: MetricSample[]): Task<readonly Me
   const sum = yield* sumSamples(parts);
   if (sum <= 0) return [outer];
   if (outer.value <= 0) return parts;
-  const gaps = subtractRanges(outer, parts);
+  const gaps = yield* findGaps(outer, parts);
   const gapMs = gaps.reduce((totalMs, gap) => totalMs + gap.endMs - gap.startMs, 0);
   const rate = sum / (outer.endMs - outer.startMs - gapMs);
   const areGapsIdle = outer.value - sum < (rate * gapMs) / 2;
