@@ -27,4 +27,9 @@ const DevRoot: React.FC = () => (
   </Suspense>
 );
 
-registerRootComponent(DevRoot);
+const StoreCheckApp = React.lazy(() => import('./storeCheck/StoreCheckApp'));
+
+const isStoreCheck =
+  process.env.EXPO_PUBLIC_STORE_CHECK === '1' || globalThis.location?.search === '?store-check';
+
+registerRootComponent(isStoreCheck ? StoreCheckApp : DevRoot);

@@ -66,6 +66,10 @@ export const SCENARIOS: Record<string, Scenario> = {
     ...ANDROID,
     accessStatus: { isHistoryLimited: true, deniedReads: ['heartRate'] },
   },
+  'android-no-history': {
+    ...ANDROID,
+    accessStatus: { isHistoryLimited: true, isHistoryLimitFixed: true },
+  },
   'android-outdated': { ...ANDROID, accessStatus: { state: 'updateRequired' } },
   'open-with': { ...RETURNING, launchFileName: 'morning-run.gpx' },
 };

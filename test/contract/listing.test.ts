@@ -32,30 +32,10 @@ describe.each(CONTRACT_HARNESSES)('%s: listWorkouts', (_name, createHarness) => 
     expect(await store.listWorkouts({})).toEqual([]);
   });
 
-  it('returns the newest workout first', async () => {
-    await seedWorkouts([2, 0, 1]);
-
-    expect(await listAgesInDays({})).toEqual([0, 1, 2]);
-  });
-
   it('returns the newest workouts up to the limit', async () => {
     await seedWorkouts([2, 0, 1]);
 
     expect(await listAgesInDays({ limit: 2 })).toEqual([0, 1]);
-  });
-
-  it('includes workouts that start exactly on either bound', async () => {
-    await seedWorkouts([0, 1, 2, 3]);
-
-    const query = { fromMs: START_MS - 2 * DAY_MS, toMs: START_MS - DAY_MS };
-
-    expect(await listAgesInDays(query)).toEqual([1, 2]);
-  });
-
-  it('omits a workout that started before fromMs and ended after it', async () => {
-    await seedWorkouts([0]);
-
-    expect(await listAgesInDays({ fromMs: START_MS + 1000 })).toEqual([]);
   });
 
   it('returns each workout of a long history once', async () => {
@@ -63,14 +43,6 @@ describe.each(CONTRACT_HARNESSES)('%s: listWorkouts', (_name, createHarness) => 
     await seedWorkouts(agesInDays);
 
     expect(await listAgesInDays({})).toEqual(agesInDays);
-  });
-
-  it('summarizes a workout with its active time and distance', async () => {
-    await saveContent(store, buildRecordedRun());
-
-    expect(await store.listWorkouts({})).toMatchObject([
-      { ...buildRange(0, 3600), activityType: 'running', durationSec: 3000, distanceM: 10_000 },
-    ]);
   });
 
   it('identifies its own workout by save id after a restart', async () => {

@@ -1,5 +1,5 @@
 import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
-import type { HealthStore } from '@/workout/store/healthStore';
+import type { CheckTarget } from '@dev/storeCheck/storeScenario';
 
 /** Runs in place of each asynchronous native call. `runCall` performs the call itself. */
 export type CallInterceptor = (
@@ -8,9 +8,7 @@ export type CallInterceptor = (
 ) => Promise<unknown>;
 
 /** One health store implementation with the state behind it. Access is granted at the start. */
-export interface StoreHarness {
-  /** Returns a new adapter over the same native state, as after a restart of the app. */
-  createStore(): HealthStore;
+export interface StoreHarness extends CheckTarget {
   /** Adds a workout that another app wrote, and resolves its id. */
   seedForeignWorkout(content: WorkoutContent): Promise<string>;
   /**

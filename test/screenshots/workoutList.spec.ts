@@ -10,6 +10,7 @@ const SCENARIOS_BY_PICTURE = {
   'list-denied': 'denied',
   'list-error': 'fail-list',
   'list-limited': 'android-limited',
+  'list-no-history': 'android-no-history',
   'list-outdated': 'android-outdated',
 };
 

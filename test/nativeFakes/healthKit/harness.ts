@@ -49,6 +49,7 @@ export function createHealthKitHarness(healthKit = new FakeHealthKit()): StoreHa
   const { workouts, samples, routes } = healthKit;
   return {
     createStore: () => createStoreOnFake(healthKit),
+    getNativeSamples: createFakeExtras(healthKit).getSamples,
     seedForeignWorkout: (content) => seedForeignWorkout(healthKit, content),
     deleteExternally: (id) => healthKit.deleteWorkoutAndData(id),
     setAccess: (part, isGranted) => setAccess(healthKit, part, isGranted),
