@@ -23,7 +23,7 @@ import type { CheckTarget, ScenarioContext, ScenarioResult, StoreScenario } from
 const SAVE_ID_PREFIX = 'store-check-';
 /** Covers every workout of a run that was killed up to a month ago. */
 const LEFTOVER_QUERY = { fromMs: CHECK_START_MS - (OLD_WORKOUT_AGE_DAYS + 30) * millisecondsInDay };
-const REFUSAL_CODES: readonly HealthStoreErrorCode[] = [
+const INCONCLUSIVE_CODES: readonly HealthStoreErrorCode[] = [
   'accessDenied',
   'locked',
   'quotaExceeded',
@@ -73,7 +73,7 @@ export async function runScenario(
     const detail = findDifference(actual, expected);
     return detail ? { outcome: 'notHeld', detail } : { outcome: 'held' };
   } catch (error) {
-    const outcome = REFUSAL_CODES.includes(getStoreErrorCode(error)) ? 'notRun' : 'notHeld';
+    const outcome = INCONCLUSIVE_CODES.includes(getStoreErrorCode(error)) ? 'notRun' : 'notHeld';
     return { outcome, detail: describeError(error) };
   }
 }

@@ -10,7 +10,7 @@ export interface CheckTarget {
   getNativeSamples?: HealthKitExtras['getSamples'];
 }
 
-export interface SavedWorkout {
+interface SavedWorkout {
   id: string;
   saveId: string;
   /** The content after the store's limits were applied, which a read must return. */
@@ -37,7 +37,7 @@ export interface StoreScenario {
 }
 
 export interface ScenarioResult {
-  /** `notRun` is for a refusal that says nothing about the assumption, such as a spent quota. */
+  /** `notRun` is for an error that says nothing about the assumption, such as a spent quota. */
   outcome: 'held' | 'notHeld' | 'notRun' | 'manual';
   detail?: string;
 }

@@ -12,7 +12,12 @@ import {
   type ResultOf,
   type SessionResult,
 } from './library';
-import { callNative, isMissingRecordError, isRemoteError, isRouteRefusal } from './nativeErrors';
+import {
+  callNative,
+  isMissingRecordError,
+  isRemoteError,
+  isRouteDeniedError,
+} from './nativeErrors';
 import { GrantedPermissions, HISTORY_PERMISSION, REQUESTED_PERMISSIONS } from './permissions';
 import { readValidSessions } from './readValidSessions';
 
@@ -76,7 +81,7 @@ export class HealthConnectClient {
     // receive each other's route.
     return this.enqueueRouteRequest(() =>
       callNative(() => this.library.requestExerciseRoute(sessionId)),
-    ).catch((error) => (isRouteRefusal(error) ? null : Promise.reject(error)));
+    ).catch((error) => (isRouteDeniedError(error) ? null : Promise.reject(error)));
   }
 
   /** Resolves null only when the session is known to be absent. */

@@ -39,7 +39,7 @@ export function isSizeLimitError(error: unknown): boolean {
   return RECORD_SIZE_PATTERN.test(getMessage(error));
 }
 
-export function isRouteRefusal(error: unknown): boolean {
+export function isRouteDeniedError(error: unknown): boolean {
   return /exercise route denied/i.test(getMessage(error));
 }
 
