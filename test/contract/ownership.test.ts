@@ -1,5 +1,6 @@
 import { verifyWorkout } from '@/saveJob/verifyWorkout';
-import { skipYield } from '@/utils/task';
+import { completeTask, skipYield } from '@/utils/task';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import {
@@ -94,6 +95,24 @@ describe.each(CONTRACT_HARNESSES)('%s', (_name, createHarness) => {
       const { content } = await readRecord(store, id);
 
       expect([content.totals.steps, content.series.steps?.samples]).toEqual([4000, parts]);
+    });
+
+    it('keeps a total beside per-minute records when its idle half is trimmed', async () => {
+      const minutes = Array.from({ length: 25 }, (_, minute) =>
+        buildSample(minute * 60, minute * 60 + 60, 400),
+      );
+      const distance = buildSeries('distance', [buildSample(0, 3000, 10_000), ...minutes]);
+      // Only HealthKit has a total on the workout itself.
+      const totals = store.capabilities.platform === 'healthKit' ? { distance: 10_000 } : {};
+      const id = await harness.seedForeignWorkout(buildContent({ totals, series: { distance } }));
+      const { content } = await readRecord(store, id);
+
+      const copy = await saveContent(
+        store,
+        completeTask(trimWorkout(content, buildRange(0, 1500))),
+      );
+
+      expect((await readRecord(store, copy.id)).content.totals.distance).toBeCloseTo(10_000);
     });
 
     it('is copied and verified with a negative elevation total', async () => {
