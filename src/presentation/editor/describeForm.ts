@@ -41,6 +41,7 @@ export interface FormView {
   firstInvalidFieldId: FieldId | null;
   /** "10.24 km · 52:18 · 5:06 /km". */
   summary: string;
+  shortSummary: string;
 }
 
 /** A pace has a reset of its own only while it differs by the duration alone. */
@@ -82,19 +83,18 @@ function describeField(
   };
 }
 
-function formatSummary(
+function listSummaryTexts(
   values: FieldValues,
   activityType: ActivityType,
   format: DisplayFormat,
-): string {
+): string[] {
   const summary = {
     activityType,
     distanceM: values.distance,
     durationSec: values.duration ?? 0,
     energyKcal: values.energy,
   };
-  const stats = getHeadlineStats(summary, format).slice(0, 3);
-  return joinWithDots(stats.map(({ measurement }) => joinMeasurement(measurement)));
+  return getHeadlineStats(summary, format).map(({ measurement }) => joinMeasurement(measurement));
 }
 
 export function describeForm(form: DraftForm, context: FormContext): FormView {
@@ -120,11 +120,13 @@ export function describeForm(form: DraftForm, context: FormContext): FormView {
       isRecordingError,
     };
   }
+  const summaryTexts = listSummaryTexts(values, activityType, format);
   return {
     fields,
     range,
     errors,
     firstInvalidFieldId: findFirstInvalidField(errorCodes),
-    summary: formatSummary(values, activityType, format),
+    summary: joinWithDots(summaryTexts.slice(0, 3)),
+    shortSummary: joinWithDots(summaryTexts.slice(0, 2)),
   };
 }

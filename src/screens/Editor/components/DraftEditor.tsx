@@ -3,6 +3,8 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { hasPendingInput, hasUnsavedChanges } from '@/editor/form/formState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StackRouteParams } from '@/navigation/routeParams';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { EditorControlsContext } from '../hooks/useEditorControls';
@@ -32,12 +34,16 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
   const { changes, isPreparing, requestSave, closeSave } = useSaveRequest(controls);
   const { history, overrunPrompt } = state;
   const { content, originals } = history.draft;
+  const isNarrow = useIsNarrow();
+  const isCompact = useIsLargeText() || isNarrow;
+  const verb = originals.length > 0 ? 'Edit' : 'New';
+  const summary = isCompact ? view.shortSummary : view.summary;
 
   return (
     <EditorControlsContext value={controls}>
       <ScreenHeader
-        title={originals.length > 0 ? 'Edit workout' : 'New workout'}
-        subtitle={isBusy ? 'Updating the recording…' : view.summary}
+        title={isCompact ? verb : `${verb} workout`}
+        subtitle={isBusy ? 'Updating…' : summary}
         leaveKind="dismiss"
         onLeave={onClose}
         actions={
