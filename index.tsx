@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import React from 'react';
 import { Linking, Platform } from 'react-native';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
-import type { AppServices } from '@/context/appServices';
+import { createAppServices, type AppServices } from '@/context/appServices';
 import {
   createHealthConnectStore,
   openHealthAccess,
@@ -51,19 +52,20 @@ function createAndroidServices(): PlatformServices {
   };
 }
 
-const services: AppServices = {
+const services = createAppServices({
   ...(Platform.OS === 'ios' ? createIosServices() : createAndroidServices()),
   storage: AsyncStorage,
   snapshotFiles: DEVICE_SNAPSHOT_FILES,
   trackFiles: DEVICE_TRACK_FILES,
   exportFiles: DEVICE_EXPORT_FILES,
   haptics: DEVICE_HAPTICS,
+  copyToClipboard: setStringAsync,
   locale: readDeviceLocale(),
   appVersion: Constants.expoConfig?.version ?? '',
   getNowMs: Date.now,
   createId: randomUUID,
   yieldControl,
-};
+});
 
 const DeviceRoot: React.FC = () => <App services={services} onReady={SplashScreen.hide} />;
 

@@ -1,7 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
-import type { AppServices } from '@/context/appServices';
+import type { DeviceServices } from '@/context/appServices';
 import { readDeviceLocale } from '@/platform/deviceLocale';
 import { DEVICE_HAPTICS } from '@/platform/haptics';
 import { createYieldControl } from '@/platform/yieldControl';
@@ -13,7 +15,9 @@ import type { StoreMethod } from './fakes/FaultInjector';
 import { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from './fakes/memoryStorage';
 import TextDateTimePicker from './fakes/TextDateTimePicker';
+import HealthAppWorkouts from './prompts/HealthAppWorkouts';
 import { showPrompt } from './prompts/promptStore';
+import { requestRestart } from './restartRequests';
 import { createProblemWorkouts } from './sampleData/problemWorkouts';
 import { createSampleHistory, createSampleYear } from './sampleData/sampleHistory';
 import { convertToAndroidSeed } from './sampleData/workoutSeed';
@@ -53,24 +57,38 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
   return store;
 }
 
+function returnToApp(): void {
+  // react-native-web reports this event as a return to the foreground.
+  globalThis.document?.dispatchEvent(new Event('visibilitychange'));
+}
+
+async function showHealthApp(store: InMemoryHealthStore): Promise<void> {
+  const choice = await showPrompt({
+    title: 'Health app',
+    content: createElement(HealthAppWorkouts, { store }),
+    choices: ['Go back', 'Restart app'],
+  });
+  if (choice === 'Restart app') requestRestart();
+  else returnToApp();
+}
+
 function createLinks(store: InMemoryHealthStore): SystemLinks {
   const showDestination = async (title: string): Promise<void> => {
     await showPrompt({ title, message: 'A phone opens this screen now.', choices: ['Go back'] });
   };
   return {
-    openHealthData: () => showDestination('Health app'),
+    openHealthData: () => showHealthApp(store),
     openAppSettings: () => showDestination('App settings'),
     openHealthAccess: async () => {
       const isAllowed = await answerPrompt('access');
       if (isAllowed) store.setAccessStatus({ state: 'granted', deniedReads: [], deniedWrites: [] });
-      // react-native-web reports this event as a return to the foreground.
-      globalThis.document?.dispatchEvent(new Event('visibilitychange'));
+      returnToApp();
     },
   };
 }
 
 /** Builds the stand-ins for `scenario`. All state is in memory, so a reload starts over. */
-export async function createDevServices(scenario: Scenario): Promise<AppServices> {
+export async function createDevServices(scenario: Scenario): Promise<DeviceServices> {
   const healthStore = createStore(scenario);
   const locale = readDeviceLocale();
   const storage = createMemoryStorage();
@@ -83,7 +101,7 @@ export async function createDevServices(scenario: Scenario): Promise<AppServices
     });
   }
 
-  return {
+  const services: DeviceServices = {
     healthStore,
     storage,
     locale,
@@ -91,6 +109,7 @@ export async function createDevServices(scenario: Scenario): Promise<AppServices
     trackFiles: createDevTrackFiles(scenario),
     exportFiles: DEV_EXPORT_FILES,
     haptics: DEVICE_HAPTICS,
+    copyToClipboard: setStringAsync,
     links: createLinks(healthStore),
     RouteMap: scenario.RouteMap ?? SvgRouteMap,
     DateTimePicker: TextDateTimePicker,
@@ -99,4 +118,6 @@ export async function createDevServices(scenario: Scenario): Promise<AppServices
     createId: randomUUID,
     yieldControl: createYieldControl(),
   };
+  await scenario.setUpPhone?.(healthStore, services);
+  return services;
 }

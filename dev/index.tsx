@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
 import React, { Suspense, use } from 'react';
 import { Linking } from 'react-native';
-import type { AppServices } from '@/context/appServices';
-import App from '../App';
+import type { DeviceServices } from '@/context/appServices';
 import { createDevServices } from './createDevServices';
 import PromptHost from './prompts/PromptHost';
+import RestartableApp from './RestartableApp';
 import { DEFAULT_SCENARIO_NAME, SCENARIOS } from './scenarios';
 
-async function loadServices(): Promise<AppServices> {
+async function loadServices(): Promise<DeviceServices> {
   const url = await Linking.getInitialURL();
   const name = new URLSearchParams(url?.split('?')[1]).get('scenario') ?? DEFAULT_SCENARIO_NAME;
   if (!(name in SCENARIOS)) {
@@ -18,7 +18,7 @@ async function loadServices(): Promise<AppServices> {
 
 const servicesPromise = loadServices();
 
-const LoadedApp: React.FC = () => <App services={use(servicesPromise)} />;
+const LoadedApp: React.FC = () => <RestartableApp device={use(servicesPromise)} />;
 
 const DevRoot: React.FC = () => (
   <Suspense>

@@ -1,10 +1,13 @@
 import type { AppServices } from '@/context/appServices';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
+import type { StoreServices } from '@/saveJob/saveServices';
 import type { Settings } from '@/types/settings';
 import type { AccessStatus, StoreCapabilities } from '@/workout/store/healthStore';
 import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import type { StoreMethod } from './fakes/FaultInjector';
+import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
+import { fixRecentRuns, refuseFirstReadBack } from './scenarioSetups';
 
 export interface Scenario {
   /** Omitted on a first launch, when nothing is stored yet. */
@@ -21,6 +24,8 @@ export interface Scenario {
   chunkDelayMs?: number;
   /** A sample file that arrives at launch, as through "Open with". */
   launchFileName?: string;
+  /** Runs before the first launch. */
+  setUpPhone?: (store: InMemoryHealthStore, services: StoreServices) => Promise<void>;
 }
 
 const RETURNING: Scenario = { settings: {} };
@@ -33,6 +38,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'first-launch': { accessStatus: { state: 'notDetermined' } },
   'sample-year': RETURNING,
   imperial: { settings: { units: 'imperial' } },
+  originals: { ...RETURNING, setUpPhone: fixRecentRuns },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': { ...RETURNING, workoutCount: 5000 },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },
@@ -57,11 +63,13 @@ export const SCENARIOS: Record<string, Scenario> = {
   'fail-write-workout': { ...RETURNING, failures: { writeWorkout: 'failed' } },
   'fail-write-samples': { ...RETURNING, failures: { writeSamples: 'failed' } },
   'fail-write-route': { ...RETURNING, failures: { writeRoute: 'failed' } },
+  'fail-read-back': { ...RETURNING, setUpPhone: refuseFirstReadBack },
   'fail-delete': { ...RETURNING, failures: { deleteWorkout: 'failed' } },
   'fail-cleanup': { ...RETURNING, failures: { writeRoute: 'failed', deleteWorkout: 'failed' } },
   'missing-workout': { ...RETURNING, failures: { getWorkout: 'notFound' } },
   crash: { ...RETURNING, RouteMap: ThrowingRouteMap },
   android: ANDROID,
+  'android-originals': { ...ANDROID, setUpPhone: fixRecentRuns },
   'android-limited': {
     ...ANDROID,
     accessStatus: { isHistoryLimited: true, deniedReads: ['heartRate'] },

@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import type { AppServices } from '@/context/appServices';
+import { createAppServices, type DeviceServices } from '@/context/appServices';
 import type { Settings } from '@/types/settings';
 import { writeSettings } from '@/utils/settingsStorage';
 import App from '../App';
 import { buildServices } from './builders/services';
 
-export interface RenderAppOptions extends Partial<AppServices> {
+export interface RenderAppOptions extends Partial<DeviceServices> {
   /** Null renders a fresh install, with nothing stored. */
   settings?: Partial<Settings> | null;
 }
@@ -32,9 +32,17 @@ export async function renderApp({ settings = {}, ...overrides }: RenderAppOption
   });
   const services = buildServices(overrides);
   if (settings) await writeSettings(services.storage, { ...RETURNING_SETTINGS, ...settings });
-  render(<App services={services} />);
+  render(<App services={createAppServices(services)} />);
   await flushPromises();
   return services;
+}
+
+/** Mounts a new React root in the same runtime, as Android does when the font size changes. */
+export async function remountApp() {
+  const { props } = screen.UNSAFE_getByType(App);
+  screen.unmount();
+  render(<App {...props} />);
+  await flushPromises();
 }
 
 export async function returnToForeground() {

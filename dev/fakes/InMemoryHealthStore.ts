@@ -113,6 +113,13 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     return id;
   }
 
+  /** Returns every workout, newest first, as the health app lists them. */
+  listExternally(): WorkoutSummary[] {
+    return Array.from(this.entriesById.values(), (entry) => entry.summary).sort(
+      (first, second) => second.startMs - first.startMs,
+    );
+  }
+
   /** Deletes any app's workout with its data, as the athlete does in the health app. */
   deleteExternally(id: string): void {
     this.entriesById.delete(id);

@@ -18,12 +18,27 @@
         border: 0;
         border-radius: 24px;
       }
+      button {
+        position: fixed;
+        top: 16px;
+        right: 16px;
+        padding: 12px 16px;
+        border: 0;
+        border-radius: 12px;
+        background: #0f172a;
+        color: #f8fafc;
+        font: 600 14px sans-serif;
+        cursor: pointer;
+      }
     </style>
   </head>
   <body>
     <iframe title="Lapwright"></iframe>
+    <button title="Keeps the health store and the app’s storage (Alt+R)">Restart app</button>
     <script>
-      document.querySelector('iframe').src = `./${location.search}`;
+      const frame = document.querySelector('iframe');
+      frame.src = `./${location.search}`;
+      document.querySelector('button').onclick = () => frame.contentWindow.postMessage('restartApp');
     </script>
   </body>
 </html>

@@ -22,7 +22,10 @@ describe('DeleteWorkoutDialog', () => {
 
   it('removes the row before the store has listed its workouts again', async () => {
     const healthStore = await openDeleteDialog();
-    jest.spyOn(healthStore, 'listWorkouts').mockReturnValue(new Promise(() => undefined));
+    const listWorkouts = healthStore.listWorkouts.bind(healthStore);
+    // Only the history reads in pages.
+    healthStore.listWorkouts = (query) =>
+      query.limit ? new Promise(() => undefined) : listWorkouts(query);
 
     await pressButton('Delete');
 
@@ -48,16 +51,18 @@ describe('DeleteWorkoutDialog', () => {
     expect(await screen.findByText('No workouts found')).toBeOnTheScreen();
   });
 
-  it('names what a restore would not bring back', async () => {
+  it('stops when a restore could not bring all of the workout back', async () => {
     await openDeleteDialog({ needsRouteConsent: true });
 
-    expect(await screen.findByText('Restoring won’t bring back: route.')).toBeOnTheScreen();
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/^The workout’s route couldn’t be read/)).toBeOnTheScreen();
   });
 
   it('says where to remove a foreign workout, and offers no Delete', async () => {
     await openDeleteDialog({ source: GARMIN_SOURCE });
 
-    expect(screen.getByText('Look for 9 May 2026 at 7:30, from Garmin Connect.')).toBeOnTheScreen();
+    expect(screen.getByText(/the Garmin Connect icon at 7:30 on 9 May 2026/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
 

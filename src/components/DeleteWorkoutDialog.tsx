@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { useDisplayFormat } from '@/context/SettingsContext';
+import { useIsFixed } from '@/hooks/useIsFixed';
 import { useIsRemoved } from '@/hooks/useIsRemoved';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
@@ -9,28 +9,25 @@ import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
-import { formatCalendarDate, formatClockTime } from '@/presentation/format/dateFormat';
-import { formatWordList } from '@/presentation/format/textFormat';
-import { listUncopiedNames } from '@/presentation/saving/copyGaps';
 import { describeStoreError } from '@/presentation/store/storeTexts';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import Dialog from './common/Dialog';
 import Notice from './common/Notice';
+import RemovalSteps from './RemovalSteps';
 
 interface DeleteWorkoutDialogProps {
   summary: WorkoutSummary;
   onClose: () => void;
 }
 
-/** Reads the whole workout first, to say what its snapshot would lack. */
 const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose }) => {
   const { platform } = useServices().healthStore.capabilities;
   const { storeName } = useStoreTexts();
   const startSaveJob = useStartSaveJob();
   const { record, errorCode, reloadRecord } = useWorkoutRecord(summary.id);
-  const uncopiedNames = record ? listUncopiedNames({ originals: [record], outputs: [] }) : [];
+  const isFixed = useIsFixed(summary);
 
   const handleDelete = (): void => {
     if (record) startSaveJob({ action: 'delete', outputs: [], originals: [record] });
@@ -51,22 +48,17 @@ const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose
       onDismiss={onClose}
     >
       {errorCode && <Notice tone="error" message={describeStoreError(errorCode, platform)} />}
-      {uncopiedNames.length > 0 && (
-        <Notice message={`Restoring won’t bring back: ${formatWordList(uncopiedNames)}.`} />
-      )}
+      {isFixed && <Notice message="This is your fixed copy, not the original." />}
     </Dialog>
   );
 };
 
 const ForeignWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose }) => {
-  const { sourceName, startMs, timeZone } = summary;
   const { storeName, removalSentence, openStoreLabel } = useStoreTexts();
-  const format = useDisplayFormat();
+  const { record } = useWorkoutRecord(summary.id);
   const openLink = useOpenLink();
   const navigation = useNavigation<StackNavigation>();
   const isRemoved = useIsRemoved(summary.id);
-  const dateText = formatCalendarDate(startMs, timeZone, format);
-  const timeText = formatClockTime(startMs, timeZone, format);
 
   if (isRemoved) {
     return (
@@ -86,7 +78,7 @@ const ForeignWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onC
       dismissLabel="Close"
       onDismiss={onClose}
     >
-      <Notice tone="info" message={`Look for ${dateText} at ${timeText}, from ${sourceName}.`} />
+      <RemovalSteps summary={summary} record={record} />
     </Dialog>
   );
 };

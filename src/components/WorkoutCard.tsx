@@ -13,20 +13,23 @@ import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
 import AppText from './common/AppText';
+import Badge from './common/Badge';
 import Card from './common/Card';
 import MeasurementText from './common/MeasurementText';
 import Touchable from './common/Touchable';
+import MarkBadge, { MARK_LABELS, type WorkoutMark } from './MarkBadge';
 import MetricIcon from './MetricIcon';
 
 interface WorkoutCardProps {
   summary: WorkoutSummary;
-  /** A short warning that replaces the last figure: "Forgot to stop?". */
+  /** A short warning that replaces the last stat: "Forgot to stop?". */
   badge?: string;
-  isMuted?: boolean;
-  onPress?: (summary: WorkoutSummary) => void;
+  /** An `original` is dimmed. */
+  mark?: WorkoutMark;
+  onPress?: () => void;
 }
 
-const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPress }) => {
+const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, mark, onPress }) => {
   const { colors } = useTheme();
   const nowMs = useNowMs();
   const format = useDisplayFormat();
@@ -34,24 +37,30 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   const isLargeText = useIsLargeText();
   const { label } = ACTIVITY_APPEARANCE[summary.activityType];
   const startText = formatRelativeDateTime(summary.startMs, summary.timeZone, format, nowMs);
-  const figures = getHeadlineStats(summary, format).slice(0, badge ? 2 : 3);
-  const [headline, ...details] = figures;
-  const figureTexts = figures.map((figure) => joinMeasurement(figure.measurement));
-  const spokenLabel = [label, startText, ...figureTexts, summary.sourceName, badge]
+  const stats = getHeadlineStats(summary, format).slice(0, badge ? 2 : 3);
+  const [headline, ...details] = stats;
+  const statTexts = stats.map((stat) => joinMeasurement(stat.measurement));
+  const markText = mark && MARK_LABELS[mark];
+  const spokenLabel = [label, startText, ...statTexts, summary.sourceName, markText, badge]
     .filter(Boolean)
     .join(', ');
-  const badgeColors = { backgroundColor: colors.noticeFill, borderColor: colors.noticeBorder };
+  const isMuted = mark === 'original';
+  const titleColor = isMuted ? 'secondary' : 'text';
+  const statColor = isMuted ? 'secondary' : 'body';
 
-  const headlineText = <MeasurementText measurement={headline.measurement} />;
+  const headlineText = <MeasurementText measurement={headline.measurement} color={titleColor} />;
   const card = (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isMuted && { backgroundColor: colors.page }]}>
       <View style={styles.main}>
         <ActivityIcon activityType={summary.activityType} isMuted={isMuted} />
         <View style={styles.titles}>
           <View style={styles.titleRow}>
-            <AppText variant="rowTitle" style={styles.label}>
-              {label}
-            </AppText>
+            <View style={styles.label}>
+              <AppText variant="rowTitle" color={titleColor} style={styles.title}>
+                {label}
+              </AppText>
+              {mark && <MarkBadge mark={mark} />}
+            </View>
             {isNarrow && headlineText}
           </View>
           <AppText variant="secondary" color="secondary">
@@ -62,18 +71,14 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
       </View>
       <View style={[styles.footer, { borderColor: colors.track }]}>
         {details.map(({ kind, measurement }) => (
-          <View key={kind} style={styles.figure}>
-            <MetricIcon kind={kind} size={14} color="body" />
-            <AppText variant="small" color="body">
+          <View key={kind} style={styles.stat}>
+            <MetricIcon kind={kind} size={14} color={statColor} />
+            <AppText variant="small" color={statColor}>
               {joinMeasurement(measurement)}
             </AppText>
           </View>
         ))}
-        {badge !== undefined && (
-          <AppText variant="badge" color="noticeText" style={[styles.badge, badgeColors]}>
-            {badge}
-          </AppText>
-        )}
+        {badge !== undefined && <Badge label={badge} tone="warning" />}
         <AppText
           variant="small"
           color="secondary"
@@ -87,7 +92,7 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, isMuted, onPr
   );
 
   return onPress ? (
-    <Touchable aria-label={spokenLabel} onPress={() => onPress(summary)}>
+    <Touchable aria-label={spokenLabel} onPress={() => onPress()}>
       {card}
     </Touchable>
   ) : (
@@ -108,7 +113,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE_SCALE.sm,
   },
-  label: { flexShrink: 1 },
+  label: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  title: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -117,14 +129,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE_SCALE.sm,
     borderTopWidth: 1,
   },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
-  badge: {
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderWidth: 1,
-    borderRadius: 6,
-    overflow: 'hidden',
-  },
+  stat: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
   source: { flex: 1, minWidth: 56, textAlign: 'right' },
   fullWidthSource: { width: '100%' },
 });

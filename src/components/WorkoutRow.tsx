@@ -19,13 +19,13 @@ const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary }) => {
   const { activityType, startMs, timeZone, sourceName } = summary;
   const format = useDisplayFormat();
   const startText = formatRelativeDateTime(startMs, timeZone, format, useServices().getNowMs());
-  const figureTexts = getHeadlineStats(summary, format)
+  const statTexts = getHeadlineStats(summary, format)
     .slice(0, 2)
-    .map((figure) => joinMeasurement(figure.measurement));
+    .map((stat) => joinMeasurement(stat.measurement));
   return (
     <ListRow
       leading={<ActivityIcon activityType={activityType} size={36} />}
-      label={joinWithDots([ACTIVITY_APPEARANCE[activityType].label, ...figureTexts])}
+      label={joinWithDots([ACTIVITY_APPEARANCE[activityType].label, ...statTexts])}
       description={joinWithDots([startText, sourceName])}
     />
   );

@@ -37,6 +37,7 @@ describe.each(Object.entries(THEME_COLORS))('%s theme', (_scheme, colors) => {
     ['accent', 'primaryTint'],
     ['body', 'track'],
     ['noticeText', 'noticeFill'],
+    ['success', 'successFill'],
     ['errorText', 'errorFill'],
   ])('has a contrast of 4.5 for %s on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);

@@ -5,13 +5,23 @@ import {
   type StartTimeRange,
   type WorkoutHistory,
 } from '@/history/HistoryLoader';
+import { listWatchedRanges, type Replacements } from '@/history/links/replacedOriginals';
+import { applyTexts } from '@/history/WorkoutTextTable';
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { useTableRows } from '@/hooks/useTableRows';
+import { getWorkoutKey } from '@/saveJob/workoutRef';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import { useAccess } from './AccessContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
+import { useReplacements } from './useReplacements';
 import { useRequiredContext } from './useRequiredContext';
 
-interface WorkoutHistoryState extends WorkoutHistory {
+interface WorkoutHistoryState extends WorkoutHistory, Replacements {
+  /** One version of each workout, newest first. Totals and suggestions count these. */
+  summaries: readonly WorkoutSummary[];
+  /** `summaries` and the originals that a copy has replaced. */
+  listedSummaries: readonly WorkoutSummary[];
   /** Rereads the workouts that start in `range`, or all of them. Resolves after the first page. */
   reloadHistory: (range?: StartTimeRange) => Promise<void>;
   /** Continues at the page that failed. */
@@ -23,11 +33,29 @@ interface WorkoutHistoryState extends WorkoutHistory {
 const WorkoutHistoryContext = createContext<WorkoutHistoryState | null>(null);
 
 export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const { healthStore, yieldControl } = useServices();
+  const { saveServices, replacementLinks, workoutTexts } = useServices();
   const { permissionAsked } = useSettings().settings;
   const { accessStatus, isAccessChecked, refreshAccess } = useAccess();
-  const [history, setHistory] = useState(INITIAL_HISTORY);
-  const [loader] = useState(() => new HistoryLoader(healthStore, setHistory, yieldControl));
+  const [loadedHistory, setHistory] = useState(INITIAL_HISTORY);
+  const [loader] = useState(() => {
+    const { healthStore, journal, yieldControl } = saveServices;
+    const isListed = (summary: WorkoutSummary): boolean =>
+      !journal.isUnverified(getWorkoutKey(summary));
+    return new HistoryLoader(healthStore, setHistory, yieldControl, isListed);
+  });
+  const textsByKey = useTableRows(workoutTexts);
+  const history = useMemo(() => {
+    const applyLatestTexts = (summary: WorkoutSummary): WorkoutSummary =>
+      applyTexts(summary, textsByKey.get(getWorkoutKey(summary)));
+    if (textsByKey.size === 0) return loadedHistory;
+    return { ...loadedHistory, summaries: loadedHistory.summaries.map(applyLatestTexts) };
+  }, [loadedHistory, textsByKey]);
+  const replacements = useReplacements(history);
+  const summaries = useMemo(() => {
+    const { copiesByOriginalId } = replacements;
+    if (copiesByOriginalId.size === 0) return history.summaries;
+    return history.summaries.filter(({ id }) => !copiesByOriginalId.has(id));
+  }, [history.summaries, replacements]);
 
   // HealthKit must not be queried for a type that was never requested.
   const canRead = permissionAsked && isAccessChecked && accessStatus?.state !== 'notDetermined';
@@ -44,8 +72,8 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
   useEffect(() => void reloadHistory(), [reloadHistory, readAccessKey]);
 
   const handleForeground = useCallback(() => {
-    if (canRead) void loader.loadRecentChanges();
-  }, [canRead, loader]);
+    if (canRead) void loader.loadRecentChanges(listWatchedRanges(replacementLinks.listValues()));
+  }, [canRead, loader, replacementLinks]);
   useOnForeground(handleForeground);
 
   useEffect(() => {
@@ -62,11 +90,14 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
   const value = useMemo(
     () => ({
       ...history,
+      ...replacements,
+      summaries,
+      listedSummaries: history.summaries,
       reloadHistory,
       hideWorkouts,
       resumeHistory: () => loader.resumeLoading(),
     }),
-    [history, reloadHistory, hideWorkouts, loader],
+    [history, replacements, summaries, reloadHistory, hideWorkouts, loader],
   );
   return <WorkoutHistoryContext value={value}>{children}</WorkoutHistoryContext>;
 };

@@ -50,6 +50,7 @@ export class HistoryLoader {
     private readonly store: HealthStore,
     private readonly onChange: (history: WorkoutHistory) => void,
     private readonly yieldControl: YieldControl,
+    private readonly isListed: (summary: WorkoutSummary) => boolean = () => true,
   ) {}
 
   /** Reads every workout that starts in `range` again. */
@@ -61,16 +62,17 @@ export class HistoryLoader {
   }
 
   /**
-   * Reads from the newest workout back to the first page that holds no change. It also rereads the
-   * range of the last save, whose original the athlete may have just removed in the health app.
+   * Reads from the newest workout back to the first page that holds no change. It also rereads
+   * `watchedRanges` and the range of the last save, where the athlete may have just removed a workout.
    */
-  loadRecentChanges(): Promise<void> {
+  loadRecentChanges(watchedRanges: readonly StartTimeRange[] = []): Promise<void> {
     if (!this.pendingReads.some(({ query }) => isUnbounded(query))) {
       this.pendingReads.unshift({ ...createRead({}), stopsWhenUnchanged: true });
     }
     if (!isUnbounded(this.lastReloadedRange)) {
       this.pendingReads.push(createRead(this.lastReloadedRange));
     }
+    this.pendingReads.push(...watchedRanges.map(createRead));
     return this.resumeLoading();
   }
 
@@ -87,7 +89,7 @@ export class HistoryLoader {
     if (!isCurrent() || this.pendingReads.length === 0) return;
     try {
       const page = await readHistoryPage(this.store, this.pendingReads[0].query);
-      if (isCurrent()) this.applyPage(page);
+      if (isCurrent()) this.applyPage({ ...page, summaries: page.summaries.filter(this.isListed) });
       void this.yieldControl().then(() => this.loadPages(loadId));
     } catch (error) {
       if (isCurrent()) this.applyError(getStoreErrorCode(error));

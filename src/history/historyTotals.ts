@@ -14,6 +14,7 @@ export interface MonthSection {
   data: IndexedWorkout[];
   year: number;
   monthIndex: number;
+  workoutCount: number;
   durationSec: number;
 }
 
@@ -25,18 +26,33 @@ interface RecentTotals {
   weeklyDurationsSec: number[];
 }
 
+/** The ids of replaced originals, which are listed but count in no total. */
+type ExcludedIds = Pick<ReadonlySet<string>, 'has'>;
+
 /** The newest month first. Workouts in different zones can alternate between two months. */
-export function groupByMonth(workouts: readonly IndexedWorkout[]): MonthSection[] {
+export function groupByMonth(
+  workouts: readonly IndexedWorkout[],
+  excludedIds?: ExcludedIds,
+): MonthSection[] {
   const sectionsByMonth = new Map<number, MonthSection>();
   for (const workout of workouts) {
     const { year, monthIndex } = workout;
     const monthNumber = year * 12 + monthIndex;
     let section = sectionsByMonth.get(monthNumber);
     if (!section) {
-      section = { key: String(monthNumber), data: [], year, monthIndex, durationSec: 0 };
+      section = {
+        key: String(monthNumber),
+        data: [],
+        year,
+        monthIndex,
+        workoutCount: 0,
+        durationSec: 0,
+      };
       sectionsByMonth.set(monthNumber, section);
     }
     section.data.push(workout);
+    if (excludedIds?.has(workout.summary.id)) continue;
+    section.workoutCount += 1;
     section.durationSec += workout.summary.durationSec;
   }
   return [...sectionsByMonth.values()].sort(
@@ -48,6 +64,7 @@ export function sumRecentWeeks(
   workouts: readonly IndexedWorkout[],
   format: DisplayFormat,
   nowMs: number,
+  excludedIds?: ExcludedIds,
 ): RecentTotals {
   const thisWeek = startOfWeek(toWallClockDate(nowMs, null), { weekStartsOn: format.firstWeekday });
   const weekStarts = Array.from({ length: RECENT_WEEK_COUNT }, (_, index) =>
@@ -56,7 +73,7 @@ export function sumRecentWeeks(
   const weeklyDurationsSec = weekStarts.map(() => 0);
   const totals = { workoutCount: 0, durationSec: 0, distanceM: 0, weeklyDurationsSec };
   for (const { date, summary } of workouts) {
-    if (date < weekStarts[0]) continue;
+    if (date < weekStarts[0] || excludedIds?.has(summary.id)) continue;
     const weekIndex = findFirstIndex(weekStarts, (weekStart) => weekStart > date) - 1;
     weeklyDurationsSec[weekIndex] += summary.durationSec;
     totals.workoutCount += 1;

@@ -4,8 +4,8 @@ import { useOnForeground } from '@/hooks/useOnForeground';
 
 /** Returns true once a workout has left the history, also by a removal in the health app. */
 export function useIsRemoved(workoutId: string): boolean {
-  const { summaries, isLoading, errorCode, reloadHistory } = useWorkoutHistory();
-  const startMs = summaries.find(({ id }) => id === workoutId)?.startMs;
+  const { listedSummaries, isLoading, errorCode, reloadHistory } = useWorkoutHistory();
+  const startMs = listedSummaries.find(({ id }) => id === workoutId)?.startMs;
 
   // The history's own foreground check covers only the newest workouts.
   const handleForeground = useCallback(() => {

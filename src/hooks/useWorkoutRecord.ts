@@ -1,12 +1,15 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
+import { applyTexts } from '@/history/WorkoutTextTable';
+import { getWorkoutKey } from '@/saveJob/workoutRef';
 import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import { useAsyncValue } from './useAsyncValue';
 import { useOnForeground } from './useOnForeground';
+import { useTableValue } from './useTableRows';
 
 /** Both `record` and `errorCode` are null while loading. */
 interface WorkoutRecordState {
@@ -17,7 +20,7 @@ interface WorkoutRecordState {
 
 /** Reads a workout whole. A failed read is repeated when the app returns to the foreground. */
 export function useWorkoutRecord(workoutId: string): WorkoutRecordState {
-  const { healthStore } = useServices();
+  const { healthStore, workoutTexts } = useServices();
   const { refreshAccess } = useAccess();
   const [attemptIndex, setAttemptIndex] = useState(0);
 
@@ -35,7 +38,17 @@ export function useWorkoutRecord(workoutId: string): WorkoutRecordState {
     [healthStore, workoutId, attemptIndex, refreshAccess],
   );
   const result = useAsyncValue(loadRecord);
-  const record = result?.record?.summary.id === workoutId ? result.record : null;
+  const storedRecord = result?.record?.summary.id === workoutId ? result.record : null;
+  const texts = useTableValue(workoutTexts, storedRecord && getWorkoutKey(storedRecord.summary));
+  const record = useMemo(
+    () =>
+      storedRecord && {
+        ...storedRecord,
+        summary: applyTexts(storedRecord.summary, texts),
+        content: applyTexts(storedRecord.content, texts),
+      },
+    [storedRecord, texts],
+  );
   const errorCode = result?.attemptIndex === attemptIndex ? result.errorCode : null;
 
   const reloadRecord = useCallback(() => setAttemptIndex((index) => index + 1), []);

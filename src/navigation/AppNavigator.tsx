@@ -5,11 +5,13 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import React from 'react';
+import React, { useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
+import OriginalsScreen from '@/screens/Originals/OriginalsScreen';
 import PermissionIntroScreen from '@/screens/PermissionIntro/PermissionIntroScreen';
 import PrivacyScreen from '@/screens/Privacy/PrivacyScreen';
 import RestoreScreen from '@/screens/Restore/RestoreScreen';
@@ -19,15 +21,21 @@ import ShareCardScreen from '@/screens/ShareCard/ShareCardScreen';
 import SuggestionsScreen from '@/screens/Suggestions/SuggestionsScreen';
 import WorkoutDetailScreen from '@/screens/WorkoutDetail/WorkoutDetailScreen';
 import WorkoutListScreen from '@/screens/WorkoutList/WorkoutListScreen';
+import RecoveryDialog from './RecoveryDialog';
 import type { StackRouteParams } from './routeParams';
 import { useOpenedFiles } from './useOpenedFiles';
 import { usePrivacyLink } from './usePrivacyLink';
 
 const AppStack = createNativeStackNavigator<StackRouteParams>();
 
+/** A new React root shows the job that the previous one was showing. */
+const JOB_STATE = { routes: [{ name: 'WorkoutList' }, { name: 'SaveResult' }] };
+
 const AppNavigator: React.FC = () => {
   const { colors, scheme } = useTheme();
   const { permissionAsked } = useSettings().settings;
+  const { runner } = useServices();
+  const [initialState] = useState(() => (runner.getState().isJobShown ? JOB_STATE : undefined));
   const navigationRef = useNavigationContainerRef<StackRouteParams>();
   const openPendingFile = useOpenedFiles(navigationRef);
   usePrivacyLink(navigationRef);
@@ -40,6 +48,7 @@ const AppNavigator: React.FC = () => {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={initialState}
       onReady={openPendingFile}
       onStateChange={openPendingFile}
       theme={navigationTheme}
@@ -70,10 +79,12 @@ const AppNavigator: React.FC = () => {
         <AppStack.Screen name="ShareCard" component={ShareCardScreen} />
         <AppStack.Screen name="Suggestions" component={SuggestionsScreen} />
         <AppStack.Screen name="Duplicates" component={DuplicatesScreen} />
+        <AppStack.Screen name="Originals" component={OriginalsScreen} />
         <AppStack.Screen name="Settings" component={SettingsScreen} />
         <AppStack.Screen name="Privacy" component={PrivacyScreen} />
         <AppStack.Screen name="Restore" component={RestoreScreen} />
       </AppStack.Navigator>
+      <RecoveryDialog onOpenScreen={(screenName) => navigationRef.navigate(screenName)} />
     </NavigationContainer>
   );
 };

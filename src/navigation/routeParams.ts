@@ -22,6 +22,8 @@ export type StackRouteParams = {
   ShareCard: { workoutId: string };
   Suggestions: undefined;
   Duplicates: { workoutIds: [string, string] };
+  /** `originalKey` selects the original whose steps are shown. */
+  Originals: { originalKey?: string } | undefined;
   Settings: undefined;
   Privacy: undefined;
   Restore: undefined;

@@ -22,6 +22,12 @@ function pickFileOfSize(sizeBytes: number) {
   return DEVICE_TRACK_FILES.pickFile();
 }
 
+async function mountRoot(onOpen: (uri: string) => void) {
+  const unsubscribe = DEVICE_TRACK_FILES.subscribeToOpenedFiles(onOpen);
+  await Promise.resolve();
+  unsubscribe();
+}
+
 describe('DEVICE_TRACK_FILES', () => {
   beforeEach(clearTemporaryFiles);
 
@@ -72,9 +78,26 @@ describe('DEVICE_TRACK_FILES', () => {
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
     const onOpen = jest.fn();
 
-    DEVICE_TRACK_FILES.subscribeToOpenedFiles(onOpen);
-    await Promise.resolve();
+    await mountRoot(onOpen);
 
     expect(onOpen).toHaveBeenCalledTimes(expectedCallCount);
   });
+
+  it.each([
+    [100, 1],
+    [5000, 2],
+  ])(
+    'reports a launch URL that a new root repeats after %d ms %d times',
+    async (delayMs, count) => {
+      jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`content://mail/${delayMs}`);
+      const getNow = jest.spyOn(performance, 'now').mockReturnValue(0);
+      const onOpen = jest.fn();
+      await mountRoot(onOpen);
+
+      getNow.mockReturnValue(delayMs);
+      await mountRoot(onOpen);
+
+      expect(onOpen).toHaveBeenCalledTimes(count);
+    },
+  );
 });

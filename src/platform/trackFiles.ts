@@ -8,6 +8,7 @@ import { createTemporaryFile, deleteTemporaryFile, moveToTemporaryFile } from '.
 const CHUNK_SIZE_BYTES = 64 * 1024;
 /** The name that another app gives a file is only displayed; it never forms a path. */
 const COPY_FILE_NAME = 'track';
+const MAX_REMOUNT_DELAY_MS = 2000;
 const FILE_URI_PATTERN = /^(file|content):/;
 
 function createTrackFile(copy: File, name: string): TrackFile {
@@ -55,13 +56,34 @@ async function openFile(uri: string): Promise<TrackFile> {
   return createTrackFile(copy, source.extension ? source.name : 'Opened file');
 }
 
+let lastLaunchUrl: string | null = null;
+let subscriptionCount = 0;
+let lastUnsubscribeMs = -Infinity;
+
+/**
+ * When the font or display size changes, Android recreates the activity at once, with the same launch
+ * URL. An athlete who closes the app and opens the same file again takes longer than that.
+ */
+function isRemounting(): boolean {
+  return subscriptionCount > 0 || performance.now() - lastUnsubscribeMs < MAX_REMOUNT_DELAY_MS;
+}
+
 function subscribeToOpenedFiles(onOpen: (uri: string) => void): () => void {
   const handleUrl = (url: string | null): void => {
     if (url && FILE_URI_PATTERN.test(url)) onOpen(url);
   };
-  void Linking.getInitialURL().then(handleUrl);
+  const isRemount = isRemounting();
+  subscriptionCount += 1;
+  void Linking.getInitialURL().then((url) => {
+    if (!isRemount || url !== lastLaunchUrl) handleUrl(url);
+    lastLaunchUrl = url;
+  });
   const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  return () => subscription.remove();
+  return () => {
+    subscriptionCount -= 1;
+    lastUnsubscribeMs = performance.now();
+    subscription.remove();
+  };
 }
 
 export const DEVICE_TRACK_FILES: TrackFileSource = { pickFile, openFile, subscribeToOpenedFiles };

@@ -1,60 +1,72 @@
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
-import { readJournal, type JournalEntry } from './journal';
-import type { SaveServices, WorkoutChanges } from './saveJob';
-import { createErrorHandler, SaveJobError } from './SaveJobError';
+import { findJobWorkouts, inspectVersions } from './inspectVersions';
+import { listResultVersions, type JobRecord, type WorkoutVersion } from './journal/journalEntry';
+import { isOwnWorkout } from './ownWorkouts';
+import { readOriginal } from './readOriginals';
+import type { WorkoutChanges } from './saveJob';
+import { SaveJobError } from './SaveJobError';
+import type { SaveServices } from './saveServices';
 import { getSnapshotName, readSnapshot } from './snapshots';
-import { findWorkout, type WorkoutRef } from './workoutRef';
 
 export interface SavePlan extends WorkoutChanges {
-  restoration?: JournalEntry['restoration'];
-  /** Workouts that belong to the result and are in the store already. */
-  existingSummaries?: readonly WorkoutSummary[];
+  restoration?: {
+    jobId: string;
+    /** For each output, the workout that it brings back. */
+    previousVersions: readonly WorkoutVersion[];
+    /** Workouts that belong to the result and are in the store already. */
+    existingSummaries: readonly WorkoutSummary[];
+  };
 }
 
-async function readExistingRecords(
-  { healthStore, yieldControl }: SaveServices,
-  refs: readonly WorkoutRef[],
-): Promise<WorkoutRecord[]> {
-  const records: WorkoutRecord[] = [];
-  for (const ref of refs) {
-    const summary = await findWorkout(healthStore, ref);
-    if (!summary) continue;
-    const record = await readStoredRecord(healthStore, summary.id, yieldControl);
-    if (Object.values(record.unreadableParts).includes('failed')) {
-      throw new SaveJobError('failed', `Reading a part of workout ${summary.id} failed`);
-    }
-    records.push(record);
-  }
-  return records;
+/** A name or note is not an edit, so a restore keeps the current one where a workout has one. */
+function carryTexts(
+  outputs: readonly WorkoutContent[],
+  originals: readonly WorkoutRecord[],
+): WorkoutContent[] {
+  const selectText = (output: WorkoutContent, field: 'title' | 'notes'): string | null => {
+    const currentText = originals.find(({ content }) => content[field])?.content[field] ?? null;
+    // The parts of a joined workout had texts of their own.
+    return outputs.length > 1 ? (output[field] ?? currentText) : (currentText ?? output[field]);
+  };
+  return outputs.map((output) => ({
+    ...output,
+    title: selectText(output, 'title'),
+    notes: selectText(output, 'notes'),
+  }));
 }
 
-/** Plans the inverse of job `jobId`: write back its missing originals, and remove its outputs. */
-export async function planRestore(services: SaveServices, jobId: string): Promise<SavePlan> {
-  const entries = await readJournal(services.storage);
-  const entry = entries.find((candidate) => candidate.jobId === jobId);
-  if (!entry) throw new SaveJobError('snapshotDamaged', `The journal has no job ${jobId}`);
-
-  const removalRefs = [...entry.outputs];
+/** Plans the inverse of `job`: write back its missing originals, and remove its results. */
+export async function planRestore(services: SaveServices, job: JobRecord): Promise<SavePlan> {
+  const { jobId } = job;
+  const results = listResultVersions(job);
+  const summariesByKey = await findJobWorkouts(services.healthStore, job, results);
+  const removedSummaries = results.flatMap(({ key }) => summariesByKey.get(key) ?? []);
   const outputs: WorkoutContent[] = [];
-  const previousKeys: string[] = [];
+  const previousVersions: WorkoutVersion[] = [];
   const existingSummaries: WorkoutSummary[] = [];
-  for (const [index, original] of entry.originals.entries()) {
-    const summary = await findWorkout(services.healthStore, original);
-    if (summary && !entry.removalIds.includes(summary.id)) {
+
+  const inspections = await inspectVersions(services, job, job.originals);
+  for (const [index, { version, state, summary }] of inspections.entries()) {
+    if (summary && (state === 'whole' || !isOwnWorkout(services.healthStore, summary))) {
       existingSummaries.push(summary);
       continue;
     }
-    // An original whose delete was interrupted may lack samples, so its snapshot replaces it.
-    if (summary) removalRefs.push(original);
+    // An original whose delete was interrupted lacks samples, so its snapshot replaces it.
+    if (summary) removedSummaries.push(summary);
     const snapshotName = getSnapshotName(jobId, index);
-    const handleError = createErrorHandler(
-      'snapshotDamaged',
-      `Reading snapshot ${snapshotName} failed`,
-    );
-    outputs.push(await readSnapshot(services, snapshotName).catch(handleError));
-    previousKeys.push(original.key);
+    const content = await readSnapshot(services, snapshotName).catch((cause: unknown) => {
+      const message = `Reading snapshot ${snapshotName} failed`;
+      throw new SaveJobError('snapshotDamaged', message, { cause });
+    });
+    outputs.push(content);
+    previousVersions.push(version);
   }
-  const originals = await readExistingRecords(services, removalRefs);
-  return { outputs, originals, existingSummaries, restoration: { jobId, previousKeys } };
+
+  const originals: WorkoutRecord[] = [];
+  for (const summary of removedSummaries) originals.push(await readOriginal(services, summary));
+  return {
+    outputs: carryTexts(outputs, originals),
+    originals,
+    restoration: { jobId, previousVersions, existingSummaries },
+  };
 }

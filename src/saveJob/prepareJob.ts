@@ -1,35 +1,21 @@
+import { createStorageErrorHandler } from '@/utils/storageError';
 import { runTask } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
-import type { WorkoutContent } from '@/workout/model/workout';
+import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
-import { checkWriteAccess } from './checkWriteAccess';
-import { resumeRemoval, undoJob } from './jobTransitions';
-import { readJournal, writeJournalEntry, type JournalEntry } from './journal';
+import { checkWriteAccess } from './checkAccess';
+import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
 import { isOwnWorkout } from './ownWorkouts';
-import { planRestore, type SavePlan } from './planRestore';
-import type { SaveRequest, SaveServices } from './saveJob';
-import { createErrorHandler } from './SaveJobError';
+import { planJob } from './planJob';
+import type { SavePlan } from './planRestore';
+import type { SaveRequest } from './saveJob';
+import type { SaveServices } from './saveServices';
 import { getSnapshotName, writeSnapshot } from './snapshots';
+import { countParts, listParts } from './verifyWorkout';
 import { createWorkoutRef } from './workoutRef';
 
-/** A job that is in the journal and has written nothing yet. Its `outputs` are normalized. */
+/** A job that has passed its checks and has changed nothing yet. Its `outputs` are normalized. */
 export interface PreparedJob extends SavePlan {
-  entry: JournalEntry;
-}
-
-/** Recovers unfinished jobs at the time of `outputs`, so that no workout is written twice. */
-async function recoverOverlappingJobs(
-  services: SaveServices,
-  outputs: readonly WorkoutContent[],
-): Promise<void> {
-  for (const entry of await readJournal(services.storage)) {
-    const isOverlapping = entry.outputs.some((ref) =>
-      outputs.some((output) => getOverlapMs(ref, output) > 0),
-    );
-    if (!isOverlapping) continue;
-    if (entry.step === 'writing') await undoJob(services, entry);
-    if (entry.step === 'removing') await resumeRemoval(services, entry);
-  }
+  record: JobRecord;
 }
 
 async function normalizeOutputs(
@@ -45,41 +31,72 @@ async function normalizeOutputs(
   return contents;
 }
 
-/** Checks access, writes a snapshot of each original, and adds the job to the journal. */
+function createJobRecord(
+  { healthStore, journal, createId }: SaveServices,
+  request: SaveRequest,
+  { outputs, originals, restoration }: SavePlan,
+  isHistoryLimited: boolean,
+): JobRecord {
+  const { saveIds, isFix = originals.length > 0 } = request.action === 'restore' ? {} : request;
+  const createVersion = (summary: WorkoutSummary): WorkoutVersion => {
+    const ref = createWorkoutRef(summary);
+    const isFixed = journal.savedWorkouts.getValue(ref.key)?.isFixed ?? false;
+    return { ...ref, isFixed, partCounts: {} };
+  };
+  return {
+    jobId: createId(),
+    action: request.action,
+    batchId: request.batchId,
+    isHistoryLimited,
+    outputs: outputs.map((content, index) => ({
+      key: saveIds?.[index] ?? createId(),
+      startMs: content.startMs,
+      endMs: content.endMs,
+      partCounts: countParts(content),
+      isFixed: restoration?.previousVersions[index].isFixed ?? isFix,
+      previousKey: restoration?.previousVersions[index].key,
+    })),
+    originals: originals.map(({ summary, content }) => ({
+      ...createVersion(summary),
+      isOwn: isOwnWorkout(healthStore, summary),
+      partCounts: countParts(content),
+    })),
+    restoration: restoration && {
+      jobId: restoration.jobId,
+      existing: restoration.existingSummaries.map(createVersion),
+    },
+  };
+}
+
+/** Reads the originals, normalizes the outputs, and checks access to all that the job changes. */
 export async function prepareJob(
   services: SaveServices,
   request: SaveRequest,
   maxRoutePointCount: number,
 ): Promise<PreparedJob> {
-  const { healthStore, storage, createId, getNowMs } = services;
-  const plan: SavePlan =
-    request.action === 'restore' ? await planRestore(services, request.jobId) : request;
+  const { healthStore } = services;
+  const plan = await planJob(services, request);
   const outputs = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
   const ownOriginals = plan.originals.filter(({ summary }) => isOwnWorkout(healthStore, summary));
+  let isHistoryLimited = false;
   for (const content of [...outputs, ...ownOriginals.map((original) => original.content)]) {
-    await checkWriteAccess(healthStore, content);
+    const status = await checkWriteAccess(healthStore, content.activityType, listParts(content));
+    isHistoryLimited = status.isHistoryLimited;
   }
-  await recoverOverlappingJobs(services, outputs);
+  const job = { ...plan, outputs };
+  return { ...job, record: createJobRecord(services, request, job, isHistoryLimited) };
+}
 
-  const jobId = createId();
-  for (const [index, original] of plan.originals.entries()) {
-    const snapshotName = getSnapshotName(jobId, index);
-    const handleError = createErrorHandler(
-      'storageFailed',
-      `Writing snapshot ${snapshotName} failed`,
+/** The job enters the journal first, so that no snapshot ever exists without an entry. */
+export async function writeSnapshots(
+  services: SaveServices,
+  { record, originals }: PreparedJob,
+): Promise<void> {
+  if (originals.length > 0) await services.journal.setStep(record, 'preparing');
+  for (const [index, original] of originals.entries()) {
+    const snapshotName = getSnapshotName(record.jobId, index);
+    await writeSnapshot(services, snapshotName, original).catch(
+      createStorageErrorHandler(`Writing snapshot ${snapshotName} failed`),
     );
-    await writeSnapshot(services, snapshotName, original).catch(handleError);
   }
-  const entry: JournalEntry = {
-    jobId,
-    action: request.action,
-    step: 'writing',
-    updatedAtMs: getNowMs(),
-    outputs: outputs.map(({ startMs, endMs }) => ({ key: createId(), startMs, endMs })),
-    originals: plan.originals.map(({ summary }) => createWorkoutRef(summary)),
-    removalIds: ownOriginals.map(({ summary }) => summary.id),
-    restoration: plan.restoration,
-  };
-  await writeJournalEntry(storage, entry);
-  return { ...plan, outputs, entry };
 }

@@ -1,36 +1,38 @@
-import { resumeRemoval, undoJob } from './jobTransitions';
-import { readJournal, type JournalEntry } from './journal';
-import type { RecoveredJob, SaveServices } from './saveJob';
+import { listAllVersions, type PendingEntry } from './journal/journalEntry';
+import { openJournal } from './journal/openJournal';
+import type { RecoveredJob } from './saveJob';
+import type { SaveServices } from './saveServices';
+import { settleJob, type Settlement } from './settleJob';
 
-/** Resolves null when there is nothing to tell the athlete. */
-async function recoverEntry(
-  services: SaveServices,
-  entry: JournalEntry,
-): Promise<RecoveredJob | null> {
-  const { action, step, outputs, originals, removalIds } = entry;
-  const job = {
-    action,
-    workoutStartMs: [...originals, ...outputs][0].startMs,
-    hasForeignOriginal: originals.length > removalIds.length,
+export interface Recovery {
+  entry: PendingEntry;
+  settlement: Exclude<Settlement, { outcome: 'blocked' }>;
+}
+
+export function createRecoveredJob({ entry, settlement }: Recovery): RecoveredJob {
+  const keptReasons = settlement.outcome === 'saved' ? settlement.keptReasons : [];
+  return {
+    jobId: entry.jobId,
+    action: entry.action,
+    outcome: settlement.outcome,
+    workoutStartMs: listAllVersions(entry)[0].startMs,
+    keptReasons: keptReasons.filter((kept) => kept !== null),
   };
-  if (step === 'writing') {
-    await undoJob(services, entry);
-    return { ...job, outcome: 'undone' };
-  }
-  const isRemoved = await resumeRemoval(services, entry);
-  return isRemoved ? { ...job, outcome: 'finished' } : null;
 }
 
 /**
- * Finishes or undoes each unfinished job in the journal, and resolves their outcomes. A job
- * that still fails stays in the journal for the next recovery. The caller must hold the job lock.
+ * Settles each pending job, and resolves those that have ended. The others stay in the journal for
+ * the next recovery. The caller must hold the job lock.
  */
-export async function recoverSaveJob(services: SaveServices): Promise<RecoveredJob[]> {
-  const recoveredJobs: RecoveredJob[] = [];
-  for (const entry of await readJournal(services.storage)) {
-    if (entry.step === 'finished') continue;
-    const recoveredJob = await recoverEntry(services, entry).catch(() => null);
-    if (recoveredJob) recoveredJobs.push(recoveredJob);
+export async function recoverSaveJob(services: SaveServices): Promise<Recovery[]> {
+  const { pendingJobs } = services.journal;
+  await openJournal(services);
+  const recoveries: Recovery[] = [];
+  for (const entry of pendingJobs.listValues()) {
+    const settlement = await settleJob(services, entry);
+    if (settlement.outcome === 'blocked') continue;
+    if (settlement.outcome === 'saved' && pendingJobs.getValue(entry.jobId)) continue;
+    recoveries.push({ entry, settlement });
   }
-  return recoveredJobs;
+  return recoveries;
 }

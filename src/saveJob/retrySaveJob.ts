@@ -1,29 +1,11 @@
-import { getStoreErrorCode } from '@/workout/store/healthStoreError';
-import { resumeRemoval } from './jobTransitions';
-import { readJournal } from './journal';
+import { applySettlement } from './jobResults';
 import { runSaveJob, type SaveJobOptions } from './runSaveJob';
-import type { KeptOriginal, SaveRequest, SaveResult, SaveServices, SaveSuccess } from './saveJob';
+import type { SaveRequest, SaveResult } from './saveJob';
+import type { SaveServices } from './saveServices';
+import { settleJob } from './settleJob';
 
 /** A store that refuses a route this small has a fault other than the route's size. */
 const MIN_ROUTE_POINT_COUNT = 20;
-
-export function hasFailedDelete({ keptOriginals }: SaveSuccess): boolean {
-  return keptOriginals.some(({ reason }) => reason === 'deleteFailed');
-}
-
-async function retryRemoval(services: SaveServices, result: SaveSuccess): Promise<SaveSuccess> {
-  try {
-    const entries = await readJournal(services.storage);
-    const entry = entries.find(({ jobId, step }) => jobId === result.jobId && step === 'removing');
-    if (entry) await resumeRemoval(services, entry);
-  } catch (error) {
-    const updateErrorCode = (kept: KeptOriginal): KeptOriginal =>
-      kept.reason === 'deleteFailed' ? { ...kept, errorCode: getStoreErrorCode(error) } : kept;
-    return { ...result, keptOriginals: result.keptOriginals.map(updateErrorCode) };
-  }
-  const keptOriginals = result.keptOriginals.filter(({ reason }) => reason !== 'deleteFailed');
-  return { ...result, keptOriginals, state: keptOriginals.length > 0 ? result.state : 'done' };
-}
 
 /** The store does not report its limit, so the route is halved until it is accepted. */
 async function retryWithFewerPoints(
@@ -34,6 +16,7 @@ async function retryWithFewerPoints(
 ): Promise<SaveResult> {
   const maxRoutePointCount = Math.max(Math.floor(refusedPointCount / 2), MIN_ROUTE_POINT_COUNT);
   const result = await runSaveJob(services, request, { onProgress, maxRoutePointCount });
+  if (result.state === 'pending') return result;
   if (result.state !== 'rolledBack') return { ...result, reducedPointCount: maxRoutePointCount };
   return result.errorCode === 'routeTooLarge' && maxRoutePointCount > MIN_ROUTE_POINT_COUNT
     ? retryWithFewerPoints(services, request, maxRoutePointCount, onProgress)
@@ -41,15 +24,21 @@ async function retryWithFewerPoints(
 }
 
 /** Repeats only the part of `request` that `previousResult` left undone. Never rejects. */
-export function retrySaveJob(
+export async function retrySaveJob(
   services: SaveServices,
   request: SaveRequest,
   previousResult: SaveResult,
   onProgress?: SaveJobOptions['onProgress'],
 ): Promise<SaveResult> {
-  if (previousResult.state !== 'rolledBack') return retryRemoval(services, previousResult);
-  if (previousResult.errorCode === 'routeTooLarge') {
-    return retryWithFewerPoints(services, request, previousResult.routePointCount, onProgress);
-  }
-  return runSaveJob(services, request, { onProgress });
+  const { jobId, state: previousState } = previousResult;
+  const entry = jobId && services.journal.pendingJobs.getValue(jobId);
+  const result = entry
+    ? applySettlement(previousResult, await settleJob(services, entry))
+    : previousResult;
+  const isUndone =
+    result.state === 'rolledBack' && !result.isCleanupPending && !result.needsRestore;
+  if (!isUndone || previousState !== 'rolledBack') return result;
+  return result.errorCode === 'routeTooLarge'
+    ? retryWithFewerPoints(services, request, result.routePointCount, onProgress)
+    : runSaveJob(services, request, { onProgress });
 }

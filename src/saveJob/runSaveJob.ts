@@ -1,22 +1,26 @@
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { getStoreErrorCode } from '@/workout/store/healthStoreError';
-import { finishJob, undoJob } from './jobTransitions';
-import { readJournal, writeJournalEntry } from './journal';
+import { applySettlement, createFailure } from './jobResults';
+import { listAllVersions, type PendingEntry } from './journal/journalEntry';
+import { openJournal } from './journal/openJournal';
 import { createOwnSummary } from './ownWorkouts';
-import { prepareJob, type PreparedJob } from './prepareJob';
-import type {
-  KeptOriginal,
-  SaveFailure,
-  SaveProgress,
-  SaveRequest,
-  SaveResult,
-  SaveServices,
-  SaveStep,
-} from './saveJob';
-import { SaveJobError } from './SaveJobError';
+import { isSavedAlready } from './planJob';
+import { prepareJob, writeSnapshots, type PreparedJob } from './prepareJob';
+import type { JobOutline, SaveErrorCode, SaveProgress, SaveRequest, SaveResult } from './saveJob';
+import { getSaveErrorCode } from './SaveJobError';
 import { createInitialProgress } from './saveProgress';
+import type { SaveServices } from './saveServices';
+import { keepBothVersions, removeOriginals, settleJob, type Settlement } from './settleJob';
 import { verifyWorkout } from './verifyWorkout';
 import { writeWorkoutContent } from './writeWorkoutContent';
+
+/** A read-back that fails with one of these says nothing about what was written. */
+const POSTPONING_CODES: readonly SaveErrorCode[] = [
+  'locked',
+  'quotaExceeded',
+  'accessDenied',
+  'unavailable',
+  'notFound',
+];
 
 export interface SaveJobOptions {
   onProgress?: (progress: SaveProgress) => void;
@@ -26,95 +30,73 @@ export interface SaveJobOptions {
 
 type ReportProgress = (changes: Partial<SaveProgress>) => void;
 
-interface WrittenOutputs {
-  summaries: WorkoutSummary[];
-  isVerified: boolean;
-}
-
 async function writeOutputs(
-  services: SaveServices,
-  { outputs, entry }: PreparedJob,
+  { healthStore }: SaveServices,
+  { outputs, record }: PreparedJob,
   reportProgress: ReportProgress,
-): Promise<WrittenOutputs> {
-  const { healthStore } = services;
-  const written: WrittenOutputs = { summaries: [], isVerified: true };
+): Promise<WorkoutSummary[]> {
+  const summaries: WorkoutSummary[] = [];
   for (const [outputIndex, content] of outputs.entries()) {
-    const reportStep = (state: SaveStep): void => reportProgress({ state, outputIndex });
-    const saveId = entry.outputs[outputIndex].key;
-    const id = await writeWorkoutContent(healthStore, saveId, content, reportStep);
-    reportStep('verifying');
-    if (!(await verifyWorkout(services, id, content))) written.isVerified = false;
-    written.summaries.push(createOwnSummary(healthStore, content, { id, saveId }));
+    const saveId = record.outputs[outputIndex].key;
+    const id = await writeWorkoutContent(healthStore, saveId, content, (state) =>
+      reportProgress({ state, outputIndex }),
+    );
+    summaries.push(createOwnSummary(healthStore, content, { id, saveId }));
   }
-  return written;
+  return summaries;
 }
 
-/** Writes the outputs and records that in the journal, or deletes them again and rejects. */
-async function commitOutputs(
+/** Runs the job from its snapshots to its end. A rejection calls for a rollback. */
+async function executeJob(
   services: SaveServices,
   job: PreparedJob,
   reportProgress: ReportProgress,
-): Promise<WrittenOutputs> {
+): Promise<Settlement> {
+  const { journal } = services;
+  await writeSnapshots(services, job);
+  await journal.setStep(job.record, 'writing');
+  await services.jobHooks.onWrite(job.record, job.outputs);
+  const summaries = await writeOutputs(services, job, reportProgress);
+
+  if (summaries.length > 0) reportProgress({ state: 'verifying' });
+  const entry = await journal.setStep(job.record, 'verifying');
+  let isVerified = true;
   try {
-    const written = await writeOutputs(services, job, reportProgress);
-    if (written.isVerified) {
-      await writeJournalEntry(services.storage, { ...job.entry, step: 'removing' });
-    } else {
-      await finishJob(services, { ...job.entry, removalIds: [] }, { isVerified: false });
+    for (const [index, { id }] of summaries.entries()) {
+      if (!(await verifyWorkout(services, id, job.outputs[index]))) isVerified = false;
     }
-    return written;
   } catch (error) {
-    // A failed rollback stays in the journal. The first error is the one to report.
-    await undoJob(services, job.entry).catch(() => undefined);
+    if (POSTPONING_CODES.includes(getSaveErrorCode(error))) return settleJob(services, entry);
     throw error;
   }
+
+  const savedSummaries = [...summaries, ...(job.restoration?.existingSummaries ?? [])];
+  if (!isVerified) return keepBothVersions(services, entry, savedSummaries);
+  const committedEntry = await journal.setStep(entry, 'removing');
+  if (entry.originals.some(({ isOwn }) => isOwn)) reportProgress({ state: 'deletingOriginal' });
+  return removeOriginals(services, committedEntry, savedSummaries);
 }
 
-/** Never rejects: after the commit, whatever fails stays in the journal and is rolled forward. */
-async function removeOriginals(
+async function rollBackJob(
   services: SaveServices,
-  { originals, entry }: PreparedJob,
-  reportProgress: ReportProgress,
-): Promise<KeptOriginal[]> {
-  const keptOriginals: KeptOriginal[] = [];
-  for (const record of originals) {
-    if (!entry.removalIds.includes(record.summary.id)) {
-      keptOriginals.push({ record, reason: 'otherApp' });
-      continue;
-    }
-    reportProgress({ state: 'deletingOriginal' });
-    await services.healthStore.deleteWorkout(record.summary.id).catch((error: unknown) => {
-      keptOriginals.push({ record, reason: 'deleteFailed', errorCode: getStoreErrorCode(error) });
-    });
+  { record }: PreparedJob,
+  errorCode: SaveErrorCode,
+): Promise<Settlement> {
+  const { journal } = services;
+  const step = journal.pendingJobs.getValue(record.jobId)?.step ?? 'preparing';
+  if (step === 'preparing') {
+    // Nothing is in the store, so a failure here leaves only files for the next recovery.
+    await settleJob(services, { ...record, step });
+    return { outcome: 'undone' };
   }
-  if (keptOriginals.every(({ reason }) => reason === 'otherApp')) {
-    await finishJob(services, entry).catch(() => undefined);
-  }
-  return keptOriginals;
-}
-
-function listStartTimes({ entry }: PreparedJob): number[] {
-  return [...entry.outputs, ...entry.originals].map((ref) => ref.startMs);
-}
-
-async function createFailure(
-  { storage }: SaveServices,
-  job: PreparedJob | null,
-  { state: failedStep, steps, outputIndex }: SaveProgress,
-  error: unknown,
-): Promise<SaveFailure> {
-  const entries = await readJournal(storage).catch(() => []);
-  const isJobError = error instanceof SaveJobError;
-  return {
-    state: 'rolledBack',
-    steps,
-    failedStep,
-    startTimesMs: job ? listStartTimes(job) : [],
-    routePointCount: job?.outputs.at(outputIndex)?.route.length ?? 0,
-    errorCode: isJobError ? error.code : getStoreErrorCode(error),
-    deniedParts: isJobError ? error.deniedParts : [],
-    isCleanupPending: entries.some((entry) => entry.step === 'writing'),
-  };
+  // Counts alone would not show a total that the store changed.
+  const outputs = record.outputs.map((output) =>
+    errorCode === 'readBackMismatch' ? { ...output, partCounts: null } : output,
+  );
+  const entry: PendingEntry = { ...record, outputs, step: 'writing' };
+  // Recovery checks both versions at any step, so the rollback is safe without this write.
+  if (step !== 'writing') await journal.setStep(entry, 'writing').catch(() => undefined);
+  return settleJob(services, entry);
 }
 
 /** Runs the protocol of docs/saving.md. Never rejects. The caller must hold the job lock. */
@@ -123,7 +105,7 @@ export async function runSaveJob(
   request: SaveRequest,
   options: SaveJobOptions = {},
 ): Promise<SaveResult> {
-  const { healthStore } = services;
+  const { healthStore, journal } = services;
   const { onProgress, maxRoutePointCount = healthStore.capabilities.maxRoutePointCount } = options;
   let progress = createInitialProgress(request, healthStore);
   const reportProgress: ReportProgress = (changes) => {
@@ -131,22 +113,33 @@ export async function runSaveJob(
     onProgress?.(progress);
   };
 
-  let job: PreparedJob | null = null;
+  let outline: JobOutline = { jobId: null, steps: progress.steps, originals: [], startTimesMs: [] };
+  let job: PreparedJob;
   try {
+    await openJournal(services);
+    if (await isSavedAlready(services, request)) {
+      return { ...outline, state: 'done', savedSummaries: [], keptOriginals: [] };
+    }
     job = await prepareJob(services, request, maxRoutePointCount);
-    reportProgress(createInitialProgress(job, healthStore));
-    const { summaries, isVerified } = await commitOutputs(services, job, reportProgress);
-    const keptOriginals: KeptOriginal[] = isVerified
-      ? await removeOriginals(services, job, reportProgress)
-      : job.originals.map((record) => ({ record, reason: 'unverified' }));
-    return {
-      state: keptOriginals.length > 0 ? 'doneOriginalKept' : 'done',
-      jobId: job.entry.jobId,
-      savedSummaries: [...summaries, ...(job.existingSummaries ?? [])],
-      keptOriginals,
-      startTimesMs: listStartTimes(job),
-    };
   } catch (error) {
-    return createFailure(services, job, progress, error);
+    const isCleanupPending = journal.pendingJobs
+      .listValues()
+      .some(({ step }) => step === 'writing');
+    return { ...createFailure(outline, 'preparing', error), isCleanupPending };
+  }
+
+  reportProgress(createInitialProgress(job, healthStore));
+  outline = {
+    jobId: job.record.jobId,
+    steps: progress.steps,
+    originals: job.originals,
+    startTimesMs: listAllVersions(job.record).map((version) => version.startMs),
+  };
+  try {
+    return applySettlement(outline, await executeJob(services, job, reportProgress));
+  } catch (error) {
+    const routePointCount = job.outputs.at(progress.outputIndex)?.route.length ?? 0;
+    const failure = { ...createFailure(outline, progress.state, error), routePointCount };
+    return applySettlement(failure, await rollBackJob(services, job, failure.errorCode));
   }
 }

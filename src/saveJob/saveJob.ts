@@ -1,18 +1,6 @@
-import type { KeyValueStorage, SnapshotFiles } from '@/types/services';
-import type { YieldControl } from '@/types/time';
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import type { AccessStatus, HealthStore } from '@/workout/store/healthStore';
+import type { AccessStatus } from '@/workout/store/healthStore';
 import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
-
-export interface SaveServices {
-  healthStore: HealthStore;
-  storage: KeyValueStorage;
-  snapshotFiles: SnapshotFiles;
-  getNowMs: () => number;
-  /** Returns a new UUID. */
-  createId: () => string;
-  yieldControl: YieldControl;
-}
 
 /** Create, patch, split, join and delete differ only in the lengths of these lists. */
 export interface WorkoutChanges {
@@ -22,8 +10,18 @@ export interface WorkoutChanges {
   originals: readonly WorkoutRecord[];
 }
 
-export type SaveRequest =
-  ({ action: 'save' | 'delete' } & WorkoutChanges) | { action: 'restore'; jobId: string };
+interface ChangeRequest extends WorkoutChanges {
+  action: 'save' | 'delete';
+  /** One for each output. A request whose save ids have been saved already writes nothing. */
+  saveIds?: readonly string[];
+  /** Marks the outputs as fixed copies. By default they are if they replace an original. */
+  isFix?: boolean;
+}
+
+export type SaveRequest = (ChangeRequest | { action: 'restore'; jobId: string }) & {
+  /** A job of a batch stays in the journal even without an original, so that it can be undone. */
+  batchId?: string;
+};
 
 export type SaveAction = SaveRequest['action'];
 
@@ -33,40 +31,68 @@ export type SaveStep = 'preparing' | WriteStep | 'verifying' | 'deletingOriginal
 
 export interface SaveProgress {
   state: SaveStep;
-  /** The steps that this job runs, in order. Those that write and verify repeat for each output. */
+  /** The steps that this job runs, in order. Those that write repeat for each output. */
   steps: readonly SaveStep[];
   outputIndex: number;
   outputCount: number;
 }
 
 export type SaveErrorCode =
-  HealthStoreErrorCode | 'storageFailed' | 'snapshotDamaged' | 'readBackMismatch';
+  | HealthStoreErrorCode
+  | 'storageFailed'
+  | 'snapshotDamaged'
+  | 'readBackMismatch'
+  | 'copyMissing'
+  | 'originalMissing'
+  | 'originalChanged'
+  | 'originalUnreadable'
+  /** Another job has replaced an original, or has just saved a workout at the same time. */
+  | 'superseded';
 
-interface SaveOutcome {
+export interface SaveError {
+  errorCode: SaveErrorCode;
+  /** The parts that are denied or unreadable. */
+  errorParts: AccessStatus['deniedWrites'];
+  /** Technical text for a bug report. It holds no health values. */
+  errorDetails: string;
+}
+
+/** What a result says of its job, whatever the state. */
+export interface JobOutline {
+  /** Null when the job stopped before it entered the journal. */
+  jobId: string | null;
+  steps: readonly SaveStep[];
+  /** The originals as the job read them. */
+  originals: readonly WorkoutRecord[];
   /** The start of each workout that the job may have written or removed. */
   startTimesMs: readonly number[];
 }
 
-export interface SaveFailure extends SaveOutcome {
+export interface SaveFailure extends JobOutline, SaveError {
   state: 'rolledBack';
-  steps: readonly SaveStep[];
   failedStep: SaveStep;
   /** The size of the route of the output that failed. */
   routePointCount: number;
-  errorCode: SaveErrorCode;
-  deniedParts: AccessStatus['deniedWrites'];
-  /** True when a partly written workout is still in the store, and in the journal. */
+  /** True when a partly written workout may still be in the store. Its job is still pending. */
   isCleanupPending: boolean;
+  /** True when an original is no longer whole either, so its snapshot became a restore point. */
+  needsRestore: boolean;
 }
 
-export type KeptOriginal = { record: WorkoutRecord } & (
-  | { reason: 'otherApp' | 'unverified' }
-  | { reason: 'deleteFailed'; errorCode: HealthStoreErrorCode }
-);
+/** The outputs are written, and the store does not allow reading them back yet. */
+export interface SavePending extends JobOutline, SaveError {
+  state: 'pending';
+}
 
-export interface SaveSuccess extends SaveOutcome {
+export type KeptReason =
+  | { reason: 'otherApp' | 'unverified' }
+  /** The job is still pending. With `deleteUnconfirmed` the original may be gone already. */
+  | ({ reason: 'deleteFailed' | 'deleteUnconfirmed' } & SaveError);
+
+type KeptOriginal = { record: WorkoutRecord } & KeptReason;
+
+export interface SaveSuccess extends JobOutline {
   state: 'done' | 'doneOriginalKept';
-  jobId: string;
   /** The workouts that the athlete now has in place of the originals. */
   savedSummaries: readonly WorkoutSummary[];
   keptOriginals: readonly KeptOriginal[];
@@ -74,23 +100,29 @@ export interface SaveSuccess extends SaveOutcome {
   reducedPointCount?: number;
 }
 
-export type SaveResult = SaveSuccess | SaveFailure;
+export type SaveResult = SaveSuccess | SavePending | SaveFailure;
 
 export type SaveJob = SaveProgress | SaveResult;
 
 export interface RecoveredJob {
+  jobId: string;
   action: SaveAction;
-  outcome: 'finished' | 'undone';
+  /** `needsRestore`: the store has no whole version, and the snapshot became a restore point. */
+  outcome: 'saved' | 'undone' | 'needsRestore';
   workoutStartMs: number;
-  hasForeignOriginal: boolean;
+  keptReasons: readonly KeptReason[];
 }
 
 /** A finished job that Restore can undo. */
 export interface RestorePoint {
   jobId: string;
-  cause: 'edit' | 'split' | 'join' | 'delete' | 'restore';
-  finishedAtMs: number;
+  batchId?: string;
+  /** `unknown` is for snapshots whose journal entry cannot be read. */
+  cause: 'edit' | 'split' | 'join' | 'delete' | 'restore' | 'interruption' | 'unknown';
+  finishedAtMs: number | null;
+  /** Infinity while an original is still to be removed, and for cause `unknown`. */
   expiresAtMs: number;
+  sizeBytes: number;
   /** The workouts that Restore brings back. */
   summaries: readonly WorkoutSummary[];
   /** True while a later job that removed one of the outputs has not been undone. */

@@ -3,13 +3,15 @@ import { isOwnWorkout } from './ownWorkouts';
 import type {
   SaveFailure,
   SaveJob,
+  SavePending,
   SaveProgress,
   SaveRequest,
+  SaveResult,
   SaveStep,
   WorkoutChanges,
 } from './saveJob';
 
-export type StepStatus = 'done' | 'undone' | 'running' | 'failed' | 'pending';
+export type StepStatus = 'done' | 'undone' | 'running' | 'waiting' | 'failed' | 'pending';
 
 function listSteps({ outputs, originals }: WorkoutChanges, store: HealthStore): SaveStep[] {
   const steps: SaveStep[] = ['preparing'];
@@ -39,19 +41,36 @@ export function createInitialProgress(
   };
 }
 
+/** A Retry starts at the step that `result` left undone. */
+export function createRetryProgress(
+  request: SaveRequest,
+  { state, steps }: SaveResult,
+  store: HealthStore,
+): SaveProgress {
+  if (state === 'rolledBack') return createInitialProgress(request, store);
+  const step = state === 'pending' ? 'verifying' : 'deletingOriginal';
+  return { state: step, steps, outputIndex: 0, outputCount: 1 };
+}
+
 export function isJobRunning(job: SaveJob): job is SaveProgress {
   return 'outputIndex' in job;
 }
 
+function getCurrentStep(job: SaveProgress | SavePending | SaveFailure): [SaveStep, StepStatus] {
+  if (job.state === 'rolledBack') return [job.failedStep, 'failed'];
+  return job.state === 'pending' ? ['verifying', 'waiting'] : [job.state, 'running'];
+}
+
 export function listStepStatuses(
-  job: SaveProgress | SaveFailure,
+  job: SaveProgress | SavePending | SaveFailure,
 ): { step: SaveStep; status: StepStatus }[] {
-  const isFailed = job.state === 'rolledBack';
-  const currentIndex = job.steps.indexOf(isFailed ? job.failedStep : job.state);
+  const [currentStep, currentStatus] = getCurrentStep(job);
+  const currentIndex = job.steps.indexOf(currentStep);
+  const isUndone = job.state === 'rolledBack' && !job.isCleanupPending;
   const getStatus = (step: SaveStep, index: number): StepStatus => {
     if (index > currentIndex) return 'pending';
-    if (index === currentIndex) return isFailed ? 'failed' : 'running';
-    return isFailed && !job.isCleanupPending && step !== 'preparing' ? 'undone' : 'done';
+    if (index === currentIndex) return currentStatus;
+    return isUndone && step !== 'preparing' ? 'undone' : 'done';
   };
   return job.steps.map((step, index) => ({ step, status: getStatus(step, index) }));
 }

@@ -1,13 +1,13 @@
 import { forEachBatch } from '@/utils/batches';
 import { runTask } from '@/utils/task';
-import type { SaveServices } from './saveJob';
+import type { StoreServices } from './saveServices';
 import type { RowFormat } from './snapshotFormat';
 
 /** One file is serialized, written or parsed without yielding, so its size bounds the stall. */
 const ROWS_PER_FILE = 2000;
 const VALIDATION_BATCH_SIZE = 250;
 
-export type SnapshotServices = Pick<SaveServices, 'snapshotFiles' | 'yieldControl'>;
+export type SnapshotServices = Pick<StoreServices, 'snapshotFiles' | 'yieldControl'>;
 
 function getFileName(tableName: string, startIndex: number): string {
   return `${tableName}.${startIndex}.json`;

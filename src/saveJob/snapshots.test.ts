@@ -21,17 +21,17 @@ describe('snapshots', () => {
       passthrough: { isIndoor: false, lapLengthM: 25 },
     });
 
-    await writeSnapshot(services, 'job.0', buildRecord(content));
+    await writeSnapshot(services, 'job/0', buildRecord(content));
 
-    expect(await readSnapshot(services, 'job.0')).toEqual(content);
+    expect(await readSnapshot(services, 'job/0')).toEqual(content);
   });
 
   it('return the summary of a workout with its source', async () => {
     const services = buildSaveServices();
     const record = buildRecord(buildRecordedRun(), GARMIN_SOURCE);
 
-    await writeSnapshot(services, 'job.0', record);
+    await writeSnapshot(services, 'job/0', record);
 
-    expect(await readSnapshotSummary(services, 'job.0')).toEqual(record.summary);
+    expect(await readSnapshotSummary(services, 'job/0')).toEqual(record.summary);
   });
 });

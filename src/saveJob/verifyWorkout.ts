@@ -1,53 +1,92 @@
 import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
 import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
-import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
 import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
-import type { SaveServices } from './saveJob';
+import { requireAccess } from './checkAccess';
+import type { PartCounts } from './journal/journalEntry';
 import { SaveJobError } from './SaveJobError';
+import type { StoreServices } from './saveServices';
 
-/** These say nothing about what was written, and they would stop a rollback too. */
-const REFUSAL_CODES: readonly HealthStoreErrorCode[] = ['accessDenied', 'locked', 'quotaExceeded'];
+/** `unreadable`: nothing is known to be missing, but the store does not show every part. */
+export type Completeness = 'whole' | 'partial' | 'unreadable';
 
-/** Resolves null when the store does not allow the read. */
-async function readBackRecord(
-  { healthStore, yieldControl }: SaveServices,
-  id: string,
-): Promise<WorkoutRecord | null> {
-  try {
-    return await readStoredRecord(healthStore, id, yieldControl);
-  } catch (error) {
-    const code = getStoreErrorCode(error);
-    if (REFUSAL_CODES.includes(code)) return null;
-    if (code === 'notFound' && (await healthStore.getAccessStatus()).isHistoryLimited) return null;
-    throw error;
-  }
+export function listParts(content: WorkoutContent): WorkoutPart[] {
+  return WORKOUT_PARTS.filter(
+    (part) => hasWorkoutPart(content, part) || part in content.summaryStats,
+  );
 }
 
-function checkPart(part: WorkoutPart, written: WorkoutContent, stored: WorkoutContent): void {
+export function countParts(content: WorkoutContent): PartCounts {
+  return Object.fromEntries(
+    listParts(content).map((part) => [part, measureWorkoutPart(content, part).itemCount]),
+  );
+}
+
+export function listCountedParts(partCounts: PartCounts): WorkoutPart[] {
+  return WORKOUT_PARTS.filter((part) => part in partCounts);
+}
+
+/** Compares `record` with the counts that it had, or must have. Additional samples do not matter. */
+export async function getCompleteness(
+  store: HealthStore,
+  { content, unreadableParts }: WorkoutRecord,
+  expectedCounts: PartCounts,
+): Promise<Completeness> {
+  const actualCounts = countParts(content);
+  const shortParts = listCountedParts(expectedCounts).filter(
+    (part) => unreadableParts[part] || (actualCounts[part] ?? -1) < (expectedCounts[part] ?? 0),
+  );
+  if (shortParts.length === 0) return 'whole';
+  // HealthKit answers a read of a type that is turned off with no data.
+  const { deniedWrites } = await requireAccess(store, content.activityType);
+  const isHidden = (part: WorkoutPart): boolean =>
+    part in unreadableParts || deniedWrites.includes(getStoredPart(store, content, part));
+  return shortParts.every(isHidden) ? 'unreadable' : 'partial';
+}
+
+/** Returns the part whose permission covers `part`. */
+function getStoredPart(
+  { capabilities }: HealthStore,
+  { activityType }: WorkoutContent,
+  part: WorkoutPart,
+): WorkoutPart {
+  return part === 'cadence' && isCadenceStoredAsSteps(activityType, capabilities) ? 'steps' : part;
+}
+
+function findDifference(
+  part: WorkoutPart,
+  written: WorkoutContent,
+  stored: WorkoutContent,
+): string | null {
   const expected = measureWorkoutPart(written, part);
   const actual = measureWorkoutPart(stored, part);
-  if (actual.itemCount !== expected.itemCount || !isSameTotal(actual.total, expected.total)) {
-    throw new SaveJobError('readBackMismatch', `The stored ${part} differs from the written one`);
+  if (actual.itemCount !== expected.itemCount) {
+    return `${part} count: expected ${expected.itemCount}, actual ${actual.itemCount}`;
   }
+  return isSameTotal(actual.total, expected.total) ? null : `${part} total differs`;
 }
 
 /**
  * Compares the totals, sample counts and point count of workout `id` with `written`. Rejects when
- * they differ or a read fails. Resolves false when the store does not allow a read.
+ * they differ or a read fails. Resolves false when the store does not allow reading a part.
  */
 export async function verifyWorkout(
-  services: SaveServices,
+  { healthStore, yieldControl }: StoreServices,
   id: string,
   written: WorkoutContent,
 ): Promise<boolean> {
-  const record = await readBackRecord(services, id);
-  if (!record) return false;
-  const writtenParts = WORKOUT_PARTS.filter((part) => hasWorkoutPart(written, part));
-  for (const part of writtenParts) {
-    const reason = record.unreadableParts[part];
-    if (reason === 'failed') throw new SaveJobError('failed', `Reading ${part} of ${id} failed`);
-    if (!reason) checkPart(part, written, record.content);
-  }
-  return writtenParts.every((part) => !record.unreadableParts[part]);
+  const record = await readStoredRecord(healthStore, id, yieldControl);
+  const writtenParts = listParts(written);
+  const failedPart = writtenParts.find((part) => record.unreadableParts[part] === 'failed');
+  if (failedPart) throw new SaveJobError('failed', `Reading back ${failedPart} failed`);
+  const completeness = await getCompleteness(healthStore, record, countParts(written));
+  if (completeness === 'unreadable') return false;
+
+  const differences = writtenParts
+    .filter((part) => !record.unreadableParts[part])
+    .flatMap((part) => findDifference(part, written, record.content) ?? []);
+  if (differences.length > 0) throw new SaveJobError('readBackMismatch', differences.join('; '));
+  return true;
 }

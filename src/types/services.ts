@@ -8,12 +8,18 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Text files in a persistent directory that no backup copies. */
+/** Text files in a persistent root that no backup copies. A path is `directoryName/fileName`. */
 export interface SnapshotFiles {
+  listDirectoryNames(): Promise<string[]>;
+  /** Resolves the files that lie in the root itself. */
   listFileNames(): Promise<string[]>;
-  readFile(fileName: string): Promise<string>;
-  writeFile(fileName: string, text: string): Promise<void>;
-  deleteFile(fileName: string): Promise<void>;
+  readFile(path: string): Promise<string>;
+  /** Creates the directory of `path` if it is missing, as `moveFile` does. */
+  writeFile(path: string, text: string): Promise<void>;
+  moveFile(fromPath: string, toPath: string): Promise<void>;
+  getDirectorySizeBytes(directoryName: string): Promise<number>;
+  /** Resolves when the directory does not exist. */
+  deleteDirectory(directoryName: string): Promise<void>;
 }
 
 export interface TrackFile {

@@ -2,11 +2,25 @@ import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 import { listDistances, readAllRecords } from '../builders/saveJobs';
-import { buildContent, buildRange, buildRecordedRun, GARMIN_SOURCE } from '../builders/workouts';
+import {
+  buildContent,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  buildSeries,
+  GARMIN_SOURCE,
+} from '../builders/workouts';
 import { buildRunFile, importFile } from '../importFile';
 import { saveContent } from '../nativeFakes/saveContent';
 import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
-import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  remountApp,
+  renderApp,
+  returnToForeground,
+} from '../renderApp';
 
 /** Changes the distance of the only run in the store to 12 km, and presses Save. */
 async function openSaveSheet(options: Parameters<typeof renderApp>[0]) {
@@ -165,8 +179,67 @@ describe('the result of a patch', () => {
 
     await pressButton('Open settings');
 
-    expect(screen.getByText(/^Write access to route is off in Apple Health\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Access to route is off in Apple Health/)).toBeOnTheScreen();
     expect(links.openHealthAccess).toHaveBeenCalled();
+  });
+
+  it('copies the details of a failure', async () => {
+    const healthStore = createStoreWithRun();
+    healthStore.injectFailure('writeRoute');
+    const { copyToClipboard } = await openSaveSheet({ healthStore });
+    await pressButton('Confirm');
+
+    await pressButton('Copy details');
+
+    expect(copyToClipboard).toHaveBeenCalledWith(
+      'Lapwright 1.2.3, healthKit: failed at writingRoute; Injected failure in writeRoute',
+    );
+  });
+
+  it('leads only back to the editor when the original has changed since the review', async () => {
+    const healthStore = createStoreWithRun();
+    await openSaveSheet({ healthStore });
+    await healthStore.writeSamples('workout-1', buildSeries('power', [buildSample(0, 0, 250)]));
+
+    await pressButton('Confirm');
+
+    expect(screen.getByText(/^The workout has changed in Apple Health/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+  });
+
+  it('completes, with one workout, when the root remounts during the job', async () => {
+    const healthStore = createStoreWithRun();
+    await openSaveSheet({ healthStore });
+    let resumeJob;
+    jest.spyOn(healthStore, 'writeRoute').mockImplementationOnce(async (id, route) => {
+      await new Promise((resolve) => (resumeJob = resolve));
+      return healthStore.writeRoute(id, route);
+    });
+    await pressButton('Confirm');
+
+    await remountApp();
+    await act(async () => resumeJob());
+
+    await screen.findByText('Workout saved');
+    expect(await listDistances(healthStore)).toEqual([12_000]);
+  });
+
+  it('waits for a spent quota, and completes on return to the foreground', async () => {
+    const healthStore = createStoreWithRun();
+    await openSaveSheet({ healthStore });
+    jest
+      .spyOn(healthStore, 'writeRoute')
+      .mockImplementationOnce((id, route) =>
+        healthStore.writeRoute(id, route).finally(() => healthStore.setQuota(0)),
+      );
+    await pressButton('Confirm');
+    await screen.findByText('Your workout isn’t checked yet');
+
+    healthStore.setQuota(Infinity);
+    await returnToForeground();
+
+    await screen.findByText('Workout saved');
+    expect(await listDistances(healthStore)).toEqual([12_000]);
   });
 
   it('removes the original on Retry after a failed delete', async () => {

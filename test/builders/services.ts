@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AppServices } from '@/context/appServices';
+import type { DeviceServices } from '@/context/appServices';
 import type { ExportFile, ExportFiles } from '@/types/services';
 import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
@@ -35,7 +35,7 @@ function buildExportFiles(): ExportFiles {
 }
 
 /** Returns fake services. Those without state are Jest mock functions. */
-export function buildServices(overrides: Partial<AppServices> = {}): AppServices {
+export function buildServices(overrides: Partial<DeviceServices> = {}): DeviceServices {
   return {
     healthStore: new InMemoryHealthStore(),
     storage: createMemoryStorage(),
@@ -52,6 +52,7 @@ export function buildServices(overrides: Partial<AppServices> = {}): AppServices
       openHealthData: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
+    copyToClipboard: jest.fn().mockResolvedValue(true),
     RouteMap: FakeRouteMap,
     DateTimePicker: TextDateTimePicker,
     locale: METRIC_FORMAT,
@@ -64,6 +65,6 @@ export function buildServices(overrides: Partial<AppServices> = {}): AppServices
 }
 
 /** Returns the files that were given to the share sheet. */
-export function listSharedFiles({ exportFiles }: AppServices) {
+export function listSharedFiles({ exportFiles }: DeviceServices) {
   return jest.mocked(exportFiles.shareFile).mock.calls.map(([file]) => file);
 }

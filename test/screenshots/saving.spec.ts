@@ -101,7 +101,13 @@ test('progress', async ({ page }) => {
   await captureScreen(page, 'save-progress');
 });
 
-for (const scenario of ['fail-write-route', 'fail-cleanup', 'fail-delete', 'write-denied']) {
+for (const scenario of [
+  'fail-write-route',
+  'fail-cleanup',
+  'fail-read-back',
+  'fail-delete',
+  'write-denied',
+]) {
   test(`result in ${scenario}`, async ({ page }) => {
     await openWorkout(page, scenario, OWN_RUN);
     await openSaveSheet(page);
@@ -110,6 +116,15 @@ for (const scenario of ['fail-write-route', 'fail-cleanup', 'fail-delete', 'writ
     await captureScreen(page, `save-${scenario}`);
   });
 }
+
+test('comparing a kept original with its fixed copy', async ({ page }) => {
+  await openWorkout(page, 'sample-year', WATCH_RUN);
+  await openSaveSheet(page);
+  await page.getByRole('radio', { name: 'Keep original and add new' }).click();
+  for (const name of ['Confirm', 'Compare']) await clickButton(page, name);
+  await page.getByText('Workout saved').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'duplicates-fixed');
+});
 
 test('recovery notice', async ({ page }) => {
   await openWorkout(page, 'fail-delete', OWN_RUN);

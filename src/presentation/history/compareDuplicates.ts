@@ -19,14 +19,18 @@ interface ComparisonRow {
   texts: [string | null, string | null];
 }
 
-type Figure = [label: string, text: string | null];
+type ComparisonCell = [label: string, text: string | null];
 
 /** Returns the same labels, in the same order, for every record. */
-function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayFormat): Figure[] {
+function listCells(
+  record: WorkoutRecord,
+  stats: StatsByKind,
+  format: DisplayFormat,
+): ComparisonCell[] {
   const { activityType, startMs, timeZone, totals, route, effortScore } = record.content;
   const describeAbsence = (part: WorkoutPart): string | null =>
     record.unreadableParts[part] ? UNREADABLE_TEXT : null;
-  const createFigure = (kind: MetricKind, value: number | null | undefined): Figure => [
+  const createCell = (kind: MetricKind, value: number | null | undefined): ComparisonCell => [
     METRIC_APPEARANCE[kind].label,
     value
       ? joinMeasurement(formatMetric(kind, value, activityType, format))
@@ -36,13 +40,13 @@ function listFigures(record: WorkoutRecord, stats: StatsByKind, format: DisplayF
     ['Activity', ACTIVITY_APPEARANCE[activityType].label],
     ['Start', formatClockTime(startMs, timeZone, format)],
     ['Time', formatElapsedTime(record.summary.durationSec)],
-    ...TOTAL_METRIC_KINDS.map((kind) => createFigure(kind, totals[kind])),
+    ...TOTAL_METRIC_KINDS.map((kind) => createCell(kind, totals[kind])),
     [
       'Route',
       route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
     ],
-    ...PRIMARY_SERIES_KINDS.map((kind) => createFigure(kind, stats[kind]?.avg)),
-    createFigure('effortScore', effortScore),
+    ...PRIMARY_SERIES_KINDS.map((kind) => createCell(kind, stats[kind]?.avg)),
+    createCell('effortScore', effortScore),
   ];
 }
 
@@ -54,11 +58,11 @@ export function* compareDuplicates(
 ): Task<ComparisonRow[]> {
   const firstStats = yield* computeWorkoutStats(first.content);
   const secondStats = yield* computeWorkoutStats(second.content);
-  const secondFigures = listFigures(second, secondStats, format);
-  return listFigures(first, firstStats, format)
+  const secondCells = listCells(second, secondStats, format);
+  return listCells(first, firstStats, format)
     .map(([label, text], index): ComparisonRow => ({
       label,
-      texts: [text, secondFigures[index][1]],
+      texts: [text, secondCells[index][1]],
     }))
     .filter(({ texts }) => texts.some((text) => text !== null));
 }

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { RestorePoint } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
+import { formatDecimal } from '@/utils/numberFormat';
 import { formatRelativeDateTime } from '../format/dateFormat';
 import { formatCount, joinWithDots } from '../format/textFormat';
 
@@ -19,30 +20,63 @@ const CAUSE_TEXTS: Record<RestorePoint['cause'], { label: string; effect: string
     label: 'Undone',
     effect: 'It comes back as it was, and your earlier restore is undone.',
   },
+  interruption: {
+    label: 'Interrupted',
+    effect: 'It comes back as it was before the change that was interrupted.',
+  },
+  unknown: {
+    label: 'Safety copy',
+    effect:
+      'It comes back as it was, unless it’s still in your history. The record of what replaced it is lost, so a newer version stays too.',
+  },
 };
 
 interface RestorePointTexts {
   /** "Replaced · Today, 20:00". */
   heading: string;
-  /** The time left, or why the restore point is not available. */
+  /** The time left, or why the restore point is not available, and its size. */
   availability: string;
-  question: string;
+  confirmationTitle: string;
   effect: string;
 }
 
+/** "840 KB" or "1.3 MB", in the decimal units that both systems use for storage. */
+export function formatFileSize(sizeBytes: number, format: DisplayFormat): string {
+  const sizeKb = Math.ceil(sizeBytes / 1000);
+  if (sizeKb < 1000) return `${sizeKb} KB`;
+  return `${formatDecimal(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, format)} MB`;
+}
+
+function describeAvailability(
+  { cause, expiresAtMs, isSuperseded }: RestorePoint,
+  format: DisplayFormat,
+  nowMs: number,
+): string {
+  if (isSuperseded) return 'Restore the newer change first';
+  if (cause === 'unknown') return 'Kept until you clear it';
+  if (expiresAtMs === Infinity) return 'Kept while the original is there';
+  if (expiresAtMs <= nowMs) return 'Expires soon';
+  const dayCount = Math.ceil((expiresAtMs - nowMs) / millisecondsInDay);
+  return `${formatCount(dayCount, 'day', format)} left`;
+}
+
 export function describeRestorePoint(
-  { cause, finishedAtMs, expiresAtMs, isSuperseded, summaries }: RestorePoint,
+  restorePoint: RestorePoint,
   format: DisplayFormat,
   nowMs: number,
 ): RestorePointTexts {
+  const { cause, finishedAtMs, sizeBytes, summaries } = restorePoint;
   const { label, effect } = CAUSE_TEXTS[cause];
-  const dayCount = Math.max(1, Math.ceil((expiresAtMs - nowMs) / millisecondsInDay));
   return {
-    heading: joinWithDots([label, formatRelativeDateTime(finishedAtMs, null, format, nowMs)]),
-    availability: isSuperseded
-      ? 'Restore the newer change first'
-      : `${formatCount(dayCount, 'day', format)} left`,
-    question: summaries.length > 1 ? 'Restore these workouts?' : 'Restore this workout?',
+    heading: joinWithDots([
+      label,
+      finishedAtMs !== null && formatRelativeDateTime(finishedAtMs, null, format, nowMs),
+    ]),
+    availability: joinWithDots([
+      describeAvailability(restorePoint, format, nowMs),
+      formatFileSize(sizeBytes, format),
+    ]),
+    confirmationTitle: summaries.length > 1 ? 'Restore these workouts?' : 'Restore this workout?',
     effect,
   };
 }

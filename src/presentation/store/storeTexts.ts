@@ -3,6 +3,8 @@ import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
 export interface StoreTexts {
   storeName: string;
+  /** The app in which the athlete browses the store. */
+  appName: string;
   openStoreLabel: string;
   accessSteps: readonly string[];
   /** How to remove a workout that this app cannot delete. */
@@ -12,6 +14,7 @@ export interface StoreTexts {
 export const STORE_TEXTS: Record<HealthPlatform, StoreTexts> = {
   healthKit: {
     storeName: 'Apple Health',
+    appName: 'Health',
     openStoreLabel: 'Open Health',
     accessSteps: [
       'Open the Health app and tap your profile picture.',
@@ -22,6 +25,7 @@ export const STORE_TEXTS: Record<HealthPlatform, StoreTexts> = {
   },
   healthConnect: {
     storeName: 'Health Connect',
+    appName: 'Health Connect',
     openStoreLabel: 'Open Health Connect',
     accessSteps: [
       'Open Health Connect in your phone’s settings.',

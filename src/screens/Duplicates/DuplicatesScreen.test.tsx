@@ -24,7 +24,7 @@ describe('DuplicatesScreen', () => {
   it('deletes the copy that this app saved', async () => {
     const { healthStore, garminId } = await openDuplicates();
 
-    await pressButton('Lapwright: Delete this one');
+    await pressButton('Lapwright: Remove this one');
     await pressButton('Delete');
 
     expect(await healthStore.listWorkouts({})).toMatchObject([{ id: garminId }]);
@@ -33,7 +33,7 @@ describe('DuplicatesScreen', () => {
   it('gives the steps to remove the copy of another app', async () => {
     await openDuplicates();
 
-    await pressButton('Garmin Connect: How to remove');
+    await pressButton('Garmin Connect: Remove this one');
 
     expect(screen.getByText(/under Browse → Workouts/)).toBeOnTheScreen();
   });

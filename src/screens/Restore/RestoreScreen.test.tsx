@@ -9,10 +9,10 @@ import { screen } from '@testing-library/react-native';
 
 /** Edits a run of 1,000 m to each of `distancesM` in turn, and opens Settings. */
 async function openSettingsAfterEdits(distancesM: number[]) {
-  const { services } = await setUpReplace();
+  const { services, device } = await setUpReplace();
   for (const distanceM of distancesM)
     await replaceAllWorkouts(services, [buildShortRun(distanceM)]);
-  await renderApp(services);
+  await renderApp(device);
   await pressButton('Settings');
   return services;
 }
@@ -30,11 +30,11 @@ describe('RestoreScreen', () => {
     expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   });
 
-  it('lists a replaced workout with the time left', async () => {
+  it('lists a replaced workout with the time left and its size', async () => {
     await openRestoreAfterEdits([2000]);
 
     expect(await screen.findByText('Running · 1.00 km · 10:00')).toBeOnTheScreen();
-    expect(screen.getByText('30 days left')).toBeOnTheScreen();
+    expect(screen.getByText('30 days left · 1 KB')).toBeOnTheScreen();
   });
 
   it('brings the original back in place of the edit', async () => {
@@ -50,7 +50,7 @@ describe('RestoreScreen', () => {
   it('disables an older edit and says why', async () => {
     await openRestoreAfterEdits([2000, 3000]);
 
-    expect(await screen.findByText('Restore the newer change first')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Restore the newer change first/)).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: 'Restore' })[1]).toBeDisabled();
   });
 
@@ -64,8 +64,8 @@ describe('RestoreScreen', () => {
   });
 
   it('loads on Retry after a storage failure', async () => {
-    const { storage } = await openSettingsAfterEdits([2000]);
-    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('EIO'));
+    const { snapshotFiles } = await openSettingsAfterEdits([2000]);
+    jest.spyOn(snapshotFiles, 'listDirectoryNames').mockRejectedValueOnce(new Error('EIO'));
     await pressButton(/^Restore workouts/);
 
     await pressButton('Retry');

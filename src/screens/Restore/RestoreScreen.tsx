@@ -1,32 +1,26 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import React, { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
-import ScrollBody from '@/components/common/ScrollBody';
-import Skeleton from '@/components/common/Skeleton';
-import PageMessage from '@/components/PageMessage';
-import { CORNER_RADII } from '@/constants/theme';
-import { useSaveJob } from '@/context/SaveJobContext';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
 import type { ScreenProps } from '@/navigation/routeParams';
-import { describeRestorePoint } from '@/presentation/saving/describeRestorePoint';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { describeRestorePoint, formatFileSize } from '@/presentation/saving/describeRestorePoint';
 import type { RestorePoint } from '@/saveJob/saveJob';
+import EmptyRestoreList from './components/EmptyRestoreList';
 import RestorePointCard from './components/RestorePointCard';
 import { useRestorePoints } from './hooks/useRestorePoints';
 
-const CARD_HEIGHT = 120;
-
 const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
-  const { getNowMs } = useServices();
-  const { runner } = useSaveJob();
+  const { getNowMs, runner } = useServices();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.xl;
   const format = useDisplayFormat();
   const showToast = useShowToast();
   const startSaveJob = useStartSaveJob();
@@ -34,6 +28,8 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   const [selectedPoint, setSelectedPoint] = useState<RestorePoint | null>(null);
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const hasRestorePoints = restorePoints.length > 0;
+  const sizeBytes = restorePoints.reduce((sum, point) => sum + point.sizeBytes, 0);
+  const sizeText = formatFileSize(sizeBytes, format);
   const selectedTexts = selectedPoint && describeRestorePoint(selectedPoint, format, getNowMs());
 
   const handleRestore = (): void => {
@@ -64,44 +60,25 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
         onLeave={navigation.goBack}
         trailing={hasRestorePoints && clearButton}
       />
-      <ScrollBody>
-        {status === 'loading' &&
-          [0, 1].map((index) => (
-            <Skeleton key={index} height={CARD_HEIGHT} radius={CORNER_RADII.card} />
-          ))}
-        {status === 'failed' && (
-          <PageMessage
-            icon={CircleAlert}
-            color="error"
-            title="The list didn’t load"
-            message="Lapwright couldn’t read its storage on this phone."
-          >
-            <Button label="Retry" variant="tinted" onPress={reloadRestorePoints} />
-          </PageMessage>
+      <FlatList
+        data={restorePoints}
+        keyExtractor={({ jobId }) => jobId}
+        renderItem={({ item }) => (
+          <RestorePointCard restorePoint={item} onRestore={setSelectedPoint} />
         )}
-        {status === 'loaded' && !hasRestorePoints && (
-          <PageMessage
-            icon={ArchiveRestore}
-            title="Nothing to restore"
-            message={`When you replace or delete a workout, its original waits here for ${RESTORE_DAY_COUNT} days.`}
-          />
-        )}
-        {hasRestorePoints && (
-          <AppText variant="secondary" color="body">
-            Your workouts as they were before each change. Restoring undoes the whole change.
-          </AppText>
-        )}
-        {restorePoints.map((restorePoint) => (
-          <RestorePointCard
-            key={restorePoint.jobId}
-            restorePoint={restorePoint}
-            onRestore={setSelectedPoint}
-          />
-        ))}
-      </ScrollBody>
+        ListHeaderComponent={
+          hasRestorePoints ? (
+            <AppText variant="secondary" color="body">
+              {`Your workouts as they were before each change, in ${sizeText} on this phone. Restoring undoes the whole change.`}
+            </AppText>
+          ) : null
+        }
+        ListEmptyComponent={<EmptyRestoreList status={status} onRetry={reloadRestorePoints} />}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
       {selectedTexts && (
         <Dialog
-          title={selectedTexts.question}
+          title={selectedTexts.confirmationTitle}
           message={selectedTexts.effect}
           actions={[{ label: 'Restore now', onPress: handleRestore }]}
           onDismiss={() => setSelectedPoint(null)}
@@ -110,7 +87,7 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
       {isClearDialogOpen && (
         <Dialog
           title="Clear the list?"
-          message="These originals are erased for good. The workouts now in your history stay."
+          message={`These safety copies are erased for good, which frees ${sizeText}. The workouts now in your history stay.`}
           actions={[{ label: 'Clear list', variant: 'destructive', onPress: handleClear }]}
           onDismiss={() => setIsClearDialogOpen(false)}
         />
@@ -118,5 +95,14 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACE_SCALE.lg,
+    paddingTop: SPACE_SCALE.md,
+    gap: SPACE_SCALE.md,
+  },
+});
 
 export default RestoreScreen;

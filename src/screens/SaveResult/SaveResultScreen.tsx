@@ -1,33 +1,44 @@
 import { usePreventRemove } from '@react-navigation/native';
-import React from 'react';
+import React, { useEffect } from 'react';
 import Screen from '@/components/common/Screen';
 import { useSaveJob } from '@/context/SaveJobContext';
+import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { ScreenProps } from '@/navigation/routeParams';
 import { isJobRunning } from '@/saveJob/saveProgress';
 import FailureView from './components/FailureView';
 import OriginalKeptView from './components/OriginalKeptView';
+import PendingView from './components/PendingView';
 import ProgressView from './components/ProgressView';
 import { useJobCompletion } from './hooks/useJobCompletion';
 
 const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) => {
-  const { runner, activeJob } = useSaveJob();
+  const { runner } = useServices();
+  const { activeJob } = useSaveJob();
   const showToast = useShowToast();
   const isRunning = activeJob !== null && isJobRunning(activeJob.job);
   usePreventRemove(isRunning, () => showToast('Wait a moment for this to finish.'));
+  // Not on unmount: a new React root must show the job again.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => runner.dismissJob()),
+    [navigation, runner],
+  );
   useJobCompletion(activeJob);
 
   if (!activeJob) return <Screen />;
   const { request, job } = activeJob;
-  const handlers = { onRetry: () => void runner.retryJob(), onLeave: navigation.goBack };
+  const handleRetry = (): void => void runner.retryJob();
   return (
     <Screen>
       {isJobRunning(job) && <ProgressView action={request.action} progress={job} />}
+      {job.state === 'pending' && (
+        <PendingView action={request.action} pending={job} onRetry={handleRetry} />
+      )}
       {job.state === 'rolledBack' && (
-        <FailureView action={request.action} failure={job} {...handlers} />
+        <FailureView action={request.action} failure={job} onRetry={handleRetry} />
       )}
       {job.state === 'doneOriginalKept' && (
-        <OriginalKeptView request={request} result={job} {...handlers} />
+        <OriginalKeptView request={request} result={job} onRetry={handleRetry} />
       )}
     </Screen>
   );

@@ -4,10 +4,12 @@ import ActivityIcon from '@/components/ActivityIcon';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import Touchable from '@/components/common/Touchable';
+import MarkBadge from '@/components/MarkBadge';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsFixed } from '@/hooks/useIsFixed';
 import { useRouteLines } from '@/hooks/useRouteLines';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
@@ -23,9 +25,10 @@ const DuplicateCard: React.FC<DuplicateCardProps> = ({ record, onPress }) => {
   const { colors } = useTheme();
   const { activityType, sourceName, deviceName, deviceModel } = record.summary;
   const lines = useRouteLines(record.content);
+  const isFixed = useIsFixed(record.summary);
   return (
     <Touchable
-      aria-label={`Open the ${sourceName} workout`}
+      aria-label={`Open the ${isFixed ? 'fixed' : sourceName} workout`}
       onPress={onPress}
       style={styles.column}
     >
@@ -35,6 +38,11 @@ const DuplicateCard: React.FC<DuplicateCardProps> = ({ record, onPress }) => {
             <SvgRouteMap lines={lines} padding={MAP_PADDING} style={StyleSheet.absoluteFill} />
           ) : (
             <ActivityIcon activityType={activityType} size={56} />
+          )}
+          {isFixed && (
+            <View style={styles.mark}>
+              <MarkBadge mark="fixed" />
+            </View>
           )}
         </View>
         <View style={styles.texts}>
@@ -63,6 +71,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   card: { flexGrow: 1 },
   preview: { height: 120, alignItems: 'center', justifyContent: 'center' },
+  mark: { position: 'absolute', top: SPACE_SCALE.sm, left: SPACE_SCALE.sm },
   texts: { padding: SPACE_SCALE.md, gap: 1 },
 });
 

@@ -46,7 +46,12 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
   const handleConfirm = (): void => {
     if (!review) return;
     const replacedOriginals = mode === 'replace' ? review.originals : [];
-    startSaveJob({ action: 'save', outputs: review.outputs, originals: replacedOriginals });
+    startSaveJob({
+      action: 'save',
+      outputs: review.outputs,
+      originals: replacedOriginals,
+      isFix: review.originals.length > 0,
+    });
     onClose();
   };
   const isAutomatic = review !== null && !needsConfirmation(review);

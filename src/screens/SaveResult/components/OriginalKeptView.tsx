@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import React from 'react';
@@ -9,52 +10,49 @@ import SectionHeading from '@/components/common/SectionHeading';
 import StateMessage from '@/components/common/StateMessage';
 import WorkoutCard from '@/components/WorkoutCard';
 import { useServices } from '@/context/ServicesContext';
-import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
+import type { StackNavigation } from '@/navigation/routeParams';
 import { describeCopyGaps } from '@/presentation/saving/copyGaps';
-import { describeKeptOriginals } from '@/presentation/saving/saveTexts';
-import { hasFailedDelete } from '@/saveJob/retrySaveJob';
+import { describeKeptOriginals } from '@/presentation/saving/describeKeptOriginals';
+import { findDeleteError } from '@/saveJob/jobResults';
 import type { SaveRequest, SaveSuccess } from '@/saveJob/saveJob';
+import { getWorkoutKey } from '@/saveJob/workoutRef';
+import ErrorDetails from './ErrorDetails';
 import ResultLayout from './ResultLayout';
 
 interface OriginalKeptViewProps {
   request: SaveRequest;
   result: SaveSuccess;
   onRetry: () => void;
-  onLeave: () => void;
 }
 
-const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({
-  request,
-  result,
-  onRetry,
-  onLeave,
-}) => {
+const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({ request, result, onRetry }) => {
+  const navigation = useNavigation<StackNavigation>();
   const { healthStore } = useServices();
-  const { openStoreLabel } = useStoreTexts();
-  const openLink = useOpenLink();
+  const { storeName } = useStoreTexts();
   const { keptOriginals, savedSummaries } = result;
   const hasSavedWorkout = savedSummaries.length > 0;
   const originals = keptOriginals.map(({ record }) => record);
+  const deleteError = findDeleteError(keptOriginals);
+  const isVerified = keptOriginals.every(({ reason }) => reason !== 'unverified');
+  const isFix = request.action === 'save' && isVerified;
   const outputs = request.action === 'save' ? request.outputs : null;
   const warnings = outputs ? describeCopyGaps(healthStore, { outputs, originals }) : [];
+
+  const handleShowSteps = (): void =>
+    navigation.replace('Originals', { originalKey: getWorkoutKey(originals[0].summary) });
 
   const footer = (
     <>
       <Button
         label={hasSavedWorkout ? 'View workout' : 'Close'}
-        variant="tinted"
-        onPress={onLeave}
+        variant={isVerified ? 'tinted' : 'primary'}
+        onPress={navigation.goBack}
         style={FOOTER_BUTTON_STYLE}
       />
-      {hasFailedDelete(result) ? (
-        <Button label="Retry" onPress={onRetry} style={FOOTER_BUTTON_STYLE} />
-      ) : (
-        <Button
-          label={openStoreLabel}
-          onPress={() => openLink('openHealthData')}
-          style={FOOTER_BUTTON_STYLE}
-        />
+      {deleteError && <Button label="Retry" onPress={onRetry} style={FOOTER_BUTTON_STYLE} />}
+      {!deleteError && isVerified && (
+        <Button label="Show steps" onPress={handleShowSteps} style={FOOTER_BUTTON_STYLE} />
       )}
     </>
   );
@@ -76,7 +74,7 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({
         />
       )}
       {originals.map(({ summary }) => (
-        <WorkoutCard key={summary.id} summary={summary} isMuted />
+        <WorkoutCard key={summary.id} summary={summary} mark={isFix ? 'original' : undefined} />
       ))}
       {hasSavedWorkout && (
         <SectionHeading
@@ -85,13 +83,15 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({
         />
       )}
       {savedSummaries.map((summary) => (
-        <WorkoutCard key={summary.id} summary={summary} />
+        <WorkoutCard key={summary.id} summary={summary} mark={isFix ? 'fixed' : undefined} />
       ))}
       {hasSavedWorkout && (
         <AppText variant="small" color="secondary">
-          Until the original is removed, your totals may count this workout twice.
+          {isVerified && 'Lapwright already counts it once. '}
+          {`Until the other one is removed, totals in ${storeName} and other apps may use that one, or both.`}
         </AppText>
       )}
+      {deleteError && <ErrorDetails error={deleteError} />}
     </ResultLayout>
   );
 };

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import React from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import { useTheme } from '@/context/ThemeContext';
 import { getStepLabel } from '@/presentation/saving/saveTexts';
-import type { SaveAction, SaveFailure, SaveProgress } from '@/saveJob/saveJob';
+import type { SaveAction, SaveFailure, SavePending, SaveProgress } from '@/saveJob/saveJob';
 import { listStepStatuses, type StepStatus } from '@/saveJob/saveProgress';
 
 const ICON_SIZE = 22;
@@ -16,6 +17,7 @@ const ICON_SIZE = 22;
 const STATUS_ICONS = {
   done: { Icon: CircleCheck, color: 'success' },
   undone: { Icon: RotateCcw, color: 'secondary' },
+  waiting: { Icon: Clock, color: 'time' },
   failed: { Icon: CircleX, color: 'error' },
   pending: { Icon: Circle, color: 'muted' },
 } as const;
@@ -24,13 +26,14 @@ const STATUS_LABELS: Record<StepStatus, string> = {
   done: 'Done',
   undone: 'Undone',
   failed: 'Failed',
+  waiting: 'Waiting',
   running: 'In progress',
   pending: 'Not started',
 };
 
 interface StepListProps {
   action: SaveAction;
-  job: SaveProgress | SaveFailure;
+  job: SaveProgress | SavePending | SaveFailure;
 }
 
 const StepList: React.FC<StepListProps> = ({ action, job }) => {
@@ -54,7 +57,9 @@ const StepList: React.FC<StepListProps> = ({ action, job }) => {
           <ListRow
             leading={renderIcon(status)}
             label={getStepLabel(step, action)}
-            value={status === 'undone' || status === 'failed' ? STATUS_LABELS[status] : undefined}
+            value={
+              ['undone', 'failed', 'waiting'].includes(status) ? STATUS_LABELS[status] : undefined
+            }
           />
         </View>
       ))}

@@ -7,7 +7,7 @@ import { useSuggestions } from '@/context/SuggestionsContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { describeSuccess } from '@/presentation/saving/saveTexts';
-import { hasFailedDelete } from '@/saveJob/retrySaveJob';
+import { findDeleteError } from '@/saveJob/jobResults';
 import type { SaveSuccess } from '@/saveJob/saveJob';
 import type { ActiveJob } from '@/saveJob/SaveJobRunner';
 import { isJobRunning } from '@/saveJob/saveProgress';
@@ -40,12 +40,12 @@ export function useJobCompletion(activeJob: ActiveJob | null): void {
 
   const handleJobChange = useEffectEvent(({ request, job }: ActiveJob): void => {
     if (isJobRunning(job)) return;
-    if (job.state === 'rolledBack') {
+    if (job.state === 'rolledBack' || job.state === 'pending') {
       haptics.playError();
       void refreshAccess();
       return;
     }
-    if (hasFailedDelete(job)) haptics.playError();
+    if (findDeleteError(job.keptOriginals)) haptics.playError();
     else haptics.playConfirmation();
     if (job.state === 'done') showToast(describeSuccess(request.action, job, format));
     const [earlier, later] = job.savedSummaries;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import ChartSection from './ChartSection';
+import FixNotice from './FixNotice';
 import LapSection from './LapSection';
 import MetricSection from './MetricSection';
 import SourceSection from './SourceSection';
@@ -23,6 +24,7 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
   return (
     <View style={styles.sections}>
       <WorkoutOverview workout={content} stats={stats} />
+      <FixNotice workoutId={summary.id} />
       <UnreadableNotices unreadableParts={unreadableParts} onReload={onReload} />
       <WorkoutSuggestions record={record} />
       {splits && <SplitSection splits={splits} activityType={content.activityType} />}

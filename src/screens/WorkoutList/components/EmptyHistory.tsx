@@ -13,6 +13,7 @@ import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { StackNavigation } from '@/navigation/routeParams';
 import LimitedHistoryNotice from './LimitedHistoryNotice';
 import ListSkeleton from './ListSkeleton';
+import PendingJobNotice from './PendingJobNotice';
 
 /** Says why there is no workout to list: loading, no access, an error or an empty store. */
 const EmptyHistory: React.FC = () => {
@@ -41,6 +42,7 @@ const EmptyHistory: React.FC = () => {
 
   return (
     <>
+      <PendingJobNotice />
       <PageMessage
         icon={Route}
         title="No workouts found"

@@ -6,6 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { describeStoreError } from '@/presentation/store/storeTexts';
 import LimitedHistoryNotice from './LimitedHistoryNotice';
+import PendingJobNotice from './PendingJobNotice';
 
 /** Says why the listed workouts may not be all of them. */
 const HistoryNotices: React.FC = () => {
@@ -22,6 +23,7 @@ const HistoryNotices: React.FC = () => {
           action={{ label: 'Retry', onPress: resumeHistory }}
         />
       )}
+      <PendingJobNotice />
       <LimitedHistoryNotice />
     </>
   );

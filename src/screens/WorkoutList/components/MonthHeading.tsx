@@ -18,10 +18,10 @@ const MonthHeading: React.FC<MonthHeadingProps> = ({ section }) => {
   const { colors } = useTheme();
   const nowMs = useNowMs();
   const format = useDisplayFormat();
-  const { year, monthIndex, data, durationSec } = section;
+  const { year, monthIndex, workoutCount, durationSec } = section;
   const isThisYear = year === new Date(nowMs).getFullYear();
   const totalsText = joinWithDots([
-    formatCount(data.length, 'workout', format),
+    formatCount(workoutCount, 'workout', format),
     formatHoursAndMinutes(durationSec),
   ]);
   return (

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator, RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import React, { useEffect, useMemo, useRef, useState } from 'react';
+import { ActivityIndicator, RefreshControl, SectionList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import WorkoutCard from '@/components/WorkoutCard';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
@@ -11,8 +9,7 @@ import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { groupByMonth, type MonthSection } from '@/history/historyTotals';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { StackNavigation } from '@/navigation/routeParams';
-import type { WorkoutSummary } from '@/workout/model/workout';
+import ListedWorkout from './ListedWorkout';
 import MonthHeading from './MonthHeading';
 
 /** In screen heights. The default of 21 mounts about 150 cards again after each keystroke. */
@@ -28,25 +25,22 @@ interface MonthListProps {
 
 /** Workout cards under month headings, with pull to refresh. */
 const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scrollResetKey }) => {
-  const navigation = useNavigation<StackNavigation>();
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
-  const { isLoading, reloadHistory } = useWorkoutHistory();
+  const { isLoading, copiesByOriginalId, reloadHistory } = useWorkoutHistory();
   const { badgesById } = useSuggestions();
   const isLargeText = useIsLargeText();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const sections = useMemo(() => groupByMonth(workouts), [workouts]);
+  const sections = useMemo(
+    () => groupByMonth(workouts, copiesByOriginalId),
+    [workouts, copiesByOriginalId],
+  );
   const listRef = useRef<SectionList<IndexedWorkout, MonthSection>>(null);
 
   useEffect(() => {
     listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
-
-  const handleOpen = useCallback(
-    ({ id }: WorkoutSummary) => navigation.navigate('WorkoutDetail', { workoutId: id }),
-    [navigation],
-  );
 
   const handleRefresh = async (): Promise<void> => {
     setIsRefreshing(true);
@@ -61,9 +55,11 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
       keyExtractor={({ summary }) => summary.id}
       renderSectionHeader={({ section }) => <MonthHeading section={section} />}
       renderItem={({ item: { summary } }) => (
-        <View style={styles.row}>
-          <WorkoutCard summary={summary} badge={badgesById.get(summary.id)} onPress={handleOpen} />
-        </View>
+        <ListedWorkout
+          summary={summary}
+          badge={badgesById.get(summary.id)}
+          copyId={copiesByOriginalId.get(summary.id)?.[0].id}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
@@ -93,7 +89,6 @@ const MonthList: React.FC<MonthListProps> = ({ workouts, header, emptyState, scr
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE_SCALE.lg, paddingTop: SPACE_SCALE.sm },
-  row: { paddingBottom: SPACE_SCALE.md },
 });
 
 export default MonthList;

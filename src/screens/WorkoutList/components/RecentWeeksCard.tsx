@@ -4,6 +4,7 @@ import AppText from '@/components/common/AppText';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/history/historyTotals';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -22,7 +23,8 @@ const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
   const { colors } = useTheme();
   const nowMs = useNowMs();
   const format = useDisplayFormat();
-  const totals = sumRecentWeeks(workouts, format, nowMs);
+  const { copiesByOriginalId } = useWorkoutHistory();
+  const totals = sumRecentWeeks(workouts, format, nowMs, copiesByOriginalId);
   if (totals.workoutCount === 0) return null;
 
   const { weeklyDurationsSec, distanceM } = totals;

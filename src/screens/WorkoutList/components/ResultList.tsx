@@ -10,12 +10,12 @@ import type { IndexedWorkout } from '@/history/search/searchIndex';
 import type { FilterChip } from '@/presentation/history/filterChips';
 import type { WorkoutSearch } from '../hooks/useWorkoutSearch';
 import ActiveFilterChips from './ActiveFilterChips';
+import CheckNotice from './CheckNotice';
 import EmptyHistory from './EmptyHistory';
 import HistoryNotices from './HistoryNotices';
 import MonthList from './MonthList';
 import RecentWeeksCard from './RecentWeeksCard';
 import ResultCount from './ResultCount';
-import SuggestionsNotice from './SuggestionsNotice';
 
 interface ResultListProps {
   workouts: readonly IndexedWorkout[];
@@ -41,7 +41,7 @@ const ResultList: React.FC<ResultListProps> = ({
       {filterChips.length > 0 && <ActiveFilterChips chips={filterChips} onRemove={onRemoveChip} />}
       <HistoryNotices />
       {!isSearching && <RecentWeeksCard workouts={workouts} />}
-      {!isSearching && <SuggestionsNotice />}
+      {!isSearching && <CheckNotice />}
       {isSearching && results.length > 0 && (
         <ResultCount resultCount={results.length} totalCount={workouts.length} />
       )}

@@ -7,7 +7,7 @@ const NO_WORKOUTS: readonly IndexedWorkout[] = [];
 
 /** Returns the indexed history. The previous index stays until the next one is complete. */
 export function useSearchIndex(): readonly IndexedWorkout[] {
-  const { summaries } = useWorkoutHistory();
-  const computeIndex = useCallback(() => buildSearchIndex(summaries), [summaries]);
+  const { listedSummaries } = useWorkoutHistory();
+  const computeIndex = useCallback(() => buildSearchIndex(listedSummaries), [listedSummaries]);
   return useTaskResult(computeIndex) ?? NO_WORKOUTS;
 }

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { JobRecord } from '@/saveJob/journal/journalEntry';
+import { StoredTable, type TableServices } from '@/utils/StoredTable';
+import type { WorkoutAttributes } from '@/workout/model/workout';
+
+/** Keeps a page of the table below the 2 MB that Android reads as one value. */
+const MAX_TEXT_LENGTH = 20_000;
+const TEXT_FIELDS = ['title', 'notes'] as const;
+
+const STORED_TEXTS_SCHEMA = z.object({ title: z.string().nullish(), notes: z.string().nullish() });
+
+export type WorkoutTexts = Pick<WorkoutAttributes, (typeof TEXT_FIELDS)[number]>;
+
+/** An absent field leaves the health store's value, and null hides it. */
+export type StoredTexts = Partial<WorkoutTexts>;
+
+/** Returns `workout` with `texts` in place of its own, or `workout` itself if they are the same. */
+export function applyTexts<Workout extends WorkoutTexts>(
+  workout: Workout,
+  texts: StoredTexts | undefined,
+): Workout {
+  const { title = workout.title, notes = workout.notes } = texts ?? {};
+  return title === workout.title && notes === workout.notes
+    ? workout
+    : { ...workout, title, notes };
+}
+
+/** The names and notes of workouts, by workout key. Changing one writes nothing to the health store. */
+export class WorkoutTextTable extends StoredTable<StoredTexts> {
+  constructor(services: TableServices) {
+    super(services, { name: 'lapwright.workoutTexts', version: 1, schema: STORED_TEXTS_SCHEMA });
+  }
+
+  /** Changes only the fields that `changes` has. A blank text removes the name or note. */
+  saveTexts(workoutKey: string, changes: StoredTexts): Promise<void> {
+    const texts: StoredTexts = {};
+    for (const field of TEXT_FIELDS) {
+      if (changes[field] === undefined) continue;
+      texts[field] = changes[field]?.trim() ? changes[field].slice(0, MAX_TEXT_LENGTH) : null;
+    }
+    return this.updateValue(workoutKey, (currentTexts) => ({ ...currentTexts, ...texts }));
+  }
+
+  /** Stores the texts of each output of `job`. An output without one takes that of an original. */
+  async saveOutputTexts(job: JobRecord, contents: readonly WorkoutTexts[]): Promise<void> {
+    const originalTexts = job.originals.map(({ key }) => this.getValue(key));
+    for (const [index, content] of contents.entries()) {
+      const [title, notes] = TEXT_FIELDS.map(
+        (field) => [content, ...originalTexts].find((texts) => texts?.[field])?.[field],
+      );
+      if (title || notes) await this.saveTexts(job.outputs[index].key, { title, notes });
+    }
+  }
+}

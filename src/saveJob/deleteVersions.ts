@@ -1,0 +1,92 @@
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { assertWritable, requireAccess } from './checkAccess';
+import { findJobWorkouts } from './inspectVersions';
+import {
+  listAllVersions,
+  listResultVersions,
+  type JobRecord,
+  type WorkoutVersion,
+} from './journal/journalEntry';
+import type { KeptReason } from './saveJob';
+import { createSaveError, SaveJobError } from './SaveJobError';
+import { listCountedParts } from './verifyWorkout';
+import { findWorkouts, type WorkoutRef } from './workoutRef';
+
+// `deleteWorkout` resolves for a workout that it cannot see, and can reject after it has taken
+// effect. So a query, not its result, decides whether a workout is gone.
+
+interface OriginalsDeletion {
+  /** For each original, why it is still in the store, or null if it is gone. */
+  keptReasons: (KeptReason | null)[];
+  /** True when a workout that replaces the originals has left the store in the meantime. */
+  isResultMissing: boolean;
+}
+
+function createStillListedError(): SaveJobError {
+  return new SaveJobError('failed', 'The workout is still listed after deleteWorkout');
+}
+
+/** Deletes those of `refs` that are in the store, and rejects unless a query confirms it. */
+export async function deleteOutputs(
+  store: HealthStore,
+  job: JobRecord,
+  refs: readonly WorkoutRef[],
+): Promise<void> {
+  const listSummaries = async (): Promise<WorkoutSummary[]> => {
+    const summariesByKey = await findJobWorkouts(store, job, refs);
+    return refs.flatMap(({ key }) => summariesByKey.get(key) ?? []);
+  };
+  const summaries = await listSummaries();
+  for (const { id } of summaries) await store.deleteWorkout(id);
+  if (summaries.length > 0 && (await listSummaries()).length > 0) throw createStillListedError();
+}
+
+/** A part whose access has been turned off since the job began would stay behind unseen. */
+async function deleteOriginal(store: HealthStore, original: WorkoutVersion): Promise<void> {
+  const summary = (await findWorkouts(store, [original])).get(original.key);
+  if (!summary) return;
+  const status = await requireAccess(store, summary.activityType);
+  assertWritable(status, listCountedParts(original.partCounts ?? {}));
+  await store.deleteWorkout(summary.id);
+}
+
+/** Deletes the originals that this app owns. Never rejects. */
+export async function deleteOriginals(
+  store: HealthStore,
+  job: JobRecord,
+): Promise<OriginalsDeletion> {
+  const { originals } = job;
+  if (originals.length === 0) return { keptReasons: [], isResultMissing: false };
+  const errorsByKey = new Map<string, unknown>();
+  for (const original of originals.filter(({ isOwn }) => isOwn)) {
+    await deleteOriginal(store, original).catch((error) => errorsByKey.set(original.key, error));
+  }
+  const createKeptReason = (
+    { key, isOwn }: JobRecord['originals'][number],
+    reason: 'deleteFailed' | 'deleteUnconfirmed',
+    error: unknown,
+  ): KeptReason =>
+    isOwn
+      ? { reason, ...createSaveError(errorsByKey.get(key) ?? error, 'deletingOriginal') }
+      : { reason: 'otherApp' };
+
+  try {
+    const summariesByKey = await findJobWorkouts(store, job, listAllVersions(job));
+    return {
+      keptReasons: originals.map((original) =>
+        summariesByKey.has(original.key)
+          ? createKeptReason(original, 'deleteFailed', createStillListedError())
+          : null,
+      ),
+      isResultMissing: listResultVersions(job).some(({ key }) => !summariesByKey.has(key)),
+    };
+  } catch (error) {
+    return {
+      keptReasons: originals.map((original) =>
+        createKeptReason(original, 'deleteUnconfirmed', error),
+      ),
+      isResultMissing: false,
+    };
+  }
+}

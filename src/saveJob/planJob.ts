@@ -1,0 +1,94 @@
+import type { TimeRange } from '@/types/time';
+import { getOverlapMs } from '@/utils/timeRanges';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { findDeleteError } from './jobResults';
+import { listAllVersions, type JobRecord, type PendingEntry } from './journal/journalEntry';
+import { planRestore, type SavePlan } from './planRestore';
+import { rereadOriginal } from './readOriginals';
+import { isSuperseded, readUnknownJob } from './restorePoints';
+import type { SaveRequest, WorkoutChanges } from './saveJob';
+import { SaveJobError } from './SaveJobError';
+import type { SaveServices } from './saveServices';
+import { settleJob, type Settlement } from './settleJob';
+import { getWorkoutKey, listKeys } from './workoutRef';
+
+/** Settles `entry`, and rejects with the cause if the job still has work to do. */
+async function requireSettlement(services: SaveServices, entry: PendingEntry): Promise<Settlement> {
+  const settlement = await settleJob(services, entry);
+  if (settlement.outcome === 'blocked') throw settlement.error;
+  if (settlement.outcome === 'saved' && services.journal.pendingJobs.getValue(entry.jobId)) {
+    const deleteError = findDeleteError(settlement.keptReasons);
+    const message = `Earlier job: ${deleteError?.errorDetails ?? 'its entry could not be finished'}`;
+    throw new SaveJobError(deleteError?.errorCode ?? 'storageFailed', message);
+  }
+  return settlement;
+}
+
+/** True when an earlier run of `request` has saved its outputs. Settles such a run if it is pending. */
+export async function isSavedAlready(
+  services: SaveServices,
+  request: SaveRequest,
+): Promise<boolean> {
+  const { pendingJobs, finishedJobs, savedWorkouts } = services.journal;
+  const saveId = request.action === 'restore' ? undefined : request.saveIds?.at(0);
+  if (saveId === undefined) return false;
+  const entry = pendingJobs.listValues().find(({ outputs }) => listKeys(outputs).includes(saveId));
+  if (entry) await requireSettlement(services, entry);
+  // A workout that has been edited or deleted since is still named by that job's entry.
+  return savedWorkouts.getValue(saveId) !== undefined || finishedJobs.findValues(saveId).length > 0;
+}
+
+/**
+ * Settles each pending job that concerns one of `keys` or writes during one of `ranges`, and rejects
+ * if one stays pending. So a workout is never part of two pending jobs, and never written twice.
+ */
+async function settleRelatedJobs(
+  services: SaveServices,
+  keys: readonly string[],
+  ranges: readonly TimeRange[],
+): Promise<void> {
+  const { pendingJobs } = services.journal;
+  const isRelated = (entry: PendingEntry): boolean =>
+    listAllVersions(entry).some(({ key }) => keys.includes(key)) ||
+    entry.outputs.some((output) => ranges.some((range) => getOverlapMs(output, range) > 0));
+
+  for (const entry of pendingJobs.listValues().filter(isRelated)) {
+    const { outcome } = await requireSettlement(services, entry);
+    if (outcome === 'saved' && entry.step !== 'removing') {
+      // The athlete made the new request without having seen this copy.
+      throw new SaveJobError('superseded', `Pending job ${entry.jobId} has saved its outputs`);
+    }
+  }
+}
+
+async function planChanges(
+  services: SaveServices,
+  { outputs, originals }: WorkoutChanges,
+): Promise<SavePlan> {
+  const keys = originals.map(({ summary }) => getWorkoutKey(summary));
+  await settleRelatedJobs(services, keys, outputs);
+  const replacedKey = keys.find((key) => services.jobHooks.isAwaitingRemoval(key));
+  if (replacedKey)
+    throw new SaveJobError('superseded', `Workout ${replacedKey} has a copy already`);
+
+  const records: WorkoutRecord[] = [];
+  for (const original of originals) records.push(await rereadOriginal(services, original));
+  return { outputs, originals: records };
+}
+
+/** Resolves what `request` must write and remove, given what the store holds now. */
+export async function planJob(services: SaveServices, request: SaveRequest): Promise<SavePlan> {
+  if (request.action !== 'restore') return planChanges(services, request);
+  const { jobId } = request;
+  const readJob = async (): Promise<JobRecord> =>
+    services.journal.finishedJobs.getValue(jobId) ?? readUnknownJob(services, jobId);
+
+  const versions = listAllVersions(await readJob());
+  await settleRelatedJobs(services, listKeys(versions), versions);
+  // Settling can have consumed the restore point, or replaced one of its results.
+  const job = await readJob();
+  if (listAllVersions(job).length === 0 || isSuperseded(services.journal, jobId)) {
+    throw new SaveJobError('superseded', `Job ${jobId} can no longer be undone`);
+  }
+  return planRestore(services, job);
+}

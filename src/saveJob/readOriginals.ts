@@ -1,0 +1,120 @@
+import { forEachInBatches } from '@/utils/batches';
+import { runTask, type Task } from '@/utils/task';
+import { METRIC_KINDS } from '@/workout/model/metrics';
+import type {
+  WorkoutContent,
+  WorkoutPart,
+  WorkoutRecord,
+  WorkoutSummary,
+} from '@/workout/model/workout';
+import { measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
+import { isSameTotal } from '@/workout/series/isSameTotal';
+import { getStoreErrorCode } from '@/workout/store/healthStoreError';
+import { interpretRecord } from '@/workout/store/interpretRecord';
+import { isKindEditable } from '@/workout/store/metricAvailability';
+import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { checkWriteAccess, requireAccess } from './checkAccess';
+import { isOwnWorkout } from './ownWorkouts';
+import { SaveJobError } from './SaveJobError';
+import type { JournalServices } from './saveServices';
+import { listParts } from './verifyWorkout';
+import { getWorkoutKey } from './workoutRef';
+
+/** Returns the parts that this app wrote, or all that it can have written if that is not known. */
+function listWrittenParts(
+  { journal, healthStore }: JournalServices,
+  summary: WorkoutSummary,
+): WorkoutPart[] {
+  const { capabilities } = healthStore;
+  return (
+    journal.savedWorkouts.getValue(getWorkoutKey(summary))?.parts ?? [
+      ...METRIC_KINDS.filter((kind) => isKindEditable(kind, summary.activityType, capabilities)),
+      'route',
+    ]
+  );
+}
+
+function assertReadable({ unreadableParts }: WorkoutRecord, requiredParts: WorkoutPart[]): void {
+  const parts = requiredParts.filter((part) => unreadableParts[part]);
+  if (parts.length === 0) return;
+  const isDenied = parts.every((part) => unreadableParts[part] === 'accessDenied');
+  const reasons = parts.map((part) => `${part} (${unreadableParts[part]})`);
+  const message = `Unreadable parts of the original: ${reasons.join(', ')}`;
+  throw new SaveJobError(isDenied ? 'accessDenied' : 'originalUnreadable', message, { parts });
+}
+
+/**
+ * Reads a workout that a job is about to replace, as it is stored. One that the job will delete must
+ * be readable in full, or its snapshot would lack a part for good.
+ */
+export async function readOriginal(
+  services: JournalServices,
+  summary: WorkoutSummary,
+): Promise<WorkoutRecord> {
+  const { healthStore, yieldControl } = services;
+  const { id, activityType } = summary;
+  const isOwn = isOwnWorkout(healthStore, summary);
+  const writtenParts = isOwn ? listWrittenParts(services, summary) : [];
+  if (isOwn && healthStore.capabilities.platform === 'healthKit') {
+    // A part whose type is turned off reads as absent there.
+    await checkWriteAccess(healthStore, activityType, writtenParts);
+  }
+  const record = await readStoredRecord(healthStore, id, yieldControl).catch(async (error) => {
+    if (getStoreErrorCode(error) !== 'notFound') throw error;
+    await requireAccess(healthStore);
+    throw new SaveJobError('originalMissing', `No workout has id ${id}`);
+  });
+  assertReadable(record, writtenParts);
+  return record;
+}
+
+/** A sum does not depend on the order in which the store returns simultaneous samples. */
+function* sumValues({ route, series }: WorkoutContent, part: WorkoutPart): Task<number> {
+  let sum = 0;
+  if (part === 'route') {
+    yield* forEachInBatches(route, ({ lat, lon }) => (sum += Math.abs(lat) + Math.abs(lon)));
+  } else if (part !== 'effortScore') {
+    yield* forEachInBatches(series[part]?.samples ?? [], ({ value }) => (sum += Math.abs(value)));
+  }
+  return sum;
+}
+
+/** Returns the names of the parts and attributes in which the two differ. */
+function* findDifferences(expected: WorkoutContent, actual: WorkoutContent): Task<string[]> {
+  const differences: string[] = (
+    ['activityType', 'startMs', 'endMs', 'timeZone', 'pauses', 'summaryStats'] as const
+  ).filter((name) => JSON.stringify(expected[name]) !== JSON.stringify(actual[name]));
+  if (expected.laps.length !== actual.laps.length) differences.push('laps');
+
+  for (const part of WORKOUT_PARTS) {
+    const expectedSize = measureWorkoutPart(expected, part);
+    const { itemCount, total } = measureWorkoutPart(actual, part);
+    if (itemCount !== expectedSize.itemCount) {
+      differences.push(`${part} count: expected ${expectedSize.itemCount}, actual ${itemCount}`);
+    } else if (
+      !isSameTotal(Math.abs(total), Math.abs(expectedSize.total)) ||
+      !isSameTotal(yield* sumValues(expected, part), yield* sumValues(actual, part))
+    ) {
+      differences.push(part);
+    }
+  }
+  return differences;
+}
+
+/** Reads `original` again, and rejects unless it is still what the outputs were made from. */
+export async function rereadOriginal(
+  services: JournalServices,
+  original: WorkoutRecord,
+): Promise<WorkoutRecord> {
+  const record = await readOriginal(services, original.summary);
+  const readParts = listParts(original.content).filter((part) => !original.unreadableParts[part]);
+  assertReadable(record, readParts);
+  const { content } = await runTask(interpretRecord(record), services.yieldControl);
+  const differences = await runTask(
+    findDifferences(original.content, content),
+    services.yieldControl,
+  );
+  if (differences.length > 0) throw new SaveJobError('originalChanged', differences.join('; '));
+  // A restored workout can keep a moving time only through its pauses.
+  return { ...record, content: { ...record.content, pauses: content.pauses } };
+}

@@ -1,0 +1,74 @@
+import { buildShortRun, setUpReplace } from '@test/builders/saveJobs';
+import { GARMIN_SOURCE } from '@test/builders/workouts';
+import { pressButton, renderApp, returnToForeground } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+/** Replaces Garmin Connect's run of 1 km with one of 2 km, and opens the list. */
+async function renderAfterFix({ hasOlderRun = true } = {}) {
+  const { store, device, runner, request } = await setUpReplace(GARMIN_SOURCE);
+  const olderRun = buildShortRun(3000, -86_400, -85_800);
+  if (hasOlderRun) store.seedWorkout(olderRun, { source: GARMIN_SOURCE });
+  await runner.runJob(request);
+  return { store, ...(await renderApp(device)) };
+}
+
+describe('the list after a fix', () => {
+  it('leaves the original out of totals and suggestions', async () => {
+    await renderAfterFix();
+
+    expect(screen.getByText('2 workouts · 5 km')).toBeOnTheScreen();
+    expect(screen.queryByText(/may need a fix/)).not.toBeOnTheScreen();
+  });
+
+  it('opens the fixed copy from the row of the original', async () => {
+    await renderAfterFix();
+
+    await pressButton(/1.00 km.*Garmin Connect, Original$/);
+
+    expect(await screen.findByLabelText('Distance: 2.00 km')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is your fixed copy\./)).toBeOnTheScreen();
+  });
+});
+
+describe('OriginalsScreen', () => {
+  it('ticks an original off on return from the health app', async () => {
+    const { store } = await renderAfterFix();
+    await pressButton('1 original to remove');
+
+    store.deleteExternally('workout-1');
+    await returnToForeground();
+
+    expect(await screen.findByLabelText('Today, 7:30, Removed, 1.00 km')).toBeOnTheScreen();
+  });
+
+  it('lets the athlete say that an original is gone when the store cannot tell', async () => {
+    const { store } = await renderAfterFix({ hasOlderRun: false });
+    await pressButton('1 original to remove');
+    store.deleteExternally('workout-1');
+    await returnToForeground();
+
+    await pressButton('I removed it');
+
+    expect(screen.getByRole('heading', { name: 'All removed' })).toBeOnTheScreen();
+  });
+
+  it('stops asking for the removal when the athlete has deleted the copy instead', async () => {
+    const { store } = await renderAfterFix();
+    await pressButton('1 original to remove');
+
+    store.deleteExternally('workout-3');
+    await returnToForeground();
+
+    expect(screen.getByRole('heading', { name: 'No originals to remove' })).toBeOnTheScreen();
+  });
+
+  it('counts both after Keep both, and does not call them duplicates', async () => {
+    await renderAfterFix();
+    await pressButton('1 original to remove');
+
+    for (const name of ['Keep both', 'Keep both', 'Back to workouts']) await pressButton(name);
+
+    expect(screen.getByText('3 workouts · 6 km')).toBeOnTheScreen();
+    expect(screen.queryByText(/may need a fix/)).not.toBeOnTheScreen();
+  });
+});
