@@ -5,6 +5,13 @@ const PATH_ALIASES = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+// Expo's preset rewrites async functions and classes, which Node runs about twice as fast as they are.
+const NODE_BABEL_OPTIONS = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
 // A zone with daylight saving time and a non-zero offset exposes code that assumes UTC.
 process.env.TZ = 'Europe/Berlin';
 
@@ -33,6 +40,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       moduleNameMapper: PATH_ALIASES,
+      transform: { '\\.[jt]s$': ['babel-jest', NODE_BABEL_OPTIONS] },
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
