@@ -106,7 +106,10 @@ describe('the save sheet', () => {
   });
 
   it('preselects Keep when the route could not be read', async () => {
-    await openSaveSheet({ healthStore: createStoreWithRun({ needsRouteConsent: true }) });
+    const healthStore = createStoreWithRun({ source: GARMIN_SOURCE, needsRouteConsent: true });
+    jest.spyOn(healthStore, 'requestRouteConsent').mockResolvedValue(false);
+
+    await openSaveSheet({ healthStore });
 
     expect(screen.getByText(/^Couldn’t be copied: route\./)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Keep original and add new' })).toBeChecked();
