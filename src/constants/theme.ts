@@ -39,6 +39,9 @@ const LIGHT_COLORS = {
   mapGrid: '#dde6f2',
   routeStart: '#15803d',
   routeEnd: '#dc2626',
+  paceSlow: '#14c4e4',
+  paceMiddle: '#0b7fe6',
+  paceFast: '#4338ca',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -77,6 +80,9 @@ const DARK_COLORS: ThemeColors = {
   power: '#c084fc',
   mapGround: '#131e34',
   mapGrid: '#1b2944',
+  paceSlow: '#67e8f9',
+  paceMiddle: '#38a3f8',
+  paceFast: '#6d6af5',
 };
 
 export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {

@@ -4,6 +4,12 @@ import type { Coordinate } from './coordinate';
 
 export type RouteLines = readonly (readonly Coordinate[])[];
 
+export interface PaceLine {
+  coordinates: readonly Coordinate[];
+  /** On the pace color scale: 0 is slow and 1 is fast. */
+  fraction: number;
+}
+
 export interface MapSize {
   width: number;
   height: number;
@@ -28,6 +34,8 @@ export interface RouteMapHandle {
 export interface RouteMapProps {
   /** Simplified polylines, one per stretch between pauses; see `buildRouteLines`. */
   lines: RouteLines;
+  /** Drawn instead of `lines`, unless it is empty; see `buildPaceLines`. */
+  paceLines?: readonly PaceLine[];
   /** Drawn dotted and grey: the part that an edit removes. */
   removedLines?: RouteLines;
   markers?: readonly LabelledMarker[];

@@ -1,6 +1,7 @@
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapMarker, { MAP_MARKER_SIZE } from '@/components/MapMarker';
+import { useMapStrokes } from '@/hooks/useMapStrokes';
 import type { MapSize, RouteLines, RouteMapProps } from '@/types/routeMap';
 import type { PositionedMarker } from '@/utils/mapMarkers';
 import { DEFAULT_MAP_PADDING, fitProjection } from '@/utils/mapProjection';
@@ -12,7 +13,7 @@ const NO_LINES: RouteLines = [];
 
 interface RouteDrawingProps extends Pick<
   RouteMapProps,
-  'lines' | 'removedLines' | 'padding' | 'hasScaleBar'
+  'lines' | 'paceLines' | 'removedLines' | 'padding' | 'hasScaleBar'
 > {
   markers: readonly PositionedMarker[];
   size: MapSize;
@@ -21,6 +22,7 @@ interface RouteDrawingProps extends Pick<
 
 const RouteDrawing: React.FC<RouteDrawingProps> = ({
   lines,
+  paceLines,
   removedLines = NO_LINES,
   padding = DEFAULT_MAP_PADDING,
   hasScaleBar,
@@ -29,6 +31,7 @@ const RouteDrawing: React.FC<RouteDrawingProps> = ({
   camera,
 }) => {
   const { scale } = camera;
+  const strokes = useMapStrokes({ lines, paceLines, removedLines });
   const projection = useMemo(
     () => fitProjection([...lines, ...removedLines], size, padding),
     [lines, removedLines, size, padding],
@@ -36,13 +39,7 @@ const RouteDrawing: React.FC<RouteDrawingProps> = ({
 
   return (
     <>
-      <RouteLayer
-        lines={lines}
-        removedLines={removedLines}
-        projection={projection}
-        size={size}
-        camera={camera}
-      />
+      <RouteLayer strokes={strokes} projection={projection} size={size} camera={camera} />
       {markers.map(({ id, kind, coordinate, label }) => {
         const { x, y } = projection.projectPoint(coordinate);
         const position = { left: x * scale + camera.x, top: y * scale + camera.y };

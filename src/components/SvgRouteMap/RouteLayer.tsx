@@ -1,34 +1,30 @@
 import React, { useMemo } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '@/context/ThemeContext';
-import type { MapSize, RouteLines } from '@/types/routeMap';
 import { buildGridPath } from '@/presentation/charts/mapGrid';
+import type { MapStroke } from '@/presentation/charts/mapStrokes';
+import type { MapSize } from '@/types/routeMap';
 import { buildSvgPath, type MapProjection } from '@/utils/mapProjection';
 import type { MapCamera } from './useMapCamera';
 
+const OUTLINE_WIDTH = 8;
+
 interface RouteLayerProps {
-  lines: RouteLines;
-  removedLines: RouteLines;
+  strokes: readonly MapStroke[];
   projection: MapProjection;
   size: MapSize;
   camera: MapCamera;
 }
 
 /** The grid and the lines. It is memoized, so that a moving marker does not redraw them. */
-const RouteLayer: React.FC<RouteLayerProps> = ({
-  lines,
-  removedLines,
-  projection,
-  size,
-  camera,
-}) => {
+const RouteLayer: React.FC<RouteLayerProps> = ({ strokes, projection, size, camera }) => {
   const { colors } = useTheme();
   const { x, y, scale } = camera;
-  const routePath = useMemo(() => buildSvgPath(lines, projection), [lines, projection]);
-  const removedPath = useMemo(
-    () => buildSvgPath(removedLines, projection),
-    [removedLines, projection],
+  const paths = useMemo(
+    () => strokes.map(({ coordinates }) => buildSvgPath([coordinates], projection)),
+    [strokes, projection],
   );
+  const outlinePath = paths.filter((_, index) => !strokes[index].dashPattern).join('');
 
   return (
     <Svg width={size.width} height={size.height}>
@@ -39,14 +35,16 @@ const RouteLayer: React.FC<RouteLayerProps> = ({
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Path
-          d={removedPath}
-          stroke={colors.secondary}
-          strokeWidth={2.5 / scale}
-          strokeDasharray={[1 / scale, 6 / scale]}
-        />
-        <Path d={routePath} stroke={colors.surface} strokeWidth={8 / scale} />
-        <Path d={routePath} stroke={colors.distance} strokeWidth={4 / scale} />
+        <Path d={outlinePath} stroke={colors.surface} strokeWidth={OUTLINE_WIDTH / scale} />
+        {strokes.map(({ color, width, dashPattern }, index) => (
+          <Path
+            key={index}
+            d={paths[index]}
+            stroke={color}
+            strokeWidth={width / scale}
+            strokeDasharray={dashPattern?.map((length) => length / scale)}
+          />
+        ))}
       </G>
     </Svg>
   );

@@ -61,6 +61,18 @@ describe('NativeRouteMap', () => {
     ]);
   });
 
+  it('draws one line in its own color for each pace', () => {
+    renderMap({
+      paceLines: [
+        { coordinates: [START, MIDDLE], fraction: 0 },
+        { coordinates: [MIDDLE, END], fraction: 1 },
+      ],
+    });
+
+    const strokeColors = screen.getAllByTestId('Polyline').map(({ props }) => props.strokeColor);
+    expect(strokeColors).toEqual(['#14c4e4', '#4338ca']);
+  });
+
   it('keeps the region when the highlighted point moves', () => {
     renderMap({ highlightedPoint: START });
     const { region } = getMapView().props;

@@ -1,53 +1,59 @@
 import React, { useMemo } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polyline, type LatLng } from 'react-native-maps';
 import MapMarker from '@/components/MapMarker';
-import { useTheme } from '@/context/ThemeContext';
+import { useMapStrokes } from '@/hooks/useMapStrokes';
+import type { MapStroke } from '@/presentation/charts/mapStrokes';
 import type { Coordinate } from '@/types/coordinate';
-import type { RouteLines, RouteMapProps } from '@/types/routeMap';
+import type { RouteMapProps } from '@/types/routeMap';
 import { listMapMarkers } from '@/utils/mapMarkers';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const DOTTED_PATTERN = [1, 8];
+/** Google Maps takes a dash pattern in pixels, and Apple Maps in points. */
+const DASH_UNITS_PER_POINT = Platform.OS === 'android' ? PixelRatio.get() : 1;
 
 function convertCoordinate({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-function convertLines(lines: RouteLines = []): LatLng[][] {
-  return lines.filter((line) => line.length > 1).map((line) => line.map(convertCoordinate));
+/**
+ * Each color is a polyline of its own. With `strokeColors`, Apple Maps uses a renderer of
+ * react-native-maps that assumes a 2x screen, and skips map tiles that only a line's width reaches.
+ */
+function renderStroke(
+  { coordinates, color, width, dashPattern }: MapStroke,
+  index: number,
+): React.ReactNode {
+  return (
+    <Polyline
+      key={index}
+      coordinates={coordinates.map(convertCoordinate)}
+      strokeColor={color}
+      strokeWidth={width}
+      lineCap="round"
+      lineJoin="round"
+      lineDashPattern={dashPattern?.map((length) => length * DASH_UNITS_PER_POINT)}
+      zIndex={index}
+    />
+  );
 }
 
 const RouteOverlays: React.FC<RouteMapProps> = (mapProps) => {
-  const { colors } = useTheme();
-  const lines = useMemo(() => convertLines(mapProps.lines), [mapProps.lines]);
-  const removedLines = useMemo(() => convertLines(mapProps.removedLines), [mapProps.removedLines]);
+  const strokes = useMapStrokes(mapProps);
+  const polylines = useMemo(() => strokes.map(renderStroke), [strokes]);
   const markers = listMapMarkers(mapProps);
 
   // The Android map loses track of its overlays when one is inserted before another, and later
   // removes the wrong one or crashes. So all remount together, except for the final highlight.
   const markerIds = markers.filter(({ kind }) => kind !== 'highlight').map(({ id }) => id);
-  const overlaysKey = [removedLines.length, lines.length, ...markerIds].join();
+  const overlaysKey = [
+    ...strokes.map(({ dashPattern }) => dashPattern ?? 'solid'),
+    ...markerIds,
+  ].join();
 
   return (
     <React.Fragment key={overlaysKey}>
-      {removedLines.map((coordinates, index) => (
-        <Polyline
-          key={index}
-          coordinates={coordinates}
-          strokeColor={colors.secondary}
-          strokeWidth={3}
-          lineDashPattern={DOTTED_PATTERN}
-        />
-      ))}
-      {lines.map((coordinates, index) => (
-        <Polyline
-          key={index}
-          coordinates={coordinates}
-          strokeColor={colors.distance}
-          strokeWidth={4}
-        />
-      ))}
+      {polylines}
       {markers.map(({ id, kind, coordinate, label }, index) => (
         <Marker
           key={id}
