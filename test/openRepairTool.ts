@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { openWorkoutDetail } from './openWorkoutDetail';
 import { pressButton } from './renderApp';
 
-/** Opens a workout as `openWorkoutDetail` does, edits it, and presses the tool named `toolName`. */
+/** Presses Repair, then the row of the tool named `toolName`. */
+export async function pressRepairTool(toolName: string) {
+  await pressButton('Repair');
+  await pressButton(new RegExp(`^${toolName}: `));
+}
+
+/** Opens a workout as `openWorkoutDetail` does, then its repair tool named `toolName`. */
 export async function openRepairTool(
   toolName: string,
   ...detail: Parameters<typeof openWorkoutDetail>
 ) {
   await openWorkoutDetail(...detail);
-  await pressButton('Edit');
-  await pressButton(toolName);
+  await pressRepairTool(toolName);
 }
 
 export function getApplyButton() {

@@ -60,7 +60,7 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
       navigation.navigate('Duplicates', { workoutIds: [workoutId, otherId] });
     } else {
       const tool = TOOLS_BY_KIND[kind];
-      navigation.navigate('Editor', { workoutId, tool, joinWorkoutId: otherId });
+      navigation.navigate('Editor', { workoutId, tool, otherWorkoutId: otherId });
     }
   };
 

@@ -13,8 +13,8 @@ export type StackRouteParams = {
     workoutId?: string;
     /** Opens a repair tool or the elevation options at once. */
     tool?: RepairTool | 'elevation';
-    /** Preselects the other workout of the join tool. */
-    joinWorkoutId?: string;
+    /** Preselects the other workout of a tool that takes two. */
+    otherWorkoutId?: string;
     /** Imports a file that another app opened. */
     fileUri?: string;
   };

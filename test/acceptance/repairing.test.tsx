@@ -10,6 +10,7 @@ import { readAllRecords } from '../builders/saveJobs';
 import { wrapGpx } from '../builders/trackFiles';
 import { NOW_MS } from '../builders/workouts';
 import { importFile } from '../importFile';
+import { pressRepairTool } from '../openRepairTool';
 import { enterText, pressButton, renderApp } from '../renderApp';
 
 /** Puts the sample problem in an empty store, and edits the workout whose row has `startTime`. */
@@ -48,7 +49,7 @@ describe('repairing the sample problems', () => {
   it('cuts off the drive after a run', async () => {
     const services = await editProblem('drive', '17:32');
 
-    await pressButton('Trim');
+    await pressRepairTool('Trim');
     await pressButton('Cut there');
     await pressApply();
 
@@ -58,7 +59,7 @@ describe('repairing the sample problems', () => {
   it('cuts off an idle tail', async () => {
     const services = await editProblem('idleTail', '18:21');
 
-    await pressButton('Trim');
+    await pressRepairTool('Trim');
     await pressButton('Cut there');
     await pressApply();
 
@@ -68,7 +69,7 @@ describe('repairing the sample problems', () => {
   it('removes the distance that GPS spikes added', async () => {
     const services = await editProblem('gpsSpikes', '7:04');
 
-    await pressButton('Clean up');
+    await pressRepairTool('Clean up');
     await pressApply();
 
     const [{ summary }] = await saveDraft(services);
@@ -78,7 +79,7 @@ describe('repairing the sample problems', () => {
   it('removes heart rate and power spikes', async () => {
     const services = await editProblem('sensorFaults', '15:12');
 
-    await pressButton('Clean up');
+    await pressRepairTool('Clean up');
     await pressApply();
 
     const [{ content }] = await saveDraft(services);
@@ -90,7 +91,7 @@ describe('repairing the sample problems', () => {
   it('turns a long stop into a pause', async () => {
     const services = await editProblem('longStop', '16:47');
 
-    await pressButton('Clean up');
+    await pressRepairTool('Clean up');
     await pressApply();
 
     expect(await saveDraft(services)).toMatchObject([matchFigures(38_200, 5239)]);
@@ -99,7 +100,7 @@ describe('repairing the sample problems', () => {
   it('joins a run that was recorded in two parts', async () => {
     const services = await editProblem('twoParts', '9:20');
 
-    await pressButton('Join');
+    await pressRepairTool('Join');
     await pressApply();
 
     expect(await saveDraft(services)).toMatchObject([matchFigures(10_400, 3328)]);
@@ -140,7 +141,7 @@ describe('splitting', () => {
   it('replaces a workout with the two parts of its split', async () => {
     const services = await editProblem('missingElevationGain', '6:53');
 
-    await pressButton('Split');
+    await pressRepairTool('Split');
     await enterText('Split at', '40:00');
     await pressButton(/^Second part activity/);
     await pressButton('Walking');
@@ -157,7 +158,7 @@ describe('splitting', () => {
     await enterText('Average heart rate', '110');
     await enterText('Maximum heart rate', '135');
 
-    await pressButton('Split');
+    await pressRepairTool('Split');
     await pressApply();
 
     const records = await saveDraft(services);

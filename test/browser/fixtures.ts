@@ -29,6 +29,12 @@ export async function clickButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Clicks Repair, then the row of the tool named `toolName`. */
+export async function clickRepairTool(page: Page, toolName: string) {
+  await clickButton(page, 'Repair');
+  await clickButton(page, new RegExp(`^${toolName}: `));
+}
+
 /** Also waits for the list's scroll to its top, which would cancel a press on a row. */
 export async function searchWorkouts(page: Page, searchText: string) {
   await page.getByRole('searchbox').fill(searchText);

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openScenario } from '../browser/fixtures';
+import { clickButton, clickRepairTool, openScenario } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
 async function openRunEditor(page: Page, scenarioName: string) {
@@ -76,7 +76,7 @@ test('pickers', async ({ page }) => {
 
 test('undoing a split', async ({ page }) => {
   await openRunEditor(page, 'sample-year');
-  await clickButton(page, 'Split');
+  await clickRepairTool(page, 'Split');
   await clickButton(page, 'Apply');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await enterText(page, 'Distance', '5');

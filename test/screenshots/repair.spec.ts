@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { clickButton, openScenario } from '../browser/fixtures';
+import { clickButton, clickRepairTool, openScenario } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
 /** Opens `tool` on the sample workout whose row has `rowText`. */
@@ -16,8 +16,7 @@ async function openTool(page: Page, rowText: string, tool: string, scenario = 's
     await expect(row).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 60_000 });
   await row.click();
-  await clickButton(page, 'Edit');
-  await clickButton(page, tool);
+  await clickRepairTool(page, tool);
 }
 
 test('trim', async ({ page }) => {
@@ -88,9 +87,9 @@ for (const [name, rowText] of [
   });
 }
 
-test('unavailable tool', async ({ page }) => {
+test('repair sheet', async ({ page }) => {
   await openScenario(page, 'sample-year');
-  await clickButton(page, 'New workout');
-  await clickButton(page, 'Clean up');
-  await captureScreen(page, 'repair-unavailable');
+  await page.getByRole('button', { name: 'Running,' }).first().click();
+  await clickButton(page, 'Repair');
+  await captureScreen(page, 'repair-sheet');
 });

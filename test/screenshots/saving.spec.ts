@@ -72,7 +72,7 @@ test('unreadable parts', async ({ page }) => {
 
 test('split', async ({ page }) => {
   await openWorkout(page, 'sample-year', OWN_RUN);
-  for (const name of ['Edit', 'Split', 'Apply', 'Save']) await clickButton(page, name);
+  for (const name of ['Repair', /^Split: /, 'Apply', 'Save']) await clickButton(page, name);
   await captureScreen(page, 'save-sheet-split');
 });
 

@@ -11,8 +11,6 @@ interface TileButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  /** Greys the tile. It stays pressable, so that `onPress` can explain why. */
-  isUnavailable?: boolean;
   isBusy?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -23,28 +21,25 @@ const TileButton: React.FC<TileButtonProps> = ({
   icon: Icon,
   label,
   onPress,
-  isUnavailable = false,
   isBusy = false,
   accessibilityLabel = label,
   style,
 }) => {
   const { colors } = useTheme();
-  const color = isUnavailable ? 'body' : 'accent';
-  const backgroundColor = isUnavailable ? colors.track : colors.primaryTint;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor }, style]}
+      style={[styles.tile, { backgroundColor: colors.primaryTint }, style]}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors[color]} />
+        <ActivityIndicator color={colors.accent} />
       ) : (
-        <Icon size={20} color={colors[color]} />
+        <Icon size={20} color={colors.accent} />
       )}
-      <AppText variant="badge" color={color} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+      <AppText variant="badge" color="accent" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -5,6 +5,7 @@ import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { listDistances } from '@test/builders/saveJobs';
 import { buildContent, buildRecordedRun } from '@test/builders/workouts';
+import { pressRepairTool } from '@test/openRepairTool';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import {
   enterText,
@@ -173,7 +174,7 @@ describe('changing the activity', () => {
 describe('a repair', () => {
   async function splitWorkout() {
     await openEditor();
-    await pressButton('Split');
+    await pressRepairTool('Split');
     await pressButton('Apply');
     await screen.findByRole('heading', { name: 'Edit the first part' });
   }
@@ -191,7 +192,7 @@ describe('a repair', () => {
     await openEditor();
     await enterText('Energy', 'abc');
 
-    await pressButton('Trim');
+    await pressButton('Repair');
 
     expect(getFocusedLabel()).toBe('Energy');
   });

@@ -19,6 +19,7 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
   const { draft, commands } = history;
   const lastCommand = commands.at(-1);
   const { content, originals, secondPart } = draft;
+  const { tool } = params;
 
   return (
     <>
@@ -33,8 +34,7 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
       <RouteSection history={history} fileUri={params.fileUri} />
       <RepairTools
         draft={draft}
-        initialTool={params.tool === 'elevation' ? undefined : params.tool}
-        joinWorkoutId={params.joinWorkoutId}
+        initialRequest={tool && tool !== 'elevation' ? { ...params, tool } : null}
       />
       {lastCommand && !isFieldCommand(lastCommand) && <ToolNotice command={lastCommand} />}
       {secondPart && <SplitParts firstPart={content} secondPart={secondPart} />}

@@ -16,6 +16,7 @@ import DetailHeader from './DetailHeader';
 import DetailSections from './DetailSections';
 import ElevationProfile from './ElevationProfile';
 import ExportActions from './ExportActions';
+import RepairAction from './RepairAction';
 import RouteConsentPanel from './RouteConsentPanel';
 
 interface WorkoutDetailsProps {
@@ -74,6 +75,7 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onRel
       </CursorScrollView>
       <FooterBar>
         <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={onEdit} />
+        <RepairAction record={record} />
         <ExportActions record={record} />
       </FooterBar>
       {openModal === 'map' && (

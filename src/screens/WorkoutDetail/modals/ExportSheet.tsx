@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Route from 'lucide-react-native/icons/route';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ActionRow from '@/components/common/ActionRow';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
@@ -18,7 +19,6 @@ import { describeMissingParts, describeTrackExport } from '@/presentation/files/
 import type { TrackFormat } from '@/types/services';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { useWorkoutExports } from '../hooks/useWorkoutExports';
-import ExportRow from './ExportRow';
 import PdfOptions from './PdfOptions';
 
 /** A shorter route is written before its progress could be read. */
@@ -72,7 +72,7 @@ const ExportSheet: React.FC<ExportSheetProps> = ({ record, onClose }) => {
       ) : (
         <RowGroup>
           {TRACK_FORMATS.map((trackFormat) => (
-            <ExportRow
+            <ActionRow
               key={trackFormat}
               icon={FORMAT_ICONS[trackFormat]}
               {...describeTrackExport(record, trackFormat)}
@@ -80,7 +80,7 @@ const ExportSheet: React.FC<ExportSheetProps> = ({ record, onClose }) => {
               onPress={() => exportTrack(trackFormat)}
             />
           ))}
-          <ExportRow
+          <ActionRow
             icon={FileText}
             label="PDF summary"
             description="To print, or to send to a coach"

@@ -21,18 +21,17 @@ export const JOIN_TITLES = { title: 'Join', subtitle: 'Turn two into one' };
 interface JoinReviewProps extends RepairToolProps {
   /** Never empty. */
   candidates: readonly WorkoutSummary[];
-  initialWorkoutId: string | undefined;
 }
 
 /** The choice among the nearby workouts, and the result of joining the chosen one. */
 const JoinReview: React.FC<JoinReviewProps> = ({
   content,
   candidates,
-  initialWorkoutId,
+  request,
   ...layoutProps
 }) => {
   const format = useDisplayFormat();
-  const [selectedId, setSelectedId] = useState(initialWorkoutId);
+  const [selectedId, setSelectedId] = useState(request.otherWorkoutId);
   const [preferredType, setPreferredType] = useState(content.activityType);
   const selected = candidates.find(({ id }) => id === selectedId) ?? candidates[0];
   const activityTypes = [...new Set([content.activityType, selected.activityType])];

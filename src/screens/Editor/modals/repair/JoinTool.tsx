@@ -7,24 +7,18 @@ import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/workout/edits/joinCandidates';
-import type { WorkoutRecord } from '@/workout/model/workout';
 import JoinReview, { JOIN_TITLES } from './JoinReview';
 import ToolLayout, { type RepairToolProps } from './ToolLayout';
 
-interface JoinToolProps extends RepairToolProps {
-  originals: readonly WorkoutRecord[];
-  initialWorkoutId: string | undefined;
-}
-
-const JoinTool: React.FC<JoinToolProps> = ({ originals, ...reviewProps }) => {
-  const { content, onApply, onClose } = reviewProps;
+const JoinTool: React.FC<RepairToolProps> = (toolProps) => {
+  const { content, originals, onApply, onClose } = toolProps;
   const { summaries, isLoading, errorCode, reloadHistory } = useWorkoutHistory();
   const candidates = useMemo(() => {
     const originalIds = originals.map((original) => original.summary.id);
     return listJoinCandidates(summaries, content, originalIds);
   }, [summaries, content, originals]);
 
-  if (candidates.length > 0) return <JoinReview {...reviewProps} candidates={candidates} />;
+  if (candidates.length > 0) return <JoinReview {...toolProps} candidates={candidates} />;
 
   const renderState = (): React.ReactNode => {
     if (errorCode) {

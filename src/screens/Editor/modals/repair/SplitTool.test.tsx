@@ -29,12 +29,13 @@ describe('SplitTool', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says why a split draft cannot be split again', async () => {
+  it('is no longer listed once the draft is split', async () => {
     await openRepairTool('Split');
     await pressButton('Apply');
 
-    await pressButton('Split');
+    await pressButton('Repair');
 
-    expect(screen.getByText(/^This workout is already split/)).toBeOnTheScreen();
+    expect(screen.getByText('Forgot to stop')).toBeOnTheScreen();
+    expect(screen.queryByText('Two activities in one')).toBeNull();
   });
 });

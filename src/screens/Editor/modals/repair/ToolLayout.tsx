@@ -3,16 +3,24 @@ import Button from '@/components/common/Button';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import { useServices } from '@/context/ServicesContext';
-import type { RepairCommand } from '@/editor/commands/command';
-import type { WorkoutContent } from '@/workout/model/workout';
+import type { RepairCommand, RepairTool } from '@/editor/commands/command';
+import type { StackRouteParams } from '@/navigation/routeParams';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+
+/** A tool to open, with the editor's params that preselect something in it. */
+export type ToolRequest = StackRouteParams['Editor'] & { tool: RepairTool };
 
 export interface RepairToolProps {
   content: WorkoutContent;
+  originals: readonly WorkoutRecord[];
+  request: ToolRequest;
+  /** Replaces this tool with another. */
+  onOpenTool: (request: ToolRequest) => void;
   onApply: (command: RepairCommand) => void;
   onClose: () => void;
 }
 
-interface ToolLayoutProps extends Omit<RepairToolProps, 'content'> {
+interface ToolLayoutProps extends Pick<RepairToolProps, 'onApply' | 'onClose'> {
   title: string;
   subtitle: string;
   /** Null disables Apply. */

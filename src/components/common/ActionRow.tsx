@@ -2,29 +2,32 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import React from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import AppText from '@/components/common/AppText';
-import IconBadge from '@/components/common/IconBadge';
-import Touchable from '@/components/common/Touchable';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import AppText from './AppText';
+import IconBadge from './IconBadge';
+import Touchable from './Touchable';
 
-interface ExportRowProps {
+interface ActionRowProps {
   icon: LucideIcon;
   label: string;
-  /** What the file is for, or why it is unavailable. */
+  /** What the action does, or why it is unavailable. */
   description: string;
   isUnavailable?: boolean;
-  isBusy: boolean;
+  isBusy?: boolean;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
-const ExportRow: React.FC<ExportRowProps> = ({
+/** One choice in a sheet: an icon, a title and a line of explanation. */
+const ActionRow: React.FC<ActionRowProps> = ({
   icon: Icon,
   label,
   description,
   isUnavailable = false,
-  isBusy,
+  isBusy = false,
+  accessibilityLabel = label,
   onPress,
 }) => {
   const { colors } = useTheme();
@@ -32,7 +35,7 @@ const ExportRow: React.FC<ExportRowProps> = ({
   const iconColor = isUnavailable ? 'secondary' : 'accent';
   return (
     <Touchable
-      aria-label={isUnavailable ? `${label}, ${description}` : label}
+      aria-label={isUnavailable ? `${accessibilityLabel}, ${description}` : accessibilityLabel}
       accessibilityHint={isUnavailable ? undefined : description}
       aria-busy={isBusy}
       disabled={isUnavailable || isBusy}
@@ -69,4 +72,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
 });
 
-export default ExportRow;
+export default ActionRow;

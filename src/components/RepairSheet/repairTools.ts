@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Merge from 'lucide-react-native/icons/merge';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Split from 'lucide-react-native/icons/split';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type { RepairTool } from '@/editor/commands/command';
+import {
+  canCleanUp,
+  canJoin,
+  canSplit,
+  canTrim,
+  type RepairTarget,
+} from '@/presentation/repair/toolAvailability';
+
+interface RepairToolDefinition {
+  name: string;
+  /** What went wrong, in the athlete's words. It is the title of the tool's row. */
+  problem: string;
+  /** What the tool does. It follows `name` in a sentence. */
+  effect: string;
+  icon: LucideIcon;
+  isApplicable: (target: RepairTarget) => boolean;
+}
+
+/** In the order of the sheet. The editor's `TOOL_COMPONENTS` has the component of each. */
+export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
+  trim: {
+    name: 'Trim',
+    problem: 'Forgot to stop',
+    effect: 'cuts off the start or the end',
+    icon: Scissors,
+    isApplicable: canTrim,
+  },
+  cleanUp: {
+    name: 'Clean up',
+    problem: 'Spikes or long stops',
+    effect: 'finds and removes them',
+    icon: WandSparkles,
+    isApplicable: canCleanUp,
+  },
+  join: {
+    name: 'Join',
+    problem: 'Recorded in two parts',
+    effect: 'turns them into one workout',
+    icon: Merge,
+    isApplicable: canJoin,
+  },
+  split: {
+    name: 'Split',
+    problem: 'Two activities in one',
+    effect: 'makes a workout of each',
+    icon: Split,
+    isApplicable: canSplit,
+  },
+};
+
+export function listApplicableTools(target: RepairTarget): RepairTool[] {
+  const tools = Object.keys(REPAIR_TOOLS) as RepairTool[];
+  return tools.filter((tool) => REPAIR_TOOLS[tool].isApplicable(target));
+}
