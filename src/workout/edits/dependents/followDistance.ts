@@ -4,6 +4,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { clipRange } from '@/utils/timeRanges';
+import type { WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -24,6 +25,11 @@ export type DependentPart = (typeof DEPENDENT_PARTS)[number];
 /** `ranges` must be sorted. Touching one counts. */
 function isInRanges({ startMs, endMs }: TimeRange, ranges: readonly TimeRange[]): boolean {
   return ranges[findFirstIndex(ranges, (range) => range.endMs >= startMs)]?.startMs <= endMs;
+}
+
+/** A lap of 0 m can gain a distance. A rest has none, whatever the route does. */
+function hasMeasuredDistance({ kind, distanceM }: WorkoutLap): boolean {
+  return kind === 'lap' ? distanceM !== null : Boolean(distanceM);
 }
 
 /** Recomputes the speed, the stride length and the lap distances in `ranges` from the distance. */
@@ -76,7 +82,7 @@ export function* followDistance(
   }
   if (!isOutdated('laps')) return updated;
   const laps = content.laps.map((lap) =>
-    lap.distanceM && isInRanges(lap, ranges)
+    hasMeasuredDistance(lap) && isInRanges(lap, ranges)
       ? { ...lap, distanceM: getAmountInRange(curve, lap) }
       : lap,
   );

@@ -15,7 +15,7 @@ import { mapSampleValues, scaleSamples, sumSamples } from '@/workout/series/samp
 const MIN_ERROR_FRACTION = 0.25;
 const MIN_ROUTE_CHANGE_M = 1;
 
-type RouteKind = 'distance' | 'elevation';
+export type RouteKind = 'distance' | 'elevation';
 
 /** The amount along the route before the edit and after it. */
 interface RouteCurves {
@@ -23,7 +23,7 @@ interface RouteCurves {
   current: CumulativeCurve;
 }
 
-function* createRouteCurve(content: WorkoutContent, kind: RouteKind): Task<CumulativeCurve> {
+export function* createRouteCurve(content: WorkoutContent, kind: RouteKind): Task<CumulativeCurve> {
   return yield* accumulateSamples(yield* listRouteSteps(content, kind), content);
 }
 

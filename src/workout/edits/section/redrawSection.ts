@@ -1,0 +1,136 @@
+import type { TimeRange } from '@/types/time';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { clampValue, interpolateValue } from '@/utils/math';
+import type { Task } from '@/utils/task';
+import { clipRanges } from '@/utils/timeRanges';
+import type { RoutePoint } from '@/workout/model/route';
+import { getPausedMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import {
+  getPathPosition,
+  measurePath,
+  type MeasuredPath,
+  type PathPoint,
+} from '@/workout/route/path';
+import { sliceRoute } from '@/workout/route/routeSlices';
+import { getSectionAnchors } from '@/workout/route/sectionAnchors';
+import {
+  getAmountAtTime,
+  getAmountInRange,
+  getTimeAtAmount,
+  type CumulativeCurve,
+} from '@/workout/series/curve';
+import { updateDependents } from '../dependents/updateDependents';
+import { createSectionAltitudes } from './sectionAltitudes';
+import { createSectionPace } from './sectionPace';
+
+/** A track file holds sensor values only at route points, and reads a longer step as a gap. */
+const MAX_STEP_MS = 10_000;
+
+export interface RedrawnSection {
+  content: WorkoutContent;
+  range: TimeRange;
+  /** The length of the new line. */
+  lengthM: number;
+  isPaceRecorded: boolean;
+}
+
+/** Returns the time at which each point of `path` is passed. */
+function computePathTimes(
+  path: MeasuredPath,
+  { startMs, endMs }: TimeRange,
+  progress: CumulativeCurve,
+): Task<number[]> {
+  const [from, to] = [getAmountAtTime(progress, startMs), getAmountAtTime(progress, endMs)];
+  return mapInBatches(path.distancesM, (distanceM) => {
+    const amount = interpolateValue(from, to, distanceM / (path.lengthM || 1));
+    return clampValue(getTimeAtAmount(progress, amount), startMs, endMs);
+  });
+}
+
+/** Merges two sorted lists. */
+function* mergeTimes(firstMs: readonly number[], secondMs: readonly number[]): Task<number[]> {
+  const timesMs: number[] = [];
+  let [firstIndex, secondIndex] = [0, 0];
+  yield* forEachInBatches(firstMs.concat(secondMs), () => {
+    const isFirstNext = firstMs[firstIndex] <= (secondMs[secondIndex] ?? Infinity);
+    timesMs.push(isFirstNext ? firstMs[firstIndex++] : secondMs[secondIndex++]);
+  });
+  return timesMs;
+}
+
+/** The new line has a point at each recorded time, corner and pause, and none far from the next. */
+function* listPointTimes(
+  { route, pauses }: WorkoutContent,
+  range: TimeRange,
+  pathTimesMs: readonly number[],
+): Task<number[]> {
+  const recordedMs = yield* mapInBatches(sliceRoute(route, range), ({ timeMs }) => timeMs);
+  const boundsMs = [
+    ...clipRanges(pauses, range).flatMap(({ startMs, endMs }) => [startMs, endMs]),
+    range.endMs,
+  ];
+  const timesMs = [range.startMs];
+  yield* forEachInBatches(
+    yield* mergeTimes(yield* mergeTimes(recordedMs, boundsMs), pathTimesMs),
+    (timeMs) => {
+      const previousMs = timesMs[timesMs.length - 1];
+      const isPaused = getPausedMs(previousMs, timeMs, pauses) > 0;
+      const stepCount = isPaused ? 1 : Math.ceil((timeMs - previousMs) / MAX_STEP_MS);
+      for (let step = 1; step <= stepCount; step += 1) {
+        timesMs.push(Math.round(interpolateValue(previousMs, timeMs, step / stepCount)));
+      }
+    },
+  );
+  return timesMs;
+}
+
+/**
+ * Replaces the route of `edited` in `range` with a line that leaves the route, passes `waypoints`
+ * and joins the route again. `edited` is `before`, or `before` with other times or pauses.
+ */
+export function* redrawSection(
+  before: WorkoutContent,
+  edited: WorkoutContent,
+  range: TimeRange,
+  waypoints: readonly PathPoint[],
+): Task<RedrawnSection> {
+  const { start, end } = getSectionAnchors(edited.route, range);
+  const path = yield* measurePath((start ? [start] : []).concat(waypoints, end ?? []));
+  const pace = yield* createSectionPace(edited, range, path.lengthM);
+  const pathTimesMs = yield* computePathTimes(path, range, pace.progress);
+  const altitudes = yield* createSectionAltitudes(edited.route, range, path.points, pathTimesMs);
+  const points = yield* mapInBatches(
+    yield* listPointTimes(edited, range, pathTimesMs),
+    (timeMs): RoutePoint => {
+      const fraction =
+        getAmountInRange(pace.progress, { startMs: range.startMs, endMs: timeMs }) /
+        getAmountInRange(pace.progress, range);
+      const { lat, lon } = getPathPosition(path, fraction * path.lengthM);
+      return { lat, lon, timeMs, altM: altitudes.getAltitudeM(timeMs), hAcc: null };
+    },
+  );
+
+  const earlierPoints = start
+    ? sliceRoute(edited.route, { startMs: -Infinity, endMs: range.startMs })
+    : [];
+  const laterPoints = end
+    ? sliceRoute(edited.route, { startMs: range.endMs, endMs: Infinity })
+    : [];
+  // A recorded point at either bound of the range stays as it is.
+  const newPoints = sliceRoute(points, {
+    startMs: (earlierPoints.at(-1)?.timeMs ?? -Infinity) + 1,
+    endMs: (laterPoints.at(0)?.timeMs ?? Infinity) - 1,
+  });
+  const content = yield* updateDependents(
+    before,
+    { ...edited, route: earlierPoints.concat(newPoints, laterPoints) },
+    {
+      chosenRoute: {
+        range,
+        kinds: altitudes.isRecorded ? ['distance'] : ['distance', 'elevation'],
+      },
+    },
+  );
+  return { content, range, lengthM: path.lengthM, isPaceRecorded: pace.isRecorded };
+}
