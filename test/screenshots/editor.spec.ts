@@ -42,6 +42,7 @@ test('changed fields', async ({ page }) => {
   await enterText(page, 'Pace', '4:40');
   await captureScreen(page, 'editor-patch');
 
+  await clickButton(page, 'Add more metrics');
   await enterText(page, 'Average power', '250');
   await enterText(page, 'Average heart rate', '25');
   await scrollToField(page, 'Average power');
@@ -89,6 +90,7 @@ test('undoing a split', async ({ page }) => {
 test('Health Connect limits', async ({ page }) => {
   await openRunEditor(page, 'android-limited');
   await captureScreen(page, 'editor-unreadable');
+  await clickButton(page, 'Add more metrics');
   await scrollToField(page, 'Steps');
   await captureScreen(page, 'editor-unstorable');
 });

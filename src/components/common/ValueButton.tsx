@@ -15,7 +15,11 @@ interface ValueButtonProps extends ValueBoxState {
 const ValueButton: React.FC<ValueButtonProps> = ({ label, text, onPress, ...boxState }) => {
   const boxStyle = useValueBoxStyle(boxState);
   return (
-    <Touchable aria-label={`${label}, ${text}`} onPress={() => onPress()} style={boxStyle}>
+    <Touchable
+      aria-label={`${label}, ${text}`}
+      onPress={() => onPress()}
+      style={[boxStyle, styles.box]}
+    >
       <AppText maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
         {text}
       </AppText>
@@ -24,7 +28,8 @@ const ValueButton: React.FC<ValueButtonProps> = ({ label, text, onPress, ...boxS
 };
 
 const styles = StyleSheet.create({
-  text: { fontSize: 16, fontWeight: '600' },
+  box: { minWidth: 72, justifyContent: 'center' },
+  text: { fontSize: 16, fontWeight: '600', fontVariant: ['tabular-nums'] },
 });
 
 export default ValueButton;

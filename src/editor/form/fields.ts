@@ -2,8 +2,9 @@ import type { UnitSystem } from '@/types/settings';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { SampledMetricKind, SeriesMetricKind } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import { getDisplayUnit, getPaceUnit, type PaceUnit } from '@/workout/model/units';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { EditorField } from '../commands/command';
@@ -15,16 +16,26 @@ export function getStatFieldIds(kind: SeriesMetricKind): StatFieldId[] {
   return STAT_NAMES.map((statName) => `${kind}.${statName}` as const);
 }
 
-/** The totals that are listed below the series. Distance is shown with the duration. */
-export const SECONDARY_TOTAL_KINDS = TOTAL_METRIC_KINDS.filter((kind) => kind !== 'distance');
-
-/** In screen order. */
-export const FIELD_IDS: readonly FieldId[] = [
+export const MAIN_FIELD_IDS: readonly FieldId[] = [
   'duration',
   'distance',
   'pace',
-  ...SERIES_METRIC_KINDS.flatMap(getStatFieldIds),
-  ...SECONDARY_TOTAL_KINDS,
+  'energy',
+  'elevation',
+];
+
+/** The metrics that are listed below the main fields. */
+export const SECONDARY_KINDS = SAMPLED_METRIC_KINDS.filter(
+  (kind) =>
+    !MAIN_FIELD_IDS.some((fieldId) => fieldId === kind) && !METRIC_DEFINITIONS[kind].isCarried,
+);
+
+/** In screen order. */
+export const FIELD_IDS: readonly FieldId[] = [
+  ...MAIN_FIELD_IDS,
+  ...SECONDARY_KINDS.flatMap<FieldId>((kind) =>
+    isSeriesKind(kind) ? getStatFieldIds(kind) : kind,
+  ),
 ];
 
 export function getFieldKind(fieldId: Exclude<FieldId, 'duration'>): SampledMetricKind {

@@ -3,7 +3,6 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { hasPendingInput, hasUnsavedChanges } from '@/editor/form/formState';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StackRouteParams } from '@/navigation/routeParams';
 import { useDraftEditor } from '../hooks/useDraftEditor';
@@ -13,15 +12,11 @@ import LeaveGuard from '../modals/LeaveGuard';
 import OverrunDialog from '../modals/OverrunDialog';
 import PlausibilityGuard from '../modals/PlausibilityGuard';
 import SaveFlow from '../modals/SaveFlow';
-import EffortSection from './EffortSection';
 import FieldToolbar from './FieldToolbar';
 import HistoryButtons from './HistoryButtons';
-import MainFields from './MainFields';
 import RecordingSection from './RecordingSection';
 import SaveButton from './SaveButton';
-import StatsSection from './StatsSection';
-import TotalsSection from './TotalsSection';
-import UnstorableNote from './UnstorableNote';
+import WorkoutFields from './WorkoutFields';
 
 interface DraftEditorProps {
   initialDraft: DraftWorkout;
@@ -35,14 +30,13 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
   const { history, overrunPrompt } = state;
   const { content, originals } = history.draft;
   const isNarrow = useIsNarrow();
-  const isCompact = useIsLargeText() || isNarrow;
   const verb = originals.length > 0 ? 'Edit' : 'New';
-  const summary = isCompact ? view.shortSummary : view.summary;
+  const summary = isNarrow ? view.shortSummary : view.summary;
 
   return (
     <EditorControlsContext value={controls}>
       <ScreenHeader
-        title={isCompact ? verb : `${verb} workout`}
+        title={isNarrow ? verb : `${verb} workout`}
         subtitle={isBusy ? 'Updating…' : summary}
         leaveKind="dismiss"
         onLeave={onClose}
@@ -62,15 +56,11 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
       />
       <ScrollBody>
         <RecordingSection history={history} params={params} />
-        <MainFields history={history} view={view} />
-        <StatsSection fields={view.fields} />
-        <TotalsSection
-          draft={history.draft}
-          fields={view.fields}
+        <WorkoutFields
+          history={history}
+          view={view}
           opensElevationOptions={params.tool === 'elevation'}
         />
-        <EffortSection history={history} />
-        <UnstorableNote activityType={content.activityType} />
       </ScrollBody>
       <FieldToolbar />
       {overrunPrompt && <OverrunDialog prompt={overrunPrompt} />}

@@ -2,6 +2,7 @@ import React, { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
 import Dialog, { type DialogAction } from '@/components/common/Dialog';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTaskResult } from '@/hooks/useTaskResult';
@@ -111,7 +112,7 @@ const ElevationOptions: React.FC<ElevationOptionsProps> = ({ content, isInitiall
 };
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start' },
+  link: { alignSelf: 'flex-start', marginTop: -SPACE_SCALE.md },
 });
 
 export default React.memo(ElevationOptions);

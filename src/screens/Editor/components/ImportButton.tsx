@@ -2,6 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
 import IconBadge from '@/components/common/IconBadge';
 import Touchable from '@/components/common/Touchable';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
@@ -10,11 +11,15 @@ import { useTheme } from '@/context/ThemeContext';
 const HELP_TEXT = 'Fill in the route, times and stats from a file. TCX and FIT work too.';
 
 interface ImportButtonProps {
+  /** False gives a plain button, for an activity whose files hold no route. */
+  isRouteExpected: boolean;
   onPress: () => void;
 }
 
-const ImportButton: React.FC<ImportButtonProps> = ({ onPress }) => {
+const ImportButton: React.FC<ImportButtonProps> = ({ isRouteExpected, onPress }) => {
   const { colors } = useTheme();
+  if (!isRouteExpected)
+    return <Button label="Import a file" icon={FileUp} variant="tinted" onPress={onPress} />;
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.muted };
   return (
     <Touchable

@@ -1,13 +1,12 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { TrackSelection } from '@/editor/trackImport/applyTrack';
-import { formatCount } from '@/presentation/format/textFormat';
+import { canHaveRoute } from '@/workout/model/routelessActivities';
 import { useEditorControls } from '../hooks/useEditorControls';
 import { useTrackFile, type ImportedFile } from '../hooks/useTrackFile';
 import ImportReviewSheet from '../modals/trackImport/ImportReviewSheet';
@@ -61,14 +60,11 @@ const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri }) => {
   return (
     <>
       {content.route.length === 0 ? (
-        <ImportButton onPress={handleImport} />
+        <ImportButton isRouteExpected={canHaveRoute(content.activityType)} onPress={handleImport} />
       ) : (
         <Card isPadded={false}>
           <RoutePreview content={content} height={132} />
           <View style={styles.actions}>
-            <AppText variant="secondary" color="secondary" style={styles.count}>
-              {formatCount(content.route.length, 'point', format)}
-            </AppText>
             <Button label="Import GPX" variant="link" onPress={handleImport} />
             <Button
               label="Remove route"
@@ -99,10 +95,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACE_SCALE.lg,
     paddingHorizontal: SPACE_SCALE.lg,
   },
-  count: { flex: 1, minWidth: 44 },
 });
 
 export default RouteSection;

@@ -1,26 +1,24 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
-import Card from '@/components/common/Card';
-import MetricIcon from '@/components/MetricIcon';
+import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import { formatEffortReset } from '@/presentation/editor/resetTexts';
-import { isKindEditable } from '@/workout/store/metricAvailability';
+import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { useEditorControls } from '../hooks/useEditorControls';
 import EffortScale from './EffortScale';
 import EffortStepper from './EffortStepper';
 import FieldRow from './FieldRow';
 
-interface EffortSectionProps {
+interface EffortRowProps {
   history: DraftHistory;
 }
 
-const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
-  const { healthStore, haptics } = useServices();
+const EffortRow: React.FC<EffortRowProps> = ({ history }) => {
+  const { haptics } = useServices();
   const { controller } = useEditorControls();
-  const { activityType, effortScore } = history.draft.content;
-  if (!isKindEditable('effortScore', activityType, healthStore.capabilities)) return null;
+  const { content } = history.draft;
+  const { effortScore } = content;
 
   const handleChange = (score: number | null): void => {
     if (score === effortScore) return;
@@ -29,22 +27,22 @@ const EffortSection: React.FC<EffortSectionProps> = ({ history }) => {
   };
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <FieldRow
         label="Effort"
-        icon={<MetricIcon kind="effortScore" />}
+        unit={isEffortEstimated(content) ? 'estimated' : undefined}
         resetText={formatEffortReset(history)}
         resetField="effortScore"
       >
         <EffortStepper effortScore={effortScore} onChange={handleChange} />
       </FieldRow>
       <EffortScale effortScore={effortScore} onChange={handleChange} />
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE_SCALE.xs, paddingBottom: SPACE_SCALE.md, gap: SPACE_SCALE.xs },
+  row: { paddingBottom: SPACE_SCALE.md, gap: SPACE_SCALE.xs },
 });
 
-export default React.memo(EffortSection);
+export default React.memo(EffortRow);
