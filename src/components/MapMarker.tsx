@@ -1,14 +1,24 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER_RADII } from '@/constants/theme';
+import { CORNER_RADII, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { PositionedMarker } from '@/utils/mapMarkers';
 import AppText from './common/AppText';
 
 /** Every marker is centered in a square of this size. */
 export const MAP_MARKER_SIZE = 32;
+/** Widens a marker to a touch target. */
+export const WAYPOINT_FRAME_STYLE = { padding: (MIN_TOUCH_SIZE - MAP_MARKER_SIZE) / 2 };
 
-const DOT_COLORS = { start: 'routeStart', end: 'routeEnd', highlight: 'text' } as const;
+/** The fill and the border of each dot. */
+const DOT_COLORS = {
+  start: ['routeStart', 'onPrimary'],
+  end: ['routeEnd', 'onPrimary'],
+  highlight: ['text', 'surface'],
+  anchor: ['primary', 'onPrimary'],
+  waypoint: ['surface', 'routeEdit'],
+  selectedWaypoint: ['routeEdit', 'surface'],
+} as const;
 /** Appended to a six-digit hex color: 18% opacity. */
 const HALO_ALPHA = '2e';
 
@@ -17,10 +27,10 @@ type MapMarkerProps = Pick<PositionedMarker, 'kind' | 'label'>;
 /** The markers that both route maps draw. */
 const MapMarker: React.FC<MapMarkerProps> = ({ kind, label }) => {
   const { colors } = useTheme();
+  const hasHalo = kind === 'highlight' || kind === 'selectedWaypoint';
+  const haloStyle = hasHalo && { backgroundColor: colors[DOT_COLORS[kind][0]] + HALO_ALPHA };
   return (
-    <View
-      style={[styles.frame, kind === 'highlight' && { backgroundColor: colors.text + HALO_ALPHA }]}
-    >
+    <View style={[styles.frame, haloStyle]}>
       {kind === 'label' ? (
         <View
           style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.distance }]}
@@ -35,8 +45,8 @@ const MapMarker: React.FC<MapMarkerProps> = ({ kind, label }) => {
             styles.dot,
             kind === 'end' && styles.square,
             {
-              backgroundColor: colors[DOT_COLORS[kind]],
-              borderColor: kind === 'highlight' ? colors.surface : colors.onPrimary,
+              backgroundColor: colors[DOT_COLORS[kind][0]],
+              borderColor: colors[DOT_COLORS[kind][1]],
             },
           ]}
         />

@@ -26,6 +26,15 @@ export interface LabelledMarker extends Coordinate {
   label: string;
 }
 
+/** Points that the athlete adds with a tap and moves with a drag. */
+export interface MapDrawing {
+  waypoints: readonly Coordinate[];
+  selectedIndex: number;
+  onAdd: (coordinate: Coordinate) => void;
+  onMove: (index: number, coordinate: Coordinate) => void;
+  onSelect: (index: number) => void;
+}
+
 export interface RouteMapHandle {
   /** Resolves an image URI of the tiles with the route. Rejects when the map cannot provide one. */
   takeSnapshot(): Promise<string>;
@@ -38,6 +47,18 @@ export interface RouteMapProps {
   paceLines?: readonly PaceLine[];
   /** Drawn dotted and grey: the part that an edit removes. */
   removedLines?: RouteLines;
+  /** Drawn in orange: the part that an edit replaces. */
+  redrawnLines?: RouteLines;
+  /** Drawn dashed and orange: the part that an edit adds. */
+  addedLines?: RouteLines;
+  /** What fills the map, instead of all the lines. It must hold a point. A new array refits it. */
+  fittedLines?: RouteLines;
+  /** The points at which a new line joins the route. */
+  anchors?: readonly Coordinate[];
+  /** Needs `isInteractive`. */
+  drawing?: MapDrawing;
+  /** The start and the end, where they are not those of `lines`. */
+  endpoints?: { start?: Coordinate; end?: Coordinate };
   markers?: readonly LabelledMarker[];
   highlightedPoint?: Coordinate | null;
   /** Whether to mark the start and the end. Defaults to true. */

@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/types/coordinate';
+import { clampValue } from './math';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -17,4 +18,13 @@ export function getDistanceM(from: Coordinate, to: Coordinate): number {
 /** Wraps `degrees` into the range from -180 to 180. */
 export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Moves `origin` in the plane that touches the Earth there. */
+export function offsetCoordinate(origin: Coordinate, eastM: number, northM: number): Coordinate {
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: clampValue(origin.lat + northM / METERS_PER_DEGREE, -90, 90),
+    lon: wrapLongitude(origin.lon + eastM / metersPerLonDegree),
+  };
 }

@@ -3,17 +3,19 @@ import type { RouteMapProps } from '@/types/routeMap';
 
 export interface PositionedMarker {
   id: string;
-  kind: 'start' | 'end' | 'highlight' | 'label';
+  kind: 'start' | 'end' | 'highlight' | 'label' | 'anchor' | 'waypoint' | 'selectedWaypoint';
   coordinate: Coordinate;
   label?: string;
 }
 
-/** Returns every marker of a route map, the topmost last. */
+/** Returns the markers of a route map that cannot be dragged, the topmost last. */
 export function listMapMarkers({
   lines,
   markers = [],
+  anchors = [],
   highlightedPoint,
   hasEndpoints = true,
+  endpoints: { start, end } = { start: lines.at(0)?.at(0), end: lines.at(-1)?.at(-1) },
 }: RouteMapProps): PositionedMarker[] {
   const results = markers.map((marker): PositionedMarker => ({
     id: `label-${marker.label}`,
@@ -21,8 +23,9 @@ export function listMapMarkers({
     coordinate: marker,
     label: marker.label,
   }));
-  const start = lines.at(0)?.at(0);
-  const end = lines.at(-1)?.at(-1);
+  anchors.forEach((coordinate, index) =>
+    results.push({ id: `anchor-${index}`, kind: 'anchor', coordinate }),
+  );
   if (hasEndpoints && end) results.push({ id: 'end', kind: 'end', coordinate: end });
   if (hasEndpoints && start) results.push({ id: 'start', kind: 'start', coordinate: start });
   if (highlightedPoint)

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { MapPadding, MapSize, RouteLines } from '@/types/routeMap';
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from './geo';
+import { METERS_PER_DEGREE, offsetCoordinate, RADIANS_PER_DEGREE, wrapLongitude } from './geo';
 
 /** Keeps a route that barely moves from being magnified without limit. */
 const MIN_SPAN_M = 50;
@@ -14,6 +14,7 @@ export interface PlanePoint {
 
 export interface MapProjection {
   projectPoint: (coordinate: Coordinate) => PlanePoint;
+  unprojectPoint: (point: PlanePoint) => Coordinate;
   metersPerPixel: number;
 }
 
@@ -62,7 +63,15 @@ export function fitProjection(
       y: padding.top + innerHeight / 2 + (y - bounds.y) / metersPerPixel,
     };
   };
-  return { projectPoint, metersPerPixel };
+  const unprojectPoint = ({ x, y }: PlanePoint): Coordinate => {
+    const origin = projectPoint(coordinates[0]);
+    return offsetCoordinate(
+      coordinates[0],
+      (x - origin.x) * metersPerPixel,
+      (origin.y - y) * metersPerPixel,
+    );
+  };
+  return { projectPoint, unprojectPoint, metersPerPixel };
 }
 
 /** Returns SVG path data with one subpath per line. */

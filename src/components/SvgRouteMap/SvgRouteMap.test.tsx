@@ -1,7 +1,10 @@
-import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { buildRecordedRun } from '@test/builders/workouts';
-import { pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildPath, getCorner } from '@test/builders/paths';
+import { buildRecordedRun } from '@test/builders/workouts';
+import { flushPromises, pressButton, renderApp } from '@test/renderApp';
+import { renderComponent } from '@test/renderComponent';
 import SvgRouteMap from './SvgRouteMap';
 
 /** Opens the full-screen map of a 10 km run, at about 20 m per point. */
@@ -37,5 +40,43 @@ describe('SvgRouteMap', () => {
     await pressButton('Show whole route');
 
     expect(getScaleBarLabel('1 km')).toBeOnTheScreen();
+  });
+});
+
+describe('SvgRouteMap with a drawing', () => {
+  /** Shows 1 km due north at 5 m per point, with its middle at the map's center (150, 120). */
+  async function renderDrawing() {
+    const drawing = {
+      waypoints: buildPath([0, 500]),
+      selectedIndex: 0,
+      onAdd: jest.fn(),
+      onMove: jest.fn(),
+      onSelect: jest.fn(),
+    };
+    await renderComponent(
+      <SvgRouteMap lines={[buildPath([0, 0], [0, 1000])]} drawing={drawing} isInteractive />,
+    );
+    const layout = { width: 300, height: 240 };
+    fireEvent(screen.getByLabelText('Route map'), 'layout', { nativeEvent: { layout } });
+    await flushPromises();
+    return drawing;
+  }
+
+  it('adds a waypoint where the zoomed map is tapped', async () => {
+    const { onAdd } = await renderDrawing();
+    await pressButton('Zoom out');
+
+    fireGestureHandler(getByGestureTestId('Route map'), [{ x: 160, y: 100 }]);
+
+    expect(getCorner(onAdd.mock.lastCall[0])).toEqual([100, 700]);
+  });
+
+  it('moves a waypoint to where its drag ends', async () => {
+    const { onMove } = await renderDrawing();
+
+    fireGestureHandler(getByGestureTestId('Waypoint 0'), [{ translationX: 20, translationY: 40 }]);
+    await flushPromises();
+
+    expect(getCorner(onMove.mock.lastCall[1])).toEqual([100, 300]);
   });
 });

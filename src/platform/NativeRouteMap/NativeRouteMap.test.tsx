@@ -98,6 +98,54 @@ describe('NativeRouteMap', () => {
     expect(listMountedOverlays()).toEqual(['Polyline', 'Polyline', 'Marker', 'Marker']);
   });
 
+  describe('with a drawing', () => {
+    const nativeEvent = { coordinate: { latitude: 47.2, longitude: 8.1 } };
+
+    function renderDrawing() {
+      const drawing = {
+        waypoints: [MIDDLE],
+        selectedIndex: 0,
+        onAdd: jest.fn(),
+        onMove: jest.fn(),
+        onSelect: jest.fn(),
+      };
+      renderMap({ drawing, isInteractive: true });
+      return drawing;
+    }
+
+    it.each(['press', 'poiClick'])('adds a waypoint for the event %s', (eventName) => {
+      const { onAdd } = renderDrawing();
+
+      fireEvent(getMapView(), eventName, { nativeEvent });
+
+      expect(onAdd).toHaveBeenCalledWith({ lat: 47.2, lon: 8.1 });
+    });
+
+    it('adds no waypoint for the press of a marker', () => {
+      const { onAdd } = renderDrawing();
+
+      fireEvent(getMapView(), 'press', { nativeEvent: { ...nativeEvent, action: 'marker-press' } });
+
+      expect(onAdd).not.toHaveBeenCalled();
+    });
+
+    it('moves a waypoint to where its drag ends', () => {
+      const { onMove } = renderDrawing();
+
+      fireEvent(screen.getAllByTestId('Marker').at(-1)!, 'dragEnd', { nativeEvent });
+
+      expect(onMove).toHaveBeenCalledWith(0, { lat: 47.2, lon: 8.1 });
+    });
+
+    it('mounts only one marker for a new waypoint', () => {
+      const drawing = renderDrawing();
+
+      screen.rerender(buildMap({ drawing: { ...drawing, waypoints: [START, MIDDLE] } }));
+
+      expect(listMountedOverlays()).toEqual(['Marker']);
+    });
+  });
+
   it('creates a new map when the color scheme changes', () => {
     renderMap();
     const lightMapView = getMapView();

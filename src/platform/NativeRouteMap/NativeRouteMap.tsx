@@ -1,12 +1,15 @@
 import React, { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type MapPressEvent } from 'react-native-maps';
 import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
 import { useTheme } from '@/context/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMapLines } from '@/hooks/useMapLines';
 import type { RouteMapHandle, RouteMapProps } from '@/types/routeMap';
+import { listMapMarkers } from '@/utils/mapMarkers';
 import { DEFAULT_MAP_PADDING } from '@/utils/mapProjection';
 import { fitRegion } from './fitRegion';
+import { convertFromLatLng } from './latLng';
 import RouteOverlays from './RouteOverlays';
 
 /** Without Google Play services the map never becomes ready, and never draws the route. */
@@ -15,16 +18,16 @@ const READY_TIMEOUT_MS = 5000;
 type MapStatus = 'starting' | 'ready' | 'loaded' | 'failed';
 
 const NativeRouteMap: React.FC<RouteMapProps> = ({ snapshotRef, ...mapProps }) => {
-  const { lines, removedLines, padding, isInteractive, style } = mapProps;
+  const { padding, isInteractive, drawing, style } = mapProps;
+  const { strokes, fittedLines } = useMapLines(mapProps);
   const { colors, scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
   const [size, handleLayout] = useLayoutSize();
   const [status, setStatus] = useState<MapStatus>('starting');
 
   const region = useMemo(
-    () =>
-      size && fitRegion([...lines, ...(removedLines ?? [])], size, padding ?? DEFAULT_MAP_PADDING),
-    [lines, removedLines, size, padding],
+    () => size && fitRegion(fittedLines, size, padding ?? DEFAULT_MAP_PADDING),
+    [fittedLines, size, padding],
   );
 
   const isStarting = region !== null && status === 'starting';
@@ -43,6 +46,12 @@ const NativeRouteMap: React.FC<RouteMapProps> = ({ snapshotRef, ...mapProps }) =
       takeSnapshot: async () => `data:image/jpeg;base64,${await map.takeSnapshot(options)}`,
     };
   }, [region, status]);
+
+  const handlePress = ({ nativeEvent }: MapPressEvent): void => {
+    // The press of a marker bubbles up to the map.
+    if (nativeEvent.action !== 'marker-press')
+      drawing?.onAdd(convertFromLatLng(nativeEvent.coordinate));
+  };
 
   if (status === 'failed') return <SvgRouteMap {...mapProps} />;
   return (
@@ -76,9 +85,14 @@ const NativeRouteMap: React.FC<RouteMapProps> = ({ snapshotRef, ...mapProps }) =
           // Apple Maps has no loaded event; its snapshots fetch their own tiles.
           onMapReady={() => setStatus(Platform.OS === 'ios' ? 'loaded' : 'ready')}
           onMapLoaded={() => setStatus('loaded')}
+          onPress={handlePress}
+          // Google Maps reports a tap on a label as this event only.
+          onPoiClick={({ nativeEvent }) =>
+            drawing?.onAdd(convertFromLatLng(nativeEvent.coordinate))
+          }
           style={StyleSheet.absoluteFill}
         >
-          <RouteOverlays {...mapProps} />
+          <RouteOverlays strokes={strokes} markers={listMapMarkers(mapProps)} drawing={drawing} />
         </MapView>
       )}
     </View>

@@ -1,9 +1,12 @@
 import type { ThemeColors } from '@/constants/theme';
 import type { Coordinate } from '@/types/coordinate';
-import type { RouteMapProps } from '@/types/routeMap';
+import type { RouteLines, RouteMapProps } from '@/types/routeMap';
 import { getPaceColor } from './paceScale';
 
 const ROUTE_WIDTH = 4;
+const REMOVED_WIDTH = 2.5;
+const DOTTED_PATTERN = [1, 6];
+const DASHED_PATTERN = [5, 8];
 
 /** One line of one color. Widths and dashes are in points. */
 export interface MapStroke {
@@ -14,30 +17,30 @@ export interface MapStroke {
   dashPattern?: number[];
 }
 
-export type MapLineProps = Pick<RouteMapProps, 'lines' | 'paceLines' | 'removedLines'>;
+export type MapLineProps = Pick<
+  RouteMapProps,
+  'lines' | 'paceLines' | 'removedLines' | 'redrawnLines' | 'addedLines'
+>;
 
 /** Returns every line that a route map draws, the topmost last. */
 export function listMapStrokes(
-  { lines, paceLines = [], removedLines = [] }: MapLineProps,
+  { lines, paceLines = [], removedLines = [], redrawnLines = [], addedLines = [] }: MapLineProps,
   colors: ThemeColors,
 ): MapStroke[] {
-  const strokes: MapStroke[] = [
-    ...removedLines.map((coordinates) => ({
-      coordinates,
-      color: colors.secondary,
-      width: 2.5,
-      dashPattern: [1, 6],
-    })),
-    ...(paceLines.length > 0 ? [] : lines).map((coordinates) => ({
-      coordinates,
-      color: colors.distance,
-      width: ROUTE_WIDTH,
-    })),
-    ...paceLines.map(({ coordinates, fraction }) => ({
-      coordinates,
-      color: getPaceColor(fraction, colors),
-      width: ROUTE_WIDTH,
-    })),
+  const styleLines = (
+    styled: RouteLines,
+    color: string,
+    dashPattern?: number[],
+    width = ROUTE_WIDTH,
+  ): MapStroke[] => styled.map((coordinates) => ({ coordinates, color, width, dashPattern }));
+  const strokes = [
+    ...styleLines(removedLines, colors.secondary, DOTTED_PATTERN, REMOVED_WIDTH),
+    ...styleLines(paceLines.length > 0 ? [] : lines, colors.distance),
+    ...paceLines.flatMap(({ coordinates, fraction }) =>
+      styleLines([coordinates], getPaceColor(fraction, colors)),
+    ),
+    ...styleLines(redrawnLines, colors.routeEdit),
+    ...styleLines(addedLines, colors.routeEdit, DASHED_PATTERN),
   ];
   return strokes.filter(({ coordinates }) => coordinates.length > 1);
 }
