@@ -3,7 +3,7 @@ import type { YieldControl } from '@/types/time';
 import { TrackFileError } from './trackFileError';
 
 /** Deflate expands its input up to 1,032 times, and fflate inflates each slice synchronously. */
-const SLICE_SIZE_BYTES = 64;
+const SLICE_SIZE_BYTES = 256;
 /** Above the longest stored deflate block. fflate rescans its pending input on every push. */
 const MAX_PENDING_BYTES = 66 * 1024;
 

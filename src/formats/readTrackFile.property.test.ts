@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
 import type { TimeRange } from '@/types/time';
 import { skipYield } from '@/utils/task';
+import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
+import { exportBytes } from '@test/builders/exports';
 import {
   buildFit,
   buildFitMessage,
@@ -16,9 +18,16 @@ import {
   buildTcx,
   importTracks,
 } from '@test/builders/trackFiles';
+import { buildContent } from '@test/builders/workouts';
+import { TRACK_FORMATS } from './exportWorkout';
 import { readTrackFile } from './readTrackFile';
 import type { ImportedTrack } from './track';
 import { TrackFileError } from './trackFileError';
+
+/** For each of the seven files. */
+const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 100);
+/** Each loop yields after a batch, so this bounds both the time and the memory of an import. */
+const MAX_YIELD_COUNT = 1000;
 
 const POINTS = buildFilePoints(60, (index) => ({
   offsetSec: index < 30 ? index : index + 100,
@@ -35,7 +44,9 @@ const GPX = buildSegmentedGpx(SEGMENTS, { creator: 'fēnix 山' }).replaceAll(
 const FIT = buildFit(POINTS, [
   buildTimerEvent('stop', 29),
   buildTimerEvent('start', 130),
-  buildFitMessage('lap', { startTime: getFitTime(0), distanceM: 177 }),
+  buildFitMessage('lap', { startTime: getFitTime(0), distanceM: 87, energyKcal: 6 }),
+  buildFitMessage('lap', { startTime: getFitTime(130), distanceM: 90, avgHeartRate: 150 }),
+  buildFitMessage('length', { startTime: getFitTime(0), elapsedSec: 29, strokeCount: 12 }),
   buildFitMessage('hr', { timestamp: getFitTime(0), eventTimestampSec: 2, filteredBpm: 100 }),
   buildFitSession({ elapsedSec: 159, timerSec: 58, distanceM: 177 }),
 ]);
@@ -79,7 +90,8 @@ function listBrokenInvariants(track: ImportedTrack): string[] {
     ),
     distinctRouteTimes: new Set(routeTimesMs).size === routeTimesMs.length,
     pauseOrder: areOrderedWithin(track.pauses, track),
-    lapOrder: areOrderedWithin(track.laps, track),
+    lapOrder: areOrderedWithin(track.laps.filter(isLapOrRest), track),
+    lengthOrder: areOrderedWithin(track.laps.filter(isPoolLength), track),
     sampleOrder: Object.values(track.series).every(({ samples }) =>
       areOrderedWithin(samples, track),
     ),
@@ -87,9 +99,43 @@ function listBrokenInvariants(track: ImportedTrack): string[] {
   return Object.entries(invariants).flatMap(([name, isKept]) => (isKept ? [] : [name]));
 }
 
-function ignoreRefusal(error: unknown): ImportedTrack[] {
-  if (error instanceof TrackFileError) return [];
+function recoverTracks(error: unknown): ImportedTrack[] {
+  if (error instanceof TrackFileError) return error.recoverableTracks;
   throw error;
+}
+
+/** Imports `bytes` with up to three edits, and passes each track to `assertTrack`. */
+function assertMutations(bytes: Uint8Array, assertTrack: (track: ImportedTrack) => void) {
+  const edit = fc.record({
+    offset: fc.noBias(fc.nat(bytes.length)),
+    removedCount: fc.constantFrom(0, 1, 1, 1, 1, 13, 200, bytes.length),
+    inserted: fc.oneof(
+      fc.uint8Array({ maxLength: 1 }),
+      fc.constantFrom(...'0199-e<"&').map(Buffer.from),
+    ),
+  });
+  const property = fc.asyncProperty(
+    fc.array(edit, { minLength: 1, maxLength: 3 }),
+    async (edits) => {
+      const mutatedBytes = edits.reduce(
+        (result, { offset, removedCount, inserted }) =>
+          Buffer.concat([
+            result.subarray(0, offset),
+            inserted,
+            result.subarray(offset + removedCount),
+          ]),
+        bytes,
+      );
+      let yieldCount = 0;
+      const countYield = async () => {
+        yieldCount += 1;
+        if (yieldCount > MAX_YIELD_COUNT) throw new Error('yieldCount exceeds MAX_YIELD_COUNT');
+      };
+
+      (await importTracks(mutatedBytes, countYield).catch(recoverTracks)).forEach(assertTrack);
+    },
+  );
+  return fc.assert(property, { seed: 6, numRuns: MUTATION_COUNT });
 }
 
 describe.each(FILES)('readTrackFile on %s', (_format, bytes) => {
@@ -109,33 +155,24 @@ describe.each(FILES)('readTrackFile on %s', (_format, bytes) => {
     );
   });
 
-  it('gives valid tracks or a refusal for a damaged file', async () => {
-    const edit = fc.record({
-      offset: fc.noBias(fc.nat(bytes.length)),
-      removedCount: fc.constantFrom(0, 1, 1, 1, 1, 13, 200, bytes.length),
-      inserted: fc.oneof(
-        fc.uint8Array({ maxLength: 1 }),
-        fc.constantFrom(...'0199-e<"&').map(Buffer.from),
-      ),
-    });
+  it('gives valid tracks or a TrackFileError for a mutated file', () =>
+    assertMutations(bytes, (track) => expect(listBrokenInvariants(track)).toEqual([])));
+});
 
-    await fc.assert(
-      fc.asyncProperty(fc.array(edit, { minLength: 1, maxLength: 3 }), async (edits) => {
-        const damagedBytes = edits.reduce(
-          (result, { offset, removedCount, inserted }) =>
-            Buffer.concat([
-              result.subarray(0, offset),
-              inserted,
-              result.subarray(offset + removedCount),
-            ]),
-          bytes,
-        );
+// An export keeps a store's samples where they are, also outside of the workout.
+describe.each(TRACK_FORMATS)('readTrackFile on an export as %s', (format) => {
+  it('gives usable tracks or a TrackFileError for a mutated file', async () => {
+    const [track] = await importTracks(FIT);
+    const bytes = await exportBytes(
+      buildContent({ ...track, route: track.route.slice(0, 5) }),
+      format,
+    );
 
-        const tracks = await importTracks(damagedBytes).catch(ignoreRefusal);
-
-        expect(tracks.flatMap(listBrokenInvariants)).toEqual([]);
-      }),
-      { seed: 6, numRuns: 200 },
+    await assertMutations(bytes, (mutatedTrack) =>
+      expect([hasOnlyFiniteNumbers(mutatedTrack), getActiveMs(mutatedTrack) > 0]).toEqual([
+        true,
+        true,
+      ]),
     );
   });
 });
@@ -152,7 +189,7 @@ describe('readTrackFile', () => {
     );
   });
 
-  it('gives valid tracks or a refusal for any times and positions', async () => {
+  it('gives valid tracks or a TrackFileError for any times and positions', async () => {
     const optional = (value: fc.Arbitrary<number>) => fc.option(value, { nil: undefined });
     const seconds = optional(
       fc.oneof(fc.nat(5), fc.nat(900), fc.constantFrom(0.001, -90_000, 90_000)),
@@ -173,7 +210,7 @@ describe('readTrackFile', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.array(lap, { maxLength: 2 }), async (laps) => {
-        const tracks = await importTracks(buildTcx(laps)).catch(ignoreRefusal);
+        const tracks = await importTracks(buildTcx(laps)).catch(recoverTracks);
 
         expect(tracks.flatMap(listBrokenInvariants)).toEqual([]);
       }),

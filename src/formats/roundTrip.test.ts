@@ -35,7 +35,7 @@ const steps = fc.record({
   lat: createFraction(-80, 80, 7e6),
   lon: createFraction(1, 179, 7e6),
   altM: fc.option(createFraction(-400, 8000, 7)),
-  hAcc: fc.option(createFraction(1, 50, 3)),
+  hAcc: fc.option(createFraction(1, 50, 100)),
   heartRate: fc.option(fc.integer({ min: 20, max: 250 })),
   cadence: fc.option(fc.integer({ min: 0, max: 250 })),
   power: fc.option(fc.integer({ min: 0, max: 2500 })),

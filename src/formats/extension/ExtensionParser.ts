@@ -8,6 +8,10 @@ const MAX_LIST_COUNT = 100;
 /** The items of each list, by its name. They are not validated yet. */
 export type ExtensionLists = ReadonlyMap<string, readonly unknown[]>;
 
+function countOccurrences(text: string, character: string): number {
+  return text.split(character).length - 1;
+}
+
 function parseEntry(text: string): { name: string; items: unknown[] } | null {
   try {
     const [name, items] = JSON.parse(text);
@@ -23,6 +27,7 @@ export class ExtensionParser {
   readonly lists = new Map<string, unknown[]>();
   private pendingText = '';
   private itemCount = 0;
+  private objectCount = 0;
   private isDamaged = false;
 
   write(text: string): void {
@@ -38,6 +43,9 @@ export class ExtensionParser {
   }
 
   private addEntry(text: string): void {
+    // Beyond an entry's own two brackets, each one opens an object that costs far more than its text.
+    this.objectCount += countOccurrences(text, '{') + countOccurrences(text, '[') - 2;
+    assertCount(this.objectCount, 'lapCount');
     const entry = parseEntry(text);
     this.isDamaged = entry === null || this.lists.size > MAX_LIST_COUNT;
     if (!entry) return;

@@ -6,7 +6,7 @@ import type { MetricSample } from '@/workout/model/metric';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { ExportRows } from '../export/buildExportRows';
 import type { ExportContent } from '../export/trackWriter';
-import { countPoints, type Points } from '../points';
+import type { Points } from '../points';
 import {
   CARRIED_POINT_FIELDS,
   ENTRY_SEPARATOR,
@@ -58,6 +58,13 @@ function listSampleItems(samples: readonly MetricSample[], originMs: number): nu
   return items;
 }
 
+/** Rounds to hundredths. The other 14 digits of a GPS accuracy would triple the size of a FIT file. */
+function listColumnItems(column: Float64Array): number[] {
+  const items: number[] = [];
+  column.forEach((value) => items.push(Math.round(value * 100) / 100));
+  return items;
+}
+
 /** Passes the extension for a file of `rows` to `writeText`, an entry at a time. */
 export function* writeExtension(
   content: ExportContent,
@@ -76,7 +83,7 @@ export function* writeExtension(
       ENTRY_LENGTH,
     );
   const writeColumn = (name: string, column: Float64Array): Task<void> =>
-    writeList(name, countPoints(points), (from, to) => Array.from(column.subarray(from, to)));
+    writeList(name, column.length, (from, to) => listColumnItems(column.subarray(from, to)));
 
   const { pauses, laps, series } = content;
   yield* writeList('pauses', pauses.length, (from, to) => pauses.slice(from, to));

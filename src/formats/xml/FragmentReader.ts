@@ -1,20 +1,23 @@
 import { POINT_TAG_PATTERN } from './fragments';
 import { assertWellFormed, parseFragment } from './parseFragment';
-import { createShapePattern, numberValues, splitFragment } from './shapes';
+import { createShapePattern, numberValues, removePrefixNumbers, splitFragment } from './shapes';
 import type { XmlHandler, XmlListener } from './xmlRules';
 
 /** Bounds the memory for a file whose shapes do not repeat. */
 const MAX_CACHED_SHAPE_COUNT = 256;
 /** Bounds the patterns that are tried at each point. */
-const MAX_REPEATED_SHAPE_COUNT = 16;
+const MAX_REPEATED_SHAPE_COUNT = 12;
+/** A shape gets its pattern at its second use, and one that has lost it after this many more. */
+const PATTERN_RETRY_INTERVAL = 100;
 
 interface ParsedShape {
+  shape: string;
   /** A start tag has no `valueIndex`. */
   calls: { listener: XmlListener; valueIndex: number | null }[];
   openTagsBefore: string;
   openTagsAfter: string;
-  /** Created when the shape occurs for the second time. */
-  pattern: RegExp | null;
+  /** By `readFragment`. */
+  useCount: number;
 }
 
 /**
@@ -26,7 +29,7 @@ export class FragmentReader {
   private handler: XmlHandler | null = null;
   private readonly listenersByPath = new Map<string, XmlListener | undefined>();
   private readonly parsedShapes = new Map<string, ParsedShape>();
-  private repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
+  private readonly repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
   private openTags = '';
 
   constructor(createHandler: (rootName: string) => XmlHandler) {
@@ -39,15 +42,14 @@ export class FragmentReader {
 
   readFragment(fragment: string): void {
     const { shape, values } = splitFragment(fragment);
-    const key = `${this.openTags} ${shape}`;
-    let parsed = this.parsedShapes.get(key);
-    if (parsed) {
-      parsed.pattern ??= createShapePattern(shape);
-      this.addRepeatedShape(parsed.pattern, parsed);
-    } else {
-      parsed = this.parseShape(shape);
-      if (this.parsedShapes.size === MAX_CACHED_SHAPE_COUNT) this.parsedShapes.clear();
-      this.parsedShapes.set(key, parsed);
+    const parsed = this.cacheShape(shape, () => {
+      const plainShape = removePrefixNumbers(shape);
+      return this.cacheShape(plainShape, () => this.parseShape(plainShape));
+    });
+    parsed.useCount += 1;
+    if (parsed.useCount % PATTERN_RETRY_INTERVAL === 2) {
+      this.repeatedShapes.push({ pattern: createShapePattern(parsed.shape), parsed });
+      if (this.repeatedShapes.length > MAX_REPEATED_SHAPE_COUNT) this.repeatedShapes.shift();
     }
     this.applyShape(parsed, values);
   }
@@ -55,7 +57,7 @@ export class FragmentReader {
   /** Reads the last fragment of a document that was cut short, unless it ends inside a point. */
   readCutFragment(fragment: string): void {
     const { shape, values } = splitFragment(fragment);
-    const parsed = this.parseShape(shape);
+    const parsed = this.parseShape(removePrefixNumbers(shape));
     if (!POINT_TAG_PATTERN.test(parsed.openTagsAfter)) this.applyShape(parsed, values);
   }
 
@@ -79,11 +81,14 @@ export class FragmentReader {
     return offset;
   }
 
-  private addRepeatedShape(pattern: RegExp, parsed: ParsedShape): void {
-    if (this.repeatedShapes.some((shape) => shape.parsed === parsed)) return;
-    this.repeatedShapes = [...this.repeatedShapes, { pattern, parsed }].slice(
-      -MAX_REPEATED_SHAPE_COUNT,
-    );
+  private cacheShape(shape: string, parse: () => ParsedShape): ParsedShape {
+    const key = `${this.openTags} ${shape}`;
+    const cached = this.parsedShapes.get(key);
+    if (cached) return cached;
+    const parsed = parse();
+    if (this.parsedShapes.size >= MAX_CACHED_SHAPE_COUNT) this.parsedShapes.clear();
+    this.parsedShapes.set(key, parsed);
+    return parsed;
   }
 
   private applyShape({ calls, openTagsAfter }: ParsedShape, values: readonly string[]): void {
@@ -104,7 +109,7 @@ export class FragmentReader {
       return listener ? [{ listener, valueIndex: text === '' ? null : Number(text) }] : [];
     });
     assertWellFormed(this.openTags + xml, openTags);
-    return { calls, openTagsBefore: this.openTags, openTagsAfter: openTags, pattern: null };
+    return { shape, calls, openTagsBefore: this.openTags, openTagsAfter: openTags, useCount: 0 };
   }
 
   private findListener(path: string): XmlListener | undefined {

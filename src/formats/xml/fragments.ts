@@ -1,8 +1,12 @@
 import { TrackFileError } from '../trackFileError';
 import { MAX_VALUE_LENGTH } from './xmlValues';
 
-export const POINT_TAG_PATTERN = /<(?:[\w.-]+:)?(?:trkpt|rtept|wpt|trackpoint)[\s/>]/i;
-const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?(?:gpx|trainingcenterdatabase)\s*>/i;
+const POINT_NAME = '(?:[\\w.-]+:)?(?:trkpt|rtept|wpt|trackpoint)[\\s/>]';
+const ROOT_END = '/(?:[\\w.-]+:)?(?:gpx|trainingcenterdatabase)\\s*>';
+
+export const POINT_TAG_PATTERN = new RegExp(`<${POINT_NAME}`, 'i');
+/** The root's end tag, which it captures, or the start tag of a point after the first character. */
+const BOUNDARY_PATTERN = new RegExp(`<(?:(${ROOT_END})|(?<!^<)${POINT_NAME})`, 'i');
 const PREFIX_DECLARATION_PATTERN = /\sxmlns:[\w.-]+=(?:"[^"]*"|'[^']*')/g;
 /** Text without a point is cut at the first tag after this many characters. */
 const FRAGMENT_LENGTH = 1024;
@@ -14,11 +18,9 @@ const FRAGMENT_LENGTH = 1024;
 export function cutFragment(text: string, offset: number): string {
   const limitIndex = text.indexOf('<', offset + FRAGMENT_LENGTH);
   const candidate = text.slice(offset, limitIndex < 0 ? text.lastIndexOf('>') + 1 : limitIndex);
-  const pointIndex = candidate.slice(1).search(POINT_TAG_PATTERN) + 1;
-  const fragment = pointIndex > 0 ? candidate.slice(0, pointIndex) : candidate;
-  const rootEnd = ROOT_END_PATTERN.exec(fragment);
-  if (rootEnd) return fragment.slice(0, rootEnd.index + rootEnd[0].length);
-  return pointIndex > 0 || limitIndex >= 0 ? fragment : '';
+  const boundary = BOUNDARY_PATTERN.exec(candidate);
+  if (boundary) return candidate.slice(0, boundary.index + (boundary[1] ? boundary[0].length : 0));
+  return limitIndex >= 0 ? candidate : '';
 }
 
 /** Finds the text node or attribute value in which `text` ends, and the character that ends it. */

@@ -40,7 +40,11 @@ export function splitFragment(fragment: string): SplitFragment {
     values.push(delimiter === '>' ? parts[index].slice(1) : parts[index].slice(1, -1));
     parts[index] = VALUE_KINDS[delimiter].placeholder;
   }
-  return { shape: parts.join('').replace(PREFIX_NUMBER_PATTERN, '$1:'), values };
+  return { shape: parts.join(''), values };
+}
+
+export function removePrefixNumbers(shape: string): string {
+  return shape.replace(PREFIX_NUMBER_PATTERN, '$1:');
 }
 
 /** Returns `shape` as XML in which each value is its own index. */
