@@ -1,6 +1,6 @@
 import { getDeviceModel } from '@/workout/model/deviceModel';
-import { buildContent } from '@test/builders/workouts';
-import { buildExportFileName } from './exportTexts';
+import { buildContent, buildRecord } from '@test/builders/workouts';
+import { buildExportFileName, describeMissingParts, describeTrackExport } from './exportTexts';
 
 describe('buildExportFileName', () => {
   it('names the activity and its start', () => {
@@ -27,5 +27,25 @@ describe('getDeviceModel', () => {
     const device = { name: 'Anna’s watch', model, manufacturer: null };
 
     expect(getDeviceModel(buildContent({ device }))).toBe(expected);
+  });
+});
+
+describe('describeMissingParts', () => {
+  it('names the parts that could not be read', () => {
+    expect(
+      describeMissingParts({ heartRate: 'accessDenied', power: 'failed' }, 'Health Connect'),
+    ).toBe(
+      'The file won’t have this workout’s heart rate and power, which Lapwright couldn’t read from Health Connect.',
+    );
+  });
+});
+
+describe('describeTrackExport', () => {
+  it('says why a workout without a route has no GPX', () => {
+    expect(describeTrackExport(buildRecord(buildContent()), 'gpx')).toEqual({
+      label: 'Export GPX',
+      description: 'Only for workouts with a route',
+      isUnavailable: true,
+    });
   });
 });
