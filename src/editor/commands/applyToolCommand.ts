@@ -2,6 +2,7 @@ import type { Task } from '@/utils/task';
 import { cleanUpWorkout } from '@/workout/edits/cleanUpWorkout';
 import { copyAltitudes } from '@/workout/edits/copyAltitudes';
 import { updateDependents } from '@/workout/edits/dependents/updateDependents';
+import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import { extendWorkout } from '@/workout/edits/moveEnd';
@@ -26,10 +27,8 @@ export function* applyToolCommand(
 
   switch (command.type) {
     case 'trim': {
-      const trimmed = yield* trimWorkout(content, {
-        startMs: startMs + command.fromMs,
-        endMs: startMs + command.toMs,
-      });
+      const range = { startMs: startMs + command.fromMs, endMs: startMs + command.toMs };
+      const trimmed = yield* trimWorkout(content, excludeEdgePauses(range, content.pauses));
       return { ...withOwnTimes, content: yield* setTotals(trimmed, command.totals) };
     }
     case 'split': {

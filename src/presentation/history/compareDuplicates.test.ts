@@ -1,6 +1,7 @@
 import { completeTask } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildInstantSeries } from '@test/builders/repair';
 import { buildContent, buildRecord, buildRecordedRun } from '@test/builders/workouts';
 import { compareDuplicates, describeUniqueValues } from './compareDuplicates';
 
@@ -24,6 +25,16 @@ describe('compareDuplicates', () => {
       { label: 'Heart rate', texts: ['150 bpm', null] },
       { label: 'Effort', texts: [null, '7 Hard'] },
     ]);
+  });
+
+  it('gives a ride the speed of its own screen, whatever its speed samples average', () => {
+    const series = { speed: buildInstantSeries('speed', [4.2, 4.2, 4.2], 1000) };
+    const ride = buildContent({ activityType: 'cycling', totals: { distance: 12_083 }, series });
+
+    expect(compareWithBareRecord(buildRecord(ride))).toContainEqual({
+      label: 'Speed',
+      texts: ['14.5 km/h', null],
+    });
   });
 });
 

@@ -1,12 +1,14 @@
 import type { DisplayFormat } from '@/types/settings';
+import { excludeEdgePauses } from '@/workout/edits/edgePauses';
+import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutStat } from '../detail/workoutStats';
-import { formatClockRange } from '../format/dateFormat';
-import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
+import { formatClockRange, formatClockTime } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
+import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
 import type { RepairStats } from './repairStats';
 
@@ -37,6 +39,22 @@ export function listPartStats(
 export function formatMainStats(figures: RepairStats, format: DisplayFormat): string {
   const mainFigures = listPartStats(figures, [], format).slice(0, 2);
   return joinWithDots(mainFigures.map((figure) => joinMeasurement(figure.measurement)));
+}
+
+/** Returns null unless `splitMs` lies in a pause. */
+export function describeSplitPause(
+  content: WorkoutContent,
+  splitMs: number,
+  format: DisplayFormat,
+): string | null {
+  const [first, second] = getSplitRanges(content, splitMs).map((range) =>
+    excludeEdgePauses(range, content.pauses),
+  );
+  if (first.endMs >= second.startMs) return null;
+  const [endText, startText] = [first.endMs, second.startMs].map((timeMs) =>
+    formatClockTime(timeMs, content.timeZone, format),
+  );
+  return `The pause here is left out: the first part ends at ${endText}, and the second starts at ${startText}.`;
 }
 
 /** "First part · Running" and "7:30–7:55 · 5.00 km · 25:00". */

@@ -9,11 +9,12 @@ import {
 } from '@test/builders/repairArbitraries';
 import type { MetricSample } from '../model/metric';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
+import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { sumSampleValues } from '../series/samples';
 import { CLEAN_UP_KINDS, cleanUpWorkout } from './cleanUpWorkout';
 import { joinWorkouts } from './joinWorkouts';
-import { splitWorkout } from './splitWorkout';
+import { getSplitRanges, splitWorkout } from './splitWorkout';
 import { trimWorkout } from './trimWorkout';
 
 const RUN_OPTIONS = { seed: 7, numRuns: 100 };
@@ -25,6 +26,12 @@ function getTimeAtPercent({ startMs, endMs }: WorkoutContent, percent: number) {
 
 function splitRun(content: WorkoutContent, splitMs: number) {
   return completeTask(splitWorkout(content, splitMs, ['running', 'running'], IOS_CAPABILITIES));
+}
+
+function hasEdgePause({ startMs, endMs, pauses }: WorkoutContent) {
+  return [startMs, endMs].some((timeMs) =>
+    pauses.some((pause) => pause.startMs <= timeMs && timeMs <= pause.endMs),
+  );
 }
 
 /** Rejoins the two halves of the one sample of `originals` that `splitMs` cuts, if there is one. */
@@ -58,12 +65,15 @@ describe('properties of the repair tools', () => {
     await fc.assert(property, RUN_OPTIONS);
   });
 
-  it('a split and a join restore the totals, samples, pauses and route', async () => {
+  it('a split outside a pause and a join restore the totals, samples, pauses and route', async () => {
     const property = fc.asyncProperty(
       workoutArbitrary,
       percentArbitrary,
       async (content, percent) => {
         const splitMs = getTimeAtPercent(content, percent);
+        fc.pre(
+          !getSplitRanges(content, splitMs).some((range) => hasEdgePause({ ...content, ...range })),
+        );
         const [first, second] = splitRun(content, splitMs);
 
         const joined = completeTask(joinWorkouts(first, second, 'running', IOS_CAPABILITIES));
@@ -84,6 +94,16 @@ describe('properties of the repair tools', () => {
     );
 
     await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('no part of a split begins or ends with a pause', () => {
+    const property = fc.property(workoutArbitrary, percentArbitrary, (content, percent) => {
+      const parts = splitRun(content, getTimeAtPercent(content, percent));
+
+      expect(parts.filter((part) => getActiveMs(part) > 0).some(hasEdgePause)).toBe(false);
+    });
+
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it('a trim leaves nothing outside its range', async () => {

@@ -6,6 +6,7 @@ import {
   buildRange,
   buildRecordedRun,
   buildSample,
+  buildSeries,
   START_MS,
 } from '@test/builders/workouts';
 import type { ActivityType } from '../model/activity';
@@ -25,6 +26,24 @@ describe('splitWorkout', () => {
       { ...buildRange(0, 750), totals: { distance: 2500, energy: 175, steps: 2100 } },
       { ...buildRange(750, 3600), totals: { distance: 7500, energy: 525, steps: 6300 } },
     ]);
+  });
+
+  it.each([1500, 1800, 2100])('leaves the pause at %i s out of both parts', (offsetSec) => {
+    expect(splitAt(buildRecordedRun(), offsetSec)).toMatchObject([
+      { ...buildRange(0, 1500), pauses: [], totals: { distance: 5000 } },
+      { ...buildRange(2100, 3600), pauses: [], totals: { distance: 5000 } },
+    ]);
+  });
+
+  it('keeps the energy that was recorded during that pause', () => {
+    const samples = [
+      buildSample(0, 1500, 300),
+      buildSample(1500, 2100, 30),
+      buildSample(2100, 3600, 370),
+    ];
+    const content = buildRecordedRun({ series: { energy: buildSeries('energy', samples) } });
+
+    expect(splitAt(content, 2100).map(({ totals }) => totals.energy)).toEqual([330, 370]);
   });
 
   it('gives a sample at the chosen moment to the second part only', () => {

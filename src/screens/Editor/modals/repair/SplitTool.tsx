@@ -1,4 +1,5 @@
 import React, { useState } from 'react';
+import Notice from '@/components/common/Notice';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { RepairCommand } from '@/editor/commands/command';
 import {
@@ -8,7 +9,7 @@ import {
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
-import { formatMainStats } from '@/presentation/repair/describeSplit';
+import { describeSplitPause, formatMainStats } from '@/presentation/repair/describeSplit';
 import { getRemainingTotals, getSplitRanges } from '@/workout/edits/splitWorkout';
 import PartsMap from './PartsMap';
 import PartTotalFields from './PartTotalFields';
@@ -41,6 +42,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const splitMs = getOffsetTimeMs(content, splitSec);
   const ranges = getSplitRanges(content, splitMs);
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
+  const pauseMessage = describeSplitPause(content, splitMs, format);
   const command: RepairCommand = {
     type: 'split',
     elapsedMs: content.endMs - content.startMs,
@@ -69,6 +71,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
         keptBandIndexes={[0, 1]}
         error={hasActiveTime ? null : `Each part needs ${MIN_PART_SEC} seconds outside a pause.`}
       />
+      {pauseMessage !== null && <Notice tone="info" message={pauseMessage} />}
       <SplitPartCard
         title="First part"
         content={content}

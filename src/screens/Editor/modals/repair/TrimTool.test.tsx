@@ -33,6 +33,17 @@ describe('TrimTool', () => {
     expect(screen.getByLabelText('Avg heart rate: from 150 to 140 bpm')).toBeOnTheScreen();
   });
 
+  it('accepts a typed start once the end has moved past it', async () => {
+    await openRepairTool('Trim');
+    await enterText('To', '10:00');
+    await enterText('From', '15:00');
+
+    await enterText('To', '20:00');
+
+    expect(screen.getByLabelText('Time: from 50:00 to 5:00')).toBeOnTheScreen();
+    expect(getApplyButton()).toBeEnabled();
+  });
+
   it('draws the removed part dotted', async () => {
     await openRepairTool('Trim');
 

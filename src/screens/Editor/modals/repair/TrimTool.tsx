@@ -13,6 +13,7 @@ import {
 } from '@/presentation/repair/cutPoints';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
+import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import PartTotalFields from './PartTotalFields';
 import StatChanges from './StatChanges';
 import TimelineCard from './TimelineCard';
@@ -50,7 +51,11 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   });
 
   const range = useMemo(
-    () => ({ startMs: getOffsetTimeMs(content, fromSec), endMs: getOffsetTimeMs(content, toSec) }),
+    () =>
+      excludeEdgePauses(
+        { startMs: getOffsetTimeMs(content, fromSec), endMs: getOffsetTimeMs(content, toSec) },
+        content.pauses,
+      ),
     [content, fromSec, toSec],
   );
   const mapRange = useDeferredValue(range);

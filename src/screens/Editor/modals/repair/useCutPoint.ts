@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { parseCutOffset } from '@/presentation/repair/cutPoints';
@@ -33,7 +33,6 @@ export interface CutPoint extends Omit<CutPointOptions, 'onChange'> {
 
 interface TypedText {
   text: string;
-  error: string | null;
   isIncomplete: boolean;
 }
 
@@ -42,6 +41,14 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
   const handleOffsetSec = useSharedValue(offsetSec);
   const format = useDisplayFormat();
   const [typed, setTyped] = useState<TypedText | null>(null);
+  const { value, error } = typed
+    ? parseCutOffset(typed.text, minSec, maxSec, format)
+    : { value: null, error: null };
+
+  // Text also becomes valid when another cut point moves `minSec` or `maxSec`.
+  useEffect(() => {
+    if (value !== null) onChange(value);
+  }, [value, onChange]);
 
   const moveTo = useCallback(
     (nextOffsetSec: number) => {
@@ -50,19 +57,17 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
     },
     [onChange, minSec, maxSec],
   );
-  const changeText = (text: string): void => {
-    const { value, error } = parseCutOffset(text, minSec, maxSec, format);
-    setTyped({ text, error, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });
-    if (value !== null) onChange(value);
-  };
-  const commitText = (): void => setTyped(typed?.error ? { ...typed, isIncomplete: false } : null);
+  const changeText = (text: string): void =>
+    setTyped({ text, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });
+  const commitText = (): void =>
+    setTyped(typed && error ? { ...typed, isIncomplete: false } : null);
 
   return {
     ...options,
     handleOffsetSec,
     text: typed?.text ?? formatElapsedTime(offsetSec, true),
-    isValid: !typed?.error,
-    error: typed && !typed.isIncomplete ? typed.error : null,
+    isValid: error === null,
+    error: typed?.isIncomplete ? null : error,
     moveTo,
     changeText,
     commitText,
