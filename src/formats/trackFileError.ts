@@ -8,7 +8,7 @@ export const MAX_FILE_SIZE_MB = 50;
 export type SizeLimit = 'fileSize' | 'unpackedSize';
 
 /** A file's size does not bound these: a FIT message can be one byte. Each is for a whole file. */
-export const COUNT_LIMITS = {
+const COUNT_LIMITS = {
   /** 48 hours are 172,800 records at one a second, and some watches write two. */
   recordCount: 400_000,
   /** Of any type: a watch writes up to about ten a second. Also the items of an export's extension. */

@@ -108,7 +108,7 @@ export function readNumber(field: NumberField, view: DataView, messageOffset: nu
   return value === field.invalidValue ? NaN : value / field.scale - field.valueOffset;
 }
 
-export function createBytesReader({ offset, size }: FitField): FieldReader<Uint8Array> {
+function createBytesReader({ offset, size }: FitField): FieldReader<Uint8Array> {
   return (view, messageOffset) =>
     new Uint8Array(view.buffer, view.byteOffset + messageOffset + offset, size);
 }

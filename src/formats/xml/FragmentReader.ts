@@ -1,6 +1,6 @@
 import { POINT_TAG_PATTERN } from './fragments';
 import { assertWellFormed, parseFragment } from './parseFragment';
-import { createShapePattern, numberValues, removePrefixNumbers, splitFragment } from './shapes';
+import { createShapePattern, numberValues, simplifyShape, splitFragment } from './shapes';
 import type { XmlHandler, XmlListener } from './xmlRules';
 
 /** Bounds the memory for a file whose shapes do not repeat. */
@@ -11,7 +11,6 @@ const MAX_REPEATED_SHAPE_COUNT = 12;
 const PATTERN_RETRY_INTERVAL = 100;
 
 interface ParsedShape {
-  shape: string;
   /** A start tag has no `valueIndex`. */
   calls: { listener: XmlListener; valueIndex: number | null }[];
   openTagsBefore: string;
@@ -43,12 +42,12 @@ export class FragmentReader {
   readFragment(fragment: string): void {
     const { shape, values } = splitFragment(fragment);
     const parsed = this.cacheShape(shape, () => {
-      const plainShape = removePrefixNumbers(shape);
-      return this.cacheShape(plainShape, () => this.parseShape(plainShape));
+      const simpleShape = simplifyShape(shape);
+      return this.cacheShape(simpleShape, () => this.parseShape(simpleShape));
     });
     parsed.useCount += 1;
     if (parsed.useCount % PATTERN_RETRY_INTERVAL === 2) {
-      this.repeatedShapes.push({ pattern: createShapePattern(parsed.shape), parsed });
+      this.repeatedShapes.push({ pattern: createShapePattern(shape), parsed });
       if (this.repeatedShapes.length > MAX_REPEATED_SHAPE_COUNT) this.repeatedShapes.shift();
     }
     this.applyShape(parsed, values);
@@ -57,7 +56,7 @@ export class FragmentReader {
   /** Reads the last fragment of a document that was cut short, unless it ends inside a point. */
   readCutFragment(fragment: string): void {
     const { shape, values } = splitFragment(fragment);
-    const parsed = this.parseShape(removePrefixNumbers(shape));
+    const parsed = this.parseShape(simplifyShape(shape));
     if (!POINT_TAG_PATTERN.test(parsed.openTagsAfter)) this.applyShape(parsed, values);
   }
 
@@ -109,7 +108,7 @@ export class FragmentReader {
       return listener ? [{ listener, valueIndex: text === '' ? null : Number(text) }] : [];
     });
     assertWellFormed(this.openTags + xml, openTags);
-    return { shape, calls, openTagsBefore: this.openTags, openTagsAfter: openTags, useCount: 0 };
+    return { calls, openTagsBefore: this.openTags, openTagsAfter: openTags, useCount: 0 };
   }
 
   private findListener(path: string): XmlListener | undefined {

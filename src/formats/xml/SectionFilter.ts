@@ -2,16 +2,21 @@ import { TrackFileError } from '../trackFileError';
 
 const CDATA_START = '<![CDATA[';
 const ENTITY_START = '<!ENTITY';
-const SECTION_START_PATTERN = /<(?:!--|\?|!\[CDATA\[|!ENTITY|!DOCTYPE|!doctype)/;
+const SECTION_START_PATTERN = /<(?:!--|\?|!\[CDATA\[|!ENTITY|!DOCTYPE|!doctype)/g;
 /** A document type can hold further declarations, so it lasts until the next tag of another kind. */
-const DOCTYPE_END_PATTERN = /(?=<(?:[^!]|!--|!ENTITY))/;
+const DOCTYPE_END_PATTERN = /(?=<(?:[^!]|!--|!ENTITY))/g;
 const SECTION_END_PATTERNS: Record<string, RegExp> = {
-  '<!--': /-->/,
-  '<?': /\?>/,
-  [CDATA_START]: /]]>/,
+  '<!--': /-->/g,
+  '<?': /\?>/g,
+  [CDATA_START]: /]]>/g,
   '<!DOCTYPE': DOCTYPE_END_PATTERN,
   '<!doctype': DOCTYPE_END_PATTERN,
 };
+
+function searchFrom(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
+  pattern.lastIndex = offset;
+  return pattern.exec(text);
+}
 
 /**
  * Drops comments, processing instructions and the document type, and turns CDATA into escaped text,
@@ -22,18 +27,20 @@ export class SectionFilter {
   private sectionStart: string | null = null;
 
   filterText(input: string): string {
-    let text = this.pendingText + input;
+    const text = this.pendingText + input;
     let output = '';
-    for (let match = this.findDelimiter(text); match; match = this.findDelimiter(text)) {
-      const [delimiter] = match;
+    let offset = 0;
+    for (let match = this.findDelimiter(text, 0); match; match = this.findDelimiter(text, offset)) {
+      const delimiter = match[0];
       if (delimiter === ENTITY_START) throw new TrackFileError('entityDefinitions');
-      output += this.convertText(text.slice(0, match.index));
-      text = text.slice(match.index + delimiter.length);
+      output += this.convertText(text.slice(offset, match.index));
+      offset = match.index + delimiter.length;
       this.sectionStart = this.sectionStart ? null : delimiter;
     }
     // The last characters can be the beginning of a delimiter that the next input completes.
-    this.pendingText = text.slice(-CDATA_START.length);
-    return output + this.convertText(text.slice(0, -CDATA_START.length));
+    const pendingOffset = Math.max(offset, text.length - CDATA_START.length);
+    this.pendingText = text.slice(pendingOffset);
+    return output + this.convertText(text.slice(offset, pendingOffset));
   }
 
   /** Returns the rest of the output, after the last input. */
@@ -41,10 +48,13 @@ export class SectionFilter {
     return this.convertText(this.pendingText);
   }
 
-  private findDelimiter(text: string): RegExpExecArray | null {
-    if (this.sectionStart) return SECTION_END_PATTERNS[this.sectionStart].exec(text);
-    // On Hermes, `includes` scans many times as fast as a pattern.
-    return text.includes('!') || text.includes('?') ? SECTION_START_PATTERN.exec(text) : null;
+  private findDelimiter(text: string, offset: number): RegExpExecArray | null {
+    if (this.sectionStart) return searchFrom(SECTION_END_PATTERNS[this.sectionStart], text, offset);
+    // On Hermes, `indexOf` scans many times as fast as a pattern.
+    const markIndex = text.includes('?', offset) ? offset : text.indexOf('!', offset);
+    return markIndex < 0
+      ? null
+      : searchFrom(SECTION_START_PATTERN, text, Math.max(markIndex - 1, offset));
   }
 
   private convertText(text: string): string {

@@ -2,7 +2,7 @@ import { buildFilePoints, buildGpx, buildTcx, importTrack } from '@test/builders
 
 const POINTS = buildFilePoints(120, (index) => ({ altM: 400 + index, heartRate: 90 + index }));
 const DECLARATIONS = Array.from({ length: 5000 }, (_, index) => ` xmlns:p${index}="tpx"`).join('');
-const DECOY = '<trkpt lat="1" lon="1"/><Trackpoint/>';
+const POINT_ELEMENTS = '<trkpt lat="1" lon="1"/><Trackpoint/>';
 
 function insertBeforePoints(text: string, insertion: string): string {
   return text.replace(/<trkpt|<Trackpoint/, (tag) => insertion + tag);
@@ -28,10 +28,10 @@ describe.each([
     ['values in CDATA', text.replace(/>([^<\n]+)</g, '><![CDATA[$1]]><')],
     ['zero bytes after the root', text + '\0'.repeat(20_000)],
     ['accents in a name', insertBeforePoints(text, '<name>Zürichsee – 朝ラン 🏃</name>')],
-    ['a point inside a comment', insertBeforePoints(text, `<!-- ${DECOY} -->`)],
+    ['a point inside a comment', insertBeforePoints(text, `<!-- ${POINT_ELEMENTS} -->`)],
     [
       'points inside a long CDATA section',
-      insertBeforePoints(text, `<desc><![CDATA[${DECOY.repeat(2000)}]]></desc>`),
+      insertBeforePoints(text, `<desc><![CDATA[${POINT_ELEMENTS.repeat(2000)}]]></desc>`),
     ],
     [
       'a long text node',

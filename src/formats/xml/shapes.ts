@@ -20,8 +20,12 @@ const VALUE_KINDS: Record<string, ValueKind> = {
   },
   '"': { placeholder: '""', formatIndex: (index) => `"${index}"`, patternSource: '"([^"<]*)"' },
   "'": { placeholder: "''", formatIndex: (index) => `'${index}'`, patternSource: "'([^'<]*)'" },
-  // Text with an entity does not match the pattern, so that `XmlStream` checks it.
-  '>': { placeholder: '>&', formatIndex: (index) => `>${index}`, patternSource: '>([^<&]*)' },
+  // Text with a bare ampersand does not match the pattern, so that `XmlStream` finds it.
+  '>': {
+    placeholder: '>&',
+    formatIndex: (index) => `>${index}`,
+    patternSource: '>([^<&]*(?:&#?\\w+;[^<&]*)*)',
+  },
 };
 const PLACEHOLDER_PATTERN = / xmlns:x=""|""|''|>&/g;
 
@@ -43,8 +47,10 @@ export function splitFragment(fragment: string): SplitFragment {
   return { shape: parts.join(''), values };
 }
 
-export function removePrefixNumbers(shape: string): string {
-  return shape.replace(PREFIX_NUMBER_PATTERN, '$1:');
+/** Removes what does not change the meaning of `shape`: indentation, and the numbers of prefixes. */
+export function simplifyShape(shape: string): string {
+  const tags = shape.replace(PREFIX_NUMBER_PATTERN, '$1:').split('<');
+  return tags.map((tag) => tag.trimEnd()).join('<');
 }
 
 /** Returns `shape` as XML in which each value is its own index. */
@@ -60,7 +66,7 @@ export function numberValues(shape: string): string {
 export function createShapePattern(shape: string): RegExp {
   const source = shape
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/(<\/?[a-z]+):/g, '$1\\d*:')
+    .replace(/(<\/?[a-z]+)\d*:/g, '$1\\d*:')
     .replace(PLACEHOLDER_PATTERN, (placeholder) => VALUE_KINDS[placeholder[0]].patternSource);
   return new RegExp(`${source}\\s*(?=<)`, 'y');
 }

@@ -13,7 +13,7 @@ const OPEN_FAILURE = {
   message: 'If it’s in cloud storage or an email, save it to your phone and try again.',
 };
 
-interface Refusal {
+interface ErrorText {
   title: string;
   message: string;
 }
@@ -32,14 +32,14 @@ export interface ImportedFile {
 export type TrackFileStatus =
   | { step: 'idle' }
   | { step: 'reading'; fileName: string; fraction: number }
-  | ({ step: 'refused'; recovery?: Recovery } & Refusal);
+  | ({ step: 'refused'; recovery?: Recovery } & ErrorText);
 
 interface TrackFileControls {
   status: TrackFileStatus;
   /** Opens `fileUri`, or the picker. Resolves null when cancelled, or refused and not recovered. */
   readFile: (fileUri?: string) => Promise<ImportedFile | null>;
-  refuseFile: (refusal: Refusal) => void;
-  /** Cancels the read, or clears the refusal. */
+  refuseFile: (errorText: ErrorText) => void;
+  /** Cancels the read, or clears the error. */
   resetStatus: () => void;
 }
 
@@ -55,9 +55,9 @@ export function useTrackFile(): TrackFileControls {
     setStatus({ step: 'idle' });
   };
 
-  const refuseFile = (refusal: Refusal, recovery?: Recovery): void => {
+  const refuseFile = (errorText: ErrorText, recovery?: Recovery): void => {
     haptics.playError();
-    setStatus({ step: 'refused', ...refusal, recovery });
+    setStatus({ step: 'refused', ...errorText, recovery });
   };
 
   const createProgressHandler = (fileName: string): ((fraction: number) => void) => {
