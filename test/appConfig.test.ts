@@ -9,7 +9,13 @@ function introspectConfig(googleMapsApiKey: string) {
   const { extra, _internal } = JSON.parse(output);
   const { ios, android } = _internal.modResults;
   const { manifest } = android.manifest;
-  return { extra, ...ios, manifest, application: manifest.application[0] };
+  return {
+    extra,
+    ...ios,
+    gradleProperties: android.gradleProperties,
+    manifest,
+    application: manifest.application[0],
+  };
 }
 
 function getNames(elements) {
@@ -17,7 +23,8 @@ function getNames(elements) {
 }
 
 const MAPS_KEY_NAME = 'com.google.android.geo.API_KEY';
-const { entitlements, infoPlist, manifest, application, extra } = introspectConfig('');
+const { entitlements, infoPlist, manifest, application, extra, gradleProperties } =
+  introspectConfig('');
 const permissionNames = getNames(manifest['uses-permission']);
 
 describe('iOS configuration', () => {
@@ -53,6 +60,14 @@ describe('iOS configuration', () => {
 });
 
 describe('Android configuration', () => {
+  it('raises the size limit of the app’s storage', () => {
+    expect(gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '200',
+    });
+  });
+
   it('disables backup', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
