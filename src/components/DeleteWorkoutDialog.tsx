@@ -64,7 +64,7 @@ const ForeignWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onC
     return (
       <Dialog
         title="Workout removed"
-        message={`It’s no longer in ${storeName}.`}
+        message={`${storeName} no longer lists it.`}
         dismissLabel="Back to workouts"
         onDismiss={navigation.popToTop}
       />

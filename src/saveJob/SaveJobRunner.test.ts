@@ -83,6 +83,19 @@ describe('SaveJobRunner', () => {
       expect(getJob()).toMatchObject({ state: 'rolledBack', isCleanupPending: true });
     });
 
+    it('repeats a job that an earlier, pending job has stopped', async () => {
+      const { runner, store, request } = await setUpRunner();
+      for (const method of ['writeRoute', 'deleteWorkout', 'deleteWorkout'] as const) {
+        store.injectFailure(method);
+      }
+      await runner.startJob(request);
+      await runner.startJob(request);
+
+      await runner.retryJob();
+
+      expect(await listDistances(store)).toEqual([2000]);
+    });
+
     it('repeats only the delete after a failed delete', async () => {
       const { runner, getJob, store, request } = await setUpRunner();
       store.injectFailure('deleteWorkout');

@@ -156,7 +156,9 @@ export class SaveJobRunner {
   /** Updates the result that the athlete is looking at, or else adds to `recoveredJobs`. */
   private reportRecovery(recovery: Recovery): void {
     const { activeJob, isJobShown, recoveredJobs } = this.state;
-    const { jobId, step } = recovery.entry;
+    const { jobId, step, batchId } = recovery.entry;
+    // A batch reports its own items when it resumes.
+    if (batchId !== undefined && recovery.settlement.outcome !== 'needsRestore') return;
     if (!activeJob || !isJobShown || this.lastResult?.jobId !== jobId) {
       const otherJobs = recoveredJobs.filter((job) => job.jobId !== jobId);
       this.updateState({ recoveredJobs: [...otherJobs, createRecoveredJob(recovery)] });

@@ -105,7 +105,7 @@ export async function runSaveJob(
   request: SaveRequest,
   options: SaveJobOptions = {},
 ): Promise<SaveResult> {
-  const { healthStore, journal } = services;
+  const { healthStore } = services;
   const { onProgress, maxRoutePointCount = healthStore.capabilities.maxRoutePointCount } = options;
   let progress = createInitialProgress(request, healthStore);
   const reportProgress: ReportProgress = (changes) => {
@@ -122,10 +122,7 @@ export async function runSaveJob(
     }
     job = await prepareJob(services, request, maxRoutePointCount);
   } catch (error) {
-    const isCleanupPending = journal.pendingJobs
-      .listValues()
-      .some(({ step }) => step === 'writing');
-    return { ...createFailure(outline, 'preparing', error), isCleanupPending };
+    return createFailure(outline, 'preparing', error);
   }
 
   reportProgress(createInitialProgress(job, healthStore));
