@@ -24,7 +24,7 @@ export interface RecordedCall {
   isWrite: boolean;
 }
 
-export interface InterruptedCall {
+export interface InterruptedCall extends RecordedCall {
   runCall: () => Promise<unknown>;
   runner: SaveJobRunner;
   /** Ends the process: this call and all later ones never settle. */
@@ -71,7 +71,7 @@ export async function runProcess(
       const call = { index: calls.length, name, isStoreCall, isWrite: !READ_PATTERN.test(name) };
       calls.push(call);
       if (interruption && (interruption.callIndex ?? call.index) === call.index) {
-        return interruption.handleCall({ runCall, runner, kill });
+        return interruption.handleCall({ ...call, runCall, runner, kill });
       }
       if (!isStoreCall || !name.startsWith('delete')) return runCall();
       const objectCount = harness.countNativeObjects();
