@@ -36,6 +36,7 @@ interface Page<Value> {
  * on iOS, AsyncStorage rewrites one file with all small values on each write.
  */
 export class StoredTable<Value> {
+  private readonly valuesByKey = new Map<string, Value>();
   private readonly pagesByKey = new Map<string, Page<Value>>();
   private readonly keysByIndexKey = new Map<string, string[]>();
   private readonly pagesWithSpace = new Set<Page<Value>>();
@@ -58,7 +59,7 @@ export class StoredTable<Value> {
   }
 
   getValue(key: string): Value | undefined {
-    return this.pagesByKey.get(key)?.rows.get(key);
+    return this.valuesByKey.get(key);
   }
 
   findValues(indexKey: string): Value[] {
@@ -67,14 +68,12 @@ export class StoredTable<Value> {
 
   /** Returns the same map until a row changes. */
   readonly getRows = (): ReadonlyMap<string, Value> => {
-    this.cachedRows ??= new Map(
-      [...new Set(this.pagesByKey.values())].flatMap((page) => [...page.rows]),
-    );
+    this.cachedRows ??= new Map(this.valuesByKey);
     return this.cachedRows;
   };
 
   listValues(): Value[] {
-    return [...this.getRows().values()];
+    return Array.from(this.valuesByKey.values());
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -172,6 +171,7 @@ export class StoredTable<Value> {
   }
 
   private addToIndexes(key: string, value: Value, page: Page<Value>): void {
+    this.valuesByKey.set(key, value);
     this.pagesByKey.set(key, page);
     for (const indexKey of new Set(this.definition.getIndexKeys?.(value))) {
       this.keysByIndexKey.set(indexKey, [...(this.keysByIndexKey.get(indexKey) ?? []), key]);
@@ -179,6 +179,7 @@ export class StoredTable<Value> {
   }
 
   private removeFromIndexes(key: string, value: Value): void {
+    this.valuesByKey.delete(key);
     this.pagesByKey.delete(key);
     for (const indexKey of this.definition.getIndexKeys?.(value) ?? []) {
       const otherKeys = this.keysByIndexKey.get(indexKey)?.filter((other) => other !== key) ?? [];

@@ -7,7 +7,7 @@ import {
   listKeys,
   type WorkoutRef,
 } from '@/saveJob/workoutRef';
-import { filterInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
@@ -51,8 +51,11 @@ export async function checkLinks(
   links: ReplacementLinkTable,
   summaries: readonly WorkoutSummary[],
 ): Promise<void> {
-  if (links.getRows().size === 0) return;
-  const listedKeys = new Set(await runTask(mapInBatches(summaries, getWorkoutKey), yieldControl));
+  const listedKeys = new Set<string>();
+  await runTask(
+    forEachInBatches(summaries, (summary) => listedKeys.add(getWorkoutKey(summary))),
+    yieldControl,
+  );
   const listSavedCopies = ({ copies }: ReplacementLink): WorkoutRef[] =>
     copies.filter(({ key }) => journal.savedWorkouts.getValue(key));
   const isOutdated = (link: ReplacementLink): boolean =>

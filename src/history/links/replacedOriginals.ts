@@ -1,13 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { listResultVersions, type PendingEntry } from '@/saveJob/journal/journalEntry';
 import { getWorkoutKey, type WorkoutRef } from '@/saveJob/workoutRef';
 import { mergeRanges } from '@/utils/timeRanges';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { StartTimeRange } from '../HistoryLoader';
 import type { ReplacementLink } from './ReplacementLinkTable';
-
-/** Workouts this close are read in one query, which saves Health Connect's quota. */
-const WATCH_MARGIN_MS = 7 * millisecondsInDay;
 
 export interface ReplacedOriginal {
   link: ReplacementLink;
@@ -35,7 +32,7 @@ export function findReplacements(
   const summariesByKey = new Map<string, WorkoutSummary>();
   for (const summary of summaries) summariesByKey.set(getWorkoutKey(summary), summary);
   const listSummaries = (refs: readonly WorkoutRef[]): WorkoutSummary[] =>
-    refs.flatMap(({ key }) => summariesByKey.get(key) ?? []);
+    refs.map(({ key }) => summariesByKey.get(key)).filter((summary) => summary !== undefined);
 
   const replacedOriginals: ReplacedOriginal[] = [];
   const copiesByOriginalId = new Map<string, readonly WorkoutSummary[]>();
@@ -57,9 +54,19 @@ export function findReplacements(
 
 /** Returns the ranges in which a deletion in the health app would change one of `links`. */
 export function listWatchedRanges(links: readonly ReplacementLink[]): StartTimeRange[] {
-  const ranges = links
-    .filter((link) => link.removedAtMs === null)
-    .flatMap((link) => [link.original, ...link.copies])
-    .map(({ startMs, endMs }) => ({ startMs: startMs - WATCH_MARGIN_MS, endMs }));
+  const weekIndexes = new Set<number>();
+  const addWeek = ({ startMs }: WorkoutRef): void => {
+    weekIndexes.add(Math.floor(startMs / millisecondsInWeek));
+  };
+  for (const { original, copies, removedAtMs } of links) {
+    if (removedAtMs !== null) continue;
+    addWeek(original);
+    copies.forEach(addWeek);
+  }
+  // Adjacent weeks are read in one query, which saves Health Connect's quota.
+  const ranges = Array.from(weekIndexes, (index) => ({
+    startMs: index * millisecondsInWeek,
+    endMs: (index + 1) * millisecondsInWeek,
+  }));
   return mergeRanges(ranges).map(({ startMs, endMs }) => ({ fromMs: startMs, toMs: endMs }));
 }
