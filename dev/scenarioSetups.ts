@@ -3,28 +3,55 @@ import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import type { StoreServices } from '@/saveJob/saveServices';
 import { completeTask, skipYield } from '@/utils/task';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
 
 const FIXED_RUN_COUNT = 3;
 const TRIMMED_MS = 10 * 60_000;
 
+function listForeignRuns(store: InMemoryHealthStore): WorkoutSummary[] {
+  return store
+    .listExternally()
+    .filter((summary) => summary.activityType === 'running' && !isOwnWorkout(store, summary));
+}
+
+async function trimRuns(services: StoreServices, summaries: WorkoutSummary[]): Promise<void> {
+  const { runner } = createHistoryServices(services);
+  for (const { id, startMs, endMs } of summaries) {
+    const original = await readWorkoutRecord(services.healthStore, id, skipYield);
+    const range = { startMs, endMs: endMs - TRIMMED_MS };
+    const output = completeTask(trimWorkout(original.content, range));
+    await runner.runJob({ action: 'save', outputs: [output], originals: [original] });
+  }
+}
+
 /** Replaces the newest runs of other apps with trimmed copies, which leaves their originals. */
-export async function fixRecentRuns(
+export function fixRecentRuns(store: InMemoryHealthStore, services: StoreServices): Promise<void> {
+  return trimRuns(services, listForeignRuns(store).slice(0, FIXED_RUN_COUNT));
+}
+
+/** Leaves what Apple Health shows when reading is turned off: only the workouts of this app. */
+export async function hideFixedOriginals(
   store: InMemoryHealthStore,
   services: StoreServices,
 ): Promise<void> {
-  const { runner } = createHistoryServices(services);
-  const summaries = store
-    .listExternally()
-    .filter((summary) => summary.activityType === 'running' && !isOwnWorkout(store, summary));
-  for (const { id, startMs, endMs } of summaries.slice(0, FIXED_RUN_COUNT)) {
-    const original = await readWorkoutRecord(store, id, skipYield);
-    const output = completeTask(
-      trimWorkout(original.content, { startMs, endMs: endMs - TRIMMED_MS }),
-    );
-    await runner.runJob({ action: 'save', outputs: [output], originals: [original] });
+  await fixRecentRuns(store, services);
+  for (const summary of store.listExternally()) {
+    if (!isOwnWorkout(store, summary)) store.deleteExternally(summary.id);
   }
+}
+
+/** Leaves a partial copy of the newest run, whose original the athlete has deleted since. */
+export async function interruptReplacement(
+  store: InMemoryHealthStore,
+  services: StoreServices,
+): Promise<void> {
+  const [summary] = listForeignRuns(store);
+  store.injectFailure('writeSamples');
+  store.injectFailure('deleteWorkout');
+  await trimRuns(services, [summary]);
+  store.deleteExternally(summary.id);
 }
 
 /** Refuses the read-back of the first workout with a route, as a phone that has been locked does. */

@@ -7,7 +7,12 @@ import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import type { StoreMethod } from './fakes/FaultInjector';
 import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
-import { fixRecentRuns, refuseFirstReadBack } from './scenarioSetups';
+import {
+  fixRecentRuns,
+  hideFixedOriginals,
+  interruptReplacement,
+  refuseFirstReadBack,
+} from './scenarioSetups';
 
 export interface Scenario {
   /** Omitted on a first launch, when nothing is stored yet. */
@@ -39,6 +44,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   'sample-year': RETURNING,
   imperial: { settings: { units: 'imperial' } },
   originals: { ...RETURNING, setUpPhone: fixRecentRuns },
+  'originals-hidden': { ...RETURNING, setUpPhone: hideFixedOriginals },
+  'interrupted-save': { ...RETURNING, setUpPhone: interruptReplacement },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': { ...RETURNING, workoutCount: 5000 },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },

@@ -48,7 +48,7 @@ const OwnWorkoutDialog: React.FC<DeleteWorkoutDialogProps> = ({ summary, onClose
       onDismiss={onClose}
     >
       {errorCode && <Notice tone="error" message={describeStoreError(errorCode, platform)} />}
-      {isFixed && <Notice message="This is your fixed copy, not the original." />}
+      {isFixed && <Notice message="This is the version that you fixed." />}
     </Dialog>
   );
 };

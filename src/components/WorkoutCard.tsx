@@ -49,6 +49,7 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, mark, onPress
   const statColor = isMuted ? 'secondary' : 'body';
 
   const headlineText = <MeasurementText measurement={headline.measurement} color={titleColor} />;
+  const markBadge = mark && <MarkBadge mark={mark} />;
   const card = (
     <Card style={[styles.card, isMuted && { backgroundColor: colors.page }]}>
       <View style={styles.main}>
@@ -59,13 +60,16 @@ const WorkoutCard: React.FC<WorkoutCardProps> = ({ summary, badge, mark, onPress
               <AppText variant="rowTitle" color={titleColor} style={styles.title}>
                 {label}
               </AppText>
-              {mark && <MarkBadge mark={mark} />}
+              {!isNarrow && markBadge}
             </View>
             {isNarrow && headlineText}
           </View>
-          <AppText variant="secondary" color="secondary">
-            {startText}
-          </AppText>
+          <View style={styles.label}>
+            <AppText variant="secondary" color="secondary" style={styles.title}>
+              {startText}
+            </AppText>
+            {isNarrow && markBadge}
+          </View>
         </View>
         {!isNarrow && headlineText}
       </View>

@@ -51,3 +51,10 @@ test('originals in Health Connect', async ({ page }) => {
   for (const name of ['Keep both', 'Keep both']) await clickButton(page, name);
   await captureScreen(page, 'originals-empty');
 });
+
+test('originals that the store hides', async ({ page }) => {
+  await openScenario(page, 'originals-hidden');
+  await clickButton(page, '3 originals to remove');
+  await clickButton(page, 'I removed it');
+  await captureScreen(page, 'originals-hidden');
+});

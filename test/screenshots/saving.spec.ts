@@ -126,6 +126,23 @@ test('comparing a kept original with its fixed copy', async ({ page }) => {
   await captureScreen(page, 'duplicates-fixed');
 });
 
+test('a pending job in the list', async ({ page }) => {
+  await openWorkout(page, 'fail-read-back', OWN_RUN);
+  await openSaveSheet(page);
+  for (const name of ['Confirm', 'Back to workouts']) await clickButton(page, name);
+  await page.getByText(/isn’t finished yet/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'list-pending-job');
+  await clickButton(page, 'Retry');
+  await page.getByText(/has now finished it/).waitFor();
+});
+
+test('recovery without a whole version', async ({ page }) => {
+  await openScenario(page, 'interrupted-save');
+  await captureScreen(page, 'save-recovery-restore');
+  await clickButton(page, 'Open Restore');
+  await captureScreen(page, 'restore-interrupted');
+});
+
 test('recovery notice', async ({ page }) => {
   await openWorkout(page, 'fail-delete', OWN_RUN);
   await openSaveSheet(page);

@@ -25,7 +25,7 @@ describe('listRemovalSteps', () => {
 
   it('names the separate entries that the workout has, and the priority, on Health Connect', () => {
     expect(listSentences('healthConnect').slice(2)).toEqual([
-      'Delete its entries of that time under Distance, Steps, Calories burned and Elevation gained too. They are separate, and keep counting in daily totals.',
+      'Delete its entries of that time under Distance, Steps, Calories burned, Elevation gained and Heart rate too. They are separate, and would keep counting for that day.',
       'Under Manage data → Data sources and priority, put Lapwright above Garmin Connect. Where entries overlap, totals use the higher app.',
     ]);
   });

@@ -8,13 +8,14 @@ import { formatWordList } from '../format/textFormat';
 /** The runs of one sentence. An object is a label that the athlete must find in the health app. */
 export type RemovalStep = readonly (string | { label: string })[];
 
-/** Health Connect's names for the records that add to its daily totals. */
+/** Health Connect's names for the records that its daily values count. */
 const ENTRY_NAMES: [WorkoutPart, string][] = [
   ['distance', 'Distance'],
   ['steps', 'Steps'],
   ['energy', 'Calories burned'],
   ['elevation', 'Elevation gained'],
   ['flightsClimbed', 'Floors climbed'],
+  ['heartRate', 'Heart rate'],
 ];
 
 // Both health apps show times in the phone's zone, not in the workout's.
@@ -58,7 +59,7 @@ function listHealthConnectSteps(
     [
       'Delete its entries of that time under ',
       { label: formatWordList(entryNames) },
-      ' too. They are separate, and keep counting in daily totals.',
+      ' too. They are separate, and would keep counting for that day.',
     ],
     [
       'Under ',

@@ -13,7 +13,7 @@ export function describeSaveError(
   switch (errorCode) {
     case 'accessDenied':
       if (errorParts.length === 0) return describeStoreError(errorCode, platform);
-      return `Access to ${partsText} is off in ${storeName}, so that data could be lost.`;
+      return `Access to ${partsText} is off in ${storeName}, and Lapwright won’t risk losing that data.`;
     case 'storageFailed':
       return 'Lapwright couldn’t write its safety copy. Free up some space on your phone, or clear the list under Settings → Restore workouts.';
     case 'snapshotDamaged':
@@ -27,7 +27,7 @@ export function describeSaveError(
     case 'originalChanged':
       return `The workout has changed in ${storeName} since you opened it.`;
     case 'originalUnreadable':
-      return `The workout’s ${partsText} couldn’t be read, so that data could be lost.`;
+      return `The workout’s ${partsText} couldn’t be read, and Lapwright won’t risk losing that data.`;
     case 'superseded':
       return 'Another change to this workout has already been saved. Check it in your list first.';
     case 'routeTooLarge':

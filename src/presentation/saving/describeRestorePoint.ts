@@ -43,8 +43,8 @@ interface RestorePointTexts {
 /** "840 KB" or "1.3 MB", in the decimal units that both systems use for storage. */
 export function formatFileSize(sizeBytes: number, format: DisplayFormat): string {
   const sizeKb = Math.ceil(sizeBytes / 1000);
-  if (sizeKb < 1000) return `${sizeKb} KB`;
-  return `${formatDecimal(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, format)} MB`;
+  if (sizeKb < 1000) return `${sizeKb}\u00a0KB`;
+  return `${formatDecimal(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, format)}\u00a0MB`;
 }
 
 function describeAvailability(

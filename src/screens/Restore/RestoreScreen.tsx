@@ -69,7 +69,7 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
         ListHeaderComponent={
           hasRestorePoints ? (
             <AppText variant="secondary" color="body">
-              {`Your workouts as they were before each change, in ${sizeText} on this phone. Restoring undoes the whole change.`}
+              {`Your workouts as they were before each change. Restoring undoes the whole change. These copies take ${sizeText}.`}
             </AppText>
           ) : null
         }
