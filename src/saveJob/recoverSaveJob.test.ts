@@ -62,6 +62,18 @@ describe('recovery', () => {
     expect(await listDistances(store)).toEqual([2000]);
   });
 
+  it('keeps the snapshot when the original is deleted during the rollback', async () => {
+    const setup = await setUpReplace();
+    const { store } = setup;
+    await killJobAt(setup, 'writeRoute');
+    jest.spyOn(store, 'deleteWorkout').mockImplementationOnce((id) => {
+      store.deleteExternally('workout-1');
+      return store.deleteWorkout(id);
+    });
+
+    expect(await listOutcomesAfterLaunch(setup.device)).toEqual(['needsRestore']);
+  });
+
   it('does not take a copy as deleted when a newly limited history may hide it', async () => {
     const setup = await setUpReplace();
     await killJobAt(setup, 'writeRoute');

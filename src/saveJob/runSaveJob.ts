@@ -74,7 +74,8 @@ async function executeJob(
   if (!isVerified) return keepBothVersions(services, entry, savedSummaries);
   const committedEntry = await journal.setStep(entry, 'removing');
   if (entry.originals.some(({ isOwn }) => isOwn)) reportProgress({ state: 'deletingOriginal' });
-  return removeOriginals(services, committedEntry, savedSummaries);
+  const settlement = await removeOriginals(services, committedEntry, savedSummaries);
+  return settlement ?? settleJob(services, committedEntry);
 }
 
 async function rollBackJob(

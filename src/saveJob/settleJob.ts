@@ -78,14 +78,17 @@ export async function keepBothVersions(
   return { outcome: 'saved', savedSummaries, keptReasons };
 }
 
-/** Completes a job at step `removing` whose results, `savedSummaries`, were just seen whole. */
+/**
+ * Completes a job at step `removing` whose results, `savedSummaries`, were just seen whole. Resolves
+ * null, with the job pending, if one of them has left the store in the meantime.
+ */
 export async function removeOriginals(
   services: SaveServices,
   entry: PendingEntry,
   savedSummaries: readonly WorkoutSummary[],
-): Promise<Settlement> {
+): Promise<Settlement | null> {
   const { keptReasons, isResultMissing } = await deleteOriginals(services.healthStore, entry);
-  if (isResultMissing) return settleJob(services, entry);
+  if (isResultMissing) return null;
   if (keptReasons.every((kept) => !kept || kept.reason === 'otherApp')) {
     // The store is as the athlete wants it, and the next recovery completes the bookkeeping.
     await finishReplacement(services, entry).catch(() => undefined);
@@ -107,7 +110,10 @@ async function chooseSettlement(services: SaveServices, entry: PendingEntry): Pr
   const results = await inspectVersions(services, entry, listResultVersions(entry));
   const summaries = results.flatMap(({ summary }) => summary ?? []);
   if (results.every(({ state }) => state === 'whole')) {
-    return removeOriginals(services, await services.journal.setStep(entry, 'removing'), summaries);
+    const committedEntry = await services.journal.setStep(entry, 'removing');
+    const settlement = await removeOriginals(services, committedEntry, summaries);
+    if (settlement) return settlement;
+    throw new SaveJobError('copyMissing', 'An output left the store while the job was settled');
   }
   if (step === 'writing') return abandonJob(services, entry, results);
   if (results.every(mayBeWhole)) {
