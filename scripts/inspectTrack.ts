@@ -2,13 +2,14 @@
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
 import { completeTask } from '@/utils/task';
+import { applySuggestedRepairs } from '@/workout/edits/applySuggestedRepairs';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { printFileError, readTracks, toWorkoutContent } from './trackFiles';
 
-const USAGE = 'Usage: npm run --silent inspect:track -- [--recover] FILE...';
-const FLAGS = ['--recover'];
+const USAGE = 'Usage: npm run --silent inspect:track -- [--recover] [--repair] FILE...';
+const FLAGS = ['--recover', '--repair'];
 
 function roundToTenth(value: number | null = null): number | null {
   return value === null ? null : Math.round(value * 10) / 10;
@@ -38,6 +39,13 @@ function summarizeTrack(track: ImportedTrack): object {
   };
 }
 
+/** A track without times has no speeds, so nothing in it can be too fast or idle. */
+function repairTrack(track: ImportedTrack): ImportedTrack {
+  if (track.timing === 'absent') return track;
+  const repaired = completeTask(applySuggestedRepairs(toWorkoutContent(track)));
+  return { ...track, ...repaired, activityType: track.activityType };
+}
+
 async function inspectFile(file: string, flags: readonly string[]): Promise<object> {
   const recoverTracks = (error: unknown): ImportedTrack[] => {
     const tracks = error instanceof TrackFileError ? error.recoverableTracks : [];
@@ -46,7 +54,8 @@ async function inspectFile(file: string, flags: readonly string[]): Promise<obje
   };
   try {
     const tracks = await readTracks(file).catch(recoverTracks);
-    return { file, error: null, tracks: tracks.map(summarizeTrack) };
+    const shownTracks = flags.includes('--repair') ? tracks.map(repairTrack) : tracks;
+    return { file, error: null, tracks: shownTracks.map(summarizeTrack) };
   } catch (error) {
     printFileError(file, error);
     if (error instanceof TrackFileError) return { file, error: error.code, tracks: [] };

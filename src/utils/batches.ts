@@ -45,3 +45,15 @@ export function* filterInBatches<Item>(
   yield* forEachInBatches(items, visitItem);
   return results;
 }
+
+/** Returns the index of the first item that satisfies `isMatch`, or -1. */
+export function* findIndexInBatches<Item>(
+  items: readonly Item[],
+  isMatch: (item: Item, index: number) => boolean,
+): Task<number> {
+  for (let index = 0; index < items.length; index += 1) {
+    if (isMatch(items[index], index)) return index;
+    if (index % BATCH_SIZE === 0) yield;
+  }
+  return -1;
+}

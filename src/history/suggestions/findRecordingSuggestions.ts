@@ -1,14 +1,11 @@
 import type { Task } from '@/utils/task';
-import type { CleanUpKind } from '@/workout/detectors/findings';
+import { SPIKE_KINDS } from '@/workout/detectors/findings';
+import { findSpikes } from '@/workout/detectors/findSpikes';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
-import { findRecordingFaults } from '@/workout/edits/cleanUpWorkout';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { computeElevationGain } from '@/workout/route/elevationGain';
 import type { RecordingSuggestion } from './suggestion';
-
-/** Long stops are left out: a coffee break is not a fault of the recording. */
-const SPIKE_KINDS: readonly CleanUpKind[] = ['gps', 'heartRate', 'power'];
 
 function* findMissingElevation({
   summary,
@@ -24,11 +21,15 @@ function* findMissingElevation({
   return { kind: 'missingElevation', workouts: [summary], hasAltitudes: routeGainM !== null };
 }
 
+/** Long stops are left out: a coffee break is not a fault of the recording. */
 export function* findRecordingSuggestions(record: WorkoutRecord): Task<RecordingSuggestion[]> {
   const { summary, content } = record;
-  const cuts = yield* findTrimSuggestions(content);
-  const findings = yield* findRecordingFaults(content, SPIKE_KINDS);
-  const faultCounts = findings.map(({ kind, faults }) => ({ kind, count: faults.length }));
+  const spikeReport = yield* findSpikes(content);
+  const cuts = yield* findTrimSuggestions(content, spikeReport);
+  const faultCounts = SPIKE_KINDS.map((kind) => ({
+    kind,
+    count: spikeReport.faultsByKind[kind].length,
+  })).filter(({ count }) => count > 0);
   const suggestions: (RecordingSuggestion | null)[] = [
     cuts.length > 0 ? { kind: 'idleEdges', workouts: [summary], cuts } : null,
     faultCounts.length > 0 ? { kind: 'spikes', workouts: [summary], faultCounts } : null,

@@ -1,10 +1,11 @@
 import type { Suggestion } from '@/history/suggestions/suggestion';
 import type { DisplayFormat } from '@/types/settings';
-import type { CleanUpKind, TrimSuggestion } from '@/workout/detectors/findings';
+import type { TrimSuggestion } from '@/workout/detectors/findings';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatPaceOrSpeed, joinMeasurement } from '../format/metricFormat';
-import { formatCount, formatHoursAndMinutes, formatWordList } from '../format/textFormat';
+import { formatHoursAndMinutes, formatWordList } from '../format/textFormat';
+import { formatFaultCount } from '../repair/describeFinding';
 
 /** A `title` is short enough to serve as the badge of a list row. */
 export const SUGGESTION_LABELS: Record<Suggestion['kind'], { title: string; action: string }> = {
@@ -14,13 +15,6 @@ export const SUGGESTION_LABELS: Record<Suggestion['kind'], { title: string; acti
   idleEdges: { title: 'Watch left running?', action: 'Trim workout' },
   spikes: { title: 'Glitches in the recording', action: 'Clean up workout' },
   missingElevation: { title: 'Elevation is missing', action: 'Add elevation' },
-};
-
-const FAULT_NOUNS: Record<CleanUpKind, string> = {
-  gps: 'GPS spike',
-  heartRate: 'heart rate error',
-  power: 'power error',
-  stops: 'long stop',
 };
 
 function describeDuplicates([first, second]: WorkoutSummary[], noun: string): string {
@@ -66,7 +60,7 @@ export function describeSuggestion(suggestion: Suggestion, format: DisplayFormat
       return suggestion.cuts.map((cut) => describeCut(cut, workout)).join(' ');
     case 'spikes': {
       const countTexts = suggestion.faultCounts.map(({ kind, count }) =>
-        formatCount(count, FAULT_NOUNS[kind], format),
+        formatFaultCount(kind, count, format),
       );
       return `This ${noun} has ${formatWordList(countTexts)}.`;
     }

@@ -58,11 +58,17 @@ export function getInitialSplitMs(timeline: WorkoutTimeline): number {
   return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);
 }
 
+const CUT_REASON_TEXTS: Record<TrimSuggestion['reason'], string> = {
+  idle: 'you barely moved',
+  drive: 'this looks like a drive',
+  resting: 'your heart rate is at rest',
+};
+
 export function describeTrimSuggestion(
   { edge, reason, timeMs }: TrimSuggestion,
   workout: TimeRange,
 ): string {
   const preposition = edge === 'start' ? 'Before' : 'After';
-  const finding = reason === 'drive' ? 'this looks like a drive' : 'you barely moved';
+  const finding = CUT_REASON_TEXTS[reason];
   return `${preposition} ${formatElapsedTime(getOffsetSec(workout, timeMs))} ${finding}.`;
 }

@@ -14,35 +14,42 @@ export interface FindingDescription extends Pick<CleanUpFinding, 'kind' | 'fault
 
 const SENSOR_ACTION_TEXT = 'Removes spikes and dropouts';
 
-/** `figureLabel` names the figure that best shows the effect. */
-const FINDING_TEXTS: Record<
-  CleanUpKind,
-  { noun: string; actionText: string; figureLabel: string }
-> = {
-  gps: { noun: 'GPS spike', actionText: 'Removes the stray points', figureLabel: 'Distance' },
-  heartRate: {
-    noun: 'heart rate error',
-    actionText: SENSOR_ACTION_TEXT,
-    figureLabel: 'Max heart rate',
-  },
-  power: { noun: 'power error', actionText: SENSOR_ACTION_TEXT, figureLabel: 'Max power' },
-  stops: { noun: 'long stop', actionText: 'Counts the time as a pause', figureLabel: 'Time' },
-};
+/** `statLabel` names the stat that best shows the effect. */
+const FINDING_TEXTS: Record<CleanUpKind, { noun: string; actionText: string; statLabel: string }> =
+  {
+    gps: { noun: 'GPS spike', actionText: 'Removes the stray points', statLabel: 'Distance' },
+    altitude: {
+      noun: 'altitude error',
+      actionText: 'Removes the wrong altitudes',
+      statLabel: 'Elevation gain',
+    },
+    heartRate: {
+      noun: 'heart rate error',
+      actionText: SENSOR_ACTION_TEXT,
+      statLabel: 'Max heart rate',
+    },
+    power: { noun: 'power error', actionText: SENSOR_ACTION_TEXT, statLabel: 'Max power' },
+    stops: { noun: 'long stop', actionText: 'Counts the time as a pause', statLabel: 'Time' },
+  };
+
+export function formatFaultCount(kind: CleanUpKind, count: number, format: DisplayFormat): string {
+  return formatCount(count, FINDING_TEXTS[kind].noun, format);
+}
 
 export function* describeFinding(
   { kind, faults, before, after }: CleanUpFinding,
   format: DisplayFormat,
 ): Task<FindingDescription> {
-  const { noun, actionText, figureLabel } = FINDING_TEXTS[kind];
+  const { actionText, statLabel } = FINDING_TEXTS[kind];
   const changes = listStatChanges(
     yield* computeRepairStats(before),
     yield* computeRepairStats(after),
     format,
-  ).filter((figure) => figure.before !== figure.after);
-  const change = changes.find(({ label }) => label === figureLabel) ?? changes.at(0);
+  ).filter((stat) => stat.before !== stat.after);
+  const change = changes.find(({ label }) => label === statLabel) ?? changes.at(0);
   const changeText = change
     ? `${change.label} goes from ${change.before} to ${change.after}`
     : 'Your figures stay the same';
-  const title = formatCount(faults.length, noun, format);
+  const title = formatFaultCount(kind, faults.length, format);
   return { kind, faults, title, effect: `${actionText}. ${changeText}.` };
 }

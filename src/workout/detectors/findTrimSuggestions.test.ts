@@ -65,6 +65,7 @@ describe('findTrimSuggestions', () => {
   it.each([
     { name: 'a short rest at the end', route: buildRoute([900, 3], [120, 0]) },
     { name: 'a finishing sprint', route: buildRoute([900, 3], [20, 8]) },
+    { name: 'two fast laps of a track', route: buildRoute([900, 3], [50, 8], [120, 1], [50, 8]) },
     { name: 'a stop in the middle', route: buildRoute([600, 3], [600, 0], [600, 3]) },
     { name: 'a route that never moves', route: buildRoute([900, 0]) },
   ])('suggests nothing for $name', ({ route }) => {
@@ -98,15 +99,67 @@ describe('findTrimSuggestions', () => {
     expect(listCuts(content)).toEqual([]);
   });
 
-  it('finds the end of a gym session from its heart rate', () => {
-    const content = buildGymSession([...Array(40).fill(130), ...Array(45).fill(72)]);
+  it('keeps a last length after a long rest at the wall', () => {
+    const content = buildRunAlong(buildRoute([900, 0.8], [600, 0], [60, 0.8]));
 
-    expect(listCuts(content)).toEqual([['idle', 'end', 2400]]);
+    expect(listCuts({ ...content, activityType: 'poolSwimming', route: [] })).toEqual([]);
   });
 
-  it('keeps the cool-down of a gym session', () => {
-    const content = buildGymSession([...Array(40).fill(130), ...Array(10).fill(85)]);
+  it('keeps short walks between long rests when they are the whole workout', () => {
+    const route = buildRoute([60, 1], [400, 0], [60, 1], [400, 0], [60, 1]);
 
-    expect(listCuts(content)).toEqual([]);
+    expect(listCuts({ ...buildRunAlong(route), activityType: 'walking' })).toEqual([]);
+  });
+});
+
+describe('findTrimSuggestions from heart rate', () => {
+  const workout = Array(40).fill(130);
+  const rest = Array(25).fill(72);
+
+  it.each([
+    { name: 'a gym session', heartRates: [...workout, ...rest] },
+    { name: 'a rest with some stairs in it', heartRates: [...workout, ...rest, 112, 72, 72] },
+    { name: 'a rest with a spike in it', heartRates: [...workout, ...rest, 230, 72, 72] },
+    {
+      name: 'a treadmill run with only a total distance',
+      overrides: { activityType: 'treadmillRunning', totals: { distance: 7000 } },
+    },
+    {
+      name: 'a run whose route ends at the door',
+      overrides: { activityType: 'running', route: buildRoute([2340, 3]) },
+    },
+    {
+      name: 'a match with a route',
+      overrides: { activityType: 'soccer', route: buildRoute([3900, 1]) },
+    },
+  ])('finds the end of $name', ({ heartRates = [...workout, ...rest], overrides }) => {
+    expect(listCuts({ ...buildGymSession(heartRates), ...overrides })).toEqual([
+      ['resting', 'end', 2380],
+    ]);
+  });
+
+  it.each([
+    { name: 'a cool-down', heartRates: [...workout, ...Array(10).fill(85)] },
+    {
+      name: 'sets with rests',
+      heartRates: [...workout, ...Array(8).fill([80, 80, 80, 108]).flat()],
+    },
+    { name: 'a last effort after a long rest', heartRates: [...workout, ...rest, 165, 90] },
+    { name: 'the relaxation of a yoga class', overrides: { activityType: 'yoga' } },
+    {
+      name: 'a long descent',
+      overrides: { activityType: 'cycling', route: buildRoute([3900, 9]) },
+    },
+  ])('keeps $name', ({ heartRates = [...workout, ...rest], overrides }) => {
+    expect(listCuts({ ...buildGymSession(heartRates), ...overrides })).toEqual([]);
+  });
+
+  it('keeps easy pedaling', () => {
+    const session = buildGymSession([...workout, ...rest]);
+    const cadence = buildInstantSeries('cadence', Array(65).fill(80), 60);
+
+    const series = { ...session.series, cadence };
+
+    expect(listCuts({ ...session, activityType: 'indoorCycling', series })).toEqual([]);
   });
 });

@@ -1,27 +1,41 @@
 import type { TimeRange } from '@/types/time';
-import { forEachBatch } from '@/utils/batches';
+import { forEachBatch, mapInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
-import { clipRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import { getActiveMs, getPausedMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { getPositionAtTime } from '../route/routeSlices';
-import { getAmountInRange } from '../series/curve';
+import { getAmountAtTime } from '../series/curve';
 import { createTotalCurve } from '../series/totalCurve';
 import { getSpeedLimits } from './speedLimits';
+import type { Coordinate } from '@/types/coordinate';
+import { getSamples } from '../series/contentSeries';
+import { createValueReader } from '../series/valueAtTime';
+import { applyHeartRates } from './applyHeartRates';
 
 export interface MotionSlice extends TimeRange {
-  /** `active` is also the state of a slice whose speed is unknown. */
-  state: 'active' | 'still' | 'paused' | 'driving';
+  /** `active` is certainly part of the workout. `easy` is movement that need not be, such as a walk. */
+  state: 'active' | 'easy' | 'still' | 'paused' | 'driving' | 'unknown';
+  speed: number | null;
+  heartRate: number | null;
+}
+
+/** The start or end of a slice. A value is null where nothing recorded it. */
+interface Boundary {
+  timeMs: number;
+  position: Coordinate | null;
+  distanceM: number | null;
+  heartRate: number | null;
 }
 
 export const SLICE_DURATION_MS = 10_000;
-const SLICE_BATCH_SIZE = 50;
+const BOUNDARY_BATCH_SIZE = 100;
 const MAX_STILL_SPEED = 0.25;
-/** GPS drift can reach this speed within one slice, but over a longer window it goes nowhere. */
+/** GPS drift can reach this speed within one slice, but not over a longer window. */
 const MAX_DRIFT_SPEED = 1.5;
-const DRIFT_WINDOW_RADIUS_MS = 30_000;
+const DRIFT_WINDOW_RADIUS = 30_000 / SLICE_DURATION_MS;
 const MAX_DETAILED_SAMPLE_INTERVAL_MS = 90_000;
 
 /** False for one distance sample per workout or per lap, which cannot show a change of speed. */
@@ -33,61 +47,87 @@ export function hasDetailedDistance(content: WorkoutContent): boolean {
   return sampledMs > 0 && sampledMs / series.samples.length <= MAX_DETAILED_SAMPLE_INTERVAL_MS;
 }
 
-/** Returns a function that gives the speed in a range, or null where nothing recorded one. */
-function* createSpeedReader(content: WorkoutContent): Task<(range: TimeRange) => number | null> {
-  const { route } = content;
-  const curve = hasDetailedDistance(content) ? yield* createTotalCurve(content, 'distance') : null;
+/** In an activity without a pace, effort needs no movement, so only the heart rate is read. */
+function* listBoundaries(content: WorkoutContent): Task<Boundary[]> {
+  const { startMs, endMs, activityType } = content;
+  const hasPace = ACTIVITY_DEFINITIONS[activityType].paceStyle !== 'none';
+  const route = hasPace ? content.route : [];
+  const curve =
+    hasPace && hasDetailedDistance(content) ? yield* createTotalCurve(content, 'distance') : null;
+  const getHeartRate = createValueReader(getSamples(content, 'heartRate'));
+  const routeStartMs = (route.at(0)?.timeMs ?? Infinity) - SLICE_DURATION_MS;
+  const routeEndMs = (route.at(-1)?.timeMs ?? -Infinity) + SLICE_DURATION_MS;
 
-  return (range) => {
-    const durationSec = (range.endMs - range.startMs) / 1000;
-    const sampleSpeed = curve && getAmountInRange(curve, range) / durationSec;
-    const isOnRoute =
-      route.length > 0 &&
-      range.startMs >= route[0].timeMs - SLICE_DURATION_MS &&
-      range.endMs <= route[route.length - 1].timeMs + SLICE_DURATION_MS;
-    if (!isOnRoute) return sampleSpeed;
-    // The straight line leaves out the distance that drift adds to the path and to its samples.
-    const straightM = getDistanceM(
-      getPositionAtTime(route, range.startMs),
-      getPositionAtTime(route, range.endMs),
-    );
-    const isBeyondDrift = sampleSpeed !== null && sampleSpeed > MAX_DRIFT_SPEED;
-    return Math.max(straightM / durationSec, isBeyondDrift ? sampleSpeed : 0);
-  };
-}
-
-/** Divides the workout into slices of equal length. Returns none for an activity without a pace. */
-export function* computeMotionSlices(content: WorkoutContent): Task<MotionSlice[]> {
-  if (ACTIVITY_DEFINITIONS[content.activityType].paceStyle === 'none') return [];
-  const { vehicleSpeed } = getSpeedLimits(content.activityType);
-  const getSpeed = yield* createSpeedReader(content);
-
-  const getState = ({ startMs, endMs }: TimeRange): MotionSlice['state'] => {
-    if (getPausedMs(startMs, endMs, content.pauses) > 0) return 'paused';
-    const speed = getSpeed({ startMs, endMs });
-    if (speed === null) return 'active';
-    if (speed > MAX_DRIFT_SPEED) return speed > vehicleSpeed ? 'driving' : 'active';
-    const driftWindow = {
-      startMs: startMs - DRIFT_WINDOW_RADIUS_MS,
-      endMs: endMs + DRIFT_WINDOW_RADIUS_MS,
-    };
-    const windowSpeed = getSpeed(clipRange(driftWindow, content)) ?? speed;
-    return Math.min(speed, windowSpeed) < MAX_STILL_SPEED ? 'still' : 'active';
-  };
-
-  const slices: MotionSlice[] = [];
-  const addSlices = (startIndex: number, endIndex: number): void => {
+  const boundaries: Boundary[] = [];
+  const addBoundaries = (startIndex: number, endIndex: number): void => {
     for (let index = startIndex; index < endIndex; index += 1) {
-      const startMs = content.startMs + index * SLICE_DURATION_MS;
-      const range = clipRange({ startMs, endMs: startMs + SLICE_DURATION_MS }, content);
-      slices.push({ ...range, state: getState(range) });
+      const timeMs = Math.min(startMs + index * SLICE_DURATION_MS, endMs);
+      const isOnRoute = timeMs >= routeStartMs && timeMs <= routeEndMs;
+      boundaries.push({
+        timeMs,
+        position: isOnRoute ? getPositionAtTime(route, timeMs) : null,
+        distanceM: curve && getAmountAtTime(curve, timeMs),
+        heartRate: getHeartRate(timeMs),
+      });
     }
   };
-  const sliceCount = Math.ceil((content.endMs - content.startMs) / SLICE_DURATION_MS);
-  yield* forEachBatch(sliceCount, addSlices, SLICE_BATCH_SIZE);
-  return slices;
+  const sliceCount = Math.ceil((endMs - startMs) / SLICE_DURATION_MS);
+  yield* forEachBatch(sliceCount + 1, addBoundaries, BOUNDARY_BATCH_SIZE);
+  return boundaries;
+}
+
+function getSpeed(from: Boundary, to: Boundary, gpsSpikes: readonly TimeRange[]): number | null {
+  const durationSec = (to.timeMs - from.timeMs) / 1000;
+  const sampleSpeed =
+    from.distanceM === null || to.distanceM === null
+      ? null
+      : (to.distanceM - from.distanceM) / durationSec;
+  if (!from.position || !to.position) return sampleSpeed;
+  // The straight line leaves out the distance that drift and spikes add to the samples.
+  const straightSpeed = getDistanceM(from.position, to.position) / durationSec;
+  if (sampleSpeed === null || sampleSpeed <= MAX_DRIFT_SPEED) return straightSpeed;
+  const spike = gpsSpikes[findFirstIndex(gpsSpikes, ({ endMs }) => endMs > from.timeMs)];
+  return spike?.startMs < to.timeMs ? straightSpeed : Math.max(straightSpeed, sampleSpeed);
+}
+
+/**
+ * Divides the workout into slices of equal length. `gpsSpikes` are those that the route no longer
+ * has, but that the distance samples may still hold.
+ */
+export function* computeMotionSlices(
+  content: WorkoutContent,
+  gpsSpikes: readonly TimeRange[] = [],
+): Task<MotionSlice[]> {
+  const { vehicleSpeed, walkingSpeed } = getSpeedLimits(content.activityType);
+  const boundaries = yield* listBoundaries(content);
+
+  const getState = (speed: number | null, index: number): MotionSlice['state'] => {
+    if (speed === null) return 'unknown';
+    if (speed > vehicleSpeed) return 'driving';
+    const movingState = speed > walkingSpeed ? 'active' : 'easy';
+    if (speed > MAX_DRIFT_SPEED) return movingState;
+    const windowSpeed = getSpeed(
+      boundaries[Math.max(index - DRIFT_WINDOW_RADIUS, 0)],
+      boundaries[Math.min(index + 1 + DRIFT_WINDOW_RADIUS, boundaries.length - 1)],
+      gpsSpikes,
+    );
+    return Math.min(speed, windowSpeed ?? speed) < MAX_STILL_SPEED ? 'still' : movingState;
+  };
+
+  const slices = yield* mapInBatches(boundaries.slice(1), (to, index): MotionSlice => {
+    const from = boundaries[index];
+    const speed = getSpeed(from, to, gpsSpikes);
+    const isPaused = getPausedMs(from.timeMs, to.timeMs, content.pauses) > 0;
+    const state = isPaused ? 'paused' : getState(speed, index);
+    return { startMs: from.timeMs, endMs: to.timeMs, state, speed, heartRate: from.heartRate };
+  });
+  return yield* applyHeartRates(slices, walkingSpeed);
 }
 
 export function isStationary({ state }: MotionSlice): boolean {
   return state === 'still' || state === 'paused';
+}
+
+export function isAthleteMoving(slice: MotionSlice): boolean {
+  return !isStationary(slice) && slice.state !== 'driving';
 }

@@ -1,11 +1,8 @@
 import { filterInBatches, forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 
-/** Returns how many consecutive items from `index` on are outliers; 0 if that item is valid. */
-export type OutlierCounter<Item> = (items: readonly Item[], index: number) => number;
-
 /** Indexes into a list. `endIndex` is exclusive. */
-interface IndexRange {
+export interface IndexRange {
   startIndex: number;
   endIndex: number;
 }
@@ -13,17 +10,14 @@ interface IndexRange {
 /** Repeats until no outlier is left, because removing one can reveal another beside it. */
 export function* removeOutliers<Item>(
   items: readonly Item[],
-  countOutliers: OutlierCounter<Item>,
+  findOutliers: (items: readonly Item[]) => Task<IndexRange[]>,
 ): Task<readonly Item[]> {
-  let nextIndex = 0;
-  const isValid = (_item: Item, index: number): boolean => {
-    // The item after an outlier is tested in the next pass, against its new predecessor.
-    if (index > nextIndex || index === 0) nextIndex = index + countOutliers(items, index);
-    return index === nextIndex;
-  };
-  const validItems = yield* filterInBatches(items, isValid);
-  if (validItems.length === items.length) return items;
-  return yield* removeOutliers(validItems, countOutliers);
+  const runs = yield* findOutliers(items);
+  if (runs.length === 0) return items;
+  const outlierFlags = new Uint8Array(items.length);
+  yield* forEachInBatches(runs, (run) => outlierFlags.fill(1, run.startIndex, run.endIndex));
+  const validItems = yield* filterInBatches(items, (_item, index) => outlierFlags[index] === 0);
+  return yield* removeOutliers(validItems, findOutliers);
 }
 
 /** Returns each run of consecutive `items` that its subsequence `keptItems` lacks. */

@@ -1,8 +1,9 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import type { CleanUpKind, CleanUpResult } from '../detectors/findings';
+import { SPIKE_KINDS, type CleanUpKind, type CleanUpResult } from '../detectors/findings';
 import type { WorkoutContent } from '../model/workout';
 import { pauseLongStops } from './pauseLongStops';
+import { removeAltitudeFaults } from './removeAltitudeFaults';
 import { removeGpsSpikes } from './removeGpsSpikes';
 import { removeSensorFaults } from './removeSensorFaults';
 
@@ -18,10 +19,11 @@ export interface CleanUpFinding {
 }
 
 /** In the order of application: a spike during a stop would hide the stop. */
-export const CLEAN_UP_KINDS: readonly CleanUpKind[] = ['gps', 'heartRate', 'power', 'stops'];
+export const CLEAN_UP_KINDS: readonly CleanUpKind[] = [...SPIKE_KINDS, 'stops'];
 
 const CLEANERS: Record<CleanUpKind, Cleaner> = {
   gps: removeGpsSpikes,
+  altitude: removeAltitudeFaults,
   heartRate: (content) => removeSensorFaults(content, 'heartRate'),
   power: (content) => removeSensorFaults(content, 'power'),
   stops: pauseLongStops,

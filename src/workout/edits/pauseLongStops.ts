@@ -33,7 +33,7 @@ function* findLongStops(content: WorkoutContent): Task<TimeRange[]> {
   };
   const slices = yield* computeMotionSlices(content);
   yield* forEachInBatches(slices, visitSlice);
-  const { start, end } = findIdleEdges(slices);
+  const { start, end } = yield* findIdleEdges(slices);
   const activeRange = {
     startMs: start?.timeMs ?? content.startMs,
     endMs: end?.timeMs ?? content.endMs,

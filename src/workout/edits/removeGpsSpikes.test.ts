@@ -28,6 +28,7 @@ describe('removeGpsSpikes', () => {
     { name: 'two spikes with one valid point between them', indexes: [100, 102] },
     { name: 'the points before the first true fix', indexes: [0, 1, 2] },
     { name: 'a spike soon after the start', indexes: [5, 6, 7] },
+    { name: 'a stray start and a spike after it', indexes: [0, 1, 40, 41] },
     { name: 'stray points at the end', indexes: [299, 300] },
   ])('removes $name', ({ indexes }) => {
     const { content } = removeSpikes(displacePoints(TRUE_ROUTE, indexes, 200));
@@ -51,6 +52,16 @@ describe('removeGpsSpikes', () => {
 
   it('leaves a drive alone', () => {
     expect(removeSpikes(buildRoute([300, 3], [20, 35])).faults).toEqual([]);
+  });
+
+  it('leaves the points after a tunnel near the end alone', () => {
+    expect(removeSpikes(buildRoute([300, 3], [59, 0], [1, 180], [20, 3])).faults).toEqual([]);
+  });
+
+  it('keeps a start whose offset is less than its length', () => {
+    const indexes = Array.from({ length: 60 }, (_, index) => index);
+
+    expect(removeSpikes(displacePoints(TRUE_ROUTE, indexes, 70)).faults).toEqual([]);
   });
 
   it('leaves a change of position during a pause alone', () => {

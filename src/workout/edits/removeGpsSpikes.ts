@@ -6,11 +6,11 @@ import { updateDependents } from './dependents/updateDependents';
 
 /** Removes the points of each GPS spike, and with them what it added to the distance and the climb. */
 export function* removeGpsSpikes(content: WorkoutContent): Task<CleanUpResult> {
-  const { spikes, cleanRoute } = yield* findGpsSpikes(content);
-  if (spikes.length === 0) return { content, faults: [] };
+  const { faults, cleanRoute } = yield* findGpsSpikes(content);
+  if (faults.length === 0) return { content, faults };
   const edited = { ...content, route: cleanRoute };
   return {
-    content: yield* updateDependents(content, edited, { routeRanges: spikes }),
-    faults: spikes,
+    content: yield* updateDependents(content, edited, { routeRanges: faults }),
+    faults,
   };
 }

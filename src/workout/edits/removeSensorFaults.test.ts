@@ -34,6 +34,11 @@ describe('removeSensorFaults for heart rate', () => {
       intervalSec: 1,
     },
     {
+      name: 'a sprint after which the sensor loses the pulse',
+      values: [...Array(60).fill(135), 150, 165, 180, 195, ...Array(60).fill(130)],
+      intervalSec: 5,
+    },
+    {
       name: 'true values between two long dropouts',
       values: [...Array(150).fill(150), ...Array(80).fill(70), 150, 150, ...Array(80).fill(70)],
       intervalSec: 1,
@@ -42,6 +47,19 @@ describe('removeSensorFaults for heart rate', () => {
     const heartRate = buildInstantSeries('heartRate', values, intervalSec);
 
     expect(listCleanValues('heartRate', { heartRate })).toEqual(values);
+  });
+
+  it('removes an extreme value between samples a minute apart', () => {
+    const heartRate = buildInstantSeries('heartRate', [150, 228, 152], 60);
+
+    expect(listCleanValues('heartRate', { heartRate })).toEqual([150, 152]);
+  });
+
+  it('removes the first three minutes of a dry chest strap', () => {
+    const trueValues = Array(200).fill(130);
+    const heartRate = buildInstantSeries('heartRate', [...Array(36).fill(208), ...trueValues], 5);
+
+    expect(listCleanValues('heartRate', { heartRate })).toEqual(trueValues);
   });
 
   it('removes a series that has only impossible values', () => {
@@ -84,6 +102,7 @@ describe('removeSensorFaults for power', () => {
 
   it.each([
     { name: 'removes zeros while the pedals turn', rpm: 85, expected: [200, 210] },
+    { name: 'keeps zeros while the pedals slow down', rpm: 50, expected: [200, 0, 0, 210] },
     { name: 'keeps zeros while coasting', rpm: 0, expected: [200, 0, 0, 210] },
   ])('$name', ({ rpm, expected }) => {
     const power = buildInstantSeries('power', [200, 0, 0, 210]);

@@ -17,6 +17,7 @@ import { useCleanUpPreview } from './useCleanUpPreview';
 
 const ICON_KINDS: Record<CleanUpKind, MetricIconKind> = {
   gps: 'distance',
+  altitude: 'elevation',
   heartRate: 'heartRate',
   power: 'power',
   stops: 'time',
