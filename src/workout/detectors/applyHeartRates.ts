@@ -2,7 +2,7 @@ import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches
 import { getQuantile, selectEvenly } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { MAX_RESTING_HEART_RATE, MIN_RESTING_DROP_BPM } from '../series/restingHeartRate';
-import type { MotionSlice } from './motionSlices';
+import type { MotionSlice, MotionState } from './motionSlices';
 
 const PROBE_COUNT = 500;
 /** Above the median, so that a long walk after the workout does not set its level. */
@@ -65,7 +65,7 @@ export function* applyHeartRates(slices: MotionSlice[], walkingSpeed: number): T
   if (!levels) return slices;
   const effortFlags = yield* flagStationaryEfforts(slices, levels.minEffortBpm);
 
-  const getState = (slice: MotionSlice, index: number): MotionSlice['state'] => {
+  const getState = (slice: MotionSlice, index: number): MotionState => {
     const { state, speed, heartRate } = slice;
     if (state === 'still') return effortFlags[index] ? 'active' : state;
     if (state === 'paused' || speed === null || heartRate === null) return state;

@@ -14,7 +14,7 @@ const SUSTAINED_COUNT = 3 * SLICES_PER_MINUTE;
 /** The time in which a car gets from its parking space up to speed. */
 const PARKING_COUNT = SLICES_PER_MINUTE;
 /** More movement beyond a drive than this, or than this fraction of all, is a workout too. */
-const MAX_WALK_COUNT = 10 * SLICES_PER_MINUTE;
+export const MAX_WALK_COUNT = 10 * SLICES_PER_MINUTE;
 const MAX_WALK_FRACTION = 1 / 3;
 
 /** Returns the index after the last `driving` slice that precedes the workout, or 0. */

@@ -1,4 +1,4 @@
-import { filterInBatches } from '@/utils/batches';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import { countDriveSlices } from './countDriveSlices';
@@ -15,7 +15,8 @@ function* findIdleEdge(
   edge: TrimSuggestion['edge'],
 ): Task<TrimSuggestion | null> {
   const driveCount = yield* countDriveSlices(slices);
-  const rest = yield* findRest(slices.slice(driveCount));
+  const states = yield* mapInBatches(slices.slice(driveCount), ({ state }) => state);
+  const rest = yield* findRest(states);
   if (!rest) return null;
   const { startMs, endMs } = slices[driveCount + rest.endIndex];
   const timeMs = edge === 'start' ? startMs : endMs;

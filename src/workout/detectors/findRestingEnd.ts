@@ -7,7 +7,7 @@ import { MAX_RESTING_HEART_RATE, MIN_RESTING_DROP_BPM } from '../series/restingH
 import { getHeartRateLevels, getHeartRateQuantile } from './applyHeartRates';
 import type { TrimSuggestion } from './findings';
 import { findRest } from './findRest';
-import { SLICE_DURATION_MS, type MotionSlice } from './motionSlices';
+import { SLICE_DURATION_MS, type MotionSlice, type MotionState } from './motionSlices';
 
 /** Longer than a cool-down. */
 const MIN_RESTING_DURATION_MS = 20 * 60_000;
@@ -40,22 +40,20 @@ export function* findRestingEnd(
   if (!levels) return null;
 
   const movementFlags = yield* flagSensorMovement(content, slices.length);
-  const getState = ({ state, heartRate }: MotionSlice, index: number): MotionSlice['state'] => {
+  const getState = ({ state, heartRate }: MotionSlice, index: number): MotionState => {
     if (state !== 'unknown') return state;
     if ((heartRate ?? 0) >= levels.minEffortBpm) return 'active';
     if ((heartRate ?? 0) > MAX_RESTING_HEART_RATE || movementFlags[index]) return 'easy';
     // Like a pause, a time without samples neither counts as rest nor ends it.
     return heartRate === null ? 'paused' : 'still';
   };
-  const fromEnd = yield* mapInBatches(slices, (slice, index) => ({
-    ...slice,
-    state: getState(slice, index),
-  }));
-  const rest = yield* findRest(fromEnd.reverse(), MIN_SEPARATION_MS);
+  const states = yield* mapInBatches(slices, getState);
+  const rest = yield* findRest(states.reverse(), MIN_SEPARATION_MS);
   if (!rest || rest.stillMs < MIN_RESTING_DURATION_MS) return null;
 
-  const workoutBpm = getHeartRateQuantile(fromEnd.slice(rest.endIndex), 0.5) ?? 0;
-  const restingBpm = getHeartRateQuantile(fromEnd.slice(0, rest.endIndex), 0.5) ?? Infinity;
+  const restIndex = slices.length - rest.endIndex;
+  const workoutBpm = getHeartRateQuantile(slices.slice(0, restIndex), 0.5) ?? 0;
+  const restingBpm = getHeartRateQuantile(slices.slice(restIndex), 0.5) ?? Infinity;
   if (workoutBpm - restingBpm < MIN_RESTING_DROP_BPM) return null;
-  return { edge: 'end', reason: 'resting', timeMs: fromEnd[rest.endIndex].endMs };
+  return { edge: 'end', reason: 'resting', timeMs: slices[restIndex].startMs };
 }

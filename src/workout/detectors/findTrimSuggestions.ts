@@ -1,19 +1,42 @@
 import type { Task } from '@/utils/task';
+import { clipRange } from '@/utils/timeRanges';
 import type { WorkoutContent } from '../model/workout';
 import { setSamples } from '../series/contentSeries';
+import { MAX_RESTING_HEART_RATE } from '../series/restingHeartRate';
+import { MAX_WALK_COUNT } from './countDriveSlices';
 import { findIdleEdges } from './findIdleEdges';
 import type { TrimSuggestion } from './findings';
 import { findRestingEnd } from './findRestingEnd';
 import { findSpikes, type SpikeReport } from './findSpikes';
-import { computeMotionSlices, isAthleteMoving } from './motionSlices';
+import {
+  computeMotionSlices,
+  hasDetailedDistance,
+  isAthleteMoving,
+  SLICE_DURATION_MS,
+  type MotionSlice,
+} from './motionSlices';
 
-/** Clears most workouts without their distance curve, which costs more than all the rest. */
-function* isRouteActiveAtEdges(content: WorkoutContent): Task<boolean> {
-  if (content.route.length === 0 || !content.series.distance) return false;
-  const slices = yield* computeMotionSlices(setSamples(content, 'distance', []));
-  if (slices.at(0)?.speed === null || slices.at(-1)?.speed === null) return false;
-  const { start, end } = yield* findIdleEdges(slices);
-  return !start && !end && slices.some(isAthleteMoving);
+/** Leaves too few slices beyond `MAX_WALK_COUNT` for an idle edge. */
+const EDGE_WINDOW_MS = (MAX_WALK_COUNT + 15) * SLICE_DURATION_MS;
+
+/** Clears most workouts by their first and last minutes, without the distance curve. */
+function* isActiveAtEdges(content: WorkoutContent): Task<boolean> {
+  const { startMs, endMs } = content;
+  const isHeartRateDecisive = !hasDetailedDistance(content);
+  const isMoving = (slice: MotionSlice): boolean =>
+    slice.state === 'unknown'
+      ? isHeartRateDecisive && (slice.heartRate ?? 0) > MAX_RESTING_HEART_RATE
+      : isAthleteMoving(slice);
+  for (const window of [
+    { startMs, endMs: startMs + EDGE_WINDOW_MS },
+    { startMs: endMs - EDGE_WINDOW_MS, endMs },
+  ]) {
+    const part = { ...setSamples(content, 'distance', []), ...clipRange(window, content) };
+    const slices = yield* computeMotionSlices(part);
+    const hasDrive = slices.some(({ state }) => state === 'driving');
+    if (hasDrive || slices.filter(isMoving).length <= MAX_WALK_COUNT) return false;
+  }
+  return true;
 }
 
 /**
@@ -25,7 +48,7 @@ export function* findTrimSuggestions(
   spikeReport?: SpikeReport,
 ): Task<TrimSuggestion[]> {
   const { filteredContent, faultsByKind } = spikeReport ?? (yield* findSpikes(content));
-  if (yield* isRouteActiveAtEdges(filteredContent)) return [];
+  if (yield* isActiveAtEdges(filteredContent)) return [];
   const slices = yield* computeMotionSlices(filteredContent, faultsByKind.gps);
   const { start, end } = yield* findIdleEdges(slices);
   return [start, end ?? (yield* findRestingEnd(content, slices))].filter((cut) => cut !== null);

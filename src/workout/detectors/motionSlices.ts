@@ -15,9 +15,11 @@ import { getSamples } from '../series/contentSeries';
 import { createValueReader } from '../series/valueAtTime';
 import { applyHeartRates } from './applyHeartRates';
 
+/** `active` is certainly part of the workout. `easy` is movement that need not be, such as a walk. */
+export type MotionState = 'active' | 'easy' | 'still' | 'paused' | 'driving' | 'unknown';
+
 export interface MotionSlice extends TimeRange {
-  /** `active` is certainly part of the workout. `easy` is movement that need not be, such as a walk. */
-  state: 'active' | 'easy' | 'still' | 'paused' | 'driving' | 'unknown';
+  state: MotionState;
   speed: number | null;
   heartRate: number | null;
 }
@@ -101,7 +103,7 @@ export function* computeMotionSlices(
   const { vehicleSpeed, walkingSpeed } = getSpeedLimits(content.activityType);
   const boundaries = yield* listBoundaries(content);
 
-  const getState = (speed: number | null, index: number): MotionSlice['state'] => {
+  const getState = (speed: number | null, index: number): MotionState => {
     if (speed === null) return 'unknown';
     if (speed > vehicleSpeed) return 'driving';
     const movingState = speed > walkingSpeed ? 'active' : 'easy';
