@@ -4,6 +4,7 @@ import React, { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { findActivities } from '@/history/search/findActivities';
 import { ACTIVITY_APPEARANCE, ACTIVITY_GROUPS } from '@/presentation/activityAppearance';
 import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
@@ -56,12 +57,9 @@ const ActivityPickerSheet: React.FC<ActivityPickerSheetProps> = ({
   const { summaries } = useWorkoutHistory();
   const [searchText, setSearchText] = useState('');
 
-  const query = searchText.trim().toLowerCase();
-  const matchingTypes = ACTIVITY_TYPES.filter((type) => {
-    const { label, noun, icon } = ACTIVITY_APPEARANCE[type];
-    const keywords = `${label} ${type} ${noun} ${icon}`.toLowerCase();
-    return !activityFallbacks[type] && keywords.includes(query);
-  });
+  // A search for an activity that the store lacks finds the one that it is saved as.
+  const foundTypes = findActivities(searchText).map((type) => activityFallbacks[type] ?? type);
+  const matchingTypes = ACTIVITY_TYPES.filter((type) => foundTypes.includes(type));
   const usedTypes = new Set(summaries.map((summary) => summary.activityType));
   const sections = groupActivities(matchingTypes, [...usedTypes].slice(0, RECENT_TYPE_COUNT));
 

@@ -36,7 +36,7 @@ export function groupByMonth(
 ): MonthSection[] {
   const sectionsByMonth = new Map<number, MonthSection>();
   for (const workout of workouts) {
-    const { year, monthIndex } = workout;
+    const [year, monthIndex] = [workout.year, workout.month - 1];
     const monthNumber = year * 12 + monthIndex;
     let section = sectionsByMonth.get(monthNumber);
     if (!section) {

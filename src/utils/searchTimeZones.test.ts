@@ -7,6 +7,11 @@ describe('searchTimeZones', () => {
     ['new york', 'America/New_York'],
     ['Zürich', 'Europe/Zurich'],
     ['buenos', 'America/Argentina/Buenos_Aires'],
+    ['utc', 'UTC'],
+    ['UTC+2', '+02:00'],
+    ['gmt -3:30', '-03:30'],
+    ['+0545', '+05:45'],
+    ['pst', 'America/Los_Angeles'],
     ['Mumbai', 'Asia/Kolkata'],
   ])('finds “%s”', (searchText, expectedZone) => {
     expect(completeTask(searchTimeZones(searchText, []))).toEqual([expectedZone]);

@@ -1,9 +1,12 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { COMMON_ZONE_KEYWORDS, TIME_ZONE_NAMES } from '@/constants/timeZones';
 import type { Task } from './task';
-import { isKnownTimeZone } from './timeZone';
+import { formatUtcOffset, isKnownTimeZone } from './timeZone';
 
 /** Each result needs its own `Intl.DateTimeFormat`, which is slow to construct on a phone. */
 const MAX_RESULT_COUNT = 24;
+/** "UTC+2", "gmt -3:30" and "+0545". */
+const OFFSET_PATTERN = /^(?:utc|gmt)? *([-+−]) *(1[0-4]|0?\d)(?::?(00|30|45))?$/i;
 
 /** Returns lower-case words without accents. */
 function splitWords(text: string): string[] {
@@ -19,11 +22,20 @@ function isZoneMatch(zoneName: string, queryWords: readonly string[]): boolean {
   return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
 }
 
+function parseFixedOffset(text: string): string | null {
+  const [, sign, hours, minutes = 0] = OFFSET_PATTERN.exec(text.trim()) ?? [];
+  if (!sign) return null;
+  const offsetMs = (Number(hours) * minutesInHour + Number(minutes)) * millisecondsInMinute;
+  return formatUtcOffset(sign === '+' ? offsetMs : -offsetMs);
+}
+
 /** Returns matching zones that this device knows: `preferredZones`, common ones, then the rest. */
 export function* searchTimeZones(
   searchText: string,
   preferredZones: readonly string[],
 ): Task<string[]> {
+  const fixedOffset = parseFixedOffset(searchText);
+  if (fixedOffset) return [fixedOffset];
   const queryWords = splitWords(searchText);
   const candidates = new Set([
     ...preferredZones,

@@ -1,10 +1,16 @@
 import type { UnitSystem } from '@/types/settings';
 import { LONG_DISTANCE_UNITS } from '@/workout/model/units';
-import type { Quantity } from './quantity';
 import type { WorkoutPredicate } from './searchIndex';
 
-/** `max` is exclusive. A workout without a distance matches no distance, not even "under 5 km". */
-export function matchQuantity({ field, min, max }: Omit<Quantity, 'value'>): WorkoutPredicate {
+interface AmountRange {
+  field: 'distanceM' | 'durationSec';
+  min: number;
+  /** Exclusive. */
+  max: number;
+}
+
+/** A workout without a distance matches no distance, not even "under 5 km". */
+export function matchQuantity({ field, min, max }: AmountRange): WorkoutPredicate {
   return ({ summary }) => {
     const value = summary[field];
     return value !== null && value > 0 && value >= min && value < max;
@@ -16,7 +22,7 @@ export type Bounds = Partial<Record<'min' | 'max' | 'above' | 'below', number | 
 
 /** Compares values as a list row shows them: 4,998 m is listed as 5.00 km, so it is "5 km or more". */
 export function matchBounds(
-  field: Quantity['field'],
+  field: AmountRange['field'],
   { min, max, above, below }: Bounds,
   units: UnitSystem,
 ): WorkoutPredicate {

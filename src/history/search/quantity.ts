@@ -1,99 +1,126 @@
+import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
-import { parseElapsedTime } from '@/utils/inputParsing';
-import { LONG_DISTANCE_UNITS, METERS_PER_MILE, METERS_PER_YARD } from '@/workout/model/units';
-import { listPrefixes } from './keywords';
+import { METERS_PER_MILE, METERS_PER_YARD } from '@/workout/model/units';
+import { createPrefixSource } from './keywords';
 
-/** A typed distance or duration, in the unit of the summary's `field`. */
-export interface Quantity {
-  field: 'distanceM' | 'durationSec';
+export const QUANTITY_FIELDS = ['distanceM', 'durationSec', 'minuteOfDay'] as const;
+
+interface SearchUnit {
+  field: (typeof QUANTITY_FIELDS)[number];
+  /** The size of the unit, in that of `field`. */
+  factor: number;
+  /** The first is its symbol. */
+  names: readonly string[];
+}
+
+/** A typed distance, duration or time of day, in the unit of `field`. */
+export interface Quantity extends SearchUnit {
   value: number;
   /** The range that passes for `value`, as a 10.24 km run does for "10k". `max` is exclusive. */
   min: number;
   max: number;
 }
 
-interface SearchUnit {
-  field: Quantity['field'];
-  factor: number;
-  names: readonly string[];
+function defineUnit(field: SearchUnit['field'], factor: number, names: string): SearchUnit {
+  return { field, factor, names: names.split(' ') };
 }
 
-const MINUTES: SearchUnit = { field: 'durationSec', factor: 60, names: ['minutes', 'mins'] };
-const METERS: SearchUnit = { field: 'distanceM', factor: 1, names: ['meters', 'metres'] };
+const KILOMETERS = defineUnit('distanceM', 1000, 'km kms ks kilometers kilometres');
+const MILES = defineUnit('distanceM', METERS_PER_MILE, 'mi miles milers');
+const YARDS = defineUnit('distanceM', METERS_PER_YARD, 'yd yds yards');
+const METERS = defineUnit('distanceM', 1, 'm meters metres');
+const HOURS = defineUnit('durationSec', secondsInHour, 'h hrs hours');
+const MINUTES = defineUnit('durationSec', secondsInMinute, 'min mins minutes');
+/** A typed unit is the first here with a name that starts with it. */
+const UNITS = [KILOMETERS, MILES, YARDS, HOURS, MINUTES, METERS];
 
-/** A typed unit is the first here with a name that starts with it: "k", "mi", "min", "hr". */
-const SEARCH_UNITS: readonly SearchUnit[] = [
-  { field: 'distanceM', factor: 1000, names: ['kms', 'ks', 'kilometers', 'kilometres'] },
-  { field: 'distanceM', factor: METERS_PER_MILE, names: ['miles', 'milers'] },
-  { field: 'distanceM', factor: METERS_PER_YARD, names: ['yards', 'yds'] },
-  { field: 'durationSec', factor: 3600, names: ['hours', 'hrs'] },
-  MINUTES,
-  METERS,
-];
+export const UNIT_SOURCE = `${createPrefixSource(UNITS.flatMap(({ names }) => names))}|am|pm`;
 
-const TOLERANCE_RATIOS = { distanceM: 0.02, durationSec: 0.05 };
-/** "45m" and "120m" are minutes; "400m" and "1500m" are meters. */
+const TOLERANCE_FRACTIONS = { distanceM: 0.02, durationSec: 0.05, minuteOfDay: 0 };
+/** "10k" is any 10.x km, but "1k" is not 1.9 km. */
+const MAX_EXCESS_FRACTION = 0.1;
+/** "45m" and "120m" are likelier minutes; "400m" and "1500" are likelier meters. */
 const MIN_METER_AMOUNT = 200;
+/** "sub 4" is hours, and "sub 25" is minutes. */
+const MIN_MINUTE_AMOUNT = 10;
 
-const UNIT_NAMES = SEARCH_UNITS.flatMap(({ names }) => names);
-const UNIT_SOURCE = UNIT_NAMES.flatMap(listPrefixes).join('|');
-/** Asserts that no unit follows: the number in "march 10 km" is not a day. */
-export const NO_UNIT_SOURCE = String.raw`(?! (?:${UNIT_SOURCE})\b)`;
-const NUMBER_SOURCE = String.raw`\d+(?:[.,]\d*)?|[.,]\d+`;
-/** "52:18" and "1:05:30". */
-const CLOCK_SOURCE = String.raw`\d+(?::[0-5]\d){1,2}`;
-/** "1 h 30 min" and "1h30", and "1h 30" at the end of the text. */
-const HOURS_AND_MINUTES_SOURCE = String.raw`\d+ ?h(?:ours?|rs?)?(?: and)? ?[0-5]?\d(?: ?m(?:in[a-z]*)?|$)|\d+h[0-5]\d`;
-
-/** Matches the text of one quantity. It has no capturing group. */
-export const QUANTITY_SOURCE = `${CLOCK_SOURCE}|${HOURS_AND_MINUTES_SOURCE}|(?:${NUMBER_SOURCE})(?: ?(?:${UNIT_SOURCE}))?`;
-
-const AMOUNT_PATTERN = new RegExp(`^(${NUMBER_SOURCE}) ?([a-z]*)$`);
-
-function findUnit(unitText: string, amount: number): SearchUnit | undefined {
-  if (unitText === 'm') return amount < MIN_METER_AMOUNT ? MINUTES : METERS;
-  return SEARCH_UNITS.find(({ names }) => names.some((name) => name.startsWith(unitText)));
-}
-
-/** For a figure copied from a list row. `step` is the size of its last digit. */
-function createExactQuantity(field: Quantity['field'], value: number, step: number): Quantity {
-  return { field, value, min: value - step / 2, max: value + step / 2 };
-}
-
-function createRoundQuantity(field: Quantity['field'], value: number, step: number): Quantity {
-  const tolerance = value * TOLERANCE_RATIOS[field];
-  return { field, value, min: value - tolerance, max: value + Math.max(step, tolerance) };
-}
-
-function parseAmount(numberText: string, unitText: string): Quantity | null {
+function createAmount(
+  numberText: string,
+  unit: SearchUnit,
+  maxExcess = MAX_EXCESS_FRACTION,
+): Quantity {
   // A swim is listed as "2,000 m", but "42,195 km" has a decimal comma.
-  const isGrouped = /^\d+[.,]\d{3}$/.test(numberText) && /^(m$|me|y)/.test(unitText);
+  const isGrouped = /^\d+[.,]\d{3}$/.test(numberText) && (unit === METERS || unit === YARDS);
   const decimalText = numberText.replace(/[.,]/, isGrouped ? '' : '.');
-  const unit = findUnit(unitText, Number(decimalText));
-  if (!unit) return null;
-
-  const { field, factor } = unit;
-  const value = Number(decimalText) * factor;
-  if (field === 'durationSec') return createRoundQuantity(field, value, MINUTES.factor);
+  const value = Number(decimalText) * unit.factor;
   const fractionDigits = decimalText.split('.')[1]?.length ?? 0;
-  const createQuantity = fractionDigits === 2 ? createExactQuantity : createRoundQuantity;
-  return createQuantity(field, value, factor / 10 ** fractionDigits);
+  const isDistance = unit.field === 'distanceM';
+  const step = isDistance ? unit.factor / 10 ** fractionDigits : secondsInMinute;
+  // Two decimals are copied from a list row.
+  if (isDistance && fractionDigits === 2) return createExactQuantity(unit, value, step);
+  const tolerance = value * TOLERANCE_FRACTIONS[unit.field];
+  const excess = Math.max(Math.min(step, value * maxExcess), tolerance);
+  return { ...unit, value, min: value - tolerance, max: value + excess };
 }
 
-/**
- * Parses text that matches `QUANTITY_SOURCE`. A number without a unit is a distance in the athlete's
- * units. Returns null for an unknown unit.
- */
-export function parseQuantity(text: string, format: DisplayFormat): Quantity | null {
-  const [, numberText, unitText] = text.match(AMOUNT_PATTERN) ?? [];
-  if (numberText) {
-    return parseAmount(numberText, unitText || LONG_DISTANCE_UNITS[format.units].label);
+function createExactQuantity(unit: SearchUnit, value: number, step: number): Quantity {
+  return { ...unit, value, min: value - step / 2, max: value + step / 2 };
+}
+
+/** `period` is "am", "pm" or empty. Without a `minute`, the whole hour matches. */
+function createTimeOfDay(hour: number, minute: number | null, period: string): Quantity {
+  const hourOfDay = period ? (hour % 12) + (period === 'pm' ? 12 : 0) : hour;
+  const value = hourOfDay * minutesInHour + (minute ?? 0);
+  const max = value + (minute === null ? minutesInHour : 1);
+  return { field: 'minuteOfDay', factor: 1, names: [], value, min: value, max };
+}
+
+/** Returns the readings of a number with a unit. In a range, `scaleText` is its upper end. */
+export function parseAmount(
+  numberText: string,
+  unitText: string,
+  scaleText = numberText,
+): Quantity[] {
+  if (/^[ap]m$/.test(unitText)) {
+    const [hour, minute = null] = numberText.split(/[.,]/).map(Number);
+    return [createTimeOfDay(hour, minute, unitText)];
   }
-  // Few workouts last under ten minutes, so "over 1:30" is hours and minutes and "52:18" is not.
-  if (/h|^\d:\d\d$/.test(text)) {
-    const [hours, minutes] = text.split(/\D+/).map(Number);
-    return createRoundQuantity('durationSec', hours * 3600 + minutes * 60, MINUTES.factor);
-  }
-  const durationSec = parseElapsedTime(text).value;
-  return durationSec === null ? null : createExactQuantity('durationSec', durationSec, 1);
+  const isLarge = createAmount(scaleText, METERS).value >= MIN_METER_AMOUNT;
+  const units =
+    unitText === 'm'
+      ? [...(isLarge ? [] : [MINUTES]), METERS]
+      : UNITS.filter(({ names }) => names.some((name) => name.startsWith(unitText))).slice(0, 1);
+  return units.map((unit) => createAmount(numberText, unit));
+}
+
+/** Returns the readings of a number without a unit. Its decimals may be yet to come. */
+export function parseNumber(numberText: string, format: DisplayFormat): Quantity[] {
+  const [longUnit, shortUnit] = format.units === 'metric' ? [KILOMETERS, METERS] : [MILES, YARDS];
+  const amount = createAmount(numberText, METERS).value;
+  const units =
+    amount >= MIN_METER_AMOUNT
+      ? [shortUnit, longUnit]
+      : [longUnit, amount < MIN_MINUTE_AMOUNT ? HOURS : MINUTES];
+  return units.map((unit) => createAmount(numberText, unit, 1));
+}
+
+export function createDuration(hours: number, minutes: number): Quantity {
+  return createAmount(String(hours * minutesInHour + minutes), MINUTES);
+}
+
+/** "7:30" is a duration of 7 h 30 min, one of 7 min 30 s, or a start time. */
+export function parseClock(clockText: string, period: string, format: DisplayFormat): Quantity[] {
+  const parts = clockText.split(':').map(Number);
+  const [first, second] = parts;
+  if (period) return [createTimeOfDay(first, second, period)];
+  const durationSec = parts.reduce((sum, part) => sum * secondsInMinute + part);
+  const listedDuration = createExactQuantity(MINUTES, durationSec, 1);
+  if (parts.length > 2 || first >= 24) return [listedDuration];
+  const periods = format.uses24HourClock ? [''] : ['', 'pm'];
+  return [
+    // Few workouts last under ten minutes, so "over 1:30" is hours and minutes.
+    ...(first < MIN_MINUTE_AMOUNT ? [createDuration(first, second)] : []),
+    listedDuration,
+    ...periods.map((candidate) => createTimeOfDay(first, second, candidate)),
+  ];
 }

@@ -4,21 +4,20 @@ import { toWallClockDate } from '@/utils/timeZone';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { toCalendarDate } from './calendarDate';
 import type { CalendarDate } from './filter';
-import { getDateKeywords, getNameKeywords } from './keywords';
+import { normalizeText, toKeywordText } from './keywords';
+import { toPartialDate, type PartialDate } from './partialDate';
 
 /** A zone conversion goes through `Intl`, which costs far more than typical per-item work. */
 const INDEX_BATCH_SIZE = 50;
 
 /** A workout with the values that search compares. Dates and times are in the workout's zone. */
-export interface IndexedWorkout {
+export interface IndexedWorkout extends Required<PartialDate> {
   summary: WorkoutSummary;
   date: CalendarDate;
-  year: number;
-  /** 0 is January. */
-  monthIndex: number;
-  dayOfMonth: number;
+  /** 0 is Sunday. */
+  weekday: number;
   minuteOfDay: number;
-  /** In the form that `toKeywordText` returns. */
+  /** The words of the source name, the title and the notes, each between spaces. */
   keywords: string;
 }
 
@@ -29,14 +28,14 @@ const indexedWorkoutCache = new WeakMap<WorkoutSummary, IndexedWorkout>();
 
 function indexWorkout(summary: WorkoutSummary): IndexedWorkout {
   const start = toWallClockDate(summary.startMs, summary.timeZone);
+  const texts = [summary.sourceName, summary.title, summary.notes];
   return {
     summary,
     date: toCalendarDate(start),
-    year: start.getFullYear(),
-    monthIndex: start.getMonth(),
-    dayOfMonth: start.getDate(),
+    ...toPartialDate(start),
+    weekday: start.getDay(),
     minuteOfDay: start.getHours() * 60 + start.getMinutes(),
-    keywords: getNameKeywords(summary.activityType, summary.sourceName) + getDateKeywords(start),
+    keywords: `${toKeywordText(normalizeText(texts.join(' ')))} `,
   };
 }
 

@@ -32,6 +32,14 @@ describe('the search field', () => {
     expect(getListedActivities()).toEqual(['Running', 'Cycling']);
   });
 
+  it('shows how the text was understood', async () => {
+    await renderHistory();
+
+    await searchWorkouts('walk over 5k');
+
+    expect(screen.getByLabelText('Searching for: Walking; Over 5 km')).toBeOnTheScreen();
+  });
+
   it('finds a workout beyond the first page', async () => {
     const healthStore = new InMemoryHealthStore();
     seedDailyRuns(healthStore, 200);
@@ -83,6 +91,19 @@ describe('the filter sheet', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter 60 min or more.');
     expect(screen.getByRole('button', { name: /^Show/ })).toBeDisabled();
+  });
+
+  it('keeps the applied range when it is closed with an invalid maximum', async () => {
+    await renderHistory();
+    await pressButton('Filter');
+    await typeText('Minimum distance', '20');
+    await pressButton(/^Show/);
+    await pressButton('Filter');
+
+    await typeText('Maximum distance', '5');
+    await pressButton('Close');
+
+    await waitFor(() => expect(getListedActivities()).toEqual(['Cycling']));
   });
 
   it('moves the first day along when the last day is set before it', async () => {

@@ -3,6 +3,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import StateMessage from '@/components/common/StateMessage';
+import SearchChips from '@/components/SearchChips';
 import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
@@ -31,13 +32,14 @@ const ResultList: React.FC<ResultListProps> = ({
   onRemoveChip,
   onClearSearch,
 }) => {
-  const { results, filterChips, searchKey } = search;
+  const { results, terms, filterChips, searchKey } = search;
   const { isLoading } = useWorkoutHistory();
   if (workouts.length === 0) return <MonthList workouts={workouts} emptyState={<EmptyHistory />} />;
 
   const isSearching = searchKey !== '';
   const header = (
     <View style={styles.header}>
+      <SearchChips terms={terms} />
       {filterChips.length > 0 && <ActiveFilterChips chips={filterChips} onRemove={onRemoveChip} />}
       <HistoryNotices />
       {!isSearching && <RecentWeeksCard workouts={workouts} />}

@@ -20,7 +20,7 @@ export interface BoundsField extends ParsedBounds {
 }
 
 interface FilterForm {
-  /** Omits a pair of bounds that has an error. */
+  /** A pair of bounds that has an error keeps the values that were applied before. */
   filter: FilterSet;
   duration: BoundsField;
   distance: BoundsField;
@@ -31,13 +31,14 @@ interface FilterForm {
 function useBoundsField(min: number | null, max: number | null, unit: DisplayUnit): BoundsField {
   const format = useDisplayFormat();
   const [texts, setTexts] = useState(() => formatBoundTexts(min, max, unit, format));
-  return { ...parseBoundTexts(texts, unit, format), unit, texts, setTexts };
+  const parsed = parseBoundTexts(texts, unit, format);
+  return { ...(parsed.error ? { ...parsed, min, max } : parsed), unit, texts, setTexts };
 }
 
 export function useFilterForm(initialFilter: FilterSet): FilterForm {
-  const { minDurSec, maxDurSec, minDistM, maxDistM } = initialFilter;
   const { units } = useDisplayFormat();
   const [choices, setChoices] = useState(initialFilter);
+  const { minDurSec, maxDurSec, minDistM, maxDistM } = choices;
   const duration = useBoundsField(minDurSec, maxDurSec, DURATION_UNIT);
   const distance = useBoundsField(minDistM, maxDistM, LONG_DISTANCE_UNITS[units]);
 

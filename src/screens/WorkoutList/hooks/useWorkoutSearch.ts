@@ -3,7 +3,8 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import type { FilterSet } from '@/history/search/filter';
 import { filterWorkouts } from '@/history/search/filterWorkouts';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
-import { searchWorkouts } from '@/history/search/searchWorkouts';
+import type { SearchTerm } from '@/history/search/searchTerm';
+import { runSearch } from '@/history/search/searchWorkouts';
 import { useNowMs } from '@/hooks/useNowMs';
 import { listFilterChips, type FilterChip } from '@/presentation/history/filterChips';
 
@@ -13,6 +14,8 @@ export interface WorkoutSearch {
   /** The workouts that match the search text, whatever the filter. */
   textMatches: readonly IndexedWorkout[];
   results: readonly IndexedWorkout[];
+  /** How the search text was understood. */
+  terms: readonly SearchTerm[];
   filterChips: readonly FilterChip[];
   /** Changes with the search text and the filter, and is empty when both are. */
   searchKey: string;
@@ -40,8 +43,8 @@ export function useWorkoutSearch(
   const nowMs = useNowMs();
   const format = useDisplayFormat();
   const debouncedText = useDebouncedText(searchText);
-  const textMatches = useMemo(
-    () => searchWorkouts(workouts, debouncedText, { format, nowMs }),
+  const { matches: textMatches, terms } = useMemo(
+    () => runSearch(workouts, debouncedText, { format, nowMs }),
     [workouts, debouncedText, format, nowMs],
   );
   return useMemo(() => {
@@ -50,8 +53,9 @@ export function useWorkoutSearch(
     return {
       textMatches,
       results: filterWorkouts(textMatches, filter, format.units),
+      terms,
       filterChips,
       searchKey,
     };
-  }, [textMatches, debouncedText, filter, format, nowMs]);
+  }, [textMatches, terms, debouncedText, filter, format, nowMs]);
 }
