@@ -26,6 +26,8 @@ describe('the detectors on the sample data', () => {
     ['longStop', ['1 stops']],
     ['twoParts', []],
     ['missingElevationGain', []],
+    ['deadBattery', []],
+    ['gpsDrift', []],
     ['missingAltitudes', []],
   ])('find in the %s workout exactly %j', (name, expected) => {
     expect(listDetections(buildProblemWorkout(name))).toEqual(expected);

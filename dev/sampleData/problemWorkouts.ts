@@ -9,6 +9,7 @@ import {
   removeElevationGain,
   separateAtPauses,
 } from './recordingFaults';
+import { addGpsDrift, stopAt15Km } from './routeFaults';
 import { getScheduledMs } from './sampleHistory';
 import { RECORDERS } from './workoutPlan';
 import { createSeedContent, createWorkoutSeed } from './workoutSeed';
@@ -56,6 +57,16 @@ const PROBLEMS = {
     start: [13, 9, 20],
     addFault: separateAtPauses,
   },
+  deadBattery: {
+    figures: planRun(21.0975, 270, 4),
+    start: [15, 17, 30],
+    addFault: stopAt15Km,
+  },
+  gpsDrift: {
+    figures: planRun(9.61, 342, 6),
+    start: [17, 18, 40],
+    addFault: addGpsDrift,
+  },
   missingAltitudes: {
     figures: { ...planWalk(6.8, 700, 14), recorder: RECORDERS.strava, levels: {} },
     start: [20, 10, 48],
@@ -80,12 +91,18 @@ function createDuplicates(nowMs: number): WorkoutSeed[] {
   ];
 }
 
-/** Returns the workout that has the named problem, or both parts for `twoParts`. */
-export function createProblemSeeds(name: ProblemName, nowMs: number): WorkoutSeed[] {
-  const { figures, start, addFault }: Problem = PROBLEMS[name];
+/** Returns the workout with the named problem as it really went. */
+export function createCleanSeed(name: ProblemName, nowMs: number): WorkoutSeed {
+  const { figures, start }: Problem = PROBLEMS[name];
   const [dayCount] = start;
   const startMs = getScheduledMs(nowMs, ...start);
-  const cleanSeed = createWorkoutSeed({ ...figures, seed: 9100 + dayCount, startMs });
+  return createWorkoutSeed({ ...figures, seed: 9100 + dayCount, startMs });
+}
+
+/** Returns the workout that has the named problem, or both parts for `twoParts`. */
+export function createProblemSeeds(name: ProblemName, nowMs: number): WorkoutSeed[] {
+  const { addFault }: Problem = PROBLEMS[name];
+  const cleanSeed = createCleanSeed(name, nowMs);
   const contents = [addFault(createSeedContent(cleanSeed))].flat();
   return contents.map(({ series, summaryStats, route, ...attributes }) => ({
     ...cleanSeed,

@@ -2,6 +2,7 @@ import { getDistanceM } from '@/utils/geo';
 import { setEntry } from '@/utils/setEntry';
 import { containsRange, subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample, SampledMetricKind } from '@/workout/model/metric';
+import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { sliceRoute } from '@/workout/route/routeSlices';
 import { setSamples } from '@/workout/series/contentSeries';
@@ -33,11 +34,16 @@ function replaceValues(
   return setSamples(content, kind, samples);
 }
 
-/** Moves a few points off course. Distance and speed follow, as in an app that filters nothing. */
+/** Moves a few points off course. */
 export function addGpsSpikes(content: WorkoutContent): WorkoutContent {
   const route = content.route.map((point, index) =>
     movePoint(point, SPIKE_OFFSETS_M[index] ?? 0, (2 * Math.PI * index) / content.route.length),
   );
+  return recordAlongRoute(content, route);
+}
+
+/** Replaces the route point for point. Distance and speed follow, as in an app that filters nothing. */
+export function recordAlongRoute(content: WorkoutContent, route: RoutePoint[]): WorkoutContent {
   const getStepM = (index: number): number => getDistanceM(route[index], route[index + 1]);
   const withDistance = sumTotals(replaceValues({ ...content, route }, 'distance', getStepM));
   return replaceValues(withDistance, 'speed', (index) => getStepM(index) / SAMPLE_INTERVAL_SEC);

@@ -2,6 +2,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import type { SeriesByKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
+import { createCleanSeed } from './problemWorkouts';
 import { createRecording } from './recording';
 import { getScheduledMs } from './sampleHistory';
 
@@ -48,6 +49,20 @@ function createTwoWorkouts(nowMs: number): string {
   return createMorningRun(nowMs).replace('</gpx>', walkText.slice(walkText.indexOf('<trk>')));
 }
 
+/** The organizer's file of the race in which the sample watch died. It has no times. */
+function createHalfMarathonCourse(nowMs: number): string {
+  const { route } = createCleanSeed('deadBattery', nowMs).createRecording();
+  const elements = route.map(
+    ({ lat, lon, altM }) =>
+      `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${altM?.toFixed(1)}</ele></trkpt>`,
+  );
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Sample planner" xmlns="http://www.topografix.com/GPX/1/1">
+<trk><trkseg>
+${elements.join('\n')}
+</trkseg></trk></gpx>`;
+}
+
 /** The files that the dev picker offers, by name. */
 export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array> = {
   'morning-run.gpx': createMorningRun,
@@ -59,6 +74,7 @@ export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array
     ),
   'planned-walk-no-times.gpx': (nowMs) =>
     createGpxText(planWalk(6.4, 700, 14), 8003, nowMs).replace(/<(time|extensions)>.*\n/g, ''),
+  'half-marathon.gpx': createHalfMarathonCourse,
   'two-workouts.gpx': createTwoWorkouts,
   'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
 };

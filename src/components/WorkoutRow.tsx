@@ -12,10 +12,11 @@ import ListRow from './common/ListRow';
 
 interface WorkoutRowProps {
   summary: WorkoutSummary;
+  onPress?: () => void;
 }
 
 /** The compact form of `WorkoutCard`, for a `RowGroup`. */
-const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary }) => {
+const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary, onPress }) => {
   const { activityType, startMs, timeZone, sourceName } = summary;
   const format = useDisplayFormat();
   const startText = formatRelativeDateTime(startMs, timeZone, format, useServices().getNowMs());
@@ -27,6 +28,7 @@ const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary }) => {
       leading={<ActivityIcon activityType={activityType} size={36} />}
       label={joinWithDots([ACTIVITY_APPEARANCE[activityType].label, ...statTexts])}
       description={joinWithDots([startText, sourceName])}
+      onPress={onPress}
     />
   );
 };

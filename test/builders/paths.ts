@@ -23,7 +23,7 @@ export function getCorner(coordinate: Coordinate): Corner {
 }
 
 /** Returns a route through `corners` at `speed`, with one point a second. */
-export function buildRouteThrough(corners: Corner[], speed = 4): RoutePoint[] {
+export function buildPacedRoute(corners: Corner[], speed = 4): RoutePoint[] {
   const path = completeTask(measurePath(buildPath(...corners)));
   return Array.from({ length: Math.round(path.lengthM / speed) + 1 }, (_, offsetSec) => ({
     ...buildPoint(offsetSec, 0),

@@ -1,9 +1,12 @@
 import { createTrimCommand, type DraftCommand } from '@/editor/commands/command';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { createReplay } from '@/editor/history/replay';
+import { planFinish } from '@/editor/routeRepair/planFinish';
+import { planSection } from '@/editor/routeRepair/planSection';
 import { createImportOptions } from '@/editor/trackImport/importOptions';
 import { hasMinDuration } from '@/presentation/repair/cutPoints';
-import { interpolateValue } from '@/utils/math';
+import { offsetCoordinate } from '@/utils/geo';
+import { clampValue, interpolateValue, selectEvenly } from '@/utils/math';
 import { completeTask } from '@/utils/task';
 import { CLEAN_UP_KINDS } from '@/workout/edits/cleanUpWorkout';
 import { getJoinError } from '@/workout/edits/joinCandidates';
@@ -15,6 +18,7 @@ import {
   TOTAL_METRIC_KINDS,
 } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { getPositionAtTime } from '@/workout/route/routeSlices';
 import { getMeanRate } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindEditable } from '@/workout/store/metricAvailability';
@@ -55,6 +59,14 @@ function pickEditableKind(
   );
 }
 
+function pickNearbyPosition({ route }: WorkoutContent, timeMs: number, getRandom: RandomSource) {
+  return offsetCoordinate(
+    getPositionAtTime(route, timeMs),
+    getRandom(-300, 300),
+    getRandom(-300, 300),
+  );
+}
+
 const ACTIVITY_CHOICES = [
   'running',
   'walking',
@@ -63,6 +75,7 @@ const ACTIVITY_CHOICES = [
   'poolSwimming',
   'tennis',
 ] as const;
+const SECTION_METHODS = ['straight', 'draw', 'course', 'pause'] as const;
 const RESIZE_MODES = ['keep', 'cut', 'fit'] as const;
 
 /** Each returns a command that the editor could give for the draft, or null if there is none. */
@@ -155,6 +168,29 @@ export const COMMAND_FACTORIES: Record<DraftCommand['type'], CommandFactory> = {
     return secondPart || getJoinError(content, record.content)
       ? null
       : { type: 'join', record, activityType: content.activityType };
+  },
+  fixSection: ({ content }, getRandom) => {
+    if (content.route.length < 2) return null;
+    const [startMs, endMs] = [getRandom(-0.2, 0.4), getRandom(0.5, 1.2)].map((fraction) =>
+      Math.round(interpolateValue(content.startMs, content.endMs, clampValue(fraction, 0, 1))),
+    );
+    const input = {
+      range: { startMs, endMs },
+      method: pickItem(SECTION_METHODS, getRandom),
+      drawnPoints: [pickNearbyPosition(content, (startMs + endMs) / 2, getRandom)],
+      course: { name: 'course.gpx', routes: [selectEvenly(content.route, 30)] },
+      isPauseRemoved: getRandom(0, 1) < 0.5,
+    };
+    return completeTask(planSection(content, input)).command ?? null;
+  },
+  finishRoute: ({ content }, getRandom) => {
+    if (content.route.length < 2) return null;
+    const edge = pickItem(['start', 'end'] as const, getRandom);
+    const waypoints = [pickNearbyPosition(content, content[`${edge}Ms`], getRandom)];
+    return (
+      completeTask(planFinish(content, { edge, waypoints, typedMs: null }, Infinity)).command ??
+      null
+    );
   },
   cleanUp: () => ({ type: 'cleanUp', kinds: CLEAN_UP_KINDS }),
   extend: ({ content }) => (getOutsideDataMs(content) > 0 ? { type: 'extend' } : null),

@@ -108,11 +108,14 @@ const DEPENDENT_PARTS_BY_KIND = {
   cadence: ['steps', 'strideLength', 'speed'],
 };
 
+const ROUTE_PARTS = ['route', 'elevation', 'distance', ...DEPENDENT_PARTS_BY_KIND.distance];
+
 /** Returns the parts that `command` may change, or null if it may change any. */
 export function listConcernedParts(command: DraftCommand): string[] | null {
   if ('kind' in command) return [command.kind, ...(DEPENDENT_PARTS_BY_KIND[command.kind] ?? [])];
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];
+  if (command.type === 'fixSection') return [...ROUTE_PARTS, 'pauses'];
   if (command.type === 'removeRoute') return ['route', 'speed'];
   if (
     command.type !== 'import' ||

@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Goal from 'lucide-react-native/icons/goal';
 import Merge from 'lucide-react-native/icons/merge';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Spline from 'lucide-react-native/icons/spline';
 import Split from 'lucide-react-native/icons/split';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { RepairTool } from '@/editor/commands/command';
 import {
   canCleanUp,
   canJoin,
+  canRedrawRoute,
   canSplit,
   canTrim,
   type RepairTarget,
@@ -37,6 +40,20 @@ export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
     effect: 'finds and removes them',
     icon: WandSparkles,
     isApplicable: canCleanUp,
+  },
+  fixSection: {
+    name: 'Fix a section',
+    problem: 'GPS drift, a gap or a lift',
+    effect: 'redraws or pauses it',
+    icon: Spline,
+    isApplicable: canRedrawRoute,
+  },
+  finishRoute: {
+    name: 'Finish the route',
+    problem: 'Stopped early or started late',
+    effect: 'adds the missing part',
+    icon: Goal,
+    isApplicable: canRedrawRoute,
   },
   join: {
     name: 'Join',

@@ -3,6 +3,8 @@ import { cleanUpWorkout } from '@/workout/edits/cleanUpWorkout';
 import { copyAltitudes } from '@/workout/edits/copyAltitudes';
 import { updateDependents } from '@/workout/edits/dependents/updateDependents';
 import { excludeEdgePauses } from '@/workout/edits/edgePauses';
+import { finishRoute } from '@/workout/edits/finishRoute';
+import { fixSection } from '@/workout/edits/fixSection';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import { extendWorkout } from '@/workout/edits/moveEnd';
@@ -52,6 +54,15 @@ export function* applyToolCommand(
         isRouteUntimed: false,
         originals: [...draft.originals, record],
       };
+    }
+    case 'fixSection': {
+      const range = { startMs: startMs + command.fromMs, endMs: startMs + command.toMs };
+      const section = yield* fixSection(content, range, command);
+      return section && { ...withOwnTimes, content: section.content };
+    }
+    case 'finishRoute': {
+      const section = yield* finishRoute(content, command);
+      return section && { ...withOwnTimes, content: section.content };
     }
     case 'cleanUp':
       return { ...draft, content: yield* cleanUpWorkout(content, command.kinds) };

@@ -1,5 +1,7 @@
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { CleanUpKind } from '@/workout/detectors/findings';
+import type { RouteFinish } from '@/workout/edits/finishRoute';
+import type { SectionFix } from '@/workout/edits/fixSection';
 import type { ActivityType } from '@/workout/model/activity';
 import type {
   MetricKind,
@@ -62,6 +64,8 @@ export type RepairCommand =
       activityTypes: readonly ActivityType[];
       firstTotals: TotalsByKind;
     })
+  | (TimelineCommand & { type: 'fixSection'; fromMs: number; toMs: number } & SectionFix)
+  | (TimelineCommand & { type: 'finishRoute' } & RouteFinish)
   | { type: 'join'; record: WorkoutRecord; activityType: ActivityType }
   | { type: 'cleanUp'; kinds: readonly CleanUpKind[] };
 

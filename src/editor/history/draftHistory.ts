@@ -52,6 +52,7 @@ function countAttachedItems(command: DraftCommand): number {
     Object.values(series).reduce((count, { samples }) => count + samples.length, route.length);
   if ('track' in command) return countItems(command.track);
   if ('record' in command) return countItems(command.record.content);
+  if ('waypoints' in command) return command.waypoints.length;
   return 'route' in command ? command.route.length : 0;
 }
 

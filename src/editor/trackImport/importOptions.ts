@@ -1,5 +1,6 @@
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { hasMetric, listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
@@ -14,6 +15,7 @@ import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { Replay } from '../history/replay';
 import { isSameRoute } from './compareTrack';
 import { listDefaultKeys } from './defaultKeys';
+import { isLongerCourse } from './longerCourse';
 import { createTrackContent, type ImportKey, type TrackContent } from './trackContent';
 
 /** What a file can give a draft. */
@@ -29,6 +31,8 @@ export interface ImportOptions {
   /** Kinds in the file that the activity does not have or the store cannot hold. */
   unusableKinds: SampledMetricKind[];
   hasSameRoute: boolean;
+  /** True when the file goes on well beyond where the recording starts or stops. */
+  canFinishRoute: boolean;
 }
 
 export function* createImportOptions(
@@ -54,14 +58,19 @@ export function* createImportOptions(
   keys.push(...kinds.filter(isUsable));
   if (track.laps.length > 0) keys.push('laps');
 
+  const canFinishRoute = yield* isLongerCourse(content, track);
+  // Without times of this workout, the whole course would be squeezed into the recorded part.
+  const isCourseOnly = canFinishRoute && getOverlapMs(content, track) === 0;
+
   return {
     track,
     stats: yield* computeWorkoutStats(track),
     fileActivityType,
     droppedKinds: fileActivityType ? listDroppedKinds(content, fileActivityType, capabilities) : [],
     keys,
-    defaultKeys: yield* listDefaultKeys(keys, track, base),
+    defaultKeys: isCourseOnly ? [] : yield* listDefaultKeys(keys, track, base),
     unusableKinds: kinds.filter((kind) => !isUsable(kind)),
     hasSameRoute,
+    canFinishRoute,
   };
 }

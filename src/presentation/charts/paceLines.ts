@@ -4,7 +4,7 @@ import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { getPositionAtTime, sliceRoute } from '@/workout/route/routeSlices';
+import { getPositionAtTime, getRouteRange, sliceRoute } from '@/workout/route/routeSlices';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { createPaceScale, getPaceFraction, listPacedParts } from './paceScale';
 
@@ -44,7 +44,7 @@ export function* buildPaceLines(
   const runs = listColorRuns(content, distanceCurve);
   const paceLines: PaceLine[] = [];
   for (const line of lines) {
-    const lineRange = { startMs: line[0].timeMs, endMs: line[line.length - 1].timeMs };
+    const lineRange = getRouteRange(line);
     for (const run of runs.filter((candidate) => getOverlapMs(candidate, lineRange) > 0)) {
       const range = clipRange(run, lineRange);
       // A simplified line has no points along a straight stretch, so it cannot locate a time.

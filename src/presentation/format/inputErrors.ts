@@ -16,3 +16,9 @@ export function getInputErrorTexts({
     fractionalSeconds: 'Leave out fractions of a second.',
   };
 }
+
+/** The value of a field's text, or why it has none in the athlete's words. */
+export interface ParsedText {
+  value: number | null;
+  error: string | null;
+}

@@ -36,3 +36,7 @@ export function canCleanUp(target: RepairTarget): boolean {
   const { heartRate, power } = target.content.series;
   return mayHaveRoute(target) || Boolean(heartRate ?? power) || hasDetailedDistance(target.content);
 }
+
+export function canRedrawRoute({ content }: RepairTarget): boolean {
+  return content.route.length > 1 && isLongEnoughToCut(content);
+}

@@ -128,6 +128,15 @@ describe('finishRoute', () => {
     expect(finished.totals.distance).toBeCloseTo(15_100);
   });
 
+  it.each([
+    ['end', FIRST_15_KM.route.slice(0, -1), 21_100],
+    ['start', FIRST_15_KM.route.slice(1), -6100],
+  ])('counts the seconds between the last point and the %s once', (edge, route, northM) => {
+    const finished = finish({ ...FIRST_15_KM, route }, { edge, waypoints: buildPath([0, northM]) });
+
+    expect(finished.totals.distance).toBeCloseTo(21_100);
+  });
+
   it('first takes in a recording that passes the end of the workout', () => {
     const finished = finish({ ...FIRST_15_KM, ...buildRange(0, 3000) });
 

@@ -1,11 +1,22 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { containsRange, subtractRanges } from '@/utils/timeRanges';
+import { containsRange, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
+import type { RoutePoint } from '../model/route';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import type { RouteEdge } from '../route/courseRemainders';
-import type { PathPoint } from '../route/path';
+import {
+  getPathPosition,
+  measurePath,
+  reversePoints,
+  slicePath,
+  type PathPoint,
+} from '../route/path';
+import { getRouteRange } from '../route/routeSlices';
+import { joinAnchors } from '../route/sectionAnchors';
+import { getAmountInRange } from '../series/curve';
+import { createTotalCurve } from '../series/totalCurve';
 import { extendWorkout } from './moveEnd';
 import { getFullRange } from './outsideData';
 import { redrawSection, type RedrawnSection } from './section/redrawSection';
@@ -21,18 +32,54 @@ export interface RouteFinish {
   activeMs: number;
 }
 
+/** Returns the time between the route's outermost point and `edge` of the recording. */
+function getEdgeRange(content: WorkoutContent, edge: RouteEdge): TimeRange {
+  const { startMs, endMs } = getFullRange(content);
+  const routeRange = getRouteRange(content.route);
+  return edge === 'start'
+    ? { startMs, endMs: routeRange.startMs }
+    : { startMs: routeRange.endMs, endMs };
+}
+
 /** Returns the time at `edge` for which the workout ran on without a route. It can be empty. */
 export function getUnroutedRange(content: WorkoutContent, edge: RouteEdge): TimeRange {
-  const { route, pauses } = content;
-  const { startMs, endMs } = getFullRange(content);
-  const edgeMs = edge === 'start' ? startMs : endMs;
-  const range =
-    edge === 'start'
-      ? { startMs, endMs: route[0].timeMs }
-      : { startMs: route[route.length - 1].timeMs, endMs };
-  return getActiveMs({ ...range, pauses }) > MAX_EDGE_OFFSET_MS
+  const range = getEdgeRange(content, edge);
+  const edgeMs = edge === 'start' ? range.startMs : range.endMs;
+  return getActiveMs({ ...range, pauses: content.pauses }) > MAX_EDGE_OFFSET_MS
     ? range
     : { startMs: edgeMs, endMs: edgeMs };
+}
+
+/**
+ * A device counts distance for a few seconds beyond its outermost point. This moves that much of the
+ * line into the recorded route, so that it does not count twice.
+ */
+function* advanceRoute(
+  content: WorkoutContent,
+  { edge, waypoints }: RouteFinish,
+): Task<{ route: readonly RoutePoint[]; waypoints: readonly PathPoint[] }> {
+  function* orientOutward<Point>(points: readonly Point[]): Task<readonly Point[]> {
+    return edge === 'start' ? yield* reversePoints(points) : points;
+  }
+  const route = yield* orientOutward(content.route);
+  const lastPoint = route[route.length - 1];
+  const path = yield* measurePath(
+    joinAnchors({ start: lastPoint, end: null }, yield* orientOutward(waypoints)),
+  );
+  const countedM = getAmountInRange(
+    yield* createTotalCurve(content, 'distance'),
+    getEdgeRange(content, edge),
+  );
+  const unroutedRange = getUnroutedRange(content, edge);
+  if (hasDuration(unroutedRange) || countedM === 0 || countedM >= path.lengthM)
+    return { route: content.route, waypoints };
+
+  const { lat, lon } = getPathPosition(path, countedM);
+  const edgePoint = { lat, lon, timeMs: unroutedRange.startMs, altM: lastPoint.altM, hAcc: null };
+  return {
+    route: yield* orientOutward(route.concat(edgePoint)),
+    waypoints: yield* orientOutward(yield* slicePath(path, countedM, Infinity)),
+  };
 }
 
 /** Beside recorded laps, the added time is one more. `updateDependents` gives it its distance. */
@@ -54,8 +101,9 @@ function addLap(
  */
 export function* finishRoute(
   given: WorkoutContent,
-  { edge, waypoints, activeMs }: RouteFinish,
+  finish: RouteFinish,
 ): Task<RedrawnSection | null> {
+  const { edge, waypoints, activeMs } = finish;
   if (given.route.length < 2 || waypoints.length === 0) return null;
   const fullRange = getFullRange(given);
   const content = containsRange(given, fullRange) ? given : yield* extendWorkout(given, fullRange);
@@ -65,10 +113,8 @@ export function* finishRoute(
   const range = { ...getUnroutedRange(content, edge), ...newBound };
   if (addedMs < 0 || range.endMs <= range.startMs) return null;
 
-  const edited = {
-    ...content,
-    ...newBound,
-    laps: addLap(content, subtractRanges(range, [content])),
-  };
-  return yield* redrawSection(content, edited, range, waypoints);
+  const advanced = yield* advanceRoute(content, finish);
+  const laps = addLap(content, subtractRanges(range, [content]));
+  const edited = { ...content, ...newBound, route: advanced.route, laps };
+  return yield* redrawSection(content, edited, range, advanced.waypoints);
 }

@@ -1,6 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { analyzeContent } from '@test/builders/analysis';
-import { buildPath, buildRouteThrough, getCorner } from '@test/builders/paths';
+import { buildPath, buildPacedRoute, getCorner } from '@test/builders/paths';
 import { buildInstantSeries, buildRoute, buildRunAlong } from '@test/builders/repair';
 import {
   buildContent,
@@ -24,7 +24,7 @@ const TRUE_ROUTE = buildRoute([1000, 4]);
 /** Between 300 s and 400 s it strays 150 m east, which makes those 400 m into 500 m. */
 const DRIFTED_ROUTE = [
   ...TRUE_ROUTE.slice(0, 300),
-  ...buildRouteThrough(
+  ...buildPacedRoute(
     [
       [0, 1200],
       [150, 1400],
@@ -165,6 +165,17 @@ describe('a line', () => {
     expect(
       applyFix({ ...DRIFTED_RUN, route: TRUE_ROUTE.slice(200) }, STRAIGHT, buildRange(0, 100)),
     ).toBeUndefined();
+  });
+
+  it('keeps the times of a recording that was stretched', () => {
+    const route = DRIFTED_ROUTE.map((point, index) => ({
+      ...point,
+      timeMs: point.timeMs - index * 17,
+    }));
+
+    const fixed = applyFix({ ...DRIFTED_RUN, route, series: {} }, STRAIGHT);
+
+    expect(fixed.route.slice(0, 300)).toEqual(route.slice(0, 300));
   });
 
   it('keeps the pace of a route with generated times unknown', () => {

@@ -3,16 +3,14 @@ import type { Task } from '@/utils/task';
 import { clipRange, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { hasGeneratedTimes } from '../route/generatedTimes';
 import type { PathPoint } from '../route/path';
-import { getPositionAtTime } from '../route/routeSlices';
-import { hasRecording } from '../series/contentSeries';
+import { getPositionAtTime, getRouteRange } from '../route/routeSlices';
 import { createTotalCurve } from '../series/totalCurve';
 import type { RouteKind } from './dependents/followRoute';
 import { updateDependents } from './dependents/updateDependents';
 import { redrawSection, type RedrawnSection } from './section/redrawSection';
 import { setTotals } from './setTotal';
-import { spreadRoute } from './spreadRoute';
+import { isRouteSpreadEvenly, spreadRoute } from './spreadRoute';
 
 /** A line without waypoints is straight. `isPauseRemoved` makes the paused time in it active. */
 export type SectionFix =
@@ -57,9 +55,7 @@ export function* fixSection(
 
   // A straight line has no positions beyond the recorded ones.
   const isStraight = fix.waypoints.length === 0;
-  const lineRange = isStraight
-    ? clipRange(range, { startMs: route[0].timeMs, endMs: route[route.length - 1].timeMs })
-    : range;
+  const lineRange = isStraight ? clipRange(range, getRouteRange(route)) : range;
   const waypoints = isStraight
     ? [getPositionAtTime(route, range.startMs), getPositionAtTime(route, range.endMs)]
     : fix.waypoints;
@@ -69,7 +65,7 @@ export function* fixSection(
   if (getActiveMs({ ...lineRange, pauses }) <= 0) return null;
 
   const section = yield* redrawSection(content, { ...content, pauses }, lineRange, waypoints);
-  const isUntimed = hasGeneratedTimes(content) && !hasRecording(content, 'distance');
+  const isUntimed = yield* isRouteSpreadEvenly(content);
   return isUntimed
     ? { ...section, content: yield* spreadAgain(content, section.content) }
     : section;

@@ -46,7 +46,7 @@ export function* listCoursePasses(
 
   let to = projectToPlane(points[0]);
   let isApproaching = true;
-  yield* forEachInBatches(points.slice(1), (point, index) => {
+  yield* forEachInBatches(points, (point, index) => {
     const from = to;
     to = projectToPlane(point);
     const stepX = to.x - from.x;
@@ -59,7 +59,7 @@ export function* listCoursePasses(
     );
     if ((isApproaching || fraction > 0) && fraction < 1) {
       addPass({
-        distanceM: interpolateValue(distancesM[index], distancesM[index + 1], fraction),
+        distanceM: interpolateValue(distancesM[index - 1], distancesM[index], fraction),
         separationM: Math.hypot(from.x + fraction * stepX, from.y + fraction * stepY),
       });
     }

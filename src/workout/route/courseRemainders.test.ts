@@ -1,7 +1,7 @@
 import { completeTask } from '@/utils/task';
 import { createRandomSource } from '@dev/sampleData/random';
 import { movePoint } from '@dev/sampleData/idleRecording';
-import { buildPath, buildRouteThrough, getCorner } from '@test/builders/paths';
+import { buildPath, buildPacedRoute, getCorner } from '@test/builders/paths';
 import { listCourseRemainders } from './courseRemainders';
 
 const HOME = [0, 0];
@@ -13,7 +13,7 @@ const OUT_AND_BACK = [HOME, [0, 3000], HOME];
 
 function listRemainders(recordedCorners, courseCorners, edge = 'end') {
   return completeTask(
-    listCourseRemainders(buildRouteThrough(recordedCorners), buildPath(...courseCorners), edge),
+    listCourseRemainders(buildPacedRoute(recordedCorners), buildPath(...courseCorners), edge),
   );
 }
 
@@ -70,7 +70,7 @@ describe('listCourseRemainders', () => {
     const getRandom = createRandomSource(1);
     const addNoise = (point) => movePoint(point, getRandom(0, 4), getRandom(0, 7));
     const lap = [HOME, [0, 140], [60, 140], [60, 0], HOME];
-    const course = buildRouteThrough(Array(25).fill(lap).flat(), 20);
+    const course = buildPacedRoute(Array(25).fill(lap).flat(), 20);
 
     const remainders = completeTask(
       listCourseRemainders(course.slice(0, 304).map(addNoise), course.map(addNoise), 'end'),

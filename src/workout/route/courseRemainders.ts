@@ -37,8 +37,8 @@ function* listCourseVariants(points: readonly PathPoint[], start: PathPoint): Ta
   const [entry] = entries.sort((first, second) => first.separationM - second.separationM);
   if (!entry) return [course];
   const rotatedPoints = [start].concat(
-    slicePath(course, entry.distanceM, course.lengthM),
-    slicePath(course, 0, entry.distanceM),
+    yield* slicePath(course, entry.distanceM, course.lengthM),
+    yield* slicePath(course, 0, entry.distanceM),
     start,
   );
   return [course, yield* measurePath(rotatedPoints)];
@@ -66,9 +66,9 @@ function* listEndRemainders(
   route: readonly PathPoint[],
   coursePoints: readonly PathPoint[],
 ): Task<CourseRemainder[]> {
-  const recording = yield* measurePath(reversePoints(route));
+  const recording = yield* measurePath(yield* reversePoints(route));
   const meetings: Meeting[] = [];
-  for (const points of [coursePoints, reversePoints(coursePoints)]) {
+  for (const points of [coursePoints, yield* reversePoints(coursePoints)]) {
     for (const course of yield* listCourseVariants(points, route[0])) {
       for (const pass of yield* listMatchedPasses(course, recording, -1))
         meetings.push({ ...pass, course });
@@ -78,14 +78,19 @@ function* listEndRemainders(
   // The shape tells the direction. Only the recorded distance tells one lap from another.
   const getDistanceErrorM = ({ distanceM }: Meeting): number =>
     Math.abs(distanceM - recording.lengthM);
-  return (yield* selectBestMatches(meetings))
+  const likeliest = (yield* selectBestMatches(meetings))
     .sort((first, second) => getDistanceErrorM(first) - getDistanceErrorM(second))
-    .slice(0, MAX_REMAINDER_COUNT)
-    .map((meeting) => ({
-      points: slicePath(meeting.course, meeting.distanceM, Infinity),
+    .slice(0, MAX_REMAINDER_COUNT);
+  const remainders: CourseRemainder[] = [];
+  for (const meeting of likeliest) {
+    const points = yield* slicePath(meeting.course, meeting.distanceM, Infinity);
+    remainders.push({
+      points,
       lengthM: getRemainingM(meeting),
       meetingDistanceM: meeting.distanceM,
-    }));
+    });
+  }
+  return remainders;
 }
 
 /**
@@ -98,10 +103,13 @@ export function* listCourseRemainders(
   edge: RouteEdge,
 ): Task<CourseRemainder[]> {
   if (edge === 'end') return yield* listEndRemainders(route, coursePoints);
-  const remainders = yield* listEndRemainders(reversePoints(route), reversePoints(coursePoints));
-  return remainders.map(({ points, lengthM }) => ({
-    points: reversePoints(points),
-    lengthM,
-    meetingDistanceM: lengthM,
-  }));
+  const reversed = yield* listEndRemainders(
+    yield* reversePoints(route),
+    yield* reversePoints(coursePoints),
+  );
+  const remainders: CourseRemainder[] = [];
+  for (const { points, lengthM } of reversed) {
+    remainders.push({ points: yield* reversePoints(points), lengthM, meetingDistanceM: lengthM });
+  }
+  return remainders;
 }

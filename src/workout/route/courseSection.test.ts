@@ -1,5 +1,5 @@
 import { completeTask } from '@/utils/task';
-import { buildPath, buildRouteThrough, getCorner } from '@test/builders/paths';
+import { buildPath, buildPacedRoute, getCorner } from '@test/builders/paths';
 import { buildRange } from '@test/builders/workouts';
 import { findCourseSection } from './courseSection';
 
@@ -40,24 +40,24 @@ describe('findCourseSection', () => {
       [NORTH],
     ],
   ])('finds the section %s', (_name, recordedCorners, rangeSec, courseCorners, expectedCorners) => {
-    expect(findCorners(buildRouteThrough(recordedCorners), rangeSec, courseCorners)).toEqual(
+    expect(findCorners(buildPacedRoute(recordedCorners), rangeSec, courseCorners)).toEqual(
       expectedCorners,
     );
   });
 
   it('starts with the course where the route starts late', () => {
-    const route = buildRouteThrough(LOOP).slice(300);
+    const route = buildPacedRoute(LOOP).slice(300);
 
     expect(findCorners(route, [0, 350], LOOP)).toEqual([HOME, NORTH]);
   });
 
   it('goes around a loop as often as the whole workout does', () => {
-    const route = buildRouteThrough([...LOOP, ...LOOP, ...LOOP]);
+    const route = buildPacedRoute([...LOOP, ...LOOP, ...LOOP]);
 
     expect(findCorners(route, [0, 3000], LOOP)).toEqual([...LOOP, ...LOOP, ...LOOP]);
   });
 
   it('is null when one end of the section is away from the course', () => {
-    expect(findCorners(buildRouteThrough(LOOP), [200, 600], [HOME, NORTH])).toBeNull();
+    expect(findCorners(buildPacedRoute(LOOP), [200, 600], [HOME, NORTH])).toBeNull();
   });
 });

@@ -46,14 +46,16 @@ export function* findCourseSection(
 ): Task<PathPoint[] | null> {
   const { startMs, endMs } = range;
   const anchors = getSectionAnchors(route, range);
-  const earlierPoints = reversePoints(sliceRoute(route, { startMs: -Infinity, endMs: startMs }));
+  const earlierPoints = yield* reversePoints(
+    sliceRoute(route, { startMs: -Infinity, endMs: startMs }),
+  );
   const laterPoints = sliceRoute(route, { startMs: endMs, endMs: Infinity });
   const approach = yield* measurePath([getPositionAtTime(route, startMs)].concat(earlierPoints));
   const departure = yield* measurePath([getPositionAtTime(route, endMs)].concat(laterPoints));
 
   let best: { cost: number; course: MeasuredPath; entry: CoursePass; exit: CoursePass } | null =
     null;
-  for (const points of [coursePoints, reversePoints(coursePoints)]) {
+  for (const points of [coursePoints, yield* reversePoints(coursePoints)]) {
     for (const course of yield* listCourseVariants(points, expectedM)) {
       const entries = yield* listMatchedPasses(course, approach, -1);
       const exits = yield* listMatchedPasses(course, departure, 1);
@@ -71,5 +73,5 @@ export function* findCourseSection(
       }
     }
   }
-  return best && slicePath(best.course, best.entry.distanceM, best.exit.distanceM);
+  return best && (yield* slicePath(best.course, best.entry.distanceM, best.exit.distanceM));
 }

@@ -1,5 +1,5 @@
 import type { Coordinate } from '@/types/coordinate';
-import { mapInBatches } from '@/utils/batches';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
@@ -26,8 +26,8 @@ export function* measurePath(points: readonly PathPoint[]): Task<MeasuredPath> {
   return { points, distancesM, lengthM };
 }
 
-export function reversePoints<Point>(points: readonly Point[]): Point[] {
-  return points.slice().reverse();
+export function reversePoints<Point>(points: readonly Point[]): Task<Point[]> {
+  return mapInBatches(points, (_, index) => points[points.length - 1 - index]);
 }
 
 /** Returns the position `distanceM` along `path`, clamped to its ends. */
@@ -48,9 +48,9 @@ export function slicePath(
   { points, distancesM }: MeasuredPath,
   fromM: number,
   toM: number,
-): PathPoint[] {
-  return points.slice(
-    findFirstIndex(distancesM, (distanceM) => distanceM >= fromM),
-    findFirstIndex(distancesM, (distanceM) => distanceM > toM),
+): Task<PathPoint[]> {
+  return filterInBatches(
+    points,
+    (_, index) => distancesM[index] >= fromM && distancesM[index] <= toM,
   );
 }

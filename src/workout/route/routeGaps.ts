@@ -20,8 +20,8 @@ export function* listRouteGaps(route: readonly RoutePoint[]): Task<RouteGap[]> {
   const meanStepMs = (route[route.length - 1].timeMs - route[0].timeMs) / route.length;
   const minGapMs = Math.max(MIN_GAP_MS, meanStepMs * MIN_GAP_STEP_COUNT);
   const gaps: RouteGap[] = [];
-  yield* forEachInBatches(route.slice(1), (to, index) => {
-    const from = route[index];
+  yield* forEachInBatches(route, (to, index) => {
+    const from = route[Math.max(index - 1, 0)];
     if (to.timeMs - from.timeMs < minGapMs) return;
     const distanceM = getDistanceM(from, to);
     if (distanceM >= MIN_GAP_DISTANCE_M)

@@ -30,3 +30,8 @@ export function clipLines(lines: readonly RoutePoint[][], range: TimeRange): Coo
       getPositionAtTime(line, range.endMs),
     ]);
 }
+
+/** Returns the range from the first point of a `route` that is not empty to its last. */
+export function getRouteRange(route: readonly RoutePoint[]): TimeRange {
+  return { startMs: route[0].timeMs, endMs: route[route.length - 1].timeMs };
+}

@@ -1,7 +1,8 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { isFieldCommand } from '@/editor/commands/command';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { StackRouteParams } from '@/navigation/routeParams';
+import type { ToolRequest } from '../modals/repair/ToolLayout';
 import OutsideDataNotice from './OutsideDataNotice';
 import RepairTools from './RepairTools';
 import RouteSection from './RouteSection';
@@ -20,6 +21,9 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
   const lastCommand = commands.at(-1);
   const { content, originals, secondPart } = draft;
   const { tool } = params;
+  const [request, setRequest] = useState<ToolRequest | null>(
+    tool && tool !== 'elevation' ? { ...params, tool } : null,
+  );
 
   return (
     <>
@@ -31,11 +35,12 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
         />
       ))}
       <OutsideDataNotice content={content} />
-      <RouteSection history={history} fileUri={params.fileUri} />
-      <RepairTools
-        draft={draft}
-        initialRequest={tool && tool !== 'elevation' ? { ...params, tool } : null}
+      <RouteSection
+        history={history}
+        fileUri={params.fileUri}
+        onFinishRoute={(course) => setRequest({ tool: 'finishRoute', course })}
       />
+      <RepairTools draft={draft} request={request} onRequestChange={setRequest} />
       {lastCommand && !isFieldCommand(lastCommand) && <ToolNotice command={lastCommand} />}
       {secondPart && <SplitParts firstPart={content} secondPart={secondPart} />}
     </>

@@ -14,32 +14,43 @@ import JoinTool from '../modals/repair/JoinTool';
 import SplitTool from '../modals/repair/SplitTool';
 import type { RepairToolProps, ToolRequest } from '../modals/repair/ToolLayout';
 import TrimTool from '../modals/repair/TrimTool';
+import FinishRouteTool from '../modals/routeRepair/FinishRouteTool';
+import FixSectionTool from '../modals/routeRepair/FixSectionTool';
 
 const TOOL_COMPONENTS: Record<RepairTool, React.FC<RepairToolProps>> = {
   trim: TrimTool,
   cleanUp: CleanUpTool,
+  fixSection: FixSectionTool,
+  finishRoute: FinishRouteTool,
   join: JoinTool,
   split: SplitTool,
 };
 
 interface RepairToolsProps {
   draft: DraftWorkout;
-  initialRequest: ToolRequest | null;
+  /** The open tool. */
+  request: ToolRequest | null;
+  onRequestChange: (request: ToolRequest | null) => void;
 }
 
 /** The Repair button, its sheet, and the open tool. */
-const RepairTools: React.FC<RepairToolsProps> = ({ draft, initialRequest }) => {
+const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChange }) => {
   const { controller, focusInvalidField } = useEditorControls();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [request, setRequest] = useState(initialRequest);
+  const [hasDrawing, setHasDrawing] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
 
   const handleOpenSheet = async (): Promise<void> => {
     if (await controller.commitFields()) setIsSheetOpen(true);
     else focusInvalidField();
   };
-  const handleClose = (): void => setRequest(null);
+  const closeTool = (): void => {
+    setIsDiscarding(false);
+    onRequestChange(null);
+  };
+  const handleClose = (): void => (hasDrawing ? setIsDiscarding(true) : closeTool());
   const handleApply = (command: RepairCommand): void => {
-    setRequest(null);
+    onRequestChange(null);
     void controller.applyCommand(command);
   };
 
@@ -52,10 +63,20 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, initialRequest }) => {
           content={draft.content}
           originals={draft.originals}
           request={openRequest}
-          onOpenTool={setRequest}
+          onOpenTool={onRequestChange}
           onApply={handleApply}
+          onDrawnChange={setHasDrawing}
           onClose={handleClose}
         />
+        {isDiscarding && (
+          <Dialog
+            title="Discard your drawing?"
+            message="The points you placed haven’t been applied."
+            actions={[{ label: 'Discard', variant: 'destructive', onPress: closeTool }]}
+            dismissLabel="Keep drawing"
+            onDismiss={() => setIsDiscarding(false)}
+          />
+        )}
       </FullScreenModal>
     ) : (
       <Dialog
@@ -73,7 +94,7 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, initialRequest }) => {
       {isSheetOpen && (
         <RepairSheet
           target={draft}
-          onSelect={(tool) => setRequest({ tool })}
+          onSelect={(tool) => onRequestChange({ tool })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -5,6 +5,7 @@ import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
+import type { NamedCourse } from '@/editor/routeRepair/course';
 import type { TrackSelection } from '@/editor/trackImport/applyTrack';
 import { canHaveRoute } from '@/workout/model/routelessActivities';
 import { useEditorControls } from '../hooks/useEditorControls';
@@ -19,10 +20,11 @@ interface RouteSectionProps {
   history: DraftHistory;
   /** A file that another app opened. It is imported at once. */
   fileUri?: string;
+  onFinishRoute: (course: NamedCourse) => void;
 }
 
 /** The route preview with Import GPX and Remove route, or the button that imports one. */
-const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri }) => {
+const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri, onFinishRoute }) => {
   const { content } = history.draft;
   const { controller } = useEditorControls();
   const format = useDisplayFormat();
@@ -80,6 +82,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri }) => {
           file={importedFile}
           history={history}
           onApply={handleApply}
+          onFinishRoute={onFinishRoute}
           onClose={() => setImportedFile(null)}
         />
       )}

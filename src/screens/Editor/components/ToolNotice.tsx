@@ -8,6 +8,8 @@ const TOOL_MESSAGES: Record<ToolCommand['type'], string> = {
   split: 'Split in two. Save to keep both parts.',
   join: 'Joined into one workout. Save to keep it.',
   cleanUp: 'Cleaned up. Save to keep it.',
+  fixSection: 'Section fixed. Save to keep it.',
+  finishRoute: 'Route finished. Save to keep it.',
   import: 'File imported. Save to keep it.',
   altitudes: 'Altitudes added. Save to keep them.',
   extend: 'Extended. Save to keep it.',

@@ -19,7 +19,7 @@ import { sumSamples } from '@/workout/series/samples';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { createRouteCurve, type RouteKind } from './followRoute';
 
-const SAMPLE_INTERVAL_MS = 5000;
+const SAMPLE_INTERVAL_MS = 10_000;
 
 /** Returns a sample for each of `ranges` in which `curve` gains, multiplied by `factor`. */
 function* sampleCurve(
@@ -94,11 +94,14 @@ export function* measureAlongRoute(
 
   // Where the source's samples do not add up to its total, the new ones keep the same ratio.
   const sampleRatio = (recordedTotal && (yield* sumSamples(recorded)) / recordedTotal) || 1;
-  const intervals = subtractRanges(range, edited.pauses).flatMap((active) =>
-    divideRange(active, SAMPLE_INTERVAL_MS),
-  );
-  const added = yield* sampleCurve(yield* createRouteCurve(edited, kind), intervals, sampleRatio);
-  const samples = earlier.concat(added, later);
+  const routeCurve = yield* createRouteCurve(edited, kind);
+  const added: MetricSample[][] = [];
+  for (const activeRange of subtractRanges(range, edited.pauses)) {
+    added.push(
+      yield* sampleCurve(routeCurve, divideRange(activeRange, SAMPLE_INTERVAL_MS), sampleRatio),
+    );
+  }
+  const samples = earlier.concat(...added, later);
   const content = {
     ...edited,
     totals: { ...edited.totals, [kind]: (yield* sumSamples(samples)) / sampleRatio },

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { clampValue, interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { clipRanges } from '@/utils/timeRanges';
@@ -13,7 +13,7 @@ import {
   type PathPoint,
 } from '@/workout/route/path';
 import { sliceRoute } from '@/workout/route/routeSlices';
-import { getSectionAnchors } from '@/workout/route/sectionAnchors';
+import { getSectionAnchors, joinAnchors } from '@/workout/route/sectionAnchors';
 import {
   getAmountAtTime,
   getAmountInRange,
@@ -46,6 +46,21 @@ function computePathTimes(
     const amount = interpolateValue(from, to, distanceM / (path.lengthM || 1));
     return clampValue(getTimeAtAmount(progress, amount), startMs, endMs);
   });
+}
+
+/** Returns how far along `path` the athlete is at each of `timesMs`. */
+function computePathDistances(
+  path: MeasuredPath,
+  range: TimeRange,
+  progress: CumulativeCurve,
+  timesMs: readonly number[],
+): Task<number[]> {
+  const startAmount = getAmountAtTime(progress, range.startMs);
+  const metersPerAmount = path.lengthM / getAmountInRange(progress, range);
+  return mapInBatches(
+    timesMs,
+    (timeMs) => (getAmountAtTime(progress, timeMs) - startAmount) * metersPerAmount,
+  );
 }
 
 /** Merges two sorted lists. */
@@ -85,6 +100,24 @@ function* listPointTimes(
   return timesMs;
 }
 
+/** A recorded point at an anchor stays as it is. */
+function* replacePoints(
+  route: readonly RoutePoint[],
+  range: TimeRange,
+  points: readonly RoutePoint[],
+): Task<RoutePoint[]> {
+  const { start, end } = getSectionAnchors(route, range);
+  const earlier = start
+    ? yield* filterInBatches(route, ({ timeMs }) => timeMs <= range.startMs)
+    : [];
+  const later = end ? yield* filterInBatches(route, ({ timeMs }) => timeMs >= range.endMs) : [];
+  const keptTimesMs = [earlier.at(-1)?.timeMs, later.at(0)?.timeMs];
+  return earlier.concat(
+    yield* filterInBatches(points, ({ timeMs }) => !keptTimesMs.includes(timeMs)),
+    later,
+  );
+}
+
 /**
  * Replaces the route of `edited` in `range` with a line that leaves the route, passes `waypoints`
  * and joins the route again. `edited` is `before`, or `before` with other times or pauses.
@@ -95,36 +128,21 @@ export function* redrawSection(
   range: TimeRange,
   waypoints: readonly PathPoint[],
 ): Task<RedrawnSection> {
-  const { start, end } = getSectionAnchors(edited.route, range);
-  const path = yield* measurePath((start ? [start] : []).concat(waypoints, end ?? []));
+  const path = yield* measurePath(joinAnchors(getSectionAnchors(edited.route, range), waypoints));
   const pace = yield* createSectionPace(edited, range, path.lengthM);
   const pathTimesMs = yield* computePathTimes(path, range, pace.progress);
   const altitudes = yield* createSectionAltitudes(edited.route, range, path.points, pathTimesMs);
-  const points = yield* mapInBatches(
-    yield* listPointTimes(edited, range, pathTimesMs),
-    (timeMs): RoutePoint => {
-      const fraction =
-        getAmountInRange(pace.progress, { startMs: range.startMs, endMs: timeMs }) /
-        getAmountInRange(pace.progress, range);
-      const { lat, lon } = getPathPosition(path, fraction * path.lengthM);
-      return { lat, lon, timeMs, altM: altitudes.getAltitudeM(timeMs), hAcc: null };
-    },
-  );
-
-  const earlierPoints = start
-    ? sliceRoute(edited.route, { startMs: -Infinity, endMs: range.startMs })
-    : [];
-  const laterPoints = end
-    ? sliceRoute(edited.route, { startMs: range.endMs, endMs: Infinity })
-    : [];
-  // A recorded point at either bound of the range stays as it is.
-  const newPoints = sliceRoute(points, {
-    startMs: (earlierPoints.at(-1)?.timeMs ?? -Infinity) + 1,
-    endMs: (laterPoints.at(0)?.timeMs ?? Infinity) - 1,
+  const timesMs = yield* listPointTimes(edited, range, pathTimesMs);
+  const altitudesM = yield* mapInBatches(timesMs, altitudes.getAltitudeM);
+  const distancesM = yield* computePathDistances(path, range, pace.progress, timesMs);
+  const points = yield* mapInBatches(timesMs, (timeMs, index): RoutePoint => {
+    const { lat, lon } = getPathPosition(path, distancesM[index]);
+    return { lat, lon, timeMs, altM: altitudesM[index], hAcc: null };
   });
+
   const content = yield* updateDependents(
     before,
-    { ...edited, route: earlierPoints.concat(newPoints, laterPoints) },
+    { ...edited, route: yield* replacePoints(edited.route, range, points) },
     {
       chosenRoute: {
         range,

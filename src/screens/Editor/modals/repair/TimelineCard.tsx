@@ -34,6 +34,8 @@ interface TimelineCardProps {
   keptBandIndexes: readonly number[];
   /** Why the cut as a whole is invalid. A field's own error comes first. */
   error: string | null;
+  /** Further fields, below those of `cutPoints`. */
+  children?: React.ReactNode;
 }
 
 /** A chart of the workout with a handle and a text field for each of `cutPoints`. */
@@ -44,6 +46,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
   cutPoints,
   keptBandIndexes,
   error,
+  children,
 }) => {
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
@@ -111,6 +114,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
         ))}
       </View>
       {message !== null && <FieldError message={message} />}
+      {children}
     </Card>
   );
 };

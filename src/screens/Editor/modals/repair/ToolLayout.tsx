@@ -4,11 +4,12 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import { useServices } from '@/context/ServicesContext';
 import type { RepairCommand, RepairTool } from '@/editor/commands/command';
+import type { NamedCourse } from '@/editor/routeRepair/course';
 import type { StackRouteParams } from '@/navigation/routeParams';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 
 /** A tool to open, with the editor's params that preselect something in it. */
-export type ToolRequest = StackRouteParams['Editor'] & { tool: RepairTool };
+export type ToolRequest = StackRouteParams['Editor'] & { tool: RepairTool; course?: NamedCourse };
 
 export interface RepairToolProps {
   content: WorkoutContent;
@@ -16,6 +17,8 @@ export interface RepairToolProps {
   request: ToolRequest;
   /** Replaces this tool with another. */
   onOpenTool: (request: ToolRequest) => void;
+  /** While the tool holds drawn points, closing it needs a confirmation. */
+  onDrawnChange: (hasDrawing: boolean) => void;
   onApply: (command: RepairCommand) => void;
   onClose: () => void;
 }

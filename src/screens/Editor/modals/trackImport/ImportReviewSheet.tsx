@@ -2,11 +2,13 @@ import React, { useMemo, useState } from 'react';
 import ActivityPickerSheet from '@/components/ActivityPickerSheet';
 import Button from '@/components/common/Button';
 import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
+import Notice from '@/components/common/Notice';
 import Sheet from '@/components/common/Sheet';
 import Skeleton from '@/components/common/Skeleton';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
+import type { NamedCourse } from '@/editor/routeRepair/course';
 import { listCutParts, type TrackSelection } from '@/editor/trackImport/applyTrack';
 import { hasDefaultActivity } from '@/editor/trackImport/defaultKeys';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
@@ -27,6 +29,8 @@ interface ImportReviewSheetProps {
   file: ImportedFile;
   history: DraftHistory;
   onApply: (selection: TrackSelection) => void;
+  /** Called after `onClose`. */
+  onFinishRoute: (course: NamedCourse) => void;
   onClose: () => void;
 }
 
@@ -35,6 +39,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   file,
   history,
   onApply,
+  onFinishRoute,
   onClose,
 }) => {
   const { haptics } = useServices();
@@ -87,7 +92,16 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
     setPickedType(activityType);
   };
 
-  const footer = (
+  const handleFinishRoute = (): void => {
+    onClose();
+    // iOS presents one modal from each parent, so the tool opens a frame after the sheet has gone.
+    requestAnimationFrame(() => onFinishRoute({ name: file.fileName, routes: [track.route] }));
+  };
+
+  const isFinishingDefault = options.canFinishRoute && acceptedKeys.length === 0;
+  const footer = isFinishingDefault ? (
+    <Button label="Finish the route" onPress={handleFinishRoute} style={FOOTER_BUTTON_STYLE} />
+  ) : (
     <>
       {isAskingToCut && (
         <Button label="Back" variant="tinted" onPress={() => setIsAskingToCut(false)} />
@@ -119,6 +133,13 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
         <ActivitySelector selectedType={pickedType} onOpen={() => setIsPickerOpen(true)} />
       )}
       <TrackOverview fileName={file.fileName} options={options} />
+      {options.canFinishRoute && (
+        <Notice
+          tone="info"
+          message="This route is much longer than your recording. Add only the missing part, and your splits stay as they are."
+          action={isFinishingDefault ? undefined : { label: 'Add it', onPress: handleFinishRoute }}
+        />
+      )}
       {needsStart && (
         <StartSelector
           timeMs={pickedStartMs}

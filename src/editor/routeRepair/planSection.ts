@@ -1,0 +1,75 @@
+import type { Coordinate } from '@/types/coordinate';
+import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
+import { getOverlapMs } from '@/utils/timeRanges';
+import { fixSection, type SectionFix } from '@/workout/edits/fixSection';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { findCourseSection } from '@/workout/route/courseSection';
+import type { PathPoint } from '@/workout/route/path';
+import { computeRouteLength } from '@/workout/route/routeLength';
+import { getRouteRange } from '@/workout/route/routeSlices';
+import type { NamedCourse } from './course';
+import { createRoutePlan, type RoutePlan } from './routePlan';
+
+export type SectionMethod = 'straight' | 'draw' | 'course' | 'pause';
+
+type InputError = 'noPositions' | 'noWaypoints' | 'noCourse' | 'offCourse';
+
+export type SectionError = InputError | 'noActiveTime' | 'tooFast';
+
+export interface SectionInput {
+  range: TimeRange;
+  method: SectionMethod;
+  drawnPoints: readonly Coordinate[];
+  course: NamedCourse | null;
+  isPauseRemoved: boolean;
+}
+
+function* followCourse(
+  content: WorkoutContent,
+  { range, course, isPauseRemoved }: SectionInput,
+): Task<PathPoint[] | InputError> {
+  if (!course) return 'noCourse';
+  const distanceM = content.totals.distance || (yield* computeRouteLength(content));
+  const sectionMs = getActiveMs({ ...range, pauses: isPauseRemoved ? [] : content.pauses });
+  const expectedM = (distanceM * sectionMs) / getActiveMs(content);
+  for (const courseRoute of course.routes) {
+    const points = yield* findCourseSection(content.route, range, courseRoute, expectedM);
+    if (points) return points;
+  }
+  return 'offCourse';
+}
+
+function* listWaypoints(
+  content: WorkoutContent,
+  input: SectionInput,
+): Task<readonly PathPoint[] | InputError> {
+  const { method, range, drawnPoints } = input;
+  if (method === 'course') return yield* followCourse(content, input);
+  if (method === 'draw') return drawnPoints.length > 0 ? drawnPoints : 'noWaypoints';
+  return getOverlapMs(range, getRouteRange(content.route)) > 0 ? [] : 'noPositions';
+}
+
+export function* planSection(
+  content: WorkoutContent,
+  input: SectionInput,
+): Task<RoutePlan<SectionError>> {
+  const { method, range, isPauseRemoved } = input;
+  const waypoints = method === 'pause' ? null : yield* listWaypoints(content, input);
+  if (typeof waypoints === 'string') return { error: waypoints };
+
+  const fix: SectionFix = waypoints
+    ? { method: 'line', waypoints, isPauseRemoved }
+    : { method: 'pause' };
+  const { startMs, endMs } = content;
+  const offsets = {
+    elapsedMs: endMs - startMs,
+    fromMs: range.startMs - startMs,
+    toMs: range.endMs - startMs,
+  };
+  return createRoutePlan(
+    { type: 'fixSection', ...offsets, ...fix },
+    yield* fixSection(content, range, fix),
+  );
+}

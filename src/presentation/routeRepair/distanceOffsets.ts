@@ -1,0 +1,56 @@
+import type { DisplayFormat } from '@/types/settings';
+import { parseDecimal } from '@/utils/inputParsing';
+import { clampValue } from '@/utils/math';
+import { formatInputDecimal } from '@/utils/numberFormat';
+import { getDisplayUnit, type DisplayUnit } from '@/workout/model/units';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { getAmountAtTime, getTimeAtAmount } from '@/workout/series/curve';
+import type { TotalCurve } from '@/workout/series/totalCurve';
+import { getInputErrorTexts, type ParsedText } from '../format/inputErrors';
+import { getOffsetSec, getOffsetTimeMs } from '../repair/cutPoints';
+
+/** Converts between an offset in seconds and the distance from the start in the athlete's unit. */
+interface DistanceAxis {
+  content: WorkoutContent;
+  distanceCurve: TotalCurve;
+  format: DisplayFormat;
+}
+
+function getUnit({ content, format }: DistanceAxis): DisplayUnit {
+  return getDisplayUnit('distance', content.activityType, format.units);
+}
+
+/** Rounded as it is shown, so that a limit that the athlete reads can also be typed. */
+function getShownDistance(offsetSec: number, axis: DistanceAxis): number {
+  const { factor, fractionDigits } = getUnit(axis);
+  const distanceM = getAmountAtTime(axis.distanceCurve, getOffsetTimeMs(axis.content, offsetSec));
+  return Number((distanceM / factor).toFixed(fractionDigits));
+}
+
+export function formatDistanceOffset(offsetSec: number, axis: DistanceAxis): string {
+  return formatInputDecimal(
+    getShownDistance(offsetSec, axis),
+    getUnit(axis).fractionDigits,
+    axis.format,
+  );
+}
+
+/** Returns the offset at which the typed distance is reached. The whole distance is the end. */
+export function parseDistanceOffset(
+  text: string,
+  { minSec, maxSec }: { minSec: number; maxSec: number },
+  axis: DistanceAxis,
+): ParsedText {
+  const { value, error } = parseDecimal(text, axis.format);
+  if (error) return { value: null, error: getInputErrorTexts(axis.format)[error] };
+  const { label, factor } = getUnit(axis);
+  const max = getShownDistance(maxSec, axis);
+  if (value === null || value < getShownDistance(minSec, axis) || value > max) {
+    const [minText, maxText] = [minSec, maxSec].map((limitSec) =>
+      formatDistanceOffset(limitSec, axis),
+    );
+    return { value: null, error: `Enter ${minText} to ${maxText} ${label}.` };
+  }
+  const offsetSec = getOffsetSec(axis.content, getTimeAtAmount(axis.distanceCurve, value * factor));
+  return { value: value === max ? maxSec : clampValue(offsetSec, minSec, maxSec), error: null };
+}

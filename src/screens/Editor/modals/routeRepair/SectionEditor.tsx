@@ -1,0 +1,153 @@
+import React, { useCallback, useDeferredValue, useState } from 'react';
+import Notice from '@/components/common/Notice';
+import RowGroup from '@/components/common/RowGroup';
+import SegmentedControl from '@/components/common/SegmentedControl';
+import SwitchRow from '@/components/common/SwitchRow';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import type { NamedCourse } from '@/editor/routeRepair/course';
+import { planSection, type SectionMethod } from '@/editor/routeRepair/planSection';
+import { describeDrawingStep } from '@/presentation/routeRepair/describeDrawing';
+import { describeSectionError } from '@/presentation/routeRepair/describeSection';
+import type { SectionSuggestion } from '@/presentation/routeRepair/sectionSuggestions';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getPausedMs } from '@/workout/model/timeline';
+import { getDisplayUnit } from '@/workout/model/units';
+import { getPositionAtTime } from '@/workout/route/routeSlices';
+import { getSectionAnchors } from '@/workout/route/sectionAnchors';
+import type { TotalCurve } from '@/workout/series/totalCurve';
+import TimelineCard from '../repair/TimelineCard';
+import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
+import { useRangePreview } from '../repair/useRangePreview';
+import CourseChoices from './CourseChoices';
+import CourseRow from './CourseRow';
+import DistanceFields from './DistanceFields';
+import SectionMap from './SectionMap';
+import SectionOutcome from './SectionOutcome';
+import SectionSuggestions from './SectionSuggestions';
+import { useDrawing } from './useDrawing';
+import { useRoutePlan } from './useRoutePlan';
+import { useSectionRange } from './useSectionRange';
+import WaypointCard from './WaypointCard';
+
+export const SECTION_TITLES = { title: 'Fix a section', subtitle: 'Choose where it went wrong' };
+
+const METHOD_OPTIONS: { value: SectionMethod; label: string }[] = [
+  { value: 'straight', label: 'Straight' },
+  { value: 'draw', label: 'Draw' },
+  { value: 'course', label: 'From a file' },
+  { value: 'pause', label: 'Pause' },
+];
+
+interface SectionEditorProps extends RepairToolProps {
+  distanceCurve: TotalCurve;
+  suggestions: readonly SectionSuggestion[];
+}
+
+const SectionEditor: React.FC<SectionEditorProps> = ({
+  content,
+  originals,
+  distanceCurve,
+  suggestions,
+  onDrawnChange,
+  ...layoutProps
+}) => {
+  const format = useDisplayFormat();
+  const [method, setMethod] = useState<SectionMethod>('straight');
+  const [course, setCourse] = useState<NamedCourse | null>(null);
+  const [isPauseRemoved, setIsPauseRemoved] = useState(false);
+  const drawing = useDrawing(onDrawnChange);
+  const selection = useSectionRange(content, distanceCurve, suggestions.at(0));
+  const timeline = useRangePreview(content, 'prorate');
+
+  const { range } = selection;
+  const drawnPoints = drawing.waypoints;
+  const { plan, preview, command } = useRoutePlan(
+    content,
+    useCallback(
+      () => planSection(content, { range, method, drawnPoints, course, isPauseRemoved }),
+      [content, range, method, drawnPoints, course, isPauseRemoved],
+    ),
+  );
+  const errorText = plan?.error && describeSectionError(plan.error, method);
+
+  const anchors = getSectionAnchors(content.route, range);
+  const origin = getPositionAtTime(content.route, range.startMs);
+  const pausedMs = getPausedMs(range.startMs, range.endMs, content.pauses);
+  const mapRange = useDeferredValue(range);
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      title={SECTION_TITLES.title}
+      subtitle={method === 'draw' ? describeDrawingStep(drawing, anchors) : SECTION_TITLES.subtitle}
+      command={selection.isValid ? command : null}
+      map={
+        <SectionMap
+          content={content}
+          range={mapRange}
+          method={method}
+          courseLine={course ? preview?.line : undefined}
+          drawing={method === 'draw' ? drawing : undefined}
+          isInitiallyZoomed={suggestions.length > 0}
+        />
+      }
+    >
+      <SegmentedControl
+        label="How to fix it"
+        options={METHOD_OPTIONS}
+        selectedValue={method}
+        onSelect={setMethod}
+      />
+      {method === 'draw' && (
+        <WaypointCard
+          drawing={drawing}
+          anchors={anchors}
+          origin={origin}
+          expectedM={
+            (distanceCurve.total * (selection.toSec - selection.fromSec)) / selection.durationSec
+          }
+        />
+      )}
+      {method === 'course' && !course && (
+        <CourseChoices content={content} originals={originals} onSelect={setCourse} />
+      )}
+      {method === 'course' && course && (
+        <RowGroup>
+          <CourseRow name={course.name} onChange={() => setCourse(null)} />
+        </RowGroup>
+      )}
+      {errorText && <Notice tone="error" message={errorText} />}
+      <TimelineCard
+        preview={timeline}
+        hasMap
+        durationSec={selection.durationSec}
+        cutPoints={selection.cutPoints}
+        keptBandIndexes={[1]}
+        error={null}
+      >
+        <DistanceFields
+          selection={selection}
+          unit={getDisplayUnit('distance', content.activityType, format.units).label}
+        />
+      </TimelineCard>
+      {suggestions.length > 0 && (
+        <SectionSuggestions suggestions={suggestions} selection={selection} />
+      )}
+      {method !== 'pause' && pausedMs > 0 && (
+        <RowGroup>
+          <SwitchRow
+            label="Count the pause as moving"
+            description={`Adds ${formatElapsedTime(pausedMs / 1000)}, if you forgot to resume`}
+            isOn={isPauseRemoved}
+            onChange={setIsPauseRemoved}
+          />
+        </RowGroup>
+      )}
+      {preview && (
+        <SectionOutcome preview={preview} method={method} recordedCurve={distanceCurve} />
+      )}
+    </ToolLayout>
+  );
+};
+
+export default SectionEditor;
