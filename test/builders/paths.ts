@@ -3,17 +3,14 @@ import { createPlaneProjector } from '@/utils/mapProjection';
 import { completeTask } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import { getPathPosition, measurePath } from '@/workout/route/path';
-import { movePoint } from '@dev/sampleData/idleRecording';
+import { buildRouteThrough } from './exports';
 import { buildPoint } from './workouts';
 
 /** Meters from the origin of `buildPoint`. */
 type Corner = readonly [eastM: number, northM: number];
 
 export function buildPath(...corners: Corner[]): Coordinate[] {
-  return corners.map(([eastM, northM]) => ({
-    lat: buildPoint(0, northM).lat,
-    lon: movePoint(buildPoint(0, 0), eastM, 0).lon,
-  }));
+  return buildRouteThrough(corners).map(({ lat, lon }) => ({ lat, lon }));
 }
 
 /** The inverse of `buildPath`, in whole meters. */
