@@ -15,6 +15,8 @@ export interface Fault {
   handleCall: (call: InterruptedCall, phone: Phone) => Promise<unknown>;
   /** Runs after the job, before the next launch. */
   handleEnd?: (phone: Phone) => unknown;
+  /** Otherwise only the first and last rounds of a loop over the series are interrupted. */
+  coversReadLoops?: boolean;
   isRecoveryKilled?: boolean;
   mayLeaveOrphans?: boolean;
 }
@@ -51,6 +53,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'the call rejects',
     isRelevant: () => true,
+    coversReadLoops: true,
     handleCall: () => Promise.reject(new Error('EIO')),
   },
   {
