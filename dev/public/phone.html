@@ -38,7 +38,8 @@
     <script>
       const frame = document.querySelector('iframe');
       frame.src = `./${location.search}`;
-      document.querySelector('button').onclick = () => frame.contentWindow.postMessage('restartApp');
+      document.querySelector('button').onclick = () =>
+        frame.contentWindow.postMessage('restartApp');
     </script>
   </body>
 </html>
