@@ -16,6 +16,13 @@ const screenshotProjects = SCREENSHOT_VIEWPORTS.flatMap((viewport) =>
   })),
 );
 
+const largeTextProjects = SCREENSHOT_VIEWPORTS.map((viewport): Project => ({
+  name: `large-text-${viewport.width}`,
+  testDir: 'test/screenshots',
+  metadata: { fontScale: 2 },
+  use: { viewport, deviceScaleFactor: 2 },
+}));
+
 export default defineConfig({
   // The first page load waits for Metro to bundle the app.
   timeout: 300_000,
@@ -30,7 +37,7 @@ export default defineConfig({
     timezoneId: 'Europe/Zurich',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
+  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects, ...largeTextProjects],
   webServer: {
     command: `npm run dev -- --port ${port}`,
     url: `http://localhost:${port}/status`,

@@ -3,6 +3,7 @@ import React, { Suspense, use } from 'react';
 import { Linking } from 'react-native';
 import type { DeviceServices } from '@/context/appServices';
 import { createDevServices } from './createDevServices';
+import { emulateFontScale } from './emulateFontScale';
 import PromptHost from './prompts/PromptHost';
 import RestartableApp from './RestartableApp';
 import { DEFAULT_SCENARIO_NAME, SCENARIOS } from './scenarios';
@@ -29,7 +30,9 @@ const DevRoot: React.FC = () => (
 
 const StoreCheckApp = React.lazy(() => import('./storeCheck/StoreCheckApp'));
 
-const isStoreCheck =
-  process.env.EXPO_PUBLIC_STORE_CHECK === '1' || globalThis.location?.search === '?store-check';
+const pageParams = new URLSearchParams(globalThis.location?.search);
+if (pageParams.has('font-scale')) emulateFontScale(Number(pageParams.get('font-scale')));
+
+const isStoreCheck = process.env.EXPO_PUBLIC_STORE_CHECK === '1' || pageParams.has('store-check');
 
 registerRootComponent(isStoreCheck ? StoreCheckApp : DevRoot);

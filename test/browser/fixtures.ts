@@ -20,7 +20,8 @@ export const test = baseTest.extend({
 });
 
 export async function openScenario(page: Page, scenarioName: string) {
-  await page.goto(`/?scenario=${scenarioName}`);
+  const { fontScale } = baseTest.info().project.metadata;
+  await page.goto(`/?scenario=${scenarioName}${fontScale ? `&font-scale=${fontScale}` : ''}`);
   await page.getByRole('heading').first().waitFor();
 }
 

@@ -14,7 +14,7 @@ export const test = browserTest.extend({
   },
 });
 
-/** Writes `screenshots/<name>.<color scheme>-<width>.png`. */
+/** Writes `screenshots/<name>.<project>.png`. */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({
