@@ -4,6 +4,7 @@ import ErrorBoundary from '@/components/ErrorBoundary';
 import UiProviders from '@/components/UiProviders';
 import { AccessProvider } from '@/context/AccessContext';
 import type { AppServices } from '@/context/appServices';
+import { BatchProvider } from '@/context/BatchContext';
 import { SaveJobProvider } from '@/context/SaveJobContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
@@ -30,9 +31,11 @@ const App: React.FC<AppProps> = ({ services, onReady }) => (
               <WorkoutHistoryProvider>
                 <SuggestionsProvider>
                   <SaveJobProvider>
-                    <ErrorBoundary>
-                      <AppNavigator />
-                    </ErrorBoundary>
+                    <BatchProvider>
+                      <ErrorBoundary>
+                        <AppNavigator />
+                      </ErrorBoundary>
+                    </BatchProvider>
                   </SaveJobProvider>
                 </SuggestionsProvider>
               </WorkoutHistoryProvider>

@@ -15,10 +15,12 @@ import {
 } from '@/healthStore/healthConnect/createHealthConnectStore';
 import { createHealthKitStore } from '@/healthStore/healthKit/createHealthKitStore';
 import AndroidDateTimePicker from '@/platform/AndroidDateTimePicker';
+import { DEVICE_BATCH_FILES } from '@/platform/batchFiles';
 import { readDeviceLocale } from '@/platform/deviceLocale';
 import { DEVICE_EXPORT_FILES } from '@/platform/exportFiles';
 import { DEVICE_HAPTICS } from '@/platform/haptics';
 import IosDateTimePicker from '@/platform/IosDateTimePicker';
+import { keepScreenAwake } from '@/platform/keepScreenAwake';
 import NativeRouteMap from '@/platform/NativeRouteMap/NativeRouteMap';
 import { DEVICE_SNAPSHOT_FILES } from '@/platform/snapshotFiles';
 import { clearTemporaryFiles } from '@/platform/temporaryFiles';
@@ -56,10 +58,12 @@ const services = createAppServices({
   ...(Platform.OS === 'ios' ? createIosServices() : createAndroidServices()),
   storage: AsyncStorage,
   snapshotFiles: DEVICE_SNAPSHOT_FILES,
+  batchFiles: DEVICE_BATCH_FILES,
   trackFiles: DEVICE_TRACK_FILES,
   exportFiles: DEVICE_EXPORT_FILES,
   haptics: DEVICE_HAPTICS,
   copyToClipboard: setStringAsync,
+  keepScreenAwake,
   locale: readDeviceLocale(),
   appVersion: Constants.expoConfig?.version ?? '',
   getNowMs: Date.now,

@@ -17,6 +17,7 @@ export function launchProcess(device: DeviceServices): AppProcess {
     healthStore: interceptCalls(device.healthStore, runUnlessKilled),
     storage: interceptCalls(device.storage, runUnlessKilled),
     snapshotFiles: interceptCalls(device.snapshotFiles, runUnlessKilled),
+    batchFiles: interceptCalls(device.batchFiles, runUnlessKilled),
   });
   return {
     services,

@@ -13,6 +13,7 @@ import { DEV_EXPORT_FILES } from './fakes/devExportFiles';
 import { createDevTrackFiles } from './fakes/devTrackFiles';
 import type { StoreMethod } from './fakes/FaultInjector';
 import { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import { MemoryBatchFiles } from './fakes/MemoryBatchFiles';
 import { createMemorySnapshotFiles, createMemoryStorage } from './fakes/memoryStorage';
 import TextDateTimePicker from './fakes/TextDateTimePicker';
 import HealthAppWorkouts from './prompts/HealthAppWorkouts';
@@ -106,10 +107,12 @@ export async function createDevServices(scenario: Scenario): Promise<DeviceServi
     storage,
     locale,
     snapshotFiles: createMemorySnapshotFiles(),
+    batchFiles: new MemoryBatchFiles(),
     trackFiles: createDevTrackFiles(scenario),
     exportFiles: DEV_EXPORT_FILES,
     haptics: DEVICE_HAPTICS,
     copyToClipboard: setStringAsync,
+    keepScreenAwake: () => () => undefined,
     links: createLinks(healthStore),
     RouteMap: scenario.RouteMap ?? SvgRouteMap,
     DateTimePicker: TextDateTimePicker,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import type { TrackFormat } from '@/types/services';
+import { joinChunks } from '@/utils/fileChunks';
 import { skipYield } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
@@ -8,7 +9,7 @@ import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
 import type { SeriesByKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
-import { exportBytes, exportText, joinChunks } from '@test/builders/exports';
+import { exportBytes, exportText } from '@test/builders/exports';
 import { importTrack } from '@test/builders/trackFiles';
 import {
   buildContent,

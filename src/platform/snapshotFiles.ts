@@ -1,35 +1,15 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import type { SnapshotFiles } from '@/types/services';
-import { excludeFromBackup } from '../../modules/healthkit-extras';
+import { PrivateDirectory } from './PrivateDirectory';
 
-const ROOT_DIRECTORY = new Directory(Paths.document, 'snapshots');
-
-function listNames(EntryClass: typeof Directory | typeof File): string[] {
-  const entries = ROOT_DIRECTORY.exists ? ROOT_DIRECTORY.list() : [];
-  return entries.filter((entry) => entry instanceof EntryClass).map(({ name }) => name);
-}
-
-/** Creates the directory of `path`, and resolves the file, which does not exist yet. */
-async function prepareFile(path: string): Promise<File> {
-  const file = new File(ROOT_DIRECTORY, path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  // Android excludes all app data through `allowBackup` in app.json.
-  await excludeFromBackup(ROOT_DIRECTORY.uri);
-  return file;
-}
+const ROOT = new PrivateDirectory('snapshots');
 
 export const DEVICE_SNAPSHOT_FILES: SnapshotFiles = {
-  listDirectoryNames: async () => listNames(Directory),
-  listFileNames: async () => listNames(File),
-  readFile: async (path) => new File(ROOT_DIRECTORY, path).text(),
-  writeFile: async (path, text) => (await prepareFile(path)).write(text),
-  moveFile: async (fromPath, toPath) =>
-    new File(ROOT_DIRECTORY, fromPath).move(await prepareFile(toPath)),
-  getDirectorySizeBytes: async (directoryName) =>
-    new Directory(ROOT_DIRECTORY, directoryName).size ?? 0,
-
-  async deleteDirectory(directoryName) {
-    const directory = new Directory(ROOT_DIRECTORY, directoryName);
-    if (directory.exists) directory.delete();
-  },
+  listDirectoryNames: async () => ROOT.listNames(Directory),
+  listFileNames: async () => ROOT.listNames(File),
+  readFile: async (path) => ROOT.getFile(path).text(),
+  writeFile: async (path, text) => (await ROOT.prepareFile(path)).write(text),
+  moveFile: async (fromPath, toPath) => ROOT.getFile(fromPath).move(await ROOT.prepareFile(toPath)),
+  getDirectorySizeBytes: async (directoryName) => ROOT.getDirectory(directoryName).size ?? 0,
+  deleteDirectory: async (directoryName) => ROOT.deleteDirectory(directoryName),
 };

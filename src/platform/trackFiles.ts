@@ -14,6 +14,7 @@ const FILE_URI_PATTERN = /^(file|content):/;
 function createTrackFile(copy: File, name: string): TrackFile {
   return {
     name,
+    uri: copy.uri,
     sizeBytes: copy.size,
     async *readChunks() {
       const handle = copy.open(FileMode.ReadOnly);

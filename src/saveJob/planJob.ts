@@ -24,18 +24,20 @@ async function requireSettlement(services: SaveServices, entry: PendingEntry): P
   return settlement;
 }
 
-/** True when an earlier run of `request` has saved its outputs. Settles such a run if it is pending. */
-export async function isSavedAlready(
+/**
+ * True when a job of batch `batchId` has written or removed the workout `key`, or has undone the job
+ * with that id. Settles such a job if it is pending.
+ */
+export async function isChangedByBatch(
   services: SaveServices,
-  request: SaveRequest,
+  batchId: string,
+  key: string,
 ): Promise<boolean> {
-  const { pendingJobs, finishedJobs, savedWorkouts } = services.journal;
-  const saveId = request.action === 'restore' ? undefined : request.saveIds?.at(0);
-  if (saveId === undefined) return false;
-  const entry = pendingJobs.listValues().find(({ outputs }) => listKeys(outputs).includes(saveId));
+  const { pendingJobs, finishedJobs } = services.journal;
+  const isInBatch = (job: JobRecord): boolean => job.batchId === batchId;
+  const entry = pendingJobs.findValues(key).find(isInBatch);
   if (entry) await requireSettlement(services, entry);
-  // A workout that has been edited or deleted since is still named by that job's entry.
-  return savedWorkouts.getValue(saveId) !== undefined || finishedJobs.findValues(saveId).length > 0;
+  return finishedJobs.findValues(key).some((job) => isInBatch(job) && !job.isIncomplete);
 }
 
 /**

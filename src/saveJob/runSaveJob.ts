@@ -3,7 +3,6 @@ import { applySettlement, createFailure } from './jobResults';
 import { listAllVersions, type PendingEntry } from './journal/journalEntry';
 import { openJournal } from './journal/openJournal';
 import { createOwnSummary } from './ownWorkouts';
-import { isSavedAlready } from './planJob';
 import { prepareJob, writeSnapshots, type PreparedJob } from './prepareJob';
 import type { JobOutline, SaveErrorCode, SaveProgress, SaveRequest, SaveResult } from './saveJob';
 import { getSaveErrorCode } from './SaveJobError';
@@ -118,9 +117,6 @@ export async function runSaveJob(
   let job: PreparedJob;
   try {
     await openJournal(services);
-    if (await isSavedAlready(services, request)) {
-      return { ...outline, state: 'done', savedSummaries: [], keptOriginals: [] };
-    }
     job = await prepareJob(services, request, maxRoutePointCount);
   } catch (error) {
     return createFailure(outline, 'preparing', error);

@@ -10,9 +10,9 @@ export interface WorkoutChanges {
   originals: readonly WorkoutRecord[];
 }
 
-interface ChangeRequest extends WorkoutChanges {
+export interface ChangeRequest extends WorkoutChanges {
   action: 'save' | 'delete';
-  /** One for each output. A request whose save ids have been saved already writes nothing. */
+  /** One for each output, by which `isChangedByBatch` finds it. By default they are new UUIDs. */
   saveIds?: readonly string[];
   /** Marks the outputs as fixed copies. By default they are if they replace an original. */
   isFix?: boolean;

@@ -22,8 +22,36 @@ export interface SnapshotFiles {
   deleteDirectory(directoryName: string): Promise<void>;
 }
 
+export interface RandomAccessFile {
+  sizeBytes: number;
+  /** Resolves fewer than `length` bytes only at the end of the file. */
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+/** Binary files in a persistent root that no backup copies. A path is `directoryName/fileName`. */
+export interface BatchFiles {
+  /** Takes over the temporary copy of `file`, and disposes of `file`. */
+  keepFile(file: TrackFile, path: string): Promise<void>;
+  openFile(path: string): Promise<RandomAccessFile>;
+  /**
+   * Replaces the file, and creates its directory if that is missing. Rejects with a `StorageError`,
+   * as on a full disk, or with the unchanged rejection of `chunks`.
+   */
+  writeFile(path: string, chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
+  /** Resolves the `uri` of an `ExportFile`. */
+  getFileUri(path: string): Promise<string>;
+  /** Resolves when the file does not exist, as `deleteDirectory` does. */
+  deleteFile(path: string): Promise<void>;
+  listDirectoryNames(): Promise<string[]>;
+  deleteDirectory(directoryName: string): Promise<void>;
+  getFreeBytes(): Promise<number>;
+}
+
 export interface TrackFile {
   name: string;
+  /** Of the app's temporary copy. */
+  uri: string;
   sizeBytes: number;
   readChunks(): AsyncIterable<Uint8Array>;
   /** Deletes the app's temporary copy. */

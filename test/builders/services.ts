@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { DeviceServices } from '@/context/appServices';
 import type { ExportFile, ExportFiles } from '@/types/services';
+import { joinChunks } from '@/utils/fileChunks';
 import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { MemoryBatchFiles } from '@dev/fakes/MemoryBatchFiles';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import TextDateTimePicker from '@dev/fakes/TextDateTimePicker';
 import FakeRouteMap from '../FakeRouteMap';
-import { joinChunks } from './exports';
 import { METRIC_FORMAT } from './formats';
 import { NOW_MS } from './workouts';
 
@@ -40,6 +41,7 @@ export function buildServices(overrides: Partial<DeviceServices> = {}): DeviceSe
     healthStore: new InMemoryHealthStore(),
     storage: createMemoryStorage(),
     snapshotFiles: createMemorySnapshotFiles(),
+    batchFiles: new MemoryBatchFiles(),
     trackFiles: {
       pickFile: jest.fn().mockResolvedValue(null),
       openFile: jest.fn(),
@@ -53,6 +55,7 @@ export function buildServices(overrides: Partial<DeviceServices> = {}): DeviceSe
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
     copyToClipboard: jest.fn().mockResolvedValue(true),
+    keepScreenAwake: jest.fn(() => jest.fn()),
     RouteMap: FakeRouteMap,
     DateTimePicker: TextDateTimePicker,
     locale: METRIC_FORMAT,

@@ -16,11 +16,16 @@ import {
 
 const JOURNAL_VERSION = 2;
 
+function listIndexKeys(job: JobRecord): string[] {
+  const workoutKeys = listKeys(listAllVersions(job));
+  return job.restoration ? [...workoutKeys, job.restoration.jobId] : workoutKeys;
+}
+
 /** What the app knows of its jobs. It holds no health values. A writer must hold the job lock. */
 export class Journal {
-  /** By job id. */
+  /** By job id. `findValues` takes the key of any workout of a job, or the id of the job it undoes. */
   readonly pendingJobs: StoredTable<PendingEntry>;
-  /** The restore points, by job id. `findValues` takes the key of any workout of a job. */
+  /** The restore points, with the keys of `pendingJobs`. */
   readonly finishedJobs: StoredTable<FinishedEntry>;
   /** The workouts that finished jobs wrote and that are not known to be deleted, by save id. */
   readonly savedWorkouts: StoredTable<SavedWorkout>;
@@ -34,12 +39,13 @@ export class Journal {
       name: 'lapwright.pendingJobs',
       version: JOURNAL_VERSION,
       schema: PENDING_ENTRY_SCHEMA,
+      getIndexKeys: listIndexKeys,
     });
     this.finishedJobs = new StoredTable(services, {
       name: 'lapwright.finishedJobs',
       version: JOURNAL_VERSION,
       schema: FINISHED_ENTRY_SCHEMA,
-      getIndexKeys: (entry) => listKeys(listAllVersions(entry)),
+      getIndexKeys: listIndexKeys,
     });
     this.savedWorkouts = new StoredTable(services, {
       name: 'lapwright.savedWorkouts',

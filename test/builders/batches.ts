@@ -1,0 +1,59 @@
+import { BatchRunner } from '@/batchJob/BatchRunner';
+import type { ImportItem } from '@/batchJob/import/importItem';
+import { createWorkoutLabel } from '@/batchJob/workoutLabel';
+import { createHistoryServices } from '@/history/createHistoryServices';
+import { createOwnSummary } from '@/saveJob/ownWorkouts';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthStore } from '@/workout/store/healthStore';
+import { MemoryBatchFiles } from '@dev/fakes/MemoryBatchFiles';
+import { exportBytes } from './exports';
+import { buildShortRun, buildStoreServices } from './saveJobs';
+
+export function buildBatchDevice(healthStore?: HealthStore) {
+  return { ...buildStoreServices(healthStore), batchFiles: new MemoryBatchFiles() };
+}
+
+export type BatchDevice = ReturnType<typeof buildBatchDevice>;
+
+/** Returns the services of one launch of the app on `device`. */
+export function launchBatchServices(device: BatchDevice) {
+  const services = { ...device, ...createHistoryServices(device) };
+  return { ...services, batchRunner: new BatchRunner(services) };
+}
+
+export type BatchApp = ReturnType<typeof launchBatchServices>;
+
+/** Returns runs of 1,000 m, 1,001 m and so on, a day apart. */
+export function buildDailyRuns(runCount: number): WorkoutContent[] {
+  return Array.from({ length: runCount }, (_, index) => {
+    const fromSec = (index - runCount) * 86_400;
+    return buildShortRun(1000 + index, fromSec, fromSec + 600);
+  });
+}
+
+/** Keeps a FIT file of each of `contents` for a batch, and resolves the arguments that start it. */
+export async function prepareImport(app: BatchApp, contents: readonly WorkoutContent[]) {
+  const batchId = app.batchRunner.reserveBatchId();
+  const items: ImportItem[] = [];
+  for (const [index, content] of contents.entries()) {
+    await app.batchFiles.writeFile(`${batchId}/${index}`, [await exportBytes(content, 'fit')]);
+    const summary = createOwnSummary(app.healthStore, content, { id: '', saveId: null });
+    const workout = createWorkoutLabel(summary);
+    items.push({ kind: 'import', workout, fileName: String(index), trackIndex: 0 });
+  }
+  return [items, batchId] as const;
+}
+
+/** Resolves the state of the batch when it has ended or waits. */
+export async function runItems(
+  { batchRunner }: BatchApp,
+  ...args: Parameters<BatchRunner['startBatch']>
+) {
+  await batchRunner.startBatch(...args);
+  await batchRunner.waitUntilIdle();
+  return batchRunner.getState()!;
+}
+
+export async function importContents(app: BatchApp, contents: readonly WorkoutContent[]) {
+  return runItems(app, ...(await prepareImport(app, contents)));
+}
