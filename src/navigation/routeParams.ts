@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { RepairTool } from '@/editor/commands/command';
+import type { CleanUpKind } from '@/workout/detectors/findings';
 
 export type StackRouteParams = {
   PermissionIntro: undefined;
@@ -15,6 +16,8 @@ export type StackRouteParams = {
     tool?: RepairTool | 'elevation';
     /** Preselects the other workout of a tool that takes two. */
     otherWorkoutId?: string;
+    /** The switches that are on when Clean up opens. Without it, all are. */
+    cleanUpKinds?: readonly CleanUpKind[];
     /** Imports a file that another app opened. */
     fileUri?: string;
   };

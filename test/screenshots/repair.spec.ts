@@ -87,6 +87,20 @@ for (const [name, rowText] of [
   });
 }
 
+test('clean up with an unreadable heart rate', async ({ page }) => {
+  await openTool(page, '42:56', 'Clean up', 'android-limited');
+  await page.getByText('Spikes and long stops').waitFor();
+  await captureScreen(page, 'clean-up-unreadable');
+});
+
+test('clean up after a split', async ({ page }) => {
+  await openTool(page, 'Running,', 'Split');
+  await clickButton(page, 'Apply');
+  await clickRepairTool(page, 'Clean up');
+  await page.getByText('Spikes and long stops').waitFor();
+  await captureScreen(page, 'clean-up-split');
+});
+
 test('repair sheet', async ({ page }) => {
   await openScenario(page, 'sample-year');
   await page.getByRole('button', { name: 'Running,' }).first().click();

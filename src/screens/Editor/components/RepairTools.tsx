@@ -62,6 +62,7 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChan
         <Tool
           content={draft.content}
           originals={draft.originals}
+          hasSecondPart={draft.secondPart !== null}
           request={openRequest}
           onOpenTool={onRequestChange}
           onApply={handleApply}

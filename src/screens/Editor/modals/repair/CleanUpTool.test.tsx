@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildRoute, buildRunAlong, displacePoints } from '@test/builders/repair';
-import { getApplyButton, getToolMapProps, openRepairTool } from '@test/openRepairTool';
+import {
+  getApplyButton,
+  getToolMapProps,
+  openRepairTool,
+  pressRepairTool,
+} from '@test/openRepairTool';
 import { pressButton, pressControl } from '@test/renderApp';
 
 /** 1.8 km with a five-minute stop, and one spike that adds 394 m. */
@@ -44,6 +49,15 @@ describe('CleanUpTool', () => {
     await pressControl('switch', /^1 long stop/);
 
     expect(getApplyButton()).toBeDisabled();
+  });
+
+  it('says that it did not check the second part of a split', async () => {
+    await openRepairTool('Split');
+    await pressButton('Apply');
+
+    await pressRepairTool('Clean up');
+
+    expect(screen.getByText(/^The second part wasn’t checked/)).toBeOnTheScreen();
   });
 
   it('says so when the recording is clean', async () => {

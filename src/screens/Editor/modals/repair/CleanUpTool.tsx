@@ -1,6 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
 import React, { useState } from 'react';
 import Button from '@/components/common/Button';
+import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
 import Skeleton from '@/components/common/Skeleton';
 import SwitchRow from '@/components/common/SwitchRow';
@@ -8,6 +10,7 @@ import MetricIcon, { type MetricIconKind } from '@/components/MetricIcon';
 import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { describeCleanUpScope } from '@/presentation/repair/describeCleanUpScope';
 import type { CleanUpKind } from '@/workout/detectors/findings';
 import { CLEAN_UP_KINDS } from '@/workout/edits/cleanUpWorkout';
 import CleanUpMap from './CleanUpMap';
@@ -23,9 +26,20 @@ const ICON_KINDS: Record<CleanUpKind, MetricIconKind> = {
   stops: 'time',
 };
 
-const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
+const CleanUpTool: React.FC<RepairToolProps> = ({
+  content,
+  originals,
+  hasSecondPart,
+  request,
+  ...layoutProps
+}) => {
   const { haptics } = useServices();
-  const [kinds, setKinds] = useState(CLEAN_UP_KINDS);
+  const [kinds, setKinds] = useState(request.cleanUpKinds ?? CLEAN_UP_KINDS);
+  const { omissions, emptyTitle, emptyMessage } = describeCleanUpScope(
+    content,
+    originals,
+    hasSecondPart,
+  );
   const { inspection, cleaned } = useCleanUpPreview(content, kinds);
   const enabledFindings = inspection?.findings.filter(({ kind }) => kinds.includes(kind)) ?? [];
   const canApply = enabledFindings.length > 0 && cleaned?.kinds === kinds;
@@ -53,12 +67,15 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
         )
       }
     >
+      {omissions.map((message) => (
+        <Notice key={message} message={message} />
+      ))}
       {inspection?.findings.length === 0 ? (
         <PageMessage
-          icon={CircleCheck}
-          color="success"
-          title="Nothing to clean up"
-          message="This recording has no GPS spikes, no heart rate or power errors, and no long stops."
+          icon={omissions.length > 0 ? SearchX : CircleCheck}
+          color={omissions.length > 0 ? undefined : 'success'}
+          title={emptyTitle}
+          message={emptyMessage}
         >
           <Button label="Back to editor" variant="tinted" onPress={layoutProps.onClose} />
         </PageMessage>
@@ -80,7 +97,7 @@ const CleanUpTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => 
           ) : (
             <Skeleton height={76} radius={CORNER_RADII.card} />
           )}
-          <StatChanges before={inspection?.figures} after={cleaned?.figures} />
+          <StatChanges before={inspection?.stats} after={cleaned?.stats} />
         </>
       )}
     </ToolLayout>

@@ -14,6 +14,8 @@ export type ToolRequest = StackRouteParams['Editor'] & { tool: RepairTool; cours
 export interface RepairToolProps {
   content: WorkoutContent;
   originals: readonly WorkoutRecord[];
+  /** True after a split. `content` is then the first part. */
+  hasSecondPart: boolean;
   request: ToolRequest;
   /** Replaces this tool with another. */
   onOpenTool: (request: ToolRequest) => void;

@@ -13,14 +13,14 @@ import type { WorkoutContent } from '@/workout/model/workout';
 
 interface Inspection {
   findings: FindingDescription[];
-  figures: RepairStats;
+  stats: RepairStats;
 }
 
 interface CleanedWorkout {
   /** Differs from the hook's `kinds` until the result for those is ready. */
   kinds: readonly CleanUpKind[];
   content: WorkoutContent;
-  figures: RepairStats;
+  stats: RepairStats;
 }
 
 /** Returns every kind of fault in `content`, and `content` without the faults of `kinds`. */
@@ -35,15 +35,15 @@ export function useCleanUpPreview(
       for (const finding of yield* findRecordingFaults(content, CLEAN_UP_KINDS)) {
         findings.push(yield* describeFinding(finding, format));
       }
-      return { findings, figures: yield* computeRepairStats(content) };
+      return { findings, stats: yield* computeRepairStats(content) };
     },
     [content, format],
   );
   const cleanWorkout = useCallback(
     function* () {
       const cleanContent = yield* cleanUpWorkout(content, kinds);
-      const figures = yield* computeRepairStats(cleanContent);
-      return { kinds, content: cleanContent, figures };
+      const stats = yield* computeRepairStats(cleanContent);
+      return { kinds, content: cleanContent, stats };
     },
     [content, kinds],
   );
