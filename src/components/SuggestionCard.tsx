@@ -5,8 +5,9 @@ import Merge from 'lucide-react-native/icons/merge';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Scissors from 'lucide-react-native/icons/scissors';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
@@ -19,6 +20,9 @@ import AppText from './common/AppText';
 import Button from './common/Button';
 import Card from './common/Card';
 import IconBadge from './common/IconBadge';
+
+/** The card keeps its space for longer than a double tap, whose second tap would hit the next card. */
+const FADE_DURATION_MS = 400;
 
 const ICONS_BY_KIND: Record<Suggestion['kind'], LucideIcon> = {
   duplicates: Copy,
@@ -50,6 +54,7 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
   const { haptics } = useServices();
   const { dismissSuggestion } = useSuggestions();
   const format = useDisplayFormat();
+  const [isFading, setIsFading] = useState(false);
   const { kind, workouts } = suggestion;
   const { title, action } = SUGGESTION_LABELS[kind];
   const Icon = ICONS_BY_KIND[kind];
@@ -60,41 +65,53 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
       navigation.navigate('Duplicates', { workoutIds: [workoutId, otherId] });
     } else {
       const tool = TOOLS_BY_KIND[kind];
-      navigation.navigate('Editor', { workoutId, tool, otherWorkoutId: otherId });
+      const cleanUpKinds =
+        kind === 'spikes' ? suggestion.faultCounts.map((fault) => fault.kind) : undefined;
+      navigation.navigate('Editor', { workoutId, tool, otherWorkoutId: otherId, cleanUpKinds });
     }
   };
 
   const handleDismiss = (): void => {
+    if (isFading) return;
     haptics.playSelection();
-    dismissSuggestion(suggestion);
+    setIsFading(true);
+    setTimeout(() => dismissSuggestion(suggestion), FADE_DURATION_MS);
   };
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <IconBadge color="time" size={36}>
-          <Icon size={18} color={colors.time} />
-        </IconBadge>
-        <View style={styles.texts}>
-          <AppText role="heading" variant="rowTitle">
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="body">
-            {describeSuggestion(suggestion, format)}
-          </AppText>
+    <Animated.View
+      style={{
+        opacity: isFading ? 0 : 1,
+        transitionProperty: 'opacity',
+        transitionDuration: FADE_DURATION_MS,
+      }}
+    >
+      <Card style={styles.card}>
+        <View style={styles.heading}>
+          <IconBadge color="time" size={36}>
+            <Icon size={18} color={colors.time} />
+          </IconBadge>
+          <View style={styles.texts}>
+            <AppText role="heading" variant="rowTitle">
+              {title}
+            </AppText>
+            <AppText variant="secondary" color="body">
+              {describeSuggestion(suggestion, format)}
+            </AppText>
+          </View>
         </View>
-      </View>
-      {children}
-      <View style={styles.actions}>
-        <Button
-          label="Dismiss"
-          accessibilityLabel={`Dismiss: ${title}`}
-          variant="link"
-          onPress={handleDismiss}
-        />
-        <Button label={action} variant="tinted" isCompact onPress={handleOpen} />
-      </View>
-    </Card>
+        {children}
+        <View style={styles.actions}>
+          <Button
+            label="Dismiss"
+            accessibilityLabel={`Dismiss: ${title}`}
+            variant="link"
+            onPress={handleDismiss}
+          />
+          <Button label={action} variant="tinted" isCompact onPress={handleOpen} />
+        </View>
+      </Card>
+    </Animated.View>
   );
 };
 

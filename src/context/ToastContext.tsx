@@ -1,18 +1,33 @@
-import React, { createContext, useState } from 'react';
-import Toast from '@/components/common/Toast';
+import React, { createContext, useCallback, useState } from 'react';
+import Toast, { type ToastAction } from '@/components/common/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
-type ShowToast = (message: string) => void;
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+interface ShownToast {
+  id: number;
+  message: string;
+  action?: ToastAction;
+}
 
 const ToastContext = createContext<ShowToast | null>(null);
 
 export const ToastProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const [message, setMessage] = useState<string | null>(null);
+  const [toast, setToast] = useState<ShownToast | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, action) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
+    [],
+  );
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={showToast}>
       {children}
-      {message !== null && (
-        <Toast key={message} message={message} onDismiss={() => setMessage(null)} />
+      {toast && (
+        <Toast
+          key={toast.id}
+          message={toast.message}
+          action={toast.action}
+          onDismiss={() => setToast(null)}
+        />
       )}
     </ToastContext>
   );

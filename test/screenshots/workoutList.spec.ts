@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
@@ -39,6 +39,9 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').fill('run 10k');
   await page.getByText('of 5,000 workouts').waitFor();
   await captureScreen(page, 'list-search');
+  await page.getByRole('searchbox').fill('swim 20 dec - 5 jan over 30 min morning');
+  await page.getByText('Morning', { exact: true }).waitFor();
+  await captureScreen(page, 'list-search-terms');
   await page.getByRole('searchbox').fill('curling');
   await captureScreen(page, 'list-no-match');
 });
@@ -68,7 +71,13 @@ test('suggestions', async ({ page }) => {
   await openSuggestions(page);
   await captureScreen(page, 'suggestions');
   const dismissButtons = page.getByRole('button', { name: /^Dismiss/ });
-  while (await dismissButtons.count()) await dismissButtons.first().click();
+  await dismissButtons.first().dblclick();
+  await page.getByText('Suggestion dismissed').waitFor();
+  await captureScreen(page, 'suggestions-undo');
+  for (let count = await dismissButtons.count(); count > 0; count -= 1) {
+    await dismissButtons.first().click();
+    await expect(dismissButtons).toHaveCount(count - 1);
+  }
   await captureScreen(page, 'suggestions-empty');
 });
 

@@ -11,7 +11,7 @@ import HEALTH_CONNECT_FIXTURE from '@test/fixtures/version1/healthConnect.json';
 import HEALTH_KIT_FIXTURE from '@test/fixtures/version1/healthKit.json';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
-import { readDismissalKeys } from '@/history/suggestions/dismissals';
+import { readDismissals } from '@/history/suggestions/dismissals';
 import { readSettings } from '@/utils/settingsStorage';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { writeWorkoutContent } from '../writeWorkoutContent';
@@ -46,12 +46,10 @@ describe.each([
   it('the settings and dismissals are the same', async () => {
     const { storage } = (await launchAfterUpdate()).device;
 
-    expect([await readSettings(storage, 'metric'), await readDismissalKeys(storage)]).toMatchObject(
-      [
-        { units: 'imperial', defaultSaveMode: 'keep', permissionAsked: true },
-        ['trim:1778304600000'],
-      ],
-    );
+    expect([await readSettings(storage, 'metric'), await readDismissals(storage)]).toMatchObject([
+      { units: 'imperial', defaultSaveMode: 'keep', permissionAsked: true },
+      [{ topic: 'trim', workouts: [{ startMs: 1_778_304_600_000 }] }],
+    ]);
   });
 
   it('the stored workouts read as they did', async () => {

@@ -1,19 +1,27 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
 import { seedPastRun } from '@test/builders/history';
+import { createPulse, simulateRecording, type Stage } from '@test/builders/simulatedRecording';
 import { NOW_MS } from '@test/builders/workouts';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { pressButton, renderApp } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const NOTICE_NAME = /may need a fix$/;
 const IDLE_ROW_NAME = /1:17:20/;
 
 /** Renders the problem workout above six ordinary runs. */
-function renderProblem(name: ProblemName) {
+function renderProblem(...names: ProblemName[]) {
   const healthStore = new InMemoryHealthStore();
-  for (const seed of createProblemSeeds(name, NOW_MS)) healthStore.addSeed(seed);
+  for (const seed of names.flatMap((name) => createProblemSeeds(name, NOW_MS)))
+    healthStore.addSeed(seed);
   for (const dayCount of [30, 31, 32, 33, 34, 35]) seedPastRun(healthStore, dayCount);
   return renderApp({ healthStore });
+}
+
+async function dismissSuggestion() {
+  await pressButton('Dismiss');
+  await screen.findByText(/^Suggestion dismissed|^That couldn’t/);
 }
 
 describe('suggestions in the list', () => {
@@ -57,7 +65,7 @@ describe('SuggestionsScreen', () => {
   it('keeps a suggestion dismissed on the next launch', async () => {
     const services = await renderProblem('idleTail');
     await pressButton(NOTICE_NAME);
-    await pressButton('Dismiss');
+    await dismissSuggestion();
     screen.unmount();
 
     await renderApp(services);
@@ -65,14 +73,37 @@ describe('SuggestionsScreen', () => {
     expect(screen.getByRole('button', { name: IDLE_ROW_NAME })).not.toHaveTextContent(/Forgot/);
   });
 
+  it('dismisses one suggestion on a double tap', async () => {
+    await renderProblem('idleTail', 'twoParts');
+    await pressButton(NOTICE_NAME);
+
+    fireEvent.press(screen.getAllByRole('button', { name: /^Dismiss/ })[0]);
+    fireEvent.press(screen.getAllByRole('button', { name: /^Dismiss/ })[0]);
+    await screen.findByText('Suggestion dismissed');
+
+    expect(screen.getAllByRole('button', { name: /^Dismiss/ })).toHaveLength(1);
+  });
+
+  it('shows a suggestion on the next launch after Undo', async () => {
+    const services = await renderProblem('idleTail');
+    await pressButton(NOTICE_NAME);
+    await dismissSuggestion();
+    await pressButton('Undo');
+    screen.unmount();
+
+    await renderApp(services);
+
+    expect(screen.getByRole('button', { name: IDLE_ROW_NAME })).toHaveTextContent(/Forgot/);
+  });
+
   it('says so when a dismissal cannot be stored', async () => {
     const { storage } = await renderProblem('idleTail');
     await pressButton(NOTICE_NAME);
     jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
 
-    await pressButton('Dismiss');
+    await dismissSuggestion();
 
-    expect(screen.getByText(/hidden until you close the app/)).toBeOnTheScreen();
+    expect(screen.getByText(/lasts until you close the app/)).toBeOnTheScreen();
   });
 });
 
@@ -86,11 +117,26 @@ describe('suggestions in the detail screen', () => {
     expect(screen.getAllByRole('button', { name: 'Trim workout' })).toHaveLength(1);
   });
 
+  it('turn on only the faults that they name', async () => {
+    const stages: Stage[] = [
+      [300, 3, 150],
+      [300, 0, 90],
+      [300, 3, 150],
+    ];
+    const errors = { heartRate: createPulse(100, 105, 75) };
+    await openWorkoutDetail(simulateRecording({ stages, errors, intervalSec: 5 }));
+
+    await pressButton('Clean up workout');
+
+    expect(await screen.findByRole('switch', { name: /^1 heart rate error/ })).toBeChecked();
+    expect(screen.getByRole('switch', { name: /^1 long stop/ })).not.toBeChecked();
+  });
+
   it('remove the badge in the list when dismissed', async () => {
     await renderProblem('idleTail');
     await pressButton(IDLE_ROW_NAME);
 
-    await pressButton('Dismiss');
+    await dismissSuggestion();
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: IDLE_ROW_NAME })).not.toHaveTextContent(/Forgot/);

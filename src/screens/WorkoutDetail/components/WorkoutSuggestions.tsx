@@ -1,7 +1,7 @@
 import React, { useCallback } from 'react';
 import SuggestionCard from '@/components/SuggestionCard';
 import { useSuggestions } from '@/context/SuggestionsContext';
-import { getDismissalKey } from '@/history/suggestions/dismissals';
+import { getSuggestionKey } from '@/history/suggestions/dismissals';
 import { findRecordingSuggestions } from '@/history/suggestions/findRecordingSuggestions';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import type { WorkoutRecord } from '@/workout/model/workout';
@@ -23,7 +23,7 @@ const WorkoutSuggestions: React.FC<WorkoutSuggestionsProps> = ({ record }) => {
   ];
   // Of two with one key, the recording's comes later and wins, because it is the more precise.
   const suggestionsByKey = new Map(
-    openSuggestions.map((suggestion) => [getDismissalKey(suggestion), suggestion]),
+    openSuggestions.map((suggestion) => [getSuggestionKey(suggestion), suggestion]),
   );
   return Array.from(suggestionsByKey, ([key, suggestion]) => (
     <SuggestionCard key={key} suggestion={suggestion} />

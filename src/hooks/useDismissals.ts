@@ -1,0 +1,53 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
+import {
+  coversSuggestion,
+  createDismissal,
+  createDismissalPredicate,
+  readDismissals,
+  updateDismissals,
+  type Dismissal,
+} from '@/history/suggestions/dismissals';
+import type { Suggestion } from '@/history/suggestions/suggestion';
+import { createPromiseQueue } from '@/utils/promiseQueue';
+
+interface Dismissals {
+  isDismissed: (suggestion: Suggestion) => boolean;
+  dismissSuggestion: (suggestion: Suggestion) => void;
+}
+
+export function useDismissals(): Dismissals {
+  const { storage } = useServices();
+  const showToast = useShowToast();
+  const [dismissals, setDismissals] = useState<readonly Dismissal[] | null>(null);
+  const [enqueueWrite] = useState(createPromiseQueue);
+
+  useEffect(() => {
+    readDismissals(storage).then(setDismissals, () => setDismissals([]));
+  }, [storage]);
+
+  // Nothing is shown before the dismissals are read, so a dismissed suggestion never flashes.
+  const isDismissed = useMemo(
+    () => (dismissals ? createDismissalPredicate(dismissals) : () => true),
+    [dismissals],
+  );
+
+  const dismissSuggestion = useCallback(
+    (suggestion: Suggestion) => {
+      const applyUpdate = (update: (current: readonly Dismissal[]) => Dismissal[]): void => {
+        setDismissals((current) => update(current ?? []));
+        enqueueWrite(() => updateDismissals(storage, update)).catch(() =>
+          showToast('That couldn’t be saved. It lasts until you close the app.'),
+        );
+      };
+      const handleUndo = (): void =>
+        applyUpdate((current) => current.filter((other) => !coversSuggestion(other, suggestion)));
+      applyUpdate((current) => [...current, createDismissal(suggestion)]);
+      showToast('Suggestion dismissed', { label: 'Undo', onPress: handleUndo });
+    },
+    [storage, enqueueWrite, showToast],
+  );
+
+  return { isDismissed, dismissSuggestion };
+}
