@@ -47,11 +47,8 @@ export function describeCleanUpScope(
     const emptyMessage = 'Clean up needs a route, a heart rate or a power recording.';
     return { omissions, emptyTitle: 'Nothing could be checked', emptyMessage };
   }
-  const subject = hasSecondPart
-    ? 'The first part'
-    : unreadParts.length > 0
-      ? 'The rest'
-      : 'This recording';
+  const readableText = unreadParts.length > 0 ? 'The rest' : 'This recording';
+  const subject = hasSecondPart ? 'The first part' : readableText;
   return {
     omissions,
     emptyTitle: omissions.length > 0 ? 'Nothing found so far' : 'Nothing to clean up',

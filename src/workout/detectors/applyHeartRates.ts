@@ -4,6 +4,7 @@ import type { Task } from '@/utils/task';
 import { MAX_RESTING_HEART_RATE, MIN_RESTING_DROP_BPM } from '../series/restingHeartRate';
 import type { MotionSlice, MotionState } from './motionSlices';
 
+const WORKOUT_STATES: readonly MotionState[] = ['active', 'easy', 'unknown'];
 const PROBE_COUNT = 500;
 /** Above the median, so that a long walk after the workout does not set its level. */
 const WORKOUT_LEVEL_QUANTILE = 0.75;
@@ -60,7 +61,7 @@ function* flagStationaryEfforts(
  */
 export function* applyHeartRates(slices: MotionSlice[], walkingSpeed: number): Task<MotionSlice[]> {
   const levels = getHeartRateLevels(
-    yield* filterInBatches(slices, ({ state }) => state === 'active' || state === 'easy'),
+    yield* filterInBatches(slices, ({ state }) => WORKOUT_STATES.includes(state)),
   );
   if (!levels) return slices;
   const effortFlags = yield* flagStationaryEfforts(slices, levels.minEffortBpm);

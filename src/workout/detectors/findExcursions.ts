@@ -3,7 +3,7 @@ import { findJumps, measureRamp, type Jump, type Reading, type Signal } from './
 import type { IndexRange } from './removeOutliers';
 
 /** Readings that a jump separates from the level around them. */
-export interface Excursion extends IndexRange {
+interface Excursion extends IndexRange {
   /**
    * - `abrupt`: it begins and ends with a jump.
    * - `gradualStart`, `gradualEnd`: only its other side is a jump.

@@ -125,6 +125,10 @@ describe('findTrimSuggestions from heart rate', () => {
       overrides: { activityType: 'treadmillRunning', totals: { distance: 7000 } },
     },
     {
+      name: 'an indoor run whose route stands still',
+      overrides: { activityType: 'running', route: buildRoute([600, 0]) },
+    },
+    {
       name: 'a run whose route ends at the door',
       overrides: { activityType: 'running', route: buildRoute([2340, 3]) },
     },

@@ -51,5 +51,7 @@ export function* findTrimSuggestions(
   if (yield* isActiveAtEdges(filteredContent)) return [];
   const slices = yield* computeMotionSlices(filteredContent, faultsByKind.gps);
   const { start, end } = yield* findIdleEdges(slices);
-  return [start, end ?? (yield* findRestingEnd(content, slices))].filter((cut) => cut !== null);
+  const endCut = end ?? (yield* findRestingEnd(content, slices));
+  if (start && endCut && endCut.timeMs <= start.timeMs) return [];
+  return [start, endCut].filter((cut) => cut !== null);
 }
