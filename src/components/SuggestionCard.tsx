@@ -13,6 +13,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useShowToast } from '@/context/ToastContext';
 import type { Suggestion } from '@/history/suggestions/suggestion';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { describeSuggestion, SUGGESTION_LABELS } from '@/presentation/history/suggestionTexts';
@@ -52,7 +53,8 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useTheme();
   const { haptics } = useServices();
-  const { dismissSuggestion } = useSuggestions();
+  const { dismissSuggestion, restoreSuggestion } = useSuggestions();
+  const showToast = useShowToast();
   const format = useDisplayFormat();
   const [isFading, setIsFading] = useState(false);
   const { kind, workouts } = suggestion;
@@ -75,7 +77,13 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
     if (isFading) return;
     haptics.playSelection();
     setIsFading(true);
-    setTimeout(() => dismissSuggestion(suggestion), FADE_DURATION_MS);
+    setTimeout(() => {
+      dismissSuggestion(suggestion);
+      showToast('Suggestion dismissed', {
+        label: 'Undo',
+        onPress: () => restoreSuggestion(suggestion),
+      });
+    }, FADE_DURATION_MS);
   };
 
   return (

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import {
@@ -12,9 +12,10 @@ import {
 import type { Suggestion } from '@/history/suggestions/suggestion';
 import { createPromiseQueue } from '@/utils/promiseQueue';
 
-interface Dismissals {
+export interface Dismissals {
   isDismissed: (suggestion: Suggestion) => boolean;
   dismissSuggestion: (suggestion: Suggestion) => void;
+  restoreSuggestion: (suggestion: Suggestion) => void;
 }
 
 export function useDismissals(): Dismissals {
@@ -27,27 +28,20 @@ export function useDismissals(): Dismissals {
     readDismissals(storage).then(setDismissals, () => setDismissals([]));
   }, [storage]);
 
-  // Nothing is shown before the dismissals are read, so a dismissed suggestion never flashes.
-  const isDismissed = useMemo(
-    () => (dismissals ? createDismissalPredicate(dismissals) : () => true),
-    [dismissals],
-  );
-
-  const dismissSuggestion = useCallback(
-    (suggestion: Suggestion) => {
-      const applyUpdate = (update: (current: readonly Dismissal[]) => Dismissal[]): void => {
-        setDismissals((current) => update(current ?? []));
-        enqueueWrite(() => updateDismissals(storage, update)).catch(() =>
-          showToast('That couldn’t be saved. It lasts until you close the app.'),
-        );
-      };
-      const handleUndo = (): void =>
-        applyUpdate((current) => current.filter((other) => !coversSuggestion(other, suggestion)));
-      applyUpdate((current) => [...current, createDismissal(suggestion)]);
-      showToast('Suggestion dismissed', { label: 'Undo', onPress: handleUndo });
-    },
-    [storage, enqueueWrite, showToast],
-  );
-
-  return { isDismissed, dismissSuggestion };
+  return useMemo(() => {
+    const applyUpdate = (update: (current: readonly Dismissal[]) => Dismissal[]): void => {
+      setDismissals((current) => update(current ?? []));
+      enqueueWrite(() => updateDismissals(storage, update)).catch(() =>
+        showToast('That choice couldn’t be saved. It lasts until you close the app.'),
+      );
+    };
+    return {
+      // Nothing is shown before the dismissals are read, so a dismissed suggestion never flashes.
+      isDismissed: dismissals ? createDismissalPredicate(dismissals) : () => true,
+      dismissSuggestion: (suggestion) =>
+        applyUpdate((current) => [...current, createDismissal(suggestion)]),
+      restoreSuggestion: (suggestion) =>
+        applyUpdate((current) => current.filter((other) => !coversSuggestion(other, suggestion))),
+    };
+  }, [dismissals, storage, enqueueWrite, showToast]);
 }

@@ -21,7 +21,7 @@ function renderProblem(...names: ProblemName[]) {
 
 async function dismissSuggestion() {
   await pressButton('Dismiss');
-  await screen.findByText(/^Suggestion dismissed|^That couldn’t/);
+  await screen.findByText(/^Suggestion dismissed|^That choice/);
 }
 
 describe('suggestions in the list', () => {
