@@ -7,12 +7,13 @@ import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { analyzeContent } from '../builders/analysis';
 import { buildProblemWorkout } from '../builders/repair';
 import { readAllRecords } from '../builders/saveJobs';
-import { NOW_MS } from '../builders/workouts';
+import { buildRecordedRun, GARMIN_SOURCE, NOW_MS } from '../builders/workouts';
 import { importFile } from '../importFile';
 import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '../nativeFakes/healthKit/harness';
 import { saveContent } from '../nativeFakes/saveContent';
 import { openRepairTool, pressRepairTool } from '../openRepairTool';
+import { openWorkoutDetail } from '../openWorkoutDetail';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 
 const WEEK_MS = 7 * 86_400_000;
@@ -106,6 +107,19 @@ describe('repairing a route', () => {
 
     expect(await screen.findByLabelText('Distance: from 15.00 to 21.10 km')).toBeOnTheScreen();
   });
+
+  it.each(['Fix a section', 'Finish the route'])(
+    'says that %s needs a route that was refused',
+    async (toolName) => {
+      const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
+      const { healthStore } = await openWorkoutDetail(buildRecordedRun(), { seedOptions });
+      jest.spyOn(healthStore, 'requestRouteConsent').mockResolvedValue(false);
+
+      await pressRepairTool(toolName);
+
+      expect(await screen.findByText('This tool needs the route')).toBeOnTheScreen();
+    },
+  );
 
   it('asks before closing discards a drawing', async () => {
     await openRepairTool('Finish the route');

@@ -37,6 +37,6 @@ export function canCleanUp(target: RepairTarget): boolean {
   return mayHaveRoute(target) || Boolean(heartRate ?? power) || hasDetailedDistance(target.content);
 }
 
-export function canRedrawRoute({ content }: RepairTarget): boolean {
-  return content.route.length > 1 && isLongEnoughToCut(content);
+export function canRedrawRoute(target: RepairTarget): boolean {
+  return mayHaveRoute(target) && isLongEnoughToCut(target.content);
 }

@@ -61,5 +61,5 @@ export function describeSelectedWaypoint(
 
 export function describeDrawingStep({ waypoints }: Drawing, { start }: SectionAnchors): string {
   if (waypoints.length > 0) return 'Hold a point to drag it';
-  return start ? 'Tap the map to add a point' : 'Tap where you started';
+  return start ? 'Tap to add a point' : 'Tap where you started';
 }

@@ -26,6 +26,6 @@ describe('parseDistanceOffset', () => {
   });
 
   it.each(['', '0.9', '10.01'])('names the limits for “%s”', (text) => {
-    expect(parse(text).error).toBe('Enter 1 to 10 km.');
+    expect(parse(text).error).toBe('Enter 1.00 to 10.00 km.');
   });
 });

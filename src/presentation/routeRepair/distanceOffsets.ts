@@ -1,7 +1,7 @@
 import type { DisplayFormat } from '@/types/settings';
 import { parseDecimal } from '@/utils/inputParsing';
 import { clampValue } from '@/utils/math';
-import { formatInputDecimal } from '@/utils/numberFormat';
+import { formatDecimal } from '@/utils/numberFormat';
 import { getDisplayUnit, type DisplayUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountAtTime, getTimeAtAmount } from '@/workout/series/curve';
@@ -28,10 +28,11 @@ function getShownDistance(offsetSec: number, axis: DistanceAxis): number {
 }
 
 export function formatDistanceOffset(offsetSec: number, axis: DistanceAxis): string {
-  return formatInputDecimal(
+  const ungroupedFormat = { ...axis.format, groupingSeparator: '' };
+  return formatDecimal(
     getShownDistance(offsetSec, axis),
     getUnit(axis).fractionDigits,
-    axis.format,
+    ungroupedFormat,
   );
 }
 

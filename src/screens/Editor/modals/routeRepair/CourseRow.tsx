@@ -22,13 +22,17 @@ const CourseRow: React.FC<CourseRowProps> = ({
 }) => {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const button = <Button label="Change" variant="link" onPress={onChange} />;
   return (
-    <ListRow
-      label={name}
-      description={description}
-      leading={!isLargeText && <Icon size={22} color={colors.accent} />}
-      trailing={<Button label="Change" variant="link" onPress={onChange} />}
-    />
+    <>
+      <ListRow
+        label={name}
+        description={description}
+        leading={!isLargeText && <Icon size={22} color={colors.accent} />}
+        trailing={!isLargeText && button}
+      />
+      {isLargeText && button}
+    </>
   );
 };
 

@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import AppText from '@/components/common/AppText';
 import MeasurementText from '@/components/common/MeasurementText';
@@ -9,6 +9,8 @@ import { useTheme } from '@/context/ThemeContext';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
 import type { FinishPart } from '@/presentation/routeRepair/describeFinish';
 
+/** With less room than this, at the default text size, the figures move below the heading. */
+const MIN_HEADING_WIDTH = 120;
 /** The lines of the map, in the order of `parts`. */
 const SWATCHES = [
   { color: 'distance', dashes: undefined },
@@ -23,6 +25,7 @@ interface FinishPartsProps {
 /** The map's legend, with the figures of each part. */
 const FinishParts: React.FC<FinishPartsProps> = ({ parts }) => {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <RowGroup>
       {parts.map(({ label, description, distance, timeAndPace }, index) => (
@@ -32,7 +35,7 @@ const FinishParts: React.FC<FinishPartsProps> = ({ parts }) => {
           aria-label={`${label}: ${joinMeasurement(distance)}, ${timeAndPace}. ${description}`}
           style={styles.row}
         >
-          <View style={styles.heading}>
+          <View style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
             <Svg width={22} height={4}>
               <Path
                 d="M0 2H22"
@@ -68,9 +71,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE_SCALE.xs,
   },
-  heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
+  heading: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE_SCALE.md,
+  },
   labels: { flexShrink: 1, gap: 1 },
-  figures: { flexGrow: 1, alignItems: 'flex-end', gap: 1 },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
 });
 
 export default FinishParts;

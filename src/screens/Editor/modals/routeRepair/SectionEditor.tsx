@@ -1,7 +1,6 @@
 import React, { useCallback, useDeferredValue, useState } from 'react';
 import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
-import SegmentedControl from '@/components/common/SegmentedControl';
 import SwitchRow from '@/components/common/SwitchRow';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { NamedCourse } from '@/editor/routeRepair/course';
@@ -21,6 +20,7 @@ import { useRangePreview } from '../repair/useRangePreview';
 import CourseChoices from './CourseChoices';
 import CourseRow from './CourseRow';
 import DistanceFields from './DistanceFields';
+import MethodSelector from './MethodSelector';
 import SectionMap from './SectionMap';
 import SectionOutcome from './SectionOutcome';
 import SectionSuggestions from './SectionSuggestions';
@@ -29,14 +29,7 @@ import { useRoutePlan } from './useRoutePlan';
 import { useSectionRange } from './useSectionRange';
 import WaypointCard from './WaypointCard';
 
-export const SECTION_TITLES = { title: 'Fix a section', subtitle: 'Choose where it went wrong' };
-
-const METHOD_OPTIONS: { value: SectionMethod; label: string }[] = [
-  { value: 'straight', label: 'Straight' },
-  { value: 'draw', label: 'Draw' },
-  { value: 'course', label: 'From a file' },
-  { value: 'pause', label: 'Pause' },
-];
+export const SECTION_TITLES = { title: 'Fix a section', subtitle: 'Drag or type its ends' };
 
 interface SectionEditorProps extends RepairToolProps {
   distanceCurve: TotalCurve;
@@ -92,12 +85,7 @@ const SectionEditor: React.FC<SectionEditorProps> = ({
         />
       }
     >
-      <SegmentedControl
-        label="How to fix it"
-        options={METHOD_OPTIONS}
-        selectedValue={method}
-        onSelect={setMethod}
-      />
+      <MethodSelector method={method} onSelect={setMethod} />
       {method === 'draw' && (
         <WaypointCard
           drawing={drawing}

@@ -132,7 +132,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
       {needsActivity && (
         <ActivitySelector selectedType={pickedType} onOpen={() => setIsPickerOpen(true)} />
       )}
-      <TrackOverview fileName={file.fileName} options={options} />
+
       {options.canFinishRoute && (
         <Notice
           tone="info"
@@ -140,6 +140,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
           action={isFinishingDefault ? undefined : { label: 'Add it', onPress: handleFinishRoute }}
         />
       )}
+      <TrackOverview fileName={file.fileName} options={options} hasNotes={!isFinishingDefault} />
       {needsStart && (
         <StartSelector
           timeMs={pickedStartMs}

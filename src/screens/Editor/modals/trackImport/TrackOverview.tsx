@@ -12,9 +12,11 @@ import RoutePreview from '../../components/RoutePreview';
 interface TrackOverviewProps {
   fileName: string;
   options: ImportOptions;
+  /** Whether to say what importing the file involves. */
+  hasNotes: boolean;
 }
 
-const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, options }) => {
+const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, options, hasNotes }) => {
   const format = useDisplayFormat();
   const { track } = options;
   return (
@@ -30,9 +32,7 @@ const TrackOverview: React.FC<TrackOverviewProps> = ({ fileName, options }) => {
           </AppText>
         </View>
       </Card>
-      {listTrackNotes(options).map((note) => (
-        <Notice key={note} message={note} />
-      ))}
+      {hasNotes && listTrackNotes(options).map((note) => <Notice key={note} message={note} />)}
     </>
   );
 };
