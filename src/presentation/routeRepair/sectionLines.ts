@@ -43,7 +43,7 @@ export function* buildPathLines(points: readonly PathPoint[]): Task<RouteLines> 
 }
 
 /** Returns two opposite corners of the square that reaches `radiusM` from `center`. */
-export function getSurroundings(center: Coordinate, radiusM: number): Coordinate[] {
+function getSquareCorners(center: Coordinate, radiusM: number): Coordinate[] {
   return [-radiusM, radiusM].map((offsetM) => offsetCoordinate(center, offsetM, offsetM));
 }
 
@@ -78,7 +78,7 @@ export function* buildSectionLines(
   const unroutedSec = (durationMs - getOverlapMs(range, routeRange)) / 1000;
   const marginM = Math.max(unroutedSec * FREE_END_SPEED, MIN_MARGIN_M);
   const margins = [range.startMs, range.endMs].map((timeMs) =>
-    getSurroundings(getPositionAtTime(route, timeMs), marginM),
+    getSquareCorners(getPositionAtTime(route, timeMs), marginM),
   );
   return { keptLines, recordedLines, fittedLines: [...recordedLines, ...margins] };
 }

@@ -11,7 +11,7 @@ import type { RepairToolProps } from '../repair/ToolLayout';
 import TrackFileDialog from '../trackImport/TrackFileDialog';
 import WorkoutCourseSheet from './WorkoutCourseSheet';
 
-const NO_ROUTE_REFUSAL = {
+const NO_ROUTE_ERROR = {
   title: 'This file has no route.',
   message: 'It holds no GPS positions to follow.',
 };
@@ -32,7 +32,7 @@ const CourseChoices: React.FC<CourseChoicesProps> = ({ onDraw, ...sheetProps }) 
     if (!file) return;
     const routes = file.tracks.map(({ route }) => route).filter((route) => route.length > 1);
     if (routes.length > 0) sheetProps.onSelect({ name: file.fileName, routes });
-    else refuseFile(NO_ROUTE_REFUSAL);
+    else refuseFile(NO_ROUTE_ERROR);
   };
 
   return (

@@ -9,7 +9,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
 import type { FinishPart } from '@/presentation/routeRepair/describeFinish';
 
-/** With less room than this, at the default text size, the figures move below the heading. */
+/** With less room than this, at the default text size, the stats move below the heading. */
 const MIN_HEADING_WIDTH = 120;
 /** The lines of the map, in the order of `parts`. */
 const SWATCHES = [
@@ -22,7 +22,7 @@ interface FinishPartsProps {
   parts: readonly FinishPart[];
 }
 
-/** The map's legend, with the figures of each part. */
+/** The map's legend, with the stats of each part. */
 const FinishParts: React.FC<FinishPartsProps> = ({ parts }) => {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -51,7 +51,7 @@ const FinishParts: React.FC<FinishPartsProps> = ({ parts }) => {
               </AppText>
             </View>
           </View>
-          <View style={styles.figures}>
+          <View style={styles.stats}>
             <MeasurementText measurement={distance} variant="section" />
             <AppText variant="small" color="secondary" isTabular>
               {timeAndPace}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: SPACE_SCALE.md,
   },
   labels: { flexShrink: 1, gap: 1 },
-  figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
+  stats: { marginLeft: 'auto', alignItems: 'flex-end', gap: 1 },
 });
 
 export default FinishParts;
