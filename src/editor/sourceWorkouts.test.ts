@@ -2,6 +2,7 @@ import { reviewSave } from '@/presentation/saving/reviewSave';
 import { skipYield } from '@/utils/task';
 import { createLap } from '@/workout/model/laps';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { analyzeContent } from '@test/builders/analysis';
 import { ANDROID_CAPABILITIES, IOS_CAPABILITIES } from '@test/builders/capabilities';
 import {
   applyImport,
@@ -216,5 +217,15 @@ describe('the start', () => {
     await controller.pickStart(START_MS);
 
     expect(getOriginalContent(await saveAndReopen(controller)).timeZone).toBe('+02:00');
+  });
+});
+
+describe('a route without distance samples', () => {
+  it('keeps its splits through a pace edit', async () => {
+    const controller = openRecord(await readSeedRecord(buildSourceSeed('routeOnly', 9.3)));
+
+    await enterTexts(controller, { pace: '5:07' });
+
+    expect(analyzeContent(getDraftContent(controller)).splits.segments).toHaveLength(10);
   });
 });

@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { NamedCourse } from '@/editor/routeRepair/course';
 import type { TrackSelection } from '@/editor/trackImport/applyTrack';
@@ -27,7 +26,6 @@ interface RouteSectionProps {
 const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri, onFinishRoute }) => {
   const { content } = history.draft;
   const { controller } = useEditorControls();
-  const format = useDisplayFormat();
   const { status, readFile, resetStatus } = useTrackFile();
   const [importedFile, setImportedFile] = useState<ImportedFile | null>(null);
   const [isRemoving, setIsRemoving] = useState(false);
