@@ -1,7 +1,7 @@
 import type { HealthStore } from '@/workout/store/healthStore';
 import { HealthStoreError, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 
-export type StoreMethod = Exclude<keyof HealthStore, 'capabilities' | 'ownSourceId'>;
+export type StoreMethod = Exclude<keyof HealthStore, 'capabilities' | 'ownSourceId' | 'groupCalls'>;
 
 function createInjectedError(code: HealthStoreErrorCode, method: StoreMethod): HealthStoreError {
   const text = `Injected failure in ${method}`;

@@ -7,6 +7,7 @@ function delegateToStore(store: HealthStore): HealthStore {
   return {
     capabilities: store.capabilities,
     ownSourceId: store.ownSourceId,
+    groupCalls: store.groupCalls,
     getAccessStatus: (...args) => store.getAccessStatus(...args),
     requestAccess: (...args) => store.requestAccess(...args),
     requestRouteConsent: (...args) => store.requestRouteConsent(...args),
@@ -29,8 +30,20 @@ export function addStoredTexts(
 ): HealthStore {
   const getTexts = (summary: WorkoutSummary): StoredTexts | undefined =>
     texts.getValue(getWorkoutKey(summary));
+  const { groupCalls } = store;
   return {
     ...delegateToStore(store),
+    groupCalls: groupCalls && {
+      ...groupCalls,
+      async readRecords(workouts) {
+        const [records] = await Promise.all([groupCalls.readRecords(workouts), loadTables()]);
+        return records.map(({ summary, content, ...record }) => ({
+          ...record,
+          summary: applyTexts(summary, getTexts(summary)),
+          content: applyTexts(content, getTexts(summary)),
+        }));
+      },
+    },
     async listWorkouts(query) {
       const [summaries] = await Promise.all([store.listWorkouts(query), loadTables()]);
       return summaries.map((summary) => applyTexts(summary, getTexts(summary)));

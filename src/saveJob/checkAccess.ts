@@ -16,32 +16,56 @@ export async function requireAccess(
   throw new SaveJobError(code, `The access state is ${state}`);
 }
 
-function listDeniedWrites(
-  { deniedWrites }: AccessStatus,
-  parts: readonly WorkoutPart[],
-): AccessStatus['deniedWrites'] {
-  return deniedWrites.filter((part) => part === 'workout' || parts.includes(part));
+/** The parts of one workout that a job writes or deletes. Both need write access. */
+interface WrittenParts {
+  activityType: ActivityType;
+  parts: readonly WorkoutPart[];
 }
 
-/** Throws unless all of `parts` may be written, which deleting them requires too. */
-export function assertWritable(status: AccessStatus, parts: readonly WorkoutPart[]): void {
-  const deniedParts = listDeniedWrites(status, parts);
-  if (deniedParts.length === 0) return;
-  const message = `Write access is denied for ${deniedParts.join(', ')}`;
-  throw new SaveJobError('accessDenied', message, { parts: deniedParts });
+/** Resolves the status with only those `deniedWrites` that concern `workouts`. */
+async function readWriteAccess(
+  store: HealthStore,
+  workouts: readonly WrittenParts[],
+): Promise<AccessStatus> {
+  const activityTypes = [...new Set(workouts.map((workout) => workout.activityType))];
+  const parts = workouts.flatMap((workout) => workout.parts);
+  // The status of no activity has the denied parts of all, so one call usually answers for a group.
+  const status = await requireAccess(
+    store,
+    activityTypes.length > 1 ? undefined : activityTypes[0],
+  );
+  const deniedWrites = status.deniedWrites.filter(
+    (part) => part === 'workout' || parts.includes(part),
+  );
+  if (activityTypes.length <= 1 || deniedWrites.length === 0) return { ...status, deniedWrites };
+
+  const statuses: AccessStatus[] = [];
+  for (const type of activityTypes) {
+    const ofType = workouts.filter(({ activityType }) => activityType === type);
+    statuses.push(await readWriteAccess(store, ofType));
+  }
+  return { ...status, deniedWrites: [...new Set(statuses.flatMap((other) => other.deniedWrites))] };
 }
 
-/** Like `assertWritable`, but first requests a part that is denied. */
+/** Rejects unless all parts of `workouts` may be written. */
+export async function requireWriteAccess(
+  store: HealthStore,
+  workouts: readonly WrittenParts[],
+): Promise<AccessStatus> {
+  const status = await readWriteAccess(store, workouts);
+  if (status.deniedWrites.length === 0) return status;
+  const message = `Write access is denied for ${status.deniedWrites.join(', ')}`;
+  throw new SaveJobError('accessDenied', message, { parts: status.deniedWrites });
+}
+
+/** Like `requireWriteAccess`, but first requests a part that is denied. */
 export async function checkWriteAccess(
   store: HealthStore,
-  activityType: ActivityType,
-  parts: readonly WorkoutPart[],
+  workouts: readonly WrittenParts[],
 ): Promise<AccessStatus> {
-  const initialStatus = await requireAccess(store, activityType);
-  if (listDeniedWrites(initialStatus, parts).length === 0) return initialStatus;
+  const status = await readWriteAccess(store, workouts);
+  if (status.deniedWrites.length === 0) return status;
   // A type that a system update added counts as denied until the athlete has been asked.
   await store.requestAccess();
-  const status = await requireAccess(store, activityType);
-  assertWritable(status, parts);
-  return status;
+  return requireWriteAccess(store, workouts);
 }

@@ -1,13 +1,9 @@
 import type { WorkoutSummary } from '@/workout/model/workout';
+import { deleteWorkouts } from '@/workout/store/groupCalls';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { assertWritable, requireAccess } from './checkAccess';
+import { requireWriteAccess } from './checkAccess';
 import { findJobWorkouts } from './inspectVersions';
-import {
-  listAllVersions,
-  listResultVersions,
-  type JobRecord,
-  type WorkoutVersion,
-} from './journal/journalEntry';
+import { listAllVersions, listResultVersions, type JobRecord } from './journal/journalEntry';
 import type { KeptReason } from './saveJob';
 import { createSaveError, SaveJobError } from './SaveJobError';
 import { listCountedParts } from './verifyWorkout';
@@ -38,17 +34,21 @@ export async function deleteOutputs(
     return refs.flatMap(({ key }) => summariesByKey.get(key) ?? []);
   };
   const summaries = await listSummaries();
-  for (const { id } of summaries) await store.deleteWorkout(id);
+  await deleteWorkouts(store, summaries);
   if (summaries.length > 0 && (await listSummaries()).length > 0) throw createStillListedError();
 }
 
 /** A part whose access has been turned off since the job began would stay behind unseen. */
-async function deleteOriginal(store: HealthStore, original: WorkoutVersion): Promise<void> {
-  const summary = (await findWorkouts(store, [original])).get(original.key);
-  if (!summary) return;
-  const status = await requireAccess(store, summary.activityType);
-  assertWritable(status, listCountedParts(original.partCounts ?? {}));
-  await store.deleteWorkout(summary.id);
+async function deleteOwnOriginals(store: HealthStore, { originals }: JobRecord): Promise<void> {
+  const ownOriginals = originals.filter(({ isOwn }) => isOwn);
+  const summariesByKey = await findWorkouts(store, ownOriginals);
+  const workouts = ownOriginals.flatMap(({ key, partCounts }) => {
+    const summary = summariesByKey.get(key);
+    return summary ? [{ ...summary, parts: listCountedParts(partCounts ?? {}) }] : [];
+  });
+  if (workouts.length === 0) return;
+  await requireWriteAccess(store, workouts);
+  await deleteWorkouts(store, workouts);
 }
 
 /** Deletes the originals that this app owns. Never rejects. */
@@ -58,17 +58,14 @@ export async function deleteOriginals(
 ): Promise<OriginalsDeletion> {
   const { originals } = job;
   if (originals.length === 0) return { keptReasons: [], isResultMissing: false };
-  const errorsByKey = new Map<string, unknown>();
-  for (const original of originals.filter(({ isOwn }) => isOwn)) {
-    await deleteOriginal(store, original).catch((error) => errorsByKey.set(original.key, error));
-  }
+  const deleteError = await deleteOwnOriginals(store, job).catch((error: unknown) => error);
   const createKeptReason = (
-    { key, isOwn }: JobRecord['originals'][number],
+    { isOwn }: JobRecord['originals'][number],
     reason: 'deleteFailed' | 'deleteUnconfirmed',
     error: unknown,
   ): KeptReason =>
     isOwn
-      ? { reason, ...createSaveError(errorsByKey.get(key) ?? error, 'deletingOriginal') }
+      ? { reason, ...createSaveError(deleteError ?? error, 'deletingOriginal') }
       : { reason: 'otherApp' };
 
   try {

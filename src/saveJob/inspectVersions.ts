@@ -1,6 +1,6 @@
 import type { WorkoutSummary } from '@/workout/model/workout';
+import { readStoredRecords } from '@/workout/store/groupCalls';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { requireAccess } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
 import { SaveJobError } from './SaveJobError';
@@ -40,11 +40,15 @@ export async function inspectVersions(
   versions: readonly WorkoutVersion[],
 ): Promise<Inspection[]> {
   const summariesByKey = await findJobWorkouts(healthStore, job, versions);
+  const countedSummaries = versions
+    .filter(({ partCounts }) => partCounts)
+    .flatMap(({ key }) => summariesByKey.get(key) ?? []);
+  const records = await readStoredRecords(healthStore, countedSummaries, yieldControl);
   const inspectVersion = async (version: WorkoutVersion): Promise<Inspection> => {
     const summary = summariesByKey.get(version.key);
     if (!summary) return { version, state: 'missing' };
     if (!version.partCounts) return { version, summary, state: 'partial' };
-    const record = await readStoredRecord(healthStore, summary.id, yieldControl);
+    const record = records[countedSummaries.indexOf(summary)];
     const state = await getCompleteness(healthStore, record, version.partCounts);
     return { version, summary: record.summary, state };
   };

@@ -89,7 +89,9 @@ export async function planJob(services: SaveServices, request: SaveRequest): Pro
   await settleRelatedJobs(services, listKeys(versions), versions);
   // Settling can have consumed the restore point, or replaced one of its results.
   const job = await readJob();
-  if (listAllVersions(job).length === 0 || isSuperseded(services.journal, jobId)) {
+  // New workouts are independent: one that was replaced since is gone, and its copy stays.
+  const isBlocked = job.originals.length > 0 && isSuperseded(services.journal, jobId);
+  if (listAllVersions(job).length === 0 || isBlocked) {
     throw new SaveJobError('superseded', `Job ${jobId} can no longer be undone`);
   }
   return planRestore(services, job);

@@ -2,7 +2,7 @@ import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/mo
 import { findJobWorkouts, inspectVersions } from './inspectVersions';
 import { listResultVersions, type JobRecord, type WorkoutVersion } from './journal/journalEntry';
 import { isOwnWorkout } from './ownWorkouts';
-import { readOriginal } from './readOriginals';
+import { readOriginals } from './readOriginals';
 import type { WorkoutChanges } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 import type { SaveServices } from './saveServices';
@@ -62,8 +62,7 @@ export async function planRestore(services: SaveServices, job: JobRecord): Promi
     previousVersions.push(version);
   }
 
-  const originals: WorkoutRecord[] = [];
-  for (const summary of removedSummaries) originals.push(await readOriginal(services, summary));
+  const originals = await readOriginals(services, removedSummaries);
   return {
     outputs: carryTexts(outputs, originals),
     originals,

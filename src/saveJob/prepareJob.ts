@@ -2,7 +2,8 @@ import { createStorageErrorHandler } from '@/utils/storageError';
 import { runTask } from '@/utils/task';
 import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
-import { checkWriteAccess } from './checkAccess';
+import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
+import { checkWriteAccess, requireWriteAccess } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
 import { isOwnWorkout } from './ownWorkouts';
 import { planJob } from './planJob';
@@ -16,19 +17,20 @@ import { createWorkoutRef } from './workoutRef';
 /** A job that has passed its checks and has changed nothing yet. Its `outputs` are normalized. */
 export interface PreparedJob extends SavePlan {
   record: JobRecord;
+  lossesByOutput: readonly (readonly StoreLoss[])[];
 }
 
 async function normalizeOutputs(
   { healthStore, yieldControl }: SaveServices,
   outputs: readonly WorkoutContent[],
   maxRoutePointCount: number,
-): Promise<WorkoutContent[]> {
+): Promise<NormalizedWorkout[]> {
   const capabilities = { ...healthStore.capabilities, maxRoutePointCount };
-  const contents: WorkoutContent[] = [];
+  const workouts: NormalizedWorkout[] = [];
   for (const output of outputs) {
-    contents.push((await runTask(normalizeForStore(output, capabilities), yieldControl)).content);
+    workouts.push(await runTask(normalizeForStore(output, capabilities), yieldControl));
   }
-  return contents;
+  return workouts;
 }
 
 function createJobRecord(
@@ -76,14 +78,16 @@ export async function prepareJob(
 ): Promise<PreparedJob> {
   const { healthStore } = services;
   const plan = await planJob(services, request);
-  const outputs = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
+  const normalized = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
+  const outputs = normalized.map(({ content }) => content);
   const ownOriginals = plan.originals.filter(({ summary }) => isOwnWorkout(healthStore, summary));
-  let isHistoryLimited = false;
-  for (const content of [...outputs, ...ownOriginals.map((original) => original.content)]) {
-    const status = await checkWriteAccess(healthStore, content.activityType, listParts(content));
-    isHistoryLimited = status.isHistoryLimited;
-  }
-  const job = { ...plan, outputs };
+  const writtenParts = [...outputs, ...ownOriginals.map(({ content }) => content)].map(
+    (content) => ({ activityType: content.activityType, parts: listParts(content) }),
+  );
+  // A batch runs while the athlete is on any screen, so it opens no prompt.
+  const checkAccess = request.batchId === undefined ? checkWriteAccess : requireWriteAccess;
+  const { isHistoryLimited } = await checkAccess(healthStore, writtenParts);
+  const job = { ...plan, outputs, lossesByOutput: normalized.map(({ losses }) => losses) };
   return { ...job, record: createJobRecord(services, request, job, isHistoryLimited) };
 }
 

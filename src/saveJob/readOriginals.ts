@@ -9,10 +9,10 @@ import type {
 } from '@/workout/model/workout';
 import { measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import { readStoredRecords } from '@/workout/store/groupCalls';
 import { getStoreErrorCode } from '@/workout/store/healthStoreError';
 import { interpretRecord } from '@/workout/store/interpretRecord';
 import { isKindEditable } from '@/workout/store/metricAvailability';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { checkWriteAccess, requireAccess } from './checkAccess';
 import { isOwnWorkout } from './ownWorkouts';
 import { SaveJobError } from './SaveJobError';
@@ -44,28 +44,31 @@ function assertReadable({ unreadableParts }: WorkoutRecord, requiredParts: Worko
 }
 
 /**
- * Reads a workout that a job is about to replace, as it is stored. One that the job will delete must
- * be readable in full, or its snapshot would lack a part for good.
+ * Reads workouts that a job is about to replace, as they are stored. One that the job will delete
+ * must be readable in full, or its snapshot would lack a part for good.
  */
-export async function readOriginal(
+export async function readOriginals(
   services: JournalServices,
-  summary: WorkoutSummary,
-): Promise<WorkoutRecord> {
+  summaries: readonly WorkoutSummary[],
+): Promise<WorkoutRecord[]> {
   const { healthStore, yieldControl } = services;
-  const { id, activityType } = summary;
-  const isOwn = isOwnWorkout(healthStore, summary);
-  const writtenParts = isOwn ? listWrittenParts(services, summary) : [];
-  if (isOwn && healthStore.capabilities.platform === 'healthKit') {
+  const ownWorkouts = summaries
+    .filter((summary) => isOwnWorkout(healthStore, summary))
+    .map((summary) => ({ ...summary, parts: listWrittenParts(services, summary) }));
+  if (ownWorkouts.length > 0 && healthStore.capabilities.platform === 'healthKit') {
     // A part whose type is turned off reads as absent there.
-    await checkWriteAccess(healthStore, activityType, writtenParts);
+    await checkWriteAccess(healthStore, ownWorkouts);
   }
-  const record = await readStoredRecord(healthStore, id, yieldControl).catch(async (error) => {
+  const handleError = async (error: unknown): Promise<never> => {
     if (getStoreErrorCode(error) !== 'notFound') throw error;
     await requireAccess(healthStore);
-    throw new SaveJobError('originalMissing', `No workout has id ${id}`);
-  });
-  assertReadable(record, writtenParts);
-  return record;
+    throw new SaveJobError('originalMissing', 'An original is not in the store');
+  };
+  const records = await readStoredRecords(healthStore, summaries, yieldControl).catch(handleError);
+  for (const record of records) {
+    assertReadable(record, ownWorkouts.find(({ id }) => id === record.summary.id)?.parts ?? []);
+  }
+  return records;
 }
 
 /** A sum does not depend on the order in which the store returns simultaneous samples. */
@@ -106,7 +109,7 @@ export async function rereadOriginal(
   services: JournalServices,
   original: WorkoutRecord,
 ): Promise<WorkoutRecord> {
-  const record = await readOriginal(services, original.summary);
+  const [record] = await readOriginals(services, [original.summary]);
   const readParts = listParts(original.content).filter((part) => !original.unreadableParts[part]);
   assertReadable(record, readParts);
   const { content } = await runTask(interpretRecord(record), services.yieldControl);

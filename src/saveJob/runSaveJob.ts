@@ -1,16 +1,24 @@
 import type { WorkoutSummary } from '@/workout/model/workout';
+import { readStoredRecords } from '@/workout/store/groupCalls';
 import { applySettlement, createFailure } from './jobResults';
 import { listAllVersions, type PendingEntry } from './journal/journalEntry';
 import { openJournal } from './journal/openJournal';
 import { createOwnSummary } from './ownWorkouts';
 import { prepareJob, writeSnapshots, type PreparedJob } from './prepareJob';
-import type { JobOutline, SaveErrorCode, SaveProgress, SaveRequest, SaveResult } from './saveJob';
+import type {
+  JobOutline,
+  SaveErrorCode,
+  SaveProgress,
+  SaveRequest,
+  SaveResult,
+  WriteStep,
+} from './saveJob';
 import { getSaveErrorCode } from './SaveJobError';
 import { createInitialProgress } from './saveProgress';
 import type { SaveServices } from './saveServices';
 import { keepBothVersions, removeOriginals, settleJob, type Settlement } from './settleJob';
 import { verifyWorkout } from './verifyWorkout';
-import { writeWorkoutContent } from './writeWorkoutContent';
+import { writeWorkoutGroup } from './writeWorkoutContent';
 
 /** A read-back that fails with one of these says nothing about what was written. */
 const POSTPONING_CODES: readonly SaveErrorCode[] = [
@@ -23,6 +31,8 @@ const POSTPONING_CODES: readonly SaveErrorCode[] = [
 
 export interface SaveJobOptions {
   onProgress?: (progress: SaveProgress) => void;
+  /** Called before the first write, with what the store cannot hold of each output. */
+  onLosses?: (lossesByOutput: PreparedJob['lossesByOutput']) => void;
   /** Replaces the limit in the store's capabilities. */
   maxRoutePointCount?: number;
 }
@@ -34,15 +44,21 @@ async function writeOutputs(
   { outputs, record }: PreparedJob,
   reportProgress: ReportProgress,
 ): Promise<WorkoutSummary[]> {
-  const summaries: WorkoutSummary[] = [];
-  for (const [outputIndex, content] of outputs.entries()) {
-    const saveId = record.outputs[outputIndex].key;
-    const id = await writeWorkoutContent(healthStore, saveId, content, (state) =>
-      reportProgress({ state, outputIndex }),
-    );
-    summaries.push(createOwnSummary(healthStore, content, { id, saveId }));
+  const workouts = outputs.map((content, index) => ({
+    content,
+    saveId: record.outputs[index].key,
+  }));
+  // The progress of a single job shows one output after another.
+  const groupSize = record.batchId === undefined ? 1 : workouts.length;
+  const ids: string[] = [];
+  for (let outputIndex = 0; outputIndex < workouts.length; outputIndex += groupSize) {
+    const group = workouts.slice(outputIndex, outputIndex + groupSize);
+    const reportStep = (state: WriteStep): void => reportProgress({ state, outputIndex });
+    ids.push(...(await writeWorkoutGroup(healthStore, group, reportStep)));
   }
-  return summaries;
+  return workouts.map(({ content, saveId }, index) =>
+    createOwnSummary(healthStore, content, { id: ids[index], saveId }),
+  );
 }
 
 /** Runs the job from its snapshots to its end. A rejection calls for a rollback. */
@@ -51,7 +67,7 @@ async function executeJob(
   job: PreparedJob,
   reportProgress: ReportProgress,
 ): Promise<Settlement> {
-  const { journal } = services;
+  const { journal, healthStore, yieldControl } = services;
   await writeSnapshots(services, job);
   await journal.setStep(job.record, 'writing');
   await services.jobHooks.onWrite(job.record, job.outputs);
@@ -61,8 +77,9 @@ async function executeJob(
   const entry = await journal.setStep(job.record, 'verifying');
   let isVerified = true;
   try {
-    for (const [index, { id }] of summaries.entries()) {
-      if (!(await verifyWorkout(services, id, job.outputs[index]))) isVerified = false;
+    const records = await readStoredRecords(healthStore, summaries, yieldControl);
+    for (const [index, record] of records.entries()) {
+      if (!(await verifyWorkout(healthStore, record, job.outputs[index]))) isVerified = false;
     }
   } catch (error) {
     if (POSTPONING_CODES.includes(getSaveErrorCode(error))) return settleJob(services, entry);
@@ -122,6 +139,7 @@ export async function runSaveJob(
     return createFailure(outline, 'preparing', error);
   }
 
+  options.onLosses?.(job.lossesByOutput);
   reportProgress(createInitialProgress(job, healthStore));
   outline = {
     jobId: job.record.jobId,

@@ -3,11 +3,9 @@ import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/mod
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
 import { requireAccess } from './checkAccess';
 import type { PartCounts } from './journal/journalEntry';
 import { SaveJobError } from './SaveJobError';
-import type { StoreServices } from './saveServices';
 
 /** `unreadable`: nothing is known to be missing, but the store does not show every part. */
 export type Completeness = 'whole' | 'partial' | 'unreadable';
@@ -69,15 +67,14 @@ function findDifference(
 }
 
 /**
- * Compares the totals, sample counts and point count of workout `id` with `written`. Rejects when
- * they differ or a read fails. Resolves false when the store does not allow reading a part.
+ * Compares the totals, sample counts and point count of `record` with `written`. Rejects when they
+ * differ or a read has failed. Resolves false when the store does not allow reading a part.
  */
 export async function verifyWorkout(
-  { healthStore, yieldControl }: StoreServices,
-  id: string,
+  healthStore: HealthStore,
+  record: WorkoutRecord,
   written: WorkoutContent,
 ): Promise<boolean> {
-  const record = await readStoredRecord(healthStore, id, yieldControl);
   const writtenParts = listParts(written);
   const failedPart = writtenParts.find((part) => record.unreadableParts[part] === 'failed');
   if (failedPart) throw new SaveJobError('failed', `Reading back ${failedPart} failed`);

@@ -1,5 +1,5 @@
 import { verifyWorkout } from '@/saveJob/verifyWorkout';
-import { completeTask, skipYield } from '@/utils/task';
+import { completeTask } from '@/utils/task';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
@@ -124,11 +124,7 @@ describe.each(CONTRACT_HARNESSES)('%s', (_name, createHarness) => {
         (await readRecord(store, originalId)).content,
       );
 
-      const isVerified = await verifyWorkout(
-        { healthStore: store, yieldControl: skipYield },
-        id,
-        written,
-      );
+      const isVerified = await verifyWorkout(store, await readRecord(store, id), written);
 
       expect([written.totals, isVerified]).toEqual([{ elevation: -12 }, true]);
     });

@@ -29,6 +29,8 @@ const DELETE_BATCH_SIZE = 1000;
 
 export const UNBOUNDED_RANGE: TimeRange = { startMs: 0, endMs: Date.UTC(2200, 0) };
 
+export type ReadPaging = Pick<ReadOptions, 'ascendingOrder' | 'pageSize' | 'includeRoutePoints'>;
+
 interface RecordPage<Type extends RecordType> {
   records: ResultOf<Type>[];
   isLast: boolean;
@@ -101,7 +103,7 @@ export class HealthConnectClient {
     recordType: Type,
     range: TimeRange,
     dataOrigin?: string,
-    paging: Pick<ReadOptions, 'ascendingOrder' | 'pageSize'> = {},
+    paging: ReadPaging = {},
   ): AsyncGenerator<RecordPage<Type>> {
     let options: ReadOptions = {
       timeRangeFilter: { operator: 'between', ...toIsoRange(range) },

@@ -5,6 +5,7 @@ import type { WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout'
 import type {
   AccessState,
   AccessStatus,
+  GroupCalls,
   HealthStore,
   StoreCapabilities,
   StoredWorkout,
@@ -13,11 +14,12 @@ import type {
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
 import { createHealthConnectCapabilities } from './capabilities';
-import { deleteWorkout } from './deleteWorkout';
+import { deleteWorkout, deleteWorkoutGroup } from './deleteWorkout';
 import { HealthConnectClient } from './HealthConnectClient';
 import { SDK_STATUS, type HealthConnectLibrary, type LocationResult } from './library';
 import { OrphanCollector } from './OrphanCollector';
 import type { GrantedPermissions } from './permissions';
+import { readWorkoutGroup } from './readWorkoutGroup';
 import { WorkoutLister } from './WorkoutLister';
 import { WorkoutReader } from './WorkoutReader';
 import { WorkoutWriter } from './WorkoutWriter';
@@ -38,8 +40,8 @@ export class HealthConnectStore implements HealthStore {
   private readonly context: AdapterContext;
   private readonly orphanCollector: OrphanCollector;
   private readonly lister: WorkoutLister;
+  private readonly writer: WorkoutWriter;
   private readonly readersById = new Map<string, WorkoutReader>();
-  private readonly writersById = new Map<string, WorkoutWriter>();
   /** Consent covers one read, so the route is kept for a later edit or export. */
   private readonly consentedRoutesById = new Map<string, LocationResult[]>();
   private hasRequestedAccess = false;
@@ -50,7 +52,21 @@ export class HealthConnectStore implements HealthStore {
     this.context = { ...options, client: new HealthConnectClient(library, waitUntilForeground) };
     this.orphanCollector = new OrphanCollector(this.context);
     this.lister = new WorkoutLister(this.context, this.orphanCollector);
+    this.writer = new WorkoutWriter(this.context);
   }
+
+  readonly groupCalls: GroupCalls = {
+    writeWorkouts: (workouts) => this.writer.writeWorkouts(workouts),
+    writeSamples: (parts) =>
+      this.writer.writeSamples(parts).finally(() => this.evictReaders(parts)),
+    writeRoutes: (parts) => this.writer.writeRoutes(parts).finally(() => this.evictReaders(parts)),
+    readRecords: (workouts) => readWorkoutGroup(this.context, this.capabilities, workouts),
+    deleteWorkouts: async (workouts) => {
+      const evictWorkouts = (): void => workouts.forEach(({ id }) => this.evictWorkout(id));
+      await deleteWorkoutGroup(this.context, workouts).finally(evictWorkouts);
+      for (const { saveId } of workouts) if (saveId) this.orphanCollector.untrackWorkout(saveId);
+    },
+  };
 
   async getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {
     // A reader holds the permissions of its time, which may have changed since.
@@ -107,23 +123,16 @@ export class HealthConnectStore implements HealthStore {
   }
 
   async writeWorkout(saveId: string, attributes: WorkoutAttributes): Promise<string> {
-    const permissions = await this.context.client.getPermissions();
-    const writer = new WorkoutWriter(this.context, permissions, saveId, attributes);
-    const id = await writer.writeSession();
-    this.writersById.set(id, writer);
+    const [id] = await this.groupCalls.writeWorkouts([{ saveId, attributes }]);
     return id;
   }
 
-  async writeSamples(id: string, series: MetricSeries): Promise<void> {
-    await this.getWriter(id).writeSamples(series);
-    this.readersById.delete(id);
+  writeSamples(id: string, series: MetricSeries): Promise<void> {
+    return this.groupCalls.writeSamples([{ id, series }]);
   }
 
   async writeRoute(id: string, route: readonly RoutePoint[]): Promise<string> {
-    const writer = this.getWriter(id);
-    const newId = await writer.writeRoute(route);
-    this.evictWorkout(id);
-    this.writersById.set(newId, writer);
+    const [newId] = await this.groupCalls.writeRoutes([{ id, route }]);
     return newId;
   }
 
@@ -162,14 +171,12 @@ export class HealthConnectStore implements HealthStore {
     return reader;
   }
 
-  private getWriter(id: string): WorkoutWriter {
-    const writer = this.writersById.get(id);
-    if (!writer) throw new HealthStoreError('notFound', `writeWorkout did not resolve id ${id}`);
-    return writer;
+  private evictReaders(workouts: readonly { id: string }[]): void {
+    for (const { id } of workouts) this.readersById.delete(id);
   }
 
   private evictWorkout(id: string): void {
     this.readersById.delete(id);
-    this.writersById.delete(id);
+    this.writer.forgetWorkout(id);
   }
 }

@@ -59,7 +59,7 @@ export class OrphanCollector {
     }
     const permissions = await client.getPermissions();
     if (permissions.isHistoryLimited !== this.wasHistoryLimited) return;
-    await deleteSamples(this.context, permissions, workout);
+    await deleteSamples(this.context, permissions, [workout]);
     this.untrackWorkout(saveId);
   }
 }

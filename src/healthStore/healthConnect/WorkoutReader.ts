@@ -20,19 +20,43 @@ interface EnergySeries {
   total: MetricSeries | null;
 }
 
+/** Resolves the samples among which those of `workout` are, oldest first. */
+export type SampleSource = (
+  recordType: SampleRecordType,
+  workout: WorkoutSummary,
+) => Promise<StoredSample[]>;
+
+function createSampleSource({ client, yieldControl }: AdapterContext): SampleSource {
+  return async (recordType, workout) => {
+    const range = getSearchRange(workout, RECORD_FORMATS[recordType].kind);
+    let samples: StoredSample[] = [];
+    for await (const { records } of client.readPages(recordType, range, workout.sourceBundleId)) {
+      samples = (await runTask(parseSamplePage(recordType, records), yieldControl)).concat(samples);
+    }
+    return samples;
+  };
+}
+
 /** Reads the parts of one workout, with one session read and one permission query for them all. */
 export class WorkoutReader {
   readonly summary: WorkoutSummary;
   private readonly context: AdapterContext;
   private readonly session: SessionResult;
   private readonly permissions: GrantedPermissions;
+  private readonly readSamples: SampleSource;
   private energyRead?: Promise<EnergySeries>;
 
-  constructor(context: AdapterContext, session: SessionResult, permissions: GrantedPermissions) {
+  constructor(
+    context: AdapterContext,
+    session: SessionResult,
+    permissions: GrantedPermissions,
+    readSamples: SampleSource = createSampleSource(context),
+  ) {
     this.summary = parseSummary(session, context.packageName);
     this.context = context;
     this.session = session;
     this.permissions = permissions;
+    this.readSamples = readSamples;
   }
 
   get needsRouteConsent(): boolean {
@@ -98,15 +122,8 @@ export class WorkoutReader {
 
   private async readSeries(recordType: SampleRecordType): Promise<MetricSeries | null> {
     this.permissions.requireAccess('read', recordType);
-    const { client, yieldControl } = this.context;
     const { kind } = RECORD_FORMATS[recordType];
-    const range = getSearchRange(this.summary, kind);
-    let samples: StoredSample[] = [];
-    for await (const page of client.readPages(recordType, range, this.summary.sourceBundleId)) {
-      samples = (await runTask(parseSamplePage(recordType, page.records), yieldControl)).concat(
-        samples,
-      );
-    }
-    return runTask(selectSeries(samples, this.summary, kind), yieldControl);
+    const samples = await this.readSamples(recordType, this.summary);
+    return runTask(selectSeries(samples, this.summary, kind), this.context.yieldControl);
   }
 }

@@ -1,143 +1,143 @@
-import { mapInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
-import type { ActivityType } from '@/workout/model/activity';
-import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
-import type { RoutePoint } from '@/workout/model/route';
-import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import type {
+  GroupWrites,
+  RouteWrite,
+  SamplesWrite,
+  WorkoutWrite,
+} from '@/workout/store/healthStore';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
-import { createClientRecordId } from './clientRecordIds';
-import {
-  RECORDING_METHOD,
-  type IsoRange,
-  type RecordInput,
-  type SampleRecordType,
-  type SessionInput,
-} from './library';
+import type { RecordInput, RecordType } from './library';
 import { isSizeLimitError } from './nativeErrors';
-import type { GrantedPermissions } from './permissions';
-import { getRecordTypes } from './recordTypes';
-import { addActiveEnergy } from './restingEnergy';
-import { buildLocationInputs } from './routeMapping';
-import { buildRecordBodies } from './sampleMapping';
-import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
+import { RecordBuilder } from './RecordBuilder';
 
-// Both keep a call far below the limit of 5 MB.
+// Each keeps a call far below the limit of 5 MB.
 const INTERVAL_RECORDS_PER_CALL = 1000;
 const SERIES_RECORDS_PER_CALL = 50;
+const GROUPED_SERIES_RECORDS_PER_CALL = 125;
+const ROUTE_POINTS_PER_CALL = 15_000;
+/** More than the workouts of one job. */
+const MAX_BUILDER_COUNT = 32;
 
-/** Writes the records of one new workout. */
-export class WorkoutWriter {
+/** A route is one record, so a longer one has a call of its own. */
+function divideRoutes(parts: readonly RouteWrite[]): RouteWrite[][] {
+  const calls: RouteWrite[][] = [];
+  let pointCount = Infinity;
+  for (const part of parts) {
+    if (pointCount + part.route.length > ROUTE_POINTS_PER_CALL) {
+      calls.push([]);
+      pointCount = 0;
+    }
+    calls[calls.length - 1].push(part);
+    pointCount += part.route.length;
+  }
+  return calls;
+}
+
+function getRecordsPerCall(parts: readonly SamplesWrite[]): number {
+  if (!isSeriesKind(parts[0].series.kind)) return INTERVAL_RECORDS_PER_CALL;
+  return parts.length > 1 ? GROUPED_SERIES_RECORDS_PER_CALL : SERIES_RECORDS_PER_CALL;
+}
+
+/** Inserts the records of new workouts. Those of one type share their calls. */
+export class WorkoutWriter implements GroupWrites {
   private readonly context: AdapterContext;
-  private readonly permissions: GrantedPermissions;
-  private readonly saveId: string;
-  private readonly activityType: ActivityType;
-  private readonly passthrough: SessionPassthrough;
-  private readonly session: SessionInput;
-  private activeEnergy: MetricSeries | null = null;
+  private readonly buildersById = new Map<string, RecordBuilder>();
 
-  constructor(
-    context: AdapterContext,
-    permissions: GrantedPermissions,
-    saveId: string,
-    attributes: WorkoutAttributes,
-  ) {
+  constructor(context: AdapterContext) {
     this.context = context;
-    this.permissions = permissions;
-    this.saveId = saveId;
-    this.activityType = attributes.activityType;
-    this.passthrough = attributes.passthrough;
-    this.session = buildSessionInput(saveId, attributes);
   }
 
-  async writeSession(): Promise<string> {
-    this.permissions.requireAccess('write', 'ExerciseSession');
-    this.permissions.requireAccess('read', 'ExerciseSession');
-    const [id] = await this.context.client.insertRecords([this.session]);
-    if (this.permissions.isHistoryLimited) await this.requireReadableSession(id);
-    return id;
+  async writeWorkouts(workouts: readonly WorkoutWrite[]): Promise<string[]> {
+    const { client } = this.context;
+    const permissions = await client.getPermissions();
+    const builders = workouts.map(
+      ({ saveId, attributes }) => new RecordBuilder(permissions, saveId, attributes),
+    );
+    const ids = await client.insertRecords(builders.map((builder) => builder.session));
+    if (permissions.isHistoryLimited) await this.requireReadableSessions(workouts, ids);
+    ids.forEach((id, index) => this.setBuilder(id, builders[index]));
+    return ids;
   }
 
-  async writeSamples(series: MetricSeries): Promise<void> {
-    const { kind, isManual } = series;
+  async writeSamples(parts: readonly SamplesWrite[]): Promise<void> {
     const { client, yieldControl } = this.context;
-    const recordType = this.getRecordType(kind);
-    this.permissions.requireAccess('write', recordType);
-
-    const { manualEntry, activelyRecorded } = RECORDING_METHOD;
-    const buildRecord = (body: IsoRange, index: number): RecordInput => ({
-      ...body,
-      recordType,
-      startZoneOffset: this.session.startZoneOffset,
-      endZoneOffset: this.session.startZoneOffset,
-      metadata: {
-        ...this.session.metadata,
-        clientRecordId: createClientRecordId(this.saveId, recordType, index),
-        recordingMethod: isManual ? manualEntry : activelyRecorded,
-      },
-    });
-    const samples = await this.getRecordSamples(series);
-    const bodies = await runTask(buildRecordBodies(recordType, samples), yieldControl);
-    const records = await runTask(mapInBatches(bodies, buildRecord), yieldControl);
-
-    const batchSize = isSeriesKind(kind) ? SERIES_RECORDS_PER_CALL : INTERVAL_RECORDS_PER_CALL;
-    for (let index = 0; index < records.length; index += batchSize) {
-      await client.insertRecords(records.slice(index, index + batchSize));
+    const recordsPerCall = getRecordsPerCall(parts);
+    const unwrittenByType = new Map<RecordType, RecordInput[]>();
+    for (const { id, series } of parts) {
+      for (const record of await runTask(
+        this.getBuilder(id).buildSampleRecords(series),
+        yieldControl,
+      )) {
+        const records = unwrittenByType.get(record.recordType) ?? [];
+        unwrittenByType.set(record.recordType, records);
+        if (records.length === recordsPerCall) await client.insertRecords(records.splice(0));
+        records.push(record);
+      }
     }
+    for (const records of unwrittenByType.values()) await client.insertRecords(records);
   }
 
-  /** A route is a field of its session, so this replaces the session with a higher version. */
-  async writeRoute(route: readonly RoutePoint[]): Promise<string> {
+  async writeRoutes(parts: readonly RouteWrite[]): Promise<string[]> {
+    const ids: string[] = [];
+    for (const callParts of divideRoutes(parts)) ids.push(...(await this.insertRoutes(callParts)));
+    return ids;
+  }
+
+  forgetWorkout(id: string): void {
+    this.buildersById.delete(id);
+  }
+
+  private async insertRoutes(parts: readonly RouteWrite[]): Promise<string[]> {
     const { client, yieldControl } = this.context;
-    this.permissions.requireAccess('write', 'ExerciseRoute');
-    const { metadata } = this.session;
-    const session: SessionInput = {
-      ...this.session,
-      exerciseRoute: { route: await runTask(buildLocationInputs(route), yieldControl) },
-      metadata: { ...metadata, clientRecordVersion: metadata.clientRecordVersion + 1 },
-    };
-    try {
-      const [id] = await client.insertRecords([session]);
-      return id;
-    } catch (cause) {
+    const builders = parts.map(({ id }) => this.getBuilder(id));
+    const sessions: RecordInput[] = [];
+    for (const [index, { route }] of parts.entries()) {
+      sessions.push(await runTask(builders[index].buildRouteRecord(route), yieldControl));
+    }
+    const ids = await client.insertRecords(sessions).catch((cause: unknown) => {
       if (!isSizeLimitError(cause)) throw cause;
-      throw new HealthStoreError('routeTooLarge', `route has ${route.length} points`, { cause });
-    }
+      const pointCounts = parts.map(({ route }) => route.length).join(', ');
+      throw new HealthStoreError('routeTooLarge', `routes have ${pointCounts} points`, { cause });
+    });
+    parts.forEach(({ id }) => this.forgetWorkout(id));
+    ids.forEach((id, index) => this.setBuilder(id, builders[index]));
+    return ids;
   }
 
   /**
    * Without the history permission, a session older than 30 days can be written and not read. It
-   * could be neither verified nor rolled back later, so it is deleted while its id is known.
+   * could be neither verified nor rolled back later, so all are deleted while their ids are known.
    */
-  private async requireReadableSession(id: string): Promise<void> {
+  private async requireReadableSessions(
+    workouts: readonly WorkoutWrite[],
+    ids: readonly string[],
+  ): Promise<void> {
     const { client } = this.context;
+    const startTimesMs = workouts.map(({ attributes }) => attributes.startMs);
+    const oldestId = ids[startTimesMs.indexOf(Math.min(...startTimesMs))];
     try {
-      if (await client.findSession(id)) return;
-      throw new HealthStoreError('accessDenied', `Session ${id} is before the readable history`);
+      if (await client.findSession(oldestId)) return;
+      throw new HealthStoreError(
+        'accessDenied',
+        `Session ${oldestId} is before the readable history`,
+      );
     } catch (error) {
-      await client.deleteRecords('ExerciseSession', [id]);
+      await client.deleteRecords('ExerciseSession', ids);
       throw error;
     }
   }
 
-  /** Active energy must be written before resting energy, whose records hold the sum of both. */
-  private async getRecordSamples(series: MetricSeries): Promise<readonly MetricSample[]> {
-    if (series.kind === 'energy') this.activeEnergy = series;
-    if (series.kind !== 'restingEnergy') return series.samples;
-    if (!this.activeEnergy) {
-      throw new HealthStoreError(
-        'failed',
-        `Workout ${this.saveId} has restingEnergy and no energy`,
-      );
-    }
-    return runTask(addActiveEnergy(series, this.activeEnergy), this.context.yieldControl);
+  private getBuilder(id: string): RecordBuilder {
+    const builder = this.buildersById.get(id);
+    if (!builder) throw new HealthStoreError('notFound', `writeWorkout did not resolve id ${id}`);
+    return builder;
   }
 
-  private getRecordType(kind: SampledMetricKind): SampleRecordType {
-    if (kind === 'energy' && this.passthrough.isTotalEnergy) return 'TotalCaloriesBurned';
-    const recordType = getRecordTypes(kind, this.activityType).at(0);
-    if (recordType) return recordType;
-    throw new HealthStoreError('failed', `${this.activityType} has no ${kind} record type`);
+  private setBuilder(id: string, builder: RecordBuilder): void {
+    this.buildersById.set(id, builder);
+    const [oldestId] = this.buildersById.keys();
+    if (this.buildersById.size > MAX_BUILDER_COUNT) this.forgetWorkout(oldestId);
   }
 }

@@ -18,6 +18,7 @@ export function createHealthConnectCapabilities(apiLevel: number): StoreCapabili
     // The route is part of the session record, which is limited to 1 MB. Before Android 14 a point
     // takes about three times as many bytes.
     maxRoutePointCount: apiLevel >= ANDROID_14_API_LEVEL ? 15_000 : 5_000,
+    hidesOwnHistory: apiLevel < ANDROID_14_API_LEVEL,
     isRouteEndExclusive: true,
     hasZoneNames: false,
     hasSeriesIntervals: false,

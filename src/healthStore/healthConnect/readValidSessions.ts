@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
-import type { HealthConnectClient } from './HealthConnectClient';
-import type { ReadOptions, SessionResult } from './library';
+import type { HealthConnectClient, ReadPaging } from './HealthConnectClient';
+import type { SessionResult } from './library';
 import { isValidationError } from './nativeErrors';
 
 /** A range this short is not halved again. A session between two invalid ones in it stays hidden. */
@@ -11,7 +11,7 @@ const MIN_RANGE_MS = 2 * millisecondsInHour;
 async function* readUntilInvalid(
   client: HealthConnectClient,
   range: TimeRange,
-  paging?: Pick<ReadOptions, 'ascendingOrder' | 'pageSize'>,
+  paging?: ReadPaging,
 ): AsyncGenerator<SessionResult | 'invalid'> {
   try {
     for await (const page of client.readPages('ExerciseSession', range, undefined, paging)) {

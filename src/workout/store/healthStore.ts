@@ -46,6 +46,8 @@ export interface StoreCapabilities {
   /** The largest value of one sample of a total. A store with this limit requires a duration too. */
   maxIntervalValue?: number;
   maxRoutePointCount: number;
+  /** True when a limited history ends 30 days back for the workouts of this app too. */
+  hidesOwnHistory?: boolean;
   /** True when a route point must be earlier than the workout's `endMs`. */
   isRouteEndExclusive: boolean;
   /** False when only the UTC offset of a time zone is stored. */
@@ -70,6 +72,37 @@ export interface StoredWorkout extends Omit<WorkoutRecord, 'content'> {
   attributes: WorkoutAttributes;
 }
 
+export interface WorkoutWrite {
+  saveId: string;
+  attributes: WorkoutAttributes;
+}
+
+export interface SamplesWrite {
+  id: string;
+  series: MetricSeries;
+}
+
+export interface RouteWrite {
+  id: string;
+  route: readonly RoutePoint[];
+}
+
+/** The writes of `HealthStore`, for one workout or more. Ids are in the order of the argument. */
+export interface GroupWrites {
+  writeWorkouts(workouts: readonly WorkoutWrite[]): Promise<string[]>;
+  /** Every series has the same kind. */
+  writeSamples(parts: readonly SamplesWrite[]): Promise<void>;
+  writeRoutes(parts: readonly RouteWrite[]): Promise<string[]>;
+}
+
+/** Shares native calls among workouts, which must be this app's. */
+export interface GroupCalls extends GroupWrites {
+  /** Like `readStoredRecord` for each. */
+  readRecords(workouts: readonly WorkoutSummary[]): Promise<WorkoutRecord[]>;
+  /** Like `deleteWorkout` for each, but can reject if one does not exist. */
+  deleteWorkouts(workouts: readonly WorkoutSummary[]): Promise<void>;
+}
+
 /**
  * The device's health store. Every read and write checks access first, and every failure is a
  * `HealthStoreError`. A read that fails or is refused rejects; it never resolves as "no data".
@@ -78,6 +111,8 @@ export interface HealthStore {
   readonly capabilities: StoreCapabilities;
   /** The `sourceBundleId` of workouts that this app wrote. */
   readonly ownSourceId: string;
+  /** Present where calls count against a quota. */
+  readonly groupCalls?: GroupCalls;
 
   /** With `activityType`, denied parts are limited to the store types which that activity uses. */
   getAccessStatus(activityType?: ActivityType): Promise<AccessStatus>;

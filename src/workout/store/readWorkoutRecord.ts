@@ -14,9 +14,14 @@ export function getUnreadableReason(error: unknown): UnreadableReason {
   throw error;
 }
 
+export type WorkoutReads = Pick<
+  HealthStore,
+  'capabilities' | 'getWorkout' | 'getSeries' | 'getRoute'
+>;
+
 /** Reads a workout exactly as the store holds it. A part whose read fails is marked unreadable. */
 export async function readStoredRecord(
-  store: HealthStore,
+  store: WorkoutReads,
   id: string,
   yieldControl: YieldControl,
 ): Promise<WorkoutRecord> {
