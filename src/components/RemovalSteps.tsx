@@ -1,16 +1,9 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { useTheme } from '@/context/ThemeContext';
 import { listRemovalSteps } from '@/presentation/history/removalSteps';
 import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
-import AppText from './common/AppText';
-import RowGroup from './common/RowGroup';
-
-const NUMBER_SIZE = 26;
+import NumberedSteps from './NumberedSteps';
 
 interface RemovalStepsProps {
   summary: WorkoutSummary;
@@ -20,52 +13,9 @@ interface RemovalStepsProps {
 
 /** The numbered steps that delete another app's workout in the health app. */
 const RemovalSteps: React.FC<RemovalStepsProps> = ({ summary, record }) => {
-  const { colors } = useTheme();
   const { platform } = useServices().healthStore.capabilities;
   const steps = listRemovalSteps(summary, record, platform, useDisplayFormat());
-  return (
-    <RowGroup>
-      {steps.map((step, index) => (
-        <View key={index} accessible style={styles.step}>
-          <View style={[styles.number, { backgroundColor: colors.primaryTint }]}>
-            <AppText variant="action" color="accent" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText style={styles.text}>
-            {step.map((run) =>
-              typeof run === 'string' ? (
-                run
-              ) : (
-                <AppText key={run.label} style={styles.label}>
-                  {run.label}
-                </AppText>
-              ),
-            )}
-          </AppText>
-        </View>
-      ))}
-    </RowGroup>
-  );
+  return <NumberedSteps steps={steps} />;
 };
-
-const styles = StyleSheet.create({
-  step: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE_SCALE.md,
-    paddingVertical: SPACE_SCALE.md,
-  },
-  number: {
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
-    borderRadius: CORNER_RADII.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  text: { flex: 1, lineHeight: 20 },
-  label: { fontWeight: '700' },
-});
 
 export default RemovalSteps;

@@ -11,6 +11,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
+import ImportScreen from '@/screens/Import/ImportScreen';
 import OriginalsScreen from '@/screens/Originals/OriginalsScreen';
 import PermissionIntroScreen from '@/screens/PermissionIntro/PermissionIntroScreen';
 import PrivacyScreen from '@/screens/Privacy/PrivacyScreen';
@@ -69,6 +70,11 @@ const AppNavigator: React.FC = () => {
         <AppStack.Screen
           name="Editor"
           component={EditorScreen}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+        <AppStack.Screen
+          name="Import"
+          component={ImportScreen}
           options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
         <AppStack.Screen

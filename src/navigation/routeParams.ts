@@ -21,6 +21,7 @@ export type StackRouteParams = {
     /** Imports a file that another app opened. */
     fileUri?: string;
   };
+  Import: undefined;
   SaveResult: undefined;
   ShareCard: { workoutId: string };
   Suggestions: undefined;

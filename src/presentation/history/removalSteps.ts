@@ -4,9 +4,7 @@ import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { HealthPlatform } from '@/workout/store/healthStore';
 import { formatCalendarDate, formatClockRange, formatClockTime } from '../format/dateFormat';
 import { formatWordList } from '../format/textFormat';
-
-/** The runs of one sentence. An object is a label that the athlete must find in the health app. */
-export type RemovalStep = readonly (string | { label: string })[];
+import type { InstructionStep } from '../instructionStep';
 
 /** Health Connect's names for the records that its daily values count. */
 const ENTRY_NAMES: [WorkoutPart, string][] = [
@@ -20,7 +18,7 @@ const ENTRY_NAMES: [WorkoutPart, string][] = [
 
 // Both health apps show times in the phone's zone, not in the workout's.
 
-function listHealthKitSteps(original: WorkoutSummary, format: DisplayFormat): RemovalStep[] {
+function listHealthKitSteps(original: WorkoutSummary, format: DisplayFormat): InstructionStep[] {
   const { startMs, sourceName, sourceBundleId, deviceModel, distanceM } = original;
   const isWatch = sourceBundleId.startsWith('com.apple.') && deviceModel?.includes('Watch');
   const dateText = formatCalendarDate(startMs, null, format);
@@ -42,14 +40,14 @@ function listHealthConnectSteps(
   original: WorkoutSummary,
   record: WorkoutRecord | null,
   format: DisplayFormat,
-): RemovalStep[] {
+): InstructionStep[] {
   const { startMs, sourceName } = original;
   const dateText = formatCalendarDate(startMs, null, format);
   const rangeText = formatClockRange(original, null, format);
   const entryNames = ENTRY_NAMES.filter(
     ([part]) => !record || record.unreadableParts[part] || hasWorkoutPart(record.content, part),
   ).map(([, name]) => name);
-  const exerciseSteps: RemovalStep[] = [
+  const exerciseSteps: InstructionStep[] = [
     ['Open ', { label: 'Data and access → Activity → Exercise' }, '.'],
     [`Delete the entry from ${sourceName} at ${rangeText} on ${dateText}.`],
   ];
@@ -75,7 +73,7 @@ export function listRemovalSteps(
   record: WorkoutRecord | null,
   platform: HealthPlatform,
   format: DisplayFormat,
-): RemovalStep[] {
+): InstructionStep[] {
   return platform === 'healthKit'
     ? listHealthKitSteps(original, format)
     : listHealthConnectSteps(original, record, format);
