@@ -1,6 +1,5 @@
 import { mkdir, open, readdir, rm, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import type { BatchFiles, RandomAccessFile } from '@/types/services';
 import { createStorageErrorHandler } from '@/utils/storageError';
 
@@ -37,7 +36,6 @@ export function createNodeBatchFiles(rootDirectory: string): BatchFiles {
     writeFile,
     keepFile: (file, path) => writeFile(path, file.readChunks()).then(file.dispose),
     openFile: (path) => openNodeFile(resolvePath(path)),
-    getFileUri: async (path) => pathToFileURL(resolvePath(path)).href,
     deleteFile: deletePath,
     listDirectoryNames: () => readdir(rootDirectory),
     deleteDirectory: deletePath,

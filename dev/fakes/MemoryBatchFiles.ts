@@ -30,10 +30,6 @@ export class MemoryBatchFiles implements BatchFiles {
     this.bytesByPath.set(path, bytes);
   }
 
-  async getFileUri(path: string): Promise<string> {
-    return URL.createObjectURL(new Blob([this.getBytes(path)]));
-  }
-
   async deleteFile(path: string): Promise<void> {
     this.bytesByPath.delete(path);
   }

@@ -32,10 +32,7 @@ export class BatchQueue {
     const record = parseStoredJson(text, BATCH_RECORD_SCHEMA);
     if (!record) return null;
     await this.outcomes.loadRows();
-    const outcomes = Array.from(
-      { length: record.itemCount },
-      (_, index) => this.outcomes.getValue(String(index)) ?? null,
-    );
+    const outcomes = this.listOutcomes(record);
     return this.readItems(record).then(
       (items): Batch => ({ ...record, outcomes, items }),
       (): Batch => ({ ...record, outcomes, items: [], status: 'stopped' }),
@@ -43,7 +40,7 @@ export class BatchQueue {
   }
 
   /** Replaces the stored batch. The record goes last, so an interruption leaves no batch. */
-  async writeBatch(record: BatchRecord, items: readonly BatchItem[]): Promise<void> {
+  async writeBatch({ items, ...record }: Batch): Promise<void> {
     const { batchFiles, yieldControl } = this.services;
     await this.deleteBatch();
     for (let index = 0; index < items.length; index += ITEMS_PER_PAGE) {
@@ -58,6 +55,13 @@ export class BatchQueue {
     return this.services.storage
       .setItem(RECORD_KEY, JSON.stringify(BATCH_RECORD_SCHEMA.parse(record)))
       .catch(createStorageErrorHandler(`Writing ${RECORD_KEY} failed`));
+  }
+
+  listOutcomes({ itemCount }: BatchRecord): Batch['outcomes'] {
+    return Array.from(
+      { length: itemCount },
+      (_, index) => this.outcomes.getValue(String(index)) ?? null,
+    );
   }
 
   writeOutcome(itemIndex: number, outcome: ItemOutcome): Promise<void> {

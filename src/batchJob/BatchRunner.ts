@@ -1,11 +1,18 @@
-import { ensureSorted } from '@/utils/ensureSorted';
 import { createPromiseQueue } from '@/utils/promiseQueue';
 import { runTask } from '@/utils/task';
-import { countOutcomes, hasEnded, type Batch, type BatchRecord, type BatchState } from './batch';
+import {
+  createBatch,
+  hasEnded,
+  listRetryIndexes,
+  type BatchRecord,
+  type BatchState,
+} from './batch';
+import { BatchDirectories } from './BatchDirectories';
 import type { BatchItem } from './batchItem';
-import { BatchQueue, QUEUE_DIRECTORY_NAME } from './BatchQueue';
+import { BatchQueue } from './BatchQueue';
+import type { BatchChoices } from './batchRun';
 import type { BatchServices } from './batchServices';
-import { createItemProblem, type ItemOutcome } from './itemOutcome';
+import { createItemProblem } from './itemOutcome';
 import { runBatch } from './runBatch';
 
 const IDLE = { isRunning: false, obstacle: null, remainingMs: null };
@@ -17,17 +24,18 @@ export class BatchInProgressError extends Error {
 /** Runs one batch at a time. Like the `SaveJobRunner`, it outlives any React root. */
 export class BatchRunner {
   private readonly queue: BatchQueue;
+  private readonly directories: BatchDirectories;
   private readonly listeners = new Set<() => void>();
-  private readonly reservedIds = new Set<string>();
   /** Orders the runs and the changes of the stored batch. */
   private readonly enqueue = createPromiseQueue();
   private state: BatchState | null = null;
+  private choices: BatchChoices = {};
   private isLoaded = false;
-  private isInBackground = false;
-  private skipsDeniedItems = false;
+  private isSuspended = false;
 
   constructor(private readonly services: BatchServices) {
     this.queue = new BatchQueue(services);
+    this.directories = new BatchDirectories(services, this.getState);
   }
 
   readonly getState = (): BatchState | null => this.state;
@@ -39,122 +47,134 @@ export class BatchRunner {
 
   /** Returns the id of a future batch, so that files can be kept at `<batchId>/<fileName>` for it. */
   reserveBatchId(): string {
-    const batchId = this.services.createId();
-    this.reservedIds.add(batchId);
-    return batchId;
+    return this.directories.reserveId();
   }
 
   /** Deletes the files of `batchId`, unless its batch has started. The next launch does so too. */
-  async releaseBatchId(batchId: string): Promise<void> {
-    if (this.reservedIds.delete(batchId)) await this.deleteUnusedFiles();
+  releaseBatchId(batchId: string): Promise<void> {
+    return this.directories.releaseId(batchId);
   }
 
   /**
    * Resolves once the batch is stored, and then runs it. It replaces a batch that has ended. Rejects
-   * while there is another, and with a `StorageError`.
+   * with a `BatchInProgressError` while there is another, and with a `StorageError`.
    */
   async startBatch(items: readonly BatchItem[], batchId = this.reserveBatchId()): Promise<void> {
-    if (this.state && !hasEnded(this.state)) {
-      throw new BatchInProgressError(`Batch ${this.state.batchId} has not ended`);
-    }
+    // The first check does not wait for a running batch, and the second sees a stored one.
+    this.assertNoBatchInProgress();
     await this.enqueue(async () => {
-      const sortedItems = [...items];
-      await runTask(
-        ensureSorted(
-          sortedItems,
-          (first, second) => first.workout.startMs - second.workout.startMs,
-        ),
-        this.services.yieldControl,
-      );
-      const record: BatchRecord = {
-        version: 1,
-        batchId,
-        itemCount: items.length,
-        status: 'active',
-      };
+      await this.loadBatch();
+      this.assertNoBatchInProgress();
+      const batch = await runTask(createBatch(batchId, items), this.services.yieldControl);
       this.setState(null);
-      await this.queue.writeBatch(record, sortedItems);
-      this.isLoaded = true;
-      this.skipsDeniedItems = false;
-      this.setState({ ...record, ...IDLE, items: sortedItems, outcomes: items.map(() => null) });
-      await this.releaseBatchId(batchId);
+      await this.queue.writeBatch(batch);
+      this.choices = {};
+      this.setState({ ...batch, ...IDLE });
+      await this.directories.releaseId(batchId);
+      await this.directories.deleteUnusedDirectories();
     });
-    void this.continueBatch();
+    void this.runIfActive();
   }
 
   /** Runs the stored batch if it is active. Resolves when it ends, pauses or waits. Never rejects. */
-  continueBatch(): Promise<void> {
-    this.isInBackground = false;
-    return this.enqueue(async () => {
-      await this.loadBatch();
-      if (this.state?.status === 'active') await this.runUntilIdle();
-    });
+  async continueBatch(): Promise<void> {
+    this.isSuspended = false;
+    if (!this.isLoaded) await this.enqueue(() => this.loadBatch()).catch(() => undefined);
+    await this.runIfActive();
   }
 
   /** Lets the items in progress end, and starts no more until `continueBatch`. */
   suspendBatch(): void {
-    this.isInBackground = true;
+    this.isSuspended = true;
+  }
+
+  pauseBatch(): Promise<void> {
+    return this.setStatus('paused');
+  }
+
+  /** Ends a pause or a wait. */
+  async resumeBatch(choices: BatchChoices = {}): Promise<void> {
+    Object.assign(this.choices, choices);
+    await this.setStatus('active');
+    await this.runIfActive();
+  }
+
+  /** What is saved stays, and the remaining items are dropped. */
+  async stopBatch(): Promise<void> {
+    await this.setStatus('stopped');
+    await this.enqueue(() => this.directories.deleteUnusedDirectories());
+  }
+
+  /** Runs those items of a finished batch again that failed or lack a part. */
+  async retryBatch(): Promise<void> {
+    await this.enqueue(async () => {
+      const batch = this.state;
+      if (batch?.status !== 'finished') return;
+      await this.queue.writeRecord({ ...batch, status: 'active' });
+      await this.queue.deleteOutcomes(listRetryIndexes(batch));
+      this.choices = { requestsRoutes: true };
+      this.updateState({ status: 'active', outcomes: this.queue.listOutcomes(batch) });
+    });
+    await this.runIfActive();
+  }
+
+  /** Forgets a batch that has ended, and deletes its files. Its restore point stays. */
+  dismissBatch(): Promise<void> {
+    return this.enqueue(async () => {
+      if (!this.state || !hasEnded(this.state)) return;
+      this.setState(null);
+      await this.directories.deleteUnusedDirectories();
+      // If this fails, the next launch shows the batch as stopped.
+      await this.queue.deleteBatch().catch(() => undefined);
+    });
   }
 
   waitUntilIdle(): Promise<void> {
     return this.enqueue(() => Promise.resolve());
   }
 
+  private assertNoBatchInProgress(): void {
+    if (!this.state || hasEnded(this.state)) return;
+    throw new BatchInProgressError(`Batch ${this.state.batchId} has not ended`);
+  }
+
   private async loadBatch(): Promise<void> {
     if (this.isLoaded) return;
-    const batch = await this.queue.readBatch().catch(() => undefined);
-    if (batch === undefined) return;
+    const batch = await this.queue.readBatch();
     this.isLoaded = true;
     this.setState(batch && { ...batch, ...IDLE });
-    await this.deleteUnusedFiles();
+    await this.directories.deleteUnusedDirectories();
   }
 
-  private async runUntilIdle(): Promise<void> {
-    const { services, skipsDeniedItems } = this;
-    const run = {
-      services,
-      skipsDeniedItems,
-      batchId: this.getBatch().batchId,
-      isCanceled: () => this.isInBackground || this.getBatch().status !== 'active',
-      recordOutcome: (index: number, outcome: ItemOutcome) => this.recordOutcome(index, outcome),
-    };
-    this.updateState({ isRunning: true, obstacle: null });
-    try {
-      if (await runBatch(run, () => this.getBatch())) {
-        await this.queue.writeRecord({ ...this.getBatch(), status: 'finished' });
-        this.updateState({ status: 'finished' });
-        await this.deleteUnusedFiles();
+  /** Takes effect at once. If the write fails, as on a full disk, it lasts until the app closes. */
+  private async setStatus(status: BatchRecord['status']): Promise<void> {
+    if (this.state?.status !== 'active' && this.state?.status !== 'paused') return;
+    this.updateState({ status, obstacle: null });
+    await this.queue.writeRecord(this.state).catch(() => undefined);
+  }
+
+  private runIfActive(): Promise<void> {
+    return this.enqueue(async () => {
+      const batch = this.state;
+      if (batch?.status !== 'active') return;
+      this.updateState({ isRunning: true, obstacle: null });
+      try {
+        const isFinished = await runBatch(batch, {
+          services: this.services,
+          choices: this.choices,
+          isCanceled: () => this.isSuspended || this.state?.status !== 'active',
+          recordOutcome: (itemIndex, outcome) => this.queue.writeOutcome(itemIndex, outcome),
+          onProgress: (progress) => this.updateState(progress),
+        });
+        if (!isFinished) return this.updateState(IDLE);
+        await this.queue.writeRecord({ ...batch, status: 'finished' });
+        this.updateState({ ...IDLE, status: 'finished' });
+        await this.directories.deleteUnusedDirectories();
+      } catch (error) {
+        const obstacle = this.state?.status === 'active' ? createItemProblem(error) : null;
+        this.updateState({ ...IDLE, obstacle });
       }
-      this.updateState(IDLE);
-    } catch (error) {
-      this.updateState({ ...IDLE, obstacle: createItemProblem(error) });
-    }
-  }
-
-  private async recordOutcome(itemIndex: number, outcome: ItemOutcome): Promise<void> {
-    await this.queue.writeOutcome(itemIndex, outcome);
-    const outcomes = this.getBatch().outcomes.slice();
-    outcomes[itemIndex] = outcome;
-    this.updateState({ outcomes });
-  }
-
-  /** Never rejects: the next launch repeats it. */
-  private async deleteUnusedFiles(): Promise<void> {
-    const { batchFiles } = this.services;
-    const isUsed = (name: string): boolean => {
-      const { state } = this;
-      if (name !== state?.batchId)
-        return name === QUEUE_DIRECTORY_NAME || this.reservedIds.has(name);
-      return !hasEnded(state) || countOutcomes(state, 'failed') > 0;
-    };
-    for (const name of await batchFiles.listDirectoryNames().catch(() => [])) {
-      if (!isUsed(name)) await batchFiles.deleteDirectory(name).catch(() => undefined);
-    }
-  }
-
-  private getBatch(): Batch {
-    if (!this.state) throw new Error('There is no batch');
-    return this.state;
+    });
   }
 
   private updateState(changes: Partial<BatchState>): void {

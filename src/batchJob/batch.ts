@@ -1,20 +1,23 @@
 import { z } from 'zod';
 import { JOB_ID_SCHEMA } from '@/saveJob/journal/journalEntry';
-import type { BatchItem } from './batchItem';
+import { ensureSorted } from '@/utils/ensureSorted';
+import type { Task } from '@/utils/task';
+import { isExportKind, type BatchItem } from './batchItem';
 import type { ItemOutcome, ItemProblem } from './itemOutcome';
 
 export const BATCH_RECORD_SCHEMA = z.object({
   version: z.literal(1),
   /** Names the directory of the batch in `BatchFiles`. */
   batchId: JOB_ID_SCHEMA,
-  itemCount: z.int(),
+  kind: z.enum(['import', 'edit', 'delete', 'export', 'backup', 'undo']),
+  itemCount: z.int().nonnegative(),
   status: z.enum(['active', 'paused', 'finished', 'stopped']),
 });
 
 export type BatchRecord = z.infer<typeof BATCH_RECORD_SCHEMA>;
 
 export interface Batch extends BatchRecord {
-  /** Of one kind, and oldest first. */
+  /** Oldest first. Empty if they cannot be read any more. */
   items: readonly BatchItem[];
   /** For each item, or null until it has had its turn. */
   outcomes: readonly (ItemOutcome | null)[];
@@ -29,8 +32,37 @@ export interface BatchState extends Batch {
   remainingMs: number | null;
 }
 
-export function hasEnded({ status }: BatchRecord): boolean {
-  return status === 'finished' || status === 'stopped';
+/** `items` must be of one kind, and not empty. */
+export function* createBatch(batchId: string, items: readonly BatchItem[]): Task<Batch> {
+  const sortedItems = [...items];
+  // The list's order is newest first, and reversing it spares a sort, which cannot yield.
+  if (items[0].workout.startMs > items[items.length - 1].workout.startMs) sortedItems.reverse();
+  yield* ensureSorted(
+    sortedItems,
+    (first, second) => first.workout.startMs - second.workout.startMs,
+  );
+  return {
+    version: 1,
+    batchId,
+    kind: items[0].kind,
+    itemCount: items.length,
+    status: 'active',
+    items: sortedItems,
+    outcomes: items.map(() => null),
+  };
+}
+
+export function hasEnded({ status, isRunning }: BatchState): boolean {
+  return !isRunning && (status === 'finished' || status === 'stopped');
+}
+
+/** Returns the items that failed, and those of an export that lack a part which could not be read. */
+export function listRetryIndexes({ kind, outcomes }: Batch): number[] {
+  return outcomes.flatMap((outcome, index) => {
+    const isRetried =
+      outcome?.state === 'failed' || (isExportKind(kind) && outcome?.missingParts?.length);
+    return isRetried ? index : [];
+  });
 }
 
 export function countOutcomes({ outcomes }: Batch, state?: ItemOutcome['state']): number {

@@ -2,11 +2,19 @@ import type { SaveErrorCode } from '@/saveJob/saveJob';
 import type { BatchItem } from './batchItem';
 import type { BatchServices, ItemLoader } from './batchServices';
 import type { ImportItem } from './import/importItem';
-import { BatchItemError, type ItemOutcome, type ItemProblem } from './itemOutcome';
+import { BatchItemError, hasErrorCode, type ItemOutcome, type ItemProblem } from './itemOutcome';
 
 export interface QueuedItem {
   index: number;
   item: BatchItem;
+}
+
+/** What the athlete has answered. It lasts until the app closes. */
+export interface BatchChoices {
+  /** An item that lacks access fails, instead of making the batch wait. */
+  skipsDeniedItems?: boolean;
+  /** Consent is requested for each route that needs it. */
+  requestsRoutes?: boolean;
 }
 
 /** A batch from a start or a resume until it next pauses or ends. */
@@ -14,8 +22,9 @@ export interface BatchRun {
   services: BatchServices;
   batchId: string;
   importLoader: ItemLoader<ImportItem>;
-  /** True once the athlete has chosen to go on without the access that some items need. */
-  skipsDeniedItems: boolean;
+  choices: BatchChoices;
+  /** The store would hide a new workout that starts earlier. */
+  readableFromMs: number;
   isCanceled(): boolean;
   recordOutcome(itemIndex: number, outcome: ItemOutcome): Promise<void>;
 }
@@ -28,13 +37,13 @@ const OBSTACLE_CODES: readonly SaveErrorCode[] = [
 ];
 
 export function isAccessProblem(problem: ItemProblem): boolean {
-  return problem.type === 'save' && problem.errorCode === 'accessDenied';
+  return problem.type === 'beforeHistory' || hasErrorCode(problem, ['accessDenied']);
 }
 
 /** True for a problem that later items would have too, so that the batch waits instead. */
-function isObstacle({ skipsDeniedItems }: BatchRun, problem: ItemProblem): boolean {
-  if (isAccessProblem(problem)) return !skipsDeniedItems;
-  return problem.type === 'save' && OBSTACLE_CODES.includes(problem.errorCode);
+function isObstacle({ choices }: BatchRun, problem: ItemProblem): boolean {
+  if (isAccessProblem(problem)) return !choices.skipsDeniedItems;
+  return hasErrorCode(problem, OBSTACLE_CODES);
 }
 
 /** Throws if `outcome` is a failure with an obstacle, which leaves its item without an outcome. */

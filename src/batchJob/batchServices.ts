@@ -2,9 +2,11 @@ import type { HistoryServices } from '@/history/createHistoryServices';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { StoreServices } from '@/saveJob/saveServices';
 import type { BatchFiles } from '@/types/services';
+import type { DeviceLocale } from '@/types/settings';
 
 export interface BatchServices extends StoreServices, HistoryServices {
   batchFiles: BatchFiles;
+  locale: DeviceLocale;
 }
 
 /** Lives from a start or a resume until the batch next pauses or ends. */

@@ -1,9 +1,19 @@
-import type { Batch } from './batch';
+import type { Batch, BatchState } from './batch';
+import { isExportKind } from './batchItem';
 import type { BatchRun, QueuedItem } from './batchRun';
+import { exportItems } from './export/exportItems';
+import { findReadableStart } from './findReadableStart';
 import { createImportLoader } from './import/createImportLoader';
 import { MAX_GROUP_SIZE, saveItems } from './saveItems';
 
-function listNextItems({ items, outcomes }: Batch): QueuedItem[] {
+interface RunOptions extends Pick<
+  BatchRun,
+  'services' | 'choices' | 'isCanceled' | 'recordOutcome'
+> {
+  onProgress: (progress: Partial<Pick<BatchState, 'outcomes' | 'remainingMs'>>) => void;
+}
+
+function listNextItems({ items }: Batch, outcomes: Batch['outcomes']): QueuedItem[] {
   const nextItems: QueuedItem[] = [];
   let index = outcomes.indexOf(null);
   while (index >= 0 && nextItems.length < MAX_GROUP_SIZE) {
@@ -14,18 +24,36 @@ function listNextItems({ items, outcomes }: Batch): QueuedItem[] {
 }
 
 /** Resolves true when every item has an outcome, and false if canceled. Rejects with an obstacle. */
-export async function runBatch(
-  options: Omit<BatchRun, 'importLoader'>,
-  getBatch: () => Batch,
-): Promise<boolean> {
-  const run = { ...options, importLoader: createImportLoader(options.services, options.batchId) };
+export async function runBatch(batch: Batch, options: RunOptions): Promise<boolean> {
+  const { batchId, kind } = batch;
+  const { services, onProgress } = options;
+  const startMs = services.getNowMs();
+  const outcomes = batch.outcomes.slice();
+  const initialCount = outcomes.filter((outcome) => outcome === null).length;
+  let remainingCount = initialCount;
+  const run: BatchRun = {
+    ...options,
+    batchId,
+    readableFromMs: kind === 'import' ? await findReadableStart(services) : -Infinity,
+    importLoader: createImportLoader(services, batchId),
+    async recordOutcome(itemIndex, outcome) {
+      await options.recordOutcome(itemIndex, outcome);
+      outcomes[itemIndex] = outcome;
+      remainingCount -= 1;
+      onProgress({ outcomes: outcomes.slice() });
+      await services.yieldControl();
+    },
+  };
+
+  const runItems = isExportKind(kind) ? exportItems : saveItems;
   try {
-    while (!run.isCanceled()) {
-      const items = listNextItems(getBatch());
-      if (items.length === 0) return true;
-      await saveItems(run, items);
+    while (remainingCount > 0 && !run.isCanceled()) {
+      await runItems(run, listNextItems(batch, outcomes));
+      if (remainingCount === initialCount) continue;
+      const msPerItem = (services.getNowMs() - startMs) / (initialCount - remainingCount);
+      onProgress({ remainingMs: msPerItem * remainingCount });
     }
-    return false;
+    return remainingCount === 0;
   } finally {
     await run.importLoader.close();
   }

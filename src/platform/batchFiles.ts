@@ -52,7 +52,6 @@ export const DEVICE_BATCH_FILES: BatchFiles = {
     if (file.exists) file.delete();
   },
 
-  getFileUri: async (path) => ROOT.getFile(path).uri,
   listDirectoryNames: async () => ROOT.listNames(Directory),
   deleteDirectory: async (directoryName) => ROOT.deleteDirectory(directoryName),
   getFreeBytes: async () => Paths.availableDiskSpace,

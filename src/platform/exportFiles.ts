@@ -11,6 +11,7 @@ const SHARING_OPTIONS: Record<ExportFile['kind'], SharingOptions> = {
   fit: { mimeType: 'application/vnd.ant.fit', UTI: 'com.garmin.fit' },
   tcx: { mimeType: 'application/vnd.garmin.tcx+xml', UTI: 'com.garmin.tcx' },
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };

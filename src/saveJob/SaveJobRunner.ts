@@ -1,4 +1,5 @@
 import { createPromiseQueue } from '@/utils/promiseQueue';
+import { listBatchRestorePoints } from './batchRestorePoints';
 import { applySettlement } from './jobResults';
 import { listAllVersions } from './journal/journalEntry';
 import { openJournal } from './journal/openJournal';
@@ -7,6 +8,7 @@ import { clearRestorePoints, deleteExpiredRestorePoints, listRestorePoints } fro
 import { retrySaveJob } from './retrySaveJob';
 import { runSaveJob, type SaveJobOptions } from './runSaveJob';
 import type {
+  BatchRestorePoint,
   RecoveredJob,
   RestorePoint,
   SaveJob,
@@ -112,6 +114,10 @@ export class SaveJobRunner {
 
   listRestorePoints(): Promise<RestorePoint[]> {
     return this.runWithLock(() => listRestorePoints(this.services));
+  }
+
+  listBatchRestorePoints(): Promise<BatchRestorePoint[]> {
+    return this.runExclusively(() => listBatchRestorePoints(this.services));
   }
 
   clearRestorePoints(): Promise<void> {

@@ -34,7 +34,10 @@ function listWrittenParts(
   );
 }
 
-function assertReadable({ unreadableParts }: WorkoutRecord, requiredParts: WorkoutPart[]): void {
+export function assertReadable(
+  { unreadableParts }: WorkoutRecord,
+  requiredParts: readonly WorkoutPart[],
+): void {
   const parts = requiredParts.filter((part) => unreadableParts[part]);
   if (parts.length === 0) return;
   const isDenied = parts.every((part) => unreadableParts[part] === 'accessDenied');

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { forEachInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import { runTask, type Task } from '@/utils/task';
 import { deleteSnapshots } from './finishJob';
@@ -23,7 +24,7 @@ function getCause(entry: FinishedEntry): RestorePoint['cause'] {
 }
 
 /** Returns the later jobs that removed a result of `entry`. */
-function listSuccessors({ finishedJobs }: Journal, entry: FinishedEntry): FinishedEntry[] {
+export function listSuccessors({ finishedJobs }: Journal, entry: FinishedEntry): FinishedEntry[] {
   return listKeys(listResultVersions(entry)).flatMap((key) =>
     finishedJobs
       .findValues(key)
@@ -37,8 +38,11 @@ export function isSuperseded(journal: Journal, jobId: string): boolean {
   return entry !== undefined && listSuccessors(journal, entry).length > 0;
 }
 
-/** Returns each job's expiry by its id. A chain is undone newest first, so none precedes an older one's. */
-function* computeExpiries({ journal, jobHooks }: SaveServices): Task<Map<string, number>> {
+/**
+ * Returns each job's expiry by its id. A chain is undone newest first, so none precedes an older
+ * one's. The period of a batch's jobs starts with the last of them.
+ */
+export function* computeExpiries({ journal, jobHooks }: SaveServices): Task<Map<string, number>> {
   const entries = journal.finishedJobs.listValues();
   yield* ensureSorted(entries, (first, second) => first.sequenceNumber - second.sequenceNumber);
   const expiriesMs = new Map<string, number>();
@@ -47,10 +51,18 @@ function* computeExpiries({ journal, jobHooks }: SaveServices): Task<Map<string,
     expiriesMs.set(jobId, extendedMs);
     return extendedMs;
   };
+  const batchEndsMs = new Map<string | undefined, number>();
+  yield* forEachInBatches(entries, ({ batchId, finishedAtMs }) => {
+    if (batchId !== undefined) batchEndsMs.set(batchId, finishedAtMs);
+  });
   for (const entry of entries) {
     const isHeld = entry.originals.some(({ key }) => jobHooks.isAwaitingRemoval(key));
     const periodMs = isHeld ? Infinity : RESTORE_DAY_COUNT * millisecondsInDay;
-    const expiryMs = extendExpiry(entry, entry.retainedFromMs + periodMs);
+    const periodStartMs = Math.max(
+      entry.retainedFromMs,
+      batchEndsMs.get(entry.batchId) ?? -Infinity,
+    );
+    const expiryMs = extendExpiry(entry, periodStartMs + periodMs);
     for (const successor of listSuccessors(journal, entry)) extendExpiry(successor, expiryMs);
     yield;
   }
@@ -99,7 +111,6 @@ async function readRestorePoint(
     jobId,
     summaries,
     expiresAtMs,
-    batchId: entry?.batchId,
     cause: entry ? getCause(entry) : 'unknown',
     finishedAtMs: entry?.finishedAtMs ?? null,
     sizeBytes: await services.snapshotFiles.getDirectorySizeBytes(jobId),
@@ -107,13 +118,17 @@ async function readRestorePoint(
   };
 }
 
-/** Resolves the restore points, newest first. */
+/** Resolves the restore points, newest first. A batch's job is one only if it needs a restore. */
 export async function listRestorePoints(services: SaveServices): Promise<RestorePoint[]> {
   const { journal, yieldControl } = services;
   await openJournal(services);
   const expiriesMs = await runTask(computeExpiries(services), yieldControl);
   const jobIds = new Set(await listSnapshotJobIds(services));
-  const knownIds = [...expiriesMs.keys()].filter((jobId) => jobIds.has(jobId)).reverse();
+  const isListed = (jobId: string): boolean => {
+    const entry = journal.finishedJobs.getValue(jobId);
+    return jobIds.has(jobId) && (entry?.batchId === undefined || entry.isIncomplete);
+  };
+  const knownIds = [...expiriesMs.keys()].filter(isListed).reverse();
   const unknownIds = [...jobIds].filter((jobId) => !journal.finishedJobs.getValue(jobId));
 
   const restorePoints: RestorePoint[] = [];

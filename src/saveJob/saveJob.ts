@@ -116,7 +116,6 @@ export interface RecoveredJob {
 /** A finished job that Restore can undo. */
 export interface RestorePoint {
   jobId: string;
-  batchId?: string;
   /** `unknown` is for snapshots whose journal entry cannot be read. */
   cause: 'edit' | 'split' | 'join' | 'delete' | 'restore' | 'interruption' | 'unknown';
   finishedAtMs: number | null;
@@ -127,4 +126,14 @@ export interface RestorePoint {
   summaries: readonly WorkoutSummary[];
   /** True while a later job that removed one of the outputs has not been undone. */
   isSuperseded: boolean;
+}
+
+/** The finished jobs of one batch, which are undone together. */
+export interface BatchRestorePoint extends Pick<RestorePoint, 'expiresAtMs' | 'sizeBytes'> {
+  batchId: string;
+  action: SaveAction;
+  counts: Record<'added' | 'replaced' | 'deleted', number>;
+  firstStartMs: number;
+  lastStartMs: number;
+  finishedAtMs: number;
 }

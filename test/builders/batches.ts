@@ -1,5 +1,7 @@
+import { createSelectionItem, type SelectionAction } from '@/batchJob/batchItem';
 import { BatchRunner } from '@/batchJob/BatchRunner';
 import type { ImportItem } from '@/batchJob/import/importItem';
+import { planUndo } from '@/batchJob/planUndo';
 import { createWorkoutLabel } from '@/batchJob/workoutLabel';
 import { createHistoryServices } from '@/history/createHistoryServices';
 import { createOwnSummary } from '@/saveJob/ownWorkouts';
@@ -7,10 +9,15 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { MemoryBatchFiles } from '@dev/fakes/MemoryBatchFiles';
 import { exportBytes } from './exports';
+import { METRIC_FORMAT } from './formats';
 import { buildShortRun, buildStoreServices } from './saveJobs';
 
 export function buildBatchDevice(healthStore?: HealthStore) {
-  return { ...buildStoreServices(healthStore), batchFiles: new MemoryBatchFiles() };
+  return {
+    ...buildStoreServices(healthStore),
+    batchFiles: new MemoryBatchFiles(),
+    locale: METRIC_FORMAT,
+  };
 }
 
 export type BatchDevice = ReturnType<typeof buildBatchDevice>;
@@ -56,4 +63,19 @@ export async function runItems(
 
 export async function importContents(app: BatchApp, contents: readonly WorkoutContent[]) {
   return runItems(app, ...(await prepareImport(app, contents)));
+}
+
+/** Runs `action` on every workout that the app lists. */
+export async function runOnAllWorkouts(app: BatchApp, action: SelectionAction) {
+  const summaries = await app.healthStore.listWorkouts({});
+  return runItems(
+    app,
+    summaries.map((summary) => createSelectionItem(summary, action)),
+  );
+}
+
+/** Plans the undo of the newest batch. */
+export async function planLatestUndo(app: BatchApp) {
+  const [{ batchId }] = await app.runner.listBatchRestorePoints();
+  return planUndo(app, batchId, await app.healthStore.listWorkouts({}));
 }

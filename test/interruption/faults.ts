@@ -49,17 +49,32 @@ function createAccessFault(part: 'workout' | 'route'): Fault {
 /** A kill at any other call leaves the same state as one after the previous write. */
 const KILL = { isRelevant: (call: RecordedCall) => call.isWrite, handleCall: killAfterCall };
 
+const FAILED_WRITE: Fault = {
+  name: 'the call takes effect and rejects',
+  isRelevant: (call) => call.isWrite,
+  handleCall: ({ runCall }) => runCall().finally(() => Promise.reject(new Error('EIO'))),
+};
+
+const SPENT_QUOTA = createEventFault(
+  'the quota is spent',
+  ({ harness }) => harness.setQuota(0),
+  ({ harness }) => harness.setQuota(Infinity),
+);
+
+/** The faults after which a batch cannot know by itself whether an item was saved. */
+export const BATCH_FAULTS: Fault[] = [
+  { ...KILL, name: 'the app is killed' },
+  FAILED_WRITE,
+  SPENT_QUOTA,
+];
+
 export const FAULTS: Fault[] = [
+  ...BATCH_FAULTS,
   {
     name: 'the call rejects',
     isRelevant: () => true,
     coversReadLoops: true,
     handleCall: () => Promise.reject(new Error('EIO')),
-  },
-  {
-    name: 'the call takes effect and rejects',
-    isRelevant: (call) => call.isWrite,
-    handleCall: ({ runCall }) => runCall().finally(() => Promise.reject(new Error('EIO'))),
   },
   createEventFault('the original is deleted', (phone) => phone.deleteVersion('originals')),
   createEventFault('the copy is deleted', (phone) => phone.deleteVersion('copies')),
@@ -74,12 +89,6 @@ export const FAULTS: Fault[] = [
   createAccessFault('workout'),
   // HealthKit hides a route whose access ends during the delete, so it outlives its workout.
   { ...createAccessFault('route'), mayLeaveOrphans: true },
-  createEventFault(
-    'the quota is spent',
-    ({ harness }) => harness.setQuota(0),
-    ({ harness }) => harness.setQuota(Infinity),
-  ),
-  { ...KILL, name: 'the app is killed' },
   {
     ...KILL,
     name: 'the app is killed and the original deleted',

@@ -1,13 +1,15 @@
-import { createHistoryServices } from '@/history/createHistoryServices';
+import type { BatchRunner } from '@/batchJob/BatchRunner';
 import { runSaveJob } from '@/saveJob/runSaveJob';
 import type { SaveRequest, SaveResult } from '@/saveJob/saveJob';
 import type { SaveJobRunner } from '@/saveJob/SaveJobRunner';
 import type { StoreServices } from '@/saveJob/saveServices';
 import { interceptCalls } from '@dev/fakes/interceptCalls';
+import { buildBatchDevice, launchBatchServices } from '../builders/batches';
 import { buildRestoreRequest, setUpJobCase, type JobCase } from '../builders/saveJobs';
 import type { CallInterceptor, StoreHarness } from '../nativeFakes/storeHarness';
+import type { Fault } from './faults';
 
-const READ_PATTERN = /^(get|list|read|query|initialize)/;
+const READ_PATTERN = /^(get|list|read|open|query|initialize)/;
 
 /** A phone on which a job is about to run. */
 export interface JobSetup {
@@ -49,11 +51,11 @@ export async function setUpJob(
 
 /**
  * Launches the app, runs `startWork`, and resolves when that ends or the process is killed. Calls of
- * the health store, the storage and the snapshot files count alike.
+ * the health store, the storage and the files count alike.
  */
 export async function runProcess(
-  { harness, device }: JobSetup,
-  startWork: (runner: SaveJobRunner) => Promise<unknown>,
+  { harness, device }: Omit<JobSetup, 'request'>,
+  startWork: (runner: SaveJobRunner, batchRunner: BatchRunner) => Promise<unknown>,
   interruption?: Interruption,
 ) {
   const calls: RecordedCall[] = [];
@@ -77,8 +79,11 @@ export async function runProcess(
       const objectCount = harness.countNativeObjects();
       return runCall().finally(() => (call.isWrite = harness.countNativeObjects() < objectCount));
     };
-  const { runner, saveServices } = createHistoryServices({
+  const { batchFiles, locale } = { ...buildBatchDevice(), ...device };
+  const { runner, batchRunner, saveServices } = launchBatchServices({
     ...device,
+    locale,
+    batchFiles: interceptCalls(batchFiles, createInterceptor(false)),
     healthStore: harness.createStore(),
     storage: interceptCalls(device.storage, createInterceptor(false)),
     snapshotFiles: interceptCalls(device.snapshotFiles, createInterceptor(false)),
@@ -88,7 +93,7 @@ export async function runProcess(
   await new Promise<void>((resolve, reject) => {
     endProcess = resolve;
     // The second step waits for a recovery that the interruption has queued.
-    startWork(runner)
+    startWork(runner, batchRunner)
       .then(() => runner.runExclusively(async () => undefined).catch(() => undefined))
       .then(endProcess, reject);
   });
@@ -101,4 +106,17 @@ export async function runProcess(
     result: isKilled ? undefined : (activeJob?.job as SaveResult | undefined),
     pendingSteps: saveServices.journal.pendingJobs.listValues().map((entry) => entry.step),
   };
+}
+
+/** True inside the loop over a workout's series, which makes the same one or two reads for each. */
+function isInsideReadLoop(calls: RecordedCall[], { index, name, isWrite }: RecordedCall) {
+  return !isWrite && [-4, -2, 2].every((offset) => calls[index + offset]?.name === name);
+}
+
+/** Returns the calls to interrupt, each in a run of its own. Null stands for all in one run. */
+export function listCallIndexes(calls: RecordedCall[], { isRelevant, coversReadLoops }: Fault) {
+  if (!isRelevant) return [null];
+  return calls
+    .filter((call) => isRelevant(call) && (coversReadLoops || !isInsideReadLoop(calls, call)))
+    .map((call) => call.index);
 }

@@ -14,7 +14,13 @@ import {
   type Baseline,
 } from './claims';
 import { FAULTS, killAfterCall, type Fault, type Phone } from './faults';
-import { runProcess, setUpJob, type JobSetup, type RecordedCall } from './interruptedJob';
+import {
+  listCallIndexes,
+  runProcess,
+  setUpJob,
+  type JobSetup,
+  type RecordedCall,
+} from './interruptedJob';
 
 const [REPLACE_CASE, FOREIGN_CASE] = REMOVAL_CASES;
 const ALL_CASES = [
@@ -37,19 +43,6 @@ const SUITES = [
   ['replace', 'HealthConnectStore', REPLACE_CASE, createHealthConnectHarness],
   ['replace', 'Android 13', REPLACE_CASE, () => createHealthConnectHarness(33)],
 ] as const;
-
-/** True inside the loop over a workout's series, which makes the same one or two reads for each. */
-function isInsideReadLoop(calls: RecordedCall[], { index, name, isWrite }: RecordedCall) {
-  return !isWrite && [-4, -2, 2].every((offset) => calls[index + offset]?.name === name);
-}
-
-/** Returns the calls to interrupt, each in a run of its own. Null stands for all in one run. */
-function listCallIndexes(calls: RecordedCall[], { isRelevant, coversReadLoops }: Fault) {
-  if (!isRelevant) return [null];
-  return calls
-    .filter((call) => isRelevant(call) && (coversReadLoops || !isInsideReadLoop(calls, call)))
-    .map((call) => call.index);
-}
 
 const recoverJobs = (runner: SaveJobRunner) => runner.recoverJobs();
 

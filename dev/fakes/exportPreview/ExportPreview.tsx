@@ -17,7 +17,7 @@ function renderContent({ kind, name, uri }: ExportFile): React.ReactNode {
   if (kind === 'png') return <Image alt={name} source={{ uri }} style={styles.image} />;
   const bytes = readDataUri(uri);
   const text =
-    kind === 'fit'
+    kind === 'fit' || kind === 'zip'
       ? `A binary file of ${Math.ceil(bytes.length / 1024)} KB`
       : new TextDecoder().decode(bytes);
   if (kind === 'pdf' && Platform.OS === 'web') return <PagePreview html={text} />;

@@ -14,7 +14,7 @@ import { normalizeRoute } from './normalizeRoute';
 import type { NormalizedWorkout, StoreLoss } from './storeLoss';
 
 export function normalizeTimeZone(
-  { startMs, timeZone }: WorkoutContent,
+  { startMs, timeZone }: Pick<WorkoutContent, 'startMs' | 'timeZone'>,
   { hasZoneNames }: StoreCapabilities,
 ): TimeZoneId {
   return hasZoneNames ? timeZone : formatUtcOffset(getUtcOffsetMs(startMs, timeZone));

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { parseStoredJson } from '@/utils/storedJson';
+import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { HealthPlatform } from '@/workout/store/healthStore';
+
+/** The details have the name of their track file, with this extension. */
+export const DETAILS_EXTENSION = 'lapwright.json';
+
+const PASSTHROUGH_SCHEMA = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
+const NULLABLE_STRING = z.string().nullable();
+
+const DETAILS_SCHEMA = z.object({
+  format: z.literal('lapwright-workout'),
+  version: z.literal(1),
+  /** The store whose adapter knows the passthrough fields. */
+  platform: z.enum(['healthKit', 'healthConnect']),
+  notes: NULLABLE_STRING,
+  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
+  device: z
+    .object({ name: z.null(), model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
+    .nullable(),
+  passthrough: PASSTHROUGH_SCHEMA,
+  /** By the index of the lap. */
+  lapPassthrough: z.record(z.string(), PASSTHROUGH_SCHEMA),
+});
+
+/** What a backup holds of a workout beside its track file. */
+export type BackupDetails = z.infer<typeof DETAILS_SCHEMA>;
+
+/** Divides `content` into what its track file can hold and the rest. The device's name is in neither. */
+export function splitBackupDetails(
+  content: WorkoutContent,
+  platform: HealthPlatform,
+): { trackContent: WorkoutContent; details: BackupDetails } {
+  const { notes, totals, device, passthrough, laps } = content;
+  const lapEntries = laps.flatMap((lap, index) =>
+    lap.passthrough ? [[index, lap.passthrough]] : [],
+  );
+  // Health Connect allows a negative elevation gain, and no track format does.
+  const trackTotals = Object.fromEntries(Object.entries(totals).filter(([, total]) => total >= 0));
+  return {
+    trackContent: { ...content, totals: trackTotals },
+    details: {
+      format: 'lapwright-workout',
+      version: 1,
+      platform,
+      notes,
+      totals,
+      device: device && { ...device, name: null },
+      passthrough,
+      lapPassthrough: Object.fromEntries(lapEntries),
+    },
+  };
+}
+
+/** Returns null when `text` is damaged, or is not the details of a workout. */
+export function parseBackupDetails(text: string): BackupDetails | null {
+  return parseStoredJson(text, DETAILS_SCHEMA);
+}
+
+/** The inverse of `splitBackupDetails`, for the store of `platform`. */
+export function applyBackupDetails(
+  trackContent: WorkoutContent,
+  details: BackupDetails,
+  platform: HealthPlatform,
+): WorkoutContent {
+  const { notes, totals, device, passthrough, lapPassthrough } = details;
+  const content = { ...trackContent, notes, totals, device };
+  if (platform !== details.platform) return content;
+  const laps = content.laps.map((lap, index) =>
+    index in lapPassthrough ? { ...lap, passthrough: lapPassthrough[index] } : lap,
+  );
+  return { ...content, passthrough, laps };
+}
