@@ -18,6 +18,7 @@ import {
 } from './points';
 import type { RawTrack } from './rawTrack';
 import type { ImportedTrack } from './track';
+import { assertCount } from './trackFileError';
 
 const UNTIMED_INTERVAL_MS = 1000;
 
@@ -75,6 +76,7 @@ function* buildRecordedTracks(rawTrack: RawTrack): Task<ImportedTrack[]> {
   for (const recording of recordings) {
     const points = yield* repairTimes(recording);
     const parts = points ? yield* splitAtWorkoutGaps(points) : [];
+    assertCount(tracks.length + parts.length, 'workoutCount');
     const source = recordings.length > 1 || parts.length > 1 ? partTrack : rawTrack;
     if (!points) tracks.push(...(yield* buildUntimedTracks(source, recording)));
     for (const part of parts) {

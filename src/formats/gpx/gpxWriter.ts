@@ -1,8 +1,7 @@
 import { getDeviceModel } from '@/workout/model/deviceModel';
 import { getActiveMs } from '@/workout/model/timeline';
-import type { WorkoutContent } from '@/workout/model/workout';
 import { buildExportRows, type RowFormat } from '../export/buildExportRows';
-import type { TrackWriter } from '../export/trackWriter';
+import type { ExportContent, TrackWriter } from '../export/trackWriter';
 import { EXPORT_CREATOR, EXTENSION_NAMESPACE } from '../extension/extensionFormat';
 import { XmlPointWriter, type PointTexts } from '../xml/XmlPointWriter';
 import {
@@ -32,7 +31,7 @@ const DOCUMENT_START = `${XML_DECLARATION}
 `;
 
 /** Here and below, the keys are in the order that the schema requires. */
-function createTrackFields(content: WorkoutContent, distanceM: number): object {
+function createTrackFields(content: ExportContent, distanceM: number): object {
   const { energy, elevation } = content.totals;
   return {
     name: removeIllegalCharacters(content.title),
@@ -41,7 +40,8 @@ function createTrackFields(content: WorkoutContent, distanceM: number): object {
     extensions: {
       'gpxtrkx:TrackStatsExtension': {
         'gpxtrkx:Distance': Math.round(distanceM),
-        'gpxtrkx:TimerTime': Math.round(getActiveMs(content) / 1000),
+        'gpxtrkx:TimerTime':
+          content.timing === 'absent' ? undefined : Math.round(getActiveMs(content) / 1000),
         'gpxtrkx:Ascent': elevation && Math.round(elevation),
         'gpxtrkx:Calories': energy && Math.round(energy),
       },

@@ -3,6 +3,7 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import { isLapOrRest } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -58,6 +59,10 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
+function countLaps({ laps }: WorkoutContent): number {
+  return laps.filter(isLapOrRest).length || laps.length;
+}
+
 export function describeOption(
   key: ImportKey,
   options: ImportOptions,
@@ -80,7 +85,7 @@ export function describeOption(
     case 'laps':
       return {
         label: 'Laps',
-        description: describeCounts(track.laps.length, content.laps.length, 'lap'),
+        description: describeCounts(countLaps(track), countLaps(content), 'lap'),
       };
     case 'activityType':
       return {
