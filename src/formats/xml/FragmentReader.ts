@@ -35,6 +35,10 @@ export class FragmentReader {
     this.createHandler = createHandler;
   }
 
+  isBeforeRoot(): boolean {
+    return this.handler === null;
+  }
+
   isAfterRoot(): boolean {
     return this.handler !== null && this.openTags === '';
   }

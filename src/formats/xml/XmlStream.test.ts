@@ -39,6 +39,7 @@ describe.each([
     ],
     ['a long attribute', insertBeforePoints(text, `<link href="${'Ab0='.repeat(20_000)}"/>`)],
     ['thousands of prefix declarations', text.replace(' xmlns=', `${DECLARATIONS} xmlns=`)],
+    ['an element named like a root', insertBeforePoints(text, '<src><gpx></gpx>text</src>')],
     ['many unknown elements', insertBeforePoints(text, `<a>${'<b><c>1</c></b>'.repeat(3000)}</a>`)],
   ])('gives the same track with %s', async (_change, changedText) => {
     expect(await importTrack(changedText)).toEqual(await importTrack(text));

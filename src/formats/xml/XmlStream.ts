@@ -50,11 +50,14 @@ export class XmlStream {
     const resumeIndex = this.skipTerminator ? input.indexOf(this.skipTerminator) : 0;
     if (resumeIndex < 0) return;
     const text = (this.pendingText + input.slice(resumeIndex)).trimStart();
+    const hasLeadingText = text !== '' && !text.startsWith('<');
+    if (hasLeadingText && fragmentReader.isBeforeRoot()) throw new TrackFileError('unknownFormat');
 
     let offset = 0;
     while (!fragmentReader.isAfterRoot()) {
-      if (text !== '' && !text.startsWith('<')) throw new TrackFileError('unknownFormat');
-      offset = fragmentReader.readRepeatedShapes(text, offset);
+      // A fragment also ends after an inner element named like a root. Text after that is skipped.
+      const tagIndex = text.indexOf('<', offset);
+      offset = fragmentReader.readRepeatedShapes(text, tagIndex < 0 ? text.length : tagIndex);
       const fragment = cutFragment(text, offset);
       if (fragment === '') {
         const shortened = shortenFragment(text.slice(offset));
