@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import type { TrackFormat } from '@/types/services';
 import { joinChunks } from '@/utils/fileChunks';
-import { skipYield } from '@/utils/task';
+import { completeTask, skipYield } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
+import { spreadRoute } from '@/workout/edits/spreadRoute';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
 import type { SeriesByKind } from '@/workout/model/metric';
@@ -130,10 +131,8 @@ describe.each(TRACK_FORMATS)('exporting as %s and importing', (format) => {
     ));
 
   it('keeps generated times recognizable, and invents no distance samples for them', async () => {
-    const route = Array.from({ length: 8 }, (_, index) => ({
-      ...buildPoint(0, index * 1000),
-      timeMs: START_MS + Math.round((index * 3_000_000) / 7),
-    }));
+    const course = Array.from({ length: 20 }, (_, index) => buildPoint(index, 3 * index ** 2));
+    const route = completeTask(spreadRoute({ route: course, pauses: [] }, buildContent()));
 
     const track = await exportAndImport(
       buildContent({ route, totals: { distance: 7000 } }),

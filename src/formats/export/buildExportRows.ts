@@ -3,6 +3,7 @@ import type { PrimarySeriesKind, SampledMetricKind } from '@/workout/model/metri
 import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { getAmountAtTime } from '@/workout/series/curve';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { PointBuffer, type ColumnBuffer } from '../PointBuffer';
@@ -22,6 +23,7 @@ export interface RowFormat {
   scales: Partial<Record<PrimarySeriesKind, number>>;
   isPositionRequired: boolean;
   hasWholeSeconds: boolean;
+  hasRoundedPositions: boolean;
 }
 
 export interface ExportRows {
@@ -31,6 +33,8 @@ export interface ExportRows {
   exactKinds: SampledMetricKind[];
   /** What the format cuts off each time, or null if it cuts nothing off. */
   timeRemaindersMs: Float64Array | null;
+  /** True when rounded positions would hide that the route's times were generated from them. */
+  needsExactPositions: boolean;
   distance: TotalCurve;
 }
 
@@ -118,5 +122,12 @@ export function* buildExportRows(content: WorkoutContent, format: RowFormat): Ta
     isCut ||= remainderMs !== 0;
     return remainderMs;
   });
-  return { points, exactKinds, timeRemaindersMs: isCut ? remaindersMs : null, distance };
+  const needsExactPositions = format.hasRoundedPositions && hasGeneratedTimes(content);
+  return {
+    points,
+    exactKinds,
+    needsExactPositions,
+    timeRemaindersMs: isCut ? remaindersMs : null,
+    distance,
+  };
 }

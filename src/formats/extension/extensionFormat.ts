@@ -17,6 +17,7 @@ export const ENTRY_SEPARATOR = ';';
 
 /** Each of these names a list with one value, or null, for each point of the file. */
 export const CARRIED_POINT_FIELDS = ['hAcc', 'vAcc', 'gpsSpeed', 'course'] as const;
+export const POSITION_FIELDS = ['lat', 'lon'] as const;
 
 /**
  * The list named after a metric kind has three numbers for each sample: the time since the previous

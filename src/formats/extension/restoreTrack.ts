@@ -18,6 +18,7 @@ import {
   CARRIED_POINT_FIELDS,
   getPointSignature,
   LAP_SCHEMA,
+  POSITION_FIELDS,
   RANGE_SCHEMA,
   SAMPLE_ITEM_COUNT,
   WORKOUT_SCHEMA,
@@ -78,7 +79,7 @@ function* restorePoints(filePoints: Points, lists: ExtensionLists, legCount: num
   const points = { ...filePoints };
   const { timeMs, cadence } = filePoints;
   const count = countPoints(points);
-  for (const field of CARRIED_POINT_FIELDS) {
+  for (const field of [...CARRIED_POINT_FIELDS, ...POSITION_FIELDS]) {
     const items = lists.get(field);
     if (items) points[field] = yield* createColumnFrom(count, (index) => toNumber(items[index]));
   }

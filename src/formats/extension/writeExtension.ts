@@ -11,6 +11,7 @@ import {
   CARRIED_POINT_FIELDS,
   ENTRY_SEPARATOR,
   getPointSignature,
+  POSITION_FIELDS,
   type WORKOUT_SCHEMA,
 } from './extensionFormat';
 
@@ -68,7 +69,7 @@ function listColumnItems(column: Float64Array): number[] {
 /** Passes the extension for a file of `rows` to `writeText`, an entry at a time. */
 export function* writeExtension(
   content: ExportContent,
-  { points, exactKinds, timeRemaindersMs }: ExportRows,
+  { points, exactKinds, timeRemaindersMs, needsExactPositions }: ExportRows,
   writeText: (text: string) => void,
 ): Task<void> {
   const writeList = (
@@ -98,6 +99,11 @@ export function* writeExtension(
   }
   for (const field of CARRIED_POINT_FIELDS) {
     if (points[field]) yield* writeColumn(field, points[field]);
+  }
+  for (const field of needsExactPositions ? POSITION_FIELDS : []) {
+    yield* writeList(field, points[field].length, (from, to) => [
+      ...points[field].subarray(from, to),
+    ]);
   }
   if (timeRemaindersMs) yield* writeColumn('timeRemaindersMs', timeRemaindersMs);
 

@@ -45,6 +45,7 @@ const ROW_FORMAT: RowFormat = {
   },
   isPositionRequired: false,
   hasWholeSeconds: true,
+  hasRoundedPositions: true,
 };
 
 function encodeFileId({ startMs }: WorkoutContent): Uint8Array {

@@ -17,6 +17,7 @@ const ROW_FORMAT: RowFormat = {
   scales: { heartRate: 1, cadence: 1, power: 1 },
   isPositionRequired: true,
   hasWholeSeconds: false,
+  hasRoundedPositions: false,
 };
 
 // The builder writes whole elements only, so the tags that enclose the points are literal.

@@ -18,6 +18,7 @@ const ROW_FORMAT: RowFormat = {
   scales: { heartRate: 1, cadence: 1, power: 1, speed: 1000 },
   isPositionRequired: false,
   hasWholeSeconds: false,
+  hasRoundedPositions: false,
 };
 
 /** The schema has only these and "Other". */
