@@ -45,7 +45,7 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
       ? [...createSampleYear(nowMs), ...createProblemWorkouts(nowMs)]
       : createSampleHistory(nowMs, workoutCount);
   const isAndroid = store.capabilities.platform === 'healthConnect';
-  for (const seed of seeds) {
+  for (const seed of scenario.mapSeed ? seeds.map(scenario.mapSeed) : seeds) {
     store.addSeed(isAndroid ? convertToAndroidSeed(seed) : { ...seed, needsRouteConsent: false });
   }
 

@@ -5,8 +5,9 @@ import type { Settings } from '@/types/settings';
 import type { AccessStatus, StoreCapabilities } from '@/workout/store/healthStore';
 import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import type { StoreMethod } from './fakes/FaultInjector';
-import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import type { InMemoryHealthStore, WorkoutSeed } from './fakes/InMemoryHealthStore';
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
+import { addLongNames } from './sampleData/sampleHistory';
 import {
   fixRecentRuns,
   hideFixedOriginals,
@@ -21,6 +22,7 @@ export interface Scenario {
   capabilities?: StoreCapabilities;
   /** Replaces the sample year with this many workouts. */
   workoutCount?: number;
+  mapSeed?: (seed: WorkoutSeed) => WorkoutSeed;
   /** The first call of each of these methods fails, so Retry succeeds. */
   failures?: Partial<Record<StoreMethod, HealthStoreErrorCode>>;
   RouteMap?: AppServices['RouteMap'];
@@ -48,6 +50,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'interrupted-save': { ...RETURNING, setUpPhone: interruptReplacement },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': { ...RETURNING, workoutCount: 5000 },
+  'long-names': { ...RETURNING, mapSeed: addLongNames, setUpPhone: fixRecentRuns },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },
   'write-denied': { ...RETURNING, accessStatus: { deniedWrites: ['route', 'heartRate'] } },
   revoked: { ...RETURNING, failures: { getWorkout: 'accessDenied' } },

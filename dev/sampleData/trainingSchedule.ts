@@ -1,3 +1,4 @@
+import type { ActivityType } from '@/workout/model/activity';
 import {
   convertToIndoor,
   planRide,
@@ -13,6 +14,7 @@ interface ScheduleSlot {
   startHour: number;
   /** Used in turn, one each week. */
   templates: readonly PlanTemplate[];
+  titlesByActivity: Partial<Record<ActivityType, readonly string[]>>;
 }
 
 const planParkRun: PlanTemplate = (getRandom) => ({
@@ -84,15 +86,34 @@ const planHike: PlanTemplate = (getRandom) => ({
 
 /** One slot per day, counted back from the newest workout. The seventh day is a rest day. */
 export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
-  { startHour: 7, templates: [planParkRun, planParkRun, planTreadmillRun] },
-  { startHour: 12, templates: [planStreetRun, planPhoneRun, planMovingTimeRun, planOverrunRun] },
-  { startHour: 16, templates: [planRoadRide, planTrainerRide] },
+  {
+    startHour: 7,
+    templates: [planParkRun, planParkRun, planTreadmillRun],
+    titlesByActivity: {
+      running: ['Lake tempo', 'Before work', 'Hill repeats', 'Track with the club'],
+      treadmillRunning: ['Too icy outside', 'Progression'],
+    },
+  },
+  {
+    startHour: 12,
+    templates: [planStreetRun, planPhoneRun, planMovingTimeRun, planOverrunRun],
+    titlesByActivity: { running: ['Lunch loop', 'Easy with the dog', 'Along the Limmat'] },
+  },
+  {
+    startHour: 16,
+    templates: [planRoadRide, planTrainerRide],
+    titlesByActivity: {
+      cycling: ['Albis pass', 'Round the Greifensee', 'Coffee in Rapperswil'],
+      indoorCycling: ['Sweet spot', 'Over-unders'],
+    },
+  },
   {
     startHour: 6,
     templates: [
       (getRandom) => planSwim(Math.round(getRandom(15, 25)), getRandom(120, 130)),
       (getRandom) => planSession('yoga', getRandom(30, 55), 84),
     ],
+    titlesByActivity: { poolSwimming: ['Drills and pull buoy', 'Masters squad'] },
   },
   {
     startHour: 18,
@@ -103,6 +124,7 @@ export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
       (getRandom) => planSession('hiit', getRandom(22, 32), 151),
       (getRandom) => planSession('climbing', getRandom(70, 110), 112),
     ],
+    titlesByActivity: { tennis: ['Doubles with Mia', 'Club ladder'] },
   },
   {
     startHour: 9,
@@ -115,5 +137,9 @@ export const WEEKLY_SCHEDULE: readonly ScheduleSlot[] = [
         sourceStyle: 'totalAndMinutes',
       }),
     ],
+    titlesByActivity: {
+      running: ['Sihlwald trails', 'Long and slow', 'Pfannenstiel ridge'],
+      hiking: ['Uetliberg in the fog', 'Rigi with Jonas', 'Grosser Mythen'],
+    },
   },
 ];

@@ -1,35 +1,89 @@
 import React from 'react';
-import { useServices } from '@/context/ServicesContext';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
-import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
-import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { getHeadlineStats } from '@/presentation/format/headlineStats';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useNowMs } from '@/hooks/useNowMs';
 import { joinWithDots } from '@/presentation/format/textFormat';
+import { describeWorkoutRow } from '@/presentation/history/describeWorkoutRow';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import ActivityIcon from './ActivityIcon';
-import ListRow from './common/ListRow';
+import Badge from './common/Badge';
+import CheckMark from './common/CheckMark';
+import Touchable from './common/Touchable';
+import MarkBadge, { MARK_LABELS, type WorkoutMark } from './MarkBadge';
+import RowTexts, { ROW_ICON_SIZE, ROW_STYLE } from './RowTexts';
 
 interface WorkoutRowProps {
   summary: WorkoutSummary;
+  /** Under a month's heading the day stands for the start, which leaves room for the pace. */
+  isInMonth?: boolean;
+  /** An `original` is dimmed. */
+  mark?: WorkoutMark;
+  /** What may be wrong: "Forgot to stop?". The row shows "Check" in place of `mark`. */
+  warning?: string;
+  /** Makes the row a checkbox. Omit it outside a selection. */
+  isSelected?: boolean;
   onPress?: () => void;
+  onLongPress?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** The compact form of `WorkoutCard`, for a `RowGroup`. */
-const WorkoutRow: React.FC<WorkoutRowProps> = ({ summary, onPress }) => {
-  const { activityType, startMs, timeZone, sourceName } = summary;
-  const format = useDisplayFormat();
-  const startText = formatRelativeDateTime(startMs, timeZone, format, useServices().getNowMs());
-  const statTexts = getHeadlineStats(summary, format)
-    .slice(0, 2)
-    .map((stat) => joinMeasurement(stat.measurement));
+/** One workout, in a `RowGroup` or a `MonthList`. */
+const WorkoutRow: React.FC<WorkoutRowProps> = ({
+  summary,
+  isInMonth = false,
+  mark,
+  warning,
+  isSelected,
+  onPress,
+  onLongPress,
+  style,
+}) => {
+  const isNarrow = useIsNarrow();
+  const texts = describeWorkoutRow(summary, isInMonth, useDisplayFormat(), useNowMs());
+  const label = [texts.accessibilityLabel, mark && MARK_LABELS[mark], warning]
+    .filter(Boolean)
+    .join(', ');
+  const isCheckbox = isSelected !== undefined;
+  const detailCount = isInMonth && !isNarrow && !isCheckbox ? 2 : 1;
+  const isMuted = mark === 'original';
+
+  const content = (
+    <>
+      {isCheckbox && <CheckMark isChecked={isSelected} isDisabled={!onPress} />}
+      {!(isCheckbox && isNarrow) && (
+        <ActivityIcon activityType={summary.activityType} size={ROW_ICON_SIZE} isMuted={isMuted} />
+      )}
+      <RowTexts
+        title={texts.title}
+        badge={warning ? <Badge label="Check" tone="warning" /> : mark && <MarkBadge mark={mark} />}
+        subtitle={texts.subtitle}
+        canSubtitleWrap={!isInMonth}
+        headline={texts.headline}
+        detail={joinWithDots(texts.details.slice(0, detailCount))}
+        isMuted={isMuted}
+      />
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible aria-label={label} style={[ROW_STYLE, style]}>
+        {content}
+      </View>
+    );
+  }
   return (
-    <ListRow
-      leading={<ActivityIcon activityType={activityType} size={36} />}
-      label={joinWithDots([ACTIVITY_APPEARANCE[activityType].label, ...statTexts])}
-      description={joinWithDots([startText, sourceName])}
-      onPress={onPress}
-    />
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={[ROW_STYLE, style]}
+    >
+      {content}
+    </Touchable>
   );
 };
 

@@ -25,6 +25,7 @@ const TEXT_TOKENS = [
   'energy',
   'cadence',
   'power',
+  'snow',
 ];
 
 describe.each(Object.entries(THEME_COLORS))('%s theme', (_scheme, colors) => {
@@ -36,10 +37,17 @@ describe.each(Object.entries(THEME_COLORS))('%s theme', (_scheme, colors) => {
     ['onPrimary', 'primary'],
     ['accent', 'primaryTint'],
     ['body', 'track'],
+    ['body', 'sunken'],
+    ['onRaised', 'raised'],
+    ['secondary', 'selectedRow'],
     ['noticeText', 'noticeFill'],
     ['success', 'successFill'],
     ['errorText', 'errorFill'],
   ])('has a contrast of 4.5 for %s on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('makes a selected segment lighter than its track', () => {
+    expect(getLuminance(colors.raised)).toBeGreaterThan(getLuminance(colors.sunken));
   });
 });

@@ -82,7 +82,7 @@ export const ACTIVITY_GROUPS: Record<ActivityGroup, { label: string; color: Colo
   foot: { label: 'On foot', color: 'distance' },
   wheels: { label: 'On wheels', color: 'cadence' },
   water: { label: 'Water', color: 'pace' },
-  snow: { label: 'Snow', color: 'distance' },
+  snow: { label: 'Snow', color: 'snow' },
   gym: { label: 'Gym', color: 'power' },
   studio: { label: 'Studio', color: 'energy' },
   racket: { label: 'Racket sports', color: 'elevation' },

@@ -103,7 +103,7 @@ describe('repairing a route', () => {
 
     await pressRepairTool('Finish the route');
     await pressButton('One of your workouts');
-    await pressButton(/^Running · 21.10 km/);
+    await pressButton(/^Running, .* 21.10 km/);
 
     expect(await screen.findByLabelText('Distance: from 15.00 to 21.10 km')).toBeOnTheScreen();
   });

@@ -51,7 +51,7 @@ test('fix a section', async ({ page }) => {
   await captureScreen(page, 'section-no-workouts');
   await page.getByRole('searchbox').last().fill('');
   await page
-    .getByRole('button', { name: /^Running · / })
+    .getByRole('button', { name: /^Running, / })
     .first()
     .click();
   await page.getByText(/^That route doesn’t pass/).waitFor();

@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
 
@@ -20,7 +21,12 @@ const Badge: React.FC<BadgeProps> = ({ label, tone }) => {
   const { fill, border, text } = TONES[tone];
   const colorStyle = { backgroundColor: colors[fill], borderColor: colors[border] };
   return (
-    <AppText variant="badge" color={text} style={[styles.badge, colorStyle]}>
+    <AppText
+      variant="badge"
+      color={text}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={[styles.badge, colorStyle]}
+    >
       {label}
     </AppText>
   );
@@ -28,6 +34,7 @@ const Badge: React.FC<BadgeProps> = ({ label, tone }) => {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 0,
     paddingHorizontal: 6,
     paddingVertical: 1,
     borderWidth: 1,

@@ -13,6 +13,8 @@ interface SearchFieldProps {
   placeholder?: string;
   text: string;
   onChangeText: (text: string) => void;
+  /** An `IconButton` inside the field, at its end. */
+  trailing?: React.ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ const SearchField: React.FC<SearchFieldProps> = ({
   placeholder = label,
   text,
   onChangeText,
+  trailing,
   style,
 }) => {
   const { colors } = useTheme();
@@ -41,6 +44,7 @@ const SearchField: React.FC<SearchFieldProps> = ({
           <CircleX size={18} color={colors.secondary} />
         </Touchable>
       )}
+      {trailing}
     </Card>
   );
 };
@@ -49,10 +53,9 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE_SCALE.sm,
     paddingLeft: SPACE_SCALE.md,
   },
-  input: { fontSize: 15 },
+  input: { marginLeft: SPACE_SCALE.sm, fontSize: 15 },
   clear: {
     width: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',

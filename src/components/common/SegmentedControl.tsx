@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
@@ -25,7 +26,7 @@ const SegmentedControl = <Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      style={[styles.track, { backgroundColor: colors.sunken, borderColor: colors.border }]}
     >
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
@@ -37,9 +38,14 @@ const SegmentedControl = <Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onSelect(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[styles.segment, isSelected && { backgroundColor: colors.raised }]}
           >
-            <AppText variant="action" color={isSelected ? 'accent' : 'body'} style={styles.label}>
+            <AppText
+              variant="action"
+              color={isSelected ? 'onRaised' : 'body'}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -50,7 +56,12 @@ const SegmentedControl = <Value extends string>({
 };
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: CORNER_RADII.card },
+  track: {
+    flexDirection: 'row',
+    padding: TRACK_PADDING - 1,
+    borderWidth: 1,
+    borderRadius: CORNER_RADII.card,
+  },
   segment: {
     flex: 1,
     minHeight: 38,

@@ -53,6 +53,16 @@ export function formatClockRange(
   return dayCount > 0 ? `${text} (+${formatCount(dayCount, 'day', format)})` : text;
 }
 
+function getRecentDayName(date: Date, today: Date): string | undefined {
+  return ['Today', 'Yesterday'][differenceInCalendarDays(today, date)];
+}
+
+/** "Today", "Yesterday" or "Wed 6". */
+export function formatDayInMonth(timeMs: number, timeZone: TimeZoneId, nowMs: number): string {
+  const date = toWallClockDate(timeMs, timeZone);
+  return getRecentDayName(date, toWallClockDate(nowMs, null)) ?? formatWithPattern(date, 'EEE d');
+}
+
 function formatRelativeDate(
   timeMs: number,
   timeZone: TimeZoneId,
@@ -61,11 +71,8 @@ function formatRelativeDate(
 ): string {
   const date = toWallClockDate(timeMs, timeZone);
   const today = toWallClockDate(nowMs, null);
-  const dayCount = differenceInCalendarDays(today, date);
-  if (dayCount === 0) return 'Today';
-  if (dayCount === 1) return 'Yesterday';
-  const isThisYear = date.getFullYear() === today.getFullYear();
-  return formatCalendarDate(timeMs, timeZone, format, isThisYear ? 'weekday' : 'short');
+  const style = date.getFullYear() === today.getFullYear() ? 'weekday' : 'short';
+  return getRecentDayName(date, today) ?? formatCalendarDate(timeMs, timeZone, format, style);
 }
 
 /** "Today, 7:12", "Wed 6 Jan, 16:40" or "6 Dec 2026, 16:40". */

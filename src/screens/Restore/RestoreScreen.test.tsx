@@ -33,7 +33,7 @@ describe('RestoreScreen', () => {
   it('lists a replaced workout with the time left and its size', async () => {
     await openRestoreAfterEdits([2000]);
 
-    expect(await screen.findByText('Running · 1.00 km · 10:00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Running, .* 1.00 km, 10:00/)).toBeOnTheScreen();
     expect(screen.getByText('30 days left · 1 KB')).toBeOnTheScreen();
   });
 
@@ -70,6 +70,6 @@ describe('RestoreScreen', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Running · 1.00 km · 10:00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Running, .* 1.00 km, 10:00/)).toBeOnTheScreen();
   });
 });

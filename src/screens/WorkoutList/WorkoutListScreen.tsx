@@ -11,18 +11,18 @@ import type { FilterChip } from '@/presentation/history/filterChips';
 import ResultList from './components/ResultList';
 import SearchControls from './components/SearchControls';
 import TitleBar from './components/TitleBar';
-import { useSearchIndex } from './hooks/useSearchIndex';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { useWorkoutSearch } from './hooks/useWorkoutSearch';
 import FilterSheet from './modals/FilterSheet';
 
 const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation }) => {
   const isFocused = useIsFocused();
   const accessState = useAccess().accessStatus?.state;
-  const { summaries, isLoading } = useWorkoutHistory();
+  const { listedSummaries, isLoading } = useWorkoutHistory();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const workouts = useSearchIndex();
+  const workouts = useSearchIndex(listedSummaries);
   const search = useWorkoutSearch(workouts, searchText, filter);
 
   // A restored backup or a privacy reset keeps the app's settings but not its health access.
@@ -52,7 +52,7 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
   return (
     <Screen>
       <TitleBar />
-      {(isLoading || summaries.length > 0) && (
+      {(isLoading || listedSummaries.length > 0) && (
         <SearchControls
           searchText={searchText}
           isFiltered={search.filterChips.length > 0}

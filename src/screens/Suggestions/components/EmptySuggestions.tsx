@@ -3,7 +3,7 @@ import React from 'react';
 import Button from '@/components/common/Button';
 import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
-import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
+import WorkoutRowSkeletons from '@/components/WorkoutRowSkeletons';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 
 interface EmptySuggestionsProps {
@@ -12,7 +12,7 @@ interface EmptySuggestionsProps {
 
 const EmptySuggestions: React.FC<EmptySuggestionsProps> = ({ onLeave }) => {
   const { isLoading, errorCode, resumeHistory } = useWorkoutHistory();
-  if (isLoading) return <WorkoutCardSkeletons />;
+  if (isLoading) return <WorkoutRowSkeletons />;
   if (errorCode) {
     return (
       <StoreErrorMessage

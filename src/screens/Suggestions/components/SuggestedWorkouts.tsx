@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import Touchable from '@/components/common/Touchable';
 import WorkoutRow from '@/components/WorkoutRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -19,13 +18,12 @@ const SuggestedWorkouts: React.FC<SuggestedWorkoutsProps> = ({ workouts }) => {
   return (
     <View style={[styles.rows, { borderColor }]}>
       {workouts.map((summary) => (
-        <Touchable
+        <WorkoutRow
           key={summary.id}
+          summary={summary}
           onPress={() => navigation.navigate('WorkoutDetail', { workoutId: summary.id })}
           style={[styles.row, { borderColor }]}
-        >
-          <WorkoutRow summary={summary} />
-        </Touchable>
+        />
       ))}
     </View>
   );

@@ -1,72 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CopyMinus from 'lucide-react-native/icons/copy-minus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '@/components/common/AppText';
-import Card from '@/components/common/Card';
-import Touchable from '@/components/common/Touchable';
-import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import NoticeLink from '@/components/common/NoticeLink';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { formatCount } from '@/presentation/format/textFormat';
 import { countOriginalsToRemove } from '@/presentation/history/describeOriginals';
+import { formatDecimal } from '@/utils/numberFormat';
 
-/** Counts the workouts that may need a fix and the originals to remove, and leads to each list. */
+/** Counts the workouts that may need a fix and the originals to remove, on one line if both fit. */
 const CheckNotice: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useTheme();
   const format = useDisplayFormat();
+  const isNarrow = useIsNarrow();
   const workoutCount = useSuggestions().badgesById.size;
   const originalCount = countOriginalsToRemove(useWorkoutHistory().replacedOriginals);
   if (workoutCount === 0 && originalCount === 0) return null;
 
-  const renderRow = (
-    Icon: LucideIcon,
-    label: string,
-    screenName: 'Suggestions' | 'Originals',
-  ): React.ReactNode => (
-    <Touchable
-      aria-label={label}
-      onPress={() => navigation.navigate(screenName)}
-      style={styles.row}
-    >
-      <Icon size={18} color={colors.noticeText} />
-      <AppText variant="action" color="noticeText" style={styles.label}>
-        {label}
-      </AppText>
-      <ChevronRight size={18} color={colors.noticeText} />
-    </Touchable>
-  );
-  const workoutsText = `${formatCount(workoutCount, 'workout', format)} may need a fix`;
-  const originalsText = `${formatCount(originalCount, 'original', format)} to remove`;
-  const borderStyle = { borderColor: colors.noticeBorder };
+  const hasBoth = workoutCount > 0 && originalCount > 0;
+  const hasIcons = !(hasBoth && isNarrow);
+  const workoutsText = hasBoth
+    ? `${formatDecimal(workoutCount, 0, format)} to check`
+    : `${formatCount(workoutCount, 'workout', format)} may need a fix`;
 
   return (
-    <Card isPadded={false} style={[borderStyle, { backgroundColor: colors.noticeFill }]}>
-      {workoutCount > 0 && renderRow(WandSparkles, workoutsText, 'Suggestions')}
-      {workoutCount > 0 && originalCount > 0 && <View style={[styles.divider, borderStyle]} />}
-      {originalCount > 0 && renderRow(CopyMinus, originalsText, 'Originals')}
-    </Card>
+    <View style={[styles.links, { backgroundColor: colors.noticeBorder }]}>
+      {workoutCount > 0 && (
+        <NoticeLink
+          icon={hasIcons ? WandSparkles : undefined}
+          label={workoutsText}
+          onPress={() => navigation.navigate('Suggestions')}
+        />
+      )}
+      {originalCount > 0 && (
+        <NoticeLink
+          icon={hasIcons ? CopyMinus : undefined}
+          label={`${formatCount(originalCount, 'original', format)} to remove`}
+          onPress={() => navigation.navigate('Originals')}
+        />
+      )}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingVertical: SPACE_SCALE.md,
-    paddingHorizontal: SPACE_SCALE.lg,
-  },
-  label: { flex: 1 },
-  divider: { borderTopWidth: 1 },
+  // The background shows through the gaps as dividers.
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, paddingTop: 1 },
 });
 
 export default CheckNotice;

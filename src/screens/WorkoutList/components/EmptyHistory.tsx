@@ -11,7 +11,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { StackNavigation } from '@/navigation/routeParams';
-import LimitedHistoryNotice from './LimitedHistoryNotice';
+import LimitedHistoryNotice from '@/components/LimitedHistoryNotice';
 import ListSkeleton from './ListSkeleton';
 import PendingJobNotice from './PendingJobNotice';
 

@@ -1,17 +1,17 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Skeleton from '@/components/common/Skeleton';
-import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import WorkoutRowSkeletons from '@/components/WorkoutRowSkeletons';
+import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 
 const ListSkeleton: React.FC = () => (
   <View>
-    <Skeleton height={102} radius={CORNER_RADII.card} />
+    <Skeleton height={92} radius={CORNER_RADII.card} />
     <View style={styles.heading}>
       <Skeleton height={18} width={84} />
-      <Skeleton height={14} width={140} />
+      <Skeleton height={14} width={72} />
     </View>
-    <WorkoutCardSkeletons />
+    <WorkoutRowSkeletons />
   </View>
 );
 
@@ -20,8 +20,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: SPACE_SCALE.sm,
-    paddingVertical: SPACE_SCALE.md,
+    height: MIN_TOUCH_SIZE,
+    marginTop: SPACE_SCALE.xs,
   },
 });
 

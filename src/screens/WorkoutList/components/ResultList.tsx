@@ -3,24 +3,25 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import StateMessage from '@/components/common/StateMessage';
+import IncompleteHistoryNotice from '@/components/IncompleteHistoryNotice';
+import MonthList, { type ListSelection } from '@/components/MonthList/MonthList';
 import SearchChips from '@/components/SearchChips';
-import WorkoutCardSkeletons from '@/components/WorkoutCardSkeletons';
+import WorkoutRowSkeletons from '@/components/WorkoutRowSkeletons';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import type { FilterChip } from '@/presentation/history/filterChips';
 import type { WorkoutSearch } from '../hooks/useWorkoutSearch';
 import ActiveFilterChips from './ActiveFilterChips';
-import CheckNotice from './CheckNotice';
 import EmptyHistory from './EmptyHistory';
-import HistoryNotices from './HistoryNotices';
-import MonthList from './MonthList';
+import PendingJobNotice from './PendingJobNotice';
 import RecentWeeksCard from './RecentWeeksCard';
 import ResultCount from './ResultCount';
 
 interface ResultListProps {
   workouts: readonly IndexedWorkout[];
   search: WorkoutSearch;
+  selection?: ListSelection;
   onRemoveChip: (chip: FilterChip) => void;
   onClearSearch: () => void;
 }
@@ -29,6 +30,7 @@ interface ResultListProps {
 const ResultList: React.FC<ResultListProps> = ({
   workouts,
   search,
+  selection,
   onRemoveChip,
   onClearSearch,
 }) => {
@@ -41,9 +43,10 @@ const ResultList: React.FC<ResultListProps> = ({
     <View style={styles.header}>
       <SearchChips terms={terms} />
       {filterChips.length > 0 && <ActiveFilterChips chips={filterChips} onRemove={onRemoveChip} />}
-      <HistoryNotices />
-      {!isSearching && <RecentWeeksCard workouts={workouts} />}
-      {!isSearching && <CheckNotice />}
+      <IncompleteHistoryNotice />
+      <PendingJobNotice />
+      {!isSearching && !selection?.selectedIds && <RecentWeeksCard workouts={workouts} />}
+
       {isSearching && results.length > 0 && (
         <ResultCount resultCount={results.length} totalCount={workouts.length} />
       )}
@@ -63,13 +66,14 @@ const ResultList: React.FC<ResultListProps> = ({
       workouts={results}
       header={header}
       scrollResetKey={searchKey}
-      emptyState={isLoading ? <WorkoutCardSkeletons /> : noMatchState}
+      selection={selection}
+      emptyState={isLoading ? <WorkoutRowSkeletons /> : noMatchState}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.sm },
+  header: { gap: SPACE_SCALE.sm, paddingBottom: SPACE_SCALE.xs },
 });
 
 // Memoized so that a keystroke renders the list only once, with the deferred results.

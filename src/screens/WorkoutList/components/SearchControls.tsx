@@ -1,10 +1,12 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '@/components/common/IconButton';
 import SearchField from '@/components/common/SearchField';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import Touchable from '@/components/common/Touchable';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface SearchControlsProps {
   searchText: string;
@@ -19,22 +21,25 @@ const SearchControls: React.FC<SearchControlsProps> = ({
   onChangeText,
   onOpenFilter,
 }) => {
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <SearchField
         label="Search workouts"
-        placeholder={isLargeText ? 'Search' : 'Activity, date, distance, app'}
+        placeholder={isLargeText ? 'Search' : `Name, activity, date${isNarrow ? '' : ', distance'}`}
         text={searchText}
         onChangeText={onChangeText}
-        style={styles.searchField}
-      />
-      <IconButton
-        icon={SlidersHorizontal}
-        label="Filter"
-        variant={isFiltered ? 'primary' : 'outlined'}
-        onPress={onOpenFilter}
-        style={styles.filterButton}
+        trailing={
+          <Touchable
+            aria-label="Filter"
+            onPress={onOpenFilter}
+            style={[styles.filterButton, isFiltered && { backgroundColor: colors.primary }]}
+          >
+            <SlidersHorizontal size={20} color={isFiltered ? colors.onPrimary : colors.text} />
+          </Touchable>
+        }
       />
     </View>
   );
@@ -42,13 +47,10 @@ const SearchControls: React.FC<SearchControlsProps> = ({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    gap: SPACE_SCALE.sm,
     paddingHorizontal: SPACE_SCALE.lg,
     paddingBottom: SPACE_SCALE.xs,
   },
-  searchField: { flex: 1 },
-  filterButton: { borderRadius: CORNER_RADII.card },
+  filterButton: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });
 
 export default SearchControls;

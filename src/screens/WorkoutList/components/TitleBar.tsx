@@ -2,19 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTopInset } from '@/hooks/useTopInset';
 import type { StackNavigation } from '@/navigation/routeParams';
 
+/** Below this window width, the title shrinks to fit beside three buttons. */
+const MIN_FULL_TITLE_WIDTH = 350;
+
 const TitleBar: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();
   const top = useTopInset();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   return (
     <View style={[styles.bar, { marginTop: top }]}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.15} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.15}
+        style={[styles.title, isNarrow && styles.narrowTitle]}
+      >
         Workouts
       </AppText>
       <IconButton
@@ -37,11 +46,12 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE_SCALE.md,
+    gap: SPACE_SCALE.sm,
     paddingHorizontal: SPACE_SCALE.lg,
     paddingVertical: SPACE_SCALE.md,
   },
   title: { flex: 1 },
+  narrowTitle: { fontSize: 27 },
 });
 
 export default React.memo(TitleBar);

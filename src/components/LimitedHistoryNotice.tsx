@@ -1,5 +1,5 @@
 import React from 'react';
-import Notice from '@/components/common/Notice';
+import Notice from './common/Notice';
 import { useAccess } from '@/context/AccessContext';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStoreTexts } from '@/hooks/useStoreTexts';

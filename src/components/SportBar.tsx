@@ -1,0 +1,44 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/context/ThemeContext';
+import type { BarSegment } from '@/presentation/history/sportChart';
+
+const MIN_BAR_HEIGHT = 3;
+
+interface SportBarProps {
+  segments: readonly BarSegment[];
+  chartHeight: number;
+}
+
+/** The time of one period, stacked by sport. A period without workouts is a short grey bar. */
+const SportBar: React.FC<SportBarProps> = ({ segments, chartHeight }) => {
+  const { colors } = useTheme();
+  const barFraction = segments.reduce((sum, { fraction }) => sum + fraction, 0);
+  const barStyle = {
+    height: Math.max(MIN_BAR_HEIGHT, barFraction * chartHeight),
+    backgroundColor: segments.length > 0 ? undefined : colors.border,
+  };
+  return (
+    <View style={[styles.bar, barStyle]}>
+      {segments.map(({ color, fraction }) => (
+        <View
+          key={color}
+          style={{ flex: fraction / barFraction, backgroundColor: colors[color] }}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    maxWidth: 56,
+    flexDirection: 'column-reverse',
+    gap: 1,
+    borderRadius: 3,
+    overflow: 'hidden',
+  },
+});
+
+export default SportBar;
