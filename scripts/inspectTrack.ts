@@ -1,22 +1,29 @@
-// Prints one JSON line for each track file: what the app's import reads from it.
+// Prints one JSON line for each track file or ZIP: what the app's import reads from it.
+import { ArchiveLimitError } from '@/formats/archives/archiveError';
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
 import { completeTask } from '@/utils/task';
 import { applySuggestedRepairs } from '@/workout/edits/applySuggestedRepairs';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
-import { printFileError, readTracks, toWorkoutContent } from './trackFiles';
+import { inspectArchive, isZipFile } from './inspectArchive';
+import { printFileError, readTracks, resolveArgumentPath, toWorkoutContent } from './trackFiles';
 
 const USAGE = 'Usage: npm run --silent inspect:track -- [--recover] [--repair] FILE...';
 const FLAGS = ['--recover', '--repair'];
+
+type InspectedTrack = Pick<ImportedTrack, (keyof WorkoutContent & keyof ImportedTrack) | 'timing'>;
 
 function roundToTenth(value: number | null = null): number | null {
   return value === null ? null : Math.round(value * 10) / 10;
 }
 
-function summarizeTrack(track: ImportedTrack): object {
-  const recordedStats = completeTask(computeWorkoutStats(toWorkoutContent(track)));
+function summarizeTrack(track: InspectedTrack): object {
+  const content = { ...EMPTY_CONTENT, ...track, activityType: track.activityType ?? 'other' };
+  const recordedStats = completeTask(computeWorkoutStats(content));
   const { heartRate, cadence, power } = { ...track.summaryStats, ...recordedStats };
   return {
     title: track.title,
@@ -46,6 +53,16 @@ function repairTrack(track: ImportedTrack): ImportedTrack {
   return { ...track, ...repaired, activityType: track.activityType };
 }
 
+async function inspectZip(file: string): Promise<object> {
+  const tracks: object[] = [];
+  const failureLines = await inspectArchive(resolveArgumentPath(file), (content) =>
+    tracks.push(summarizeTrack({ ...content, timing: 'real' })),
+  );
+  for (const line of failureLines) printFileError(file, line);
+  const error = tracks.length > 0 ? null : 'noUsableTrack';
+  return { file, error, failedCount: failureLines.length, tracks };
+}
+
 async function inspectFile(file: string, flags: readonly string[]): Promise<object> {
   const recoverTracks = (error: unknown): ImportedTrack[] => {
     const tracks = error instanceof TrackFileError ? error.recoverableTracks : [];
@@ -53,12 +70,14 @@ async function inspectFile(file: string, flags: readonly string[]): Promise<obje
     return tracks;
   };
   try {
+    if (await isZipFile(resolveArgumentPath(file))) return await inspectZip(file);
     const tracks = await readTracks(file).catch(recoverTracks);
     const shownTracks = flags.includes('--repair') ? tracks.map(repairTrack) : tracks;
     return { file, error: null, tracks: shownTracks.map(summarizeTrack) };
   } catch (error) {
     printFileError(file, error);
     if (error instanceof TrackFileError) return { file, error: error.code, tracks: [] };
+    if (error instanceof ArchiveLimitError) return { file, error: 'fileTooLarge', tracks: [] };
     process.exitCode = 1;
     return { file, error: 'unexpected', tracks: [] };
   }

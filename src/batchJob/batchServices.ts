@@ -16,6 +16,4 @@ export interface ItemLoader<Item> {
    * when there is nothing to change. `createItemProblem` converts a rejection.
    */
   loadItem(item: Item): Promise<WorkoutChanges | null>;
-  /** Closes the files that the loader keeps open between items. */
-  close(): Promise<void>;
 }

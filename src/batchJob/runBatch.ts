@@ -35,7 +35,7 @@ export async function runBatch(batch: Batch, options: RunOptions): Promise<boole
     ...options,
     batchId,
     readableFromMs: kind === 'import' ? await findReadableStart(services) : -Infinity,
-    importLoader: createImportLoader(services, batchId),
+    importLoader: createImportLoader(options, batchId),
     async recordOutcome(itemIndex, outcome) {
       await options.recordOutcome(itemIndex, outcome);
       outcomes[itemIndex] = outcome;
@@ -46,15 +46,11 @@ export async function runBatch(batch: Batch, options: RunOptions): Promise<boole
   };
 
   const runItems = isExportKind(kind) ? exportItems : saveItems;
-  try {
-    while (remainingCount > 0 && !run.isCanceled()) {
-      await runItems(run, listNextItems(batch, outcomes));
-      if (remainingCount === initialCount) continue;
-      const msPerItem = (services.getNowMs() - startMs) / (initialCount - remainingCount);
-      onProgress({ remainingMs: msPerItem * remainingCount });
-    }
-    return remainingCount === 0;
-  } finally {
-    await run.importLoader.close();
+  while (remainingCount > 0 && !run.isCanceled()) {
+    await runItems(run, listNextItems(batch, outcomes));
+    if (remainingCount === initialCount) continue;
+    const msPerItem = (services.getNowMs() - startMs) / (initialCount - remainingCount);
+    onProgress({ remainingMs: msPerItem * remainingCount });
   }
+  return remainingCount === 0;
 }

@@ -46,7 +46,9 @@ export async function prepareImport(app: BatchApp, contents: readonly WorkoutCon
     await app.batchFiles.writeFile(`${batchId}/${index}`, [await exportBytes(content, 'fit')]);
     const summary = createOwnSummary(app.healthStore, content, { id: '', saveId: null });
     const workout = createWorkoutLabel(summary);
-    items.push({ kind: 'import', workout, fileName: String(index), trackIndex: 0 });
+    const location = { fileName: String(index), zipEntry: null };
+    const source = { type: 'file', location, trackIndex: 0, row: null } as const;
+    items.push({ kind: 'import', workout, source, enteredValues: {}, workoutId: null });
   }
   return [items, batchId] as const;
 }

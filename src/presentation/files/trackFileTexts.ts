@@ -16,7 +16,7 @@ const TITLES: Record<TrackFileErrorCode, string> = {
   fileTooLarge: 'This file is too large.',
 };
 
-const MESSAGES: Record<TrackFileErrorReason, string> = {
+export const TRACK_FILE_MESSAGES: Record<TrackFileErrorReason, string> = {
   fileSize: `Lapwright opens files of up to ${MAX_FILE_SIZE_MB} MB.`,
   unpackedSize: `Unpacked, it’s over the limit of ${MAX_FILE_SIZE_MB} MB.`,
   recordCount: 'It has far more points than a 48-hour recording.',
@@ -26,7 +26,7 @@ const MESSAGES: Record<TrackFileErrorReason, string> = {
   workoutCount:
     'It holds more workouts than Lapwright opens from one file. Export fewer at a time.',
   empty: 'It’s empty. Export or download it again.',
-  unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, and unzip a ZIP first.',
+  unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, or a ZIP of them.',
   truncated: 'It ends early. Export or download it again.',
   malformed: 'Part of it is damaged. Export or download it again.',
   bareAmpersand: 'A name or note in it has an “&” that the exporting app wrote incorrectly.',
@@ -39,7 +39,7 @@ const MESSAGES: Record<TrackFileErrorReason, string> = {
 
 /** Returns the error and its cause in the athlete's words. */
 export function describeTrackFileError(error: TrackFileError): { title: string; message: string } {
-  return { title: TITLES[error.code], message: MESSAGES[error.reason] };
+  return { title: TITLES[error.code], message: TRACK_FILE_MESSAGES[error.reason] };
 }
 
 export interface RecoveryText {

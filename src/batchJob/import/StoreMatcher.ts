@@ -1,0 +1,128 @@
+import { readHistoryPage, type PageQuery } from '@/history/historyPaging';
+import { isDuplicate } from '@/history/suggestions/findDuplicates';
+import { isOwnWorkout } from '@/saveJob/ownWorkouts';
+import { getWorkoutKey } from '@/saveJob/workoutRef';
+import type { TimeRange } from '@/types/time';
+import { RangeIndex } from '@/utils/RangeIndex';
+import { MAX_DURATION_MS } from '@/workout/model/metrics';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import { isKindEditable } from '@/workout/store/metricAvailability';
+import type { BatchServices } from '../batchServices';
+import { findReadableStart } from '../findReadableStart';
+import { isMuchLonger } from './findRepeats';
+import type { ImportCandidate } from './importCandidate';
+
+const PAGE_SIZE = 500;
+/** Each costs Health Connect about two of the 1,000 reads that it allows in 15 minutes. */
+const MAX_HEALTH_CONNECT_CHECK_COUNT = 150;
+
+/** `duration` is the rest of a recording that stopped early. */
+export type MissingPart = 'route' | 'heartRate' | 'distance' | 'duration';
+
+export interface StoreMatch {
+  summary: WorkoutSummary;
+  /** What the file has and the stored workout lacks. */
+  missingParts: readonly MissingPart[];
+}
+
+/** Resolves the time before which the store may be hiding other apps' workouts. */
+async function findVisibleStart(services: BatchServices): Promise<number> {
+  const store = services.saveServices.healthStore;
+  if (store.capabilities.hidesOwnHistory) return findReadableStart(services);
+  if (!(await store.getAccessStatus()).isHistoryLimited) return -Infinity;
+  const summaries = await store.listWorkouts({});
+  return summaries.filter((summary) => !isOwnWorkout(store, summary)).at(-1)?.startMs ?? Infinity;
+}
+
+/** Compares candidates with one listing of the store, and reads each part of a workout at most once. */
+export class StoreMatcher {
+  private readonly emptinessByPart = new Map<string, boolean>();
+
+  private constructor(
+    private readonly services: BatchServices,
+    /** The times that the listing covers. */
+    readonly range: TimeRange,
+    readonly visibleFromMs: number,
+    private readonly summaries: RangeIndex<WorkoutSummary>,
+  ) {}
+
+  /** Lists every version of each workout in `range`, replaced originals too. */
+  static async listStore(services: BatchServices, range: TimeRange): Promise<StoreMatcher> {
+    const summaries = new RangeIndex<WorkoutSummary>();
+    const listedIds = new Set<string>();
+    const fromMs = range.startMs - MAX_DURATION_MS;
+    let query: PageQuery | null = { fromMs, toMs: range.endMs, limit: PAGE_SIZE };
+    while (query) {
+      const page = await readHistoryPage(services.saveServices.healthStore, query);
+      for (const summary of page.summaries) {
+        if (!listedIds.has(summary.id)) summaries.addItem(summary);
+        listedIds.add(summary.id);
+        await services.yieldControl();
+      }
+      query = page.nextQuery;
+    }
+    return new StoreMatcher(services, range, await findVisibleStart(services), summaries);
+  }
+
+  /** Resolves the stored workout that is the same effort as `candidate`, or null. */
+  async findMatch(candidate: ImportCandidate): Promise<StoreMatch | null> {
+    const matches = this.summaries
+      .listOverlapping(candidate)
+      .filter((summary) => isDuplicate(summary, candidate));
+    if (matches.length === 0) return null;
+    const { replacementLinks } = this.services;
+    const current = matches.filter(
+      (match) => !replacementLinks.isAwaitingRemoval(getWorkoutKey(match)),
+    );
+    const summary = current.at(0) ?? matches[0];
+    // Among several stored workouts, another one may have what this one lacks.
+    const canComplete = current.length === 1 && !candidate.problem && !candidate.invalidValue;
+    return {
+      summary,
+      missingParts: canComplete ? await this.listMissingParts(summary, candidate) : [],
+    };
+  }
+
+  private async listMissingParts(
+    summary: WorkoutSummary,
+    candidate: ImportCandidate,
+  ): Promise<MissingPart[]> {
+    const { healthStore } = this.services;
+    const extraM = (candidate.distanceM ?? 0) - (summary.distanceM ?? 0);
+    const hasSameTimes = summary.startMs === candidate.startMs && summary.endMs === candidate.endMs;
+    const isEarlierImport =
+      isOwnWorkout(healthStore, summary) && hasSameTimes && Math.abs(extraM) < 1;
+    if (isEarlierImport) return [];
+
+    const canHold = (kind: 'heartRate' | 'distance'): boolean =>
+      isKindEditable(kind, summary.activityType, healthStore.capabilities);
+    const parts: MissingPart[] = [];
+    if (candidate.hasRoute && (await this.isPartEmpty(summary, 'route'))) parts.push('route');
+    const hasHeartRate = candidate.hasHeartRate && canHold('heartRate');
+    if (hasHeartRate && (await this.isPartEmpty(summary, 'heartRate'))) parts.push('heartRate');
+    if (extraM > 0 && !summary.distanceM && canHold('distance')) parts.push('distance');
+    if (extraM > 0 && isMuchLonger(candidate, summary)) parts.push('duration');
+    return parts;
+  }
+
+  /** A part that cannot be read may exist, so it does not count as empty. */
+  private async isPartEmpty(
+    { id, hasRoute }: WorkoutSummary,
+    part: 'route' | 'heartRate',
+  ): Promise<boolean> {
+    if (part === 'route' && hasRoute !== null) return !hasRoute;
+    const { healthStore } = this.services;
+    const key = `${part}:${id}`;
+    const isOverBudget =
+      healthStore.capabilities.platform === 'healthConnect' &&
+      this.emptinessByPart.size >= MAX_HEALTH_CONNECT_CHECK_COUNT;
+    if (!this.emptinessByPart.has(key) && !isOverBudget) {
+      const isEmpty =
+        part === 'route'
+          ? healthStore.getRoute(id).then((route) => route.length === 0)
+          : healthStore.getSeries(id, part).then((series) => series === null);
+      this.emptinessByPart.set(key, await isEmpty.catch(() => false));
+    }
+    return this.emptinessByPart.get(key) ?? false;
+  }
+}

@@ -1,0 +1,54 @@
+import { isDuplicate } from '@/history/suggestions/findDuplicates';
+import type { TimeRange } from '@/types/time';
+import { RangeIndex } from '@/utils/RangeIndex';
+import type { Task } from '@/utils/task';
+import { hasKnownTimes, type ImportCandidate } from './importCandidate';
+
+/** A recording that lasts less than this fraction of another one of the same effort stopped early. */
+const MIN_WHOLE_FRACTION = 0.7;
+
+export function isMuchLonger(first: TimeRange, second: TimeRange): boolean {
+  return second.endMs - second.startMs < MIN_WHOLE_FRACTION * (first.endMs - first.startMs);
+}
+
+/** The most important comes first. */
+function listMerits(candidate: ImportCandidate, other: ImportCandidate): boolean[] {
+  const { problem, missingFields, hasRoute, hasHeartRate, title } = candidate;
+  return [
+    problem === null,
+    missingFields.length === 0,
+    hasRoute || hasHeartRate,
+    isMuchLonger(candidate, other),
+    hasHeartRate,
+    hasRoute,
+    title !== null,
+  ];
+}
+
+function isBetter(candidate: ImportCandidate, other: ImportCandidate): boolean {
+  const otherMerits = listMerits(other, candidate);
+  return listMerits(candidate, other).find((merit, index) => merit !== otherMerits[index]) ?? false;
+}
+
+/** Returns the candidates of whose effort the files hold a better or an earlier recording. */
+export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Set<ImportCandidate>> {
+  const keptCandidates = new RangeIndex<ImportCandidate>();
+  const repeats = new Set<ImportCandidate>();
+  for (const candidate of candidates) {
+    yield;
+    if (!hasKnownTimes(candidate) || candidate.invalidValue) continue;
+    const duplicates = keptCandidates
+      .listOverlapping(candidate)
+      .filter((other) => isDuplicate(other, candidate));
+    if (!duplicates.every((other) => isBetter(candidate, other))) {
+      repeats.add(candidate);
+      continue;
+    }
+    for (const other of duplicates) {
+      keptCandidates.deleteItem(other);
+      repeats.add(other);
+    }
+    keptCandidates.addItem(candidate);
+  }
+  return repeats;
+}

@@ -1,0 +1,79 @@
+import type { ArchiveProblem } from '@/formats/archives/archiveError';
+import type { WorkoutSource } from '@/formats/archives/workoutSource';
+import type { ImportedTrack } from '@/formats/track';
+import { toCalendarDate } from '@/history/search/calendarDate';
+import type { CalendarDate } from '@/history/search/filter';
+import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
+import { toWallClockMs } from '@/utils/timeZone';
+import { getPausedMs } from '@/workout/model/timeline';
+import type { EditResult } from '../applyCommands';
+import type { WorkoutLabel } from '../workoutLabel';
+import type { EnteredValues } from './importItem';
+import { importAsNewWorkout, listUnknownFields, type ImportContext } from './importTrack';
+
+/** One workout of the picked files, without its samples. */
+export interface ScannedWorkout {
+  id: number;
+  fileName: string;
+  source: WorkoutSource;
+  /** With a problem, the workout is what could be read despite it. */
+  problem: ArchiveProblem | null;
+  outline: ImportedTrack;
+  hasRoute: boolean;
+  hasHeartRate: boolean;
+}
+
+/** While one of `missingFields` is not entered, its value here means nothing. */
+export interface ImportCandidate extends ScannedWorkout, WorkoutLabel, TimeRange {
+  enteredValues: EnteredValues;
+  missingFields: readonly (keyof EnteredValues)[];
+  /** Null while the start is missing. */
+  date: CalendarDate | null;
+  invalidValue: EditResult['invalidValue'];
+}
+
+/** Returns `track` with all that the editor validates. Its samples were checked as they were read. */
+export function createOutline(track: ImportedTrack): ImportedTrack {
+  const { startMs, endMs } = track;
+  const pausedMs = getPausedMs(startMs, endMs, track.pauses);
+  const pauses = pausedMs > 0 ? [{ startMs, endMs: startMs + pausedMs }] : [];
+  return { ...track, pauses, notes: null, route: [], series: {}, laps: [] };
+}
+
+export function* createCandidate(
+  scanned: ScannedWorkout,
+  enteredValues: EnteredValues,
+  context: ImportContext,
+): Task<ImportCandidate> {
+  const { outline } = scanned;
+  const { timeZone, title } = outline;
+  const missingFields = listUnknownFields(outline).filter((field) => !enteredValues[field]);
+  const { startMs = outline.startMs, durationMs = outline.endMs - outline.startMs } = enteredValues;
+  const result =
+    missingFields.length === 0 ? yield* importAsNewWorkout(outline, enteredValues, context) : null;
+  const wallClockDate = new Date(toWallClockMs(startMs, timeZone));
+  return {
+    ...scanned,
+    enteredValues,
+    missingFields,
+    invalidValue: result?.invalidValue ?? null,
+    activityType: outline.activityType ?? enteredValues.activityType ?? 'other',
+    startMs,
+    endMs: startMs + durationMs,
+    timeZone,
+    date: missingFields.includes('startMs') ? null : toCalendarDate(wallClockDate),
+    title,
+    durationSec: (durationMs - getPausedMs(outline.startMs, outline.endMs, outline.pauses)) / 1000,
+    distanceM: (result?.content ?? outline).totals.distance ?? null,
+  };
+}
+
+/** True when the candidate can be saved as a new workout. */
+export function isImportable({ missingFields, invalidValue }: ImportCandidate): boolean {
+  return missingFields.length === 0 && invalidValue === null;
+}
+
+export function hasKnownTimes({ missingFields }: ImportCandidate): boolean {
+  return missingFields.every((field) => field === 'activityType');
+}

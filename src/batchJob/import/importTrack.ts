@@ -1,0 +1,86 @@
+import type { DraftCommand } from '@/editor/commands/command';
+import { createDraft, createEmptyDraft } from '@/editor/draft/createDraft';
+import type { FormContext } from '@/editor/form/draftForm';
+import { createReplay, replayCommands, type Replay } from '@/editor/history/replay';
+import type { TrackSelection } from '@/editor/trackImport/applyTrack';
+import { getImportActivity } from '@/editor/trackImport/defaultKeys';
+import { createImportOptions } from '@/editor/trackImport/importOptions';
+import type { ImportedTrack } from '@/formats/track';
+import type { TimeZoneId } from '@/types/time';
+import { getDeviceTimeZone } from '@/utils/searchTimeZones';
+import type { Task } from '@/utils/task';
+import { hasDuration } from '@/utils/timeRanges';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
+import type { BatchServices } from '../batchServices';
+import type { EnteredValues } from './importItem';
+
+export interface ImportContext extends FormContext {
+  /** For a file that states no zone. */
+  deviceTimeZone: TimeZoneId;
+}
+
+export function createImportContext(services: BatchServices): ImportContext {
+  return { ...createFormContext(services), deviceTimeZone: getDeviceTimeZone() };
+}
+
+/** Returns the values that the athlete must enter before `track` can become a workout. */
+export function listUnknownFields(track: ImportedTrack): (keyof EnteredValues)[] {
+  const fields: (keyof EnteredValues)[] = [];
+  if (track.activityType === null) fields.push('activityType');
+  if (track.timing !== 'real') fields.push('startMs');
+  if (track.timing === 'absent' || !hasDuration(track)) fields.push('durationMs');
+  return fields;
+}
+
+/** Returns what the editor's review sheet applies when the athlete changes no switch. */
+function* selectDefaults(
+  track: ImportedTrack,
+  base: Replay,
+  { capabilities }: FormContext,
+): Task<TrackSelection> {
+  const activityType = getImportActivity(track, base);
+  const { defaultKeys } = yield* createImportOptions(track, activityType, base, capabilities);
+  return { track, acceptedKeys: defaultKeys, startMs: track.startMs, isRecordingKept: true };
+}
+
+/** `enteredValues` must have each of `listUnknownFields`. */
+export function* importAsNewWorkout(
+  fileTrack: ImportedTrack,
+  { activityType, startMs = fileTrack.startMs, durationMs = 0 }: EnteredValues,
+  context: ImportContext,
+): Task<EditResult> {
+  const { capabilities, deviceTimeZone, getNowMs } = context;
+  const track = {
+    ...fileTrack,
+    activityType: fileTrack.activityType ?? activityType ?? 'other',
+    endMs: hasDuration(fileTrack) ? fileTrack.endMs : fileTrack.startMs + durationMs,
+  };
+  const draft = createEmptyDraft(getNowMs(), deviceTimeZone);
+  const commands: DraftCommand[] = [];
+  if (track.timing === 'absent') {
+    commands.push(
+      { type: 'start', startMs },
+      { type: 'duration', activeMs: durationMs, mode: 'keep' },
+    );
+  }
+  const base = yield* replayCommands([createReplay(draft, capabilities)], commands, capabilities);
+  const selection = { ...(yield* selectDefaults(track, base, context)), startMs };
+  return yield* applyCommands(draft, [...commands, { type: 'import', ...selection }], context);
+}
+
+/** Returns null when `track` has nothing that the editor would take by default. */
+export function* importIntoWorkout(
+  track: ImportedTrack,
+  original: WorkoutRecord,
+  context: FormContext,
+): Task<EditResult | null> {
+  const draft = yield* createDraft(original, context.capabilities);
+  const selection = yield* selectDefaults(
+    track,
+    createReplay(draft, context.capabilities),
+    context,
+  );
+  if (selection.acceptedKeys.length === 0) return null;
+  return yield* applyCommands(draft, [{ type: 'import', ...selection }], context);
+}

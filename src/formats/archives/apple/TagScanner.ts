@@ -1,0 +1,49 @@
+const LESS_THAN = 0x3c;
+/** The rest of a longer tag is skipped. */
+const MAX_TAG_BYTES = 16 * 1024;
+
+/** A tag is the bytes from `startIndex`, which is at its "<", up to the next "<" at `endIndex`. */
+export type TagListener = (bytes: Uint8Array, startIndex: number, endIndex: number) => void;
+
+/** Cuts XML at each "<" without decoding it: nearly all of an export is of no interest. */
+export class TagScanner {
+  private pendingBytes: Uint8Array = new Uint8Array();
+
+  constructor(private readonly onTag: TagListener) {}
+
+  write(chunk: Uint8Array): void {
+    const bytes = new Uint8Array(this.pendingBytes.length + chunk.length);
+    bytes.set(this.pendingBytes);
+    bytes.set(chunk, this.pendingBytes.length);
+    let startIndex = 0;
+    let endIndex = bytes.indexOf(LESS_THAN, 1);
+    while (endIndex >= 0) {
+      this.onTag(bytes, startIndex, endIndex);
+      startIndex = endIndex;
+      endIndex = bytes.indexOf(LESS_THAN, startIndex + 1);
+    }
+    this.pendingBytes = bytes.subarray(startIndex, startIndex + MAX_TAG_BYTES);
+  }
+
+  end(): void {
+    this.write(Uint8Array.of(LESS_THAN));
+  }
+}
+
+/** Returns a test of whether bytes continue with `text` at an index. */
+export function createPrefixTest(text: string): (bytes: Uint8Array, startIndex: number) => boolean {
+  const prefix = new TextEncoder().encode(text);
+  return (bytes, startIndex) => {
+    // From the end, where the names of record types differ.
+    let index = prefix.length - 1;
+    while (index >= 0 && bytes[startIndex + index] === prefix[index]) index -= 1;
+    return index < 0;
+  };
+}
+
+/** Returns the value with its entities undecoded, or "" if `tag` has no such attribute. */
+export function getAttribute(tag: string, name: string): string {
+  const nameIndex = tag.indexOf(` ${name}="`);
+  const startIndex = nameIndex + name.length + 3;
+  return nameIndex < 0 ? '' : tag.slice(startIndex, tag.indexOf('"', startIndex));
+}

@@ -1,0 +1,46 @@
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+
+/** Every other HealthKit type is named like its `ActivityType`, or has none. */
+const RENAMED_TYPES: ReadonlyMap<string, ActivityType> = new Map([
+  ['WheelchairWalkPace', 'wheelchair'],
+  ['WheelchairRunPace', 'wheelchair'],
+  ['SkatingSports', 'skating'],
+  ['PaddleSports', 'paddling'],
+  ['SurfingSports', 'surfing'],
+  ['DownhillSkiing', 'skiing'],
+  ['TraditionalStrengthTraining', 'strengthTraining'],
+  ['FunctionalStrengthTraining', 'functionalTraining'],
+  ['HighIntensityIntervalTraining', 'hiit'],
+  ['StairClimbing', 'stairStepper'],
+  ['Stairs', 'stairClimbing'],
+  ['Flexibility', 'stretching'],
+  ['CardioDance', 'dance'],
+  ['SocialDance', 'dance'],
+]);
+
+const INDOOR_TYPES: Partial<Record<ActivityType, ActivityType>> = {
+  running: 'treadmillRunning',
+  cycling: 'indoorCycling',
+  rowing: 'indoorRowing',
+};
+
+/** By `HKSwimmingLocationType`. With the first, the route decides. */
+const SWIM_NAMES = ['swimming', 'poolSwimming', 'openWaterSwimming'];
+
+/** Returns the `activityName` for a `workoutActivityType` and the workout's metadata. */
+export function getAppleActivityName(
+  workoutType: string,
+  metadata: ReadonlyMap<string, string>,
+): string {
+  const name = workoutType.replace('HKWorkoutActivityType', '');
+  if (name === '') return '';
+  if (name === 'Swimming') {
+    return SWIM_NAMES[Number(metadata.get('HKSwimmingLocationType'))] ?? SWIM_NAMES[0];
+  }
+  const activityType =
+    RENAMED_TYPES.get(name) ??
+    ACTIVITY_TYPES.find((type) => type.toLowerCase() === name.toLowerCase()) ??
+    'other';
+  return (metadata.get('HKIndoorWorkout') === '1' && INDOOR_TYPES[activityType]) || activityType;
+}

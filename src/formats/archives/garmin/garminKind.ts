@@ -1,0 +1,138 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+import type { TimeRange, TimeZoneId } from '@/types/time';
+import { filterInBatches } from '@/utils/batches';
+import { RangeIndex } from '@/utils/RangeIndex';
+import { runTask } from '@/utils/task';
+import { formatUtcOffset } from '@/utils/timeZone';
+import type { ImportedTrack } from '../../track';
+import { getMatchFraction } from '../applyListedWorkout';
+import { getDisplayName, isWorkoutFile, type ArchiveEntry } from '../archiveEntry';
+import { assertArchiveLimit, getArchiveProblem } from '../archiveError';
+import type { ArchiveKind, ScanResult } from '../archiveKind';
+import type { ArchiveReader } from '../ArchiveReader';
+import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
+import { scanRow, scanWorkoutFile } from '../workoutFiles';
+import { readJsonObjects } from './readJsonObjects';
+
+const SUMMARY_SUFFIX = 'summarizedActivities.json';
+const CENTIMETERS_PER_METER = 100;
+const ENERGY_UNITS_PER_KCAL = 4.19;
+const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
+const MIN_MATCH_FRACTION = 0.5;
+/** The row of a whole triathlon. Each leg has a row too. */
+const MULTISPORT_TYPE = 'multi_sport';
+
+const NUMBER = z.number().catch(NaN).default(NaN);
+const TEXT = z.string().catch('').default('');
+
+/** Times are in milliseconds, and lengths in centimeters. */
+const ACTIVITY_SCHEMA = z.object({
+  name: TEXT,
+  description: TEXT,
+  activityType: TEXT,
+  startTimeGmt: NUMBER,
+  startTimeLocal: NUMBER,
+  beginTimestamp: NUMBER,
+  duration: NUMBER,
+  elapsedDuration: NUMBER,
+  distance: NUMBER,
+  elevationGain: NUMBER,
+  calories: NUMBER,
+  avgHr: NUMBER,
+  maxHr: NUMBER,
+});
+
+function getTimeZone(offsetMs: number): TimeZoneId {
+  const isOffset = Math.abs(offsetMs) <= MAX_UTC_OFFSET_MS && offsetMs % millisecondsInMinute === 0;
+  return isOffset ? formatUtcOffset(offsetMs) : null;
+}
+
+function parseActivity(value: unknown): ListedWorkout {
+  const activity = ACTIVITY_SCHEMA.parse(value);
+  return cleanListedWorkout({
+    activityName: activity.activityType,
+    startMs: activity.startTimeGmt || activity.beginTimestamp,
+    elapsedMs: Math.max(activity.elapsedDuration || 0, activity.duration || 0),
+    activeMs: activity.duration,
+    timeZone: getTimeZone(activity.startTimeLocal - activity.startTimeGmt),
+    title: activity.name,
+    notes: activity.description,
+    totals: {
+      distance: activity.distance / CENTIMETERS_PER_METER,
+      elevation: activity.elevationGain / CENTIMETERS_PER_METER,
+      energy: Math.round(activity.calories / ENERGY_UNITS_PER_KCAL),
+    },
+    heartRate: { avg: activity.avgHr, max: activity.maxHr },
+  });
+}
+
+async function readSummary(entry: ArchiveEntry, reader: ArchiveReader): Promise<ListedWorkout[]> {
+  const rows: ListedWorkout[] = [];
+  await readJsonObjects(reader.readEntry(entry.location), (value) => {
+    rows.push(parseActivity(value));
+    assertArchiveLimit(rows.length, 'totalWorkoutCount');
+  });
+  return rows;
+}
+
+/** Nothing links a row of the summary to a file, so they are matched by time. */
+async function* scanGarmin(
+  summaryEntries: readonly ArchiveEntry[],
+  fileEntries: readonly ArchiveEntry[],
+  reader: ArchiveReader,
+): AsyncGenerator<ScanResult> {
+  const unmatchedRows = new Set<ListedWorkout>();
+  const rowIndex = new RangeIndex<TimeRange & { row: ListedWorkout }>();
+  for (const entry of summaryEntries) {
+    try {
+      for (const row of await readSummary(entry, reader)) {
+        if (row.activityName === MULTISPORT_TYPE) continue;
+        const { startMs, elapsedMs } = row;
+        unmatchedRows.add(row);
+        assertArchiveLimit(unmatchedRows.size, 'totalWorkoutCount');
+        if (startMs !== null) rowIndex.addItem({ startMs, endMs: startMs + elapsedMs, row });
+        await reader.yieldControl();
+      }
+    } catch (error) {
+      const problem = getArchiveProblem(error);
+      yield { fileName: getDisplayName(entry.path), workout: null, problem, isIndex: true };
+    }
+  }
+
+  const takeRow = (track: ImportedTrack): ListedWorkout | undefined => {
+    const match = rowIndex
+      .listOverlapping(track)
+      .map(({ row }) => ({ row, fraction: getMatchFraction(track, row) }))
+      .filter(({ row, fraction }) => fraction >= MIN_MATCH_FRACTION || row.startMs === track.startMs)
+      .sort((first, second) => second.fraction - first.fraction)
+      .at(0);
+    if (match) unmatchedRows.delete(match.row);
+    return match?.row;
+  };
+  for (const entry of fileEntries) yield* await scanWorkoutFile(entry, reader, takeRow);
+  for (const row of unmatchedRows) {
+    yield await scanRow(row, { fileName: SUMMARY_SUFFIX, problem: null }, reader);
+  }
+}
+
+function isSummary({ path }: ArchiveEntry): boolean {
+  return path.endsWith(SUMMARY_SUFFIX);
+}
+
+export const GARMIN_KIND: ArchiveKind = {
+  name: 'garmin',
+  async findExport(allEntries, reader) {
+    const { yieldControl } = reader;
+    const summaryEntries = await runTask(filterInBatches(allEntries, isSummary), yieldControl);
+    if (summaryEntries.length === 0) return null;
+    const fileEntries = await runTask(
+      filterInBatches(allEntries, (entry) => isWorkoutFile(entry) && !isSummary(entry)),
+      yieldControl,
+    );
+    return {
+      entries: summaryEntries.concat(fileEntries),
+      scan: () => scanGarmin(summaryEntries, fileEntries, reader),
+    };
+  },
+};

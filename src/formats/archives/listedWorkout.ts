@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import type { Task } from '@/utils/task';
+import { locatePauses } from '@/workout/detectors/locatePauses';
+import { ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
+import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
+import { MAX_DURATION_MS, METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { canGenerateSeries } from '@/workout/store/generateSeries';
+import { findActivityType } from '../activityNames';
+import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
+
+const MAX_TITLE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 20_000;
+const MAX_START_MS = Date.UTC(2200, 0);
+/** A longer time is not a forgotten timer, but a damaged value. */
+const MAX_ELAPSED_MS = 1000 * MAX_DURATION_MS;
+/** Exports round times and durations to seconds. */
+const DURATION_TOLERANCE_MS = 2000;
+
+export const LISTED_WORKOUT_SCHEMA = z.object({
+  /** An `ActivityType`, or a name for `findActivityType`. */
+  activityName: z.string(),
+  /** Null when the date is unreadable or ambiguous. */
+  startMs: z.number().nullable(),
+  /** 0 when it is unknown, as `activeMs` is. */
+  elapsedMs: z.number(),
+  activeMs: z.number(),
+  timeZone: z.string().nullable(),
+  title: z.string().nullable(),
+  notes: z.string().nullable(),
+  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
+  heartRate: z.object({ avg: z.number(), max: z.number().nullable() }).nullable(),
+});
+
+/** What the index of an export, such as Strava's CSV, states of one workout. */
+export type ListedWorkout = z.infer<typeof LISTED_WORKOUT_SCHEMA>;
+
+function selectHeartRate(stats: ListedWorkout['heartRate']): ListedWorkout['heartRate'] {
+  const range = METRIC_DEFINITIONS.heartRate;
+  if (!stats || !(stats.avg >= range.min && stats.avg <= range.max)) return null;
+  const { avg, max } = stats;
+  const isMaxUsable =
+    max !== null && max >= avg && max <= range.max && canGenerateSeries('heartRate', { avg, max });
+  return { avg, max: isMaxUsable ? max : null };
+}
+
+function selectDurationMs(durationMs: number): number {
+  return durationMs > 0 && durationMs < MAX_ELAPSED_MS ? Math.round(durationMs) : 0;
+}
+
+/** Returns `row` without the values that are NaN or impossible. Exports write 0 for a missing total. */
+export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
+  const totals: TotalsByKind = {};
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const total = row.totals[kind] ?? 0;
+    if (total > 0 && total <= METRIC_DEFINITIONS[kind].max) totals[kind] = total;
+  }
+  const startMs = Math.round(row.startMs ?? NaN);
+  return {
+    ...row,
+    totals,
+    activityName: row.activityName.slice(0, MAX_TITLE_LENGTH),
+    startMs: startMs >= MIN_REAL_TIME_MS && startMs < MAX_START_MS ? startMs : null,
+    elapsedMs: selectDurationMs(row.elapsedMs) || selectDurationMs(row.activeMs),
+    activeMs: selectDurationMs(row.activeMs),
+    title: row.title?.replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH) || null,
+    notes: row.notes?.trim().slice(0, MAX_NOTES_LENGTH) || null,
+    heartRate: selectHeartRate(row.heartRate),
+  };
+}
+
+export function getListedActivity(row: ListedWorkout, hasRoute: boolean): ActivityType | null {
+  const exactType = ACTIVITY_TYPES.find((type) => type === row.activityName);
+  return exactType ?? findActivityType(row.activityName, hasRoute);
+}
+
+export function getListedStats({ heartRate }: ListedWorkout): SummaryStatsByKind {
+  return heartRate ? { heartRate } : {};
+}
+
+/** Applies an edit of a workout to a track, which may have no activity. */
+export function* editTrack(
+  track: ImportedTrack,
+  editContent: (content: WorkoutContent) => Task<WorkoutContent>,
+): Task<ImportedTrack> {
+  const { activityType } = track;
+  const content = { ...EMPTY_CONTENT, ...track, activityType: activityType ?? 'other' };
+  return { ...track, ...(yield* editContent(content)), activityType };
+}
+
+/** Returns the workout that `row` describes, with the `recording` that the export has for it. */
+export function* createListedTrack(
+  row: ListedWorkout,
+  recording: Partial<ImportedTrack> = {},
+): Task<ImportedTrack> {
+  const { timeZone, title, notes, totals } = row;
+  const startMs = row.startMs ?? 0;
+  const track: ImportedTrack = {
+    ...EMPTY_CONTENT,
+    activityType: getListedActivity(row, Boolean(recording.route?.length)),
+    timing: row.startMs === null ? 'relative' : 'real',
+    startMs,
+    endMs: startMs + row.elapsedMs,
+    timeZone,
+    title,
+    notes,
+    totals,
+    summaryStats: recording.series?.heartRate ? {} : getListedStats(row),
+    isCadencePerLeg: false,
+    unpositionedPointCount: 0,
+    droppedSampleCount: 0,
+    isTruncated: false,
+    isRoutePartial: false,
+    ...recording,
+  };
+  const unmarkedPauseMs = getActiveMs(track) - row.activeMs;
+  const isPaused = row.activeMs > 0 && unmarkedPauseMs > DURATION_TOLERANCE_MS;
+  if (!isPaused || row.elapsedMs > MAX_DURATION_MS) return track;
+  return yield* editTrack(track, function* (content) {
+    return { ...content, pauses: yield* locatePauses(content, unmarkedPauseMs) };
+  });
+}

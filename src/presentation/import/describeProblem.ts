@@ -1,0 +1,99 @@
+import type { ImportCandidate } from '@/batchJob/import/importCandidate';
+import type { EnteredValues } from '@/batchJob/import/importItem';
+import {
+  ARCHIVE_LIMITS,
+  ArchiveLimitError,
+  type ArchiveLimit,
+  type ArchiveProblem,
+} from '@/formats/archives/archiveError';
+import type { DisplayFormat } from '@/types/settings';
+import { StorageError } from '@/utils/storageError';
+import { describeFormError } from '../editor/formErrorTexts';
+import { TRACK_FILE_MESSAGES } from '../files/trackFileTexts';
+import { formatCount, formatWordList } from '../format/textFormat';
+
+export interface ErrorText {
+  title: string;
+  message: string;
+}
+
+export const OPEN_FAILURE: ErrorText = {
+  title: 'This file didn’t open.',
+  message: 'If it’s in cloud storage or an email, save it to your phone and try again.',
+};
+
+const FIELD_NAMES: Record<keyof EnteredValues, string> = {
+  activityType: 'activity',
+  startMs: 'date',
+  durationMs: 'duration',
+};
+
+function describeOwnFormat(appName: string, fileKinds: string): string {
+  return `This is an account export from ${appName}, in a format that Lapwright can’t read. Export your workouts there as ${fileKinds} files.`;
+}
+
+const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
+  ...TRACK_FILE_MESSAGES,
+  unknownFormat: 'It’s not a GPX, TCX or FIT file.',
+  polar: describeOwnFormat('Polar Flow', 'FIT or TCX'),
+  fitbit: describeOwnFormat('Fitbit', 'TCX'),
+  samsung: describeOwnFormat('Samsung Health', 'GPX'),
+  huawei: describeOwnFormat('Huawei Health', 'TCX or GPX'),
+  kml: 'Lapwright can’t read KML or KMZ. Export your workouts as GPX files.',
+  incompleteZip: 'The ZIP is cut short or damaged. Download it again.',
+  damagedDirectory: 'The ZIP’s list of files is damaged, so some are left out. Download it again.',
+  damagedEntry: 'It’s damaged inside the ZIP. Download the ZIP again.',
+  encrypted: 'It’s protected by a password. Unpack the ZIP, then choose its files.',
+  compressionMethod: 'It’s compressed in an unusual way. Unpack the ZIP, then choose its files.',
+  zipNesting: 'It’s inside too many other ZIPs. Unpack the outer one first.',
+  notActivity: 'It’s a course, a training plan or daily health data, not a recorded workout.',
+  missingFile: 'Its recording isn’t among the files. Choose the whole ZIP.',
+  indexEncoding: 'It isn’t saved as UTF-8. Use Strava’s original, or save it as “CSV UTF-8”.',
+  indexLayout: 'Its columns or quotes aren’t as Strava writes them. Use Strava’s original.',
+  rowNotExported: 'Strava wrote “#error#” in place of one activity. Export that one by itself.',
+  rowNumber: 'Its distance or time in activities.csv is unclear, as after saving in a spreadsheet.',
+};
+
+export function describeProblem(problem: ArchiveProblem): string {
+  return PROBLEM_MESSAGES[problem];
+}
+
+export function formatFieldNames(fields: readonly (keyof EnteredValues)[]): string {
+  return formatWordList(fields.map((field) => FIELD_NAMES[field]));
+}
+
+/** Returns why `candidate` is not imported as it is, or "" if nothing is wrong with it. */
+export function describeCause(candidate: ImportCandidate, format: DisplayFormat): string {
+  const { problem, invalidValue, missingFields, activityType } = candidate;
+  const verb = missingFields.length > 1 ? 'are' : 'is';
+  return [
+    problem && describeProblem(problem),
+    invalidValue &&
+      describeFormError(invalidValue.code, invalidValue.fieldId, activityType, format),
+    missingFields.length > 0 &&
+      `The ${formatFieldNames(missingFields)} ${verb} missing or unclear.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** For an error that ends the copying or the reading of all the picked files. */
+export function describeImportError(error: unknown, format: DisplayFormat): ErrorText {
+  if (error instanceof StorageError) {
+    return {
+      title: 'Your phone is out of space.',
+      message:
+        'Lapwright needs room for a copy of the files while it imports. Free some up and try again.',
+    };
+  }
+  if (!(error instanceof ArchiveLimitError)) return OPEN_FAILURE;
+  const limits: Record<ArchiveLimit, string> = {
+    entryCount: formatCount(ARCHIVE_LIMITS.entryCount, 'file', format),
+    unpackedBytes: `${ARCHIVE_LIMITS.unpackedBytes / 1024 ** 3} GB of unpacked data`,
+    totalWorkoutCount: formatCount(ARCHIVE_LIMITS.totalWorkoutCount, 'workout', format),
+  };
+  return {
+    title: 'This is too much at once.',
+    message: `Lapwright reads up to ${limits[error.limit]} in one import. Split it into smaller ZIPs.`,
+  };
+}
