@@ -60,6 +60,8 @@ export const WORKOUT_RULES: Record<
       !isCovered ||
       !totals.distance ||
       sum === 0 ||
+      // Pool lengths that add up to within a meter read back from HealthKit as whole ones.
+      Math.abs(sum - totals.distance) <= strictness ||
       isClose(sum, totals.distance, SUM_TOLERANCE * strictness)
     );
   },
