@@ -40,6 +40,8 @@ export class BatchRunner {
 
   readonly getState = (): BatchState | null => this.state;
 
+  readonly isInProgress = (): boolean => this.state !== null && !hasEnded(this.state);
+
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -134,8 +136,7 @@ export class BatchRunner {
   }
 
   private assertNoBatchInProgress(): void {
-    if (!this.state || hasEnded(this.state)) return;
-    throw new BatchInProgressError(`Batch ${this.state.batchId} has not ended`);
+    if (this.isInProgress()) throw new BatchInProgressError('The previous batch has not ended');
   }
 
   private async loadBatch(): Promise<void> {

@@ -5,7 +5,7 @@ import type { TrackFormat } from '@/types/services';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { IMPORT_ITEM_SCHEMA } from './import/importItem';
-import { createWorkoutLabel, WORKOUT_LABEL_SCHEMA } from './workoutLabel';
+import { createWorkoutLabel, WORKOUT_LABEL_SCHEMA, type WorkoutLabel } from './workoutLabel';
 
 const STORED_ITEM_SCHEMA = z.object({
   workout: WORKOUT_LABEL_SCHEMA,
@@ -55,4 +55,9 @@ export function createSelectionItem(summary: WorkoutSummary, action: SelectionAc
 
 export function isExportKind(kind: BatchKind): kind is ExportItem['kind'] {
   return kind === 'export' || kind === 'backup';
+}
+
+export function applyEditToLabel(workout: WorkoutLabel, edit: WorkoutEdit): WorkoutLabel {
+  const { activityType = workout.activityType, timeZone = workout.timeZone, offsetMs = 0 } = edit;
+  return { ...workout, activityType, timeZone, startMs: workout.startMs + offsetMs };
 }

@@ -1,4 +1,3 @@
-import type { SaveErrorCode } from '@/saveJob/saveJob';
 import type { BatchItem } from './batchItem';
 import type { BatchServices, ItemLoader } from './batchServices';
 import type { ImportItem } from './import/importItem';
@@ -29,12 +28,10 @@ export interface BatchRun {
   recordOutcome(itemIndex: number, outcome: ItemOutcome): Promise<void>;
 }
 
-const OBSTACLE_CODES: readonly SaveErrorCode[] = [
-  'quotaExceeded',
-  'locked',
-  'unavailable',
-  'storageFailed',
-];
+/** True for an obstacle that ends without the athlete's help. */
+export function isTemporaryObstacle(problem: ItemProblem): boolean {
+  return hasErrorCode(problem, ['quotaExceeded', 'locked', 'unavailable']);
+}
 
 export function isAccessProblem(problem: ItemProblem): boolean {
   return problem.type === 'beforeHistory' || hasErrorCode(problem, ['accessDenied']);
@@ -43,7 +40,7 @@ export function isAccessProblem(problem: ItemProblem): boolean {
 /** True for a problem that later items would have too, so that the batch waits instead. */
 function isObstacle({ choices }: BatchRun, problem: ItemProblem): boolean {
   if (isAccessProblem(problem)) return !choices.skipsDeniedItems;
-  return hasErrorCode(problem, OBSTACLE_CODES);
+  return isTemporaryObstacle(problem) || hasErrorCode(problem, ['storageFailed']);
 }
 
 /** Throws if `outcome` is a failure with an obstacle, which leaves its item without an outcome. */

@@ -61,11 +61,8 @@ export class BatchItemError extends Error {
   }
 }
 
-export function hasErrorCode(
-  problem: ItemProblem | null,
-  codes: readonly SaveErrorCode[],
-): boolean {
-  return problem?.type === 'save' && codes.includes(problem.errorCode);
+export function hasErrorCode(problem: ItemProblem, codes: readonly SaveErrorCode[]): boolean {
+  return problem.type === 'save' && codes.includes(problem.errorCode);
 }
 
 export function createSaveProblem({ errorCode, errorParts, errorDetails }: SaveError): ItemProblem {

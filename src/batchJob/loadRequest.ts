@@ -2,6 +2,7 @@ import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { isChangedByBatch } from '@/saveJob/planJob';
 import type { SaveRequest, WorkoutChanges } from '@/saveJob/saveJob';
 import { SaveJobError } from '@/saveJob/SaveJobError';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import type { BatchItem } from './batchItem';
 import type { BatchRun, QueuedItem } from './batchRun';
 import { BatchItemError } from './itemOutcome';
@@ -11,6 +12,10 @@ import { readItemRecord } from './readItemRecord';
 /** It follows from the item's position, so every attempt has the same one. */
 function getSaveId(batchId: string, itemIndex: number, outputIndex: number): string {
   return `${batchId}-${itemIndex}-${outputIndex}`;
+}
+
+export function isSavedByBatch({ saveId }: WorkoutSummary, batchId: string): boolean {
+  return saveId?.startsWith(`${batchId}-`) ?? false;
 }
 
 /** Returns the key by which the journal finds the job of `item`. */

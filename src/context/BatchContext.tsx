@@ -1,19 +1,22 @@
-import React, { createContext, useCallback, useEffect, useSyncExternalStore } from 'react';
+import React, { createContext, useEffect, useSyncExternalStore } from 'react';
 import type { BatchState } from '@/batchJob/batch';
-import { useOnForeground } from '@/hooks/useOnForeground';
+import { watchChanges } from '@/batchJob/watchChanges';
 import { useServices } from './ServicesContext';
+import { useBatchLifecycle } from './useBatchLifecycle';
 import { useRequiredContext } from './useRequiredContext';
+import { useWorkoutHistory } from './WorkoutHistoryContext';
 
 const BatchContext = createContext<{ batch: BatchState | null } | null>(null);
 
-/** Continues the stored batch on launch and on return to the foreground. */
+/** Runs the stored batch, and rereads the workouts that it changes. */
 export const BatchProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const { batchRunner } = useServices();
+  const services = useServices();
+  const { batchRunner } = services;
+  const { reloadHistory } = useWorkoutHistory();
   const batch = useSyncExternalStore(batchRunner.subscribe, batchRunner.getState);
 
-  const continueBatch = useCallback(() => void batchRunner.continueBatch(), [batchRunner]);
-  useEffect(continueBatch, [continueBatch]);
-  useOnForeground(continueBatch);
+  useEffect(() => watchChanges(services, reloadHistory), [services, reloadHistory]);
+  useBatchLifecycle(batch);
 
   return <BatchContext value={{ batch }}>{children}</BatchContext>;
 };

@@ -48,7 +48,12 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
     const applyLatestTexts = (summary: WorkoutSummary): WorkoutSummary =>
       applyTexts(summary, textsByKey.get(getWorkoutKey(summary)));
     if (textsByKey.size === 0) return loadedHistory;
-    return { ...loadedHistory, summaries: loadedHistory.summaries.map(applyLatestTexts) };
+    const summaries = loadedHistory.summaries.map(applyLatestTexts);
+    // An import stores a name for each workout, long before the list has it.
+    const isChanged = summaries.some(
+      (summary, index) => summary !== loadedHistory.summaries[index],
+    );
+    return isChanged ? { ...loadedHistory, summaries } : loadedHistory;
   }, [loadedHistory, textsByKey]);
   const replacements = useReplacements(history);
   const summaries = useMemo(() => {

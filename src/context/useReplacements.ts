@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { WorkoutHistory } from '@/history/HistoryLoader';
 import { checkLinks } from '@/history/links/checkLinks';
 import { findReplacements, type Replacements } from '@/history/links/replacedOriginals';
@@ -7,17 +7,23 @@ import { useServices } from './ServicesContext';
 
 /** Pairs the originals in `history` with their copies, and updates the links that it contradicts. */
 export function useReplacements(history: WorkoutHistory): Replacements {
-  const { runner, saveServices, replacementLinks } = useServices();
+  const { runner, batchRunner, saveServices, replacementLinks } = useServices();
   const links = useTableRows(replacementLinks);
   const pendingJobs = useTableRows(saveServices.journal.pendingJobs);
 
+  // The history lags behind a running batch, so each new link would cost a query.
+  const isBatchRunning = useSyncExternalStore(
+    batchRunner.subscribe,
+    () => batchRunner.getState()?.isRunning === true,
+  );
+
   useEffect(() => {
-    if (history.isLoading || history.errorCode || links.size === 0) return;
+    if (isBatchRunning || history.isLoading || history.errorCode || links.size === 0) return;
     // A check that fails runs again when the history is next read.
     runner
       .runExclusively(() => checkLinks(saveServices, replacementLinks, history.summaries))
       .catch(() => undefined);
-  }, [history, links.size, runner, saveServices, replacementLinks]);
+  }, [isBatchRunning, history, links.size, runner, saveServices, replacementLinks]);
 
   return useMemo(
     () => findReplacements(history.summaries, links.values(), pendingJobs.values()),

@@ -9,6 +9,7 @@ import React, { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
+import BatchScreen from '@/screens/Batch/BatchScreen';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
 import ImportScreen from '@/screens/Import/ImportScreen';
@@ -81,6 +82,11 @@ const AppNavigator: React.FC = () => {
           name="SaveResult"
           component={SaveResultScreen}
           options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <AppStack.Screen
+          name="Batch"
+          component={BatchScreen}
+          options={{ animation: 'slide_from_bottom' }}
         />
         <AppStack.Screen name="ShareCard" component={ShareCardScreen} />
         <AppStack.Screen name="Suggestions" component={SuggestionsScreen} />

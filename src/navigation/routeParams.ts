@@ -23,6 +23,7 @@ export type StackRouteParams = {
   };
   Import: undefined;
   SaveResult: undefined;
+  Batch: undefined;
   ShareCard: { workoutId: string };
   Suggestions: undefined;
   Duplicates: { workoutIds: [string, string] };

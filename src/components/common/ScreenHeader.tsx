@@ -13,6 +13,7 @@ import IconButton from './IconButton';
 const LEAVE_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back' },
   dismiss: { icon: ChevronDown, label: 'Close editor' },
+  hide: { icon: ChevronDown, label: 'Hide' },
   close: { icon: X, label: 'Close' },
 };
 

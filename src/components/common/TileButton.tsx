@@ -12,6 +12,8 @@ interface TileButtonProps {
   label: string;
   onPress: () => void;
   isBusy?: boolean;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,24 +24,28 @@ const TileButton: React.FC<TileButtonProps> = ({
   label,
   onPress,
   isBusy = false,
+  isDisabled = false,
+  isDestructive = false,
   accessibilityLabel = label,
   style,
 }) => {
   const { colors } = useTheme();
+  const color = isDestructive ? 'errorText' : 'accent';
+  const backgroundColor = isDestructive ? colors.errorFill : colors.primaryTint;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: colors.primaryTint }, style]}
+      style={[styles.tile, { backgroundColor }, isDisabled && styles.disabled, style]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors.accent} />
       ) : (
-        <Icon size={20} color={colors.accent} />
+        <Icon size={20} color={colors[color]} />
       )}
-      <AppText variant="badge" color="accent" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: CORNER_RADII.card,
   },
+  disabled: { opacity: 0.45 },
 });
 
 export default TileButton;

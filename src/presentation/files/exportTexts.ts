@@ -13,7 +13,7 @@ import { WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatPartNames } from '../format/textFormat';
 
-const FORMAT_DESCRIPTIONS: Record<TrackFormat, string> = {
+export const FORMAT_DESCRIPTIONS: Record<TrackFormat, string> = {
   fit: 'Everything. Best for Strava or Garmin',
   gpx: 'The route, for any map app',
   tcx: 'Laps and sensors, for older apps',

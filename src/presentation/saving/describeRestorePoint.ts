@@ -54,6 +54,10 @@ function describeAvailability(
 ): string {
   if (isSuperseded) return 'Restore the newer change first';
   if (cause === 'unknown') return 'Kept until you clear it';
+  return describeExpiry(expiresAtMs, format, nowMs);
+}
+
+export function describeExpiry(expiresAtMs: number, format: DisplayFormat, nowMs: number): string {
   if (expiresAtMs === Infinity) return 'Kept while the original is there';
   if (expiresAtMs <= nowMs) return 'Expires soon';
   const dayCount = Math.ceil((expiresAtMs - nowMs) / millisecondsInDay);

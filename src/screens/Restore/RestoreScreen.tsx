@@ -6,17 +6,21 @@ import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import WorkoutRow from '@/components/WorkoutRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useShowToast } from '@/context/ToastContext';
+import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
 import type { ScreenProps } from '@/navigation/routeParams';
 import { describeRestorePoint, formatFileSize } from '@/presentation/saving/describeRestorePoint';
-import type { RestorePoint } from '@/saveJob/saveJob';
+import type { BatchRestorePoint, RestorePoint } from '@/saveJob/saveJob';
+import BatchCard from './components/BatchCard';
 import EmptyRestoreList from './components/EmptyRestoreList';
 import RestorePointCard from './components/RestorePointCard';
 import { useRestorePoints } from './hooks/useRestorePoints';
+import UndoSheet from './modals/UndoSheet';
 
 const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   const { getNowMs, runner } = useServices();
@@ -26,6 +30,9 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   const startSaveJob = useStartSaveJob();
   const { status, restorePoints, reloadRestorePoints } = useRestorePoints();
   const [selectedPoint, setSelectedPoint] = useState<RestorePoint | null>(null);
+  const [selectedBatch, setSelectedBatch] = useState<BatchRestorePoint | null>(null);
+  // A running batch relies on its entries in the journal.
+  const isBatchInProgress = useIsBatchInProgress();
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const hasRestorePoints = restorePoints.length > 0;
   const sizeBytes = restorePoints.reduce((sum, point) => sum + point.sizeBytes, 0);
@@ -45,11 +52,28 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
     reloadRestorePoints();
   };
 
+  const renderRestorePoint = (point: RestorePoint | BatchRestorePoint): React.ReactElement =>
+    'batchId' in point ? (
+      <BatchCard restorePoint={point} onUndo={() => setSelectedBatch(point)} />
+    ) : (
+      <RestorePointCard
+        texts={describeRestorePoint(point, format, getNowMs())}
+        actionLabel="Restore"
+        isDisabled={point.isSuperseded}
+        onPress={() => setSelectedPoint(point)}
+      >
+        {point.summaries.map((summary) => (
+          <WorkoutRow key={summary.id} summary={summary} />
+        ))}
+      </RestorePointCard>
+    );
+
   const clearButton = (
     <Button
       label="Clear"
       variant="destructiveLink"
       isCompact
+      isDisabled={isBatchInProgress}
       onPress={() => setIsClearDialogOpen(true)}
     />
   );
@@ -62,14 +86,13 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
       />
       <FlatList
         data={restorePoints}
-        keyExtractor={({ jobId }) => jobId}
-        renderItem={({ item }) => (
-          <RestorePointCard restorePoint={item} onRestore={setSelectedPoint} />
-        )}
+        keyExtractor={(point) => ('batchId' in point ? point.batchId : point.jobId)}
+        renderItem={({ item }) => renderRestorePoint(item)}
         ListHeaderComponent={
           hasRestorePoints ? (
             <AppText variant="secondary" color="body">
-              {`Your workouts as they were before each change. Restoring undoes the whole change. These copies take ${sizeText}.`}
+              Your workouts as they were before each change. Restoring undoes the whole change.
+              {sizeBytes > 0 && ` These copies take ${sizeText}.`}
             </AppText>
           ) : null
         }
@@ -83,6 +106,9 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
           actions={[{ label: 'Restore now', onPress: handleRestore }]}
           onDismiss={() => setSelectedPoint(null)}
         />
+      )}
+      {selectedBatch && (
+        <UndoSheet restorePoint={selectedBatch} onClose={() => setSelectedBatch(null)} />
       )}
       {isClearDialogOpen && (
         <Dialog

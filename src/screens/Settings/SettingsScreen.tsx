@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import React from 'react';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import React, { useState } from 'react';
 import AppText from '@/components/common/AppText';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
@@ -17,6 +18,7 @@ import type { Settings, UnitSystem } from '@/types/settings';
 import AccessSection from './components/AccessSection';
 import PrivacySection from './components/PrivacySection';
 import SettingsRow from './components/SettingsRow';
+import BackupSheet from './modals/BackupSheet';
 
 const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric' },
@@ -31,6 +33,7 @@ const UNIT_HINTS: Record<UnitSystem, string> = {
 const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
   const { appVersion, haptics } = useServices();
   const { settings, saveSettings } = useSettings();
+  const [isBackupOpen, setIsBackupOpen] = useState(false);
 
   const handleChange = (changes: Partial<Settings>): void => {
     haptics.playSelection();
@@ -61,6 +64,12 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
         <SectionHeading title="Your history" />
         <RowGroup>
           <SettingsRow
+            icon={HardDriveDownload}
+            label="Back up workouts"
+            description="All of them in one file, to keep or move"
+            onPress={() => setIsBackupOpen(true)}
+          />
+          <SettingsRow
             icon={ArchiveRestore}
             label="Restore workouts"
             description={`Replaced or deleted in the last ${RESTORE_DAY_COUNT} days`}
@@ -76,6 +85,7 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
           <ListRow label="Lapwright" value={`Version ${appVersion}`} />
         </RowGroup>
       </ScrollBody>
+      {isBackupOpen && <BackupSheet onClose={() => setIsBackupOpen(false)} />}
     </Screen>
   );
 };

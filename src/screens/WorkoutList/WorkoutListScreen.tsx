@@ -8,12 +8,16 @@ import type { FilterSet } from '@/history/search/filter';
 import { EMPTY_FILTER } from '@/history/search/filterWorkouts';
 import type { ScreenProps } from '@/navigation/routeParams';
 import type { FilterChip } from '@/presentation/history/filterChips';
+import BatchBar from './components/BatchBar';
 import ResultList from './components/ResultList';
 import SearchControls from './components/SearchControls';
 import TitleBar from './components/TitleBar';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { useWorkoutSearch } from './hooks/useWorkoutSearch';
 import FilterSheet from './modals/FilterSheet';
+import SelectionActions from './components/SelectionActions';
+import SelectionHeader from './components/SelectionHeader';
+import { useSelectedWorkouts, useSelection } from './hooks/useSelection';
 
 const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation }) => {
   const isFocused = useIsFocused();
@@ -24,6 +28,11 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const workouts = useSearchIndex(listedSummaries);
   const search = useWorkoutSearch(workouts, searchText, filter);
+  const selection = useSelection();
+  const { selectableSummaries, selectedSummaries } = useSelectedWorkouts(
+    search.results,
+    selection.selectedIds,
+  );
 
   // A restored backup or a privacy reset keeps the app's settings but not its health access.
   useEffect(() => {
@@ -51,7 +60,15 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
 
   return (
     <Screen>
-      <TitleBar />
+      {selection.selectedIds ? (
+        <SelectionHeader
+          selectedCount={selectedSummaries.length}
+          selectableSummaries={selectableSummaries}
+          onChange={selection.setSelectedIds}
+        />
+      ) : (
+        <TitleBar />
+      )}
       {(isLoading || listedSummaries.length > 0) && (
         <SearchControls
           searchText={searchText}
@@ -63,9 +80,18 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
       <ResultList
         workouts={workouts}
         search={search}
+        selection={selection}
         onRemoveChip={handleRemoveChip}
         onClearSearch={handleClearSearch}
       />
+      {selection.selectedIds ? (
+        <SelectionActions
+          summaries={selectedSummaries}
+          onStart={() => selection.setSelectedIds(null)}
+        />
+      ) : (
+        <BatchBar />
+      )}
       {isFilterOpen && (
         <FilterSheet
           initialFilter={filter}

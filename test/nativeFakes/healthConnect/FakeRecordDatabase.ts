@@ -79,6 +79,11 @@ export class FakeRecordDatabase {
     for (const record of records) if (record) this.recordsById.delete(record.id);
   }
 
+  deleteAllRecords(): void {
+    this.recordsById.clear();
+    this.idsByUpsertKey.clear();
+  }
+
   /** A replaced record gets a new id, because Health Connect does not promise to keep it. */
   private upsertRecord(record: ParsedRecord, dataOrigin: string): string {
     const upsertKey = getUpsertKey(record, dataOrigin);

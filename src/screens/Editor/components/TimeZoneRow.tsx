@@ -3,7 +3,7 @@ import type { ResetText } from '@/presentation/editor/resetTexts';
 import { formatTimeZone } from '@/presentation/format/dateFormat';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { useEditorControls } from '../hooks/useEditorControls';
-import TimeZoneSheet from '../modals/TimeZoneSheet';
+import TimeZoneSheet from '@/components/TimeZoneSheet';
 import PickerRow from './PickerRow';
 
 interface TimeZoneRowProps {

@@ -3,47 +3,44 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import RowGroup from '@/components/common/RowGroup';
-import WorkoutRow from '@/components/WorkoutRow';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useServices } from '@/context/ServicesContext';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { describeRestorePoint } from '@/presentation/saving/describeRestorePoint';
-import type { RestorePoint } from '@/saveJob/saveJob';
 
 interface RestorePointCardProps {
-  restorePoint: RestorePoint;
-  onRestore: (restorePoint: RestorePoint) => void;
+  texts: { heading: string; availability: string };
+  actionLabel: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+  /** The rows that say which workouts it concerns. */
+  children: React.ReactNode;
 }
 
-const RestorePointCard: React.FC<RestorePointCardProps> = ({ restorePoint, onRestore }) => {
-  const { getNowMs } = useServices();
+const RestorePointCard: React.FC<RestorePointCardProps> = ({
+  texts,
+  actionLabel,
+  isDisabled,
+  onPress,
+  children,
+}) => {
   const isLargeText = useIsLargeText();
-  const { heading, availability } = describeRestorePoint(
-    restorePoint,
-    useDisplayFormat(),
-    getNowMs(),
-  );
   return (
     <RowGroup>
-      {restorePoint.summaries.map((summary) => (
-        <WorkoutRow key={summary.id} summary={summary} />
-      ))}
+      {children}
       <View style={[styles.footer, !isLargeText && styles.row]}>
         <View accessible style={styles.texts}>
           <AppText variant="action" color="body">
-            {heading}
+            {texts.heading}
           </AppText>
           <AppText variant="small" color="secondary">
-            {availability}
+            {texts.availability}
           </AppText>
         </View>
         <Button
-          label="Restore"
+          label={actionLabel}
           variant="tinted"
           isCompact
-          isDisabled={restorePoint.isSuperseded}
-          onPress={() => onRestore(restorePoint)}
+          isDisabled={isDisabled}
+          onPress={onPress}
         />
       </View>
     </RowGroup>

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import React, { useCallback, useState } from 'react';
-import AppText from '@/components/common/AppText';
-import ListRow from '@/components/common/ListRow';
-import RowGroup from '@/components/common/RowGroup';
-import SearchField from '@/components/common/SearchField';
-import Sheet from '@/components/common/Sheet';
-import StateMessage from '@/components/common/StateMessage';
+import AppText from './common/AppText';
+import ListRow from './common/ListRow';
+import RowGroup from './common/RowGroup';
+import SearchField from './common/SearchField';
+import Sheet from './common/Sheet';
+import StateMessage from './common/StateMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useTaskResult } from '@/hooks/useTaskResult';

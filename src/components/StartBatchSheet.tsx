@@ -1,0 +1,69 @@
+import React, { useState } from 'react';
+import type { BatchItem } from '@/batchJob/batchItem';
+import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useStartBatch } from '@/hooks/useStartBatch';
+import { BATCH_IN_PROGRESS_TEXT } from '@/presentation/batch/batchTexts';
+import { formatCount } from '@/presentation/format/textFormat';
+import Button from './common/Button';
+import { FOOTER_BUTTON_STYLE } from './common/FooterBar';
+import Notice from './common/Notice';
+import Sheet from './common/Sheet';
+
+interface StartBatchSheetProps {
+  title: string;
+  /** Starts the label of the button. */
+  verb: string;
+  itemCount: number;
+  isLoading?: boolean;
+  isDestructive?: boolean;
+  createItems: () => Promise<readonly BatchItem[]>;
+  onStart: () => void;
+  onClose: () => void;
+  children: React.ReactNode;
+}
+
+/** A sheet whose button starts a batch. It shows a failure itself, since a toast would lie under it. */
+const StartBatchSheet: React.FC<StartBatchSheetProps> = ({
+  title,
+  verb,
+  itemCount,
+  isLoading = false,
+  isDestructive = false,
+  createItems,
+  onStart,
+  onClose,
+  children,
+}) => {
+  const format = useDisplayFormat();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const startBatch = useStartBatch(setFailureMessage);
+  const [isStarting, setIsStarting] = useState(false);
+  const isBlocked = useIsBatchInProgress() && !isStarting;
+
+  const handleStart = async (): Promise<void> => {
+    setIsStarting(true);
+    if (await startBatch(await createItems())) onStart();
+    else setIsStarting(false);
+  };
+
+  const startButton = (
+    <Button
+      label={itemCount > 0 ? `${verb} ${formatCount(itemCount, 'workout', format)}` : verb}
+      variant={isDestructive ? 'destructive' : 'primary'}
+      isDisabled={isBlocked || itemCount === 0}
+      isBusy={isStarting || isLoading}
+      onPress={handleStart}
+      style={FOOTER_BUTTON_STYLE}
+    />
+  );
+  return (
+    <Sheet title={title} footer={startButton} onClose={onClose}>
+      {failureMessage !== null && <Notice tone="error" message={failureMessage} />}
+      {isBlocked && <Notice message={BATCH_IN_PROGRESS_TEXT} />}
+      {children}
+    </Sheet>
+  );
+};
+
+export default StartBatchSheet;

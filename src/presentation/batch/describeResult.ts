@@ -1,0 +1,104 @@
+import { countOutcomes, type Batch } from '@/batchJob/batch';
+import { isExportKind } from '@/batchJob/batchItem';
+import type { QueuedItem } from '@/batchJob/batchRun';
+import type { ItemOutcome, ItemRemark } from '@/batchJob/itemOutcome';
+import type { DisplayFormat } from '@/types/settings';
+import type { HealthPlatform } from '@/workout/store/healthStore';
+import { formatCount, formatPartNames } from '../format/textFormat';
+import { STORE_TEXTS } from '../store/storeTexts';
+import { BATCH_TEXTS } from './batchTexts';
+import { describeProblem } from './describeProblem';
+
+/** The items that failed, or lack a part in an export, for the same reason. */
+export interface ProblemGroup {
+  /** Follows the number of items: "not imported". */
+  label: string;
+  message: string;
+  items: QueuedItem[];
+}
+
+function describeUnreadParts(
+  { missingParts = [], remarks = [] }: Exclude<ItemOutcome, { state: 'failed' }>,
+  storeName: string,
+): Omit<ProblemGroup, 'items'> | null {
+  if (missingParts.length === 0) return null;
+  return {
+    label: `without ${formatPartNames(missingParts)}`,
+    message: remarks.includes('routeConsent')
+      ? `${storeName} needs your permission for each route of another app. Retry asks for it.`
+      : `Lapwright couldn’t read that from ${storeName}. Check its access in Settings, then retry.`,
+  };
+}
+
+export function groupProblems(
+  { kind, items, outcomes }: Batch,
+  platform: HealthPlatform,
+  format: DisplayFormat,
+): ProblemGroup[] {
+  const describeItem = ({ item, index }: QueuedItem): Omit<ProblemGroup, 'items'> | null => {
+    const outcome = outcomes[index];
+    if (outcome?.state === 'failed') {
+      const message = describeProblem(outcome.problem, platform, format, item.workout.activityType);
+      return { label: `not ${BATCH_TEXTS[kind].participle}`, message };
+    }
+    return outcome && isExportKind(kind)
+      ? describeUnreadParts(outcome, STORE_TEXTS[platform].storeName)
+      : null;
+  };
+
+  const groupsByText = new Map<string, ProblemGroup>();
+  items.forEach((item, index) => {
+    const texts = describeItem({ item, index });
+    if (!texts) return;
+    const group = groupsByText.get(texts.label + texts.message) ?? { ...texts, items: [] };
+    group.items.push({ item, index });
+    groupsByText.set(texts.label + texts.message, group);
+  });
+  return [...groupsByText.values()];
+}
+
+function describeArchive({ kind, status }: Batch): string {
+  if (status === 'stopped') return 'No file was made. Your workouts are unchanged.';
+  return kind === 'backup'
+    ? 'Save the file somewhere other than this phone. It has your routes and notes, so keep it private. Import brings it back, on iPhone or Android.'
+    : 'One ZIP file, with a file for each workout and an index. Routes are complete, with their start and end.';
+}
+
+/** Returns what the athlete should know about the items that succeeded. */
+export function describeRemarks(
+  batch: Batch,
+  platform: HealthPlatform,
+  format: DisplayFormat,
+): string[] {
+  if (isExportKind(batch.kind))
+    return countOutcomes(batch, 'done') > 0 ? [describeArchive(batch)] : [];
+  const { storeName } = STORE_TEXTS[platform];
+  const outcomes = batch.outcomes.flatMap((outcome) => (outcome?.state === 'done' ? outcome : []));
+  const incompleteOutcomes = outcomes.filter(({ missingParts }) => missingParts?.length);
+  const missingParts = new Set(incompleteOutcomes.flatMap((outcome) => outcome.missingParts ?? []));
+  const remarks = outcomes.flatMap((outcome) => outcome.remarks ?? []);
+  const countRemark = (remark: ItemRemark): number =>
+    remarks.filter((other) => other === remark).length;
+
+  const countedTexts: [count: number, text: string][] = [
+    [
+      countRemark('unverified'),
+      'saved, but not checked, because some read access is off. The original stays too',
+    ],
+    [countOutcomes(batch, 'unchanged'), 'nothing to change'],
+    [
+      incompleteOutcomes.length,
+      `saved without ${formatPartNames([...missingParts])}, where ${storeName} can’t store that`,
+    ],
+    [countRemark('activityType'), `saved as the closest activity that ${storeName} has`],
+    [countRemark('routePoints'), `route simplified to fit ${storeName}`],
+    [countRemark('distanceSamples'), `${storeName} keeps only the total distance for the activity`],
+    [countRemark('lapDistances'), 'laps saved without their distances'],
+    [countRemark('markers'), 'saved without the moments that you marked'],
+    [countRemark('setExercises'), 'sets saved without their exercises'],
+    [countRemark('uncopiedData'), 'the original has extra details that no copy can hold'],
+  ];
+  return countedTexts
+    .filter(([count]) => count > 0)
+    .map(([count, text]) => `${formatCount(count, 'workout', format)}: ${text}.`);
+}

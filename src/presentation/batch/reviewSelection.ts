@@ -1,0 +1,167 @@
+import type { WorkoutEdit } from '@/batchJob/batchItem';
+import { listEditCommands } from '@/batchJob/loadEdit';
+import { isOwnWorkout } from '@/saveJob/ownWorkouts';
+import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import type { DisplayFormat } from '@/types/settings';
+import { forEachBatch } from '@/utils/batches';
+import type { Task } from '@/utils/task';
+import { findImplausibleTotals } from '@/workout/detectors/findImplausibleTotals';
+import type { ActivityType } from '@/workout/model/activity';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
+import { METRIC_DEFINITIONS, METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { AccessStatus, HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
+import { isKindEditable, isKindTransferable } from '@/workout/store/metricAvailability';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatCount, formatPartNames } from '../format/textFormat';
+import { STORE_TEXTS } from '../store/storeTexts';
+
+/** Finding a zone's offset costs far more than the usual work on an item. */
+const REVIEW_BATCH_SIZE = 50;
+
+/** What happens to a part of the selection. */
+interface ReviewRow {
+  count: number;
+  /** Follows `count`. */
+  label: string;
+  description: string;
+}
+
+export interface SelectionReview {
+  /** The workouts that become items. */
+  summaries: readonly WorkoutSummary[];
+  rows: ReviewRow[];
+  warnings: string[];
+}
+
+function isTooFast(
+  { durationSec, distanceM }: WorkoutSummary,
+  activityType: ActivityType,
+): boolean {
+  const timeline = { startMs: 0, endMs: durationSec * 1000 };
+  const totals = { distance: distanceM ?? 0 };
+  return findImplausibleTotals({ ...EMPTY_CONTENT, ...timeline, activityType, totals }).length > 0;
+}
+
+/** A summary does not say which metrics a workout has, so this names all that its activity can have. */
+function describeDroppedKinds(
+  summaries: readonly WorkoutSummary[],
+  toType: ActivityType,
+  capabilities: StoreCapabilities,
+): string | false {
+  const fromTypes = [...new Set(summaries.map((summary) => summary.activityType))];
+  const kinds = METRIC_KINDS.filter((kind) => !METRIC_DEFINITIONS[kind].isCarried).filter((kind) =>
+    fromTypes.some(
+      (fromType) =>
+        isKindEditable(kind, fromType, capabilities) &&
+        !isKindTransferable(kind, fromType, toType, capabilities),
+    ),
+  );
+  const { label } = ACTIVITY_APPEARANCE[toType];
+  return (
+    kinds.length > 0 && `Changing to ${label} can remove a workout’s ${formatPartNames(kinds)}.`
+  );
+}
+
+export function* reviewEdit(
+  store: HealthStore,
+  selection: readonly WorkoutSummary[],
+  edit: WorkoutEdit,
+  format: DisplayFormat,
+  nowMs: number,
+): Task<SelectionReview> {
+  const { capabilities } = store;
+  const { activityType, offsetMs = 0 } = edit;
+  const summaries: WorkoutSummary[] = [];
+  const counts = { own: 0, foreign: 0, unchanged: 0, future: 0, tooFast: 0 };
+  const addSummary = (summary: WorkoutSummary): void => {
+    if (listEditCommands(summary, edit, capabilities).length === 0) {
+      counts.unchanged += 1;
+    } else if (offsetMs !== 0 && summary.endMs + offsetMs > nowMs) {
+      counts.future += 1;
+    } else {
+      summaries.push(summary);
+      counts[isOwnWorkout(store, summary) ? 'own' : 'foreign'] += 1;
+      if (activityType && isTooFast(summary, activityType)) counts.tooFast += 1;
+    }
+  };
+  yield* forEachBatch(
+    selection.length,
+    (from, to) => selection.slice(from, to).forEach(addSummary),
+    REVIEW_BATCH_SIZE,
+  );
+
+  const { storeName } = STORE_TEXTS[capabilities.platform];
+  const rows = [
+    {
+      count: counts.own,
+      label: 'from Lapwright',
+      description: 'Each is replaced by its new version.',
+    },
+    {
+      count: counts.foreign,
+      label: 'from other apps',
+      description: `Each becomes a copy, with an original for you to remove in ${storeName}.`,
+    },
+    { count: counts.unchanged, label: 'already like this', description: 'Left out.' },
+    { count: counts.future, label: 'would end in the future', description: 'Left out.' },
+  ];
+  const warnings = [
+    activityType !== undefined && describeDroppedKinds(summaries, activityType, capabilities),
+    counts.tooFast > 0 &&
+      `${formatCount(counts.tooFast, 'workout', format)} would beat the world record for this activity.`,
+  ];
+  return {
+    summaries,
+    rows: rows.filter(({ count }) => count > 0),
+    warnings: warnings.filter((text) => text !== false),
+  };
+}
+
+/** `copies` are the workouts that stand for an original which is still in the store. */
+export function reviewDeletion(
+  store: HealthStore,
+  selection: readonly WorkoutSummary[],
+  copies: readonly WorkoutSummary[],
+): SelectionReview {
+  const summaries = selection.filter((summary) => isOwnWorkout(store, summary));
+  const { storeName } = STORE_TEXTS[store.capabilities.platform];
+  const rows = [
+    {
+      count: summaries.length,
+      label: 'from Lapwright',
+      description: `Deleted from ${storeName}. Restore can undo that for ${RESTORE_DAY_COUNT} days.`,
+    },
+    {
+      count: selection.length - summaries.length,
+      label: 'from other apps',
+      description: `Left out. Only you can delete another app’s workout, in ${storeName}.`,
+    },
+  ];
+  const copyIds = new Set(copies.map(({ id }) => id));
+  const warnings = summaries.some(({ id }) => copyIds.has(id))
+    ? ['Where you delete a fixed copy, its original counts again.']
+    : [];
+  return { summaries, rows: rows.filter(({ count }) => count > 0), warnings };
+}
+
+/** Returns what an export of `selection` is known or likely to lack, before any of it is read. */
+export function describeExportGaps(
+  store: HealthStore,
+  selection: readonly WorkoutSummary[],
+  deniedReads: AccessStatus['deniedReads'],
+  format: DisplayFormat,
+): string[] {
+  const { platform } = store.capabilities;
+  const { storeName } = STORE_TEXTS[platform];
+  const routeCount = selection.filter(
+    (summary) => summary.hasRoute && !isOwnWorkout(store, summary),
+  ).length;
+  return [
+    deniedReads.length > 0 &&
+      `Access to ${formatPartNames(deniedReads)} is off in ${storeName}, so the file won’t have that.`,
+    platform === 'healthConnect' &&
+      routeCount > 0 &&
+      `${formatCount(routeCount, 'route', format)} from other apps may need your permission. You can give it before the file is made.`,
+  ].filter((text) => text !== false);
+}

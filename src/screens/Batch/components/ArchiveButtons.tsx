@@ -1,0 +1,72 @@
+import Share from 'lucide-react-native/icons/share';
+import React, { useState } from 'react';
+import type { Batch } from '@/batchJob/batch';
+import { packArchive } from '@/batchJob/export/packArchive';
+import Button from '@/components/common/Button';
+import Dialog from '@/components/common/Dialog';
+import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
+import { useServices } from '@/context/ServicesContext';
+import { useShowToast } from '@/context/ToastContext';
+import { useFileExport } from '@/hooks/useFileExport';
+import { buildArchiveName } from '@/presentation/batch/batchTexts';
+
+interface ArchiveButtonsProps {
+  batch: Batch;
+  onDone: () => void;
+}
+
+/** Shares the ZIP file of an export or a backup. Done asks first while it has not been shared. */
+const ArchiveButtons: React.FC<ArchiveButtonsProps> = ({ batch, onDone }) => {
+  const services = useServices();
+  const { exportFiles, getNowMs } = services;
+  const { runningJobName, runExport } = useFileExport<'zip'>(useShowToast());
+  const [isShared, setIsShared] = useState(false);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+
+  const handleShare = (): void =>
+    void runExport({
+      name: 'zip',
+      createFile: (yieldControl) =>
+        exportFiles.writeTrackFile(
+          buildArchiveName(batch.kind, getNowMs()),
+          'zip',
+          packArchive({ ...services, yieldControl }, batch),
+        ),
+      deliverFile: (file) => exportFiles.shareFile(file).then(() => setIsShared(true)),
+      failureSentence: 'The file couldn’t be made. It can hold up to 4 GB.',
+    });
+
+  const handleDiscard = (): void => {
+    setIsDiscardDialogOpen(false);
+    onDone();
+  };
+
+  return (
+    <>
+      <Button
+        label="Done"
+        variant={isShared ? 'primary' : 'tinted'}
+        onPress={isShared ? onDone : () => setIsDiscardDialogOpen(true)}
+        style={FOOTER_BUTTON_STYLE}
+      />
+      <Button
+        label="Save or share"
+        icon={Share}
+        variant={isShared ? 'tinted' : 'primary'}
+        isBusy={runningJobName !== null}
+        onPress={handleShare}
+        style={FOOTER_BUTTON_STYLE}
+      />
+      {isDiscardDialogOpen && (
+        <Dialog
+          title={`Discard this ${batch.kind}?`}
+          message="It isn’t saved anywhere yet. Your workouts stay as they are."
+          actions={[{ label: 'Discard', variant: 'destructive', onPress: handleDiscard }]}
+          onDismiss={() => setIsDiscardDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ArchiveButtons;

@@ -1,0 +1,62 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import React, { useEffect } from 'react';
+import { isAccessProblem, isTemporaryObstacle } from '@/batchJob/batchRun';
+import type { ItemProblem } from '@/batchJob/itemOutcome';
+import AccessBanner from '@/components/AccessBanner';
+import Button from '@/components/common/Button';
+import Notice from '@/components/common/Notice';
+import { useAccess } from '@/context/AccessContext';
+import { useServices } from '@/context/ServicesContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { describeProblem } from '@/presentation/batch/describeProblem';
+
+interface ObstacleNoticeProps {
+  obstacle: ItemProblem;
+}
+
+/** Says why a batch waits, and offers what can end the wait. */
+const ObstacleNotice: React.FC<ObstacleNoticeProps> = ({ obstacle }) => {
+  const { batchRunner, healthStore } = useServices();
+  const { accessStatus, refreshAccess, requestAccess } = useAccess();
+  const message = describeProblem(obstacle, healthStore.capabilities.platform, useDisplayFormat());
+  const resumeBatch = (): void => void batchRunner.resumeBatch();
+
+  useEffect(() => {
+    if (isAccessProblem(obstacle)) void refreshAccess();
+  }, [obstacle, refreshAccess]);
+
+  if (isTemporaryObstacle(obstacle)) {
+    return (
+      <Notice
+        tone="info"
+        icon={Hourglass}
+        message={message}
+        action={{ label: 'Try now', onPress: resumeBatch }}
+      />
+    );
+  }
+  if (!isAccessProblem(obstacle)) {
+    return <Notice message={message} action={{ label: 'Retry', onPress: resumeBatch }} />;
+  }
+
+  const canAllow = obstacle.type !== 'beforeHistory' || !accessStatus?.isHistoryLimitFixed;
+  const handleAllow = (): void => void requestAccess().then(resumeBatch, resumeBatch);
+  return (
+    <>
+      <Notice
+        message={message}
+        action={canAllow ? { label: 'Allow', onPress: handleAllow } : undefined}
+      />
+      {accessStatus?.state === 'granted' && (
+        <Button
+          label="Skip those workouts"
+          variant="tinted"
+          onPress={() => void batchRunner.resumeBatch({ skipsDeniedItems: true })}
+        />
+      )}
+      {canAllow && <AccessBanner tone="hint" title="If no prompt appears" />}
+    </>
+  );
+};
+
+export default ObstacleNotice;

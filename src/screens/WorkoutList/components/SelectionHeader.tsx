@@ -1,0 +1,49 @@
+import React from 'react';
+import Button from '@/components/common/Button';
+import ScreenHeader from '@/components/common/ScreenHeader';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatDecimal } from '@/utils/numberFormat';
+import type { WorkoutSummary } from '@/workout/model/workout';
+import type { Selection } from '../hooks/useSelection';
+
+interface SelectionHeaderProps {
+  selectedCount: number;
+  selectableSummaries: readonly WorkoutSummary[];
+  onChange: Selection['setSelectedIds'];
+}
+
+const SelectionHeader: React.FC<SelectionHeaderProps> = ({
+  selectedCount,
+  selectableSummaries,
+  onChange,
+}) => {
+  const title = `${formatDecimal(selectedCount, 0, useDisplayFormat())} selected`;
+  const isAllSelected = selectedCount > 0 && selectedCount === selectableSummaries.length;
+  // Until the oldest workout is loaded, "all" would be only some.
+  const { isLoading } = useWorkoutHistory();
+  useAnnouncement(title);
+
+  const toggleButton = (
+    <Button
+      label={isAllSelected ? 'Select none' : 'Select all'}
+      variant="link"
+      isCompact
+      isBusy={isLoading}
+      onPress={() =>
+        onChange(new Set(isAllSelected ? [] : selectableSummaries.map(({ id }) => id)))
+      }
+    />
+  );
+  return (
+    <ScreenHeader
+      title={title}
+      leaveKind="close"
+      onLeave={() => onChange(null)}
+      trailing={toggleButton}
+    />
+  );
+};
+
+export default SelectionHeader;
