@@ -67,6 +67,40 @@ describe('HistoryLoader.reloadRange', () => {
     );
   });
 
+  it('publishes a long history each time that it has doubled', async () => {
+    const { states } = await loadWholeHistory(3000);
+
+    expect(states.map(({ summaries }) => summaries.length)).toEqual([
+      50, 150, 352, 758, 1758, 3000,
+    ]);
+  });
+
+  it('lists a workout once after its app has moved it to another page', async () => {
+    const { store, loader, getHistory, getIds, ids } = await loadWholeHistory(3);
+    const movedSummary = { ...getHistory().summaries[2], ...buildPastRange(0) };
+    jest.spyOn(store, 'listWorkouts').mockResolvedValueOnce([movedSummary]);
+
+    await loader.reloadRange({ fromMs: movedSummary.startMs });
+
+    expect(getIds()).toEqual([ids[2], ids[0], ids[1]]);
+  });
+
+  it('agrees with the store after any additions and deletions', async () => {
+    const numbers = fc.uniqueArray(fc.nat(199), { maxLength: 80, size: 'max' });
+
+    await fc.assert(
+      fc.asyncProperty(numbers, numbers, async (deletedIndexes, addedDayCounts) => {
+        const { store, loader, loadRemainingPages, getHistory, ids } = await loadWholeHistory(200);
+        for (const index of deletedIndexes) await store.deleteWorkout(ids[index]);
+        for (const dayCount of addedDayCounts) seedPastRun(store, dayCount + 0.5);
+        await loader.reloadRange();
+        await loadRemainingPages();
+        expect(getHistory().summaries).toEqual(await store.listWorkouts({}));
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  });
+
   it('keeps the loaded workouts when a later page fails', async () => {
     const { store, loadRemainingPages, getHistory } = await loadFirstPage(120);
     store.injectFailure('listWorkouts', 'quotaExceeded');

@@ -4,11 +4,11 @@ import type { HealthStore, WorkoutQuery } from '@/workout/store/healthStore';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
 import {
   FIRST_PAGE_SIZE,
-  mergeHistoryPage,
   readHistoryPage,
   type HistoryPage,
   type PageQuery,
 } from './historyPaging';
+import { LoadedSummaries } from './LoadedSummaries';
 
 export interface WorkoutHistory {
   /** Newest first. */
@@ -42,6 +42,7 @@ function isUnbounded({ fromMs, toMs }: StartTimeRange): boolean {
  */
 export class HistoryLoader {
   private history = INITIAL_HISTORY;
+  private loaded = new LoadedSummaries();
   private pendingReads: PendingRead[] = [];
   private latestLoadId = 0;
   private lastReloadedRange: StartTimeRange = {};
@@ -97,24 +98,28 @@ export class HistoryLoader {
   }
 
   private applyPage(page: HistoryPage): void {
-    const summaries = mergeHistoryPage(this.history.summaries, page);
+    const hasChanges = this.loaded.mergePage(page);
     const [read] = this.pendingReads;
-    const isUpToDate = read.stopsWhenUnchanged && summaries === this.history.summaries;
-    if (page.nextQuery && !isUpToDate) read.query = page.nextQuery;
+    const nextQuery = read.stopsWhenUnchanged && !hasChanges ? null : page.nextQuery;
+    if (nextQuery) read.query = nextQuery;
     else this.pendingReads.shift();
-    const isLoading = this.history.isLoading && this.pendingReads.length > 0;
-    this.updateHistory({ summaries, isLoading });
+
+    // Each update makes its readers pass over the whole history, so one for each page is quadratic.
+    const isMiddlePage = page.query.limit !== FIRST_PAGE_SIZE && nextQuery !== null;
+    if (isMiddlePage && this.loaded.getCount() < 2 * this.history.summaries.length) return;
+    this.updateHistory({ isLoading: this.history.isLoading && this.pendingReads.length > 0 });
   }
 
   private applyError(errorCode: HealthStoreErrorCode): void {
     if (errorCode !== 'accessDenied') return this.updateHistory({ isLoading: false, errorCode });
     // Health data must not stay on screen once access to it is revoked.
     this.pendingReads = [createRead({})];
-    this.updateHistory({ summaries: [], isLoading: false, errorCode });
+    this.loaded = new LoadedSummaries();
+    this.updateHistory({ isLoading: false, errorCode });
   }
 
-  private updateHistory(changes: Partial<WorkoutHistory>): void {
-    this.history = { ...this.history, ...changes };
+  private updateHistory(changes: Partial<Omit<WorkoutHistory, 'summaries'>>): void {
+    this.history = { ...this.history, ...changes, summaries: this.loaded.getSnapshot() };
     this.onChange(this.history);
   }
 }

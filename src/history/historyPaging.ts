@@ -27,39 +27,3 @@ export async function readHistoryPage(store: HealthStore, query: PageQuery): Pro
   const limit = Math.min(2 * query.limit, MAX_PAGE_SIZE) + repeatedCount;
   return { query, summaries, nextQuery: { ...query, toMs, limit } };
 }
-
-/** Returns true when `page` holds every stored workout that starts at `startMs`. */
-function isCoveredByPage(startMs: number, { query, nextQuery }: HistoryPage): boolean {
-  const { fromMs = -Infinity, toMs = Infinity } = query;
-  return startMs >= fromMs && startMs <= toMs && startMs > (nextQuery?.toMs ?? -Infinity);
-}
-
-function isSameSummary(first: WorkoutSummary, second: WorkoutSummary | undefined): boolean {
-  const fieldNames = Object.keys(first) as (keyof WorkoutSummary)[];
-  return fieldNames.every((fieldName) => first[fieldName] === second?.[fieldName]);
-}
-
-/**
- * Replaces the part of `summaries` that `page` covers and keeps the rest, so the list never shrinks
- * during a reload. Returns `summaries` itself when the page changes nothing.
- */
-export function mergeHistoryPage(
-  summaries: readonly WorkoutSummary[],
-  page: HistoryPage,
-): readonly WorkoutSummary[] {
-  const pageSummariesById = new Map(page.summaries.map((summary) => [summary.id, summary]));
-  const newer: WorkoutSummary[] = [];
-  const replaced: WorkoutSummary[] = [];
-  const older: WorkoutSummary[] = [];
-  for (const summary of summaries) {
-    const { id, startMs } = summary;
-    if (pageSummariesById.has(id) || isCoveredByPage(startMs, page)) replaced.push(summary);
-    else if (startMs > (page.query.toMs ?? Infinity)) newer.push(summary);
-    else older.push(summary);
-  }
-
-  const isUnchanged =
-    replaced.length === page.summaries.length &&
-    replaced.every((summary) => isSameSummary(summary, pageSummariesById.get(summary.id)));
-  return isUnchanged ? summaries : newer.concat(page.summaries, older);
-}
