@@ -11,7 +11,7 @@ import { RECORDERS } from './workoutPlan';
 const WORKOUT_COUNT_PER_YEAR = 52 * WEEKLY_SCHEDULE.length;
 
 /** The days of the sample year that never synced, counted back from its newest workout. */
-const GAP_DAY_COUNTS = { newest: 63, oldest: 72 };
+const GAP_DAY_COUNTS = { newest: 56, oldest: 65 };
 
 /** Events that replace the scheduled workout with the same index. */
 const EVENTS_BY_INDEX: Record<number, (PlanStats & { title: string }) | undefined> = {

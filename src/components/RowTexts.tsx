@@ -12,7 +12,7 @@ interface RowTextsProps {
   subtitle: string;
   /** False cuts a long `subtitle` short, so that all rows have one height. */
   canSubtitleWrap?: boolean;
-  headline: Measurement;
+  headline: Measurement | Measurement[];
   detail: string;
   isMuted?: boolean;
 }

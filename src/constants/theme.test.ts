@@ -41,6 +41,8 @@ describe.each(Object.entries(THEME_COLORS))('%s theme', (_scheme, colors) => {
     ['onRaised', 'raised'],
     ['secondary', 'selectedRow'],
     ['noticeText', 'noticeFill'],
+    ['noticeText', 'gapFill'],
+    ['accent', 'noticeFill'],
     ['success', 'successFill'],
     ['errorText', 'errorFill'],
   ])('has a contrast of 4.5 for %s on %s', (foreground, background) => {

@@ -33,6 +33,9 @@ const LIGHT_COLORS = {
   noticeFill: '#fffbeb',
   noticeBorder: '#fde68a',
   noticeText: '#92400e',
+  /** Days without workouts: behind the numerals of a calendar, and as a mark of its own. */
+  gapFill: '#fef3c7',
+  gapMark: '#fbbf24',
   distance: '#2563eb',
   pace: '#0f766e',
   elevation: '#15803d',
@@ -85,6 +88,8 @@ const DARK_COLORS: ThemeColors = {
   noticeFill: '#271a06',
   noticeBorder: '#533608',
   noticeText: '#fcd34d',
+  gapFill: '#3a2708',
+  gapMark: '#fde047',
   distance: '#60a5fa',
   pace: '#2dd4bf',
   elevation: '#4ade80',
@@ -128,6 +133,7 @@ export const TEXT_VARIANTS = {
   secondary: { fontSize: 14, lineHeight: 19 },
   action: { fontSize: 14, fontWeight: '600' },
   small: { fontSize: 13, lineHeight: 17 },
+  axis: { fontSize: 12 },
   badge: { fontSize: 12, fontWeight: '600' },
   caption: { fontSize: 12, fontWeight: '600', letterSpacing: 0.5, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle>;

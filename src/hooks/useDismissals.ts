@@ -9,13 +9,13 @@ import {
   updateDismissals,
   type Dismissal,
 } from '@/history/suggestions/dismissals';
-import type { Suggestion } from '@/history/suggestions/suggestion';
+import type { Dismissible } from '@/history/suggestions/suggestion';
 import { createPromiseQueue } from '@/utils/promiseQueue';
 
 export interface Dismissals {
-  isDismissed: (suggestion: Suggestion) => boolean;
-  dismissSuggestion: (suggestion: Suggestion) => void;
-  restoreSuggestion: (suggestion: Suggestion) => void;
+  isDismissed: (suggestion: Dismissible) => boolean;
+  dismissSuggestion: (suggestion: Dismissible) => void;
+  restoreSuggestion: (suggestion: Dismissible) => void;
 }
 
 export function useDismissals(): Dismissals {

@@ -12,6 +12,8 @@ import { useTheme } from '@/context/ThemeContext';
 import BatchScreen from '@/screens/Batch/BatchScreen';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
+import HistoryScreen from '@/screens/History/HistoryScreen';
+import PeriodWorkoutsScreen from '@/screens/History/PeriodWorkoutsScreen';
 import ImportScreen from '@/screens/Import/ImportScreen';
 import OriginalsScreen from '@/screens/Originals/OriginalsScreen';
 import PermissionIntroScreen from '@/screens/PermissionIntro/PermissionIntroScreen';
@@ -62,6 +64,8 @@ const AppNavigator: React.FC = () => {
       >
         <AppStack.Screen name="PermissionIntro" component={PermissionIntroScreen} />
         <AppStack.Screen name="WorkoutList" component={WorkoutListScreen} />
+        <AppStack.Screen name="History" component={HistoryScreen} />
+        <AppStack.Screen name="PeriodWorkouts" component={PeriodWorkoutsScreen} />
         <AppStack.Screen
           name="WorkoutDetail"
           component={WorkoutDetailScreen}

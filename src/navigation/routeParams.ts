@@ -3,11 +3,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { RepairTool } from '@/editor/commands/command';
+import type { Period } from '@/history/totals/period';
 import type { CleanUpKind } from '@/workout/detectors/findings';
+import type { ActivityType } from '@/workout/model/activity';
 
 export type StackRouteParams = {
   PermissionIntro: undefined;
   WorkoutList: undefined;
+  History: undefined;
+  PeriodWorkouts: { period: Period; activityType?: ActivityType };
   WorkoutDetail: { workoutId: string };
   /** Without `workoutId` the editor creates a new workout. */
   Editor: {

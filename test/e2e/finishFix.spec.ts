@@ -10,8 +10,8 @@ async function readNumber(page: Page, pattern: RegExp) {
 }
 
 async function readListNumbers(page: Page) {
-  const weeksText = await page.getByText('Last 12 weeks').locator('..').textContent();
-  const [, hours, minutes = 0] = /(\d+) h(?:(\d+) min)?/.exec(weeksText);
+  const weeksText = await page.getByLabel(/^See history/).getAttribute('aria-label');
+  const [, hours, minutes = 0] = /(\d+) h(?: (\d+) min)?/.exec(weeksText);
   return {
     suggestionCount: await readNumber(page, /^(\d+) (workouts may need a fix|to check)$/),
     totalMinutes: Number(hours) * 60 + Number(minutes),

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { CORNER_RADII, MIN_TOUCH_SIZE } from '@/constants/theme';
+import { CORNER_RADII, MIN_TOUCH_SIZE, type ColorToken } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import Touchable from './Touchable';
 
@@ -10,6 +10,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'plain' | 'outlined' | 'primary';
+  color?: ColorToken;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +20,7 @@ const IconButton: React.FC<IconButtonProps> = ({
   label,
   onPress,
   variant = 'plain',
+  color = variant === 'primary' ? 'onPrimary' : 'text',
   isDisabled = false,
   style,
 }) => {
@@ -35,10 +37,7 @@ const IconButton: React.FC<IconButtonProps> = ({
       onPress={() => onPress()}
       style={[styles.button, variantStyles[variant], isDisabled && styles.disabled, style]}
     >
-      <Icon
-        size={variant === 'outlined' ? 20 : 24}
-        color={variant === 'primary' ? colors.onPrimary : colors.text}
-      />
+      <Icon size={variant === 'outlined' ? 20 : 24} color={colors[color]} />
     </Touchable>
   );
 };

@@ -8,7 +8,8 @@ const MIN_UNIT_FONT_SIZE = 13;
 const UNIT_SIZE_RATIO = 0.45;
 
 interface MeasurementTextProps {
-  measurement: Measurement;
+  /** Several make one value, as in "2 h 3 min". */
+  measurement: Measurement | Measurement[];
   variant?: TextVariant;
   color?: ColorToken;
   style?: StyleProp<TextStyle>;
@@ -24,12 +25,16 @@ const MeasurementText: React.FC<MeasurementTextProps> = ({
   const fontSize = Math.max(MIN_UNIT_FONT_SIZE, TEXT_VARIANTS[variant].fontSize * UNIT_SIZE_RATIO);
   return (
     <AppText variant={variant} color={color} style={style}>
-      {measurement.value}
-      {measurement.unit !== '' && (
-        <AppText variant={variant} color="secondary" style={[styles.unit, { fontSize }]}>
-          {` ${measurement.unit}`}
-        </AppText>
-      )}
+      {[measurement].flat().map(({ value, unit }, index) => (
+        <React.Fragment key={index}>
+          {index > 0 ? ` ${value}` : value}
+          {unit !== '' && (
+            <AppText variant={variant} color="secondary" style={[styles.unit, { fontSize }]}>
+              {` ${unit}`}
+            </AppText>
+          )}
+        </React.Fragment>
+      ))}
     </AppText>
   );
 };

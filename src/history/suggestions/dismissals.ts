@@ -5,7 +5,7 @@ import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { parseStoredJson } from '@/utils/storedJson';
 import { getOverlapMs } from '@/utils/timeRanges';
-import type { Suggestion } from './suggestion';
+import type { Dismissible } from './suggestion';
 
 const DISMISSALS_KEY = 'lapwright.dismissedSuggestions';
 const MIN_OVERLAP_FRACTION = 0.5;
@@ -36,16 +36,16 @@ const STORED_DISMISSALS_SCHEMA = z.union([
 ]);
 
 /** Two kinds ask for a trim, so one dismissal answers both. */
-function getTopic({ kind }: Suggestion): string {
+function getTopic({ kind }: Dismissible): string {
   return kind === 'unusualPace' || kind === 'idleEdges' ? 'trim' : kind;
 }
 
 /** Equal for suggestions that ask the same of the same workouts. */
-export function getSuggestionKey(suggestion: Suggestion): string {
+export function getSuggestionKey(suggestion: Dismissible): string {
   return [getTopic(suggestion), ...suggestion.workouts.map(({ id }) => id)].join(':');
 }
 
-export function createDismissal(suggestion: Suggestion): Dismissal {
+export function createDismissal(suggestion: Dismissible): Dismissal {
   const workouts = suggestion.workouts.map(({ startMs, endMs }) => ({ startMs, endMs }));
   return { topic: getTopic(suggestion), workouts };
 }
@@ -62,7 +62,7 @@ function isSameWorkout(
   );
 }
 
-export function coversSuggestion({ topic, workouts }: Dismissal, suggestion: Suggestion): boolean {
+export function coversSuggestion({ topic, workouts }: Dismissal, suggestion: Dismissible): boolean {
   return (
     topic === getTopic(suggestion) &&
     suggestion.workouts.every((workout) => workouts.some((known) => isSameWorkout(known, workout)))
@@ -72,8 +72,8 @@ export function coversSuggestion({ topic, workouts }: Dismissal, suggestion: Sug
 /** Returns a test that compares a suggestion only with the dismissals of the days around it. */
 export function createDismissalPredicate(
   dismissals: readonly Dismissal[],
-): (suggestion: Suggestion) => boolean {
-  const getStartMs = ({ workouts }: Dismissal | Suggestion): number => workouts[0]?.startMs ?? 0;
+): (suggestion: Dismissible) => boolean {
+  const getStartMs = ({ workouts }: Dismissal | Dismissible): number => workouts[0]?.startMs ?? 0;
   const sorted = [...dismissals].sort((first, second) => getStartMs(first) - getStartMs(second));
   return (suggestion) => {
     const [startIndex, endIndex] = [-MAX_START_SHIFT_MS, MAX_START_SHIFT_MS].map((offsetMs) =>

@@ -1,5 +1,6 @@
 import type { CleanUpKind, TrimSuggestion } from '@/workout/detectors/findings';
 import type { WorkoutSummary } from '@/workout/model/workout';
+import type { HistoryGap } from '../gaps/findGaps';
 
 /** Found from summaries alone. A pair holds the earlier workout first. */
 export type HistorySuggestion =
@@ -19,3 +20,5 @@ export type RecordingSuggestion = { workouts: [WorkoutSummary] } & (
 );
 
 export type Suggestion = HistorySuggestion | RecordingSuggestion;
+
+export type Dismissible = Suggestion | HistoryGap;

@@ -13,7 +13,7 @@ const FILLS_BY_GROUP: Partial<Record<ActivityGroup, ColorToken>> = {
   other: 'muted',
 };
 
-interface Sport {
+export interface Sport {
   label: string;
   color: ColorToken;
 }

@@ -16,7 +16,7 @@ describe('the list after a fix', () => {
   it('leaves the original out of totals and suggestions', async () => {
     await renderAfterFix();
 
-    expect(screen.getAllByText('20 min')).toHaveLength(2);
+    expect(screen.getByLabelText(/Last 12 weeks: 20 min$/)).toBeOnTheScreen();
     expect(screen.queryByText(/may need a fix/)).not.toBeOnTheScreen();
   });
 
@@ -68,7 +68,7 @@ describe('OriginalsScreen', () => {
 
     for (const name of ['Keep both', 'Keep both', 'Back to workouts']) await pressButton(name);
 
-    expect(screen.getAllByText('30 min')).toHaveLength(2);
+    expect(screen.getByLabelText(/Last 12 weeks: 30 min$/)).toBeOnTheScreen();
     expect(screen.queryByText(/may need a fix/)).not.toBeOnTheScreen();
   });
 });

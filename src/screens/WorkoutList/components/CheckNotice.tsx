@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CopyMinus from 'lucide-react-native/icons/copy-minus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
 import NoticeLink from '@/components/common/NoticeLink';
+import NoticeLinkGroup from '@/components/common/NoticeLinkGroup';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
-import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StackNavigation } from '@/navigation/routeParams';
@@ -17,7 +16,6 @@ import { formatDecimal } from '@/utils/numberFormat';
 /** Counts the workouts that may need a fix and the originals to remove, on one line if both fit. */
 const CheckNotice: React.FC = () => {
   const navigation = useNavigation<StackNavigation>();
-  const { colors } = useTheme();
   const format = useDisplayFormat();
   const isNarrow = useIsNarrow();
   const workoutCount = useSuggestions().badgesById.size;
@@ -31,7 +29,7 @@ const CheckNotice: React.FC = () => {
     : `${formatCount(workoutCount, 'workout', format)} may need a fix`;
 
   return (
-    <View style={[styles.links, { backgroundColor: colors.noticeBorder }]}>
+    <NoticeLinkGroup>
       {workoutCount > 0 && (
         <NoticeLink
           icon={hasIcons ? WandSparkles : undefined}
@@ -46,13 +44,8 @@ const CheckNotice: React.FC = () => {
           onPress={() => navigation.navigate('Originals')}
         />
       )}
-    </View>
+    </NoticeLinkGroup>
   );
 };
-
-const styles = StyleSheet.create({
-  // The background shows through the gaps as dividers.
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, paddingTop: 1 },
-});
 
 export default CheckNotice;

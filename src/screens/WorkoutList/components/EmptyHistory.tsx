@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
 import AccessBanner from '@/components/AccessBanner';
 import Button from '@/components/common/Button';
+import LimitedHistoryNotice from '@/components/LimitedHistoryNotice';
 import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { StackNavigation } from '@/navigation/routeParams';
-import LimitedHistoryNotice from '@/components/LimitedHistoryNotice';
 import ListSkeleton from './ListSkeleton';
 import PendingJobNotice from './PendingJobNotice';
 
@@ -46,13 +49,21 @@ const EmptyHistory: React.FC = () => {
       <PageMessage
         icon={Route}
         title="No workouts found"
-        message={`Workouts in ${storeName} appear here. Add one by hand, or from a GPX file.`}
+        message={`Workouts in ${storeName} appear here. Add one by hand, or import files or a whole Strava or Garmin history.`}
       >
-        <Button
-          label="Create workout"
-          icon={Plus}
-          onPress={() => navigation.navigate('Editor', {})}
-        />
+        <View style={styles.actions}>
+          <Button
+            label="Create workout"
+            icon={Plus}
+            onPress={() => navigation.navigate('Editor', {})}
+          />
+          <Button
+            label="Import workouts"
+            icon={Download}
+            variant="tinted"
+            onPress={() => navigation.navigate('Import')}
+          />
+        </View>
       </PageMessage>
       {/* HealthKit answers a denied read with an empty result. */}
       {platform === 'healthKit' && (
@@ -62,5 +73,9 @@ const EmptyHistory: React.FC = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { maxWidth: '100%', gap: SPACE_SCALE.sm },
+});
 
 export default EmptyHistory;

@@ -1,17 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
+import MeasurementText from '@/components/common/MeasurementText';
+import Touchable from '@/components/common/Touchable';
 import SportBar from '@/components/SportBar';
-import TotalTime from '@/components/TotalTime';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/history/totals/recentWeeks';
 import { useNowMs } from '@/hooks/useNowMs';
+import type { StackNavigation } from '@/navigation/routeParams';
 import { buildSportChart } from '@/presentation/history/sportChart';
+import { formatTotalTime, listTotalTimeParts } from '@/presentation/history/totalTime';
 import CheckNotice from './CheckNotice';
 
 const CHART_HEIGHT = 64;
@@ -23,6 +29,8 @@ interface RecentWeeksCardProps {
 
 /** The time of each recent week by sport. It opens History. */
 const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
+  const navigation = useNavigation<StackNavigation>();
+  const { colors } = useTheme();
   const format = useDisplayFormat();
   const { copiesByOriginalId } = useWorkoutHistory();
   const weeks = sumRecentWeeks(workouts, format, useNowMs(), copiesByOriginalId);
@@ -30,19 +38,29 @@ const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
 
   return (
     <Card isPadded={false}>
-      <View accessible style={styles.summary}>
+      <Touchable
+        aria-label={`See history. ${CAPTION}: ${formatTotalTime(totalSec, format)}`}
+        onPress={() => navigation.navigate('History')}
+        style={styles.summary}
+      >
         <View>
           <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {CAPTION}
           </AppText>
-          <TotalTime durationSec={totalSec} />
+          <MeasurementText measurement={listTotalTimeParts(totalSec, format)} variant="total" />
+          <View style={styles.link}>
+            <AppText variant="action" color="accent" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+              See history
+            </AppText>
+            <ChevronRight size={14} strokeWidth={2.5} color={colors.accent} />
+          </View>
         </View>
         <View style={styles.chart}>
           {buildSportChart(weeks).bars.map((segments, weekIndex) => (
             <SportBar key={weekIndex} segments={segments} chartHeight={CHART_HEIGHT} />
           ))}
         </View>
-      </View>
+      </Touchable>
       <CheckNotice />
     </Card>
   );
@@ -55,6 +73,7 @@ const styles = StyleSheet.create({
     gap: SPACE_SCALE.md,
     padding: SPACE_SCALE.md,
   },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   chart: { flex: 1, height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
 });
 

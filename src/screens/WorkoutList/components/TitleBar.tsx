@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
@@ -26,6 +27,12 @@ const TitleBar: React.FC = () => {
       >
         Workouts
       </AppText>
+      <IconButton
+        icon={Download}
+        label="Import"
+        variant="outlined"
+        onPress={() => navigation.navigate('Import')}
+      />
       <IconButton
         icon={Settings}
         label="Settings"
