@@ -1,7 +1,8 @@
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { appendIdleTail, convertPauseToStop } from './idleRecording';
-import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
+import { addMiscountedLengths, MISCOUNTED_SWIM_SEC, removeLapMark } from './lapFaults';
+import { planRide, planRun, planSwim, planWalk, type PlanStats } from './planTemplates';
 import {
   addGpsSpikes,
   addSensorFaults,
@@ -11,6 +12,7 @@ import {
 } from './recordingFaults';
 import { addGpsDrift, stopAt15Km } from './routeFaults';
 import { getScheduledMs } from './sampleHistory';
+import { createTwoDeviceRide } from './twoDeviceRide';
 import { RECORDERS } from './workoutPlan';
 import { createSeedContent, createWorkoutSeed } from './workoutSeed';
 
@@ -72,6 +74,16 @@ const PROBLEMS = {
     start: [20, 10, 48],
     addFault: removeAltitudes,
   },
+  missedLap: {
+    figures: { ...planRun(7, 288, 5), recorder: RECORDERS.lapwright, lapDistanceM: 1000 },
+    start: [22, 18, 5],
+    addFault: removeLapMark,
+  },
+  miscountedLengths: {
+    figures: { ...planSwim(10, MISCOUNTED_SWIM_SEC / 10), recorder: RECORDERS.lapwright },
+    start: [24, 19, 10],
+    addFault: addMiscountedLengths,
+  },
 } satisfies Record<string, Problem>;
 
 export type ProblemName = keyof typeof PROBLEMS;
@@ -114,5 +126,9 @@ export function createProblemSeeds(name: ProblemName, nowMs: number): WorkoutSee
 /** Returns recent workouts with each fault that the repair tools fix. */
 export function createProblemWorkouts(nowMs: number): WorkoutSeed[] {
   const names = Object.keys(PROBLEMS) as ProblemName[];
-  return [...createDuplicates(nowMs), ...names.flatMap((name) => createProblemSeeds(name, nowMs))];
+  return [
+    ...createDuplicates(nowMs),
+    ...createTwoDeviceRide(nowMs),
+    ...names.flatMap((name) => createProblemSeeds(name, nowMs)),
+  ];
 }

@@ -3,7 +3,6 @@ import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type {
-  MetricSample,
   SeriesByKind,
   SeriesMetricKind,
   SummaryStats,
@@ -14,6 +13,7 @@ import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
+import { listAmounts } from '../series/amountPatches';
 import { getSamples, setSamples } from '../series/contentSeries';
 import { sumSamples } from '../series/samples';
 import { integrateRates } from '../series/sampleSpans';
@@ -70,12 +70,6 @@ function joinSummaryStats(parts: Parts, kind: SeriesMetricKind): SummaryStats | 
     avg: averageParts(parts, (part) => part.summaryStats[kind]?.avg),
     max: hasMax ? Math.max(...summaries.map(({ avg, max }) => max ?? avg ?? 0)) : null,
   };
-}
-
-/** Samples must add up to their total, so beside samples a part with only a total gets one too. */
-function listAmounts(part: WorkoutContent, kind: TotalMetricKind): readonly MetricSample[] {
-  const { startMs, endMs, totals, series } = part;
-  return series[kind]?.samples ?? (totals[kind] ? [{ startMs, endMs, value: totals[kind] }] : []);
 }
 
 /** Returns the metrics of two consecutive workouts. Beside a recording, a summary is dropped. */

@@ -46,6 +46,21 @@ export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): Pa
   return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
 }
 
+/** Returns the details that were not measured. Those of `base` win, and both notes are kept. */
+export function joinDetails(
+  base: WorkoutContent,
+  other: WorkoutContent,
+): Pick<WorkoutContent, 'title' | 'notes' | 'device' | 'passthrough'> {
+  const notes =
+    other.startMs < base.startMs ? [other.notes, base.notes] : [base.notes, other.notes];
+  return {
+    title: base.title ?? other.title,
+    notes: [...new Set(notes)].filter(Boolean).join('\n\n') || null,
+    device: base.device ?? other.device,
+    passthrough: joinPassthrough(base, other),
+  };
+}
+
 /** Time that both cover goes to `base`, unless `base` was paused from there to its edge. */
 function getBoundaryMs(base: WorkoutTimeline, other: TimeRange): number {
   const activeRanges = subtractRanges(base, base.pauses);
@@ -114,15 +129,12 @@ export function* joinWorkouts(
     ...base,
     ...joinTimelines(first, second),
     ...joinMetrics([first, second]),
+    ...joinDetails(base, other),
     activityType,
     timeZone: first.timeZone ?? second.timeZone,
-    title: base.title ?? other.title,
-    notes: [...new Set([first.notes, second.notes])].filter(Boolean).join('\n\n') || null,
     effortScore: effortScore && Math.round(effortScore),
     laps: joinLaps([first, second]),
     poolLengthM: base.poolLengthM ?? other.poolLengthM,
-    device: base.device ?? other.device,
-    passthrough: joinPassthrough(base, other),
     route: joinRoutes(first.route, second.route),
   };
 }

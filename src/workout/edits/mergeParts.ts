@@ -1,5 +1,6 @@
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
+import { isPoolLength } from '../model/laps';
 import type { SampledMetricKind } from '../model/metric';
 import { SAMPLED_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -24,7 +25,12 @@ export function* mergeParts(
   const kinds = SAMPLED_METRIC_KINDS.filter(
     (kind) => parts.includes(kind) && hasMetric(source, kind),
   );
-  const recordedKinds = kinds.filter((kind) => hasRecording(source, kind));
+  const areLapsTaken = parts.includes('laps') && source.laps.length > 0;
+  // Pool lengths that stay divide the distance, so they take only its total.
+  const areLengthsKept = !areLapsTaken && target.laps.some(isPoolLength);
+  const recordedKinds = kinds.filter(
+    (kind) => hasRecording(source, kind) && !(kind === 'distance' && areLengthsKept),
+  );
   let scaled = target;
   for (const kind of kinds.filter((candidate) => !recordedKinds.includes(candidate))) {
     if (!isSeriesKind(kind)) scaled = yield* setTotal(scaled, kind, source.totals[kind] ?? null);
@@ -42,7 +48,7 @@ export function* mergeParts(
     else merged.totals = setEntry(merged.totals, kind, source.totals[kind]);
   }
   if (parts.includes('route') && source.route.length > 0) merged.route = source.route;
-  if (parts.includes('laps') && source.laps.length > 0) {
+  if (areLapsTaken) {
     merged.laps = source.laps;
     merged.poolLengthM = source.poolLengthM ?? target.poolLengthM;
   }
@@ -52,6 +58,7 @@ export function* mergeParts(
   return yield* updateDependents(scaled, merged, {
     distanceRanges: recordedKinds.includes('distance') ? [target] : undefined,
     isCadenceReplaced: recordedKinds.includes('cadence') && !kinds.includes('steps'),
-    givenParts: kinds.includes('distance') ? DEPENDENT_PARTS.filter(isGiven) : [],
+    givenParts:
+      kinds.includes('distance') && !areLengthsKept ? DEPENDENT_PARTS.filter(isGiven) : [],
   });
 }

@@ -9,6 +9,7 @@ import { createTotalCurves, getTotalsInRange } from '../series/rangeTotals';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { excludeEdgePauses } from './edgePauses';
+import { keepLengthsWhole } from './lengths/cutLengths';
 import { setTotals } from './setTotal';
 import { sliceWorkout } from './trimWorkout';
 
@@ -51,7 +52,7 @@ export function* splitWorkout(
     content,
     clampValue(splitMs, ranges[0].endMs, ranges[1].startMs),
   );
-  const curves = yield* createTotalCurves(content);
+  const curves = yield* createTotalCurves(yield* keepLengthsWhole(content, [splitMs]));
   const givenTotals = [firstTotals, getRemainingTotals(content.totals, firstTotals)];
   function* createPart(index: number): Task<WorkoutContent> {
     const part = yield* sliceWorkout(content, ranges[index], 'prorate');

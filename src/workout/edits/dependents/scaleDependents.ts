@@ -5,6 +5,7 @@ import { isPoolLength, type WorkoutLap } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { isSamePoolLength, STANDARD_POOL_LENGTHS_M } from '@/workout/pool/poolUnits';
 import { scaleSeries } from '@/workout/series/contentSeries';
 import { LAP_TOTALS } from '@/workout/series/evidence';
 import { isCadenceStepRate } from '@/workout/series/stepCadence';
@@ -33,6 +34,25 @@ function scaleLaps(before: WorkoutContent, edited: WorkoutContent): readonly Wor
   return laps;
 }
 
+/**
+ * The number of lengths stays, so the pool follows the distance. Where no lengths were recorded, it
+ * follows only a distance that it does not divide, and only to another standard pool.
+ */
+function scalePoolLength(before: WorkoutContent, edited: WorkoutContent): number | null {
+  const { poolLengthM, laps, totals } = edited;
+  if (!totals.distance || totals.distance === before.totals.distance) return poolLengthM;
+  const scaledM = poolLengthM && poolLengthM * getTotalFactor(before, edited, 'distance');
+  const lengthCount = laps.filter(isPoolLength).length;
+  if (lengthCount > 0) return before.totals.distance ? scaledM : totals.distance / lengthCount;
+  if (!poolLengthM || !scaledM) return poolLengthM;
+  const isDivided = isSamePoolLength(
+    totals.distance / Math.round(totals.distance / poolLengthM),
+    poolLengthM,
+  );
+  const standardM = STANDARD_POOL_LENGTHS_M.find((lengthM) => isSamePoolLength(lengthM, scaledM));
+  return isDivided ? poolLengthM : (standardM ?? poolLengthM);
+}
+
 /** Scales each rate by the factors of the two quantities that it relates. */
 export function* scaleDependents(
   before: WorkoutContent,
@@ -51,12 +71,11 @@ export function* scaleDependents(
 
   const scalePointSpeed = (point: RoutePoint): RoutePoint =>
     point.speed ? { ...point, speed: point.speed / timeFactor } : point;
-  const { route, laps, poolLengthM } = content;
+  const { route } = content;
   return {
     ...content,
     route: timeFactor === 1 ? route : yield* mapInBatches(route, scalePointSpeed),
     laps: scaleLaps(before, content),
-    poolLengthM:
-      poolLengthM && laps.some(isPoolLength) ? poolLengthM * distanceFactor : poolLengthM,
+    poolLengthM: scalePoolLength(before, content),
   };
 }

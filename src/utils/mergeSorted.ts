@@ -1,0 +1,21 @@
+import { forEachBatch } from './batches';
+import type { Task } from './task';
+
+/** Returns the items of two sorted arrays in order. Unlike a sort, it can yield. */
+export function* mergeSorted<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+  compareItems: (first: Item, second: Item) => number,
+): Task<Item[]> {
+  const merged: Item[] = [];
+  let [firstIndex, secondIndex] = [0, 0];
+  yield* forEachBatch(first.length + second.length, (_startIndex, endIndex) => {
+    while (merged.length < endIndex) {
+      const isFirstNext =
+        secondIndex === second.length ||
+        (firstIndex < first.length && compareItems(first[firstIndex], second[secondIndex]) <= 0);
+      merged.push(isFirstNext ? first[firstIndex++] : second[secondIndex++]);
+    }
+  });
+  return merged;
+}

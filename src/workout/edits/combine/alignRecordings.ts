@@ -1,0 +1,57 @@
+import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
+import { getOverlapMs } from '@/utils/timeRanges';
+import type { ActivityType } from '@/workout/model/activity';
+import { MAX_DURATION_MS } from '@/workout/model/metrics';
+import type { WorkoutContent } from '@/workout/model/workout';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { changeActivity } from '../changeActivity';
+import { extendWorkout } from '../moveEnd';
+import { getFullRange } from '../outsideData';
+import { shiftWorkout } from '../shiftWorkout';
+import type { RecordingPair } from './combineSources';
+
+export type CombineError = 'noOverlap' | 'tooLong';
+
+/** Returns why the two cannot be combined once `offsetMs` is added to `other`, or null if they can. */
+export function getCombineError(
+  base: TimeRange,
+  other: TimeRange,
+  offsetMs: number,
+): CombineError | null {
+  const [startMs, endMs] = [other.startMs + offsetMs, other.endMs + offsetMs];
+  if (getOverlapMs(base, { startMs, endMs }) === 0) return 'noOverlap';
+  const durationMs = Math.max(base.endMs, endMs) - Math.min(base.startMs, startMs);
+  return durationMs > MAX_DURATION_MS ? 'tooLong' : null;
+}
+
+/** Returns those of `recordings` that overlap `base`, the longest overlap first. */
+export function listOverlapping<Recording extends TimeRange>(
+  recordings: readonly Recording[],
+  base: TimeRange,
+): Recording[] {
+  return recordings
+    .filter((recording) => getOverlapMs(base, recording) > 0)
+    .sort((first, second) => getOverlapMs(base, second) - getOverlapMs(base, first));
+}
+
+function isOutsideDataCovered(content: WorkoutContent, other: TimeRange): boolean {
+  return getOverlapMs(getFullRange(content), other) > getOverlapMs(content, other);
+}
+
+/** Returns both recordings as `activityType`, with `offsetMs` added to the times of `other`. */
+export function* alignRecordings(
+  { base, other }: RecordingPair,
+  offsetMs: number,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): Task<RecordingPair> {
+  const shifted = yield* shiftWorkout(other, offsetMs);
+  // What one recorded outside its own times would count twice where the other covers that time.
+  const isExtended = isOutsideDataCovered(base, shifted) || isOutsideDataCovered(shifted, base);
+  function* convertRecording(content: WorkoutContent): Task<WorkoutContent> {
+    const extended = isExtended ? yield* extendWorkout(content, getFullRange(content)) : content;
+    return yield* changeActivity(extended, activityType, capabilities);
+  }
+  return { base: yield* convertRecording(base), other: yield* convertRecording(shifted) };
+}

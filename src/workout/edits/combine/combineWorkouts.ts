@@ -1,0 +1,100 @@
+import type { TimeRange } from '@/types/time';
+import { setEntry } from '@/utils/setEntry';
+import type { Task } from '@/utils/task';
+import { mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { isPoolLength } from '@/workout/model/laps';
+import type { TotalMetricKind } from '@/workout/model/metric';
+import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
+import { updateDependents } from '../dependents/updateDependents';
+import { joinDetails } from '../joinWorkouts';
+import type { MergedPart } from '../mergeParts';
+import { combineLaps, listAddedLaps } from './combineLaps';
+import {
+  hasPart,
+  isCountedByLength,
+  orderPair,
+  type CombineSources,
+  type OrderedPair,
+  type RecordingPair,
+} from './combineSources';
+import { applyAltitudes, fillRoute } from './fillRoute';
+import { fillSeries } from './fillSeries';
+import { fillTotal } from './fillTotal';
+
+/** The pace depends on the pauses, so `fallback` adds its own only outside the time of `source`. */
+function combineTimelines({ source, fallback }: OrderedPair): WorkoutTimeline {
+  const addedPauses = fallback.pauses.flatMap((pause) => subtractRanges(pause, [source]));
+  return {
+    startMs: Math.min(source.startMs, fallback.startMs),
+    endMs: Math.max(source.endMs, fallback.endMs),
+    pauses:
+      addedPauses.length > 0 ? mergeRanges([...source.pauses, ...addedPauses]) : source.pauses,
+  };
+}
+
+/** Returns where no total is added: in a pause, and in a pool outside the lengths that are added. */
+function listUnfilledRanges(
+  lapPair: OrderedPair,
+  timeline: WorkoutTimeline,
+  kind: TotalMetricKind,
+): readonly TimeRange[] {
+  return isCountedByLength(kind) && lapPair.source.laps.some(isPoolLength)
+    ? subtractRanges(timeline, listAddedLaps(lapPair, timeline).filter(isPoolLength))
+    : timeline.pauses;
+}
+
+/**
+ * Returns one workout over the time of both overlapping recordings. Each part comes from one side,
+ * and the other side adds only to the time in which that one did not record it.
+ */
+export function* combineWorkouts(
+  pair: RecordingPair,
+  sources: CombineSources,
+): Task<WorkoutContent> {
+  const { base, other } = pair;
+  /** Orders the pair by the first of `parts` that either side has. */
+  const orderBy = (...parts: MergedPart[]): OrderedPair =>
+    orderPair(
+      pair,
+      sources,
+      parts.find((part) => hasPart(base, part) || hasPart(other, part)) ?? parts[0],
+    );
+  const timelinePair = orderBy('distance', 'route');
+  const timeline = combineTimelines(timelinePair);
+
+  const route = yield* fillRoute(orderBy('route'), timeline.pauses);
+  const combined: WorkoutContent = {
+    ...base,
+    ...timeline,
+    ...joinDetails(base, other),
+    effortScore: base.effortScore ?? other.effortScore,
+    route: yield* applyAltitudes(route, orderBy('elevation', 'route')),
+  };
+  for (const kind of SERIES_METRIC_KINDS) {
+    const ordered = orderBy(kind);
+    combined.series = setEntry(
+      combined.series,
+      kind,
+      yield* fillSeries(ordered, kind, timeline.pauses),
+    );
+    combined.summaryStats = setEntry(
+      combined.summaryStats,
+      kind,
+      ordered.source.summaryStats[kind],
+    );
+  }
+  const lapPair = orderBy('laps', 'distance');
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const filled = yield* fillTotal(
+      orderBy(kind),
+      kind,
+      listUnfilledRanges(lapPair, timeline, kind),
+    );
+    combined.series = setEntry(combined.series, kind, filled.series[kind]);
+    combined.totals = setEntry(combined.totals, kind, filled.totals[kind]);
+  }
+  combined.laps = yield* combineLaps(lapPair, combined);
+  combined.poolLengthM = lapPair.source.poolLengthM ?? lapPair.fallback.poolLengthM;
+  return yield* updateDependents(timelinePair.source, combined);
+}

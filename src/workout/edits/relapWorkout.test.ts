@@ -1,0 +1,72 @@
+import { completeTask } from '@/utils/task';
+import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
+import { createLap } from '../model/laps';
+import { relapWorkout, type LapRule } from './relapWorkout';
+
+const RECORDED_LAPS = [
+  createLap({ ...buildRange(0, 600), distanceM: 2001, energyKcal: 140 }),
+  createLap({ ...buildRange(600, 1500), distanceM: 2999, energyKcal: 210 }),
+  createLap({ ...buildRange(2100, 3600), distanceM: 5000, energyKcal: 350 }),
+];
+
+function listNewLaps(rule: LapRule, content = buildRecordedRun({ laps: RECORDED_LAPS })) {
+  return completeTask(relapWorkout(content, rule))?.laps;
+}
+
+describe('relapWorkout', () => {
+  it('makes laps by distance, with the remainder last', () => {
+    expect(listNewLaps({ by: 'distance', intervalM: 4000 })).toMatchObject([
+      { ...buildRange(0, 1200), distanceM: 4000, energyKcal: 280 },
+      { ...buildRange(1200, 3000), distanceM: 4000, energyKcal: 280 },
+      { ...buildRange(3000, 3600), distanceM: 2000, energyKcal: 140 },
+    ]);
+  });
+
+  it('makes no empty lap after a distance that the interval divides', () => {
+    expect(listNewLaps({ by: 'distance', intervalM: 1000 })).toHaveLength(10);
+  });
+
+  it('makes laps by active time', () => {
+    expect(listNewLaps({ by: 'time', intervalMs: 1_800_000 })).toMatchObject([
+      buildRange(0, 2400),
+      buildRange(2400, 3600),
+    ]);
+  });
+
+  it('measures the two laps at a moved mark, and keeps the other as recorded', () => {
+    expect(listNewLaps({ by: 'marks', offsetsMs: [300_000, 1_500_000] })).toEqual([
+      createLap({ ...buildRange(0, 300), distanceM: 1000, energyKcal: 70 }),
+      createLap({ ...buildRange(300, 1500), distanceM: 4000, energyKcal: 280 }),
+      RECORDED_LAPS[2],
+    ]);
+  });
+
+  it('leaves only the segments when no mark is left', () => {
+    const segment = createLap({ ...buildRange(0, 100), kind: 'segment' });
+
+    expect(
+      listNewLaps(
+        { by: 'marks', offsetsMs: [] },
+        buildRecordedRun({ laps: [segment, ...RECORDED_LAPS] }),
+      ),
+    ).toEqual([segment]);
+  });
+
+  it('gives the laps of a workout with only a total no distance', () => {
+    expect(
+      listNewLaps(
+        { by: 'time', intervalMs: 1_500_000 },
+        buildContent({ totals: { distance: 10_000 } }),
+      ),
+    ).toMatchObject([{ distanceM: null }, { distanceM: null }]);
+  });
+
+  it('cannot make laps by distance from a total alone', () => {
+    expect(
+      listNewLaps(
+        { by: 'distance', intervalM: 1000 },
+        buildContent({ totals: { distance: 10_000 } }),
+      ),
+    ).toBeUndefined();
+  });
+});
