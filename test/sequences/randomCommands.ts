@@ -27,16 +27,18 @@ import { addGpsSpikes } from '@dev/sampleData/recordingFaults';
 import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { buildSourceSeed, convertToTrack } from '../builders/sourceWorkouts';
 import { buildRecord } from '../builders/workouts';
+import {
+  createCombineCommand,
+  createLapsCommand,
+  createLengthsCommand,
+} from './combineAndLapCommands';
+import { pickItem } from './pickItem';
 
 type CommandFactory = (
   draft: DraftWorkout,
   getRandom: RandomSource,
   capabilities: StoreCapabilities,
 ) => DraftCommand | null;
-
-export function pickItem<Item>(items: readonly Item[], getRandom: RandomSource): Item {
-  return items[Math.floor(getRandom(0, items.length))];
-}
 
 /** Returns another recording near `startMs`, with GPS spikes in one of two. */
 function createOtherRun(startMs: number, getRandom: RandomSource) {
@@ -193,6 +195,9 @@ export const COMMAND_FACTORIES: Record<DraftCommand['type'], CommandFactory> = {
     );
   },
   cleanUp: () => ({ type: 'cleanUp', kinds: CLEAN_UP_KINDS }),
+  combine: createCombineCommand,
+  laps: createLapsCommand,
+  lengths: createLengthsCommand,
   extend: ({ content }) => (getOutsideDataMs(content) > 0 ? { type: 'extend' } : null),
   import: (draft, getRandom, capabilities) => {
     const offsetMs = pickItem([0, 20_000, -200_000, -86_400_000], getRandom);

@@ -27,7 +27,8 @@ import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createRandomSource, type RandomSource } from '@dev/sampleData/random';
 import { METRIC_FORMAT } from '../builders/formats';
 import { saveAndRead } from '../builders/sourceWorkouts';
-import { COMMAND_FACTORIES, pickItem } from './randomCommands';
+import { pickItem } from './pickItem';
+import { COMMAND_FACTORIES } from './randomCommands';
 import { isClose, listChangedParts, listConcernedParts, WORKOUT_RULES } from './workoutRules';
 
 const MAX_ACTION_COUNT = 8;

@@ -3,9 +3,9 @@ import type { DraftCommand } from '@/editor/commands/command';
 import { computeSplits } from '@/presentation/detail/splits';
 import { completeTask } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
-import { isLapOrRest } from '@/workout/model/laps';
+import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
-import { getActiveMs } from '@/workout/model/timeline';
+import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
 import { integrateRates } from '@/workout/series/sampleSpans';
@@ -66,6 +66,20 @@ export const WORKOUT_RULES: Record<
     );
   },
 
+  'each pool length has the distance of its samples': (content, strictness) => {
+    const lengths = content.laps.filter((lap) => isPoolLength(lap) && lap.distanceM !== null);
+    // Health Connect stores no length inside a pause.
+    const isPausedInSet = content.laps.some(
+      ({ kind, startMs, endMs }) =>
+        kind === 'lap' && getPausedMs(startMs, endMs, content.pauses) > 0,
+    );
+    if (lengths.length === 0 || !content.totals.distance || isPausedInSet) return true;
+    const curve = completeTask(createTotalCurve(content, 'distance'));
+    return lengths.every((length) =>
+      isClose(getAmountInRange(curve, length), length.distanceM!, SUM_TOLERANCE * strictness),
+    );
+  },
+
   'splits add up to the distance and the time': (content) => {
     const splits = completeTask(
       computeSplits(content, completeTask(createTotalCurve(content, 'distance')), METRIC_FORMAT),
@@ -118,6 +132,9 @@ export function listConcernedParts(command: DraftCommand): string[] | null {
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];
   if (command.type === 'fixSection') return [...ROUTE_PARTS, 'pauses'];
+  if (command.type === 'laps') return ['laps', 'speed'];
+  if (command.type === 'lengths')
+    return ['swimStrokes', 'distance', ...DEPENDENT_PARTS_BY_KIND.distance];
   if (command.type === 'removeRoute') return ['route', 'speed'];
   if (
     command.type !== 'import' ||

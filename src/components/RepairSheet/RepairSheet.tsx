@@ -3,6 +3,7 @@ import ActionRow from '@/components/common/ActionRow';
 import RowGroup from '@/components/common/RowGroup';
 import Sheet from '@/components/common/Sheet';
 import type { RepairTool } from '@/editor/commands/command';
+import { joinWithDots } from '@/presentation/format/textFormat';
 import type { RepairTarget } from '@/presentation/repair/toolAvailability';
 import { listApplicableTools, REPAIR_TOOLS } from './repairTools';
 
@@ -31,7 +32,7 @@ const RepairSheet: React.FC<RepairSheetProps> = ({ target, onSelect, onClose }) 
               key={tool}
               icon={icon}
               label={problem}
-              description={`${name} ${effect}`}
+              description={joinWithDots([name, effect])}
               accessibilityLabel={`${name}: ${problem}`}
               onPress={() => handleSelect(tool)}
             />

@@ -1,13 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Goal from 'lucide-react-native/icons/goal';
+import Flag from 'lucide-react-native/icons/flag';
+import Layers2 from 'lucide-react-native/icons/layers-2';
 import Merge from 'lucide-react-native/icons/merge';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Spline from 'lucide-react-native/icons/spline';
 import Split from 'lucide-react-native/icons/split';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 import type { RepairTool } from '@/editor/commands/command';
 import {
   canCleanUp,
+  canCombine,
+  canEditLaps,
+  canEditLengths,
   canJoin,
   canRedrawRoute,
   canSplit,
@@ -19,7 +25,7 @@ interface RepairToolDefinition {
   name: string;
   /** What went wrong, in the athlete's words. It is the title of the tool's row. */
   problem: string;
-  /** What the tool does. It follows `name` in a sentence. */
+  /** What the tool does. It follows `name` below that title. */
   effect: string;
   icon: LucideIcon;
   isApplicable: (target: RepairTarget) => boolean;
@@ -27,6 +33,13 @@ interface RepairToolDefinition {
 
 /** In the order of the sheet. The editor's `TOOL_COMPONENTS` has the component of each. */
 export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
+  lengths: {
+    name: 'Lengths',
+    problem: 'Wrong pool or length count',
+    effect: 'corrects both, and strokes',
+    icon: WavesLadder,
+    isApplicable: canEditLengths,
+  },
   trim: {
     name: 'Trim',
     problem: 'Forgot to stop',
@@ -55,6 +68,13 @@ export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
     icon: Goal,
     isApplicable: canRedrawRoute,
   },
+  combine: {
+    name: 'Combine',
+    problem: 'Recorded on two devices',
+    effect: 'takes the best of both',
+    icon: Layers2,
+    isApplicable: canCombine,
+  },
   join: {
     name: 'Join',
     problem: 'Recorded in two parts',
@@ -68,6 +88,13 @@ export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
     effect: 'makes a workout of each',
     icon: Split,
     isApplicable: canSplit,
+  },
+  laps: {
+    name: 'Laps',
+    problem: 'Missed or extra laps',
+    effect: 'adds, moves and removes marks',
+    icon: Flag,
+    isApplicable: canEditLaps,
   },
 };
 

@@ -21,7 +21,7 @@ interface NoticeProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
 }
 
 const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action }) => {
@@ -47,7 +47,11 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
         {message}
       </AppText>
       {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          aria-label={action.accessibilityLabel ?? action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <AppText variant="action" color={text} style={styles.actionLabel}>
             {action.label}
           </AppText>

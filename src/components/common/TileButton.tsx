@@ -45,7 +45,12 @@ const TileButton: React.FC<TileButtonProps> = ({
       ) : (
         <Icon size={20} color={colors[color]} />
       )}
-      <AppText variant="badge" color={color} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+      <AppText
+        variant="badge"
+        color={color}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: CORNER_RADII.card,
   },
+  label: { textAlign: 'center' },
   disabled: { opacity: 0.45 },
 });
 

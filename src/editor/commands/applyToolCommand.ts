@@ -7,14 +7,17 @@ import { finishRoute } from '@/workout/edits/finishRoute';
 import { fixSection } from '@/workout/edits/fixSection';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
+import { editLengths } from '@/workout/edits/lengths/editLengths';
 import { extendWorkout } from '@/workout/edits/moveEnd';
 import { getFullRange } from '@/workout/edits/outsideData';
+import { relapWorkout } from '@/workout/edits/relapWorkout';
 import { setTotals } from '@/workout/edits/setTotal';
 import { splitWorkout } from '@/workout/edits/splitWorkout';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import type { DraftWorkout } from '../draft/draft';
 import { applyTrack } from '../trackImport/applyTrack';
+import { applyCombineCommand } from './applyCombineCommand';
 import type { ToolCommand } from './command';
 
 export function* applyToolCommand(
@@ -66,6 +69,16 @@ export function* applyToolCommand(
     }
     case 'cleanUp':
       return { ...draft, content: yield* cleanUpWorkout(content, command.kinds) };
+    case 'combine':
+      return yield* applyCombineCommand(withOwnTimes, command, capabilities);
+    case 'laps': {
+      const relapped = yield* relapWorkout(content, command.rule);
+      return relapped && { ...withOwnTimes, content: relapped };
+    }
+    case 'lengths': {
+      const edited = yield* editLengths(content, command);
+      return edited && { ...withOwnTimes, content: edited };
+    }
     case 'extend':
       return { ...draft, content: yield* extendWorkout(content, getFullRange(content)) };
     case 'import':

@@ -2,6 +2,8 @@ import type { TimeRange, TimeZoneId } from '@/types/time';
 import type { CleanUpKind } from '@/workout/detectors/findings';
 import type { RouteFinish } from '@/workout/edits/finishRoute';
 import type { SectionFix } from '@/workout/edits/fixSection';
+import type { LengthChanges } from '@/workout/edits/lengths/editLengths';
+import type { LapRule } from '@/workout/edits/relapWorkout';
 import type { ActivityType } from '@/workout/model/activity';
 import type {
   MetricKind,
@@ -13,6 +15,7 @@ import type {
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import type { TrackSelection } from '../trackImport/applyTrack';
+import type { CombineSelection } from './applyCombineCommand';
 
 /**
  * What happens to the recording when the end moves.
@@ -67,6 +70,9 @@ export type RepairCommand =
   | (TimelineCommand & { type: 'fixSection'; fromMs: number; toMs: number } & SectionFix)
   | (TimelineCommand & { type: 'finishRoute' } & RouteFinish)
   | { type: 'join'; record: WorkoutRecord; activityType: ActivityType }
+  | ({ type: 'combine' } & CombineSelection)
+  | (TimelineCommand & { type: 'laps'; rule: LapRule })
+  | (TimelineCommand & { type: 'lengths' } & LengthChanges)
   | { type: 'cleanUp'; kinds: readonly CleanUpKind[] };
 
 export type RepairTool = RepairCommand['type'];

@@ -40,7 +40,7 @@ function validateEnd(range: TimeRange, { base, draft }: DraftHistory, nowMs: num
 
 /**
  * True when `values` are invalid through a command or pending text. What a store held already does
- * not block a save, and a join only brings in more of that.
+ * not block a save, and another stored workout only brings in more of that.
  */
 function isNewlyInvalid(
   values: FieldValues,
@@ -48,9 +48,8 @@ function isNewlyInvalid(
   isInvalid: (values: FieldValues) => boolean,
 ): boolean {
   const lastValidIndex = history.values.map(isInvalid).lastIndexOf(false);
-  return (
-    isInvalid(values) && lastValidIndex >= 0 && history.commands.at(lastValidIndex)?.type !== 'join'
-  );
+  const isFromStore = 'record' in (history.commands.at(lastValidIndex) ?? {});
+  return isInvalid(values) && lastValidIndex >= 0 && !isFromStore;
 }
 
 /** Checks the rates that follow from the distance, the steps and the duration. */

@@ -36,6 +36,7 @@ export function listCommandsWithout(
 /** True when `command` was made for the value that `field` had, and means nothing with another. */
 function dependsOnField(command: DraftCommand, field: EditorField): boolean {
   if (isFieldCommand(command)) return false;
+  if (command.type === 'combine') return ['activity', 'start', 'duration'].includes(field);
   if (field === 'duration') return 'elapsedMs' in command || 'record' in command;
   if (field === 'activity') return command.type === 'split' || command.type === 'join';
   return field === 'start' && 'record' in command;

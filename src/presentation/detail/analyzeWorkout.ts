@@ -9,6 +9,7 @@ import { buildElevationChart, buildMetricCharts, type WorkoutChart } from '../ch
 import { computeLaps } from './laps';
 import type { WorkoutSegment } from './segments';
 import { computeSplits, type WorkoutSplits } from './splits';
+import { describeSwim, type SwimSummary } from './swimSets';
 
 /** A workout with everything that is derived from its samples and route for display. */
 export interface WorkoutAnalysis {
@@ -20,6 +21,8 @@ export interface WorkoutAnalysis {
   metricCharts: readonly WorkoutChart[];
   splits: WorkoutSplits | null;
   laps: readonly WorkoutSegment[];
+  /** Null for any activity but a pool swim. */
+  swim: SwimSummary | null;
 }
 
 export function* analyzeWorkout(
@@ -40,5 +43,6 @@ export function* analyzeWorkout(
     metricCharts: yield* buildMetricCharts(chartInput),
     splits: yield* computeSplits(content, distanceCurve, format),
     laps: yield* computeLaps(content, distanceCurve, format),
+    swim: content.activityType === 'poolSwimming' ? yield* describeSwim(content, format) : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { InputErrorCode } from '@/utils/inputParsing';
+import type { InputErrorCode, ParsedInput } from '@/utils/inputParsing';
 
 export function getInputErrorTexts({
   decimalSeparator,
@@ -21,4 +21,16 @@ export function getInputErrorTexts({
 export interface ParsedText {
   value: number | null;
   error: string | null;
+}
+
+/** `rangeError` is the text for an empty input, and for a value outside `min` to `max`. */
+export function checkInputRange(
+  { value, error }: ParsedInput,
+  { min, max }: { min: number; max: number },
+  rangeError: string,
+  format: DisplayFormat,
+): ParsedText {
+  if (error) return { value: null, error: getInputErrorTexts(format)[error] };
+  const isInRange = value !== null && value >= min && value <= max;
+  return isInRange ? { value, error: null } : { value: null, error: rangeError };
 }

@@ -3,11 +3,12 @@ import type { TimeRange } from '@/types/time';
 import { parseElapsedTime } from '@/utils/inputParsing';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
+import { snapToTurn } from '@/workout/edits/lengths/cutLengths';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
-import type { WorkoutTimeline } from '@/workout/model/workout';
+import type { WorkoutAttributes, WorkoutTimeline } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
-import { getInputErrorTexts } from '../format/inputErrors';
+import { checkInputRange, type ParsedText } from '../format/inputErrors';
 
 /** The least active time that a trim keeps, and that each part of a split has. */
 export const MIN_PART_SEC = 10;
@@ -24,6 +25,11 @@ export function getOffsetTimeMs(workout: TimeRange, offsetSec: number): number {
   return isEnd ? workout.endMs : workout.startMs + offsetSec * 1000;
 }
 
+/** Returns the time of a cut at `offsetSec`. A swim is cut at a turn. */
+export function getCutTimeMs(workout: WorkoutAttributes, offsetSec: number): number {
+  return snapToTurn(getOffsetTimeMs(workout, offsetSec), workout.laps);
+}
+
 /** Returns the round step by which a screen reader moves a handle. */
 export function getAdjustStepSec(durationSec: number): number {
   const minStepSec = Math.ceil(durationSec / MAX_ADJUST_STEP_COUNT);
@@ -35,13 +41,9 @@ export function parseCutOffset(
   minSec: number,
   maxSec: number,
   format: DisplayFormat,
-): { value: number | null; error: string | null } {
-  const parsed = parseElapsedTime(text);
-  const isInRange = parsed.value !== null && parsed.value >= minSec && parsed.value <= maxSec;
-  if (parsed.error) return { value: null, error: getInputErrorTexts(format)[parsed.error] };
-  if (isInRange) return parsed;
-  const error = `Enter ${formatElapsedTime(minSec)} to ${formatElapsedTime(maxSec)}.`;
-  return { value: null, error };
+): ParsedText {
+  const rangeError = `Enter ${formatElapsedTime(minSec)} to ${formatElapsedTime(maxSec)}.`;
+  return checkInputRange(parseElapsedTime(text), { min: minSec, max: maxSec }, rangeError, format);
 }
 
 export function hasMinDuration(part: TimeRange, pauses: readonly TimeRange[]): boolean {

@@ -77,6 +77,17 @@ function listOneSidedWarnings(
   ].filter(Boolean);
 }
 
+/** Returns null when `content` loses nothing as an `activityType`. */
+export function describeConversionLoss(
+  content: WorkoutContent,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): string | null {
+  const names = formatPartNames(listDroppedKinds(content, activityType, capabilities));
+  const { noun } = ACTIVITY_APPEARANCE[content.activityType];
+  return names ? `The ${noun}’s ${names} can’t carry over and will be removed.` : null;
+}
+
 /** Names everything that a join drops, or that covers only one of its parts. */
 export function listJoinWarnings(
   base: WorkoutContent,
@@ -90,11 +101,8 @@ export function listJoinWarnings(
     ...droppedKinds,
     ...Object.keys(unreadableParts),
   ]);
-  if (droppedKinds.length > 0) {
-    const { noun } = ACTIVITY_APPEARANCE[convertedPart.activityType];
-    const names = formatPartNames(droppedKinds);
-    warnings.unshift(`The ${noun}’s ${names} can’t carry over and will be removed.`);
-  }
+  const droppedText = describeConversionLoss(convertedPart, activityType, capabilities);
+  if (droppedText !== null) warnings.unshift(droppedText);
   const passthrough = joinPassthrough(base, other);
   if (Object.entries(other.passthrough).some(([key, value]) => passthrough[key] !== value)) {
     warnings.push('Details such as the weather come from the workout you’re editing.');
@@ -104,6 +112,6 @@ export function listJoinWarnings(
 
 export const JOIN_ERROR_TEXTS: Record<JoinError, string> = {
   simultaneous:
-    'That workout was recorded at the same time as this one, so there is nothing to join. It may be a duplicate.',
+    'That workout was recorded at the same time as this one, so there is nothing to join. Combine takes the best of both.',
   tooLong: 'Together they would last more than 48 hours.',
 };

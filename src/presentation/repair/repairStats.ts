@@ -27,13 +27,13 @@ export interface RepairStats {
   stats: Partial<Record<SeriesMetricKind, Partial<SummaryStats>>>;
 }
 
-interface StatChange {
+export interface StatChange {
   label: string;
   before: string;
   after: string;
 }
 
-interface StatRow {
+export interface StatRow {
   label: string;
   measurement: Measurement | null;
   /** Shown only when a repair changes it. */
@@ -74,13 +74,11 @@ function listStatRows(figures: RepairStats, format: DisplayFormat): StatRow[] {
 }
 
 /** Returns one entry for each figure that either side has. `before` omits a unit that is the same. */
-export function listStatChanges(
-  before: RepairStats,
-  after: RepairStats,
-  format: DisplayFormat,
+export function compareStatRows(
+  beforeRows: readonly StatRow[],
+  afterRows: readonly StatRow[],
 ): StatChange[] {
-  const beforeRows = listStatRows(before, format);
-  return listStatRows(after, format).flatMap(({ label, measurement, isMinor }, index) => {
+  return afterRows.flatMap(({ label, measurement, isMinor }, index) => {
     const from = beforeRows[index].measurement ?? MISSING_MEASUREMENT;
     const to = measurement ?? MISSING_MEASUREMENT;
     const [fromText, toText] = [joinMeasurement(from), joinMeasurement(to)];
@@ -89,4 +87,12 @@ export function listStatChanges(
     }
     return measurement && !isMinor ? { label, before: fromText, after: toText } : [];
   });
+}
+
+export function listStatChanges(
+  before: RepairStats,
+  after: RepairStats,
+  format: DisplayFormat,
+): StatChange[] {
+  return compareStatRows(listStatRows(before, format), listStatRows(after, format));
 }

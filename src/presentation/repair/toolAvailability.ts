@@ -1,5 +1,8 @@
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
+import { hasPart } from '@/workout/edits/combine/combineSources';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import { isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { MIN_PART_SEC } from './cutPoints';
@@ -30,6 +33,28 @@ export function canSplit({ content, originals, secondPart }: RepairTarget): bool
 
 export function canJoin({ secondPart }: RepairTarget): boolean {
   return !secondPart;
+}
+
+export function canCombine({ content, originals, secondPart }: RepairTarget): boolean {
+  return !secondPart && (hasValues(content) || originals.length > 0);
+}
+
+export function canEditLengths({ content }: RepairTarget): boolean {
+  const { activityType, laps, poolLengthM, totals } = content;
+  return (
+    activityType === 'poolSwimming' &&
+    (laps.some(isPoolLength) || Boolean(poolLengthM && totals.distance))
+  );
+}
+
+/** The laps of a swim with lengths are its sets, which follow from the lengths. */
+export function canEditLaps({ content }: RepairTarget): boolean {
+  const { activityType, laps } = content;
+  if (laps.some(isPoolLength) || !isLongEnoughToCut(content)) return false;
+  return (
+    hasPart(content, 'laps') ||
+    (hasValues(content) && ACTIVITY_DEFINITIONS[activityType].paceStyle !== 'none')
+  );
 }
 
 export function canCleanUp(target: RepairTarget): boolean {

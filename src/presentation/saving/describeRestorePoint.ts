@@ -2,10 +2,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { RestorePoint } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
+import { getJoinError } from '@/workout/edits/joinCandidates';
 import { formatRelativeDateTime } from '../format/dateFormat';
 import { formatCount, joinWithDots } from '../format/textFormat';
 
-const CAUSE_TEXTS: Record<RestorePoint['cause'], { label: string; effect: string }> = {
+const CAUSE_TEXTS: Record<RestorePoint['cause'] | 'combine', { label: string; effect: string }> = {
   edit: {
     label: 'Replaced',
     effect: 'It comes back as it was, and the edited version is removed.',
@@ -14,6 +15,10 @@ const CAUSE_TEXTS: Record<RestorePoint['cause'], { label: string; effect: string
   join: {
     label: 'Joined',
     effect: 'They come back as they were, and the joined workout is removed.',
+  },
+  combine: {
+    label: 'Combined',
+    effect: 'They come back as they were, and the combined workout is removed.',
   },
   delete: { label: 'Deleted', effect: 'It comes back with its route and metrics.' },
   restore: {
@@ -70,7 +75,11 @@ export function describeRestorePoint(
   nowMs: number,
 ): RestorePointTexts {
   const { cause, finishedAtMs, sizeBytes, summaries } = restorePoint;
-  const { label, effect } = CAUSE_TEXTS[cause];
+  const isCombined =
+    cause === 'join' &&
+    summaries.length > 1 &&
+    getJoinError(summaries[0], summaries[1]) === 'simultaneous';
+  const { label, effect } = CAUSE_TEXTS[isCombined ? 'combine' : cause];
   return {
     heading: joinWithDots([
       label,

@@ -54,6 +54,16 @@ describe('diffDraft', () => {
     });
   });
 
+  it.each([
+    ['Lap times', { endMs: RUN.laps[0].endMs - 5000 }],
+    ['Stroke styles', { stroke: 'butterfly' }],
+  ])('lists changed “%s”, and does not name the laps as kept', (label, fields) => {
+    const { changes, keptNames } = diffRun({ laps: [{ ...RUN.laps[0], ...fields }, RUN.laps[1]] });
+
+    expect(changes).toEqual([{ label, before: 'as recorded', after: 'changed' }]);
+    expect(keptNames).not.toContain('2 laps');
+  });
+
   it('does not name scaled samples as kept', () => {
     const { keptNames } = diffRun(completeTask(setTotal(RUN, 'energy', 800)));
 

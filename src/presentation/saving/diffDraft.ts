@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { forEachInBatches } from '@/utils/batches';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
+import { isPoolLength } from '@/workout/model/laps';
 import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
 import {
   PRIMARY_SERIES_KINDS,
@@ -23,10 +24,13 @@ import {
   joinMeasurement,
   type Measurement,
 } from '../format/metricFormat';
+import { formatPoolLength } from '../format/poolFormat';
 import { formatCount, getPartName } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
 const ABSENT_TEXT = 'none';
+/** Each stretch rounds the times to milliseconds. */
+const LAP_TIME_TOLERANCE_MS = 10;
 
 interface StatChange {
   label: string;
@@ -76,6 +80,8 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
     ['Effort', formatValue('effortScore', content.effortScore)],
     ['Pauses', formatItemCount(pauses.length)],
     ['Laps', formatItemCount(countLaps(content))],
+    ['Lengths', formatItemCount(content.laps.filter(isPoolLength).length)],
+    ['Pool length', content.poolLengthM ? formatPoolLength(content.poolLengthM, format) : null],
     ['Route', formatItemCount(route.length, route.length === 1 ? 'point' : 'points')],
   ];
 }
@@ -118,6 +124,25 @@ function* compareRoutePoints(
     : { label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' };
 }
 
+/** Describes an edit of the laps that leaves their count as it was. Shifting or stretching is none. */
+function* compareLaps(before: WorkoutContent, after: WorkoutContent): Task<StatChange[]> {
+  const timeFactor = (after.endMs - after.startMs) / (before.endMs - before.startMs);
+  const hasOffsetsScaledBy = (factor: number): boolean =>
+    before.laps.every(
+      ({ endMs }, index) =>
+        Math.abs(after.startMs + (endMs - before.startMs) * factor - after.laps[index].endMs) <=
+        LAP_TIME_TOLERANCE_MS,
+    );
+  const labels = [
+    ![1, timeFactor].some(hasOffsetsScaledBy) && 'Lap times',
+    !(yield* hasSameField(before.laps, after.laps, 'distanceM')) && 'Lap distances',
+    !(yield* hasSameField(before.laps, after.laps, 'stroke')) && 'Stroke styles',
+  ];
+  return labels.flatMap((label) =>
+    label ? { label, before: 'as recorded', after: 'changed' } : [],
+  );
+}
+
 function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<SampledMetricKind[]> {
   const keptKinds: SampledMetricKind[] = [];
   for (const kind of SAMPLED_METRIC_KINDS) {
@@ -157,10 +182,11 @@ export function* diffDraft(
     else keptNames.push('route');
   }
   if (hasSameCount('pauses')) keptNames.push(formatCount(after.pauses.length, 'pause', format));
-  if (hasSameCount('laps') && !(yield* hasSameField(before.laps, after.laps, 'distanceM'))) {
-    changes.push({ label: 'Lap distances', before: 'as recorded', after: 'changed' });
-  } else if (
+  const lapChanges = hasSameCount('laps') ? yield* compareLaps(before, after) : [];
+  changes.push(...lapChanges);
+  if (
     hasSameCount('laps') &&
+    lapChanges.length === 0 &&
     before.totals.distance === after.totals.distance &&
     countLaps(after) > 0
   ) {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Layers2 from 'lucide-react-native/icons/layers-2';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import ScrollBody from '@/components/common/ScrollBody';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
@@ -21,6 +23,13 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
   const navigation = useNavigation<StackNavigation>();
   const [summaryToDelete, setSummaryToDelete] = useState<WorkoutSummary | null>(null);
 
+  const handleCombine = (): void =>
+    navigation.navigate('Editor', {
+      workoutId: first.summary.id,
+      tool: 'combine',
+      otherWorkoutId: second.summary.id,
+    });
+
   return (
     <>
       <ScrollBody>
@@ -36,6 +45,12 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
         <ComparisonTable first={first} second={second} />
       </ScrollBody>
       <FooterBar>
+        <Button
+          label="Combine into one"
+          icon={Layers2}
+          onPress={handleCombine}
+          style={styles.combine}
+        />
         {[first, second].map(({ summary }) => (
           <RemovalButton
             key={summary.id}
@@ -53,6 +68,7 @@ const Comparison: React.FC<ComparisonProps> = ({ first, second }) => {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACE_SCALE.md },
+  combine: { width: '100%' },
 });
 
 export default Comparison;

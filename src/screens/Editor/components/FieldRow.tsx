@@ -17,7 +17,7 @@ interface FieldRowProps {
   unit?: string;
   icon?: React.ReactNode;
   resetText?: ResetText;
-  resetField: EditorField;
+  resetField?: EditorField;
   error?: string;
   children: React.ReactNode;
 }
@@ -55,7 +55,7 @@ const FieldRow: React.FC<FieldRowProps> = ({
                 <AppText variant="secondary" color="secondary">{` ${unit}`}</AppText>
               )}
             </AppText>
-            {resetText !== undefined && (
+            {resetText !== undefined && resetField && (
               <ResetLink label={label} resetText={resetText} target={resetField} />
             )}
           </View>

@@ -9,6 +9,9 @@ import { REPAIR_TOOLS } from '@/components/RepairSheet/repairTools';
 import type { RepairCommand, RepairTool } from '@/editor/commands/command';
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { useEditorControls } from '../hooks/useEditorControls';
+import CombineTool from '../modals/combine/CombineTool';
+import LapsTool from '../modals/laps/LapsTool';
+import LengthsTool from '../modals/lengths/LengthsTool';
 import CleanUpTool from '../modals/repair/CleanUpTool';
 import JoinTool from '../modals/repair/JoinTool';
 import SplitTool from '../modals/repair/SplitTool';
@@ -24,6 +27,9 @@ const TOOL_COMPONENTS: Record<RepairTool, React.FC<RepairToolProps>> = {
   finishRoute: FinishRouteTool,
   join: JoinTool,
   split: SplitTool,
+  combine: CombineTool,
+  laps: LapsTool,
+  lengths: LengthsTool,
 };
 
 interface RepairToolsProps {
@@ -37,7 +43,7 @@ interface RepairToolsProps {
 const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChange }) => {
   const { controller, focusInvalidField } = useEditorControls();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [hasDrawing, setHasDrawing] = useState(false);
+  const [isToolDirty, setIsToolDirty] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   const handleOpenSheet = async (): Promise<void> => {
@@ -48,7 +54,7 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChan
     setIsDiscarding(false);
     onRequestChange(null);
   };
-  const handleClose = (): void => (hasDrawing ? setIsDiscarding(true) : closeTool());
+  const handleClose = (): void => (isToolDirty ? setIsDiscarding(true) : closeTool());
   const handleApply = (command: RepairCommand): void => {
     onRequestChange(null);
     void controller.applyCommand(command);
@@ -66,15 +72,15 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChan
           request={openRequest}
           onOpenTool={onRequestChange}
           onApply={handleApply}
-          onDrawnChange={setHasDrawing}
+          onDirtyChange={setIsToolDirty}
           onClose={handleClose}
         />
         {isDiscarding && (
           <Dialog
-            title="Discard your drawing?"
-            message="The points you placed haven’t been applied."
+            title="Discard these changes?"
+            message="They haven’t been applied."
             actions={[{ label: 'Discard', variant: 'destructive', onPress: closeTool }]}
-            dismissLabel="Keep drawing"
+            dismissLabel="Keep editing"
             onDismiss={() => setIsDiscarding(false)}
           />
         )}

@@ -8,6 +8,7 @@ import LapSection from './LapSection';
 import MetricSection from './MetricSection';
 import SourceSection from './SourceSection';
 import SplitSection from './SplitSection';
+import SwimSetSection from './SwimSetSection';
 import UnreadableNotices from './UnreadableNotices';
 import WorkoutOverview from './WorkoutOverview';
 import WorkoutSuggestions from './WorkoutSuggestions';
@@ -19,7 +20,8 @@ interface DetailSectionsProps {
 
 /** Everything below the map and its profile. */
 const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
-  const { record, stats, splits, laps } = analysis;
+  const { record, stats, splits, laps, swim } = analysis;
+  const hasSets = swim !== null && swim.sets.length > 0;
   const { content, summary, unreadableParts } = record;
   return (
     <View style={styles.sections}>
@@ -27,9 +29,12 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
       <FixNotice workoutId={summary.id} />
       <UnreadableNotices unreadableParts={unreadableParts} onReload={onReload} />
       <WorkoutSuggestions record={record} />
+      {hasSets && <SwimSetSection swim={swim} />}
       {splits && <SplitSection splits={splits} activityType={content.activityType} />}
       <ChartSection analysis={analysis} />
-      {laps.length > 0 && <LapSection laps={laps} activityType={content.activityType} />}
+      {laps.length > 0 && !hasSets && (
+        <LapSection laps={laps} activityType={content.activityType} />
+      )}
       <MetricSection workout={content} stats={stats} />
       <SourceSection summary={summary} />
     </View>

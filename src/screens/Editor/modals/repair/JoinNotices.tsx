@@ -1,13 +1,10 @@
 import React from 'react';
 import Notice from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
-import {
-  describeJoinGap,
-  describeUnreadableJoinParts,
-  listJoinWarnings,
-} from '@/presentation/repair/describeJoin';
+import { describeJoinGap, listJoinWarnings } from '@/presentation/repair/describeJoin';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import OtherUnreadableNotice from './OtherUnreadableNotice';
 
 interface JoinNoticesProps {
   base: WorkoutContent;
@@ -19,23 +16,13 @@ interface JoinNoticesProps {
 /** What happens between the two workouts, and what the joined workout will lack. */
 const JoinNotices: React.FC<JoinNoticesProps> = ({ base, record, activityType, onReload }) => {
   const { healthStore } = useServices();
-  const unreadableMessage = describeUnreadableJoinParts(record);
-  const warnings = listJoinWarnings(base, record, activityType, healthStore.capabilities);
 
-  // After a refused or failed request, the reload shows the route as unreadable again.
-  const handleAllowRoute = (): void =>
-    void healthStore.requestRouteConsent(record.summary.id).then(onReload, onReload);
-  const unreadableAction =
-    record.unreadableParts.route === 'consentRequired'
-      ? { label: 'Allow route', onPress: handleAllowRoute }
-      : { label: 'Retry', onPress: onReload };
+  const warnings = listJoinWarnings(base, record, activityType, healthStore.capabilities);
 
   return (
     <>
       <Notice tone="info" message={describeJoinGap(base, record.content)} />
-      {unreadableMessage !== null && (
-        <Notice message={unreadableMessage} action={unreadableAction} />
-      )}
+      <OtherUnreadableNotice record={record} onReload={onReload} />
       {warnings.length > 0 && <Notice message={warnings.join('\n\n')} />}
     </>
   );

@@ -2,16 +2,15 @@ import React, { useState } from 'react';
 import Notice from '@/components/common/Notice';
 import RadioCard from '@/components/common/RadioCard';
 import SectionHeading from '@/components/common/SectionHeading';
-import SegmentedControl from '@/components/common/SegmentedControl';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useConsentedRecord } from '../../hooks/useConsentedRecord';
 import JoinNotices from './JoinNotices';
 import PartsMap from './PartsMap';
+import SaveAsSelector from './SaveAsSelector';
 import StatChanges from './StatChanges';
 import ToolLayout, { type RepairToolProps } from './ToolLayout';
 import { useJoinPreview } from './useJoinPreview';
@@ -28,6 +27,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
   content,
   candidates,
   request,
+  onOpenTool,
   ...layoutProps
 }) => {
   const format = useDisplayFormat();
@@ -44,7 +44,18 @@ const JoinReview: React.FC<JoinReviewProps> = ({
 
   const renderOutcome = (): React.ReactNode => {
     const joinError = getJoinError(content, record?.content ?? selected);
-    if (joinError) return <Notice message={JOIN_ERROR_TEXTS[joinError]} />;
+    if (joinError) {
+      const combineAction = {
+        label: 'Combine',
+        onPress: () => onOpenTool({ tool: 'combine', otherWorkoutId: selected.id }),
+      };
+      return (
+        <Notice
+          message={JOIN_ERROR_TEXTS[joinError]}
+          action={joinError === 'simultaneous' ? combineAction : undefined}
+        />
+      );
+    }
     if (errorCode) {
       return (
         <StoreErrorMessage
@@ -56,20 +67,11 @@ const JoinReview: React.FC<JoinReviewProps> = ({
     }
     return (
       <>
-        {activityTypes.length > 1 && (
-          <>
-            <SectionHeading title="Save as" variant="caption" />
-            <SegmentedControl
-              label="Save as"
-              options={activityTypes.map((value) => ({
-                value,
-                label: ACTIVITY_APPEARANCE[value].label,
-              }))}
-              selectedValue={activityType}
-              onSelect={setPreferredType}
-            />
-          </>
-        )}
+        <SaveAsSelector
+          activityTypes={activityTypes}
+          selectedType={activityType}
+          onSelect={setPreferredType}
+        />
         {record && (
           <JoinNotices
             base={content}

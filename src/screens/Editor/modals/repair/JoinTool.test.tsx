@@ -1,8 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { buildContent, buildPoint, buildRange } from '@test/builders/workouts';
-import { getApplyButton, getToolMapProps, openRepairTool } from '@test/openRepairTool';
+import { getToolMapProps, openRepairTool } from '@test/openRepairTool';
 import { pressButton, pressControl } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
 
 const RUN = buildContent({ totals: { distance: 10_000 } });
 const WALK = buildContent({
@@ -55,11 +55,14 @@ describe('JoinTool', () => {
     expect(screen.getByRole('heading', { name: 'Nothing nearby to join' })).toBeOnTheScreen();
   });
 
-  it('refuses a workout that lies inside this one', async () => {
+  it('leads to Combine for a workout that lies inside this one', async () => {
     await openJoin([{ ...RIDE, ...buildRange(10, 2990) }]);
 
-    expect(screen.getByText(/It may be a duplicate/)).toBeOnTheScreen();
-    expect(getApplyButton()).toBeDisabled();
+    await pressButton('Combine');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Distance from The other, 15.00 km' }),
+    ).toBeOnTheScreen();
   });
 
   it('asks for the other route before it joins', async () => {

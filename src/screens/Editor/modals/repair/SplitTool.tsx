@@ -5,7 +5,7 @@ import type { RepairCommand } from '@/editor/commands/command';
 import {
   getInitialSplitMs,
   getOffsetSec,
-  getOffsetTimeMs,
+  getCutTimeMs,
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
@@ -39,7 +39,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
     onChange: setSplitSec,
   });
 
-  const splitMs = getOffsetTimeMs(content, splitSec);
+  const splitMs = getCutTimeMs(content, splitSec);
   const ranges = getSplitRanges(content, splitMs);
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
   const pauseMessage = describeSplitPause(content, splitMs, format);

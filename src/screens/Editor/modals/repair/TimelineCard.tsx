@@ -15,6 +15,7 @@ import CutHandle from './CutHandle';
 import TimelineAxis from './TimelineAxis';
 import TimelineBand from './TimelineBand';
 import TimelineChart from './TimelineChart';
+import TimelineMarks from './TimelineMarks';
 import type { CutPoint } from './useCutPoint';
 
 const CHART_HEIGHTS = { belowMap: 96, alone: 200 };
@@ -29,6 +30,8 @@ interface TimelineCardProps {
   preview: RangePreview | null;
   hasMap: boolean;
   durationSec: number;
+  /** Drawn as lines across the chart. */
+  markOffsetsMs?: readonly number[];
   cutPoints: readonly CutPoint[];
   /** The bands before, between and after `cutPoints` that stay, by index. */
   keptBandIndexes: readonly number[];
@@ -43,6 +46,7 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
   preview,
   hasMap,
   durationSec,
+  markOffsetsMs,
   cutPoints,
   keptBandIndexes,
   error,
@@ -73,6 +77,14 @@ const TimelineCard: React.FC<TimelineCardProps> = ({
             <TimelineChart chart={preview.chart} width={trackWidth} height={height} />
           ) : (
             <Skeleton height={height} />
+          )}
+          {markOffsetsMs && (
+            <TimelineMarks
+              offsetsMs={markOffsetsMs}
+              durationSec={durationSec}
+              width={trackWidth}
+              height={height}
+            />
           )}
           {boundsSec.map((fromSec, index) => (
             <TimelineBand

@@ -19,8 +19,8 @@ export interface RepairToolProps {
   request: ToolRequest;
   /** Replaces this tool with another. */
   onOpenTool: (request: ToolRequest) => void;
-  /** While the tool holds drawn points, closing it needs a confirmation. */
-  onDrawnChange: (hasDrawing: boolean) => void;
+  /** While the tool holds work of several steps, closing it needs a confirmation. */
+  onDirtyChange: (isDirty: boolean) => void;
   onApply: (command: RepairCommand) => void;
   onClose: () => void;
 }

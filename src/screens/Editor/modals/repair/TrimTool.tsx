@@ -7,7 +7,7 @@ import { useTaskResult } from '@/hooks/useTaskResult';
 import {
   describeTrimSuggestion,
   getOffsetSec,
-  getOffsetTimeMs,
+  getCutTimeMs,
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
@@ -53,7 +53,7 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const range = useMemo(
     () =>
       excludeEdgePauses(
-        { startMs: getOffsetTimeMs(content, fromSec), endMs: getOffsetTimeMs(content, toSec) },
+        { startMs: getCutTimeMs(content, fromSec), endMs: getCutTimeMs(content, toSec) },
         content.pauses,
       ),
     [content, fromSec, toSec],

@@ -12,6 +12,8 @@ interface CutPointOptions {
   /** Names the text field. */
   label: string;
   handleLabel: string;
+  /** Changes when the control is given to another moment, which discards the typed text. */
+  momentKey?: string;
   offsetSec: number;
   minSec: number;
   maxSec: number;
@@ -37,10 +39,15 @@ interface TypedText {
 }
 
 export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
-  const { offsetSec, minSec, maxSec } = options;
+  const { momentKey, offsetSec, minSec, maxSec } = options;
   const handleOffsetSec = useSharedValue(offsetSec);
   const format = useDisplayFormat();
   const [typed, setTyped] = useState<TypedText | null>(null);
+  const [typedKey, setTypedKey] = useState(momentKey);
+  if (typedKey !== momentKey) {
+    setTypedKey(momentKey);
+    setTyped(null);
+  }
   const { value, error } = typed
     ? parseCutOffset(typed.text, minSec, maxSec, format)
     : { value: null, error: null };
@@ -55,7 +62,7 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
       setTyped(null);
       onChange(clampValue(nextOffsetSec, minSec, maxSec));
     },
-    [onChange, minSec, maxSec],
+    [onChange, minSec, maxSec, setTyped],
   );
   const changeText = (text: string): void =>
     setTyped({ text, isIncomplete: INCOMPLETE_TIME_PATTERN.test(text) });

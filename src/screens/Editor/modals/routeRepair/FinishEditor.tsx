@@ -47,12 +47,12 @@ const FinishEditor: React.FC<RepairToolProps> = ({
   content,
   originals,
   request,
-  onDrawnChange,
+  onDirtyChange,
   ...layoutProps
 }) => {
   const { getNowMs } = useServices();
   const format = useDisplayFormat();
-  const drawing = useDrawing(onDrawnChange);
+  const drawing = useDrawing(onDirtyChange);
   const { course, isDrawn, edge, remainders, remainder, ...source } = useFinishSource(
     content,
     request.course,

@@ -41,14 +41,14 @@ const SectionEditor: React.FC<SectionEditorProps> = ({
   originals,
   distanceCurve,
   suggestions,
-  onDrawnChange,
+  onDirtyChange,
   ...layoutProps
 }) => {
   const format = useDisplayFormat();
   const [method, setMethod] = useState<SectionMethod>('straight');
   const [course, setCourse] = useState<NamedCourse | null>(null);
   const [isPauseRemoved, setIsPauseRemoved] = useState(false);
-  const drawing = useDrawing(onDrawnChange);
+  const drawing = useDrawing(onDirtyChange);
   const selection = useSectionRange(content, distanceCurve, suggestions.at(0));
   const timeline = useRangePreview(content, 'prorate');
 

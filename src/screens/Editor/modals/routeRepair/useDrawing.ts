@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import {
   addWaypoint,
@@ -8,21 +8,18 @@ import {
   type Drawing,
 } from '@/editor/routeRepair/drawing';
 import type { MapDrawing } from '@/types/routeMap';
+import { useDirtyReport } from '../repair/useDirtyReport';
 
 export interface DrawingControls extends Drawing, MapDrawing {
   onRemove: () => void;
   onUndo: () => void;
 }
 
-/** `onDrawnChange` must be stable. It is told whether closing the tool would lose points. */
-export function useDrawing(onDrawnChange: (hasDrawing: boolean) => void): DrawingControls {
+/** `onDirtyChange` must be stable. It is told whether closing the tool would lose points. */
+export function useDrawing(onDirtyChange: (isDirty: boolean) => void): DrawingControls {
   const { haptics } = useServices();
   const [drawing, setDrawing] = useState(EMPTY_DRAWING);
-  const hasDrawing = drawing.waypoints.length > 0;
-  useEffect(() => {
-    onDrawnChange(hasDrawing);
-    return () => onDrawnChange(false);
-  }, [hasDrawing, onDrawnChange]);
+  useDirtyReport(drawing.waypoints.length > 0, onDirtyChange);
 
   const changeDrawing = (getNext: (current: Drawing) => Drawing): void => {
     haptics.playSelection();

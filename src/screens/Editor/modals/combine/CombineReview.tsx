@@ -1,0 +1,121 @@
+import React, { useMemo, useState } from 'react';
+import Notice from '@/components/common/Notice';
+import Skeleton from '@/components/common/Skeleton';
+import { CORNER_RADII } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import type { OtherRecording } from '@/editor/commands/applyCombineCommand';
+import { COMBINE_ERROR_TEXTS, nameRecordings } from '@/presentation/repair/describeCombine';
+import { getCombineError } from '@/workout/edits/combine/alignRecordings';
+import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
+import type { MergedPart } from '@/workout/edits/mergeParts';
+import SaveAsSelector from '../repair/SaveAsSelector';
+import StatChanges from '../repair/StatChanges';
+import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
+import ClockCard from './ClockCard';
+import CombineMap from './CombineMap';
+import SourceTable from './SourceTable';
+import { useCombineAnalysis, useCombinePreview } from './useCombinePreview';
+
+export const COMBINE_TITLES = { title: 'Combine', subtitle: 'The best of both recordings' };
+
+interface CombineReviewProps extends RepairToolProps {
+  /** Must be stable. */
+  other: OtherRecording;
+  /** The app or the file that `other` comes from. */
+  sourceName: string;
+  /** Names `other`, above the choices. */
+  children: React.ReactNode;
+}
+
+/** The choice of a source for each part, the clocks, and the result. */
+const CombineReview: React.FC<CombineReviewProps> = ({
+  content,
+  originals,
+  other,
+  sourceName,
+  children,
+  ...layoutProps
+}) => {
+  const { haptics } = useServices();
+  const recording = 'record' in other ? other.record.content : other.track;
+  const [activityType, setActivityType] = useState(content.activityType);
+  const [chosenSources, setChosenSources] = useState<CombineSources>({});
+  const [chosenOffsetMs, setChosenOffsetMs] = useState<number | null>(null);
+  const [isOffsetValid, setIsOffsetValid] = useState(true);
+
+  const analysis = useCombineAnalysis(content, other, activityType);
+  const offsetMs = chosenOffsetMs ?? analysis?.match?.offsetMs ?? 0;
+  const sources = useMemo(
+    () => ({ ...analysis?.suggestedSources, ...chosenSources }),
+    [analysis, chosenSources],
+  );
+  const preview = useCombinePreview(analysis, offsetMs, sources);
+  const combineError = getCombineError(content, recording, offsetMs);
+  const canApply = analysis?.activityType === activityType && isOffsetValid && !combineError;
+  const names = nameRecordings(
+    [content.device?.model, originals.at(0)?.summary.sourceName],
+    [recording.device?.model, sourceName],
+  );
+
+  const handleSelectSource = (part: MergedPart, side: CombineSide): void => {
+    haptics.playSelection();
+    setChosenSources({ ...chosenSources, [part]: side });
+  };
+  const handleChangeOffset = (typedOffsetMs: number | null): void => {
+    setIsOffsetValid(typedOffsetMs !== null);
+    setChosenOffsetMs(typedOffsetMs ?? offsetMs);
+  };
+
+  return (
+    <ToolLayout
+      {...layoutProps}
+      {...COMBINE_TITLES}
+      command={canApply ? { type: 'combine', ...other, activityType, offsetMs, sources } : null}
+      map={
+        content.route.length + recording.route.length > 0 && (
+          <CombineMap
+            content={preview?.content ?? content}
+            unusedRecording={preview?.unusedRecording ?? recording}
+          />
+        )
+      }
+    >
+      {children}
+      {preview?.warnings.map((warning) => (
+        <Notice key={warning} message={warning} />
+      ))}
+      <SaveAsSelector
+        activityTypes={[
+          ...new Set([content.activityType, recording.activityType ?? content.activityType]),
+        ]}
+        selectedType={activityType}
+        onSelect={setActivityType}
+      />
+      {analysis ? (
+        <>
+          <SourceTable
+            names={names}
+            rows={analysis.rows}
+            sources={sources}
+            onSelect={handleSelectSource}
+          />
+          <ClockCard
+            match={analysis.match}
+            otherName={names.other}
+            offsetMs={offsetMs}
+            onChange={handleChangeOffset}
+          />
+        </>
+      ) : (
+        <Skeleton height={360} radius={CORNER_RADII.card} />
+      )}
+      {combineError ? (
+        <Notice tone="error" message={COMBINE_ERROR_TEXTS[combineError]} />
+      ) : (
+        <StatChanges before={analysis?.before} after={preview?.after} />
+      )}
+    </ToolLayout>
+  );
+};
+
+export default CombineReview;
