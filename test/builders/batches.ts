@@ -1,6 +1,9 @@
 import { createSelectionItem, type SelectionAction } from '@/batchJob/batchItem';
 import { BatchRunner } from '@/batchJob/BatchRunner';
 import type { ImportItem } from '@/batchJob/import/importItem';
+import { reviewCandidates } from '@/batchJob/import/reviewCandidates';
+import { createImportItem, isSelected } from '@/batchJob/import/reviewSelection';
+import { keepImportFiles, scanImport } from '@/batchJob/import/scanImport';
 import { planUndo } from '@/batchJob/planUndo';
 import { createWorkoutLabel } from '@/batchJob/workoutLabel';
 import { createHistoryServices } from '@/history/createHistoryServices';
@@ -8,6 +11,7 @@ import { createOwnSummary } from '@/saveJob/ownWorkouts';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { MemoryBatchFiles } from '@dev/fakes/MemoryBatchFiles';
+import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
 import { exportBytes } from './exports';
 import { METRIC_FORMAT } from './formats';
 import { buildShortRun, buildStoreServices } from './saveJobs';
@@ -80,4 +84,17 @@ export async function runOnAllWorkouts(app: BatchApp, action: SelectionAction) {
 export async function planLatestUndo(app: BatchApp) {
   const [{ batchId }] = await app.runner.listBatchRestorePoints();
   return planUndo(app, batchId, await app.healthStore.listWorkouts({}));
+}
+
+/** Reviews a picked file, and resolves the arguments that import what is selected by default. */
+export async function reviewFile(app: BatchApp, bytes: Uint8Array) {
+  const batchId = app.batchRunner.reserveBatchId();
+  const files = await keepImportFiles(
+    [createMemoryTrackFile('a.zip', bytes)],
+    batchId,
+    app.batchFiles,
+  );
+  const { entries } = await reviewCandidates((await scanImport(files, app)).candidates, app);
+  const items = entries.filter((entry) => isSelected(entry, new Map())).map(createImportItem);
+  return [items, batchId] as const;
 }

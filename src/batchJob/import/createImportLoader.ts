@@ -1,5 +1,7 @@
 import { ArchiveReader } from '@/formats/archives/ArchiveReader';
 import { createSourceReader } from '@/formats/archives/workoutSource';
+import { applyBackupDetails } from '@/formats/backup/backupDetails';
+import { readBackupDetails } from '@/formats/backup/backupKind';
 import { runTask } from '@/utils/task';
 import type { BatchRun } from '../batchRun';
 import type { ItemLoader } from '../batchServices';
@@ -13,13 +15,21 @@ export function createImportLoader(
   batchId: string,
 ): ItemLoader<ImportItem> {
   const { batchFiles, yieldControl } = run.services;
-  const readSource = createSourceReader(new ArchiveReader(batchFiles, batchId, yieldControl));
+  const reader = new ArchiveReader(batchFiles, batchId, yieldControl);
+  const readSource = createSourceReader(reader);
   const context = createImportContext(run.services);
   return {
     async loadItem({ source, enteredValues, workoutId }) {
       const original = workoutId === null ? null : await readItemRecord(run, workoutId);
       if (original) assertFullyReadable(original);
       const track = await readSource(source);
+      if (source.type === 'backup' && !original) {
+        const details = await readBackupDetails(source.detailsLocation, reader);
+        return {
+          outputs: [applyBackupDetails(track, details, context.capabilities.platform)],
+          originals: [],
+        };
+      }
       const result = await runTask(
         original
           ? importIntoWorkout(track, original, context)

@@ -30,6 +30,12 @@ function isBetter(candidate: ImportCandidate, other: ImportCandidate): boolean {
   return listMerits(candidate, other).find((merit, index) => merit !== otherMerits[index]) ?? false;
 }
 
+/** A backup comes back as it was, also where it has two recordings of one effort. */
+function areInOneBackup({ source }: ImportCandidate, { source: other }: ImportCandidate): boolean {
+  if (source.type !== 'backup' || other.type !== 'backup') return false;
+  return source.location.fileName === other.location.fileName;
+}
+
 /** Returns the candidates of whose effort the files hold a better or an earlier recording. */
 export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Set<ImportCandidate>> {
   const keptCandidates = new RangeIndex<ImportCandidate>();
@@ -39,7 +45,7 @@ export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Set<I
     if (!hasKnownTimes(candidate) || candidate.invalidValue) continue;
     const duplicates = keptCandidates
       .listOverlapping(candidate)
-      .filter((other) => isDuplicate(other, candidate));
+      .filter((other) => isDuplicate(other, candidate) && !areInOneBackup(other, candidate));
     if (!duplicates.every((other) => isBetter(candidate, other))) {
       repeats.add(candidate);
       continue;

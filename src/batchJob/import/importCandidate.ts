@@ -50,8 +50,9 @@ export function* createCandidate(
   const { timeZone, title } = outline;
   const missingFields = listUnknownFields(outline).filter((field) => !enteredValues[field]);
   const { startMs = outline.startMs, durationMs = outline.endMs - outline.startMs } = enteredValues;
-  const result =
-    missingFields.length === 0 ? yield* importAsNewWorkout(outline, enteredValues, context) : null;
+  // As in the editor, a value that a store has held already is never an error.
+  const isValidated = missingFields.length === 0 && scanned.source.type !== 'backup';
+  const result = isValidated ? yield* importAsNewWorkout(outline, enteredValues, context) : null;
   const wallClockDate = new Date(toWallClockMs(startMs, timeZone));
   return {
     ...scanned,

@@ -4,7 +4,7 @@ import type { ArchiveProblem } from './archiveError';
 import type { ArchiveReader } from './ArchiveReader';
 import type { WorkoutSource } from './workoutSource';
 
-export type ArchiveKindName = 'appleHealth' | 'strava' | 'garmin' | 'files';
+export type ArchiveKindName = 'backup' | 'appleHealth' | 'strava' | 'garmin' | 'files';
 
 /** One workout, or one failure. With both, the workout is what could be read despite the problem. */
 export interface ScanResult {

@@ -1,5 +1,6 @@
 import { filterInBatches, forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
+import { BACKUP_KIND } from '../backup/backupKind';
 import { APPLE_HEALTH_KIND } from './apple/appleHealthKind';
 import type { ArchiveEntry, EntryLocation } from './archiveEntry';
 import { assertArchiveLimit } from './archiveError';
@@ -13,6 +14,7 @@ import { LOOSE_FILES_KIND } from './workoutFiles';
 
 /** Each sees only the entries that those before it have left. */
 const ARCHIVE_KINDS: readonly ArchiveKind[] = [
+  BACKUP_KIND,
   APPLE_HEALTH_KIND,
   UNSUPPORTED_KIND,
   STRAVA_KIND,

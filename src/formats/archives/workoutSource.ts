@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { runTask } from '@/utils/task';
+import { BACKUP_SOURCE_SCHEMA } from '../backup/backupKind';
 import type { ImportedTrack } from '../track';
 import { TrackFileError } from '../trackFileError';
 import { APPLE_SOURCE_SCHEMA, readAppleWorkout } from './apple/readAppleWorkout';
@@ -18,6 +19,7 @@ export const WORKOUT_SOURCE_SCHEMA = z.discriminatedUnion('type', [
   FILE_SOURCE_SCHEMA,
   ROW_SOURCE_SCHEMA,
   APPLE_SOURCE_SCHEMA,
+  BACKUP_SOURCE_SCHEMA,
 ]);
 
 /** All that is needed to read one workout again after a restart, without listing its archive. */
@@ -45,6 +47,8 @@ export function createSourceReader(
         const track = await readFileTrack(source.location, source.trackIndex);
         return runTask(createFileTrack(track, source), reader.yieldControl);
       }
+      case 'backup':
+        return readFileTrack(source.location, 0);
       case 'row':
         return runTask(createListedTrack(source.row), reader.yieldControl);
       case 'appleHealth':

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { parseStoredJson } from '@/utils/storedJson';
+import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthPlatform } from '@/workout/store/healthStore';
+import type { ImportedTrack } from '../track';
 
 /** The details have the name of their track file, with this extension. */
 export const DETAILS_EXTENSION = 'lapwright.json';
@@ -61,12 +63,22 @@ export function parseBackupDetails(text: string): BackupDetails | null {
 
 /** The inverse of `splitBackupDetails`, for the store of `platform`. */
 export function applyBackupDetails(
-  trackContent: WorkoutContent,
+  track: ImportedTrack,
   details: BackupDetails,
   platform: HealthPlatform,
 ): WorkoutContent {
   const { notes, totals, device, passthrough, lapPassthrough } = details;
-  const content = { ...trackContent, notes, totals, device };
+  const {
+    timing,
+    isCadencePerLeg,
+    unpositionedPointCount,
+    droppedSampleCount,
+    isTruncated,
+    isRoutePartial,
+    ...fields
+  } = track;
+  const activityType = track.activityType ?? 'other';
+  const content = { ...EMPTY_CONTENT, ...fields, activityType, notes, totals, device };
   if (platform !== details.platform) return content;
   const laps = content.laps.map((lap, index) =>
     index in lapPassthrough ? { ...lap, passthrough: lapPassthrough[index] } : lap,
