@@ -5,11 +5,14 @@ import {
   type StartTimeRange,
   type WorkoutHistory,
 } from '@/history/HistoryLoader';
+import { isSameSummary } from '@/history/LoadedSummaries';
 import { listWatchedRanges, type Replacements } from '@/history/links/replacedOriginals';
 import { applyTexts } from '@/history/WorkoutTextTable';
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { useStableValue } from '@/hooks/useStableValue';
 import { useTableRows } from '@/hooks/useTableRows';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
+import { areListsEqual } from '@/utils/areListsEqual';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useAccess } from './AccessContext';
 import { useServices } from './ServicesContext';
@@ -44,17 +47,21 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
     return new HistoryLoader(healthStore, setHistory, yieldControl, isListed);
   });
   const textsByKey = useTableRows(workoutTexts);
-  const history = useMemo(() => {
-    const applyLatestTexts = (summary: WorkoutSummary): WorkoutSummary =>
-      applyTexts(summary, textsByKey.get(getWorkoutKey(summary)));
-    if (textsByKey.size === 0) return loadedHistory;
-    const summaries = loadedHistory.summaries.map(applyLatestTexts);
-    // An import stores a name for each workout, long before the list has it.
-    const isChanged = summaries.some(
-      (summary, index) => summary !== loadedHistory.summaries[index],
-    );
-    return isChanged ? { ...loadedHistory, summaries } : loadedHistory;
-  }, [loadedHistory, textsByKey]);
+  const latestSummaries = useMemo(
+    () =>
+      loadedHistory.summaries.map((summary) =>
+        applyTexts(summary, textsByKey.get(getWorkoutKey(summary))),
+      ),
+    [loadedHistory.summaries, textsByKey],
+  );
+  // An import stores a name for each workout, long before the list has it.
+  const namedSummaries = useStableValue(latestSummaries, (first, second) =>
+    areListsEqual(first, second, isSameSummary),
+  );
+  const history = useMemo(
+    () => ({ ...loadedHistory, summaries: namedSummaries }),
+    [loadedHistory, namedSummaries],
+  );
   const replacements = useReplacements(history);
   const summaries = useMemo(() => {
     const { copiesByOriginalId } = replacements;

@@ -1,7 +1,12 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { WorkoutHistory } from '@/history/HistoryLoader';
 import { checkLinks } from '@/history/links/checkLinks';
-import { findReplacements, type Replacements } from '@/history/links/replacedOriginals';
+import {
+  findReplacements,
+  isSameReplacements,
+  type Replacements,
+} from '@/history/links/replacedOriginals';
+import { useStableValue } from '@/hooks/useStableValue';
 import { useTableRows } from '@/hooks/useTableRows';
 import { useServices } from './ServicesContext';
 
@@ -25,8 +30,10 @@ export function useReplacements(history: WorkoutHistory): Replacements {
       .catch(() => undefined);
   }, [isBatchRunning, history, links.size, runner, saveServices, replacementLinks]);
 
-  return useMemo(
+  const replacements = useMemo(
     () => findReplacements(history.summaries, links.values(), pendingJobs.values()),
     [history.summaries, links, pendingJobs],
   );
+  // Each step of each job changes `pendingJobs`, and a batch has thousands.
+  return useStableValue(replacements, isSameReplacements);
 }

@@ -2,7 +2,8 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HistoryPage } from './historyPaging';
 
-function isSameSummary(first: WorkoutSummary, second: WorkoutSummary | undefined): boolean {
+export function isSameSummary(first: WorkoutSummary, second: WorkoutSummary | undefined): boolean {
+  if (first === second) return true;
   const fieldNames = Object.keys(first) as (keyof WorkoutSummary)[];
   return fieldNames.every((fieldName) => first[fieldName] === second?.[fieldName]);
 }

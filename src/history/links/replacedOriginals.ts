@@ -1,6 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { listResultVersions, type PendingEntry } from '@/saveJob/journal/journalEntry';
 import { getWorkoutKey, type WorkoutRef } from '@/saveJob/workoutRef';
+import { areListsEqual } from '@/utils/areListsEqual';
 import { mergeRanges } from '@/utils/timeRanges';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { StartTimeRange } from '../HistoryLoader';
@@ -50,6 +51,17 @@ export function findReplacements(
     for (const { id } of listSummaries(entry.originals)) copiesByOriginalId.set(id, copies);
   }
   return { replacedOriginals, copiesByOriginalId };
+}
+
+export function isSameReplacements(first: Replacements, second: Replacements): boolean {
+  const isSameOriginal = (one: ReplacedOriginal, other: ReplacedOriginal): boolean =>
+    one.link === other.link &&
+    one.summary === other.summary &&
+    areListsEqual(one.copies, other.copies);
+  return (
+    areListsEqual(first.replacedOriginals, second.replacedOriginals, isSameOriginal) &&
+    areListsEqual([...first.copiesByOriginalId].flat(2), [...second.copiesByOriginalId].flat(2))
+  );
 }
 
 /** Returns the ranges in which a deletion in the health app would change one of `links`. */
