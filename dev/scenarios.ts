@@ -1,9 +1,9 @@
-import type { AppServices } from '@/context/appServices';
+import type { AppServices, DeviceServices } from '@/context/appServices';
 import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
-import type { StoreServices } from '@/saveJob/saveServices';
 import type { Settings } from '@/types/settings';
 import type { AccessStatus, StoreCapabilities } from '@/workout/store/healthStore';
 import type { HealthStoreErrorCode } from '@/workout/store/healthStoreError';
+import { failSevenImports, interruptImport, runImport, spendQuota } from './batchSetups';
 import type { StoreMethod } from './fakes/FaultInjector';
 import type { InMemoryHealthStore, WorkoutSeed } from './fakes/InMemoryHealthStore';
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
@@ -32,7 +32,7 @@ export interface Scenario {
   /** A sample file that arrives at launch, as through "Open with". */
   launchFileName?: string;
   /** Runs before the first launch. */
-  setUpPhone?: (store: InMemoryHealthStore, services: StoreServices) => Promise<void>;
+  setUpPhone?: (store: InMemoryHealthStore, services: DeviceServices) => Promise<void>;
 }
 
 const RETURNING: Scenario = { settings: {} };
@@ -48,6 +48,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   originals: { ...RETURNING, setUpPhone: fixRecentRuns },
   'originals-hidden': { ...RETURNING, setUpPhone: hideFixedOriginals },
   'interrupted-save': { ...RETURNING, setUpPhone: interruptReplacement },
+  'interrupted-batch': { ...RETURNING, setUpPhone: interruptImport },
+  'failed-batch': { ...RETURNING, setUpPhone: failSevenImports },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': { ...RETURNING, workoutCount: 5000 },
   'long-names': { ...RETURNING, mapSeed: addLongNames, setUpPhone: fixRecentRuns },
@@ -87,6 +89,13 @@ export const SCENARIOS: Record<string, Scenario> = {
   'android-no-history': {
     ...ANDROID,
     accessStatus: { isHistoryLimited: true, isHistoryLimitFixed: true },
+  },
+  'android-spent-quota': { ...ANDROID, setUpPhone: spendQuota },
+  'android-13-import': {
+    ...RETURNING,
+    capabilities: createHealthConnectCapabilities(33),
+    accessStatus: { isHistoryLimited: true },
+    setUpPhone: runImport,
   },
   'android-outdated': { ...ANDROID, accessStatus: { state: 'updateRequired' } },
   'open-with': { ...RETURNING, launchFileName: 'morning-run.gpx' },

@@ -106,7 +106,8 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     const { source = OWN_SOURCE } = seed;
     const isOwn = source.sourceBundleId === this.ownSourceId;
     const attributes = this.dropUnsupportedValues(seed.attributes);
-    const identity = { id, saveId: isOwn ? (saveId ?? `seed-${id}`) : null, hasRoute: null };
+    const hasRoute = seed.needsRouteConsent || null;
+    const identity = { id, hasRoute, saveId: isOwn ? (saveId ?? `seed-${id}`) : null };
     const summary = createWorkoutSummary(attributes, { ...identity, ...source });
     summary.durationSec = seed.durationSec ?? summary.durationSec;
     this.entriesById.set(id, { ...seed, attributes, summary, isWritten: saveId !== undefined });
@@ -145,6 +146,8 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     await this.applyFaults('requestAccess');
     if (['notDetermined', 'denied'].includes(this.accessStatus.state)) {
       this.setAccessStatus({ state: (await this.answerPrompt('access')) ? 'granted' : 'denied' });
+    } else if (this.accessStatus.isHistoryLimited && !this.accessStatus.isHistoryLimitFixed) {
+      this.setAccessStatus({ isHistoryLimited: !(await this.answerPrompt('access')) });
     }
     return this.accessStatus;
   }

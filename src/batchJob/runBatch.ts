@@ -13,10 +13,11 @@ interface RunOptions extends Pick<
   onProgress: (progress: Partial<Pick<BatchState, 'outcomes' | 'remainingMs'>>) => void;
 }
 
-function listNextItems({ items }: Batch, outcomes: Batch['outcomes']): QueuedItem[] {
+function listNextItems({ kind, items }: Batch, outcomes: Batch['outcomes']): QueuedItem[] {
+  const maxCount = kind === 'import' || kind === 'undo' ? MAX_GROUP_SIZE : 1;
   const nextItems: QueuedItem[] = [];
   let index = outcomes.indexOf(null);
-  while (index >= 0 && nextItems.length < MAX_GROUP_SIZE) {
+  while (index >= 0 && nextItems.length < maxCount) {
     nextItems.push({ index, item: items[index] });
     index = outcomes.indexOf(null, index + 1);
   }

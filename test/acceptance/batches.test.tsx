@@ -33,7 +33,7 @@ describe('many workouts at once', () => {
     await pressButton('Select all');
     await pressButton('Time');
     await typeText('Hours', '1');
-    expect(screen.getByText('1 from other apps')).toBeOnTheScreen();
+    expect(screen.getByText('1 from another app')).toBeOnTheScreen();
 
     await pressButton('Change 2 workouts');
 

@@ -1,7 +1,8 @@
 import { countOutcomes, type Batch } from '@/batchJob/batch';
 import { isExportKind } from '@/batchJob/batchItem';
 import type { QueuedItem } from '@/batchJob/batchRun';
-import type { ItemOutcome, ItemRemark } from '@/batchJob/itemOutcome';
+import { hasErrorCode, type ItemOutcome, type ItemRemark } from '@/batchJob/itemOutcome';
+import type { SaveError } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import type { HealthPlatform } from '@/workout/store/healthStore';
 import { formatCount, formatPartNames } from '../format/textFormat';
@@ -14,6 +15,8 @@ export interface ProblemGroup {
   /** Follows the number of items: "not imported". */
   label: string;
   message: string;
+  /** The first item's error, where `message` cannot name a cause. */
+  unexplainedError?: SaveError;
   items: QueuedItem[];
 }
 
@@ -38,8 +41,14 @@ export function groupProblems(
   const describeItem = ({ item, index }: QueuedItem): Omit<ProblemGroup, 'items'> | null => {
     const outcome = outcomes[index];
     if (outcome?.state === 'failed') {
-      const message = describeProblem(outcome.problem, platform, format, item.workout.activityType);
-      return { label: `not ${BATCH_TEXTS[kind].participle}`, message };
+      const { problem } = outcome;
+      const isUnexplained =
+        problem.type === 'save' && hasErrorCode(problem, ['failed', 'readBackMismatch']);
+      return {
+        label: `not ${BATCH_TEXTS[kind].participle}`,
+        message: describeProblem(problem, platform, format, item.workout.activityType),
+        unexplainedError: isUnexplained ? problem : undefined,
+      };
     }
     return outcome && isExportKind(kind)
       ? describeUnreadParts(outcome, STORE_TEXTS[platform].storeName)

@@ -34,6 +34,10 @@ export interface SelectionReview {
   warnings: string[];
 }
 
+function labelForeignCount(count: number): Omit<ReviewRow, 'description'> {
+  return { count, label: count === 1 ? 'from another app' : 'from other apps' };
+}
+
 function isTooFast(
   { durationSec, distanceM }: WorkoutSummary,
   activityType: ActivityType,
@@ -99,8 +103,7 @@ export function* reviewEdit(
       description: 'Each is replaced by its new version.',
     },
     {
-      count: counts.foreign,
-      label: 'from other apps',
+      ...labelForeignCount(counts.foreign),
       description: `Each becomes a copy, with an original for you to remove in ${storeName}.`,
     },
     { count: counts.unchanged, label: 'already like this', description: 'Left out.' },
@@ -133,8 +136,7 @@ export function reviewDeletion(
       description: `Deleted from ${storeName}. Restore can undo that for ${RESTORE_DAY_COUNT} days.`,
     },
     {
-      count: selection.length - summaries.length,
-      label: 'from other apps',
+      ...labelForeignCount(selection.length - summaries.length),
       description: `Left out. Only you can delete another app’s workout, in ${storeName}.`,
     },
   ];

@@ -4,6 +4,7 @@ import type { QueuedItem } from '@/batchJob/batchRun';
 import AppText from '@/components/common/AppText';
 import PagedRows from '@/components/common/PagedRows';
 import SectionHeading from '@/components/common/SectionHeading';
+import ErrorDetails from '@/components/ErrorDetails';
 import WorkoutLabelRow from '@/components/WorkoutLabelRow';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { StackNavigation } from '@/navigation/routeParams';
@@ -14,7 +15,8 @@ interface ProblemSectionProps {
   group: ProblemGroup;
 }
 
-const ProblemSection: React.FC<ProblemSectionProps> = ({ group: { label, message, items } }) => {
+const ProblemSection: React.FC<ProblemSectionProps> = ({ group }) => {
+  const { label, message, unexplainedError, items } = group;
   const navigation = useNavigation<StackNavigation>();
   const format = useDisplayFormat();
 
@@ -33,6 +35,7 @@ const ProblemSection: React.FC<ProblemSectionProps> = ({ group: { label, message
         {message}
       </AppText>
       <PagedRows items={items} renderRow={renderRow} />
+      {unexplainedError && <ErrorDetails error={unexplainedError} />}
     </>
   );
 };

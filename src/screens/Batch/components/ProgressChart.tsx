@@ -77,9 +77,9 @@ const ProgressChart: React.FC<ProgressChartProps> = ({ batch }) => {
 
 const styles = StyleSheet.create({
   chart: { paddingBottom: 20 },
-  bars: { height: CHART_HEIGHT, flexDirection: 'row', gap: 2 },
+  bars: { height: CHART_HEIGHT, flexDirection: 'row' },
   bar: { flex: 1 },
-  fill: { position: 'absolute', bottom: 0, width: '100%', borderRadius: 3 },
+  fill: { position: 'absolute', bottom: 0, width: '65%', borderRadius: 3 },
   remaining: { opacity: 0.25 },
   label: { position: 'absolute', top: CHART_HEIGHT + SPACE_SCALE.xs },
 });

@@ -12,7 +12,7 @@ import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { canRetry, describeFailure } from '@/presentation/saving/describeFailure';
 import type { SaveAction, SaveFailure } from '@/saveJob/saveJob';
-import ErrorDetails from './ErrorDetails';
+import ErrorDetails from '@/components/ErrorDetails';
 import ResultLayout from './ResultLayout';
 import StepList from './StepList';
 

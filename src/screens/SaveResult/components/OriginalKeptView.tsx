@@ -17,7 +17,7 @@ import { describeKeptOriginals } from '@/presentation/saving/describeKeptOrigina
 import { findDeleteError } from '@/saveJob/jobResults';
 import type { SaveRequest, SaveSuccess } from '@/saveJob/saveJob';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
-import ErrorDetails from './ErrorDetails';
+import ErrorDetails from '@/components/ErrorDetails';
 import ResultLayout from './ResultLayout';
 
 interface OriginalKeptViewProps {

@@ -9,7 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { describePending } from '@/presentation/saving/describeFailure';
 import type { SaveAction, SavePending } from '@/saveJob/saveJob';
-import ErrorDetails from './ErrorDetails';
+import ErrorDetails from '@/components/ErrorDetails';
 import ResultLayout from './ResultLayout';
 import StepList from './StepList';
 

@@ -28,7 +28,8 @@ const BackupSheet: React.FC<BackupSheetProps> = ({ onClose }) => {
     >
       <AppText variant="secondary" color="body">
         One ZIP file with every route, measurement, name and note, and an index for a spreadsheet.
-        Import brings it all back, on iPhone or Android.
+        You can import it on iPhone or Android. To back up only some workouts, select them in your
+        list and tap Export.
       </AppText>
       {isLoading ? (
         <Skeleton height={60} radius={CORNER_RADII.card} />
@@ -44,9 +45,6 @@ const BackupSheet: React.FC<BackupSheetProps> = ({ onClose }) => {
           />
         </RowGroup>
       )}
-      <AppText variant="small" color="secondary">
-        To back up only some, select them in your list and tap Export.
-      </AppText>
     </ArchiveSheet>
   );
 };

@@ -1,6 +1,8 @@
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -37,13 +39,19 @@ const SelectionHeader: React.FC<SelectionHeaderProps> = ({
     />
   );
   return (
-    <ScreenHeader
-      title={title}
-      leaveKind="close"
-      onLeave={() => onChange(null)}
-      trailing={toggleButton}
-    />
+    <View style={styles.header}>
+      <ScreenHeader
+        title={title}
+        leaveKind="close"
+        onLeave={() => onChange(null)}
+        trailing={toggleButton}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACE_SCALE.md },
+});
 
 export default SelectionHeader;

@@ -1,8 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import React from 'react';
-import IconButton from '@/components/common/IconButton';
-import ListRow from '@/components/common/ListRow';
-import RowGroup from '@/components/common/RowGroup';
+import IconButton from './common/IconButton';
+import ListRow from './common/ListRow';
+import RowGroup from './common/RowGroup';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import type { SaveError } from '@/saveJob/saveJob';
