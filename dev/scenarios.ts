@@ -98,5 +98,6 @@ export const SCENARIOS: Record<string, Scenario> = {
     setUpPhone: runImport,
   },
   'android-outdated': { ...ANDROID, accessStatus: { state: 'updateRequired' } },
+  'open-archive': { ...RETURNING, launchFileName: 'strava-export.zip' },
   'open-with': { ...RETURNING, launchFileName: 'morning-run.gpx' },
 };

@@ -45,12 +45,13 @@ describe('iOS configuration', () => {
     expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
 
-  it('opens GPX, TCX, FIT and gzip documents', () => {
+  it('opens GPX, TCX, FIT, gzip and ZIP documents', () => {
     expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
       'com.topografix.gpx',
       'com.garmin.tcx',
       'com.garmin.fit',
       'org.gnu.gnu-zip-archive',
+      'public.zip-archive',
     ]);
   });
 
@@ -98,14 +99,15 @@ describe('Android configuration', () => {
     });
   });
 
-  it.each(['android.intent.action.SEND', 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE'])(
-    'receives the intent %s',
-    (name) => {
-      const actions = application.activity[0]['intent-filter'].flatMap(({ action }) => action);
+  it.each([
+    'android.intent.action.SEND',
+    'android.intent.action.SEND_MULTIPLE',
+    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  ])('receives the intent %s', (name) => {
+    const actions = application.activity[0]['intent-filter'].flatMap(({ action }) => action);
 
-      expect(getNames(actions)).toContain(name);
-    },
-  );
+    expect(getNames(actions)).toContain(name);
+  });
 
   it('tells the app when there is no Google Maps key', () => {
     expect(extra.hasGoogleMapsKey).toBe(false);

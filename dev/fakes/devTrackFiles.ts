@@ -7,11 +7,14 @@ import { createMemoryTrackFile } from './memoryTrackFile';
 
 const DISK_CHOICE = 'Choose a file from disk…';
 
-async function pickFileFromDisk(): Promise<TrackFile | null> {
-  const { assets } = await getDocumentAsync({ base64: false });
-  if (!assets) return null;
-  const response = await fetch(assets[0].uri);
-  return createMemoryTrackFile(assets[0].name, new Uint8Array(await response.arrayBuffer()));
+const SEVERAL_CHOICE = 'All the GPX files';
+
+async function pickFromDisk(multiple: boolean): Promise<TrackFile[]> {
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  const files = (assets ?? []).map(async ({ name, uri }) =>
+    createMemoryTrackFile(name, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+  );
+  return Promise.all(files);
 }
 
 function delayChunks(file: TrackFile, delayMs: number): TrackFile {
@@ -34,14 +37,20 @@ export function createDevTrackFiles({
   const openSampleFile = async (fileName: string): Promise<TrackFile> =>
     delayChunks(createMemoryTrackFile(fileName, SAMPLE_FILES[fileName](Date.now())), chunkDelayMs);
 
+  const pickFiles = async (multiple: boolean): Promise<TrackFile[]> => {
+    const fileNames = Object.keys(SAMPLE_FILES);
+    const choices = [...fileNames, ...(multiple ? [SEVERAL_CHOICE] : []), DISK_CHOICE];
+    const choice = await showPrompt({ title: 'Choose a file', choices });
+    if (choice === DISK_CHOICE) return pickFromDisk(multiple);
+    const isChosen = (name: string): boolean =>
+      choice === SEVERAL_CHOICE ? name.endsWith('.gpx') : name === choice;
+    return Promise.all(fileNames.filter(isChosen).map(openSampleFile));
+  };
+
   return {
     openFile: openSampleFile,
-    pickFile: async () => {
-      const choices = [...Object.keys(SAMPLE_FILES), DISK_CHOICE];
-      const choice = await showPrompt({ title: 'Choose a file', choices });
-      if (choice === null) return null;
-      return choice === DISK_CHOICE ? pickFileFromDisk() : openSampleFile(choice);
-    },
+    pickFile: async () => (await pickFiles(false)).at(0) ?? null,
+    pickFiles: () => pickFiles(true),
     subscribeToOpenedFiles: (onOpen) => {
       const timeoutId = setTimeout(() => launchFileName && onOpen(launchFileName));
       return () => clearTimeout(timeoutId);

@@ -1,42 +1,13 @@
-import { findFirstIndex } from '@/utils/binarySearch';
-import type { SeriesByKind } from '@/workout/model/metric';
-import type { RoutePoint } from '@/workout/model/route';
+import { strToU8, zipSync } from 'fflate';
 import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
 import { createCleanSeed } from './problemWorkouts';
 import { createRecording } from './recording';
+import { createStravaExport } from './sampleArchive';
+import { formatGpx } from './sampleGpx';
 import { getScheduledMs } from './sampleHistory';
 
-function formatSensorElement(
-  name: string,
-  kind: 'heartRate' | 'cadence',
-  series: SeriesByKind,
-  timeMs: number,
-): string {
-  const samples = series[kind]?.samples ?? [];
-  const sample = samples.at(findFirstIndex(samples, ({ startMs }) => startMs >= timeMs));
-  return sample ? `<ns3:${name}>${sample.value}</ns3:${name}>` : '';
-}
-
-function formatPoint({ lat, lon, altM, timeMs }: RoutePoint, series: SeriesByKind): string {
-  const sensors =
-    formatSensorElement('hr', 'heartRate', series, timeMs) +
-    formatSensorElement('cad', 'cadence', series, timeMs);
-  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">
-  <ele>${altM?.toFixed(1)}</ele>
-  <time>${new Date(timeMs).toISOString()}</time>
-  <extensions><ns3:TrackPointExtension>${sensors}</ns3:TrackPointExtension></extensions>
-</trkpt>`;
-}
-
-/** Returns GPX text in the style of a sports watch. */
 function createGpxText(figures: PlanStats, seed: number, startMs: number): string {
-  const { route, series } = createRecording({ ...figures, seed, startMs });
-  return `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Sample watch" xmlns="http://www.topografix.com/GPX/1/1"
-  xmlns:ns3="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
-<trk><type>${figures.activityType}</type><trkseg>
-${route.map((point) => formatPoint(point, series)).join('\n')}
-</trkseg></trk></gpx>`;
+  return formatGpx(figures.activityType, createRecording({ ...figures, seed, startMs }));
 }
 
 function createMorningRun(nowMs: number): string {
@@ -77,4 +48,6 @@ export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array
   'half-marathon.gpx': createHalfMarathonCourse,
   'two-workouts.gpx': createTwoWorkouts,
   'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
+  'strava-export.zip': createStravaExport,
+  'polar-export.zip': () => zipSync({ 'training-session-2025-05-04-1.json': strToU8('{}') }),
 };

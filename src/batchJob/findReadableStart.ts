@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { BatchServices } from './batchServices';
 
-const LIMITED_HISTORY_MS = 30 * millisecondsInDay;
+export const LIMITED_HISTORY_MS = 30 * millisecondsInDay;
 
 /**
  * Resolves the time from which a new workout is known to be readable. The limit lies 30 days before

@@ -14,6 +14,8 @@ interface DateTimeButtonProps extends ValueBoxState {
   mode: 'date' | 'time';
   timeMs: number;
   timeZone: TimeZoneId;
+  /** Shown in place of `timeMs`, at which the picker still opens. */
+  placeholder?: string;
   onChange: (timeMs: number) => void;
 }
 
@@ -23,6 +25,7 @@ const DateTimeButton: React.FC<DateTimeButtonProps> = ({
   mode,
   timeMs,
   timeZone,
+  placeholder,
   onChange,
   ...boxState
 }) => {
@@ -45,7 +48,7 @@ const DateTimeButton: React.FC<DateTimeButtonProps> = ({
     <>
       <ValueButton
         label={label}
-        text={formatValue(timeMs, timeZone, format)}
+        text={placeholder ?? formatValue(timeMs, timeZone, format)}
         onPress={handlePress}
         {...boxState}
       />

@@ -4,9 +4,9 @@ import { readTrackFile } from './readTrackFile';
 import type { ImportedTrack } from './track';
 import { assertTrackFileSize } from './trackFileError';
 
-/** Reads `file`, reports the share of its bytes that were supplied, and always disposes of it. */
+/** Reads `file`, and reports the fraction of its bytes that were supplied. */
 export async function importTrackFile(
-  file: TrackFile,
+  file: Pick<TrackFile, 'sizeBytes' | 'readChunks'>,
   onProgress: (fraction: number) => void,
   yieldControl: YieldControl,
 ): Promise<ImportedTrack[]> {
@@ -19,10 +19,6 @@ export async function importTrackFile(
     }
   }
 
-  try {
-    assertTrackFileSize(file.sizeBytes);
-    return await readTrackFile(readCountedChunks(), yieldControl);
-  } finally {
-    await file.dispose();
-  }
+  assertTrackFileSize(file.sizeBytes);
+  return readTrackFile(readCountedChunks(), yieldControl);
 }

@@ -2,6 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ImportFiles } from '@/batchJob/import/scanImport';
 import type { RepairTool } from '@/editor/commands/command';
 import type { Period } from '@/history/totals/period';
 import type { CleanUpKind } from '@/workout/detectors/findings';
@@ -25,7 +26,8 @@ export type StackRouteParams = {
     /** Imports a file that another app opened. */
     fileUri?: string;
   };
-  Import: undefined;
+  /** Without params, the athlete picks the files. `fileUris` are those that another app opened. */
+  Import: ImportFiles | { fileUris: readonly string[] } | undefined;
   SaveResult: undefined;
   Batch: undefined;
   ShareCard: { workoutId: string };

@@ -7,28 +7,29 @@ import type { StackRouteParams } from './routeParams';
 const UNINTERRUPTIBLE_ROUTES: readonly string[] = ['PermissionIntro', 'SaveResult'];
 
 /**
- * Opens each file that another app sends in a new editor. The stack is reset, so an editor with
- * changes asks before it closes. Call the returned function after every navigation.
+ * Opens a file that another app sends in a new editor, and several in Import. The stack is reset, so
+ * an editor with changes asks before it closes. Call the returned function after every navigation.
  */
 export function useOpenedFiles(navigation: NavigationContainerRef<StackRouteParams>): () => void {
   const { trackFiles } = useServices();
-  const pendingUriRef = useRef<string>(null);
+  const pendingUrisRef = useRef<readonly string[]>(null);
 
   const openPendingFile = useCallback(() => {
-    const fileUri = pendingUriRef.current;
+    const fileUris = pendingUrisRef.current;
     const routeName = navigation.isReady() && navigation.getCurrentRoute()?.name;
-    if (!fileUri || !routeName || UNINTERRUPTIBLE_ROUTES.includes(routeName)) return;
-    pendingUriRef.current = null;
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'WorkoutList' }, { name: 'Editor', params: { fileUri } }],
-    });
+    if (!fileUris || !routeName || UNINTERRUPTIBLE_ROUTES.includes(routeName)) return;
+    pendingUrisRef.current = null;
+    const route =
+      fileUris.length === 1
+        ? { name: 'Editor', params: { fileUri: fileUris[0] } }
+        : { name: 'Import', params: { fileUris } };
+    navigation.reset({ index: 1, routes: [{ name: 'WorkoutList' }, route] });
   }, [navigation]);
 
   useEffect(
     () =>
-      trackFiles.subscribeToOpenedFiles((uri) => {
-        pendingUriRef.current = uri;
+      trackFiles.subscribeToOpenedFiles((...uris) => {
+        pendingUrisRef.current = uris;
         openPendingFile();
       }),
     [trackFiles, openPendingFile],

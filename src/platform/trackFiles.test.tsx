@@ -71,6 +71,28 @@ describe('DEVICE_TRACK_FILES', () => {
     expect(file.sizeBytes).toBe(10);
   });
 
+  it('leaves no copy when one of several picked files fails', async () => {
+    const { uri } = writeFile(new Directory(Paths.cache, 'DocumentPicker'), 'a.gpx', 10);
+    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri }, { uri: 'content://b' }] });
+    jest
+      .mocked(requireNativeModule)
+      .mockReturnValue({ copyContent: () => Promise.reject(new Error()) });
+
+    await expect(DEVICE_TRACK_FILES.pickFiles()).rejects.toThrow();
+
+    expect(new Directory(Paths.cache, 'temporary').list()).toEqual([]);
+  });
+
+  it('reports the content URIs of several shared files together', async () => {
+    const query = 'uri=content%3A%2F%2Fa%2F1&uri=file%3A%2F%2F%2Fb&uri=content%3A%2F%2Fa%2F2';
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`lapwright://shared-files?${query}`);
+    const onOpen = jest.fn();
+
+    await mountRoot(onOpen);
+
+    expect(onOpen.mock.calls).toEqual([['content://a/1', 'content://a/2']]);
+  });
+
   it.each([
     ['content://mail/attachment/7', 1],
     ['lapwright://expo-development-client', 0],

@@ -2,14 +2,19 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { TrackFile, TrackFileSource } from '@/types/services';
+import { StorageError } from '@/utils/storageError';
 import { copyContent } from '../../modules/android-extras';
-import { createTemporaryFile, deleteTemporaryFile, moveToTemporaryFile } from './temporaryFiles';
+import { createTemporaryFile, deleteTemporaryFile } from './temporaryFiles';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
 /** The name that another app gives a file is only displayed; it never forms a path. */
 const COPY_FILE_NAME = 'track';
+/** A copy that fails with less than this left has filled the disk. */
+const MIN_FREE_BYTES = 10 * 1024 * 1024;
 const MAX_REMOUNT_DELAY_MS = 2000;
 const FILE_URI_PATTERN = /^(file|content):/;
+/** modules/android-extras reports several shared files as this, with a `uri` parameter for each. */
+const SHARED_FILES_URL = 'lapwright://shared-files?';
 
 function createTrackFile(copy: File, name: string): TrackFile {
   return {
@@ -32,12 +37,38 @@ function createTrackFile(copy: File, name: string): TrackFile {
   };
 }
 
-async function pickFile(): Promise<TrackFile | null> {
+/** Resolves the file that `fillCopy` writes. Nothing is left of it after a failure. */
+async function copyFile(name: string, fillCopy: (copy: File) => Promise<void>): Promise<TrackFile> {
+  const copy = createTemporaryFile(COPY_FILE_NAME);
+  try {
+    await fillCopy(copy);
+    return createTrackFile(copy, name);
+  } catch (cause) {
+    const isDiskFull = Paths.availableDiskSpace < MIN_FREE_BYTES;
+    deleteTemporaryFile(copy.uri);
+    throw isDiskFull ? new StorageError('No space is left for the copy', { cause }) : cause;
+  }
+}
+
+/**
+ * The picker's own copy would block the main thread for as long as an archive takes. Without it,
+ * Android gives a content:// URI, and iOS a copy that the system has made for the app.
+ */
+async function pickDocuments(multiple: boolean): Promise<TrackFile[]> {
   // A MIME type filter greys out GPX files, because few providers know their type.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (!assets) return null;
-  const [{ uri, name }] = assets;
-  return createTrackFile(await moveToTemporaryFile(uri, COPY_FILE_NAME), name);
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, multiple });
+  const files: TrackFile[] = [];
+  try {
+    for (const { uri, name } of assets ?? []) {
+      const fillCopy = (copy: File): Promise<void> =>
+        uri.startsWith('content:') ? copyContent(uri, copy.uri) : new File(uri).move(copy);
+      files.push(await copyFile(name, fillCopy));
+    }
+    return files;
+  } catch (error) {
+    for (const file of files) await file.dispose();
+    throw error;
+  }
 }
 
 /** iOS delivers a copy in the app's own Inbox directory, with or without a /private prefix. */
@@ -47,14 +78,19 @@ function isInboxFile(uri: string): boolean {
 
 async function openFile(uri: string): Promise<TrackFile> {
   const source = new File(uri);
-  // `open` rejects a content:// URI, so the file is read from a copy.
-  const copy = createTemporaryFile(COPY_FILE_NAME);
-  await (uri.startsWith('content:') ? copyContent(uri, copy.uri) : source.copy(copy));
-
-  if (isInboxFile(uri)) source.delete();
-
   // A content:// URI often ends in a database id instead of a file name.
-  return createTrackFile(copy, source.extension ? source.name : 'Opened file');
+  const name = source.extension ? source.name : 'Opened file';
+  // `open` rejects a content:// URI, so the file is read from a copy.
+  return copyFile(name, (copy) => {
+    if (uri.startsWith('content:')) return copyContent(uri, copy.uri);
+    return isInboxFile(uri) ? source.move(copy) : source.copy(copy);
+  });
+}
+
+function listOpenedUris(url: string): string[] {
+  if (!url.startsWith(SHARED_FILES_URL)) return FILE_URI_PATTERN.test(url) ? [url] : [];
+  const uris = new URLSearchParams(url.slice(SHARED_FILES_URL.length)).getAll('uri');
+  return uris.filter((uri) => uri.startsWith('content:'));
 }
 
 let lastLaunchUrl: string | null = null;
@@ -69,9 +105,10 @@ function isRemounting(): boolean {
   return subscriptionCount > 0 || performance.now() - lastUnsubscribeMs < MAX_REMOUNT_DELAY_MS;
 }
 
-function subscribeToOpenedFiles(onOpen: (uri: string) => void): () => void {
+function subscribeToOpenedFiles(onOpen: (...uris: string[]) => void): () => void {
   const handleUrl = (url: string | null): void => {
-    if (url && FILE_URI_PATTERN.test(url)) onOpen(url);
+    const uris = listOpenedUris(url ?? '');
+    if (uris.length > 0) onOpen(...uris);
   };
   const isRemount = isRemounting();
   subscriptionCount += 1;
@@ -87,4 +124,9 @@ function subscribeToOpenedFiles(onOpen: (uri: string) => void): () => void {
   };
 }
 
-export const DEVICE_TRACK_FILES: TrackFileSource = { pickFile, openFile, subscribeToOpenedFiles };
+export const DEVICE_TRACK_FILES: TrackFileSource = {
+  pickFile: async () => (await pickDocuments(false)).at(0) ?? null,
+  pickFiles: () => pickDocuments(true),
+  openFile,
+  subscribeToOpenedFiles,
+};

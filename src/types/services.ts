@@ -59,10 +59,12 @@ export interface TrackFile {
 export interface TrackFileSource {
   /** Resolves null when the athlete closes the picker. */
   pickFile(): Promise<TrackFile | null>;
+  /** Lets the athlete pick several. Rejects with a `StorageError` if their copies would not fit. */
+  pickFiles(): Promise<TrackFile[]>;
   /** Opens a URI that `subscribeToOpenedFiles` reported. */
   openFile(uri: string): Promise<TrackFile>;
   /** Reports files opened from another app, the launch file included. Returns the unsubscriber. */
-  subscribeToOpenedFiles(onOpen: (uri: string) => void): () => void;
+  subscribeToOpenedFiles(onOpen: (...uris: string[]) => void): () => void;
 }
 
 export type TrackFormat = 'fit' | 'gpx' | 'tcx';

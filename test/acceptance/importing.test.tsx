@@ -89,8 +89,8 @@ describe('importing a file into a new workout', () => {
     expect(await screen.findByText('Use from this file')).toBeOnTheScreen();
   });
 
-  it('refuses a file over 50 MB before reading it', async () => {
-    await importFile(await openNewEditor(), { ...buildStalledFile(), sizeBytes: 60_000_000 });
+  it('refuses a file over 50 MB by its stated size', async () => {
+    await importFile(await openNewEditor(), { ...buildRunFile(), sizeBytes: 60_000_000 });
 
     expect(await screen.findByText('Lapwright opens files of up to 50 MB.')).toBeOnTheScreen();
   });

@@ -24,7 +24,10 @@ type FieldDefinition = [number: number, baseType: keyof typeof TYPE_SIZES, scale
 
 /** Stated apart from the app's own table, so that a wrong number there fails a test. */
 const PROFILE = {
-  fileId: { number: 0, fields: { manufacturer: [1, Uint16], product: [2, Uint16] } },
+  fileId: {
+    number: 0,
+    fields: { type: [0, Enum], manufacturer: [1, Uint16], product: [2, Uint16] },
+  },
   sport: { number: 12, fields: { sport: [0, Enum] } },
   session: {
     number: 18,

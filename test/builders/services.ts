@@ -44,6 +44,7 @@ export function buildServices(overrides: Partial<DeviceServices> = {}): DeviceSe
     batchFiles: new MemoryBatchFiles(),
     trackFiles: {
       pickFile: jest.fn().mockResolvedValue(null),
+      pickFiles: jest.fn().mockResolvedValue([]),
       openFile: jest.fn(),
       subscribeToOpenedFiles: jest.fn(() => jest.fn()),
     },

@@ -8,11 +8,12 @@ import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
-import { findReadableStart } from '../findReadableStart';
-import { isMuchLonger } from './findRepeats';
+import { LIMITED_HISTORY_MS } from '../findReadableStart';
 import type { ImportCandidate } from './importCandidate';
 
 const PAGE_SIZE = 500;
+/** Two recordings of a whole effort differ by less than this in time or in distance. */
+const MIN_MISSING_FRACTION = 0.1;
 /** Each costs Health Connect about two of the 1,000 reads that it allows in 15 minutes. */
 const MAX_HEALTH_CONNECT_CHECK_COUNT = 150;
 
@@ -28,10 +29,13 @@ export interface StoreMatch {
 /** Resolves the time before which the store may be hiding other apps' workouts. */
 async function findVisibleStart(services: BatchServices): Promise<number> {
   const store = services.saveServices.healthStore;
-  if (store.capabilities.hidesOwnHistory) return findReadableStart(services);
   if (!(await store.getAccessStatus()).isHistoryLimited) return -Infinity;
   const summaries = await store.listWorkouts({});
-  return summaries.filter((summary) => !isOwnWorkout(store, summary)).at(-1)?.startMs ?? Infinity;
+  const oldest = summaries.filter((summary) => !isOwnWorkout(store, summary)).at(-1);
+  // In Apple Health, the athlete chooses the limit.
+  const isHealthConnect = store.capabilities.platform === 'healthConnect';
+  const limitMs = services.getNowMs() - (isHealthConnect ? LIMITED_HISTORY_MS : 0);
+  return Math.min(oldest?.startMs ?? Infinity, limitMs);
 }
 
 /** Compares candidates with one listing of the store, and reads each part of a workout at most once. */
@@ -90,8 +94,8 @@ export class StoreMatcher {
     const { healthStore } = this.services;
     const extraM = (candidate.distanceM ?? 0) - (summary.distanceM ?? 0);
     const hasSameTimes = summary.startMs === candidate.startMs && summary.endMs === candidate.endMs;
-    const isEarlierImport =
-      isOwnWorkout(healthStore, summary) && hasSameTimes && Math.abs(extraM) < 1;
+    const isOwn = isOwnWorkout(healthStore, summary);
+    const isEarlierImport = isOwn && hasSameTimes && Math.abs(extraM) < 1;
     if (isEarlierImport) return [];
 
     const canHold = (kind: 'heartRate' | 'distance'): boolean =>
@@ -101,7 +105,13 @@ export class StoreMatcher {
     const hasHeartRate = candidate.hasHeartRate && canHold('heartRate');
     if (hasHeartRate && (await this.isPartEmpty(summary, 'heartRate'))) parts.push('heartRate');
     if (extraM > 0 && !summary.distanceM && canHold('distance')) parts.push('distance');
-    if (extraM > 0 && isMuchLonger(candidate, summary)) parts.push('duration');
+
+    const isCutShort =
+      extraM > MIN_MISSING_FRACTION * (summary.distanceM ?? 0) &&
+      candidate.endMs - candidate.startMs >
+        (1 + MIN_MISSING_FRACTION) * (summary.endMs - summary.startMs);
+    // A workout of this app that lacks nothing else was probably trimmed on purpose.
+    if (isCutShort && (!isOwn || parts.length > 0)) parts.push('duration');
     return parts;
   }
 

@@ -7,7 +7,7 @@ import { hasKnownTimes, type ImportCandidate } from './importCandidate';
 /** A recording that lasts less than this fraction of another one of the same effort stopped early. */
 const MIN_WHOLE_FRACTION = 0.7;
 
-export function isMuchLonger(first: TimeRange, second: TimeRange): boolean {
+function isMuchLonger(first: TimeRange, second: TimeRange): boolean {
   return second.endMs - second.startMs < MIN_WHOLE_FRACTION * (first.endMs - first.startMs);
 }
 

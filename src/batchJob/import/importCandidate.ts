@@ -78,3 +78,17 @@ export function isImportable({ missingFields, invalidValue }: ImportCandidate): 
 export function hasKnownTimes({ missingFields }: ImportCandidate): boolean {
   return missingFields.every((field) => field === 'activityType');
 }
+
+export function* enterValues(
+  candidates: readonly ImportCandidate[],
+  valuesById: ReadonlyMap<number, EnteredValues>,
+  context: ImportContext,
+): Task<ImportCandidate[]> {
+  const entered: ImportCandidate[] = [];
+  for (const candidate of candidates) {
+    const values = valuesById.get(candidate.id);
+    entered.push(values ? yield* createCandidate(candidate, values, context) : candidate);
+    yield;
+  }
+  return entered;
+}

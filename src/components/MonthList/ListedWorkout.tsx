@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { SPACE_SCALE } from '@/constants/theme';
 import { useSuggestions } from '@/context/SuggestionsContext';
-import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useIsFixed } from '@/hooks/useIsFixed';
 import type { StackNavigation } from '@/navigation/routeParams';
 import type { WorkoutSummary } from '@/workout/model/workout';
+import RowFrame from '../RowFrame';
 import WorkoutRow from '../WorkoutRow';
 
 interface ListedWorkoutProps {
@@ -28,7 +28,6 @@ const ListedWorkout: React.FC<ListedWorkoutProps> = ({
   onToggle,
 }) => {
   const navigation = useNavigation<StackNavigation>();
-  const { colors } = useTheme();
   const warning = useSuggestions().badgesById.get(summary.id);
   const copyId = useWorkoutHistory().copiesByOriginalId.get(summary.id)?.[0].id;
   const fixedMark = useIsFixed(summary) ? 'fixed' : undefined;
@@ -36,14 +35,9 @@ const ListedWorkout: React.FC<ListedWorkoutProps> = ({
   const handleOpen = (): void =>
     navigation.navigate('WorkoutDetail', { workoutId: copyId ?? summary.id });
   const handleToggle = onToggle && !copyId ? () => onToggle(summary.id) : undefined;
-  const colorStyle = {
-    backgroundColor: isSelected ? colors.selectedRow : colors.surface,
-    borderColor: colors.border,
-    borderTopColor: isFirst ? colors.border : colors.track,
-  };
 
   return (
-    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last, colorStyle]}>
+    <RowFrame isFirst={isFirst} isLast={isLast} isSelected={isSelected}>
       <WorkoutRow
         summary={summary}
         isInMonth
@@ -54,19 +48,11 @@ const ListedWorkout: React.FC<ListedWorkoutProps> = ({
         onLongPress={handleToggle}
         style={styles.row}
       />
-    </View>
+    </RowFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: SPACE_SCALE.lg, borderWidth: 1, borderBottomWidth: 0 },
-  first: { borderTopLeftRadius: CORNER_RADII.card, borderTopRightRadius: CORNER_RADII.card },
-  last: {
-    marginBottom: SPACE_SCALE.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: CORNER_RADII.card,
-    borderBottomRightRadius: CORNER_RADII.card,
-  },
   row: { paddingHorizontal: SPACE_SCALE.md },
 });
 

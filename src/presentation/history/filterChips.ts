@@ -31,7 +31,7 @@ export function findDatePreset({ from, to }: DateRange, nowMs: number): DatePres
 }
 
 /** Returns "" for a range without bounds. */
-function formatDateRange(range: DateRange, format: DisplayFormat, nowMs: number): string {
+export function formatDateRange(range: DateRange, format: DisplayFormat, nowMs: number): string {
   const formatDay = (date: CalendarDate): string =>
     formatCalendarDate(Date.parse(date), CALENDAR_DATE_ZONE, format);
   const { from, to } = range;

@@ -1,15 +1,18 @@
 import type { ImportCandidate } from '@/batchJob/import/importCandidate';
 import type { EnteredValues } from '@/batchJob/import/importItem';
+import type { ScanFailure } from '@/batchJob/import/scanImport';
 import {
   ARCHIVE_LIMITS,
+  ArchiveError,
   ArchiveLimitError,
   type ArchiveLimit,
   type ArchiveProblem,
 } from '@/formats/archives/archiveError';
+import { TrackFileError } from '@/formats/trackFileError';
 import type { DisplayFormat } from '@/types/settings';
 import { StorageError } from '@/utils/storageError';
 import { describeFormError } from '../editor/formErrorTexts';
-import { TRACK_FILE_MESSAGES } from '../files/trackFileTexts';
+import { describeTrackFileError, TRACK_FILE_MESSAGES } from '../files/trackFileTexts';
 import { formatCount, formatWordList } from '../format/textFormat';
 
 export interface ErrorText {
@@ -17,7 +20,9 @@ export interface ErrorText {
   message: string;
 }
 
-export const OPEN_FAILURE: ErrorText = {
+const UNREADABLE_TITLE = 'This file can’t be imported.';
+
+const OPEN_FAILURE: ErrorText = {
   title: 'This file didn’t open.',
   message: 'If it’s in cloud storage or an email, save it to your phone and try again.',
 };
@@ -79,6 +84,9 @@ export function describeCause(candidate: ImportCandidate, format: DisplayFormat)
 
 /** For an error that ends the copying or the reading of all the picked files. */
 export function describeImportError(error: unknown, format: DisplayFormat): ErrorText {
+  if (error instanceof TrackFileError) return describeTrackFileError(error);
+  if (error instanceof ArchiveError)
+    return { title: UNREADABLE_TITLE, message: describeProblem(error.reason) };
   if (error instanceof StorageError) {
     return {
       title: 'Your phone is out of space.',
@@ -96,4 +104,21 @@ export function describeImportError(error: unknown, format: DisplayFormat): Erro
     title: 'This is too much at once.',
     message: `Lapwright reads up to ${limits[error.limit]} in one import. Split it into smaller ZIPs.`,
   };
+}
+
+/** For files that gave no workout at all. */
+export function describeEmptyScan(failures: readonly ScanFailure[]): ErrorText {
+  if (failures.length === 0) {
+    return {
+      title: 'No workouts found',
+      message:
+        'There’s no recorded GPX, TCX or FIT file in there. Check that it’s the right export.',
+    };
+  }
+  return failures.length === 1
+    ? { title: UNREADABLE_TITLE, message: describeProblem(failures[0].problem) }
+    : {
+        title: 'These files can’t be imported.',
+        message: 'Lapwright could read no workout in them.',
+      };
 }

@@ -26,7 +26,7 @@ interface RouteSectionProps {
 const RouteSection: React.FC<RouteSectionProps> = ({ history, fileUri, onFinishRoute }) => {
   const { content } = history.draft;
   const { controller } = useEditorControls();
-  const { status, readFile, resetStatus } = useTrackFile();
+  const { status, readFile, resetStatus } = useTrackFile({ leadsToImport: true });
   const [importedFile, setImportedFile] = useState<ImportedFile | null>(null);
   const [isRemoving, setIsRemoving] = useState(false);
 

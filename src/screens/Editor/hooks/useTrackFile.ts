@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { readPickedFile } from '@/batchJob/import/readPickedFile';
+import type { ImportFiles } from '@/batchJob/import/scanImport';
 import { useServices } from '@/context/ServicesContext';
-import { importTrackFile } from '@/formats/importTrackFile';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { getDisplayName } from '@/formats/archives/archiveEntry';
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
+import type { StackNavigation } from '@/navigation/routeParams';
 import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
+import { describeImportError, type ErrorText } from '@/presentation/import/describeProblem';
+import type { TrackFile } from '@/types/services';
 import { createAbortableYield } from '@/utils/task';
+import { throttleProgress } from '@/utils/throttleProgress';
 
-const PROGRESS_INTERVAL_MS = 100;
-
-const OPEN_FAILURE = {
-  title: 'This file didn’t open.',
-  message: 'If it’s in cloud storage or an email, save it to your phone and try again.',
+const ARCHIVE_FAILURE = {
+  title: 'This ZIP isn’t a single workout.',
+  message: 'Choose one GPX, TCX or FIT file here. Import, on your workout list, takes whole ZIPs.',
 };
-
-interface ErrorText {
-  title: string;
-  message: string;
-}
 
 /** What a damaged file still holds. */
 interface Recovery {
@@ -43,8 +44,14 @@ interface TrackFileControls {
   resetStatus: () => void;
 }
 
-export function useTrackFile(): TrackFileControls {
-  const { trackFiles, haptics, getNowMs, yieldControl } = useServices();
+/**
+ * With `leadsToImport`, the Import screen replaces the editor for a ZIP of several files, and for a
+ * file of several workouts that another app has opened.
+ */
+export function useTrackFile({ leadsToImport = false } = {}): TrackFileControls {
+  const navigation = useNavigation<StackNavigation>();
+  const { trackFiles, batchFiles, batchRunner, haptics, yieldControl } = useServices();
+  const format = useDisplayFormat();
   const [status, setStatus] = useState<TrackFileStatus>({ step: 'idle' });
   const controllerRef = useRef<AbortController>(null);
 
@@ -60,17 +67,6 @@ export function useTrackFile(): TrackFileControls {
     setStatus({ step: 'refused', ...errorText, recovery });
   };
 
-  const createProgressHandler = (fileName: string): ((fraction: number) => void) => {
-    let renderedAtMs = -Infinity;
-    return (fraction) => {
-      if (getNowMs() - renderedAtMs < PROGRESS_INTERVAL_MS) return;
-      renderedAtMs = getNowMs();
-      setStatus((current) =>
-        current.step === 'reading' ? { step: 'reading', fileName, fraction } : current,
-      );
-    };
-  };
-
   /** Shows `error`, and resolves its tracks if the athlete then chooses Recover. */
   const offerRecovery = (
     error: TrackFileError,
@@ -81,6 +77,52 @@ export function useTrackFile(): TrackFileControls {
       signal.addEventListener('abort', () => resolve(null));
       refuseFile(describeTrackFileError(error), { tracks, onRecover: () => resolve(tracks) });
     });
+
+  /** The editor asks first if it has changes. If the athlete stays, the files go with `signal`. */
+  const openImport = (files: ImportFiles, signal: AbortSignal): void => {
+    signal.addEventListener('abort', () => {
+      const isOpen = navigation.getState().routes.some(({ name }) => name === 'Import');
+      if (!isOpen) void batchRunner.releaseBatchId(files.batchId);
+    });
+    navigation.replace('Import', files);
+  };
+
+  /** Resolves null when `file` is not for the editor. */
+  const readTracks = async (
+    file: TrackFile,
+    isOpenedByApp: boolean,
+    signal: AbortSignal,
+  ): Promise<ImportedTrack[] | null> => {
+    const fileName = getDisplayName(file.name);
+    const showProgress = (fraction: number): void => {
+      if (!signal.aborted) setStatus({ step: 'reading', fileName, fraction });
+    };
+    const services = { batchFiles, yieldControl: createAbortableYield(yieldControl, signal) };
+    const batchId = batchRunner.reserveBatchId();
+    let importFiles: ImportFiles | undefined;
+    try {
+      showProgress(0);
+      const { tracks, keepFile } = await readPickedFile(
+        file,
+        batchId,
+        services,
+        throttleProgress(showProgress),
+      );
+      const timedCount = tracks?.filter(({ timing }) => timing !== 'absent').length ?? 0;
+      if (tracks && !(isOpenedByApp && timedCount > 1)) return tracks;
+      if (!leadsToImport) {
+        refuseFile(ARCHIVE_FAILURE);
+        return null;
+      }
+      importFiles = await keepFile();
+      setStatus({ step: 'idle' });
+      openImport(importFiles, signal);
+      return null;
+    } finally {
+      await file.dispose();
+      if (!importFiles) await batchRunner.releaseBatchId(batchId);
+    }
+  };
 
   const readFile = async (fileUri?: string): Promise<ImportedFile | null> => {
     resetStatus();
@@ -93,20 +135,16 @@ export function useTrackFile(): TrackFileControls {
         : Promise.reject(error);
     };
     try {
+      // Copying a large archive takes a while.
+      if (fileUri) setStatus({ step: 'reading', fileName: 'Opening…', fraction: 0 });
       const file = await (fileUri ? trackFiles.openFile(fileUri) : trackFiles.pickFile());
       if (!file) return null;
-      setStatus({ step: 'reading', fileName: file.name, fraction: 0 });
-      const tracks = await importTrackFile(
-        file,
-        createProgressHandler(file.name),
-        createAbortableYield(yieldControl, signal),
-      ).catch(recoverTracks);
+      const tracks = await readTracks(file, Boolean(fileUri), signal).catch(recoverTracks);
       if (!tracks) return null;
       setStatus({ step: 'idle' });
-      return { fileName: file.name, tracks };
+      return { fileName: getDisplayName(file.name), tracks };
     } catch (error) {
-      if (signal.aborted) return null;
-      refuseFile(error instanceof TrackFileError ? describeTrackFileError(error) : OPEN_FAILURE);
+      if (!signal.aborted) refuseFile(describeImportError(error, format));
       return null;
     }
   };

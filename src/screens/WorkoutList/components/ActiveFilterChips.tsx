@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import ChoiceChip from '@/components/common/ChoiceChip';
 import type { FilterChip } from '@/presentation/history/filterChips';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '@/components/ChipGroup';
 
 interface ActiveFilterChipsProps {
   chips: readonly FilterChip[];

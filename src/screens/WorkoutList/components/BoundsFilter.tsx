@@ -5,7 +5,7 @@ import ValueInput from '@/components/common/ValueInput';
 import { SPACE_SCALE } from '@/constants/theme';
 import type { BoundTexts } from '@/presentation/history/filterBounds';
 import type { BoundsField } from '../hooks/useFilterForm';
-import RangeRow from './RangeRow';
+import RangeRow from '@/components/RangeRow';
 
 interface BoundsFilterProps {
   label: string;

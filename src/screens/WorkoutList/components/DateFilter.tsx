@@ -12,8 +12,8 @@ import {
 } from '@/history/search/calendarDate';
 import type { DateRange } from '@/history/search/filter';
 import { findDatePreset, listDatePresets } from '@/presentation/history/filterChips';
-import ChipGroup from './ChipGroup';
-import RangeRow from './RangeRow';
+import ChipGroup from '@/components/ChipGroup';
+import RangeRow from '@/components/RangeRow';
 
 const INITIAL_DAY_COUNT = 7;
 

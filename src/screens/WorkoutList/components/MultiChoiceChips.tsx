@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import ChoiceChip from '@/components/common/ChoiceChip';
-import ChipGroup from './ChipGroup';
+import ChipGroup from '@/components/ChipGroup';
 
 const COLLAPSED_OPTION_COUNT = 5;
 

@@ -19,7 +19,7 @@ const TrackChoices: React.FC<TrackChoicesProps> = ({ file, onSelect }) => {
   return (
     <>
       <AppText variant="paragraph" color="body">
-        {`${file.fileName} holds ${formatCount(file.tracks.length, 'workout', format)}. Import it again for each one you want.`}
+        {`${file.fileName} holds ${formatCount(file.tracks.length, 'workout', format)}. To add them all, use Import on your workout list.`}
       </AppText>
       <RowGroup>
         {file.tracks.map((track, index) => (

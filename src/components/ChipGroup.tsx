@@ -1,6 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import SectionHeading from '@/components/common/SectionHeading';
+import SectionHeading from './common/SectionHeading';
 import { SPACE_SCALE } from '@/constants/theme';
 
 interface ChipGroupProps {

@@ -1,6 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '@/components/common/AppText';
+import AppText from './common/AppText';
 import { SPACE_SCALE } from '@/constants/theme';
 
 interface RangeRowProps {

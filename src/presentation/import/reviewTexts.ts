@@ -1,0 +1,187 @@
+import type { ImportCandidate } from '@/batchJob/import/importCandidate';
+import type { ReviewEntry, ReviewGroup } from '@/batchJob/import/reviewCandidates';
+import type { ImportScan } from '@/batchJob/import/scanImport';
+import type { MissingPart } from '@/batchJob/import/StoreMatcher';
+import type { ArchiveKindName } from '@/formats/archives/archiveKind';
+import type { DisplayFormat } from '@/types/settings';
+import { formatDecimal } from '@/utils/numberFormat';
+import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatCalendarDate } from '../format/dateFormat';
+import { getHeadlineStats } from '../format/headlineStats';
+import type { Measurement } from '../format/metricFormat';
+import { formatCount, formatWordList, joinWithDots } from '../format/textFormat';
+import { getWorkoutName } from '../workoutName';
+import { describeCause, formatFieldNames } from './describeProblem';
+
+const NAMED_ACTIVITY_COUNT = 2;
+
+const KIND_LABELS: Record<ArchiveKindName, string | null> = {
+  backup: 'Lapwright backup',
+  appleHealth: 'Apple Health export',
+  strava: 'Strava export',
+  garmin: 'Garmin export',
+  files: null,
+};
+
+const PART_NAMES: Record<MissingPart, string> = {
+  route: 'a route',
+  heartRate: 'heart rate',
+  distance: 'a distance',
+  duration: 'the rest of the recording',
+};
+
+export interface GroupTexts {
+  /** "23 could be completed". */
+  label: string;
+  summary: string;
+  /** The title and the first paragraph of the group's list. */
+  title: string;
+  explanation: string;
+}
+
+/** "Strava export · 1,400 workouts". */
+export function describeScan({ kindNames, candidates }: ImportScan, format: DisplayFormat): string {
+  const labels = kindNames.map((name) => KIND_LABELS[name]).filter(Boolean);
+  return joinWithDots([
+    labels.length === 1 && labels[0],
+    formatCount(candidates.length, 'workout', format),
+  ]);
+}
+
+/** "688 runs, 371 rides and 153 others". */
+export function describeActivities(entries: readonly ReviewEntry[], format: DisplayFormat): string {
+  const countsByNoun = new Map<string, number>();
+  for (const { candidate } of entries) {
+    const { noun } = ACTIVITY_APPEARANCE[candidate.activityType];
+    if (noun !== 'workout') countsByNoun.set(noun, (countsByNoun.get(noun) ?? 0) + 1);
+  }
+  const counts = [...countsByNoun].sort((first, second) => second[1] - first[1]);
+  const countRest = (namedCount: number): number =>
+    counts.slice(0, namedCount).reduce((rest, [, count]) => rest - count, entries.length);
+  const namedCount = NAMED_ACTIVITY_COUNT + (countRest(NAMED_ACTIVITY_COUNT + 1) === 0 ? 1 : 0);
+  const parts = counts
+    .slice(0, namedCount)
+    .map(([noun, count]) => formatCount(count, noun, format));
+  const restCount = countRest(namedCount);
+  if (restCount > 0)
+    parts.push(formatCount(restCount, parts.length > 0 ? 'other' : 'workout', format));
+  return formatWordList(parts);
+}
+
+function formatMissingParts(entries: readonly ReviewEntry[]): string {
+  const parts = new Set(entries.flatMap(({ match }) => match?.missingParts ?? []));
+  return formatWordList(Array.from(parts, (part) => PART_NAMES[part]));
+}
+
+/** `count` includes the files that hold no workout, and so have no entry. */
+export function describeGroup(
+  group: ReviewGroup,
+  { entries, count }: { entries: readonly ReviewEntry[]; count: number },
+  storeName: string,
+  format: DisplayFormat,
+): GroupTexts {
+  const countText = formatDecimal(count, 0, format);
+  switch (group) {
+    case 'new':
+      return {
+        label: `${countText} new`,
+        summary: describeActivities(entries, format),
+        title: 'New',
+        explanation: `${storeName} has none of these, from any app.`,
+      };
+    case 'needsInput': {
+      const fields = new Set(entries.flatMap(({ candidate }) => candidate.missingFields));
+      return {
+        label: `${countText} ${count === 1 ? 'needs' : 'need'} details`,
+        summary: `Skipped until you add the ${formatFieldNames([...fields])}`,
+        title: 'Need details',
+        explanation: 'Lapwright doesn’t guess. Tap a workout to add what its file leaves open.',
+      };
+    }
+    case 'unchecked':
+      return {
+        label: `${countText} can’t be checked`,
+        summary: `Older than the history that ${storeName} shares`,
+        title: 'Not checked',
+        explanation: `${storeName} hides its older workouts from Lapwright, so these may be there already.`,
+      };
+    case 'completable':
+      return {
+        label: `${countText} could be completed`,
+        summary: `Your files can add ${formatMissingParts(entries)}`,
+        title: 'To complete',
+        explanation: `Each one you select is saved again with the file’s route and whatever it lacks. Another app’s workout becomes a copy, with an original for you to remove in ${storeName}.`,
+      };
+    case 'present':
+      return {
+        label: `${countText} already there`,
+        summary: count === 1 ? 'This is skipped' : 'These are skipped',
+        title: 'Already there',
+        explanation:
+          'Select one only if it’s really another workout. Otherwise it would count twice.',
+      };
+    case 'unreadable':
+      return {
+        label: `${countText} couldn’t be read`,
+        summary: 'See which, and why',
+        title: 'Couldn’t be read',
+        explanation:
+          'These are skipped. Where a part could be read, select it to import that much.',
+      };
+  }
+}
+
+interface EntryTexts {
+  title: string;
+  subtitle: string;
+  headline: Measurement;
+  detail: string;
+  /** Why the workout is in its group. Empty for a new one. */
+  note: string;
+}
+
+function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
+  const { candidate, group, match } = entry;
+  if (!match)
+    return group === 'present'
+      ? 'Your files have this workout twice.'
+      : describeCause(candidate, format);
+  const { noun } = ACTIVITY_APPEARANCE[match.summary.activityType];
+  const storedText = `your ${noun} from ${match.summary.sourceName}`;
+  return group === 'completable'
+    ? `Adds ${formatMissingParts([entry])} to ${storedText}.`
+    : `Same as ${storedText}.`;
+}
+
+export function getCandidateName(candidate: ImportCandidate): string {
+  const isNameless = candidate.title === null && candidate.missingFields.includes('activityType');
+  return isNameless ? candidate.fileName : getWorkoutName(candidate);
+}
+
+export function describeEntry(entry: ReviewEntry, format: DisplayFormat): EntryTexts {
+  const { candidate } = entry;
+  const { date, startMs, timeZone, missingFields, distanceM } = candidate;
+  const [headline, ...otherStats] = getHeadlineStats({ ...candidate, energyKcal: null }, format);
+  const hasDuration = !missingFields.includes('durationMs');
+  return {
+    title: getCandidateName(candidate),
+    subtitle: date === null ? 'No date' : formatCalendarDate(startMs, timeZone, format, 'full'),
+    headline: hasDuration || distanceM ? headline.measurement : { value: '', unit: '' },
+    detail: (hasDuration && otherStats.at(0)?.measurement.value) || '',
+    note: describeReason(entry, format),
+  };
+}
+
+/** "Import 1,212 workouts", "Complete 3 workouts" or "Import 5 and complete 3". */
+export function describeImportAction(
+  entries: readonly ReviewEntry[],
+  format: DisplayFormat,
+): string {
+  const completedCount = entries.filter(({ group }) => group === 'completable').length;
+  const newCount = entries.length - completedCount;
+  if (entries.length === 0) return 'Nothing selected';
+  if (newCount > 0 && completedCount > 0) {
+    return `Import ${formatDecimal(newCount, 0, format)} and complete ${formatDecimal(completedCount, 0, format)}`;
+  }
+  return `${newCount > 0 ? 'Import' : 'Complete'} ${formatCount(entries.length, 'workout', format)}`;
+}

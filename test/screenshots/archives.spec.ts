@@ -1,0 +1,70 @@
+import { clickButton, openScenario } from '../browser/fixtures';
+import { captureScreen, test } from './capture';
+
+async function pickFiles(page, choice: string, scenarioName = 'sample-year') {
+  await openScenario(page, scenarioName);
+  await clickButton(page, 'Import');
+  await clickButton(page, 'Choose files');
+  await clickButton(page, choice);
+}
+
+async function captureWhenShown(page, text: string | RegExp, name: string) {
+  await page.getByText(text).first().waitFor();
+  await captureScreen(page, name);
+}
+
+test('import start', async ({ page }) => {
+  await openScenario(page, 'sample-year');
+  await clickButton(page, 'Import');
+  await captureScreen(page, 'archive-start');
+  await clickButton(page, /^Strava, /);
+  await captureScreen(page, 'archive-guide');
+});
+
+test('import review', async ({ page }) => {
+  await openScenario(page, 'open-archive');
+  await captureWhenShown(page, /^Missing from/, 'archive-review');
+  for (const [name, buttonName] of [
+    ['new', /^\d+ new/],
+    ['details', /^\d+ needs? details/],
+    ['completable', /^\d+ could be completed/],
+    ['present', /^\d+ already there/],
+    ['unreadable', /^\d+ couldn’t be read/],
+    ['dates', /^Dates/],
+    ['activities', /^Activities/],
+  ]) {
+    await clickButton(page, buttonName);
+    await captureScreen(page, `archive-review-${name}`);
+    await clickButton(page, 'Done');
+  }
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'archive-leave');
+});
+
+test('import of several files', async ({ page }) => {
+  await pickFiles(page, 'All the GPX files');
+  await captureWhenShown(page, /^Missing from/, 'archive-files');
+  await clickButton(page, /^2 need details/);
+  await clickButton(page, 'Add activity, date and duration');
+  await captureScreen(page, 'archive-values');
+});
+
+test('import with a limited history', async ({ page }) => {
+  await pickFiles(page, 'strava-export.zip', 'android-limited');
+  await captureWhenShown(page, /can’t be checked/, 'archive-limited');
+});
+
+test('import reading', async ({ page }) => {
+  await pickFiles(page, 'strava-export.zip', 'slow');
+  await captureWhenShown(page, 'Reading your files', 'archive-reading');
+});
+
+test('import of an unsupported export', async ({ page }) => {
+  await pickFiles(page, 'polar-export.zip');
+  await captureWhenShown(page, /Polar Flow/, 'archive-unsupported');
+});
+
+test('import without access', async ({ page }) => {
+  await pickFiles(page, 'morning-run.gpx', 'denied');
+  await captureWhenShown(page, 'Couldn’t check for duplicates', 'archive-denied');
+});
