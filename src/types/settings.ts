@@ -6,6 +6,8 @@ export interface Settings {
   units: UnitSystem;
   defaultSaveMode: SaveMode;
   permissionAsked: boolean;
+  /** The basis of the heart rate zones. Absent until the athlete gives it. */
+  maxHeartRateBpm?: number;
 }
 
 /** The device's regional formats. */

@@ -19,6 +19,13 @@ describe('readSettings', () => {
     });
   });
 
+  it('reads the maximum heart rate', async () => {
+    const text =
+      '{"version":1,"settings":{"units":"metric","defaultSaveMode":"keep","permissionAsked":true,"maxHeartRateBpm":189}}';
+
+    expect((await readStoredText(text)).maxHeartRateBpm).toBe(189);
+  });
+
   it.each(['{"version":1,"sett', '{"version":1,"settings":{"units":"stone"}}'])(
     'starts with the device units when the stored text is %s',
     async (text) => {

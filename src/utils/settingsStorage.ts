@@ -11,6 +11,7 @@ const STORED_SETTINGS_SCHEMA = z.object({
     units: z.enum(['metric', 'imperial']),
     defaultSaveMode: z.enum(['replace', 'keep']),
     permissionAsked: z.boolean(),
+    maxHeartRateBpm: z.number().positive().optional(),
   }),
 });
 

@@ -16,6 +16,7 @@ import type { ScreenProps } from '@/navigation/routeParams';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { Settings, UnitSystem } from '@/types/settings';
 import AccessSection from './components/AccessSection';
+import HeartRateZonesSection from './components/HeartRateZonesSection';
 import PrivacySection from './components/PrivacySection';
 import SettingsRow from './components/SettingsRow';
 import BackupSheet from './modals/BackupSheet';
@@ -60,6 +61,8 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
           selectedMode={settings.defaultSaveMode}
           onSelect={(defaultSaveMode) => handleChange({ defaultSaveMode })}
         />
+
+        <HeartRateZonesSection />
 
         <SectionHeading title="Your history" />
         <RowGroup>
