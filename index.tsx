@@ -22,6 +22,7 @@ import { DEVICE_HAPTICS } from '@/platform/haptics';
 import IosDateTimePicker from '@/platform/IosDateTimePicker';
 import { keepScreenAwake } from '@/platform/keepScreenAwake';
 import NativeRouteMap from '@/platform/NativeRouteMap/NativeRouteMap';
+import { pickPhoto } from '@/platform/pickPhoto';
 import { DEVICE_SNAPSHOT_FILES } from '@/platform/snapshotFiles';
 import { clearTemporaryFiles } from '@/platform/temporaryFiles';
 import { DEVICE_TRACK_FILES } from '@/platform/trackFiles';
@@ -61,6 +62,7 @@ const services = createAppServices({
   batchFiles: DEVICE_BATCH_FILES,
   trackFiles: DEVICE_TRACK_FILES,
   exportFiles: DEVICE_EXPORT_FILES,
+  pickPhoto,
   haptics: DEVICE_HAPTICS,
   copyToClipboard: setStringAsync,
   keepScreenAwake,

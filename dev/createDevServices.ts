@@ -15,6 +15,7 @@ import type { StoreMethod } from './fakes/FaultInjector';
 import { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
 import { MemoryBatchFiles } from './fakes/MemoryBatchFiles';
 import { createMemorySnapshotFiles, createMemoryStorage } from './fakes/memoryStorage';
+import { pickDevPhoto } from './fakes/pickDevPhoto';
 import TextDateTimePicker from './fakes/TextDateTimePicker';
 import HealthAppWorkouts from './prompts/HealthAppWorkouts';
 import { showPrompt } from './prompts/promptStore';
@@ -110,6 +111,7 @@ export async function createDevServices(scenario: Scenario): Promise<DeviceServi
     batchFiles: new MemoryBatchFiles(),
     trackFiles: createDevTrackFiles(scenario),
     exportFiles: DEV_EXPORT_FILES,
+    pickPhoto: pickDevPhoto,
     haptics: DEVICE_HAPTICS,
     copyToClipboard: setStringAsync,
     keepScreenAwake: () => () => undefined,

@@ -36,7 +36,7 @@ describe('iOS configuration', () => {
     ['NSHealthShareUsageDescription', /reads your workouts with their routes, heart rate/],
     ['NSHealthUpdateUsageDescription', /saves the workouts you create or fix/],
     ['NSPhotoLibraryAddUsageDescription', /adds a workout card to your photos/],
-    ['NSPhotoLibraryUsageDescription', /never reads them/],
+    ['NSPhotoLibraryUsageDescription', /only the photo that you choose/],
   ])('explains %s', (key, expectedText) => {
     expect(infoPlist[key]).toMatch(expectedText);
   });

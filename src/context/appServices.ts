@@ -8,6 +8,7 @@ import type {
   DateTimePickerProps,
   ExportFiles,
   Haptics,
+  PickPhoto,
   SystemLinks,
   TrackFileSource,
 } from '@/types/services';
@@ -18,6 +19,7 @@ export interface DeviceServices extends StoreServices {
   batchFiles: BatchFiles;
   trackFiles: TrackFileSource;
   exportFiles: ExportFiles;
+  pickPhoto: PickPhoto;
   haptics: Haptics;
   links: SystemLinks;
   copyToClipboard: (text: string) => Promise<unknown>;

@@ -96,6 +96,15 @@ export interface ExportFiles {
   releaseFile(file: ExportFile): Promise<void>;
 }
 
+export interface PickedPhoto {
+  uri: string;
+  /** Deletes the app's temporary copy. */
+  dispose(): Promise<void>;
+}
+
+/** Opens the system's photo picker. Resolves null when the athlete closes it. */
+export type PickPhoto = () => Promise<PickedPhoto | null>;
+
 export interface Haptics {
   playConfirmation(): void;
   playError(): void;

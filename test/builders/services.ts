@@ -49,6 +49,7 @@ export function buildServices(overrides: Partial<DeviceServices> = {}): DeviceSe
       subscribeToOpenedFiles: jest.fn(() => jest.fn()),
     },
     exportFiles: buildExportFiles(),
+    pickPhoto: jest.fn().mockResolvedValue(null),
     haptics: { playConfirmation: jest.fn(), playError: jest.fn(), playSelection: jest.fn() },
     links: {
       openHealthAccess: jest.fn().mockResolvedValue(undefined),
