@@ -14,7 +14,8 @@ interface ExportPreviewProps {
 }
 
 function renderContent({ kind, name, uri }: ExportFile): React.ReactNode {
-  if (kind === 'png') return <Image alt={name} source={{ uri }} style={styles.image} />;
+  if (kind === 'png')
+    return <Image alt={name} source={{ uri }} resizeMode="contain" style={styles.image} />;
   const bytes = readDataUri(uri);
   const text =
     kind === 'fit' || kind === 'zip'

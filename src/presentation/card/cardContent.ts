@@ -7,21 +7,25 @@ import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutChart } from '../charts/workoutCharts';
 import { analyzeWorkout } from '../detail/analyzeWorkout';
-import { getHeaderStats, type WorkoutStat } from '../detail/workoutStats';
+import { listWorkoutStats, type WorkoutStat } from '../detail/workoutStats';
 import { buildExportFileName } from '../files/exportTexts';
 import { formatCalendarDate } from '../format/dateFormat';
 import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
+import { getWorkoutName } from '../workoutName';
 
-const TILE_COUNT = 3;
+/** One large stat and a row of three. */
+export const MAX_CARD_STAT_COUNT = 4;
 
 export interface CardContent {
   fileName: string;
   activityType: ActivityType;
+  /** Null for a workout that is named after its activity. */
+  name: string | null;
   /** "Running · 8 Jan 2027". */
-  title: string;
-  hero: WorkoutStat;
-  tiles: readonly WorkoutStat[];
+  caption: string;
+  /** All that the athlete can choose from. The default is the first `MAX_CARD_STAT_COUNT`. */
+  stats: readonly WorkoutStat[];
   /** Both are ready, so the complete route never stays on screen while the other is computed. */
   routes: { complete: SharedRoute | null; hidden: SharedRoute | null };
   /** Drawn on the card of a workout without a route. */
@@ -37,25 +41,41 @@ export function* buildCardContent(record: WorkoutRecord, format: DisplayFormat):
   };
   const analysis = routes.complete ? null : yield* analyzeWorkout(record, format);
   const stats = analysis?.stats ?? (yield* computeWorkoutStats(content));
-  const { hero, tiles } = getHeaderStats(content, stats, format);
+  const name = getWorkoutName(content);
+  const activityLabel = ACTIVITY_APPEARANCE[activityType].label;
   return {
     fileName: buildExportFileName(content, 'png'),
     activityType,
-    title: joinWithDots([
-      ACTIVITY_APPEARANCE[activityType].label,
-      formatCalendarDate(startMs, timeZone, format),
-    ]),
-    hero,
-    tiles: tiles.slice(0, TILE_COUNT),
+    name: name === activityLabel ? null : name,
+    caption: joinWithDots([activityLabel, formatCalendarDate(startMs, timeZone, format)]),
+    stats: listWorkoutStats(content, stats, format),
     routes,
     heartRateChart: analysis?.metricCharts.find(({ color }) => color === 'heartRate') ?? null,
   };
 }
 
+/** Keeps at least one stat. One more than `MAX_CARD_STAT_COUNT` replaces the last. */
+export function toggleStatLabel(labels: readonly string[], label: string): readonly string[] {
+  if (!labels.includes(label)) return [...labels.slice(0, MAX_CARD_STAT_COUNT - 1), label];
+  return labels.length > 1 ? labels.filter((other) => other !== label) : labels;
+}
+
+/** Returns the stats that `labels` name, in that order, or the default ones for null. */
+export function selectCardStats(
+  { stats }: CardContent,
+  labels: readonly string[] | null,
+): WorkoutStat[] {
+  if (labels === null) return stats.slice(0, MAX_CARD_STAT_COUNT);
+  return labels.flatMap((label) => stats.filter((stat) => stat.label === label));
+}
+
 /** Returns what a screen reader says for the card. */
-export function describeCard({ title, hero, tiles }: CardContent): string {
-  const figureTexts = [hero, ...tiles].map(
+export function describeCard(
+  { name, caption }: CardContent,
+  stats: readonly WorkoutStat[],
+): string {
+  const statTexts = stats.map(
     ({ label, measurement }) => `${label} ${joinMeasurement(measurement)}`,
   );
-  return `Card: ${[title, ...figureTexts].join(', ')}`;
+  return `Card: ${[joinWithDots([name, caption]), ...statTexts].join(', ')}`;
 }

@@ -3,6 +3,7 @@ import { formatElapsedTime } from '@/utils/numberFormat';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
+import { isEffortEstimated } from '@/workout/model/workoutParts';
 import {
   formatMetric,
   formatPaceOrSpeed,
@@ -36,11 +37,12 @@ export function createTimeStat(label: string, durationMs: number): WorkoutStat {
   return { kind: 'time', label, measurement };
 }
 
-export function getHeaderStats(
+/** Returns every figure that can stand in the header or on a card, the most important first. */
+export function listWorkoutStats(
   workout: WorkoutAttributes,
   stats: StatsByKind,
   format: DisplayFormat,
-): HeaderStats {
+): WorkoutStat[] {
   const { activityType, totals, effortScore } = workout;
   const activeMs = getActiveMs(workout);
   const pace = formatPaceOrSpeed(totals.distance, activeMs / 1000, activityType, format);
@@ -58,12 +60,21 @@ export function getHeaderStats(
     createFigure('elevation', 'Climb', totals.elevation),
     createFigure('heartRate', 'Avg HR', stats.heartRate?.avg),
     createFigure('energy', 'Energy', totals.energy),
-    createFigure('effortScore', 'Effort', effortScore),
+    createFigure('effortScore', isEffortEstimated(workout) ? 'Est. effort' : 'Effort', effortScore),
     createFigure('power', 'Power', stats.power?.avg),
     createFigure('swimStrokes', 'Strokes', totals.swimStrokes),
     createFigure('steps', 'Steps', totals.steps),
     createFigure('heartRate', 'Max HR', stats.heartRate && getKnownMaximum(stats.heartRate)),
+    createFigure('cadence', 'Cadence', stats.cadence?.avg),
   ];
-  const [hero, ...tiles] = figures.filter((figure) => figure !== null);
+  return figures.filter((figure) => figure !== null);
+}
+
+export function getHeaderStats(
+  workout: WorkoutAttributes,
+  stats: StatsByKind,
+  format: DisplayFormat,
+): HeaderStats {
+  const [hero, ...tiles] = listWorkoutStats(workout, stats, format);
   return { hero, tiles: tiles.slice(0, MAX_TILE_COUNT) };
 }

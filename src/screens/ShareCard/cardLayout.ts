@@ -1,11 +1,54 @@
 import type { MapPadding, MapSize } from '@/types/routeMap';
 
-export const CARD_IMAGE_SIZE_PX: MapSize = { width: 1080, height: 1350 };
+/** `light` and `dark` are the map in each theme, and `night` is the route without a map. */
+export type CardStyle = 'light' | 'dark' | 'night' | 'photo';
+export type CardShape = 'post' | 'story';
 
-/** In points. The card is always laid out at this size, and only its preview is scaled. */
-export const CARD_SIZE: MapSize = { width: 360, height: 450 };
-export const CARD_GUTTER = 20;
+export const CARD_GUTTER = 22;
+export const NAME_LINE_HEIGHT = 23;
 
-/** The map, or the artwork that replaces it. */
-export const PICTURE_SIZE: MapSize = { width: CARD_SIZE.width, height: 274 };
-export const ROUTE_PADDING: MapPadding = { top: 30, right: 30, bottom: 30, left: 30 };
+const CARD_WIDTH = 360;
+const PIXELS_PER_POINT = 3;
+/** The caption, the large stat, a row of tiles, and the space above them. */
+const STATS_HEIGHT = 140;
+const ROUTE_MARGIN = 30;
+/** About as many characters fit on a line. */
+const NAME_LINE_LENGTH = 28;
+
+/** A story's insets keep clear of the controls that Instagram and others draw over it. */
+const SHAPE_DIMENSIONS = {
+  post: { height: 450, topInset: 18, bottomInset: 18 },
+  story: { height: 640, topInset: 68, bottomInset: 60 },
+};
+
+/** In points. The card is always laid out at `size`, and only its preview is scaled. */
+export interface CardLayout {
+  size: MapSize;
+  imageSizePx: MapSize;
+  topInset: number;
+  bottomInset: number;
+  nameLineCount: number;
+  /** The part above the texts: the map, or what replaces it. */
+  pictureSize: MapSize;
+  routePadding: MapPadding;
+}
+
+export function getCardLayout(shape: CardShape, name: string | null): CardLayout {
+  const { height, topInset, bottomInset } = SHAPE_DIMENSIONS[shape];
+  const nameLineCount = Math.min(Math.ceil((name?.length ?? 0) / NAME_LINE_LENGTH), 2);
+  const textHeight = nameLineCount * NAME_LINE_HEIGHT + STATS_HEIGHT + bottomInset;
+  return {
+    size: { width: CARD_WIDTH, height },
+    imageSizePx: { width: CARD_WIDTH * PIXELS_PER_POINT, height: height * PIXELS_PER_POINT },
+    topInset,
+    bottomInset,
+    nameLineCount,
+    pictureSize: { width: CARD_WIDTH, height: height - textHeight },
+    routePadding: {
+      top: topInset + ROUTE_MARGIN,
+      right: ROUTE_MARGIN,
+      bottom: CARD_GUTTER,
+      left: ROUTE_MARGIN,
+    },
+  };
+}

@@ -6,28 +6,33 @@ import { useTheme } from '@/context/ThemeContext';
 import { ACTIVITY_GROUPS } from '@/presentation/activityAppearance';
 import type { CardContent } from '@/presentation/card/cardContent';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import { PICTURE_SIZE } from '../cardLayout';
+import type { CardLayout } from '../cardLayout';
 import CardCurve from './CardCurve';
 
-const ICON_SIZE = 120;
+const ICON_SIZE = 112;
+const CURVE_CLEARANCE = 64;
 const RING_RADII = [82, 108, 138, 172, 210];
 
 interface CardArtworkProps {
   content: CardContent;
+  layout: CardLayout;
 }
 
 /** Replaces the map for a workout without a route: its activity, above its heart rate curve. */
-const CardArtwork: React.FC<CardArtworkProps> = ({ content: { activityType, heartRateChart } }) => {
+const CardArtwork: React.FC<CardArtworkProps> = ({
+  content: { activityType, heartRateChart },
+  layout: { pictureSize, topInset },
+}) => {
   const { colors } = useTheme();
   const color = colors[ACTIVITY_GROUPS[ACTIVITY_DEFINITIONS[activityType].group].color];
-  const centerY = PICTURE_SIZE.height * (heartRateChart ? 0.38 : 0.5);
+  const centerY = (topInset + pictureSize.height - (heartRateChart ? CURVE_CLEARANCE : 0)) / 2;
   return (
-    <View style={[styles.artwork, { backgroundColor: colors.mapGround }]}>
-      <Svg {...PICTURE_SIZE}>
+    <View style={pictureSize}>
+      <Svg {...pictureSize}>
         {RING_RADII.map((radius, index) => (
           <Circle
             key={radius}
-            cx={PICTURE_SIZE.width / 2}
+            cx={pictureSize.width / 2}
             cy={centerY}
             r={radius}
             fill={color}
@@ -40,13 +45,14 @@ const CardArtwork: React.FC<CardArtworkProps> = ({ content: { activityType, hear
       <View style={[styles.icon, { top: centerY - ICON_SIZE / 2 }]}>
         <ActivityIcon activityType={activityType} size={ICON_SIZE} />
       </View>
-      {heartRateChart && <CardCurve chart={heartRateChart} color={color} />}
+      {heartRateChart && (
+        <CardCurve chart={heartRateChart} color={color} width={pictureSize.width} />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  artwork: PICTURE_SIZE,
   icon: { position: 'absolute', alignSelf: 'center' },
 });
 

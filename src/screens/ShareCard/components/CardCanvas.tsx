@@ -1,39 +1,41 @@
 import React, { type RefObject } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { describeCard, type CardContent } from '@/presentation/card/cardContent';
-import type { RouteMapProps } from '@/types/routeMap';
-import type { SharedRoute } from '@/workout/route/sharedRoute';
-import { CARD_SIZE, PICTURE_SIZE, ROUTE_PADDING } from '../cardLayout';
+import { describeCard } from '@/presentation/card/cardContent';
+import type { WorkoutStat } from '@/presentation/detail/workoutStats';
+import { CARD_GUTTER } from '../cardLayout';
 import { useMapSnapshot } from '../hooks/useMapSnapshot';
-import CardArtwork from './CardArtwork';
+import CardBackground, { getMapProps, type CardBackgroundProps } from './CardBackground';
 import CardStats from './CardStats';
+import CardText from './CardText';
 
-interface CardCanvasProps {
-  content: CardContent;
-  route: SharedRoute | null;
+interface CardCanvasProps extends Omit<CardBackgroundProps, 'snapshotUri'> {
+  stats: readonly WorkoutStat[];
   /** Receives the view to capture. */
   cardRef: RefObject<View | null>;
 }
 
-function getMapProps({ kind, lines }: SharedRoute): RouteMapProps {
-  return { lines, hasEndpoints: kind === 'complete', padding: ROUTE_PADDING, style: PICTURE_SIZE };
-}
-
-/** The card at `CARD_SIZE`. It takes one map snapshot, so a new route or theme needs a new `key`. */
-const CardCanvas: React.FC<CardCanvasProps> = ({ content, route, cardRef }) => {
+/** The card at its full size. It takes one map snapshot, so a change of the map needs a new `key`. */
+const CardCanvas: React.FC<CardCanvasProps> = ({ stats, cardRef, ...backgroundProps }) => {
+  const { content, route, layout, cardStyle } = backgroundProps;
   const { RouteMap } = useServices();
   const { colors } = useTheme();
   const [snapshot, handleMapLoaded] = useMapSnapshot();
+  const isMapStyle = cardStyle === 'light' || cardStyle === 'dark';
+  const frameStyle = {
+    ...layout.size,
+    paddingTop: layout.topInset,
+    paddingBottom: layout.bottomInset,
+    backgroundColor: colors.surface,
+  };
 
   return (
     <>
       {/* A view capture can show a native map as a black box, so it stays behind the card. */}
-      {route && route.kind !== 'shapeOnly' && snapshot.isPending && (
-        <View aria-hidden style={styles.pictureLayer}>
-          <RouteMap {...getMapProps(route)} snapshotRef={handleMapLoaded} />
+      {isMapStyle && route && route.kind !== 'shapeOnly' && snapshot.isPending && (
+        <View aria-hidden style={styles.liveMap}>
+          <RouteMap {...getMapProps(route, layout)} snapshotRef={handleMapLoaded} />
         </View>
       )}
       <View
@@ -41,26 +43,28 @@ const CardCanvas: React.FC<CardCanvasProps> = ({ content, route, cardRef }) => {
         collapsable={false}
         accessible
         role="img"
-        aria-label={describeCard(content)}
-        style={[CARD_SIZE, { backgroundColor: colors.surface }]}
+        aria-label={describeCard(content, stats)}
+        style={[styles.card, frameStyle]}
       >
-        {route ? <SvgRouteMap {...getMapProps(route)} /> : <CardArtwork content={content} />}
-        {snapshot.uri !== null && (
-          <Image
-            aria-label="Map snapshot"
-            source={{ uri: snapshot.uri }}
-            fadeDuration={0}
-            style={styles.pictureLayer}
-          />
-        )}
-        <CardStats content={content} />
+        <CardBackground {...backgroundProps} snapshotUri={snapshot.uri} />
+        <CardText variant="rowTitle" color={isMapStyle ? 'accent' : 'text'} style={styles.brand}>
+          Lapwright
+        </CardText>
+        <CardStats
+          content={content}
+          stats={stats}
+          nameLineCount={layout.nameLineCount}
+          labelColor={isMapStyle ? 'secondary' : 'body'}
+        />
       </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  pictureLayer: { ...PICTURE_SIZE, position: 'absolute' },
+  liveMap: { position: 'absolute' },
+  card: { justifyContent: 'space-between', paddingHorizontal: CARD_GUTTER },
+  brand: { fontSize: 15, letterSpacing: -0.2 },
 });
 
 export default CardCanvas;

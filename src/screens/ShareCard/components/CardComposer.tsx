@@ -1,35 +1,50 @@
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
-import React, { useRef, useState } from 'react';
-import { StyleSheet, type View } from 'react-native';
-import Button from '@/components/common/Button';
-import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
+import ImageIcon from 'lucide-react-native/icons/image';
+import React, { useMemo, useRef, useState } from 'react';
+import type { View } from 'react-native';
+import ListRow from '@/components/common/ListRow';
 import Notice from '@/components/common/Notice';
+import RowGroup from '@/components/common/RowGroup';
 import ScrollBody from '@/components/common/ScrollBody';
 import SegmentedControl from '@/components/common/SegmentedControl';
 import HideEndsSwitch from '@/components/HideEndsSwitch';
-import type { ColorScheme } from '@/constants/theme';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
+import { selectCardStats } from '@/presentation/card/cardContent';
 import { describeUnreadableRoute } from '@/presentation/files/exportTexts';
 import type { WorkoutRecord } from '@/workout/model/workout';
+import { getCardLayout, type CardShape, type CardStyle } from '../cardLayout';
 import { useCardContent } from '../hooks/useCardContent';
 import { useCardExport } from '../hooks/useCardExport';
+import { useCardPhoto } from '../hooks/useCardPhoto';
 import PhotoAccessDialog from '../modals/PhotoAccessDialog';
+import CardActions from './CardActions';
 import CardCanvas from './CardCanvas';
 import CardFrame from './CardFrame';
 import CardSkeleton from './CardSkeleton';
+import StatChooser from './StatChooser';
 
-const SCHEME_OPTIONS = [
+const STYLE_OPTIONS = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
+  { value: 'night', label: 'Night' },
+  { value: 'photo', label: 'Photo' },
+] as const;
+
+const SHAPE_OPTIONS = [
+  { value: 'post', label: 'Post' },
+  { value: 'story', label: 'Story' },
 ] as const;
 
 const SHAPE_ONLY_DESCRIPTION = 'This route stays near its start, so it’s drawn without a map';
 
 interface CardOptions {
-  scheme: ColorScheme;
+  /** The style without a photo, to which the card returns if its photo cannot be drawn. */
+  plainStyle: Exclude<CardStyle, 'photo'>;
+  isPhotoChosen: boolean;
+  shape: CardShape;
   areEndsHidden: boolean;
+  /** Null selects the default stats. */
+  statLabels: readonly string[] | null;
 }
 
 interface CardComposerProps {
@@ -39,84 +54,121 @@ interface CardComposerProps {
 
 /** The card's preview, its options and its actions. */
 const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
-  const { scheme: appScheme } = useTheme();
+  const { scheme: appScheme, colors } = useTheme();
   const { storeName } = useStoreTexts();
   const content = useCardContent(record);
   const cardRef = useRef<View>(null);
   const { runningJobName, isPhotoAccessDenied, exportCard, cancelExport, dismissDenial } =
     useCardExport(cardRef);
-  const [options, setOptions] = useState<CardOptions>({ scheme: appScheme, areEndsHidden: true });
+  const { photo, choosePhoto, rejectPhoto } = useCardPhoto();
+  const [loadedPhotoUri, setLoadedPhotoUri] = useState<string>();
+  const [options, setOptions] = useState<CardOptions>({
+    plainStyle: appScheme,
+    isPhotoChosen: false,
+    shape: 'post',
+    areEndsHidden: true,
+    statLabels: null,
+  });
 
-  const routeName = options.areEndsHidden ? 'hidden' : 'complete';
-  const route = content?.routes[routeName] ?? null;
+  const { shape, areEndsHidden } = options;
+  const cardStyle = options.isPhotoChosen && photo ? 'photo' : options.plainStyle;
+  const layout = useMemo(() => getCardLayout(shape, content?.name ?? null), [shape, content]);
+  const route = content?.routes[areEndsHidden ? 'hidden' : 'complete'] ?? null;
+  const stats = content ? selectCardStats(content, options.statLabels) : [];
   const unreadableReason = record?.unreadableParts.route;
 
   // A capture that is under way shows the previous options, so it must not be delivered.
-  const handleChangeOptions = (changes: Partial<CardOptions>): void => {
+  const changeOptions = (changes: Partial<CardOptions>): void => {
     cancelExport();
-    setOptions({ ...options, ...changes });
+    setOptions((current) => ({ ...current, ...changes }));
+  };
+
+  const handleChoosePhoto = async (): Promise<void> => {
+    cancelExport();
+    if (await choosePhoto()) changeOptions({ isPhotoChosen: true });
+  };
+
+  const handleSelectStyle = (selectedStyle: CardStyle): void => {
+    if (selectedStyle !== 'photo') {
+      setLoadedPhotoUri(undefined);
+      changeOptions({ plainStyle: selectedStyle, isPhotoChosen: false });
+    } else if (photo) {
+      changeOptions({ isPhotoChosen: true });
+    } else {
+      void handleChoosePhoto();
+    }
   };
 
   return (
     <>
       <ScrollBody>
-        <CardFrame>
+        <CardFrame size={layout.size}>
           {content ? (
-            <ThemeProvider scheme={options.scheme}>
+            <ThemeProvider scheme={cardStyle === 'light' ? 'light' : 'dark'}>
               <CardCanvas
-                key={`${options.scheme}-${routeName}`}
+                key={cardStyle === 'photo' ? photo?.uri : [cardStyle, shape, areEndsHidden].join()}
                 content={content}
+                stats={stats}
                 route={route}
+                layout={layout}
+                cardStyle={cardStyle}
+                photoUri={photo?.uri}
                 cardRef={cardRef}
+                onPhotoLoad={() => setLoadedPhotoUri(photo?.uri)}
+                onPhotoError={rejectPhoto}
               />
             </ThemeProvider>
           ) : (
-            <CardSkeleton />
+            <CardSkeleton layout={layout} />
           )}
         </CardFrame>
         <SegmentedControl
           label="Card theme"
-          options={SCHEME_OPTIONS}
-          selectedValue={options.scheme}
-          onSelect={(scheme) => handleChangeOptions({ scheme })}
+          options={STYLE_OPTIONS}
+          selectedValue={cardStyle}
+          onSelect={handleSelectStyle}
         />
+        <SegmentedControl
+          label="Card size"
+          options={SHAPE_OPTIONS}
+          selectedValue={shape}
+          onSelect={(selectedShape) => changeOptions({ shape: selectedShape })}
+        />
+        {cardStyle === 'photo' && (
+          <RowGroup>
+            <ListRow
+              label="Choose another photo"
+              leading={<ImageIcon size={20} color={colors.secondary} />}
+              onPress={handleChoosePhoto}
+            />
+          </RowGroup>
+        )}
         {route && (
           <HideEndsSwitch
-            isOn={options.areEndsHidden}
+            isOn={areEndsHidden}
             description={route.kind === 'shapeOnly' ? SHAPE_ONLY_DESCRIPTION : undefined}
-            onChange={(areEndsHidden) => handleChangeOptions({ areEndsHidden })}
+            onChange={(isOn) => changeOptions({ areEndsHidden: isOn })}
           />
         )}
         {unreadableReason && (
           <Notice message={describeUnreadableRoute(unreadableReason, storeName)} />
         )}
+        {content && content.stats.length > 1 && (
+          <StatChooser
+            stats={content.stats}
+            selectedLabels={stats.map(({ label }) => label)}
+            onChange={(statLabels) => changeOptions({ statLabels })}
+          />
+        )}
       </ScrollBody>
-      <FooterBar>
-        <Button
-          label="Save image"
-          variant="tinted"
-          icon={Download}
-          isDisabled={!content}
-          isBusy={runningJobName === 'save'}
-          style={[FOOTER_BUTTON_STYLE, styles.action]}
-          onPress={() => content && exportCard('save', content.fileName)}
-        />
-        <Button
-          label="Share"
-          icon={Share}
-          isDisabled={!content}
-          isBusy={runningJobName === 'share'}
-          style={[FOOTER_BUTTON_STYLE, styles.action]}
-          onPress={() => content && exportCard('share', content.fileName)}
-        />
-      </FooterBar>
+      <CardActions
+        isDisabled={!content || (cardStyle === 'photo' && loadedPhotoUri !== photo?.uri)}
+        runningJobName={runningJobName}
+        onExport={(jobName) => content && exportCard(jobName, content.fileName, layout.imageSizePx)}
+      />
       {isPhotoAccessDenied && <PhotoAccessDialog onDismiss={dismissDenial} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  action: { minWidth: '42%' },
-});
 
 export default CardComposer;

@@ -4,12 +4,11 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { SPACE_SCALE } from '@/constants/theme';
 import { buildCurvePaths } from '@/presentation/charts/curvePaths';
 import type { WorkoutChart } from '@/presentation/charts/workoutCharts';
-import type { MapSize } from '@/types/routeMap';
 import { interpolateValue } from '@/utils/math';
-import { CARD_GUTTER, PICTURE_SIZE } from '../cardLayout';
+import { CARD_GUTTER } from '../cardLayout';
 import CardText from './CardText';
 
-const CURVE_SIZE: MapSize = { width: PICTURE_SIZE.width, height: 92 };
+const CURVE_HEIGHT = 92;
 /** The curve stays above its label, and its stroke below the top edge. */
 const MIN_HEIGHT_RATIO = 0.25;
 const MAX_HEIGHT_RATIO = 0.95;
@@ -17,18 +16,20 @@ const MAX_HEIGHT_RATIO = 0.95;
 interface CardCurveProps {
   chart: WorkoutChart;
   color: string;
+  width: number;
 }
 
 /** A chart's curve along the bottom edge of its parent. */
-const CardCurve: React.FC<CardCurveProps> = ({ chart, color }) => {
+const CardCurve: React.FC<CardCurveProps> = ({ chart, color, width }) => {
+  const size = { width, height: CURVE_HEIGHT };
   const points = chart.points.map(({ x, y }) => ({
     x,
     y: y === null ? null : interpolateValue(MIN_HEIGHT_RATIO, MAX_HEIGHT_RATIO, y),
   }));
-  const { linePath, areaPath } = buildCurvePaths(points, CURVE_SIZE);
+  const { linePath, areaPath } = buildCurvePaths(points, size);
   return (
     <View style={styles.curve}>
-      <Svg {...CURVE_SIZE}>
+      <Svg {...size}>
         <Defs>
           <LinearGradient id="cardCurveFill" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={color} stopOpacity={0.3} />

@@ -1,11 +1,15 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Skeleton from '@/components/common/Skeleton';
-import { CARD_GUTTER, CARD_SIZE, PICTURE_SIZE } from '../cardLayout';
+import { CARD_GUTTER, type CardLayout } from '../cardLayout';
 
-const CardSkeleton: React.FC = () => (
-  <View accessible role="progressbar" aria-label="Loading the card" style={CARD_SIZE}>
-    <Skeleton height={PICTURE_SIZE.height} radius={0} />
+interface CardSkeletonProps {
+  layout: CardLayout;
+}
+
+const CardSkeleton: React.FC<CardSkeletonProps> = ({ layout: { size, pictureSize } }) => (
+  <View accessible role="progressbar" aria-label="Loading the card" style={size}>
+    <Skeleton height={pictureSize.height} radius={0} />
     <View style={styles.figures}>
       <Skeleton height={14} width={160} />
       <Skeleton height={52} width={200} />

@@ -1,62 +1,57 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import MetricIcon from '@/components/MetricIcon';
-import { SPACE_SCALE, TEXT_VARIANTS } from '@/constants/theme';
+import { SPACE_SCALE, type ColorToken } from '@/constants/theme';
 import type { CardContent } from '@/presentation/card/cardContent';
-import { CARD_GUTTER } from '../cardLayout';
+import type { WorkoutStat } from '@/presentation/detail/workoutStats';
+import { NAME_LINE_HEIGHT } from '../cardLayout';
 import CardText from './CardText';
 
-/** The number of characters that fit beside the app's name at full size. */
-const FULL_SIZE_TITLE_LENGTH = 29;
+/** Their unit or their format says what they are, so the large stat needs no label. */
+const UNLABELLED_KINDS: readonly WorkoutStat['kind'][] = ['distance', 'time', 'pace', 'energy'];
 
 interface CardStatsProps {
   content: CardContent;
+  /** The first is set large. */
+  stats: readonly WorkoutStat[];
+  nameLineCount: number;
+  labelColor: ColorToken;
 }
 
-function getTitleFontSize(title: string): number {
-  return TEXT_VARIANTS.caption.fontSize * Math.min(FULL_SIZE_TITLE_LENGTH / title.length, 1);
-}
-
-const CardStats: React.FC<CardStatsProps> = ({ content: { title, hero, tiles } }) => (
-  <View style={styles.figures}>
-    <View style={styles.spreadRow}>
-      <CardText
-        variant="caption"
-        color="secondary"
-        style={[styles.title, { fontSize: getTitleFontSize(title) }]}
-      >
-        {title}
+const CardStats: React.FC<CardStatsProps> = ({
+  content: { name, caption },
+  stats: [hero, ...tiles],
+  nameLineCount,
+  labelColor,
+}) => (
+  <View>
+    {name !== null && (
+      <CardText variant="section" numberOfLines={nameLineCount} style={styles.name}>
+        {name}
       </CardText>
-      <CardText variant="action" color="accent">
-        Lapwright
+    )}
+    <CardText variant="caption" color={labelColor} numberOfLines={1} style={styles.caption}>
+      {caption}
+    </CardText>
+    <CardText variant="hero" numberOfLines={1} style={styles.hero}>
+      {hero.measurement.value}
+      <CardText variant="value" color={labelColor} style={styles.unit}>
+        {hero.measurement.unit && ` ${hero.measurement.unit}`}
       </CardText>
-    </View>
-    <View style={styles.hero}>
-      <CardText variant="hero" style={styles.heroValue}>
-        {hero.measurement.value}
-        <CardText
-          variant="value"
-          color="secondary"
-          style={styles.unit}
-        >{` ${hero.measurement.unit}`}</CardText>
-      </CardText>
-    </View>
-    <View style={tiles.length > 2 ? styles.spreadRow : styles.packedRow}>
-      {tiles.map(({ kind, label, measurement }) => (
+      {!UNLABELLED_KINDS.includes(hero.kind) && (
+        <CardText variant="caption" color={labelColor}>{`  ${hero.label}`}</CardText>
+      )}
+    </CardText>
+    <View style={styles.tiles}>
+      {tiles.map(({ label, measurement }) => (
         <View key={label} style={styles.tile}>
-          <View style={styles.tileHeading}>
-            <MetricIcon kind={kind} size={14} />
-            <CardText variant="caption" color="secondary">
-              {label}
-            </CardText>
-          </View>
-          <CardText variant="value">
+          <CardText variant="caption" color={labelColor} style={styles.caption}>
+            {label}
+          </CardText>
+          <CardText variant="value" numberOfLines={1} style={styles.value}>
             {measurement.value}
-            <CardText
-              variant="badge"
-              color="secondary"
-              style={styles.unit}
-            >{` ${measurement.unit}`}</CardText>
+            <CardText variant="badge" color={labelColor} style={styles.unit}>
+              {` ${measurement.unit}`}
+            </CardText>
           </CardText>
         </View>
       ))}
@@ -65,14 +60,12 @@ const CardStats: React.FC<CardStatsProps> = ({ content: { title, hero, tiles } }
 );
 
 const styles = StyleSheet.create({
-  figures: { flex: 1, paddingHorizontal: CARD_GUTTER, paddingVertical: 18 },
-  spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  packedRow: { flexDirection: 'row', gap: 40 },
-  title: { flexShrink: 1 },
-  hero: { flex: 1, justifyContent: 'center' },
-  heroValue: { fontSize: 54, lineHeight: 62 },
-  tile: { gap: 2 },
-  tileHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.xs },
+  name: { fontSize: 19, lineHeight: NAME_LINE_HEIGHT, letterSpacing: -0.3 },
+  caption: { fontSize: 11, lineHeight: 17 },
+  hero: { fontSize: 56, lineHeight: 64 },
+  tiles: { flexDirection: 'row', gap: SPACE_SCALE.sm },
+  tile: { flexGrow: 1, maxWidth: '42%' },
+  value: { lineHeight: 27 },
   unit: { letterSpacing: 0 },
 });
 

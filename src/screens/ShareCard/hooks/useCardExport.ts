@@ -3,10 +3,10 @@ import type { View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useFileExport } from '@/hooks/useFileExport';
+import type { MapSize } from '@/types/routeMap';
 import type { ExportFile } from '@/types/services';
-import { CARD_IMAGE_SIZE_PX } from '../cardLayout';
 
-type CardJobName = 'share' | 'save';
+export type CardJobName = 'share' | 'save';
 
 const FAILURE_SENTENCES: Record<CardJobName, string> = {
   share: 'The card couldn’t be shared.',
@@ -16,7 +16,7 @@ const FAILURE_SENTENCES: Record<CardJobName, string> = {
 interface CardExport {
   runningJobName: CardJobName | null;
   isPhotoAccessDenied: boolean;
-  exportCard: (jobName: CardJobName, fileName: string) => void;
+  exportCard: (jobName: CardJobName, fileName: string, sizePx: MapSize) => void;
   cancelExport: () => void;
   dismissDenial: () => void;
 }
@@ -37,10 +37,10 @@ export function useCardExport(cardRef: RefObject<View | null>): CardExport {
     }
   };
 
-  const exportCard = (jobName: CardJobName, fileName: string): void => {
+  const exportCard = (jobName: CardJobName, fileName: string, sizePx: MapSize): void => {
     void runExport({
       name: jobName,
-      createFile: () => exportFiles.capturePngFile(fileName, cardRef, CARD_IMAGE_SIZE_PX),
+      createFile: () => exportFiles.capturePngFile(fileName, cardRef, sizePx),
       deliverFile: jobName === 'save' ? saveFile : undefined,
       failureSentence: FAILURE_SENTENCES[jobName],
     });
