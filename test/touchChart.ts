@@ -1,21 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PLOT_INSETS } from '@/screens/WorkoutDetail/components/ChartCurve';
-import { VALUE_LABEL_WIDTH } from '@/screens/WorkoutDetail/components/ChartGrid';
 
-const PLOT_WIDTH = 300;
-
-/** Lays out the chart labelled `label`, and presses it at `fraction` of its horizontal axis. */
+/** Presses the chart labelled `label` at `fraction` of its horizontal axis. */
 export async function startChartTouch(label: string, fraction: number) {
   const chart = await screen.findByLabelText(label);
-  const layout = { width: PLOT_WIDTH + VALUE_LABEL_WIDTH, height: 120 };
-  fireEvent(chart, 'layout', { nativeEvent: { layout } });
+  const [
+    {
+      props: { plotWidth },
+    },
+  ] = chart.findAll((node) => 'plotWidth' in node.props);
   // LineChart sets state in the first frame after it mounts.
   await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 
   // fireEvent calls `onStartShouldSetResponder` without an event, for which LineChart throws.
   const callHandler = (handlerName: string, touchFraction: number) => {
     const [view] = chart.findAll((node) => handlerName in node.props);
-    const locationX = PLOT_INSETS.left + touchFraction * PLOT_WIDTH;
+    const locationX = PLOT_INSETS.left + touchFraction * plotWidth;
     const nativeEvent = { locationX, locationY: PLOT_INSETS.top, pageX: locationX, pageY: 0 };
     act(() => view.props[handlerName]({ nativeEvent, preventDefault: jest.fn() }));
   };

@@ -4,7 +4,7 @@ import { StoredTable, type TableServices } from '@/utils/StoredTable';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 
 /** Keeps a page of the table below the 2 MB that Android reads as one value. */
-const MAX_TEXT_LENGTH = 20_000;
+export const MAX_TEXT_LENGTH = 20_000;
 const TEXT_FIELDS = ['title', 'notes'] as const;
 
 const STORED_TEXTS_SCHEMA = z.object({ title: z.string().nullish(), notes: z.string().nullish() });

@@ -1,4 +1,4 @@
-import { analyzeWorkout } from '@/presentation/detail/analyzeWorkout';
+import { analyzeWorkout, type WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import { completeTask } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -7,6 +7,14 @@ import { buildContent, buildRange, buildRecord, buildSample, buildSeries } from 
 
 export function analyzeContent(content: WorkoutContent, { format = METRIC_FORMAT } = {}) {
   return completeTask(analyzeWorkout(buildRecord(content), format));
+}
+
+/** Returns the headings of the table titled `title`, then the texts of each of its rows. */
+export function readSegmentTable({ segmentTables }: WorkoutAnalysis, title: string) {
+  const table = segmentTables.find((candidate) => candidate.title === title);
+  return (
+    table && [table.columns.map(({ heading }) => heading), ...table.rows.map(({ texts }) => texts)]
+  );
 }
 
 /** Returns a workout without a route, which covers each of `distancesM` in one minute. */

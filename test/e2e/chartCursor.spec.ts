@@ -38,5 +38,5 @@ test('a horizontal drag on the profile moves the cursor into the first kilometer
 test('a vertical drag on the profile scrolls the screen', async ({ page }) => {
   await dragOnProfile(page, 0, -350);
 
-  await expect(page.getByRole('heading', { name: 'Splits' })).toBeInViewport();
+  await expect(page.getByRole('radio', { name: 'Splits' })).toBeInViewport();
 });

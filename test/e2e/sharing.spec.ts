@@ -42,16 +42,22 @@ test('downloads a marathon summary that prints on two pages', async ({ page }) =
   expect(String(pdf).match(/\/Type \/Page\b/g)).toHaveLength(2);
 });
 
-for (const width of [320, 430]) {
-  test(`downloads a card of 1080 by 1350 pixels on a screen ${width} wide`, async ({ page }) => {
+for (const [shape, heightPx, width] of [
+  ['Post', 1350, 320],
+  ['Story', 1920, 430],
+] as const) {
+  test(`downloads a card of 1080 by ${heightPx} pixels on a screen ${width} wide`, async ({
+    page,
+  }) => {
     await page.setViewportSize({ width, height: 2 * width });
     await openMarathon(page);
 
     await clickButton(page, 'Share card');
+    await page.getByRole('radio', { name: shape }).click();
     await clickButton(page, 'Share');
     const png = await downloadSharedFile(page);
 
     expect(png.readUInt32BE(PNG_WIDTH_OFFSET)).toBe(1080);
-    expect(png.readUInt32BE(PNG_HEIGHT_OFFSET)).toBe(1350);
+    expect(png.readUInt32BE(PNG_HEIGHT_OFFSET)).toBe(heightPx);
   });
 }

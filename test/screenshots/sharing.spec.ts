@@ -87,6 +87,46 @@ test('card of a run', async ({ page }) => {
   await captureScreen(page, 'card-photos-denied');
 });
 
+for (const shape of ['Post', 'Story']) {
+  test(`card themes of a ${shape.toLowerCase()}`, async ({ page }) => {
+    const captureCard = (name: string) =>
+      captureScreen(page, `card-${shape.toLowerCase()}-${name}`);
+    await openRun(page);
+    await clickButton(page, /^Name: /);
+    await page.getByRole('textbox', { name: 'Name' }).fill('Lake tempo');
+    await clickButton(page, 'Save');
+    await openCard(page);
+    await page.getByRole('radio', { name: shape }).click();
+    await captureCard('map');
+    await page.getByRole('radio', { name: 'Night' }).click();
+    await captureCard('night');
+    await page.getByRole('radio', { name: 'Photo' }).click();
+    await clickButton(page, 'Mountains at dusk');
+    await captureCard('photo');
+    await clickButton(page, 'Choose another photo');
+    await clickButton(page, 'Mountains in snow');
+    await clickButton(page, 'Share');
+    await captureSharedFile(page, `card-${shape.toLowerCase()}-shared`);
+  });
+}
+
+test('card with other stats', async ({ page }) => {
+  await openRun(page);
+  await openCard(page);
+  for (const name of ['Distance', 'Time', 'Pace', 'Avg HR', 'Energy', 'Effort']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await captureScreen(page, 'card-stats');
+});
+
+test('card with a damaged photo', async ({ page }) => {
+  await openRun(page);
+  await openCard(page);
+  await page.getByRole('radio', { name: 'Photo' }).click();
+  await clickButton(page, 'Damaged photo');
+  await captureScreen(page, 'card-damaged-photo');
+});
+
 test('card while loading', async ({ page }) => {
   await openRun(page, 'slow');
   await clickButton(page, 'Share card');

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
@@ -12,6 +12,10 @@ const SEARCH_TEXTS = {
   strength: 'strength',
   'no-altitude': 'walking strava',
 };
+
+const LONG_NAME = 'The long way round the lake with the Tuesday group, just before the storm';
+const LONG_NOTES =
+  'Heavy legs for the first 3 km, then it came together on the climb.\nNew shoes, and no blisters. Next time, start slower and take a gel at halfway.';
 
 /** Opens the newest match. The first word of `searchText` starts the name of its row. */
 async function openWorkout(page: Page, scenarioName: string, searchText = SEARCH_TEXTS.run) {
@@ -30,16 +34,29 @@ async function touchProfile(page: Page) {
   await profile.click({ position: { x: 140, y: 60 } });
 }
 
+async function scrollToTop(locator: Locator) {
+  await locator.evaluate((element) => {
+    element.style.scrollMarginTop = '20px';
+    element.scrollIntoView();
+  });
+}
+
 /** Captures each section that the workout has, scrolled to just below the header. */
 async function captureSections(page: Page, name: string) {
-  for (const title of ['Splits', 'Charts', 'Laps', 'Metrics', 'Source']) {
-    const heading = page.getByRole('heading', { name: title, exact: true });
-    if (!(await heading.isVisible())) continue;
-    await heading.evaluate((element) => {
-      element.style.scrollMarginTop = '14vh';
-      element.scrollIntoView();
-    });
-    await captureScreen(page, `${name}-${title.toLowerCase()}`);
+  const locatorsBySection = {
+    chart: page.getByRole('tablist'),
+    sets: page.getByRole('radio', { name: 'Sets' }),
+    splits: page.getByText('Splits', { exact: true }),
+    laps: page.getByRole('radio', { name: 'Laps' }),
+    lengths: page.getByRole('radio', { name: 'Lengths' }),
+    metrics: page.getByRole('heading', { name: 'Metrics' }),
+    source: page.getByRole('heading', { name: 'Source' }),
+  };
+  for (const [section, locator] of Object.entries(locatorsBySection)) {
+    if (!(await locator.isVisible())) continue;
+    if (section !== 'chart') await locator.click();
+    await scrollToTop(locator);
+    await captureScreen(page, `${name}-${section}`);
   }
 }
 
@@ -65,8 +82,41 @@ test('cursor', async ({ page }) => {
   await openWorkout(page, 'sample-year');
   await touchProfile(page);
   await captureScreen(page, 'detail-cursor');
-  await page.getByRole('slider', { name: 'Ground contact time chart' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'detail-cursor-charts');
+  await page.getByRole('tab', { name: 'Pace' }).click();
+  await scrollToTop(page.getByRole('img', { name: 'Route map' }));
+  await captureScreen(page, 'detail-cursor-chart');
+});
+
+test('heart rate zones', async ({ page }) => {
+  await openWorkout(page, 'sample-year');
+  await clickButton(page, 'Set up heart rate zones');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'detail-zones-error');
+  await page.getByRole('textbox', { name: 'Maximum heart rate' }).fill('174');
+  await clickButton(page, 'Save');
+  await scrollToTop(page.getByRole('tablist'));
+  await captureScreen(page, 'detail-zones');
+  await clickButton(page, 'Change maximum heart rate');
+  await captureScreen(page, 'detail-zones-sheet');
+});
+
+test('name and notes', async ({ page }) => {
+  await openWorkout(page, 'sample-year');
+  await clickButton(page, /^Name: /);
+  await captureScreen(page, 'name-empty');
+  await page.getByRole('textbox', { name: 'Notes' }).fill(LONG_NOTES);
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME.repeat(2));
+  await captureScreen(page, 'name-too-long');
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'name-discard');
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'detail-long-name');
+  await scrollToTop(page.getByRole('tablist'));
+  await captureScreen(page, 'detail-long-name-header');
+  await clickButton(page, 'Share card');
+  await captureScreen(page, 'card-long-name');
 });
 
 test('full-screen map', async ({ page }) => {

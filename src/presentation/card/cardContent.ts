@@ -50,7 +50,7 @@ export function* buildCardContent(record: WorkoutRecord, format: DisplayFormat):
     caption: joinWithDots([activityLabel, formatCalendarDate(startMs, timeZone, format)]),
     stats: listWorkoutStats(content, stats, format),
     routes,
-    heartRateChart: analysis?.metricCharts.find(({ color }) => color === 'heartRate') ?? null,
+    heartRateChart: analysis?.metricCharts.find(({ kind }) => kind === 'heartRate') ?? null,
   };
 }
 

@@ -1,15 +1,18 @@
-import type { PaceLine } from '@/types/routeMap';
+import type { PaceLine, RouteMapProps } from '@/types/routeMap';
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { buildRouteLines } from '@/workout/route/routeLines';
 import { getPositionAtTime, getRouteRange, sliceRoute } from '@/workout/route/routeSlices';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { createPaceScale, getPaceFraction, listPacedParts } from './paceScale';
 
 /** Adjacent steps are hard to tell apart, and adjacent parts of the same step share one line. */
 const COLOR_STEP_COUNT = 20;
+
+export type PacedRoute = Required<Pick<RouteMapProps, 'lines' | 'paceLines'>>;
 
 interface ColorRun extends TimeRange {
   fraction: number;
@@ -58,4 +61,12 @@ export function* buildPaceLines(
     yield;
   }
   return paceLines;
+}
+
+export function* buildPacedRoute(
+  content: WorkoutContent,
+  distanceCurve: TotalCurve,
+): Task<PacedRoute> {
+  const lines = yield* buildRouteLines(content.route, content.pauses);
+  return { lines, paceLines: yield* buildPaceLines(content, distanceCurve, lines) };
 }

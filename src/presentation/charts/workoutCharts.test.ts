@@ -57,6 +57,33 @@ describe('buildMetricCharts', () => {
     ]);
   });
 
+  it('charts the pace of a run, and not its speed as well', () => {
+    const run = buildSteadyWorkout(9000);
+    const series = { ...run.series, speed: buildSteadySeries('speed', 3) };
+
+    const { metricCharts } = analyzeContent({ ...run, series });
+
+    expect(metricCharts.map(({ label }) => label)).toEqual(['Pace']);
+  });
+
+  it('gives the range of the heart rate, whose average is in the header', () => {
+    const [, chart] = analyzeContent(buildRecordedRun()).metricCharts;
+
+    expect(chart.readings).toMatchObject([
+      { label: 'Min', measurement: { value: '140' } },
+      { label: 'Max', measurement: { value: '160' } },
+    ]);
+  });
+
+  it('gives the average and the best pace', async () => {
+    const chart = await getFirstChart(buildPacedWorkout([150, 150, 250, 250]));
+
+    expect(chart.readings).toMatchObject([
+      { label: 'Average', measurement: { value: '5:00' } },
+      { label: 'Best', measurement: { value: '4:00' } },
+    ]);
+  });
+
   it('puts a faster pace higher, between round ticks', async () => {
     const chart = await getFirstChart(buildPacedWorkout([170, 170, 240, 240]));
 
@@ -134,7 +161,7 @@ describe('buildElevationChart', () => {
   it('gives the highest altitude in the athlete’s units', () => {
     const { elevationChart } = analyzeContent(buildRecordedRun(), { format: US_FORMAT });
 
-    expect(elevationChart?.summary.measurement).toEqual({ value: '1,640', unit: 'ft' });
+    expect(elevationChart?.readings[0].measurement).toEqual({ value: '1,640', unit: 'ft' });
   });
 
   it('does not magnify a flat route', () => {

@@ -1,13 +1,21 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { Task } from '@/utils/task';
+import { mergeRanges } from '@/utils/timeRanges';
+import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import type { StatsByKind } from '@/workout/model/metric';
-import type { WorkoutRecord } from '@/workout/model/workout';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { buildChartAxis, type ChartAxis } from '../charts/chartAxis';
-import { buildElevationChart, buildMetricCharts, type WorkoutChart } from '../charts/workoutCharts';
-import { computeLaps } from './laps';
-import type { WorkoutSegment } from './segments';
+import { createPaceScale, type PaceScale } from '../charts/paceScale';
+import {
+  buildElevationChart,
+  buildMetricCharts,
+  buildPaceChart,
+  type WorkoutChart,
+} from '../charts/workoutCharts';
+import { measureLaps } from './laps';
+import { buildLapTable, buildSplitTable, type SegmentTable } from './segmentTable';
 import { computeSplits, type WorkoutSplits } from './splits';
 import { describeSwim, type SwimSummary } from './swimSets';
 
@@ -16,13 +24,34 @@ export interface WorkoutAnalysis {
   record: WorkoutRecord;
   stats: StatsByKind;
   distanceCurve: TotalCurve;
+  /** Null where the recording does not show how the pace varied. */
+  paceScale: PaceScale | null;
   axis: ChartAxis;
   elevationChart: WorkoutChart | null;
   metricCharts: readonly WorkoutChart[];
   splits: WorkoutSplits | null;
-  laps: readonly WorkoutSegment[];
+  /** The splits, then the laps or lengths, where the workout has them. */
+  segmentTables: readonly SegmentTable[];
   /** Null for any activity but a pool swim. */
   swim: SwimSummary | null;
+}
+
+/** The sets of a swim replace its laps. */
+function* buildLapsOrLengths(
+  content: WorkoutContent,
+  { distanceCurve, paceScale, swim }: Pick<WorkoutAnalysis, 'distanceCurve' | 'paceScale' | 'swim'>,
+  format: DisplayFormat,
+): Task<SegmentTable | null> {
+  const hasLaps = !swim?.sets.length && content.laps.some(isLapOrRest);
+  const laps = content.laps.filter(hasLaps ? isLapOrRest : isPoolLength);
+  const segments = yield* measureLaps(laps, content, distanceCurve, format);
+  if (segments.length === 0) return null;
+  return yield* buildLapTable(
+    hasLaps ? 'Lap' : 'Length',
+    segments,
+    content.activityType,
+    paceScale,
+  );
 }
 
 export function* analyzeWorkout(
@@ -34,15 +63,34 @@ export function* analyzeWorkout(
   const axis = buildChartAxis(content, distanceCurve, format);
   const stats = yield* computeWorkoutStats(content);
   const chartInput = { content, stats, axis, distanceCurve, format };
+  const swim =
+    content.activityType === 'poolSwimming' ? yield* describeSwim(content, format) : null;
+
+  // Every pace within a pool swim is in the unit of its pool, and leaves out the rests.
+  const paceFormat = swim?.format ?? format;
+  const rests = swim?.rests ?? [];
+  const pacedContent = { ...content, pauses: mergeRanges([...content.pauses, ...rests]) };
+  const paceScale = createPaceScale(pacedContent, distanceCurve);
+  yield;
+  const paceChart = buildPaceChart(
+    { ...chartInput, content: pacedContent, format: paceFormat },
+    rests.length > 0 ? 'Without rests' : 'Average',
+  );
+  const splits = yield* computeSplits(pacedContent, distanceCurve, paceFormat);
+  const segmentTables = [
+    splits && (yield* buildSplitTable(splits, content.activityType, paceScale, rests.length > 0)),
+    yield* buildLapsOrLengths(content, { distanceCurve, paceScale, swim }, paceFormat),
+  ];
   return {
     record,
     stats,
     distanceCurve,
+    paceScale,
     axis,
     elevationChart: yield* buildElevationChart(chartInput),
-    metricCharts: yield* buildMetricCharts(chartInput),
-    splits: yield* computeSplits(content, distanceCurve, format),
-    laps: yield* computeLaps(content, distanceCurve, format),
-    swim: content.activityType === 'poolSwimming' ? yield* describeSwim(content, format) : null,
+    metricCharts: yield* buildMetricCharts(chartInput, paceChart),
+    splits,
+    segmentTables: segmentTables.filter((table) => table !== null),
+    swim,
   };
 }

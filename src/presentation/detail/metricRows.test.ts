@@ -22,18 +22,18 @@ describe('listSeriesRows', () => {
 });
 
 describe('listTotalRows', () => {
-  it('lists only the totals that the workout has', () => {
-    const rows = listTotalRows(buildContent({ totals: { energy: 300 } }), METRIC_FORMAT);
+  it('lists only the totals that the header leaves out', () => {
+    const totals = { distance: 10_000, elevation: 100, energy: 700, steps: 8400 };
+    const stats = { heartRate: { avg: 150, max: 160 } };
 
-    expect(rows.map(({ label }) => label)).toEqual(['Active time', 'Energy']);
+    const rows = listTotalRows(buildContent({ totals, effortScore: 7 }), stats, METRIC_FORMAT);
+
+    expect(rows.map(({ label }) => label)).toEqual(['Steps']);
   });
 
   it('adds the elapsed time of a workout with a pause', () => {
-    const rows = listTotalRows(buildContent({ pauses: [buildRange(60, 180)] }), METRIC_FORMAT);
+    const rows = listTotalRows(buildContent({ pauses: [buildRange(60, 180)] }), {}, METRIC_FORMAT);
 
-    expect(rows.map(({ label, measurement }) => [label, measurement.value])).toEqual([
-      ['Active time', '48:00'],
-      ['Elapsed time', '50:00'],
-    ]);
+    expect(rows).toMatchObject([{ label: 'Elapsed time', measurement: { value: '50:00' } }]);
   });
 });

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import type { MetricKind, SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
+import type { SeriesMetricKind, StatsByKind } from '@/workout/model/metric';
 import {
   METRIC_DEFINITIONS,
   PRIMARY_SERIES_KINDS,
@@ -7,10 +7,9 @@ import {
 } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
-import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { formatMetric, type Measurement } from '../format/metricFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
-import { createTimeStat, getKnownMaximum, type WorkoutStat } from './workoutStats';
+import { createTimeStat, getKnownMaximum, listHeaderKinds, type WorkoutStat } from './workoutStats';
 
 export interface SeriesRow {
   kind: SeriesMetricKind;
@@ -37,22 +36,24 @@ export function listSeriesRows(
   });
 }
 
-/** Returns the active time, the elapsed time if it differs, and each total that the workout has. */
-export function listTotalRows(workout: WorkoutAttributes, format: DisplayFormat): WorkoutStat[] {
-  const { activityType, startMs, endMs, totals, effortScore } = workout;
-  const activeTime = createTimeStat('Active time', getActiveMs(workout));
+/** Returns the elapsed time if it differs from the active time, and each total that the header lacks. */
+export function listTotalRows(
+  workout: WorkoutAttributes,
+  stats: StatsByKind,
+  format: DisplayFormat,
+): WorkoutStat[] {
+  const { activityType, startMs, endMs, totals } = workout;
+  const headerKinds = listHeaderKinds(workout, stats, format);
+  const activeTime = createTimeStat('Time', getActiveMs(workout));
   const elapsedTime = createTimeStat('Elapsed time', endMs - startMs);
-  const rows = [activeTime];
-  if (elapsedTime.measurement.value !== activeTime.measurement.value) rows.push(elapsedTime);
+  const rows = elapsedTime.measurement.value === activeTime.measurement.value ? [] : [elapsedTime];
 
-  const addRow = (kind: MetricKind, value: number | null): void => {
-    if (value === null || METRIC_DEFINITIONS[kind].isCarried) return;
-    const measurement = formatMetric(kind, value, activityType, format);
-    const isEstimate = kind === 'effortScore' && isEffortEstimated(workout);
-    const label = isEstimate ? 'Estimated effort' : METRIC_APPEARANCE[kind].label;
-    rows.push({ kind, label, measurement });
-  };
-  for (const kind of TOTAL_METRIC_KINDS) addRow(kind, totals[kind] ?? null);
-  addRow('effortScore', effortScore);
+  for (const kind of TOTAL_METRIC_KINDS) {
+    const total = totals[kind];
+    if (total === undefined || METRIC_DEFINITIONS[kind].isCarried || headerKinds.includes(kind))
+      continue;
+    const measurement = formatMetric(kind, total, activityType, format);
+    rows.push({ kind, label: METRIC_APPEARANCE[kind].label, measurement });
+  }
   return rows;
 }

@@ -1,36 +1,47 @@
-import type { DisplayFormat } from '@/types/settings';
+import type { DisplayFormat, UnitSystem } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { interpolateValue } from '@/utils/math';
+import { formatDecimal } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
+import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { findRouteStep } from '@/workout/route/routePosition';
 import { createAverager } from '@/workout/series/seriesStats';
-import {
-  formatMetric,
-  formatPaceOrSpeed,
-  joinMeasurement,
-  type Measurement,
-} from '../format/metricFormat';
+import { formatMetric, formatPaceOrSpeed, type Measurement } from '../format/metricFormat';
 
 export interface SegmentBounds extends TimeRange {
   label: string;
   distanceM: number | null;
+  isRest?: boolean;
+  /** Too short for its pace to compare with the others. */
+  isRemainder?: boolean;
 }
 
 /** A split or a lap, with its figures in the athlete's units. A figure that it lacks is null. */
-export interface WorkoutSegment {
-  label: string;
+export interface WorkoutSegment extends Pick<SegmentBounds, 'label' | 'isRest' | 'isRemainder'> {
   activeSec: number;
   /** In m/s, and 0 without a distance. */
   speed: number;
+  /** The average, and 0 without a recording. */
+  powerW: number;
   distance: Measurement | null;
   /** Speed for wheels and snow. */
   pace: Measurement | null;
   /** The altitude at the end less that at the start, with its sign. */
   elevationChange: Measurement | null;
   heartRate: Measurement | null;
+  power: Measurement | null;
+}
+
+/** Rowers count meters in either unit system. */
+export function getSegmentUnit(activityType: ActivityType, units: UnitSystem): DisplayUnit {
+  return ACTIVITY_DEFINITIONS[activityType].paceStyle === 'per500'
+    ? SHORT_DISTANCE_UNITS.metric
+    : getDisplayUnit('distance', activityType, units);
 }
 
 function getAltitudeAtTime(route: readonly RoutePoint[], timeMs: number): number | null {
@@ -58,37 +69,35 @@ export function* measureSegments(
   format: DisplayFormat,
 ): Task<WorkoutSegment[]> {
   const { activityType, pauses } = content;
-  const { heartRate } = content.series;
+  const { heartRate, power } = content.series;
+  if (boundsList.length === 0) return [];
   const getHeartRate = heartRate && (yield* createAverager(heartRate, pauses));
+  const getPower = power && (yield* createAverager(power, pauses));
+  const unit = getSegmentUnit(activityType, format.units);
+  const formatDistance = (distanceM: number): Measurement => ({
+    value: formatDecimal(distanceM / unit.factor, unit.fractionDigits, format),
+    unit: unit.label,
+  });
   const segments: WorkoutSegment[] = [];
-  for (const { label, distanceM, ...range } of boundsList) {
-    const activeSec = getActiveMs({ ...range, pauses }) / 1000;
-    const averageBpm = getHeartRate?.(range);
+  for (const bounds of boundsList) {
+    const { startMs, endMs, label, distanceM, isRest, isRemainder } = bounds;
+    const activeSec = getActiveMs({ startMs, endMs, pauses }) / 1000;
+    const averageBpm = getHeartRate?.(bounds);
+    const powerW = getPower?.(bounds) ?? null;
     segments.push({
       label,
+      isRest,
+      isRemainder,
       activeSec,
       speed: distanceM && activeSec > 0 ? distanceM / activeSec : 0,
-      distance:
-        distanceM !== null ? formatMetric('distance', distanceM, activityType, format) : null,
+      powerW: powerW ?? 0,
+      distance: distanceM === null ? null : formatDistance(distanceM),
       pace: formatPaceOrSpeed(distanceM, activeSec, activityType, format),
-      elevationChange: formatElevationChange(range, content, format),
+      elevationChange: formatElevationChange(bounds, content, format),
       heartRate: averageBpm ? formatMetric('heartRate', averageBpm, activityType, format) : null,
+      power: powerW === null ? null : formatMetric('power', powerW, activityType, format),
     });
     yield;
   }
   return segments;
-}
-
-/** Returns those of "5:06 /km", "elevation +12 m" and "152 bpm" that the segment has. */
-export function describeSegmentStats({
-  pace,
-  elevationChange,
-  heartRate,
-}: WorkoutSegment): string[] {
-  const texts = [
-    pace && joinMeasurement(pace),
-    elevationChange && `elevation ${joinMeasurement(elevationChange)}`,
-    heartRate && joinMeasurement(heartRate),
-  ];
-  return texts.filter((text) => text !== null);
 }

@@ -3,14 +3,19 @@ import { formatDecimal } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { PaceStyle } from '@/workout/model/activity';
-import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workout/model/units';
+import type { DisplayUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getTimeAtAmount } from '@/workout/series/curve';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { countFractionDigits } from '../charts/chartTicks';
 import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
-import { measureSegments, type SegmentBounds, type WorkoutSegment } from './segments';
+import {
+  getSegmentUnit,
+  measureSegments,
+  type SegmentBounds,
+  type WorkoutSegment,
+} from './segments';
 
 /** A remainder below this fraction of a split is added to the last split. */
 const MIN_REMAINDER_RATIO = 0.01;
@@ -19,15 +24,13 @@ interface SplitRule {
   /** In the split's unit. The first that gives at most `maxCount` splits is used. */
   lengths: readonly number[];
   maxCount: number;
-  /** Replaces the activity's distance unit. */
-  unit?: DisplayUnit;
 }
 
 const SPLIT_RULES: Record<Exclude<PaceStyle, 'none'>, SplitRule> = {
   perDistance: { lengths: [1, 5, 50], maxCount: 110 },
-  speed: { lengths: [1, 5, 10, 50], maxCount: 25 },
+  speed: { lengths: [1, 5, 10, 20, 50], maxCount: 25 },
   per100: { lengths: [100, 500, 1000], maxCount: 40 },
-  per500: { lengths: [500, 1000, 5000], maxCount: 40, unit: SHORT_DISTANCE_UNITS.metric },
+  per500: { lengths: [500, 1000, 5000], maxCount: 40 },
 };
 
 export interface WorkoutSplits {
@@ -57,6 +60,7 @@ function listSplitBounds(
       startMs: index === 0 ? startMs : getTimeAtAmount(distanceCurve, fromM),
       endMs: isLast ? endMs : getTimeAtAmount(distanceCurve, toM),
       distanceM: toM - fromM,
+      isRemainder: toM - fromM < lengthM * (1 - MIN_REMAINDER_RATIO),
     };
   });
 }
@@ -70,7 +74,7 @@ export function* computeSplits(
   const { paceStyle } = ACTIVITY_DEFINITIONS[content.activityType];
   if (paceStyle === 'none' || distanceCurve.resolution !== 'fine') return null;
   const rule = SPLIT_RULES[paceStyle];
-  const unit = rule.unit ?? getDisplayUnit('distance', content.activityType, format.units);
+  const unit = getSegmentUnit(content.activityType, format.units);
   const lengthsM = rule.lengths.map((length) => length * unit.factor);
   const lengthM =
     lengthsM.find(
@@ -80,8 +84,7 @@ export function* computeSplits(
   const boundsList = listSplitBounds(content, distanceCurve, lengthM, unit, format);
   if (boundsList.length < 2) return null;
   const segments = yield* measureSegments(boundsList, content, format);
-  const fullSplitCount = Math.floor(distanceCurve.total / lengthM + MIN_REMAINDER_RATIO);
-  const speeds = segments.slice(0, fullSplitCount).map(({ speed }) => speed);
+  const speeds = segments.filter(({ isRemainder }) => !isRemainder).map(({ speed }) => speed);
   return { unitLabel: unit.label, segments, fastestIndex: speeds.indexOf(Math.max(...speeds)) };
 }
 
@@ -93,13 +96,4 @@ export function describeFastestSplit({ segments, fastestIndex, unitLabel }: Work
     `Fastest: ${startLabel}–${label} ${unitLabel}`,
     pace && joinMeasurement(pace),
   ]);
-}
-
-/** Returns the length of a split's bar, 1 for the fastest. The square shows small differences. */
-export function getBarFraction(
-  split: WorkoutSegment,
-  { segments, fastestIndex }: WorkoutSplits,
-): number {
-  if (split.speed === 0) return 0;
-  return Math.min(split.speed / segments[fastestIndex].speed, 1) ** 2;
 }

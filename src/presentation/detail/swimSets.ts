@@ -5,7 +5,7 @@ import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { mergeSorted } from '@/utils/mergeSorted';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
-import { compareRanges } from '@/utils/timeRanges';
+import { compareRanges, subtractRanges } from '@/utils/timeRanges';
 import { isPoolLength, type SwimStroke } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -45,6 +45,7 @@ export interface SwimSetRow {
 
 /** A pool swim in the unit of its pool. */
 export interface SwimSummary {
+  format: DisplayFormat;
   poolLength: Measurement | null;
   lengthCount: number;
   distance: Measurement;
@@ -52,6 +53,8 @@ export interface SwimSummary {
   pace: Measurement | null;
   paceWithoutRests: Measurement | null;
   restSec: number;
+  /** The time outside the sets. Empty without sets. */
+  rests: readonly TimeRange[];
   /** Empty for a swim that recorded neither lengths nor rests. */
   sets: readonly SwimSetRow[];
 }
@@ -134,12 +137,14 @@ export function* describeSwim(
   const activeSec = getActiveSec(content.startMs, content.endMs);
   const swimSec = segments.reduce((sum, segment) => sum + segment.activeSec, 0);
   return {
+    format,
     poolLength: poolLengthM ? formatPoolLength(poolLengthM, format) : null,
     lengthCount: sets.reduce((sum, set) => sum + set.lengthCount, 0),
     distance: formatMetric('distance', totals.distance ?? 0, activityType, format),
     pace: formatPaceOrSpeed(totals.distance, activeSec, activityType, format),
     paceWithoutRests: formatPaceOrSpeed(sumDistances(sets), swimSec, activityType, format),
     restSec: activeSec - swimSec,
+    rests: sets.length > 0 ? subtractRanges(content, sets) : [],
     sets: rows,
   };
 }

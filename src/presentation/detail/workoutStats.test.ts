@@ -21,6 +21,12 @@ describe('getHeaderStats', () => {
     ]);
   });
 
+  it('says that an effort is the device’s estimate', () => {
+    const content = buildContent({ effortScore: 5, estimatedEffortScore: 5 });
+
+    expect(getHeaderStats(content, {}, METRIC_FORMAT).tiles[0].label).toBe('Est. effort');
+  });
+
   it('leads with the time, and gives no pace, for a distance of 0', () => {
     const content = buildContent({ totals: { distance: 0 } });
 

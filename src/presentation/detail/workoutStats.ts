@@ -1,5 +1,6 @@
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
@@ -13,6 +14,7 @@ import {
 
 const MAX_TILE_COUNT = 6;
 const ROUNDING_TOLERANCE = 1e-6;
+const MAX_HEART_RATE_LABEL = 'Max HR';
 
 export interface WorkoutStat {
   kind: MetricKind | 'pace' | 'time';
@@ -64,17 +66,35 @@ export function listWorkoutStats(
     createFigure('power', 'Power', stats.power?.avg),
     createFigure('swimStrokes', 'Strokes', totals.swimStrokes),
     createFigure('steps', 'Steps', totals.steps),
-    createFigure('heartRate', 'Max HR', stats.heartRate && getKnownMaximum(stats.heartRate)),
+    createFigure(
+      'heartRate',
+      MAX_HEART_RATE_LABEL,
+      stats.heartRate && getKnownMaximum(stats.heartRate),
+    ),
     createFigure('cadence', 'Cadence', stats.cadence?.avg),
   ];
   return figures.filter((figure) => figure !== null);
 }
 
+/** Omits the maximum heart rate, which its chart and the metric table give. */
 export function getHeaderStats(
   workout: WorkoutAttributes,
   stats: StatsByKind,
   format: DisplayFormat,
 ): HeaderStats {
-  const [hero, ...tiles] = listWorkoutStats(workout, stats, format);
+  const [hero, ...tiles] = listWorkoutStats(workout, stats, format).filter(
+    ({ label }) => label !== MAX_HEART_RATE_LABEL,
+  );
   return { hero, tiles: tiles.slice(0, MAX_TILE_COUNT) };
+}
+
+/** Returns what the header shows. Its pace counts as `speed` where it is shown as one. */
+export function listHeaderKinds(
+  workout: WorkoutAttributes,
+  stats: StatsByKind,
+  format: DisplayFormat,
+): WorkoutStat['kind'][] {
+  const { hero, tiles } = getHeaderStats(workout, stats, format);
+  const isSpeedShown = ACTIVITY_DEFINITIONS[workout.activityType].paceStyle === 'speed';
+  return [hero, ...tiles].map(({ kind }) => (kind === 'pace' && isSpeedShown ? 'speed' : kind));
 }

@@ -1,22 +1,25 @@
 import { DOMParser, type Element } from '@xmldom/xmldom';
 import { completeTask } from '@/utils/task';
+import { buildSteadyWorkout } from '@test/builders/analysis';
 import { buildRouteThrough } from '@test/builders/exports';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
+import { buildSwim } from '@test/builders/swims';
 import {
   buildContent,
   buildPoint,
   buildRange,
   buildRecord,
   buildRecordedRun,
+  buildSample,
+  buildSeries,
 } from '@test/builders/workouts';
 import { buildSummaryHtml } from './buildSummaryHtml';
 
 /** Resolves the `body` element of the summary. */
-function renderSummary(
-  record = buildRecord(),
-  { format = METRIC_FORMAT, areEndsHidden = true } = {},
-) {
-  const text = completeTask(buildSummaryHtml(record, { format, areEndsHidden }));
+function renderSummary(record = buildRecord(), options = {}) {
+  const text = completeTask(
+    buildSummaryHtml(record, { format: METRIC_FORMAT, areEndsHidden: true, ...options }),
+  );
   return new DOMParser().parseFromString(text, 'text/html').getElementsByTagName('body')[0];
 }
 
@@ -42,20 +45,81 @@ function buildLongRun(distanceKm: number) {
 }
 
 describe('buildSummaryHtml', () => {
-  it('has the elevation profile, charts, metrics and splits of a recorded run', () => {
+  it('has the elevation profile, charts, metrics, splits and laps of a recorded run', () => {
     expect(listTexts(renderSummary(), 'h2')).toEqual([
       'Elevation',
       'Pace',
       'Heart rate',
       'Metrics',
       'Splits',
+      'Laps',
     ]);
   });
 
-  it('has only the metrics of a workout without a recording', () => {
+  it('has no sections for a workout without a recording', () => {
     const record = buildRecord(buildContent({ activityType: 'strengthTraining' }));
 
-    expect(listTexts(renderSummary(record), 'h2')).toEqual(['Metrics']);
+    expect(listTexts(renderSummary(record), 'h2')).toEqual([]);
+  });
+
+  it('has the sets and splits of a swim', () => {
+    const record = buildRecord(buildSwim([30, 30, 30, 30], [30, 30, 30, 30]));
+
+    expect(listTexts(renderSummary(record), 'h2').slice(-2)).toEqual(['Sets', 'Splits']);
+  });
+
+  it.each([METRIC_FORMAT, US_FORMAT])(
+    'has every chart of a 20 km run in $units units',
+    (format) => {
+      const run = buildSteadyWorkout(20_000);
+      const power = buildSeries(
+        'power',
+        [0, 1500, 3000].map((offsetSec) => buildSample(offsetSec, offsetSec, 250)),
+      );
+      const record = buildRecord({ ...run, series: { ...run.series, power } });
+
+      expect(listTexts(renderSummary(record, { format }), 'h2')).toEqual([
+        'Pace',
+        'Power',
+        'Metrics',
+        'Splits',
+      ]);
+    },
+  );
+
+  it('has the heart rate zones once there is a maximum', () => {
+    const body = renderSummary(buildRecord(), { maxHeartRateBpm: 189 });
+
+    expect(listTexts(body.getElementsByClassName('zones')[0], 'b')).toEqual([
+      '0:00',
+      '0:00',
+      '25:00',
+      '25:00',
+      '0:00',
+    ]);
+  });
+
+  it('has the name as its heading, with markup kept as text', () => {
+    const body = renderSummary(buildRecord(buildContent({ title: '<b>Lake</b> & back' })));
+
+    expect(listTexts(body, 'h1')).toEqual(['<b>Lake</b> & back']);
+  });
+
+  it('omits the notes', () => {
+    const body = renderSummary(buildRecord(buildRecordedRun({ notes: 'Sore knee' })));
+
+    expect(String(body.ownerDocument)).not.toContain('knee');
+  });
+
+  it('names the parts that could not be read', () => {
+    const body = renderSummary({
+      ...buildRecord(buildContent()),
+      unreadableParts: { route: 'consentRequired', heartRate: 'failed' },
+    });
+
+    expect(readText(body.getElementsByClassName('notice')[0])).toBe(
+      'This summary leaves out the workout’s heart rate and route, which couldn’t be read.',
+    );
   });
 
   it.each([
@@ -77,19 +141,10 @@ describe('buildSummaryHtml', () => {
     const body = renderSummary(buildRecord(), { format: US_FORMAT });
 
     const [headings, firstRow] = body
-      .getElementsByClassName('splits')[0]
+      .getElementsByClassName('segments')[0]
       .getElementsByTagName('tr');
-    expect(listTexts(headings, 'th')).toEqual(['mi', 'Pace', '', 'Elev', 'HR']);
+    expect(listTexts(headings, 'th')).toEqual(['mi', 'Pace', '', 'Elev', 'bpm']);
     expect(listTexts(firstRow, 'td')).toEqual(['1', '8:03', '', '+53', '140']);
-  });
-
-  it.each([
-    [14, 0],
-    [42, 1],
-  ])('gives %i splits %i forced page breaks', (distanceKm, expectedCount) => {
-    const body = renderSummary(buildLongRun(distanceKm));
-
-    expect(body.getElementsByClassName('next-page')).toHaveLength(expectedCount);
   });
 
   it('continues splits that overflow a page under a new heading', () => {

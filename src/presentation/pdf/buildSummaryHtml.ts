@@ -2,55 +2,62 @@ import type { MapSize } from '@/types/routeMap';
 import type { DisplayFormat } from '@/types/settings';
 import type { Task } from '@/utils/task';
 import { getDeviceModel } from '@/workout/model/deviceModel';
-import type { WorkoutAttributes, WorkoutRecord } from '@/workout/model/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import { WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { buildSharedRoute, type SharedRoute } from '@/workout/route/sharedRoute';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { analyzeWorkout, type WorkoutAnalysis } from '../detail/analyzeWorkout';
-import { formatCalendarDate, formatClockRange } from '../format/dateFormat';
-import { joinWithDots } from '../format/textFormat';
+import { describeWorkoutHeading } from '../detail/workoutHeading';
+import { formatPartNames } from '../format/textFormat';
+import { getWorkoutName } from '../workoutName';
 import { html, type Markup } from './markup';
-import { CONTENT_WIDTH, PAGE_STYLES } from './pageStyles';
-import { renderMainCharts, renderOtherCharts } from './renderCharts';
+import { PAGE_STYLES } from './pageStyles';
+import { renderCharts } from './renderCharts';
 import { renderMap } from './renderMap';
-import { renderSplits } from './renderSplits';
+import { renderSegmentTable, renderSwimSets } from './renderSegments';
 import { renderHeaderStats, renderMetrics } from './renderStats';
+import { renderZones } from './renderZones';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
-const MAX_FIRST_PAGE_SPLIT_COUNTS = { withMap: 14, withoutMap: 22 };
-const COMPACT_MAP_SIZE: MapSize = { width: 440, height: 270 };
-const WIDE_MAP_SIZE: MapSize = { width: CONTENT_WIDTH, height: 330 };
+const MAP_SIZE: MapSize = { width: 440, height: 270 };
 
 interface SummaryOptions {
   format: DisplayFormat;
   areEndsHidden: boolean;
+  /** Adds the heart rate zones. */
+  maxHeartRateBpm?: number;
 }
 
-function renderHeader(workout: WorkoutAttributes, format: DisplayFormat): Markup {
-  const { activityType, startMs, timeZone } = workout;
-  const dateText = formatCalendarDate(startMs, timeZone, format, 'full');
-  const deviceModel = getDeviceModel(workout);
+function renderHeader(
+  { summary, content, unreadableParts }: WorkoutRecord,
+  format: DisplayFormat,
+): Markup {
+  const { name, details } = describeWorkoutHeading(summary, format);
+  const deviceModel = getDeviceModel(content);
+  const partNames = formatPartNames(WORKOUT_PARTS.filter((part) => unreadableParts[part]));
+  const noticeText = `This summary leaves out the workout’s ${partNames}, which couldn’t be read.`;
   return html`<header>
     <div class="heading">
-      <h1>${ACTIVITY_APPEARANCE[activityType].label}</h1>
+      <h1>${name}</h1>
       <div class="brand">Lapwright</div>
     </div>
     <div class="heading">
-      <p>${joinWithDots([dateText, formatClockRange(workout, timeZone, format)])}</p>
+      <p>${details}</p>
       ${deviceModel && html`<p class="device">Device: ${deviceModel}</p>`}
     </div>
+    ${partNames && html`<div class="notice">${noticeText}</div>`}
   </header>`;
 }
 
 function renderOverview(
   analysis: WorkoutAnalysis,
   route: SharedRoute | null,
-  isStacked: boolean,
+
   format: DisplayFormat,
 ): Markup {
   return html`<section>
-    <div class="${isStacked ? 'overview stacked' : 'overview'}">
+    <div class="${route ? 'overview' : 'overview mapless'}">
       ${renderHeaderStats(analysis, format)}
-      ${route && renderMap(route, analysis, isStacked ? WIDE_MAP_SIZE : COMPACT_MAP_SIZE, format)}
+      ${route && renderMap(route, analysis, MAP_SIZE, format)}
     </div>
   </section>`;
 }
@@ -70,35 +77,22 @@ function renderDocument(title: string, body: Markup): Markup {
     </html>`;
 }
 
-/**
- * Resolves a self-contained HTML document that prints on `PDF_PAGE`. Splits that do not fit move to
- * a second page, which also has the other charts, and the map takes their space on the first.
- */
+/** Resolves a self-contained HTML document that prints on `PDF_PAGE`. It never has the notes. */
 export function* buildSummaryHtml(
   record: WorkoutRecord,
-  { format, areEndsHidden }: SummaryOptions,
+  { format, areEndsHidden, maxHeartRateBpm }: SummaryOptions,
 ): Task<string> {
-  const { content } = record;
-  const route = yield* buildSharedRoute(content, { areEndsHidden });
+  const route = yield* buildSharedRoute(record.content, { areEndsHidden });
   const analysis = yield* analyzeWorkout(record, format);
-  const splitCount = analysis.splits?.segments.length ?? 0;
-  const hasSecondPage = splitCount > MAX_FIRST_PAGE_SPLIT_COUNTS[route ? 'withMap' : 'withoutMap'];
-
-  const header = renderHeader(content, format);
-  const overview = renderOverview(analysis, route, hasSecondPage || !route, format);
-  yield;
-  const firstPage = [
-    header,
-    overview,
-    renderMainCharts(analysis, route !== null),
+  const sections = [
+    renderHeader(record, format),
+    renderOverview(analysis, route, format),
+    yield* renderCharts(analysis, yield* renderZones(analysis, maxHeartRateBpm)),
     renderMetrics(analysis, format),
+    analysis.swim && (yield* renderSwimSets(analysis.swim)),
   ];
-  yield;
-  const splits = analysis.splits && renderSplits(analysis.splits, content.activityType);
-  yield;
-  const ending = hasSecondPage
-    ? html`<div class="next-page">${header} ${splits} ${renderOtherCharts(analysis)}</div>`
-    : splits;
-  const { label } = ACTIVITY_APPEARANCE[content.activityType];
-  return renderDocument(label, html`${firstPage} ${ending}`).htmlText;
+  // The sets and the splits already give a swim twice.
+  const tables = analysis.segmentTables.filter(({ title }) => title !== 'Lengths');
+  for (const table of tables) sections.push(yield* renderSegmentTable(table));
+  return renderDocument(getWorkoutName(record.summary), html`${sections}`).htmlText;
 }

@@ -24,3 +24,9 @@ export function html(literals: TemplateStringsArray, ...values: MarkupValue[]): 
 export function renderMeasurement({ value, unit }: Measurement): Markup {
   return unit ? html`${value} <small>${unit}</small>` : html`${value}`;
 }
+
+/** A bar that fills `lengthFraction` of its table cell. */
+export function renderBar(lengthFraction: number, color: string): Markup {
+  const style = `width: ${Math.round(100 * lengthFraction)}%; background: ${color}`;
+  return html`<div class="bar" style="${style}"></div>`;
+}

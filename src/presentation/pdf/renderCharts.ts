@@ -1,4 +1,5 @@
 import type { MapSize } from '@/types/routeMap';
+import type { Task } from '@/utils/task';
 import type { ChartAxis } from '../charts/chartAxis';
 import type { ChartTick } from '../charts/chartTicks';
 import { buildCurvePaths } from '../charts/curvePaths';
@@ -8,9 +9,9 @@ import { divideItems } from './divideItems';
 import { html, renderMeasurement, type Markup } from './markup';
 import { COLUMN_WIDTH, CONTENT_WIDTH, PAGE_COLORS } from './pageStyles';
 
-const MAIN_CHART_COLORS = ['pace', 'heartRate'] as const;
 const CHART_HEIGHT = 90;
-const SHARED_HEIGHT = 250;
+/** For the charts of a workout that has no map to fill the page. */
+const TALL_CHART_HEIGHT = 130;
 /** The space around a plot for its tick labels. */
 const PLOT_MARGINS = { top: 10, right: 34, bottom: 16 };
 
@@ -31,12 +32,15 @@ function renderChart(chart: WorkoutChart, axis: ChartAxis, { width, height }: Ma
   const plot = { width: width - right, height: height - top - bottom };
   const { linePath, areaPath } = buildCurvePaths(chart.points, plot);
   const color = PAGE_COLORS[chart.color];
-  const { label, measurement } = chart.summary;
-  const summary = measurement && html`<small>${label}</small> ${renderMeasurement(measurement)}`;
+  const readings = chart.readings.map(
+    ({ label, measurement }) =>
+      measurement &&
+      html`<small class="reading">${label}</small> ${renderMeasurement(measurement)}`,
+  );
   return html`<figure>
     <div class="heading">
       <h2>${chart.label}</h2>
-      <b style="color: ${color}">${summary}</b>
+      <b style="color: ${color}">${readings}</b>
     </div>
     <svg width="${width}" height="${height}" font-size="9" fill="${PAGE_COLORS.secondary}">
       <g transform="translate(0 ${top})">
@@ -55,37 +59,24 @@ function renderChart(chart: WorkoutChart, axis: ChartAxis, { width, height }: Ma
   </figure>`;
 }
 
-function renderChartRow(charts: readonly WorkoutChart[], axis: ChartAxis, height: number): Markup {
-  const size = { width: charts.length === 1 ? CONTENT_WIDTH : COLUMN_WIDTH, height };
-  return html`<section>
-    <div class="columns">${charts.map((chart) => renderChart(chart, axis, size))}</div>
-  </section>`;
-}
-
-function renderChartPairs(charts: readonly WorkoutChart[], axis: ChartAxis): Markup[] {
-  return divideItems(charts, 2).map((pair) => renderChartRow(pair, axis, CHART_HEIGHT));
-}
-
-/** Pace or speed, and heart rate. */
-function selectMainCharts(charts: readonly WorkoutChart[]): WorkoutChart[] {
-  return MAIN_CHART_COLORS.flatMap((color) => charts.find((chart) => chart.color === color) ?? []);
-}
-
-/** The elevation profile and the main charts. Without a map, they share its space. */
-export function renderMainCharts(
-  { elevationChart, metricCharts, axis }: WorkoutAnalysis,
-  hasMap: boolean,
-): Markup[] {
-  const charts = selectMainCharts(metricCharts);
-  if (!hasMap) {
-    return charts.map((chart) => renderChartRow([chart], axis, SHARED_HEIGHT / charts.length));
+/** Every chart, two to a row, with `zones` after the heart rate. Of an odd number, the first fills its row. */
+export function* renderCharts(
+  { record, elevationChart, metricCharts, axis }: WorkoutAnalysis,
+  zones: Markup | null,
+): Task<Markup[]> {
+  const charts = elevationChart ? [elevationChart, ...metricCharts] : metricCharts;
+  const wideCount = (charts.length + (zones ? 1 : 0)) % 2;
+  const height = record.content.route.length > 0 ? CHART_HEIGHT : TALL_CHART_HEIGHT;
+  const figures: Markup[] = [];
+  for (const chart of charts) {
+    const width = figures.length < wideCount ? CONTENT_WIDTH : COLUMN_WIDTH;
+    figures.push(renderChart(chart, axis, { width, height }));
+    if (zones && chart.kind === 'heartRate') figures.push(zones);
+    yield;
   }
-  const rows = renderChartPairs(charts, axis);
-  return elevationChart ? [renderChartRow([elevationChart], axis, CHART_HEIGHT), ...rows] : rows;
-}
-
-export function renderOtherCharts({ metricCharts, axis }: WorkoutAnalysis): Markup[] {
-  const mainCharts = selectMainCharts(metricCharts);
-  const otherCharts = metricCharts.filter((chart) => !mainCharts.includes(chart));
-  return renderChartPairs(otherCharts, axis);
+  const rows = [
+    ...divideItems(figures.slice(0, wideCount), 1),
+    ...divideItems(figures.slice(wideCount), 2),
+  ];
+  return rows.map((row) => html`<section><div class="columns">${row}</div></section>`);
 }

@@ -60,17 +60,23 @@ function renderTable(title: string, headings: readonly string[], rows: Markup[])
   </table>`;
 }
 
-export function renderMetrics({ record, stats }: WorkoutAnalysis, format: DisplayFormat): Markup {
+export function renderMetrics(
+  { record, stats }: WorkoutAnalysis,
+  format: DisplayFormat,
+): Markup | null {
   const { content } = record;
-  const totalRows = listTotalRows(content, format).map((row) => renderRow(row, [row.measurement]));
+  const totalRows = listTotalRows(content, stats, format).map((row) =>
+    renderRow(row, [row.measurement]),
+  );
   const seriesRows = listSeriesRows(content, stats, format).map((row) =>
     renderRow(row, [row.avg, row.max ?? { value: '–', unit: '' }]),
   );
+  if (seriesRows.length + totalRows.length === 0) return null;
   return html`<section class="metrics">
     <h2>Metrics</h2>
     <div class="columns">
-      ${renderTable('Workout', ['Total'], totalRows)}
       ${renderTable('Performance', ['Avg', 'Max'], seriesRows)}
+      ${renderTable('Workout', ['Total'], totalRows)}
     </div>
   </section>`;
 }

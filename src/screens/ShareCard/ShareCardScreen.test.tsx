@@ -3,7 +3,7 @@ import { buildContent, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/wo
 import { listSharedFiles } from '@test/builders/services';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { pressButton, pressControl } from '@test/renderApp';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import React from 'react';
 import { Text, View } from 'react-native';
 import type { RouteMapProps } from '@/types/routeMap';
@@ -60,6 +60,14 @@ describe('the card', () => {
     await pressControl('radio', 'Dark');
 
     expect(getCard()).toHaveStyle({ backgroundColor: '#0f172a' });
+  });
+
+  it('shows a chosen stat instead of the last one', async () => {
+    await openCard();
+
+    await pressControl('checkbox', 'Avg HR');
+
+    expect(getCard()).toHaveAccessibleName(/Pace 5:00 \/km, Avg HR 150 bpm$/);
   });
 
   it('ignores the system text size', async () => {
@@ -140,6 +148,50 @@ describe('the map of the card', () => {
 
     expect(screen.getByText(/so it’s drawn without a map$/)).toBeOnTheScreen();
     expect(queryLiveMap()).toBeNull();
+  });
+});
+
+describe('the photo of the card', () => {
+  async function choosePhoto() {
+    const services = await openCard();
+    const photo = { uri: 'lake.jpg', dispose: jest.fn().mockResolvedValue(undefined) };
+    jest.mocked(services.pickPhoto).mockResolvedValue(photo);
+    await pressControl('radio', 'Photo');
+    return photo;
+  }
+
+  it('can be shared only once it is drawn', async () => {
+    await choosePhoto();
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+
+    fireEvent(screen.getByLabelText('Your photo'), 'load');
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+  });
+
+  it('leaves the theme as it was when the picker is closed', async () => {
+    await openCard();
+
+    await pressControl('radio', 'Photo');
+
+    expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
+  });
+
+  it('is replaced by the previous theme when it cannot be drawn', async () => {
+    await choosePhoto();
+
+    fireEvent(screen.getByLabelText('Your photo'), 'error');
+
+    expect(screen.getByText(/^That photo couldn’t be opened/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
+  });
+
+  it('is deleted when the screen closes', async () => {
+    const photo = await choosePhoto();
+
+    await pressButton('Back');
+
+    expect(photo.dispose).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -2,6 +2,7 @@ import React from 'react';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
+import Deferred from '@/components/Deferred';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/navigation/routeParams';
@@ -21,7 +22,9 @@ const ShareCardScreen: React.FC<ScreenProps<'ShareCard'>> = ({ navigation, route
           />
         </ScrollBody>
       ) : (
-        <CardComposer record={record} />
+        <Deferred>
+          <CardComposer record={record} />
+        </Deferred>
       )}
     </Screen>
   );

@@ -9,8 +9,9 @@ export const NAME_LINE_HEIGHT = 23;
 
 const CARD_WIDTH = 360;
 const PIXELS_PER_POINT = 3;
-/** The caption, the large stat, a row of tiles, and the space above them. */
-const STATS_HEIGHT = 140;
+/** The caption, the large stat and a row of tiles. */
+const STATS_HEIGHT = 125;
+const PICTURE_GAP = 16;
 const ROUTE_MARGIN = 30;
 /** About as many characters fit on a line. */
 const NAME_LINE_LENGTH = 28;
@@ -28,6 +29,8 @@ export interface CardLayout {
   topInset: number;
   bottomInset: number;
   nameLineCount: number;
+  /** Of the name and the stats. */
+  textHeight: number;
   /** The part above the texts: the map, or what replaces it. */
   pictureSize: MapSize;
   routePadding: MapPadding;
@@ -36,14 +39,15 @@ export interface CardLayout {
 export function getCardLayout(shape: CardShape, name: string | null): CardLayout {
   const { height, topInset, bottomInset } = SHAPE_DIMENSIONS[shape];
   const nameLineCount = Math.min(Math.ceil((name?.length ?? 0) / NAME_LINE_LENGTH), 2);
-  const textHeight = nameLineCount * NAME_LINE_HEIGHT + STATS_HEIGHT + bottomInset;
+  const textHeight = nameLineCount * NAME_LINE_HEIGHT + STATS_HEIGHT;
   return {
     size: { width: CARD_WIDTH, height },
     imageSizePx: { width: CARD_WIDTH * PIXELS_PER_POINT, height: height * PIXELS_PER_POINT },
     topInset,
     bottomInset,
     nameLineCount,
-    pictureSize: { width: CARD_WIDTH, height: height - textHeight },
+    textHeight,
+    pictureSize: { width: CARD_WIDTH, height: height - PICTURE_GAP - textHeight - bottomInset },
     routePadding: {
       top: topInset + ROUTE_MARGIN,
       right: ROUTE_MARGIN,

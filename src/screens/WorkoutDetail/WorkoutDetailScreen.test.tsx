@@ -1,25 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { buildSteadyWorkout } from '@test/builders/analysis';
 import { buildContent, buildPoint, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
-import { pressButton, returnToForeground } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl, returnToForeground, typeText } from '@test/renderApp';
 
 const RUN = buildRecordedRun();
 const CONSENT_SEED = { source: GARMIN_SOURCE, needsRouteConsent: true };
 
 describe('WorkoutDetailScreen', () => {
-  it.each([
-    'Distance: 10.00 km',
-    'Pace: 5:00 /km',
-    'Heart rate, average 150 bpm, maximum 160 bpm',
-    'Elapsed time, 1:00:00',
-    'Split to 7 km: 5:00 /km, elevation +10 m, 160 bpm',
-    'Lap 1: 25:00, 5.00 km, 5:00 /km, elevation +50 m, 140 bpm',
-  ])('shows "%s" for a recorded run', async (label) => {
+  it('shows the figures, metrics and splits of a recorded run', async () => {
     await openWorkoutDetail();
 
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    for (const label of [
+      'Distance: 10.00 km',
+      'Pace: 5:00 /km',
+      'Heart rate, average 150 bpm, maximum 160 bpm',
+      'Elapsed time, 1:00:00',
+      'Split to 7 km: 5:00 /km, elevation +10 m, 160 bpm',
+    ]) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows the laps instead of the splits on request', async () => {
+    await openWorkoutDetail();
+
+    await pressControl('radio', 'Laps');
+
+    expect(screen.getByLabelText('Lap 1: 5.00 km, 25:00, 5:00 /km, 140 bpm')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Split to/)).not.toBeOnTheScreen();
+  });
+
+  it('colors an even run with the middle of its pace scale', async () => {
+    await openWorkoutDetail();
+
+    expect(screen.getByLabelText('Route colors: from 5:19 to 4:43 /km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Route map').props.paceLines[0].fraction).toBe(0.5);
+  });
+
+  it('shows the heart rate zones once the athlete gives a maximum', async () => {
+    await openWorkoutDetail();
+
+    await pressButton('Set up heart rate zones');
+    await typeText('Maximum heart rate', '189');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Zone 3, 132–150: 25:00')).toBeOnTheScreen();
+  });
+
+  it('shows no zones after the maximum is removed', async () => {
+    await openWorkoutDetail(RUN, { settings: { maxHeartRateBpm: 189 } });
+
+    await pressButton('Change maximum heart rate');
+    await pressButton('Remove');
+
+    expect(screen.queryByLabelText(/^Zone 3/)).not.toBeOnTheScreen();
   });
 
   it('shows figures in imperial units', async () => {
@@ -48,7 +84,7 @@ describe('WorkoutDetailScreen', () => {
     }
   });
 
-  it('shows a solid header once the map has scrolled away', async () => {
+  it('shows a solid header once the name has scrolled away', async () => {
     await openWorkoutDetail();
 
     fireEvent.scroll(screen.getByText('Splits'), { nativeEvent: { contentOffset: { y: 600 } } });
@@ -60,7 +96,7 @@ describe('WorkoutDetailScreen', () => {
     await openWorkoutDetail(buildSteadyWorkout(15_000));
     expect(screen.queryByLabelText(/to 15 km/)).not.toBeOnTheScreen();
 
-    await pressButton('Show all 15 splits');
+    await pressButton('Show all splits');
 
     expect(screen.getByLabelText(/to 15 km/)).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useDeferredValue } from 'react';
 import Screen from '@/components/common/Screen';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/navigation/routeParams';
@@ -11,28 +11,31 @@ import { useWorkoutAnalysis } from './hooks/useWorkoutAnalysis';
 const WorkoutDetailScreen: React.FC<ScreenProps<'WorkoutDetail'>> = ({ navigation, route }) => {
   const { workoutId } = route.params;
   const { record, errorCode, reloadRecord } = useWorkoutRecord(workoutId);
-  const analysis = useWorkoutAnalysis(record);
+  const analysis = useDeferredValue(useWorkoutAnalysis(record));
 
-  return (
-    <Screen>
-      {analysis && (
-        <ChartCursorProvider>
-          <WorkoutDetails
-            analysis={analysis}
-            onEdit={() => navigation.navigate('Editor', { workoutId })}
-            onReload={reloadRecord}
-            onLeave={navigation.goBack}
-          />
-        </ChartCursorProvider>
-      )}
-      {errorCode && (
+  const renderContent = (): React.ReactNode => {
+    if (errorCode) {
+      return (
         <DetailError errorCode={errorCode} onRetry={reloadRecord} onLeave={navigation.goBack} />
-      )}
-      {!analysis && !errorCode && (
-        <DetailSkeleton workoutId={workoutId} onLeave={navigation.goBack} />
-      )}
-    </Screen>
-  );
+      );
+    }
+    if (!record || !analysis) {
+      return <DetailSkeleton workoutId={workoutId} onLeave={navigation.goBack} />;
+    }
+    return (
+      <ChartCursorProvider>
+        <WorkoutDetails
+          record={record}
+          analysis={analysis}
+          onEdit={() => navigation.navigate('Editor', { workoutId })}
+          onReload={reloadRecord}
+          onLeave={navigation.goBack}
+        />
+      </ChartCursorProvider>
+    );
+  };
+
+  return <Screen>{renderContent()}</Screen>;
 };
 
 export default WorkoutDetailScreen;

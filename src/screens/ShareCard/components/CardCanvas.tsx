@@ -53,7 +53,7 @@ const CardCanvas: React.FC<CardCanvasProps> = ({ stats, cardRef, ...backgroundPr
         <CardStats
           content={content}
           stats={stats}
-          nameLineCount={layout.nameLineCount}
+          layout={layout}
           labelColor={isMapStyle ? 'secondary' : 'body'}
         />
       </View>

@@ -17,7 +17,7 @@ const VARIANTS = {
     haloColor: 'paceMiddle',
     haloWidths: [26, 21, 16, 12, 9, 6],
   },
-  corner: { color: 'onPrimary', width: 2.5, haloColor: 'page', haloWidths: [9, 7, 5.5, 4.5, 3.5] },
+  corner: { color: 'onPrimary', width: 2.5, haloColor: 'page', haloWidths: [11, 8, 5] },
 } satisfies Record<
   string,
   { color: ColorToken; width: number; haloColor: ColorToken; haloWidths: number[] }

@@ -16,7 +16,7 @@ interface CardScrimProps {
 const CardScrim: React.FC<CardScrimProps> = ({ layout: { size, pictureSize } }) => {
   const { colors } = useTheme();
   const stops = [
-    { y: 0, opacity: 0.3 },
+    { y: 0, opacity: 0.4 },
     { y: pictureSize.height - FADE_HEIGHT, opacity: 0.08 },
     { y: pictureSize.height - FADE_HEIGHT / 2, opacity: 0.22 },
     { y: pictureSize.height + 16, opacity: TEXT_OPACITY },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE, type ColorToken } from '@/constants/theme';
 import type { CardContent } from '@/presentation/card/cardContent';
 import type { WorkoutStat } from '@/presentation/detail/workoutStats';
-import { NAME_LINE_HEIGHT } from '../cardLayout';
+import { NAME_LINE_HEIGHT, type CardLayout } from '../cardLayout';
 import CardText from './CardText';
 
 /** Their unit or their format says what they are, so the large stat needs no label. */
@@ -13,17 +13,17 @@ interface CardStatsProps {
   content: CardContent;
   /** The first is set large. */
   stats: readonly WorkoutStat[];
-  nameLineCount: number;
+  layout: CardLayout;
   labelColor: ColorToken;
 }
 
 const CardStats: React.FC<CardStatsProps> = ({
   content: { name, caption },
   stats: [hero, ...tiles],
-  nameLineCount,
+  layout: { nameLineCount, textHeight },
   labelColor,
 }) => (
-  <View>
+  <View style={[styles.texts, { height: textHeight }]}>
     {name !== null && (
       <CardText variant="section" numberOfLines={nameLineCount} style={styles.name}>
         {name}
@@ -60,12 +60,13 @@ const CardStats: React.FC<CardStatsProps> = ({
 );
 
 const styles = StyleSheet.create({
+  texts: { justifyContent: 'center' },
   name: { fontSize: 19, lineHeight: NAME_LINE_HEIGHT, letterSpacing: -0.3 },
   caption: { fontSize: 11, lineHeight: 17 },
-  hero: { fontSize: 56, lineHeight: 64 },
+  hero: { fontSize: 56, lineHeight: 64, height: 64 },
   tiles: { flexDirection: 'row', gap: SPACE_SCALE.sm },
   tile: { flexGrow: 1, maxWidth: '42%' },
-  value: { lineHeight: 27 },
+  value: { lineHeight: 27, height: 27 },
   unit: { letterSpacing: 0 },
 });
 

@@ -9,6 +9,8 @@ const CursorScrollView: React.FC<ScrollViewProps> = (scrollProps) => {
   return (
     <ScrollView
       {...scrollProps}
+      // Otherwise it takes the first tap in a sheet among its children, to dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
       scrollEnabled={touchPhase !== 'scrubbing'}
       onScrollBeginDrag={() => dispatch({ type: 'scrollStart' })}
     />

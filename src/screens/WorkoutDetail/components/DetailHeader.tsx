@@ -1,66 +1,72 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import IconButton from '@/components/common/IconButton';
 import ScreenHeader from '@/components/common/ScreenHeader';
+import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
-import { joinMeasurement } from '@/presentation/format/metricFormat';
+import { useTopInset } from '@/hooks/useTopInset';
 import { getHeadlineStats } from '@/presentation/format/headlineStats';
+import { joinMeasurement } from '@/presentation/format/metricFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
+import { getWorkoutName } from '@/presentation/workoutName';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import FloatingBar from './FloatingBar';
 
 const FADE_IN = FadeIn.duration(150);
 
 interface DetailHeaderProps {
-  summary: WorkoutSummary;
-  /** False shows only floating buttons. */
-  isSolid: boolean;
+  /** Makes the header solid, with this workout's name. Without it there are only the buttons. */
+  summary?: WorkoutSummary;
   onLeave: () => void;
-  /** Omitted for a workout without a route. */
-  onExpandMap?: () => void;
-  onOpenMenu: () => void;
+  /** Omitted while the workout loads. */
+  onOpenMenu?: () => void;
 }
 
-const DetailHeader: React.FC<DetailHeaderProps> = ({
-  summary,
-  isSolid,
-  onLeave,
-  onExpandMap,
-  onOpenMenu,
-}) => {
-  const figures = getHeadlineStats(summary, useDisplayFormat()).slice(0, 2);
+/** It takes the same space in both forms, so a change of form does not move the content. */
+const DetailHeader: React.FC<DetailHeaderProps> = ({ summary, onLeave, onOpenMenu }) => {
+  const format = useDisplayFormat();
+  const top = useTopInset() + SPACE_SCALE.xs;
+  const menuButton = onOpenMenu && (
+    <IconButton
+      icon={Ellipsis}
+      label="More"
+      variant={summary ? 'plain' : 'outlined'}
+      onPress={onOpenMenu}
+    />
+  );
+  const stats = summary ? getHeadlineStats(summary, format).slice(0, 2) : [];
 
-  if (isSolid) {
-    return (
-      <Animated.View entering={FADE_IN} style={styles.solid}>
-        <ScreenHeader
-          title={ACTIVITY_APPEARANCE[summary.activityType].label}
-          subtitle={joinWithDots(figures.map(({ measurement }) => joinMeasurement(measurement)))}
-          onLeave={onLeave}
-          trailing={<IconButton icon={Ellipsis} label="More" onPress={onOpenMenu} />}
-        />
-      </Animated.View>
-    );
-  }
   return (
-    <FloatingBar
-      leading={<IconButton icon={ChevronLeft} label="Back" variant="outlined" onPress={onLeave} />}
-    >
-      {onExpandMap && (
-        <IconButton icon={Maximize2} label="Expand map" variant="outlined" onPress={onExpandMap} />
+    <View style={[styles.header, { height: top + MIN_TOUCH_SIZE + SPACE_SCALE.xs }]}>
+      {summary ? (
+        <Animated.View entering={FADE_IN} style={styles.solid}>
+          <ScreenHeader
+            title={getWorkoutName(summary)}
+            subtitle={joinWithDots(stats.map(({ measurement }) => joinMeasurement(measurement)))}
+            onLeave={onLeave}
+            trailing={menuButton}
+          />
+        </Animated.View>
+      ) : (
+        <View style={[styles.buttons, { marginTop: top }]}>
+          <IconButton icon={ChevronLeft} label="Back" variant="outlined" onPress={onLeave} />
+          {menuButton}
+        </View>
       )}
-      <IconButton icon={Ellipsis} label="More" variant="outlined" onPress={onOpenMenu} />
-    </FloatingBar>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  solid: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0 },
+  header: { zIndex: 1 },
+  solid: { position: 'absolute', top: 0, left: 0, right: 0 },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE_SCALE.lg,
+  },
 });
 
 export default DetailHeader;

@@ -1,16 +1,14 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE_SCALE } from '@/constants/theme';
+import Deferred from '@/components/Deferred';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import ChartSection from './ChartSection';
 import FixNotice from './FixNotice';
-import LapSection from './LapSection';
 import MetricSection from './MetricSection';
+import RouteConsentPanel from './RouteConsentPanel';
+import RouteSection from './RouteSection';
+import SegmentSection from './SegmentSection';
 import SourceSection from './SourceSection';
-import SplitSection from './SplitSection';
-import SwimSetSection from './SwimSetSection';
 import UnreadableNotices from './UnreadableNotices';
-import WorkoutOverview from './WorkoutOverview';
 import WorkoutSuggestions from './WorkoutSuggestions';
 
 interface DetailSectionsProps {
@@ -18,31 +16,31 @@ interface DetailSectionsProps {
   onReload: () => void;
 }
 
-/** Everything below the map and its profile. */
+/** Everything below the main figures. The sections mount from the top down, one render each. */
 const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
-  const { record, stats, splits, laps, swim } = analysis;
-  const hasSets = swim !== null && swim.sets.length > 0;
+  const { record, stats, metricCharts } = analysis;
   const { content, summary, unreadableParts } = record;
   return (
-    <View style={styles.sections}>
-      <WorkoutOverview workout={content} stats={stats} />
+    <>
       <FixNotice workoutId={summary.id} />
       <UnreadableNotices unreadableParts={unreadableParts} onReload={onReload} />
       <WorkoutSuggestions record={record} />
-      {hasSets && <SwimSetSection swim={swim} />}
-      {splits && <SplitSection splits={splits} activityType={content.activityType} />}
-      <ChartSection analysis={analysis} />
-      {laps.length > 0 && !hasSets && (
-        <LapSection laps={laps} activityType={content.activityType} />
+      {content.route.length > 0 && <RouteSection analysis={analysis} />}
+      {unreadableParts.route === 'consentRequired' && (
+        <RouteConsentPanel workoutId={summary.id} onGranted={onReload} />
       )}
-      <MetricSection workout={content} stats={stats} />
-      <SourceSection summary={summary} />
-    </View>
+      <Deferred>
+        {metricCharts.length > 0 && <ChartSection analysis={analysis} />}
+        <Deferred>
+          <SegmentSection analysis={analysis} />
+          <Deferred>
+            <MetricSection workout={content} stats={stats} />
+            <SourceSection summary={summary} />
+          </Deferred>
+        </Deferred>
+      </Deferred>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  sections: { padding: SPACE_SCALE.lg, paddingBottom: SPACE_SCALE.xl, gap: SPACE_SCALE.md },
-});
 
 export default React.memo(DetailSections);

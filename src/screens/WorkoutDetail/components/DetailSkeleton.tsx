@@ -1,55 +1,54 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import FooterBar from '@/components/common/FooterBar';
-import IconButton from '@/components/common/IconButton';
+import MeasurementText from '@/components/common/MeasurementText';
 import Skeleton from '@/components/common/Skeleton';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
+import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import { useDetailLayout } from '../hooks/useDetailLayout';
-import FloatingBar from './FloatingBar';
+import DetailHeader from './DetailHeader';
+import WorkoutTitle from './WorkoutTitle';
+
+const TILE_INDEXES = [0, 1, 2, 3, 4, 5];
+const PROFILE_HEIGHT = 132;
 
 interface DetailSkeletonProps {
   workoutId: string;
   onLeave: () => void;
 }
 
+/** Shows the name and the main figure at once, because the list has already read them. */
 const DetailSkeleton: React.FC<DetailSkeletonProps> = ({ workoutId, onLeave }) => {
-  const { colors } = useTheme();
-  const { headerHeight, mapHeight } = useDetailLayout();
+  const format = useDisplayFormat();
+  const { mapHeight } = useDetailLayout();
   const summary = useWorkoutHistory().summaries.find(({ id }) => id === workoutId);
-  const isRouteExpected = summary?.hasRoute ?? Boolean(summary?.distanceM);
 
   return (
     <>
-      <FloatingBar
-        leading={
-          <IconButton icon={ChevronLeft} label="Back" variant="outlined" onPress={onLeave} />
-        }
-      />
+      <DetailHeader onLeave={onLeave} />
       <View accessible role="progressbar" aria-label="Loading workout" style={styles.page}>
-        {isRouteExpected ? (
+        {summary ? (
           <>
-            <View style={{ height: mapHeight, backgroundColor: colors.mapGround }} />
-            <View style={[styles.section, { backgroundColor: colors.surface }]}>
-              <Skeleton height={14} width={80} />
-              <Skeleton height={78} />
-            </View>
+            <WorkoutTitle summary={summary} />
+            <MeasurementText
+              measurement={getHeadlineStats(summary, format)[0].measurement}
+              variant="hero"
+            />
           </>
         ) : (
-          <View style={{ height: headerHeight }} />
-        )}
-        <View style={styles.section}>
-          <View style={styles.titleRow}>
-            <Skeleton height={44} width={44} radius={CORNER_RADII.pill} />
-            <Skeleton height={36} width="60%" />
+          <View style={styles.heading}>
+            <Skeleton height={44} width="70%" />
+            <Skeleton height={44} width="45%" />
           </View>
-          <Skeleton height={44} width="45%" />
-          <Skeleton height={136} radius={CORNER_RADII.card} />
-          <Skeleton height={20} width={72} />
-          <Skeleton height={172} radius={CORNER_RADII.card} />
+        )}
+        <View style={styles.tiles}>
+          {TILE_INDEXES.map((index) => (
+            <Skeleton key={index} height={38} width="29%" />
+          ))}
         </View>
+        <Skeleton height={mapHeight + PROFILE_HEIGHT} radius={CORNER_RADII.card} />
       </View>
       <FooterBar>
         <Skeleton height={50} radius={CORNER_RADII.card} />
@@ -59,9 +58,15 @@ const DetailSkeleton: React.FC<DetailSkeletonProps> = ({ workoutId, onLeave }) =
 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden' },
-  section: { padding: SPACE_SCALE.lg, gap: SPACE_SCALE.lg },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
+  page: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingHorizontal: SPACE_SCALE.lg,
+    paddingTop: SPACE_SCALE.sm,
+    gap: SPACE_SCALE.xs,
+  },
+  heading: { gap: SPACE_SCALE.md, marginBottom: SPACE_SCALE.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 14, marginBottom: SPACE_SCALE.md },
 });
 
 export default DetailSkeleton;

@@ -1,71 +1,96 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
+import MeasurementText from '@/components/common/MeasurementText';
 import MetricIcon from '@/components/MetricIcon';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { useTheme } from '@/context/ThemeContext';
 import { formatRoutePosition } from '@/presentation/charts/chartAxis';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
-import CursorChart from './CursorChart';
+import { useCursorState } from '../hooks/ChartCursorContext';
+import CursorChart, { GAP_MEASUREMENT } from './CursorChart';
 
 interface ElevationProfileProps {
   analysis: WorkoutAnalysis;
+  width: number;
   plotHeight: number;
-  bottomInset?: number;
 }
 
 /** The panel below a map. */
 const ElevationProfile: React.FC<ElevationProfileProps> = ({
-  analysis: { record, axis, elevationChart },
-  plotHeight,
-  bottomInset = 0,
+  analysis: { record, axis, elevationChart: chart },
+  ...size
 }) => {
-  const { colors } = useTheme();
   const format = useDisplayFormat();
-  const panelStyle = {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    paddingBottom: bottomInset + SPACE_SCALE.md,
-  };
+  const { index } = useCursorState();
 
+  if (!chart) {
+    return (
+      <View style={[styles.panel, styles.note]}>
+        <MetricIcon kind="elevation" size={18} color="secondary" />
+        <AppText variant="secondary" color="secondary" style={styles.flexible}>
+          This route has no elevation data.
+        </AppText>
+      </View>
+    );
+  }
+
+  const reading =
+    index === null
+      ? chart.readings[0]
+      : {
+          label: formatRoutePosition(axis.positions[index], record.content, format),
+          measurement: chart.getMeasurement(index),
+        };
+  const hasTitle = index === null;
   return (
-    <View style={[styles.panel, panelStyle]}>
-      {elevationChart ? (
-        <CursorChart
-          chart={elevationChart}
-          axis={axis}
-          title={
+    <View style={styles.panel}>
+      <CursorChart
+        {...size}
+        chart={chart}
+        axis={axis}
+        label="Elevation profile"
+        readings={[reading]}
+      >
+        <View style={styles.header}>
+          {hasTitle && (
             <AppText
               variant="caption"
               color="secondary"
-              numberOfLines={1}
               maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             >
-              {elevationChart.label}
+              {chart.label}
             </AppText>
-          }
-          accessibilityLabel="Elevation profile"
-          plotHeight={plotHeight}
-          formatPosition={(position) => formatRoutePosition(position, record.content, format)}
-        />
-      ) : (
-        <View style={styles.note}>
-          <MetricIcon kind="elevation" size={18} color="secondary" />
-          <AppText variant="secondary" color="secondary" style={styles.noteText}>
-            This route has no elevation data.
+          )}
+          <AppText
+            variant="small"
+            color="secondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            style={[styles.flexible, hasTitle && styles.rightAligned]}
+          >
+            {reading.label}
           </AppText>
+          <MeasurementText
+            measurement={reading.measurement ?? GAP_MEASUREMENT}
+            color={chart.color}
+            style={styles.value}
+          />
         </View>
-      )}
+      </CursorChart>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: SPACE_SCALE.lg, paddingTop: SPACE_SCALE.md, borderBottomWidth: 1 },
+  panel: { paddingHorizontal: SPACE_SCALE.lg, paddingVertical: SPACE_SCALE.md },
   note: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
-  noteText: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  flexible: { flex: 1 },
+  rightAligned: { textAlign: 'right' },
+  value: { fontSize: 17, fontVariant: ['tabular-nums'] },
 });
 
 export default ElevationProfile;

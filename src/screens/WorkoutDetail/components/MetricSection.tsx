@@ -22,12 +22,13 @@ interface MetricSectionProps {
   stats: StatsByKind;
 }
 
-/** The averages, maxima and totals that the workout has. */
+/** The averages and maxima that the workout has, and the totals that the header leaves out. */
 const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
   const format = useDisplayFormat();
   const isLargeText = useIsLargeText();
   const labelStyle = { flex: 1, marginLeft: isLargeText ? 0 : SPACE_SCALE.sm };
   const seriesRows = listSeriesRows(workout, stats, format);
+  const totalRows = listTotalRows(workout, stats, format);
   const cellProps: TextProps = {
     maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
     style: { minWidth: COLUMN_WIDTH * useTableFontScale(), textAlign: 'right' },
@@ -42,58 +43,58 @@ const MetricSection: React.FC<MetricSectionProps> = ({ workout, stats }) => {
     </View>
   );
 
+  if (seriesRows.length + totalRows.length === 0) return null;
   return (
     <>
+      <SectionHeading title="Metrics" trailing={seriesRows.length > 0 && columnHeadings} />
       {seriesRows.length > 0 && (
-        <>
-          <SectionHeading title="Metrics" trailing={columnHeadings} />
-          <RowGroup>
-            {seriesRows.map(({ kind, label, avg, max }) => (
-              <View
-                key={kind}
-                accessible
-                aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${max ? joinMeasurement(max) : 'unknown'}`}
-                style={styles.row}
-              >
-                {!isLargeText && <MetricIcon kind={kind} />}
-                <AppText maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={labelStyle}>
-                  {label}{' '}
-                  <AppText
-                    variant="small"
-                    color="secondary"
-                    maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-                  >
-                    {avg.unit}
-                  </AppText>
+        <RowGroup>
+          {seriesRows.map(({ kind, label, avg, max }) => (
+            <View
+              key={kind}
+              accessible
+              aria-label={`${label}, average ${joinMeasurement(avg)}, maximum ${max ? joinMeasurement(max) : 'unknown'}`}
+              style={styles.row}
+            >
+              {!isLargeText && <MetricIcon kind={kind} />}
+              <AppText maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={labelStyle}>
+                {label}{' '}
+                <AppText
+                  variant="small"
+                  color="secondary"
+                  maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+                >
+                  {avg.unit}
                 </AppText>
-                <AppText variant="rowTitle" isTabular {...cellProps}>
-                  {avg.value}
-                </AppText>
-                <AppText color="body" isTabular {...cellProps}>
-                  {max?.value ?? '–'}
-                </AppText>
-              </View>
-            ))}
-          </RowGroup>
-        </>
-      )}
-      <SectionHeading title="Totals" />
-      <RowGroup>
-        {listTotalRows(workout, format).map(({ kind, label, measurement }) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}, ${joinMeasurement(measurement)}`}
-            style={styles.row}
-          >
-            {!isLargeText && <MetricIcon kind={kind} />}
-            <View style={[labelStyle, styles.total]}>
-              <AppText>{label}</AppText>
-              <MeasurementText measurement={measurement} variant="rowTitle" />
+              </AppText>
+              <AppText variant="rowTitle" isTabular {...cellProps}>
+                {avg.value}
+              </AppText>
+              <AppText color="body" isTabular {...cellProps}>
+                {max?.value ?? '–'}
+              </AppText>
             </View>
-          </View>
-        ))}
-      </RowGroup>
+          ))}
+        </RowGroup>
+      )}
+      {totalRows.length > 0 && (
+        <RowGroup>
+          {totalRows.map(({ kind, label, measurement }) => (
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}, ${joinMeasurement(measurement)}`}
+              style={styles.row}
+            >
+              {!isLargeText && <MetricIcon kind={kind} />}
+              <View style={[labelStyle, styles.total]}>
+                <AppText>{label}</AppText>
+                <MeasurementText measurement={measurement} variant="rowTitle" />
+              </View>
+            </View>
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 };

@@ -1,8 +1,9 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import React, { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
 import IconBadge from '@/components/common/IconBadge';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
@@ -21,7 +22,7 @@ interface RouteConsentPanelProps {
 const RouteConsentPanel: React.FC<RouteConsentPanelProps> = ({ workoutId, onGranted }) => {
   const { colors } = useTheme();
   const { healthStore, haptics } = useServices();
-  const { headerHeight, mapHeight } = useDetailLayout();
+  const { mapHeight } = useDetailLayout();
   const showToast = useShowToast();
   const [isRequesting, setIsRequesting] = useState(false);
   const { platform } = healthStore.capabilities;
@@ -37,13 +38,8 @@ const RouteConsentPanel: React.FC<RouteConsentPanelProps> = ({ workoutId, onGran
     setIsRequesting(false);
   };
 
-  const panelStyle = {
-    minHeight: mapHeight,
-    paddingTop: headerHeight,
-    backgroundColor: colors.mapGround,
-  };
   return (
-    <View style={[styles.panel, panelStyle]}>
+    <Card style={[styles.panel, { minHeight: mapHeight, backgroundColor: colors.mapGround }]}>
       <IconBadge color="accent" size={56}>
         <MapPinned size={28} color={colors.accent} />
       </IconBadge>
@@ -59,12 +55,17 @@ const RouteConsentPanel: React.FC<RouteConsentPanelProps> = ({ workoutId, onGran
         style={styles.button}
         onPress={handleRequest}
       />
-    </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: SPACE_SCALE.sm, padding: SPACE_SCALE.xl },
+  panel: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE_SCALE.sm,
+    padding: SPACE_SCALE.xl,
+  },
   centered: { textAlign: 'center' },
   button: { marginTop: SPACE_SCALE.xs },
 });

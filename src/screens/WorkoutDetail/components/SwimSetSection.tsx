@@ -1,16 +1,14 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import React from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
-import SectionHeading from '@/components/common/SectionHeading';
-import MetricTile from '@/components/MetricTile';
 import SwimSetList from '@/components/SwimSetList';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import type { SwimSummary } from '@/presentation/detail/swimSets';
 import { createTimeStat } from '@/presentation/detail/workoutStats';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { formatCount, joinWithDots } from '@/presentation/format/textFormat';
+import { formatDecimal } from '@/utils/numberFormat';
+import LabelledValue from './LabelledValue';
 
 interface SwimSetSectionProps {
   /** Must have sets. */
@@ -19,27 +17,25 @@ interface SwimSetSectionProps {
 
 /** The sets and rests of a pool swim, below its pace with the rests and without them. */
 const SwimSetSection: React.FC<SwimSetSectionProps> = ({ swim }) => {
-  const format = useDisplayFormat();
-  const { poolLength, lengthCount, pace, paceWithoutRests, restSec, sets } = swim;
+  const { format, poolLength, lengthCount, pace, paceWithoutRests, restSec, sets } = swim;
+  const lengths = poolLength && {
+    value: formatDecimal(lengthCount, 0, format),
+    unit: `× ${joinMeasurement(poolLength)}`,
+  };
   return (
     <>
-      <SectionHeading
-        title="Sets"
-        trailing={
-          <AppText variant="secondary" color="secondary">
-            {joinWithDots([
-              lengthCount > 0 && formatCount(lengthCount, 'length', format),
-              poolLength && `${joinMeasurement(poolLength)} pool`,
-            ])}
-          </AppText>
-        }
-      />
       <Card style={styles.tiles}>
         {paceWithoutRests && (
-          <MetricTile kind="pace" label="Without rests" measurement={paceWithoutRests} />
+          <LabelledValue label="Without rests" measurement={paceWithoutRests} style={styles.tile} />
         )}
-        {pace && <MetricTile kind="pace" label="With rests" measurement={pace} />}
-        <MetricTile {...createTimeStat('Rest', restSec * 1000)} />
+        {pace && <LabelledValue label="With rests" measurement={pace} style={styles.tile} />}
+        <LabelledValue
+          {...createTimeStat('Rest', restSec * millisecondsInSecond)}
+          style={styles.tile}
+        />
+        {lengths && lengthCount > 0 && (
+          <LabelledValue label="Lengths" measurement={lengths} style={styles.tile} />
+        )}
       </Card>
       <SwimSetList sets={sets} />
     </>
@@ -47,12 +43,8 @@ const SwimSetSection: React.FC<SwimSetSectionProps> = ({ swim }) => {
 };
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACE_SCALE.md,
-  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE_SCALE.md },
+  tile: { minWidth: '50%' },
 });
 
-export default SwimSetSection;
+export default React.memo(SwimSetSection);

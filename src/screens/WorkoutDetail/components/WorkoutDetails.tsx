@@ -1,76 +1,61 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import React, { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import DeleteWorkoutDialog from '@/components/DeleteWorkoutDialog';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useRouteLines } from '@/hooks/useRouteLines';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
-import { useDetailLayout } from '../hooks/useDetailLayout';
-import MapModal from '../modals/MapModal';
+import type { TextField } from '@/presentation/detail/textForm';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import MoreMenu from '../modals/MoreMenu';
-import CursorMap from './CursorMap';
+import NameAndNotesModal from '../modals/NameAndNotesModal';
 import CursorScrollView from './CursorScrollView';
 import DetailHeader from './DetailHeader';
 import DetailSections from './DetailSections';
-import ElevationProfile from './ElevationProfile';
 import ExportActions from './ExportActions';
 import RepairAction from './RepairAction';
-import RouteConsentPanel from './RouteConsentPanel';
+import WorkoutOverview from './WorkoutOverview';
+
+/** The scroll offset at which the name has passed under the header. */
+const NAME_HIDDEN_OFFSET = 32;
 
 interface WorkoutDetailsProps {
+  /** Has a new name or note at once, while `analysis` is still being computed again. */
+  record: WorkoutRecord;
   analysis: WorkoutAnalysis;
   onEdit: () => void;
   onReload: () => void;
   onLeave: () => void;
 }
 
-const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onReload, onLeave }) => {
-  const { record } = analysis;
-  const { content, summary, unreadableParts } = record;
-  const { headerHeight, mapHeight } = useDetailLayout();
-  const lines = useRouteLines(content);
-  const [openModal, setOpenModal] = useState<'map' | 'menu' | 'delete' | null>(null);
-  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
-
-  const hasRoute = content.route.length > 0;
-  const needsConsent = unreadableParts.route === 'consentRequired';
-  const solidHeaderOffset = hasRoute ? mapHeight - headerHeight : 0;
-  const handleExpandMap = (): void => setOpenModal('map');
+const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({
+  record,
+  analysis,
+  onEdit,
+  onReload,
+  onLeave,
+}) => {
+  const { summary } = record;
+  const [openModal, setOpenModal] = useState<'menu' | 'delete' | TextField | null>(null);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const handleCloseModal = (): void => setOpenModal(null);
 
   return (
     <>
       <DetailHeader
-        summary={summary}
-        isSolid={isHeaderSolid}
+        summary={isNameHidden ? summary : undefined}
         onLeave={onLeave}
-        onExpandMap={hasRoute ? handleExpandMap : undefined}
         onOpenMenu={() => setOpenModal('menu')}
       />
       <CursorScrollView
         scrollEventThrottle={16}
+        contentContainerStyle={styles.content}
         onScroll={(event) =>
-          setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
+          setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
         }
       >
-        {hasRoute && (
-          <>
-            {/* A screen reader has the header's Expand map button for this action. */}
-            <Pressable accessible={false} style={styles.mapButton} onPress={handleExpandMap}>
-              <CursorMap
-                analysis={analysis}
-                lines={lines}
-                maxMarkerCount={6}
-                style={{ height: mapHeight }}
-              />
-            </Pressable>
-            <ElevationProfile analysis={analysis} plotHeight={56} />
-          </>
-        )}
-        {needsConsent && <RouteConsentPanel workoutId={summary.id} onGranted={onReload} />}
-        {!hasRoute && !needsConsent && <View style={{ height: headerHeight }} />}
+        <WorkoutOverview record={record} stats={analysis.stats} onEditText={setOpenModal} />
         <DetailSections analysis={analysis} onReload={onReload} />
       </CursorScrollView>
       <FooterBar>
@@ -78,11 +63,15 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onRel
         <RepairAction record={record} />
         <ExportActions record={record} />
       </FooterBar>
-      {openModal === 'map' && (
-        <MapModal analysis={analysis} lines={lines} onClose={handleCloseModal} />
-      )}
       {openModal === 'menu' && (
-        <MoreMenu onDelete={() => setOpenModal('delete')} onClose={handleCloseModal} />
+        <MoreMenu
+          onEditTexts={() => setOpenModal('title')}
+          onDelete={() => setOpenModal('delete')}
+          onClose={handleCloseModal}
+        />
+      )}
+      {(openModal === 'title' || openModal === 'notes') && (
+        <NameAndNotesModal summary={summary} initialField={openModal} onClose={handleCloseModal} />
       )}
       {openModal === 'delete' && (
         <DeleteWorkoutDialog summary={summary} onClose={handleCloseModal} />
@@ -92,8 +81,13 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({ analysis, onEdit, onRel
 };
 
 const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACE_SCALE.lg,
+    paddingTop: SPACE_SCALE.xs,
+    paddingBottom: SPACE_SCALE.xl,
+    gap: SPACE_SCALE.md,
+  },
   editButton: { flex: 1, paddingHorizontal: SPACE_SCALE.xs },
-  mapButton: { pointerEvents: 'box-only' },
 });
 
 export default WorkoutDetails;

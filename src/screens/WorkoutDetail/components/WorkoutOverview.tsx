@@ -1,76 +1,76 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import ActivityIcon from '@/components/ActivityIcon';
 import AppText from '@/components/common/AppText';
-import Card from '@/components/common/Card';
 import MeasurementText from '@/components/common/MeasurementText';
-import MetricTile from '@/components/MetricTile';
-import { SPACE_SCALE } from '@/constants/theme';
+import Touchable from '@/components/common/Touchable';
+import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
+import type { TextField } from '@/presentation/detail/textForm';
 import { getHeaderStats } from '@/presentation/detail/workoutStats';
-import { formatCalendarDate, formatClockRange } from '@/presentation/format/dateFormat';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
-import { joinWithDots } from '@/presentation/format/textFormat';
 import type { StatsByKind } from '@/workout/model/metric';
-import type { WorkoutAttributes } from '@/workout/model/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
+import LabelledValue from './LabelledValue';
+import WorkoutTitle from './WorkoutTitle';
 
 interface WorkoutOverviewProps {
-  workout: WorkoutAttributes;
+  record: WorkoutRecord;
   stats: StatsByKind;
+  onEditText: (field: TextField) => void;
 }
 
-/** The activity, its date and its main figures. */
-const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({ workout, stats }) => {
-  const format = useDisplayFormat();
-  const isNarrow = useIsNarrow();
-  const { activityType, startMs, timeZone } = workout;
-  const { hero, tiles } = getHeaderStats(workout, stats, format);
-  // Four tiles fill two rows of two.
-  const hasThreeColumns = !isNarrow && tiles.length !== 4;
+/** The name, the main figures and the notes. */
+const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({
+  record: { summary, content },
+  stats,
+  onEditText,
+}) => {
+  const { colors } = useTheme();
+  const { hero, tiles } = getHeaderStats(content, stats, useDisplayFormat());
+  const tileStyle = useIsNarrow() ? styles.halfWidth : styles.thirdWidth;
+  const notes = summary.notes?.trim();
 
   return (
     <View style={styles.overview}>
-      <View style={styles.titleRow}>
-        <ActivityIcon activityType={activityType} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="section">
-            {ACTIVITY_APPEARANCE[activityType].label}
-          </AppText>
-          <AppText variant="secondary" color="secondary">
-            {joinWithDots([
-              formatCalendarDate(startMs, timeZone, format, 'full'),
-              formatClockRange(workout, timeZone, format),
-            ])}
-          </AppText>
-        </View>
-      </View>
+      <WorkoutTitle summary={summary} onPress={() => onEditText('title')} />
       <View accessible aria-label={`${hero.label}: ${joinMeasurement(hero.measurement)}`}>
         <MeasurementText measurement={hero.measurement} variant="hero" />
       </View>
-      {tiles.length > 0 && (
-        <Card style={styles.tiles}>
-          {tiles.map((tile) => (
-            <MetricTile
-              key={tile.label}
-              {...tile}
-              style={hasThreeColumns ? styles.thirdWidth : styles.halfWidth}
-            />
-          ))}
-        </Card>
+      <View style={styles.tiles}>
+        {tiles.map((tile) => (
+          <LabelledValue key={tile.label} {...tile} style={tileStyle} />
+        ))}
+      </View>
+      {Boolean(notes) && (
+        <Touchable
+          aria-label={`Notes: ${notes}`}
+          accessibilityHint="Edits the notes"
+          style={[styles.notes, { borderColor: colors.muted }]}
+          onPress={() => onEditText('notes')}
+        >
+          <AppText variant="secondary" color="body" numberOfLines={3}>
+            {notes}
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACE_SCALE.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.md },
-  titles: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE_SCALE.lg, paddingRight: 0 },
+  overview: { gap: SPACE_SCALE.xs, marginVertical: SPACE_SCALE.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   thirdWidth: { width: '33.3%' },
   halfWidth: { width: '50%' },
+  notes: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: SPACE_SCALE.sm,
+    paddingLeft: SPACE_SCALE.md,
+    justifyContent: 'center',
+    borderLeftWidth: 3,
+  },
 });
 
-export default WorkoutOverview;
+export default React.memo(WorkoutOverview);

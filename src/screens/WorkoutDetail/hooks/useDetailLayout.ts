@@ -1,35 +1,24 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
-import { useTopInset } from '@/hooks/useTopInset';
-import type { MapPadding } from '@/types/routeMap';
+import { SPACE_SCALE } from '@/constants/theme';
+import { clampValue } from '@/utils/math';
 
-/** The part of the map below the header, as a fraction of the window's height. */
+/** As a fraction of the window's height. On most phones the profile is then in view as well. */
 const MAP_HEIGHT_RATIO = 0.27;
-const ROUTE_MARGIN = 32;
+const MAP_HEIGHT_RANGE = { min: 200, max: 320 };
+/** The screen's gutter, and a card's border and padding. */
+const CARD_INSET = SPACE_SCALE.lg + 1 + SPACE_SCALE.lg;
 
 interface DetailLayout {
-  /** Includes the status bar, as `mapHeight` does. */
-  headerHeight: number;
   mapHeight: number;
-  /** Keeps the route clear of the floating buttons and the scale bar. */
-  mapPadding: MapPadding;
+  /** The width inside a card. It is known before layout, so a chart or table renders only once. */
+  contentWidth: number;
 }
 
 export function useDetailLayout(): DetailLayout {
-  const top = useTopInset();
-  const { height } = useWindowDimensions();
-  return useMemo(() => {
-    const headerHeight = top + MIN_TOUCH_SIZE + SPACE_SCALE.md;
-    return {
-      headerHeight,
-      mapHeight: headerHeight + Math.round(height * MAP_HEIGHT_RATIO),
-      mapPadding: {
-        top: headerHeight + SPACE_SCALE.xs,
-        right: ROUTE_MARGIN,
-        bottom: ROUTE_MARGIN,
-        left: ROUTE_MARGIN,
-      },
-    };
-  }, [top, height]);
+  const { width, height } = useWindowDimensions();
+  const { min, max } = MAP_HEIGHT_RANGE;
+  return {
+    mapHeight: clampValue(Math.round(height * MAP_HEIGHT_RATIO), min, max),
+    contentWidth: width - 2 * CARD_INSET,
+  };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { useDisplayFormat } from '@/context/SettingsContext';
+import { useDisplayFormat, useSettings } from '@/context/SettingsContext';
 import { exportWorkout } from '@/formats/exportWorkout';
 import { useFileExport } from '@/hooks/useFileExport';
 import { buildExportFileName } from '@/presentation/files/exportTexts';
@@ -27,6 +27,7 @@ interface WorkoutExports {
 export function useWorkoutExports(record: WorkoutRecord, onShared: () => void): WorkoutExports {
   const { exportFiles } = useServices();
   const format = useDisplayFormat();
+  const { maxHeartRateBpm } = useSettings().settings;
   const [writtenFraction, setWrittenFraction] = useState(0);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const { runningJobName, runExport, cancelExport } = useFileExport<TrackFormat | 'pdf'>(
@@ -63,7 +64,8 @@ export function useWorkoutExports(record: WorkoutRecord, onShared: () => void): 
 
   const exportPdf = (areEndsHidden: boolean): void =>
     startJob('pdf', async (yieldControl) => {
-      const html = await runTask(buildSummaryHtml(record, { format, areEndsHidden }), yieldControl);
+      const options = { format, areEndsHidden, maxHeartRateBpm };
+      const html = await runTask(buildSummaryHtml(record, options), yieldControl);
       return exportFiles.printPdfFile(buildExportFileName(content, 'pdf'), html);
     });
 

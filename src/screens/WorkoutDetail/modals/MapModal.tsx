@@ -1,43 +1,83 @@
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
-import { StyleSheet } from 'react-native';
+import React, { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FullScreenModal from '@/components/common/FullScreenModal';
 import IconButton from '@/components/common/IconButton';
+import StatusBarScrim from '@/components/StatusBarScrim';
+import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
+import { useDisplayFormat } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useTopInset } from '@/hooks/useTopInset';
+import type { PacedRoute } from '@/presentation/charts/paceLines';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
-import type { RouteLines } from '@/types/routeMap';
+import { listDistanceMarkers } from '@/presentation/detail/distanceMarkers';
 import CursorMap from '../components/CursorMap';
 import ElevationProfile from '../components/ElevationProfile';
-import FloatingBar from '../components/FloatingBar';
+import PaceLegend from '../components/PaceLegend';
+
+const MAX_MARKER_COUNT = 21;
+const ROUTE_MARGIN = 32;
 
 interface MapModalProps {
   analysis: WorkoutAnalysis;
-  lines: RouteLines;
+  route: PacedRoute;
   onClose: () => void;
 }
 
-/** The full-screen map, with pan and zoom, above the elevation profile. */
-const MapModal: React.FC<MapModalProps> = ({ analysis, lines, onClose }) => {
+/** The full-screen map, with pan, zoom and distance markers, above the elevation profile. */
+const MapModal: React.FC<MapModalProps> = ({ analysis, route, onClose }) => {
+  const { record, distanceCurve, axis } = analysis;
+  const { colors } = useTheme();
+  const { units } = useDisplayFormat();
+  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  const top = useTopInset() + SPACE_SCALE.xs;
+  const markers = useMemo(
+    () => listDistanceMarkers(record.content.route, distanceCurve, units, MAX_MARKER_COUNT),
+    [record, distanceCurve, units],
+  );
+  const padding = useMemo(
+    () => ({
+      top: top + MIN_TOUCH_SIZE + SPACE_SCALE.lg,
+      right: ROUTE_MARGIN,
+      bottom: ROUTE_MARGIN,
+      left: ROUTE_MARGIN,
+    }),
+    [top],
+  );
+
   return (
     <FullScreenModal onClose={onClose}>
-      <FloatingBar
-        leading={<IconButton icon={X} label="Close map" variant="outlined" onPress={onClose} />}
+      <StatusBarScrim />
+      <IconButton
+        icon={X}
+        label="Close map"
+        variant="outlined"
+        style={[styles.floating, { top, left: SPACE_SCALE.lg }]}
+        onPress={onClose}
+      />
+      <PaceLegend
+        analysis={analysis}
+        style={[styles.floating, { top: top + SPACE_SCALE.sm, right: SPACE_SCALE.lg }]}
       />
       <CursorMap
-        analysis={analysis}
-        lines={lines}
-        maxMarkerCount={21}
+        {...route}
+        axis={axis}
+        markers={markers}
+        padding={padding}
         isInteractive
-        style={styles.map}
+        hasScaleBar
       />
-      <ElevationProfile analysis={analysis} plotHeight={88} bottomInset={bottom} />
+      <View style={{ paddingBottom: bottom, backgroundColor: colors.surface }}>
+        <ElevationProfile analysis={analysis} width={width - 2 * SPACE_SCALE.lg} plotHeight={88} />
+      </View>
     </FullScreenModal>
   );
 };
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  floating: { position: 'absolute', zIndex: 1 },
 });
 
 export default MapModal;

@@ -1,25 +1,34 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/common/Button';
-import Card from '@/components/common/Card';
 import Overlay from '@/components/common/Overlay';
+import RowGroup from '@/components/common/RowGroup';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 
 interface MoreMenuProps {
+  onEditTexts: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
 /** The menu below the header's More button. It is open while it is mounted. */
-const MoreMenu: React.FC<MoreMenuProps> = ({ onDelete, onClose }) => (
+const MoreMenu: React.FC<MoreMenuProps> = ({ onEditTexts, onDelete, onClose }) => (
   <Overlay
     onDismiss={onClose}
     overlayAccessibilityLabel="Close menu"
     style={styles.modal}
     contentContainerStyle={styles.menu}
   >
-    <Card isPadded={false}>
+    <RowGroup>
+      <Button
+        label="Name and notes"
+        icon={NotebookPen}
+        variant="link"
+        style={styles.item}
+        onPress={onEditTexts}
+      />
       <Button
         label="Delete workout"
         icon={Trash}
@@ -27,7 +36,7 @@ const MoreMenu: React.FC<MoreMenuProps> = ({ onDelete, onClose }) => (
         style={styles.item}
         onPress={onDelete}
       />
-    </Card>
+    </RowGroup>
   </Overlay>
 );
 
@@ -38,7 +47,12 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACE_SCALE.lg,
     borderRadius: CORNER_RADII.card,
   },
-  item: { minHeight: 52, paddingHorizontal: SPACE_SCALE.xl },
+  item: {
+    minHeight: 52,
+    justifyContent: 'flex-start',
+    gap: SPACE_SCALE.md,
+    paddingRight: SPACE_SCALE.lg,
+  },
 });
 
 export default MoreMenu;

@@ -15,7 +15,7 @@ const PdfOptions: React.FC<PdfOptionsProps> = ({ isBusy, onCreate, onBack }) => 
   return (
     <>
       <AppText variant="paragraph" color="body">
-        Your route, stats, charts and splits, ready to print or send.
+        Your route, stats, charts, splits and laps, ready to print or send.
       </AppText>
       <HideEndsSwitch isOn={areEndsHidden} onChange={setAreEndsHidden} />
       <Button label="Create PDF" isBusy={isBusy} onPress={() => onCreate(areEndsHidden)} />

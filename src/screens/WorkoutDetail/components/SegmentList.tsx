@@ -1,0 +1,77 @@
+import React, { startTransition, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/common/AppText';
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import { SPACE_SCALE } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import type { SegmentTable } from '@/presentation/detail/segmentTable';
+import { useDetailLayout } from '../hooks/useDetailLayout';
+import { useTableFontScale } from '../hooks/useTableFontScale';
+import { getTableLayout } from '../tableLayout';
+import SegmentListRow from './SegmentListRow';
+
+const FIRST_PAGE_SIZE = 10;
+const PAGE_SIZE = 50;
+/** A button that reveals fewer rows than this would save no space. */
+const MIN_HIDDEN_ROW_COUNT = 3;
+
+interface SegmentListProps {
+  table: SegmentTable;
+}
+
+/** A table of splits, laps or lengths. A long one starts collapsed. */
+const SegmentList: React.FC<SegmentListProps> = ({ table }) => {
+  const { title, columns, rows, footnote } = table;
+  const { colors } = useTheme();
+  const { contentWidth } = useDetailLayout();
+  const fontScale = useTableFontScale();
+  const layout = useMemo(
+    () => getTableLayout(table, contentWidth, fontScale),
+    [table, contentWidth, fontScale],
+  );
+  const [rowLimit, setRowLimit] = useState(FIRST_PAGE_SIZE);
+  const hasRowsBeyond = (limit: number): boolean => rows.length >= limit + MIN_HIDDEN_ROW_COUNT;
+  const hasMore = hasRowsBeyond(rowLimit);
+  const moreLabel = hasRowsBeyond(rowLimit + PAGE_SIZE) ? 'Show more' : 'Show all';
+
+  return (
+    <Card isPadded={false}>
+      <View style={styles.rows}>
+        <SegmentListRow texts={columns.map(({ heading }) => heading)} layout={layout} />
+        {(hasMore ? rows.slice(0, rowLimit) : rows).map((row, index) => (
+          <SegmentListRow key={index} {...row} layout={layout} />
+        ))}
+      </View>
+      {(footnote !== '' || hasMore) && (
+        <View style={[styles.footer, { borderColor: colors.track }]}>
+          <AppText variant="small" color="secondary" style={styles.footnote}>
+            {footnote}
+          </AppText>
+          {hasMore && (
+            <Button
+              label={moreLabel}
+              accessibilityLabel={`${moreLabel} ${title.toLowerCase()}`}
+              variant="link"
+              onPress={() => startTransition(() => setRowLimit(rowLimit + PAGE_SIZE))}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: { paddingVertical: SPACE_SCALE.sm },
+  footer: {
+    paddingHorizontal: SPACE_SCALE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE_SCALE.sm,
+    borderTopWidth: 1,
+  },
+  footnote: { flex: 1, paddingVertical: SPACE_SCALE.md },
+});
+
+export default React.memo(SegmentList);
