@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTwoDeviceRide } from '@dev/sampleData/twoDeviceRide';
 import { createSeedContent } from '@dev/sampleData/workoutSeed';
-import { analyzeContent } from '../builders/analysis';
+import { analyzeContent, readSegmentTable } from '../builders/analysis';
 import { buildProblemWorkout } from '../builders/repair';
 import { readAllRecords } from '../builders/saveJobs';
 import { NOW_MS } from '../builders/workouts';
@@ -61,9 +61,8 @@ describe('repairing, saving and restoring', () => {
       },
     );
 
-    expect(analyzeContent(saved[0]).laps.map(({ distance }) => distance.value)).toEqual(
-      Array(7).fill('1.00'),
-    );
+    const [, ...lapRows] = readSegmentTable(analyzeContent(saved[0]), 'Laps');
+    expect(lapRows.map(([, distance]) => distance)).toEqual(Array(7).fill('1.00'));
     expect(restored).toEqual(originals);
   });
 

@@ -4,9 +4,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import Card from '@/components/common/Card';
 import IconButton from '@/components/common/IconButton';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 import { useTaskResult } from '@/hooks/useTaskResult';
-import { buildPacedRoute } from '@/presentation/charts/paceLines';
+import { buildPacedRoute, type PacedRoute } from '@/presentation/charts/paceLines';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import type { MapPadding } from '@/types/routeMap';
 import { useDetailLayout } from '../hooks/useDetailLayout';
@@ -15,6 +14,7 @@ import CursorMap from './CursorMap';
 import ElevationProfile from './ElevationProfile';
 import PaceLegend from './PaceLegend';
 
+const EMPTY_ROUTE: PacedRoute = { lines: [], paceLines: [] };
 /** Keeps the route clear of the legend and the button. */
 const MAP_PADDING: MapPadding = { top: 42, right: 44, bottom: 18, left: 28 };
 
@@ -24,14 +24,13 @@ interface RouteSectionProps {
 
 /** The route, colored by pace, above its elevation profile. */
 const RouteSection: React.FC<RouteSectionProps> = ({ analysis }) => {
-  const { colors } = useTheme();
   const { mapHeight, contentWidth } = useDetailLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const computeRoute = useCallback(
     () => buildPacedRoute(analysis.record.content, analysis.distanceCurve),
     [analysis],
   );
-  const route = useTaskResult(computeRoute);
+  const route = useTaskResult(computeRoute) ?? EMPTY_ROUTE;
   const handleExpand = (): void => startTransition(() => setIsExpanded(true));
 
   return (
@@ -39,10 +38,10 @@ const RouteSection: React.FC<RouteSectionProps> = ({ analysis }) => {
       {/* A screen reader has the Expand map button for this action. */}
       <Pressable
         accessible={false}
-        style={[styles.mapButton, { height: mapHeight, backgroundColor: colors.mapGround }]}
+        style={[styles.mapButton, { height: mapHeight }]}
         onPress={handleExpand}
       >
-        {route && <CursorMap {...route} axis={analysis.axis} padding={MAP_PADDING} />}
+        <CursorMap {...route} axis={analysis.axis} padding={MAP_PADDING} />
       </Pressable>
       {/* The bottom edge of a system map holds its provider's logo, which must stay visible. */}
       <PaceLegend analysis={analysis} style={styles.legend} />
@@ -54,7 +53,7 @@ const RouteSection: React.FC<RouteSectionProps> = ({ analysis }) => {
         onPress={handleExpand}
       />
       <ElevationProfile analysis={analysis} width={contentWidth} plotHeight={52} />
-      {isExpanded && route && (
+      {isExpanded && (
         <MapModal analysis={analysis} route={route} onClose={() => setIsExpanded(false)} />
       )}
     </Card>
