@@ -2,6 +2,7 @@ import { reviewSave } from '@/presentation/saving/reviewSave';
 import { skipYield } from '@/utils/task';
 import { createLap } from '@/workout/model/laps';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { analyzeContent } from '@test/builders/analysis';
 import { ANDROID_CAPABILITIES, IOS_CAPABILITIES } from '@test/builders/capabilities';
 import {
@@ -221,6 +222,18 @@ describe('the start', () => {
 });
 
 describe('a route without distance samples', () => {
+  it('passes its splits on to a route of another day', async () => {
+    const controller = openRecord(await readSeedRecord(buildSourceSeed('routeOnly', 2.79)));
+    const listSplitSeconds = () =>
+      analyzeContent(getDraftContent(controller)).splits.segments.map(({ activeSec }) => activeSec);
+    const expectedSeconds = listSplitSeconds().map((seconds) => expect.closeTo(seconds, 0));
+    const otherRun = buildSourceSeed('routeOnly', 3, { seed: 2, startMs: START_MS - 86_400_000 });
+
+    await applyImport(controller, convertToTrack(createSeedContent(otherRun)));
+
+    expect(listSplitSeconds()).toEqual(expectedSeconds);
+  });
+
   it('keeps its splits through a pace edit', async () => {
     const controller = openRecord(await readSeedRecord(buildSourceSeed('routeOnly', 9.3)));
 

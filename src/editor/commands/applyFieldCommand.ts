@@ -62,7 +62,11 @@ export function* applyFieldCommand(
       return { ...draft, content: yield* shiftWorkout(content, offsetMs), defaultEndMs: null };
     }
     case 'timeZone':
-      return { ...draft, content: { ...content, timeZone: command.timeZone } };
+      return {
+        ...draft,
+        content: { ...content, timeZone: command.timeZone },
+        isTimeZonePicked: true,
+      };
     case 'effort':
       return { ...draft, content: { ...content, effortScore: command.effortScore } };
     case 'end':

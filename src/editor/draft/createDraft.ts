@@ -26,6 +26,7 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
     isRouteUntimed: false,
     defaultEndMs: endMs,
     hasDefaultDuration: true,
+    isTimeZonePicked: false,
     secondPart: null,
     originals: [],
   };
@@ -53,6 +54,7 @@ export function* createDraft(
     isRouteUntimed: false,
     defaultEndMs: null,
     hasDefaultDuration: false,
+    isTimeZonePicked: false,
     secondPart: null,
     originals: [record],
   };

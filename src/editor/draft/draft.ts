@@ -15,6 +15,8 @@ export interface DraftWorkout {
   defaultEndMs: number | null;
   /** True until a new workout gets a duration. It then takes that of any file. */
   hasDefaultDuration: boolean;
+  /** True once the athlete has picked a time zone, which no file then replaces. */
+  isTimeZonePicked: boolean;
   /** The later workout of a split. */
   secondPart: WorkoutContent | null;
   /** Empty for a new workout; more than one after a join. */

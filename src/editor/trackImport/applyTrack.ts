@@ -60,7 +60,7 @@ function chooseTimeZone(
 
 /** Gives the workout the timeline of `track`, moved to `startMs`. */
 function* alignWorkoutToTrack(
-  content: WorkoutContent,
+  { content, isTimeZonePicked }: DraftWorkout,
   track: TrackContent,
   startMs: number,
   selection: TrackSelection,
@@ -71,9 +71,10 @@ function* alignWorkoutToTrack(
     isRecordingKept: isRecordingKept && listCutParts(content, selection).length > 0,
     isDistanceKept: hasRecording(content, 'distance') && !acceptedKeys.includes('distance'),
   });
-  const timeZone = acceptedKeys.includes('times')
-    ? chooseTimeZone(content, source)
-    : content.timeZone;
+  const timeZone =
+    acceptedKeys.includes('times') && !isTimeZonePicked
+      ? chooseTimeZone(content, source)
+      : content.timeZone;
   return { source, target: { ...retimed, timeZone } };
 }
 
@@ -99,10 +100,10 @@ function* alignTrack(
   const { acceptedKeys } = selection;
   const isTimed = track.timing !== 'absent';
   if (acceptedKeys.includes('times'))
-    return yield* alignWorkoutToTrack(target, track, selection.startMs, selection);
+    return yield* alignWorkoutToTrack(draft, track, selection.startMs, selection);
   if (isTimed && hasDefaultDuration) {
     return yield* alignWorkoutToTrack(
-      target,
+      draft,
       track,
       getStartForLength(draft, track.endMs - track.startMs),
       selection,

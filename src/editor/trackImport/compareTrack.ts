@@ -1,30 +1,34 @@
+import { findIndexInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
-import { selectEvenly } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
+import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { TrackContent } from './trackContent';
 
-const ROUTE_PROBE_COUNT = 50;
 const SAME_POINT_TOLERANCE_M = 1;
+/** FIT holds whole seconds. */
+const SAME_TIME_TOLERANCE_MS = 2000;
 /** Two measurements of one distance differ by less than this fraction by chance. */
 const DISTANCE_TOLERANCE = 0.02;
+/** Two athletes' devices measure one course within this fraction. */
+const COURSE_TOLERANCE = 0.1;
 
-/** True for a route and its own export. */
-export function isSameRoute(
+/** True for a route and its own export, whatever its start. One spike makes it another route. */
+export function* isSameRoute(
   route: readonly RoutePoint[],
   fileRoute: readonly RoutePoint[],
-): boolean {
-  const [probes, fileProbes] = [route, fileRoute].map((points) =>
-    selectEvenly(points, ROUTE_PROBE_COUNT),
-  );
-  const isSamePoint = (point: RoutePoint, index: number): boolean =>
-    getDistanceM(point, fileProbes[index]) < SAME_POINT_TOLERANCE_M &&
-    Math.abs((point.altM ?? 0) - (fileProbes[index].altM ?? 0)) < SAME_POINT_TOLERANCE_M;
-  return route.length > 0 && route.length === fileRoute.length && probes.every(isSamePoint);
+): Task<boolean> {
+  if (route.length === 0 || route.length !== fileRoute.length) return false;
+  const offsetMs = fileRoute[0].timeMs - route[0].timeMs;
+  const isOtherPoint = (point: RoutePoint, index: number): boolean =>
+    getDistanceM(point, fileRoute[index]) > SAME_POINT_TOLERANCE_M ||
+    Math.abs((point.altM ?? 0) - (fileRoute[index].altM ?? 0)) > SAME_POINT_TOLERANCE_M ||
+    Math.abs(point.timeMs + offsetMs - fileRoute[index].timeMs) > SAME_TIME_TOLERANCE_MS;
+  return (yield* findIndexInBatches(route, isOtherPoint)) === -1;
 }
 
 function getRelativeDifference(first: number, second: number): number {
@@ -38,19 +42,32 @@ export function hasOtherDistance(content: WorkoutContent, track: WorkoutContent)
   );
 }
 
+/** True when `track` is clearly shorter than the workout in both distance and time. */
+export function isPartialTrack(content: WorkoutContent, track: WorkoutContent): boolean {
+  const minFraction = 1 - COURSE_TOLERANCE;
+  return (
+    (track.totals.distance ?? 0) < (content.totals.distance ?? 0) * minFraction &&
+    getActiveMs(track) < getActiveMs(content) * minFraction
+  );
+}
+
 /**
  * True when `track` recorded this athlete during this workout. Another athlete's file of the same
- * race has the same total distance, but not over the time that both cover.
+ * race has about the same total distance, but not over the time that both cover.
  */
 export function* isSameEffort(content: WorkoutContent, track: TrackContent): Task<boolean> {
   if (track.timing !== 'real' || getOverlapMs(content, track) === 0) return false;
-  if (!content.totals.distance || !track.totals.distance || hasOtherDistance(content, track))
-    return true;
+  const [ownTotalM, fileTotalM] = [content.totals.distance, track.totals.distance];
+  if (!ownTotalM || !fileTotalM) return true;
+  const totalDifference = getRelativeDifference(ownTotalM, fileTotalM);
+  if (totalDifference > COURSE_TOLERANCE) return true;
+
   const overlap = clipRange(track, content);
   const ownM = getAmountInRange(yield* createTotalCurve(content, 'distance'), overlap);
   const fileM = getAmountInRange(yield* createTotalCurve(track, 'distance'), overlap);
-  return (
-    getRelativeDifference((ownM / content.totals.distance) * track.totals.distance, fileM) <=
-    DISTANCE_TOLERANCE
-  );
+  const hasSameProgress =
+    getRelativeDifference((ownM / ownTotalM) * fileTotalM, fileM) <= DISTANCE_TOLERANCE;
+  const hasOneStoppedEarly =
+    totalDifference > Math.max(DISTANCE_TOLERANCE, getRelativeDifference(ownM, fileM));
+  return hasSameProgress || hasOneStoppedEarly;
 }

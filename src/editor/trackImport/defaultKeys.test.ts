@@ -3,6 +3,7 @@ import { setTotal } from '@/workout/edits/setTotal';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import { planRun } from '@dev/sampleData/planTemplates';
+import { createCleanSeed } from '@dev/sampleData/problemWorkouts';
 import { addGpsSpikes } from '@dev/sampleData/recordingFaults';
 import { createSeedContent, createWorkoutSeed } from '@dev/sampleData/workoutSeed';
 import { analyzeContent } from '@test/builders/analysis';
@@ -13,11 +14,13 @@ import {
   enterTexts,
   getDraftContent,
   getFieldText,
+  getView,
   openDraft,
   openNewDraft,
 } from '@test/builders/drafts';
+import { buildProblemWorkout } from '@test/builders/repair';
 import { convertToTrack } from '@test/builders/sourceWorkouts';
-import { buildRange, START_MS } from '@test/builders/workouts';
+import { buildContent, buildRange, NOW_MS, START_MS } from '@test/builders/workouts';
 
 const DAY_MS = 86_400_000;
 
@@ -76,6 +79,18 @@ describe('a clean file of the same time, on a run with GPS spikes', () => {
   });
 });
 
+describe('a file that differs from the route in a few points only', () => {
+  it('replaces the route and the speed of the spiky sample run', async () => {
+    const controller = await openDraft(buildProblemWorkout('gpsSpikes'));
+    const cleanRun = createSeedContent(createCleanSeed('gpsSpikes', NOW_MS));
+
+    await applyImport(controller, convertToTrack(cleanRun));
+
+    expect(getFieldText(controller, 'distance')).toBe('8.1');
+    expect(Number(getFieldText(controller, 'speed.max'))).toBeLessThan(16);
+  });
+});
+
 describe('the switches of a patch', () => {
   const plainRun = { ...buildRun(5, { levels: {} }), laps: [] };
 
@@ -96,10 +111,33 @@ describe('the switches of a patch', () => {
       { ...buildRun(2.5, { levels: {} }), laps: [] },
       ['route'],
     ],
+    [
+      'the times and distance of a watch that went on for the last 300 m',
+      { ...buildRun(5.3, { levels: {} }), laps: [] },
+      ['route', 'times', 'distance', 'elevation'],
+    ],
+    [
+      'only the route of a slower friend who measured 3% more',
+      buildRun(5, planRun(5.15, 330, 10)),
+      ['route'],
+    ],
+    [
+      'only the route of a faster friend who measured 3% more',
+      buildRun(5, planRun(5.15, 250, 10)),
+      ['route'],
+    ],
   ])('take %s', async (_name, fileContent, expectedKeys) => {
     const controller = await openDraft(plainRun, { capabilities: ANDROID_CAPABILITIES });
 
     expect(await applyImport(controller, convertToTrack(fileContent))).toEqual(expectedKeys);
+  });
+
+  it('keep the totals of a workout without a recording, beside a file of its first 4 km', async () => {
+    const controller = await openDraft(buildContent({ totals: { distance: 10_000 } }));
+
+    await applyImport(controller, convertToTrack(buildRun(4)));
+
+    expect(getView(controller).summary).toBe('10.00 km · 50:00 · 5:00 /km');
   });
 
   it('take nothing of the workout’s own export, whose route is longer than its distance', async () => {
@@ -124,6 +162,43 @@ describe('the switches of a patch', () => {
       expect(listSplitPaces(getDraftContent(controller))).toEqual(expectedPaces);
     },
   );
+});
+
+describe('the switches of a new workout', () => {
+  it('leave a picked time zone', async () => {
+    const controller = openNewDraft();
+    await controller.applyCommand({ type: 'timeZone', timeZone: 'Asia/Tokyo' });
+
+    await applyImport(controller, convertToTrack(buildRun(2), { timeZone: '+02:00' }));
+
+    expect(getDraftContent(controller).timeZone).toBe('Asia/Tokyo');
+  });
+
+  it('leave a typed cadence where the file’s steps would replace it', async () => {
+    const controller = openNewDraft();
+    await enterTexts(controller, { 'cadence.avg': '180' });
+
+    await applyImport(controller, convertToTrack(buildRun(2)));
+
+    expect(getFieldText(controller, 'cadence.avg')).toBe('180');
+  });
+
+  it('fill a field that was typed and cleared again', async () => {
+    const controller = openNewDraft();
+    await enterTexts(controller, { energy: '5' });
+    await enterTexts(controller, { energy: '' });
+
+    await applyImport(controller, convertToTrack(buildRun(2)));
+
+    expect(getFieldText(controller, 'energy')).toBe('136');
+  });
+
+  it('omit the climb of a flat route where the store cannot hold 0', async () => {
+    const controller = openNewDraft({ capabilities: ANDROID_CAPABILITIES });
+    const flatRun = buildContent({ totals: { distance: 2000, elevation: 0 } });
+
+    expect(await applyImport(controller, convertToTrack(flatRun))).toEqual(['times', 'distance']);
+  });
 });
 
 describe('a new workout with Start and end switched off', () => {

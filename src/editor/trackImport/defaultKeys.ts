@@ -4,12 +4,15 @@ import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
+import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getRecordedRange, hasRecording } from '@/workout/series/contentSeries';
-import { getCommandField, type DraftCommand } from '../commands/command';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
+import { getCommandField, type EditorField } from '../commands/command';
 import type { Replay } from '../history/replay';
-import { hasOtherDistance, isSameEffort } from './compareTrack';
+import { hasOtherDistance, isPartialTrack, isSameEffort } from './compareTrack';
 import { isRecordingKey, type ImportKey, type TrackContent } from './trackContent';
 
 /** Two devices start and stop within this time of each other. */
@@ -17,24 +20,36 @@ const TIME_TOLERANCE_MS = millisecondsInMinute;
 /** A track that covers less than this fraction of a workout's active time lacks a part of it. */
 const MIN_COVERED_FRACTION = 0.95;
 
-/** True when the athlete has set what `key` would replace. */
-function isKeyTyped(key: ImportKey, commands: readonly DraftCommand[]): boolean {
-  const fields: (string | null)[] = commands.map(getCommandField);
-  if (key === 'times') return fields.includes('start') || fields.includes('duration');
-  return fields.includes(key === 'activityType' ? 'activity' : key);
+function hasFieldCommand({ commands }: Replay, field: EditorField): boolean {
+  return commands.some((command) => getCommandField(command) === field);
+}
+
+/** True when `key` would replace a value that the athlete has set. A cleared field has none. */
+function isKeyTyped(key: ImportKey, base: Replay, capabilities: StoreCapabilities): boolean {
+  if (key === 'route' || key === 'laps') return false;
+  if (key === 'activityType') return hasFieldCommand(base, 'activity');
+  if (key === 'times') return hasFieldCommand(base, 'start') || hasFieldCommand(base, 'duration');
+  const { content } = base.draft;
+  const setsCadence = key === 'steps' && isCadenceStoredAsSteps(content.activityType, capabilities);
+  const kinds: MetricKind[] = setsCadence ? [key, 'cadence'] : [key];
+  return kinds.some((kind) => hasFieldCommand(base, kind) && hasMetric(content, kind));
 }
 
 /** The times of a file help a workout that has no recording, or one whose device stopped early. */
-function areTimesBetter(content: WorkoutContent, track: TrackContent): boolean {
+function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boolean> {
   if (track.timing !== 'real' || getOverlapMs(content, track) === 0) return false;
   const [earlierMs, laterMs] = [content.startMs - track.startMs, track.endMs - content.endMs];
-  if (getRecordedRange(content) === null)
-    return Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > TIME_TOLERANCE_MS;
+  if (getRecordedRange(content) === null) {
+    const hasOtherTimes = Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > TIME_TOLERANCE_MS;
+    return hasOtherTimes && !isPartialTrack(content, track);
+  }
   const isFarther =
     hasOtherDistance(content, track) &&
     (track.totals.distance ?? 0) > (content.totals.distance ?? 0);
   return (
-    Math.max(earlierMs, laterMs) > TIME_TOLERANCE_MS && (isFarther || !content.totals.distance)
+    Math.max(earlierMs, laterMs) > TIME_TOLERANCE_MS &&
+    (isFarther || !content.totals.distance) &&
+    (yield* isSameEffort(content, track))
   );
 }
 
@@ -51,20 +66,21 @@ function coversWorkout(track: TrackContent, content: WorkoutContent): boolean {
 export function* listDefaultKeys(
   keys: readonly ImportKey[],
   track: TrackContent,
-  { draft, commands }: Replay,
+  base: Replay,
+  capabilities: StoreCapabilities,
 ): Task<ImportKey[]> {
-  const { content, originals } = draft;
-  const untypedKeys = keys.filter((key) => !isKeyTyped(key, commands));
+  const { content, originals } = base.draft;
+  const untypedKeys = keys.filter((key) => !isKeyTyped(key, base, capabilities));
   if (originals.length === 0) return untypedKeys;
 
-  const areTimesTaken = untypedKeys.includes('times') && areTimesBetter(content, track);
+  const areTimesTaken = untypedKeys.includes('times') && (yield* areTimesBetter(content, track));
   const isOwnRecording = areTimesTaken || (yield* isSameEffort(content, track));
   const isDistanceCorrected =
     isOwnRecording &&
     keys.includes('route') &&
     (areTimesTaken || (hasOtherDistance(content, track) && coversWorkout(track, content))) &&
     (coversWorkout(track, content) || !hasRecording(content, 'distance')) &&
-    !commands.some((command) => getCommandField(command) === 'duration');
+    !hasFieldCommand(base, 'duration');
 
   return untypedKeys.filter((key) => {
     if (key === 'route') return true;
@@ -77,11 +93,11 @@ export function* listDefaultKeys(
 }
 
 /** True for a new workout whose activity is still the editor's default. */
-export function hasDefaultActivity({ draft, commands }: Replay): boolean {
-  const isImported = commands.some(
+export function hasDefaultActivity(base: Replay): boolean {
+  const isImported = base.commands.some(
     (command) => command.type === 'import' && command.track.activityType !== null,
   );
-  return draft.originals.length === 0 && !isImported && !isKeyTyped('activityType', commands);
+  return base.draft.originals.length === 0 && !isImported && !hasFieldCommand(base, 'activity');
 }
 
 /** Returns the activity as which `track` is read. `isAccepted` is the athlete's choice, if any. */
@@ -90,6 +106,6 @@ export function getImportActivity(
   base: Replay,
   isAccepted?: boolean,
 ): ActivityType {
-  const isDefault = base.draft.originals.length === 0 && !isKeyTyped('activityType', base.commands);
+  const isDefault = base.draft.originals.length === 0 && !hasFieldCommand(base, 'activity');
   return ((isAccepted ?? isDefault) && track.activityType) || base.draft.content.activityType;
 }

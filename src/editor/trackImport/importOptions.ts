@@ -11,7 +11,7 @@ import {
 } from '@/workout/model/metrics';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { isKindEditable } from '@/workout/store/metricAvailability';
+import { isKindEditable, listUnstorableZeros } from '@/workout/store/metricAvailability';
 import type { Replay } from '../history/replay';
 import { isSameRoute } from './compareTrack';
 import { listDefaultKeys } from './defaultKeys';
@@ -44,9 +44,12 @@ export function* createImportOptions(
   const { content } = base.draft;
   const track = yield* createTrackContent(importedTrack, activityType);
   const fileActivityType = importedTrack.activityType;
-  const hasSameRoute = isSameRoute(content.route, track.route);
+  const hasSameRoute = yield* isSameRoute(content.route, track.route);
+  // A flat route has a climb of 0, which is not worth a warning where the store cannot hold it.
+  const zeroKinds: readonly SampledMetricKind[] = listUnstorableZeros(track, capabilities);
   const kinds = [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
-    (kind) => hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried,
+    (kind) =>
+      hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried && !zeroKinds.includes(kind),
   );
   const isUsable = (kind: SampledMetricKind): boolean =>
     isKindEditable(kind, activityType, capabilities);
@@ -68,7 +71,7 @@ export function* createImportOptions(
     fileActivityType,
     droppedKinds: fileActivityType ? listDroppedKinds(content, fileActivityType, capabilities) : [],
     keys,
-    defaultKeys: isCourseOnly ? [] : yield* listDefaultKeys(keys, track, base),
+    defaultKeys: isCourseOnly ? [] : yield* listDefaultKeys(keys, track, base, capabilities),
     unusableKinds: kinds.filter((kind) => !isUsable(kind)),
     hasSameRoute,
     canFinishRoute,

@@ -5,9 +5,9 @@ import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import { runTask, type Task } from '@/utils/task';
 import { getOutsideDataMs } from '@/workout/edits/outsideData';
-import { METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
+import { listUnstorableZeros } from '@/workout/store/metricAvailability';
 import { normalizeForStore, normalizeTimeZone } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout } from '@/workout/store/storeLoss';
 import { extractSummaryStats } from '@/workout/store/summarySeries';
@@ -31,18 +31,10 @@ export interface SaveReview extends WorkoutChanges {
 }
 
 /** Names what the store drops of `requested` without a `StoreLoss`. */
-function describeOmissions(
-  requested: WorkoutContent,
-  stored: WorkoutContent,
-  storeName: string,
-): string[] {
+function describeOmissions(requested: WorkoutContent, capabilities: StoreCapabilities): string[] {
+  const { storeName } = STORE_TEXTS[capabilities.platform];
   const outsideText = describeOutsideData(requested);
-  const zeroKinds = TOTAL_METRIC_KINDS.filter(
-    (kind) =>
-      requested.totals[kind] === 0 &&
-      !(kind in stored.totals) &&
-      !METRIC_DEFINITIONS[kind].isCarried,
-  );
+  const zeroKinds = listUnstorableZeros(requested, capabilities);
   return [
     outsideText !== null && `${outsideText} The copy leaves it out.`,
     zeroKinds.length > 0 &&
@@ -92,9 +84,7 @@ export async function reviewSave(
         )
       : null,
     warnings: [
-      ...changes.outputs.flatMap((output, index) =>
-        describeOmissions(output, outputs[index], storeName),
-      ),
+      ...changes.outputs.flatMap((output) => describeOmissions(output, store.capabilities)),
       ...describeLosses(losses, storeName, format),
       ...describeCopyGaps(store, changes),
     ],

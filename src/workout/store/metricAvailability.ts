@@ -1,7 +1,8 @@
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type { ActivityType } from '../model/activity';
-import type { MetricKind } from '../model/metric';
-import { METRIC_KINDS } from '../model/metrics';
+import type { MetricKind, TotalMetricKind } from '../model/metric';
+import { METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
+import type { WorkoutContent } from '../model/workout';
 import type { StoreCapabilities } from './healthStore';
 
 function isKindAllowed(kind: MetricKind, activityType: ActivityType): boolean {
@@ -27,6 +28,23 @@ export function listUnstorableKinds(
   return METRIC_KINDS.filter(
     (kind) =>
       isKindAllowed(kind, activityType) && !isKindEditable(kind, activityType, capabilities),
+  );
+}
+
+/** Returns the totals of 0 that the store drops, because it holds only their samples. */
+export function listUnstorableZeros(
+  { activityType, totals, series }: WorkoutContent,
+  capabilities: StoreCapabilities,
+): TotalMetricKind[] {
+  const hasOwnField = (kind: TotalMetricKind): boolean =>
+    capabilities.getMetricStorage(activityType, kind) === 'attribute' ||
+    Boolean(capabilities.workoutTotalKinds?.includes(kind));
+  return TOTAL_METRIC_KINDS.filter(
+    (kind) =>
+      totals[kind] === 0 &&
+      !series[kind] &&
+      isKindEditable(kind, activityType, capabilities) &&
+      !hasOwnField(kind),
   );
 }
 
