@@ -1,7 +1,8 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { getRecordingEndMs, moveEnd } from '@/workout/edits/moveEnd';
+import { extendWorkout, getRecordingEndMs, moveEnd } from '@/workout/edits/moveEnd';
+import { getFullRange } from '@/workout/edits/outsideData';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { spreadRoute } from '@/workout/edits/spreadRoute';
 import { stretchWorkout } from '@/workout/edits/stretchWorkout';
@@ -10,6 +11,16 @@ import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { ResizeCommand, ResizeMode } from '../commands/command';
 import type { DraftWorkout } from './draft';
+
+/** The athlete chose to cut or fit the whole recording, with any part after the workout's own end. */
+function* includeLateData(draft: DraftWorkout, command: ResizeCommand): Task<DraftWorkout> {
+  const { content } = draft;
+  const range = { startMs: content.startMs, endMs: getFullRange(content).endMs };
+  const isChoice = command.type !== 'pace' && command.mode !== 'keep';
+  return isChoice && range.endMs > content.endMs
+    ? { ...draft, content: yield* extendWorkout(content, range) }
+    : draft;
+}
 
 function getNewEndMs(content: WorkoutContent, command: ResizeCommand): number {
   const { startMs, endMs, totals } = content;
@@ -58,7 +69,7 @@ function* resizeContent(
 ): Task<WorkoutContent> {
   const { content, isRouteUntimed } = draft;
   const range = { startMs: content.startMs, endMs };
-  if (endMs === content.endMs && mode !== 'cut') return content;
+  if (endMs === content.endMs) return content;
   if (mode === 'fit') return yield* stretchWorkout(content, range);
   const recording = getRecording(draft);
   const resized = yield* mode === 'cut' ? trimWorkout(recording, range) : moveEnd(recording, endMs);
@@ -69,14 +80,15 @@ function* resizeContent(
 
 /** Applies a new end, duration or pace. Returns null for a pace without a distance. */
 export function* resizeDraft(
-  draft: DraftWorkout,
+  given: DraftWorkout,
   command: ResizeCommand,
 ): Task<DraftWorkout | null> {
+  if (command.mode === 'keep' && getOverrunMs(given, command) > 0) {
+    return yield* resizeDraft(given, { ...command, mode: 'fit' });
+  }
+  const draft = yield* includeLateData(given, command);
   const endMs = getNewEndMs(draft.content, command);
   if (endMs <= draft.content.startMs) return null;
-  if (command.mode === 'keep' && getOverrunMs(draft, command) > 0) {
-    return yield* resizeDraft(draft, { ...command, mode: 'fit' });
-  }
   const resized = yield* resizeContent(draft, endMs, command.mode);
   const offsetMs = getResizedRange(draft, command).startMs - resized.startMs;
   return {

@@ -16,7 +16,7 @@ import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
 import { extendWorkout } from './moveEnd';
-import { getFullRange } from './outsideData';
+import { clipOutsideData, getFullRange } from './outsideData';
 import { sliceWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
@@ -74,7 +74,7 @@ function* includeOutsideData(part: WorkoutContent, bounds: TimeRange): Task<Work
   const fullRange = getFullRange(part);
   return containsRange(part, fullRange)
     ? part
-    : yield* extendWorkout(part, clipRange(fullRange, bounds));
+    : clipOutsideData(yield* extendWorkout(part, clipRange(fullRange, bounds)));
 }
 
 /** Returns the two workouts in order of time, trimmed so that they do not overlap. */

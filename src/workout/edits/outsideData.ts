@@ -16,6 +16,15 @@ export function getFullRange(content: WorkoutContent): TimeRange {
   return { startMs: Math.min(startMs, content.startMs), endMs: Math.max(endMs, content.endMs) };
 }
 
+/** Returns `range` widened to the data beyond each of its bounds that is also a bound of `content`. */
+export function widenUnmovedBounds(range: TimeRange, content: WorkoutContent): TimeRange {
+  const { startMs, endMs } = getFullRange(content);
+  return {
+    startMs: range.startMs === content.startMs ? startMs : range.startMs,
+    endMs: range.endMs === content.endMs ? endMs : range.endMs,
+  };
+}
+
 /** Returns for how long the recording runs outside the workout's own times, or 0. */
 export function getOutsideDataMs(content: WorkoutContent): number {
   const { startMs, endMs } = getFullRange(content);

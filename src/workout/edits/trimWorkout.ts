@@ -21,6 +21,7 @@ import {
 import { prorateByTime, sliceSamples, sumSamples } from '../series/samples';
 import { updateDependents } from './dependents/updateDependents';
 import { keepLengthsWhole } from './lengths/cutLengths';
+import { widenUnmovedBounds } from './outsideData';
 
 /** Returns the fraction of an amount of `kind` over `whole` that its `part` gets. */
 type FractionGetter = (kind: TotalMetricKind, whole: TimeRange, part: TimeRange) => number;
@@ -70,7 +71,10 @@ function* addOutsideSamples(
   return isSameTotal(sum, total) ? total : total + clampValue(sum - total, 0, outsideSum);
 }
 
-/** Returns the part of `whole` in `range`, which may extend past it. */
+/**
+ * Returns the part of `whole` in `range`, which may extend past it. What was recorded beyond a bound
+ * that does not move stays there, so that the athlete can still extend the workout to it.
+ */
 export function* sliceWorkout(
   whole: WorkoutContent,
   { startMs, endMs }: TimeRange,
@@ -83,15 +87,20 @@ export function* sliceWorkout(
   const curves = yield* createTotalCurves(content);
   const getFraction = createFractionGetter(content, curves, rule);
   const totals = getTotalsInRange(curves, range, rule);
+  const dataRange = widenUnmovedBounds(range, content);
 
   let sliced = content;
   for (const { kind, samples } of Object.values(content.series)) {
     const getPartValue = (sample: MetricSample, part: TimeRange): number =>
       isSeriesKind(kind) ? sample.value : sample.value * getFraction(kind, sample, part);
-    const slice = sliceSamples(samples, range, getPartValue, endMs >= content.endMs);
+    const slice = sliceSamples(samples, dataRange, getPartValue, endMs >= content.endMs);
     sliced = setSamples(sliced, kind, slice);
     if (isSeriesKind(kind) || slice.length === 0 || containsRange(content, range)) continue;
-    totals[kind] = yield* addOutsideSamples(totals[kind] ?? 0, slice, content);
+    totals[kind] = yield* addOutsideSamples(
+      totals[kind] ?? 0,
+      sliceSamples(slice, range, prorateByTime, true),
+      content,
+    );
   }
   return yield* updateDependents(whole, {
     ...sliced,
@@ -99,11 +108,11 @@ export function* sliceWorkout(
     totals,
     pauses: clipRanges(content.pauses, range),
     laps: sliceLaps(content.laps, range, getFraction),
-    route: sliceRoute(content.route, range),
+    route: sliceRoute(content.route, dataRange),
   });
 }
 
-/** Returns `content` with `range` as its start and end, and without all that lies outside it. */
+/** Returns `content` with `range` as its start and end. A total that nothing divides stays. */
 export function trimWorkout(content: WorkoutContent, range: TimeRange): Task<WorkoutContent> {
   return sliceWorkout(content, range, 'keep');
 }
