@@ -136,7 +136,33 @@ describe.each(STORES)('on $platform', (capabilities) => {
     await enterTexts(controller, { pace: '3:21' });
 
     expect(getView(controller).errors).toEqual({
-      'cadence.max': 'Your changes raised this above 250 spm. Enter a lower maximum.',
+      'cadence.max': 'This is now above 250 spm. Enter a lower maximum.',
+    });
+  });
+});
+
+describe('the stride length of a Watch run', () => {
+  const openWatchRun = async () => openRecord(await readSeedRecord(buildSourceSeed('watch', 2)));
+
+  it('blocks Save when a distance lowers it below its range', async () => {
+    const controller = await openWatchRun();
+
+    await enterTexts(controller, { distance: '0.2' });
+
+    expect(getView(controller).errors).toEqual({
+      'strideLength.avg': 'This is now below 0.2 m. Check the distance and steps.',
+    });
+  });
+
+  it('keeps a typed maximum, with an error, when a reset raises the average above it', async () => {
+    const controller = await openWatchRun();
+    await enterTexts(controller, { distance: '1.5', 'strideLength.max': '1.1' });
+
+    await controller.resetField('distance');
+
+    expect(getView(controller).fields).toMatchObject({
+      distance: { text: '2' },
+      'strideLength.max': { text: '1.1', error: 'The average can’t be above the maximum.' },
     });
   });
 });

@@ -1,4 +1,5 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { changeActivity, removeMetric } from '@/workout/edits/changeActivity';
 import { setStats } from '@/workout/edits/setStats';
@@ -11,7 +12,7 @@ import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps, isKindTransferable } from '@/workout/store/metricAvailability';
 import type { DraftWorkout } from '../draft/draft';
 import { resizeDraft } from '../draft/resizeDraft';
-import type { FieldCommand, MetricCommand } from './command';
+import type { FieldCommand, MetricCommand, StatsCommand } from './command';
 
 /**
  * Where the store holds cadence as steps, the two are one value. Returns the other of them if
@@ -31,18 +32,34 @@ function getOverriddenKind(
     : null;
 }
 
+function* applyStatsCommand(
+  draft: DraftWorkout,
+  { kind, stats: typedStats, isRecordingRemoved }: StatsCommand,
+): Task<DraftWorkout> {
+  const stats = { ...draft.unscalableStats[kind], ...typedStats };
+  const content = isRecordingRemoved ? setSamples(draft.content, kind, []) : draft.content;
+  const edited = yield* setStats(content, kind, stats);
+  return {
+    ...draft,
+    content: edited ?? content,
+    unscalableStats: setEntry(draft.unscalableStats, kind, edited ? null : stats),
+  };
+}
+
 function* applyMetricCommand(
-  content: WorkoutContent,
+  draft: DraftWorkout,
   command: MetricCommand,
   capabilities: StoreCapabilities,
-): Task<WorkoutContent | null> {
-  if (!isKindTransferable(command.kind, command.activityType, content.activityType, capabilities))
-    return content;
-  const overriddenKind = getOverriddenKind(content, command, capabilities);
-  const base = overriddenKind ? yield* removeMetric(content, overriddenKind) : content;
-  if (command.type === 'total') return yield* setTotal(base, command.kind, command.total);
-  const { kind, stats, isRecordingRemoved } = command;
-  return yield* setStats(isRecordingRemoved ? setSamples(base, kind, []) : base, kind, stats);
+): Task<DraftWorkout> {
+  const { activityType } = draft.content;
+  if (!isKindTransferable(command.kind, command.activityType, activityType, capabilities))
+    return draft;
+  const overriddenKind = getOverriddenKind(draft.content, command, capabilities);
+  const content = overriddenKind
+    ? yield* removeMetric(draft.content, overriddenKind)
+    : draft.content;
+  if (command.type === 'stats') return yield* applyStatsCommand({ ...draft, content }, command);
+  return { ...draft, content: yield* setTotal(content, command.kind, command.total) };
 }
 
 export function* applyFieldCommand(
@@ -74,9 +91,7 @@ export function* applyFieldCommand(
     case 'pace':
       return yield* resizeDraft(draft, command);
     case 'total':
-    case 'stats': {
-      const edited = yield* applyMetricCommand(content, command, capabilities);
-      return edited && { ...draft, content: edited };
-    }
+    case 'stats':
+      return yield* applyMetricCommand(draft, command, capabilities);
   }
 }

@@ -31,15 +31,16 @@ export type ResizeCommand =
   | { type: 'duration'; activeMs: number; mode: ResizeMode }
   | { type: 'pace'; speed: number; mode: 'fit' };
 
+export interface StatsCommand {
+  type: 'stats';
+  kind: SeriesMetricKind;
+  stats: Partial<SummaryStats>;
+  isRecordingRemoved?: boolean;
+}
+
 /** `activityType` is the one for which the value was typed, and decides what it means. */
 export type MetricCommand = { activityType: ActivityType } & (
-  | { type: 'total'; kind: TotalMetricKind; total: number | null }
-  | {
-      type: 'stats';
-      kind: SeriesMetricKind;
-      stats: Partial<SummaryStats>;
-      isRecordingRemoved?: boolean;
-    }
+  { type: 'total'; kind: TotalMetricKind; total: number | null } | StatsCommand
 );
 
 /** Sets one field. */

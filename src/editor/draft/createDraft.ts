@@ -22,6 +22,7 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
       timeZone,
     },
     recordedStats: {},
+    unscalableStats: {},
     routeOrigin: 'none',
     isRouteUntimed: false,
     defaultEndMs: endMs,
@@ -50,6 +51,7 @@ export function* createDraft(
   return {
     content,
     recordedStats: yield* computeRecordedStats(content),
+    unscalableStats: {},
     routeOrigin: content.route.length > 0 ? 'original' : 'none',
     isRouteUntimed: false,
     defaultEndMs: null,

@@ -1,4 +1,4 @@
-import type { SeriesMetricKind, SeriesStats } from '@/workout/model/metric';
+import type { SeriesMetricKind, SeriesStats, SummaryStats } from '@/workout/model/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 
 export type RouteOrigin = 'original' | 'gpx' | 'none';
@@ -8,6 +8,8 @@ export interface DraftWorkout {
   content: WorkoutContent;
   /** The statistics of `content.series`, cached so that a keystroke walks no samples. */
   recordedStats: Partial<Record<SeriesMetricKind, SeriesStats>>;
+  /** Typed values to which a recording cannot be rescaled. They show with an error, and block Save. */
+  unscalableStats: Partial<Record<SeriesMetricKind, Partial<SummaryStats>>>;
   routeOrigin: RouteOrigin;
   /** True when the route's times were generated, so it follows each change of the duration. */
   isRouteUntimed: boolean;

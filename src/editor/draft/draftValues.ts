@@ -18,7 +18,7 @@ export interface DraftValues
 
 /** Returns the value of every field, hidden ones included. */
 export function getDraftValues(
-  { content, recordedStats }: DraftWorkout,
+  { content, recordedStats, unscalableStats }: DraftWorkout,
   capabilities: StoreCapabilities,
 ): DraftValues {
   const { activityType, startMs, endMs, timeZone, effortScore, summaryStats } = content;
@@ -35,7 +35,7 @@ export function getDraftValues(
   } as DraftValues;
   for (const kind of TOTAL_METRIC_KINDS) values[kind] = content.totals[kind] ?? null;
   for (const kind of SERIES_METRIC_KINDS) {
-    const recorded = recordedStats[kind];
+    const recorded = recordedStats[kind] && { ...recordedStats[kind], ...unscalableStats[kind] };
     values[`${kind}.avg`] =
       recorded?.avg ??
       getImpliedAverage(content, kind, capabilities) ??

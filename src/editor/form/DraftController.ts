@@ -143,10 +143,7 @@ export class DraftController {
         activityType,
       };
       const history = await this.setCommands(insertCommand(this.state.history, command));
-      this.setState({
-        history,
-        unscalableKinds: this.state.unscalableKinds.filter((other) => other !== kind),
-      });
+      this.setState({ history });
       await this.applyTexts(getStatFieldIds(kind));
     });
   }
@@ -214,12 +211,10 @@ export class DraftController {
     if (selected) this.setState(replaceHistory(this.state, selected, this.context));
   }
 
-  private tryCommands(commands: readonly DraftCommand[]): Promise<DraftHistory | null> {
-    return this.run(addVersion(this.state.history, commands, this.context.capabilities));
-  }
-
   private async setCommands(commands: readonly DraftCommand[]): Promise<DraftHistory> {
-    const history = await this.tryCommands(commands);
+    const history = await this.run(
+      addVersion(this.state.history, commands, this.context.capabilities),
+    );
     if (!history)
       throw new Error(
         `commands (${commands.map(({ type }) => type).join(', ')}) cannot be applied`,
@@ -249,8 +244,7 @@ export class DraftController {
     const { history } = this.state;
     if (resetField) return this.setCommands(listCommandsWithout(history.commands, resetField));
     if ('mode' in command) return this.resize(command);
-    const commands = insertCommand(history, command);
-    return command.type === 'stats' ? this.tryCommands(commands) : this.setCommands(commands);
+    return this.setCommands(insertCommand(history, command));
   }
 
   /** Resolves false if a prompt was canceled, which discards the text that caused it. */
@@ -258,16 +252,12 @@ export class DraftController {
     for (const fieldId of fieldIds) {
       const textEdit = createTextEdit(fieldId, this.state, this.context);
       if (!textEdit) continue;
-      const { command, texts } = textEdit;
       const history = await this.applyTextEdit(textEdit);
-      if (history) {
-        this.setState(markTextsApplied(this.state, history, texts));
-      } else if (command.type === 'stats') {
-        this.setState({ unscalableKinds: [...this.state.unscalableKinds, command.kind] });
-      } else {
+      if (!history) {
         this.setState(clearPendingTexts(this.state, [fieldId]));
         return false;
       }
+      this.setState(markTextsApplied(this.state, history, textEdit.texts));
     }
     return true;
   }

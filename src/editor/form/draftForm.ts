@@ -21,7 +21,8 @@ export type FormErrorCode =
   | 'notWholeNumber'
   | 'notPace'
   | 'outOfRange'
-  | 'pushedOutOfRange'
+  | 'pushedAboveRange'
+  | 'pushedBelowRange'
   | 'noDuration'
   | 'zeroSpeed'
   | 'tooShort'
@@ -47,8 +48,6 @@ export interface DraftForm {
   pendingEndMs: number | null;
   /** Text that is shown as it was typed for as long as its field has this value. */
   appliedTexts: Partial<Record<FieldId, { text: string; value: number | null }>>;
-  /** Recorded series that no curve fits to their pending values. */
-  unscalableKinds: readonly SeriesMetricKind[];
 }
 
 export interface FormContext {

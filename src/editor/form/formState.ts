@@ -11,7 +11,6 @@ import {
   getDurationFieldIds,
   getEditorField,
   getFieldUnitLabel,
-  getStatFieldIds,
   isFieldVisible,
 } from './fields';
 import { getAppliedText } from './fieldText';
@@ -22,7 +21,6 @@ export function createForm(draft: DraftWorkout, capabilities: StoreCapabilities)
     pendingTexts: {},
     pendingEndMs: null,
     appliedTexts: {},
-    unscalableKinds: [],
   };
 }
 
@@ -41,9 +39,6 @@ export function clearPendingTexts(form: DraftForm, fieldIds: readonly FieldId[])
     ...form,
     pendingTexts,
     pendingEndMs: fieldIds.includes('duration') ? null : form.pendingEndMs,
-    unscalableKinds: form.unscalableKinds.filter(
-      (kind) => !getStatFieldIds(kind).some((fieldId) => fieldIds.includes(fieldId)),
-    ),
   };
 }
 

@@ -16,7 +16,7 @@ import type {
   FormErrorCode,
   FormErrors,
 } from './draftForm';
-import { FIELD_IDS, isFieldVisible } from './fields';
+import { FIELD_IDS, getStatFieldIds, isFieldVisible } from './fields';
 import { exceedsLimit } from './fieldText';
 import type { FormPreview } from './previewForm';
 import { validateStats } from './validateStats';
@@ -81,10 +81,10 @@ function validateDerivedRates(
   }
   if (Object.keys(errors).length > 0) return errors;
   for (const kind of SERIES_METRIC_KINDS) {
-    const fieldId = `${kind}.max` as const;
-    checkField(fieldId, 'pushedOutOfRange', (checked) =>
-      exceedsLimit(checked[fieldId], METRIC_DEFINITIONS[kind].max),
-    );
+    const { min, max } = METRIC_DEFINITIONS[kind];
+    const [avgId, maxId] = getStatFieldIds(kind);
+    checkField(avgId, 'pushedBelowRange', (checked) => exceedsLimit(min, checked[avgId] ?? min));
+    checkField(maxId, 'pushedAboveRange', (checked) => exceedsLimit(checked[maxId], max));
   }
   return errors;
 }

@@ -9,7 +9,7 @@ import type { FormPreview } from './previewForm';
 /** Checks the average and the maximum of `kind` against each other and against the recording. */
 export function validateStats(
   kind: SeriesMetricKind,
-  { history: { draft, base }, unscalableKinds }: DraftForm,
+  { history: { draft, base } }: DraftForm,
   { values, typedFieldIds, textErrors }: FormPreview,
 ): FormErrors {
   const avgId = `${kind}.avg` as const;
@@ -22,15 +22,17 @@ export function validateStats(
   const isRecorded = kind in draft.recordedStats;
   const storedValues = getCurrentValues(base);
   const isAsStored = avg === storedValues[avgId] && max === storedValues[maxId];
-  if ((isRecorded || isAsStored) && !isAvgTyped && !isMaxTyped) return {};
+  const unscalableStats = isRecorded ? draft.unscalableStats[kind] : undefined;
+  if ((isRecorded || isAsStored) && !isAvgTyped && !isMaxTyped && !unscalableStats) return {};
 
   if (avg === null || max === null) {
     if (isRecorded) return { [avg === null ? avgId : maxId]: 'emptyRecording' };
     return max === null ? {} : { [avgId]: 'maxWithoutAvg' };
   }
-  const invalidFieldId = isAvgTyped ? avgId : maxId;
+  const invalidFieldId = isAvgTyped || unscalableStats?.avg ? avgId : maxId;
   if (exceedsLimit(avg, max)) return { [invalidFieldId]: 'avgAboveMax' };
-  if (unscalableKinds.includes(kind)) return { [invalidFieldId]: 'unscalableRecording' };
+  if (unscalableStats && !isAvgTyped && !isMaxTyped)
+    return { [invalidFieldId]: 'unscalableRecording' };
   if (isRecorded || canGenerateSeries(kind, { avg, max })) return {};
   return { [invalidFieldId]: 'maxTooHigh' };
 }

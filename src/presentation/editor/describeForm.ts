@@ -1,5 +1,11 @@
 import type { EditorField } from '@/editor/commands/command';
-import type { DraftForm, FieldId, FieldValues, FormContext } from '@/editor/form/draftForm';
+import type {
+  DraftForm,
+  FieldId,
+  FieldValues,
+  FormContext,
+  FormErrorCode,
+} from '@/editor/form/draftForm';
 import { FIELD_IDS, getEditorField, getFieldUnitLabel, isFieldVisible } from '@/editor/form/fields';
 import { formatFieldValue, getAppliedText, isTimeField } from '@/editor/form/fieldText';
 import { previewForm } from '@/editor/form/previewForm';
@@ -15,6 +21,13 @@ import { joinWithDots } from '../format/textFormat';
 import { getFieldLabel } from './editorTexts';
 import { describeFormError } from './formErrorTexts';
 import { formatResetText, type ResetText } from './resetTexts';
+
+const RECORDING_ERROR_CODES: readonly FormErrorCode[] = [
+  'emptyRecording',
+  'unscalableRecording',
+  'pushedAboveRange',
+  'pushedBelowRange',
+];
 
 export interface FieldView {
   id: FieldId;
@@ -112,8 +125,7 @@ export function describeForm(form: DraftForm, context: FormContext): FormView {
     if (!isFieldVisible(id, values, activityType, capabilities)) continue;
     const code = errorCodes[id];
     if (code) errors[id] = describeFormError(code, id, activityType, format);
-    const isRecordingError =
-      code === 'emptyRecording' || code === 'unscalableRecording' || code === 'pushedOutOfRange';
+    const isRecordingError = code !== undefined && RECORDING_ERROR_CODES.includes(code);
     fields[id] = {
       ...describeField(id, values, form, format),
       error: errors[id],

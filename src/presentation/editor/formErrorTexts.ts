@@ -11,14 +11,19 @@ import { getInputErrorTexts } from '../format/inputErrors';
 import { joinMeasurement } from '../format/metricFormat';
 
 /** The limits are rounded inward, so that each of them is accepted when it is typed. */
-function describeRange(kind: SampledMetricKind, unit: DisplayUnit, format: DisplayFormat): string {
+function formatLimits(
+  kind: SampledMetricKind,
+  unit: DisplayUnit,
+  format: DisplayFormat,
+): { minText: string; maxText: string } {
   const { min, max } = METRIC_DEFINITIONS[kind];
   const scale = 10 ** unit.fractionDigits;
   const formatLimit = (limit: number, round: (value: number) => number): string =>
     formatInputDecimal(round((limit / unit.factor) * scale) / scale, unit.fractionDigits, format);
-  const minText = formatLimit(min - COMPARISON_TOLERANCE, Math.ceil);
-  const maxText = formatLimit(max + COMPARISON_TOLERANCE, Math.floor);
-  return `Enter ${minText} to ${joinMeasurement({ value: maxText, unit: unit.label })}.`;
+  return {
+    minText: formatLimit(min - COMPARISON_TOLERANCE, Math.ceil),
+    maxText: formatLimit(max + COMPARISON_TOLERANCE, Math.floor),
+  };
 }
 
 export function describeFormError(
@@ -29,20 +34,15 @@ export function describeFormError(
 ): string {
   const kind = fieldId === 'duration' ? 'speed' : getFieldKind(fieldId);
   const unit = getDisplayUnit(kind, activityType, format.units);
-  const maxText = joinMeasurement({
-    value: formatInputDecimal(
-      METRIC_DEFINITIONS[kind].max / unit.factor,
-      unit.fractionDigits,
-      format,
-    ),
-    unit: unit.label,
-  });
+  const { minText, maxText } = formatLimits(kind, unit, format);
+  const addUnit = (value: string): string => joinMeasurement({ value, unit: unit.label });
   const messagesByCode: Record<FormErrorCode, string> = {
     ...getInputErrorTexts(format),
     notWholeNumber: 'Enter a whole number, with digits only.',
     notPace: 'Enter a pace like 5:30.',
-    outOfRange: describeRange(kind, unit, format),
-    pushedOutOfRange: `Your changes raised this above ${maxText}. Enter a lower maximum.`,
+    outOfRange: `Enter ${minText} to ${addUnit(maxText)}.`,
+    pushedAboveRange: `This is now above ${addUnit(maxText)}. Enter a lower maximum.`,
+    pushedBelowRange: `This is now below ${addUnit(minText)}. Check the distance and steps.`,
     noDuration: 'Enter a duration, like 52:18 or 1:05:30.',
     zeroSpeed: 'Enter a speed above 0.',
     tooShort: 'That makes the workout shorter than a second.',
@@ -50,7 +50,7 @@ export function describeFormError(
     endBeforeStart: 'The end must be after the start.',
     endInFuture: 'A workout can’t end in the future.',
     overlapsSecondPart: 'This part can’t overlap the second part.',
-    tooFast: `That’s faster than ${maxText}. Check the distance and duration.`,
+    tooFast: `That’s faster than ${addUnit(maxText)}. Check the distance and duration.`,
     tooManySteps: `That’s over ${METRIC_DEFINITIONS.cadence.max} steps a minute. Check the steps and duration.`,
     emptyRecording: 'This was recorded, so it needs a value.',
     unscalableRecording: 'The recording can’t be adjusted to these values.',
