@@ -28,6 +28,23 @@ import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
 const STORES = [IOS_CAPABILITIES, ANDROID_CAPABILITIES];
 
 describe.each(STORES)('on $platform', (capabilities) => {
+  it.each(['watch', 'syncApp', 'routeOnly', 'movingTime', 'poolLengths', 'totalAndMinutes'])(
+    'an unedited %s workout lists no change',
+    async (sourceStyle) => {
+      const original = await readSeedRecord(buildSourceSeed(sourceStyle, 2), capabilities);
+      const changes = { outputs: [original.content], originals: [original] };
+
+      const { diff } = await reviewSave(
+        new InMemoryHealthStore({ capabilities }),
+        changes,
+        METRIC_FORMAT,
+        skipYield,
+      );
+
+      expect(diff.changes).toEqual([]);
+    },
+  );
+
   it('a trim of idle time keeps a distance that has only a total', async () => {
     const controller = await openDraft(
       buildContent({ ...buildRange(0, 4640), totals: { distance: 5600 } }),

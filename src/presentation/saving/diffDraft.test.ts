@@ -1,9 +1,10 @@
 import { completeTask } from '@/utils/task';
 import { setTotal } from '@/workout/edits/setTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
+import { stretchWorkout } from '@/workout/edits/stretchWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { buildRecordedRun } from '@test/builders/workouts';
+import { buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { diffDraft } from './diffDraft';
 
 const RUN = buildRecordedRun();
@@ -62,6 +63,18 @@ describe('diffDraft', () => {
 
     expect(changes).toEqual([{ label, before: 'as recorded', after: 'changed' }]);
     expect(keptNames).not.toContain('2 laps');
+  });
+
+  it('does not name stretched laps and pauses as kept', () => {
+    const { keptNames } = diffRun(completeTask(stretchWorkout(RUN, buildRange(0, 2700))));
+
+    expect(keptNames).toEqual(['heart rate', 'distance', 'energy', 'steps', 'route']);
+  });
+
+  it('does not name samples as kept when their total changes', () => {
+    const { keptNames } = diffRun({ totals: { ...RUN.totals, energy: 800 } });
+
+    expect(keptNames).not.toContain('energy');
   });
 
   it('does not name scaled samples as kept', () => {

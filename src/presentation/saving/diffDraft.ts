@@ -1,19 +1,12 @@
 import type { DisplayFormat } from '@/types/settings';
-import { forEachInBatches } from '@/utils/batches';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { isPoolLength } from '@/workout/model/laps';
-import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
-import {
-  PRIMARY_SERIES_KINDS,
-  SAMPLED_METRIC_KINDS,
-  TOTAL_METRIC_KINDS,
-} from '@/workout/model/metrics';
-import type { RoutePoint } from '@/workout/model/route';
+import type { MetricKind } from '@/workout/model/metric';
+import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isEffortEstimated } from '@/workout/model/workoutParts';
-import { isTotalSample } from '@/workout/series/contentSeries';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
@@ -25,31 +18,18 @@ import {
   type Measurement,
 } from '../format/metricFormat';
 import { formatPoolLength } from '../format/poolFormat';
-import { formatCount, getPartName } from '../format/textFormat';
+import { getPartName } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
-
-const ABSENT_TEXT = 'none';
-/** Each stretch rounds the times to milliseconds. */
-const LAP_TIME_TOLERANCE_MS = 10;
-
-interface StatChange {
-  label: string;
-  before: string;
-  after: string;
-}
-
-export interface DraftDiff {
-  changes: StatChange[];
-  /** The recorded parts whose values are the same, though their times may have moved. */
-  keptNames: string[];
-}
+import {
+  ABSENT_TEXT,
+  countLaps,
+  diffRecording,
+  type DraftDiff,
+  type StatChange,
+} from './diffRecording';
 
 /** Every workout has the same stats in the same order. An absent one has no measurement. */
 type LabelledStat = [label: string, measurement: Measurement | null];
-
-function countLaps({ laps }: WorkoutContent): number {
-  return laps.filter(({ kind }) => kind === 'lap').length;
-}
 
 function* listStats(content: WorkoutContent, format: DisplayFormat): Task<LabelledStat[]> {
   const { activityType, startMs, timeZone, totals, pauses, route } = content;
@@ -95,66 +75,6 @@ function compareStat([, before]: LabelledStat, [label, after]: LabelledStat): St
   return [{ label, before: isUnitShared ? before.value : beforeText, after: afterText }];
 }
 
-function* hasSameField<Item>(
-  before: readonly Item[],
-  after: readonly Item[],
-  field: keyof Item,
-): Task<boolean> {
-  if (before.length !== after.length) return false;
-  let isSame = true;
-  const compareItem = (item: Item, index: number): void => {
-    isSame &&= item[field] === after[index][field];
-  };
-  yield* forEachInBatches(before, compareItem);
-  return isSame;
-}
-
-/** Describes an edit of the route that leaves its point count as it was. */
-function* compareRoutePoints(
-  before: readonly RoutePoint[],
-  after: readonly RoutePoint[],
-): Task<StatChange | null> {
-  const isSame = (field: keyof RoutePoint): Task<boolean> => hasSameField(before, after, field);
-  if (!(yield* isSame('lat')) || !(yield* isSame('lon'))) {
-    return { label: 'Route', before: 'as recorded', after: 'changed' };
-  }
-  if (yield* isSame('altM')) return null;
-  return before.some((point) => point.altM !== null)
-    ? { label: 'Route altitudes', before: 'as recorded', after: 'changed' }
-    : { label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' };
-}
-
-/** Describes an edit of the laps that leaves their count as it was. Shifting or stretching is none. */
-function* compareLaps(before: WorkoutContent, after: WorkoutContent): Task<StatChange[]> {
-  const timeFactor = (after.endMs - after.startMs) / (before.endMs - before.startMs);
-  const hasOffsetsScaledBy = (factor: number): boolean =>
-    before.laps.every(
-      ({ endMs }, index) =>
-        Math.abs(after.startMs + (endMs - before.startMs) * factor - after.laps[index].endMs) <=
-        LAP_TIME_TOLERANCE_MS,
-    );
-  const labels = [
-    ![1, timeFactor].some(hasOffsetsScaledBy) && 'Lap times',
-    !(yield* hasSameField(before.laps, after.laps, 'distanceM')) && 'Lap distances',
-    !(yield* hasSameField(before.laps, after.laps, 'stroke')) && 'Stroke styles',
-  ];
-  return labels.flatMap((label) =>
-    label ? { label, before: 'as recorded', after: 'changed' } : [],
-  );
-}
-
-function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<SampledMetricKind[]> {
-  const keptKinds: SampledMetricKind[] = [];
-  for (const kind of SAMPLED_METRIC_KINDS) {
-    const [recorded, saved] = [before.series[kind], after.series[kind]];
-    if (!recorded || !saved || (recorded.isManual && isTotalSample(recorded, before))) continue;
-    if (yield* hasSameField(recorded.samples, saved.samples, 'value')) {
-      keptKinds.push(kind);
-    }
-  }
-  return keptKinds;
-}
-
 /** Returns what the athlete will see differ between two workouts, and what stays as recorded. */
 export function* diffDraft(
   before: WorkoutContent,
@@ -172,25 +92,6 @@ export function* diffDraft(
       after: `${score}, as your rating`,
     });
   }
-  const keptNames = (yield* listKeptKinds(before, after)).map(getPartName);
-  const hasSameCount = (field: 'route' | 'pauses' | 'laps'): boolean =>
-    after[field].length > 0 && after[field].length === before[field].length;
-
-  if (hasSameCount('route')) {
-    const routeChange = yield* compareRoutePoints(before.route, after.route);
-    if (routeChange) changes.push(routeChange);
-    else keptNames.push('route');
-  }
-  if (hasSameCount('pauses')) keptNames.push(formatCount(after.pauses.length, 'pause', format));
-  const lapChanges = hasSameCount('laps') ? yield* compareLaps(before, after) : [];
-  changes.push(...lapChanges);
-  if (
-    hasSameCount('laps') &&
-    lapChanges.length === 0 &&
-    before.totals.distance === after.totals.distance &&
-    countLaps(after) > 0
-  ) {
-    keptNames.push(formatCount(countLaps(after), 'lap', format));
-  }
-  return { changes, keptNames };
+  const recordingDiff = yield* diffRecording(before, after, format);
+  return { ...recordingDiff, changes: [...changes, ...recordingDiff.changes] };
 }

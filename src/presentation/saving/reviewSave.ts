@@ -16,7 +16,8 @@ import { formatPartNames } from '../format/textFormat';
 import { describeLosses, isOriginalAffected } from '../store/describeLosses';
 import { STORE_TEXTS } from '../store/storeTexts';
 import { describeCopyGaps, listUncopiedNames } from './copyGaps';
-import { diffDraft, type DraftDiff } from './diffDraft';
+import { diffDraft } from './diffDraft';
+import type { DraftDiff } from './diffRecording';
 
 /** All that the save sheet shows. Its `outputs` are normalized. */
 export interface SaveReview extends WorkoutChanges {
@@ -48,9 +49,14 @@ function* diffWithOriginal(
   capabilities: StoreCapabilities,
   format: DisplayFormat,
 ): Task<DraftDiff> {
-  // The same zone in the store's notation is not a change.
+  // The same zone and laps in the store's notation are not a change.
   const timeZone = normalizeTimeZone(content, capabilities);
-  return yield* diffDraft({ ...content, timeZone }, yield* extractSummaryStats(output), format);
+  const { laps } = capabilities.normalizeFields(content).content;
+  return yield* diffDraft(
+    { ...content, timeZone, laps },
+    yield* extractSummaryStats(output),
+    format,
+  );
 }
 
 export async function reviewSave(

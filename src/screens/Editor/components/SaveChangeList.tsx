@@ -9,7 +9,7 @@ import RowGroup from '@/components/common/RowGroup';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { formatWordList } from '@/presentation/format/textFormat';
-import type { DraftDiff } from '@/presentation/saving/diffDraft';
+import type { DraftDiff } from '@/presentation/saving/diffRecording';
 
 /** More rows would push the warnings and the save mode out of view. */
 const MAX_ROW_COUNT = 5;

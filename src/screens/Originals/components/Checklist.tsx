@@ -39,7 +39,7 @@ const Checklist: React.FC<ChecklistProps> = ({ rows, initialKey, onDone }) => {
   const shownRows = rows.filter((row, index) => index < rowCount || row === selectedRow);
   const introText =
     rows.length > 1
-      ? `Your fixed copies are saved. Only ${appName} can delete another app’s workout, so these are yours to remove.`
+      ? `Your fixes are saved. Only ${appName} can delete another app’s workout, so these are yours to remove.`
       : `Your fixed copy is saved. Only ${appName} can delete another app’s workout, so this one is yours to remove.`;
 
   return (

@@ -88,7 +88,7 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({ request, result, on
       {hasSavedWorkout && (
         <AppText variant="small" color="secondary">
           {isVerified && 'Lapwright already counts it once. '}
-          {`Until the other one is removed, totals in ${storeName} and other apps may use that one, or both.`}
+          {`While both versions exist, totals in ${storeName} and other apps may use either, or both.`}
         </AppText>
       )}
       {deleteError && <ErrorDetails error={deleteError} />}
