@@ -1,13 +1,15 @@
 import { createSelectionItem, type SelectionAction } from '@/batchJob/batchItem';
 import { BatchRunner } from '@/batchJob/BatchRunner';
+import type { BatchServices } from '@/batchJob/batchServices';
 import type { ImportItem } from '@/batchJob/import/importItem';
 import { reviewCandidates } from '@/batchJob/import/reviewCandidates';
 import { createImportItem, isSelected } from '@/batchJob/import/reviewSelection';
 import { keepImportFiles, scanImport } from '@/batchJob/import/scanImport';
 import { planUndo } from '@/batchJob/planUndo';
 import { createWorkoutLabel } from '@/batchJob/workoutLabel';
-import { createHistoryServices } from '@/history/createHistoryServices';
+import { createHistoryServices, type HistoryServices } from '@/history/createHistoryServices';
 import { createOwnSummary } from '@/saveJob/ownWorkouts';
+import type { StoreServices } from '@/saveJob/saveServices';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { MemoryBatchFiles } from '@dev/fakes/MemoryBatchFiles';
@@ -24,10 +26,10 @@ export function buildBatchDevice(healthStore?: HealthStore) {
   };
 }
 
-export type BatchDevice = ReturnType<typeof buildBatchDevice>;
-
 /** Returns the services of one launch of the app on `device`. */
-export function launchBatchServices(device: BatchDevice) {
+export function launchBatchServices(
+  device: Omit<BatchServices, keyof HistoryServices> & StoreServices,
+) {
   const services = { ...device, ...createHistoryServices(device) };
   return { ...services, batchRunner: new BatchRunner(services) };
 }

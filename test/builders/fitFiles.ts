@@ -86,6 +86,7 @@ const PROFILE = {
       verticalOscillationMm: [39, Uint16, 10],
       stanceTimeMs: [41, Uint16, 10],
       fractionalCadence: [53, Uint8, 128],
+      enhancedAltitudePlus500M: [78, Uint32, 5],
       stepLengthMm: [85, Uint16, 10],
     },
   },
