@@ -42,7 +42,7 @@ test('import review', async ({ page }) => {
 });
 
 test('import of several files', async ({ page }) => {
-  await pickFiles(page, 'All the GPX files');
+  await pickFiles(page, 'All the GPX files', 'empty');
   await captureWhenShown(page, /^Missing from/, 'archive-files');
   await clickButton(page, /^2 need details/);
   await clickButton(page, 'Add activity, date and duration');

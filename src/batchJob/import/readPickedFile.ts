@@ -15,13 +15,15 @@ export interface PickedFile {
   keepFile(): Promise<ImportFiles>;
 }
 
-/** Resolves the one workout file of a ZIP. Photos and the like do not count as other files. */
+/** Resolves the one workout file of a ZIP. Null if it has more, or a file that could list or hold more. */
 async function findOnlyEntry(
   fileName: string,
   reader: ArchiveReader,
 ): Promise<ArchiveEntry | null> {
   const entries: ArchiveEntry[] = [];
-  await new ZipLister(reader).listZip(fileName, '', (entry) => entries.push(entry));
+  await new ZipLister(reader).listZip(fileName, '', (entry) => {
+    if (isWorkoutFile(entry) || /\.(csv|xml|zip)$/i.test(entry.path)) entries.push(entry);
+  });
   return entries.length === 1 && isWorkoutFile(entries[0]) ? entries[0] : null;
 }
 

@@ -124,7 +124,7 @@ export function describeGroup(
       return {
         label: `${countText} couldn’t be read`,
         summary: 'See which, and why',
-        title: 'Couldn’t be read',
+        title: 'Unreadable',
         explanation:
           'These are skipped. Where a part could be read, select it to import that much.',
       };

@@ -9,6 +9,7 @@ import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
 import { createAbortableYield, runTask } from '@/utils/task';
 import { throttleProgress } from '@/utils/throttleProgress';
 import { getStoreErrorCode, type HealthStoreErrorCode } from '@/workout/store/healthStoreError';
+import { useMayHideWorkouts } from './useMayHideWorkouts';
 
 type ValuesById = ReadonlyMap<number, EnteredValues>;
 
@@ -32,6 +33,7 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
   const services = useServices();
   const { accessStatus } = useAccess();
   const isBatchInProgress = useIsBatchInProgress();
+  const mayHideWorkouts = useMayHideWorkouts();
   const [retryCount, setRetryCount] = useState(0);
   const [valuesById, setValuesById] = useState<ValuesById>(new Map());
   const [fraction, setFraction] = useState(0);
@@ -40,6 +42,7 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
   const storeKey = [
     accessStatus?.state,
     accessStatus?.isHistoryLimited,
+    mayHideWorkouts,
     isBatchInProgress,
     retryCount,
   ].join();
