@@ -13,8 +13,6 @@ interface MonthHeadingProps {
   year: number;
   monthIndex: number;
   durationSec: number;
-  /** True for the copy that stays at the top of the list, which a screen reader skips. */
-  isSticky: boolean;
   /** Shows "Select". */
   onSelect?: () => void;
 }
@@ -23,13 +21,13 @@ const MonthHeading: React.FC<MonthHeadingProps> = ({
   year,
   monthIndex,
   durationSec,
-  isSticky,
+
   onSelect,
 }) => {
   const { colors } = useTheme();
   const isThisYear = year === new Date(useNowMs()).getFullYear();
   return (
-    <View aria-hidden={isSticky} style={[styles.heading, { backgroundColor: colors.page }]}>
+    <View style={[styles.heading, { backgroundColor: colors.page }]}>
       <View style={styles.texts}>
         <AppText role="heading" variant="section">
           {formatWithPattern(new Date(year, monthIndex), isThisYear ? 'MMMM' : 'MMMM yyyy')}

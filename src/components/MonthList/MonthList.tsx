@@ -1,6 +1,12 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import React, { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import React, { useCallback, useMemo, useState } from 'react';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ListRenderItem,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
@@ -8,11 +14,16 @@ import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { groupByMonth, listMonthItems, type MonthItem } from '@/history/monthSections';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import ListedWorkout from './ListedWorkout';
 import MonthHeading from './MonthHeading';
 
-/** `FlashList` lays out all of its items at once, so it is given more only near its end. */
-const MONTHS_PER_PAGE = 12;
+const ITEMS_PER_SCREEN = 12;
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 5;
+/** A batch of new rows renders without a break. */
+const ROWS_PER_BATCH = 3;
+const BATCH_INTERVAL_MS = 10;
 
 /** Must be memoized. A replaced original cannot be selected. */
 export interface ListSelection {
@@ -33,9 +44,6 @@ interface MonthListProps {
   selection?: ListSelection;
 }
 
-const getItemKey = ({ key }: MonthItem): string => key;
-const getItemType = ({ kind }: MonthItem): string => kind;
-
 /** Workouts in one card for each month, with pull to refresh. */
 const MonthList: React.FC<MonthListProps> = ({
   workouts,
@@ -47,22 +55,13 @@ const MonthList: React.FC<MonthListProps> = ({
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
   const { isLoading, copiesByOriginalId, reloadHistory } = useWorkoutHistory();
+  const isLargeText = useIsLargeText();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const listRef = useRef<FlashListRef<MonthItem>>(null);
-  const sections = useMemo(
-    () => groupByMonth(workouts, copiesByOriginalId),
+  const { items, headingIndexes } = useMemo(
+    () => listMonthItems(groupByMonth(workouts, copiesByOriginalId)),
     [workouts, copiesByOriginalId],
   );
-  const { items, headingIndexes } = useMemo(
-    () => listMonthItems(sections.slice(0, monthCount)),
-    [sections, monthCount],
-  );
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   const handleRefresh = async (): Promise<void> => {
     setIsRefreshing(true);
@@ -70,18 +69,13 @@ const MonthList: React.FC<MonthListProps> = ({
     setIsRefreshing(false);
   };
 
-  const handleEndReached = (): void => {
-    if (monthCount < sections.length) setMonthCount(monthCount + MONTHS_PER_PAGE);
-  };
-
   const renderItem = useCallback<ListRenderItem<MonthItem>>(
-    ({ item, target }) =>
+    ({ item }) =>
       item.kind === 'heading' ? (
         <MonthHeading
           year={item.section.year}
           monthIndex={item.section.monthIndex}
           durationSec={item.section.durationSec}
-          isSticky={target === 'StickyHeader'}
           onSelect={selection?.selectedIds ? undefined : selection?.onStart}
         />
       ) : (
@@ -97,16 +91,17 @@ const MonthList: React.FC<MonthListProps> = ({
   );
 
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      // A new list renders one screen of rows, where an updated one would render its whole window.
+      key={scrollResetKey}
       data={items}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
       renderItem={renderItem}
-      stickyHeaderIndices={headingIndexes}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={3}
+      // The list's header has index 0. With large text, a sticky heading would cover too much.
+      stickyHeaderIndices={isLargeText ? undefined : headingIndexes.map((index) => index + 1)}
+      initialNumToRender={ITEMS_PER_SCREEN}
+      windowSize={RENDER_WINDOW_SIZE}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       ListFooterComponent={

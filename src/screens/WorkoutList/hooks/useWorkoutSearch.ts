@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { FilterSet } from '@/history/search/filter';
 import { filterWorkouts } from '@/history/search/filterWorkouts';
@@ -7,8 +7,6 @@ import type { SearchTerm } from '@/history/search/searchTerm';
 import { runSearch } from '@/history/search/searchWorkouts';
 import { useNowMs } from '@/hooks/useNowMs';
 import { listFilterChips, type FilterChip } from '@/presentation/history/filterChips';
-
-const SEARCH_DEBOUNCE_MS = 60;
 
 export interface WorkoutSearch {
   /** The workouts that match the search text, whatever the filter. */
@@ -21,20 +19,6 @@ export interface WorkoutSearch {
   searchKey: string;
 }
 
-/**
- * Debounces `text`, so that the field shows a keystroke before the list renders.
- * `useDeferredValue` would make that render interruptible, and an interrupted `SectionList` pairs
- * its new sections with its old items.
- */
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
-  return debouncedText;
-}
-
 export function useWorkoutSearch(
   workouts: readonly IndexedWorkout[],
   searchText: string,
@@ -42,14 +26,15 @@ export function useWorkoutSearch(
 ): WorkoutSearch {
   const nowMs = useNowMs();
   const format = useDisplayFormat();
-  const debouncedText = useDebouncedText(searchText);
+  // The field shows a keystroke at once, and React renders the results in short slices.
+  const deferredText = useDeferredValue(searchText);
   const { matches: textMatches, terms } = useMemo(
-    () => runSearch(workouts, debouncedText, { format, nowMs }),
-    [workouts, debouncedText, format, nowMs],
+    () => runSearch(workouts, deferredText, { format, nowMs }),
+    [workouts, deferredText, format, nowMs],
   );
   return useMemo(() => {
     const filterChips = listFilterChips(filter, format, nowMs);
-    const searchKey = debouncedText.trim() + filterChips.map(({ label }) => label).join();
+    const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
     return {
       textMatches,
       results: filterWorkouts(textMatches, filter, format.units),
@@ -57,5 +42,5 @@ export function useWorkoutSearch(
       filterChips,
       searchKey,
     };
-  }, [textMatches, terms, debouncedText, filter, format, nowMs]);
+  }, [textMatches, terms, deferredText, filter, format, nowMs]);
 }
