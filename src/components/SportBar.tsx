@@ -14,8 +14,10 @@ interface SportBarProps {
 const SportBar: React.FC<SportBarProps> = ({ segments, chartHeight }) => {
   const { colors } = useTheme();
   const barFraction = segments.reduce((sum, { fraction }) => sum + fraction, 0);
+  const height = Math.max(MIN_BAR_HEIGHT, barFraction * chartHeight);
   const barStyle = {
-    height: Math.max(MIN_BAR_HEIGHT, barFraction * chartHeight),
+    height,
+    gap: height > MIN_BAR_HEIGHT * segments.length ? 1 : 0,
     backgroundColor: segments.length > 0 ? undefined : colors.border,
   };
   return (
@@ -35,7 +37,6 @@ const styles = StyleSheet.create({
     flex: 1,
     maxWidth: 56,
     flexDirection: 'column-reverse',
-    gap: 1,
     borderRadius: 3,
     overflow: 'hidden',
   },

@@ -5,6 +5,7 @@ import { captureScreen, test } from './capture';
 const SCENARIOS_BY_PICTURE = {
   intro: 'first-launch',
   list: 'sample-year',
+  'list-long-names': 'long-names',
   'list-loading': 'slow',
   'list-empty': 'empty',
   'list-denied': 'denied',
@@ -16,7 +17,7 @@ const SCENARIOS_BY_PICTURE = {
 
 async function openSuggestions(page: Page, scenarioName = 'sample-year') {
   await openScenario(page, scenarioName);
-  await clickButton(page, /may need a fix$/);
+  await clickButton(page, /may need a fix$|to check$/);
 }
 
 for (const [pictureName, scenarioName] of Object.entries(SCENARIOS_BY_PICTURE)) {
@@ -29,8 +30,11 @@ for (const [pictureName, scenarioName] of Object.entries(SCENARIOS_BY_PICTURE)) 
 test('scrolled list', async ({ page }) => {
   await openScenario(page, 'sample-year');
   await page.getByText('Last 12 weeks').hover();
-  await page.mouse.wheel(0, 1050);
-  await page.getByText('Duplicate?').last().waitFor();
+  await page.mouse.wheel(0, 600);
+  await page
+    .getByLabel(/Duplicate\?$/)
+    .last()
+    .waitFor();
   await captureScreen(page, 'list-scrolled');
 });
 
@@ -93,6 +97,19 @@ for (const [pictureName, scenarioName] of Object.entries({
     await captureScreen(page, pictureName);
   });
 }
+
+test('suggestions with long names', async ({ page }) => {
+  await openSuggestions(page, 'long-names');
+  await captureScreen(page, 'suggestions-long-names');
+});
+
+test('troubleshooting in Settings', async ({ page }) => {
+  await openScenario(page, 'sample-year');
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Missing a workout or a metric?');
+  await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-troubleshooting');
+});
 
 test('suggestion in the detail screen', async ({ page }) => {
   await openScenario(page, 'sample-year');

@@ -17,6 +17,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorToken | null; label: Co
   destructiveLink: { fill: null, label: 'error' },
 };
 
+/** Appended to a six-digit hex color: 10% opacity. The border sets a pale fill off from the page. */
+const BORDER_ALPHA = '1a';
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -45,7 +48,10 @@ const Button: React.FC<ButtonProps> = ({
   const labelColor = isDisabled ? 'secondary' : enabledColor;
   const fillStyle = fill && [
     isCompact ? styles.compact : styles.regular,
-    { backgroundColor: colors[isDisabled ? 'border' : fill] },
+    {
+      backgroundColor: colors[isDisabled ? 'border' : fill],
+      borderColor: colors[labelColor] + BORDER_ALPHA,
+    },
   ];
 
   return (
@@ -82,7 +88,8 @@ const styles = StyleSheet.create({
   },
   regular: {
     minHeight: 50,
-    paddingHorizontal: SPACE_SCALE.lg,
+    borderWidth: 1,
+    paddingHorizontal: SPACE_SCALE.lg - 1,
     paddingVertical: SPACE_SCALE.sm,
     borderRadius: CORNER_RADII.card,
   },

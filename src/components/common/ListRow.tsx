@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
@@ -14,6 +16,8 @@ interface ListRowProps {
   leading?: React.ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: React.ReactNode;
+  /** Set for a row that shows and hides the content below it. */
+  isExpanded?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -25,6 +29,7 @@ const ListRow: React.FC<ListRowProps> = ({
   value,
   leading,
   trailing,
+  isExpanded,
   onPress,
   accessibilityLabel,
 }) => {
@@ -52,14 +57,17 @@ const ListRow: React.FC<ListRowProps> = ({
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  const FoldChevron = isExpanded ? ChevronUp : ChevronDown;
+  const Chevron = isExpanded === undefined ? ChevronRight : FoldChevron;
   return (
     <Touchable
+      aria-expanded={isExpanded}
       aria-label={accessibilityLabel ?? [label, description, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >
       {content}
-      {trailing === undefined && <ChevronRight size={18} color={colors.secondary} />}
+      {trailing === undefined && <Chevron size={18} color={colors.secondary} />}
     </Touchable>
   );
 };

@@ -2,14 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE, type ColorToken } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
-import IconBadge from './IconBadge';
+import StateArtwork, { type SceneName } from './StateArtwork/StateArtwork';
 
 interface StateMessageProps {
   icon: LucideIcon;
   color?: ColorToken;
+  /** The drawing behind `icon`. */
+  scene?: SceneName;
   title: string;
   message: string;
   /** The next step, usually a `Button`. */
@@ -18,19 +19,17 @@ interface StateMessageProps {
 
 /** An empty, error or result state: what happened, and what to do next. */
 const StateMessage: React.FC<StateMessageProps> = ({
-  icon: Icon,
+  icon,
   color = 'accent',
+  scene = 'track',
   title,
   message,
   children,
 }) => {
-  const { colors } = useTheme();
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <IconBadge color={color} size={72}>
-        <Icon size={34} color={colors[color]} />
-      </IconBadge>
+      <StateArtwork scene={scene} icon={icon} color={color} />
       <View style={styles.texts}>
         <AppText role="heading" variant="value" style={styles.centered}>
           {title}

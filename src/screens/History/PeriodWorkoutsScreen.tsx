@@ -1,5 +1,5 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import React, { useMemo } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import React, { useDeferredValue, useMemo } from 'react';
 import Button from '@/components/common/Button';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
@@ -20,7 +20,7 @@ const PeriodWorkoutsScreen: React.FC<ScreenProps<'PeriodWorkouts'>> = ({ navigat
   const { period, activityType } = route.params;
   const format = useDisplayFormat();
   const { summaries, isLoading } = useWorkoutHistory();
-  const allWorkouts = useSearchIndex(summaries);
+  const allWorkouts = useDeferredValue(useSearchIndex(summaries));
   const workouts = useMemo(
     () =>
       allWorkouts.filter(
@@ -30,13 +30,15 @@ const PeriodWorkoutsScreen: React.FC<ScreenProps<'PeriodWorkouts'>> = ({ navigat
     [allWorkouts, period, activityType],
   );
   const isPending = isLoading || allWorkouts.length < summaries.length;
+  const title = activityType ? ACTIVITY_APPEARANCE[activityType].label : 'All activities';
   const subtitle = joinWithDots([
-    activityType && ACTIVITY_APPEARANCE[activityType].label,
-    isPending ? 'Loading…' : formatCount(workouts.length, 'workout', format),
+    formatPeriod(period, format),
+    !isPending && formatCount(workouts.length, 'workout', format),
   ]);
   const emptyMessage = (
     <PageMessage
-      icon={CalendarDays}
+      icon={SearchX}
+      scene="calendar"
       title="No workouts found"
       message="The workouts that were here have been moved or deleted, or can’t be read."
     >
@@ -46,11 +48,7 @@ const PeriodWorkoutsScreen: React.FC<ScreenProps<'PeriodWorkouts'>> = ({ navigat
 
   return (
     <Screen>
-      <ScreenHeader
-        title={formatPeriod(period, format)}
-        subtitle={subtitle}
-        onLeave={navigation.goBack}
-      />
+      <ScreenHeader title={title} subtitle={subtitle} onLeave={navigation.goBack} />
       <MonthList
         workouts={workouts}
         header={<IncompleteHistoryNotice />}

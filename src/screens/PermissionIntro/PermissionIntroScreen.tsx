@@ -76,7 +76,12 @@ const PermissionIntroScreen: React.FC<ScreenProps<'PermissionIntro'>> = ({ navig
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  texts: { padding: SPACE_SCALE.lg, paddingVertical: SPACE_SCALE.xl, gap: SPACE_SCALE.lg },
+  texts: {
+    padding: SPACE_SCALE.lg,
+    paddingTop: SPACE_SCALE.xl,
+    paddingBottom: SPACE_SCALE.sm,
+    gap: SPACE_SCALE.md,
+  },
   notice: { width: '100%' },
 });
 

@@ -42,6 +42,15 @@ describe('SettingsScreen', () => {
     expect(await readSettings(storage, 'metric')).toMatchObject({ defaultSaveMode: 'keep' });
   });
 
+  it('collapses the troubleshooting while access is complete', async () => {
+    await openSettings();
+    expect(screen.queryByRole('button', { name: 'Request access' })).toBeNull();
+
+    await pressButton('Missing a workout or a metric?');
+
+    expect(screen.getByRole('button', { name: 'Request access' })).toBeOnTheScreen();
+  });
+
   it('names the parts of access that are off', async () => {
     await openSettings({
       deniedReads: ['heartRate'],

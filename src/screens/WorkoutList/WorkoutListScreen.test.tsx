@@ -28,10 +28,10 @@ describe('WorkoutListScreen', () => {
   });
 
   it('heads a month with its name and time', async () => {
-    await renderApp({ healthStore: createStore(2) });
+        await renderApp({ healthStore: createStore(9) });
 
     expect(screen.getByRole('heading', { name: 'May' })).toBeOnTheScreen();
-    expect(screen.getByText('1 h 40 min')).toBeOnTheScreen();
+    expect(screen.getByText('6 h 40 min')).toBeOnTheScreen();
   });
 
   it('shows a skeleton until the first page arrives', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
+import Plus from 'lucide-react-native/icons/plus';
 import React from 'react';
 import Button from '@/components/common/Button';
 import Skeleton from '@/components/common/Skeleton';
@@ -38,7 +38,8 @@ const EmptyCalendar: React.FC = () => {
   }
   return (
     <PageMessage
-      icon={CalendarDays}
+      icon={Plus}
+      scene="calendar"
       title="No history yet"
       message="Every workout gets its day here. Bring in your past ones from Strava, Garmin or files."
     >

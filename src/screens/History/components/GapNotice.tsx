@@ -69,7 +69,12 @@ const GapNotice: React.FC<GapNoticeProps> = ({ gap }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE_SCALE.md, paddingBottom: SPACE_SCALE.sm, borderTopWidth: 1 },
+  notice: {
+    padding: SPACE_SCALE.md,
+    paddingBottom: SPACE_SCALE.sm,
+    gap: SPACE_SCALE.xs,
+    borderTopWidth: 1,
+  },
   message: { flexDirection: 'row', gap: 10 },
   texts: { flex: 1, gap: 2 },
   actions: {

@@ -71,7 +71,6 @@ const PeriodHeading: React.FC<PeriodHeadingProps> = ({ period, firstMonth, lastM
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
-    marginBottom: -SPACE_SCALE.md,
     flexDirection: 'row',
     alignItems: 'center',
   },

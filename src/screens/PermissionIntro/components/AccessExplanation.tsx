@@ -9,6 +9,7 @@ import RowGroup from '@/components/common/RowGroup';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { HealthPlatform } from '@/workout/store/healthStore';
 
@@ -23,12 +24,13 @@ const AccessExplanation: React.FC = () => {
   const { colors } = useTheme();
   const { storeName } = useStoreTexts();
   const { platform } = useServices().healthStore.capabilities;
+  const isLargeText = useIsLargeText();
   const topics = [
     { icon: Eye, title: 'What it reads', text: REQUESTED_TYPES_TEXTS[platform] },
     {
       icon: Pencil,
       title: 'What it saves',
-      text: `The same types, to ${storeName}, and only when you tap Save.`,
+      text: `The same types, to ${storeName}, and only when you save or import.`,
     },
     {
       icon: Lock,
@@ -41,9 +43,11 @@ const AccessExplanation: React.FC = () => {
     <RowGroup>
       {topics.map(({ icon: Icon, title, text }) => (
         <View key={title} accessible style={styles.row}>
-          <IconBadge color="accent" size={34}>
-            <Icon size={18} color={colors.accent} />
-          </IconBadge>
+          {!isLargeText && (
+            <IconBadge color="accent" size={34}>
+              <Icon size={18} color={colors.accent} />
+            </IconBadge>
+          )}
           <View style={styles.texts}>
             <AppText variant="rowTitle">{title}</AppText>
             <AppText variant="secondary" color="body">

@@ -1,41 +1,43 @@
-import React, { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import SvgRouteMap from '@/components/SvgRouteMap/SvgRouteMap';
-import { SPACE_SCALE } from '@/constants/theme';
-import type { Coordinate } from '@/types/coordinate';
+import Svg from 'react-native-svg';
+import { useTheme } from '@/context/ThemeContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { MapSize } from '@/types/routeMap';
+import IntroRoute from './IntroRoute';
+import IntroTerrain from './IntroTerrain';
 
-const POINT_COUNT = 160;
-const START_ANGLE = 3.75;
-/** Short of a full turn, so the start and end markers are apart. */
-const SWEEP_ANGLE = 6.05;
-const RADIUS_DEGREES = 0.01;
-const MIN_HEIGHT = 130;
+/** The part of the drawing that holds the route. The terrain extends far beyond it. */
+const ROUTE_AREA = { top: -16, width: 390, height: 224 };
+const MIN_HEIGHT = 170;
 
-/** Returns a point of an illustration: an oval loop with a few bends. */
-function createLoopPoint(index: number): Coordinate {
-  const angle = START_ANGLE - (SWEEP_ANGLE * index) / (POINT_COUNT - 1);
-  const bend =
-    0.2 * Math.sin(4 * angle - 1.6) + 0.1 * Math.sin(3 * angle - 1) + 0.04 * Math.sin(9 * angle);
-  const radius = RADIUS_DEGREES * (1 + bend);
-  return { lat: radius * Math.sin(angle), lon: 1.4 * radius * Math.cos(angle) };
+/** Centers `ROUTE_AREA` in the part of `size` below `topInset`. */
+function getViewBox({ width, height }: MapSize, topInset: number): string {
+  const scale = Math.min(width / ROUTE_AREA.width, (height - topInset) / ROUTE_AREA.height);
+  const left = (ROUTE_AREA.width - width / scale) / 2;
+  const top = ROUTE_AREA.top + (ROUTE_AREA.height - (height + topInset) / scale) / 2;
+  return [left, top, width / scale, height / scale].join(' ');
 }
 
-const LOOP_LINES = [Array.from({ length: POINT_COUNT }, (_, index) => createLoopPoint(index))];
-
-/** Fills the height that the text below it leaves. */
+/** A run around a lake, with its missing part put back. Fills the height that the text leaves. */
 const IntroMap: React.FC = () => {
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const padding = useMemo(() => {
-    const margin = SPACE_SCALE.xl;
-    return { top: top + margin, right: 2 * margin, bottom: margin, left: 2 * margin };
-  }, [top]);
+  const [size, handleLayout] = useLayoutSize();
   return (
-    <SvgRouteMap
-      lines={LOOP_LINES}
-      padding={padding}
-      style={[styles.map, { minHeight: top + MIN_HEIGHT }]}
-    />
+    <View
+      aria-hidden
+      onLayout={handleLayout}
+      style={[styles.map, { minHeight: top + MIN_HEIGHT, backgroundColor: colors.mapGround }]}
+    >
+      {size && (
+        <Svg {...size} viewBox={getViewBox(size, top)} style={StyleSheet.absoluteFill}>
+          <IntroTerrain />
+          <IntroRoute />
+        </Svg>
+      )}
+    </View>
   );
 };
 

@@ -1,3 +1,4 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React, { useEffect, useState } from 'react';
@@ -27,6 +28,7 @@ const AccessSection: React.FC = () => {
   const openLink = useOpenLink();
   const showToast = useShowToast();
   const [isRequesting, setIsRequesting] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { isComplete, ...texts } = accessStatus
     ? describeAccess(accessStatus, storeName)
     : UNKNOWN_ACCESS;
@@ -48,6 +50,7 @@ const AccessSection: React.FC = () => {
   const buttonProps = { variant: 'tinted', isCompact: true, style: styles.button } as const;
   const handleOpenSettings = (): void => openLink('openHealthAccess');
   const isUpdateRequired = accessStatus?.state === 'updateRequired';
+  const isStoreMissing = isUpdateRequired || accessStatus?.state === 'unavailable';
   return (
     <>
       <SectionHeading title={`Access to ${storeName}`} />
@@ -58,11 +61,17 @@ const AccessSection: React.FC = () => {
           onPress={isUpdateRequired ? handleOpenSettings : undefined}
           {...texts}
         />
-        {!isUpdateRequired && accessStatus?.state !== 'unavailable' && (
+        {isComplete && (
+          <SettingsRow
+            icon={LifeBuoy}
+            label="Missing a workout or a metric?"
+            isExpanded={isHelpOpen}
+            onPress={() => setIsHelpOpen(!isHelpOpen)}
+          />
+        )}
+        {(isComplete ? isHelpOpen : !isStoreMissing) && (
           <View style={styles.help}>
-            <AppText variant="action">
-              {isComplete ? 'Missing a workout or a metric?' : 'To turn access on'}
-            </AppText>
+            {!isComplete && <AppText variant="action">To turn access on</AppText>}
             <AccessSteps />
             <View style={styles.buttons}>
               <Button

@@ -1,4 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import React from 'react';
 import Button from '@/components/common/Button';
 import PageMessage from '@/components/PageMessage';
@@ -24,7 +24,8 @@ const EmptySuggestions: React.FC<EmptySuggestionsProps> = ({ onLeave }) => {
   }
   return (
     <PageMessage
-      icon={CircleCheck}
+      icon={Check}
+      scene="map"
       color="success"
       title="Nothing to fix"
       message="Duplicates, workouts in two parts and watches left running will show up here."

@@ -48,6 +48,7 @@ const EmptyHistory: React.FC = () => {
       <PendingJobNotice />
       <PageMessage
         icon={Route}
+        scene="map"
         title="No workouts found"
         message={`Workouts in ${storeName} appear here. Add one by hand, or import files or a whole Strava or Garmin history.`}
       >

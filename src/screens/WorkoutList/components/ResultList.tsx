@@ -46,7 +46,6 @@ const ResultList: React.FC<ResultListProps> = ({
       <IncompleteHistoryNotice />
       <PendingJobNotice />
       {!isSearching && !selection?.selectedIds && <RecentWeeksCard workouts={workouts} />}
-
       {isSearching && results.length > 0 && (
         <ResultCount resultCount={results.length} totalCount={workouts.length} />
       )}
@@ -55,8 +54,9 @@ const ResultList: React.FC<ResultListProps> = ({
   const noMatchState = (
     <StateMessage
       icon={SearchX}
+      scene="rows"
       title="No workouts found"
-      message="Nothing matches. Try an activity, an app, “march”, “10k” or “over 1 hour”."
+      message="Nothing matches. Try a name, an activity, an app, “march”, “10k” or “over 1 hour”."
     >
       <Button label="Show all workouts" variant="tinted" onPress={onClearSearch} />
     </StateMessage>
