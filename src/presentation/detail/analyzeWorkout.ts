@@ -14,7 +14,7 @@ import {
   buildPaceChart,
   type WorkoutChart,
 } from '../charts/workoutCharts';
-import { measureLaps } from './laps';
+import { listStandingRests, measureLaps } from './laps';
 import { buildLapTable, buildSplitTable, type SegmentTable } from './segmentTable';
 import { computeSplits, type WorkoutSplits } from './splits';
 import { describeSwim, type SwimSummary } from './swimSets';
@@ -66,9 +66,9 @@ export function* analyzeWorkout(
   const swim =
     content.activityType === 'poolSwimming' ? yield* describeSwim(content, format) : null;
 
-  // Every pace within a pool swim is in the unit of its pool, and leaves out the rests.
+  // Every pace below the header leaves out the rests, and a swim's is in the unit of its pool.
   const paceFormat = swim?.format ?? format;
-  const rests = swim?.rests ?? [];
+  const rests = swim?.rests ?? (yield* listStandingRests(content, distanceCurve));
   const pacedContent = { ...content, pauses: mergeRanges([...content.pauses, ...rests]) };
   const paceScale = createPaceScale(pacedContent, distanceCurve);
   yield;

@@ -1,5 +1,6 @@
 import type { DisplayFormat } from '@/types/settings';
-import { mapInBatches } from '@/utils/batches';
+import type { TimeRange } from '@/types/time';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { isLapOrRest, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -11,6 +12,7 @@ import { measureSegments, type WorkoutSegment } from './segments';
 const LAP_TIME_TOLERANCE_MS = 5000;
 /** A shorter lap is the time between the last automatic lap and Stop, or a double press. */
 const MIN_WHOLE_LAP_MS = 10_000;
+const MAX_REST_DISTANCE_M = 10;
 
 /** Many devices write one lap for a workout in which the lap button was never pressed. */
 function isWholeWorkoutOneLap(laps: readonly WorkoutLap[], content: WorkoutContent): boolean {
@@ -55,4 +57,15 @@ export function computeLaps(
 ): Task<WorkoutSegment[]> {
   const laps = content.laps.filter(content.laps.some(isLapOrRest) ? isLapOrRest : isPoolLength);
   return measureLaps(laps, content, distanceCurve, format);
+}
+
+/** Returns the rests that the device marked, except those through which the athlete kept moving. */
+export function listStandingRests(
+  { laps }: WorkoutContent,
+  distanceCurve: TotalCurve,
+): Task<TimeRange[]> {
+  return filterInBatches(
+    laps,
+    (lap) => lap.kind === 'rest' && getAmountInRange(distanceCurve, lap) <= MAX_REST_DISTANCE_M,
+  );
 }

@@ -76,6 +76,21 @@ describe('the lap table', () => {
   });
 });
 
+describe('the split table of 500 m rowed in 2:00, a marked rest, and more rowing', () => {
+  it.each([
+    ['leaves out a standing rest', 0, '2:00'],
+
+    ['counts a rest that covers 125 m', 125, '2:30'],
+  ])('%s', (_title, restDistanceM, expectedPace) => {
+    const content = {
+      ...buildPacedWorkout([250, 250, restDistanceM, 250, 250], 'indoorRowing'),
+      laps: [buildLap(120, 180, { kind: 'rest' })],
+    };
+
+    expect(readSegmentTable(analyzeContent(content), 'Splits')[2]).toEqual(['1,000', expectedPace]);
+  });
+});
+
 describe('the tables of a swim in a 25 m pool, in imperial units', () => {
   const analysis = analyzeContent(buildSwim([30, 30, 30, 30], [25, 25, 25, 25]), {
     format: US_FORMAT,
