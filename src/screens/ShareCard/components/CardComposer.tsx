@@ -7,6 +7,7 @@ import RowGroup from '@/components/common/RowGroup';
 import ScrollBody from '@/components/common/ScrollBody';
 import SegmentedControl from '@/components/common/SegmentedControl';
 import HideEndsSwitch from '@/components/HideEndsSwitch';
+import ScrollingSegments from '@/components/ScrollingSegments';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { selectCardStats } from '@/presentation/card/cardContent';
@@ -122,7 +123,7 @@ const CardComposer: React.FC<CardComposerProps> = ({ record }) => {
             <CardSkeleton layout={layout} />
           )}
         </CardFrame>
-        <SegmentedControl
+        <ScrollingSegments
           label="Card theme"
           options={STYLE_OPTIONS}
           selectedValue={cardStyle}

@@ -1,4 +1,5 @@
 import React from 'react';
+import Notice from '@/components/common/Notice';
 import Deferred from '@/components/Deferred';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import ChartSection from './ChartSection';
@@ -18,8 +19,16 @@ interface DetailSectionsProps {
 
 /** Everything below the main figures. The sections mount from the top down, one render each. */
 const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
-  const { record, stats, metricCharts } = analysis;
+  const { record, stats, metricCharts, segmentTables, swim } = analysis;
   const { content, summary, unreadableParts } = record;
+  const recordedLists = [
+    content.route,
+    metricCharts,
+    segmentTables,
+    swim?.sets,
+    Object.keys(unreadableParts),
+  ];
+  const hasOnlyTotals = recordedLists.every((list) => !list?.length);
   return (
     <>
       <FixNotice workoutId={summary.id} />
@@ -28,6 +37,12 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
       {content.route.length > 0 && <RouteSection analysis={analysis} />}
       {unreadableParts.route === 'consentRequired' && (
         <RouteConsentPanel workoutId={summary.id} onGranted={onReload} />
+      )}
+      {hasOnlyTotals && (
+        <Notice
+          tone="info"
+          message="This workout has only totals. If you have its GPX, TCX or FIT file, tap Edit to add the recording."
+        />
       )}
       <Deferred>
         {metricCharts.length > 0 && <ChartSection analysis={analysis} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import MaxHeartRateSheet from '@/components/MaxHeartRateSheet';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -36,7 +37,12 @@ const HeartRateZones: React.FC<HeartRateZonesProps> = ({ content }) => {
         </View>
       )}
       <View style={styles.footer}>
-        <AppText variant="small" color="secondary" style={styles.footerText}>
+        <AppText
+          variant="small"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.footerText}
+        >
           {maxHeartRateBpm
             ? `For a maximum of ${maxHeartRateBpm} bpm`
             : 'See your time in each zone'}

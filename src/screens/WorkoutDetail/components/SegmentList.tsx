@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { SegmentTable } from '@/presentation/detail/segmentTable';
@@ -45,7 +46,12 @@ const SegmentList: React.FC<SegmentListProps> = ({ table }) => {
       </View>
       {(footnote !== '' || hasMore) && (
         <View style={[styles.footer, { borderColor: colors.track }]}>
-          <AppText variant="small" color="secondary" style={styles.footnote}>
+          <AppText
+            variant="small"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.footnote}
+          >
             {footnote}
           </AppText>
           {hasMore && (

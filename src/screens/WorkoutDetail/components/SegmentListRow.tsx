@@ -41,7 +41,10 @@ const SegmentListRow: React.FC<SegmentListRowProps> = ({
       isTabular
       numberOfLines={1}
       maxFontSizeMultiplier={fontScale}
-      style={{ minWidth: columnWidths[index], textAlign: index === 0 ? 'left' : 'right' }}
+      style={[
+        isHeading && styles.heading,
+        { minWidth: columnWidths[index], textAlign: index === 0 ? 'left' : 'right' },
+      ]}
     >
       {text}
     </AppText>
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  heading: { fontSize: 11, letterSpacing: 0.3 },
   track: { flex: 1 },
   bar: { height: 14, borderRadius: 4 },
   thinBar: { height: 5, marginVertical: 3, borderRadius: 3 },

@@ -1,6 +1,6 @@
 import React, { useDeferredValue, useState } from 'react';
 import SectionHeading from '@/components/common/SectionHeading';
-import SegmentedControl from '@/components/common/SegmentedControl';
+import ScrollingSegments from '@/components/ScrollingSegments';
 import type { WorkoutAnalysis } from '@/presentation/detail/analyzeWorkout';
 import SegmentList from './SegmentList';
 import SwimSetSection from './SwimSetSection';
@@ -24,7 +24,7 @@ const SegmentSection: React.FC<SegmentSectionProps> = ({ analysis: { segmentTabl
     <>
       {titles.length === 1 && <SectionHeading title={selectedTitle} />}
       {titles.length > 1 && (
-        <SegmentedControl
+        <ScrollingSegments
           label="Divide the workout by"
           options={titles.map((title) => ({ value: title, label: title }))}
           selectedValue={selectedTitle}

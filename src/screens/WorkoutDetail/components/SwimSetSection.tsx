@@ -44,7 +44,7 @@ const SwimSetSection: React.FC<SwimSetSectionProps> = ({ swim }) => {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE_SCALE.md },
-  tile: { minWidth: '50%' },
+  tile: { minWidth: '50%', paddingRight: SPACE_SCALE.md },
 });
 
 export default React.memo(SwimSetSection);
