@@ -97,3 +97,10 @@ test('the save sheet after a repaired swim', async ({ page }) => {
   await page.getByText('Save changes').waitFor();
   await captureScreen(page, 'lengths-save');
 });
+
+test('combine while the other workout loads', async ({ page }) => {
+  await openWorkout(page, 'run 7.42 km', '7.42 km', 'slow');
+  await clickRepairTool(page, 'Combine');
+  await page.getByText('With Lapwright').waitFor();
+  await captureScreen(page, 'combine-loading');
+});

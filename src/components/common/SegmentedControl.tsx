@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { CORNER_RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     minHeight: 38,
-    paddingHorizontal: SPACE_SCALE.sm,
+    paddingHorizontal: 2,
     justifyContent: 'center',
     borderRadius: CORNER_RADII.card - TRACK_PADDING,
   },

@@ -27,8 +27,10 @@ describe('compareDuplicates', () => {
     ]);
   });
 
-  it('gives a ride the speed of its own screen, whatever its speed samples average', () => {
-    const series = { speed: buildInstantSeries('speed', [4.2, 4.2, 4.2], 1000) };
+  it.each([
+    ['speed samples that average more', { speed: buildInstantSeries('speed', [4.2, 4.2], 1000) }],
+    ['no speed samples', {}],
+  ])('gives a ride with %s the speed of its own screen', (_name, series) => {
     const ride = buildContent({ activityType: 'cycling', totals: { distance: 12_083 }, series });
 
     expect(compareWithBareRecord(buildRecord(ride))).toContainEqual({

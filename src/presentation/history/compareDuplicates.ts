@@ -1,10 +1,12 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
+import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
-import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import { computeWorkoutStats, getMeanRate } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockTime } from '../format/dateFormat';
 import { formatMetric, joinMeasurement } from '../format/metricFormat';
@@ -36,6 +38,11 @@ function listCells(
       ? joinMeasurement(formatMetric(kind, value, activityType, format))
       : describeAbsence(kind),
   ];
+  // A ride's own screen gives its speed even without speed samples.
+  const meanSpeed =
+    ACTIVITY_DEFINITIONS[activityType].paceStyle === 'speed'
+      ? getMeanRate(totals.distance, record.content, millisecondsInSecond)
+      : null;
   return [
     ['Activity', ACTIVITY_APPEARANCE[activityType].label],
     ['Start', formatClockTime(startMs, timeZone, format)],
@@ -45,7 +52,9 @@ function listCells(
       'Route',
       route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
     ],
-    ...PRIMARY_SERIES_KINDS.map((kind) => createCell(kind, stats[kind]?.avg)),
+    ...PRIMARY_SERIES_KINDS.map((kind) =>
+      createCell(kind, stats[kind]?.avg ?? (kind === 'speed' ? meanSpeed : null)),
+    ),
     createCell('effortScore', effortScore),
   ];
 }

@@ -16,7 +16,7 @@ import CombineMap from './CombineMap';
 import SourceTable from './SourceTable';
 import { useCombineAnalysis, useCombinePreview } from './useCombinePreview';
 
-export const COMBINE_TITLES = { title: 'Combine', subtitle: 'The best of both recordings' };
+export const COMBINE_TITLES = { title: 'Combine', subtitle: 'The best of both' };
 
 interface CombineReviewProps extends RepairToolProps {
   /** Must be stable. */

@@ -48,7 +48,7 @@ const LapsTool: React.FC<RepairToolProps> = ({ content, onDirtyChange, ...layout
     <ToolLayout
       {...layoutProps}
       title="Laps"
-      subtitle={mode === 'marks' ? 'Add, move or remove marks' : 'Replaces all laps'}
+      subtitle={mode === 'marks' ? 'Select a lap to edit' : 'Replaces all laps'}
       command={canApply ? { type: 'laps', elapsedMs: content.endMs - content.startMs, rule } : null}
       map={
         content.route.length > 0 && (
