@@ -6,13 +6,14 @@ import { captureScreen, test } from './capture';
 async function openTool(page: Page, rowText: string, tool: string, scenario = 'sample-year') {
   await openScenario(page, scenario);
   const row = page.getByRole('button', { name: rowText }).first();
+  await page
+    .getByRole('button', { name: /, \d+:\d\d, / })
+    .first()
+    .hover();
   // The list renders only the rows near the screen.
   await expect(async () => {
     if (await row.isVisible()) return;
-    await page
-      .getByRole('button', { name: /, \d+:\d\d, / })
-      .last()
-      .scrollIntoViewIfNeeded();
+    await page.mouse.wheel(0, 400);
     await expect(row).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 60_000 });
   await row.click();
