@@ -6,6 +6,7 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeExportGaps } from '@/presentation/batch/reviewSelection';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import BatchReviewSheet from './BatchReviewSheet';
+import AppText from './common/AppText';
 import IncompleteHistoryNotice from './IncompleteHistoryNotice';
 
 interface ArchiveSheetProps {
@@ -32,6 +33,12 @@ const ArchiveSheet: React.FC<ArchiveSheetProps> = ({ summaries, children, ...she
     <BatchReviewSheet {...sheetProps} review={review}>
       <IncompleteHistoryNotice />
       {children}
+      {healthStore.capabilities.platform === 'healthKit' && (
+        <AppText variant="small" color="secondary">
+          Apple Health doesn’t say when it holds data back. The file has only the types that you let
+          Lapwright read.
+        </AppText>
+      )}
     </BatchReviewSheet>
   );
 };

@@ -1,9 +1,10 @@
 import React, { useState } from 'react';
+import { hasEnded } from '@/batchJob/batch';
 import type { BatchItem } from '@/batchJob/batchItem';
-import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
+import { useBatch } from '@/context/BatchContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useStartBatch } from '@/hooks/useStartBatch';
-import { BATCH_IN_PROGRESS_TEXT } from '@/presentation/batch/batchTexts';
+import { describePreviousBatch } from '@/presentation/batch/describeProgress';
 import { formatCount } from '@/presentation/format/textFormat';
 import Button from './common/Button';
 import { FOOTER_BUTTON_STYLE } from './common/FooterBar';
@@ -39,7 +40,9 @@ const StartBatchSheet: React.FC<StartBatchSheetProps> = ({
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const startBatch = useStartBatch(setFailureMessage);
   const [isStarting, setIsStarting] = useState(false);
-  const isBlocked = useIsBatchInProgress() && !isStarting;
+  const previousBatch = useBatch();
+  const isBlocked = previousBatch !== null && !hasEnded(previousBatch);
+  const warning = previousBatch && !isStarting ? describePreviousBatch(previousBatch) : null;
 
   const handleStart = async (): Promise<void> => {
     setIsStarting(true);
@@ -60,7 +63,7 @@ const StartBatchSheet: React.FC<StartBatchSheetProps> = ({
   return (
     <Sheet title={title} footer={startButton} onClose={onClose}>
       {failureMessage !== null && <Notice tone="error" message={failureMessage} />}
-      {isBlocked && <Notice message={BATCH_IN_PROGRESS_TEXT} />}
+      {warning !== null && <Notice message={warning} />}
       {children}
     </Sheet>
   );

@@ -10,7 +10,12 @@ import { WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import type { ExportItem } from '../batchItem';
 import { finishItem, type BatchRun, type QueuedItem } from '../batchRun';
 import type { BatchServices } from '../batchServices';
-import { BatchItemError, createFailedOutcome, type ItemOutcome } from '../itemOutcome';
+import {
+  BatchItemError,
+  createFailedOutcome,
+  type ItemOutcome,
+  type ItemRemark,
+} from '../itemOutcome';
 import { readItemRecord } from '../readItemRecord';
 import { writeStagedWorkout } from './stagedWorkout';
 
@@ -64,8 +69,10 @@ async function exportItem(run: BatchRun, item: ExportItem, index: number): Promi
   const notes = item.kind === 'backup' ? content.notes : null;
   const indexRow = formatIndexRow({ ...content, notes }, missingParts, entries[0].name);
   await writeStagedWorkout(services.batchFiles, batchId, index, { entries, indexRow });
-  const needsConsent = unreadableParts.route === 'consentRequired';
-  return { state: 'done', missingParts, remarks: needsConsent ? ['routeConsent'] : [] };
+  const remarks: ItemRemark[] = [];
+  if (unreadableParts.route === 'consentRequired') remarks.push('routeConsent');
+  if (item.kind === 'backup' && record.uncopyableParts.length > 0) remarks.push('uncopiedData');
+  return { state: 'done', missingParts, remarks };
 }
 
 /** Writes the files of each of `items` into the directory of the batch. Rejects with an obstacle. */

@@ -8,7 +8,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
 import { joinMeasurement, type Measurement } from '../format/metricFormat';
 import { formatCount, formatHoursAndMinutes } from '../format/textFormat';
-import { BATCH_TEXTS } from './batchTexts';
+import { BATCH_IN_PROGRESS_TEXT, BATCH_TEXTS } from './batchTexts';
 
 const RECENT_WORKOUT_COUNT = 4;
 
@@ -57,6 +57,14 @@ export function describeHeadline(batch: BatchState, format: DisplayFormat): stri
   if (!hasEnded(batch)) return `${gerund} ${joinMeasurement(describeCount(batch, format))}`;
   const countText = formatCount(countOutcomes(batch, 'done'), 'workout', format);
   return isExportKind(batch.kind) ? `${name} of ${countText}` : `${countText} ${participle}`;
+}
+
+/** Says what `batch` means for the start of another, or returns null. */
+export function describePreviousBatch(batch: BatchState): string | null {
+  if (!hasEnded(batch)) return BATCH_IN_PROGRESS_TEXT;
+  return isExportKind(batch.kind) && batch.status === 'finished'
+    ? `This discards the ${batch.kind} below your list. Save that first, if you haven’t.`
+    : null;
 }
 
 export function describeSafety({ kind }: BatchState): string {

@@ -79,11 +79,12 @@ export function describeRemarks(
   platform: HealthPlatform,
   format: DisplayFormat,
 ): string[] {
-  if (isExportKind(batch.kind))
-    return countOutcomes(batch, 'done') > 0 ? [describeArchive(batch)] : [];
+  const isExport = isExportKind(batch.kind);
   const { storeName } = STORE_TEXTS[platform];
   const outcomes = batch.outcomes.flatMap((outcome) => (outcome?.state === 'done' ? outcome : []));
-  const incompleteOutcomes = outcomes.filter(({ missingParts }) => missingParts?.length);
+  const incompleteOutcomes = outcomes.filter(
+    ({ missingParts }) => !isExport && missingParts?.length,
+  );
   const missingParts = new Set(incompleteOutcomes.flatMap((outcome) => outcome.missingParts ?? []));
   const remarks = outcomes.flatMap((outcome) => outcome.remarks ?? []);
   const countRemark = (remark: ItemRemark): number =>
@@ -107,7 +108,8 @@ export function describeRemarks(
     [countRemark('setExercises'), 'sets saved without their exercises'],
     [countRemark('uncopiedData'), 'the original has extra details that no copy can hold'],
   ];
-  return countedTexts
+  const texts = countedTexts
     .filter(([count]) => count > 0)
     .map(([count, text]) => `${formatCount(count, 'workout', format)}: ${text}.`);
+  return isExport && outcomes.length > 0 ? [describeArchive(batch), ...texts] : texts;
 }
