@@ -65,7 +65,7 @@ test('undo of a time shift', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Select', exact: true }).first().click();
   await page
-    .getByRole('checkbox', { name: /Lapwright/ })
+    .getByRole('checkbox', { name: /Lake tempo.*Lapwright/ })
     .first()
     .click();
   await clickButton(page, 'Delete');

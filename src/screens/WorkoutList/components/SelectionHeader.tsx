@@ -29,7 +29,7 @@ const SelectionHeader: React.FC<SelectionHeaderProps> = ({
 
   const toggleButton = (
     <Button
-      label={isAllSelected ? 'Select none' : 'Select all'}
+      label={isAllSelected ? 'Deselect' : 'Select all'}
       variant="link"
       isCompact
       isBusy={isLoading}
