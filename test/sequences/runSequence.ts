@@ -36,6 +36,7 @@ const MAX_ACTION_COUNT = 8;
 export const HISTORY_RULES = {
   untouched: 'what a command does not concern is identical',
   reset: 'Reset gives the draft of the other commands alone',
+  resetOffer: 'a Reset that is offered can be replayed',
   resetValue: 'Reset gives the value that its link shows',
   undo: 'Undo gives the previous draft',
   redo: 'Redo gives the undone draft',
@@ -97,6 +98,7 @@ function runReset(
   if (!reset?.isAvailable) return null;
   const commands = listCommandsWithout(history.commands, field);
   const result = completeTask(addVersion(history, commands, capabilities));
+  report(HISTORY_RULES.resetOffer, result !== null);
   if (!result) return null;
   report(
     HISTORY_RULES.reset,
