@@ -7,7 +7,7 @@ name: Recover a workout from a GPX file
 - tapOn: morning-run.gpx
 - assertVisible: Use from this file
 - assertVisible: 'Distance, (10[.,]24 km|6[.,]36 mi)'
-- tapOn: Use route and 5 values
+- tapOn: Add to workout
 - assertVisible: Remove route
 - tapOn: Save
 - assertVisible: Workout saved

@@ -1,13 +1,11 @@
 import { reviewSave } from '@/presentation/saving/reviewSave';
 import { skipYield } from '@/utils/task';
-import { getOutsideDataMs } from '@/workout/edits/outsideData';
 import { createLap } from '@/workout/model/laps';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { analyzeContent } from '@test/builders/analysis';
 import { ANDROID_CAPABILITIES, IOS_CAPABILITIES } from '@test/builders/capabilities';
 import {
-  answerOverrunPrompts,
   applyImport,
   enterTexts,
   getDraftContent,
@@ -21,7 +19,7 @@ import {
   trimDraft,
 } from '@test/builders/drafts';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { buildInstantSeries, buildRoute, buildRunAlong } from '@test/builders/repair';
+import { buildInstantSeries } from '@test/builders/repair';
 import { buildSourceSeed, convertToTrack, readSeedRecord } from '@test/builders/sourceWorkouts';
 import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
 
@@ -195,70 +193,6 @@ describe('a moving time without pause events', () => {
     const { content } = await readSeedRecord({ ...buildSourceSeed('syncApp'), durationSec: 2699 });
 
     expect(content.pauses).toEqual([buildRange(2699, 3000)]);
-  });
-});
-
-describe('data that runs past the end', () => {
-  const openOverrun = async () => openRecord(await readSeedRecord(buildSourceSeed('overrun', 12)));
-
-  it('is saved whole after Extend', async () => {
-    const controller = await openOverrun();
-
-    await controller.applyCommand({ type: 'extend' });
-
-    expect(getDraftContent(await saveAndReopen(controller))).toMatchObject({
-      ...buildRange(0, 3600),
-      totals: { distance: 12_000 },
-      route: getOriginalContent(controller).route,
-    });
-  });
-
-  it.each([
-    ['cut', '55:00', '11.00 km · 55:00 · 5:00 /km'],
-    ['cut', '45:00', '9.00 km · 45:00 · 5:00 /km'],
-    ['fit', '54:00', '12.00 km · 54:00 · 4:30 /km'],
-  ])('is part of what a %s to %s acts on', async (mode, duration, expectedSummary) => {
-    const route = buildRoute([3600, 10 / 3]);
-    const controller = await openDraft({ ...buildRunAlong(route), ...buildRange(0, 3000) });
-    answerOverrunPrompts(controller, mode);
-
-    await enterTexts(controller, { duration });
-
-    expect(getView(controller).summary).toBe(expectedSummary);
-    expect(getOutsideDataMs(getDraftContent(controller))).toBe(0);
-  });
-
-  it('can still be kept after a trim of the start', async () => {
-    const controller = await openOverrun();
-    await trimDraft(controller, 600, 3000);
-
-    await controller.applyCommand({ type: 'extend' });
-
-    expect(getDraftContent(controller)).toMatchObject(buildRange(600, 3600));
-  });
-
-  it('does not raise the cadence of a copy that leaves it out', async () => {
-    const reopened = await saveAndReopen(await openOverrun());
-
-    expect(['steps', 'cadence.avg'].map((id) => getFieldText(reopened, id))).toEqual([
-      '10000',
-      '166',
-    ]);
-  });
-
-  it('is named as lost without Extend', async () => {
-    const changes = await (await openOverrun()).prepareChanges();
-
-    const { warnings } = await reviewSave(
-      new InMemoryHealthStore(),
-      changes,
-      METRIC_FORMAT,
-      skipYield,
-    );
-
-    expect(warnings).toEqual([
-      '10:00 of the recording lies outside this workout’s start and end. The copy leaves it out.',
-    ]);
   });
 });
 

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { ExportFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
 import { createAbortableYield } from '@/utils/task';
+import { useAbortControls } from './useAbortControls';
 
 interface ExportJob<JobName> {
   name: JobName;
@@ -26,20 +27,16 @@ export function useFileExport<JobName extends string>(
 ): FileExport<JobName> {
   const { exportFiles, haptics, yieldControl } = useServices();
   const [runningJobName, setRunningJobName] = useState<JobName | null>(null);
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createSignal, abortSignal } = useAbortControls();
 
   const cancelExport = (): void => {
-    controllerRef.current?.abort();
+    abortSignal();
     setRunningJobName(null);
   };
 
   const runExport = async (job: ExportJob<JobName>): Promise<void> => {
     const { name, createFile, deliverFile = exportFiles.shareFile, failureSentence } = job;
-    cancelExport();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    const signal = createSignal();
     setRunningJobName(name);
 
     let file: ExportFile | null = null;

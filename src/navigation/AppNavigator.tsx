@@ -12,7 +12,7 @@ import { useTheme } from '@/context/ThemeContext';
 import BatchScreen from '@/screens/Batch/BatchScreen';
 import DuplicatesScreen from '@/screens/Duplicates/DuplicatesScreen';
 import EditorScreen from '@/screens/Editor/EditorScreen';
-import HistoryScreen from '@/screens/History/HistoryScreen';
+import HistoryOverviewScreen from '@/screens/History/HistoryOverviewScreen';
 import PeriodWorkoutsScreen from '@/screens/History/PeriodWorkoutsScreen';
 import ImportScreen from '@/screens/Import/ImportScreen';
 import OriginalsScreen from '@/screens/Originals/OriginalsScreen';
@@ -64,7 +64,7 @@ const AppNavigator: React.FC = () => {
       >
         <AppStack.Screen name="PermissionIntro" component={PermissionIntroScreen} />
         <AppStack.Screen name="WorkoutList" component={WorkoutListScreen} />
-        <AppStack.Screen name="History" component={HistoryScreen} />
+        <AppStack.Screen name="History" component={HistoryOverviewScreen} />
         <AppStack.Screen name="PeriodWorkouts" component={PeriodWorkoutsScreen} />
         <AppStack.Screen
           name="WorkoutDetail"

@@ -41,7 +41,7 @@ async function saveDraft({ healthStore }: AppServices) {
 }
 
 /** Matches a record of `durationSec` whose distance is within 5 m of `distanceM`. */
-function matchFigures(distanceM: number, durationSec: number) {
+function matchTotals(distanceM: number, durationSec: number) {
   return { summary: { distanceM: expect.closeTo(distanceM, -1), durationSec } };
 }
 
@@ -53,7 +53,7 @@ describe('repairing the sample problems', () => {
     await pressButton('Cut there');
     await pressApply();
 
-    expect(await saveDraft(services)).toMatchObject([matchFigures(6240, 1910)]);
+    expect(await saveDraft(services)).toMatchObject([matchTotals(6240, 1910)]);
   });
 
   it('cuts off an idle tail', async () => {
@@ -63,7 +63,7 @@ describe('repairing the sample problems', () => {
     await pressButton('Cut there');
     await pressApply();
 
-    expect(await saveDraft(services)).toMatchObject([matchFigures(5600, 1820)]);
+    expect(await saveDraft(services)).toMatchObject([matchTotals(5600, 1820)]);
   });
 
   it('removes the distance that GPS spikes added', async () => {
@@ -94,7 +94,7 @@ describe('repairing the sample problems', () => {
     await pressRepairTool('Clean up');
     await pressApply();
 
-    expect(await saveDraft(services)).toMatchObject([matchFigures(38_200, 5239)]);
+    expect(await saveDraft(services)).toMatchObject([matchTotals(38_200, 5239)]);
   });
 
   it('joins a run that was recorded in two parts', async () => {
@@ -103,7 +103,7 @@ describe('repairing the sample problems', () => {
     await pressRepairTool('Join');
     await pressApply();
 
-    expect(await saveDraft(services)).toMatchObject([matchFigures(10_400, 3328)]);
+    expect(await saveDraft(services)).toMatchObject([matchTotals(10_400, 3328)]);
   });
 
   it('computes a missing elevation gain from the route', async () => {

@@ -14,7 +14,7 @@ async function saveImportedRun(healthStore: InMemoryHealthStore) {
   const services = await renderApp({ healthStore });
   await pressButton('New workout');
   await importFile(services, buildRunFile());
-  await pressButton(/^Use route/);
+  await pressButton('Add to workout');
   await pressButton('Save');
   return services;
 }
@@ -140,7 +140,7 @@ describe('saving a new workout', () => {
 
     expect(
       await screen.findByText(
-        'The route is simplified from 1,001 to 500 points to fit Health Connect.',
+        'The route is simplified to fit Health Connect, and keeps 500 of its 1,001 GPS positions.',
       ),
     ).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('saving a new workout', () => {
       const healthStore = createStoreWithRun({}, STORED_RUN);
       await saveImportedRun(healthStore);
 
-      await pressButton('Patch that one');
+      await pressButton('Update existing');
       await screen.findByLabelText('Distance: from 2.50 to 3.00 km');
       await pressButton('Confirm');
 

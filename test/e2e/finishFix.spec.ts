@@ -67,7 +67,7 @@ test('undoes a save that "Restart app" interrupts', async ({ page }) => {
   const phone = page.frameLocator('iframe');
   const clickInPhone = (name: string | RegExp) =>
     phone.getByRole('button', { name, exact: true }).last().click();
-  for (const name of ['New workout', 'Import GPX', 'morning-run.gpx', /^Use route/, 'Save']) {
+  for (const name of ['New workout', 'Import GPX', 'morning-run.gpx', 'Add to workout', 'Save']) {
     await clickInPhone(name);
   }
   await phone.getByLabel('Write the metrics: In progress').waitFor();

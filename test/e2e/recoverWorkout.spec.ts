@@ -9,7 +9,7 @@ test('recovers a workout from a GPX file, starting at the first launch', async (
   await clickButton(page, 'New workout');
   await clickButton(page, 'Import GPX');
   await clickButton(page, 'morning-run.gpx');
-  await clickButton(page, 'Use route and 5 values');
+  await clickButton(page, 'Add to workout');
   await expect(page.getByRole('textbox', { name: 'Distance' })).toHaveValue('10.24');
   await clickButton(page, 'Save');
 

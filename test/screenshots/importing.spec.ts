@@ -44,7 +44,7 @@ test('import into a stored workout', async ({ page }) => {
   await page.getByRole('switch').first().waitFor();
   await captureScreen(page, 'import-review-patch');
   await page.getByRole('switch', { name: /^Start and end/ }).click();
-  await clickButton(page, /^Use route/);
+  await clickButton(page, 'Add to workout');
   await captureScreen(page, 'import-cut-question');
 });
 

@@ -26,7 +26,7 @@ async function saveImport(page: Page, fileName: string) {
   await clickButton(page, 'New workout');
   await clickButton(page, 'Import GPX');
   await clickButton(page, fileName);
-  await clickButton(page, /^Use route/);
+  await clickButton(page, 'Add to workout');
   await clickButton(page, 'Save');
 }
 

@@ -29,7 +29,7 @@ function formatText(text: string | null): string {
 }
 
 /** A whole number reads the same whatever the decimal separator. */
-function formatNumber(value: number | undefined): string {
+function formatNumberCell(value: number | undefined): string {
   return value === undefined ? '' : String(Math.round(value));
 }
 
@@ -46,7 +46,7 @@ export function formatIndexRow(
     workout.activityType,
     formatText(workout.title),
     ...[getActiveMs(workout) / 1000, totals.distance, totals.energy, totals.elevation].map(
-      formatNumber,
+      formatNumberCell,
     ),
     formatText(workout.notes),
     missingParts.join(' '),

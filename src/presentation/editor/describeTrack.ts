@@ -59,8 +59,8 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
-function countLaps({ laps }: WorkoutContent): number {
-  return laps.filter(isLapOrRest).length || laps.length;
+function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
+  return formatCount(laps.filter(isLapOrRest).length || laps.length, 'lap', format);
 }
 
 export function describeOption(
@@ -70,22 +70,19 @@ export function describeOption(
   format: DisplayFormat,
 ): OptionText {
   const { track } = options;
-  const describeCounts = (newCount: number, oldCount: number, noun: string): string =>
-    describeReplacement(
-      formatCount(newCount, noun, format),
-      oldCount > 0 && formatCount(oldCount, noun, format),
-    );
-
   switch (key) {
     case 'route':
       return {
         label: 'Route',
-        description: describeCounts(track.route.length, content.route.length, 'point'),
+        description: content.route.length > 0 ? 'Replaces your route' : 'Adds the map',
       };
     case 'laps':
       return {
         label: 'Laps',
-        description: describeCounts(countLaps(track), countLaps(content), 'lap'),
+        description: describeReplacement(
+          formatLapCount(track, format),
+          content.laps.length > 0 && formatLapCount(content, format),
+        ),
       };
     case 'activityType':
       return {
@@ -125,15 +122,15 @@ export function describeTrackChoice(track: ImportedTrack, format: DisplayFormat)
   };
 }
 
-/** "3,138 points · 1 pause · 2 points had no position". */
+/** "GPS route · 1 pause · 2 readings without GPS". */
 export function describeTrackContents(track: ImportedTrack, format: DisplayFormat): string {
   const { route, pauses, unpositionedPointCount, droppedSampleCount } = track;
   return joinWithDots([
-    route.length > 0 ? formatCount(route.length, 'point', format) : 'No route',
+    route.length > 0 ? 'GPS route' : 'No route',
     pauses.length > 0 && formatCount(pauses.length, 'pause', format),
     route.length > 0 &&
       unpositionedPointCount > 0 &&
-      `${formatCount(unpositionedPointCount, 'point', format)} had no position`,
+      `${formatCount(unpositionedPointCount, 'reading', format)} without GPS`,
     droppedSampleCount > 0 &&
       `${formatCount(droppedSampleCount, 'impossible value', format)} left out`,
   ]);
@@ -152,16 +149,4 @@ export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOpt
     hasSameRoute && 'This workout already has the route of this file.',
     unusableKinds.length > 0 && `Can’t be saved with this activity on this phone: ${unusableText}.`,
   ].filter((note) => note !== false);
-}
-
-/** "Use route and 3 values". */
-export function describeSelection(
-  acceptedKeys: readonly ImportKey[],
-  format: DisplayFormat,
-): string {
-  const hasRoute = acceptedKeys.includes('route');
-  const valueCount = acceptedKeys.filter((key) => key !== 'route').length;
-  const valuesText = formatCount(valueCount, 'value', format);
-  if (!hasRoute) return valueCount > 0 ? `Use ${valuesText}` : 'Nothing selected';
-  return valueCount > 0 ? `Use route and ${valuesText}` : 'Use route';
 }

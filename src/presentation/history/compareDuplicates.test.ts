@@ -21,7 +21,7 @@ describe('compareDuplicates', () => {
       { label: 'Energy', texts: ['700 kcal', null] },
       { label: 'Elevation gain', texts: ['100 m', null] },
       { label: 'Steps', texts: ['8,400', null] },
-      { label: 'Route', texts: ['102 points', null] },
+      { label: 'Route', texts: ['10.00 km', null] },
       { label: 'Heart rate', texts: ['150 bpm', null] },
       { label: 'Effort', texts: [null, '7 Hard'] },
     ]);

@@ -6,11 +6,12 @@ import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { computeRouteLength } from '@/workout/route/routeLength';
 import { computeWorkoutStats, getMeanRate } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockTime } from '../format/dateFormat';
 import { formatMetric, joinMeasurement } from '../format/metricFormat';
-import { formatCount, formatWordList } from '../format/textFormat';
+import { formatWordList } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
 const UNREADABLE_TEXT = 'Not readable';
@@ -24,12 +25,10 @@ interface ComparisonRow {
 type ComparisonCell = [label: string, text: string | null];
 
 /** Returns the same labels, in the same order, for every record. */
-function listCells(
-  record: WorkoutRecord,
-  stats: StatsByKind,
-  format: DisplayFormat,
-): ComparisonCell[] {
+function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<ComparisonCell[]> {
   const { activityType, startMs, timeZone, totals, route, effortScore } = record.content;
+  const stats: StatsByKind = yield* computeWorkoutStats(record.content);
+  const routeLengthM = yield* computeRouteLength(record.content);
   const describeAbsence = (part: WorkoutPart): string | null =>
     record.unreadableParts[part] ? UNREADABLE_TEXT : null;
   const createCell = (kind: MetricKind, value: number | null | undefined): ComparisonCell => [
@@ -50,7 +49,9 @@ function listCells(
     ...TOTAL_METRIC_KINDS.map((kind) => createCell(kind, totals[kind])),
     [
       'Route',
-      route.length > 0 ? formatCount(route.length, 'point', format) : describeAbsence('route'),
+      route.length > 0
+        ? joinMeasurement(formatMetric('distance', routeLengthM, activityType, format))
+        : describeAbsence('route'),
     ],
     ...PRIMARY_SERIES_KINDS.map((kind) =>
       createCell(kind, stats[kind]?.avg ?? (kind === 'speed' ? meanSpeed : null)),
@@ -65,10 +66,9 @@ export function* compareDuplicates(
   second: WorkoutRecord,
   format: DisplayFormat,
 ): Task<ComparisonRow[]> {
-  const firstStats = yield* computeWorkoutStats(first.content);
-  const secondStats = yield* computeWorkoutStats(second.content);
-  const secondCells = listCells(second, secondStats, format);
-  return listCells(first, firstStats, format)
+  const firstCells = yield* listCells(first, format);
+  const secondCells = yield* listCells(second, format);
+  return firstCells
     .map(([label, text], index): ComparisonRow => ({
       label,
       texts: [text, secondCells[index][1]],

@@ -31,7 +31,8 @@ describe('diffDraft', () => {
 
   it.each([
     [{ effortScore: 7 }, { label: 'Effort', before: 'none', after: '7 Hard' }],
-    [{ route: [] }, { label: 'Route', before: '102 points', after: 'none' }],
+    [{ route: [] }, { label: 'Route', before: 'as recorded', after: 'none' }],
+    [{ route: RUN.route.slice(1) }, { label: 'Route', before: 'as recorded', after: 'changed' }],
     [
       { activityType: 'hiking' as const },
       { label: 'Activity', before: 'Running', after: 'Hiking' },

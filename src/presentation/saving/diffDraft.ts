@@ -32,14 +32,14 @@ import {
 type LabelledStat = [label: string, measurement: Measurement | null];
 
 function* listStats(content: WorkoutContent, format: DisplayFormat): Task<LabelledStat[]> {
-  const { activityType, startMs, timeZone, totals, pauses, route } = content;
+  const { activityType, startMs, timeZone, totals, pauses } = content;
   const stats = yield* computeWorkoutStats(content);
   const durationSec = getActiveMs(content) / 1000;
   const formatText = (value: string): Measurement => ({ value, unit: '' });
   const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
     typeof value === 'number' ? formatMetric(kind, value, activityType, format) : null;
-  const formatItemCount = (count: number, unit = ''): Measurement | null =>
-    count > 0 ? { value: formatDecimal(count, 0, format), unit } : null;
+  const formatItemCount = (count: number): Measurement | null =>
+    count > 0 ? formatText(formatDecimal(count, 0, format)) : null;
 
   return [
     ['Activity', formatText(ACTIVITY_APPEARANCE[activityType].label)],
@@ -62,7 +62,6 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
     ['Laps', formatItemCount(countLaps(content))],
     ['Lengths', formatItemCount(content.laps.filter(isPoolLength).length)],
     ['Pool length', content.poolLengthM ? formatPoolLength(content.poolLengthM, format) : null],
-    ['Route', formatItemCount(route.length, route.length === 1 ? 'point' : 'points')],
   ];
 }
 

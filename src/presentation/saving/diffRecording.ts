@@ -31,8 +31,12 @@ export function countLaps({ laps }: WorkoutContent): number {
   return laps.filter(({ kind }) => kind === 'lap').length;
 }
 
-function describeChange(label: string): StatChange {
-  return { label, before: 'as recorded', after: 'changed' };
+function describeChange(label: string, after = 'changed'): StatChange {
+  return { label, before: 'as recorded', after };
+}
+
+function describeAddition(label: string): StatChange {
+  return { label, before: ABSENT_TEXT, after: 'added' };
 }
 
 function* hasSameField<Item>(
@@ -73,18 +77,18 @@ function hasSameDurations(
   );
 }
 
-/** Describes an edit of the route that leaves its point count as it was. */
-function* compareRoutePoints(
+function* compareRoutes(
   before: readonly RoutePoint[],
   after: readonly RoutePoint[],
 ): Task<StatChange[]> {
-  if (before.length !== after.length) return [];
+  if (before.length === 0) return after.length > 0 ? [describeAddition('Route')] : [];
+  if (after.length === 0) return [describeChange('Route', ABSENT_TEXT)];
   const isSame = (field: keyof RoutePoint): Task<boolean> => hasSameField(before, after, field);
   if (!(yield* isSame('lat')) || !(yield* isSame('lon'))) return [describeChange('Route')];
   if (yield* isSame('altM')) return [];
   return before.some((point) => point.altM !== null)
     ? [describeChange('Route altitudes')]
-    : [{ label: 'Route altitudes', before: ABSENT_TEXT, after: 'added' }];
+    : [describeAddition('Route altitudes')];
 }
 
 /** Describes an edit of the laps that leaves their count as it was. Shifting or stretching is none. */
@@ -97,7 +101,7 @@ function* compareLaps(before: WorkoutContent, after: WorkoutContent): Task<StatC
     !(yield* hasSameField(before.laps, after.laps, 'distanceM')) && 'Lap distances',
     !(yield* hasSameField(before.laps, after.laps, 'stroke')) && 'Stroke styles',
   ];
-  return labels.filter((label) => label !== false).map(describeChange);
+  return labels.filter((label) => label !== false).map((label) => describeChange(label));
 }
 
 function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<SampledMetricKind[]> {
@@ -117,11 +121,10 @@ export function* diffRecording(
   format: DisplayFormat,
 ): Task<DraftDiff> {
   const { route, pauses, laps } = after;
-  const routeChanges = yield* compareRoutePoints(before.route, route);
+  const routeChanges = yield* compareRoutes(before.route, route);
   const lapChanges = yield* compareLaps(before, after);
   const keptNames = (yield* listKeptKinds(before, after)).map(getPartName);
-  if (route.length > 0 && route.length === before.route.length && routeChanges.length === 0)
-    keptNames.push('route');
+  if (route.length > 0 && routeChanges.length === 0) keptNames.push('route');
   if (pauses.length > 0 && hasSameDurations(before.pauses, pauses))
     keptNames.push(formatCount(pauses.length, 'pause', format));
   // A lap without a stored distance takes it from the workout's.

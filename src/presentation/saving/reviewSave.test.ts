@@ -67,7 +67,9 @@ describe('reviewSave', () => {
   it('counts a simplified route of the original as an incomplete copy', async () => {
     expect(await reviewCopy(buildRecord(), createAndroidStore(50))).toMatchObject({
       isCopyIncomplete: true,
-      warnings: ['The route is simplified from 102 to 50 points to fit Health Connect.'],
+      warnings: [
+        'The route is simplified to fit Health Connect, and keeps 50 of its 102 GPS positions.',
+      ],
     });
   });
 

@@ -38,5 +38,5 @@ export function describeSuccess(
 ): string {
   const text = `Workout ${ACTION_VERBS[action].participle}`;
   if (reducedPointCount === undefined) return text;
-  return `${text}, with its route simplified to ${formatCount(reducedPointCount, 'point', format)}`;
+  return `${text}, with its route simplified to ${formatCount(reducedPointCount, 'GPS position', format)}`;
 }

@@ -4,7 +4,7 @@ import type { WorkoutRecord } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { StoreLoss } from '@/workout/store/storeLoss';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCount, formatWordList, getPartName } from '../format/textFormat';
+import { formatWordList, getPartName } from '../format/textFormat';
 
 function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat): string[] {
   switch (loss.type) {
@@ -15,9 +15,9 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
     }
     case 'routePoints': {
       const requestedText = formatDecimal(loss.requestedCount, 0, format);
-      const storedText = formatCount(loss.storedCount, 'point', format);
+      const storedText = formatDecimal(loss.storedCount, 0, format);
       return [
-        `The route is simplified from ${requestedText} to ${storedText} to fit ${storeName}.`,
+        `The route is simplified to fit ${storeName}, and keeps ${storedText} of its ${requestedText} GPS positions.`,
       ];
     }
     case 'distanceSamples':

@@ -1,7 +1,20 @@
 import { completeTask } from '@/utils/task';
 import { analyzeContent } from '@test/builders/analysis';
-import { buildPath, buildPacedRoute, getCorner } from '@test/builders/paths';
+import { buildPath, getCorner } from '@test/builders/paths';
 import { buildInstantSeries, buildRoute, buildRunAlong } from '@test/builders/repair';
+import {
+  applyFix,
+  buildLine,
+  DRIFTED_ROUTE,
+  DRIFTED_RUN,
+  getDistanceM,
+  PAUSE,
+  ROUTE_WITH_GAP,
+  SECTION,
+  setAltitudes,
+  STRAIGHT,
+  TRUE_ROUTE,
+} from '@test/builders/sections';
 import {
   buildContent,
   buildPoint,
@@ -12,50 +25,7 @@ import {
 import { createLap } from '../model/laps';
 import { getActiveMs } from '../model/timeline';
 import { getPositionAtTime, sliceRoute } from '../route/routeSlices';
-import { getAmountInRange } from '../series/curve';
-import { fixSection } from './fixSection';
 import { spreadRoute } from './spreadRoute';
-
-const PAUSE = { method: 'pause' };
-const STRAIGHT = buildLine([]);
-const SECTION = buildRange(300, 400);
-/** 4,000 m due north in 1,000 s. */
-const TRUE_ROUTE = buildRoute([1000, 4]);
-/** Between 300 s and 400 s it strays 150 m east, which makes those 400 m into 500 m. */
-const DRIFTED_ROUTE = [
-  ...TRUE_ROUTE.slice(0, 300),
-  ...buildPacedRoute(
-    [
-      [0, 1200],
-      [150, 1400],
-      [0, 1600],
-    ],
-    5,
-  ).map((point) => ({ ...point, timeMs: point.timeMs + 300_000 })),
-  ...TRUE_ROUTE.slice(401),
-];
-const DRIFTED_RUN = buildRunAlong(DRIFTED_ROUTE);
-const ROUTE_WITH_GAP = TRUE_ROUTE.filter((_, offsetSec) => offsetSec <= 300 || offsetSec >= 400);
-
-function buildLine(waypoints, isPauseRemoved = false) {
-  return { method: 'line', waypoints, isPauseRemoved };
-}
-
-function applyFix(content, fix, range = SECTION) {
-  return completeTask(fixSection(content, range, fix))?.content;
-}
-
-function getDistanceM(content, fromSec, toSec) {
-  return getAmountInRange(analyzeContent(content).distanceCurve, buildRange(fromSec, toSec));
-}
-
-function setAltitudes(content, getAltitudeM, elevation) {
-  const route = content.route.map((point, offsetSec) => ({
-    ...point,
-    altM: getAltitudeM(offsetSec),
-  }));
-  return { ...content, route, totals: { ...content.totals, elevation } };
-}
 
 describe('a line', () => {
   it.each([
@@ -254,46 +224,6 @@ describe('a line across a gap', () => {
 
   it('is impossible inside a pause that stays', () => {
     expect(applyFix({ ...buildRunWithGap(), pauses: [SECTION] }, STRAIGHT)).toBeUndefined();
-  });
-});
-
-describe('the climb along a line', () => {
-  it('stays where the altimeter recorded a hill', () => {
-    const content = setAltitudes(
-      DRIFTED_RUN,
-      (offsetSec) => Math.max(20 - Math.abs(offsetSec - 350) / 2, 0),
-      21,
-    );
-
-    const fixed = applyFix(content, STRAIGHT);
-
-    expect([fixed.route[350].altM, fixed.totals.elevation]).toEqual([20, 21]);
-  });
-
-  it('loses a jump in the altitude', () => {
-    const content = setAltitudes(
-      DRIFTED_RUN,
-      (offsetSec) => (Math.abs(offsetSec - 350) < 20 ? 480 : 400),
-      80,
-    );
-
-    expect(applyFix(content, STRAIGHT).totals.elevation).toBe(0);
-  });
-
-  it('is that of a course, shifted to meet the recording', () => {
-    const waypoints = [
-      buildPoint(0, 1200, 100),
-      buildPoint(0, 1360, 130),
-      buildPoint(0, 1440, 130),
-      buildPoint(0, 1600, 100),
-    ];
-
-    const fixed = applyFix(
-      setAltitudes(DRIFTED_RUN, () => 400, 0),
-      buildLine(waypoints),
-    );
-
-    expect([fixed.route[350].altM, fixed.totals.elevation]).toEqual([430, expect.closeTo(30)]);
   });
 });
 

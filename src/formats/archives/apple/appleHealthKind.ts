@@ -66,7 +66,9 @@ async function* scanAppleHealth(
   const fileName = getDisplayName(xmlEntry.path);
   const routesByKey = new Map<string, EntryLocation>();
   await runTask(
-    forEachInBatches(routeEntries, ({ path, location }) => routesByKey.set(getRouteKey(path), location)),
+    forEachInBatches(routeEntries, ({ path, location }) =>
+      routesByKey.set(getRouteKey(path), location),
+    ),
     reader.yieldControl,
   );
   try {
@@ -75,7 +77,11 @@ async function* scanAppleHealth(
       const source = { ...listed, routes: [...new Set(routes)] };
       const { track, problem } = await readAppleWorkout(source, reader);
       const isRouteMissing = routes.length < routePaths.length;
-      yield { fileName, workout: { track, source }, problem: isRouteMissing ? 'missingFile' : problem };
+      yield {
+        fileName,
+        workout: { track, source },
+        problem: isRouteMissing ? 'missingFile' : problem,
+      };
     }
   } catch (error) {
     yield { fileName, workout: null, problem: getArchiveProblem(error) };

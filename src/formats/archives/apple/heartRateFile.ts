@@ -84,7 +84,7 @@ async function* collectSections(
   sections: readonly RangeSection[],
   reader: ArchiveReader,
 ): AsyncGenerator<Uint8Array> {
-  for (let startIndex = 0; startIndex < sections.length; ) {
+  for (let startIndex = 0; startIndex < sections.length;) {
     const { firstIndex, startMs } = sections[startIndex];
     const endIndex = findFirstIndex(
       sections,
@@ -92,7 +92,9 @@ async function* collectSections(
     );
     const cursors = sections.slice(startIndex, endIndex).map((section) => ({ ...section }));
     const last = sections[endIndex - 1];
-    const fields = new Float64Array((last.firstIndex + last.recordCount - firstIndex) * FIELD_COUNT);
+    const fields = new Float64Array(
+      (last.firstIndex + last.recordCount - firstIndex) * FIELD_COUNT,
+    );
     await readSection(allRecords, reader, (record) => {
       if (record.startMs < startMs || record.startMs > last.endMs) return;
       const cursor = findRangeAt(cursors, record.startMs);

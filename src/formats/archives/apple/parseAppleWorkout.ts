@@ -12,7 +12,14 @@ import { getAttribute } from './TagScanner';
 /** To meters, kilocalories, milliseconds or a count. "Cal" is a kilocalorie. */
 const UNIT_FACTORS: ReadonlyMap<string, number> = new Map(
   Object.entries({
-    ...{ cm: 0.01, m: 1, km: 1000, ft: METERS_PER_YARD / 3, yd: METERS_PER_YARD, mi: METERS_PER_MILE },
+    ...{
+      cm: 0.01,
+      m: 1,
+      km: 1000,
+      ft: METERS_PER_YARD / 3,
+      yd: METERS_PER_YARD,
+      mi: METERS_PER_MILE,
+    },
     ...{ cal: 0.001, kcal: 1, Cal: 1, kJ: 1 / 4.184 },
     ...{ s: 1000, min: 60_000, hr: 3_600_000, count: 1 },
   }),
@@ -139,7 +146,10 @@ export function parseAppleWorkout(element: WorkoutElement): AppleWorkout {
   const poolLengthM = parseQuantity(metadata.get('HKLapLength'));
   return {
     row,
-    ...readIntervals(row.startMs === null ? [] : childTags, { startMs, endMs: startMs + row.elapsedMs }),
+    ...readIntervals(row.startMs === null ? [] : childTags, {
+      startMs,
+      endMs: startMs + row.elapsedMs,
+    }),
     poolLengthM: poolLengthM > 0 && Number.isFinite(poolLengthM) ? poolLengthM : null,
     routePaths: selectTags(childTags, 'FileReference').map(
       (child) => parseXmlText(getAttribute(child, 'path')) ?? '',

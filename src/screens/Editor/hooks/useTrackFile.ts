@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { readPickedFile } from '@/batchJob/import/readPickedFile';
 import type { ImportFiles } from '@/batchJob/import/scanImport';
 import { useServices } from '@/context/ServicesContext';
@@ -7,6 +7,7 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { getDisplayName } from '@/formats/archives/archiveEntry';
 import type { ImportedTrack } from '@/formats/track';
 import { TrackFileError } from '@/formats/trackFileError';
+import { useAbortControls } from '@/hooks/useAbortControls';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { describeTrackFileError } from '@/presentation/files/trackFileTexts';
 import { describeImportError, type ErrorText } from '@/presentation/import/describeProblem';
@@ -53,12 +54,10 @@ export function useTrackFile({ leadsToImport = false } = {}): TrackFileControls 
   const { trackFiles, batchFiles, batchRunner, haptics, yieldControl } = useServices();
   const format = useDisplayFormat();
   const [status, setStatus] = useState<TrackFileStatus>({ step: 'idle' });
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const { createSignal, abortSignal } = useAbortControls();
 
   const resetStatus = (): void => {
-    controllerRef.current?.abort();
+    abortSignal();
     setStatus({ step: 'idle' });
   };
 
@@ -126,8 +125,7 @@ export function useTrackFile({ leadsToImport = false } = {}): TrackFileControls 
 
   const readFile = async (fileUri?: string): Promise<ImportedFile | null> => {
     resetStatus();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    const signal = createSignal();
     const recoverTracks = (error: unknown): Promise<ImportedTrack[] | null> => {
       const isRecoverable = error instanceof TrackFileError && error.recoverableTracks.length > 0;
       return isRecoverable && !signal.aborted

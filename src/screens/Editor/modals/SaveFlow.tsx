@@ -80,7 +80,7 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
           style={FOOTER_BUTTON_STYLE}
         />
         <Button
-          label="Patch that one"
+          label="Update existing"
           isBusy={patch.isLoading}
           onPress={() => reviewPatch(overlappingSummary.id)}
           style={FOOTER_BUTTON_STYLE}
@@ -99,7 +99,7 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
         <>
           <AppText variant="paragraph" color="body">
             {canPatch
-              ? 'This overlaps a workout in your history. Patch that one with your new values, and it won’t count twice.'
+              ? 'This overlaps a workout in your history. Update it with what you entered, and the time won’t count twice.'
               : 'This overlaps a workout in your history, so that time may count twice.'}
           </AppText>
           <SaveWorkoutRows title="In your history" summaries={[overlappingSummary]} />

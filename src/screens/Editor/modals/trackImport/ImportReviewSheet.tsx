@@ -6,13 +6,11 @@ import Notice from '@/components/common/Notice';
 import Sheet from '@/components/common/Sheet';
 import Skeleton from '@/components/common/Skeleton';
 import { useServices } from '@/context/ServicesContext';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import type { NamedCourse } from '@/editor/routeRepair/course';
 import { listCutParts, type TrackSelection } from '@/editor/trackImport/applyTrack';
 import { hasDefaultActivity } from '@/editor/trackImport/defaultKeys';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
-import { describeSelection } from '@/presentation/editor/describeTrack';
 import type { ActivityType } from '@/workout/model/activity';
 import type { ImportedFile } from '../../hooks/useTrackFile';
 import { useTrackReview } from '../../hooks/useTrackReview';
@@ -43,7 +41,6 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   onClose,
 }) => {
   const { haptics } = useServices();
-  const format = useDisplayFormat();
   const [fileTrack, setFileTrack] = useState(file.tracks.length === 1 ? file.tracks[0] : null);
   const [pickedStartMs, setPickedStartMs] = useState(history.draft.content.startMs);
   const [pickedType, setPickedType] = useState<ActivityType | null>(null);
@@ -107,7 +104,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
         <Button label="Back" variant="tinted" onPress={() => setIsAskingToCut(false)} />
       )}
       <Button
-        label={isActivityMissing ? 'Choose the activity' : describeSelection(acceptedKeys, format)}
+        label={isActivityMissing ? 'Choose the activity' : 'Add to workout'}
         isDisabled={acceptedKeys.length === 0}
         isBusy={isUpdating}
         onPress={handleConfirm}

@@ -7,7 +7,7 @@ import EmptyCalendar from './components/EmptyCalendar';
 import HistoryBrowser from './components/HistoryBrowser';
 import { useHistoryOverview } from './hooks/useHistoryOverview';
 
-const HistoryScreen: React.FC<ScreenProps<'History'>> = ({ navigation }) => {
+const HistoryOverviewScreen: React.FC<ScreenProps<'History'>> = ({ navigation }) => {
   const overview = useDeferredValue(useHistoryOverview());
   return (
     <Screen>
@@ -23,4 +23,4 @@ const HistoryScreen: React.FC<ScreenProps<'History'>> = ({ navigation }) => {
   );
 };
 
-export default HistoryScreen;
+export default HistoryOverviewScreen;

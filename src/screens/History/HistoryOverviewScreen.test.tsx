@@ -21,7 +21,7 @@ async function openHistory(options: RenderAppOptions = { healthStore: createStor
   return services;
 }
 
-describe('HistoryScreen', () => {
+describe('HistoryOverviewScreen', () => {
   it('opens the only workout of a day', async () => {
     await openHistory();
 
