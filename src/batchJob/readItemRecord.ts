@@ -20,7 +20,7 @@ export async function readItemRecord(
 /** Nobody reviews a batch's copy, so an original with an unreadable part is refused, whoever owns it. */
 export function assertFullyReadable(original: WorkoutRecord): void {
   if (original.unreadableParts.route === 'consentRequired') {
-    throw new SaveJobError('consentRequired', 'The route of the original needs consent');
+    throw new SaveJobError('consentRequired', `The route of ${original.summary.id} needs consent`);
   }
   assertReadable(original, WORKOUT_PARTS);
 }

@@ -46,7 +46,7 @@ async function copyFile(name: string, fillCopy: (copy: File) => Promise<void>): 
   } catch (cause) {
     const isDiskFull = Paths.availableDiskSpace < MIN_FREE_BYTES;
     deleteTemporaryFile(copy.uri);
-    throw isDiskFull ? new StorageError('No space is left for the copy', { cause }) : cause;
+    throw isDiskFull ? new StorageError(`No space is left to copy ${name}`, { cause }) : cause;
   }
 }
 

@@ -7,7 +7,7 @@ import { listAllVersions, listResultVersions, type JobRecord } from './journal/j
 import type { KeptReason } from './saveJob';
 import { createSaveError, SaveJobError } from './SaveJobError';
 import { listCountedParts } from './verifyWorkout';
-import { findWorkouts, type WorkoutRef } from './workoutRef';
+import { findWorkouts, getWorkoutKey, type WorkoutRef } from './workoutRef';
 
 // `deleteWorkout` resolves for a workout that it cannot see, and can reject after it has taken
 // effect. So a query, not its result, decides whether a workout is gone.
@@ -19,8 +19,8 @@ interface OriginalsDeletion {
   isResultMissing: boolean;
 }
 
-function createStillListedError(): SaveJobError {
-  return new SaveJobError('failed', 'The workout is still listed after deleteWorkout');
+function createStillListedError(workoutKey: string): SaveJobError {
+  return new SaveJobError('failed', `Workout ${workoutKey} is still listed after deleteWorkout`);
 }
 
 /** Deletes those of `refs` that are in the store, and rejects unless a query confirms it. */
@@ -35,7 +35,8 @@ export async function deleteOutputs(
   };
   const summaries = await listSummaries();
   await deleteWorkouts(store, summaries);
-  if (summaries.length > 0 && (await listSummaries()).length > 0) throw createStillListedError();
+  const [remainingSummary] = summaries.length > 0 ? await listSummaries() : [];
+  if (remainingSummary) throw createStillListedError(getWorkoutKey(remainingSummary));
 }
 
 /** A part whose access has been turned off since the job began would stay behind unseen. */
@@ -73,7 +74,7 @@ export async function deleteOriginals(
     return {
       keptReasons: originals.map((original) =>
         summariesByKey.has(original.key)
-          ? createKeptReason(original, 'deleteFailed', createStillListedError())
+          ? createKeptReason(original, 'deleteFailed', createStillListedError(original.key))
           : null,
       ),
       isResultMissing: listResultVersions(job).some(({ key }) => !summariesByKey.has(key)),

@@ -27,7 +27,10 @@ export async function findJobWorkouts(
   if (isHistoryLimited && !job.isHistoryLimited) {
     const toMs = Math.min(...missingRefs.map((ref) => ref.startMs));
     if ((await store.listWorkouts({ toMs, limit: 1 })).length === 0) {
-      throw new SaveJobError('accessDenied', 'The readable history may start after the workout');
+      throw new SaveJobError(
+        'accessDenied',
+        `The readable history may start after workout ${missingRefs[0].key}`,
+      );
     }
   }
   return summariesByKey;

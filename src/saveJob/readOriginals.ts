@@ -65,7 +65,8 @@ export async function readOriginals(
   const handleError = async (error: unknown): Promise<never> => {
     if (getStoreErrorCode(error) !== 'notFound') throw error;
     await requireAccess(healthStore);
-    throw new SaveJobError('originalMissing', 'An original is not in the store');
+    const workoutIds = summaries.map(({ id }) => id).join(' or ');
+    throw new SaveJobError('originalMissing', `Workout ${workoutIds} is not in the store`);
   };
   const records = await readStoredRecords(healthStore, summaries, yieldControl).catch(handleError);
   for (const record of records) {

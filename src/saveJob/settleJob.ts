@@ -113,12 +113,15 @@ async function chooseSettlement(services: SaveServices, entry: PendingEntry): Pr
     const committedEntry = await services.journal.setStep(entry, 'removing');
     const settlement = await removeOriginals(services, committedEntry, summaries);
     if (settlement) return settlement;
-    throw new SaveJobError('copyMissing', 'An output left the store while the job was settled');
+    throw new SaveJobError('copyMissing', `An output of job ${entry.jobId} left the store`);
   }
   if (step === 'writing') return abandonJob(services, entry, results);
   if (results.every(mayBeWhole)) {
     if (step === 'verifying') return keepBothVersions(services, entry, summaries);
-    throw new SaveJobError('accessDenied', 'A part of the copy can no longer be read');
+    throw new SaveJobError(
+      'accessDenied',
+      `An output of job ${entry.jobId} has an unreadable part`,
+    );
   }
   return (await areOriginalsWhole(services, entry))
     ? undoJob(services, entry)
