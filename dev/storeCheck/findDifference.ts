@@ -1,4 +1,4 @@
-/** Allows for a store's unit conversions. At 180 degrees of longitude it is 2 cm. */
+/** Allows for a store's unit conversions and an export's nine decimals. At 180 degrees it is 2 cm. */
 const RELATIVE_TOLERANCE = 1e-9;
 
 function isObject(value: unknown): value is Record<string, unknown> {
@@ -8,7 +8,7 @@ function isObject(value: unknown): value is Record<string, unknown> {
 /** Two integers, such as times in milliseconds, must be equal. */
 function isSameNumber(actual: number, expected: number): boolean {
   if (Number.isInteger(actual) && Number.isInteger(expected)) return actual === expected;
-  return Math.abs(actual - expected) <= Math.abs(expected) * RELATIVE_TOLERANCE;
+  return Math.abs(actual - expected) <= Math.max(Math.abs(expected), 1) * RELATIVE_TOLERANCE;
 }
 
 function formatValue(value: unknown): string {
