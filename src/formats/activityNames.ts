@@ -6,7 +6,8 @@ const MAX_NAME_LENGTH = 80;
 
 /** Matched in order against lower-case words. A third entry is the activity without a route. */
 const NAME_PATTERNS: readonly (readonly [RegExp, ActivityType | null, ActivityType?])[] = [
-  [/motor|transition/, null],
+  [/motor/, null],
+  [/transition/, 'other'],
   [/wheelchair/, 'wheelchair'],
   [/\bwalk|nordicwalk/, 'walking'],
   [/treadmill|(indoor|virtual) run|running virtual/, 'treadmillRunning'],

@@ -18,7 +18,7 @@ describe('FIT sessions', () => {
     ['fitness_equipment', 'indoor_rowing', 'indoorRowing'],
     ['swimming', 'lap_swimming', 'poolSwimming'],
     ['cycling', 'mountain', 'cycling'],
-    ['transition', 'bike_to_run_transition', null],
+    ['transition', 'bike_to_run_transition', 'other'],
   ])('reads %s with %s as %s', async (sport, subSport, activityType) => {
     expect(
       await importTrack(buildFit(POINTS, [buildFitSession({ sport, subSport })])),

@@ -23,10 +23,12 @@ export function selectLabels(
     labels.activityName ??
     extractActivityName(title) ??
     extractActivityName(notes);
+  // No activity stands for a triathlon's transition, so its title says what it is.
+  const defaultTitle = /transition/i.test(activityName ?? '') ? 'Transition' : null;
   return {
     activityType: activityName === null ? null : findActivityType(activityName, hasRoute),
     // An export of version 1 is named after its activity.
-    title: isOwnExport && extension.size === 0 ? null : title,
+    title: isOwnExport && extension.size === 0 ? null : (title ?? defaultTitle),
     notes,
   };
 }

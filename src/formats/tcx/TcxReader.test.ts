@@ -156,6 +156,17 @@ describe('TcxReader', () => {
     expect(tracks).toMatchObject([buildRange(0, 100), buildRange(100, 200)]);
   });
 
+  it('names the transition of a multisport session', async () => {
+    const trackElement = buildTcx([TWO_LAPS[0]]).match(/<Track>.*<\/Track>/s);
+    const sport = `<NextSport><Transition>${trackElement}</Transition></NextSport>`;
+
+    expect(
+      await importTrack(
+        wrapTcx(`<Activities><MultiSportSession>${sport}</MultiSportSession></Activities>`),
+      ),
+    ).toMatchObject({ activityType: 'other', title: 'Transition' });
+  });
+
   it('reads a course', async () => {
     const trackElement = buildTcx([TWO_LAPS[0]]).match(/<Track>.*<\/Track>/s);
 

@@ -58,9 +58,13 @@ export class TcxReader implements XmlHandler {
     ['maxwatts', this.createStatSetter('power', 'max')],
 
     ['activities/activity/#start courses/course/#start', () => this.startActivity()],
+    ['firstsport/activity/#start nextsport/activity/#start', () => this.startActivity()],
     [
-      'firstsport/activity/#start nextsport/activity/#start nextsport/transition/#start',
-      () => this.startActivity(),
+      'nextsport/transition/#start',
+      () => {
+        this.startActivity();
+        this.activity.activityName = 'transition';
+      },
     ],
     ['activity/@sport', (text) => (this.activity.activityName = selectActivityName(text))],
     ['activity/id', (text) => this.setId(text)],
