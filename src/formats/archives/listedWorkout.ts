@@ -51,6 +51,16 @@ function selectDurationMs(durationMs: number): number {
   return durationMs > 0 && durationMs < MAX_ELAPSED_MS ? Math.round(durationMs) : 0;
 }
 
+/** A native string can end at a NUL, so this drops every control character but white space. */
+function cleanText(text: string | null, maxLength: number): string | null {
+  return (
+    text
+      ?.slice(0, maxLength)
+      .replace(/[^\s -\uffff]/g, '')
+      .trim() || null
+  );
+}
+
 /** Returns `row` without the values that are NaN or impossible. Exports write 0 for a missing total. */
 export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
   const totals: TotalsByKind = {};
@@ -66,8 +76,8 @@ export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
     startMs: startMs >= MIN_REAL_TIME_MS && startMs < MAX_START_MS ? startMs : null,
     elapsedMs: selectDurationMs(row.elapsedMs) || selectDurationMs(row.activeMs),
     activeMs: selectDurationMs(row.activeMs),
-    title: row.title?.replace(/\s+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH) || null,
-    notes: row.notes?.trim().slice(0, MAX_NOTES_LENGTH) || null,
+    title: cleanText(row.title, MAX_TITLE_LENGTH)?.replace(/\s+/g, ' ') ?? null,
+    notes: cleanText(row.notes, MAX_NOTES_LENGTH),
     heartRate: selectHeartRate(row.heartRate),
   };
 }

@@ -127,6 +127,10 @@ describe('a Strava row with a file', () => {
     expect(tracks.map(({ title }) => title)).toEqual([null, 'Last leg']);
   });
 
+  it('is a manual entry when its file has no points', async () => {
+    expect((await readRow({ meters: '1800.0' }, buildGpx([]))).totals).toEqual({ distance: 1800 });
+  });
+
   it.each([
     ['missingFile', undefined],
     ['unknownFormat', '<html/>'],
@@ -149,6 +153,13 @@ describe('a manual Strava row', () => {
         summaryStats: { heartRate: { avg: 150, max: 165 } },
       },
     );
+  });
+
+  it('has no control characters in its texts', async () => {
+    expect(await readRow({ name: 'Lake\tloop\0', description: 'Cold\x07\nwindy' })).toMatchObject({
+      title: 'Lake loop',
+      notes: 'Cold\nwindy',
+    });
   });
 
   it('lasts its moving time', async () => {

@@ -38,9 +38,13 @@ async function* scanFile(
 ): AsyncGenerator<ScanResult> {
   const rowProblem = rows.some((row) => row.hasUnreadableNumber) ? 'rowNumber' : null;
   for (const result of await scanWorkoutFile(entry, reader, (...args) => findRow(rows, ...args))) {
-    if (result.workout || rows.length === 0)
+    if (result.workout || rows.length === 0) {
       yield { ...result, problem: result.problem ?? rowProblem };
-    else for (const { workout } of rows) yield await scanRow(workout, result, reader);
+      continue;
+    }
+    // An indoor workout that was timed without any sensor has a file without points.
+    const problem = result.problem === 'noPoints' ? rowProblem : result.problem;
+    for (const { workout } of rows) yield await scanRow(workout, { ...result, problem }, reader);
   }
 }
 
