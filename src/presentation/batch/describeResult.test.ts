@@ -31,6 +31,14 @@ describe('groupProblems', () => {
       ['without heart rate', [1]],
     ]);
   });
+
+  it('lists nothing for a stopped backup, which makes no file', () => {
+    const batch = buildBatch({ kind: 'backup' }, [{ state: 'done', missingParts: ['route'] }]);
+
+    expect(groupProblems({ ...batch, status: 'stopped' }, 'healthConnect', METRIC_FORMAT)).toEqual(
+      [],
+    );
+  });
 });
 
 describe('describeRemarks', () => {

@@ -34,10 +34,12 @@ function describeUnreadParts(
 }
 
 export function groupProblems(
-  { kind, items, outcomes }: Batch,
+  { kind, status, items, outcomes }: Batch,
   platform: HealthPlatform,
   format: DisplayFormat,
 ): ProblemGroup[] {
+  // A stopped export makes no file that could lack anything.
+  if (isExportKind(kind) && status === 'stopped') return [];
   const describeItem = ({ item, index }: QueuedItem): Omit<ProblemGroup, 'items'> | null => {
     const outcome = outcomes[index];
     if (outcome?.state === 'failed') {
