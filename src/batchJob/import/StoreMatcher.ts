@@ -4,8 +4,9 @@ import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
 import type { TimeRange } from '@/types/time';
 import { RangeIndex } from '@/utils/RangeIndex';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
-import type { WorkoutSummary } from '@/workout/model/workout';
+import type { WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import { LIMITED_HISTORY_MS } from '../findReadableStart';
@@ -36,6 +37,12 @@ async function findVisibleStart(services: BatchServices): Promise<number> {
   const isHealthConnect = store.capabilities.platform === 'healthConnect';
   const limitMs = services.getNowMs() - (isHealthConnect ? LIMITED_HISTORY_MS : 0);
   return Math.min(oldest?.startMs ?? Infinity, limitMs);
+}
+
+/** A store holds a triathlon as one workout of no particular activity. */
+function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
+  const minOverlapMs = (1 - MIN_MISSING_FRACTION) * (candidate.endMs - candidate.startMs);
+  return summary.activityType === 'other' && getOverlapMs(summary, candidate) >= minOverlapMs;
 }
 
 /** Compares candidates with one listing of the store, and reads each part of a workout at most once. */
@@ -70,10 +77,12 @@ export class StoreMatcher {
 
   /** Resolves the stored workout that is the same effort as `candidate`, or null. */
   async findMatch(candidate: ImportCandidate): Promise<StoreMatch | null> {
-    const matches = this.summaries
-      .listOverlapping(candidate)
-      .filter((summary) => isDuplicate(summary, candidate));
-    if (matches.length === 0) return null;
+    const overlapping = this.summaries.listOverlapping(candidate);
+    const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
+    if (matches.length === 0) {
+      const summary = overlapping.find((other) => isLegOf(candidate, other));
+      return summary ? { summary, missingParts: [] } : null;
+    }
     const { replacementLinks } = this.services;
     const current = matches.filter(
       (match) => !replacementLinks.isAwaitingRemoval(getWorkoutKey(match)),
@@ -96,7 +105,8 @@ export class StoreMatcher {
     const hasSameTimes = summary.startMs === candidate.startMs && summary.endMs === candidate.endMs;
     const isOwn = isOwnWorkout(healthStore, summary);
     const isEarlierImport = isOwn && hasSameTimes && Math.abs(extraM) < 1;
-    if (isEarlierImport) return [];
+    // This spares the reads of a whole history when an archive is picked again after a reinstall.
+    if (isEarlierImport && !this.getWrittenParts(summary)) return [];
 
     const canHold = (kind: 'heartRate' | 'distance'): boolean =>
       isKindEditable(kind, summary.activityType, healthStore.capabilities);
@@ -115,11 +125,20 @@ export class StoreMatcher {
     return parts;
   }
 
+  /** Returns the parts that this installation wrote, if it saved the workout. */
+  private getWrittenParts(summary: WorkoutSummary): readonly WorkoutPart[] | null {
+    const { savedWorkouts } = this.services.saveServices.journal;
+    return savedWorkouts.getValue(getWorkoutKey(summary))?.parts ?? null;
+  }
+
   /** A part that cannot be read may exist, so it does not count as empty. */
   private async isPartEmpty(
-    { id, hasRoute }: WorkoutSummary,
+    summary: WorkoutSummary,
     part: 'route' | 'heartRate',
   ): Promise<boolean> {
+    const writtenParts = this.getWrittenParts(summary);
+    if (writtenParts) return !writtenParts.includes(part);
+    const { id, hasRoute } = summary;
     if (part === 'route' && hasRoute !== null) return !hasRoute;
     const { healthStore } = this.services;
     const key = `${part}:${id}`;

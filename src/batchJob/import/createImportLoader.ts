@@ -19,7 +19,7 @@ export function createImportLoader(
   const readSource = createSourceReader(reader);
   const context = createImportContext(run.services);
   return {
-    async loadItem({ source, enteredValues, workoutId }) {
+    async loadItem({ workout, source, enteredValues, workoutId, isCutShort = false }) {
       const original = workoutId === null ? null : await readItemRecord(run, workoutId);
       if (original) assertFullyReadable(original);
       const track = await readSource(source);
@@ -32,8 +32,8 @@ export function createImportLoader(
       }
       const result = await runTask(
         original
-          ? importIntoWorkout(track, original, context)
-          : importAsNewWorkout(track, enteredValues, context),
+          ? importIntoWorkout(track, original, isCutShort, context)
+          : importAsNewWorkout({ ...track, title: workout.title }, enteredValues, context),
         yieldControl,
       );
       if (result?.invalidValue) throw new BatchItemError(result.invalidValue);

@@ -21,6 +21,8 @@ function listMerits(candidate: ImportCandidate, other: ImportCandidate): boolean
     isMuchLonger(candidate, other),
     hasHeartRate,
     hasRoute,
+    // A device's own file has more parts than a GPX file made from it, and the device's totals.
+    candidate.partCount > other.partCount,
     title !== null,
   ];
 }
@@ -36,25 +38,40 @@ function areInOneBackup({ source }: ImportCandidate, { source: other }: ImportCa
   return source.location.fileName === other.location.fileName;
 }
 
-/** Returns the candidates of whose effort the files hold a better or an earlier recording. */
-export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Set<ImportCandidate>> {
+interface RepeatedEfforts {
+  /** The candidates of whose effort the files hold a better or an earlier recording. */
+  repeats: Set<ImportCandidate>;
+  /** For a candidate that has repeats, its own title or else one of theirs. */
+  titles: Map<ImportCandidate, string | null>;
+}
+
+export function* findRepeats(candidates: readonly ImportCandidate[]): Task<RepeatedEfforts> {
   const keptCandidates = new RangeIndex<ImportCandidate>();
   const repeats = new Set<ImportCandidate>();
+  const titles = new Map<ImportCandidate, string | null>();
+  const getTitle = (candidate: ImportCandidate): string | null =>
+    titles.get(candidate) ?? candidate.title;
+  const addRepeat = (repeat: ImportCandidate, kept: ImportCandidate): void => {
+    repeats.add(repeat);
+    titles.set(kept, getTitle(kept) ?? getTitle(repeat));
+  };
+
   for (const candidate of candidates) {
     yield;
     if (!hasKnownTimes(candidate) || candidate.invalidValue) continue;
     const duplicates = keptCandidates
       .listOverlapping(candidate)
       .filter((other) => isDuplicate(other, candidate) && !areInOneBackup(other, candidate));
-    if (!duplicates.every((other) => isBetter(candidate, other))) {
-      repeats.add(candidate);
+    const better = duplicates.find((other) => !isBetter(candidate, other));
+    if (better) {
+      addRepeat(candidate, better);
       continue;
     }
     for (const other of duplicates) {
       keptCandidates.deleteItem(other);
-      repeats.add(other);
+      addRepeat(other, candidate);
     }
     keptCandidates.addItem(candidate);
   }
-  return repeats;
+  return { repeats, titles };
 }

@@ -22,6 +22,8 @@ export interface ScannedWorkout {
   outline: ImportedTrack;
   hasRoute: boolean;
   hasHeartRate: boolean;
+  /** How many kinds of data it has, such as power, energy or pauses. */
+  partCount: number;
 }
 
 /** While one of `missingFields` is not entered, its value here means nothing. */
@@ -39,6 +41,21 @@ export function createOutline(track: ImportedTrack): ImportedTrack {
   const pausedMs = getPausedMs(startMs, endMs, track.pauses);
   const pauses = pausedMs > 0 ? [{ startMs, endMs: startMs + pausedMs }] : [];
   return { ...track, pauses, notes: null, route: [], series: {}, laps: [] };
+}
+
+export function summarizeParts({
+  route,
+  series,
+  totals,
+  pauses,
+  laps,
+}: ImportedTrack): Pick<ScannedWorkout, 'hasRoute' | 'hasHeartRate' | 'partCount'> {
+  const metricCount = Object.keys({ ...series, ...totals }).length;
+  return {
+    hasRoute: route.length > 0,
+    hasHeartRate: 'heartRate' in series,
+    partCount: metricCount + [pauses, laps].filter((ranges) => ranges.length > 0).length,
+  };
 }
 
 export function* createCandidate(

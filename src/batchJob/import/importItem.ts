@@ -17,6 +17,8 @@ export const IMPORT_ITEM_SCHEMA = z.object({
   enteredValues: ENTERED_VALUES_SCHEMA,
   /** The stored workout that the file completes. Null for a new workout. */
   workoutId: z.string().nullable(),
+  /** True when the review found that the recording of that workout stopped early. */
+  isCutShort: z.boolean().optional(),
 });
 
 export type ImportItem = z.infer<typeof IMPORT_ITEM_SCHEMA>;

@@ -5,12 +5,15 @@ import { createReplay, replayCommands, type Replay } from '@/editor/history/repl
 import type { TrackSelection } from '@/editor/trackImport/applyTrack';
 import { getImportActivity } from '@/editor/trackImport/defaultKeys';
 import { createImportOptions } from '@/editor/trackImport/importOptions';
+import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
 import { getDeviceTimeZone } from '@/utils/searchTimeZones';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
-import type { WorkoutRecord } from '@/workout/model/workout';
+import { hasMetric } from '@/workout/edits/changeActivity';
+import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import { getRecordedRange } from '@/workout/series/contentSeries';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
 import type { BatchServices } from '../batchServices';
 import type { EnteredValues } from './importItem';
@@ -69,18 +72,28 @@ export function* importAsNewWorkout(
   return yield* applyCommands(draft, [...commands, { type: 'import', ...selection }], context);
 }
 
-/** Returns null when `track` has nothing that the editor would take by default. */
+function isKeyMissing(content: WorkoutContent, key: ImportKey): boolean {
+  if (key === 'times' || key === 'activityType') return false;
+  return key === 'route' || key === 'laps' ? content[key].length === 0 : !hasMetric(content, key);
+}
+
+/**
+ * Adds what `original` lacks, or returns null if `track` has none of it. Nobody reviews each value,
+ * so one is replaced only along with the times of a workout that `isCutShort` or has no recording.
+ */
 export function* importIntoWorkout(
   track: ImportedTrack,
   original: WorkoutRecord,
+  isCutShort: boolean,
   context: FormContext,
 ): Task<EditResult | null> {
   const draft = yield* createDraft(original, context.capabilities);
-  const selection = yield* selectDefaults(
-    track,
-    createReplay(draft, context.capabilities),
-    context,
+  const defaults = yield* selectDefaults(track, createReplay(draft, context.capabilities), context);
+  const isRetimed =
+    defaults.acceptedKeys.includes('times') && (isCutShort || !getRecordedRange(draft.content));
+  const acceptedKeys = defaults.acceptedKeys.filter(
+    (key) => isRetimed || isKeyMissing(draft.content, key),
   );
-  if (selection.acceptedKeys.length === 0) return null;
-  return yield* applyCommands(draft, [{ type: 'import', ...selection }], context);
+  if (acceptedKeys.length === 0) return null;
+  return yield* applyCommands(draft, [{ type: 'import', ...defaults, acceptedKeys }], context);
 }

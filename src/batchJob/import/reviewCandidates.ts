@@ -83,11 +83,12 @@ export async function reviewCandidates(
   if (range && !(matcher && containsRange(matcher.range, range))) {
     matcher = await StoreMatcher.listStore(services, range);
   }
-  const repeats = await runTask(findRepeats(candidates), yieldControl);
+  const { repeats, titles } = await runTask(findRepeats(candidates), yieldControl);
   const completedIds = new Set<string>();
 
-  const reviewCandidate = async (candidate: ImportCandidate): Promise<ReviewEntry> => {
-    if (repeats.has(candidate)) return { candidate, group: 'present', match: null };
+  const reviewCandidate = async (scanned: ImportCandidate): Promise<ReviewEntry> => {
+    if (repeats.has(scanned)) return { candidate: scanned, group: 'present', match: null };
+    const candidate = { ...scanned, title: titles.get(scanned) ?? scanned.title };
     const match = matcher && hasKnownTimes(candidate) ? await matcher.findMatch(candidate) : null;
     if (!match)
       return { candidate, match, group: getUnmatchedGroup(candidate, matcher?.visibleFromMs) };

@@ -1,9 +1,10 @@
 import { isInDateRange } from '@/history/search/calendarDate';
 import type { FilterSet } from '@/history/search/filter';
-import { createWorkoutLabel } from '../workoutLabel';
+import { createWorkoutLabel, type WorkoutLabel } from '../workoutLabel';
 import { isImportable, type ImportCandidate } from './importCandidate';
 import type { ImportItem } from './importItem';
 import type { ReviewEntry, ReviewGroup } from './reviewCandidates';
+import type { StoreMatch } from './StoreMatcher';
 
 export type ReviewFilter = Pick<FilterSet, 'from' | 'to' | 'activityTypes'>;
 
@@ -69,13 +70,27 @@ export function setSelected(
   return nextChoices;
 }
 
-export function createImportItem({ candidate, group, match }: ReviewEntry): ImportItem {
-  const summary = group === 'completable' ? match?.summary : undefined;
+function createCompletedLabel(
+  { summary, missingParts }: StoreMatch,
+  { startMs, durationSec, distanceM }: ImportCandidate,
+): WorkoutLabel {
   return {
-    kind: 'import',
-    workout: createWorkoutLabel(summary ?? candidate),
-    source: candidate.source,
-    enteredValues: candidate.enteredValues,
-    workoutId: summary?.id ?? null,
+    ...createWorkoutLabel(summary),
+    ...(missingParts.includes('distance') && { distanceM }),
+    ...(missingParts.includes('duration') && { startMs, durationSec, distanceM }),
+  };
+}
+
+export function createImportItem({ candidate, group, match }: ReviewEntry): ImportItem {
+  const { source, enteredValues } = candidate;
+  const item = { kind: 'import', source, enteredValues } as const;
+  if (group !== 'completable' || !match) {
+    return { ...item, workout: createWorkoutLabel(candidate), workoutId: null };
+  }
+  return {
+    ...item,
+    workout: createCompletedLabel(match, candidate),
+    workoutId: match.summary.id,
+    isCutShort: match.missingParts.includes('duration'),
   };
 }

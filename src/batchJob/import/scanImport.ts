@@ -6,7 +6,12 @@ import { scanArchives, type ScanStep } from '@/formats/archives/scanArchives';
 import type { BatchFiles, TrackFile } from '@/types/services';
 import { runTask } from '@/utils/task';
 import type { BatchServices } from '../batchServices';
-import { createCandidate, createOutline, type ImportCandidate } from './importCandidate';
+import {
+  createCandidate,
+  createOutline,
+  summarizeParts,
+  type ImportCandidate,
+} from './importCandidate';
 import { createImportContext } from './importTrack';
 
 /** The picked files, in the directory of a reserved batch. */
@@ -61,7 +66,7 @@ export async function scanImport(
     const id = candidates.length + failures.length;
     if (workout) {
       const { track, source } = workout;
-      const parts = { hasRoute: track.route.length > 0, hasHeartRate: 'heartRate' in track.series };
+      const parts = summarizeParts(track);
       const scanned = { id, fileName, source, problem, outline: createOutline(track), ...parts };
       candidates.push(await runTask(createCandidate(scanned, {}, context), yieldControl));
     } else if (problem) {

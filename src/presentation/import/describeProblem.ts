@@ -67,12 +67,15 @@ export function formatFieldNames(fields: readonly (keyof EnteredValues)[]): stri
   return formatWordList(fields.map((field) => FIELD_NAMES[field]));
 }
 
-/** Returns why `candidate` is not imported as it is, or "" if nothing is wrong with it. */
+/** Returns what is wrong with `candidate`, or "". */
 export function describeCause(candidate: ImportCandidate, format: DisplayFormat): string {
   const { problem, invalidValue, missingFields, activityType } = candidate;
   const verb = missingFields.length > 1 ? 'are' : 'is';
   return [
     problem && describeProblem(problem),
+    !problem &&
+      candidate.outline.isTruncated &&
+      'Its file was cut short. This is all that it holds.',
     invalidValue &&
       describeFormError(invalidValue.code, invalidValue.fieldId, activityType, format),
     missingFields.length > 0 &&

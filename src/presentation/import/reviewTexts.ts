@@ -110,7 +110,7 @@ export function describeGroup(
         label: `${countText} could be completed`,
         summary: `Your files can add ${formatMissingParts(entries)}`,
         title: 'To complete',
-        explanation: `Each one you select is saved again with the file’s route and whatever it lacks. Another app’s workout becomes a copy, with an original for you to remove in ${storeName}.`,
+        explanation: `Each one you select gains what it lacks. Its own values stay, unless it stopped early or has only totals at other times. Another app’s workout becomes a copy, with an original for you to remove in ${storeName}.`,
       };
     case 'present':
       return {

@@ -79,7 +79,7 @@ const GroupModal: React.FC<GroupModalProps> = ({
         title={texts.title}
         subtitle={
           selectableCount > 0
-            ? `${formatDecimal(selectedCount, 0, format)} of ${formatDecimal(count, 0, format)} selected`
+            ? `${formatDecimal(selectedCount, 0, format)} of ${formatDecimal(selectableCount, 0, format)} selected`
             : undefined
         }
         onLeave={onClose}
