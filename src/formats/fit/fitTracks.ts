@@ -19,6 +19,9 @@ import {
 } from './fitSummary';
 import type { RecordContext } from './recordHandler';
 
+/** A device can write a few more records after the lap that ends a workout. */
+const MIN_UNFINISHED_LAP_MS = 5000;
+
 /** The messages of one file, other than its records. Of a single message, the first counts. */
 export interface FitFile extends RecordContext {
   firstPointIndex: number;
@@ -142,24 +145,34 @@ function* distributeLaps(sessions: readonly Session[], { laps, lengths }: FitFil
   });
 }
 
+/** A device writes a lap when it ends, so a recording without a session lacks its last one. */
+function appendUnfinishedLap({ laps, points }: RawTrack, lastLap: FitMessage<'lap'> = {}): void {
+  if (lastLap.startTime === undefined || lastLap.elapsedMs === undefined) return;
+  const startMs = fromFitTime(lastLap.startTime) + lastLap.elapsedMs;
+  const lastPointMs = points.timeMs[countPoints(points) - 1];
+  if (lastPointMs - startMs >= MIN_UNFINISHED_LAP_MS) laps.push(readLap({}, startMs));
+}
+
 /** Returns one track for each session of `file`, or one for a file without sessions. */
 export function* buildFileTracks(
   file: FitFile,
   points: Points,
   hasLostData: boolean,
 ): Task<RawTrack[]> {
+  // A device writes the session when the athlete saves the recording.
+  const isUnsaved = file.sessions.length === 0 && !file.course;
   const sessions = yield* listSessions(file, {
     ...createRawTrack(points),
-    labels: readLabels(file, file.sport ?? file.course ?? {}),
+    labels: readLabels(file, file.sport ?? file.course ?? file.laps.at(0) ?? {}),
     timeZone: readTimeZone(file.activity ?? {}),
     device: isOwnFile(file) ? null : readDevice(file.fileId ?? {}),
     isOwnExport: isOwnFile(file),
-    // A device writes the session when the athlete saves the recording.
-    isTruncated: hasLostData || (file.sessions.length === 0 && !file.course),
+    isTruncated: hasLostData || isUnsaved,
   });
   if (sessions.length > 1) yield* distributePoints(sessions, points);
   const pauses = yield* readTimerPauses(file.timerEvents);
   if (pauses) yield* distributePauses(sessions, pauses);
   yield* distributeLaps(sessions, file);
+  if (isUnsaved) appendUnfinishedLap(sessions[0].track, file.laps.at(-1));
   return sessions.map(({ track }) => track);
 }

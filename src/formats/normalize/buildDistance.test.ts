@@ -86,6 +86,14 @@ describe('buildDistance', () => {
     expect((await importTrack(buildGpx(points))).totals.distance).toBeCloseTo(expectedM);
   });
 
+  it('keeps the recorded pace when the points stop a little before the end', async () => {
+    const text = buildTcx([{ tracks: [buildFilePoints(21)], timerSec: 24, distanceM: 72 }]);
+
+    expect(listSampleValues(await importTrack(text), 'distance').map(Math.round)).toEqual([
+      30, 30, 12,
+    ]);
+  });
+
   describe('when the points cover less than the totals of the device', () => {
     const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 1000, distanceM: 3000 }]);
 

@@ -2,21 +2,22 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutTimeline } from '@/workout/model/workout';
 import type { Points } from '../points';
 import type { RawTrack } from '../rawTrack';
-import {
-  measureOdometer,
-  measureRoute,
-  type MeasuredDistance,
-  type SampleBreaks,
-} from './measureDistance';
+import { measureOdometer, measureRoute, type MeasuredDistance } from './measureDistance';
+import { addUnrecordedDistance, getMeasuredRange, type LappedTimeline } from './unrecordedDistance';
 
 /** Points that cover less than this fraction of a device total are a partial recording. */
 const MIN_COVERED_FRACTION = 0.8;
 /** A device's distance that differs from the route's by more than this factor is not believed. */
 const MAX_ROUTE_RATIO = 2;
 
-interface DistanceEvidence extends TimeRange, SampleBreaks {
+/** The lost end of a truncated file can be this much faster than the average of the rest. */
+const MAX_LOST_SPEED_RATIO = 2;
+
+interface DistanceEvidence extends LappedTimeline {
   points: Points;
   route: readonly RoutePoint[];
   lengths: readonly TimeRange[];
@@ -32,19 +33,26 @@ function* measureLengths(lengths: readonly TimeRange[], lengthM: number): Task<M
   return { samples, totalM: lengths.length * lengthM };
 }
 
-function coversRange({ samples, totalM }: MeasuredDistance, range: TimeRange): boolean {
-  if (totalM === 0) return false;
-  const coveredMs = samples[samples.length - 1].endMs - samples[0].startMs;
-  return coveredMs >= (range.endMs - range.startMs) * MIN_COVERED_FRACTION;
+function isComplete(
+  measured: MeasuredDistance,
+  timeline: WorkoutTimeline,
+  totalM: number,
+): boolean {
+  const coveredMs = getActiveMs({ ...getMeasuredRange(measured), pauses: timeline.pauses });
+  return (
+    measured.totalM > totalM * MIN_COVERED_FRACTION ||
+    coveredMs >= getActiveMs(timeline) * MIN_COVERED_FRACTION
+  );
 }
 
 /**
  * Prefers the device's total, then pool lengths, then the device's distance at each point, then the
- * route. The samples sum to the total. A partial recording gets none: they would invent a pace.
+ * route. The samples sum to the total. A partial recording in an intact file gets none: they would
+ * invent a pace.
  */
 export function* buildDistance(
   evidence: DistanceEvidence,
-  { hasStandardDistance, poolLengthM }: RawTrack,
+  { hasStandardDistance, poolLengthM, isTruncated }: RawTrack,
 ): Task<MeasuredDistance & { isRoutePartial: boolean }> {
   const { points, route, lengths, deviceTotalM = 0 } = evidence;
   const byRoute = yield* measureRoute(route, evidence);
@@ -64,10 +72,19 @@ export function* buildDistance(
   const totalM = isTotalUsable ? deviceTotalM : measured.totalM;
   const isRoutePartial = route.length > 0 && byRoute.totalM < totalM * MIN_COVERED_FRACTION;
 
-  const isComplete =
-    measured.totalM > totalM * MIN_COVERED_FRACTION || coversRange(measured, evidence);
-  const samples = isComplete ? measured.samples : [];
-  const scale = totalM / measured.totalM;
+  const hasSamples = measured.totalM > 0 && (isTruncated || isComplete(measured, evidence, totalM));
+  if (!hasSamples) return { samples: [], totalM, isRoutePartial };
+
+  // A swimmer rests outside the lengths.
+  const intactSpeedRatio = lengths.length > 0 ? 0 : 1;
+  const speedRatio = isTruncated ? MAX_LOST_SPEED_RATIO : intactSpeedRatio;
+  const { samples, totalM: sumM } = yield* addUnrecordedDistance(
+    measured,
+    evidence,
+    totalM,
+    speedRatio,
+  );
+  const scale = totalM / sumM;
   yield* forEachInBatches(samples, (sample) => (sample.value *= scale));
   return { samples, totalM, isRoutePartial };
 }

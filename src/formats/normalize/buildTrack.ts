@@ -12,8 +12,9 @@ import { buildRoute, buildSensorSeries } from './buildSeries';
 import { buildSummaryStats } from './buildSummaryStats';
 import { buildTimeline } from './buildTimeline';
 import { isLikelyPerLeg } from './isLikelyPerLeg';
-import { alignLengths, buildStrokeSeries, insertLengths } from './poolLengths';
+import { alignLengths, buildStrokeSeries, findPoolLength, insertLengths } from './poolLengths';
 import { reconcileLapDistances } from './reconcileLapDistances';
+import { restoreLostTime } from './restoreLostTime';
 import { selectLabels } from './selectLabels';
 
 /** Devices write 0 for a total that they did not measure. Only a route can be truly flat. */
@@ -29,18 +30,23 @@ function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKi
 
 /** Builds one workout from at least two `points` with strictly increasing times. */
 export function* buildTrack(rawTrack: RawTrack, points: Points): Task<ImportedTrack> {
-  const timeline = yield* buildTimeline(rawTrack, points);
-  const { pauses } = timeline;
   const route = yield* buildRoute(points);
+  const fileTimeline = yield* buildTimeline(rawTrack, points);
+  const timeline = yield* restoreLostTime(fileTimeline, rawTrack, points, route);
+  const { pauses } = timeline;
   const hasRoute = route.length > 0;
   const { series, droppedSampleCount } = yield* buildSensorSeries(points);
   const summaryStats = yield* buildSummaryStats(rawTrack, series);
-  const totals = selectDeviceTotals(rawTrack.totals, hasRoute);
+  // The totals of a truncated file include its lost end, so they need the device's range.
+  const hasUsableTotals = !rawTrack.isTruncated || rawTrack.range !== null;
+  const totals = selectDeviceTotals(hasUsableTotals ? rawTrack.totals : {}, hasRoute);
 
   const laps = yield* buildLaps(rawTrack.laps, timeline);
   const lengths = yield* alignLengths(rawTrack.lengths, laps, timeline);
   const evidence = { ...timeline, laps, lengths, points, route, deviceTotalM: totals.distance };
-  const distance = yield* buildDistance(evidence, rawTrack);
+  const poolLengthM =
+    rawTrack.poolLengthM ?? (totals.distance ? null : findPoolLength(laps, lengths));
+  const distance = yield* buildDistance(evidence, { ...rawTrack, poolLengthM });
   const samples = yield* reconcileLapDistances(distance, laps, { pauses, hasRoute });
   removeUnreliableEnergy(laps, totals.energy);
   if (distance.totalM > 0) totals.distance = distance.totalM;
@@ -62,7 +68,7 @@ export function* buildTrack(rawTrack: RawTrack, points: Points): Task<ImportedTr
     timing: timeline.startMs < MIN_REAL_TIME_MS ? 'relative' : 'real',
     timeZone: rawTrack.timeZone,
     device: rawTrack.device,
-    poolLengthM: hasRoute ? null : rawTrack.poolLengthM,
+    poolLengthM: hasRoute ? null : poolLengthM,
     laps: yield* insertLengths(laps, lengths, samples),
     isCadencePerLeg: isLikelyPerLeg(content, points, rawTrack.isOwnExport),
     unpositionedPointCount: hasRoute ? points.timeMs.length - route.length : 0,

@@ -1,6 +1,9 @@
 import type { TimeRange } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
+import { subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -86,6 +89,32 @@ export function* measureRoute(
     accumulator.addStep(from.timeMs, to.timeMs, getDistanceM(from, to));
   });
   return accumulator;
+}
+
+/** `steps` are sorted and disjoint. */
+export function* measureSteps(
+  steps: readonly MetricSample[],
+  breaks: SampleBreaks,
+): Task<MeasuredDistance> {
+  const accumulator = new StepAccumulator(breaks);
+  yield* forEachInBatches(steps, (step) =>
+    accumulator.addStep(step.startMs, step.endMs, step.value),
+  );
+  return accumulator;
+}
+
+/** Returns a sample for each stretch of `range` outside `gaps`, with its duration as its value. */
+export function measureByTime(range: TimeRange, gaps: readonly TimeRange[]): MeasuredDistance {
+  const innerGaps = gaps.slice(
+    findFirstIndex(gaps, ({ endMs }) => endMs > range.startMs),
+    findFirstIndex(gaps, ({ startMs }) => startMs >= range.endMs),
+  );
+  const samples = subtractRanges(range, innerGaps).map(({ startMs, endMs }) => ({
+    startMs,
+    endMs,
+    value: endMs - startMs,
+  }));
+  return { samples, totalM: samples.reduce((sum, { value }) => sum + value, 0) };
 }
 
 /** Measures by the device's cumulative distance at each point. */

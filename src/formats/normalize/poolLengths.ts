@@ -2,7 +2,7 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { clipRange, hasDuration } from '@/utils/timeRanges';
+import { clipRange, containsRange, hasDuration } from '@/utils/timeRanges';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample, MetricSeries } from '@/workout/model/metric';
 import type { RawLength } from '../rawTrack';
@@ -28,6 +28,18 @@ export function* alignLengths(
     if (hasDuration(alignedLength)) lengths.push(alignedLength);
   });
   return lengths;
+}
+
+/** For a file without a summary: divides the distance of the first length's lap by its lengths. */
+export function findPoolLength(
+  laps: readonly WorkoutLap[],
+  lengths: readonly TimeRange[],
+): number | null {
+  const lap = lengths.length > 0 && laps.find((candidate) => containsRange(candidate, lengths[0]));
+  if (!lap || !lap.distanceM) return null;
+  const lengthCount = findFirstIndex(lengths, ({ startMs }) => startMs >= lap.endMs);
+  // FIT states a pool's length in centimeters.
+  return Math.round((lap.distanceM / lengthCount) * 100) / 100;
 }
 
 /** Returns `laps` with `lengths` between them. A length's distance is that of its sample. */

@@ -1,17 +1,18 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { subtractRanges } from '@/utils/timeRanges';
 import type { WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
-import type { MeasuredDistance } from './measureDistance';
+import { measureByTime, type MeasuredDistance } from './measureDistance';
 
 /** Laps whose distances miss the total by more than this fraction belong to another recording. */
 const MAX_TOTAL_ERROR_FRACTION = 0.01;
 /** A route that misses a lap's distance by more than both of these shows that the lap is wrong. */
 const MAX_LAP_ERROR_M = 100;
 const MAX_LAP_ERROR_FRACTION = 0.25;
+
+/** Less than this is the rounding of the other laps. */
+const MIN_REMAINDER_M = 1;
 
 function* groupByLap(
   samples: readonly MetricSample[],
@@ -27,10 +28,16 @@ function* groupByLap(
   return groups;
 }
 
-/** Returns null unless the distances add up to `totalM`. The last long lap takes the rounding. */
+/**
+ * Returns null unless the distances add up to `totalM`. An unfinished last lap takes the remainder,
+ * or else the last long lap takes the rounding.
+ */
 function listStatedDistances(laps: readonly WorkoutLap[], totalM: number): number[] | null {
   const distancesM = laps.map(({ distanceM }) => distanceM ?? 0);
   const errorM = totalM - distancesM.reduce((sum, distanceM) => sum + distanceM, 0);
+  const isLastUnfinished =
+    laps.findIndex(({ distanceM }) => distanceM === null) === laps.length - 1;
+  if (isLastUnfinished && errorM >= MIN_REMAINDER_M) return [...distancesM.slice(0, -1), errorM];
   if (!(Math.abs(errorM) < totalM * MAX_TOTAL_ERROR_FRACTION)) return null;
   if (Math.abs(errorM) < 1e-6) return distancesM;
   const isLong = (distanceM: number): boolean =>
@@ -47,16 +54,10 @@ function isContradicted(statedM: number, measuredM: number): boolean {
   );
 }
 
-/** Returns a sample for each active stretch of `lap`, with its duration as its value. */
-function measureByTime(lap: TimeRange, pauses: readonly TimeRange[]): MeasuredDistance {
-  const lapPauses = pauses.slice(
-    findFirstIndex(pauses, ({ endMs }) => endMs > lap.startMs),
-    findFirstIndex(pauses, ({ startMs }) => startMs >= lap.endMs),
-  );
-  const activeRanges = subtractRanges(lap, lapPauses);
-  const ranges = activeRanges.length > 0 ? activeRanges : [lap];
-  const samples = ranges.map(({ startMs, endMs }) => ({ startMs, endMs, value: endMs - startMs }));
-  return { samples, totalM: samples.reduce((sum, { value }) => sum + value, 0) };
+/** Measures by the active time of `lap`, or by all of it if it is paused throughout. */
+function measureLapByTime(lap: TimeRange, pauses: readonly TimeRange[]): MeasuredDistance {
+  const byActiveTime = measureByTime(lap, pauses);
+  return byActiveTime.totalM > 0 ? byActiveTime : measureByTime(lap, []);
 }
 
 /** A lap that the device marks as a rest is one only if it has no distance. */
@@ -95,7 +96,7 @@ export function* reconcileLapDistances(
   for (const [index, lap] of laps.entries()) {
     setLapDistance(lap, statedM[index]);
     if (statedM[index] === 0) continue;
-    const group = groups[index].totalM > 0 ? groups[index] : measureByTime(lap, pauses);
+    const group = groups[index].totalM > 0 ? groups[index] : measureLapByTime(lap, pauses);
     yield* forEachInBatches(group.samples, ({ startMs, endMs, value }) => {
       scaledSamples.push({ startMs, endMs, value: statedM[index] * (value / group.totalM) });
     });
