@@ -27,6 +27,8 @@ import { FaultInjector, type StoreMethod } from './FaultInjector';
 export type WorkoutSource = Pick<WorkoutSummary, 'sourceName' | 'sourceBundleId'>;
 export type Recording = Pick<WorkoutContent, 'series' | 'route'>;
 
+const MAX_HEALTH_CONNECT_BPM = 300;
+
 export const OWN_SOURCE: WorkoutSource = {
   sourceName: 'Lapwright',
   sourceBundleId: 'app.lapwright',
@@ -211,6 +213,11 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     const { activityType } = this.getEntry(id).summary;
     if (this.capabilities.getMetricStorage(activityType, series.kind) !== 'samples') {
       throw new HealthStoreError('failed', `${activityType} has no ${series.kind} sample type`);
+    }
+    const isValidated =
+      this.capabilities.platform === 'healthConnect' && series.kind === 'heartRate';
+    if (isValidated && series.samples.some(({ value }) => value > MAX_HEALTH_CONNECT_BPM)) {
+      throw new HealthStoreError('failed', `beatsPerMinute is above ${MAX_HEALTH_CONNECT_BPM}`);
     }
     const recording = this.getRecording(id);
     recording.series = { ...recording.series, [series.kind]: series };

@@ -19,6 +19,14 @@ describe('listSeriesRows', () => {
 
     expect(row.max).toBeNull();
   });
+
+  it('gives a typed maximum that equals its average', () => {
+    const summaryStats = { heartRate: { avg: 150, max: 150 } };
+
+    const [row] = listSeriesRows(buildContent({ summaryStats }), summaryStats, US_FORMAT);
+
+    expect(row.max).toEqual({ value: '150', unit: 'bpm' });
+  });
 });
 
 describe('listTotalRows', () => {

@@ -6,7 +6,7 @@ import {
   TOTAL_METRIC_KINDS,
 } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
-import type { WorkoutAttributes } from '@/workout/model/workout';
+import type { WorkoutAttributes, WorkoutContent } from '@/workout/model/workout';
 import { formatMetric, type Measurement } from '../format/metricFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 import { createTimeStat, getKnownMaximum, listHeaderKinds, type WorkoutStat } from './workoutStats';
@@ -20,13 +20,13 @@ export interface SeriesRow {
 
 /** Returns the average and maximum of each series that the workout has, recorded or typed. */
 export function listSeriesRows(
-  { activityType }: WorkoutAttributes,
+  { activityType, summaryStats }: WorkoutContent,
   stats: StatsByKind,
   format: DisplayFormat,
 ): SeriesRow[] {
   return PRIMARY_SERIES_KINDS.flatMap((kind) => {
     if (!stats[kind]) return [];
-    const max = getKnownMaximum(stats[kind]);
+    const max = summaryStats[kind]?.max ?? getKnownMaximum(stats[kind]);
     return {
       kind,
       label: METRIC_APPEARANCE[kind].label,

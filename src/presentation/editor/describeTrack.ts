@@ -3,14 +3,14 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { isLapOrRest } from '@/workout/model/laps';
+import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockRange } from '../format/dateFormat';
 import { formatMetric, joinMeasurement } from '../format/metricFormat';
-import { formatCount, formatPartNames, joinWithDots } from '../format/textFormat';
+import { formatCount, formatPartNames, formatWordList, joinWithDots } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
 type ValuesByKind<Value> = Partial<Record<SampledMetricKind, Value>>;
@@ -59,8 +59,15 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
-function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
-  return formatCount(laps.filter(isLapOrRest).length || laps.length, 'lap', format);
+/** "6 laps", or "1 lap and 102 lengths" for a pool swim. */
+export function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
+  const lengthCount = laps.filter(isPoolLength).length;
+  const lapCount = laps.filter(isLapOrRest).length || laps.length - lengthCount;
+  const texts = [
+    lapCount > 0 && formatCount(lapCount, 'lap', format),
+    lengthCount > 0 && formatCount(lengthCount, 'length', format),
+  ];
+  return formatWordList(texts.filter((text) => text !== false));
 }
 
 export function describeOption(

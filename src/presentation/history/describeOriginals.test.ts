@@ -1,5 +1,5 @@
-import { buildRecordedRun } from '@test/builders/workouts';
-import { describeCopiedParts } from './describeOriginals';
+import { buildContent, buildPoint, buildRange, buildRecordedRun } from '@test/builders/workouts';
+import { describeCopiedParts, omitOtherPartsRoute } from './describeOriginals';
 
 describe('describeCopiedParts', () => {
   it('names the main parts of a complete copy', () => {
@@ -16,5 +16,20 @@ describe('describeCopiedParts', () => {
       copiedText: 'The copy has its route, distance and energy.',
       missingText: 'Only the original has heart rate.',
     });
+  });
+});
+
+describe('omitOtherPartsRoute', () => {
+  const copy = buildContent({
+    ...buildRange(0, 600),
+    route: [buildPoint(0, 0), buildPoint(100, 300), buildPoint(200, 600)],
+  });
+
+  it.each([
+    ['the part that had it', buildRange(0, 200), 3],
+    ['the part whose route was not shared', buildRange(300, 600), 0],
+    ['an original that was moved', buildRange(7200, 7800), 3],
+  ])('counts the route of a copy for %s', (_original, range, expectedCount) => {
+    expect(omitOtherPartsRoute(copy, range).route).toHaveLength(expectedCount);
   });
 });

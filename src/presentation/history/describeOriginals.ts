@@ -2,6 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ReplacedOriginal } from '@/history/links/replacedOriginals';
 import { listParts } from '@/saveJob/verifyWorkout';
 import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange } from '@/types/time';
+import { findFirstIndex } from '@/utils/binarySearch';
+import { containsRange } from '@/utils/timeRanges';
 import type { WorkoutContent, WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
 import { getHeadlineStats } from '../format/headlineStats';
 import { joinMeasurement } from '../format/metricFormat';
@@ -33,6 +36,14 @@ export function listChecklistRows(
 export function describeCopies(copies: readonly WorkoutSummary[], format: DisplayFormat): string {
   if (copies.length > 1) return `Split in ${copies.length}`;
   return `Fixed: ${joinMeasurement(getHeadlineStats(copies[0], format)[0].measurement)}`;
+}
+
+/** A join has a route as soon as one part had, so it counts only within the time of `original`. */
+export function omitOtherPartsRoute(copy: WorkoutContent, original: TimeRange): WorkoutContent {
+  const { route } = copy;
+  const nextPoint = route.at(findFirstIndex(route, ({ timeMs }) => timeMs > original.startMs));
+  const hasRouteOfOriginal = nextPoint !== undefined && nextPoint.timeMs < original.endMs;
+  return containsRange(copy, original) && !hasRouteOfOriginal ? { ...copy, route: [] } : copy;
 }
 
 interface CopiedPartTexts {

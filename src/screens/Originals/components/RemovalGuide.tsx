@@ -9,7 +9,7 @@ import RemovalSteps from '@/components/RemovalSteps';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import { describeCopiedParts } from '@/presentation/history/describeOriginals';
+import { describeCopiedParts, omitOtherPartsRoute } from '@/presentation/history/describeOriginals';
 import { describeCopyGaps } from '@/presentation/saving/copyGaps';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useVersionRecords } from '../hooks/useVersionRecords';
@@ -26,7 +26,8 @@ const RemovalGuide: React.FC<RemovalGuideProps> = ({ summary, copies }) => {
   const { appName } = useStoreTexts();
   const { records, hasFailed, reloadRecords } = useVersionRecords([summary, ...copies]);
   const original = records?.[0] ?? null;
-  const outputs = records?.slice(1).map(({ content }) => content) ?? [];
+  const outputs =
+    records?.slice(1).map(({ content }) => omitOtherPartsRoute(content, summary)) ?? [];
   const texts = original && describeCopiedParts(original.content, outputs);
   const warnings = original
     ? describeCopyGaps(healthStore, { outputs, originals: [original] })

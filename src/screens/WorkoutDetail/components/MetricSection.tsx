@@ -12,13 +12,13 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { listSeriesRows, listTotalRows } from '@/presentation/detail/metricRows';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
 import type { StatsByKind } from '@/workout/model/metric';
-import type { WorkoutAttributes } from '@/workout/model/workout';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { useTableFontScale } from '../hooks/useTableFontScale';
 
 const COLUMN_WIDTH = 48;
 
 interface MetricSectionProps {
-  workout: WorkoutAttributes;
+  workout: WorkoutContent;
   stats: StatsByKind;
 }
 

@@ -1,0 +1,13 @@
+import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildSwim } from '@test/builders/swims';
+import { buildRecordedRun } from '@test/builders/workouts';
+import { formatLapCount } from './describeTrack';
+
+describe('formatLapCount', () => {
+  it.each([
+    ['2 laps', buildRecordedRun()],
+    ['1 lap and 3 lengths', buildSwim([30, 30, 30])],
+  ])('gives "%s"', (expectedText, content) => {
+    expect(formatLapCount(content, METRIC_FORMAT)).toBe(expectedText);
+  });
+});
