@@ -89,6 +89,7 @@ test('undoing a split', async ({ page }) => {
 
 test('Health Connect limits', async ({ page }) => {
   await openRunEditor(page, 'android-limited');
+  await clickButton(page, 'Don’t allow');
   await captureScreen(page, 'editor-unreadable');
   await clickButton(page, 'Add more metrics');
   await scrollToField(page, 'Steps');

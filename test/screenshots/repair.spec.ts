@@ -67,6 +67,9 @@ test('join with a duplicate', async ({ page }) => {
 
 test('join with an unreadable route', async ({ page }) => {
   await openTool(page, ', 9:20, ', 'Join', 'android');
+  await clickButton(page, 'Allow');
+  await page.getByText('Join with').waitFor();
+  await clickButton(page, 'Don’t allow');
   await captureScreen(page, 'join-unreadable');
 });
 

@@ -10,11 +10,15 @@ async function openWorkout(page: Page, scenario: string, rowName: RegExp) {
   await page.getByRole('button', { name: rowName }).first().click();
 }
 
-async function openSaveSheet(page: Page, distanceText = '10.24') {
-  await clickButton(page, 'Edit');
+async function saveDistance(page: Page, distanceText: string) {
   await page.getByRole('textbox', { name: 'Distance', exact: true }).fill(distanceText);
   await clickButton(page, 'Save');
   await page.getByRole('button', { name: 'Confirm' }).waitFor();
+}
+
+async function openSaveSheet(page: Page, distanceText = '10.24') {
+  await clickButton(page, 'Edit');
+  await saveDistance(page, distanceText);
 }
 
 async function openDeleteDialog(page: Page) {
@@ -66,7 +70,9 @@ test('replacing, deleting and restoring', async ({ page }) => {
 
 test('unreadable parts', async ({ page }) => {
   await openWorkout(page, 'android-limited', WATCH_RUN);
-  await openSaveSheet(page);
+  await clickButton(page, 'Edit');
+  await clickButton(page, 'Don’t allow');
+  await saveDistance(page, '10.24');
   await captureScreen(page, 'save-sheet-unreadable');
 });
 

@@ -79,10 +79,7 @@ export function describeOption(
   const { track } = options;
   switch (key) {
     case 'route':
-      return {
-        label: 'Route',
-        description: content.route.length > 0 ? 'Replaces your route' : 'Adds the map',
-      };
+      return { label: 'Route', description: 'Replaces your route' };
     case 'laps':
       return {
         label: 'Laps',

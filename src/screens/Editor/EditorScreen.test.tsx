@@ -180,6 +180,15 @@ describe('a repair', () => {
     await screen.findByRole('heading', { name: 'Edit the first part' });
   }
 
+  it('is not offered for a workout that is typed in', async () => {
+    await renderApp();
+    await pressButton('New workout');
+
+    await enterText('Distance', '5');
+
+    expect(screen.queryByRole('button', { name: 'Repair' })).not.toBeOnTheScreen();
+  });
+
   it('lists both parts of a split in order', async () => {
     await splitWorkout();
 

@@ -4,20 +4,15 @@ import RowGroup from '@/components/common/RowGroup';
 import Skeleton from '@/components/common/Skeleton';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 
-const TOOL_COUNT = 4;
 const LABEL_WIDTHS = [96, 48, 40, 72, 68, 44];
 
 const EditorSkeleton: React.FC = () => (
   <View accessible role="progressbar" aria-label="Loading workout" style={styles.body}>
     <Skeleton height={180} radius={CORNER_RADII.card} />
-    <View style={styles.row}>
-      {Array.from({ length: TOOL_COUNT }, (_, index) => (
-        <Skeleton key={index} height={62} width="23%" radius={CORNER_RADII.card} />
-      ))}
-    </View>
+    <Skeleton height={52} radius={CORNER_RADII.card} />
     <RowGroup>
       {LABEL_WIDTHS.map((width) => (
-        <View key={width} style={[styles.row, styles.field]}>
+        <View key={width} style={styles.field}>
           <Skeleton height={16} width={width} />
           <Skeleton height={MIN_TOUCH_SIZE} width="45%" />
         </View>
@@ -28,8 +23,12 @@ const EditorSkeleton: React.FC = () => (
 
 const styles = StyleSheet.create({
   body: { gap: SPACE_SCALE.md },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  field: { paddingVertical: 10 },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 10,
+  },
 });
 
 export default EditorSkeleton;

@@ -20,6 +20,7 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
   const { draft, commands } = history;
   const lastCommand = commands.at(-1);
   const { content, originals, secondPart } = draft;
+  const isRepairable = originals.length > 0 || commands.some(({ type }) => type === 'import');
   const { tool } = params;
   const [request, setRequest] = useState<ToolRequest | null>(
     tool && tool !== 'elevation' ? { ...params, tool } : null,
@@ -40,7 +41,7 @@ const RecordingSection: React.FC<RecordingSectionProps> = ({ history, params }) 
         fileUri={params.fileUri}
         onFinishRoute={(course) => setRequest({ tool: 'finishRoute', course })}
       />
-      <RepairTools draft={draft} request={request} onRequestChange={setRequest} />
+      {isRepairable && <RepairTools draft={draft} request={request} onRequestChange={setRequest} />}
       {lastCommand && !isFieldCommand(lastCommand) && <ToolNotice command={lastCommand} />}
       {secondPart && <SplitParts firstPart={content} secondPart={secondPart} />}
     </>
