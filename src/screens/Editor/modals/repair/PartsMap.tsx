@@ -1,5 +1,6 @@
 import React from 'react';
 import { useRouteLines } from '@/hooks/useRouteLines';
+import { findLapMiddleMs } from '@/workout/edits/lapMarks';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getPositionAtTime } from '@/workout/route/routeSlices';
@@ -21,8 +22,8 @@ const PartsMap: React.FC<PartsMapProps> = ({ content, boundaryMs }) => {
     return <ToolMap lines={lines} />;
   }
 
-  const markers = getSplitRanges(routeRange, boundaryMs).map(({ startMs, endMs }, index) => ({
-    ...getPositionAtTime(route, (startMs + endMs) / 2),
+  const markers = getSplitRanges(routeRange, boundaryMs).map((range, index) => ({
+    ...getPositionAtTime(route, findLapMiddleMs(range, content.pauses)),
     label: String(index + 1),
   }));
   return (

@@ -18,6 +18,7 @@ import { listPartStats } from '@/presentation/repair/describeSplit';
 import type { RangePreview } from '@/presentation/repair/rangePreview';
 import type { TimeRange } from '@/types/time';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
+import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import type { ActivityType } from '@/workout/model/activity';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -47,6 +48,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label } = ACTIVITY_APPEARANCE[activityType];
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
+  const savedRange = excludeEdgePauses(range, content.pauses);
   const figures =
     preview &&
     listPartStats({ ...preview.getStats(range, typedTotals), activityType }, droppedKinds, format);
@@ -61,7 +63,10 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
       <RowGroup>
         <ListRow
           label={label}
-          description={joinWithDots([title, formatClockRange(range, content.timeZone, format)])}
+          description={joinWithDots([
+            title,
+            formatClockRange(savedRange, content.timeZone, format),
+          ])}
           leading={<ActivityIcon activityType={activityType} size={36} />}
           accessibilityLabel={`${title} activity, ${label}`}
           onPress={() => setIsPickerOpen(true)}

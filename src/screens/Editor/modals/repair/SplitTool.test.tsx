@@ -3,10 +3,12 @@ import { enterText, pressButton } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
 describe('SplitTool', () => {
-  it('starts at the end of the pause', async () => {
+  it('starts at the end of the pause, which neither part includes', async () => {
     await openRepairTool('Split');
 
     expect(screen.getByLabelText('Split at')).toHaveDisplayValue('0:35:00');
+    expect(screen.getByText('First part · 7:30–7:55')).toBeOnTheScreen();
+    expect(screen.getByText('Second part · 8:05–8:30')).toBeOnTheScreen();
   });
 
   it('shows the distance of each part', async () => {
