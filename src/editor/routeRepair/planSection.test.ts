@@ -2,7 +2,7 @@ import { completeTask } from '@/utils/task';
 import { buildPath, buildPacedRoute } from '@test/builders/paths';
 import { buildRoute, buildRunAlong } from '@test/builders/repair';
 import { buildRange } from '@test/builders/workouts';
-import { planSection } from './planSection';
+import { getInitialMethod, planSection } from './planSection';
 
 /** 4,000 m due north in 1,000 s, without GPS for the first 100 s. */
 const RUN = { ...buildRunAlong(buildRoute([1000, 4])), route: buildRoute([1000, 4]).slice(100) };
@@ -47,5 +47,14 @@ describe('planSection', () => {
     ['tooFast', { method: 'draw', drawnPoints: buildPath([900, 1400]) }],
   ])('gives the error %s', (expectedError, overrides) => {
     expect(plan(overrides)).toEqual({ error: expectedError });
+  });
+});
+
+describe('getInitialMethod', () => {
+  it.each([
+    ['straight', buildRange(300, 400)],
+    ['draw', buildRange(0, 100)],
+  ])('gives %s for %j', (expectedMethod, range) => {
+    expect(getInitialMethod(RUN, range)).toBe(expectedMethod);
   });
 });

@@ -26,6 +26,15 @@ export interface SectionInput {
   isPauseRemoved: boolean;
 }
 
+function hasPositions({ route }: WorkoutContent, range: TimeRange): boolean {
+  return getOverlapMs(range, getRouteRange(route)) > 0;
+}
+
+/** A range before the first point or after the last has only one end, and so no straight line. */
+export function getInitialMethod(content: WorkoutContent, range: TimeRange): SectionMethod {
+  return hasPositions(content, range) ? 'straight' : 'draw';
+}
+
 function* followCourse(
   content: WorkoutContent,
   { range, course, isPauseRemoved }: SectionInput,
@@ -48,7 +57,7 @@ function* listWaypoints(
   const { method, range, drawnPoints } = input;
   if (method === 'course') return yield* followCourse(content, input);
   if (method === 'draw') return drawnPoints.length > 0 ? drawnPoints : 'noWaypoints';
-  return getOverlapMs(range, getRouteRange(content.route)) > 0 ? [] : 'noPositions';
+  return hasPositions(content, range) ? [] : 'noPositions';
 }
 
 export function* planSection(

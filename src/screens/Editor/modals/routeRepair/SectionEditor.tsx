@@ -4,7 +4,7 @@ import RowGroup from '@/components/common/RowGroup';
 import SwitchRow from '@/components/common/SwitchRow';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { NamedCourse } from '@/editor/routeRepair/course';
-import { planSection, type SectionMethod } from '@/editor/routeRepair/planSection';
+import { getInitialMethod, planSection } from '@/editor/routeRepair/planSection';
 import { describeDrawingStep } from '@/presentation/routeRepair/describeDrawing';
 import { describeSectionError } from '@/presentation/routeRepair/describeSection';
 import type { SectionSuggestion } from '@/presentation/routeRepair/sectionSuggestions';
@@ -45,11 +45,12 @@ const SectionEditor: React.FC<SectionEditorProps> = ({
   ...layoutProps
 }) => {
   const format = useDisplayFormat();
-  const [method, setMethod] = useState<SectionMethod>('straight');
+
   const [course, setCourse] = useState<NamedCourse | null>(null);
   const [isPauseRemoved, setIsPauseRemoved] = useState(false);
   const drawing = useDrawing(onDirtyChange);
   const selection = useSectionRange(content, distanceCurve, suggestions.at(0));
+  const [method, setMethod] = useState(() => getInitialMethod(content, selection.range));
   const timeline = useRangePreview(content, 'prorate');
 
   const { range } = selection;
