@@ -132,7 +132,7 @@ export function listConcernedParts(command: DraftCommand): string[] | null {
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];
   if (command.type === 'fixSection') return [...ROUTE_PARTS, 'pauses'];
-  if (command.type === 'laps') return ['laps', 'speed'];
+  if (command.type === 'laps') return ['laps', 'distance', 'speed'];
   if (command.type === 'lengths')
     return ['swimStrokes', 'distance', ...DEPENDENT_PARTS_BY_KIND.distance];
   if (command.type === 'removeRoute') return ['route', 'speed'];

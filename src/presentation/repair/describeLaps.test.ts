@@ -1,6 +1,8 @@
+import { completeTask } from '@/utils/task';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { buildRecordedRun } from '@test/builders/workouts';
-import { parseLapRule } from './describeLaps';
+import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
+import { describeLapRange, parseLapRule } from './describeLaps';
+import { createRangePreview } from './rangePreview';
 
 describe('parseLapRule', () => {
   it.each([
@@ -20,5 +22,16 @@ describe('parseLapRule', () => {
       rule: null,
       error,
     });
+  });
+});
+
+describe('describeLapRange', () => {
+  it.each([
+    ['2.00 km · 10:00', buildRecordedRun()],
+    ['10:00', buildContent({ totals: { distance: 10_000, energy: 700 } })],
+  ])('gives %s', (expectedText, content) => {
+    const preview = completeTask(createRangePreview(content, 'prorate'));
+
+    expect(describeLapRange(preview, buildRange(0, 600), METRIC_FORMAT)).toBe(expectedText);
   });
 });

@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange } from '@/types/time';
 import { parseDecimal } from '@/utils/inputParsing';
 import { getRoundStep } from '@/utils/math';
 import { formatDecimal, formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
@@ -11,6 +12,8 @@ import { CLOCK_STEPS } from '../charts/chartTicks';
 import type { WorkoutSegment } from '../detail/segments';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
 import { MIN_PART_SEC, parseCutOffset } from './cutPoints';
+import { formatMainStats } from './describeSplit';
+import type { RangePreview } from './rangePreview';
 import { compareStatRows, type StatChange, type StatRow } from './repairStats';
 
 const MIN_INTERVAL_M = 25;
@@ -76,6 +79,17 @@ export function parseLapRule(
   const minSec = Math.max(Math.ceil(activeSec / MAX_LAP_COUNT), MIN_PART_SEC);
   const { value, error } = parseCutOffset(text, minSec, Math.floor(activeSec), format);
   return { rule: value ? { by: 'time', intervalMs: value * millisecondsInSecond } : null, error };
+}
+
+/** "1.00 km · 4:48". A lap has no part of a distance that nothing divides. */
+export function describeLapRange(
+  { curves, getStats }: RangePreview,
+  range: TimeRange,
+  format: DisplayFormat,
+): string {
+  const stats = getStats(range);
+  const totals = curves.distance?.resolution === 'none' ? {} : { distance: stats.totals.distance };
+  return formatMainStats({ ...stats, totals }, format);
 }
 
 function listLapRows(laps: readonly WorkoutSegment[], format: DisplayFormat): StatRow[] {

@@ -1,4 +1,5 @@
 import { completeTask } from '@/utils/task';
+import { analyzeContent } from '@test/builders/analysis';
 import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { createLap } from '../model/laps';
 import { relapWorkout, type LapRule } from './relapWorkout';
@@ -50,6 +51,23 @@ describe('relapWorkout', () => {
         buildRecordedRun({ laps: [segment, ...RECORDED_LAPS] }),
       ),
     ).toEqual([segment]);
+  });
+
+  it.each<LapRule>([
+    { by: 'time', intervalMs: 420_000 },
+    { by: 'marks', offsetsMs: [] },
+  ])('keeps the splits that only the recorded laps gave, after %j', (rule) => {
+    const content = buildContent({
+      ...buildRange(0, 900),
+      totals: { distance: 3000 },
+      laps: [buildRange(0, 240), buildRange(240, 600), buildRange(600, 900)].map((range) =>
+        createLap({ ...range, distanceM: 1000 }),
+      ),
+    });
+
+    const { splits } = analyzeContent(completeTask(relapWorkout(content, rule))!);
+
+    expect(splits!.segments.map(({ activeSec }) => activeSec)).toEqual([240, 360, 300]);
   });
 
   it('gives the laps of a workout with only a total no distance', () => {

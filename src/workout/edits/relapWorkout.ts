@@ -1,14 +1,17 @@
 import type { TimeRange } from '@/types/time';
-import { mapInBatches } from '@/utils/batches';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { findFirstIndex } from '@/utils/binarySearch';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
+import type { MetricSample } from '../model/metric';
 import { getActiveMs, getTimeAtActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { hasRecording } from '../series/contentSeries';
+import { listAmounts, sliceAmounts } from '../series/amountPatches';
+import { hasRecording, setSamples } from '../series/contentSeries';
 import { getAmountInRange, getTimeAtAmount } from '../series/curve';
-import { createTotalCurve, type TotalCurve } from '../series/totalCurve';
+import { createTotalCurve, isDivisible, type TotalCurve } from '../series/totalCurve';
 import { selectLengths } from '../store/normalizeIntervals';
 import { updateDependents } from './dependents/updateDependents';
 import { listMarkOffsets, selectValidMarks } from './lapMarks';
@@ -65,6 +68,35 @@ function measureAmount(curve: TotalCurve | null, range: TimeRange): number | nul
 }
 
 /**
+ * Cuts each long distance sample at the bounds of `laps`, as `curve` divides it. Laps divide such a
+ * sample, so other laps would otherwise move the splits.
+ */
+function* cutDistanceAtLaps(
+  content: WorkoutContent,
+  laps: readonly TimeRange[],
+  curve: TotalCurve,
+): Task<WorkoutContent> {
+  const boundsMs = [...new Set(laps.flatMap(({ startMs, endMs }) => [startMs, endMs]))].sort(
+    (first, second) => first - second,
+  );
+  const amounts = listAmounts(content, 'distance');
+  const samples: MetricSample[] = [];
+  yield* forEachInBatches(amounts, (amount) => {
+    if (!isDivisible(amount)) {
+      samples.push(amount);
+      return;
+    }
+    let index = findFirstIndex(boundsMs, (boundMs) => boundMs > amount.startMs);
+    for (let { startMs } = amount; startMs < amount.endMs; index += 1) {
+      const endMs = boundsMs[index] ?? amount.endMs;
+      samples.push(...sliceAmounts([amount], { startMs, endMs }, curve));
+      startMs = endMs;
+    }
+  });
+  return samples.length > amounts.length ? setSamples(content, 'distance', samples) : content;
+}
+
+/**
  * Replaces the laps and rests of `content`; with no mark it has none. A recorded lap whose two
  * marks stay is kept as it is. Returns null if `rule` cannot be applied.
  */
@@ -98,8 +130,9 @@ export function* relapWorkout(content: WorkoutContent, rule: LapRule): Task<Work
       }),
   );
   const otherLaps = content.laps.filter((lap) => !isLapOrRest(lap));
+  const measuredLaps = [...recordedLaps, ...laps].filter(({ distanceM }) => distanceM !== null);
   return yield* updateDependents(content, {
-    ...content,
+    ...(yield* cutDistanceAtLaps(content, measuredLaps, distanceCurve)),
     laps: yield* mergeSorted(laps, otherLaps, compareRanges),
   });
 }

@@ -66,7 +66,8 @@ const EVIDENCE_SOURCES: Partial<Record<TotalMetricKind, readonly EvidenceSource[
   steps: [getCadenceEvidence, getDistanceEvidence],
 };
 
-function isDivisible({ startMs, endMs, value }: MetricSample): boolean {
+/** True for an amount that other evidence, such as a lap, divides further. */
+export function isDivisible({ startMs, endMs, value }: MetricSample): boolean {
   return value > 0 && endMs - startMs > MAX_UNDIVIDED_MS;
 }
 

@@ -7,7 +7,7 @@ import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { getOffsetSec } from '@/presentation/repair/cutPoints';
-import { formatMainStats } from '@/presentation/repair/describeSplit';
+import { describeLapRange } from '@/presentation/repair/describeLaps';
 import type { RangePreview } from '@/presentation/repair/rangePreview';
 import { areMarksValid, findLapMiddleMs, MIN_LAP_MS } from '@/workout/edits/lapMarks';
 import { MAX_LAP_COUNT } from '@/workout/edits/relapWorkout';
@@ -66,7 +66,7 @@ const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
           noun="Lap"
           selectedIndex={lapIndex}
           itemCount={offsetsMs.length + 1}
-          details={preview ? formatMainStats(preview.getStats(range), format) : ''}
+          details={preview ? describeLapRange(preview, range, format) : ''}
           onSelect={selectLap}
         />
         <ActionTiles
