@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { readAllRecords } from './builders/saveJobs';
 import { createHealthConnectHarness } from './nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from './nativeFakes/healthKit/harness';
 import { saveContent } from './nativeFakes/saveContent';
@@ -17,10 +18,10 @@ export async function renderWithPlatformStore(contents: WorkoutContent[]) {
 export async function applyAndSave() {
   await screen.findByRole('button', { name: 'Apply', disabled: false });
   await pressButton('Apply');
-  await screen.findByText(/Save to keep (it|them)\.$/);
+  await screen.findByText(/Save to keep (it|them|both parts)\.$/);
   await pressButton('Save');
   await pressButton('Confirm');
-  await screen.findByText('Workout saved');
+  await screen.findByText(/^Workouts? saved$/);
 }
 
 /** Starts on the screen of the saved workout. */
@@ -31,4 +32,20 @@ export async function restoreOriginal() {
   await pressButton('Restore');
   await pressButton('Restore now');
   await screen.findByText(/^Workouts? restored$/);
+}
+
+/** Runs `operateTool`, saves and restores. Resolves the store's workouts after each step. */
+export async function repairAndRestore(
+  contents: WorkoutContent[],
+  operateTool: () => Promise<void>,
+) {
+  const { healthStore } = await renderWithPlatformStore(contents);
+  const readContents = async () =>
+    (await readAllRecords(healthStore)).map(({ content }) => content);
+  const originals = await readContents();
+  await operateTool();
+  await applyAndSave();
+  const saved = await readContents();
+  await restoreOriginal();
+  return { originals, saved, restored: await readContents() };
 }

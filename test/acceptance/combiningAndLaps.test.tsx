@@ -3,24 +3,10 @@ import { createTwoDeviceRide } from '@dev/sampleData/twoDeviceRide';
 import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { analyzeContent, readSegmentTable } from '../builders/analysis';
 import { buildProblemWorkout } from '../builders/repair';
-import { readAllRecords } from '../builders/saveJobs';
 import { NOW_MS } from '../builders/workouts';
 import { pressRepairTool } from '../openRepairTool';
 import { pressButton, pressControl } from '../renderApp';
-import { applyAndSave, renderWithPlatformStore, restoreOriginal } from '../repairSteps';
-
-/** Runs `operateTool`, saves and restores. Resolves the store's workouts after each step. */
-async function repairAndRestore(contents, operateTool: () => Promise<void>) {
-  const { healthStore } = await renderWithPlatformStore(contents);
-  const readContents = async () =>
-    (await readAllRecords(healthStore)).map(({ content }) => content);
-  const originals = await readContents();
-  await operateTool();
-  await applyAndSave();
-  const saved = await readContents();
-  await restoreOriginal();
-  return { originals, saved, restored: await readContents() };
-}
+import { repairAndRestore } from '../repairSteps';
 
 describe('repairing, saving and restoring', () => {
   it('combines the two recordings of a ride from Duplicates', async () => {

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import type { AppServices } from '@/context/appServices';
 import { completeTask } from '@/utils/task';
+import { getActiveMs } from '@/workout/model/timeline';
+import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { InMemoryHealthStore, OWN_SOURCE } from '@dev/fakes/InMemoryHealthStore';
 import { createMemoryTrackFile } from '@dev/fakes/memoryTrackFile';
 import { createProblemSeeds, type ProblemName } from '@dev/sampleData/problemWorkouts';
+import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { buildProblemWorkout } from '../builders/repair';
 import { readAllRecords } from '../builders/saveJobs';
 import { wrapGpx } from '../builders/trackFiles';
@@ -12,6 +15,7 @@ import { NOW_MS } from '../builders/workouts';
 import { importFile } from '../importFile';
 import { pressRepairTool } from '../openRepairTool';
 import { enterText, pressButton, renderApp } from '../renderApp';
+import { repairAndRestore } from '../repairSteps';
 
 /** Puts the sample problem in an empty store, and edits the workout whose row has `startTime`. */
 async function editProblem(name: ProblemName, startTime: string) {
@@ -45,17 +49,73 @@ function matchTotals(distanceM: number, durationSec: number) {
   return { summary: { distanceM: expect.closeTo(distanceM, -1), durationSec } };
 }
 
-describe('repairing the sample problems', () => {
+/** Returns the distance, rounded to 10 m, and the active seconds. */
+function getFigures(content: WorkoutContent) {
+  return [Math.round(content.totals.distance! / 10) * 10, getActiveMs(content) / 1000];
+}
+
+describe('repairing, saving and restoring', () => {
   it('cuts off the drive after a run', async () => {
-    const services = await editProblem('drive', '17:32');
+    const { originals, saved, restored } = await repairAndRestore(
+      [buildProblemWorkout('drive')],
+      async () => {
+        await pressButton(/^Running, /);
+        await pressRepairTool('Trim');
+        await pressButton('Cut there');
+      },
+    );
 
-    await pressRepairTool('Trim');
-    await pressButton('Cut there');
-    await pressApply();
-
-    expect(await saveDraft(services)).toMatchObject([matchTotals(6240, 1910)]);
+    expect(saved.map(getFigures)).toEqual([[6240, 1910]]);
+    expect(restored).toEqual(originals);
   });
 
+  it('removes the distance that GPS spikes added', async () => {
+    const { originals, saved, restored } = await repairAndRestore(
+      [buildProblemWorkout('gpsSpikes')],
+      async () => {
+        await pressButton(/^Running, /);
+        await pressRepairTool('Clean up');
+      },
+    );
+
+    expect(saved[0].totals.distance).toBeCloseTo(8100, -2);
+    expect(restored).toEqual(originals);
+  });
+
+  it('joins a run that was recorded in two parts', async () => {
+    const { originals, saved, restored } = await repairAndRestore(
+      createProblemSeeds('twoParts', NOW_MS).map(createSeedContent),
+      async () => {
+        await pressButton(/, 9:20, /);
+        await pressRepairTool('Join');
+      },
+    );
+
+    expect(saved.map(getFigures)).toEqual([[10_400, 3328]]);
+    expect(restored).toEqual(originals);
+  });
+
+  it('replaces a workout with the two parts of its split', async () => {
+    const { originals, saved, restored } = await repairAndRestore(
+      [buildProblemWorkout('missingElevationGain')],
+      async () => {
+        await pressButton(/^Running, /);
+        await pressRepairTool('Split');
+        await enterText('Split at', '40:00');
+        await pressButton(/^Second part activity/);
+        await pressButton('Walking');
+      },
+    );
+
+    expect(saved.map((part) => [part.activityType, getActiveMs(part) / 1000])).toEqual([
+      ['running', 2400],
+      ['walking', 771],
+    ]);
+    expect(restored).toEqual(originals);
+  });
+});
+
+describe('repairing the sample problems', () => {
   it('cuts off an idle tail', async () => {
     const services = await editProblem('idleTail', '18:21');
 
@@ -64,16 +124,6 @@ describe('repairing the sample problems', () => {
     await pressApply();
 
     expect(await saveDraft(services)).toMatchObject([matchTotals(5600, 1820)]);
-  });
-
-  it('removes the distance that GPS spikes added', async () => {
-    const services = await editProblem('gpsSpikes', '7:04');
-
-    await pressRepairTool('Clean up');
-    await pressApply();
-
-    const [{ summary }] = await saveDraft(services);
-    expect(summary.distanceM).toBeCloseTo(8100, -2);
   });
 
   it('removes heart rate and power spikes', async () => {
@@ -95,15 +145,6 @@ describe('repairing the sample problems', () => {
     await pressApply();
 
     expect(await saveDraft(services)).toMatchObject([matchTotals(38_200, 5239)]);
-  });
-
-  it('joins a run that was recorded in two parts', async () => {
-    const services = await editProblem('twoParts', '9:20');
-
-    await pressRepairTool('Join');
-    await pressApply();
-
-    expect(await saveDraft(services)).toMatchObject([matchTotals(10_400, 3328)]);
   });
 
   it('computes a missing elevation gain from the route', async () => {
@@ -138,21 +179,6 @@ describe('repairing the sample problems', () => {
 });
 
 describe('splitting', () => {
-  it('replaces a workout with the two parts of its split', async () => {
-    const services = await editProblem('missingElevationGain', '6:53');
-
-    await pressRepairTool('Split');
-    await enterText('Split at', '40:00');
-    await pressButton(/^Second part activity/);
-    await pressButton('Walking');
-    await pressApply();
-
-    expect(await saveDraft(services)).toMatchObject([
-      { summary: { activityType: 'running', durationSec: 2400 } },
-      { summary: { activityType: 'walking', durationSec: 771 } },
-    ]);
-  });
-
   it('saves a typed average and maximum with both parts', async () => {
     const services = await editProblem('missingAltitudes', '10:48');
     await enterText('Average heart rate', '110');
