@@ -50,7 +50,7 @@ function matchTotals(distanceM: number, durationSec: number) {
 }
 
 /** Returns the distance, rounded to 10 m, and the active seconds. */
-function getFigures(content: WorkoutContent) {
+function getDistanceAndDuration(content: WorkoutContent) {
   return [Math.round(content.totals.distance! / 10) * 10, getActiveMs(content) / 1000];
 }
 
@@ -65,7 +65,7 @@ describe('repairing, saving and restoring', () => {
       },
     );
 
-    expect(saved.map(getFigures)).toEqual([[6240, 1910]]);
+    expect(saved.map(getDistanceAndDuration)).toEqual([[6240, 1910]]);
     expect(restored).toEqual(originals);
   });
 
@@ -91,7 +91,7 @@ describe('repairing, saving and restoring', () => {
       },
     );
 
-    expect(saved.map(getFigures)).toEqual([[10_400, 3328]]);
+    expect(saved.map(getDistanceAndDuration)).toEqual([[10_400, 3328]]);
     expect(restored).toEqual(originals);
   });
 

@@ -1,13 +1,16 @@
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
+import { removeMetric } from '@/workout/edits/changeActivity';
 import { alignRecordings, getCombineError } from '@/workout/edits/combine/alignRecordings';
 import { getSourceSide, type CombineSources } from '@/workout/edits/combine/combineSources';
 import { combineWorkouts } from '@/workout/edits/combine/combineWorkouts';
 import type { ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { DraftWorkout } from '../draft/draft';
-import { createTrackContent } from '../trackImport/trackContent';
+import { createTrackContent, listTrackKinds } from '../trackImport/trackContent';
 
 /** A stored workout, which then becomes an original too, or the track of a file. */
 export type OtherRecording = { record: WorkoutRecord } | { track: ImportedTrack };
@@ -19,14 +22,25 @@ export type CombineSelection = OtherRecording & {
   sources: CombineSources;
 };
 
+interface OtherContent {
+  content: WorkoutContent;
+  /** Kinds in a file that the activity does not have or the store cannot hold. */
+  unusableKinds: SampledMetricKind[];
+}
+
 /** A file's values are read as `activityType`. A stored workout keeps its own activity. */
 export function* readOtherContent(
   other: OtherRecording,
   activityType: ActivityType,
-): Task<WorkoutContent> {
-  return 'record' in other
-    ? other.record.content
-    : yield* createTrackContent(other.track, activityType);
+  capabilities: StoreCapabilities,
+): Task<OtherContent> {
+  if ('record' in other) return { content: other.record.content, unusableKinds: [] };
+  let content: WorkoutContent = yield* createTrackContent(other.track, activityType);
+  const unusableKinds = listTrackKinds(content, capabilities).filter(
+    (kind) => !isKindEditable(kind, activityType, capabilities),
+  );
+  for (const kind of unusableKinds) content = yield* removeMetric(content, kind);
+  return { content, unusableKinds };
 }
 
 /** Returns null if the two recordings do not overlap. */
@@ -37,7 +51,7 @@ export function* applyCombineCommand(
 ): Task<DraftWorkout | null> {
   const { activityType, offsetMs, sources } = selection;
   const base = draft.content;
-  const other = yield* readOtherContent(selection, activityType);
+  const { content: other } = yield* readOtherContent(selection, activityType, capabilities);
   if (getCombineError(base, other, offsetMs)) return null;
   const pair = yield* alignRecordings({ base, other }, offsetMs, activityType, capabilities);
   const isRouteTaken = getSourceSide(pair, sources, 'route') === 'other';

@@ -1,22 +1,22 @@
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
-import { hasMetric, listDroppedKinds } from '@/workout/edits/changeActivity';
+import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
-import {
-  METRIC_DEFINITIONS,
-  SERIES_METRIC_KINDS,
-  TOTAL_METRIC_KINDS,
-} from '@/workout/model/metrics';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { isKindEditable, listUnstorableZeros } from '@/workout/store/metricAvailability';
+import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { Replay } from '../history/replay';
 import { isSameRoute } from './compareTrack';
 import { listDefaultKeys } from './defaultKeys';
 import { isLongerCourse } from './longerCourse';
-import { createTrackContent, type ImportKey, type TrackContent } from './trackContent';
+import {
+  createTrackContent,
+  listTrackKinds,
+  type ImportKey,
+  type TrackContent,
+} from './trackContent';
 
 /** What a file can give a draft. */
 export interface ImportOptions {
@@ -45,12 +45,7 @@ export function* createImportOptions(
   const track = yield* createTrackContent(importedTrack, activityType);
   const fileActivityType = importedTrack.activityType;
   const hasSameRoute = yield* isSameRoute(content.route, track.route);
-  // A flat route has a climb of 0, which is not worth a warning where the store cannot hold it.
-  const zeroKinds: readonly SampledMetricKind[] = listUnstorableZeros(track, capabilities);
-  const kinds = [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
-    (kind) =>
-      hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried && !zeroKinds.includes(kind),
-  );
+  const kinds = listTrackKinds(track, capabilities);
   const isUsable = (kind: SampledMetricKind): boolean =>
     isKindEditable(kind, activityType, capabilities);
 

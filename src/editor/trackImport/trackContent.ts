@@ -1,10 +1,19 @@
 import { resolveTrack } from '@/formats/resolveTrack';
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
+import { hasMetric } from '@/workout/edits/changeActivity';
 import type { MergedPart } from '@/workout/edits/mergeParts';
 import type { ActivityType } from '@/workout/model/activity';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
+import type { SampledMetricKind } from '@/workout/model/metric';
+import {
+  METRIC_DEFINITIONS,
+  SERIES_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { listUnstorableZeros } from '@/workout/store/metricAvailability';
 
 /** A file's track, read as one activity type. */
 export type TrackContent = WorkoutContent & Omit<ImportedTrack, 'activityType'>;
@@ -17,6 +26,19 @@ export function* createTrackContent(
   activityType: ActivityType,
 ): Task<TrackContent> {
   return { ...EMPTY_CONTENT, ...(yield* resolveTrack(track, activityType)), activityType };
+}
+
+/** Returns the kinds in `track` that the athlete is asked or told about. */
+export function listTrackKinds(
+  track: WorkoutContent,
+  capabilities: StoreCapabilities,
+): SampledMetricKind[] {
+  // A flat route has a climb of 0, which is not worth a warning where the store cannot hold it.
+  const zeroKinds: readonly SampledMetricKind[] = listUnstorableZeros(track, capabilities);
+  return [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
+    (kind) =>
+      hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried && !zeroKinds.includes(kind),
+  );
 }
 
 /** False for what a course has whoever follows it, and true for what one person recorded on it. */

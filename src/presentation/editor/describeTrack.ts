@@ -140,9 +140,12 @@ export function describeTrackContents(track: ImportedTrack, format: DisplayForma
   ]);
 }
 
+export function describeUnusableKinds(kinds: readonly SampledMetricKind[]): string {
+  return `Can’t be saved with this activity on this phone: ${formatPartNames(kinds)}.`;
+}
+
 /** Returns what the athlete should know before using the track. */
 export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOptions): string[] {
-  const unusableText = formatPartNames(unusableKinds);
   return [
     track.isTruncated &&
       'This file was cut short, as after a dead battery. Here is all that it holds.',
@@ -151,6 +154,6 @@ export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOpt
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
     hasSameRoute && 'This workout already has the route of this file.',
-    unusableKinds.length > 0 && `Can’t be saved with this activity on this phone: ${unusableText}.`,
+    unusableKinds.length > 0 && describeUnusableKinds(unusableKinds),
   ].filter((note) => note !== false);
 }

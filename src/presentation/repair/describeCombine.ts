@@ -129,6 +129,10 @@ export function describeClocks(
   };
 }
 
+export function describeOverlay(summaryName: string): string {
+  return `${summaryName} has only totals, so its times are matched to the other’s.`;
+}
+
 /** Returns the whole seconds in `text`. */
 export function parseClockOffset(text: string, format: DisplayFormat): ParsedText {
   const { value, error } = checkInputRange(

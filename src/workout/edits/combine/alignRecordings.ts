@@ -10,6 +10,7 @@ import { extendWorkout } from '../moveEnd';
 import { getFullRange } from '../outsideData';
 import { shiftWorkout } from '../shiftWorkout';
 import type { RecordingPair } from './combineSources';
+import { overlayTotals } from './overlayTotals';
 
 export type CombineError = 'noOverlap' | 'tooLong';
 
@@ -41,17 +42,18 @@ function isOutsideDataCovered(content: WorkoutContent, other: TimeRange): boolea
 
 /** Returns both recordings as `activityType`, with `offsetMs` added to the times of `other`. */
 export function* alignRecordings(
-  { base, other }: RecordingPair,
+  pair: RecordingPair,
   offsetMs: number,
   activityType: ActivityType,
   capabilities: StoreCapabilities,
 ): Task<RecordingPair> {
-  const shifted = yield* shiftWorkout(other, offsetMs);
+  const shifted = yield* shiftWorkout(pair.other, offsetMs);
+  const { base, other } = yield* overlayTotals({ base: pair.base, other: shifted });
   // What one recorded outside its own times would count twice where the other covers that time.
-  const isExtended = isOutsideDataCovered(base, shifted) || isOutsideDataCovered(shifted, base);
+  const isExtended = isOutsideDataCovered(base, other) || isOutsideDataCovered(other, base);
   function* convertRecording(content: WorkoutContent): Task<WorkoutContent> {
     const extended = isExtended ? yield* extendWorkout(content, getFullRange(content)) : content;
     return yield* changeActivity(extended, activityType, capabilities);
   }
-  return { base: yield* convertRecording(base), other: yield* convertRecording(shifted) };
+  return { base: yield* convertRecording(base), other: yield* convertRecording(other) };
 }

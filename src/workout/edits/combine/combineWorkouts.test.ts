@@ -144,10 +144,10 @@ describe('combining totals', () => {
   it('adds its part of a total without samples', () => {
     const [base, other] = [
       buildContent({ ...buildRange(0, 600), totals: { energy: 100 } }),
-      buildContent({ ...buildRange(300, 900), totals: { energy: 80 } }),
+      buildContent({ ...buildRange(300, 900), totals: { energy: 120 } }),
     ];
 
-    expect(combinePair(base, other).totals).toEqual({ energy: 140 });
+    expect(combinePair(base, other).totals).toEqual({ energy: 160 });
   });
 
   it.each([
@@ -176,6 +176,47 @@ describe('combining totals', () => {
 
     expect(combinePair(base, buildRun(0, 600))).toEqual(base);
   });
+});
+
+describe('combining with a workout that has only totals', () => {
+  function buildTypedRun(fromSec: number, toSec: number, distance: number) {
+    return buildContent({ ...buildRange(fromSec, toSec), totals: { distance } });
+  }
+
+  it('adds nothing for a typed start that is too early', () => {
+    expect(combinePair(buildRun(120, 720), buildTypedRun(0, 610, 1900))).toEqual(
+      buildRun(120, 720),
+    );
+  });
+
+  it('gives a typed base the times of the recording', () => {
+    expect(combinePair(buildTypedRun(0, 610, 1900), buildRun(120, 720))).toMatchObject({
+      ...buildRange(120, 720),
+      totals: { distance: 1900 },
+    });
+  });
+
+  it.each([
+    ['without', 500],
+    ['with', 600],
+  ])('keeps a recorded pause when the duration was typed %s it', (_name, durationSec) => {
+    const paused = { ...buildRunWithDropout(0), pauses: [buildRange(200, 300)] };
+
+    expect(combinePair(buildTypedRun(0, durationSec, 1550), paused)).toMatchObject({
+      ...buildRange(0, 600),
+      pauses: [buildRange(200, 300)],
+      totals: { distance: 1550 },
+    });
+  });
+
+  it.each(['base', 'other'] as const)(
+    'completes a recording that stopped early to the typed total, with the distance of %s',
+    (side) => {
+      expect(
+        combinePair(buildRun(0, 600), buildTypedRun(60, 1260, 2500), { distance: side }),
+      ).toMatchObject({ ...buildRange(0, 1200), totals: { distance: expect.closeTo(2500) } });
+    },
+  );
 });
 
 describe('combining routes', () => {

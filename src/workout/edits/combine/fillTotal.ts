@@ -18,6 +18,7 @@ import { listSampleGaps } from '@/workout/series/sampleGaps';
 import { scaleSamples, sumSamples } from '@/workout/series/samples';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { OrderedPair } from './combineSources';
+import { hasOnlyTotals } from './overlayTotals';
 
 /** Returns the times at which the sensor that a device counts `kind` from recorded nothing. */
 function* listSensorGaps(content: WorkoutContent, kind: TotalMetricKind): Task<TimeRange[]> {
@@ -88,9 +89,16 @@ export function* fillTotal(
     (range) => getAmountInRange(fallbackCurve, range) - getAmountInRange(sourceCurve, range),
   );
 
+  // Totals alone do not say when they were gained, so they add at most what `source` lacks of them.
+  const remainder = fallbackCurve.total - getAmountInRange(sourceCurve, fallback);
+  const addedFraction = hasOnlyTotals(fallback)
+    ? Math.min(remainder / (yield* sumSamples(missingAmounts)), 1)
+    : 1;
+  if (addedFraction <= 0) return source;
+
   const patches: AmountPatch[] = [];
   for (const { value: missingAmount, ...range } of missingAmounts) {
-    const amount = getAmountInRange(sourceCurve, range) + missingAmount;
+    const amount = getAmountInRange(sourceCurve, range) + missingAmount * addedFraction;
     const samples = sliceAmounts(listAmounts(fallback, kind), range, fallbackCurve);
     const sum = yield* sumSamples(samples);
     patches.push({

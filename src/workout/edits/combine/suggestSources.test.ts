@@ -36,6 +36,12 @@ describe('suggestSources', () => {
     });
   });
 
+  it('takes the route of the device that measured the speed', () => {
+    const [computer, watch] = createTwoDeviceRide(NOW_MS).map(createSeedContent);
+
+    expect(listSuggestions(watch, computer).route).toBe('other');
+  });
+
   it.each([
     ['ends early', ROUTE.slice(0, 400)],
     ['has spikes', displacePoints(ROUTE, [100, 300], 300)],

@@ -64,7 +64,11 @@ function* scorePart(
   }
   if (part === 'route') {
     const instants = yield* listPointInstants(hasGeneratedTimes(content) ? [] : content.route);
-    return yield* scoreSamples(content, instants, ['gps'], pauses);
+    // The speed comes with the route, and is scaled to fit another device's distance.
+    return [
+      ...(yield* scoreSamples(content, instants, ['gps'], pauses)),
+      Number(hasRecording(content, 'speed')),
+    ];
   }
   if (isSeriesKind(part)) {
     const faultKinds = part === 'heartRate' || part === 'power' ? [part] : [];

@@ -4,7 +4,12 @@ import Skeleton from '@/components/common/Skeleton';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { OtherRecording } from '@/editor/commands/applyCombineCommand';
-import { COMBINE_ERROR_TEXTS, nameRecordings } from '@/presentation/repair/describeCombine';
+import { describeUnusableKinds } from '@/presentation/editor/describeTrack';
+import {
+  COMBINE_ERROR_TEXTS,
+  describeOverlay,
+  nameRecordings,
+} from '@/presentation/repair/describeCombine';
 import { getCombineError } from '@/workout/edits/combine/alignRecordings';
 import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';
@@ -21,7 +26,7 @@ export const COMBINE_TITLES = { title: 'Combine', subtitle: 'The best of both' }
 interface CombineReviewProps extends RepairToolProps {
   /** Must be stable. */
   other: OtherRecording;
-  /** The app or the file that `other` comes from. */
+  /** The app that `other` comes from, or a word for its file. */
   sourceName: string;
   /** Names `other`, above the choices. */
   children: React.ReactNode;
@@ -99,12 +104,19 @@ const CombineReview: React.FC<CombineReviewProps> = ({
             sources={sources}
             onSelect={handleSelectSource}
           />
-          <ClockCard
-            match={analysis.match}
-            otherName={names.other}
-            offsetMs={offsetMs}
-            onChange={handleChangeOffset}
-          />
+          {analysis.unusableKinds.length > 0 && (
+            <Notice tone="info" message={describeUnusableKinds(analysis.unusableKinds)} />
+          )}
+          {analysis.overlaidSide ? (
+            <Notice tone="info" message={describeOverlay(names[analysis.overlaidSide])} />
+          ) : (
+            <ClockCard
+              match={analysis.match}
+              otherName={names.other}
+              offsetMs={offsetMs}
+              onChange={handleChangeOffset}
+            />
+          )}
         </>
       ) : (
         <Skeleton height={360} radius={CORNER_RADII.card} />

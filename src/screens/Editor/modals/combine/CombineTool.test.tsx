@@ -1,4 +1,5 @@
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildInstantSeries } from '@test/builders/repair';
 import { buildContent, buildRange, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
 import { buildRunFile, importFile } from '@test/importFile';
 import { getApplyButton, openRepairTool, pressRepairTool } from '@test/openRepairTool';
@@ -13,6 +14,7 @@ async function openWithGarminRun() {
     ...buildRange(0, 3600),
     activityType: 'treadmillRunning',
     totals: { energy: 650 },
+    series: { power: buildInstantSeries('power', [240, 250]) },
   });
   await openRepairTool('Combine', content, { healthStore });
 }

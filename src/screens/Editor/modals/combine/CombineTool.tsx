@@ -72,7 +72,7 @@ const CombineTool: React.FC<RepairToolProps> = (toolProps) => {
   if (file) {
     const { fileName, other } = file;
     return (
-      <CombineReview {...toolProps} other={other} sourceName={fileName}>
+      <CombineReview {...toolProps} other={other} sourceName="The file">
         {renderChoice(fileName, formatClockRange(other.track, content.timeZone, format))}
       </CombineReview>
     );

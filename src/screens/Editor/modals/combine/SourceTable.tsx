@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE_SCALE.sm },
   inlineColumns: { width: '62%' },
-  name: { flex: 1, paddingVertical: SPACE_SCALE.xs, textAlign: 'center' },
+  name: { flex: 1, marginVertical: SPACE_SCALE.xs, textAlign: 'center' },
 });
 
 export default SourceTable;

@@ -14,12 +14,15 @@ import { findClockOffset, type ClockMatch } from '@/workout/detectors/findClockO
 import { alignRecordings, getCombineError } from '@/workout/edits/combine/alignRecordings';
 import {
   orderPair,
+  type CombineSide,
   type CombineSources,
   type RecordingPair,
 } from '@/workout/edits/combine/combineSources';
 import { combineWorkouts } from '@/workout/edits/combine/combineWorkouts';
+import { findOverlaidSide } from '@/workout/edits/combine/overlayTotals';
 import { suggestSources } from '@/workout/edits/combine/suggestSources';
 import type { ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 /** What is known of two recordings before the athlete chooses anything. */
@@ -28,6 +31,9 @@ interface CombineAnalysis {
   /** As they were recorded: each with its own clock and activity. */
   pair: RecordingPair;
   match: ClockMatch | null;
+  /** The side that has only totals, and so no clock to line up. */
+  overlaidSide: CombineSide | null;
+  unusableKinds: readonly SampledMetricKind[];
   suggestedSources: CombineSources;
   rows: readonly CombineRow[];
   before: RepairStats;
@@ -51,7 +57,8 @@ export function useCombineAnalysis(
   const format = useDisplayFormat();
   const analyzePair = useCallback(
     function* (): Task<CombineAnalysis> {
-      const pair = { base, other: yield* readOtherContent(other, activityType) };
+      const { content, unusableKinds } = yield* readOtherContent(other, activityType, capabilities);
+      const pair = { base, other: content };
       const match = yield* findClockOffset(pair);
       const aligned = yield* alignRecordings(
         pair,
@@ -63,6 +70,8 @@ export function useCombineAnalysis(
         activityType,
         pair,
         match,
+        overlaidSide: findOverlaidSide(pair),
+        unusableKinds,
         suggestedSources: yield* suggestSources(aligned),
         rows: yield* listCombineRows(aligned, format),
         before: yield* computeRepairStats(base),
