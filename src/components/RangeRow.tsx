@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexBasis: 270,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE_SCALE.sm,
+    gap: SPACE_SCALE.xs,
   },
   control: { flex: 1 },
 });

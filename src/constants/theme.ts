@@ -125,6 +125,7 @@ export const SPACE_SCALE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const CORNER_RADII = { input: 8, card: 12, sheet: 20, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export const TEXT_VARIANTS = {
   hero: { fontSize: 48, fontWeight: '700', letterSpacing: -1.5 },

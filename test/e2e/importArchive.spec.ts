@@ -25,3 +25,12 @@ test('imports part of an archive into the list, and finds nothing new in it afte
   await expect(page.getByRole('button', { name: /^\d+ already there/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Nothing selected' })).toBeDisabled();
 });
+
+test('finishes the failed items after a double tap on Retry', async ({ page }) => {
+  await openScenario(page, 'failed-batch');
+  await clickButton(page, /7 failed$/);
+
+  await page.getByRole('button', { name: 'Retry' }).dblclick();
+
+  await expect(page.getByText('Finished', { exact: true }).last()).toBeVisible();
+});

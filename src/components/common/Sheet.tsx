@@ -3,7 +3,7 @@ import React, { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
-import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { CORNER_RADII, DOUBLE_TAP_INTERVAL_MS, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
 import FooterBar from './FooterBar';
@@ -11,7 +11,6 @@ import IconButton from './IconButton';
 import SheetBody from './SheetBody';
 
 const MAX_HEIGHT_RATIO = 0.86;
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface SheetProps {
   title: string;

@@ -19,7 +19,9 @@ function describeTimeLeft(remainingMs: number | null): string {
 }
 
 function describeEnd(batch: BatchState, format: DisplayFormat): string {
-  if (batch.status === 'stopped') return 'Stopped';
+  if (batch.status === 'stopped') {
+    return `Stopped, ${formatDecimal(batch.itemCount - countOutcomes(batch), 0, format)} left out`;
+  }
   const failedCount = countOutcomes(batch, 'failed');
   if (failedCount > 0) return `Finished, ${formatDecimal(failedCount, 0, format)} failed`;
   return isExportKind(batch.kind) ? 'Ready to save' : 'Finished';

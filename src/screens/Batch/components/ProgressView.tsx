@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import React, { useState } from 'react';
+import React, { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BatchState } from '@/batchJob/batch';
 import AppText from '@/components/common/AppText';
@@ -7,7 +7,7 @@ import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
 import FooterBar, { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import ScrollBody from '@/components/common/ScrollBody';
-import { SPACE_SCALE } from '@/constants/theme';
+import { DOUBLE_TAP_INTERVAL_MS, SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { describeSafety, describeStop } from '@/presentation/batch/describeProgress';
@@ -25,6 +25,17 @@ const ProgressView: React.FC<ProgressViewProps> = ({ batch }) => {
   const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
   const isPaused = batch.status === 'paused';
   const buttonProps = { isDisabled: batch.status === 'stopped', style: FOOTER_BUTTON_STYLE };
+
+  const toggledAtMsRef = useRef(0);
+  useEffect(() => {
+    toggledAtMsRef.current = Date.now();
+  }, [isPaused]);
+
+  // The second tap of a double tap on Import, Retry or this button lands here.
+  const handleToggle = (): void => {
+    if (Date.now() - toggledAtMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    void (isPaused ? batchRunner.resumeBatch() : batchRunner.pauseBatch());
+  };
 
   const handleStop = (): void => {
     setIsStopDialogOpen(false);
@@ -51,11 +62,7 @@ const ProgressView: React.FC<ProgressViewProps> = ({ batch }) => {
           onPress={() => setIsStopDialogOpen(true)}
           {...buttonProps}
         />
-        <Button
-          label={isPaused ? 'Resume' : 'Pause'}
-          onPress={() => void (isPaused ? batchRunner.resumeBatch() : batchRunner.pauseBatch())}
-          {...buttonProps}
-        />
+        <Button label={isPaused ? 'Resume' : 'Pause'} onPress={handleToggle} {...buttonProps} />
       </FooterBar>
       {isStopDialogOpen && (
         <Dialog
