@@ -108,6 +108,22 @@ describe('names and notes on HealthKit, which has no field for them', () => {
     expect(await listTitles(healthStore)).toEqual(['Out', 'Back']);
   });
 
+  it('pass from a fixed copy to another app’s original when the fix is undone', async () => {
+    const harness = createHealthKitHarness();
+    await harness.seedForeignWorkout(buildShortRun(1000));
+    const launch = await launchServices(buildStoreServices(harness.createStore()));
+    const { runner, services, healthStore, workoutTexts } = launch;
+    await replaceAllWorkouts(services, [buildShortRun(2000)]);
+    const [copy] = await healthStore.listWorkouts({});
+    await workoutTexts.saveTexts(getWorkoutKey(copy), { title: 'Lake', notes: 'Knee pain' });
+
+    await runner.runJob(await buildRestoreRequest(services, 1000));
+
+    expect(await healthStore.listWorkouts({})).toMatchObject([
+      { distanceM: 1000, title: 'Lake', notes: 'Knee pain' },
+    ]);
+  });
+
   it('leave the table with their workout', async () => {
     const { services, workoutTexts, saveTexts } = await setUpWorkouts();
     await saveTexts({ notes: 'Knee pain' });

@@ -41,14 +41,27 @@ export class WorkoutTextTable extends StoredTable<StoredTexts> {
     return this.updateValue(workoutKey, (currentTexts) => ({ ...currentTexts, ...texts }));
   }
 
+  /** Gives the workout of `toKey` the first name and the first notes that `fromKeys` have. */
+  copyTexts(fromKeys: readonly string[], toKey: string): Promise<void> {
+    const candidates = fromKeys.map((key) => this.getValue(key));
+    return this.saveFirstTexts(toKey, candidates);
+  }
+
   /** Stores the texts of each output of `job`. An output without one takes that of an original. */
   async saveOutputTexts(job: JobRecord, contents: readonly WorkoutTexts[]): Promise<void> {
     const originalTexts = job.originals.map(({ key }) => this.getValue(key));
     for (const [index, content] of contents.entries()) {
-      const [title, notes] = TEXT_FIELDS.map(
-        (field) => [content, ...originalTexts].find((texts) => texts?.[field])?.[field],
-      );
-      if (title || notes) await this.saveTexts(job.outputs[index].key, { title, notes });
+      await this.saveFirstTexts(job.outputs[index].key, [content, ...originalTexts]);
     }
+  }
+
+  private async saveFirstTexts(
+    workoutKey: string,
+    candidates: readonly (StoredTexts | undefined)[],
+  ): Promise<void> {
+    const [title, notes] = TEXT_FIELDS.map(
+      (field) => candidates.find((texts) => texts?.[field])?.[field],
+    );
+    if (title || notes) await this.saveTexts(workoutKey, { title, notes });
   }
 }

@@ -23,7 +23,7 @@ export interface HistoryServices {
 export function createHistoryServices(services: StoreServices): HistoryServices {
   const journal = new Journal(services);
   const workoutTexts = new WorkoutTextTable(services);
-  const replacementLinks = new ReplacementLinkTable({ ...services, journal });
+  const replacementLinks = new ReplacementLinkTable({ ...services, journal }, workoutTexts);
   const loadTables = async (): Promise<void> => {
     const tables = [journal.pendingJobs, journal.savedWorkouts, workoutTexts, replacementLinks];
     for (const table of tables) await table.loadRows();

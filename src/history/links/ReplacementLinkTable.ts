@@ -4,6 +4,7 @@ import { restartRetention } from '@/saveJob/restorePoints';
 import type { JournalServices } from '@/saveJob/saveServices';
 import { listKeys, WORKOUT_REF_SCHEMA, type WorkoutRef } from '@/saveJob/workoutRef';
 import { StoredTable } from '@/utils/StoredTable';
+import type { WorkoutTextTable } from '../WorkoutTextTable';
 
 const LINK_SCHEMA = z.object({
   original: WORKOUT_REF_SCHEMA,
@@ -27,7 +28,10 @@ function mergeRefs(refs: readonly WorkoutRef[]): WorkoutRef[] {
  * the job lock.
  */
 export class ReplacementLinkTable extends StoredTable<ReplacementLink> {
-  constructor(private readonly journalServices: JournalServices) {
+  constructor(
+    private readonly journalServices: JournalServices,
+    private readonly workoutTexts: WorkoutTextTable,
+  ) {
     super(journalServices, {
       name: 'lapwright.replacementLinks',
       version: 1,
@@ -60,11 +64,18 @@ export class ReplacementLinkTable extends StoredTable<ReplacementLink> {
     }
   }
 
-  /** An original whose last copy is deleted counts again, and no longer holds its snapshot. */
+  /**
+   * An original whose last copy is deleted counts again, and no longer holds its snapshot. It takes
+   * the name and notes of its copies, unless it is a later part of a join.
+   */
   async recordDeletedCopies(copyKeys: readonly string[]): Promise<void> {
     for (const link of copyKeys.flatMap((key) => this.findValues(key))) {
       if (link.removedAtMs !== null || this.isAwaitingRemoval(link.original.key)) continue;
       await restartRetention(this.journalServices.journal, link.jobId);
+      const isFirstPartOf = (copyKey: string): boolean =>
+        this.findValues(copyKey).every(({ original }) => original.startMs >= link.original.startMs);
+      const deletedKeys = listKeys(link.copies).filter((key) => copyKeys.includes(key));
+      await this.workoutTexts.copyTexts(deletedKeys.filter(isFirstPartOf), link.original.key);
     }
   }
 
