@@ -5,6 +5,7 @@ import { planFinish } from '@/editor/routeRepair/planFinish';
 import { planSection } from '@/editor/routeRepair/planSection';
 import { createImportOptions } from '@/editor/trackImport/importOptions';
 import { hasMinDuration } from '@/presentation/repair/cutPoints';
+import { canRedrawRoute } from '@/presentation/repair/toolAvailability';
 import { offsetCoordinate } from '@/utils/geo';
 import { clampValue, interpolateValue, selectEvenly } from '@/utils/math';
 import { completeTask } from '@/utils/task';
@@ -171,8 +172,9 @@ export const COMMAND_FACTORIES: Record<DraftCommand['type'], CommandFactory> = {
       ? null
       : { type: 'join', record, activityType: content.activityType };
   },
-  fixSection: ({ content }, getRandom) => {
-    if (content.route.length < 2) return null;
+  fixSection: (draft, getRandom) => {
+    const { content } = draft;
+    if (content.route.length < 2 || !canRedrawRoute(draft)) return null;
     const [startMs, endMs] = [getRandom(-0.2, 0.4), getRandom(0.5, 1.2)].map((fraction) =>
       Math.round(interpolateValue(content.startMs, content.endMs, clampValue(fraction, 0, 1))),
     );
@@ -185,8 +187,9 @@ export const COMMAND_FACTORIES: Record<DraftCommand['type'], CommandFactory> = {
     };
     return completeTask(planSection(content, input)).command ?? null;
   },
-  finishRoute: ({ content }, getRandom) => {
-    if (content.route.length < 2) return null;
+  finishRoute: (draft, getRandom) => {
+    const { content } = draft;
+    if (content.route.length < 2 || !canRedrawRoute(draft)) return null;
     const edge = pickItem(['start', 'end'] as const, getRandom);
     const waypoints = [pickNearbyPosition(content, content[`${edge}Ms`], getRandom)];
     return (

@@ -1,6 +1,7 @@
 import type { WorkoutContent } from '@/workout/model/workout';
+import { buildSwim } from '@test/builders/swims';
 import { buildContent, buildRange, buildRecord, buildRecordedRun } from '@test/builders/workouts';
-import { canCleanUp, canJoin, canSplit, canTrim } from './toolAvailability';
+import { canCleanUp, canJoin, canRedrawRoute, canSplit, canTrim } from './toolAvailability';
 
 function buildTarget(content: WorkoutContent) {
   return { content, originals: [], secondPart: null };
@@ -25,6 +26,12 @@ describe('tool availability', () => {
 
   it.each([canTrim, canSplit, canCleanUp])('%p is false for an empty new workout', (canApply) => {
     expect(canApply(buildTarget(buildContent()))).toBe(false);
+  });
+
+  it('offers no route tool for a swim with lengths', () => {
+    const { route } = buildRecordedRun();
+
+    expect(canRedrawRoute(buildTarget({ ...buildSwim([30, 30]), route }))).toBe(false);
   });
 
   it('offers Clean up for a route that needs consent', () => {

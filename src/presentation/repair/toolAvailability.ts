@@ -62,6 +62,8 @@ export function canCleanUp(target: RepairTarget): boolean {
   return mayHaveRoute(target) || Boolean(heartRate ?? power) || hasDetailedDistance(target.content);
 }
 
+/** A new line sets the distance, which in a swim with lengths is theirs. */
 export function canRedrawRoute(target: RepairTarget): boolean {
-  return mayHaveRoute(target) && isLongEnoughToCut(target.content);
+  const { content } = target;
+  return mayHaveRoute(target) && isLongEnoughToCut(content) && !content.laps.some(isPoolLength);
 }
