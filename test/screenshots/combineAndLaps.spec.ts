@@ -47,6 +47,22 @@ test('combine with nothing from the same time', async ({ page }) => {
   await captureScreen(page, 'combine-empty');
 });
 
+test('combine with typed totals', async ({ page }) => {
+  const addRun = async (distanceText: string) => {
+    await clickButton(page, 'New workout');
+    await page.getByRole('textbox', { name: 'Distance' }).fill(distanceText);
+    await clickButton(page, 'Save');
+  };
+  await openScenario(page, 'empty');
+  await addRun('5');
+  await clickButton(page, 'Back');
+  await addRun('5.2');
+  await clickButton(page, 'Save as new');
+  await clickRepairTool(page, 'Combine');
+  await page.getByText(/no clocks to line up/).waitFor();
+  await captureScreen(page, 'combine-totals');
+});
+
 test('laps', async ({ page }) => {
   await openWorkout(page, 'run 7 km', '7.00 km');
   await clickRepairTool(page, 'Laps');

@@ -130,7 +130,7 @@ export function describeClocks(
 }
 
 export function describeOverlay(summaryName: string): string {
-  return `${summaryName} has only totals, so its times are matched to the other’s.`;
+  return `${summaryName} has only totals, so there are no clocks to line up. The workout’s time counts once.`;
 }
 
 /** Returns the whole seconds in `text`. */
