@@ -10,6 +10,7 @@ import Overlay from './Overlay';
 
 const MAX_WIDTH = 360;
 const WINDOW_MARGIN = 20;
+const CONTENT_PADDING = 20;
 
 export interface DialogAction {
   label: string;
@@ -28,7 +29,7 @@ interface DialogProps {
   children?: React.ReactNode;
 }
 
-/** A centered `Overlay` with a title and buttons. */
+/** A centered `Overlay` with a title and buttons. Long content scrolls above the buttons. */
 const Dialog: React.FC<DialogProps> = ({
   title,
   message,
@@ -64,17 +65,17 @@ const Dialog: React.FC<DialogProps> = ({
             </AppText>
           )}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button
-              label={dismissLabel}
-              variant={actions.length > 1 ? 'link' : 'tinted'}
-              onPress={onDismiss}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button
+            label={dismissLabel}
+            variant={actions.length > 1 ? 'link' : 'tinted'}
+            onPress={onDismiss}
+          />
+        </View>
       </Card>
     </Overlay>
   );
@@ -83,9 +84,9 @@ const Dialog: React.FC<DialogProps> = ({
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', borderRadius: CORNER_RADII.sheet },
   card: { borderRadius: CORNER_RADII.sheet },
-  content: { padding: 20, gap: SPACE_SCALE.sm },
+  content: { padding: CONTENT_PADDING, paddingBottom: SPACE_SCALE.sm, gap: SPACE_SCALE.sm },
   title: { fontSize: 19 },
-  actions: { marginTop: SPACE_SCALE.md, gap: SPACE_SCALE.sm },
+  actions: { padding: CONTENT_PADDING, paddingTop: SPACE_SCALE.md, gap: SPACE_SCALE.sm },
 });
 
 export default Dialog;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTopInset } from '@/hooks/useTopInset';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -37,6 +38,7 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
 }) => {
   const { colors } = useTheme();
   const top = useTopInset();
+  const isLargeText = useIsLargeText();
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <View style={[styles.header, colorStyle, { paddingTop: top + SPACE_SCALE.xs }]}>
@@ -47,7 +49,8 @@ const ScreenHeader: React.FC<ScreenHeaderProps> = ({
         <AppText
           role="heading"
           variant="section"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={!actions && styles.centeredText}
           maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         >
           {title}

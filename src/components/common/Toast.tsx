@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -34,6 +35,7 @@ const Toast: React.FC<ToastProps> = ({ message, action, onDismiss }) => {
         action && {
           ...action,
           textColor: colors.page,
+          maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
           contentStyle: styles.action,
           labelStyle: styles.actionLabel,
         }
@@ -44,7 +46,9 @@ const Toast: React.FC<ToastProps> = ({ message, action, onDismiss }) => {
       wrapperStyle={[styles.wrapper, !action && styles.nonInteractive]}
       style={styles.toast}
     >
-      <AppText color="page">{message}</AppText>
+      <AppText color="page" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        {message}
+      </AppText>
     </Snackbar>
   );
 };
