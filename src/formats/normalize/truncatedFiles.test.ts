@@ -4,7 +4,13 @@ import { isLapOrRest } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import { getAmountAtTime } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
-import { buildFit, buildFitMessage, getFitTime } from '@test/builders/fitFiles';
+import {
+  buildFit,
+  buildFitMessage,
+  buildFitSession,
+  buildTimerEvent,
+  getFitTime,
+} from '@test/builders/fitFiles';
 import {
   buildFilePoints,
   buildGpx,
@@ -80,6 +86,24 @@ describe('a truncated GPX file', () => {
     );
 
     expect((await recoverTrack(text, '</trkseg>')).totals.distance).toBeCloseTo(300);
+  });
+});
+
+describe('a truncated FIT file with a session', () => {
+  it('has its timer time, although a pause is among the lost messages', async () => {
+    const bytes = buildFit(
+      [...buildStretch(0, 0), ...buildStretch(160, 300)],
+      [
+        buildFitSession({ elapsedSec: 600, timerSec: 400, distanceM: 1200 }),
+        buildTimerEvent('stop', 100),
+        buildTimerEvent('start', 160),
+        buildTimerEvent('stop', 300),
+      ],
+    );
+
+    const track = await importTrack(bytes.slice(0, -4));
+
+    expect(getActiveMs(track)).toBe(400_000);
   });
 });
 
