@@ -44,7 +44,10 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
   const seeds =
     workoutCount === undefined
       ? [...createSampleYear(nowMs), ...createProblemWorkouts(nowMs)]
-      : createSampleHistory(nowMs, workoutCount);
+            : [...createProblemWorkouts(nowMs), ...createSampleHistory(nowMs, workoutCount)].slice(
+          0,
+          workoutCount,
+        );
   const isAndroid = store.capabilities.platform === 'healthConnect';
   for (const seed of scenario.mapSeed ? seeds.map(scenario.mapSeed) : seeds) {
     store.addSeed(isAndroid ? convertToAndroidSeed(seed) : { ...seed, needsRouteConsent: false });
