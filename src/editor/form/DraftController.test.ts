@@ -145,6 +145,16 @@ describe('saving', () => {
 
     expect(await controller.prepareChanges()).toBeNull();
   });
+
+  it('notifies no listener when no text is pending', async () => {
+    const controller = await openDraft();
+    const listener = jest.fn();
+    controller.subscribe(listener);
+
+    await controller.prepareChanges();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });
 
 describe('an edit that throws', () => {

@@ -31,6 +31,9 @@ import {
 import { previewForm } from './previewForm';
 import { findFirstInvalidField, validateDraft, validateRange } from './validateDraft';
 
+/** A change that finishes sooner has no busy state, which would only flicker and cost two renders. */
+const BUSY_DELAY_MS = 200;
+
 /** Null cancels the command. */
 type OverrunAnswer = 'cut' | 'fit' | null;
 
@@ -41,7 +44,8 @@ export interface OverrunPrompt {
 }
 
 export interface EditorState extends DraftForm {
-  isApplying: boolean;
+  /** True once the current change has run for `BUSY_DELAY_MS`. */
+  isBusy: boolean;
   overrunPrompt: OverrunPrompt | null;
 }
 
@@ -57,12 +61,13 @@ export class DraftController {
   private readonly listeners = new Set<() => void>();
   private readonly runInQueue = createPromiseQueue();
   private state: EditorState;
+  private busyTimeoutId?: ReturnType<typeof setTimeout>;
 
   constructor(draft: DraftWorkout, context: ControllerContext) {
     this.context = context;
     this.state = {
       ...createForm(draft, context.capabilities),
-      isApplying: false,
+      isBusy: false,
       overrunPrompt: null,
     };
   }
@@ -172,6 +177,15 @@ export class DraftController {
     this.listeners.forEach((listener) => listener());
   }
 
+  private startBusyTimer(): void {
+    this.busyTimeoutId = setTimeout(() => this.setState({ isBusy: true }), BUSY_DELAY_MS);
+  }
+
+  private stopBusyTimer(): void {
+    clearTimeout(this.busyTimeoutId);
+    if (this.state.isBusy) this.setState({ isBusy: false });
+  }
+
   private run<Result>(task: Task<Result>): Promise<Result> {
     return runTask(task, this.context.yieldControl);
   }
@@ -179,14 +193,14 @@ export class DraftController {
   /** Resolves null if `runChange` rejects. */
   private enqueue<Result>(runChange: () => Promise<Result>): Promise<Result | null> {
     return this.runInQueue(async () => {
-      this.setState({ isApplying: true });
+      this.startBusyTimer();
       try {
         return await runChange();
       } catch (error) {
         this.context.onError(error);
         return null;
       } finally {
-        this.setState({ isApplying: false });
+        this.stopBusyTimer();
       }
     });
   }
@@ -233,10 +247,12 @@ export class DraftController {
     const overrunMs = getOverrunMs(draft, command);
     if (overrunMs === 0 || command.type === 'pace') return this.setCommands(commands);
 
+    this.stopBusyTimer();
     const mode = await new Promise<OverrunAnswer>((resolve) =>
-      this.setState({ overrunPrompt: { overrunMs, resolve }, isApplying: false }),
+      this.setState({ overrunPrompt: { overrunMs, resolve } }),
     );
-    this.setState({ overrunPrompt: null, isApplying: true });
+    this.setState({ overrunPrompt: null });
+    this.startBusyTimer();
     return mode && this.setCommands(insertCommand(history, { ...command, mode }));
   }
 

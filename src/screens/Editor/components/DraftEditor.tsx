@@ -25,9 +25,9 @@ interface DraftEditorProps {
 }
 
 const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose }) => {
-  const { controls, state, view, isBusy } = useDraftEditor(initialDraft);
+  const { controls, state, view } = useDraftEditor(initialDraft);
   const { changes, isPreparing, requestSave, closeSave } = useSaveRequest(controls);
-  const { history, overrunPrompt } = state;
+  const { history, isBusy, overrunPrompt } = state;
   const { originals } = history.draft;
   const isNarrow = useIsNarrow();
   const verb = originals.length > 0 ? 'Edit' : 'New';

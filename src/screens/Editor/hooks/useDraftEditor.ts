@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
@@ -10,28 +10,10 @@ import { useOnForeground } from '@/hooks/useOnForeground';
 import { describeForm, type FormView } from '@/presentation/editor/describeForm';
 import type { EditorControls } from './useEditorControls';
 
-/** An edit that finishes sooner shows no busy state, which would only flicker. */
-const BUSY_DELAY_MS = 200;
-
 interface DraftEditorState {
   controls: EditorControls;
   state: EditorState;
   view: FormView;
-  isBusy: boolean;
-}
-
-/** Returns true once `isActive` has been true for `delayMs`. */
-function useDelayedFlag(isActive: boolean, delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    if (!isActive) return undefined;
-    const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => {
-      clearTimeout(timeoutId);
-      setHasElapsed(false);
-    };
-  }, [isActive, delayMs]);
-  return hasElapsed;
 }
 
 export function useDraftEditor(initialDraft: DraftWorkout): DraftEditorState {
@@ -67,6 +49,5 @@ export function useDraftEditor(initialDraft: DraftWorkout): DraftEditorState {
     useCallback(() => void controls.refreshOriginals().catch(() => undefined), [controls]),
   );
   const state = useSyncExternalStore(controls.controller.subscribe, controls.controller.getState);
-  const isBusy = useDelayedFlag(state.isApplying, BUSY_DELAY_MS);
-  return { controls, state, view: describeForm(state, context), isBusy };
+  return { controls, state, view: describeForm(state, context) };
 }
