@@ -1,4 +1,4 @@
-import React, { createContext, useEffect, useMemo, useState } from 'react';
+import React, { createContext, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import type { DisplayFormat, Settings } from '@/types/settings';
 import { readSettings, writeSettings } from '@/utils/settingsStorage';
 import { useServices } from './ServicesContext';
@@ -17,6 +17,15 @@ interface SettingsProviderProps {
 }
 
 const SettingsContext = createContext<SettingsState | null>(null);
+const DisplayFormatContext = createContext<DisplayFormat | null>(null);
+
+/** Every mounted screen formats values, so a change of units renders after the setting itself. */
+const DisplayFormatProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
+  const { locale } = useServices();
+  const units = useDeferredValue(useSettings().settings.units);
+  const format = useMemo(() => ({ ...locale, units }), [locale, units]);
+  return <DisplayFormatContext value={format}>{children}</DisplayFormatContext>;
+};
 
 /** Renders `children` once the stored settings have been read. */
 export const SettingsProvider: React.FC<SettingsProviderProps> = ({ onLoad, children }) => {
@@ -45,7 +54,12 @@ export const SettingsProvider: React.FC<SettingsProviderProps> = ({ onLoad, chil
     return { settings, saveSettings };
   }, [settings, storage, showToast]);
 
-  return state && <SettingsContext value={state}>{children}</SettingsContext>;
+  if (!state) return null;
+  return (
+    <SettingsContext value={state}>
+      <DisplayFormatProvider>{children}</DisplayFormatProvider>
+    </SettingsContext>
+  );
 };
 
 export function useSettings(): SettingsState {
@@ -53,7 +67,5 @@ export function useSettings(): SettingsState {
 }
 
 export function useDisplayFormat(): DisplayFormat {
-  const { locale } = useServices();
-  const { units } = useSettings().settings;
-  return useMemo(() => ({ ...locale, units }), [locale, units]);
+  return useRequiredContext(DisplayFormatContext, 'SettingsProvider');
 }

@@ -1,12 +1,12 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { YieldControl } from '@/types/time';
 import { createAbortableYield } from '@/utils/task';
 
 /**
  * Runs a pure computation that yields the thread, and cancels it when `computeValue` changes, so
- * `computeValue` must be memoized. Returns null at first, then the latest completed value. An
- * exception reaches the error boundary.
+ * `computeValue` must be memoized. Returns null at first, then the latest completed value, which
+ * renders as a transition. An exception reaches the error boundary.
  */
 export function useAsyncValue<Value>(
   computeValue: (yieldControl: YieldControl) => Promise<Value>,
@@ -19,10 +19,14 @@ export function useAsyncValue<Value>(
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    computeValue(createAbortableYield(yieldControl, signal)).then(
-      (value) => !signal.aborted && setResult({ value }),
-      (error: unknown) => !signal.aborted && setResult({ error }),
-    );
+    const abortableYield = createAbortableYield(yieldControl, signal);
+    // The first yield keeps the computation out of the task that has just rendered.
+    abortableYield()
+      .then(() => computeValue(abortableYield))
+      .then(
+        (value) => !signal.aborted && startTransition(() => setResult({ value })),
+        (error: unknown) => !signal.aborted && setResult({ error }),
+      );
     return () => controller.abort();
   }, [computeValue, yieldControl]);
 

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import React, { useEffect, useEffectEvent, useRef, useState } from 'react';
+import React, { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
@@ -16,13 +16,17 @@ interface SheetProps {
   title: string;
   /** Called after the athlete has dismissed the sheet. */
   onClose: () => void;
-  /** Stays above the scrolling body, and fixes the sheet at its full height: a search field. */
+  /** A search field above `children`, which are its results. It fixes the sheet at its full height. */
   header?: React.ReactNode;
   footer?: React.ReactNode;
   /** False when the content has a vertical gesture of its own, such as a picker wheel. */
   isDraggable?: boolean;
   children: React.ReactNode;
 }
+
+/** Renders `children` and each change of them in short slices, after the sheet and a keystroke. */
+const SearchResults: React.FC<React.PropsWithChildren> = ({ children }) =>
+  useDeferredValue(children, null);
 
 /**
  * A bottom sheet that is open while it is mounted. It is a native modal, and iOS presents only one
@@ -91,7 +95,9 @@ const Sheet: React.FC<SheetProps> = ({
         </View>
         {header && <View style={styles.header}>{header}</View>}
         {/* A new title means new content, which starts scrolled to its top. */}
-        <SheetBody key={title}>{children}</SheetBody>
+        <SheetBody key={title}>
+          {header ? <SearchResults>{children}</SearchResults> : children}
+        </SheetBody>
         {footer && <FooterBar hasSafeAreaPadding={false}>{footer}</FooterBar>}
       </View>
     </ActionSheet>

@@ -1,10 +1,12 @@
 import React, { useState } from 'react';
 import Screen from '@/components/common/Screen';
+import Deferred from '@/components/Deferred';
 import { useServices } from '@/context/ServicesContext';
 import { createEmptyDraft } from '@/editor/draft/createDraft';
 import type { ScreenProps } from '@/navigation/routeParams';
 import { getDeviceTimeZone } from '@/utils/searchTimeZones';
 import DraftEditor from './components/DraftEditor';
+import LoadingHeader from './components/LoadingHeader';
 import StoredWorkoutEditor from './components/StoredWorkoutEditor';
 
 const EditorScreen: React.FC<ScreenProps<'Editor'>> = ({ navigation, route: { params } }) => {
@@ -14,7 +16,9 @@ const EditorScreen: React.FC<ScreenProps<'Editor'>> = ({ navigation, route: { pa
   return (
     <Screen>
       {params.workoutId === undefined ? (
-        <DraftEditor initialDraft={emptyDraft} {...editorProps} />
+        <Deferred fallback={<LoadingHeader verb="New" onClose={navigation.goBack} />}>
+          <DraftEditor initialDraft={emptyDraft} {...editorProps} />
+        </Deferred>
       ) : (
         <StoredWorkoutEditor key={params.workoutId} workoutId={params.workoutId} {...editorProps} />
       )}

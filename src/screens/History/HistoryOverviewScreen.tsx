@@ -1,4 +1,4 @@
-import React, { useDeferredValue } from 'react';
+import React from 'react';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
@@ -8,7 +8,7 @@ import HistoryBrowser from './components/HistoryBrowser';
 import { useHistoryOverview } from './hooks/useHistoryOverview';
 
 const HistoryOverviewScreen: React.FC<ScreenProps<'History'>> = ({ navigation }) => {
-  const overview = useDeferredValue(useHistoryOverview());
+  const overview = useHistoryOverview();
   return (
     <Screen>
       <ScreenHeader title="History" onLeave={navigation.goBack} />

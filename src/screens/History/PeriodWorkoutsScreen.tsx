@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import React, { useDeferredValue, useMemo } from 'react';
+import React, { useMemo } from 'react';
 import Button from '@/components/common/Button';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
@@ -20,7 +20,7 @@ const PeriodWorkoutsScreen: React.FC<ScreenProps<'PeriodWorkouts'>> = ({ navigat
   const { period, activityType } = route.params;
   const format = useDisplayFormat();
   const { summaries, isLoading } = useWorkoutHistory();
-  const allWorkouts = useDeferredValue(useSearchIndex(summaries));
+  const allWorkouts = useSearchIndex(summaries);
   const workouts = useMemo(
     () =>
       allWorkouts.filter(

@@ -9,6 +9,7 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import SectionHeading from '@/components/common/SectionHeading';
 import SegmentedControl from '@/components/common/SegmentedControl';
+import Deferred from '@/components/Deferred';
 import SaveModeChoice from '@/components/SaveModeChoice';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -45,48 +46,50 @@ const SettingsScreen: React.FC<ScreenProps<'Settings'>> = ({ navigation }) => {
     <Screen>
       <ScreenHeader title="Settings" onLeave={navigation.goBack} />
       <ScrollBody>
-        <SectionHeading title="Units" />
-        <SegmentedControl
-          label="Units"
-          options={UNIT_OPTIONS}
-          selectedValue={settings.units}
-          onSelect={(units) => handleChange({ units })}
-        />
-        <AppText variant="small" color="secondary">
-          {UNIT_HINTS[settings.units]}
-        </AppText>
-
-        <SectionHeading title="Default save mode" />
-        <SaveModeChoice
-          selectedMode={settings.defaultSaveMode}
-          onSelect={(defaultSaveMode) => handleChange({ defaultSaveMode })}
-        />
-
-        <HeartRateZonesSection />
-
-        <SectionHeading title="Your history" />
-        <RowGroup>
-          <SettingsRow
-            icon={HardDriveDownload}
-            label="Back up workouts"
-            description="All of them in one file, to keep or move"
-            onPress={() => setIsBackupOpen(true)}
+        <Deferred>
+          <SectionHeading title="Units" />
+          <SegmentedControl
+            label="Units"
+            options={UNIT_OPTIONS}
+            selectedValue={settings.units}
+            onSelect={(units) => handleChange({ units })}
           />
-          <SettingsRow
-            icon={ArchiveRestore}
-            label="Restore workouts"
-            description={`Replaced or deleted in the last ${RESTORE_DAY_COUNT} days`}
-            onPress={() => navigation.navigate('Restore')}
+          <AppText variant="small" color="secondary">
+            {UNIT_HINTS[settings.units]}
+          </AppText>
+
+          <SectionHeading title="Default save mode" />
+          <SaveModeChoice
+            selectedMode={settings.defaultSaveMode}
+            onSelect={(defaultSaveMode) => handleChange({ defaultSaveMode })}
           />
-        </RowGroup>
 
-        <AccessSection />
-        <PrivacySection onOpenPolicy={() => navigation.navigate('Privacy')} />
+          <HeartRateZonesSection />
 
-        <SectionHeading title="About" />
-        <RowGroup>
-          <ListRow label="Lapwright" value={`Version ${appVersion}`} />
-        </RowGroup>
+          <SectionHeading title="Your history" />
+          <RowGroup>
+            <SettingsRow
+              icon={HardDriveDownload}
+              label="Back up workouts"
+              description="All of them in one file, to keep or move"
+              onPress={() => setIsBackupOpen(true)}
+            />
+            <SettingsRow
+              icon={ArchiveRestore}
+              label="Restore workouts"
+              description={`Replaced or deleted in the last ${RESTORE_DAY_COUNT} days`}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          </RowGroup>
+
+          <AccessSection />
+          <PrivacySection onOpenPolicy={() => navigation.navigate('Privacy')} />
+
+          <SectionHeading title="About" />
+          <RowGroup>
+            <ListRow label="Lapwright" value={`Version ${appVersion}`} />
+          </RowGroup>
+        </Deferred>
       </ScrollBody>
       {isBackupOpen && <BackupSheet onClose={() => setIsBackupOpen(false)} />}
     </Screen>

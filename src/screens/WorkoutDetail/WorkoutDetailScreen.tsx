@@ -1,4 +1,4 @@
-import React, { useDeferredValue } from 'react';
+import React from 'react';
 import Screen from '@/components/common/Screen';
 import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
 import type { ScreenProps } from '@/navigation/routeParams';
@@ -11,7 +11,7 @@ import { useWorkoutAnalysis } from './hooks/useWorkoutAnalysis';
 const WorkoutDetailScreen: React.FC<ScreenProps<'WorkoutDetail'>> = ({ navigation, route }) => {
   const { workoutId } = route.params;
   const { record, errorCode, reloadRecord } = useWorkoutRecord(workoutId);
-  const analysis = useDeferredValue(useWorkoutAnalysis(record));
+  const analysis = useWorkoutAnalysis(record);
 
   const renderContent = (): React.ReactNode => {
     if (errorCode) {

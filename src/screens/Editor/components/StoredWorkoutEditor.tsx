@@ -9,6 +9,7 @@ import type { StackRouteParams } from '@/navigation/routeParams';
 import { useConsentedRecord } from '../hooks/useConsentedRecord';
 import DraftEditor from './DraftEditor';
 import EditorSkeleton from './EditorSkeleton';
+import LoadingHeader from './LoadingHeader';
 
 interface StoredWorkoutEditorProps {
   workoutId: string;
@@ -33,7 +34,11 @@ const StoredWorkoutEditor: React.FC<StoredWorkoutEditorProps> = ({
   if (draft) return <DraftEditor initialDraft={draft} params={params} onClose={onClose} />;
   return (
     <>
-      <ScreenHeader title="Edit workout" leaveKind="dismiss" onLeave={onClose} />
+      {errorCode ? (
+        <ScreenHeader title="Edit workout" leaveKind="dismiss" onLeave={onClose} />
+      ) : (
+        <LoadingHeader verb="Edit" onClose={onClose} />
+      )}
       <ScrollBody>
         {errorCode ? (
           <StoreErrorMessage

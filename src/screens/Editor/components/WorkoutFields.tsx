@@ -1,5 +1,6 @@
 import React, { useMemo } from 'react';
 import RowGroup from '@/components/common/RowGroup';
+import Deferred from '@/components/Deferred';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { MAIN_FIELD_IDS } from '@/editor/form/fields';
@@ -63,10 +64,12 @@ const WorkoutFields: React.FC<WorkoutFieldsProps> = ({
           <EffortRow history={history} />
         )}
       </RowGroup>
-      <MetricsSection fields={fields} activityType={content.activityType} />
-      <RowGroup>
-        <TimeZoneRow content={content} resetText={resetTexts.timeZone} />
-      </RowGroup>
+      <Deferred>
+        <MetricsSection fields={fields} activityType={content.activityType} />
+        <RowGroup>
+          <TimeZoneRow content={content} resetText={resetTexts.timeZone} />
+        </RowGroup>
+      </Deferred>
     </>
   );
 };

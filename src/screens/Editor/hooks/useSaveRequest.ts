@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { EditorControls } from './useEditorControls';
@@ -29,9 +29,10 @@ export function useSaveRequest({
     if (await commit) {
       // The save job reads the originals too, and reports a failure to do so.
       await refreshOriginals().catch(() => undefined);
-      setChanges(await controller.prepareChanges());
+      const preparedChanges = await controller.prepareChanges();
+      startTransition(() => setChanges(preparedChanges));
     }
-    setIsPreparing(false);
+    startTransition(() => setIsPreparing(false));
     focusInvalidField();
   };
 

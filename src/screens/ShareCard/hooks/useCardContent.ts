@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import { buildCardContent, type CardContent } from '@/presentation/card/cardContent';
@@ -11,5 +11,5 @@ export function useCardContent(record: WorkoutRecord | null): CardContent | null
     () => record && buildCardContent(record, format),
     [record, format],
   );
-  return useDeferredValue(useTaskResult(computeContent));
+  return useTaskResult(computeContent);
 }

@@ -17,7 +17,7 @@ interface DetailSectionsProps {
   onReload: () => void;
 }
 
-/** Everything below the main figures. The sections mount from the top down, one render each. */
+/** Everything below the main figures. What is below the route mounts in a later render. */
 const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
   const { record, stats, metricCharts, segmentTables, swim } = analysis;
   const { content, summary, unreadableParts } = record;
@@ -46,13 +46,9 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
       )}
       <Deferred>
         {metricCharts.length > 0 && <ChartSection analysis={analysis} />}
-        <Deferred>
-          <SegmentSection analysis={analysis} />
-          <Deferred>
-            <MetricSection workout={content} stats={stats} />
-            <SourceSection summary={summary} />
-          </Deferred>
-        </Deferred>
+        <SegmentSection analysis={analysis} />
+        <MetricSection workout={content} stats={stats} />
+        <SourceSection summary={summary} />
       </Deferred>
     </>
   );

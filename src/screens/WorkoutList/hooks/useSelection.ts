@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import type { ListSelection } from '@/components/MonthList/MonthList';
 import { useServices } from '@/context/ServicesContext';
@@ -21,7 +21,9 @@ function toggleId(ids: ReadonlySet<string> | null, id: string): Set<string> {
 /** Android's back button ends a selection. */
 export function useSelection(): Selection {
   const { haptics } = useServices();
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [latestIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  // Starting, ending and "Select all" render every mounted row.
+  const selectedIds = useDeferredValue(latestIds);
   const isSelecting = selectedIds !== null;
 
   useFocusEffect(

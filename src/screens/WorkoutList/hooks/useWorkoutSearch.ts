@@ -28,19 +28,20 @@ export function useWorkoutSearch(
   const format = useDisplayFormat();
   // The field shows a keystroke at once, and React renders the results in short slices.
   const deferredText = useDeferredValue(searchText);
+  const deferredFilter = useDeferredValue(filter);
   const { matches: textMatches, terms } = useMemo(
     () => runSearch(workouts, deferredText, { format, nowMs }),
     [workouts, deferredText, format, nowMs],
   );
   return useMemo(() => {
-    const filterChips = listFilterChips(filter, format, nowMs);
+    const filterChips = listFilterChips(deferredFilter, format, nowMs);
     const searchKey = deferredText.trim() + filterChips.map(({ label }) => label).join();
     return {
       textMatches,
-      results: filterWorkouts(textMatches, filter, format.units),
+      results: filterWorkouts(textMatches, deferredFilter, format.units),
       terms,
       filterChips,
       searchKey,
     };
-  }, [textMatches, terms, deferredText, filter, format, nowMs]);
+  }, [textMatches, terms, deferredText, deferredFilter, format, nowMs]);
 }
