@@ -1,6 +1,7 @@
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
+import { hasDuration } from '@/utils/timeRanges';
 import type { MetricSample } from '../model/metric';
 import type { IndexRange } from './removeOutliers';
 
@@ -32,11 +33,14 @@ function countUntilRecovery(
   return 0;
 }
 
+/** A cadence from step samples has a gap at a stop, so a sample with a duration ends with it. */
 function getCadenceAtTime(cadenceSamples: Samples, timeMs: number): number {
   const index = findFirstIndex(cadenceSamples, (sample) => sample.startMs > timeMs) - 1;
   if (index < 0) return 0;
-  const { value, endMs } = cadenceSamples[index];
-  return timeMs - endMs <= MAX_CADENCE_AGE_MS ? value : 0;
+  const sample = cadenceSamples[index];
+  if (!hasDuration(sample)) return timeMs - sample.startMs <= MAX_CADENCE_AGE_MS ? sample.value : 0;
+  const mayContainStop = sample.endMs - sample.startMs > MAX_CADENCE_AGE_MS;
+  return timeMs < sample.endMs && !mayContainStop ? sample.value : 0;
 }
 
 /** The cadence lags by a second or two, so in a short real stop it falls without reaching zero. */
