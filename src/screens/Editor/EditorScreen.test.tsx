@@ -5,7 +5,6 @@ import { skipYield } from '@/utils/task';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { listDistances } from '@test/builders/saveJobs';
 import { buildContent, buildRecordedRun } from '@test/builders/workouts';
-import { pressRepairTool } from '@test/openRepairTool';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import {
   enterText,
@@ -172,30 +171,13 @@ describe('changing the activity', () => {
   });
 });
 
-describe('a repair', () => {
-  async function splitWorkout() {
-    await openEditor();
-    await pressRepairTool('Split');
-    await pressButton('Apply');
-    await screen.findByRole('heading', { name: 'Edit the first part' });
-  }
-
+describe('Repair', () => {
   it('is not offered for a workout that is typed in', async () => {
-    await renderApp();
-    await pressButton('New workout');
+    await openNewEditor();
 
     await enterText('Distance', '5');
 
     expect(screen.queryByRole('button', { name: 'Repair' })).not.toBeOnTheScreen();
-  });
-
-  it('lists both parts of a split in order', async () => {
-    await splitWorkout();
-
-    expect(screen.getAllByText(/ part · /).map((row) => row.props.children)).toEqual([
-      'First part · Running',
-      'Second part · Running',
-    ]);
   });
 
   it('focuses an invalid field instead of opening', async () => {
@@ -205,15 +187,6 @@ describe('a repair', () => {
     await pressButton('Repair');
 
     expect(getFocusedLabel()).toBe('Energy');
-  });
-
-  it('can be undone', async () => {
-    await splitWorkout();
-
-    await pressButton('Undo');
-
-    expect(screen.queryByText(/^Second part/)).toBeNull();
-    expect(screen.getByText('10.00 km · 50:00 · 5:00 /km')).toBeOnTheScreen();
   });
 });
 

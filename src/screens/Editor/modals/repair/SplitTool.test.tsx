@@ -41,3 +41,29 @@ describe('SplitTool', () => {
     expect(screen.queryByText('Two activities in one')).toBeNull();
   });
 });
+
+describe('an applied split', () => {
+  async function splitWorkout() {
+    await openRepairTool('Split');
+    await pressButton('Apply');
+    await screen.findByRole('heading', { name: 'Edit the first part' });
+  }
+
+  it('lists both parts in order', async () => {
+    await splitWorkout();
+
+    expect(screen.getAllByText(/ part · /).map((row) => row.props.children)).toEqual([
+      'First part · Running',
+      'Second part · Running',
+    ]);
+  });
+
+  it('can be undone', async () => {
+    await splitWorkout();
+
+    await pressButton('Undo');
+
+    expect(screen.queryByText(/^Second part/)).toBeNull();
+    expect(screen.getByText('10.00 km · 50:00 · 5:00 /km')).toBeOnTheScreen();
+  });
+});
