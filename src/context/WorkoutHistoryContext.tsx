@@ -5,14 +5,14 @@ import {
   type StartTimeRange,
   type WorkoutHistory,
 } from '@/history/HistoryLoader';
-import { isSameSummary } from '@/history/LoadedSummaries';
 import { listWatchedRanges, type Replacements } from '@/history/links/replacedOriginals';
+import { isSameSummary } from '@/history/LoadedSummaries';
 import { applyTexts } from '@/history/WorkoutTextTable';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useStableValue } from '@/hooks/useStableValue';
 import { useTableRows } from '@/hooks/useTableRows';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
-import { areListsEqual } from '@/utils/areListsEqual';
+import { areListsEqual } from '@/utils/collections';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useAccess } from './AccessContext';
 import { useServices } from './ServicesContext';

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { forEachBatch } from '@/utils/batches';
+import { forEachBatch, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { restoreTrack } from './extension/restoreTrack';
 import { isPlausibleRange } from './normalize/buildTimeline';
@@ -11,7 +11,6 @@ import {
   countPoints,
   createPoints,
   filterPoints,
-  forEachIndex,
   hasPosition,
   selectPoints,
   type Points,

@@ -62,12 +62,6 @@ export function getPointDistanceM(
   );
 }
 
-export function* forEachIndex(count: number, visitIndex: (index: number) => void): Task<void> {
-  yield* forEachBatch(count, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index += 1) visitIndex(index);
-  });
-}
-
 export function* createColumnFrom(
   length: number,
   getValue: (index: number) => number,

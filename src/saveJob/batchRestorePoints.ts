@@ -1,4 +1,5 @@
 import { forEachInBatches } from '@/utils/batches';
+import { appendToGroup } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 import {
   listResultVersions,
@@ -27,9 +28,7 @@ export async function groupBatchJobs({
     const { batchId, jobId, originals, outputs, isIncomplete } = job;
     const canUndo = originals.length > 0 ? snapshotJobIds.has(jobId) : outputs.length > 0;
     if (batchId === undefined || isIncomplete || !canUndo) return;
-    const jobs = jobsByBatchId.get(batchId) ?? [];
-    jobs.push(job);
-    jobsByBatchId.set(batchId, jobs);
+    appendToGroup(jobsByBatchId, batchId, job);
   };
   await runTask(forEachInBatches(journal.finishedJobs.listValues(), addJob), yieldControl);
   return jobsByBatchId;

@@ -1,4 +1,4 @@
-import { forEachBatch } from '@/utils/batches';
+import { forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
 import type { StoreServices } from './saveServices';
 import type { RowFormat } from './snapshotFormat';
@@ -41,10 +41,8 @@ export async function readRows<Item>(
     if (!Array.isArray(rows) || rows.length !== expectedCount) {
       throw new TypeError(`${fileName} must be an array of ${expectedCount} rows`);
     }
-    const decodeBatch = (startIndex: number, endIndex: number): void => {
-      items.push(...rows.slice(startIndex, endIndex).map(rowFormat.decodeRow));
-    };
-    await runTask(forEachBatch(rows.length, decodeBatch, VALIDATION_BATCH_SIZE), yieldControl);
+    const addRow = (row: unknown): number => items.push(rowFormat.decodeRow(row));
+    await runTask(forEachInBatches(rows, addRow, VALIDATION_BATCH_SIZE), yieldControl);
   }
   return items;
 }

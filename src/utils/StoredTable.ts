@@ -1,6 +1,7 @@
 import { z, type ZodType } from 'zod';
 import type { KeyValueStorage } from '@/types/services';
 import type { YieldControl } from '@/types/time';
+import { appendToGroup } from './collections';
 import { createPromiseQueue } from './promiseQueue';
 import { createStorageErrorHandler } from './storageError';
 import { parseStoredJson } from './storedJson';
@@ -174,7 +175,7 @@ export class StoredTable<Value> {
     this.valuesByKey.set(key, value);
     this.pagesByKey.set(key, page);
     for (const indexKey of new Set(this.definition.getIndexKeys?.(value))) {
-      this.keysByIndexKey.set(indexKey, [...(this.keysByIndexKey.get(indexKey) ?? []), key]);
+      appendToGroup(this.keysByIndexKey, indexKey, key);
     }
   }
 

@@ -15,22 +15,35 @@ export function* forEachBatch(
   }
 }
 
+export function forEachIndex(
+  count: number,
+  visitIndex: (index: number) => void,
+  batchSize?: number,
+): Task<void> {
+  const visitBatch = (startIndex: number, endIndex: number): void => {
+    for (let index = startIndex; index < endIndex; index += 1) visitIndex(index);
+  };
+  return forEachBatch(count, visitBatch, batchSize);
+}
+
 export function* forEachInBatches<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
+  batchSize?: number,
 ): Task<void> {
   const visitBatch = (startIndex: number, endIndex: number): void => {
     for (let index = startIndex; index < endIndex; index += 1) visitItem(items[index], index);
   };
-  return yield* forEachBatch(items.length, visitBatch);
+  return yield* forEachBatch(items.length, visitBatch, batchSize);
 }
 
 export function* mapInBatches<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
+  batchSize?: number,
 ): Task<Result[]> {
   const results: Result[] = [];
-  yield* forEachInBatches(items, (item, index) => results.push(mapItem(item, index)));
+  yield* forEachInBatches(items, (item, index) => results.push(mapItem(item, index)), batchSize);
   return results;
 }
 

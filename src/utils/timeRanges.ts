@@ -1,7 +1,17 @@
 import type { TimeRange } from '@/types/time';
+import { findFirstIndex } from './binarySearch';
 
 export function hasDuration({ startMs, endMs }: TimeRange): boolean {
   return endMs > startMs;
+}
+
+export function getDurationMs({ startMs, endMs }: TimeRange): number {
+  return endMs - startMs;
+}
+
+/** Unlike `compareRanges`, it leaves ranges with equal starts in their order. */
+export function compareStarts(first: { startMs: number }, second: { startMs: number }): number {
+  return first.startMs - second.startMs;
 }
 
 /** Orders by start, then by end. */
@@ -11,6 +21,34 @@ export function compareRanges(first: TimeRange, second: TimeRange): number {
 
 export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
   return inner.startMs >= outer.startMs && inner.endMs <= outer.endMs;
+}
+
+/** True when one of the sorted `ranges` contains the interval. An instant on a bound is outside. */
+export function isInsideRanges(
+  ranges: readonly TimeRange[],
+  startMs: number,
+  endMs: number = startMs,
+): boolean {
+  const range = ranges.at(findFirstIndex(ranges, (candidate) => candidate.endMs > startMs));
+  return (
+    range !== undefined && range.startMs <= startMs && range.startMs < endMs && endMs <= range.endMs
+  );
+}
+
+/** Returns those of the sorted, disjoint `ranges` that overlap `bounds`, unclipped. */
+export function sliceOverlapping(ranges: readonly TimeRange[], bounds: TimeRange): TimeRange[] {
+  return ranges.slice(
+    findFirstIndex(ranges, ({ endMs }) => endMs > bounds.startMs),
+    findFirstIndex(ranges, ({ startMs }) => startMs >= bounds.endMs),
+  );
+}
+
+/** Returns the shortest range that contains both. */
+export function getEnclosingRange(first: TimeRange, second: TimeRange): TimeRange {
+  return {
+    startMs: Math.min(first.startMs, second.startMs),
+    endMs: Math.max(first.endMs, second.endMs),
+  };
 }
 
 /** Returns the part of `range` that lies in `bounds`. The two must overlap. */
@@ -51,7 +89,7 @@ export function getOverlapMs(first: TimeRange, second: TimeRange): number {
 /** Returns `ranges` sorted, with those that overlap or touch combined. */
 export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
-  for (const { startMs, endMs } of [...ranges].sort((a, b) => a.startMs - b.startMs)) {
+  for (const { startMs, endMs } of [...ranges].sort(compareStarts)) {
     const previous = mergedRanges.at(-1);
     if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
     else mergedRanges.push({ startMs, endMs });

@@ -1,5 +1,6 @@
 import { Deflate } from 'fflate';
 import type { YieldControl } from '@/types/time';
+import { sumBy } from '@/utils/collections';
 import { toWallClockDate } from '@/utils/timeZone';
 import { updateCrc } from '../archives/zip/updateCrc';
 
@@ -49,7 +50,7 @@ export async function deflateEntry(
     }
   }
   deflater.push(new Uint8Array(), true);
-  const deflatedBytes = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  const deflatedBytes = sumBy(chunks, (chunk) => chunk.length);
   return { chunks, deflatedBytes, crc, sizeBytes };
 }
 
@@ -110,7 +111,7 @@ export async function* writeZip(
 
   yield* centralHeaders;
   const entryCount = centralHeaders.length;
-  const directoryBytes = centralHeaders.reduce((sum, header) => sum + header.length, 0);
+  const directoryBytes = sumBy(centralHeaders, (header) => header.length);
   const location = [directoryBytes, offset].flatMap(splitWords);
   yield packHeader([...splitWords(SIGNATURES.end), 0, 0, entryCount, entryCount, ...location, 0]);
 }

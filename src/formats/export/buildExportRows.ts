@@ -1,3 +1,4 @@
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { PrimarySeriesKind, SampledMetricKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
@@ -7,13 +8,7 @@ import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { getAmountAtTime } from '@/workout/series/curve';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { PointBuffer, type ColumnBuffer } from '../PointBuffer';
-import {
-  countPoints,
-  createColumnFrom,
-  forEachIndex,
-  type PointField,
-  type Points,
-} from '../points';
+import { countPoints, createColumnFrom, type PointField, type Points } from '../points';
 import { buildSensorColumn, countCadenceLegs } from './buildSensorColumn';
 import { listRowTimes } from './listRowTimes';
 

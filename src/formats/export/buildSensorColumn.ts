@@ -1,11 +1,10 @@
-import { forEachBatch } from '@/utils/batches';
+import { forEachBatch, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSeries } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { createValueReader } from '@/workout/series/valueAtTime';
-import { forEachIndex } from '../points';
 
 /** Watches record a position every second, and heart rate every 5 to 10 seconds. */
 const MAX_SAMPLE_AGE_MS = 15_000;

@@ -1,10 +1,9 @@
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { PrimarySeriesKind } from '@/workout/model/metric';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getPausedMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { forEachIndex } from '../points';
 
 /** Other apps read a longer time without a point as a stop. */
 const MAX_ROW_INTERVAL_MS = 5000;

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { TimeRange } from '@/types/time';
-import { forEachBatch } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
@@ -12,7 +12,7 @@ import {
 import { getActiveMs } from '@/workout/model/timeline';
 import { countCadenceLegs } from '../export/buildSensorColumn';
 import { buildRoute, buildSensorSeries } from '../normalize/buildSeries';
-import { countPoints, createColumnFrom, filterIndexes, forEachIndex, type Points } from '../points';
+import { countPoints, createColumnFrom, filterIndexes, type Points } from '../points';
 import type { ImportedTrack } from '../track';
 import {
   CARRIED_POINT_FIELDS,
@@ -37,13 +37,11 @@ function* parseItems<Item>(
   schema: z.ZodType<Item>,
 ): Task<Item[] | null> {
   const parsedItems: Item[] = [];
-  const parseBatch = (startIndex: number, endIndex: number): void => {
-    for (const item of items.slice(startIndex, endIndex)) {
-      const { data } = schema.safeParse(item);
-      if (data) parsedItems.push(data);
-    }
+  const parseItem = (item: unknown): void => {
+    const { data } = schema.safeParse(item);
+    if (data) parsedItems.push(data);
   };
-  yield* forEachBatch(items.length, parseBatch, SCHEMA_BATCH_SIZE);
+  yield* forEachInBatches(items, parseItem, SCHEMA_BATCH_SIZE);
   return parsedItems.length === items.length ? parsedItems : null;
 }
 

@@ -1,6 +1,7 @@
+import { forEachIndex } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { countPoints, createColumn, forEachIndex, type Points } from '../points';
+import { countPoints, createColumn, type Points } from '../points';
 import { assertCount } from '../trackFileError';
 import { advanceCounter, unpackUint12 } from './fitFields';
 import { fromFitTime, type FitMessage } from './fitProfile';

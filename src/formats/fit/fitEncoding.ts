@@ -1,4 +1,5 @@
 import { FitEncoder, type FitEncoderField } from 'fit-file-parser/encoder';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { findNumberType } from './fitFields';
 import type { FitFieldSpec, FitMessageSpec, FitValues } from './fitProfile';
@@ -75,7 +76,7 @@ export function* writeFitFile(
   dataParts: readonly Uint8Array[],
   write: (bytes: Uint8Array) => void,
 ): Task<void> {
-  const dataSize = dataParts.reduce((size, part) => size + part.length, 0);
+  const dataSize = sumBy(dataParts, (part) => part.length);
   const file = new Uint8Array(HEADER_SIZE + dataSize + CHECKSUM_SIZE);
   const view = new DataView(file.buffer);
   file.set(new FitEncoder().close().subarray(0, HEADER_SIZE));

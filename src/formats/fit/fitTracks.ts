@@ -1,10 +1,11 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
+import { compareStarts } from '@/utils/timeRanges';
 import { EXPORT_CREATOR } from '../extension/extensionFormat';
-import { countPoints, forEachIndex, selectPoints, type Points } from '../points';
+import { countPoints, selectPoints, type Points } from '../points';
 import { createRawTrack, type RawLabels, type RawTrack } from '../rawTrack';
 import { fromFitTime, LENGTH_TYPES, type FitMessage } from './fitProfile';
 import {
@@ -99,7 +100,7 @@ function* listSessions(file: FitFile, fileTrack: RawTrack): Task<Session[]> {
     });
     yield;
   }
-  yield* ensureSorted(sessions, (first, second) => first.startMs - second.startMs);
+  yield* ensureSorted(sessions, compareStarts);
   return sessions.length > 0 ? sessions : [{ startMs: 0, track: fileTrack }];
 }
 

@@ -1,5 +1,5 @@
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { forEachIndex } from '../points';
 
 /**
  * Makes `distancesM` cumulative if each value is the step from the point before, which OpenTracks

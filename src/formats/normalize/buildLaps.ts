@@ -1,5 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import type { RawLap } from '../rawTrack';
@@ -38,7 +39,7 @@ export function* buildLaps(rawLaps: readonly RawLap[], range: TimeRange): Task<W
  * workout's energy into the first lap.
  */
 export function removeUnreliableEnergy(laps: readonly WorkoutLap[], totalKcal = 0): void {
-  const sumKcal = laps.reduce((sum, { energyKcal }) => sum + (energyKcal ?? 0), 0);
+  const sumKcal = sumBy(laps, ({ energyKcal }) => energyKcal ?? 0);
   const isAllInOneLap =
     laps.some(({ energyKcal }) => energyKcal === sumKcal) &&
     laps.some(({ energyKcal, kind }) => !energyKcal && kind === 'lap');

@@ -1,9 +1,9 @@
-import { forEachBatch } from '@/utils/batches';
+import { forEachBatch, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS, PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
-import { countPoints, forEachIndex, hasPosition, type Points } from '../points';
+import { countPoints, hasPosition, type Points } from '../points';
 
 /** Exclusive bounds. Devices write -500, -9999 or 1e25 for an unknown altitude. */
 const MIN_ALTITUDE_M = -500;

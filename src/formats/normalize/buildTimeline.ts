@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
@@ -21,15 +21,10 @@ export function isPlausibleRange(range: TimeRange | null): range is TimeRange {
 
 /** Returns the range of `points`, extended to `deviceRange` if that holds most of them. */
 function getTrackRange({ timeMs }: Points, deviceRange: TimeRange | null): TimeRange {
-  const startMs = timeMs[0];
-  const endMs = timeMs[timeMs.length - 1];
-  if (!isPlausibleRange(deviceRange)) return { startMs, endMs };
-  if (getOverlapMs({ startMs, endMs }, deviceRange) < (endMs - startMs) / 2)
-    return { startMs, endMs };
-  return {
-    startMs: Math.min(startMs, deviceRange.startMs),
-    endMs: Math.max(endMs, deviceRange.endMs),
-  };
+  const range = { startMs: timeMs[0], endMs: timeMs[timeMs.length - 1] };
+  if (!isPlausibleRange(deviceRange)) return range;
+  if (getOverlapMs(range, deviceRange) < getDurationMs(range) / 2) return range;
+  return getEnclosingRange(range, deviceRange);
 }
 
 /** Returns the parts of `pauses` that lie inside `range` and after the pause before them. */

@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { forEachIndex, type Points } from '../points';
+import type { Points } from '../points';
 import { isSegmentStart } from './splitPoints';
 import {
   estimateMedianIntervalMs,

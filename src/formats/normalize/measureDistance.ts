@@ -1,13 +1,13 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
-import { subtractRanges } from '@/utils/timeRanges';
+import { sliceOverlapping, subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
-import { forEachIndex, type Points } from '../points';
+import { sumSampleValues } from '@/workout/series/samples';
+import type { Points } from '../points';
 
 /** Keeps splits exact to about a second, with a tenth of the samples of a 1 Hz recording. */
 const MIN_SAMPLE_SPAN_MS = 10_000;
@@ -105,16 +105,13 @@ export function* measureSteps(
 
 /** Returns a sample for each stretch of `range` outside `gaps`, with its duration as its value. */
 export function measureByTime(range: TimeRange, gaps: readonly TimeRange[]): MeasuredDistance {
-  const innerGaps = gaps.slice(
-    findFirstIndex(gaps, ({ endMs }) => endMs > range.startMs),
-    findFirstIndex(gaps, ({ startMs }) => startMs >= range.endMs),
-  );
+  const innerGaps = sliceOverlapping(gaps, range);
   const samples = subtractRanges(range, innerGaps).map(({ startMs, endMs }) => ({
     startMs,
     endMs,
     value: endMs - startMs,
   }));
-  return { samples, totalM: samples.reduce((sum, { value }) => sum + value, 0) };
+  return { samples, totalM: sumSampleValues(samples) };
 }
 
 /** Measures by the device's cumulative distance at each point. */

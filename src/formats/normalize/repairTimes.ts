@@ -1,12 +1,6 @@
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import {
-  countPoints,
-  filterPoints,
-  forEachIndex,
-  getPointDistanceM,
-  selectPoints,
-  type Points,
-} from '../points';
+import { countPoints, filterPoints, getPointDistanceM, selectPoints, type Points } from '../points';
 import { MAX_CONTINUOUS_DISTANCE_M, MAX_SPEED_RATIO, MIN_PAUSE_GAP_MS } from './detectPauses';
 import { estimateMedianSpeed, getStepDistanceM } from './stepStats';
 import { findTrustedTimes } from './trustedTimes';

@@ -1,13 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import {
-  countPoints,
-  filterIndexes,
-  forEachIndex,
-  selectPoints,
-  slicePoints,
-  type Points,
-} from '../points';
+import { countPoints, filterIndexes, selectPoints, slicePoints, type Points } from '../points';
 import { assertCount } from '../trackFileError';
 
 const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;

@@ -1,7 +1,7 @@
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { filterIndexes, forEachIndex } from '../points';
+import { filterIndexes } from '../points';
 import { isWorkoutGap } from './splitPoints';
 
 const MAX_OUTLIER_COUNT = 3;

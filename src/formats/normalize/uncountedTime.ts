@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { filterPoints, forEachIndex, type Points } from '../points';
+import { filterPoints, type Points } from '../points';
 import { appendPause } from './detectPauses';
 import { estimateMedianIntervalMs } from './stepStats';
 

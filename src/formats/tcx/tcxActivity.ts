@@ -1,4 +1,5 @@
 import type { TimeZoneId } from '@/types/time';
+import { sumBy } from '@/utils/collections';
 import type { TotalsByKind } from '@/workout/model/metric';
 import { EXPORT_CREATOR } from '../extension/extensionFormat';
 import type { Points } from '../points';
@@ -46,6 +47,6 @@ export function convertActivity(activity: TcxActivity, points: Points): RawTrack
     totals,
     laps,
     range: lastLap ? { startMs: laps[0].startMs, endMs: lastLap.startMs + lastLap.timerMs } : null,
-    timerMs: activity.laps.reduce((sum, { timerMs }) => sum + timerMs, 0),
+    timerMs: sumBy(activity.laps, ({ timerMs }) => timerMs),
   };
 }

@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import { chunkItems } from '@/utils/collections';
 import { createPromiseQueue } from '@/utils/promiseQueue';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { toIsoRange } from './conversions';
@@ -130,8 +131,7 @@ export class HealthConnectClient {
 
   /** Every id must exist: before Android 14, a missing one fails the call. */
   async deleteRecords(recordType: RecordType, ids: readonly string[]): Promise<void> {
-    for (let index = 0; index < ids.length; index += DELETE_BATCH_SIZE) {
-      const batch = ids.slice(index, index + DELETE_BATCH_SIZE);
+    for (const batch of chunkItems(ids, DELETE_BATCH_SIZE)) {
       await callNative(() => this.library.deleteRecordsByUuids(recordType, batch, []));
     }
   }

@@ -1,6 +1,10 @@
-import type { TimeRange } from '@/types/time';
-import { findFirstIndex } from '@/utils/binarySearch';
-import { compareRanges, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import {
+  compareRanges,
+  getDurationMs,
+  mergeRanges,
+  sliceOverlapping,
+  subtractRanges,
+} from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { isLapOrRest, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
@@ -39,21 +43,10 @@ function isRestLabel({ passthrough }: WorkoutLap): boolean {
   return passthrough?.segmentType === SEGMENT_TYPE.rest;
 }
 
-/** `ranges` must be sorted and disjoint. */
-function selectOverlapping(
-  ranges: readonly TimeRange[],
-  { startMs, endMs }: TimeRange,
-): TimeRange[] {
-  return ranges.slice(
-    findFirstIndex(ranges, (range) => range.endMs > startMs),
-    findFirstIndex(ranges, (range) => range.startMs >= endMs),
-  );
-}
-
 function buildPauseSegments({ pauses, laps }: WorkoutAttributes): SessionSegment[] {
   const restLabels = mergeRanges(laps.filter(isRestLabel));
   return pauses.map(({ startMs, endMs }) => {
-    const isRest = selectOverlapping(restLabels, { startMs, endMs }).length > 0;
+    const isRest = sliceOverlapping(restLabels, { startMs, endMs }).length > 0;
     const segmentType = isRest ? SEGMENT_TYPE.rest : SEGMENT_TYPE.pause;
     return { startMs, endMs, segmentType, repetitions: 0 };
   });
@@ -66,11 +59,11 @@ function addSegments(
   workout: WorkoutAttributes,
 ): SessionSegment[] {
   const coveredRanges = mergeRanges(segments);
-  const getDurationMs = ({ startMs, endMs }: TimeRange): number => endMs - startMs;
+
   const addedSegments = separateLaps(laps).flatMap((lap) => {
     const segmentType = getSegmentType(lap, workout);
     const repetitions = isPoolLength(lap) ? 1 : Number(lap.passthrough?.repetitions ?? 0);
-    return subtractRanges(lap, selectOverlapping(coveredRanges, lap))
+    return subtractRanges(lap, sliceOverlapping(coveredRanges, lap))
       .sort((first, second) => getDurationMs(second) - getDurationMs(first))
       .slice(0, repetitions > 0 ? 1 : undefined)
       .map((part) => ({ ...part, segmentType, repetitions }));

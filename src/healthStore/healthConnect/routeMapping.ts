@@ -1,21 +1,9 @@
-import { forEachBatch } from '@/utils/batches';
+import { mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
-import type { RoutePoint } from '@/workout/model/route';
+import { comparePointTimes, type RoutePoint } from '@/workout/model/route';
 import { ISO_BATCH_SIZE, toIsoTime, toLengthInput } from './conversions';
 import type { LocationInput, LocationResult } from './library';
-
-function* convertPoints<Point, Result>(
-  points: readonly Point[],
-  convertPoint: (point: Point) => Result,
-): Task<Result[]> {
-  const results: Result[] = [];
-  const convertBatch = (startIndex: number, endIndex: number): void => {
-    results.push(...points.slice(startIndex, endIndex).map(convertPoint));
-  };
-  yield* forEachBatch(points.length, convertBatch, ISO_BATCH_SIZE);
-  return results;
-}
 
 export function normalizePoint(point: RoutePoint): RoutePoint {
   if (point.speed === undefined && point.course === undefined) return point;
@@ -34,8 +22,8 @@ function buildLocationInput(point: RoutePoint): LocationInput {
   };
 }
 
-export function* buildLocationInputs(route: readonly RoutePoint[]): Task<LocationInput[]> {
-  return yield* convertPoints(route, buildLocationInput);
+export function buildLocationInputs(route: readonly RoutePoint[]): Task<LocationInput[]> {
+  return mapInBatches(route, buildLocationInput, ISO_BATCH_SIZE);
 }
 
 function parseLocation(location: LocationResult): RoutePoint {
@@ -52,7 +40,7 @@ function parseLocation(location: LocationResult): RoutePoint {
 
 /** Health Connect does not order `locations`. */
 export function* parseRoute(locations: readonly LocationResult[]): Task<RoutePoint[]> {
-  const points = yield* convertPoints(locations, parseLocation);
-  yield* ensureSorted(points, (first, second) => first.timeMs - second.timeMs);
+  const points = yield* mapInBatches(locations, parseLocation, ISO_BATCH_SIZE);
+  yield* ensureSorted(points, comparePointTimes);
   return points;
 }

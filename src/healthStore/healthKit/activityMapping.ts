@@ -1,4 +1,5 @@
 import type { WorkoutActivityType } from '@kingstinct/react-native-healthkit';
+import { appendToGroup } from '@/utils/collections';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import type { PassthroughFields } from '@/workout/model/passthrough';
@@ -92,8 +93,7 @@ const READABLE_ACTIVITIES: readonly ActivityEntry[] = [
 
 const ACTIVITIES_BY_CODE = new Map<unknown, ActivityEntry[]>();
 for (const entry of READABLE_ACTIVITIES) {
-  const code = entry[1].workoutActivityType;
-  ACTIVITIES_BY_CODE.set(code, [...(ACTIVITIES_BY_CODE.get(code) ?? []), entry]);
+  appendToGroup(ACTIVITIES_BY_CODE, entry[1].workoutActivityType, entry);
 }
 
 /** Without the metadata that selects one, the first activity of a HealthKit type is returned. */

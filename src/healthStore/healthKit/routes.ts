@@ -1,9 +1,10 @@
 import type { LocationForSaving, WorkoutRouteLocation } from '@kingstinct/react-native-healthkit';
 import type { YieldControl } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { chunkItems } from '@/utils/collections';
 import { ensureSorted } from '@/utils/ensureSorted';
 import { runTask } from '@/utils/task';
-import type { RoutePoint } from '@/workout/model/route';
+import { comparePointTimes, type RoutePoint } from '@/workout/model/route';
 import type { WorkoutProxy } from './nativeTypes';
 
 /**
@@ -85,10 +86,7 @@ async function readPoints(proxy: WorkoutProxy, yieldControl: YieldControl): Prom
     };
     await runTask(forEachInBatches(locations, addPoint), yieldControl);
   }
-  await runTask(
-    ensureSorted(points, (first, second) => first.timeMs - second.timeMs),
-    yieldControl,
-  );
+  await runTask(ensureSorted(points, comparePointTimes), yieldControl);
   return points;
 }
 
@@ -113,8 +111,7 @@ export async function saveRoute(
   route: readonly RoutePoint[],
   yieldControl: YieldControl,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < route.length; startIndex += POINTS_PER_ROUTE) {
-    const points = route.slice(startIndex, startIndex + POINTS_PER_ROUTE);
+  for (const points of chunkItems(route, POINTS_PER_ROUTE)) {
     await proxy.saveWorkoutRoute(
       await runTask(mapInBatches(points, buildLocationInput), yieldControl),
     );

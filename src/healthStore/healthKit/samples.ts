@@ -1,5 +1,6 @@
 import type { TimeRange, YieldControl } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
+import { chunkItems } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 import { clipRange, containsRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
@@ -94,8 +95,7 @@ export async function writeSeries(
   const type = findMetricType(native.iosMajorVersion, activityType, kind);
   if (!type) throw new HealthStoreError('failed', `${activityType} has no ${kind} sample type`);
   assertAccess(native, type);
-  for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLES_PER_WRITE) {
-    const batch = samples.slice(startIndex, startIndex + SAMPLES_PER_WRITE);
+  for (const batch of chunkItems(samples, SAMPLES_PER_WRITE)) {
     await native.extras.addSamples({ ...type, workoutId }, buildColumns(batch, isManual));
   }
 }

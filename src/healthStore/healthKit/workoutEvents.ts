@@ -1,7 +1,7 @@
 import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
 import { clampValue } from '@/utils/math';
-import { hasDuration } from '@/utils/timeRanges';
+import { compareStarts, hasDuration } from '@/utils/timeRanges';
 import type { SwimStroke } from '@/workout/model/laps';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -49,10 +49,6 @@ const STROKES_BY_STYLE: readonly (SwimStroke | null)[] = [
   'butterfly',
   'drill',
 ];
-
-function compareStarts(first: TimeRange, second: TimeRange): number {
-  return first.startMs - second.startMs;
-}
 
 export function parseEvents(
   events: NativeWorkout['events'] = [],

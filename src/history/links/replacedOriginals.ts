@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { listResultVersions, type PendingEntry } from '@/saveJob/journal/journalEntry';
 import { getWorkoutKey, type WorkoutRef } from '@/saveJob/workoutRef';
-import { areListsEqual } from '@/utils/areListsEqual';
+import { areListsEqual } from '@/utils/collections';
 import { mergeRanges } from '@/utils/timeRanges';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { StartTimeRange } from '../HistoryLoader';

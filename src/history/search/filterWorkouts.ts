@@ -1,4 +1,5 @@
 import type { UnitSystem } from '@/types/settings';
+import { rankKeys } from '@/utils/collections';
 import { isInDateRange } from './calendarDate';
 import type { FilterSet } from './filter';
 import { matchBounds } from './matchBounds';
@@ -38,11 +39,5 @@ export function listByFrequency<FieldName extends 'activityType' | 'sourceName'>
   workouts: readonly IndexedWorkout[],
   fieldName: FieldName,
 ): IndexedWorkout['summary'][FieldName][] {
-  const countsByValue = new Map<IndexedWorkout['summary'][FieldName], number>();
-  for (const { summary } of workouts) {
-    countsByValue.set(summary[fieldName], (countsByValue.get(summary[fieldName]) ?? 0) + 1);
-  }
-  return [...countsByValue]
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .map(([value]) => value);
+  return rankKeys(workouts, ({ summary }) => summary[fieldName]).map(([value]) => value);
 }

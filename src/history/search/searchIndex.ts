@@ -1,4 +1,4 @@
-import { forEachBatch } from '@/utils/batches';
+import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { toWallClockDate } from '@/utils/timeZone';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -39,15 +39,12 @@ function indexWorkout(summary: WorkoutSummary): IndexedWorkout {
   };
 }
 
-export function* buildSearchIndex(summaries: readonly WorkoutSummary[]): Task<IndexedWorkout[]> {
-  const workouts: IndexedWorkout[] = [];
-  const indexBatch = (startIndex: number, endIndex: number): void => {
-    for (const summary of summaries.slice(startIndex, endIndex)) {
-      const workout = indexedWorkoutCache.get(summary) ?? indexWorkout(summary);
-      indexedWorkoutCache.set(summary, workout);
-      workouts.push(workout);
-    }
-  };
-  yield* forEachBatch(summaries.length, indexBatch, INDEX_BATCH_SIZE);
-  return workouts;
+function getIndexedWorkout(summary: WorkoutSummary): IndexedWorkout {
+  const workout = indexedWorkoutCache.get(summary) ?? indexWorkout(summary);
+  indexedWorkoutCache.set(summary, workout);
+  return workout;
+}
+
+export function buildSearchIndex(summaries: readonly WorkoutSummary[]): Task<IndexedWorkout[]> {
+  return mapInBatches(summaries, getIndexedWorkout, INDEX_BATCH_SIZE);
 }

@@ -1,6 +1,6 @@
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HistorySuggestion } from './suggestion';
@@ -22,7 +22,7 @@ function isSameSport(first: Effort, second: Effort): boolean {
 export function isDuplicate(earlier: Effort, later: Effort): boolean {
   if (earlier.endMs <= later.startMs) return false;
   const selectSpan = isSameSport(earlier, later) ? Math.min : Math.max;
-  const spanMs = selectSpan(earlier.endMs - earlier.startMs, later.endMs - later.startMs);
+  const spanMs = selectSpan(getDurationMs(earlier), getDurationMs(later));
   return getOverlapMs(earlier, later) >= MIN_OVERLAP_RATIO * spanMs;
 }
 

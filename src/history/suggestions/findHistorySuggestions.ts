@@ -1,4 +1,5 @@
 import { forEachInBatches } from '@/utils/batches';
+import { appendToGroup } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -17,9 +18,8 @@ export function* findHistorySuggestions(
   const duplicatedWorkouts = new Set(duplicates.flatMap(({ workouts }) => workouts));
   const summariesByType = new Map<ActivityType, WorkoutSummary[]>();
   const addToGroup = (summary: WorkoutSummary): void => {
-    const group = summariesByType.get(summary.activityType) ?? [];
-    if (!duplicatedWorkouts.has(summary)) group.push(summary);
-    summariesByType.set(summary.activityType, group);
+    if (duplicatedWorkouts.has(summary)) return;
+    appendToGroup(summariesByType, summary.activityType, summary);
   };
   yield* forEachInBatches(summaries, addToGroup);
 

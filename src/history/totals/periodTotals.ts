@@ -1,4 +1,4 @@
-import { forEachBatch } from '@/utils/batches';
+import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { IndexedWorkout } from '../search/searchIndex';
 import { PERIOD_LENGTHS, type Period } from './period';
@@ -25,11 +25,7 @@ export function* sumByPeriod(workouts: readonly IndexedWorkout[]): Task<PeriodTo
       addToTotals(totals, summary);
     }
   };
-  yield* forEachBatch(
-    workouts.length,
-    (startIndex, endIndex) => workouts.slice(startIndex, endIndex).forEach(addWorkout),
-    TOTALS_BATCH_SIZE,
-  );
+  yield* forEachInBatches(workouts, addWorkout, TOTALS_BATCH_SIZE);
   return {
     getTotals: (period) => totalsByPeriod.get(period) ?? createEmptyTotals(),
     months: [...totalsByPeriod.keys()]

@@ -3,7 +3,7 @@ import { listEditCommands } from '@/batchJob/loadEdit';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { DisplayFormat } from '@/types/settings';
-import { forEachBatch } from '@/utils/batches';
+import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { findImplausibleTotals } from '@/workout/detectors/findImplausibleTotals';
 import type { ActivityType } from '@/workout/model/activity';
@@ -89,11 +89,7 @@ export function* reviewEdit(
       if (activityType && isTooFast(summary, activityType)) counts.tooFast += 1;
     }
   };
-  yield* forEachBatch(
-    selection.length,
-    (from, to) => selection.slice(from, to).forEach(addSummary),
-    REVIEW_BATCH_SIZE,
-  );
+  yield* forEachInBatches(selection, addSummary, REVIEW_BATCH_SIZE);
 
   const { storeName } = STORE_TEXTS[capabilities.platform];
   const rows = [

@@ -1,12 +1,13 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { clipRange } from '@/utils/timeRanges';
-import type { MetricSample, MetricSeries } from '@/workout/model/metric';
+import { clipRange, isInsideRanges } from '@/utils/timeRanges';
+import type { MetricSeries } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
+import { listAltitudeSamples } from '@/workout/route/routeSamples';
 import { getAmountInRange, type CumulativeCurve } from '@/workout/series/curve';
 import { createAverager } from '@/workout/series/seriesStats';
 import { createValueReader } from '@/workout/series/valueAtTime';
@@ -18,11 +19,6 @@ const MIN_SPEED_WINDOW_MS = 30_000;
 
 /** One value for each chart position. Null is a gap. */
 export type ChartValues = readonly (number | null)[];
-
-function isInsidePause(timeMs: number, pauses: readonly TimeRange[]): boolean {
-  const nextPause = pauses.at(findFirstIndex(pauses, (pause) => pause.endMs > timeMs));
-  return nextPause !== undefined && nextPause.startMs < timeMs;
-}
 
 /** Averages the samples around each position, and interpolates where a position has none. */
 export function* resampleSeries(
@@ -36,7 +32,7 @@ export function* resampleSeries(
     series.samples[findFirstIndex(series.samples, (sample) => sample.startMs >= startMs) + 1]
       ?.startMs < endMs;
   return yield* mapInBatches(positions, (position) => {
-    if (isInsidePause(position.timeMs, pauses)) return null;
+    if (isInsideRanges(pauses, position.timeMs)) return null;
     const [average, value] = [getAverage(position), getValue(position.timeMs)];
     return hasSeveralSamples(position) ? (average ?? value) : (value ?? average);
   });
@@ -47,12 +43,7 @@ export function* resampleAltitude(
   route: readonly RoutePoint[],
   positions: readonly ChartPosition[],
 ): Task<ChartValues> {
-  const samples: MetricSample[] = [];
-  const addSample = ({ timeMs, altM }: RoutePoint): void => {
-    if (altM !== null) samples.push({ startMs: timeMs, endMs: timeMs, value: altM });
-  };
-  yield* forEachInBatches(route, addSample);
-  const getAltitude = createValueReader(samples, MIN_ALTITUDE_GAP_MS);
+  const getAltitude = createValueReader(yield* listAltitudeSamples(route), MIN_ALTITUDE_GAP_MS);
   return positions.map(({ timeMs }) => getAltitude(timeMs));
 }
 
@@ -65,7 +56,7 @@ export function resampleSpeed(
   const { pauses } = workout;
   return positions.map((position) => {
     const { timeMs } = position;
-    if (isInsidePause(timeMs, pauses)) return null;
+    if (isInsideRanges(pauses, timeMs)) return null;
     const window = clipRange(
       {
         startMs: Math.min(position.startMs, timeMs - MIN_SPEED_WINDOW_MS / 2),

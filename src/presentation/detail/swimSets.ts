@@ -2,6 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import { mergeSorted } from '@/utils/mergeSorted';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
@@ -135,11 +136,11 @@ export function* describeSwim(
     yield;
   }
   const activeSec = getActiveSec(content.startMs, content.endMs);
-  const swimSec = segments.reduce((sum, segment) => sum + segment.activeSec, 0);
+  const swimSec = sumBy(segments, (segment) => segment.activeSec);
   return {
     format,
     poolLength: poolLengthM ? formatPoolLength(poolLengthM, format) : null,
-    lengthCount: sets.reduce((sum, set) => sum + set.lengthCount, 0),
+    lengthCount: sumBy(sets, (set) => set.lengthCount),
     distance: formatMetric('distance', totals.distance ?? 0, activityType, format),
     pace: formatPaceOrSpeed(totals.distance, activeSec, activityType, format),
     paceWithoutRests: formatPaceOrSpeed(sumDistances(sets), swimSec, activityType, format),

@@ -6,6 +6,7 @@ import {
   type TrackFileErrorReason,
 } from '@/formats/trackFileError';
 import type { DisplayFormat } from '@/types/settings';
+import { sumBy } from '@/utils/collections';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { getActiveMs } from '@/workout/model/timeline';
 import { formatMetric, type Measurement } from '../format/metricFormat';
@@ -52,10 +53,9 @@ export function describeRecovery(
   tracks: readonly ImportedTrack[],
   format: DisplayFormat,
 ): RecoveryText {
-  const distanceM = tracks.reduce((sum, { totals }) => sum + (totals.distance ?? 0), 0);
-  const activeMs = tracks
-    .filter(({ timing }) => timing !== 'absent')
-    .reduce((sum, track) => sum + getActiveMs(track), 0);
+  const distanceM = sumBy(tracks, ({ totals }) => totals.distance ?? 0);
+  const timedTracks = tracks.filter(({ timing }) => timing !== 'absent');
+  const activeMs = sumBy(timedTracks, getActiveMs);
   const stats: RecoveryText['stats'] = [];
   if (distanceM > 0) {
     const measurement = formatMetric(

@@ -1,5 +1,6 @@
 import type { ColorToken } from '@/constants/theme';
 import type { ActivityTotals, WorkoutTotals } from '@/history/totals/workoutTotals';
+import { rankKeys } from '@/utils/collections';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityGroup } from '@/workout/model/activity';
 import { ACTIVITY_GROUPS } from '../activityAppearance';
@@ -32,14 +33,11 @@ interface SportChart {
 
 /** Returns the groups of `activities`, the one with the most time first. */
 export function rankGroups(activities: readonly ActivityTotals[]): ActivityGroup[] {
-  const durationsByGroup = new Map<ActivityGroup, number>();
-  for (const { activityType, durationSec } of activities) {
-    const { group } = ACTIVITY_DEFINITIONS[activityType];
-    durationsByGroup.set(group, (durationsByGroup.get(group) ?? 0) + durationSec);
-  }
-  return [...durationsByGroup]
-    .sort(([, firstSec], [, secondSec]) => secondSec - firstSec)
-    .map(([group]) => group);
+  return rankKeys(
+    activities,
+    ({ activityType }) => ACTIVITY_DEFINITIONS[activityType].group,
+    ({ durationSec }) => durationSec,
+  ).map(([group]) => group);
 }
 
 export function getGroupFill(group: ActivityGroup): ColorToken {

@@ -4,6 +4,7 @@ import type { ImportScan } from '@/batchJob/import/scanImport';
 import type { MissingPart } from '@/batchJob/import/StoreMatcher';
 import type { ArchiveKindName } from '@/formats/archives/archiveKind';
 import type { DisplayFormat } from '@/types/settings';
+import { rankKeys } from '@/utils/collections';
 import { formatDecimal } from '@/utils/numberFormat';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate } from '../format/dateFormat';
@@ -50,12 +51,10 @@ export function describeScan({ kindNames, candidates }: ImportScan, format: Disp
 
 /** "688 runs, 371 rides and 153 others". */
 export function describeActivities(entries: readonly ReviewEntry[], format: DisplayFormat): string {
-  const countsByNoun = new Map<string, number>();
-  for (const { candidate } of entries) {
-    const { noun } = ACTIVITY_APPEARANCE[candidate.activityType];
-    if (noun !== 'workout') countsByNoun.set(noun, (countsByNoun.get(noun) ?? 0) + 1);
-  }
-  const counts = [...countsByNoun].sort((first, second) => second[1] - first[1]);
+  const counts = rankKeys(
+    entries,
+    ({ candidate }) => ACTIVITY_APPEARANCE[candidate.activityType].noun,
+  ).filter(([noun]) => noun !== 'workout');
   const countRest = (namedCount: number): number =>
     counts.slice(0, namedCount).reduce((rest, [, count]) => rest - count, entries.length);
   const namedCount = NAMED_ACTIVITY_COUNT + (countRest(NAMED_ACTIVITY_COUNT + 1) === 0 ? 1 : 0);

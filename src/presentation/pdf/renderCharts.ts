@@ -1,11 +1,11 @@
 import type { MapSize } from '@/types/routeMap';
+import { chunkItems } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import type { ChartAxis } from '../charts/chartAxis';
 import type { ChartTick } from '../charts/chartTicks';
 import { buildCurvePaths } from '../charts/curvePaths';
 import type { WorkoutChart } from '../charts/workoutCharts';
 import type { WorkoutAnalysis } from '../detail/analyzeWorkout';
-import { divideItems } from './divideItems';
 import { html, renderMeasurement, type Markup } from './markup';
 import { COLUMN_WIDTH, CONTENT_WIDTH, PAGE_COLORS } from './pageStyles';
 
@@ -75,8 +75,8 @@ export function* renderCharts(
     yield;
   }
   const rows = [
-    ...divideItems(figures.slice(0, wideCount), 1),
-    ...divideItems(figures.slice(wideCount), 2),
+    ...chunkItems(figures.slice(0, wideCount), 1),
+    ...chunkItems(figures.slice(wideCount), 2),
   ];
   return rows.map((row) => html`<section><div class="columns">${row}</div></section>`);
 }

@@ -1,10 +1,10 @@
+import { chunkItems } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { getBarColor } from '../detail/segmentBars';
 import type { SegmentColumn, SegmentRow, SegmentTable } from '../detail/segmentTable';
 import type { SwimSetRow, SwimSummary } from '../detail/swimSets';
 import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
-import { divideItems } from './divideItems';
 import { html, renderBar, type Markup } from './markup';
 import { PAGE_COLORS } from './pageStyles';
 
@@ -25,9 +25,9 @@ function* renderSections<Row>(
   { title, caption, headings, renderRow }: TableMarkup<Row>,
 ): Task<Markup[]> {
   const sections: Markup[] = [];
-  for (const sectionRows of divideItems(rows, MAX_SECTION_ROW_COUNT)) {
+  for (const sectionRows of chunkItems(rows, MAX_SECTION_ROW_COUNT)) {
     const tables: Markup[] = [];
-    for (const half of divideItems(sectionRows, Math.ceil(sectionRows.length / 2))) {
+    for (const half of chunkItems(sectionRows, Math.ceil(sectionRows.length / 2))) {
       tables.push(
         html`<table class="column">
           <tr>

@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { parseElapsedTime } from '@/utils/inputParsing';
 import { formatElapsedTime } from '@/utils/numberFormat';
+import { getDurationMs } from '@/utils/timeRanges';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { snapToTurn } from '@/workout/edits/lengths/cutLengths';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
@@ -56,7 +57,7 @@ export function getInitialSplitMs(timeline: WorkoutTimeline): number {
     .filter(({ endMs }) =>
       getSplitRanges(timeline, endMs).every((part) => hasMinDuration(part, timeline.pauses)),
     )
-    .sort((first, second) => second.endMs - second.startMs - (first.endMs - first.startMs));
+    .sort((first, second) => getDurationMs(second) - getDurationMs(first));
   return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);
 }
 

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { forEachBatch } from '@/utils/batches';
+import { forEachIndex } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
@@ -53,10 +53,7 @@ function* computeChart(
     return kind === 'speed' ? (totals.distance ?? 0) / activeSec : (stats.heartRate?.avg ?? null);
   };
   const values: TimelineChartData['values'] = [];
-  const addValues = (startIndex: number, endIndex: number): void => {
-    for (let index = startIndex; index < endIndex; index += 1) values.push(getValue(index));
-  };
-  yield* forEachBatch(CHART_VALUE_COUNT, addValues, CHART_BATCH_SIZE);
+  yield* forEachIndex(CHART_VALUE_COUNT, (index) => values.push(getValue(index)), CHART_BATCH_SIZE);
   return { kind, values };
 }
 

@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange } from '@/types/time';
-import { forEachBatch, forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import { createPlaneProjector } from '@/utils/mapProjection';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
@@ -63,14 +63,12 @@ function* resampleSeries(samples: readonly MetricSample[], range: TimeRange): Ta
 /** Returns the centered moving mean, which leaves the timing as it is and most of the noise out. */
 function* smoothSignal(signal: Signal): Task<Signal> {
   const smoothed = signal.slice();
-  yield* forEachBatch(signal.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index += 1) {
-      let sum = 0;
-      for (let offset = -SMOOTHING_RADIUS_SEC; offset <= SMOOTHING_RADIUS_SEC; offset += 1) {
-        sum += signal[index + offset];
-      }
-      if (!Number.isNaN(sum)) smoothed[index] = sum / (2 * SMOOTHING_RADIUS_SEC + 1);
+  yield* forEachIndex(signal.length, (index) => {
+    let sum = 0;
+    for (let offset = -SMOOTHING_RADIUS_SEC; offset <= SMOOTHING_RADIUS_SEC; offset += 1) {
+      sum += signal[index + offset];
     }
+    if (!Number.isNaN(sum)) smoothed[index] = sum / (2 * SMOOTHING_RADIUS_SEC + 1);
   });
   return smoothed;
 }
@@ -88,15 +86,13 @@ const readSpeed: SignalReader = function* (content, range) {
   const signal = createEmptySignal(range);
   const curve = yield* createTotalCurve(content, 'distance');
   if (curve.resolution !== 'fine') return signal;
-  yield* forEachBatch(signal.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index += 1) {
-      const window = {
-        startMs: range.startMs + (index - SMOOTHING_RADIUS_SEC) * millisecondsInSecond,
-        endMs: range.startMs + (index + SMOOTHING_RADIUS_SEC) * millisecondsInSecond,
-      };
-      if (containsRange(content, window))
-        signal[index] = getAmountInRange(curve, window) / (2 * SMOOTHING_RADIUS_SEC);
-    }
+  yield* forEachIndex(signal.length, (index) => {
+    const window = {
+      startMs: range.startMs + (index - SMOOTHING_RADIUS_SEC) * millisecondsInSecond,
+      endMs: range.startMs + (index + SMOOTHING_RADIUS_SEC) * millisecondsInSecond,
+    };
+    if (containsRange(content, window))
+      signal[index] = getAmountInRange(curve, window) / (2 * SMOOTHING_RADIUS_SEC);
   });
   return signal;
 };

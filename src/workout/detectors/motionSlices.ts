@@ -1,5 +1,6 @@
+import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange } from '@/types/time';
-import { forEachBatch, mapInBatches } from '@/utils/batches';
+import { forEachIndex, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
@@ -7,13 +8,12 @@ import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import { getActiveMs, getPausedMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { getPositionAtTime } from '../route/routeSlices';
+import { getSamples } from '../series/contentSeries';
 import { getAmountAtTime } from '../series/curve';
 import { createTotalCurve } from '../series/totalCurve';
-import { getSpeedLimits } from './speedLimits';
-import type { Coordinate } from '@/types/coordinate';
-import { getSamples } from '../series/contentSeries';
 import { createValueReader } from '../series/valueAtTime';
 import { applyHeartRates } from './applyHeartRates';
+import { getSpeedLimits } from './speedLimits';
 
 /** `active` is certainly part of the workout. `easy` is movement that need not be, such as a walk. */
 export type MotionState = 'active' | 'easy' | 'still' | 'paused' | 'driving' | 'unknown';
@@ -61,20 +61,18 @@ function* listBoundaries(content: WorkoutContent): Task<Boundary[]> {
   const routeEndMs = (route.at(-1)?.timeMs ?? -Infinity) + SLICE_DURATION_MS;
 
   const boundaries: Boundary[] = [];
-  const addBoundaries = (startIndex: number, endIndex: number): void => {
-    for (let index = startIndex; index < endIndex; index += 1) {
-      const timeMs = Math.min(startMs + index * SLICE_DURATION_MS, endMs);
-      const isOnRoute = timeMs >= routeStartMs && timeMs <= routeEndMs;
-      boundaries.push({
-        timeMs,
-        position: isOnRoute ? getPositionAtTime(route, timeMs) : null,
-        distanceM: curve && getAmountAtTime(curve, timeMs),
-        heartRate: getHeartRate(timeMs),
-      });
-    }
+  const addBoundary = (index: number): void => {
+    const timeMs = Math.min(startMs + index * SLICE_DURATION_MS, endMs);
+    const isOnRoute = timeMs >= routeStartMs && timeMs <= routeEndMs;
+    boundaries.push({
+      timeMs,
+      position: isOnRoute ? getPositionAtTime(route, timeMs) : null,
+      distanceM: curve && getAmountAtTime(curve, timeMs),
+      heartRate: getHeartRate(timeMs),
+    });
   };
   const sliceCount = Math.ceil((endMs - startMs) / SLICE_DURATION_MS);
-  yield* forEachBatch(sliceCount + 1, addBoundaries, BOUNDARY_BATCH_SIZE);
+  yield* forEachIndex(sliceCount + 1, addBoundary, BOUNDARY_BATCH_SIZE);
   return boundaries;
 }
 

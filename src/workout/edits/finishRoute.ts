@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { containsRange, hasDuration, subtractRanges } from '@/utils/timeRanges';
+import { compareStarts, containsRange, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { RoutePoint } from '../model/route';
 import { getActiveMs } from '../model/timeline';
@@ -92,7 +92,7 @@ function addLap(
   const addedLaps = addedRanges.map((range) =>
     createLap({ ...range, distanceM: hasDistances ? 0 : null }),
   );
-  return [...addedLaps, ...laps].sort((first, second) => first.startMs - second.startMs);
+  return [...addedLaps, ...laps].sort(compareStarts);
 }
 
 /**

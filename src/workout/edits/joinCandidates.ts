@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
 import { MAX_DURATION_MS } from '../model/metrics';
 import type { WorkoutSummary } from '../model/workout';
 
@@ -17,12 +17,11 @@ export function getGapMs(first: TimeRange, second: TimeRange): number {
 
 /** Returns why the two cannot be joined, or null if they can. */
 export function getJoinError(base: TimeRange, other: TimeRange): JoinError | null {
-  const shorterMs = Math.min(base.endMs - base.startMs, other.endMs - other.startMs);
+  const shorterMs = Math.min(getDurationMs(base), getDurationMs(other));
   if (getOverlapMs(base, other) >= shorterMs * MAX_OVERLAP_FRACTION) {
     return 'simultaneous';
   }
-  const durationMs = Math.max(base.endMs, other.endMs) - Math.min(base.startMs, other.startMs);
-  return durationMs > MAX_DURATION_MS ? 'tooLong' : null;
+  return getDurationMs(getEnclosingRange(base, other)) > MAX_DURATION_MS ? 'tooLong' : null;
 }
 
 /** Returns the workouts near `base`: first those that can be joined, and the nearest first. */

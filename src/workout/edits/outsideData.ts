@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { containsRange } from '@/utils/timeRanges';
+import { containsRange, getEnclosingRange } from '@/utils/timeRanges';
 import type { MetricSeries } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
@@ -12,8 +12,7 @@ const OVERHANG_TOLERANCE_MS = 10_000;
 
 /** Returns the range of `content` widened to all of its samples and points. */
 export function getFullRange(content: WorkoutContent): TimeRange {
-  const { startMs, endMs } = getRecordedRange(content) ?? content;
-  return { startMs: Math.min(startMs, content.startMs), endMs: Math.max(endMs, content.endMs) };
+  return getEnclosingRange(content, getRecordedRange(content) ?? content);
 }
 
 /** Returns `range` widened to the data beyond each of its bounds that is also a bound of `content`. */

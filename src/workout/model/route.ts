@@ -12,3 +12,7 @@ export interface RoutePoint extends Coordinate {
   /** In degrees clockwise from north. */
   course?: number;
 }
+
+export function comparePointTimes(first: RoutePoint, second: RoutePoint): number {
+  return first.timeMs - second.timeMs;
+}

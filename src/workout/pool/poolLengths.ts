@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { sumBy } from '@/utils/collections';
 import { getMedian } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { isLapOrRest, isPoolLength, type SwimStroke, type WorkoutLap } from '../model/laps';
@@ -46,7 +47,7 @@ export function* measurePoolLength(content: WorkoutContent): Task<number | null>
 }
 
 export function sumDistances(parts: readonly { distanceM: number }[]): number {
-  return parts.reduce((sum, { distanceM }) => sum + distanceM, 0);
+  return sumBy(parts, ({ distanceM }) => distanceM);
 }
 
 /** `lengths` must not be empty. */

@@ -1,5 +1,6 @@
 import type { Coordinate } from '@/types/coordinate';
 import { forEachInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import { getDistanceM } from '@/utils/geo';
 import { createPlaneProjector } from '@/utils/mapProjection';
 import { clampValue, interpolateValue } from '@/utils/math';
@@ -86,7 +87,7 @@ export function* listMatchedPasses(
         getPathPosition(recording, probeM),
         getPathPosition(course, distanceM + direction * probeM),
       );
-    const sumM = probesM.reduce((sum, probeM) => sum + getSeparationM(probeM), 0);
+    const sumM = sumBy(probesM, getSeparationM);
     matchedPasses.push({ distanceM, separationM: sumM / probesM.length });
     yield;
   }

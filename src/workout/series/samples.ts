@@ -1,7 +1,8 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
-import { completeTask, type Task } from '@/utils/task';
+import { sumBy } from '@/utils/collections';
+import type { Task } from '@/utils/task';
 import { clipRange } from '@/utils/timeRanges';
 import type { MetricSample } from '../model/metric';
 
@@ -64,6 +65,7 @@ export function sliceSamples(
   return slice;
 }
 
+/** The synchronous form of `sumSamples`, for a short list. */
 export function sumSampleValues(samples: readonly MetricSample[]): number {
-  return completeTask(sumSamples(samples));
+  return sumBy(samples, ({ value }) => value);
 }

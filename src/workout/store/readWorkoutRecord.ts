@@ -1,9 +1,9 @@
 import type { YieldControl } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
 import type { SeriesByKind } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '../model/workout';
+import { sumSamples } from '../series/samples';
 import type { HealthStore } from './healthStore';
 import { getStoreErrorCode, HealthStoreError } from './healthStoreError';
 
@@ -46,12 +46,7 @@ export async function readStoredRecord(
   const totals = { ...attributes.totals };
   for (const kind of TOTAL_METRIC_KINDS) {
     if (!series[kind] || totals[kind] !== undefined) continue;
-    let sum = 0;
-    await runTask(
-      forEachInBatches(series[kind].samples, ({ value }) => (sum += value)),
-      yieldControl,
-    );
-    totals[kind] = sum;
+    totals[kind] = await runTask(sumSamples(series[kind].samples), yieldControl);
   }
 
   const content = { ...attributes, totals, series, summaryStats: {}, route: route ?? [] };

@@ -1,8 +1,9 @@
 import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachBatch, forEachInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
+import { compareRanges, getDurationMs, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample } from '../model/metric';
 import { prorateByTime, scaleSamples, sliceSamples, sumSamples } from '../series/samples';
 
@@ -58,7 +59,7 @@ function* fitParts(outer: MetricSample, parts: MetricSample[]): Task<readonly Me
   if (sum <= 0) return [outer];
   if (outer.value <= 0) return parts;
   const gaps = yield* findGaps(outer, parts);
-  const gapMs = gaps.reduce((totalMs, gap) => totalMs + gap.endMs - gap.startMs, 0);
+  const gapMs = sumBy(gaps, getDurationMs);
   const rate = sum / (outer.endMs - outer.startMs - gapMs);
   const areGapsIdle = outer.value - sum < (rate * gapMs) / 2;
   if (areGapsIdle) return yield* scaleSamples(parts, outer.value / sum);

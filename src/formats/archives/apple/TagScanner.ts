@@ -1,3 +1,5 @@
+import { concatBytes } from '@/utils/fileChunks';
+
 const LESS_THAN = 0x3c;
 /** The rest of a longer tag is skipped. */
 const MAX_TAG_BYTES = 16 * 1024;
@@ -12,9 +14,7 @@ export class TagScanner {
   constructor(private readonly onTag: TagListener) {}
 
   write(chunk: Uint8Array): void {
-    const bytes = new Uint8Array(this.pendingBytes.length + chunk.length);
-    bytes.set(this.pendingBytes);
-    bytes.set(chunk, this.pendingBytes.length);
+    const bytes = concatBytes([this.pendingBytes, chunk]);
     let startIndex = 0;
     let endIndex = bytes.indexOf(LESS_THAN, 1);
     while (endIndex >= 0) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { TimeRange } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
+import { appendToGroup } from '@/utils/collections';
 import { ensureSorted } from '@/utils/ensureSorted';
 import { runTask } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
@@ -43,7 +44,7 @@ async function readHeartRate(
   await readSection(heartRateSection, reader, ({ startMs, endMs, value, sourceIndex: key }) => {
     if (startMs < range.startMs || startMs > range.endMs) return;
     const sample = { startMs, endMs: Math.min(endMs, range.endMs), value };
-    if (!samplesBySource.get(key)?.push(sample)) samplesBySource.set(key, [sample]);
+    appendToGroup(samplesBySource, key, sample);
   });
   const chosen =
     samplesBySource.get(sourceIndex) ??

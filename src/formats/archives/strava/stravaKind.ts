@@ -1,4 +1,5 @@
 import { filterInBatches, findIndexInBatches, forEachInBatches } from '@/utils/batches';
+import { appendToGroup } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 import type { ImportedTrack } from '../../track';
 import { getMatchFraction } from '../applyListedWorkout';
@@ -65,10 +66,7 @@ async function* scanStrava(
   }
 
   const rowsByFile = new Map<string, StravaRow[]>();
-  const addRow = (row: StravaRow): void => {
-    const key = getFileKey(row.filePath);
-    if (!rowsByFile.get(key)?.push(row)) rowsByFile.set(key, [row]);
-  };
+  const addRow = (row: StravaRow): void => appendToGroup(rowsByFile, getFileKey(row.filePath), row);
   await runTask(forEachInBatches(index.rows, addRow), reader.yieldControl);
   for (const entry of fileEntries) {
     const key = getFileKey(entry.path);

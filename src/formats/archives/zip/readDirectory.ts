@@ -1,6 +1,6 @@
 import type { RandomAccessFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
-import { joinChunks } from '@/utils/fileChunks';
+import { concatBytes } from '@/utils/fileChunks';
 import { assertArchiveLimit } from '../archiveError';
 import { locateDirectory } from './locateDirectory';
 import { createView, readUint64, UINT32_RANGE, type ZipEntry } from './zipEntry';
@@ -74,7 +74,10 @@ export async function readDirectory(
   yieldControl: YieldControl,
 ): Promise<boolean> {
   const directory = await locateDirectory(file);
-  assertArchiveLimit(Math.min(directory.entryCount, directory.sizeBytes / HEADER.size), 'entryCount');
+  assertArchiveLimit(
+    Math.min(directory.entryCount, directory.sizeBytes / HEADER.size),
+    'entryCount',
+  );
   const decoder = new TextDecoder();
   let bytes = new Uint8Array();
   let entryCount = 0;
@@ -83,7 +86,7 @@ export async function readDirectory(
   for (let readBytes = 0; readBytes < directory.sizeBytes; readBytes += PAGE_BYTES) {
     const pageBytes = Math.min(PAGE_BYTES, directory.sizeBytes - readBytes);
     const isLastPage = readBytes + pageBytes === directory.sizeBytes;
-    bytes = await joinChunks([bytes, await file.readBytes(directory.offset + readBytes, pageBytes)]);
+    bytes = concatBytes([bytes, await file.readBytes(directory.offset + readBytes, pageBytes)]);
     const view = createView(bytes);
     let index = 0;
     while (index + HEADER.size <= bytes.length) {

@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
 import type { ActivityType } from '@/workout/model/activity';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -20,10 +20,9 @@ export function getCombineError(
   other: TimeRange,
   offsetMs: number,
 ): CombineError | null {
-  const [startMs, endMs] = [other.startMs + offsetMs, other.endMs + offsetMs];
-  if (getOverlapMs(base, { startMs, endMs }) === 0) return 'noOverlap';
-  const durationMs = Math.max(base.endMs, endMs) - Math.min(base.startMs, startMs);
-  return durationMs > MAX_DURATION_MS ? 'tooLong' : null;
+  const shifted = { startMs: other.startMs + offsetMs, endMs: other.endMs + offsetMs };
+  if (getOverlapMs(base, shifted) === 0) return 'noOverlap';
+  return getDurationMs(getEnclosingRange(base, shifted)) > MAX_DURATION_MS ? 'tooLong' : null;
 }
 
 /** Returns those of `recordings` that overlap `base`, the longest overlap first. */

@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
-import { mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { getEnclosingRange, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import { isPoolLength } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
@@ -26,8 +26,7 @@ import { fillTotal } from './fillTotal';
 function combineTimelines({ source, fallback }: OrderedPair): WorkoutTimeline {
   const addedPauses = fallback.pauses.flatMap((pause) => subtractRanges(pause, [source]));
   return {
-    startMs: Math.min(source.startMs, fallback.startMs),
-    endMs: Math.max(source.endMs, fallback.endMs),
+    ...getEnclosingRange(source, fallback),
     pauses:
       addedPauses.length > 0 ? mergeRanges([...source.pauses, ...addedPauses]) : source.pauses,
   };

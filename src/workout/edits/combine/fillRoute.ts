@@ -5,7 +5,7 @@ import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import type { MetricSample } from '@/workout/model/metric';
-import type { RoutePoint } from '@/workout/model/route';
+import { comparePointTimes, type RoutePoint } from '@/workout/model/route';
 import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { listAltitudeSamples, listPointInstants } from '@/workout/route/routeSamples';
 import { areRoutesApart } from '@/workout/route/routeSeparation';
@@ -30,9 +30,7 @@ export function* fillRoute(
   const added = yield* filterInBatches(fallback.route, ({ timeMs }) =>
     isInDropout(timeMs, timeMs, gaps, pauses),
   );
-  return added.length > 0
-    ? yield* mergeSorted(route, added, (first, second) => first.timeMs - second.timeMs)
-    : route;
+  return added.length > 0 ? yield* mergeSorted(route, added, comparePointTimes) : route;
 }
 
 /** Two altimeters differ by many meters, so `fallback` is moved to meet `altitudes` at each gap. */

@@ -1,21 +1,12 @@
 import type { TimeRange } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges } from '@/utils/timeRanges';
+import { compareRanges, isInsideRanges } from '@/utils/timeRanges';
 import type { MetricSeries, SeriesMetricKind } from '@/workout/model/metric';
 import { getSamples } from '@/workout/series/contentSeries';
 import { listSampleGaps } from '@/workout/series/sampleGaps';
 import type { OrderedPair } from './combineSources';
-
-/** An instant at the bound of one of the sorted `ranges` is not inside it. */
-function isInside(ranges: readonly TimeRange[], startMs: number, endMs: number): boolean {
-  const range = ranges.at(findFirstIndex(ranges, (candidate) => candidate.endMs > startMs));
-  return (
-    range !== undefined && range.startMs <= startMs && range.startMs < endMs && endMs <= range.endMs
-  );
-}
 
 /** True for a time in one of `gaps` that is not in one of `pauses`. */
 export function isInDropout(
@@ -24,7 +15,7 @@ export function isInDropout(
   gaps: readonly TimeRange[],
   pauses: readonly TimeRange[],
 ): boolean {
-  return isInside(gaps, startMs, endMs) && !isInside(pauses, startMs, endMs);
+  return isInsideRanges(gaps, startMs, endMs) && !isInsideRanges(pauses, startMs, endMs);
 }
 
 /** Returns the series of `source`, with the samples of `fallback` in its gaps outside `pauses`. */

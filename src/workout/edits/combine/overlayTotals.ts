@@ -1,6 +1,6 @@
 import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
@@ -23,7 +23,7 @@ export function hasOnlyTotals(content: WorkoutContent): boolean {
 /** Returns the side that has only totals, for about the time of the other side; null if none has. */
 export function findOverlaidSide(pair: RecordingPair): CombineSide | null {
   const { base, other } = pair;
-  const shorterMs = Math.min(base.endMs - base.startMs, other.endMs - other.startMs);
+  const shorterMs = Math.min(getDurationMs(base), getDurationMs(other));
   if (getOverlapMs(base, other) <= shorterMs * MIN_OVERLAP_FRACTION) return null;
   return (['other', 'base'] as const).find((side) => hasOnlyTotals(pair[side])) ?? null;
 }

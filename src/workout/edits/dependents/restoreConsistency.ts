@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { isLapOrRest, type WorkoutLap } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
@@ -36,13 +37,12 @@ function createSampleRepair(kind: TotalMetricKind): Repair {
 
 /** Laps that cover the workout add up to its total. Those that the edit changed give way first. */
 function createLapRepair([kind, field]: (typeof LAP_TOTALS)[number]): Repair {
-  const sumLaps = (laps: readonly WorkoutLap[]): number =>
-    laps.reduce((sum, lap) => sum + (lap[field] ?? 0), 0);
+  const sumLaps = (laps: readonly WorkoutLap[]): number => sumBy(laps, (lap) => lap[field] ?? 0);
 
   return function* (content, before) {
     const { totals, pauses } = content;
     const laps = content.laps.filter((lap) => isLapOrRest(lap) && lap[field] !== null);
-    const lapsMs = laps.reduce((sum, lap) => sum + getActiveMs({ ...lap, pauses }), 0);
+    const lapsMs = sumBy(laps, (lap) => getActiveMs({ ...lap, pauses }));
     const isCovered = getActiveMs(content) - lapsMs <= LAP_COVERAGE_TOLERANCE_MS;
     const [sum, total] = [sumLaps(laps), totals[kind]];
     if (!total || sum === 0 || !isCovered || isNearTotal(sum, total)) return null;

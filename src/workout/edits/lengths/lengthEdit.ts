@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { clipRanges } from '@/utils/timeRanges';
+import { clipRanges, getDurationMs } from '@/utils/timeRanges';
 import { createLap, type SwimStroke } from '@/workout/model/laps';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
 import type { PoolLength } from '@/workout/pool/poolLengths';
@@ -38,7 +38,7 @@ function splitLength(length: PoolLength, partCount: number, pool: Pool): PoolLen
 
 /** The stroke is that of the longer part, on which the watch had more strokes to judge. */
 function mergeLengths(first: PoolLength, second: PoolLength, pool: Pool): PoolLength {
-  const longer = first.endMs - first.startMs >= second.endMs - second.startMs ? first : second;
+  const longer = getDurationMs(first) >= getDurationMs(second) ? first : second;
   return createLength({ startMs: first.startMs, endMs: second.endMs }, longer.stroke, pool);
 }
 

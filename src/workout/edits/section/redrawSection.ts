@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { clampValue, interpolateValue } from '@/utils/math';
+import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { clipRanges } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
@@ -63,15 +64,8 @@ function computePathDistances(
   );
 }
 
-/** Merges two sorted lists. */
-function* mergeTimes(firstMs: readonly number[], secondMs: readonly number[]): Task<number[]> {
-  const timesMs: number[] = [];
-  let [firstIndex, secondIndex] = [0, 0];
-  yield* forEachInBatches(firstMs.concat(secondMs), () => {
-    const isFirstNext = firstMs[firstIndex] <= (secondMs[secondIndex] ?? Infinity);
-    timesMs.push(isFirstNext ? firstMs[firstIndex++] : secondMs[secondIndex++]);
-  });
-  return timesMs;
+function mergeSortedTimes(firstMs: readonly number[], secondMs: readonly number[]): Task<number[]> {
+  return mergeSorted(firstMs, secondMs, (first, second) => first - second);
 }
 
 /** The new line has a point at each recorded time, corner and pause, and none far from the next. */
@@ -87,7 +81,7 @@ function* listPointTimes(
   ];
   const timesMs = [range.startMs];
   yield* forEachInBatches(
-    yield* mergeTimes(yield* mergeTimes(recordedMs, boundsMs), pathTimesMs),
+    yield* mergeSortedTimes(yield* mergeSortedTimes(recordedMs, boundsMs), pathTimesMs),
     (timeMs) => {
       const previousMs = timesMs[timesMs.length - 1];
       const isPaused = getPausedMs(previousMs, timeMs, pauses) > 0;
