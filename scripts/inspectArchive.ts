@@ -9,7 +9,7 @@ import { createImportItem, groupEntries, NO_FILTER } from '@/batchJob/import/rev
 import { scanImport } from '@/batchJob/import/scanImport';
 import { hasZipSignature } from '@/formats/archives/zip/zipEntry';
 import { createHistoryServices } from '@/history/createHistoryServices';
-import { describeCause, describeProblem } from '@/presentation/import/describeProblem';
+import { describeArchiveProblem, describeCause } from '@/presentation/import/describeProblem';
 import { skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
@@ -64,7 +64,9 @@ export async function inspectArchive(
       (await loader.loadItem(createImportItem(entry)))?.outputs.forEach(onWorkout);
     }
     return [
-      ...scan.failures.map(({ fileName, problem }) => `${fileName}: ${describeProblem(problem)}`),
+      ...scan.failures.map(
+        ({ fileName, problem }) => `${fileName}: ${describeArchiveProblem(problem)}`,
+      ),
       ...[...groups.unreadable, ...groups.needsInput].map(
         ({ candidate }) =>
           `${candidate.title ?? candidate.fileName}: ${describeCause(candidate, METRIC_FORMAT)}`,

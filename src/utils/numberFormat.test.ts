@@ -1,4 +1,3 @@
-import { formatCount, formatHoursAndMinutes } from '@/presentation/format/textFormat';
 import { GERMAN_FORMAT, METRIC_FORMAT } from '@test/builders/formats';
 import { formatDecimal, formatElapsedTime } from './numberFormat';
 
@@ -20,24 +19,5 @@ describe('formatElapsedTime', () => {
     [3599.7, '1:00:00'],
   ])('formats %d seconds as %s', (durationSec, expectedText) => {
     expect(formatElapsedTime(durationSec)).toBe(expectedText);
-  });
-});
-
-describe('formatHoursAndMinutes', () => {
-  it.each([
-    [2700, '45 min'],
-    [7190, '2 h'],
-    [28_080, '7 h 48 min'],
-  ])('formats %d seconds as %s', (durationSec, expectedText) => {
-    expect(formatHoursAndMinutes(durationSec)).toBe(expectedText);
-  });
-});
-
-describe('formatCount', () => {
-  it.each([
-    [1, '1 point'],
-    [3138, '3,138 points'],
-  ])('formats %d as %s', (count, expectedText) => {
-    expect(formatCount(count, 'point', METRIC_FORMAT)).toBe(expectedText);
   });
 });

@@ -5,7 +5,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useNowMs } from '@/hooks/useNowMs';
-import { formatHoursAndMinutes } from '@/presentation/format/textFormat';
+import { formatHoursAndMinutes } from '@/presentation/format/durationFormat';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 

@@ -1,8 +1,8 @@
 import type { BatchRestorePoint } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import { formatRelativeDateTime } from '../format/dateFormat';
-import { formatCount, formatWordList, joinWithDots } from '../format/textFormat';
-import { describeExpiry, formatFileSize } from '../saving/describeRestorePoint';
+import { formatCount, formatFileSize, formatWordList, joinWithDots } from '../format/textFormat';
+import { describeExpiry } from '../saving/describeRestorePoint';
 import { formatDateSpan } from './batchTexts';
 
 type Change = keyof BatchRestorePoint['counts'];

@@ -6,8 +6,9 @@ import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
 import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
+import { formatHoursAndMinutes } from '../format/durationFormat';
 import { joinMeasurement, type Measurement } from '../format/metricFormat';
-import { formatCount, formatHoursAndMinutes } from '../format/textFormat';
+import { formatCount } from '../format/textFormat';
 import { BATCH_IN_PROGRESS_TEXT, BATCH_TEXTS } from './batchTexts';
 
 const RECENT_WORKOUT_COUNT = 4;

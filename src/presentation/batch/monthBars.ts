@@ -1,6 +1,7 @@
+import { monthsInYear } from 'date-fns/constants';
+
 import { findFirstIndex } from '@/utils/binarySearch';
 
-const MONTHS_IN_YEAR = 12;
 const MAX_BAR_COUNT = 64;
 const MAX_LABEL_COUNT = 5;
 const BAR_LENGTHS_IN_MONTHS = [1, 2, 3, 6];
@@ -15,7 +16,7 @@ export interface MonthBar {
 
 function getMonthNumber(timeMs: number): number {
   const date = new Date(timeMs);
-  return date.getFullYear() * MONTHS_IN_YEAR + date.getMonth();
+  return date.getFullYear() * monthsInYear + date.getMonth();
 }
 
 /** Divides the ascending `startTimesMs` into months, or into longer periods if those are too many. */
@@ -25,14 +26,11 @@ export function buildMonthBars(startTimesMs: readonly number[]): MonthBar[] {
   const lastMonth = getMonthNumber(startTimesMs[startTimesMs.length - 1]);
   const monthsPerBar =
     BAR_LENGTHS_IN_MONTHS.find((length) => (lastMonth - firstMonth) / length < MAX_BAR_COUNT) ??
-    MONTHS_IN_YEAR;
+    monthsInYear;
   const monthsPerLabel =
-    Math.ceil((lastMonth - firstMonth + 1) / MONTHS_IN_YEAR / MAX_LABEL_COUNT) * MONTHS_IN_YEAR;
+    Math.ceil((lastMonth - firstMonth + 1) / monthsInYear / MAX_LABEL_COUNT) * monthsInYear;
   const findMonthStart = (month: number): number => {
-    const monthStartMs = new Date(
-      Math.floor(month / MONTHS_IN_YEAR),
-      month % MONTHS_IN_YEAR,
-    ).getTime();
+    const monthStartMs = new Date(Math.floor(month / monthsInYear), month % monthsInYear).getTime();
     return findFirstIndex(startTimesMs, (timeMs) => timeMs >= monthStartMs);
   };
 
@@ -45,7 +43,7 @@ export function buildMonthBars(startTimesMs: readonly number[]): MonthBar[] {
     bars.push({
       startIndex: findMonthStart(month),
       endIndex: findMonthStart(month + monthsPerBar),
-      label: month % monthsPerLabel === 0 ? String(month / MONTHS_IN_YEAR) : null,
+      label: month % monthsPerLabel === 0 ? String(month / monthsInYear) : null,
     });
   }
   return bars;

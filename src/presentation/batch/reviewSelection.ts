@@ -34,7 +34,7 @@ export interface SelectionReview {
   warnings: string[];
 }
 
-function labelForeignCount(count: number): Omit<ReviewRow, 'description'> {
+function createForeignRow(count: number): Omit<ReviewRow, 'description'> {
   return { count, label: count === 1 ? 'from another app' : 'from other apps' };
 }
 
@@ -48,7 +48,7 @@ function isTooFast(
 }
 
 /** A summary does not say which metrics a workout has, so this names all that its activity can have. */
-function describeDroppedKinds(
+function describeRemovableKinds(
   summaries: readonly WorkoutSummary[],
   toType: ActivityType,
   capabilities: StoreCapabilities,
@@ -99,14 +99,14 @@ export function* reviewEdit(
       description: 'Each is replaced by its new version.',
     },
     {
-      ...labelForeignCount(counts.foreign),
+      ...createForeignRow(counts.foreign),
       description: `Each becomes a copy, with an original for you to remove in ${storeName}.`,
     },
     { count: counts.unchanged, label: 'already like this', description: 'Left out.' },
     { count: counts.future, label: 'would end in the future', description: 'Left out.' },
   ];
   const warnings = [
-    activityType !== undefined && describeDroppedKinds(summaries, activityType, capabilities),
+    activityType !== undefined && describeRemovableKinds(summaries, activityType, capabilities),
     counts.tooFast > 0 &&
       `${formatCount(counts.tooFast, 'workout', format)} would beat the world record for this activity.`,
   ];
@@ -132,7 +132,7 @@ export function reviewDeletion(
       description: `Deleted from ${storeName}. Restore can undo that for ${RESTORE_DAY_COUNT} days.`,
     },
     {
-      ...labelForeignCount(selection.length - summaries.length),
+      ...createForeignRow(selection.length - summaries.length),
       description: `Left out. Only you can delete another app’s workout, in ${storeName}.`,
     },
   ];

@@ -12,7 +12,7 @@ import { getCoordinateAtTime } from '@/workout/route/routePosition';
 import { getAmountAtTime, getTimeAtAmount } from '@/workout/series/curve';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { formatClockTime } from '../format/dateFormat';
-import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatMetricText, joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
 import {
   CLOCK_STEPS,
@@ -141,7 +141,7 @@ export function formatAxisPosition(
   format: DisplayFormat,
 ): string {
   return axisKind === 'distance' && distanceM !== null
-    ? `at ${joinMeasurement(formatMetric('distance', distanceM, activityType, format))}`
+    ? `at ${formatMetricText('distance', distanceM, activityType, format)}`
     : `after ${formatElapsedTime((timeMs - startMs) / 1000)}`;
 }
 

@@ -42,7 +42,7 @@ export interface WorkoutChart extends ChartPlot {
   kind: SeriesMetricKind | 'pace' | 'elevation';
   label: string;
   color: ColorToken;
-  /** The figures for the whole workout, such as "Max" and 171 bpm. */
+  /** The stats for the whole workout, such as "Max" and 171 bpm. */
   readings: readonly ChartReading[];
   /** Returns the value at a position of the axis, or null in a gap. */
   getMeasurement: (index: number) => Measurement | null;

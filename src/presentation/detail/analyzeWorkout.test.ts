@@ -71,7 +71,7 @@ describe('analyzeWorkout', () => {
     expect(stats.speed).toEqual({ avg: 4, max: 7 });
   });
 
-  it('gives only finite figures for any samples, points and pauses', async () => {
+  it('gives only finite stats for any samples, points and pauses', async () => {
     const offsetSec = fc.integer({ min: 0, max: 2900 });
     const listSorted = (maxValue: number) =>
       fc

@@ -1,8 +1,8 @@
 import { mapInBatches } from '@/utils/batches';
-import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { PaceScale } from '../charts/paceScale';
+import { formatTimeMeasurement } from '../format/durationFormat';
 import { getPaceOrSpeedLabel, joinMeasurement, type Measurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
 import { createBarGetter, type SegmentBar } from './segmentBars';
@@ -53,7 +53,7 @@ interface TableDefinition extends Pick<SegmentTable, 'title' | 'footnote'> {
 
 const TIME_COLUMN: ColumnDefinition = {
   heading: 'Time',
-  getMeasurement: ({ activeSec }) => ({ value: formatElapsedTime(activeSec), unit: '' }),
+  getMeasurement: ({ activeSec }) => formatTimeMeasurement(activeSec),
 };
 const DISTANCE_COLUMN: ColumnDefinition = { getMeasurement: ({ distance }) => distance };
 const ELEVATION_COLUMN: ColumnDefinition = {

@@ -21,7 +21,7 @@ export interface SegmentBounds extends TimeRange {
   isRemainder?: boolean;
 }
 
-/** A split or a lap, with its figures in the athlete's units. A figure that it lacks is null. */
+/** A split or a lap, with its stats in the athlete's units. A stat that it lacks is null. */
 export interface WorkoutSegment extends Pick<SegmentBounds, 'label' | 'isRest' | 'isRemainder'> {
   activeSec: number;
   /** In m/s, and 0 without a distance. */

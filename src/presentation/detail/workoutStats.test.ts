@@ -4,7 +4,7 @@ import { joinMeasurement } from '../format/metricFormat';
 import { getHeaderStats } from './workoutStats';
 
 describe('getHeaderStats', () => {
-  it('gives the six most important figures after the distance', () => {
+  it('gives the six most important stats after the distance', () => {
     const stats = { heartRate: { avg: 150, max: 160 } };
 
     const { tiles } = getHeaderStats(buildRecordedRun({ effortScore: 7 }), stats, METRIC_FORMAT);

@@ -1,23 +1,24 @@
 import type { DisplayFormat } from '@/types/settings';
-import { formatElapsedTime } from '@/utils/numberFormat';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isEffortEstimated } from '@/workout/model/workoutParts';
+import { formatTimeMeasurement } from '../format/durationFormat';
 import {
   formatMetric,
   formatPaceOrSpeed,
   getPaceOrSpeedLabel,
   type Measurement,
 } from '../format/metricFormat';
+import type { StatKind } from '../metricAppearance';
 
 const MAX_TILE_COUNT = 6;
 const ROUNDING_TOLERANCE = 1e-6;
 const MAX_HEART_RATE_LABEL = 'Max HR';
 
 export interface WorkoutStat {
-  kind: MetricKind | 'pace' | 'time';
+  kind: StatKind;
   label: string;
   measurement: Measurement;
 }
@@ -35,11 +36,10 @@ export function getKnownMaximum({ avg, max }: { avg: number; max: number | null 
 }
 
 export function createTimeStat(label: string, durationMs: number): WorkoutStat {
-  const measurement = { value: formatElapsedTime(durationMs / 1000), unit: '' };
-  return { kind: 'time', label, measurement };
+  return { kind: 'time', label, measurement: formatTimeMeasurement(durationMs / 1000) };
 }
 
-/** Returns every figure that can stand in the header or on a card, the most important first. */
+/** Returns every stat that the header or a card can show, the most important first. */
 export function listWorkoutStats(
   workout: WorkoutAttributes,
   stats: StatsByKind,
@@ -48,32 +48,32 @@ export function listWorkoutStats(
   const { activityType, totals, effortScore } = workout;
   const activeMs = getActiveMs(workout);
   const pace = formatPaceOrSpeed(totals.distance, activeMs / 1000, activityType, format);
-  const createFigure = (
+  const createStat = (
     kind: MetricKind,
     label: string,
     value: number | null | undefined,
   ): WorkoutStat | null =>
     value ? { kind, label, measurement: formatMetric(kind, value, activityType, format) } : null;
 
-  const figures: (WorkoutStat | null)[] = [
-    createFigure('distance', 'Distance', totals.distance),
+  const candidates: (WorkoutStat | null)[] = [
+    createStat('distance', 'Distance', totals.distance),
     createTimeStat('Time', activeMs),
     pace && { kind: 'pace', label: getPaceOrSpeedLabel(activityType), measurement: pace },
-    createFigure('elevation', 'Climb', totals.elevation),
-    createFigure('heartRate', 'Avg HR', stats.heartRate?.avg),
-    createFigure('energy', 'Energy', totals.energy),
-    createFigure('effortScore', isEffortEstimated(workout) ? 'Est. effort' : 'Effort', effortScore),
-    createFigure('power', 'Power', stats.power?.avg),
-    createFigure('swimStrokes', 'Strokes', totals.swimStrokes),
-    createFigure('steps', 'Steps', totals.steps),
-    createFigure(
+    createStat('elevation', 'Climb', totals.elevation),
+    createStat('heartRate', 'Avg HR', stats.heartRate?.avg),
+    createStat('energy', 'Energy', totals.energy),
+    createStat('effortScore', isEffortEstimated(workout) ? 'Est. effort' : 'Effort', effortScore),
+    createStat('power', 'Power', stats.power?.avg),
+    createStat('swimStrokes', 'Strokes', totals.swimStrokes),
+    createStat('steps', 'Steps', totals.steps),
+    createStat(
       'heartRate',
       MAX_HEART_RATE_LABEL,
       stats.heartRate && getKnownMaximum(stats.heartRate),
     ),
-    createFigure('cadence', 'Cadence', stats.cadence?.avg),
+    createStat('cadence', 'Cadence', stats.cadence?.avg),
   ];
-  return figures.filter((figure) => figure !== null);
+  return candidates.filter((stat) => stat !== null);
 }
 
 /** Omits the maximum heart rate, which its chart and the metric table give. */

@@ -15,8 +15,7 @@ import { getFieldReset, type FieldReset } from '@/editor/history/resetField';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import type { ActivityType } from '@/workout/model/activity';
-import { getHeadlineStats } from '../format/headlineStats';
-import { joinMeasurement } from '../format/metricFormat';
+import { listHeadlineTexts } from '../format/headlineStats';
 import { joinWithDots } from '../format/textFormat';
 import { getFieldLabel } from './editorTexts';
 import { describeFormError } from './formErrorTexts';
@@ -107,7 +106,7 @@ function listSummaryTexts(
     durationSec: values.duration ?? 0,
     energyKcal: values.energy,
   };
-  return getHeadlineStats(summary, format).map(({ measurement }) => joinMeasurement(measurement));
+  return listHeadlineTexts(summary, format);
 }
 
 export function describeForm(form: DraftForm, context: FormContext): FormView {

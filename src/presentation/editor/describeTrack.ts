@@ -8,8 +8,8 @@ import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCalendarDate, formatClockRange } from '../format/dateFormat';
-import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatDateAndClockRange } from '../format/dateFormat';
+import { formatMetricText } from '../format/metricFormat';
 import { formatCount, formatPartNames, formatWordList, joinWithDots } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
@@ -31,7 +31,7 @@ function describeMetric(
   format: DisplayFormat,
 ): string {
   const formatValue = (value: number): string =>
-    joinMeasurement(formatMetric(kind, value, options.track.activityType, format));
+    formatMetricText(kind, value, options.track.activityType, format);
   const stats: ValuesByKind<{ avg: number }> = options.stats;
   if (stats[kind]) {
     return describeReplacement(
@@ -46,11 +46,6 @@ function describeMetric(
     formatValue(newTotals[kind] ?? 0),
     oldTotal !== undefined && formatValue(oldTotal),
   );
-}
-
-function describeTimes(track: ImportedTrack, format: DisplayFormat): string {
-  const dateText = formatCalendarDate(track.startMs, track.timeZone, format, 'full');
-  return `${dateText}, ${formatClockRange(track, track.timeZone, format)}`;
 }
 
 function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptions): string {
@@ -97,10 +92,7 @@ export function describeOption(
       return track.timing === 'real'
         ? {
             label: 'Start and end',
-            description: describeTimes(
-              { ...track, timeZone: track.timeZone ?? content.timeZone },
-              format,
-            ),
+            description: formatDateAndClockRange(track, track.timeZone ?? content.timeZone, format),
           }
         : { label: 'Duration', description: formatElapsedTime(getActiveMs(track) / 1000) };
     default:
@@ -114,15 +106,16 @@ export function describeOption(
 /** Tells apart the workouts of a file that holds several. */
 export function describeTrackChoice(track: ImportedTrack, format: DisplayFormat): OptionText {
   const { activityType, totals, timing } = track;
-  const distance = totals.distance
-    ? formatMetric('distance', totals.distance, activityType ?? 'other', format)
+  const distanceText = totals.distance
+    ? formatMetricText('distance', totals.distance, activityType ?? 'other', format)
     : null;
   return {
     label: joinWithDots([
       activityType ? ACTIVITY_APPEARANCE[activityType].label : 'Workout',
-      distance && joinMeasurement(distance),
+      distanceText,
     ]),
-    description: timing === 'real' ? describeTimes(track, format) : 'No date',
+    description:
+      timing === 'real' ? formatDateAndClockRange(track, track.timeZone, format) : 'No date',
   };
 }
 

@@ -52,11 +52,11 @@ export function describeMissingParts(
 ): string | null {
   const parts = WORKOUT_PARTS.filter((part) => unreadableParts[part]);
   if (parts.length === 0) return null;
-  const lack = `The file won’t have this workout’s ${formatPartNames(parts)}`;
+  const omissionText = `The file won’t have this workout’s ${formatPartNames(parts)}`;
   const { route } = unreadableParts;
   return route
-    ? `${lack}. ${describeUnreadableRoute(route, storeName)}`
-    : `${lack}, which Lapwright couldn’t read from ${storeName}.`;
+    ? `${omissionText}. ${describeUnreadableRoute(route, storeName)}`
+    : `${omissionText}, which Lapwright couldn’t read from ${storeName}.`;
 }
 
 export function describeExportObstacle(obstacle: ExportObstacle): string {

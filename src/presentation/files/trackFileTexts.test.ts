@@ -1,7 +1,7 @@
 import { TrackFileError } from '@/formats/trackFileError';
 import { US_FORMAT } from '@test/builders/formats';
 import { buildGpx, buildStretch, importTracks } from '@test/builders/trackFiles';
-import { describeRecovery, describeTrackFileError } from './trackFileTexts';
+import { describeRecoverableTracks, describeTrackFileError } from './trackFileTexts';
 
 describe('describeTrackFileError', () => {
   it.each([
@@ -13,13 +13,13 @@ describe('describeTrackFileError', () => {
   });
 });
 
-describe('describeRecovery', () => {
+describe('describeRecoverableTracks', () => {
   it('adds up several workouts', async () => {
     const tracks = await importTracks(
       buildGpx([...buildStretch(0, 0), ...buildStretch(86_400, 0)]),
     );
 
-    expect(describeRecovery(tracks, US_FORMAT)).toMatchObject({
+    expect(describeRecoverableTracks(tracks, US_FORMAT)).toMatchObject({
       heading: '2 workouts can be recovered',
       stats: [{ measurement: { value: '0.37', unit: 'mi' } }, { measurement: { value: '3:20' } }],
     });
@@ -28,6 +28,8 @@ describe('describeRecovery', () => {
   it('states no time for an untimed route', async () => {
     const tracks = await importTracks(buildGpx([{ northM: 0 }, { northM: 500 }]));
 
-    expect(describeRecovery(tracks, US_FORMAT).stats).toMatchObject([{ label: 'Distance' }]);
+    expect(describeRecoverableTracks(tracks, US_FORMAT).stats).toMatchObject([
+      { label: 'Distance' },
+    ]);
   });
 });

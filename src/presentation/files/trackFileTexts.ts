@@ -7,9 +7,9 @@ import {
 } from '@/formats/trackFileError';
 import type { DisplayFormat } from '@/types/settings';
 import { sumBy } from '@/utils/collections';
-import { formatElapsedTime } from '@/utils/numberFormat';
 import { getActiveMs } from '@/workout/model/timeline';
-import { formatMetric, type Measurement } from '../format/metricFormat';
+import { createTimeStat, type WorkoutStat } from '../detail/workoutStats';
+import { formatMetric } from '../format/metricFormat';
 import { formatCount } from '../format/textFormat';
 
 const TITLES: Record<TrackFileErrorCode, string> = {
@@ -43,20 +43,20 @@ export function describeTrackFileError(error: TrackFileError): { title: string; 
   return { title: TITLES[error.code], message: TRACK_FILE_MESSAGES[error.reason] };
 }
 
-export interface RecoveryText {
+export interface RecoverableTracksText {
   heading: string;
-  stats: { kind: 'distance' | 'time'; label: string; measurement: Measurement }[];
+  stats: WorkoutStat[];
 }
 
 /** Returns the distance and the time that Recover would give. */
-export function describeRecovery(
+export function describeRecoverableTracks(
   tracks: readonly ImportedTrack[],
   format: DisplayFormat,
-): RecoveryText {
+): RecoverableTracksText {
   const distanceM = sumBy(tracks, ({ totals }) => totals.distance ?? 0);
   const timedTracks = tracks.filter(({ timing }) => timing !== 'absent');
   const activeMs = sumBy(timedTracks, getActiveMs);
-  const stats: RecoveryText['stats'] = [];
+  const stats: WorkoutStat[] = [];
   if (distanceM > 0) {
     const measurement = formatMetric(
       'distance',
@@ -66,13 +66,7 @@ export function describeRecovery(
     );
     stats.push({ kind: 'distance', label: 'Distance', measurement });
   }
-  if (activeMs > 0) {
-    stats.push({
-      kind: 'time',
-      label: 'Time',
-      measurement: { value: formatElapsedTime(activeMs / 1000), unit: '' },
-    });
-  }
+  if (activeMs > 0) stats.push(createTimeStat('Time', activeMs));
   const subject = tracks.length > 1 ? formatCount(tracks.length, 'workout', format) : 'This much';
   return { heading: `${subject} can be recovered`, stats };
 }

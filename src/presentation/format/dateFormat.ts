@@ -53,6 +53,16 @@ export function formatClockRange(
   return dayCount > 0 ? `${text} (+${formatCount(dayCount, 'day', format)})` : text;
 }
 
+/** "Fri 8 Jan 2027, 7:12–8:07". */
+export function formatDateAndClockRange(
+  range: TimeRange,
+  timeZone: TimeZoneId,
+  format: DisplayFormat,
+): string {
+  const dateText = formatCalendarDate(range.startMs, timeZone, format, 'full');
+  return `${dateText}, ${formatClockRange(range, timeZone, format)}`;
+}
+
 function getRecentDayName(date: Date, today: Date): string | undefined {
   return ['Today', 'Yesterday'][differenceInCalendarDays(today, date)];
 }

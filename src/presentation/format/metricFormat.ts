@@ -37,6 +37,11 @@ export function formatMetric(
   };
 }
 
+/** The result of `formatMetric` as one string: "10.24 km". */
+export function formatMetricText(...args: Parameters<typeof formatMetric>): string {
+  return joinMeasurement(formatMetric(...args));
+}
+
 /** "Pace" or "Speed": the name of what `formatPaceOrSpeed` returns. */
 export function getPaceOrSpeedLabel(activityType: ActivityType): string {
   const { paceStyle } = ACTIVITY_DEFINITIONS[activityType];

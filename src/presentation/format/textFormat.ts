@@ -25,16 +25,14 @@ export function formatPartNames(parts: readonly (WorkoutPart | 'workout')[]): st
   return formatWordList(parts.map(getPartName));
 }
 
-/** "7 h 48 min", "2 h" or "45 min". */
-export function formatHoursAndMinutes(durationSec: number): string {
-  const totalMinutes = Math.round(durationSec / 60);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
-
 /** "1 pause" or "3,138 points". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string, format: DisplayFormat): string {
   return `${formatDecimal(count, 0, format)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "840 KB" or "1.3 MB", in the decimal units that both systems use for storage. */
+export function formatFileSize(sizeBytes: number, format: DisplayFormat): string {
+  const sizeKb = Math.ceil(sizeBytes / 1000);
+  if (sizeKb < 1000) return `${sizeKb}\u00a0KB`;
+  return `${formatDecimal(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, format)}\u00a0MB`;
 }

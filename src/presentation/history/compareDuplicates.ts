@@ -10,7 +10,7 @@ import { computeRouteLength } from '@/workout/route/routeLength';
 import { computeWorkoutStats, getMeanRate } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockTime } from '../format/dateFormat';
-import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatMetricText } from '../format/metricFormat';
 import { formatWordList } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
@@ -33,9 +33,7 @@ function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<Comparis
     record.unreadableParts[part] ? UNREADABLE_TEXT : null;
   const createCell = (kind: MetricKind, value: number | null | undefined): ComparisonCell => [
     METRIC_APPEARANCE[kind].label,
-    value
-      ? joinMeasurement(formatMetric(kind, value, activityType, format))
-      : describeAbsence(kind),
+    value ? formatMetricText(kind, value, activityType, format) : describeAbsence(kind),
   ];
   // A ride's own screen gives its speed even without speed samples.
   const meanSpeed =
@@ -50,7 +48,7 @@ function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<Comparis
     [
       'Route',
       route.length > 0
-        ? joinMeasurement(formatMetric('distance', routeLengthM, activityType, format))
+        ? formatMetricText('distance', routeLengthM, activityType, format)
         : describeAbsence('route'),
     ],
     ...PRIMARY_SERIES_KINDS.map((kind) =>

@@ -6,8 +6,7 @@ import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { containsRange } from '@/utils/timeRanges';
 import type { WorkoutContent, WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
-import { getHeadlineStats } from '../format/headlineStats';
-import { joinMeasurement } from '../format/metricFormat';
+import { listHeadlineTexts } from '../format/headlineStats';
 import { formatPartNames, formatWordList, getPartName } from '../format/textFormat';
 
 const MAIN_PARTS: readonly WorkoutPart[] = ['route', 'heartRate', 'distance', 'energy'];
@@ -35,7 +34,7 @@ export function listChecklistRows(
 /** "Fixed: 10.42 km", or "Split in 2" for several copies. */
 export function describeCopies(copies: readonly WorkoutSummary[], format: DisplayFormat): string {
   if (copies.length > 1) return `Split in ${copies.length}`;
-  return `Fixed: ${joinMeasurement(getHeadlineStats(copies[0], format)[0].measurement)}`;
+  return `Fixed: ${listHeadlineTexts(copies[0], format)[0]}`;
 }
 
 /** A join has a route as soon as one part had, so it counts only within the time of `original`. */

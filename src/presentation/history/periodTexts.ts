@@ -9,7 +9,7 @@ import { getDisplayUnit, LONG_DISTANCE_UNITS } from '@/workout/model/units';
 import { formatCalendarDate } from '../format/dateFormat';
 import type { Measurement } from '../format/metricFormat';
 import { formatCount, joinWithDots } from '../format/textFormat';
-import { formatTotalTime } from './totalTime';
+import { formatTotalTime } from '../format/durationFormat';
 
 /** From here on, a total in meters or yards is given in kilometers or miles. */
 const MAX_SHORT_UNIT_TOTAL = 100_000;

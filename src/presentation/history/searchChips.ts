@@ -13,7 +13,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockTime } from '../format/dateFormat';
-import { formatHoursAndMinutes } from '../format/textFormat';
+import { formatHoursAndMinutes } from '../format/durationFormat';
 
 export interface SearchChip {
   kind: SearchCondition['kind'];

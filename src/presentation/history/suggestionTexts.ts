@@ -3,8 +3,9 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatHoursAndMinutes } from '../format/durationFormat';
 import { formatPaceOrSpeed, joinMeasurement } from '../format/metricFormat';
-import { formatHoursAndMinutes, formatWordList } from '../format/textFormat';
+import { formatWordList } from '../format/textFormat';
 import { formatFaultCount } from '../repair/describeFinding';
 
 /** A `title` is short enough to serve as the badge of a list row. */

@@ -59,7 +59,7 @@ const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
   rowNumber: 'Its distance or time in activities.csv is unclear, as after saving in a spreadsheet.',
 };
 
-export function describeProblem(problem: ArchiveProblem): string {
+export function describeArchiveProblem(problem: ArchiveProblem): string {
   return PROBLEM_MESSAGES[problem];
 }
 
@@ -72,7 +72,7 @@ export function describeCause(candidate: ImportCandidate, format: DisplayFormat)
   const { problem, invalidValue, missingFields, activityType } = candidate;
   const verb = missingFields.length > 1 ? 'are' : 'is';
   return [
-    problem && describeProblem(problem),
+    problem && describeArchiveProblem(problem),
     !problem &&
       candidate.outline.isTruncated &&
       'Its file was cut short. This is all that it holds.',
@@ -89,7 +89,7 @@ export function describeCause(candidate: ImportCandidate, format: DisplayFormat)
 export function describeImportError(error: unknown, format: DisplayFormat): ErrorText {
   if (error instanceof TrackFileError) return describeTrackFileError(error);
   if (error instanceof ArchiveError)
-    return { title: UNREADABLE_TITLE, message: describeProblem(error.reason) };
+    return { title: UNREADABLE_TITLE, message: describeArchiveProblem(error.reason) };
   if (error instanceof StorageError) {
     return {
       title: 'Your phone is out of space.',
@@ -119,7 +119,7 @@ export function describeEmptyScan(failures: readonly ScanFailure[]): ErrorText {
     };
   }
   return failures.length === 1
-    ? { title: UNREADABLE_TITLE, message: describeProblem(failures[0].problem) }
+    ? { title: UNREADABLE_TITLE, message: describeArchiveProblem(failures[0].problem) }
     : {
         title: 'These files can’t be imported.',
         message: 'Lapwright could read no workout in them.',

@@ -152,7 +152,7 @@ function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
     : `Same as ${storedText}.`;
 }
 
-export function getCandidateName(candidate: ImportCandidate): string {
+function getCandidateName(candidate: ImportCandidate): string {
   const isNameless = candidate.title === null && candidate.missingFields.includes('activityType');
   return isNameless ? candidate.fileName : getWorkoutName(candidate);
 }

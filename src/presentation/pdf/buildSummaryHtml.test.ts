@@ -131,10 +131,10 @@ describe('buildSummaryHtml', () => {
       format: US_FORMAT,
       expected: ['6.21 mi', '50:00', '8:03 /mi', '328 ft', '150 bpm', '700 kcal', '8,400'],
     },
-  ])('gives the main figures in $format.units units', ({ format, expected }) => {
+  ])('gives the main stats in $format.units units', ({ format, expected }) => {
     const body = renderSummary(buildRecord(), { format });
 
-    expect(listTexts(body.getElementsByClassName('figures')[0], 'b')).toEqual(expected);
+    expect(listTexts(body.getElementsByClassName('stats')[0], 'b')).toEqual(expected);
   });
 
   it('gives a split for each mile in imperial units', () => {

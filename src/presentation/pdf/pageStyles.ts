@@ -41,12 +41,12 @@ section { padding-top: 20px; page-break-inside: avoid; break-inside: avoid; }
 .dot { display: inline-block; width: 6px; height: 6px; margin: 0 6px 1px 0; border-radius: 3px; }
 
 .overview { display: flex; overflow: hidden; border: 1px solid ${border}; border-radius: ${CORNER_RADII.card}px; }
-.figures { display: flex; flex: 1; flex-direction: column; justify-content: space-between; padding: 18px 0 18px 20px; white-space: nowrap; }
-.figures b { display: block; font-size: 19px; line-height: 24px; letter-spacing: -0.4px; }
+.stats { display: flex; flex: 1; flex-direction: column; justify-content: space-between; padding: 18px 0 18px 20px; white-space: nowrap; }
+.stats b { display: block; font-size: 19px; line-height: 24px; letter-spacing: -0.4px; }
 .hero b { font-size: 46px; line-height: 52px; letter-spacing: -1.5px; }
 .hero small { font-size: 18px; }
 .tiles { display: grid; grid-template-columns: repeat(2, 1fr); row-gap: 12px; }
-.mapless .figures { flex-direction: row; align-items: center; }
+.mapless .stats { flex-direction: row; align-items: center; }
 .mapless .tiles { grid-template-columns: repeat(3, 1fr); width: 60%; }
 
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }

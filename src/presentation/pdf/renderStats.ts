@@ -14,10 +14,10 @@ function renderName({ kind, label }: StatName): Markup {
   return html`<i class="dot" style="background: ${PAGE_COLORS[color]}"></i>${label}`;
 }
 
-function renderTile(figure: WorkoutStat): Markup {
+function renderTile(stat: WorkoutStat): Markup {
   return html`<div>
-    <div class="caption">${renderName(figure)}</div>
-    <b>${renderMeasurement(figure.measurement)}</b>
+    <div class="caption">${renderName(stat)}</div>
+    <b>${renderMeasurement(stat.measurement)}</b>
   </div>`;
 }
 
@@ -26,7 +26,7 @@ export function renderHeaderStats(
   format: DisplayFormat,
 ): Markup {
   const { hero, tiles } = getHeaderStats(record.content, stats, format);
-  return html`<div class="figures">
+  return html`<div class="stats">
     <div class="hero">${renderTile(hero)}</div>
     <div class="tiles">${tiles.map(renderTile)}</div>
   </div>`;

@@ -1,12 +1,12 @@
-import { describeClocks, nameRecordings } from './describeCombine';
+import { describeClocks, getRecordingNames } from './describeCombine';
 
-describe('nameRecordings', () => {
+describe('getRecordingNames', () => {
   it.each([
     [['Edge 840', 'Garmin Connect'], ['Watch', 'Apple Watch'], 'Edge 840', 'Watch'],
     [['Watch', 'Strava'], ['Watch', 'Apple Watch'], 'Strava', 'Apple Watch'],
     [[null, 'Strava'], [null, 'Strava'], 'This workout', 'The other'],
   ])('tells %j from %j', (baseNames, otherNames, base, other) => {
-    expect(nameRecordings(baseNames, otherNames)).toEqual({ base, other });
+    expect(getRecordingNames(baseNames, otherNames)).toEqual({ base, other });
   });
 });
 

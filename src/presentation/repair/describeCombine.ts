@@ -20,9 +20,9 @@ import { computeRouteLength } from '@/workout/route/routeLength';
 import { areRoutesApart } from '@/workout/route/routeSeparation';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { formatCalendarDate, formatClockRange } from '../format/dateFormat';
+import { formatDateAndClockRange } from '../format/dateFormat';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
-import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatMetricText } from '../format/metricFormat';
 import { formatCount, formatPartNames } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 import { describeConversionLoss, JOIN_ERROR_TEXTS } from './describeJoin';
@@ -40,7 +40,7 @@ export interface CombineRow {
 export type RecordingNames = readonly (string | null | undefined)[];
 
 /** Returns the first names that tell the two recordings apart. */
-export function nameRecordings(
+export function getRecordingNames(
   baseNames: RecordingNames,
   otherNames: RecordingNames,
 ): Record<CombineSide, string> {
@@ -56,7 +56,7 @@ function getPartLabel(part: MergedPart): string {
   return part === 'laps' ? 'Laps' : METRIC_APPEARANCE[part].label;
 }
 
-function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
+function formatLengthOrLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
   const lengthCount = laps.filter(isPoolLength).length;
   return lengthCount > 0
     ? formatCount(lengthCount, 'length', format)
@@ -74,10 +74,10 @@ function* listPartTexts(
   const routeM =
     (!parts.includes('distance') && totals.distance) || (yield* computeRouteLength(content));
   const formatValue = (kind: MetricKind, value?: number | null): string =>
-    joinMeasurement(formatMetric(kind, value ?? 0, activityType, format));
+    formatMetricText(kind, value ?? 0, activityType, format);
   return parts.map((part) => {
     if (!hasPart(content, part)) return null;
-    if (part === 'laps') return formatLapCount(content, format);
+    if (part === 'laps') return formatLengthOrLapCount(content, format);
     if (part === 'route') return formatValue('distance', routeM);
     return formatValue(
       part,
@@ -162,10 +162,10 @@ export function describeUnusableFile(
         'Combine needs a recording of the same time. To use its route, import it in the editor.',
     };
   }
-  const dateText = formatCalendarDate(track.startMs, track.timeZone, format, 'full');
+  const timeText = formatDateAndClockRange(track, track.timeZone, format);
   return {
     title: 'This file is from another time.',
-    message: `It was recorded on ${dateText}, ${formatClockRange(track, track.timeZone, format)}. If this workout’s time is wrong, change its start first.`,
+    message: `It was recorded on ${timeText}. If this workout’s time is wrong, change its start first.`,
   };
 }
 

@@ -26,7 +26,7 @@ describe('describeFinding', () => {
       'Avg heart rate goes from 100 to 150 bpm.',
     ],
     [
-      'no figure when none changes',
+      'no stat when none changes',
       'heartRate',
       [...Array(999).fill(150), 0],
       'Your figures stay the same.',

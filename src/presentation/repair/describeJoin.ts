@@ -18,9 +18,8 @@ import { hasRecording } from '@/workout/series/contentSeries';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
-import { getHeadlineStats } from '../format/headlineStats';
-import { joinMeasurement } from '../format/metricFormat';
-import { formatPartNames, formatWordList, getPartName, joinWithDots } from '../format/textFormat';
+import { listHeadlineTexts } from '../format/headlineStats';
+import { formatPartNames, joinWithDots } from '../format/textFormat';
 
 /** "Running, 9:51–10:18" and "5.20 km · 27:44 · Apple Watch". */
 export function describeJoinCandidate(
@@ -28,12 +27,10 @@ export function describeJoinCandidate(
   format: DisplayFormat,
 ): { label: string; description: string } {
   const { activityType, timeZone, sourceName } = summary;
-  const figureTexts = getHeadlineStats(summary, format).map((figure) =>
-    joinMeasurement(figure.measurement),
-  );
+  const statTexts = listHeadlineTexts(summary, format);
   return {
     label: `${ACTIVITY_APPEARANCE[activityType].label}, ${formatClockRange(summary, timeZone, format)}`,
-    description: joinWithDots([...figureTexts.slice(0, 2), sourceName]),
+    description: joinWithDots([...statTexts.slice(0, 2), sourceName]),
   };
 }
 
@@ -47,9 +44,9 @@ export function describeJoinGap(base: TimeRange, other: TimeRange): string {
 
 /** Returns null when all of the other workout was read. */
 export function describeUnreadableJoinParts({ unreadableParts }: WorkoutRecord): string | null {
-  const names = (Object.keys(unreadableParts) as WorkoutPart[]).map(getPartName);
-  if (names.length === 0) return null;
-  return `The other workout’s ${formatWordList(names)} couldn’t be read and will be missing.`;
+  const parts = Object.keys(unreadableParts) as WorkoutPart[];
+  if (parts.length === 0) return null;
+  return `The other workout’s ${formatPartNames(parts)} couldn’t be read and will be missing.`;
 }
 
 /** Names the totals and recordings that only one workout has, apart from `ignoredKinds`. */

@@ -11,10 +11,11 @@ import type { WorkoutAttributes } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
 import type { WorkoutSegment } from '../detail/segments';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
+import type { StatChange } from '../format/statChange';
 import { MIN_PART_SEC, parseCutOffset } from './cutPoints';
 import { formatMainStats } from './describeSplit';
 import type { RangePreview } from './rangePreview';
-import { compareStatRows, type StatChange, type StatRow } from './repairStats';
+import { compareStatRows, type StatRow } from './repairStats';
 
 const MIN_INTERVAL_M = 25;
 /** The proposed interval is the smallest round one that gives at most this many laps. */

@@ -13,7 +13,8 @@ import { POOL_LENGTH_RANGE_M } from '@/workout/pool/poolUnits';
 import type { SwimSummary } from '../detail/swimSets';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
 import { getSwimUnit } from '../format/poolFormat';
-import { compareStatRows, type StatChange, type StatRow } from './repairStats';
+import type { StatChange } from '../format/statChange';
+import { compareStatRows, type StatRow } from './repairStats';
 
 /** One length as the Lengths tool draws it. */
 export interface LengthBar {

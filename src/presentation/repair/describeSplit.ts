@@ -14,7 +14,7 @@ import type { RepairStats } from './repairStats';
 
 const MAX_STAT_COUNT = 3;
 
-/** Returns the main figures of one part of a split, without those that its activity drops. */
+/** Returns the main stats of one part of a split, without those that its activity drops. */
 export function listPartStats(
   { activityType, activeSec, totals }: RepairStats,
   droppedKinds: readonly MetricKind[],
@@ -32,13 +32,13 @@ export function listPartStats(
   const labels = { distance: 'Distance', time: 'Time', pace, energy: 'Energy' };
   return getHeadlineStats(summary, format)
     .slice(0, MAX_STAT_COUNT)
-    .map((figure) => ({ ...figure, label: labels[figure.kind] }));
+    .map((stat) => ({ ...stat, label: labels[stat.kind] }));
 }
 
 /** "10.00 km · 50:00". */
-export function formatMainStats(figures: RepairStats, format: DisplayFormat): string {
-  const mainFigures = listPartStats(figures, [], format).slice(0, 2);
-  return joinWithDots(mainFigures.map((figure) => joinMeasurement(figure.measurement)));
+export function formatMainStats(stats: RepairStats, format: DisplayFormat): string {
+  const mainStats = listPartStats(stats, [], format).slice(0, 2);
+  return joinWithDots(mainStats.map((stat) => joinMeasurement(stat.measurement)));
 }
 
 /** Returns null unless `splitMs` lies in a pause. */
@@ -64,12 +64,12 @@ export function describeSplitPart(
   format: DisplayFormat,
 ): { label: string; description: string } {
   const { activityType, totals, timeZone } = part;
-  const figures = { activityType, totals, activeSec: getActiveMs(part) / 1000, stats: {} };
+  const stats = { activityType, totals, activeSec: getActiveMs(part) / 1000, stats: {} };
   return {
     label: joinWithDots([title, ACTIVITY_APPEARANCE[activityType].label]),
     description: joinWithDots([
       formatClockRange(part, timeZone, format),
-      formatMainStats(figures, format),
+      formatMainStats(stats, format),
     ]),
   };
 }

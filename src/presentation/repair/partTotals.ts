@@ -10,7 +10,7 @@ import {
 } from '@/workout/series/rangeTotals';
 import type { CurveResolution } from '@/workout/series/totalCurve';
 import { describeFormError } from '../editor/formErrorTexts';
-import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import { formatMetricText } from '../format/metricFormat';
 import { formatPartNames } from '../format/textFormat';
 
 export type TotalTexts = Partial<Record<TotalMetricKind, string>>;
@@ -28,7 +28,7 @@ export function parsePartTotals(
     const { value, error } = parseFieldText(kind, texts[kind] ?? '', activityType, format);
     const wholeTotal = content.totals[kind] ?? 0;
     const [partText, wholeText] = [value ?? 0, wholeTotal].map((total) =>
-      joinMeasurement(formatMetric(kind, total, activityType, format)),
+      formatMetricText(kind, total, activityType, format),
     );
     if (error) errors[kind] = describeFormError(error, kind, activityType, format);
     else if (exceedsLimit(value, wholeTotal) && partText !== wholeText)

@@ -3,7 +3,7 @@ import { buildContent, buildRange, buildRecordedRun } from '@test/builders/worko
 import { createRangePreview } from './rangePreview';
 
 describe('createRangePreview', () => {
-  it('gives the figures of a range', () => {
+  it('gives the stats of a range', () => {
     const { getStats } = completeTask(createRangePreview(buildRecordedRun()));
 
     expect(getStats(buildRange(600, 2400))).toMatchObject({

@@ -1,5 +1,4 @@
 import type { DisplayFormat } from '@/types/settings';
-import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type {
@@ -11,6 +10,7 @@ import type {
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
+import { formatTimeMeasurement } from '../format/durationFormat';
 import {
   formatMetric,
   formatPaceOrSpeed,
@@ -18,19 +18,14 @@ import {
   joinMeasurement,
   type Measurement,
 } from '../format/metricFormat';
+import { compareMeasurements, type StatChange } from '../format/statChange';
 
-/** The figures by which a repair tool shows its effect. */
+/** The stats by which a repair tool shows its effect. */
 export interface RepairStats {
   activityType: ActivityType;
   activeSec: number;
   totals: TotalsByKind;
   stats: Partial<Record<SeriesMetricKind, Partial<SummaryStats>>>;
-}
-
-export interface StatChange {
-  label: string;
-  before: string;
-  after: string;
 }
 
 export interface StatRow {
@@ -48,12 +43,12 @@ export function* computeRepairStats(content: WorkoutContent): Task<RepairStats> 
   return { activityType, totals, stats, activeSec: getActiveMs(content) / 1000 };
 }
 
-function listStatRows(figures: RepairStats, format: DisplayFormat): StatRow[] {
-  const { activityType, activeSec, totals, stats } = figures;
+function listStatRows(repairStats: RepairStats, format: DisplayFormat): StatRow[] {
+  const { activityType, activeSec, totals, stats } = repairStats;
   const formatValue = (kind: MetricKind, value?: number | null): Measurement | null =>
     typeof value !== 'number' ? null : formatMetric(kind, value, activityType, format);
   return [
-    { label: 'Time', measurement: { value: formatElapsedTime(activeSec), unit: '' } },
+    { label: 'Time', measurement: formatTimeMeasurement(activeSec) },
     { label: 'Distance', measurement: formatValue('distance', totals.distance) },
     {
       label: getPaceOrSpeedLabel(activityType),
@@ -73,7 +68,7 @@ function listStatRows(figures: RepairStats, format: DisplayFormat): StatRow[] {
   ];
 }
 
-/** Returns one entry for each figure that either side has. `before` omits a unit that is the same. */
+/** Returns one entry for each stat that either side has, except an unchanged minor one. */
 export function compareStatRows(
   beforeRows: readonly StatRow[],
   afterRows: readonly StatRow[],
@@ -81,11 +76,10 @@ export function compareStatRows(
   return afterRows.flatMap(({ label, measurement, isMinor }, index) => {
     const from = beforeRows[index].measurement ?? MISSING_MEASUREMENT;
     const to = measurement ?? MISSING_MEASUREMENT;
-    const [fromText, toText] = [joinMeasurement(from), joinMeasurement(to)];
-    if (fromText !== toText) {
-      return { label, before: from.unit === to.unit ? from.value : fromText, after: toText };
-    }
-    return measurement && !isMinor ? { label, before: fromText, after: toText } : [];
+    const change = compareMeasurements(label, from, to);
+    if (change) return change;
+    const text = joinMeasurement(to);
+    return measurement && !isMinor ? { label, before: text, after: text } : [];
   });
 }
 

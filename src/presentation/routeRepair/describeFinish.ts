@@ -13,6 +13,7 @@ import { createValueReader } from '@/workout/series/valueAtTime';
 import { getInputErrorTexts, type ParsedText } from '../format/inputErrors';
 import {
   formatMetric,
+  formatMetricText,
   formatPaceOrSpeed,
   joinMeasurement,
   type Measurement,
@@ -100,7 +101,7 @@ export function describeRemainder(
   format: DisplayFormat,
 ): { label: string; description: string } {
   const formatDistance = (distanceM: number): string =>
-    joinMeasurement(formatMetric('distance', distanceM, activityType, format));
+    formatMetricText('distance', distanceM, activityType, format);
   return {
     label: `Add ${formatDistance(lengthM)}`,
     description: `Meets your route at ${formatDistance(meetingDistanceM)}`,

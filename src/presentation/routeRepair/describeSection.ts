@@ -4,6 +4,7 @@ import type { RedrawnSection } from '@/workout/edits/section/redrawSection';
 import { getAmountInRange } from '@/workout/series/curve';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { formatMetric, joinMeasurement } from '../format/metricFormat';
+import type { StatChange } from '../format/statChange';
 
 /** Returns null where the tool already shows what is still to be chosen. */
 export function describeSectionError(error: SectionError, method: SectionMethod): string | null {
@@ -38,7 +39,7 @@ export function describeSectionChange(
   { content, range, lengthM }: RedrawnSection,
   recordedCurve: TotalCurve,
   format: DisplayFormat,
-): { label: string; before: string; after: string } {
+): StatChange {
   const [before, after] = [getAmountInRange(recordedCurve, range), lengthM].map((distanceM) =>
     formatMetric('distance', distanceM, content.activityType, format),
   );

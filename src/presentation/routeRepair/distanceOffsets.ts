@@ -6,7 +6,7 @@ import { getDisplayUnit, type DisplayUnit } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountAtTime, getTimeAtAmount } from '@/workout/series/curve';
 import type { TotalCurve } from '@/workout/series/totalCurve';
-import { getInputErrorTexts, type ParsedText } from '../format/inputErrors';
+import { checkInputRange, type ParsedText } from '../format/inputErrors';
 import { getOffsetSec, getOffsetTimeMs } from '../repair/cutPoints';
 
 /** Converts between an offset in seconds and the distance from the start in the athlete's unit. */
@@ -42,16 +42,14 @@ export function parseDistanceOffset(
   { minSec, maxSec }: { minSec: number; maxSec: number },
   axis: DistanceAxis,
 ): ParsedText {
-  const { value, error } = parseDecimal(text, axis.format);
-  if (error) return { value: null, error: getInputErrorTexts(axis.format)[error] };
   const { label, factor } = getUnit(axis);
-  const max = getShownDistance(maxSec, axis);
-  if (value === null || value < getShownDistance(minSec, axis) || value > max) {
-    const [minText, maxText] = [minSec, maxSec].map((limitSec) =>
-      formatDistanceOffset(limitSec, axis),
-    );
-    return { value: null, error: `Enter ${minText} to ${maxText} ${label}.` };
-  }
+  const limitsSec = [minSec, maxSec];
+  const [min, max] = limitsSec.map((limitSec) => getShownDistance(limitSec, axis));
+  const [minText, maxText] = limitsSec.map((limitSec) => formatDistanceOffset(limitSec, axis));
+  const rangeError = `Enter ${minText} to ${maxText} ${label}.`;
+  const input = parseDecimal(text, axis.format);
+  const { value, error } = checkInputRange(input, { min, max }, rangeError, axis.format);
+  if (value === null) return { value, error };
   const offsetSec = getOffsetSec(axis.content, getTimeAtAmount(axis.distanceCurve, value * factor));
   return { value: value === max ? maxSec : clampValue(offsetSec, minSec, maxSec), error: null };
 }

@@ -1,10 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { RestorePoint } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
-import { formatDecimal } from '@/utils/numberFormat';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import { formatRelativeDateTime } from '../format/dateFormat';
-import { formatCount, joinWithDots } from '../format/textFormat';
+import { formatCount, formatFileSize, joinWithDots } from '../format/textFormat';
 
 const CAUSE_TEXTS: Record<RestorePoint['cause'] | 'combine', { label: string; effect: string }> = {
   edit: {
@@ -43,13 +42,6 @@ interface RestorePointTexts {
   availability: string;
   confirmationTitle: string;
   effect: string;
-}
-
-/** "840 KB" or "1.3 MB", in the decimal units that both systems use for storage. */
-export function formatFileSize(sizeBytes: number, format: DisplayFormat): string {
-  const sizeKb = Math.ceil(sizeBytes / 1000);
-  if (sizeKb < 1000) return `${sizeKb}\u00a0KB`;
-  return `${formatDecimal(sizeKb / 1000, sizeKb < 10_000 ? 1 : 0, format)}\u00a0MB`;
 }
 
 function describeAvailability(

@@ -1,5 +1,5 @@
 import type { DisplayFormat } from '@/types/settings';
-import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
+import { formatDecimal } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { isPoolLength } from '@/workout/model/laps';
 import type { MetricKind } from '@/workout/model/metric';
@@ -10,23 +10,20 @@ import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
+import { formatTimeMeasurement } from '../format/durationFormat';
 import {
   formatMetric,
   formatPaceOrSpeed,
   getPaceOrSpeedLabel,
-  joinMeasurement,
   type Measurement,
 } from '../format/metricFormat';
 import { formatPoolLength } from '../format/poolFormat';
+import { compareMeasurements, type StatChange } from '../format/statChange';
 import { getPartName } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
-import {
-  ABSENT_TEXT,
-  countLaps,
-  diffRecording,
-  type DraftDiff,
-  type StatChange,
-} from './diffRecording';
+import { ABSENT_TEXT, countLaps, diffRecording, type DraftDiff } from './diffRecording';
+
+const ABSENT_MEASUREMENT: Measurement = { value: ABSENT_TEXT, unit: '' };
 
 /** Every workout has the same stats in the same order. An absent one has no measurement. */
 type LabelledStat = [label: string, measurement: Measurement | null];
@@ -46,7 +43,7 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
     ['Date', formatText(formatCalendarDate(startMs, timeZone, format))],
     ['Start', formatText(formatClockTime(startMs, timeZone, format))],
     ['Time zone', formatText(formatTimeZone(startMs, timeZone))],
-    ['Duration', formatText(formatElapsedTime(durationSec))],
+    ['Duration', formatTimeMeasurement(durationSec)],
     ...TOTAL_METRIC_KINDS.flatMap((kind): LabelledStat[] => {
       const total: LabelledStat = [METRIC_APPEARANCE[kind].label, formatValue(kind, totals[kind])];
       if (kind !== 'distance') return [total];
@@ -65,13 +62,8 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
   ];
 }
 
-function compareStat([, before]: LabelledStat, [label, after]: LabelledStat): StatChange[] {
-  const [beforeText, afterText] = [before, after].map((measurement) =>
-    measurement ? joinMeasurement(measurement) : ABSENT_TEXT,
-  );
-  if (beforeText === afterText) return [];
-  const isUnitShared = before !== null && before.unit === after?.unit;
-  return [{ label, before: isUnitShared ? before.value : beforeText, after: afterText }];
+function compareStat([, before]: LabelledStat, [label, after]: LabelledStat): StatChange | null {
+  return compareMeasurements(label, before ?? ABSENT_MEASUREMENT, after ?? ABSENT_MEASUREMENT);
 }
 
 /** Returns what the athlete will see differ between two workouts, and what stays as recorded. */
@@ -82,7 +74,7 @@ export function* diffDraft(
 ): Task<DraftDiff> {
   const statsBefore = yield* listStats(before, format);
   const statsAfter = yield* listStats(after, format);
-  const changes = statsBefore.flatMap((stat, index) => compareStat(stat, statsAfter[index]));
+  const changes = statsBefore.flatMap((stat, index) => compareStat(stat, statsAfter[index]) ?? []);
   if (isEffortEstimated(before) && after.effortScore === before.effortScore) {
     const score = before.effortScore;
     changes.push({

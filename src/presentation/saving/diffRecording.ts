@@ -9,17 +9,12 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import { getSamples, isTotalSample } from '@/workout/series/contentSeries';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import type { StatChange } from '../format/statChange';
 import { formatCount, getPartName } from '../format/textFormat';
 
 export const ABSENT_TEXT = 'none';
 /** Each stretch rounds the times to milliseconds. */
 const TIME_TOLERANCE_MS = 10;
-
-export interface StatChange {
-  label: string;
-  before: string;
-  after: string;
-}
 
 export interface DraftDiff {
   changes: StatChange[];
@@ -114,7 +109,7 @@ function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<Sam
   return keptKinds;
 }
 
-/** Compares what no figure shows: the samples, the route, the pauses and the laps. */
+/** Compares what no stat shows: the samples, the route, the pauses and the laps. */
 export function* diffRecording(
   before: WorkoutContent,
   after: WorkoutContent,

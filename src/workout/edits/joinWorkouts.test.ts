@@ -120,7 +120,7 @@ describe('joinWorkouts', () => {
     expect(joined.series).toEqual({ cadence });
   });
 
-  it('does not mix typed figures into a recording', () => {
+  it('does not mix typed stats into a recording', () => {
     const heartRate = buildInstantSeries('heartRate', [140, 150]);
 
     const joined = joinRuns(

@@ -15,7 +15,7 @@ export function isSeriesKind(kind: string): kind is SeriesMetricKind {
   return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
 }
 
-/** False for an absent series, and for one that was generated from typed figures. */
+/** False for an absent series, and for one that was generated from typed stats. */
 export function isRecordedSeries(
   series: MetricSeries | undefined,
 ): series is MetricSeries & { isManual: false } {

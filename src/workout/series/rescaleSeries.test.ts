@@ -44,11 +44,11 @@ describe('rescaleSeries', () => {
     ['values below the range', [140, 160], 60, 160],
     ['highs and lows in a constant recording', [150, 150], 140, 160],
     ['a flat curve', [140, 160], 160, 160],
-  ])('returns null for figures that need %s', (_name, values, avg, max) => {
+  ])('returns null for stats that need %s', (_name, values, avg, max) => {
     expect(rescaleValues('heartRate', values, avg, max)).toBeNull();
   });
 
-  it('gives the typed figures, in range and in the recorded order', async () => {
+  it('gives the typed stats, in range and in the recorded order', async () => {
     const heartRate = fc.integer({ min: 25, max: 250 });
     const sortedValues = fc
       .uniqueArray(heartRate, { minLength: 10, maxLength: 40 })

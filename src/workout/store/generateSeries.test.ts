@@ -8,7 +8,7 @@ describe('generateSeries', () => {
     ['50 minutes', buildContent()],
     ['5 seconds', buildContent(buildRange(0, 5))],
     ['uneven pauses', buildContent({ pauses: [buildRange(7, 400), buildRange(2950, 2990)] })],
-  ])('has exactly the typed figures over %s', (_name, content) => {
+  ])('has exactly the typed stats over %s', (_name, content) => {
     const series = generateSeries('heartRate', { avg: 150, max: 178 }, content, 'instants');
 
     expect(completeTask(computeSeriesStats(series, content.pauses))).toEqual({

@@ -20,7 +20,7 @@ import {
   formatPeriod,
   formatTotalDistance,
 } from '@/presentation/history/periodTexts';
-import { formatTotalTime, listTotalTimeParts } from '@/presentation/history/totalTime';
+import { formatTotalTime, listTotalTimeParts } from '@/presentation/format/durationFormat';
 
 interface ActivityTotalsSectionProps {
   period: Period;

@@ -10,7 +10,7 @@ import { isGapInPeriod } from '@/history/gaps/findGaps';
 import type { Period } from '@/history/totals/period';
 import { formatCount } from '@/presentation/format/textFormat';
 import type { HistoryOverview } from '@/presentation/history/calendarDays';
-import { listTotalTimeParts } from '@/presentation/history/totalTime';
+import { listTotalTimeParts } from '@/presentation/format/durationFormat';
 import GapLinks from './GapLinks';
 import PeriodChart, { type PeriodBar } from './PeriodChart';
 

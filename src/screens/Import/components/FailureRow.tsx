@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScanFailure } from '@/batchJob/import/scanImport';
 import AppText from '@/components/common/AppText';
 import { SPACE_SCALE } from '@/constants/theme';
-import { describeProblem } from '@/presentation/import/describeProblem';
+import { describeArchiveProblem } from '@/presentation/import/describeProblem';
 
 interface FailureRowProps {
   failure: ScanFailure;
@@ -13,7 +13,7 @@ const FailureRow: React.FC<FailureRowProps> = ({ failure }) => (
   <View accessible style={styles.row}>
     <AppText variant="rowTitle">{failure.fileName}</AppText>
     <AppText variant="small" color="body">
-      {describeProblem(failure.problem)}
+      {describeArchiveProblem(failure.problem)}
     </AppText>
   </View>
 );

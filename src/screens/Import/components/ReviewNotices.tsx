@@ -5,7 +5,7 @@ import LimitedHistoryNotice from '@/components/LimitedHistoryNotice';
 import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { BATCH_IN_PROGRESS_TEXT } from '@/presentation/batch/batchTexts';
-import { describeProblem } from '@/presentation/import/describeProblem';
+import { describeArchiveProblem } from '@/presentation/import/describeProblem';
 import { useMayHideWorkouts } from '../hooks/useMayHideWorkouts';
 
 interface ReviewNoticesProps {
@@ -23,7 +23,7 @@ const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, hasUncheckedWor
       {isBatchInProgress && <Notice message={BATCH_IN_PROGRESS_TEXT} />}
       {indexFailure && (
         <Notice
-          message={`Names and manual entries are missing, because ${indexFailure.fileName} couldn’t be read. ${describeProblem(indexFailure.problem)}`}
+          message={`Names and manual entries are missing, because ${indexFailure.fileName} couldn’t be read. ${describeArchiveProblem(indexFailure.problem)}`}
         />
       )}
       {mayHideWorkouts && (

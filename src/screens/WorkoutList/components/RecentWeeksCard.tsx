@@ -17,7 +17,7 @@ import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/history/totals/recentWeeks'
 import { useNowMs } from '@/hooks/useNowMs';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { buildSportChart } from '@/presentation/history/sportChart';
-import { formatTotalTime, listTotalTimeParts } from '@/presentation/history/totalTime';
+import { formatTotalTime, listTotalTimeParts } from '@/presentation/format/durationFormat';
 import CheckNotice from './CheckNotice';
 
 const CHART_HEIGHT = 64;

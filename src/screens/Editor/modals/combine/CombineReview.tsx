@@ -8,7 +8,7 @@ import { describeUnusableKinds } from '@/presentation/editor/describeTrack';
 import {
   COMBINE_ERROR_TEXTS,
   describeOverlay,
-  nameRecordings,
+  getRecordingNames,
 } from '@/presentation/repair/describeCombine';
 import { getCombineError } from '@/workout/edits/combine/alignRecordings';
 import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
@@ -57,7 +57,7 @@ const CombineReview: React.FC<CombineReviewProps> = ({
   const preview = useCombinePreview(analysis, offsetMs, sources);
   const combineError = getCombineError(content, recording, offsetMs);
   const canApply = analysis?.activityType === activityType && isOffsetValid && !combineError;
-  const names = nameRecordings(
+  const names = getRecordingNames(
     [content.device?.model, originals.at(0)?.summary.sourceName],
     [recording.device?.model, sourceName],
   );

@@ -3,7 +3,7 @@ import ChangeRow from '@/components/common/ChangeRow';
 import RowGroup from '@/components/common/RowGroup';
 import Skeleton from '@/components/common/Skeleton';
 import { CORNER_RADII } from '@/constants/theme';
-import type { StatChange } from '@/presentation/repair/repairStats';
+import type { StatChange } from '@/presentation/format/statChange';
 
 interface ChangeListProps {
   /** Null while they are being computed. */

@@ -6,14 +6,14 @@ import MetricTile from '@/components/MetricTile';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { ImportedTrack } from '@/formats/track';
-import { describeRecovery } from '@/presentation/files/trackFileTexts';
+import { describeRecoverableTracks } from '@/presentation/files/trackFileTexts';
 
 interface RecoveryCardProps {
   tracks: readonly ImportedTrack[];
 }
 
 const RecoveryCard: React.FC<RecoveryCardProps> = ({ tracks }) => {
-  const { heading, stats } = describeRecovery(tracks, useDisplayFormat());
+  const { heading, stats } = describeRecoverableTracks(tracks, useDisplayFormat());
   return (
     <Card style={styles.card}>
       <AppText variant="action">{heading}</AppText>

@@ -1,5 +1,5 @@
 import { METRIC_FORMAT } from '@test/builders/formats';
-import { formatTotalTime } from './totalTime';
+import { formatHoursAndMinutes, formatTotalTime } from './durationFormat';
 
 describe('formatTotalTime', () => {
   it.each([
@@ -9,5 +9,15 @@ describe('formatTotalTime', () => {
     [4_336_800, '1,205 h'],
   ])('formats %d seconds as "%s"', (durationSec, expectedText) => {
     expect(formatTotalTime(durationSec, METRIC_FORMAT)).toBe(expectedText);
+  });
+});
+
+describe('formatHoursAndMinutes', () => {
+  it.each([
+    [2700, '45 min'],
+    [7190, '2 h'],
+    [28_080, '7 h 48 min'],
+  ])('formats %d seconds as %s', (durationSec, expectedText) => {
+    expect(formatHoursAndMinutes(durationSec)).toBe(expectedText);
   });
 });
