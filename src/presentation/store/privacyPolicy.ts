@@ -17,7 +17,7 @@ export const PRIVACY_POLICY = [
     topic: 'saving',
     title: 'What it saves',
     paragraphs: [
-      'It writes the same types to Apple Health or Health Connect when you save or restore a workout. It can delete only what it wrote.',
+      'It writes the same types to Apple Health or Health Connect when you save, import or restore a workout. Health Connect also gets that workout’s name and notes. Other apps that you allow there can read what it saved. It can delete only what it wrote.',
     ],
   },
   {
@@ -26,14 +26,14 @@ export const PRIVACY_POLICY = [
     paragraphs: [
       `When you replace or delete a workout, it keeps a safety copy until ${RESTORE_DAY_COUNT} days after the original is gone. These copies are left out of your phone’s backups.`,
       'While it imports, changes or backs up many workouts, it keeps the files that you chose or that it makes, and a list of the workouts. They are erased by the time you tap Done, and are left out of your phone’s backups too.',
-      'It also keeps your settings, the names and notes of your workouts, and the times of those you fixed or dismissed. Other apps can’t read any of this.',
+      'It also keeps your settings, the names and notes of your workouts, and the times of those you fixed or dismissed. Other apps can’t read Lapwright’s own storage.',
     ],
   },
   {
     topic: 'sharing',
     title: 'What leaves your phone',
     paragraphs: [
-      'Only what you export or share, and only to where you send it. Your notes are only ever in a backup that you make. Your data is never sold, used for advertising or passed to anyone else.',
+      'Only what you export or share, and only to where you send it. Of these files, only a backup has your notes. Your data is never sold, used for advertising or passed to anyone else.',
       'Maps come from Apple or Google, who can see which area a map shows. They don’t receive your route.',
     ],
   },
