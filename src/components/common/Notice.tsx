@@ -8,6 +8,7 @@ import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -28,7 +29,8 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
   const { colors } = useTheme();
   const { fill, border, text } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
-  const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const isStacked = useIsLargeText() || (isNarrow && action !== undefined);
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
