@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { completeTask, skipYield } from '@/utils/task';
 import type { HealthPlatform, HealthStore, WorkoutQuery } from '@/workout/store/healthStore';
 import {
@@ -8,7 +7,8 @@ import {
   type HealthStoreErrorCode,
 } from '@/workout/store/healthStoreError';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readStoredRecord';
+import { writeWorkoutContent } from '../writeWorkoutContent';
 import { CHECK_START_MS } from './checkWorkouts';
 import { CONTRACT_SCENARIOS } from './contractScenarios';
 import { findDifference } from './findDifference';

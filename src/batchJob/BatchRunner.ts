@@ -1,4 +1,5 @@
 import { createPromiseQueue } from '@/utils/promiseQueue';
+import { Subscribable } from '@/utils/Subscribable';
 import { runTask } from '@/utils/task';
 import {
   createBatch,
@@ -22,10 +23,9 @@ export class BatchInProgressError extends Error {
 }
 
 /** Runs one batch at a time. Like the `SaveJobRunner`, it outlives any React root. */
-export class BatchRunner {
+export class BatchRunner extends Subscribable {
   private readonly queue: BatchQueue;
   private readonly directories: BatchDirectories;
-  private readonly listeners = new Set<() => void>();
   /** Orders the runs and the changes of the stored batch. */
   private readonly enqueue = createPromiseQueue();
   private state: BatchState | null = null;
@@ -34,6 +34,7 @@ export class BatchRunner {
   private isSuspended = false;
 
   constructor(private readonly services: BatchServices) {
+    super();
     this.queue = new BatchQueue(services);
     this.directories = new BatchDirectories(services, this.getState);
   }
@@ -41,11 +42,6 @@ export class BatchRunner {
   readonly getState = (): BatchState | null => this.state;
 
   readonly isInProgress = (): boolean => this.state !== null && !hasEnded(this.state);
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Returns the id of a future batch, so that files can be kept at `<batchId>/<fileName>` for it. */
   reserveBatchId(): string {
@@ -184,6 +180,6 @@ export class BatchRunner {
 
   private setState(state: BatchState | null): void {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.notifyListeners();
   }
 }

@@ -1,12 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import React, { useCallback, useState } from 'react';
-import AppText from './common/AppText';
-import ListRow from './common/ListRow';
-import RowGroup from './common/RowGroup';
-import SearchField from './common/SearchField';
-import Sheet from './common/Sheet';
-import StateMessage from './common/StateMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useTaskResult } from '@/hooks/useTaskResult';
@@ -16,7 +10,14 @@ import {
   formatTimeZone,
 } from '@/presentation/format/dateFormat';
 import type { TimeZoneId } from '@/types/time';
-import { getDeviceTimeZone, searchTimeZones } from '@/utils/searchTimeZones';
+import { searchTimeZones } from '@/utils/searchTimeZones';
+import { getDeviceTimeZone } from '@/utils/timeZone';
+import AppText from './common/AppText';
+import ListRow from './common/ListRow';
+import RowGroup from './common/RowGroup';
+import SearchField from './common/SearchField';
+import Sheet from './common/Sheet';
+import StateMessage from './common/StateMessage';
 
 interface TimeZoneSheetProps {
   startMs: number;

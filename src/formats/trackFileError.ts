@@ -43,16 +43,17 @@ interface TrackFileErrorOptions extends ErrorOptions {
 export class TrackFileError extends Error {
   override readonly name = 'TrackFileError';
   readonly code: TrackFileErrorCode;
-  readonly reason: TrackFileErrorReason;
   /** The workouts in the complete points of a damaged file. */
   readonly recoverableTracks: ImportedTrack[];
 
-  constructor(reason: TrackFileErrorReason, options: TrackFileErrorOptions = {}) {
+  constructor(
+    readonly reason: TrackFileErrorReason,
+    options: TrackFileErrorOptions = {},
+  ) {
     super(`track file was rejected with reason "${reason}"`, options);
     const isOverLimit =
       reason === 'fileSize' || reason === 'unpackedSize' || reason in COUNT_LIMITS;
     this.code = isOverLimit ? 'fileTooLarge' : 'noUsableTrack';
-    this.reason = reason;
     this.recoverableTracks = options.recoverableTracks ?? [];
   }
 }

@@ -12,12 +12,14 @@ interface SaveJobErrorOptions extends ErrorOptions {
  */
 export class SaveJobError extends Error {
   override readonly name = 'SaveJobError';
-  readonly code: SaveErrorCode;
   readonly parts: SaveError['errorParts'];
 
-  constructor(code: SaveErrorCode, message: string, options: SaveJobErrorOptions = {}) {
+  constructor(
+    readonly code: SaveErrorCode,
+    message: string,
+    options: SaveJobErrorOptions = {},
+  ) {
     super(message, options);
-    this.code = code;
     this.parts = options.parts ?? [];
   }
 }

@@ -1,4 +1,5 @@
 import { createPromiseQueue } from '@/utils/promiseQueue';
+import { Subscribable } from '@/utils/Subscribable';
 import { listBatchRestorePoints } from './batchRestorePoints';
 import { applySettlement } from './jobResults';
 import { listAllVersions } from './journal/journalEntry';
@@ -39,9 +40,8 @@ export interface RunnerState {
  * Holds the job lock. Everything that changes the journal goes through it, so a JavaScript runtime
  * has only one, which outlives any React root.
  */
-export class SaveJobRunner {
+export class SaveJobRunner extends Subscribable {
   private readonly runWithLock = createPromiseQueue();
-  private readonly listeners = new Set<() => void>();
   private state: RunnerState = {
     activeJob: null,
     isJobShown: false,
@@ -51,14 +51,11 @@ export class SaveJobRunner {
   /** The result of `activeJob`, which a recovery can change while a Retry waits for the lock. */
   private lastResult: SaveResult | null = null;
 
-  constructor(private readonly services: SaveServices) {}
+  constructor(private readonly services: SaveServices) {
+    super();
+  }
 
   readonly getState = (): RunnerState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Runs `request` as the active job. Does nothing while that is running. */
   async startJob(request: SaveRequest): Promise<void> {
@@ -186,6 +183,6 @@ export class SaveJobRunner {
 
   private updateState(changes: Partial<RunnerState>): void {
     this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.notifyListeners();
   }
 }

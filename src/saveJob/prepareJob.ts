@@ -1,6 +1,7 @@
 import { createStorageErrorHandler } from '@/utils/storageError';
 import { runTask } from '@/utils/task';
 import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
+import { listParts } from '@/workout/model/workoutParts';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
 import { checkWriteAccess, requireWriteAccess } from './checkAccess';
@@ -11,7 +12,7 @@ import type { SavePlan } from './planRestore';
 import type { SaveRequest } from './saveJob';
 import type { SaveServices } from './saveServices';
 import { getSnapshotName, writeSnapshot } from './snapshots';
-import { countParts, listParts } from './verifyWorkout';
+import { countParts } from './verifyWorkout';
 import { createWorkoutRef } from './workoutRef';
 
 /** A job that has passed its checks and has changed nothing yet. Its `outputs` are normalized. */

@@ -1,23 +1,16 @@
-import { forEachInBatches } from '@/utils/batches';
-import { runTask, type Task } from '@/utils/task';
+import { runTask } from '@/utils/task';
 import { METRIC_KINDS } from '@/workout/model/metrics';
-import type {
-  WorkoutContent,
-  WorkoutPart,
-  WorkoutRecord,
-  WorkoutSummary,
-} from '@/workout/model/workout';
-import { measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
-import { isSameTotal } from '@/workout/series/isSameTotal';
+import type { WorkoutPart, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import { listParts } from '@/workout/model/workoutParts';
 import { readStoredRecords } from '@/workout/store/groupCalls';
 import { getStoreErrorCode } from '@/workout/store/healthStoreError';
 import { interpretRecord } from '@/workout/store/interpretRecord';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import { checkWriteAccess, requireAccess } from './checkAccess';
+import { findDifferences } from './findDifferences';
 import { isOwnWorkout } from './ownWorkouts';
 import { SaveJobError } from './SaveJobError';
 import type { JournalServices } from './saveServices';
-import { listParts } from './verifyWorkout';
 import { getWorkoutKey } from './workoutRef';
 
 /** Returns the parts that this app wrote, or all that it can have written if that is not known. */
@@ -73,39 +66,6 @@ export async function readOriginals(
     assertReadable(record, ownWorkouts.find(({ id }) => id === record.summary.id)?.parts ?? []);
   }
   return records;
-}
-
-/** A sum does not depend on the order in which the store returns simultaneous samples. */
-function* sumValues({ route, series }: WorkoutContent, part: WorkoutPart): Task<number> {
-  let sum = 0;
-  if (part === 'route') {
-    yield* forEachInBatches(route, ({ lat, lon }) => (sum += Math.abs(lat) + Math.abs(lon)));
-  } else if (part !== 'effortScore') {
-    yield* forEachInBatches(series[part]?.samples ?? [], ({ value }) => (sum += Math.abs(value)));
-  }
-  return sum;
-}
-
-/** Returns the names of the parts and attributes in which the two differ. */
-function* findDifferences(expected: WorkoutContent, actual: WorkoutContent): Task<string[]> {
-  const differences: string[] = (
-    ['activityType', 'startMs', 'endMs', 'timeZone', 'pauses', 'summaryStats'] as const
-  ).filter((name) => JSON.stringify(expected[name]) !== JSON.stringify(actual[name]));
-  if (expected.laps.length !== actual.laps.length) differences.push('laps');
-
-  for (const part of WORKOUT_PARTS) {
-    const expectedSize = measureWorkoutPart(expected, part);
-    const { itemCount, total } = measureWorkoutPart(actual, part);
-    if (itemCount !== expectedSize.itemCount) {
-      differences.push(`${part} count: expected ${expectedSize.itemCount}, actual ${itemCount}`);
-    } else if (
-      !isSameTotal(Math.abs(total), Math.abs(expectedSize.total)) ||
-      !isSameTotal(yield* sumValues(expected, part), yield* sumValues(actual, part))
-    ) {
-      differences.push(part);
-    }
-  }
-  return differences;
 }
 
 /** Reads `original` again, and rejects unless it is still what the outputs were made from. */

@@ -18,7 +18,7 @@ import { createInitialProgress } from './saveProgress';
 import type { SaveServices } from './saveServices';
 import { keepBothVersions, removeOriginals, settleJob, type Settlement } from './settleJob';
 import { verifyWorkout } from './verifyWorkout';
-import { writeWorkoutGroup } from './writeWorkoutContent';
+import { writeWorkoutGroup } from './writeWorkoutGroup';
 
 /** A read-back that fails with one of these says nothing about what was written. */
 const POSTPONING_CODES: readonly SaveErrorCode[] = [

@@ -2,18 +2,18 @@ import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
-import {
-  SAMPLED_METRIC_KINDS,
-  SERIES_METRIC_KINDS,
-  TOTAL_METRIC_KINDS,
-} from '@/workout/model/metrics';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
+import {
+  DEVICE_SCHEMA,
+  PASSTHROUGH_SCHEMA,
+  SUMMARY_STATS_SCHEMA,
+  TIME_RANGE_SCHEMA,
+  TOTALS_SCHEMA,
+} from '@/workout/model/schemas';
 import type { WorkoutAttributes } from '@/workout/model/workout';
-
-const TIME_RANGE_SCHEMA = z.object({ startMs: z.number(), endMs: z.number() });
 const NULLABLE_NUMBER = z.number().nullable();
 const NULLABLE_STRING = z.string().nullable();
-const PASSTHROUGH_SCHEMA = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
 
 /** A field with a default is absent in version 1. */
 const LAP_SCHEMA = TIME_RANGE_SCHEMA.extend({
@@ -39,7 +39,7 @@ function movePassthroughFields(attributes: WorkoutAttributes): WorkoutAttributes
 const ATTRIBUTES_SCHEMA = TIME_RANGE_SCHEMA.extend({
   activityType: z.enum(ACTIVITY_TYPES),
   timeZone: NULLABLE_STRING,
-  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
+  totals: TOTALS_SCHEMA,
   effortScore: NULLABLE_NUMBER,
   estimatedEffortScore: z.number().optional(),
   pauses: z.array(TIME_RANGE_SCHEMA),
@@ -47,9 +47,7 @@ const ATTRIBUTES_SCHEMA = TIME_RANGE_SCHEMA.extend({
   poolLengthM: NULLABLE_NUMBER.default(null),
   title: NULLABLE_STRING.default(null),
   notes: NULLABLE_STRING.default(null),
-  device: z
-    .object({ name: NULLABLE_STRING, model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
-    .nullable(),
+  device: DEVICE_SCHEMA.nullable(),
   passthrough: PASSTHROUGH_SCHEMA,
 });
 
@@ -69,12 +67,7 @@ export const SNAPSHOT_HEADER_SCHEMA = z.object({
       sampleCount: z.int().positive(),
     }),
   ),
-  summaryStats: z
-    .partialRecord(
-      z.enum(SERIES_METRIC_KINDS),
-      z.object({ avg: NULLABLE_NUMBER, max: NULLABLE_NUMBER }),
-    )
-    .default({}),
+  summaryStats: SUMMARY_STATS_SCHEMA.default({}),
   pointCount: z.int().nonnegative(),
 });
 

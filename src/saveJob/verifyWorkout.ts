@@ -1,5 +1,5 @@
 import type { WorkoutContent, WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
-import { hasWorkoutPart, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
+import { listParts, measureWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
@@ -9,12 +9,6 @@ import { SaveJobError } from './SaveJobError';
 
 /** `unreadable`: nothing is known to be missing, but the store does not show every part. */
 export type Completeness = 'whole' | 'partial' | 'unreadable';
-
-export function listParts(content: WorkoutContent): WorkoutPart[] {
-  return WORKOUT_PARTS.filter(
-    (part) => hasWorkoutPart(content, part) || part in content.summaryStats,
-  );
-}
 
 export function countParts(content: WorkoutContent): PartCounts {
   return Object.fromEntries(

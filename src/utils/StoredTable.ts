@@ -5,6 +5,7 @@ import { appendToGroup } from './collections';
 import { createPromiseQueue } from './promiseQueue';
 import { createStorageErrorHandler } from './storageError';
 import { parseStoredJson } from './storedJson';
+import { Subscribable } from './Subscribable';
 
 const ROWS_PER_PAGE = 20;
 
@@ -36,12 +37,11 @@ interface Page<Value> {
  * per line, so a write costs one page whatever the row count. One key per row would not do that:
  * on iOS, AsyncStorage rewrites one file with all small values on each write.
  */
-export class StoredTable<Value> {
+export class StoredTable<Value> extends Subscribable {
   private readonly valuesByKey = new Map<string, Value>();
   private readonly pagesByKey = new Map<string, Page<Value>>();
   private readonly keysByIndexKey = new Map<string, string[]>();
   private readonly pagesWithSpace = new Set<Page<Value>>();
-  private readonly listeners = new Set<() => void>();
   private readonly enqueue = createPromiseQueue();
   private pageCount = 0;
   private isLoaded = false;
@@ -52,7 +52,9 @@ export class StoredTable<Value> {
   constructor(
     private readonly services: TableServices,
     private readonly definition: TableDefinition<Value>,
-  ) {}
+  ) {
+    super();
+  }
 
   /** Must have resolved before a synchronous method sees the stored rows. */
   async loadRows(): Promise<void> {
@@ -76,11 +78,6 @@ export class StoredTable<Value> {
   listValues(): Value[] {
     return Array.from(this.valuesByKey.values());
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Rejects with a `StorageError`, and then leaves the row as it was. */
   setValue(key: string, value: Value): Promise<void> {
@@ -188,8 +185,8 @@ export class StoredTable<Value> {
     }
   }
 
-  private notifyListeners(): void {
+  protected override notifyListeners(): void {
     this.cachedRows = null;
-    this.listeners.forEach((listener) => listener());
+    super.notifyListeners();
   }
 }

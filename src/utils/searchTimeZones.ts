@@ -50,7 +50,3 @@ export function* searchTimeZones(
   }
   return results;
 }
-
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}

@@ -1,6 +1,8 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { UTCDate } from '@date-fns/utc';
 import type { TimeZoneId } from '@/types/time';
+
+export const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 
 const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])(\d\d):?(\d\d)$/;
 
@@ -77,4 +79,8 @@ export function formatUtcOffset(offsetMs: number): string {
 /** Returns a date whose getters and date-fns functions work in `timeZone`. */
 export function toWallClockDate(timeMs: number, timeZone: TimeZoneId): Date {
   return new UTCDate(toWallClockMs(timeMs, timeZone));
+}
+
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }

@@ -8,7 +8,7 @@ import type { SaveServices, StoreServices } from '@/saveJob/saveServices';
 import { skipYield } from '@/utils/task';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readStoredRecord';
 import { InMemoryHealthStore, type WorkoutSource } from '@dev/fakes/InMemoryHealthStore';
 import { createMemorySnapshotFiles, createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { saveContent } from '../nativeFakes/saveContent';

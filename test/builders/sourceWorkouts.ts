@@ -1,5 +1,4 @@
 import type { ImportedTrack } from '@/formats/track';
-import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { completeTask, skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
@@ -8,6 +7,7 @@ import { InMemoryHealthStore, type WorkoutSeed } from '@dev/fakes/InMemoryHealth
 import { planRun, planSwim } from '@dev/sampleData/planTemplates';
 import { createSourceSeed, type SourceStyle } from '@dev/sampleData/sourceStyles';
 import type { WorkoutPlan } from '@dev/sampleData/workoutPlan';
+import { writeWorkoutContent } from '@dev/writeWorkoutContent';
 import { IOS_CAPABILITIES } from './capabilities';
 import { START_MS } from './workouts';
 

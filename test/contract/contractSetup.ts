@@ -1,7 +1,7 @@
 import { skipYield } from '@/utils/task';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readStoredRecord';
 import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
 import { STORE_HARNESSES } from '../nativeFakes/storeHarnesses';
 

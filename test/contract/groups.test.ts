@@ -1,4 +1,4 @@
-import { writeWorkoutGroup } from '@/saveJob/writeWorkoutContent';
+import { writeWorkoutGroup } from '@/saveJob/writeWorkoutGroup';
 import { completeTask, skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { deleteWorkouts, readStoredRecords } from '@/workout/store/groupCalls';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { completeTask } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
+import { writeWorkoutContent } from '@dev/writeWorkoutContent';
 
 interface SavedContent {
   id: string;

@@ -1,6 +1,7 @@
 import type { WorkoutChanges } from '@/saveJob/saveJob';
 import type { YieldControl } from '@/types/time';
 import { createPromiseQueue } from '@/utils/promiseQueue';
+import { Subscribable } from '@/utils/Subscribable';
 import { runTask, type Task } from '@/utils/task';
 import type { SeriesMetricKind } from '@/workout/model/metric';
 import type { WorkoutRecord } from '@/workout/model/workout';
@@ -56,14 +57,14 @@ export interface ControllerContext extends FormContext {
 }
 
 /** Holds the editor's state, and runs its asynchronous changes one at a time, in call order. */
-export class DraftController {
+export class DraftController extends Subscribable {
   readonly context: ControllerContext;
-  private readonly listeners = new Set<() => void>();
   private readonly runInQueue = createPromiseQueue();
   private state: EditorState;
   private busyTimeoutId?: ReturnType<typeof setTimeout>;
 
   constructor(draft: DraftWorkout, context: ControllerContext) {
+    super();
     this.context = context;
     this.state = {
       ...createForm(draft, context.capabilities),
@@ -73,11 +74,6 @@ export class DraftController {
   }
 
   readonly getState = (): EditorState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   findInvalidField(): FieldId | null {
     return findFirstInvalidField(
@@ -174,7 +170,7 @@ export class DraftController {
 
   private setState(changes: Partial<EditorState>): void {
     this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.notifyListeners();
   }
 
   private startBusyTimer(): void {

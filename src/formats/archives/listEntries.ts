@@ -29,7 +29,7 @@ function isListed(path: string): boolean {
   return LISTED_EXTENSIONS.includes(extension) && !path.includes('/._');
 }
 
-export function isNestedZip({ path }: ArchiveEntry): boolean {
+function isNestedZip({ path }: ArchiveEntry): boolean {
   return path.slice(-4).toLowerCase() === '.zip';
 }
 
@@ -56,7 +56,9 @@ export class ZipLister {
       onEntry({ path, location: { fileName, zipEntry }, packedBytes: zipEntry.packedBytes });
     };
     const file = await this.reader.openFile(fileName);
-    const isWhole = await readDirectory(file, addEntry, this.reader.yieldControl).finally(file.close);
+    const isWhole = await readDirectory(file, addEntry, this.reader.yieldControl).finally(
+      file.close,
+    );
     if (!isWhole) throw new ArchiveError('damagedDirectory');
   }
 }

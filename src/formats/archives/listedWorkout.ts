@@ -4,12 +4,14 @@ import { locatePauses } from '@/workout/detectors/locatePauses';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
-import { MAX_DURATION_MS, METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import type { SummaryStatsByKind } from '@/workout/model/metric';
+import { MAX_DURATION_MS, METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import { TOTALS_SCHEMA } from '@/workout/model/schemas';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { canGenerateSeries } from '@/workout/store/generateSeries';
 import { findActivityType } from '../activityNames';
+import { selectValidTotals } from '../selectValidTotals';
 import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
 
 const MAX_TITLE_LENGTH = 200;
@@ -31,7 +33,7 @@ export const LISTED_WORKOUT_SCHEMA = z.object({
   timeZone: z.string().nullable(),
   title: z.string().nullable(),
   notes: z.string().nullable(),
-  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
+  totals: TOTALS_SCHEMA,
   heartRate: z.object({ avg: z.number(), max: z.number().nullable() }).nullable(),
 });
 
@@ -61,13 +63,9 @@ function cleanText(text: string | null, maxLength: number): string | null {
   );
 }
 
-/** Returns `row` without the values that are NaN or impossible. Exports write 0 for a missing total. */
+/** Returns `row` without the values that are NaN or impossible. */
 export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
-  const totals: TotalsByKind = {};
-  for (const kind of TOTAL_METRIC_KINDS) {
-    const total = row.totals[kind] ?? 0;
-    if (total > 0 && total <= METRIC_DEFINITIONS[kind].max) totals[kind] = total;
-  }
+  const totals = selectValidTotals(row.totals);
   const startMs = Math.round(row.startMs ?? NaN);
   return {
     ...row,

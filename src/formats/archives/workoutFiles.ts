@@ -3,7 +3,7 @@ import { filterInBatches } from '@/utils/batches';
 import { runTask, type Task } from '@/utils/task';
 import { FitDecoder } from '../fit/FitDecoder';
 import { createValuesReader } from '../fit/fitFields';
-import { FIT_PROFILE } from '../fit/fitProfile';
+import { ACTIVITY_FILE_TYPE, FIT_PROFILE } from '../fit/fitProfile';
 import { gunzipBlocks } from '../gunzipBlocks';
 import { readTrackFile } from '../readTrackFile';
 import type { ImportedTrack } from '../track';
@@ -20,8 +20,6 @@ import { getArchiveProblem, type ArchiveProblem } from './archiveError';
 import type { ArchiveKind, ScanResult } from './archiveKind';
 import { readHead, type ArchiveReader } from './ArchiveReader';
 import { createListedTrack, LISTED_WORKOUT_SCHEMA, type ListedWorkout } from './listedWorkout';
-
-const FIT_ACTIVITY_TYPE = 4;
 
 export const FILE_SOURCE_SCHEMA = z.object({
   type: z.literal('file'),
@@ -78,7 +76,7 @@ async function isOtherFitFile(entry: ArchiveEntry, reader: ArchiveReader): Promi
     },
   });
   decoder.write(head);
-  return (fileType ?? FIT_ACTIVITY_TYPE) !== FIT_ACTIVITY_TYPE;
+  return (fileType ?? ACTIVITY_FILE_TYPE) !== ACTIVITY_FILE_TYPE;
 }
 
 export function* createFileTrack(track: ImportedTrack, { row }: FileSource): Task<ImportedTrack> {

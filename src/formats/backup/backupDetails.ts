@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseStoredJson } from '@/utils/storedJson';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { EXPORTED_DEVICE_SCHEMA, PASSTHROUGH_SCHEMA, TOTALS_SCHEMA } from '@/workout/model/schemas';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthPlatform } from '@/workout/store/healthStore';
 import type { ImportedTrack } from '../track';
@@ -9,19 +9,14 @@ import type { ImportedTrack } from '../track';
 /** The details have the name of their track file, with this extension. */
 export const DETAILS_EXTENSION = 'lapwright.json';
 
-const PASSTHROUGH_SCHEMA = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
-const NULLABLE_STRING = z.string().nullable();
-
 const DETAILS_SCHEMA = z.object({
   format: z.literal('lapwright-workout'),
   version: z.literal(1),
   /** The store whose adapter knows the passthrough fields. */
   platform: z.enum(['healthKit', 'healthConnect']),
-  notes: NULLABLE_STRING,
-  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), z.number()),
-  device: z
-    .object({ name: z.null(), model: NULLABLE_STRING, manufacturer: NULLABLE_STRING })
-    .nullable(),
+  notes: z.string().nullable(),
+  totals: TOTALS_SCHEMA,
+  device: EXPORTED_DEVICE_SCHEMA.nullable(),
   passthrough: PASSTHROUGH_SCHEMA,
   /** By the index of the lap. */
   lapPassthrough: z.record(z.string(), PASSTHROUGH_SCHEMA),

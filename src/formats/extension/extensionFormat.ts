@@ -3,11 +3,8 @@
 import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
-import {
-  SAMPLED_METRIC_KINDS,
-  SERIES_METRIC_KINDS,
-  TOTAL_METRIC_KINDS,
-} from '@/workout/model/metrics';
+import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { EXPORTED_DEVICE_SCHEMA, SUMMARY_STATS_SCHEMA } from '@/workout/model/schemas';
 import type { Points } from '../points';
 
 /** How an export names the app that wrote it. */
@@ -25,8 +22,8 @@ export const POSITION_FIELDS = ['lat', 'lon'] as const;
  */
 export const SAMPLE_ITEM_COUNT = 3;
 
-const amountSchema = z.number().nonnegative();
-const optionalText = z.string().nullable();
+const AMOUNT_SCHEMA = z.number().nonnegative();
+const NULLABLE_STRING = z.string().nullable();
 
 /** An item of the list "pauses". */
 export const RANGE_SCHEMA = z.object({ startMs: z.int(), endMs: z.int() });
@@ -34,8 +31,8 @@ export const RANGE_SCHEMA = z.object({ startMs: z.int(), endMs: z.int() });
 /** An item of the list "laps". */
 export const LAP_SCHEMA = RANGE_SCHEMA.extend({
   kind: z.enum(LAP_KINDS),
-  distanceM: amountSchema.nullable(),
-  energyKcal: amountSchema.nullable(),
+  distanceM: AMOUNT_SCHEMA.nullable(),
+  energyKcal: AMOUNT_SCHEMA.nullable(),
   stroke: z.enum(SWIM_STROKES).nullable(),
 });
 
@@ -43,17 +40,14 @@ export const LAP_SCHEMA = RANGE_SCHEMA.extend({
 export const WORKOUT_SCHEMA = RANGE_SCHEMA.extend({
   activityType: z.enum(ACTIVITY_TYPES),
   timing: z.enum(['real', 'relative', 'absent']),
-  timeZone: optionalText,
-  title: optionalText,
-  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), amountSchema),
-  summaryStats: z.partialRecord(
-    z.enum(SERIES_METRIC_KINDS),
-    z.object({ avg: z.number().nullable(), max: z.number().nullable() }),
-  ),
-  effortScore: amountSchema.optional(),
-  estimatedEffortScore: amountSchema.optional(),
-  poolLengthM: amountSchema.nullable(),
-  device: z.object({ name: z.null(), model: optionalText, manufacturer: optionalText }).nullable(),
+  timeZone: NULLABLE_STRING,
+  title: NULLABLE_STRING,
+  totals: z.partialRecord(z.enum(TOTAL_METRIC_KINDS), AMOUNT_SCHEMA),
+  summaryStats: SUMMARY_STATS_SCHEMA,
+  effortScore: AMOUNT_SCHEMA.optional(),
+  estimatedEffortScore: AMOUNT_SCHEMA.optional(),
+  poolLengthM: AMOUNT_SCHEMA.nullable(),
+  device: EXPORTED_DEVICE_SCHEMA.nullable(),
   manualKinds: z.array(z.enum(SAMPLED_METRIC_KINDS)),
   pointSignature: z.string(),
 });

@@ -2,16 +2,13 @@ import { concatBytes } from '@/utils/fileChunks';
 import { assertCount } from '../trackFileError';
 import { measureDefinition, parseDefinition, type FitDefinition } from './fitDefinition';
 import { findNumberField, readNumber, type NumberField } from './fitFields';
-import { FIT_PROFILE } from './fitProfile';
+import { CHECKSUM_SIZE, DATA_SIZE_OFFSET, DEFINITION_FLAG, FIT_PROFILE } from './fitProfile';
 
 const MIN_HEADER_SIZE = 12;
-const DATA_SIZE_OFFSET = 4;
 const SIGNATURE_OFFSET = 8;
-const CHECKSUM_SIZE = 2;
 const MAX_CACHED_DEFINITION_COUNT = 500;
 
 const COMPRESSED_FLAG = 0x80;
-const DEFINITION_FLAG = 0x40;
 /** Never set in the header of a data message. */
 const RESERVED_FLAG = 0x20;
 const LOCAL_NUMBER_MASK = 0x0f;
@@ -42,7 +39,6 @@ export function hasFitSignature(bytes: Uint8Array): boolean {
  * the first damaged message. Checksums are not verified, because an unfinished file has none.
  */
 export class FitDecoder {
-  private readonly listener: FitListener;
   private pendingBytes: Uint8Array = new Uint8Array(0);
   private localMessages: (LocalMessage | undefined)[] = [];
   /** Suunto repeats a definition before nearly every message. */
@@ -54,9 +50,7 @@ export class FitDecoder {
   private isFirstFile = true;
   private isStopped = false;
 
-  constructor(listener: FitListener) {
-    this.listener = listener;
-  }
+  constructor(private readonly listener: FitListener) {}
 
   write(block: Uint8Array): void {
     if (this.isStopped) return;

@@ -2,12 +2,16 @@ import { FitEncoder, type FitEncoderField } from 'fit-file-parser/encoder';
 import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { findNumberType } from './fitFields';
-import type { FitFieldSpec, FitMessageSpec, FitValues } from './fitProfile';
+import {
+  CHECKSUM_SIZE,
+  DATA_SIZE_OFFSET,
+  DEFINITION_FLAG,
+  type FitFieldSpec,
+  type FitMessageSpec,
+  type FitValues,
+} from './fitProfile';
 
 const HEADER_SIZE = 14;
-const DATA_SIZE_OFFSET = 4;
-const CHECKSUM_SIZE = 2;
-const DEFINITION_FLAG = 0x40;
 const CHUNK_SIZE = 256 * 1024;
 
 const CHECKSUM_TABLE = Uint16Array.from({ length: 256 }, (_, byte) =>

@@ -6,6 +6,13 @@ const { Byte, Enum, Sint32, String: Text, Uint8, Uint16, Uint32, Uint32z } = Fit
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 const FIT_EPOCH_MS = Date.parse('1989-12-31T00:00:00Z');
 
+/** The offset of the data size in the file header. */
+export const DATA_SIZE_OFFSET = 4;
+export const CHECKSUM_SIZE = 2;
+/** Set in the header of a definition message. */
+export const DEFINITION_FLAG = 0x40;
+
+export const ACTIVITY_FILE_TYPE = 4;
 export const EVENTS = { timer: 0, session: 8, lap: 9, activity: 26, length: 28 };
 export const EVENT_TYPES = { start: 0, stop: 1, stopAll: 4, stopDisable: 8, stopDisableAll: 9 };
 export const INTENSITIES = { active: 0, rest: 1 };

@@ -8,7 +8,7 @@ import {
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { formatUtcOffset } from '@/utils/timeZone';
+import { formatUtcOffset, MAX_UTC_OFFSET_MS } from '@/utils/timeZone';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
@@ -17,7 +17,6 @@ import type { RawLap, RawLength } from '../rawTrack';
 import { EVENT_TYPES, FIT_STROKES, fromFitTime, INTENSITIES, type FitMessage } from './fitProfile';
 
 const UTC_OFFSET_STEP_MS = millisecondsInHour / 4;
-const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 const { start: START_EVENT_TYPE, ...STOP_EVENT_TYPES } = EVENT_TYPES;
 
 export function readActivityName({ sport, subSport }: FitMessage<'sport'>): string | null {

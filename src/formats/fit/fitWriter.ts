@@ -14,6 +14,7 @@ import { countPoints, type Points } from '../points';
 import { MIN_REAL_TIME_MS } from '../track';
 import { encodeMessages, writeFitFile } from './fitEncoding';
 import {
+  ACTIVITY_FILE_TYPE,
   EVENT_TYPES,
   EVENTS,
   FIT_PROFILE,
@@ -23,15 +24,13 @@ import {
   type FitValues,
 } from './fitProfile';
 import {
-  EXTENSION_DEFINITION,
   encodeRecordDefinition,
+  EXTENSION_DEFINITION,
   listRecordFields,
   packExtensionText,
   packRecords,
 } from './packMessages';
 import { buildSummaryMessages } from './summaryMessages';
-
-const ACTIVITY_FILE_TYPE = 4;
 /** The profile's number for a maker without one of its own. */
 const DEVELOPMENT_MANUFACTURER = 255;
 const RECORD_BATCH_SIZE = 500;

@@ -1,10 +1,10 @@
 import type { Task } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
-import { METRIC_DEFINITIONS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { computeElevationGain } from '@/workout/route/elevationGain';
 import type { Points } from '../points';
 import type { RawTrack } from '../rawTrack';
 import { resolveTrack } from '../resolveTrack';
+import { selectValidTotals } from '../selectValidTotals';
 import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
 import { buildDistance } from './buildDistance';
 import { buildLaps, removeUnreliableEnergy } from './buildLaps';
@@ -17,13 +17,9 @@ import { reconcileLapDistances } from './reconcileLapDistances';
 import { restoreLostTime } from './restoreLostTime';
 import { selectLabels } from './selectLabels';
 
-/** Devices write 0 for a total that they did not measure. Only a route can be truly flat. */
+/** An elevation gain of 0 is a measurement only in a workout with a route. */
 function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKind {
-  const selectedTotals: TotalsByKind = {};
-  for (const kind of TOTAL_METRIC_KINDS) {
-    const total = totals[kind] ?? 0;
-    if (total > 0 && total <= METRIC_DEFINITIONS[kind].max) selectedTotals[kind] = total;
-  }
+  const selectedTotals = selectValidTotals(totals);
   if (hasRoute && totals.elevation === 0) selectedTotals.elevation = 0;
   return selectedTotals;
 }

@@ -28,15 +28,12 @@ export interface SampleBreaks {
 class StepAccumulator implements MeasuredDistance {
   readonly samples: MetricSample[] = [];
   totalM = 0;
-  private readonly breaks: SampleBreaks;
   /** The sample that the next step can extend. */
   private openSample: MetricSample | null = null;
   private pauseIndex = 0;
   private lapIndex = 0;
 
-  constructor(breaks: SampleBreaks) {
-    this.breaks = breaks;
-  }
+  constructor(private readonly breaks: SampleBreaks) {}
 
   /** A step that overlaps a pause adds nothing. One across the end of a lap is divided by time. */
   addStep(startMs: number, endMs: number, stepM: number): void {

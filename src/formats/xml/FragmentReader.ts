@@ -24,16 +24,13 @@ interface ParsedShape {
  * fast-xml-parser parses and validates each shape once, and the result serves all of its points.
  */
 export class FragmentReader {
-  private readonly createHandler: (rootName: string) => XmlHandler;
   private handler: XmlHandler | null = null;
   private readonly listenersByPath = new Map<string, XmlListener | undefined>();
   private readonly parsedShapes = new Map<string, ParsedShape>();
   private readonly repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
   private openTags = '';
 
-  constructor(createHandler: (rootName: string) => XmlHandler) {
-    this.createHandler = createHandler;
-  }
+  constructor(private readonly createHandler: (rootName: string) => XmlHandler) {}
 
   isBeforeRoot(): boolean {
     return this.handler === null;

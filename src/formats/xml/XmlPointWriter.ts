@@ -28,18 +28,16 @@ function formatXmlDecimal(value: number): string {
  * it builds the element with a placeholder for each value.
  */
 export class XmlPointWriter {
-  private readonly points: Points;
   private readonly columns: { field: PointField; column: Float64Array }[];
-  private readonly createElement: (texts: PointTexts) => object;
-  private readonly output: ExportOutput;
   /** By a bit mask of the columns that have a value. */
   private readonly templates = new Map<number, PointTemplate>();
 
-  constructor(points: Points, createElement: (texts: PointTexts) => object, output: ExportOutput) {
-    this.points = points;
+  constructor(
+    private readonly points: Points,
+    private readonly createElement: (texts: PointTexts) => object,
+    private readonly output: ExportOutput,
+  ) {
     this.columns = listColumns(points).map(([field, column]) => ({ field, column }));
-    this.createElement = createElement;
-    this.output = output;
   }
 
   /** Writes the points from `startIndex` up to `endIndex`, each segment in an element `tagName`. */

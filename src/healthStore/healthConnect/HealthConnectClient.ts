@@ -39,15 +39,13 @@ interface RecordPage<Type extends RecordType> {
 
 /** Makes the library calls. It initializes, pages, and rejects only with a `HealthStoreError`. */
 export class HealthConnectClient {
-  private readonly library: HealthConnectLibrary;
-  private readonly waitUntilForeground: () => Promise<void>;
   private isInitialized = false;
   private readonly enqueueRouteRequest = createPromiseQueue();
 
-  constructor(library: HealthConnectLibrary, waitUntilForeground: () => Promise<void>) {
-    this.library = library;
-    this.waitUntilForeground = waitUntilForeground;
-  }
+  constructor(
+    private readonly library: HealthConnectLibrary,
+    private readonly waitUntilForeground: () => Promise<void>,
+  ) {}
 
   /** Resolves the `SDK_STATUS`, and initializes the library once Health Connect is available. */
   async checkAvailability(): Promise<number> {

@@ -11,7 +11,7 @@ import type {
   StoredWorkout,
   WorkoutQuery,
 } from '@/workout/store/healthStore';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { createNotFoundError } from '@/workout/store/healthStoreError';
 import type { AdapterContext } from './adapterContext';
 import { createHealthConnectCapabilities } from './capabilities';
 import { deleteWorkout, deleteWorkoutGroup } from './deleteWorkout';
@@ -167,7 +167,7 @@ export class HealthConnectStore implements HealthStore {
 
   private async getReader(id: string): Promise<WorkoutReader> {
     const reader = this.readersById.get(id) ?? (await this.loadReader(id));
-    if (!reader) throw new HealthStoreError('notFound', `No workout has id ${id}`);
+    if (!reader) throw createNotFoundError(id);
     return reader;
   }
 

@@ -13,13 +13,10 @@ const MAX_WORKOUTS_PER_LISTING = 5;
  * counting. This deletes them for each workout of this app that was listed and is now gone.
  */
 export class OrphanCollector {
-  private readonly context: AdapterContext;
   private readonly workoutsBySaveId = new Map<string, WorkoutSummary>();
   private wasHistoryLimited = false;
 
-  constructor(context: AdapterContext) {
-    this.context = context;
-  }
+  constructor(private readonly context: AdapterContext) {}
 
   untrackWorkout(saveId: string): void {
     this.workoutsBySaveId.delete(saveId);

@@ -23,17 +23,17 @@ import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
 /** Builds the records of one new workout, and throws for one that may not be written. */
 export class RecordBuilder {
   readonly session: SessionInput;
-  private readonly permissions: GrantedPermissions;
-  private readonly saveId: string;
   private readonly activityType: ActivityType;
   private readonly passthrough: SessionPassthrough;
   private activeEnergy: MetricSeries | null = null;
 
-  constructor(permissions: GrantedPermissions, saveId: string, attributes: WorkoutAttributes) {
+  constructor(
+    private readonly permissions: GrantedPermissions,
+    private readonly saveId: string,
+    attributes: WorkoutAttributes,
+  ) {
     permissions.requireAccess('write', 'ExerciseSession');
     permissions.requireAccess('read', 'ExerciseSession');
-    this.permissions = permissions;
-    this.saveId = saveId;
     this.activityType = attributes.activityType;
     this.passthrough = attributes.passthrough;
     this.session = buildSessionInput(saveId, attributes);

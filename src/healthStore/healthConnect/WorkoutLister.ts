@@ -23,14 +23,12 @@ function getCacheKey({ summary, modifiedMs }: ListedSession): string {
 
 /** Lists sessions with their distances, which it caches so that a reload costs little quota. */
 export class WorkoutLister {
-  private readonly context: AdapterContext;
-  private readonly orphanCollector: OrphanCollector;
   private readonly distancesByCacheKey = new Map<string, number | null>();
 
-  constructor(context: AdapterContext, orphanCollector: OrphanCollector) {
-    this.context = context;
-    this.orphanCollector = orphanCollector;
-  }
+  constructor(
+    private readonly context: AdapterContext,
+    private readonly orphanCollector: OrphanCollector,
+  ) {}
 
   async listWorkouts(query: WorkoutQuery): Promise<WorkoutSummary[]> {
     const permissions = await this.context.client.getPermissions();

@@ -4,7 +4,7 @@ import type { RoutePoint } from '@/workout/model/route';
 import type { UnreadableParts, WorkoutSummary } from '@/workout/model/workout';
 import type { StoredWorkout } from '@/workout/store/healthStore';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
-import { getUnreadableReason } from '@/workout/store/readWorkoutRecord';
+import { getUnreadableReason } from '@/workout/store/readStoredRecord';
 import type { AdapterContext } from './adapterContext';
 import type { SampleRecordType, SessionResult } from './library';
 import type { GrantedPermissions } from './permissions';
@@ -40,23 +40,15 @@ function createSampleSource({ client, yieldControl }: AdapterContext): SampleSou
 /** Reads the parts of one workout, with one session read and one permission query for them all. */
 export class WorkoutReader {
   readonly summary: WorkoutSummary;
-  private readonly context: AdapterContext;
-  private readonly session: SessionResult;
-  private readonly permissions: GrantedPermissions;
-  private readonly readSamples: SampleSource;
   private energyRead?: Promise<EnergySeries>;
 
   constructor(
-    context: AdapterContext,
-    session: SessionResult,
-    permissions: GrantedPermissions,
-    readSamples: SampleSource = createSampleSource(context),
+    private readonly context: AdapterContext,
+    private readonly session: SessionResult,
+    private readonly permissions: GrantedPermissions,
+    private readonly readSamples: SampleSource = createSampleSource(context),
   ) {
     this.summary = parseSummary(session, context.packageName);
-    this.context = context;
-    this.session = session;
-    this.permissions = permissions;
-    this.readSamples = readSamples;
   }
 
   get needsRouteConsent(): boolean {

@@ -42,12 +42,9 @@ function getRecordsPerCall(parts: readonly SamplesWrite[]): number {
 
 /** Inserts the records of new workouts. Those of one type share their calls. */
 export class WorkoutWriter implements GroupWrites {
-  private readonly context: AdapterContext;
   private readonly buildersById = new Map<string, RecordBuilder>();
 
-  constructor(context: AdapterContext) {
-    this.context = context;
-  }
+  constructor(private readonly context: AdapterContext) {}
 
   async writeWorkouts(workouts: readonly WorkoutWrite[]): Promise<string[]> {
     const { client } = this.context;

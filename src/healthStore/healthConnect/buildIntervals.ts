@@ -6,9 +6,8 @@ import {
   subtractRanges,
 } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import { isLapOrRest, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
+import { isLapOrRest, isPoolLength, separateLaps, type WorkoutLap } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
-import { separateLaps } from '@/workout/store/normalizeIntervals';
 import { toActivityType, toExerciseType } from './exerciseTypes';
 import { isSegmentTransferable, SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
 import {

@@ -1,8 +1,13 @@
 import { getMedian } from '@/utils/math';
 import { compareRanges } from '@/utils/timeRanges';
-import { createLap, SWIM_STROKES, type SwimStroke, type WorkoutLap } from '@/workout/model/laps';
+import {
+  createLap,
+  selectLengths,
+  SWIM_STROKES,
+  type SwimStroke,
+  type WorkoutLap,
+} from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
-import { selectLengths } from '@/workout/store/normalizeIntervals';
 import { toActivityType } from './exerciseTypes';
 import { SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
 import type { SessionIntervals, SessionLap, SessionSegment } from './sessionIntervals';

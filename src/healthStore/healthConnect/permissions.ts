@@ -27,11 +27,7 @@ export const HISTORY_PERMISSION: Permission = {
  * write access it succeeds, and omits the records of other apps.
  */
 export class GrantedPermissions {
-  private readonly permissions: readonly Permission[];
-
-  constructor(permissions: readonly Permission[]) {
-    this.permissions = permissions;
-  }
+  constructor(private readonly permissions: readonly Permission[]) {}
 
   get isEmpty(): boolean {
     return this.permissions.length === 0;

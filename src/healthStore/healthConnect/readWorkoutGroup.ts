@@ -2,8 +2,8 @@ import { forEachInBatches } from '@/utils/batches';
 import { runTask } from '@/utils/task';
 import type { WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
-import { readStoredRecord, type WorkoutReads } from '@/workout/store/readWorkoutRecord';
+import { createNotFoundError } from '@/workout/store/healthStoreError';
+import { readStoredRecord, type WorkoutReads } from '@/workout/store/readStoredRecord';
 import type { AdapterContext } from './adapterContext';
 import type { SampleRecordType, SessionResult } from './library';
 import { readOwnRecords } from './readOwnRecords';
@@ -60,7 +60,7 @@ export async function readWorkoutGroup(
   const records: WorkoutRecord[] = [];
   for (const { id } of workouts) {
     const session = sessionsById.get(id);
-    if (!session) throw new HealthStoreError('notFound', `No workout has id ${id}`);
+    if (!session) throw createNotFoundError(id);
     const reader = new WorkoutReader(context, session, permissions, sampleSource);
     const reads: WorkoutReads = {
       capabilities,

@@ -13,7 +13,7 @@ import type {
   StoredWorkout,
   WorkoutQuery,
 } from '@/workout/store/healthStore';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { createNotFoundError, HealthStoreError } from '@/workout/store/healthStoreError';
 import {
   assertAccess,
   assertHistoryAccess,
@@ -49,20 +49,19 @@ function buildDateFilter({ fromMs = -Infinity, toMs = Infinity }: WorkoutQuery):
 }
 
 function throwNotFound(id: string): never {
-  throw new HealthStoreError('notFound', `No workout has id ${id}`);
+  throw createNotFoundError(id);
 }
 
 export class HealthKitStore implements HealthStore {
   readonly capabilities: StoreCapabilities;
   readonly ownSourceId: string;
-  private readonly native: NativeHealthKit;
-  private readonly yieldControl: YieldControl;
 
-  constructor(native: NativeHealthKit, yieldControl: YieldControl) {
+  constructor(
+    private readonly native: NativeHealthKit,
+    private readonly yieldControl: YieldControl,
+  ) {
     this.capabilities = createHealthKitCapabilities(native.iosMajorVersion);
     this.ownSourceId = native.wrapper.currentAppSource().bundleIdentifier;
-    this.native = native;
-    this.yieldControl = yieldControl;
   }
 
   getAccessStatus(activityType?: ActivityType): Promise<AccessStatus> {

@@ -1,8 +1,14 @@
 import type { TimeRange } from '@/types/time';
 import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
-import { createLap, isPoolLength, type LapKind, type WorkoutLap } from '@/workout/model/laps';
+import {
+  createLap,
+  isPoolLength,
+  selectLengths,
+  separateLaps,
+  type LapKind,
+  type WorkoutLap,
+} from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
-import { selectLengths, separateLaps } from '@/workout/store/normalizeIntervals';
 import { EVENT_METADATA } from './metadataRules';
 import { updateSummaries } from './summaries';
 import { EVENT_TYPES, type WorkoutEvent } from './workoutEvents';

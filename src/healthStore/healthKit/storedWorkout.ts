@@ -1,7 +1,7 @@
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { UnreadableParts, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import type { StoredWorkout } from '@/workout/store/healthStore';
-import { getUnreadableReason } from '@/workout/store/readWorkoutRecord';
+import { getUnreadableReason } from '@/workout/store/readStoredRecord';
 import { findReadableType, promptForNewTypes } from './authorization';
 import { translateErrors } from './errors';
 import type { NativeHealthKit, NativeWorkout } from './nativeTypes';

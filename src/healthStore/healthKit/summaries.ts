@@ -1,6 +1,7 @@
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import { DURATION_TOLERANCE_MS } from '@/workout/store/interpretRecord';
 import { WORKOUT_METADATA, type MetadataRule, type MetadataRules } from './metadataRules';
 
 // Edits do not interpret passthrough fields. So each summary among them, such as an average speed,
@@ -10,9 +11,6 @@ export interface SummaryBasis {
   durationMs: number;
   totals: TotalsByKind;
 }
-
-/** Apps round the duration that they store. */
-export const DURATION_TOLERANCE_MS = 1000;
 
 /** The passthrough key of the climb that the workout's descent belongs to. */
 export const DESCENT_BASIS_KEY = 'HKElevationDescended.climb';

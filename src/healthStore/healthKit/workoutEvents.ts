@@ -6,9 +6,9 @@ import type { SwimStroke } from '@/workout/model/laps';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
+import { DURATION_TOLERANCE_MS } from '@/workout/store/interpretRecord';
 import { buildMetadataInput, EVENT_METADATA, parseMetadata } from './metadataRules';
 import type { EventInput, NativeWorkout } from './nativeTypes';
-import { DURATION_TOLERANCE_MS } from './summaries';
 
 export const EVENT_TYPES = {
   pause: 1,

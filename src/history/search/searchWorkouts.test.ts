@@ -31,7 +31,10 @@ function findIds(
   format = METRIC_FORMAT,
   history: Record<string, Partial<WorkoutSummary>> = HISTORY,
 ) {
-  const results = searchWorkouts(buildIndex(history), searchText, { format, nowMs: NOW_MS });
+  const results = searchWorkouts(buildIndex(history), searchText, {
+    format,
+    nowMs: NOW_MS,
+  }).matches;
   return results.map(({ summary }) => summary.id);
 }
 

@@ -40,7 +40,7 @@ function listUsedConditions(
 }
 
 /** Finds the workouts that match every term of `searchText`. */
-export function runSearch(
+export function searchWorkouts(
   workouts: readonly IndexedWorkout[],
   searchText: string,
   context: SearchContext,
@@ -61,12 +61,4 @@ export function runSearch(
     conditions: listUsedConditions(matches, conditions, units),
   }));
   return { matches, terms };
-}
-
-export function searchWorkouts(
-  workouts: readonly IndexedWorkout[],
-  searchText: string,
-  context: SearchContext,
-): readonly IndexedWorkout[] {
-  return runSearch(workouts, searchText, context).matches;
 }

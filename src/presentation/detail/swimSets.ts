@@ -7,7 +7,7 @@ import { mergeSorted } from '@/utils/mergeSorted';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { compareRanges, subtractRanges } from '@/utils/timeRanges';
-import { isPoolLength, type SwimStroke } from '@/workout/model/laps';
+import { isPoolLength, selectLengths, type SwimStroke } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import {
@@ -19,7 +19,6 @@ import {
 import { POOL_LENGTH_RANGE_M } from '@/workout/pool/poolUnits';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
-import { selectLengths } from '@/workout/store/normalizeIntervals';
 import {
   formatMetric,
   formatPaceOrSpeed,

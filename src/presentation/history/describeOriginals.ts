@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ReplacedOriginal } from '@/history/links/replacedOriginals';
-import { listParts } from '@/saveJob/verifyWorkout';
 import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { containsRange } from '@/utils/timeRanges';
 import type { WorkoutContent, WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
+import { listParts } from '@/workout/model/workoutParts';
 import { listHeadlineTexts } from '../format/headlineStats';
 import { formatPartNames, formatWordList, getPartName } from '../format/textFormat';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { runSearch } from '@/history/search/searchWorkouts';
+import { searchWorkouts } from '@/history/search/searchWorkouts';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
 import { buildIndex } from '@test/builders/history';
 import { NOW_MS } from '@test/builders/workouts';
@@ -12,7 +12,7 @@ const WORKOUTS = buildIndex({
 });
 
 function listLabels(text: string, format = METRIC_FORMAT) {
-  const { terms } = runSearch(WORKOUTS, text, { format, nowMs: NOW_MS });
+  const { terms } = searchWorkouts(WORKOUTS, text, { format, nowMs: NOW_MS });
   return listSearchChips(terms, format).map(({ label }) => label);
 }
 

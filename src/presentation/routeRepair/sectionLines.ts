@@ -10,7 +10,7 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import type { PathPoint } from '@/workout/route/path';
 import { buildRouteLines } from '@/workout/route/routeLines';
 import {
-  clipLines,
+  sliceLines,
   getPositionAtTime,
   getRouteRange,
   sliceRoute,
@@ -65,7 +65,7 @@ export function* buildSectionLines(
   const nearRange = { startMs: range.startMs - durationMs, endMs: range.endMs + durationMs };
   const routeRange = getRouteRange(route);
   const keptLines: (readonly Coordinate[])[] = subtractRanges(routeRange, [nearRange]).flatMap(
-    (part) => clipLines(lines, part),
+    (part) => sliceLines(lines, part),
   );
   for (const part of subtractRanges(
     clipRange(nearRange, routeRange),

@@ -1,4 +1,8 @@
+import { readDismissals } from '@/history/suggestions/dismissals';
+import { readSettings } from '@/utils/settingsStorage';
+import type { HealthStore } from '@/workout/store/healthStore';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { writeWorkoutContent } from '@dev/writeWorkoutContent';
 import {
   buildShortRun,
   buildStoreServices,
@@ -11,10 +15,6 @@ import HEALTH_CONNECT_FIXTURE from '@test/fixtures/version1/healthConnect.json';
 import HEALTH_KIT_FIXTURE from '@test/fixtures/version1/healthKit.json';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
-import { readDismissals } from '@/history/suggestions/dismissals';
-import { readSettings } from '@/utils/settingsStorage';
-import type { HealthStore } from '@/workout/store/healthStore';
-import { writeWorkoutContent } from '../writeWorkoutContent';
 
 const JOURNAL_KEY = 'lapwright.journal';
 

@@ -4,7 +4,7 @@ import Deferred from '@/components/Deferred';
 import { useServices } from '@/context/ServicesContext';
 import { createEmptyDraft } from '@/editor/draft/createDraft';
 import type { ScreenProps } from '@/navigation/routeParams';
-import { getDeviceTimeZone } from '@/utils/searchTimeZones';
+import { getDeviceTimeZone } from '@/utils/timeZone';
 import DraftEditor from './components/DraftEditor';
 import LoadingHeader from './components/LoadingHeader';
 import StoredWorkoutEditor from './components/StoredWorkoutEditor';

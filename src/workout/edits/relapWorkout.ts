@@ -4,7 +4,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
-import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
+import { createLap, isLapOrRest, selectLengths, type WorkoutLap } from '../model/laps';
 import type { MetricSample } from '../model/metric';
 import { getActiveMs, getTimeAtActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
@@ -12,7 +12,6 @@ import { listAmounts, sliceAmounts } from '../series/amountPatches';
 import { hasRecording, setSamples } from '../series/contentSeries';
 import { getAmountInRange, getTimeAtAmount } from '../series/curve';
 import { createTotalCurve, isDivisible, type TotalCurve } from '../series/totalCurve';
-import { selectLengths } from '../store/normalizeIntervals';
 import { updateDependents } from './dependents/updateDependents';
 import { listMarkOffsets, selectValidMarks } from './lapMarks';
 

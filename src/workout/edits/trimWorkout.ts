@@ -2,14 +2,13 @@ import type { TimeRange } from '@/types/time';
 import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { clipRange, clipRanges, containsRange, getOverlapMs } from '@/utils/timeRanges';
-import type { WorkoutLap } from '../model/laps';
+import { LAP_TOTALS, type WorkoutLap } from '../model/laps';
 import type { MetricSample, TotalMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { sliceRoute } from '../route/routeSlices';
 import { setSamples } from '../series/contentSeries';
 import { getAmountInRange } from '../series/curve';
-import { LAP_TOTALS } from '../series/evidence';
 import { isSameTotal } from '../series/isSameTotal';
 import {
   createTotalCurves,

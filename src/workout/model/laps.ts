@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import { findFirstIndex } from '@/utils/binarySearch';
 import type { PassthroughFields } from './passthrough';
 
 /**
@@ -16,6 +17,12 @@ export const SWIM_STROKES = [
   'butterfly',
   'mixed',
   'drill',
+] as const;
+
+/** The totals of which a lap states its part, each with the lap's field. */
+export const LAP_TOTALS = [
+  ['distance', 'distanceM'],
+  ['energy', 'energyKcal'],
 ] as const;
 
 export type LapKind = (typeof LAP_KINDS)[number];
@@ -42,4 +49,24 @@ export function isLapOrRest({ kind }: WorkoutLap): boolean {
 
 export function isPoolLength({ kind }: WorkoutLap): boolean {
   return kind === 'length';
+}
+
+/** Makes each of the sorted `laps` start when the one before has ended, and drops empty ones. */
+export function separateLaps<Lap extends TimeRange>(laps: readonly Lap[]): Lap[] {
+  const separatedLaps: Lap[] = [];
+  for (const lap of laps) {
+    const startMs = Math.max(lap.startMs, separatedLaps.at(-1)?.endMs ?? lap.startMs);
+    if (lap.endMs > startMs) separatedLaps.push({ ...lap, startMs });
+  }
+  return separatedLaps;
+}
+
+/** Returns the sorted `lengths` whose midpoint lies in `range`. Devices round their boundaries. */
+export function selectLengths<Length extends TimeRange>(
+  lengths: readonly Length[],
+  range: TimeRange,
+): Length[] {
+  const findIndex = (timeMs: number): number =>
+    findFirstIndex(lengths, ({ startMs, endMs }) => (startMs + endMs) / 2 >= timeMs);
+  return lengths.slice(findIndex(range.startMs), findIndex(range.endMs));
 }

@@ -1,4 +1,4 @@
-import type { MetricKind, MetricSeries, SeriesMetricKind } from './metric';
+import type { MetricKind, SeriesMetricKind } from './metric';
 import { METRIC_KINDS, SERIES_METRIC_KINDS } from './metrics';
 import type { WorkoutAttributes, WorkoutContent, WorkoutPart } from './workout';
 
@@ -13,13 +13,6 @@ interface PartSize {
 
 export function isSeriesKind(kind: string): kind is SeriesMetricKind {
   return SERIES_METRIC_KINDS.some((seriesKind) => seriesKind === kind);
-}
-
-/** False for an absent series, and for one that was generated from typed stats. */
-export function isRecordedSeries(
-  series: MetricSeries | undefined,
-): series is MetricSeries & { isManual: false } {
-  return series?.isManual === false;
 }
 
 export function measureWorkoutPart(content: WorkoutContent, part: WorkoutPart): PartSize {
@@ -39,4 +32,10 @@ export function isEffortEstimated({
   estimatedEffortScore,
 }: WorkoutAttributes): boolean {
   return effortScore === estimatedEffortScore;
+}
+
+export function listParts(content: WorkoutContent): WorkoutPart[] {
+  return WORKOUT_PARTS.filter(
+    (part) => hasWorkoutPart(content, part) || part in content.summaryStats,
+  );
 }

@@ -2,7 +2,9 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
+import { getDurationMs } from '@/utils/timeRanges';
 import type { RoutePoint } from '../model/route';
+import { getRouteRange } from './routeSlices';
 
 const MIN_GAP_MS = 30_000;
 /** A route that was thinned has long steps throughout, and none of them is a gap. */
@@ -17,7 +19,7 @@ export interface RouteGap extends TimeRange {
 
 /** Returns each stretch over which the athlete moved and `route` has no points, paused or not. */
 export function* listRouteGaps(route: readonly RoutePoint[]): Task<RouteGap[]> {
-  const meanStepMs = (route[route.length - 1].timeMs - route[0].timeMs) / route.length;
+  const meanStepMs = getDurationMs(getRouteRange(route)) / route.length;
   const minGapMs = Math.max(MIN_GAP_MS, meanStepMs * MIN_GAP_STEP_COUNT);
   const gaps: RouteGap[] = [];
   yield* forEachInBatches(route, (to, index) => {

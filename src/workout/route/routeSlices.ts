@@ -21,7 +21,7 @@ export function getPositionAtTime(route: readonly RoutePoint[], timeMs: number):
 }
 
 /** Returns the parts of the map's `lines` that lie in `range`, each ending exactly at its bounds. */
-export function clipLines(lines: readonly RoutePoint[][], range: TimeRange): Coordinate[][] {
+export function sliceLines(lines: readonly RoutePoint[][], range: TimeRange): Coordinate[][] {
   return lines
     .filter((line) => line[0].timeMs < range.endMs && line[line.length - 1].timeMs > range.startMs)
     .map((line) => [

@@ -2,7 +2,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { subtractRanges } from '@/utils/timeRanges';
-import type { WorkoutLap } from '../model/laps';
+import { LAP_TOTALS, type WorkoutLap } from '../model/laps';
 import type { MetricSample, TotalMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { hasGeneratedTimes } from '../route/generatedTimes';
@@ -23,12 +23,6 @@ export interface Evidence {
 }
 
 export type EvidenceSource = (content: WorkoutContent, kind: TotalMetricKind) => Task<Evidence>;
-
-/** The totals of which a lap states its part, each with the lap's field. */
-export const LAP_TOTALS = [
-  ['distance', 'distanceM'],
-  ['energy', 'energyKcal'],
-] as const;
 
 export function* getSampleEvidence(
   { series }: WorkoutContent,

@@ -1,7 +1,7 @@
 import type { YieldControl } from '@/types/time';
 import type { WorkoutRecord, WorkoutSummary } from '../model/workout';
 import type { GroupCalls, GroupWrites, HealthStore } from './healthStore';
-import { readStoredRecord } from './readWorkoutRecord';
+import { readStoredRecord } from './readStoredRecord';
 
 // Each function uses the `groupCalls` of a store that has them, and else one call for each workout.
 

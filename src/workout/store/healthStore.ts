@@ -68,7 +68,7 @@ export interface WorkoutQuery {
 }
 
 export interface StoredWorkout extends Omit<WorkoutRecord, 'content'> {
-  /** `totals` may omit a kind whose total is the sum of its samples; see `readWorkoutRecord`. */
+  /** `totals` may omit a kind whose total is the sum of its samples; see `readStoredRecord`. */
   attributes: WorkoutAttributes;
 }
 

@@ -21,17 +21,15 @@ function maskNumbers(text: string): string {
 
 export class HealthStoreError extends Error {
   override readonly name = 'HealthStoreError';
-  readonly code: HealthStoreErrorCode;
   /** What the platform reported, without health values. Null for an error of the adapter's own. */
   readonly nativeDescription: string | null;
 
   constructor(
-    code: HealthStoreErrorCode,
+    readonly code: HealthStoreErrorCode,
     message: string,
     { nativeError, ...options }: HealthStoreErrorOptions = {},
   ) {
     super(message, options);
-    this.code = code;
     this.nativeDescription = nativeError
       ? [nativeError.code, maskNumbers(nativeError.text)].filter(Boolean).join(': ')
       : getNativeDescription(options.cause);
@@ -46,4 +44,8 @@ export function getNativeDescription(error: unknown): string | null {
 
 export function getStoreErrorCode(error: unknown): HealthStoreErrorCode {
   return error instanceof HealthStoreError ? error.code : 'failed';
+}
+
+export function createNotFoundError(workoutId: string): HealthStoreError {
+  return new HealthStoreError('notFound', `No workout has id ${workoutId}`);
 }

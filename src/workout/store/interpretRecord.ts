@@ -6,11 +6,11 @@ import { clipOutsideData, getOutsideDataMs } from '../edits/outsideData';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutRecord } from '../model/workout';
 import type { HealthStore } from './healthStore';
-import { readStoredRecord } from './readWorkoutRecord';
+import { readStoredRecord } from './readStoredRecord';
 import { extractSummaryStats } from './summarySeries';
 
 /** Apps round the duration that they store. */
-const DURATION_TOLERANCE_MS = 1000;
+export const DURATION_TOLERANCE_MS = 1000;
 
 /** Converts a workout from the form in which stores hold it to the one that the app works with. */
 export function* interpretRecord(record: WorkoutRecord): Task<WorkoutRecord> {

@@ -4,10 +4,10 @@ import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { clipOutsideData } from '../edits/outsideData';
 import { isLapOrRest } from '../model/laps';
-import type { MetricKind } from '../model/metric';
+import type { MetricKind, SampledMetricKind } from '../model/metric';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
-import { hasWorkoutPart, isRecordedSeries } from '../model/workoutParts';
+import { hasWorkoutPart } from '../model/workoutParts';
 import type { StoreCapabilities } from './healthStore';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
@@ -20,21 +20,24 @@ export function normalizeTimeZone(
   return hasZoneNames ? timeZone : formatUtcOffset(getUtcOffsetMs(startMs, timeZone));
 }
 
-function hasRecordedDistance({ series }: WorkoutContent): boolean {
-  return isRecordedSeries(series.distance);
+/** False for an absent series, and for one that is marked as entered manually. */
+function hasMeasuredSeries({ series }: WorkoutContent, kind: SampledMetricKind): boolean {
+  return series[kind]?.isManual === false;
 }
 
 /** A lap without a stored distance gets it from the distance samples. An only lap has the total. */
 function hasLapDistances(content: WorkoutContent): boolean {
   const laps = content.laps.filter(isLapOrRest);
-  return laps.length > 1 && (hasRecordedDistance(content) || laps.some((lap) => lap.distanceM));
+  return (
+    laps.length > 1 && (hasMeasuredSeries(content, 'distance') || laps.some((lap) => lap.distanceM))
+  );
 }
 
 /** No screen showed a carried metric, and a rate still shows in the samples of its amount. */
 function isMissed(kind: MetricKind, stored: WorkoutContent): boolean {
   if (METRIC_DEFINITIONS[kind].isCarried || hasWorkoutPart(stored, kind)) return false;
-  if (kind === 'speed') return !hasRecordedDistance(stored);
-  return kind !== 'cadence' || !isRecordedSeries(stored.series.swimStrokes);
+  if (kind === 'speed') return !hasMeasuredSeries(stored, 'distance');
+  return kind !== 'cadence' || !hasMeasuredSeries(stored, 'swimStrokes');
 }
 
 function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
@@ -56,7 +59,11 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
       storedCount: stored.route.length,
     });
   }
-  if (hasRecordedDistance(requested) && stored.totals.distance && !stored.series.distance) {
+  if (
+    hasMeasuredSeries(requested, 'distance') &&
+    stored.totals.distance &&
+    !stored.series.distance
+  ) {
     losses.push({ type: 'distanceSamples' });
   } else if (stored.laps.length > 1 && hasLapDistances(requested) && !hasLapDistances(stored)) {
     losses.push({ type: 'lapDistances' });
@@ -66,7 +73,7 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
 
 /**
  * Applies the limits of a store. The result is what `readStoredRecord` reads back after
- * `writeWorkoutContent`, and normalizing it again changes nothing. Only `title` and `notes` stay
+ * `writeWorkoutGroup`, and normalizing it again changes nothing. Only `title` and `notes` stay
  * where the store drops them, because the app keeps them itself.
  */
 export function* normalizeForStore(

@@ -1,6 +1,4 @@
-import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
 import { interpolateValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
@@ -35,24 +33,4 @@ export function* normalizeIntervalSamples(
   };
   yield* forEachInBatches(series.samples, addSample);
   return { ...series, samples };
-}
-
-/** Makes each of the sorted `laps` start when the one before has ended, and drops empty ones. */
-export function separateLaps<Lap extends TimeRange>(laps: readonly Lap[]): Lap[] {
-  const separatedLaps: Lap[] = [];
-  for (const lap of laps) {
-    const startMs = Math.max(lap.startMs, separatedLaps.at(-1)?.endMs ?? lap.startMs);
-    if (lap.endMs > startMs) separatedLaps.push({ ...lap, startMs });
-  }
-  return separatedLaps;
-}
-
-/** Returns the sorted `lengths` whose midpoint lies in `range`. Devices round their boundaries. */
-export function selectLengths<Length extends TimeRange>(
-  lengths: readonly Length[],
-  range: TimeRange,
-): Length[] {
-  const findIndex = (timeMs: number): number =>
-    findFirstIndex(lengths, ({ startMs, endMs }) => (startMs + endMs) / 2 >= timeMs);
-  return lengths.slice(findIndex(range.startMs), findIndex(range.endMs));
 }

@@ -3,7 +3,7 @@ import type { Permission } from '@/healthStore/healthConnect/library';
 import { getRecordTypes } from '@/healthStore/healthConnect/recordTypes';
 import { skipYield } from '@/utils/task';
 import type { WorkoutPart } from '@/workout/model/workout';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readStoredRecord';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
 import { FakeHealthConnect } from './FakeHealthConnect';

@@ -1,9 +1,9 @@
 import { ROUTE_TYPE, WORKOUT_TYPE } from '@/healthStore/healthKit/authorization';
 import { HealthKitStore } from '@/healthStore/healthKit/HealthKitStore';
 import { METRIC_TYPES } from '@/healthStore/healthKit/quantityTypes';
-import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { skipYield } from '@/utils/task';
 import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
+import { writeWorkoutContent } from '@dev/writeWorkoutContent';
 import { GARMIN_SOURCE } from '../../builders/workouts';
 import type { StoreHarness } from '../storeHarness';
 import { createFakeExtras } from './fakeExtras';

@@ -1,7 +1,7 @@
-import { writeWorkoutContent } from '@/saveJob/writeWorkoutContent';
 import { skipYield } from '@/utils/task';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { readStoredRecord } from '@/workout/store/readWorkoutRecord';
+import { readStoredRecord } from '@/workout/store/readStoredRecord';
+import { writeWorkoutContent } from '@dev/writeWorkoutContent';
 import { FakeHealthKit } from './FakeHealthKit';
 import { createHealthKitHarness } from './harness';
 

@@ -1,9 +1,9 @@
 import type { TimeRange } from '@/types/time';
 import { clipRanges, compareRanges, hasDuration, mergeRanges } from '@/utils/timeRanges';
 import { isKnownTimeZone } from '@/utils/timeZone';
+import { separateLaps } from '@/workout/model/laps';
 import type { TotalsByKind } from '@/workout/model/metric';
 import { METERS_PER_MILE, METERS_PER_YARD } from '@/workout/model/units';
-import { separateLaps } from '@/workout/store/normalizeIntervals';
 import { parseXmlNumber, parseXmlText, parseXmlTime } from '../../xml/xmlValues';
 import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
 import { getAppleActivityName } from './appleActivities';

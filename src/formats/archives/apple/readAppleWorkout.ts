@@ -8,6 +8,7 @@ import { compareRanges } from '@/utils/timeRanges';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
+import { TIME_RANGE_SCHEMA } from '@/workout/model/schemas';
 import { sliceRoute } from '@/workout/route/routeSlices';
 import type { ImportedTrack } from '../../track';
 import { ENTRY_LOCATION_SCHEMA } from '../archiveEntry';
@@ -17,13 +18,11 @@ import { createListedTrack, LISTED_WORKOUT_SCHEMA } from '../listedWorkout';
 import { readWorkoutFile } from '../workoutFiles';
 import { readSection, SECTION_SCHEMA } from './heartRateFile';
 
-const RANGES_SCHEMA = z.array(z.object({ startMs: z.number(), endMs: z.number() }));
-
 export const APPLE_SOURCE_SCHEMA = z.object({
   type: z.literal('appleHealth'),
   row: LISTED_WORKOUT_SCHEMA,
-  pauses: RANGES_SCHEMA,
-  laps: RANGES_SCHEMA,
+  pauses: z.array(TIME_RANGE_SCHEMA),
+  laps: z.array(TIME_RANGE_SCHEMA),
   poolLengthM: z.number().nullable(),
   routes: z.array(ENTRY_LOCATION_SCHEMA),
   /** Holds the records of every source, and those of workouts that overlap this one. */

@@ -1,10 +1,10 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
 import { RangeIndex } from '@/utils/RangeIndex';
 import { runTask } from '@/utils/task';
-import { formatUtcOffset } from '@/utils/timeZone';
+import { formatUtcOffset, MAX_UTC_OFFSET_MS } from '@/utils/timeZone';
 import type { ImportedTrack } from '../../track';
 import { getMatchFraction } from '../applyListedWorkout';
 import { getDisplayName, isWorkoutFile, type ArchiveEntry } from '../archiveEntry';
@@ -18,7 +18,6 @@ import { readJsonObjects } from './readJsonObjects';
 const SUMMARY_SUFFIX = 'summarizedActivities.json';
 const CENTIMETERS_PER_METER = 100;
 const ENERGY_UNITS_PER_KCAL = 4.19;
-const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 const MIN_MATCH_FRACTION = 0.5;
 /** The row of a whole triathlon. Each leg has a row too. */
 const MULTISPORT_TYPE = 'multi_sport';
@@ -104,7 +103,9 @@ async function* scanGarmin(
     const match = rowIndex
       .listOverlapping(track)
       .map(({ row }) => ({ row, fraction: getMatchFraction(track, row) }))
-      .filter(({ row, fraction }) => fraction >= MIN_MATCH_FRACTION || row.startMs === track.startMs)
+      .filter(
+        ({ row, fraction }) => fraction >= MIN_MATCH_FRACTION || row.startMs === track.startMs,
+      )
       .sort((first, second) => second.fraction - first.fraction)
       .at(0);
     if (match) unmatchedRows.delete(match.row);

@@ -7,7 +7,7 @@ const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
 const MAX_TEXT_LENGTH = 40;
 
 /** Returns NaN unless `text` is a number with this `mark`, with or without grouping. Empty is 0. */
-export function parseNumber(text: string, mark: DecimalMark): number {
+function parseNumber(text: string, mark: DecimalMark): number {
   const digits = text.slice(0, MAX_TEXT_LENGTH).replace(/[\s'’]/g, '');
   if (!NUMBER_PATTERNS[mark].test(digits)) return NaN;
   return Number(digits.replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'));

@@ -4,7 +4,7 @@ import type { FilterSet } from '@/history/search/filter';
 import { filterWorkouts } from '@/history/search/filterWorkouts';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import type { SearchTerm } from '@/history/search/searchTerm';
-import { runSearch } from '@/history/search/searchWorkouts';
+import { searchWorkouts } from '@/history/search/searchWorkouts';
 import { useNowMs } from '@/hooks/useNowMs';
 import { listFilterChips, type FilterChip } from '@/presentation/history/filterChips';
 
@@ -30,7 +30,7 @@ export function useWorkoutSearch(
   const deferredText = useDeferredValue(searchText);
   const deferredFilter = useDeferredValue(filter);
   const { matches: textMatches, terms } = useMemo(
-    () => runSearch(workouts, deferredText, { format, nowMs }),
+    () => searchWorkouts(workouts, deferredText, { format, nowMs }),
     [workouts, deferredText, format, nowMs],
   );
   return useMemo(() => {

@@ -2,12 +2,17 @@ import { mapInBatches } from '@/utils/batches';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { clipRanges, compareRanges, containsRange, subtractRanges } from '@/utils/timeRanges';
-import { createLap, isLapOrRest, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
+import {
+  createLap,
+  isLapOrRest,
+  isPoolLength,
+  LAP_TOTALS,
+  type WorkoutLap,
+} from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
-import { LAP_TOTALS } from '@/workout/series/evidence';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { hasPart, type OrderedPair } from './combineSources';

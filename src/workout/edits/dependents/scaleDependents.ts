@@ -1,13 +1,12 @@
 import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
-import { isPoolLength, type WorkoutLap } from '@/workout/model/laps';
+import { isPoolLength, LAP_TOTALS, type WorkoutLap } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isSamePoolLength, STANDARD_POOL_LENGTHS_M } from '@/workout/pool/poolUnits';
 import { scaleSeries } from '@/workout/series/contentSeries';
-import { LAP_TOTALS } from '@/workout/series/evidence';
 import { isCadenceStepRate } from '@/workout/series/stepCadence';
 
 /** Returns 1 where either total is absent or zero. */

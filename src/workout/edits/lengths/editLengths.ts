@@ -1,13 +1,13 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
+import { selectLengths } from '@/workout/model/laps';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listLengths, measurePoolLength, type PoolLength } from '@/workout/pool/poolLengths';
 import { patchAmounts } from '@/workout/series/amountPatches';
 import { hasRecording } from '@/workout/series/contentSeries';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
-import { selectLengths } from '@/workout/store/normalizeIntervals';
 import { updateDependents } from '../dependents/updateDependents';
 import { setTotal } from '../setTotal';
 import { applyLengthEdit, type LengthEdit } from './lengthEdit';

@@ -2,7 +2,7 @@ import { mapInBatches } from '@/utils/batches';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges, mergeRanges, subtractRanges } from '@/utils/timeRanges';
-import { createLap, isPoolLength, type WorkoutLap } from '@/workout/model/laps';
+import { createLap, isPoolLength, selectLengths, type WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import {
@@ -16,7 +16,6 @@ import { getAmountInRange } from '@/workout/series/curve';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { scaleSamples, sumSamples } from '@/workout/series/samples';
 import { createTotalCurve } from '@/workout/series/totalCurve';
-import { selectLengths } from '@/workout/store/normalizeIntervals';
 
 /** A smaller difference between a distance and the sum of its lengths comes from rounding. */
 const MIN_UNCOUNTED_DISTANCE_M = 5;

@@ -3,7 +3,7 @@ import { useRouteLines } from '@/hooks/useRouteLines';
 import type { TimeRange } from '@/types/time';
 import { subtractRanges } from '@/utils/timeRanges';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { clipLines } from '@/workout/route/routeSlices';
+import { sliceLines } from '@/workout/route/routeSlices';
 import ToolMap from './ToolMap';
 
 interface TrimMapProps {
@@ -16,8 +16,8 @@ const TrimMap: React.FC<TrimMapProps> = ({ content, keptRange }) => {
   const removedRanges = subtractRanges(content, [keptRange]);
   return (
     <ToolMap
-      lines={clipLines(lines, keptRange)}
-      removedLines={removedRanges.flatMap((range) => clipLines(lines, range))}
+      lines={sliceLines(lines, keptRange)}
+      removedLines={removedRanges.flatMap((range) => sliceLines(lines, range))}
     />
   );
 };

@@ -44,7 +44,7 @@ const WorkoutCourseSheet: React.FC<WorkoutCourseSheetProps> = ({
       [summaries, content, originals],
     ),
   );
-  const matches = searchWorkouts(searchIndex ?? [], searchText, searchContext);
+  const matches = searchWorkouts(searchIndex ?? [], searchText, searchContext).matches;
 
   const handleSearch = (text: string): void => {
     setSelectedId(null);

@@ -5,7 +5,7 @@ import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { UnreadableReason, WorkoutPart, WorkoutRecord } from '../model/workout';
 import { sumSamples } from '../series/samples';
 import type { HealthStore } from './healthStore';
-import { getStoreErrorCode, HealthStoreError } from './healthStoreError';
+import { createNotFoundError, getStoreErrorCode } from './healthStoreError';
 
 /** Rethrows an error that concerns the whole store or workout, such as a locked phone. */
 export function getUnreadableReason(error: unknown): UnreadableReason {
@@ -26,7 +26,7 @@ export async function readStoredRecord(
   yieldControl: YieldControl,
 ): Promise<WorkoutRecord> {
   const workout = await store.getWorkout(id);
-  if (!workout) throw new HealthStoreError('notFound', `No workout has id ${id}`);
+  if (!workout) throw createNotFoundError(id);
   const { attributes, uncopyableParts } = workout;
   const unreadableParts = { ...workout.unreadableParts };
 

@@ -48,12 +48,3 @@ export async function writeWorkoutGroup(
   const routedIds = await writes.writeRoutes(routed);
   return written.map((workout) => routedIds[routed.indexOf(workout)] ?? workout.id);
 }
-
-export async function writeWorkoutContent(
-  store: HealthStore,
-  saveId: string,
-  content: WorkoutContent,
-): Promise<string> {
-  const [id] = await writeWorkoutGroup(store, [{ saveId, content }]);
-  return id;
-}
