@@ -1,4 +1,11 @@
-import React, { createContext, useCallback, useEffect, useMemo, useState } from 'react';
+import React, {
+  createContext,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {
   HistoryLoader,
   INITIAL_HISTORY,
@@ -111,7 +118,9 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
     }),
     [history, replacements, summaries, reloadHistory, hideWorkouts, loader],
   );
-  return <WorkoutHistoryContext value={value}>{children}</WorkoutHistoryContext>;
+  // Most mounted screens read the history, so its changes render in short slices.
+  const deferredValue = useDeferredValue(value);
+  return <WorkoutHistoryContext value={deferredValue}>{children}</WorkoutHistoryContext>;
 };
 
 export function useWorkoutHistory(): WorkoutHistoryState {

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
-import { useSuggestions } from '@/context/SuggestionsContext';
-import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useIsFixed } from '@/hooks/useIsFixed';
 import type { StackNavigation } from '@/navigation/routeParams';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -14,6 +12,9 @@ interface ListedWorkoutProps {
   summary: WorkoutSummary;
   isFirst: boolean;
   isLast: boolean;
+  warning: string | undefined;
+  /** The copy that has replaced this workout. */
+  copyId: string | undefined;
   /** Undefined outside a selection. */
   isSelected: boolean | undefined;
   onToggle: ((workoutId: string) => void) | undefined;
@@ -24,12 +25,12 @@ const ListedWorkout: React.FC<ListedWorkoutProps> = ({
   summary,
   isFirst,
   isLast,
+  warning,
+  copyId,
   isSelected,
   onToggle,
 }) => {
   const navigation = useNavigation<StackNavigation>();
-  const warning = useSuggestions().badgesById.get(summary.id);
-  const copyId = useWorkoutHistory().copiesByOriginalId.get(summary.id)?.[0].id;
   const fixedMark = useIsFixed(summary) ? 'fixed' : undefined;
 
   const handleOpen = (): void =>
@@ -56,4 +57,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE_SCALE.md },
 });
 
+// It reads no context of the history, so a change to one workout renders one row.
 export default React.memo(ListedWorkout);

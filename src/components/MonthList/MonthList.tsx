@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useAccess } from '@/context/AccessContext';
+import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { groupByMonth, listMonthItems, type MonthItem } from '@/history/monthSections';
@@ -55,6 +56,7 @@ const MonthList: React.FC<MonthListProps> = ({
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
   const { isLoading, copiesByOriginalId, reloadHistory } = useWorkoutHistory();
+  const { badgesById } = useSuggestions();
   const isLargeText = useIsLargeText();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -83,11 +85,13 @@ const MonthList: React.FC<MonthListProps> = ({
           summary={item.summary}
           isFirst={item.isFirst}
           isLast={item.isLast}
+          warning={badgesById.get(item.summary.id)}
+          copyId={copiesByOriginalId.get(item.summary.id)?.[0].id}
           isSelected={selection?.selectedIds?.has(item.summary.id)}
           onToggle={selection?.onToggle}
         />
       ),
-    [selection],
+    [badgesById, copiesByOriginalId, selection],
   );
 
   return (
