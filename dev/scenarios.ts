@@ -51,7 +51,12 @@ export const SCENARIOS: Record<string, Scenario> = {
   'interrupted-batch': { ...RETURNING, setUpPhone: interruptImport },
   'failed-batch': { ...RETURNING, setUpPhone: failSevenImports },
   empty: { ...RETURNING, workoutCount: 0 },
-  '5000-workouts': { ...RETURNING, workoutCount: 5000 },
+  '5000-workouts': {
+    ...RETURNING,
+    workoutCount: 5000,
+    // Like a native call, each write ends the JavaScript task that `bench/rendering` times.
+    delaysMs: { writeWorkout: 1, writeSamples: 1, writeRoute: 1, deleteWorkout: 1 },
+  },
   'long-names': { ...RETURNING, mapSeed: addLongNames, setUpPhone: fixRecentRuns },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },
   'write-denied': { ...RETURNING, accessStatus: { deniedWrites: ['route', 'heartRate'] } },

@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import React from 'react';
+import React, { useDeferredValue } from 'react';
 import StateMessage from '@/components/common/StateMessage';
 import { ACTION_VERBS } from '@/presentation/saving/saveTexts';
 import type { SaveAction, SaveProgress } from '@/saveJob/saveJob';
@@ -13,6 +13,8 @@ interface ProgressViewProps {
 
 const ProgressView: React.FC<ProgressViewProps> = ({ action, progress }) => {
   const { outputIndex, outputCount } = progress;
+  // A job reports each series that it writes. Reports in quick succession render once.
+  const deferredProgress = useDeferredValue(progress);
   const subject = outputCount > 1 ? `workout ${outputIndex + 1} of ${outputCount}` : 'your workout';
   return (
     <ResultLayout>
@@ -21,7 +23,7 @@ const ProgressView: React.FC<ProgressViewProps> = ({ action, progress }) => {
         title={`${ACTION_VERBS[action].gerund} ${subject}`}
         message="Keep Lapwright open for a moment. If this is interrupted, your history stays safe."
       />
-      <StepList action={action} job={progress} />
+      <StepList action={action} job={deferredProgress} />
     </ResultLayout>
   );
 };

@@ -71,4 +71,4 @@ const styles = StyleSheet.create({
   spinner: { width: ICON_SIZE, height: ICON_SIZE },
 });
 
-export default StepList;
+export default React.memo(StepList);
