@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Accessibility from 'lucide-react-native/icons/accessibility';
 import Activity from 'lucide-react-native/icons/activity';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
@@ -33,6 +34,7 @@ const ICONS_BY_KIND: Record<MetricIconKind, LucideIcon> = {
   distance: Route,
   energy: Flame,
   restingEnergy: Flame,
+  wheelchairPushes: Accessibility,
   elevation: Mountain,
   steps: Footprints,
   flightsClimbed: ChevronsUp,

@@ -19,6 +19,7 @@ export const METRIC_APPEARANCE: Record<StatKind, { label: string; color: ColorTo
   flightsClimbed: { label: 'Flights climbed', color: 'elevation' },
   swimStrokes: { label: 'Strokes', color: 'pace' },
   restingEnergy: { label: 'Resting energy', color: 'energy' },
+  wheelchairPushes: { label: 'Wheelchair pushes', color: 'cadence' },
   descent: { label: 'Descent', color: 'elevation' },
   waterTemperature: { label: 'Water temperature', color: 'pace' },
   underwaterDepth: { label: 'Depth', color: 'elevation' },

@@ -5,7 +5,7 @@ import { parseSaveId } from './clientRecordIds';
 import type { SampleRecordType } from './library';
 import type { GrantedPermissions } from './permissions';
 import { readOwnRecords } from './readOwnRecords';
-import { SAMPLE_RECORD_TYPES } from './recordTypes';
+import { isActivityAllowed, SAMPLE_RECORD_TYPES } from './recordTypes';
 import { parseSummary } from './sessionMapping';
 
 async function findRecordIds(
@@ -32,6 +32,7 @@ export async function deleteSamples(
   // Every id is collected first, so that a failed read or a denied type leaves the workout whole.
   const idsByType = new Map<SampleRecordType, string[]>();
   for (const type of SAMPLE_RECORD_TYPES) {
+    if (!workouts.some(({ activityType }) => isActivityAllowed(type, activityType))) continue;
     // A type that the athlete does not share at all must not block every delete.
     if (!permissions.hasAccess('read', type) && !permissions.hasAccess('write', type)) continue;
     const ids = await findRecordIds(context, workouts, type);

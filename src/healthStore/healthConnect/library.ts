@@ -14,6 +14,7 @@ export type SampleRecordType =
   | 'TotalCaloriesBurned'
   | 'ElevationGained'
   | 'Steps'
+  | 'WheelchairPushes'
   | 'FloorsClimbed';
 
 export type RecordType = SampleRecordType | 'ExerciseSession';

@@ -8,6 +8,8 @@ interface RecordFormat {
   kind: SampledMetricKind;
   /** Limits the record type to the activities whose cadence counts this. */
   cadenceBasis?: ActivityProfile['cadenceBasis'];
+  /** Limits the record type to one activity. */
+  activityType?: ActivityType;
   encodeValue(value: number): Partial<Record<keyof ValueFields, unknown>>;
   decodeValue(fields: ValueFields): number;
 }
@@ -64,6 +66,12 @@ export const RECORD_FORMATS: Record<SampleRecordType, RecordFormat> = {
     encodeValue: (value) => ({ count: value }),
     decodeValue: (fields) => fields.count,
   },
+  WheelchairPushes: {
+    kind: 'wheelchairPushes',
+    activityType: 'wheelchair',
+    encodeValue: (value) => ({ count: value }),
+    decodeValue: (fields) => fields.count,
+  },
   FloorsClimbed: {
     kind: 'flightsClimbed',
     encodeValue: (value) => ({ floors: value }),
@@ -73,12 +81,21 @@ export const RECORD_FORMATS: Record<SampleRecordType, RecordFormat> = {
 
 export const SAMPLE_RECORD_TYPES = Object.keys(RECORD_FORMATS) as SampleRecordType[];
 
+/** False for a record type that is limited to another activity. */
+export function isActivityAllowed(
+  recordType: SampleRecordType,
+  activityType: ActivityType,
+): boolean {
+  return (RECORD_FORMATS[recordType].activityType ?? activityType) === activityType;
+}
+
 /** Returns the record types that can hold `kind`, the preferred one first. */
 export function getRecordTypes(kind: MetricKind, activityType?: ActivityType): SampleRecordType[] {
   if (kind === 'restingEnergy') return ['TotalCaloriesBurned'];
   return SAMPLE_RECORD_TYPES.filter((recordType) => {
     const format = RECORD_FORMATS[recordType];
     if (format.kind !== kind) return false;
+    if (activityType && !isActivityAllowed(recordType, activityType)) return false;
     if (!format.cadenceBasis || !activityType) return true;
     return format.cadenceBasis === ACTIVITY_DEFINITIONS[activityType].cadenceBasis;
   });

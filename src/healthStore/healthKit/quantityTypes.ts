@@ -58,6 +58,7 @@ export const METRIC_TYPES: readonly MetricType[] = [
   defineType('steps', 'StepCount', 'count', 16),
   defineType('flightsClimbed', 'FlightsClimbed', 'count', 16),
   defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, [...SWIMS, ...UNLISTED]),
+  defineType('wheelchairPushes', 'PushCount', 'count', 16, ['wheelchair']),
   defineType('cadence', 'CyclingCadence', 'count/min', 17, RIDES),
   defineType('power', 'RunningPower', 'W', 16, RUNS),
   defineType('power', 'CyclingPower', 'W', 17, RIDES),

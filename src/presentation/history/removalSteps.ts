@@ -10,6 +10,7 @@ import type { InstructionStep } from '../instructionStep';
 const ENTRY_NAMES: [WorkoutPart, string][] = [
   ['distance', 'Distance'],
   ['steps', 'Steps'],
+  ['wheelchairPushes', 'Wheelchair pushes'],
   ['energy', 'Calories burned'],
   ['elevation', 'Elevation gained'],
   ['flightsClimbed', 'Floors climbed'],

@@ -9,7 +9,7 @@ export const PRIVACY_POLICY = [
     topic: 'reading',
     title: 'What Lapwright reads',
     paragraphs: [
-      'With your permission, it reads your workouts from Apple Health or Health Connect: their routes, heart rate, distance, active and resting energy, steps, cadence, power, speed, elevation and floors. On iPhone it also reads running form, strokes, water temperature, depth and effort.',
+      'With your permission, it reads your workouts from Apple Health or Health Connect: their routes, heart rate, distance, active and resting energy, steps, wheelchair pushes, cadence, power, speed, elevation and floors. On iPhone it also reads running form, strokes, water temperature, depth and effort.',
       'It uses them only to show, check, fix and export your workouts. It reads a file only when you choose it, and never asks for your current location.',
     ],
   },

@@ -28,6 +28,7 @@ export type TotalMetricKind =
   | 'flightsClimbed'
   | 'swimStrokes'
   | 'restingEnergy'
+  | 'wheelchairPushes'
   | 'descent'
   | 'footDistance'
   | 'rideDistance'

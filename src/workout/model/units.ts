@@ -58,6 +58,7 @@ const UNITS_BY_KIND: Record<MetricKind, UnitPair> = {
   steps: COUNT_UNITS,
   flightsClimbed: COUNT_UNITS,
   swimStrokes: COUNT_UNITS,
+  wheelchairPushes: COUNT_UNITS,
   restingEnergy: createUnitPair(createUnit('kcal')),
   descent: SHORT_DISTANCE_UNITS,
   waterTemperature: createUnitPair(createUnit('°C')),

@@ -58,6 +58,7 @@ const VALUE_RULES: Record<string, ValueRule> = {
   ActiveCaloriesBurned: { key: 'energy', min: 0, max: 1e6, quantity: ENERGY },
   TotalCaloriesBurned: { key: 'energy', min: 0, max: 1e6, quantity: ENERGY },
   Steps: { key: 'count', min: 1, max: 1e6, isLong: true },
+  WheelchairPushes: { key: 'count', min: 1, max: 1e6, isLong: true },
   FloorsClimbed: { key: 'floors', min: 0, max: 1e6 },
 };
 

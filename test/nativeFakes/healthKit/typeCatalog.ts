@@ -33,6 +33,7 @@ const QUANTITY_TYPES: Partial<Record<string, [baseUnit: string, minIosVersion: n
   StepCount: ['count', 8],
   FlightsClimbed: ['count', 8],
   SwimmingStrokeCount: ['count', 10],
+  PushCount: ['count', 10],
   CyclingCadence: ['count/min', 17],
   RunningPower: ['W', 16],
   CyclingPower: ['W', 17],

@@ -79,6 +79,7 @@ function readTotals({ tag, childTags, activityTags }: WorkoutElement): TotalsByK
     energy: readTotal('ActiveEnergyBurned') || readQuantity(tag, 'totalEnergyBurned'),
     restingEnergy: readTotal('BasalEnergyBurned'),
     steps: readTotal('StepCount'),
+    wheelchairPushes: readTotal('PushCount'),
     swimStrokes: readTotal('SwimmingStrokeCount'),
     flightsClimbed: readTotal('FlightsClimbed'),
   };

@@ -15,9 +15,9 @@ import type { HealthPlatform } from '@/workout/store/healthStore';
 
 const REQUESTED_TYPES_TEXTS: Record<HealthPlatform, string> = {
   healthKit:
-    'Workouts, routes, heart rate, distance, energy, steps, cadence, power, speed, running form, strokes, water temperature, depth, floors and effort.',
+    'Workouts, routes, heart rate, distance, energy, steps, wheelchair pushes, cadence, power, speed, running form, strokes, water temperature, depth, floors and effort.',
   healthConnect:
-    'Workouts, routes, heart rate, distance, energy, steps, cadence, power, speed, elevation and floors.',
+    'Workouts, routes, heart rate, distance, energy, steps, wheelchair pushes, cadence, power, speed, elevation and floors.',
 };
 
 const AccessExplanation: React.FC = () => {
