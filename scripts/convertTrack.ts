@@ -1,8 +1,8 @@
 // Writes the first workout of INPUT with the app's exporter for the extension of OUTPUT.
 import { writeFile } from 'node:fs/promises';
-import { exportWorkout, findExportObstacle, TRACK_FORMATS } from '@/formats/exportWorkout';
+import { exportWorkout, findExportError, TRACK_FORMATS } from '@/formats/exportWorkout';
 import { resolveTrack } from '@/formats/resolveTrack';
-import { describeExportObstacle } from '@/presentation/files/exportTexts';
+import { describeExportError } from '@/presentation/files/exportTexts';
 import { completeTask, skipYield } from '@/utils/task';
 import { printFileError, readTracks, resolveArgumentPath, toWorkoutContent } from './trackFiles';
 
@@ -20,9 +20,9 @@ async function convertTrack([input, output, ...extraArgs]: readonly string[]): P
     const content = toWorkoutContent(
       completeTask(resolveTrack(track, track.activityType ?? 'other')),
     );
-    const obstacle = findExportObstacle(content, format);
-    if (obstacle) {
-      printFileError(output, describeExportObstacle(obstacle));
+    const errorCode = findExportError(content, format);
+    if (errorCode) {
+      printFileError(output, describeExportError(errorCode));
       return 1;
     }
     await writeFile(resolveArgumentPath(output), exportWorkout(content, format, skipYield));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { FieldId, FormErrorCode } from '@/editor/form/draftForm';
-import type { ExportObstacle } from '@/formats/export/trackWriter';
+import type { ExportErrorCode } from '@/formats/export/trackWriter';
 import { TrackFileError, type TrackFileErrorReason } from '@/formats/trackFileError';
 import type { SaveError, SaveErrorCode } from '@/saveJob/saveJob';
 import { createSaveError } from '@/saveJob/SaveJobError';
@@ -24,7 +24,7 @@ const ITEM_PROBLEM_SCHEMA = z.discriminatedUnion('type', [
     fieldId: createCodeSchema<FieldId>(),
     code: createCodeSchema<FormErrorCode>(),
   }),
-  z.object({ type: z.literal('export'), obstacle: createCodeSchema<ExportObstacle>() }),
+  z.object({ type: z.literal('export'), errorCode: createCodeSchema<ExportErrorCode>() }),
   z.object({ type: z.literal('beforeHistory') }),
 ]);
 

@@ -1,6 +1,6 @@
-import type { FinishedEntry, WorkoutVersion } from '@/saveJob/journal/journalEntry';
 import { groupBatchJobs } from '@/saveJob/batchRestorePoints';
-import { listSuccessors } from '@/saveJob/restorePoints';
+import type { FinishedEntry, WorkoutVersion } from '@/saveJob/journal/journalEntry';
+import { listSuccessors } from '@/saveJob/journal/successors';
 import type { SaveServices } from '@/saveJob/saveServices';
 import { getSnapshotName, readSnapshotSummary } from '@/saveJob/snapshots';
 import { getWorkoutKey, listKeys } from '@/saveJob/workoutRef';

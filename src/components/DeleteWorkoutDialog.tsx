@@ -11,7 +11,7 @@ import type { StackNavigation } from '@/navigation/routeParams';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { describeStoreError } from '@/presentation/store/storeTexts';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import Dialog from './common/Dialog';
 import Notice from './common/Notice';

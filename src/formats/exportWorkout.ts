@@ -1,6 +1,6 @@
 import type { TrackFormat } from '@/types/services';
 import type { YieldControl } from '@/types/time';
-import type { ExportContent, ExportObstacle, TrackWriter } from './export/trackWriter';
+import type { ExportContent, ExportErrorCode, TrackWriter } from './export/trackWriter';
 import { FIT_WRITER } from './fit/fitWriter';
 import { GPX_WRITER } from './gpx/gpxWriter';
 import { TCX_WRITER } from './tcx/tcxWriter';
@@ -14,11 +14,11 @@ const WRITERS: Record<TrackFormat, TrackWriter> = {
 export const TRACK_FORMATS = Object.keys(WRITERS) as TrackFormat[];
 
 /** Returns why `format` cannot hold `content`, or null if it can. */
-export function findExportObstacle(
+export function findExportError(
   content: ExportContent,
   format: TrackFormat,
-): ExportObstacle | null {
-  return WRITERS[format].findObstacle(content);
+): ExportErrorCode | null {
+  return WRITERS[format].findError(content);
 }
 
 /** Yields the bytes of the file in pieces. `readTrackFile` reads them as `content`, less its notes. */
@@ -28,8 +28,8 @@ export async function* exportWorkout(
   yieldControl: YieldControl,
   onProgress: (fraction: number) => void = () => undefined,
 ): AsyncGenerator<Uint8Array> {
-  const obstacle = findExportObstacle(content, format);
-  if (obstacle) throw new RangeError(`format "${format}" cannot hold content: ${obstacle}`);
+  const errorCode = findExportError(content, format);
+  if (errorCode) throw new RangeError(`format "${format}" cannot hold content: ${errorCode}`);
 
   const encoder = new TextEncoder();
   const chunks: Uint8Array[] = [];

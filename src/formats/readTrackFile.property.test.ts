@@ -190,11 +190,11 @@ describe('readTrackFile', () => {
   });
 
   it('gives valid tracks or a TrackFileError for any times and positions', async () => {
-    const optional = (value: fc.Arbitrary<number>) => fc.option(value, { nil: undefined });
-    const seconds = optional(
+    const makeOptional = (value: fc.Arbitrary<number>) => fc.option(value, { nil: undefined });
+    const seconds = makeOptional(
       fc.oneof(fc.nat(5), fc.nat(900), fc.constantFrom(0.001, -90_000, 90_000)),
     );
-    const meters = optional(fc.oneof(fc.nat(3), fc.nat(100_000)));
+    const meters = makeOptional(fc.oneof(fc.nat(3), fc.nat(100_000)));
     const point = fc.record({
       offsetSec: seconds,
       northM: meters,

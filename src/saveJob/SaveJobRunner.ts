@@ -5,7 +5,7 @@ import { applySettlement } from './jobResults';
 import { listAllVersions } from './journal/journalEntry';
 import { openJournal } from './journal/openJournal';
 import { createRecoveredJob, recoverSaveJob, type Recovery } from './recoverSaveJob';
-import { clearRestorePoints, deleteExpiredRestorePoints, listRestorePoints } from './restorePoints';
+import { clearRestorePoints, listRestorePoints } from './restorePoints';
 import { retrySaveJob } from './retrySaveJob';
 import { runSaveJob, type SaveJobOptions } from './runSaveJob';
 import type {
@@ -19,6 +19,7 @@ import type {
 } from './saveJob';
 import { createInitialProgress, createRetryProgress, isJobRunning } from './saveProgress';
 import type { SaveServices } from './saveServices';
+import { deleteExpiredRestorePoints } from './snapshotRetention';
 
 export interface ActiveJob {
   request: SaveRequest;

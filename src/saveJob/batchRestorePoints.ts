@@ -6,9 +6,9 @@ import {
   type FinishedEntry,
   type WorkoutVersion,
 } from './journal/journalEntry';
-import { computeExpiries } from './restorePoints';
 import type { BatchRestorePoint } from './saveJob';
 import type { SaveServices } from './saveServices';
+import { computeExpiries } from './snapshotRetention';
 
 // The caller of each function must hold the job lock, and the journal must be open.
 

@@ -6,7 +6,7 @@ import { listKeys, type WorkoutRef } from './workoutRef';
 // The functions here change only the app's storage. Each write is idempotent and the pending entry
 // goes last, so recovery completes whatever a failure or a killed process leaves undone.
 
-export async function forgetWorkouts(
+export async function recordDeletedWorkouts(
   { journal, jobHooks }: SaveServices,
   refs: readonly WorkoutRef[],
 ): Promise<void> {
@@ -77,7 +77,7 @@ export async function finishReplacement(
   await recordOutputs(services, entry);
   await addRestorePoint(services, entry, { isIncomplete: false });
   await services.jobHooks.onReplace(entry);
-  await forgetWorkouts(services, ownOriginals);
+  await recordDeletedWorkouts(services, ownOriginals);
   if (entry.restoration) await deleteSnapshots(services, [entry.restoration.jobId]);
   await services.journal.pendingJobs.deleteValues([entry.jobId]);
 }
@@ -102,6 +102,6 @@ export async function discardJob(services: SaveServices, entry: PendingEntry): P
   // Recovery relies on the snapshots at any later step.
   if (entry.step !== 'preparing') await journal.setStep(entry, 'preparing');
   await deleteSnapshots(services, [entry.jobId]);
-  await forgetWorkouts(services, entry.outputs);
+  await recordDeletedWorkouts(services, entry.outputs);
   await journal.pendingJobs.deleteValues([entry.jobId]);
 }

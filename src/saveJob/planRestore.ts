@@ -19,7 +19,7 @@ export interface SavePlan extends WorkoutChanges {
 }
 
 /** A name or note is not an edit, so a restore keeps the current one where a workout has one. */
-function carryTexts(
+function keepCurrentTexts(
   outputs: readonly WorkoutContent[],
   originals: readonly WorkoutRecord[],
 ): WorkoutContent[] {
@@ -64,7 +64,7 @@ export async function planRestore(services: SaveServices, job: JobRecord): Promi
 
   const originals = await readOriginals(services, removedSummaries);
   return {
-    outputs: carryTexts(outputs, originals),
+    outputs: keepCurrentTexts(outputs, originals),
     originals,
     restoration: { jobId, previousVersions, existingSummaries },
   };

@@ -41,7 +41,7 @@ export function assertReadable(
 
 /**
  * Reads workouts that a job is about to replace, as they are stored. One that the job will delete
- * must be readable in full, or its snapshot would lack a part for good.
+ * must be readable in full, or its snapshot would permanently lack a part.
  */
 export async function readOriginals(
   services: JournalServices,

@@ -61,7 +61,7 @@ async function writeOutputs(
   );
 }
 
-/** Runs the job from its snapshots to its end. A rejection calls for a rollback. */
+/** Runs the job from its snapshots to its end. After a rejection, the caller must roll back. */
 async function executeJob(
   services: SaveServices,
   job: PreparedJob,

@@ -5,7 +5,7 @@ import {
   finishIncomplete,
   finishReplacement,
   finishUnverified,
-  forgetWorkouts,
+  recordDeletedWorkouts,
 } from './finishJob';
 import { findJobWorkouts, inspectVersions, type Inspection } from './inspectVersions';
 import { listResultVersions, type PendingEntry } from './journal/journalEntry';
@@ -55,7 +55,7 @@ async function abandonJob(
     results.some((result) => result.version.key === key && mayBeWhole(result));
   const incompleteOutputs = entry.outputs.filter((output) => !isKept(output));
   await deleteOutputs(services.healthStore, entry, incompleteOutputs);
-  await forgetWorkouts(services, incompleteOutputs);
+  await recordDeletedWorkouts(services, incompleteOutputs);
   await finishIncomplete(services, { ...entry, outputs: entry.outputs.filter(isKept) });
   return { outcome: 'needsRestore' };
 }
@@ -90,7 +90,7 @@ export async function removeOriginals(
   const { keptReasons, isResultMissing } = await deleteOriginals(services.healthStore, entry);
   if (isResultMissing) return null;
   if (keptReasons.every((kept) => !kept || kept.reason === 'otherApp')) {
-    // The store is as the athlete wants it, and the next recovery completes the bookkeeping.
+    // The store is in its final state. If this write fails, the next recovery repeats it.
     await finishReplacement(services, entry).catch(() => undefined);
   }
   return { outcome: 'saved', savedSummaries, keptReasons };

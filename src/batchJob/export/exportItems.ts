@@ -2,7 +2,7 @@ import { format as formatWithPattern } from 'date-fns/format';
 import { DETAILS_EXTENSION, splitBackupDetails } from '@/formats/backup/backupDetails';
 import { formatIndexRow } from '@/formats/backup/backupIndex';
 import { deflateEntry, type DeflatedEntry } from '@/formats/backup/writeZip';
-import { exportWorkout, findExportObstacle } from '@/formats/exportWorkout';
+import { exportWorkout, findExportError } from '@/formats/exportWorkout';
 import { SaveJobError } from '@/saveJob/SaveJobError';
 import { toWallClockDate } from '@/utils/timeZone';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
@@ -37,7 +37,7 @@ function listBackupFiles(
   content: WorkoutContent,
 ): FileSources {
   const { trackContent, details } = splitBackupDetails(content, healthStore.capabilities.platform);
-  const format = findExportObstacle(trackContent, 'fit') ? 'tcx' : 'fit';
+  const format = findExportError(trackContent, 'fit') ? 'tcx' : 'fit';
   return [
     [format, exportWorkout(trackContent, format, yieldControl)],
     [DETAILS_EXTENSION, [new TextEncoder().encode(JSON.stringify(details))]],
@@ -46,12 +46,12 @@ function listBackupFiles(
 
 function listFiles(services: BatchServices, item: ExportItem, record: WorkoutRecord): FileSources {
   if (item.kind === 'backup') return listBackupFiles(services, record.content);
-  const obstacle = findExportObstacle(record.content, item.format);
+  const errorCode = findExportError(record.content, item.format);
   const routeError = record.unreadableParts.route;
-  if (obstacle === 'noRoute' && routeError) {
+  if (errorCode === 'noRoute' && routeError) {
     throw new SaveJobError(routeError, 'The route cannot be read', { parts: ['route'] });
   }
-  if (obstacle) throw new BatchItemError({ type: 'export', obstacle });
+  if (errorCode) throw new BatchItemError({ type: 'export', errorCode });
   return [[item.format, exportWorkout(record.content, item.format, services.yieldControl)]];
 }
 

@@ -5,7 +5,7 @@ import type { EntryLocation } from './archiveEntry';
 import { getArchiveProblem } from './archiveError';
 import { readRange, readZipEntry } from './zip/readZipEntry';
 
-/** Enough to recognize a file by. */
+/** The prefix length that format detection needs. */
 const HEAD_BYTES = 128;
 
 /** Resolves the first bytes of `chunks`, as far as they are readable. */

@@ -19,11 +19,11 @@ import {
 
 /** Each also stands for the other activities of its family. */
 const GENERAL_TYPES: readonly ActivityType[] = ['running', 'cycling', 'rowing', 'hiking'];
-/** A service's own figure differs from the file's by less than this fraction unless it was edited. */
-const TOLERANCE = 0.02;
+/** A service's own value differs from the file's by less than this fraction unless it was edited. */
+const RELATIVE_TOLERANCE = 0.02;
 
 function isNear(first: number, second: number): boolean {
-  return Math.abs(first - second) <= TOLERANCE * Math.max(first, second);
+  return Math.abs(first - second) <= RELATIVE_TOLERANCE * Math.max(first, second);
 }
 
 /** The index has the athlete's corrections, so it wins unless it is less specific than the file. */
@@ -86,6 +86,9 @@ export function* applyListedWorkout(
 /** Returns the fraction of the longer of `track` and `row` that the other one covers. */
 export function getMatchFraction(track: ImportedTrack, row: ListedWorkout): number {
   if (row.startMs === null || track.timing !== 'real') return 0;
-  const overlapMs = getOverlapMs(track, { startMs: row.startMs, endMs: row.startMs + row.elapsedMs });
+  const overlapMs = getOverlapMs(track, {
+    startMs: row.startMs,
+    endMs: row.startMs + row.elapsedMs,
+  });
   return overlapMs / Math.max(row.elapsedMs, track.endMs - track.startMs);
 }

@@ -29,7 +29,7 @@ export type ArchiveErrorReason =
 /** Why one file, entry or row could not be read. */
 export type ArchiveProblem = ArchiveErrorReason | TrackFileErrorReason;
 
-/** Costs one file, entry or row. Its message names none: a name can hold an email address. */
+/** Fails one file, entry or row. `message` has no file name, which can hold an email address. */
 export class ArchiveError extends Error {
   override readonly name = 'ArchiveError';
 

@@ -29,7 +29,7 @@ export type WorkoutSource = z.infer<typeof WORKOUT_SOURCE_SCHEMA>;
 export function createSourceReader(
   reader: ArchiveReader,
 ): (source: WorkoutSource) => Promise<ImportedTrack> {
-  /** Spares a file of many workouts from being read for each of them. */
+  /** Caches the last file with several workouts, so that it is parsed once. */
   let lastFile: { key: string; content: FileContent } | undefined;
 
   const readFileTrack = async (location: EntryLocation, index: number): Promise<ImportedTrack> => {

@@ -3,14 +3,13 @@ import type { YieldControl } from '@/types/time';
 import { sumBy } from '@/utils/collections';
 import { toWallClockDate } from '@/utils/timeZone';
 import { updateCrc } from '../archives/zip/updateCrc';
+import { ZIP_METHODS, ZIP_SIGNATURES } from '../archives/zip/zipEntry';
 
 // fflate's `Zip` builds the whole central directory in one call, which cannot yield.
 
-const SIGNATURES = { localHeader: 0x04034b50, centralHeader: 0x02014b50, end: 0x06054b50 };
 const ZIP_VERSION = 20;
 const UTF8_FLAG = 0x0800;
-const DEFLATE_METHOD = 8;
-/** Without ZIP64. */
+/** The limits of a ZIP file without ZIP64. */
 const MAX_ENTRY_COUNT = 0xfffe;
 const MAX_SIZE_BYTES = 0xfffffffe;
 /** Up to 5 ms on an engine without a JIT. Without a flush, `Deflate` starts with 96 KiB at once. */
@@ -55,7 +54,7 @@ export async function deflateEntry(
 }
 
 /** Returns a 32-bit `value` as two little-endian 16-bit words. */
-function splitWords(value: number): number[] {
+function splitUint32(value: number): number[] {
   return [value & 0xffff, value >>> 16];
 }
 
@@ -85,21 +84,24 @@ export async function* writeZip(
   let offset = 0;
   for await (const { name, crc, sizeBytes, deflatedBytes, chunks } of entries) {
     const nameBytes = new TextEncoder().encode(name);
-    const sizes = [crc, deflatedBytes, sizeBytes].flatMap(splitWords);
+    const sizes = [crc, deflatedBytes, sizeBytes].flatMap(splitUint32);
     const fields = [
       ZIP_VERSION,
       UTF8_FLAG,
-      DEFLATE_METHOD,
+      ZIP_METHODS.deflated,
       ...dosTime,
       ...sizes,
       nameBytes.length,
       0,
     ];
-    const localHeader = packHeader([...splitWords(SIGNATURES.localHeader), ...fields], nameBytes);
+    const localHeader = packHeader(
+      [...splitUint32(ZIP_SIGNATURES.localHeader), ...fields],
+      nameBytes,
+    );
     // The zeros are the comment's length, the disk number and the file attributes.
-    const centralFields = [ZIP_VERSION, ...fields, 0, 0, 0, 0, 0, ...splitWords(offset)];
+    const centralFields = [ZIP_VERSION, ...fields, 0, 0, 0, 0, 0, ...splitUint32(offset)];
     centralHeaders.push(
-      packHeader([...splitWords(SIGNATURES.centralHeader), ...centralFields], nameBytes),
+      packHeader([...splitUint32(ZIP_SIGNATURES.centralHeader), ...centralFields], nameBytes),
     );
     offset += localHeader.length + deflatedBytes;
     if (offset > MAX_SIZE_BYTES || centralHeaders.length > MAX_ENTRY_COUNT) {
@@ -112,6 +114,14 @@ export async function* writeZip(
   yield* centralHeaders;
   const entryCount = centralHeaders.length;
   const directoryBytes = sumBy(centralHeaders, (header) => header.length);
-  const location = [directoryBytes, offset].flatMap(splitWords);
-  yield packHeader([...splitWords(SIGNATURES.end), 0, 0, entryCount, entryCount, ...location, 0]);
+  const location = [directoryBytes, offset].flatMap(splitUint32);
+  yield packHeader([
+    ...splitUint32(ZIP_SIGNATURES.end),
+    0,
+    0,
+    entryCount,
+    entryCount,
+    ...location,
+    0,
+  ]);
 }

@@ -6,7 +6,7 @@ import type { TrackTiming } from '../track';
 export type ExportContent = WorkoutContent & { timing?: TrackTiming };
 
 /** Why a format cannot hold a workout. */
-export type ExportObstacle = 'noRoute' | 'noTimes' | 'dateTooEarly';
+export type ExportErrorCode = 'noRoute' | 'noTimes' | 'dateTooEarly';
 
 export interface ExportOutput {
   /** Appends to the file. Text is encoded as UTF-8. */
@@ -16,6 +16,6 @@ export interface ExportOutput {
 
 /** Writes one format. */
 export interface TrackWriter {
-  findObstacle(content: ExportContent): ExportObstacle | null;
+  findError(content: ExportContent): ExportErrorCode | null;
   writeFile(content: ExportContent, output: ExportOutput): Task<void>;
 }

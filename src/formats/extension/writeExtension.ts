@@ -21,7 +21,7 @@ const ENTRY_LENGTH = 200;
 const ESCAPED_PATTERN = /[^!-~]|[<>&;]/g;
 
 /** Notes and the device's name stay on the phone. */
-function describeWorkout(content: ExportContent, points: Points): z.infer<typeof WORKOUT_SCHEMA> {
+function buildWorkoutItem(content: ExportContent, points: Points): z.infer<typeof WORKOUT_SCHEMA> {
   const { activityType, startMs, endMs, timeZone, title, totals, summaryStats, device } = content;
   return {
     activityType,
@@ -107,6 +107,6 @@ export function* writeExtension(
   }
   if (timeRemaindersMs) yield* writeColumn('timeRemaindersMs', timeRemaindersMs);
 
-  const lastEntry = formatEntry('workout', [describeWorkout(content, points)]);
+  const lastEntry = formatEntry('workout', [buildWorkoutItem(content, points)]);
   writeText(lastEntry.replace(ESCAPED_PATTERN, escapeCharacter) + ENTRY_SEPARATOR);
 }

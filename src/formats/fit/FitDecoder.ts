@@ -35,7 +35,7 @@ export function hasFitSignature(bytes: Uint8Array): boolean {
 }
 
 /**
- * Cuts blocks of FIT data into messages, and keeps only the bytes of an incomplete one. It stops at
+ * Splits blocks of FIT data into messages, and keeps only the bytes of an incomplete one. It stops at
  * the first damaged message. Checksums are not verified, because an unfinished file has none.
  */
 export class FitDecoder {

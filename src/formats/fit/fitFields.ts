@@ -113,7 +113,7 @@ function createBytesReader({ offset, size }: FitField): FieldReader<Uint8Array> 
     new Uint8Array(view.buffer, view.byteOffset + messageOffset + offset, size);
 }
 
-function createValueReader(field: FitField, spec: FitFieldSpec): FieldReader<unknown> {
+function createFieldReader(field: FitField, spec: FitFieldSpec): FieldReader<unknown> {
   if (spec.form === 'bytes') return createBytesReader(field);
   if (spec.form === 'text') {
     const readBytes = createBytesReader(field);
@@ -143,7 +143,7 @@ export function createValuesReader<Spec extends FitMessageSpec>(
 ): FieldReader<FitValues<Spec>> {
   const readers = Object.entries(spec.fields).flatMap(([name, fieldSpec]) => {
     const field = findField(fields, fieldSpec.number);
-    return field ? [{ name, readValue: createValueReader(field, fieldSpec) }] : [];
+    return field ? [{ name, readValue: createFieldReader(field, fieldSpec) }] : [];
   });
   return (view, messageOffset) => {
     const values: Record<string, unknown> = {};

@@ -11,7 +11,7 @@ import {
   buildSeries,
   START_MS,
 } from '@test/builders/workouts';
-import { findExportObstacle } from '../exportWorkout';
+import { findExportError } from '../exportWorkout';
 import { getFitSport } from './fitSports';
 
 /** Reads the export with fit-file-parser, which also verifies its checksums. */
@@ -128,7 +128,7 @@ describe('FIT_WRITER', () => {
   it('cannot hold a date that FIT would read as the time since switching on', () => {
     const startMs = Date.parse('1997-04-13T08:00:00Z');
 
-    expect(findExportObstacle(buildContent({ startMs, endMs: startMs + 1000 }), 'fit')).toBe(
+    expect(findExportError(buildContent({ startMs, endMs: startMs + 1000 }), 'fit')).toBe(
       'dateTooEarly',
     );
   });

@@ -113,7 +113,7 @@ function* encodeRecording(
 
 /** Writes an activity file with one session. Its header states its size, so it is built in memory. */
 export const FIT_WRITER: TrackWriter = {
-  findObstacle({ timing = 'real', startMs }) {
+  findError({ timing = 'real', startMs }) {
     if (timing === 'absent') return 'noTimes';
     return startMs < (timing === 'real' ? MIN_REAL_TIME_MS : fromFitTime(0))
       ? 'dateTooEarly'

@@ -33,7 +33,7 @@ function getFitStroke(stroke: SwimStroke | null = null): number | undefined {
   return stroke ? FIT_STROKES.indexOf(stroke) : undefined;
 }
 
-function describeTimes(
+function buildTimeFields(
   { startMs, endMs }: TimeRange,
   activeMs: number,
 ): FitMessage<'length'> & FitMessage<'lap'> {
@@ -47,14 +47,14 @@ function describeTimes(
 }
 
 /** A total that the workout lacks is left out, so that no app shows it as 0. */
-function describeRange(
+function buildRangeFields(
   range: RangeSummary,
   workout: RangeSummary,
 ): FitMessage<'lap'> & FitMessage<'session'> {
   const { heartRate, cadence, power, activeMs } = range;
   const distanceM = workout.distanceM > 0 ? range.distanceM : undefined;
   return {
-    ...describeTimes(range, activeMs),
+    ...buildTimeFields(range, activeMs),
     distanceM,
     energyKcal: workout.energyKcal > 0 ? range.energyKcal : undefined,
     avgSpeed: distanceM && (distanceM * 1000) / activeMs,
@@ -67,7 +67,7 @@ function describeRange(
   };
 }
 
-function describeSession(content: WorkoutContent): FitMessage<'session'> {
+function buildSessionFields(content: WorkoutContent): FitMessage<'session'> {
   const { activityType, totals, poolLengthM, effortScore } = content;
   const isOnFoot = ACTIVITY_DEFINITIONS[activityType].group === 'foot';
   const poolLengthYd = (poolLengthM ?? 0) / METERS_PER_YARD;
@@ -92,42 +92,42 @@ export function* buildSummaryMessages(
   summaries: { workout: RangeSummary; laps: readonly LapSummary[] },
 ): Task<SummaryMessages> {
   const { pauses, totals } = content;
-  const swumLengths = yield* filterInBatches(content.laps, isPoolLength);
-  const hasLengths = swumLengths.length > 0;
+  const poolLengths = yield* filterInBatches(content.laps, isPoolLength);
+  const hasLengths = poolLengths.length > 0;
   const strokes =
     hasLengths && totals.swimStrokes ? yield* createTotalCurve(content, 'swimStrokes') : null;
 
   const lengths: FitMessage<'length'>[] = [];
-  const addLength = (range: TimeRange, swum: WorkoutLap | null): void => {
+  const addLength = (range: TimeRange, poolLength: WorkoutLap | null): void => {
     const activeMs = getActiveMs({ startMs: range.startMs, endMs: range.endMs, pauses });
-    if (!swum && activeMs < MIN_IDLE_MS) return;
+    if (!poolLength && activeMs < MIN_IDLE_MS) return;
     lengths.push({
-      ...describeTimes(range, activeMs),
+      ...buildTimeFields(range, activeMs),
       messageIndex: lengths.length,
       event: EVENTS.length,
-      lengthType: swum ? LENGTH_TYPES.active : LENGTH_TYPES.idle,
-      stroke: getFitStroke(swum?.stroke),
-      strokeCount: swum && strokes ? getRoundedAmount(strokes, range) : undefined,
-      avgSpeed: swum?.distanceM ? (swum.distanceM * 1000) / activeMs : undefined,
+      lengthType: poolLength ? LENGTH_TYPES.active : LENGTH_TYPES.idle,
+      stroke: getFitStroke(poolLength?.stroke),
+      strokeCount: poolLength && strokes ? getRoundedAmount(strokes, range) : undefined,
+      avgSpeed: poolLength?.distanceM ? (poolLength.distanceM * 1000) / activeMs : undefined,
     });
   };
 
-  let swumCount = 0;
+  let activeLengthCount = 0;
   const addLapLengths = (lap: TimeRange): FitMessage<'lap'> => {
     const firstLengthIndex = lengths.length;
-    const firstSwumIndex = swumCount;
+    const firstActiveIndex = activeLengthCount;
     let coveredMs = lap.startMs;
-    for (; swumLengths[swumCount]?.startMs < lap.endMs; swumCount += 1) {
-      const swum = swumLengths[swumCount];
-      addLength({ startMs: coveredMs, endMs: swum.startMs }, null);
-      addLength(swum, swum);
-      coveredMs = swum.endMs;
+    for (; poolLengths[activeLengthCount]?.startMs < lap.endMs; activeLengthCount += 1) {
+      const poolLength = poolLengths[activeLengthCount];
+      addLength({ startMs: coveredMs, endMs: poolLength.startMs }, null);
+      addLength(poolLength, poolLength);
+      coveredMs = poolLength.endMs;
     }
     addLength({ startMs: coveredMs, endMs: lap.endMs }, null);
     return {
       firstLengthIndex,
       lengthCount: lengths.length - firstLengthIndex,
-      activeLengthCount: swumCount - firstSwumIndex,
+      activeLengthCount: activeLengthCount - firstActiveIndex,
     };
   };
 
@@ -135,7 +135,7 @@ export function* buildSummaryMessages(
   const laps: FitMessage<'lap'>[] = [];
   for (const lap of summaries.laps) {
     laps.push({
-      ...describeRange(lap, summaries.workout),
+      ...buildRangeFields(lap, summaries.workout),
       ...(hasLengths ? addLapLengths(lap) : {}),
       ...sport,
       messageIndex: laps.length,
@@ -146,10 +146,10 @@ export function* buildSummaryMessages(
     yield;
   }
   const session = {
-    ...describeRange(summaries.workout, summaries.workout),
-    ...describeSession(content),
+    ...buildRangeFields(summaries.workout, summaries.workout),
+    ...buildSessionFields(content),
     lapCount: laps.length,
-    activeLengthCount: hasLengths ? swumCount : undefined,
+    activeLengthCount: hasLengths ? activeLengthCount : undefined,
   };
   return { lengths, laps, session };
 }

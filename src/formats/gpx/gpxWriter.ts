@@ -71,7 +71,7 @@ function createPointElement(texts: PointTexts): object {
 
 /** Writes GPX 1.1. A segment ends at both ends of each pause, so points inside one have their own. */
 export const GPX_WRITER: TrackWriter = {
-  findObstacle: ({ route }) => (route.length === 0 ? 'noRoute' : null),
+  findError: ({ route }) => (route.length === 0 ? 'noRoute' : null),
 
   *writeFile(content, output) {
     const rows = yield* buildExportRows(content, ROW_FORMAT);

@@ -11,7 +11,7 @@ import { addUnrecordedDistance, getMeasuredRange, type LappedTimeline } from './
 
 /** Points that cover less than this fraction of a device total are a partial recording. */
 const MIN_COVERED_FRACTION = 0.8;
-/** A device's distance that differs from the route's by more than this factor is not believed. */
+/** A device's distance that differs from the route's by more than this factor is discarded. */
 const MAX_ROUTE_RATIO = 2;
 
 /** The lost end of a truncated file can be this much faster than the average of the rest. */

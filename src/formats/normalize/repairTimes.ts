@@ -20,8 +20,9 @@ function* estimateOffsetsMs(points: Points, speed: number): Task<Float64Array> {
 
 /** Returns the factor that fits `estimatedMs` into `gapMs`, or 1 if the gap also holds a pause. */
 function getTimeScale(gapMs: number, estimatedMs: number): number {
-  const hasPause = gapMs - estimatedMs > MIN_PAUSE_GAP_MS && gapMs > estimatedMs * MAX_SPEED_RATIO;
-  return hasPause ? 1 : gapMs / estimatedMs;
+  const includesPause =
+    gapMs - estimatedMs > MIN_PAUSE_GAP_MS && gapMs > estimatedMs * MAX_SPEED_RATIO;
+  return includesPause ? 1 : gapMs / estimatedMs;
 }
 
 /** Interpolates between the trusted points by distance, and extrapolates at their median speed. */

@@ -40,11 +40,7 @@ export function* splitAtWorkoutGaps(points: Points): Task<Points[]> {
   return parts;
 }
 
-function describeSegment(
-  { timeMs }: Points,
-  startIndex: number,
-  endIndex = timeMs.length,
-): Segment {
+function createSegment({ timeMs }: Points, startIndex: number, endIndex = timeMs.length): Segment {
   return {
     startIndex,
     count: endIndex - startIndex,
@@ -68,7 +64,7 @@ export function* splitRecordings(points: Points): Task<Points[]> {
   const startIndexes = yield* filterIndexes(countPoints(points), isStart);
   if (startIndexes.length > MAX_SORTED_SEGMENT_COUNT) return [points];
   const segments = startIndexes.map((startIndex, index) =>
-    describeSegment(points, startIndex, startIndexes.at(index + 1)),
+    createSegment(points, startIndex, startIndexes.at(index + 1)),
   );
   if (segments.some(({ middleMs }) => Number.isNaN(middleMs))) return [points];
   segments.sort((first, second) => first.middleMs - second.middleMs);

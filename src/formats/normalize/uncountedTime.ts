@@ -12,7 +12,7 @@ const TIMER_TOLERANCE_FRACTION = 0.003;
 const MIN_GAP_INTERVAL_COUNT = 2;
 
 /** Returns the stretches of `range` without a point that are longer than `minGapMs`. */
-function* findGaps({ timeMs }: Points, range: TimeRange, minGapMs: number): Task<TimeRange[]> {
+function* findPointGaps({ timeMs }: Points, range: TimeRange, minGapMs: number): Task<TimeRange[]> {
   const gaps: TimeRange[] = [];
   let { startMs } = range;
   const visitTime = (endMs: number): void => {
@@ -74,7 +74,7 @@ export function* findUncountedTime(
   if (timerMs <= 0 || pausedMs <= toleranceMs) return [];
   const minGapMs = estimateMedianIntervalMs(points) * MIN_GAP_INTERVAL_COUNT;
   function* findPauses(gapPoints: Points): Task<TimeRange[]> {
-    return yield* allocatePauses(yield* findGaps(gapPoints, range, minGapMs), pausedMs);
+    return yield* allocatePauses(yield* findPointGaps(gapPoints, range, minGapMs), pausedMs);
   }
   const pauses = yield* findPauses(points);
   const { distanceM } = points;

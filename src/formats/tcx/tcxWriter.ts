@@ -93,7 +93,7 @@ function buildLapEnd({ cadence, power }: LapSummary, isOnFoot: boolean): string 
 
 /** Writes one activity. A `Track` ends at both ends of each pause. */
 export const TCX_WRITER: TrackWriter = {
-  findObstacle: ({ timing }) => (timing === 'absent' ? 'noTimes' : null),
+  findError: ({ timing }) => (timing === 'absent' ? 'noTimes' : null),
 
   *writeFile(content, output) {
     const rows = yield* buildExportRows(content, ROW_FORMAT);

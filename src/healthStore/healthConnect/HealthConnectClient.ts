@@ -1,7 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { chunkItems } from '@/utils/collections';
 import { createPromiseQueue } from '@/utils/promiseQueue';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { toIsoRange } from './conversions';
 import {
   SDK_STATUS,
@@ -15,6 +14,7 @@ import {
 } from './library';
 import {
   callNative,
+  createUnavailableError,
   isMissingRecordError,
   isRemoteError,
   isRouteDeniedError,
@@ -58,9 +58,8 @@ export class HealthConnectClient {
 
   /** Every operation starts with this call, so it also rejects when the store is unavailable. */
   async getPermissions(): Promise<GrantedPermissions> {
-    if (!this.isInitialized && (await this.checkAvailability()) !== SDK_STATUS.available) {
-      throw new HealthStoreError('unavailable', 'Health Connect is missing or outdated');
-    }
+    const status = this.isInitialized ? SDK_STATUS.available : await this.checkAvailability();
+    if (status !== SDK_STATUS.available) throw createUnavailableError(status);
     return new GrantedPermissions(await callNative(() => this.library.getGrantedPermissions()));
   }
 

@@ -177,6 +177,6 @@ export class HealthConnectStore implements HealthStore {
 
   private evictWorkout(id: string): void {
     this.readersById.delete(id);
-    this.writer.forgetWorkout(id);
+    this.writer.evictBuilder(id);
   }
 }

@@ -5,7 +5,7 @@ import { parseSaveId } from './clientRecordIds';
 import { deleteSamples } from './deleteWorkout';
 import type { GrantedPermissions } from './permissions';
 
-/** Each costs about 20 calls, and deleting a whole history in Health Connect must not spend the quota. */
+/** Each workout takes about 20 calls, so a deleted history would otherwise exhaust the quota. */
 const MAX_WORKOUTS_PER_LISTING = 5;
 
 /**

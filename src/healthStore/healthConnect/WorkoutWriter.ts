@@ -82,7 +82,7 @@ export class WorkoutWriter implements GroupWrites {
     return ids;
   }
 
-  forgetWorkout(id: string): void {
+  evictBuilder(id: string): void {
     this.buildersById.delete(id);
   }
 
@@ -98,7 +98,7 @@ export class WorkoutWriter implements GroupWrites {
       const pointCounts = parts.map(({ route }) => route.length).join(', ');
       throw new HealthStoreError('routeTooLarge', `routes have ${pointCounts} points`, { cause });
     });
-    parts.forEach(({ id }) => this.forgetWorkout(id));
+    parts.forEach(({ id }) => this.evictBuilder(id));
     ids.forEach((id, index) => this.setBuilder(id, builders[index]));
     return ids;
   }
@@ -135,6 +135,6 @@ export class WorkoutWriter implements GroupWrites {
   private setBuilder(id: string, builder: RecordBuilder): void {
     this.buildersById.set(id, builder);
     const [oldestId] = this.buildersById.keys();
-    if (this.buildersById.size > MAX_BUILDER_COUNT) this.forgetWorkout(oldestId);
+    if (this.buildersById.size > MAX_BUILDER_COUNT) this.evictBuilder(oldestId);
   }
 }

@@ -1,7 +1,6 @@
 import type { SystemLinks } from '@/types/services';
-import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { SDK_STATUS, type HealthConnectLibrary } from './library';
-import { callNative } from './nativeErrors';
+import { callNative, createUnavailableError } from './nativeErrors';
 
 const PLAY_STORE_URL = 'market://details?id=com.google.android.apps.healthdata';
 
@@ -14,7 +13,7 @@ export function createHealthLinks(
     const status = await callNative(() => library.getSdkStatus());
     if (status === SDK_STATUS.available) openScreen();
     else if (status === SDK_STATUS.updateRequired) await openUrl(PLAY_STORE_URL);
-    else throw new HealthStoreError('unavailable', `Health Connect has SDK status ${status}`);
+    else throw createUnavailableError(status);
   };
   return {
     openHealthAccess: () => openIfAvailable(() => library.openHealthConnectSettings()),

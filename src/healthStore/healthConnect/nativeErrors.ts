@@ -35,6 +35,10 @@ export async function callNative<Result>(runCall: () => Promise<Result>): Promis
   }
 }
 
+export function createUnavailableError(sdkStatus: number): HealthStoreError {
+  return new HealthStoreError('unavailable', `Health Connect has SDK status ${sdkStatus}`);
+}
+
 export function isSizeLimitError(error: unknown): boolean {
   return RECORD_SIZE_PATTERN.test(getMessage(error));
 }

@@ -16,8 +16,8 @@ function removeDeviceName(device: DeviceInfo | null): DeviceInfo | null {
   return device?.model || device?.manufacturer ? { ...device, name: null } : null;
 }
 
-/** Google asks every app to say how a record came about. A copy keeps what its original said. */
-function describeOrigin({ route, series, device }: WorkoutContent): SessionPassthrough {
+/** Health Connect requires a recording method. A copy keeps that of its original. */
+function buildOriginFields({ route, series, device }: WorkoutContent): SessionPassthrough {
   const isRecorded =
     device !== null || route.length > 0 || Object.values(series).some(({ isManual }) => !isManual);
   if (!isRecorded) {
@@ -50,7 +50,7 @@ function findLapLosses(content: WorkoutContent): StoreLoss[] {
 export function normalizeFields(requested: WorkoutContent): NormalizedWorkout {
   const intervals = buildIntervals(requested);
   const passthrough: SessionPassthrough = {
-    ...describeOrigin(requested),
+    ...buildOriginFields(requested),
     ...requested.passthrough,
   };
   if (intervals.exerciseType === toExerciseType(requested.activityType)) {

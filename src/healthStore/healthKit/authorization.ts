@@ -56,7 +56,8 @@ async function getHistoryStart({ wrapper }: NativeHealthKit): Promise<Date | und
 export async function assertHistoryAccess(native: NativeHealthKit, startMs: number): Promise<void> {
   const historyStart = await getHistoryStart(native);
   if (historyStart && startMs < historyStart.getTime()) {
-    throw new HealthStoreError('accessDenied', 'startMs is before the earliest authorized date');
+    const message = `startMs is before the earliest authorized date (${historyStart.toISOString()})`;
+    throw new HealthStoreError('accessDenied', message);
   }
 }
 

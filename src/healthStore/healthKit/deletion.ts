@@ -25,7 +25,7 @@ async function deleteObjects(
   }
 }
 
-async function hasPart(
+async function hasStoredPart(
   { extras }: NativeHealthKit,
   proxy: WorkoutProxy,
   type: PartType,
@@ -59,7 +59,7 @@ export async function deleteOwnWorkout(
 ): Promise<void> {
   const partTypes = [...listMetricTypes(native.iosMajorVersion, activityType), ROUTE_TYPE];
   for (const type of partTypes) {
-    if (getAccessState(native, type) === 'denied' && (await hasPart(native, proxy, type))) {
+    if (getAccessState(native, type) === 'denied' && (await hasStoredPart(native, proxy, type))) {
       throw new HealthStoreError('accessDenied', `Access to ${type.identifier} is denied`);
     }
   }

@@ -18,15 +18,15 @@ export function listUncopyableParts(
   recordedIdentifiers: readonly string[],
   copiedTypes: readonly MetricType[],
 ): UncopyablePart[] {
-  const isMissedType = (identifier: string): boolean =>
+  const isUncopiedType = (identifier: string): boolean =>
     !copiedTypes.some((type) => type.identifier === identifier) &&
     !DERIVED_TYPE_PATTERN.test(identifier);
-  const isMissedKey = (key: string): boolean =>
+  const isUncopiedKey = (key: string): boolean =>
     !WORKOUT_METADATA[key] && !MODELED_KEYS.includes(key) && !BOOKKEEPING_KEY_PATTERN.test(key);
 
   const parts: UncopyablePart[] = [];
   if (new Set(activities.map((leg) => leg.activityType)).size > 1) parts.push('multisportLegs');
-  if (recordedIdentifiers.some(isMissedType)) parts.push('otherSamples');
-  if (Object.keys(metadata).some(isMissedKey)) parts.push('sourceDetails');
+  if (recordedIdentifiers.some(isUncopiedType)) parts.push('otherSamples');
+  if (Object.keys(metadata).some(isUncopiedKey)) parts.push('sourceDetails');
   return parts;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { listResultVersions, type JobRecord } from '@/saveJob/journal/journalEntry';
-import { restartRetention } from '@/saveJob/restorePoints';
 import type { JournalServices } from '@/saveJob/saveServices';
+import { restartRetention } from '@/saveJob/snapshotRetention';
 import { listKeys, WORKOUT_REF_SCHEMA, type WorkoutRef } from '@/saveJob/workoutRef';
 import { StoredTable } from '@/utils/StoredTable';
 import type { WorkoutTextTable } from '../WorkoutTextTable';

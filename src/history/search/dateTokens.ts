@@ -11,7 +11,7 @@ import type { SearchContext } from './searchTerm';
 import { defineOperandRule, END_SOURCE, type Operand, type TokenRule } from './token';
 
 const PERIODS = ['days', 'weeks', 'months', 'years'] as const;
-type Period = (typeof PERIODS)[number];
+type PeriodUnit = (typeof PERIODS)[number];
 
 /** Three letters are enough to name exactly one month. */
 export const MONTH_SOURCE = createPrefixSource(MONTH_NAMES, 3);
@@ -27,7 +27,7 @@ function parseDate(yearText: string, monthText: string, dayText: string): Operan
   return { date: { ...(yearText ? { year } : {}), month, ...(day ? { day } : {}) } };
 }
 
-function findPeriod(prefix: string): Period {
+function findPeriod(prefix: string): PeriodUnit {
   return PERIODS.find((period) => period.startsWith(prefix)) ?? 'days';
 }
 
@@ -37,7 +37,7 @@ function createSpan(firstDay: Date, lastDay: Date): Operand {
 
 /** Returns the calendar day, week, month or year that lies `count` of them before the current one. */
 function getCalendarPeriod(
-  period: Period,
+  period: PeriodUnit,
   count: number,
   { nowMs, format }: SearchContext,
 ): Operand {
@@ -50,7 +50,12 @@ function getCalendarPeriod(
 }
 
 /** Returns the `count` periods that end `endDayCount` days before today. */
-function getRecentPeriod(period: Period, count: number, nowMs: number, endDayCount = 0): Operand {
+function getRecentPeriod(
+  period: PeriodUnit,
+  count: number,
+  nowMs: number,
+  endDayCount = 0,
+): Operand {
   const lastDay = subDays(toWallClockDate(nowMs, null), endDayCount);
   return createSpan(addDays(sub(lastDay, { [period]: count }), 1), lastDay);
 }

@@ -28,14 +28,14 @@ function listUsedConditions(
   units: UnitSystem,
 ): SearchCondition[] {
   if (matches.length === 0) return conditions.slice(0, 1);
-  let unexplained = matches;
+  let remainingMatches = matches;
   return conditions.filter((condition, index) => {
-    // The last is the text, which is the slowest to test. Every match left must have met it.
-    if (index === conditions.length - 1) return unexplained.length > 0;
+    // The last condition is the slow text search, and every remaining match must satisfy it.
+    if (index === conditions.length - 1) return remainingMatches.length > 0;
     const isMatch = matchCondition(condition, units);
-    const previousCount = unexplained.length;
-    unexplained = unexplained.filter((workout) => !isMatch(workout));
-    return unexplained.length < previousCount;
+    const previousCount = remainingMatches.length;
+    remainingMatches = remainingMatches.filter((workout) => !isMatch(workout));
+    return remainingMatches.length < previousCount;
   });
 }
 

@@ -53,7 +53,7 @@ const NUMBER_WORD_PATTERN = new RegExp(
   'g',
 );
 /** Matches the first part of "8jan" and "jan8". */
-const GLUED_DATE_PATTERN = new RegExp(
+const UNSPACED_DATE_PATTERN = new RegExp(
   String.raw`\d(?=(?:${MONTH_SOURCE})(?![a-z]))|(?:${MONTH_SOURCE})(?=\d)`,
   'g',
 );
@@ -84,8 +84,8 @@ const TOKEN_RULES: readonly TokenRule[] = [
   // In "1h 30", the second number is minutes unless it begins a value of its own.
   defineOperandRule(
     String.raw`(\d+) ?h(?:ours?|rs?)?(?:(?: and)? ?([0-5]?\d)(?: ?m(?:in[a-z]*)?|(?!${CONTINUATION_SOURCE}))|([0-5]\d))`,
-    ([hours, minutes, gluedMinutes]) => ({
-      quantities: [createDuration(Number(hours), Number(minutes || gluedMinutes))],
+    ([hours, minutes, unspacedMinutes]) => ({
+      quantities: [createDuration(Number(hours), Number(minutes || unspacedMinutes))],
     }),
   ),
   defineOperandRule(NUMBER_GROUP + UNIT_GROUP, ([amount, unit]) => ({
@@ -122,7 +122,7 @@ function normalizeSearchText(searchText: string): string {
     .replace(/\bhalf an hour\b/g, '30 min')
     .replace(/\ban? (?=(?:hour|mile|day|week|month|year)\b)/g, '1 ')
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
-    .replace(GLUED_DATE_PATTERN, '$& ')
+    .replace(UNSPACED_DATE_PATTERN, '$& ')
     .trim();
 }
 

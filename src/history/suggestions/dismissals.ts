@@ -35,12 +35,12 @@ const STORED_DISMISSALS_SCHEMA = z.union([
     .transform(({ keys }) => ({ dismissals: keys.map(parseVersion1Key) })),
 ]);
 
-/** Two kinds ask for a trim, so one dismissal answers both. */
+/** `unusualPace` and `idleEdges` both suggest a trim, so they share one topic. */
 function getTopic({ kind }: Dismissible): string {
   return kind === 'unusualPace' || kind === 'idleEdges' ? 'trim' : kind;
 }
 
-/** Equal for suggestions that ask the same of the same workouts. */
+/** Equal for suggestions with the same topic and the same workouts. */
 export function getSuggestionKey(suggestion: Dismissible): string {
   return [getTopic(suggestion), ...suggestion.workouts.map(({ id }) => id)].join(':');
 }

@@ -9,17 +9,17 @@ import type { HistorySuggestion } from './suggestion';
 const MAX_CANDIDATE_COUNT = 6;
 const MIN_OVERLAP_RATIO = 0.7;
 
-type Effort = Pick<WorkoutSummary, 'activityType' | 'startMs' | 'endMs'>;
+type ActivityRange = Pick<WorkoutSummary, 'activityType' | 'startMs' | 'endMs'>;
 
 /** Apps disagree on variants of a sport, such as a run and a treadmill run. */
-function isSameSport(first: Effort, second: Effort): boolean {
+function isSameSport(first: ActivityRange, second: ActivityRange): boolean {
   if (first.activityType === second.activityType) return true;
   const { family } = ACTIVITY_DEFINITIONS[first.activityType];
   return family !== null && family === ACTIVITY_DEFINITIONS[second.activityType].family;
 }
 
 /** One sport needs to cover most of the shorter workout, and two sports most of the longer one. */
-export function isDuplicate(earlier: Effort, later: Effort): boolean {
+export function isDuplicate(earlier: ActivityRange, later: ActivityRange): boolean {
   if (earlier.endMs <= later.startMs) return false;
   const selectSpan = isSameSport(earlier, later) ? Math.min : Math.max;
   const spanMs = selectSpan(getDurationMs(earlier), getDurationMs(later));

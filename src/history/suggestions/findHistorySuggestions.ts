@@ -14,7 +14,7 @@ export function* findHistorySuggestions(
 ): Task<HistorySuggestion[]> {
   const duplicates = yield* findDuplicates(summaries);
 
-  // Another app's workout stays beside its repaired copy, and must not ask for that repair again.
+  // Another app's workout stays beside its repaired copy, and must not get that suggestion again.
   const duplicatedWorkouts = new Set(duplicates.flatMap(({ workouts }) => workouts));
   const summariesByType = new Map<ActivityType, WorkoutSummary[]>();
   const addToGroup = (summary: WorkoutSummary): void => {

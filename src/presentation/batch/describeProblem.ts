@@ -1,5 +1,5 @@
 import type { ItemProblem } from '@/batchJob/itemOutcome';
-import type { ExportObstacle } from '@/formats/export/trackWriter';
+import type { ExportErrorCode } from '@/formats/export/trackWriter';
 import { TrackFileError } from '@/formats/trackFileError';
 import type { SaveError } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
@@ -10,7 +10,7 @@ import { describeTrackFileError } from '../files/trackFileTexts';
 import { describeSaveError } from '../saving/describeFailure';
 import { describeStoreError, STORE_TEXTS } from '../store/storeTexts';
 
-const EXPORT_OBSTACLE_TEXTS: Record<ExportObstacle, string> = {
+const EXPORT_ERROR_TEXTS: Record<ExportErrorCode, string> = {
   noRoute: 'GPX needs a route. FIT and TCX don’t.',
   noTimes: 'This format needs a workout with times.',
   dateTooEarly: 'FIT can’t hold a date before July 1998. TCX can.',
@@ -50,7 +50,7 @@ export function describeProblem(
     case 'invalidValue':
       return describeFormError(problem.code, problem.fieldId, activityType, format);
     case 'export':
-      return EXPORT_OBSTACLE_TEXTS[problem.obstacle];
+      return EXPORT_ERROR_TEXTS[problem.errorCode];
     case 'beforeHistory':
       return `Without access to past data in ${STORE_TEXTS[platform].storeName}, Lapwright can’t save workouts that are over 30 days old.`;
   }

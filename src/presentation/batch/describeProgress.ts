@@ -3,7 +3,7 @@ import { countOutcomes, hasEnded, type BatchState } from '@/batchJob/batch';
 import { applyEditToLabel, isExportKind } from '@/batchJob/batchItem';
 import { isTemporaryObstacle } from '@/batchJob/batchRun';
 import type { WorkoutLabel } from '@/batchJob/workoutLabel';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
 import { formatHoursAndMinutes } from '../format/durationFormat';

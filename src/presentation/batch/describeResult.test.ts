@@ -15,7 +15,7 @@ describe('groupProblems', () => {
   it('lists the items of one cause together', () => {
     const failure: ItemOutcome = {
       state: 'failed',
-      problem: { type: 'export', obstacle: 'noRoute' },
+      problem: { type: 'export', errorCode: 'noRoute' },
     };
     const batch = buildBatch({ kind: 'export', format: 'gpx' }, [
       failure,

@@ -1,7 +1,7 @@
 import type { WorkoutEdit } from '@/batchJob/batchItem';
 import { listEditCommands } from '@/batchJob/loadEdit';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';

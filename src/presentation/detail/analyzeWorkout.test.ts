@@ -81,7 +81,7 @@ describe('analyzeWorkout', () => {
           size: 'max',
         })
         .map((rows) => rows.sort((first, second) => first[0] - second[0]));
-    const samples = (maxValue: number) =>
+    const createSamplesArbitrary = (maxValue: number) =>
       listSorted(maxValue).map((rows) =>
         rows.map(([fromSec, spanSec, value]) => buildSample(fromSec, fromSec + spanSec, value)),
       );
@@ -99,8 +99,8 @@ describe('analyzeWorkout', () => {
         ),
         series: fc.record(
           {
-            distance: samples(400).map((values) => buildSeries('distance', values)),
-            power: samples(2).map((values) => buildSeries('power', values)),
+            distance: createSamplesArbitrary(400).map((values) => buildSeries('distance', values)),
+            power: createSamplesArbitrary(2).map((values) => buildSeries('power', values)),
           },
           { requiredKeys: [] },
         ),

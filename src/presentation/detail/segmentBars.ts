@@ -22,11 +22,12 @@ export function createBarGetter(
   segments: readonly WorkoutSegment[],
   paceScale: PaceScale | null,
 ): (segment: WorkoutSegment) => SegmentBar | null {
-  const efforts = segments.filter(({ isRest }) => !isRest);
-  const field = BAR_FIELDS.find((name) => efforts.some((effort) => effort[name])) ?? 'activeSec';
-  const measured = efforts.filter((effort) => effort[field] > 0);
+  const activeSegments = segments.filter(({ isRest }) => !isRest);
+  const field =
+    BAR_FIELDS.find((name) => activeSegments.some((segment) => segment[name])) ?? 'activeSec';
+  const measured = activeSegments.filter((segment) => segment[field] > 0);
   const whole = measured.filter(({ isRemainder }) => !isRemainder);
-  const values = (whole.length > 1 ? whole : measured).map((effort) => effort[field]);
+  const values = (whole.length > 1 ? whole : measured).map((segment) => segment[field]);
   const max = Math.max(...values);
   const min = Math.min(...values, max * (1 - MIN_SPAN_RATIO));
 

@@ -1,6 +1,6 @@
 import { format as formatWithPattern } from 'date-fns/format';
-import type { ExportObstacle } from '@/formats/export/trackWriter';
-import { findExportObstacle } from '@/formats/exportWorkout';
+import type { ExportErrorCode } from '@/formats/export/trackWriter';
+import { findExportError } from '@/formats/exportWorkout';
 import type { ExportFile, TrackFormat } from '@/types/services';
 import { toWallClockDate } from '@/utils/timeZone';
 import type {
@@ -19,7 +19,7 @@ export const FORMAT_DESCRIPTIONS: Record<TrackFormat, string> = {
   tcx: 'Laps and sensors, for older apps',
 };
 
-const OBSTACLE_TEXTS: Record<ExportObstacle, string> = {
+const EXPORT_ERROR_TEXTS: Record<ExportErrorCode, string> = {
   noRoute: 'Only for workouts with a route',
   noTimes: 'Only for workouts with times',
   dateTooEarly: 'Only for workouts after July 1998',
@@ -59,8 +59,8 @@ export function describeMissingParts(
     : `${omissionText}, which Lapwright couldn’t read from ${storeName}.`;
 }
 
-export function describeExportObstacle(obstacle: ExportObstacle): string {
-  return OBSTACLE_TEXTS[obstacle];
+export function describeExportError(errorCode: ExportErrorCode): string {
+  return EXPORT_ERROR_TEXTS[errorCode];
 }
 
 /** Returns the row of the Export sheet for `format`. */
@@ -69,9 +69,11 @@ export function describeTrackExport(
   format: TrackFormat,
 ): { label: string; description: string; isUnavailable: boolean } {
   const label = `Export ${format.toUpperCase()}`;
-  const obstacle = findExportObstacle(content, format);
-  if (!obstacle) return { label, description: FORMAT_DESCRIPTIONS[format], isUnavailable: false };
-  const isRouteUnreadable = obstacle === 'noRoute' && unreadableParts.route !== undefined;
-  const description = isRouteUnreadable ? 'Needs this workout’s route' : OBSTACLE_TEXTS[obstacle];
+  const errorCode = findExportError(content, format);
+  if (!errorCode) return { label, description: FORMAT_DESCRIPTIONS[format], isUnavailable: false };
+  const isRouteUnreadable = errorCode === 'noRoute' && unreadableParts.route !== undefined;
+  const description = isRouteUnreadable
+    ? 'Needs this workout’s route'
+    : describeExportError(errorCode);
   return { label, description, isUnavailable: true };
 }

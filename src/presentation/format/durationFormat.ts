@@ -2,7 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import { joinMeasurement, type Measurement } from './metricFormat';
 
-/** From here on, a total is rounded to hours. */
+/** A total of at least this many hours is rounded to whole hours. */
 const MIN_ROUNDED_HOURS = 1000;
 
 /** "52:18", as a measurement without a unit. */

@@ -11,7 +11,7 @@ import type { Measurement } from '../format/metricFormat';
 import { formatCount, joinWithDots } from '../format/textFormat';
 import { formatTotalTime } from '../format/durationFormat';
 
-/** From here on, a total in meters or yards is given in kilometers or miles. */
+/** A total of at least this many meters or yards is given in kilometers or miles. */
 const MAX_SHORT_UNIT_TOTAL = 100_000;
 const MIN_ROUNDED_TOTAL = 100;
 

@@ -77,7 +77,7 @@ function renderDocument(title: string, body: Markup): Markup {
     </html>`;
 }
 
-/** Resolves a self-contained HTML document that prints on `PDF_PAGE`. It never has the notes. */
+/** Returns a self-contained HTML document that prints on `PDF_PAGE`. It never has the notes. */
 export function* buildSummaryHtml(
   record: WorkoutRecord,
   { format, areEndsHidden, maxHeartRateBpm }: SummaryOptions,
@@ -91,7 +91,7 @@ export function* buildSummaryHtml(
     renderMetrics(analysis, format),
     analysis.swim && (yield* renderSwimSets(analysis.swim)),
   ];
-  // The sets and the splits already give a swim twice.
+  // The table of lengths would repeat the sets and the splits.
   const tables = analysis.segmentTables.filter(({ title }) => title !== 'Lengths');
   for (const table of tables) sections.push(yield* renderSegmentTable(table));
   return renderDocument(getWorkoutName(record.summary), html`${sections}`).htmlText;

@@ -6,7 +6,7 @@ import type { Task } from '@/utils/task';
 import type { ClockMatch } from '@/workout/detectors/findClockOffset';
 import type { CombineError } from '@/workout/edits/combine/alignRecordings';
 import {
-  hasPart,
+  hasMergedPart,
   listSelectableParts,
   type CombineSide,
   type RecordingPair,
@@ -36,7 +36,7 @@ export interface CombineRow {
   texts: Record<CombineSide, string | null>;
 }
 
-/** What can name a recording, the most telling first: its device, and its app or file. */
+/** The candidate names of a recording, the most specific first: its device, and its app or file. */
 export type RecordingNames = readonly (string | null | undefined)[];
 
 /** Returns the first names that tell the two recordings apart. */
@@ -76,7 +76,7 @@ function* listPartTexts(
   const formatValue = (kind: MetricKind, value?: number | null): string =>
     formatMetricText(kind, value ?? 0, activityType, format);
   return parts.map((part) => {
-    if (!hasPart(content, part)) return null;
+    if (!hasMergedPart(content, part)) return null;
     if (part === 'laps') return formatLengthOrLapCount(content, format);
     if (part === 'route') return formatValue('distance', routeM);
     return formatValue(

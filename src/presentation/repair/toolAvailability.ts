@@ -1,6 +1,6 @@
 import type { DraftWorkout } from '@/editor/draft/draft';
 import { hasDetailedDistance } from '@/workout/detectors/motionSlices';
-import { hasPart } from '@/workout/edits/combine/combineSources';
+import { hasMergedPart } from '@/workout/edits/combine/combineSources';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { isPoolLength } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -52,7 +52,7 @@ export function canEditLaps({ content }: RepairTarget): boolean {
   const { activityType, laps } = content;
   if (laps.some(isPoolLength) || !isLongEnoughToCut(content)) return false;
   return (
-    hasPart(content, 'laps') ||
+    hasMergedPart(content, 'laps') ||
     (hasValues(content) && ACTIVITY_DEFINITIONS[activityType].paceStyle !== 'none')
   );
 }

@@ -6,7 +6,7 @@ import { parseDistanceOffset } from './distanceOffsets';
 /** 10 km, with a pause from 1,500 s to 2,100 s at 5 km. */
 const RUN = buildRecordedRun();
 
-function parse(text, units = 'metric') {
+function parseOffsetText(text, units = 'metric') {
   const axis = {
     content: RUN,
     distanceCurve: analyzeContent(RUN).distanceCurve,
@@ -22,10 +22,10 @@ describe('parseDistanceOffset', () => {
     ['1', 'imperial', 483],
     ['6.21', 'imperial', 3600],
   ])('reads %s in %s units as %i s', (text, units, expectedSec) => {
-    expect(parse(text, units).value).toBe(expectedSec);
+    expect(parseOffsetText(text, units).value).toBe(expectedSec);
   });
 
   it.each(['', '0.9', '10.01'])('names the limits for “%s”', (text) => {
-    expect(parse(text).error).toBe('Enter 1.00 to 10.00 km.');
+    expect(parseOffsetText(text).error).toBe('Enter 1.00 to 10.00 km.');
   });
 });

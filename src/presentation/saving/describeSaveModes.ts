@@ -1,5 +1,5 @@
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { SaveMode } from '@/types/settings';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';

@@ -1,4 +1,4 @@
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 
 export const PRIVACY_SUMMARY =
   'Lapwright has no account, server, advertising or analytics. Its developer never receives your data.';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseStoredJson } from '@/utils/storedJson';
-import { forgetWorkouts } from '../finishJob';
+import { recordDeletedWorkouts } from '../finishJob';
 import type { SaveServices } from '../saveServices';
 import { readSnapshotVersion } from '../snapshots';
 import { WORKOUT_REF_SCHEMA } from '../workoutRef';
@@ -72,7 +72,7 @@ async function migrateEntry(services: SaveServices, entry: Version1Entry): Promi
   const ownOriginals = job.originals.filter((original) => original.isOwn);
   if (entry.removalIds.length === ownOriginals.length) {
     await jobHooks.onReplace(job);
-    await forgetWorkouts(services, ownOriginals);
+    await recordDeletedWorkouts(services, ownOriginals);
   }
   await journal.finishedJobs.setValue(job.jobId, {
     ...job,

@@ -14,7 +14,7 @@ import SaveModeChoice from '@/components/SaveModeChoice';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import type { ScreenProps } from '@/navigation/routeParams';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { Settings, UnitSystem } from '@/types/settings';
 import AccessSection from './components/AccessSection';
 import HeartRateZonesSection from './components/HeartRateZonesSection';

@@ -56,7 +56,7 @@ function* flagStationaryEfforts(
 }
 
 /**
- * Corrects the states that the speed alone gives. Exercises on the spot are no rest, a ride recorded
+ * Corrects the states that the speed alone gives. Stationary exercise is no rest, a ride recorded
  * as a run is no drive, and GPS drift around a resting athlete is no effort.
  */
 export function* applyHeartRates(slices: MotionSlice[], walkingSpeed: number): Task<MotionSlice[]> {

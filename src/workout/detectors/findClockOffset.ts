@@ -14,7 +14,7 @@ import {
 } from './clockSignals';
 import { createErrorMeter, type ErrorMeter } from './signalError';
 
-/** Five minutes and a margin: a least error at the end of the search is no match. */
+/** 5 minutes plus a margin, because a minimum at the bound of the search is rejected. */
 const MAX_OFFSET_SEC = 320;
 const COARSE_STEP_SEC = 4;
 const FINE_RADIUS_SEC = 8;
@@ -64,7 +64,7 @@ function* measureErrors(
   return errors;
 }
 
-/** An offset at which the signals overlap too little is neither likely nor unlikely. */
+/** A null error, for an offset with too little overlap, gets the neutral ratio 1. */
 function convertToRatios(errors: readonly (number | null)[], medianError: number): number[] {
   return errors.map((error) => (error === null ? 1 : error / medianError));
 }
@@ -90,7 +90,7 @@ function* compareSignals(
     : null;
 }
 
-/** Returns the offset with the least product of error ratios, so that the sharpest signal leads. */
+/** Returns the offset with the least product of error ratios, so the lowest ratios dominate. */
 function selectOffset(offsetsSec: readonly number[], ratiosBySignal: readonly number[][]): number {
   const products = offsetsSec.map((_, index) =>
     ratiosBySignal.reduce((product, ratios) => product * ratios[index], 1),

@@ -1,5 +1,11 @@
 import type { Task } from '@/utils/task';
-import { findJumps, measureRamp, type Jump, type Reading, type Signal } from './findJumps';
+import {
+  findJumps,
+  measureRamp,
+  type Jump,
+  type Reading,
+  type RateLimitedSignal,
+} from './findJumps';
 import type { IndexRange } from './removeOutliers';
 
 /** Readings that a jump separates from the level around them. */
@@ -71,7 +77,7 @@ function findOneSidedExcursion(
 
 /** Returns the excursions that the jump at `jumpIndex` can belong to, the likeliest first. */
 function listCandidates<Item extends Reading>(
-  signal: Signal<Item>,
+  signal: RateLimitedSignal<Item>,
   jumps: readonly Jump[],
   jumpIndex: number,
 ): Excursion[] {
@@ -86,7 +92,7 @@ function listCandidates<Item extends Reading>(
 
 /** Returns the excursions of `signal` that `isFault` accepts, at most one for each jump. */
 export function* findExcursions<Item extends Reading>(
-  signal: Signal<Item>,
+  signal: RateLimitedSignal<Item>,
   isFault: FaultPredicate,
 ): Task<IndexRange[]> {
   const { readings } = signal;

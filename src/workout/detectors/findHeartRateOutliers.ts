@@ -33,7 +33,7 @@ function isRecentLevel(samples: readonly MetricSample[], index: number, bpm: num
   return Math.abs(bpm - recentBpm) < LEVEL_TOLERANCE_BPM;
 }
 
-/** A jump shows that one of its sides is wrong. The less likely a value, the less else is needed. */
+/** One side of a jump is wrong. The more extreme `innerValue` is, the more shapes are faults. */
 function createFaultPredicate(samples: readonly MetricSample[]): FaultPredicate {
   const values = selectEvenly(samples, PROBE_COUNT).map(({ value }) => value);
   const sprintBpm = (getQuantile(values, HARD_EFFORT_QUANTILE) ?? 0) + MAX_SPRINT_RISE_BPM;

@@ -7,11 +7,11 @@ export interface Reading {
 }
 
 /** Readings of a quantity that can only change at a limited rate. */
-export interface Signal<Item extends Reading> {
+export interface RateLimitedSignal<Item extends Reading> {
   readings: readonly Item[];
   /** Returns the most that the quantity can change between two neighboring readings. */
   getMaxChange: (durationSec: number, from: Item, to: Item) => number;
-  /** No jump begins with a slower change per second. That spares most calls of `getMaxChange`. */
+  /** No jump begins with a slower change per second. This skips most calls of `getMaxChange`. */
   safeRate: number;
   /** How far noise can take a change beyond `getMaxChange`. */
   tolerance: number;
@@ -34,7 +34,7 @@ const MIN_STEP_SEC = 0.1;
  * faster than `rateFraction` of its limit. `excess` is how much of the change lies beyond that.
  */
 export function measureRamp<Item extends Reading>(
-  { readings, getMaxChange }: Signal<Item>,
+  { readings, getMaxChange }: RateLimitedSignal<Item>,
   fromIndex: number,
   direction: number,
   rateFraction = 1,
@@ -54,7 +54,7 @@ export function measureRamp<Item extends Reading>(
   return ramp;
 }
 
-export function* findJumps<Item extends Reading>(signal: Signal<Item>): Task<Jump[]> {
+export function* findJumps<Item extends Reading>(signal: RateLimitedSignal<Item>): Task<Jump[]> {
   const { readings, safeRate, tolerance } = signal;
   const jumps: Jump[] = [];
   let lastJumpEndIndex = 0;

@@ -14,7 +14,7 @@ const MIN_RESTING_DURATION_MS = 20 * 60_000;
 /** Longer than the rest between two sets. */
 const MIN_SEPARATION_MS = 10 * 60_000;
 /** A resting heart rate is part of these. */
-const CALM_ACTIVITIES: readonly ActivityType[] = ['yoga', 'pilates', 'stretching'];
+const LOW_INTENSITY_ACTIVITIES: readonly ActivityType[] = ['yoga', 'pilates', 'stretching'];
 
 /** Flags each slice in which a cadence or power sensor shows movement. */
 function* flagSensorMovement(content: WorkoutContent, sliceCount: number): Task<Uint8Array> {
@@ -27,13 +27,13 @@ function* flagSensorMovement(content: WorkoutContent, sliceCount: number): Task<
   return flags;
 }
 
-/** Where nothing recorded a speed: finds the time at which the heart rate fell to rest for good. */
+/** Where nothing recorded a speed: finds the start of the final period of resting heart rate. */
 export function* findRestingEnd(
   content: WorkoutContent,
   slices: readonly MotionSlice[],
 ): Task<TrimSuggestion | null> {
   const hasUnknownSpeed = slices.at(-1)?.speed === null;
-  if (!hasUnknownSpeed || CALM_ACTIVITIES.includes(content.activityType)) return null;
+  if (!hasUnknownSpeed || LOW_INTENSITY_ACTIVITIES.includes(content.activityType)) return null;
   const levels = getHeartRateLevels(
     yield* filterInBatches(slices, ({ heartRate }) => (heartRate ?? 0) > MAX_RESTING_HEART_RATE),
   );

@@ -16,10 +16,10 @@ import {
   type MotionSlice,
 } from './motionSlices';
 
-/** Leaves too few slices beyond `MAX_WALK_COUNT` for an idle edge. */
+/** The 15 slices beyond `MAX_WALK_COUNT` are shorter than any idle edge. */
 const EDGE_WINDOW_MS = (MAX_WALK_COUNT + 15) * SLICE_DURATION_MS;
 
-/** Clears most workouts by their first and last minutes, without the distance curve. */
+/** A fast path that reads `EDGE_WINDOW_MS` at each edge, and builds no distance curve. */
 function* isActiveAtEdges(content: WorkoutContent): Task<boolean> {
   const { startMs, endMs } = content;
   const isHeartRateDecisive = !hasDetailedDistance(content);

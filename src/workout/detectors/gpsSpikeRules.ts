@@ -26,7 +26,7 @@ export function isJump(
   const to = route[toIndex];
   const durationSec = Math.max((to.timeMs - from.timeMs) / 1000, 1);
   const reachableM = maxSpeed * durationSec + POSITION_TOLERANCE_M;
-  // This upper bound clears almost every step without trigonometry.
+  // This upper bound rules out almost every step without trigonometry.
   const maxDistanceM = Math.hypot(to.lat - from.lat, to.lon - from.lon) * METERS_PER_DEGREE;
   return maxDistanceM > reachableM && getDistanceM(from, to) > reachableM;
 }
@@ -81,13 +81,13 @@ function findDetour(search: SpikeSearch, startIndex: number): IndexRange | null 
   return detour;
 }
 
-/** One stray point needs only one of its two steps to be a jump. */
-function findStrayPoint(search: SpikeSearch, index: number): IndexRange | null {
+/** A single outlier needs only one of its two steps to be a jump. */
+function findOutlierPoint(search: SpikeSearch, index: number): IndexRange | null {
   const [previous, next] = [search.route[index - 1], search.route[index + 1]];
   if (!previous || !next || isJump(search, index - 1, index + 1)) return null;
   const pathM = getPathM(search, index - 1, index + 1);
-  const isStray = pathM > MIN_DETOUR_RATIO * getDistanceM(previous, next);
-  return isStray ? { startIndex: index, endIndex: index + 1 } : null;
+  const isOutlier = pathM > MIN_DETOUR_RATIO * getDistanceM(previous, next);
+  return isOutlier ? { startIndex: index, endIndex: index + 1 } : null;
 }
 
 /** True when the receiver repeated one position for as long as the step to `index` would take. */
@@ -103,7 +103,7 @@ function isAfterSignalLoss(search: SpikeSearch, index: number): boolean {
  * Finds the points between an end of the route and a step to `index` that is far too fast while,
  * unlike in a drive, the next is not. A step across a pause adds no distance, so it is never one.
  */
-function findStrayEnd(search: SpikeSearch, index: number): IndexRange | null {
+function findOutlierEnd(search: SpikeSearch, index: number): IndexRange | null {
   const { route, pauses, maxSpeed } = search;
   const isIsolated =
     getPausedMs(route[index - 1].timeMs, route[index].timeMs, pauses) === 0 &&
@@ -115,22 +115,26 @@ function findStrayEnd(search: SpikeSearch, index: number): IndexRange | null {
   if (endIndex - startIndex >= route.length / 2 || !isBrief(search, startIndex, endIndex))
     return null;
   // The distance traveled is lost with the points, so the jump must be the greater error.
-  const isWorthRemoving =
+  const isJumpLongerThanPath =
     getPathM(search, index - 1, index) > getPathM(search, startIndex, endIndex - 1);
-  return isWorthRemoving ? { startIndex, endIndex } : null;
+  return isJumpLongerThanPath ? { startIndex, endIndex } : null;
 }
 
-function countPoints(spike: IndexRange | null): number {
+function countSpikePoints(spike: IndexRange | null): number {
   return spike ? spike.endIndex - spike.startIndex : Infinity;
 }
 
-/** Returns the stray points that explain the jump to `index`, or null if none do. */
+/** Returns the outliers that explain the jump to `index`, or null if none do. */
 export function findSpikeAtJump(search: SpikeSearch, index: number): IndexRange | null {
   const spike =
-    findDetour(search, index) ?? findStrayPoint(search, index - 1) ?? findStrayPoint(search, index);
-  const strayEnd = findStrayEnd(search, index);
-  if (!spike || strayEnd?.startIndex !== 0) return spike ?? strayEnd;
-  // The valid points between a stray start and a later spike look like a detour as well.
+    findDetour(search, index) ??
+    findOutlierPoint(search, index - 1) ??
+    findOutlierPoint(search, index);
+  const outlierEnd = findOutlierEnd(search, index);
+  if (!spike || outlierEnd?.startIndex !== 0) return spike ?? outlierEnd;
+  // The valid points between an outlier start and a later spike look like a detour as well.
   const laterSpike = findDetour(search, spike.endIndex);
-  return countPoints(strayEnd) + countPoints(laterSpike) < countPoints(spike) ? strayEnd : spike;
+  return countSpikePoints(outlierEnd) + countSpikePoints(laterSpike) < countSpikePoints(spike)
+    ? outlierEnd
+    : spike;
 }

@@ -8,7 +8,7 @@ import { getAmountInRange } from '../series/curve';
 import { createTotalCurve } from '../series/totalCurve';
 
 const MAX_SLICE_COUNT = 2000;
-/** The surroundings of a slice count too, so that one long stop wins over many slow moments. */
+/** Movement within this radius of a slice counts too, so a long stop ranks before short ones. */
 const CONTEXT_RADIUS_MS = 30_000;
 
 /**
@@ -44,7 +44,7 @@ export function* locatePauses(content: WorkoutContent, pausedMs: number): Task<T
     pauses.push({ startMs, endMs });
     remainingMs -= endMs - startMs;
   }
-  // Whole slices overshoot by less than one of them, which the longest new pause gives back.
+  // Whole slices exceed `pausedMs` by `-remainingMs`, so the longest new pause is shortened.
   const merged = mergeRanges(pauses);
   const getAddedMs = (pause: TimeRange): number =>
     getActiveMs({ ...pause, pauses: content.pauses });

@@ -19,7 +19,7 @@ const FIRST_15_KM = buildRunAlong(
 );
 const HALF_MARATHON = { edge: 'end', waypoints: buildPath([0, 21_100]), activeMs: 6_300_000 };
 
-function finish(content, overrides = {}) {
+function finishRun(content, overrides = {}) {
   return completeTask(finishRoute(content, { ...HALF_MARATHON, ...overrides }))?.content;
 }
 
@@ -29,7 +29,7 @@ function listSplitsSec(content) {
 
 describe('finishRoute', () => {
   it('ends the half marathon at 21.1 km in 1:45:00', () => {
-    expect(finish(FIRST_15_KM)).toMatchObject({
+    expect(finishRun(FIRST_15_KM)).toMatchObject({
       ...buildRange(0, 6300),
       totals: { distance: expect.closeTo(21_100) },
     });
@@ -38,7 +38,7 @@ describe('finishRoute', () => {
   it.each([IOS_CAPABILITIES, ANDROID_CAPABILITIES])(
     'keeps its 15 splits when saved on $platform',
     async (capabilities) => {
-      const { content } = await saveAndRead(finish(FIRST_15_KM), capabilities);
+      const { content } = await saveAndRead(finishRun(FIRST_15_KM), capabilities);
 
       expect(listSplitsSec(content).slice(0, 15)).toEqual(RECORDED_SPLITS_SEC);
     },
@@ -51,13 +51,13 @@ describe('finishRoute', () => {
   ])('keeps the splits of a distance that is longer than its route, with %s', (_name, series) => {
     const content = { ...FIRST_15_KM, totals: { distance: 15_600 }, series };
 
-    expect(listSplitsSec(finish(content)).slice(0, 15)).toEqual(
+    expect(listSplitsSec(finishRun(content)).slice(0, 15)).toEqual(
       listSplitsSec(content).slice(0, 15),
     );
   });
 
   it('covers the added part at an even pace', () => {
-    expect(listSplitsSec(finish(FIRST_15_KM)).slice(15, 21)).toEqual(
+    expect(listSplitsSec(finishRun(FIRST_15_KM)).slice(15, 21)).toEqual(
       Array(6).fill(expect.closeTo(368.85, 1)),
     );
   });
@@ -69,7 +69,7 @@ describe('finishRoute', () => {
       energy: buildSeries('energy', [buildSample(0, 4050, 1000)]),
     };
 
-    const { series, totals } = finish({
+    const { series, totals } = finishRun({
       ...FIRST_15_KM,
       totals: { distance: 15_000, energy: 1000 },
       series: sensors,
@@ -85,7 +85,7 @@ describe('finishRoute', () => {
       createLap({ ...buildRange(1350, 4050), distanceM: 9998 }),
     ];
 
-    expect(finish({ ...FIRST_15_KM, laps }).laps).toEqual([
+    expect(finishRun({ ...FIRST_15_KM, laps }).laps).toEqual([
       ...laps,
       createLap({ ...buildRange(4050, 6300), distanceM: expect.closeTo(6100) }),
     ]);
@@ -95,7 +95,7 @@ describe('finishRoute', () => {
     const route = FIRST_15_KM.route.map((point) => ({ ...point, altM: 400 }));
     const waypoints = [buildPoint(0, 15_000, 350), buildPoint(0, 21_100, 410)];
 
-    const finished = finish(
+    const finished = finishRun(
       { ...FIRST_15_KM, route, totals: { distance: 15_000, elevation: 12 } },
       { waypoints },
     );
@@ -106,11 +106,11 @@ describe('finishRoute', () => {
   it('gives a drawn line no altitudes', () => {
     const route = FIRST_15_KM.route.map((point) => ({ ...point, altM: 400 }));
 
-    expect(finish({ ...FIRST_15_KM, route }).route.at(-1).altM).toBeNull();
+    expect(finishRun({ ...FIRST_15_KM, route }).route.at(-1).altM).toBeNull();
   });
 
   it('moves the start back for a watch that started late', () => {
-    const finished = finish(FIRST_15_KM, {
+    const finished = finishRun(FIRST_15_KM, {
       edge: 'start',
       waypoints: buildPath([0, -2000]),
       activeMs: 4_650_000,
@@ -123,7 +123,7 @@ describe('finishRoute', () => {
   it('counts the distance once where the watch ran on without GPS', () => {
     const content = { ...FIRST_15_KM, route: FIRST_15_KM.route.slice(0, 500) };
 
-    const finished = finish(content, { waypoints: buildPath([0, 15_100]), activeMs: 4_050_000 });
+    const finished = finishRun(content, { waypoints: buildPath([0, 15_100]), activeMs: 4_050_000 });
 
     expect(finished.totals.distance).toBeCloseTo(15_100);
   });
@@ -132,13 +132,16 @@ describe('finishRoute', () => {
     ['end', FIRST_15_KM.route.slice(0, -1), 21_100],
     ['start', FIRST_15_KM.route.slice(1), -6100],
   ])('counts the seconds between the last point and the %s once', (edge, route, northM) => {
-    const finished = finish({ ...FIRST_15_KM, route }, { edge, waypoints: buildPath([0, northM]) });
+    const finished = finishRun(
+      { ...FIRST_15_KM, route },
+      { edge, waypoints: buildPath([0, northM]) },
+    );
 
     expect(finished.totals.distance).toBeCloseTo(21_100);
   });
 
   it('first takes in a recording that passes the end of the workout', () => {
-    const finished = finish({ ...FIRST_15_KM, ...buildRange(0, 3000) });
+    const finished = finishRun({ ...FIRST_15_KM, ...buildRange(0, 3000) });
 
     expect(listSplitsSec(finished).slice(0, 15)).toEqual(RECORDED_SPLITS_SEC);
   });
@@ -146,7 +149,7 @@ describe('finishRoute', () => {
   it.each([4_050_000, 3_000_000])(
     'is impossible in %i ms, which leaves the added part no time',
     (activeMs) => {
-      expect(finish(FIRST_15_KM, { activeMs })).toBeUndefined();
+      expect(finishRun(FIRST_15_KM, { activeMs })).toBeUndefined();
     },
   );
 });

@@ -23,7 +23,7 @@ function* pauseSection(content: WorkoutContent, range: TimeRange): Task<RedrawnS
   if (getActiveMs(edited) === 0) return null;
   const kinds: RouteKind[] = [];
   for (const kind of ['distance', 'elevation'] as const) {
-    // A total that the route contradicts has left out the ride already.
+    // A total that the route contradicts already excludes this section, such as a lift ride.
     if ((yield* createTotalCurve(content, kind)).resolution !== 'none') kinds.push(kind);
   }
   return {
@@ -35,7 +35,10 @@ function* pauseSection(content: WorkoutContent, range: TimeRange): Task<RedrawnS
 }
 
 /** Generated times say nothing of when the athlete was where, so the new route is spread again. */
-function* spreadAgain(before: WorkoutContent, redrawn: WorkoutContent): Task<WorkoutContent> {
+function* regenerateRouteTimes(
+  before: WorkoutContent,
+  redrawn: WorkoutContent,
+): Task<WorkoutContent> {
   const content = yield* setTotals({ ...before, pauses: redrawn.pauses }, redrawn.totals);
   return { ...content, route: yield* spreadRoute(redrawn, content) };
 }
@@ -67,6 +70,6 @@ export function* fixSection(
   const section = yield* redrawSection(content, { ...content, pauses }, lineRange, waypoints);
   const isUntimed = yield* isRouteSpreadEvenly(content);
   return isUntimed
-    ? { ...section, content: yield* spreadAgain(content, section.content) }
+    ? { ...section, content: yield* regenerateRouteTimes(content, section.content) }
     : section;
 }

@@ -5,7 +5,7 @@ import { MAX_DURATION_MS } from '../model/metrics';
 import type { WorkoutSummary } from '../model/workout';
 
 export const MAX_JOIN_GAP_HOURS = 6;
-/** Of the shorter workout. A join would discard most of a recording that overlaps more. */
+/** A fraction of the shorter workout. A join would discard most of a recording that overlaps more. */
 const MAX_OVERLAP_FRACTION = 0.8;
 
 export type JoinError = 'simultaneous' | 'tooLong';

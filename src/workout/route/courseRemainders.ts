@@ -75,7 +75,7 @@ function* listEndRemainders(
     }
   }
 
-  // The shape tells the direction. Only the recorded distance tells one lap from another.
+  // The shape determines the direction. Only the recorded distance distinguishes laps.
   const getDistanceErrorM = ({ distanceM }: Meeting): number =>
     Math.abs(distanceM - recording.lengthM);
   const likeliest = (yield* selectBestMatches(meetings))

@@ -8,7 +8,7 @@ import { clipLinesOutsideCircle } from './clipLines';
 import { findPointsAfterJumps } from './findPointsAfterJumps';
 import { buildRouteLines } from './routeLines';
 
-/** The promised 200 m, and a margin for the error of the plane projection. */
+/** 200 m, plus a margin for the error of the plane projection. */
 const HIDDEN_RADIUS_M = 205;
 /** A visible part that stays within this distance of its first point gives `shapeOnly`. */
 const MIN_VISIBLE_EXTENT_M = 200;
@@ -45,7 +45,7 @@ function hasMinimumExtent(lines: RouteLines): boolean {
   return lines.some((line) => line.some(isDistant));
 }
 
-/** Resolves null for a workout with no line to draw. */
+/** Returns null for a workout with no line to draw. */
 export function* buildSharedRoute(
   { route, pauses }: Pick<WorkoutContent, 'route' | 'pauses'>,
   { areEndsHidden }: { areEndsHidden: boolean },

@@ -33,8 +33,8 @@ function hasLapDistances(content: WorkoutContent): boolean {
   );
 }
 
-/** No screen showed a carried metric, and a rate still shows in the samples of its amount. */
-function isMissed(kind: MetricKind, stored: WorkoutContent): boolean {
+/** False for an `isCarried` kind, and for a rate that the stored distance or strokes imply. */
+function isReportedLoss(kind: MetricKind, stored: WorkoutContent): boolean {
   if (METRIC_DEFINITIONS[kind].isCarried || hasWorkoutPart(stored, kind)) return false;
   if (kind === 'speed') return !hasMeasuredSeries(stored, 'distance');
   return kind !== 'cadence' || !hasMeasuredSeries(stored, 'swimStrokes');
@@ -42,7 +42,7 @@ function isMissed(kind: MetricKind, stored: WorkoutContent): boolean {
 
 function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
   const losses: StoreLoss[] = METRIC_KINDS.filter(
-    (kind) => hasWorkoutPart(requested, kind) && isMissed(kind, stored),
+    (kind) => hasWorkoutPart(requested, kind) && isReportedLoss(kind, stored),
   ).map((kind) => ({ type: 'metric', kind }));
 
   if (stored.activityType !== requested.activityType) {

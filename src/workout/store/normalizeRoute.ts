@@ -9,7 +9,7 @@ import type { StoreCapabilities } from './healthStore';
 const CORNER_TOLERANCES_M = [2, 5, 10, 25, 50];
 
 /**
- * Spends up to half of `maxCount` on corners, which hold the shape, and the rest on evenly spaced
+ * Uses up to half of `maxCount` for corners, which hold the shape, and the rest for evenly spaced
  * points, which hold the pace and the altitude along straight stretches.
  */
 function* reduceRoute(route: readonly RoutePoint[], maxCount: number): Task<readonly RoutePoint[]> {

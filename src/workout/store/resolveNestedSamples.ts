@@ -40,7 +40,7 @@ function* separateLevels(intervals: MetricSample[]): Task<SampleLevels> {
   return levels;
 }
 
-function* findGaps(outer: TimeRange, parts: readonly TimeRange[]): Task<TimeRange[]> {
+function* listUncoveredRanges(outer: TimeRange, parts: readonly TimeRange[]): Task<TimeRange[]> {
   const gaps: TimeRange[] = [];
   yield* forEachBatch(parts.length, (startIndex, endIndex) => {
     const startMs = startIndex === 0 ? outer.startMs : parts[startIndex].startMs;
@@ -58,7 +58,7 @@ function* fitParts(outer: MetricSample, parts: MetricSample[]): Task<readonly Me
   const sum = yield* sumSamples(parts);
   if (sum <= 0) return [outer];
   if (outer.value <= 0) return parts;
-  const gaps = yield* findGaps(outer, parts);
+  const gaps = yield* listUncoveredRanges(outer, parts);
   const gapMs = sumBy(gaps, getDurationMs);
   const rate = sum / (outer.endMs - outer.startMs - gapMs);
   const areGapsIdle = outer.value - sum < (rate * gapMs) / 2;

@@ -6,7 +6,7 @@ import type { HeartRateRecord } from './heartRateFile';
 import { parseAppleWorkout, type AppleWorkout, type WorkoutElement } from './parseAppleWorkout';
 import { createPrefixTest, getAttribute, TagScanner } from './TagScanner';
 
-/** Later sources share one index. */
+/** Sources beyond this count share one `sourceIndex`. */
 const MAX_SOURCE_COUNT = 1000;
 
 const isHeartRateTag = createPrefixTest('<Record type="HKQuantityTypeIdentifierHeartRate"');

@@ -7,7 +7,7 @@ const MAX_TAG_BYTES = 16 * 1024;
 /** A tag is the bytes from `startIndex`, which is at its "<", up to the next "<" at `endIndex`. */
 export type TagListener = (bytes: Uint8Array, startIndex: number, endIndex: number) => void;
 
-/** Cuts XML at each "<" without decoding it: nearly all of an export is of no interest. */
+/** Splits XML at each "<" without decoding it: the parser skips nearly all tags of an export. */
 export class TagScanner {
   private pendingBytes: Uint8Array = new Uint8Array();
 

@@ -25,7 +25,7 @@ const INDOOR_TYPES: Partial<Record<ActivityType, ActivityType>> = {
   rowing: 'indoorRowing',
 };
 
-/** By `HKSwimmingLocationType`. With the first, the route decides. */
+/** Indexed by `HKSwimmingLocationType`. For 0, the type depends on whether there is a route. */
 const SWIM_NAMES = ['swimming', 'poolSwimming', 'openWaterSwimming'];
 
 /** Returns the `activityName` for a `workoutActivityType` and the workout's metadata. */

@@ -22,24 +22,24 @@ const MIN_MATCH_FRACTION = 0.5;
 /** The row of a whole triathlon. Each leg has a row too. */
 const MULTISPORT_TYPE = 'multi_sport';
 
-const NUMBER = z.number().catch(NaN).default(NaN);
-const TEXT = z.string().catch('').default('');
+const NUMBER_SCHEMA = z.number().catch(NaN).default(NaN);
+const TEXT_SCHEMA = z.string().catch('').default('');
 
 /** Times are in milliseconds, and lengths in centimeters. */
 const ACTIVITY_SCHEMA = z.object({
-  name: TEXT,
-  description: TEXT,
-  activityType: TEXT,
-  startTimeGmt: NUMBER,
-  startTimeLocal: NUMBER,
-  beginTimestamp: NUMBER,
-  duration: NUMBER,
-  elapsedDuration: NUMBER,
-  distance: NUMBER,
-  elevationGain: NUMBER,
-  calories: NUMBER,
-  avgHr: NUMBER,
-  maxHr: NUMBER,
+  name: TEXT_SCHEMA,
+  description: TEXT_SCHEMA,
+  activityType: TEXT_SCHEMA,
+  startTimeGmt: NUMBER_SCHEMA,
+  startTimeLocal: NUMBER_SCHEMA,
+  beginTimestamp: NUMBER_SCHEMA,
+  duration: NUMBER_SCHEMA,
+  elapsedDuration: NUMBER_SCHEMA,
+  distance: NUMBER_SCHEMA,
+  elevationGain: NUMBER_SCHEMA,
+  calories: NUMBER_SCHEMA,
+  avgHr: NUMBER_SCHEMA,
+  maxHr: NUMBER_SCHEMA,
 });
 
 function getTimeZone(offsetMs: number): TimeZoneId {

@@ -1,9 +1,9 @@
 import type { RandomAccessFile } from '@/types/services';
 import { ArchiveError } from '../archiveError';
-import { createView, readUint64, UINT32_RANGE } from './zipEntry';
+import { createView, readUint64, UINT32_RANGE, ZIP_SIGNATURES } from './zipEntry';
 
 /** The signature and size of each record, and the offsets of its fields. */
-const END = { signature: 0x06054b50, size: 22, entryCount: 10, sizeBytes: 12, offset: 16 };
+const END = { signature: ZIP_SIGNATURES.end, size: 22, entryCount: 10, sizeBytes: 12, offset: 16 };
 const LOCATOR = { signature: 0x07064b50, size: 20, endOffset: 8 };
 const ZIP64_END = { signature: 0x06064b50, size: 56, entryCount: 32, sizeBytes: 40, offset: 48 };
 const MAX_COMMENT_BYTES = 0xffff;
@@ -26,7 +26,8 @@ async function readZip64End(
   const offset = readUint64(view, ZIP64_END.offset);
   const sizeBytes = readUint64(view, ZIP64_END.sizeBytes);
   const entryCount = readUint64(view, ZIP64_END.entryCount);
-  const isValid = view.getUint32(0, true) === ZIP64_END.signature && offset + sizeBytes <= endOffset;
+  const isValid =
+    view.getUint32(0, true) === ZIP64_END.signature && offset + sizeBytes <= endOffset;
   return isValid ? { offset, sizeBytes, entryCount, hasWrappedOffsets: false } : null;
 }
 

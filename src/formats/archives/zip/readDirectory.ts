@@ -3,11 +3,11 @@ import type { YieldControl } from '@/types/time';
 import { concatBytes } from '@/utils/fileChunks';
 import { assertArchiveLimit } from '../archiveError';
 import { locateDirectory } from './locateDirectory';
-import { createView, readUint64, UINT32_RANGE, type ZipEntry } from './zipEntry';
+import { createView, readUint64, UINT32_RANGE, ZIP_SIGNATURES, type ZipEntry } from './zipEntry';
 
 /** The signature and fixed size of a central header, and the offsets of its fields. */
 const HEADER = {
-  signature: 0x02014b50,
+  signature: ZIP_SIGNATURES.centralHeader,
   size: 46,
   flags: 8,
   method: 10,

@@ -3,13 +3,17 @@ import type { RandomAccessFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
 import { ArchiveError, assertArchiveLimit } from '../archiveError';
 import { updateCrc } from './updateCrc';
-import { createView, UINT32_RANGE, type ZipEntry } from './zipEntry';
+import { createView, UINT32_RANGE, ZIP_METHODS, ZIP_SIGNATURES, type ZipEntry } from './zipEntry';
 
 /** The signature and fixed size of a local header, and the offsets of its fields. */
-const LOCAL_HEADER = { signature: 0x04034b50, size: 30, nameLength: 26, extraLength: 28 };
-const METHODS = { stored: 0, deflated: 8 };
+const LOCAL_HEADER = {
+  signature: ZIP_SIGNATURES.localHeader,
+  size: 30,
+  nameLength: 26,
+  extraLength: 28,
+};
 const MAX_DEFLATE_RATIO = 1032;
-/** Every reader handles this much in a few milliseconds. */
+/** Every reader parses a chunk of this size in a few milliseconds. */
 const CHUNK_BYTES = 16 * 1024;
 /** fflate inflates a slice synchronously, and copies all of an unfinished stored block for each. */
 const MIN_SLICE_BYTES = 256;
@@ -76,9 +80,10 @@ export async function* readZipEntry(
   yieldControl: YieldControl,
 ): AsyncGenerator<Uint8Array> {
   if (entry.isEncrypted) throw new ArchiveError('encrypted');
-  if (!Object.values(METHODS).includes(entry.method)) throw new ArchiveError('compressionMethod');
+  if (!Object.values(ZIP_METHODS).includes(entry.method))
+    throw new ArchiveError('compressionMethod');
   const packed = readRange(file, await findDataOffset(file, entry), entry.packedBytes);
-  const chunks = entry.method === METHODS.stored ? packed : inflateChunks(packed, yieldControl);
+  const chunks = entry.method === ZIP_METHODS.stored ? packed : inflateChunks(packed, yieldControl);
   const canSizeWrap = entry.packedBytes * MAX_DEFLATE_RATIO >= UINT32_RANGE;
   let sizeBytes = 0;
   let crc = 0;

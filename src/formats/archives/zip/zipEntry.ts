@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+export const ZIP_SIGNATURES = {
+  localHeader: 0x04034b50,
+  centralHeader: 0x02014b50,
+  end: 0x06054b50,
+};
+export const ZIP_METHODS = { stored: 0, deflated: 8 };
+
 /** Without ZIP64, Finder writes offsets and sizes modulo this. */
 export const UINT32_RANGE = 2 ** 32;
 

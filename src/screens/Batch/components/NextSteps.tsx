@@ -11,7 +11,7 @@ import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { formatCount } from '@/presentation/format/textFormat';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 
 interface NextStepsProps {
   batch: BatchState;

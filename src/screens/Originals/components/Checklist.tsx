@@ -9,7 +9,7 @@ import ScrollBody from '@/components/common/ScrollBody';
 import StateMessage from '@/components/common/StateMessage';
 import type { ReplacedOriginal } from '@/history/links/replacedOriginals';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import OriginalActions from './OriginalActions';
 import OriginalRow from './OriginalRow';
 import RemovalGuide from './RemovalGuide';

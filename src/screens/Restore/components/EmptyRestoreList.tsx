@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import Skeleton from '@/components/common/Skeleton';
 import PageMessage from '@/components/PageMessage';
 import { CORNER_RADII } from '@/constants/theme';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { RestorePointList } from '../hooks/useRestorePoints';
 
 const CARD_HEIGHT = 120;

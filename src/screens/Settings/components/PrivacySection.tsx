@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import React from 'react';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
-import { RESTORE_DAY_COUNT } from '@/saveJob/restorePoints';
+import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import SettingsRow from './SettingsRow';
 
 interface PrivacySectionProps {

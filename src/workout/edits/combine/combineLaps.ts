@@ -15,7 +15,7 @@ import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
-import { hasPart, type OrderedPair } from './combineSources';
+import { hasMergedPart, type OrderedPair } from './combineSources';
 
 /** One device is always started a little before the other. That time is no lap of its own. */
 const MIN_ADDED_LAP_MS = 60_000;
@@ -25,7 +25,7 @@ export function listAddedLaps(
   { source, fallback }: OrderedPair,
   { pauses }: WorkoutTimeline,
 ): WorkoutLap[] {
-  if (!hasPart(source, 'laps')) return [];
+  if (!hasMergedPart(source, 'laps')) return [];
   const ranges = subtractRanges(fallback, [source]);
   if (source.laps.some(isPoolLength)) {
     return fallback.laps.filter(

@@ -37,13 +37,13 @@ const LEADING_PARTS: Partial<Record<MergedPart, MergedPart>> = {
 };
 
 /** One lap for the whole workout counts as none. */
-export function hasPart(content: WorkoutContent, part: MergedPart): boolean {
+export function hasMergedPart(content: WorkoutContent, part: MergedPart): boolean {
   if (part !== 'laps') return hasWorkoutPart(content, part) || part in content.summaryStats;
   return content.laps.some(isPoolLength) || content.laps.filter(isLapOrRest).length > 1;
 }
 
 function listSidesWithPart(pair: RecordingPair, part: MergedPart): CombineSide[] {
-  return COMBINE_SIDES.filter((side) => hasPart(pair[side], part));
+  return COMBINE_SIDES.filter((side) => hasMergedPart(pair[side], part));
 }
 
 export function isCountedByLength(part: MergedPart): boolean {

@@ -11,7 +11,7 @@ import { joinDetails } from '../joinWorkouts';
 import type { MergedPart } from '../mergeParts';
 import { combineLaps, listAddedLaps } from './combineLaps';
 import {
-  hasPart,
+  hasMergedPart,
   isCountedByLength,
   orderPair,
   type CombineSources,
@@ -57,7 +57,7 @@ export function* combineWorkouts(
     orderPair(
       pair,
       sources,
-      parts.find((part) => hasPart(base, part) || hasPart(other, part)) ?? parts[0],
+      parts.find((part) => hasMergedPart(base, part) || hasMergedPart(other, part)) ?? parts[0],
     );
   const timelinePair = orderBy('distance', 'route');
   const timeline = combineTimelines(timelinePair);

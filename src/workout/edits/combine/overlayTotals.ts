@@ -7,9 +7,9 @@ import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import { shiftWorkout } from '../shiftWorkout';
 import { fitToTimeline } from '../stretchWorkout';
-import { hasPart, type CombineSide, type RecordingPair } from './combineSources';
+import { hasMergedPart, type CombineSide, type RecordingPair } from './combineSources';
 
-/** Of the shorter workout. With less overlap, one continues the other. */
+/** A fraction of the shorter workout. With less overlap, the two are consecutive. */
 const MIN_OVERLAP_FRACTION = 0.5;
 /** A typed duration is rounded by up to this fraction. */
 const DURATION_TOLERANCE = 0.05;
@@ -17,7 +17,7 @@ const DURATION_TOLERANCE = 0.05;
 /** A route whose times were generated is no recording. */
 export function hasOnlyTotals(content: WorkoutContent): boolean {
   const route = hasGeneratedTimes(content) ? [] : content.route;
-  return getRecordedRange({ ...content, route }) === null && !hasPart(content, 'laps');
+  return getRecordedRange({ ...content, route }) === null && !hasMergedPart(content, 'laps');
 }
 
 /** Returns the side that has only totals, for about the time of the other side; null if none has. */

@@ -17,7 +17,7 @@ import { findRecordingFaults } from '../cleanUpWorkout';
 import type { MergedPart } from '../mergeParts';
 import {
   getSourceSide,
-  hasPart,
+  hasMergedPart,
   listSelectableParts,
   type CombineSide,
   type CombineSources,
@@ -76,7 +76,7 @@ function* scorePart(
   }
   // A device estimates energy from the heart rate, and measures the other totals along a route.
   const hasSensor =
-    part === 'energy' ? hasRecording(content, 'heartRate') : hasPart(content, 'route');
+    part === 'energy' ? hasRecording(content, 'heartRate') : hasMergedPart(content, 'route');
   return [
     getActiveMs({ ...content, pauses }),
     Number(hasSensor),
@@ -98,7 +98,7 @@ export function* suggestSources(pair: RecordingPair): Task<CombineSources> {
   const pauses = mergeRanges([...base.pauses, ...other.pauses]);
   const sources: CombineSources = {};
   for (const part of listSelectableParts(pair)) {
-    if (!hasPart(base, part) || !hasPart(other, part)) continue;
+    if (!hasMergedPart(base, part) || !hasMergedPart(other, part)) continue;
     sources[part] =
       compareScores(yield* scorePart(base, part, pauses), yield* scorePart(other, part, pauses)) ??
       getSourceSide(pair, sources, 'route');

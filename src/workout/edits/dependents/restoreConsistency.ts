@@ -34,7 +34,7 @@ function createSampleRepair(kind: TotalMetricKind): Repair {
   };
 }
 
-/** Laps that cover the workout add up to its total. Those that the edit changed give way first. */
+/** Laps that cover the workout add up to its total. The laps that the edit changed are scaled first. */
 function createLapRepair([kind, field]: (typeof LAP_TOTALS)[number]): Repair {
   const sumLaps = (laps: readonly WorkoutLap[]): number => sumBy(laps, (lap) => lap[field] ?? 0);
 
@@ -86,7 +86,7 @@ export function* restoreConsistency(
   for (const repair of repairs) {
     let repaired = yield* repair(content, before);
     if (!repaired || (yield* repair(before, before))) continue;
-    // Where the distance follows the speed, scaling the speed moves its own target.
+    // Where the distance follows the speed, scaling the speed changes the curve too.
     for (let passCount = 0; repaired && passCount < MAX_PASS_COUNT; passCount += 1) {
       content = repaired;
       repaired = yield* repair(content, before);
