@@ -3,7 +3,7 @@ import type { ActivityType } from '@/workout/model/activity';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { MetadataInput } from './nativeTypes';
-import { SWIM_TYPES } from './quantityTypes';
+import { SWIMS } from './quantityTypes';
 
 export interface MetadataRule {
   /** Set for an `HKQuantity`: the unit in which the wrapper reads it. */
@@ -38,7 +38,7 @@ export const WORKOUT_METADATA: MetadataRules = {
   HKCrossTrainerDistance: { unit: 'm', totalKind: 'distance' },
   HKFitnessMachineDuration: { unit: 's', totalKind: 'distance' },
   HKIndoorWorkout: {},
-  HKSwimmingLocationType: { activityTypes: SWIM_TYPES },
+  HKSwimmingLocationType: { activityTypes: SWIMS },
   HKWaterSalinity: {},
   HKWeatherCondition: {},
   HKWeatherTemperature: { unit: 'degC' },

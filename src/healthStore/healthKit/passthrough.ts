@@ -4,7 +4,7 @@ import type { WorkoutAttributes } from '@/workout/model/workout';
 import { ACTIVITY_FIELDS, getActivityType } from './activityMapping';
 import { isFieldValue, parseMetadata, WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout } from './nativeTypes';
-import { SWIM_TYPES } from './quantityTypes';
+import { SWIMS } from './quantityTypes';
 
 /** The `HKDevice` properties that `DeviceInfo` lacks. */
 const DEVICE_DETAIL_KEYS = [
@@ -39,8 +39,7 @@ export function parsePassthrough(
   };
   for (const key of DEVICE_DETAIL_KEYS) values[key] = device?.[key];
   // A swim without a location is shown as a pool swim, but its copy must not claim a pool.
-  if (SWIM_TYPES.includes(activityType))
-    values.HKSwimmingLocationType ??= UNKNOWN_SWIMMING_LOCATION;
+  if (SWIMS.includes(activityType)) values.HKSwimmingLocationType ??= UNKNOWN_SWIMMING_LOCATION;
   return omitImpliedFields(values, activityType);
 }
 

@@ -33,14 +33,14 @@ function listActivities(groups: readonly ActivityGroup[]): ActivityType[] {
   return ACTIVITY_TYPES.filter((type) => groups.includes(ACTIVITY_DEFINITIONS[type].group));
 }
 
-const RUN_TYPES: ActivityType[] = ['running', 'treadmillRunning'];
-const WALK_TYPES: ActivityType[] = ['walking', 'hiking', 'snowshoeing'];
-const RIDE_TYPES: ActivityType[] = ['cycling', 'indoorCycling'];
-const ROWING_TYPES: ActivityType[] = ['rowing', 'indoorRowing'];
-export const SWIM_TYPES: readonly ActivityType[] = ['poolSwimming', 'openWaterSwimming'];
+const RUNS: ActivityType[] = ['running', 'treadmillRunning'];
+const WALKS: ActivityType[] = ['walking', 'hiking', 'snowshoeing'];
+const RIDES: ActivityType[] = ['cycling', 'indoorCycling'];
+const ROWS: ActivityType[] = ['rowing', 'indoorRowing'];
+export const SWIMS: readonly ActivityType[] = ['poolSwimming', 'openWaterSwimming'];
 const FIELD_SPORTS: ActivityType[] = ['soccer', 'americanFootball', 'rugby', 'discSports', 'golf'];
 /** A triathlon, a dive and every other unlisted type is read as `other`. */
-const UNLISTED_TYPES: ActivityType[] = ['other'];
+const UNLISTED: ActivityType[] = ['other'];
 const WATER_SPORTS = listActivities(['water']);
 /** These have no distance type of their own, and an app can still add walking samples to them. */
 const INDOOR_SPORTS = listActivities(['gym', 'studio', 'racket', 'team']).filter(
@@ -57,52 +57,36 @@ export const METRIC_TYPES: readonly MetricType[] = [
   defineType('restingEnergy', 'BasalEnergyBurned', 'kcal', 16),
   defineType('steps', 'StepCount', 'count', 16),
   defineType('flightsClimbed', 'FlightsClimbed', 'count', 16),
-  defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, [...SWIM_TYPES, ...UNLISTED_TYPES]),
+  defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, [...SWIMS, ...UNLISTED]),
   defineType('wheelchairPushes', 'PushCount', 'count', 16, ['wheelchair']),
-  defineType('cadence', 'CyclingCadence', 'count/min', 17, RIDE_TYPES),
-  defineType('power', 'RunningPower', 'W', 16, RUN_TYPES),
-  defineType('power', 'CyclingPower', 'W', 17, RIDE_TYPES),
-  defineType('speed', 'RunningSpeed', 'm/s', 16, RUN_TYPES),
-  defineType('speed', 'CyclingSpeed', 'm/s', 17, RIDE_TYPES),
-  defineType('speed', 'RowingSpeed', 'm/s', 18, ROWING_TYPES),
+  defineType('cadence', 'CyclingCadence', 'count/min', 17, RIDES),
+  defineType('power', 'RunningPower', 'W', 16, RUNS),
+  defineType('power', 'CyclingPower', 'W', 17, RIDES),
+  defineType('speed', 'RunningSpeed', 'm/s', 16, RUNS),
+  defineType('speed', 'CyclingSpeed', 'm/s', 17, RIDES),
+  defineType('speed', 'RowingSpeed', 'm/s', 18, ROWS),
   defineType('speed', 'PaddleSportsSpeed', 'm/s', 18, ['paddling']),
   defineType('speed', 'CrossCountrySkiingSpeed', 'm/s', 18, ['crossCountrySkiing']),
-  defineType('strideLength', 'RunningStrideLength', 'm', 16, [...RUN_TYPES, ...UNLISTED_TYPES]),
-  defineType('verticalOscillation', 'RunningVerticalOscillation', 'm', 16, [
-    ...RUN_TYPES,
-    ...UNLISTED_TYPES,
-  ]),
-  defineType('groundContactTime', 'RunningGroundContactTime', 's', 16, [
-    ...RUN_TYPES,
-    ...UNLISTED_TYPES,
-  ]),
-  defineType('distance', 'DistanceWalkingRunning', 'm', 16, [
-    ...RUN_TYPES,
-    ...WALK_TYPES,
-    ...FIELD_SPORTS,
-  ]),
-  defineType('distance', 'DistanceCycling', 'm', 16, RIDE_TYPES),
-  defineType('distance', 'DistanceSwimming', 'm', 16, SWIM_TYPES),
+  defineType('strideLength', 'RunningStrideLength', 'm', 16, [...RUNS, ...UNLISTED]),
+  defineType('verticalOscillation', 'RunningVerticalOscillation', 'm', 16, [...RUNS, ...UNLISTED]),
+  defineType('groundContactTime', 'RunningGroundContactTime', 's', 16, [...RUNS, ...UNLISTED]),
+  defineType('distance', 'DistanceWalkingRunning', 'm', 16, [...RUNS, ...WALKS, ...FIELD_SPORTS]),
+  defineType('distance', 'DistanceCycling', 'm', 16, RIDES),
+  defineType('distance', 'DistanceSwimming', 'm', 16, SWIMS),
   defineType('distance', 'DistanceWheelchair', 'm', 16, ['wheelchair']),
   defineType('distance', 'DistanceDownhillSnowSports', 'm', 16, ['skiing', 'snowboarding']),
-  defineType('distance', 'DistanceRowing', 'm', 18, ROWING_TYPES),
+  defineType('distance', 'DistanceRowing', 'm', 18, ROWS),
   defineType('distance', 'DistancePaddleSports', 'm', 18, ['paddling']),
   defineType('distance', 'DistanceCrossCountrySkiing', 'm', 18, ['crossCountrySkiing']),
   defineType('distance', 'DistanceSkatingSports', 'm', 18, ['skating']),
-  defineType('waterTemperature', 'WaterTemperature', 'degC', 16, [
-    ...WATER_SPORTS,
-    ...UNLISTED_TYPES,
-  ]),
-  defineType('underwaterDepth', 'UnderwaterDepth', 'm', 16, [...SWIM_TYPES, ...UNLISTED_TYPES]),
-  defineType('footDistance', 'DistanceWalkingRunning', 'm', 16, [
-    ...INDOOR_SPORTS,
-    ...UNLISTED_TYPES,
-  ]),
-  defineType('rideDistance', 'DistanceCycling', 'm', 16, UNLISTED_TYPES),
-  defineType('swimDistance', 'DistanceSwimming', 'm', 16, UNLISTED_TYPES),
-  defineType('runPower', 'RunningPower', 'W', 16, UNLISTED_TYPES),
-  defineType('ridePower', 'CyclingPower', 'W', 17, UNLISTED_TYPES),
-  defineType('rideCadence', 'CyclingCadence', 'count/min', 17, UNLISTED_TYPES),
+  defineType('waterTemperature', 'WaterTemperature', 'degC', 16, [...WATER_SPORTS, ...UNLISTED]),
+  defineType('underwaterDepth', 'UnderwaterDepth', 'm', 16, [...SWIMS, ...UNLISTED]),
+  defineType('footDistance', 'DistanceWalkingRunning', 'm', 16, [...INDOOR_SPORTS, ...UNLISTED]),
+  defineType('rideDistance', 'DistanceCycling', 'm', 16, UNLISTED),
+  defineType('swimDistance', 'DistanceSwimming', 'm', 16, UNLISTED),
+  defineType('runPower', 'RunningPower', 'W', 16, UNLISTED),
+  defineType('ridePower', 'CyclingPower', 'W', 17, UNLISTED),
+  defineType('rideCadence', 'CyclingCadence', 'count/min', 17, UNLISTED),
   defineType('effortScore', 'WorkoutEffortScore', 'appleEffortScore', 18),
 ];
 

@@ -6,7 +6,7 @@ import { buildLapEvents, parseLaps } from './lapEvents';
 import { buildMetadataInput, WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout, WorkoutInput } from './nativeTypes';
 import { buildDeviceInput, parsePassthrough, resolveFields } from './passthrough';
-import { SWIM_TYPES } from './quantityTypes';
+import { SWIMS } from './quantityTypes';
 import { updateWorkoutSummaries } from './summaries';
 import {
   buildEventInputs,
@@ -109,7 +109,7 @@ export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes)
   for (const [key, value] of Object.entries(lengthsM)) {
     if (typeof value === 'number') metadata.quantities[key] = { unit: 'm', value };
   }
-  const count = SWIM_TYPES.includes(activityType)
+  const count = SWIMS.includes(activityType)
     ? { strokeCount: totals.swimStrokes }
     : { flightCount: totals.flightsClimbed };
   return {
