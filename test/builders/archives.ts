@@ -145,13 +145,29 @@ export function formatAppleTime(offsetSec: number): string {
   return `${date.toISOString().slice(0, 19).replace('T', ' ')} -0400`;
 }
 
+/** `quantity` is a value and its unit, such as "2 km". */
+export function formatAppleRecord(
+  type: string,
+  startSec: number,
+  endSec: number,
+  quantity: string,
+  sourceName = 'Watch',
+): string {
+  const [value, unit] = quantity.split(' ');
+  const times = `startDate="${formatAppleTime(startSec)}" endDate="${formatAppleTime(endSec)}"`;
+  return `<Record type="HKQuantityTypeIdentifier${type}" sourceName="${sourceName}" unit="${unit}" ${times} value="${value}"/>`;
+}
+
+export function formatAppleSum(type: string, sum: number, unit: string): string {
+  return `<WorkoutStatistics type="HKQuantityTypeIdentifier${type}" sum="${sum}" unit="${unit}"/>`;
+}
+
 export function formatHeartRateRecord(
   offsetSec: number,
   value: number,
-  sourceName = 'Watch',
+  sourceName?: string,
 ): string {
-  const time = formatAppleTime(offsetSec);
-  return `<Record type="HKQuantityTypeIdentifierHeartRate" sourceName="${sourceName}" unit="count/min" startDate="${time}" endDate="${time}" value="${value}"/>`;
+  return formatAppleRecord('HeartRate', offsetSec, offsetSec, `${value} count/min`, sourceName);
 }
 
 /** By default it is a run of ten minutes at `START_MS`. */

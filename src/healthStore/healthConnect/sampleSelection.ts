@@ -1,15 +1,18 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
-import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
-import { clipRange, compareRanges, containsRange, hasDuration } from '@/utils/timeRanges';
-import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import { compareRanges } from '@/utils/timeRanges';
+import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
-import { prorateByTime } from '@/workout/series/samples';
-import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
-import { isWorkoutInterval, MAX_TRACKER_INTERVAL_MS } from '../trackerIntervals';
+import {
+  countIntervalsOnce,
+  isWorkoutInterval,
+  MAX_TRACKER_INTERVAL_MS,
+  selectWorkoutRates,
+} from '@/workout/store/matchByTime';
 import type { StoredSample } from './sampleMapping';
 
 /** Returns the range in which a record of `workout` can start. Its `endMs` is exclusive. */
@@ -22,42 +25,13 @@ export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind)
   return { startMs: startMs - lookbackMs, endMs: endMs + 1 };
 }
 
-function* selectForeignInstants(
-  candidates: readonly StoredSample[],
-  workout: TimeRange,
-): Task<StoredSample[]> {
-  const isInside = ({ startMs }: StoredSample): boolean =>
-    startMs >= workout.startMs && startMs <= workout.endMs;
-  const samples = yield* filterInBatches(candidates, isInside);
-  yield* ensureSorted(samples, compareRanges);
-  const isFirstAtItsTime = ({ startMs }: StoredSample, index: number): boolean =>
-    index === 0 || startMs > samples[index - 1].startMs;
-  return yield* filterInBatches(samples, isFirstAtItsTime);
-}
-
-/** Counts each instant of the workout once, and prorates an interval that is clipped. */
-function* countIntervalsOnce(
-  intervals: readonly MetricSample[],
-  workout: TimeRange,
-): Task<MetricSample[]> {
-  const samples: MetricSample[] = [];
-  const addUncountedPart = (interval: MetricSample): void => {
-    const startMs = samples.at(-1)?.endMs ?? workout.startMs;
-    const part = clipRange(interval, { startMs, endMs: workout.endMs });
-    if (containsRange(part, interval)) samples.push(interval);
-    else if (hasDuration(part)) samples.push({ ...part, value: prorateByTime(interval, part) });
-  };
-  yield* forEachInBatches(yield* resolveNestedSamples(intervals), addUncountedPart);
-  return samples;
-}
-
 function* selectSamples(
   candidates: readonly StoredSample[],
   workout: WorkoutSummary,
   kind: SampledMetricKind,
 ): Task<StoredSample[]> {
   if (workout.saveId === null && isSeriesKind(kind)) {
-    return yield* selectForeignInstants(candidates, workout);
+    return yield* selectWorkoutRates(candidates, workout);
   }
   const isIncluded = (sample: StoredSample): boolean =>
     workout.saveId === null ? isWorkoutInterval(sample, workout) : sample.saveId === workout.saveId;

@@ -10,7 +10,7 @@ import { isSeriesKind } from '@/workout/model/workoutParts';
 import { prorateByTime } from '@/workout/series/samples';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
-import { isWorkoutInterval } from '../trackerIntervals';
+import { isWorkoutInterval } from '@/workout/store/matchByTime';
 import { assertAccess, findReadableType } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';

@@ -38,7 +38,7 @@ export const EXPORT_GUIDES: readonly ExportGuide[] = [
   },
   {
     name: 'Apple Health',
-    summary: 'Workouts with their routes and heart rate',
+    summary: 'Workouts with their routes and metrics',
     title: 'From Apple Health',
     steps: [
       ['Open ', { label: 'Health' }, ' on the iPhone that has your workouts.'],
@@ -46,7 +46,7 @@ export const EXPORT_GUIDES: readonly ExportGuide[] = [
       ['Keep Health open until the export is ready.'],
       ['Save or send the ZIP to this phone.'],
     ],
-    note: 'Only workouts are imported. Reading several years of health data takes some minutes.',
+    note: 'Only workouts are imported, with their heart rate, splits, power, cadence and running form. Reading several years of health data takes some minutes.',
   },
   {
     name: 'Another phone',

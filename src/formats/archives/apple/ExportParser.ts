@@ -1,32 +1,50 @@
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { assertCount, TrackFileError } from '../../trackFileError';
-import { parseXmlNumber, parseXmlTime } from '../../xml/xmlValues';
+import { parseXmlTime } from '../../xml/xmlValues';
 import { assertArchiveLimit } from '../archiveError';
-import type { HeartRateRecord } from './heartRateFile';
+import { convertQuantity } from './appleUnits';
 import { parseAppleWorkout, type AppleWorkout, type WorkoutElement } from './parseAppleWorkout';
-import { createPrefixTest, getAttribute, TagScanner } from './TagScanner';
+import type { SampleRecord } from './recordFile';
+import { RECORD_TYPES } from './recordTypes';
+import { createPrefixTest, decodeLatin1, getAttribute, TagScanner } from './TagScanner';
 
 /** Sources beyond this count share one `sourceIndex`. */
 const MAX_SOURCE_COUNT = 1000;
 
-const isHeartRateTag = createPrefixTest('<Record type="HKQuantityTypeIdentifierHeartRate"');
+const QUOTE = 0x22;
+const RECORD_PREFIX = '<Record type="HKQuantityTypeIdentifier';
+const TYPE_INDEXES = new Map(RECORD_TYPES.map(({ name }, index) => [name, index]));
+
+const isRecordTag = createPrefixTest(RECORD_PREFIX);
 const isWorkoutTag = createPrefixTest('<Workout ');
 const isRootEndTag = createPrefixTest('</HealthData');
 
-/** Takes the workouts and the heart rate from export.xml, in whichever order they come. */
+/** Returns the index in `RECORD_TYPES` of the tag's type, if it is such a record. */
+function findTypeIndex(
+  bytes: Uint8Array,
+  startIndex: number,
+  endIndex: number,
+): number | undefined {
+  if (!isRecordTag(bytes, startIndex)) return undefined;
+  const nameIndex = startIndex + RECORD_PREFIX.length;
+  const quoteIndex = bytes.indexOf(QUOTE, nameIndex);
+  if (quoteIndex < 0 || quoteIndex > endIndex) return undefined;
+  return TYPE_INDEXES.get(decodeLatin1(bytes, nameIndex, quoteIndex));
+}
+
+/** Takes the workouts and their kinds of records from export.xml, in whichever order they come. */
 export class ExportParser {
   /** `sourceIndex` stands for the name of an app or a device, which can hold a person's. */
   readonly workouts: (AppleWorkout & { sourceIndex: number })[] = [];
   private readonly scanner = new TagScanner((...args) => this.readTag(...args));
-  private readonly decoder = new TextDecoder();
   private readonly sourceIndexes = new Map<string, number>();
-  private records: HeartRateRecord[] = [];
+  private records: SampleRecord[] = [];
   private element: WorkoutElement | null = null;
   private isInActivity = false;
   private isComplete = false;
 
-  /** Returns the heart rate records that end in `chunk`. */
-  write(chunk: Uint8Array): HeartRateRecord[] {
+  /** Returns the records that end in `chunk`. */
+  write(chunk: Uint8Array): SampleRecord[] {
     this.records = [];
     this.scanner.write(chunk);
     return this.records;
@@ -38,14 +56,14 @@ export class ExportParser {
   }
 
   private readTag(bytes: Uint8Array, startIndex: number, endIndex: number): void {
-    const isHeartRate = isHeartRateTag(bytes, startIndex);
+    const typeIndex = findTypeIndex(bytes, startIndex, endIndex);
     const isWorkout = isWorkoutTag(bytes, startIndex);
     this.isComplete ||= isRootEndTag(bytes, startIndex);
-    if (!isHeartRate && !isWorkout && !this.element) return;
+    if (typeIndex === undefined && !isWorkout && !this.element) return;
 
-    const tag = this.decoder.decode(bytes.subarray(startIndex, endIndex)).trimEnd();
-    if (isHeartRate) {
-      this.addRecord(tag);
+    const tag = decodeLatin1(bytes, startIndex, endIndex).trimEnd();
+    if (typeIndex !== undefined) {
+      this.addRecord(tag, typeIndex);
     } else if (isWorkout) {
       this.closeWorkout();
       this.element = { tag, childTags: [], activityTags: [] };
@@ -55,15 +73,21 @@ export class ExportParser {
     }
   }
 
-  private addRecord(tag: string): void {
+  private addRecord(tag: string, typeIndex: number): void {
     const startText = getAttribute(tag, 'startDate');
     const endText = getAttribute(tag, 'endDate');
     const startMs = parseXmlTime(startText);
     const endMs = endText === startText ? startMs : parseXmlTime(endText);
-    const value = parseXmlNumber(getAttribute(tag, 'value'));
-    const { min, max } = METRIC_DEFINITIONS.heartRate;
+    const { unit, min, max } = METRIC_DEFINITIONS[RECORD_TYPES[typeIndex].kind];
+    const value = convertQuantity(getAttribute(tag, 'value'), getAttribute(tag, 'unit'), unit);
     if (endMs >= startMs && value >= min && value <= max) {
-      this.records.push({ startMs, endMs, value, sourceIndex: this.getSourceIndex(tag) });
+      this.records.push({
+        startMs,
+        endMs,
+        value,
+        typeIndex,
+        sourceIndex: this.getSourceIndex(tag),
+      });
     }
   }
 

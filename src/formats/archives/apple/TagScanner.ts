@@ -41,6 +41,21 @@ export function createPrefixTest(text: string): (bytes: Uint8Array, startIndex: 
   };
 }
 
+/**
+ * Returns a character for each byte, many times faster than `TextDecoder`. The attributes that are
+ * read are ASCII, or are only compared with each other, unless they go through `decodeUtf8`.
+ */
+export function decodeLatin1(bytes: Uint8Array, startIndex: number, endIndex: number): string {
+  return Reflect.apply(String.fromCharCode, null, bytes.subarray(startIndex, endIndex));
+}
+
+/** Returns the text whose UTF-8 bytes `decodeLatin1` gave as `latin1Text`. */
+export function decodeUtf8(latin1Text: string): string {
+  return new TextDecoder().decode(
+    Uint8Array.from(latin1Text, (character) => character.charCodeAt(0)),
+  );
+}
+
 /** Returns the value with its entities undecoded, or "" if `tag` has no such attribute. */
 export function getAttribute(tag: string, name: string): string {
   const nameIndex = tag.indexOf(` ${name}="`);

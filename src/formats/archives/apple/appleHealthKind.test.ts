@@ -2,6 +2,7 @@ import { getActiveMs } from '@/workout/model/timeline';
 import {
   buildAppleXml,
   buildRunGpx,
+  formatAppleSum,
   formatAppleTime,
   formatAppleWorkout,
   formatHeartRateRecord,
@@ -24,10 +25,6 @@ function scanExport(elements: string[], files: Files = {}) {
 
 async function readWorkout(options: Parameters<typeof formatAppleWorkout>[0]) {
   return (await scanExport([formatAppleWorkout(options)])).tracks[0];
-}
-
-function formatSum(type: string, sum: number, unit: string) {
-  return `<WorkoutStatistics type="HKQuantityTypeIdentifier${type}" sum="${sum}" unit="${unit}"/>`;
 }
 
 function formatEvent(type: string, offsetSec: number, attributes = '') {
@@ -55,7 +52,8 @@ describe('a workout of an Apple Health export', () => {
       'statistics',
       {
         children:
-          formatSum('DistanceCycling', 2, 'mi') + formatSum('ActiveEnergyBurned', 90, 'Cal'),
+          formatAppleSum('DistanceCycling', 2, 'mi') +
+          formatAppleSum('ActiveEnergyBurned', 90, 'Cal'),
       },
     ],
     [
@@ -70,10 +68,10 @@ describe('a workout of an Apple Health export', () => {
   });
 
   it('does not add the totals of its intervals to its own', async () => {
-    const interval = `<WorkoutActivity uuid="1">${formatSum('DistanceWalkingRunning', 1, 'km')}</WorkoutActivity>`;
+    const interval = `<WorkoutActivity uuid="1">${formatAppleSum('DistanceWalkingRunning', 1, 'km')}</WorkoutActivity>`;
 
     const track = await readWorkout({
-      children: interval + formatSum('DistanceWalkingRunning', 2, 'km'),
+      children: interval + formatAppleSum('DistanceWalkingRunning', 2, 'km'),
     });
 
     expect(track.totals.distance).toBe(2000);
@@ -105,7 +103,7 @@ describe('a workout of an Apple Health export', () => {
     );
     const children = [
       formatMetadata('HKLapLength', '25 m'),
-      formatSum('DistanceSwimming', 50, 'm'),
+      formatAppleSum('DistanceSwimming', 50, 'm'),
       ...laps,
     ];
 
@@ -123,6 +121,15 @@ describe('a workout of an Apple Health export', () => {
     const { tracks } = await scanExport([formatAppleWorkout({ children: ROUTE_ELEMENT })], files);
 
     expect(tracks.map(({ route }) => route.length)).toEqual([51]);
+  });
+
+  it('has a route whose file name is not ASCII', async () => {
+    const children = ROUTE_ELEMENT.replace('route_1', 'route_下午');
+    const files = { 'health/workout-routes/route_下午.gpx': buildRunGpx() };
+
+    const { tracks } = await scanExport([formatAppleWorkout({ children })], files);
+
+    expect(tracks.map(({ route }) => route.length)).toEqual([61]);
   });
 
   it('has a problem when its route is missing', async () => {

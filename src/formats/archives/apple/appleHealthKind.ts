@@ -13,7 +13,7 @@ import { getArchiveProblem } from '../archiveError';
 import type { ArchiveKind, ScanResult } from '../archiveKind';
 import { readHead, type ArchiveReader } from '../ArchiveReader';
 import { ExportParser } from './ExportParser';
-import { findRangeAt, groupRecords, packRecords, type HeartRateRecord } from './heartRateFile';
+import { findRangeAt, groupRecords, packRecords, type SampleRecord } from './recordFile';
 import { readAppleWorkout, type AppleSource } from './readAppleWorkout';
 
 const WRITE_RECORD_COUNT = 1000;
@@ -33,7 +33,7 @@ async function* readExportXml(
   const parser = new ExportParser();
   let recordCount = 0;
   async function* readRecordChunks(): AsyncGenerator<Uint8Array> {
-    const pendingRecords: HeartRateRecord[] = [];
+    const pendingRecords: SampleRecord[] = [];
     for await (const chunk of reader.readEntry(location)) {
       const records = parser.write(chunk);
       recordCount += records.length;
@@ -53,8 +53,8 @@ async function* readExportXml(
   const sections = await groupRecords(allRecords, mergeRanges(ranges), reader);
   await reader.deleteFile(fileName);
   for (const workout of parser.workouts) {
-    const heartRateSection = findRangeAt(sections, workout.row.startMs ?? 0) ?? null;
-    yield { ...workout, type: 'appleHealth', heartRateSection };
+    const recordSection = findRangeAt(sections, workout.row.startMs ?? 0) ?? null;
+    yield { ...workout, type: 'appleHealth', recordSection };
   }
 }
 

@@ -3,27 +3,11 @@ import { clipRanges, compareRanges, hasDuration, mergeRanges } from '@/utils/tim
 import { isKnownTimeZone } from '@/utils/timeZone';
 import { separateLaps } from '@/workout/model/laps';
 import type { TotalsByKind } from '@/workout/model/metric';
-import { METERS_PER_MILE, METERS_PER_YARD } from '@/workout/model/units';
 import { parseXmlNumber, parseXmlText, parseXmlTime } from '../../xml/xmlValues';
 import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
 import { getAppleActivityName } from './appleActivities';
-import { getAttribute } from './TagScanner';
-
-/** To meters, kilocalories, milliseconds or a count. "Cal" is a kilocalorie. */
-const UNIT_FACTORS: ReadonlyMap<string, number> = new Map(
-  Object.entries({
-    ...{
-      cm: 0.01,
-      m: 1,
-      km: 1000,
-      ft: METERS_PER_YARD / 3,
-      yd: METERS_PER_YARD,
-      mi: METERS_PER_MILE,
-    },
-    ...{ cal: 0.001, kcal: 1, Cal: 1, kJ: 1 / 4.184 },
-    ...{ s: 1000, min: 60_000, hr: 3_600_000, count: 1 },
-  }),
-);
+import { convertQuantity } from './appleUnits';
+import { decodeUtf8, getAttribute } from './TagScanner';
 
 /** A `Workout` element: its start tag, and those of the elements in it. */
 export interface WorkoutElement {
@@ -42,19 +26,15 @@ export interface AppleWorkout {
   routePaths: string[];
 }
 
-function convertQuantity(valueText: string, unit: string): number {
-  return parseXmlNumber(valueText) * (UNIT_FACTORS.get(unit) ?? NaN);
-}
-
 /** Reads an attribute such as `duration`, whose unit is in `durationUnit`. */
-function readQuantity(tag: string, name: string): number {
-  return convertQuantity(getAttribute(tag, name), getAttribute(tag, `${name}Unit`));
+function readQuantity(tag: string, name: string, targetUnit: string): number {
+  return convertQuantity(getAttribute(tag, name), getAttribute(tag, `${name}Unit`), targetUnit);
 }
 
 /** Reads a metadata value such as "8520 cm". */
-function parseQuantity(text = ''): number {
+function parseMeters(text = ''): number {
   const [valueText, unit] = text.split(' ');
-  return convertQuantity(valueText, unit);
+  return convertQuantity(valueText, unit, 'm');
 }
 
 function selectTags(tags: readonly string[], name: string): string[] {
@@ -68,20 +48,24 @@ function selectStatistics(tags: readonly string[], typePrefix: string): string[]
 
 /** Before iOS 16, the totals were attributes. */
 function readTotals({ tag, childTags, activityTags }: WorkoutElement): TotalsByKind {
-  const sumStatistics = (tags: readonly string[], typePrefix: string): number =>
-    selectStatistics(tags, typePrefix)
-      .map((child) => convertQuantity(getAttribute(child, 'sum'), getAttribute(child, 'unit')))
-      .reduce((sum, value) => sum + (value || 0), 0);
-  const readTotal = (typePrefix: string): number =>
-    sumStatistics([...new Set(childTags)], typePrefix) || sumStatistics(activityTags, typePrefix);
+  const readTotal = (typePrefix: string, unit: string): number => {
+    const sumStatistics = (tags: readonly string[]): number =>
+      selectStatistics(tags, typePrefix)
+        .map((child) =>
+          convertQuantity(getAttribute(child, 'sum'), getAttribute(child, 'unit'), unit),
+        )
+        .reduce((sum, value) => sum + (value || 0), 0);
+    return sumStatistics([...new Set(childTags)]) || sumStatistics(activityTags);
+  };
   return {
-    distance: readTotal('Distance') || readQuantity(tag, 'totalDistance'),
-    energy: readTotal('ActiveEnergyBurned') || readQuantity(tag, 'totalEnergyBurned'),
-    restingEnergy: readTotal('BasalEnergyBurned'),
-    steps: readTotal('StepCount'),
-    wheelchairPushes: readTotal('PushCount'),
-    swimStrokes: readTotal('SwimmingStrokeCount'),
-    flightsClimbed: readTotal('FlightsClimbed'),
+    distance: readTotal('Distance', 'm') || readQuantity(tag, 'totalDistance', 'm'),
+    energy:
+      readTotal('ActiveEnergyBurned', 'kcal') || readQuantity(tag, 'totalEnergyBurned', 'kcal'),
+    restingEnergy: readTotal('BasalEnergyBurned', 'kcal'),
+    steps: readTotal('StepCount', 'count'),
+    wheelchairPushes: readTotal('PushCount', 'count'),
+    swimStrokes: readTotal('SwimmingStrokeCount', 'count'),
+    flightsClimbed: readTotal('FlightsClimbed', 'count'),
   };
 }
 
@@ -93,7 +77,7 @@ function readIntervals(
   const events = selectTags(childTags, 'WorkoutEvent')
     .map((tag) => {
       const startMs = parseXmlTime(getAttribute(tag, 'date'));
-      const endMs = startMs + Math.round(readQuantity(tag, 'duration') || 0);
+      const endMs = startMs + Math.round(readQuantity(tag, 'duration', 'ms') || 0);
       return { type: getAttribute(tag, 'type').replace('HKWorkoutEventType', ''), startMs, endMs };
     })
     .filter(({ endMs }) => Number.isFinite(endMs))
@@ -131,20 +115,20 @@ export function parseAppleWorkout(element: WorkoutElement): AppleWorkout {
     activityName: getAppleActivityName(getAttribute(tag, 'workoutActivityType'), metadata),
     startMs,
     elapsedMs: endMs - startMs,
-    activeMs: readQuantity(tag, 'duration'),
+    activeMs: readQuantity(tag, 'duration', 'ms'),
     timeZone: timeZone && isKnownTimeZone(timeZone) ? timeZone : null,
     title: null,
     notes: null,
     totals: {
       ...readTotals(element),
-      elevation: parseQuantity(metadata.get('HKElevationAscended')),
+      elevation: parseMeters(metadata.get('HKElevationAscended')),
     },
     heartRate: {
       avg: parseXmlNumber(getAttribute(heartRateTag, 'average')),
       max: parseXmlNumber(getAttribute(heartRateTag, 'maximum')),
     },
   });
-  const poolLengthM = parseQuantity(metadata.get('HKLapLength'));
+  const poolLengthM = parseMeters(metadata.get('HKLapLength'));
   return {
     row,
     ...readIntervals(row.startMs === null ? [] : childTags, {
@@ -153,7 +137,7 @@ export function parseAppleWorkout(element: WorkoutElement): AppleWorkout {
     }),
     poolLengthM: poolLengthM > 0 && Number.isFinite(poolLengthM) ? poolLengthM : null,
     routePaths: selectTags(childTags, 'FileReference').map(
-      (child) => parseXmlText(getAttribute(child, 'path')) ?? '',
+      (child) => parseXmlText(decodeUtf8(getAttribute(child, 'path'))) ?? '',
     ),
   };
 }

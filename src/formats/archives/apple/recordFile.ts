@@ -1,21 +1,28 @@
 import { z } from 'zod';
+import { TrackFileError } from '@/formats/trackFileError';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { MetricSample } from '@/workout/model/metric';
-import { assertCount } from '../../trackFileError';
+import { MAX_TRACKER_INTERVAL_MS } from '@/workout/store/matchByTime';
 import type { ArchiveReader } from '../ArchiveReader';
 import { readRange } from '../zip/readZipEntry';
 
-// An export has millions of heart rate records, related to workouts only by time. They are written
-// to a temporary file as they are found, and then copied into one section for each workout.
+// An export has millions of records, related to workouts only by time. They are written to a
+// temporary file as they are found, and then copied into one section for each workout.
 
+/** The type and the source share a field, so that a chunk of the file holds whole records. */
 const FIELD_COUNT = 4;
+const MAX_TYPE_COUNT = 256;
+/** 48 hours of eight types at one record a second are 1,382,400. */
+const MAX_SECTION_RECORD_COUNT = 1_500_000;
 const RECORD_BYTES = FIELD_COUNT * Float64Array.BYTES_PER_ELEMENT;
 /** One pass over the records fills sections with about this many, which is 16 MB. */
 const PASS_RECORD_COUNT = 500_000;
 const WRITE_BYTES = 256 * 1024;
 
-export interface HeartRateRecord extends MetricSample {
+export interface SampleRecord extends MetricSample {
+  /** An index of `RECORD_TYPES`. */
+  typeIndex: number;
   sourceIndex: number;
 }
 
@@ -30,15 +37,15 @@ export type Section = z.infer<typeof SECTION_SCHEMA>;
 
 type RangeSection = TimeRange & Omit<Section, 'fileName'>;
 
-function setRecord(fields: Float64Array, index: number, record: HeartRateRecord): void {
+function setRecord(fields: Float64Array, index: number, record: SampleRecord): void {
   const offset = index * FIELD_COUNT;
   fields[offset] = record.startMs;
   fields[offset + 1] = record.endMs;
   fields[offset + 2] = record.value;
-  fields[offset + 3] = record.sourceIndex;
+  fields[offset + 3] = record.sourceIndex * MAX_TYPE_COUNT + record.typeIndex;
 }
 
-export function packRecords(records: readonly HeartRateRecord[]): Uint8Array {
+export function packRecords(records: readonly SampleRecord[]): Uint8Array {
   const fields = new Float64Array(records.length * FIELD_COUNT);
   records.forEach((record, index) => setRecord(fields, index, record));
   return new Uint8Array(fields.buffer);
@@ -47,7 +54,7 @@ export function packRecords(records: readonly HeartRateRecord[]): Uint8Array {
 export async function readSection(
   { fileName, firstIndex, recordCount }: Section,
   reader: ArchiveReader,
-  onRecord: (record: HeartRateRecord) => void,
+  onRecord: (record: SampleRecord) => void,
 ): Promise<void> {
   const file = await reader.openFile(fileName);
   try {
@@ -59,7 +66,8 @@ export async function readSection(
           startMs: fields[offset],
           endMs: fields[offset + 1],
           value: fields[offset + 2],
-          sourceIndex: fields[offset + 3],
+          typeIndex: fields[offset + 3] % MAX_TYPE_COUNT,
+          sourceIndex: Math.floor(fields[offset + 3] / MAX_TYPE_COUNT),
         });
       }
       await reader.yieldControl();
@@ -76,6 +84,19 @@ export function findRangeAt<Range extends TimeRange>(
 ): Range | undefined {
   const range = ranges.at(findFirstIndex(ranges, ({ endMs }) => endMs >= timeMs));
   return range && range.startMs <= timeMs ? range : undefined;
+}
+
+/** Visits each of the sorted `sections` that the first `MAX_TRACKER_INTERVAL_MS` of `record` overlap. */
+function visitOverlappedSections(
+  record: TimeRange,
+  sections: readonly RangeSection[],
+  visitSection: (section: RangeSection) => void,
+): void {
+  const lastMs = Math.min(record.endMs, record.startMs + MAX_TRACKER_INTERVAL_MS);
+  let index = findFirstIndex(sections, ({ endMs }) => endMs >= record.startMs);
+  for (; index < sections.length && sections[index].startMs <= lastMs; index += 1) {
+    visitSection(sections[index]);
+  }
 }
 
 /** Yields the records of each of `sections` in turn, from as many passes as the memory requires. */
@@ -96,11 +117,11 @@ async function* collectSections(
       (last.firstIndex + last.recordCount - firstIndex) * FIELD_COUNT,
     );
     await readSection(allRecords, reader, (record) => {
-      if (record.startMs < startMs || record.startMs > last.endMs) return;
-      const cursor = findRangeAt(cursors, record.startMs);
-      if (!cursor) return;
-      setRecord(fields, cursor.firstIndex - firstIndex, record);
-      cursor.firstIndex += 1;
+      if (record.endMs < startMs || record.startMs > last.endMs) return;
+      visitOverlappedSections(record, cursors, (cursor) => {
+        setRecord(fields, cursor.firstIndex - firstIndex, record);
+        cursor.firstIndex += 1;
+      });
     });
     const bytes = new Uint8Array(fields.buffer);
     for (let offset = 0; offset < bytes.length; offset += WRITE_BYTES) {
@@ -111,20 +132,19 @@ async function* collectSections(
   }
 }
 
-/** Resolves a section, in a new file, with the records that start in each of the disjoint `ranges`. */
+/** Resolves a section, in a new file, with the records of each of the disjoint `ranges`. */
 export async function groupRecords(
   allRecords: Section,
   ranges: readonly TimeRange[],
   reader: ArchiveReader,
 ): Promise<(Section & TimeRange)[]> {
   const sections = ranges.map((range) => ({ ...range, firstIndex: 0, recordCount: 0 }));
-  await readSection(allRecords, reader, ({ startMs }) => {
-    const section = findRangeAt(sections, startMs);
-    if (section) section.recordCount += 1;
-  });
+  await readSection(allRecords, reader, (record) =>
+    visitOverlappedSections(record, sections, (section) => (section.recordCount += 1)),
+  );
   let firstIndex = 0;
   for (const section of sections) {
-    assertCount(section.recordCount, 'heartbeatCount');
+    if (section.recordCount > MAX_SECTION_RECORD_COUNT) throw new TrackFileError('messageCount');
     section.firstIndex = firstIndex;
     firstIndex += section.recordCount;
   }

@@ -1,0 +1,59 @@
+import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
+import type { ActivityFamily, ActivityType } from '@/workout/model/activity';
+import type { SampledMetricKind } from '@/workout/model/metric';
+
+interface RecordType {
+  /** What follows "HKQuantityTypeIdentifier". */
+  name: string;
+  kind: SampledMetricKind;
+  activityTypes: readonly ActivityType[];
+}
+
+function listActivitiesWith(kind: SampledMetricKind): ActivityType[] {
+  return ACTIVITY_TYPES.filter((type) => ACTIVITY_DEFINITIONS[type].metricKinds.includes(kind));
+}
+
+function listFamily(family: ActivityFamily): ActivityType[] {
+  return ACTIVITY_TYPES.filter((type) => ACTIVITY_DEFINITIONS[type].family === family);
+}
+
+function defineType(
+  name: string,
+  kind: SampledMetricKind,
+  activityTypes = listActivitiesWith(kind),
+): RecordType {
+  return { name, kind, activityTypes };
+}
+
+/**
+ * An activity has at most one type of each kind. The record file of an unfinished import holds
+ * indexes of this list, so a new type goes at its end.
+ */
+export const RECORD_TYPES: readonly RecordType[] = [
+  defineType('HeartRate', 'heartRate'),
+  defineType('ActiveEnergyBurned', 'energy'),
+  defineType('StepCount', 'steps'),
+  defineType('FlightsClimbed', 'flightsClimbed'),
+  defineType('SwimmingStrokeCount', 'swimStrokes'),
+  defineType('PushCount', 'wheelchairPushes', ['wheelchair']),
+  defineType('RunningStrideLength', 'strideLength'),
+  defineType('RunningVerticalOscillation', 'verticalOscillation'),
+  defineType('RunningGroundContactTime', 'groundContactTime'),
+  defineType('CyclingCadence', 'cadence', listFamily('ride')),
+  defineType('RunningPower', 'power', listFamily('run')),
+  defineType('CyclingPower', 'power', listFamily('ride')),
+  defineType('RunningSpeed', 'speed', listFamily('run')),
+  defineType('CyclingSpeed', 'speed', listFamily('ride')),
+  defineType('RowingSpeed', 'speed', listFamily('row')),
+  defineType('PaddleSportsSpeed', 'speed', ['paddling']),
+  defineType('CrossCountrySkiingSpeed', 'speed', ['crossCountrySkiing']),
+  defineType('DistanceWalkingRunning', 'distance', listActivitiesWith('steps')),
+  defineType('DistanceCycling', 'distance', listFamily('ride')),
+  defineType('DistanceSwimming', 'distance', listFamily('swim')),
+  defineType('DistanceRowing', 'distance', listFamily('row')),
+  defineType('DistanceWheelchair', 'distance', ['wheelchair']),
+  defineType('DistanceDownhillSnowSports', 'distance', ['skiing', 'snowboarding']),
+  defineType('DistancePaddleSports', 'distance', ['paddling']),
+  defineType('DistanceCrossCountrySkiing', 'distance', ['crossCountrySkiing']),
+  defineType('DistanceSkatingSports', 'distance', ['skating']),
+];
