@@ -1,4 +1,5 @@
 import { createLap } from '@/workout/model/laps';
+import { createFullWorkout } from '@dev/storeCheck/checkWorkouts';
 import { buildSaveServices } from '@test/builders/saveJobs';
 import {
   buildPoint,
@@ -24,6 +25,15 @@ describe('snapshots', () => {
     await writeSnapshot(services, 'job/0', buildRecord(content));
 
     expect(await readSnapshot(services, 'job/0')).toEqual(content);
+  });
+
+  it('return the samples of every kind, also of those that no screen shows', async () => {
+    const services = buildSaveServices();
+    const content = createFullWorkout('wheelchair');
+
+    await writeSnapshot(services, 'job/0', buildRecord(content));
+
+    expect((await readSnapshot(services, 'job/0')).series).toEqual(content.series);
   });
 
   it('return the summary of a workout with its source', async () => {

@@ -125,6 +125,16 @@ describe('the import of a backup', () => {
     return (await backUpStore(store)).zipBytes;
   }
 
+  it('gives the pushes of a wheelchair workout back', async () => {
+    const zipBytes = await backUpContents([
+      buildContent({ activityType: 'wheelchair', totals: { wheelchairPushes: 1600 } }),
+    ]);
+
+    const { healthStore } = await restoreBackup(zipBytes, STORES.iOS());
+
+    expect((await readAllRecords(healthStore))[0].content.totals.wheelchairPushes).toBe(1600);
+  });
+
   it.each([
     ['two recordings of one effort', [buildShortRun(1000), buildShortRun(1010)]],
     ['a pace that the editor would refuse', [buildShortRun(90_000)]],
