@@ -44,7 +44,7 @@ function createStore(scenario: Scenario): InMemoryHealthStore {
   const seeds =
     workoutCount === undefined
       ? [...createSampleYear(nowMs), ...createProblemWorkouts(nowMs)]
-            : [...createProblemWorkouts(nowMs), ...createSampleHistory(nowMs, workoutCount)].slice(
+      : [...createProblemWorkouts(nowMs), ...createSampleHistory(nowMs, workoutCount)].slice(
           0,
           workoutCount,
         );
