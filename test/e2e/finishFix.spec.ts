@@ -39,9 +39,13 @@ test('follows the fix of a Watch run until one workout is left', async ({ page }
     (await readCardMinutes(page, 'Original')) - (await readCardMinutes(page, 'Fixed'));
   for (const name of ['View workout', 'Back']) await clickButton(page, name);
 
+  const T = Date.now();
+  // Suggestions are computed and rendered after the history has changed.
+  await expect
+    .poll(() => readListNumbers(page))
+    .toMatchObject({ suggestionCount: before.suggestionCount - 1 });
   const after = await readListNumbers(page);
   expect(cutMinutes).toBeGreaterThan(5);
-  expect(after.suggestionCount).toBe(before.suggestionCount - 1);
   // Each time is read in whole minutes.
   expect(Math.abs(before.totalMinutes - cutMinutes - after.totalMinutes)).toBeLessThanOrEqual(1);
 
