@@ -39,7 +39,6 @@ test('follows the fix of a Watch run until one workout is left', async ({ page }
     (await readCardMinutes(page, 'Original')) - (await readCardMinutes(page, 'Fixed'));
   for (const name of ['View workout', 'Back']) await clickButton(page, name);
 
-  const T = Date.now();
   // Suggestions are computed and rendered after the history has changed.
   await expect
     .poll(() => readListNumbers(page))
