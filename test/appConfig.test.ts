@@ -34,7 +34,7 @@ describe('iOS configuration', () => {
 
   it.each([
     ['NSHealthShareUsageDescription', /reads your workouts with their routes, heart rate/],
-    ['NSHealthUpdateUsageDescription', /saves the workouts you create or fix/],
+    ['NSHealthUpdateUsageDescription', /saves the workouts you create, import, fix or restore/],
     ['NSPhotoLibraryAddUsageDescription', /adds a workout card to your photos/],
     ['NSPhotoLibraryUsageDescription', /only the photo that you choose/],
   ])('explains %s', (key, expectedText) => {

@@ -17,7 +17,7 @@ import { RECORDERS } from './workoutPlan';
 import { createSeedContent, createWorkoutSeed } from './workoutSeed';
 
 interface Problem {
-  figures: PlanStats;
+  stats: PlanStats;
   /** A time that the training schedule leaves free; see `getScheduledMs`. */
   start: [dayCount: number, hours: number, minutes: number];
   addFault: (content: WorkoutContent) => WorkoutContent | WorkoutContent[];
@@ -25,62 +25,62 @@ interface Problem {
 
 const PROBLEMS = {
   drive: {
-    figures: planRun(6.24, 306, 12),
+    stats: planRun(6.24, 306, 12),
     start: [3, 17, 32],
     addFault: (content) => appendIdleTail(content, 180, 720),
   },
   gpsSpikes: {
-    figures: { ...planRun(8.1, 318, 9), recorder: RECORDERS.lapwright },
+    stats: { ...planRun(8.1, 318, 9), recorder: RECORDERS.lapwright },
     start: [4, 7, 4],
     addFault: addGpsSpikes,
   },
   sensorFaults: {
-    figures: { ...planRide(31.6, 27.4, 8), recorder: RECORDERS.lapwright },
+    stats: { ...planRide(31.6, 27.4, 8), recorder: RECORDERS.lapwright },
     start: [6, 15, 12],
     addFault: addSensorFaults,
   },
   idleTail: {
-    figures: { ...planRun(5.6, 325, 7), recorder: RECORDERS.lapwright, routeStyle: 'streets' },
+    stats: { ...planRun(5.6, 325, 7), recorder: RECORDERS.lapwright, routeStyle: 'streets' },
     start: [8, 18, 21],
     addFault: (content) => appendIdleTail(content, 2820),
   },
   longStop: {
-    figures: { ...planRide(38.2, 26.3, 10), pauseSec: 1080 },
+    stats: { ...planRide(38.2, 26.3, 10), pauseSec: 1080 },
     start: [10, 16, 47],
     addFault: convertPauseToStop,
   },
   missingElevationGain: {
-    figures: { ...planRun(9.3, 341, 24), recorder: RECORDERS.lapwright, routeStyle: 'trail' },
+    stats: { ...planRun(9.3, 341, 24), recorder: RECORDERS.lapwright, routeStyle: 'trail' },
     start: [11, 6, 53],
     addFault: removeElevationGain,
   },
   twoParts: {
-    figures: { ...planRun(10.4, 320, 11), pauseSec: 180 },
+    stats: { ...planRun(10.4, 320, 11), pauseSec: 180 },
     start: [13, 9, 20],
     addFault: separateAtPauses,
   },
   deadBattery: {
-    figures: planRun(21.0975, 270, 4),
+    stats: planRun(21.0975, 270, 4),
     start: [15, 17, 30],
     addFault: stopAt15Km,
   },
   gpsDrift: {
-    figures: planRun(9.61, 342, 6),
+    stats: planRun(9.61, 342, 6),
     start: [17, 18, 40],
     addFault: addGpsDrift,
   },
   missingAltitudes: {
-    figures: { ...planWalk(6.8, 700, 14), recorder: RECORDERS.strava, levels: {} },
+    stats: { ...planWalk(6.8, 700, 14), recorder: RECORDERS.strava, levels: {} },
     start: [20, 10, 48],
     addFault: removeAltitudes,
   },
   missedLap: {
-    figures: { ...planRun(7, 288, 5), recorder: RECORDERS.lapwright, lapDistanceM: 1000 },
+    stats: { ...planRun(7, 288, 5), recorder: RECORDERS.lapwright, lapDistanceM: 1000 },
     start: [22, 18, 5],
     addFault: removeLapMark,
   },
   miscountedLengths: {
-    figures: { ...planSwim(10, MISCOUNTED_SWIM_SEC / 10), recorder: RECORDERS.lapwright },
+    stats: { ...planSwim(10, MISCOUNTED_SWIM_SEC / 10), recorder: RECORDERS.lapwright },
     start: [24, 19, 10],
     addFault: addMiscountedLengths,
   },
@@ -105,10 +105,10 @@ function createDuplicates(nowMs: number): WorkoutSeed[] {
 
 /** Returns the workout with the named problem as it really went. */
 export function createCleanSeed(name: ProblemName, nowMs: number): WorkoutSeed {
-  const { figures, start }: Problem = PROBLEMS[name];
+  const { stats, start }: Problem = PROBLEMS[name];
   const [dayCount] = start;
   const startMs = getScheduledMs(nowMs, ...start);
-  return createWorkoutSeed({ ...figures, seed: 9100 + dayCount, startMs });
+  return createWorkoutSeed({ ...stats, seed: 9100 + dayCount, startMs });
 }
 
 /** Returns the workout that has the named problem, or both parts for `twoParts`. */

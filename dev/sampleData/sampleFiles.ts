@@ -6,13 +6,13 @@ import { createStravaExport } from './sampleArchive';
 import { formatGpx } from './sampleGpx';
 import { getScheduledMs } from './sampleHistory';
 
-function createGpxText(figures: PlanStats, seed: number, startMs: number): string {
-  return formatGpx(figures.activityType, createRecording({ ...figures, seed, startMs }));
+function createGpxText(stats: PlanStats, seed: number, startMs: number): string {
+  return formatGpx(stats.activityType, createRecording({ ...stats, seed, startMs }));
 }
 
 function createMorningRun(nowMs: number): string {
-  const figures = { ...planRun(10.24, 306, 18), pauseSec: 170 };
-  return createGpxText(figures, 8001, getScheduledMs(nowMs, 2, 7, 12));
+  const stats = { ...planRun(10.24, 306, 18), pauseSec: 170 };
+  return createGpxText(stats, 8001, getScheduledMs(nowMs, 2, 7, 12));
 }
 
 function createTwoWorkouts(nowMs: number): string {

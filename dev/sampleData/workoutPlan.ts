@@ -12,7 +12,7 @@ interface Recorder {
   device: DeviceInfo | null;
 }
 
-/** The figures from which one sample workout and its recording are generated. */
+/** The stats from which one sample workout and its recording are generated. */
 export interface WorkoutPlan {
   seed: number;
   activityType: ActivityType;

@@ -181,7 +181,7 @@ describe('an interrupted batch of 14 items', () => {
   });
 });
 
-describe('a batch with an obstacle', () => {
+describe('a batch with a blocker', () => {
   it.each(['quotaExceeded', 'locked', 'unavailable', 'accessDenied'] as const)(
     'waits, and fails no item, on %s',
     async (errorCode) => {
@@ -190,7 +190,7 @@ describe('a batch with an obstacle', () => {
 
       expect(await importContents(app, buildDailyRuns(2))).toMatchObject({
         status: 'active',
-        obstacle: { errorCode },
+        blocker: { errorCode },
         outcomes: [null, null],
       });
     },
@@ -234,10 +234,7 @@ describe('an import of an old and a new workout without the history permission',
   it('writes nothing on Android 13', async () => {
     const { library, state } = await importWithoutHistory(33);
 
-    expect([state.obstacle, library.database.getRecords()]).toEqual([
-      { type: 'beforeHistory' },
-      [],
-    ]);
+    expect([state.blocker, library.database.getRecords()]).toEqual([{ type: 'beforeHistory' }, []]);
   });
 
   it('saves both on Android 13 once it is granted', async () => {

@@ -16,7 +16,7 @@ import type { BatchServices } from './batchServices';
 import { createItemProblem } from './itemOutcome';
 import { runBatch } from './runBatch';
 
-const IDLE = { isRunning: false, obstacle: null, remainingMs: null };
+const IDLE = { isRunning: false, blocker: null, remainingMs: null };
 
 export class BatchInProgressError extends Error {
   override readonly name = 'BatchInProgressError';
@@ -146,7 +146,7 @@ export class BatchRunner extends Subscribable {
   /** Takes effect at once. If the write fails, as on a full disk, it lasts until the app closes. */
   private async setStatus(status: BatchRecord['status']): Promise<void> {
     if (this.state?.status !== 'active' && this.state?.status !== 'paused') return;
-    this.updateState({ status, obstacle: null });
+    this.updateState({ status, blocker: null });
     await this.queue.writeRecord(this.state).catch(() => undefined);
   }
 
@@ -154,7 +154,7 @@ export class BatchRunner extends Subscribable {
     return this.enqueue(async () => {
       const batch = this.state;
       if (batch?.status !== 'active') return;
-      this.updateState({ isRunning: true, obstacle: null });
+      this.updateState({ isRunning: true, blocker: null });
       try {
         const isFinished = await runBatch(batch, {
           services: this.services,
@@ -168,8 +168,8 @@ export class BatchRunner extends Subscribable {
         this.updateState({ ...IDLE, status: 'finished' });
         await this.directories.deleteUnusedDirectories();
       } catch (error) {
-        const obstacle = this.state?.status === 'active' ? createItemProblem(error) : null;
-        this.updateState({ ...IDLE, obstacle });
+        const blocker = this.state?.status === 'active' ? createItemProblem(error) : null;
+        this.updateState({ ...IDLE, blocker });
       }
     });
   }

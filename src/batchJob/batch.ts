@@ -27,7 +27,7 @@ export interface BatchState extends Batch {
   /** Stays true after Pause or Stop until the items in progress have ended. */
   isRunning: boolean;
   /** What keeps an active batch from running. */
-  obstacle: ItemProblem | null;
+  blocker: ItemProblem | null;
   /** Null until it can be estimated. */
   remainingMs: number | null;
 }

@@ -28,8 +28,8 @@ export interface BatchRun {
   recordOutcome(itemIndex: number, outcome: ItemOutcome): Promise<void>;
 }
 
-/** True for an obstacle that ends without the athlete's help. */
-export function isTemporaryObstacle(problem: ItemProblem): boolean {
+/** True for a blocker that ends without the athlete's help. */
+export function isTemporaryBlocker(problem: ItemProblem): boolean {
   return hasErrorCode(problem, ['quotaExceeded', 'locked', 'unavailable']);
 }
 
@@ -38,19 +38,19 @@ export function isAccessProblem(problem: ItemProblem): boolean {
 }
 
 /** True for a problem that later items would have too, so that the batch waits instead. */
-function isObstacle({ choices }: BatchRun, problem: ItemProblem): boolean {
+function isBlocker({ choices }: BatchRun, problem: ItemProblem): boolean {
   if (isAccessProblem(problem)) return !choices.skipsDeniedItems;
-  return isTemporaryObstacle(problem) || hasErrorCode(problem, ['storageFailed']);
+  return isTemporaryBlocker(problem) || hasErrorCode(problem, ['storageFailed']);
 }
 
-/** Throws if `outcome` is a failure with an obstacle, which leaves its item without an outcome. */
-export function assertNoObstacle(run: BatchRun, outcome: ItemOutcome): void {
-  if (outcome.state === 'failed' && isObstacle(run, outcome.problem)) {
+/** Throws if `outcome` is a failure with a blocker, which leaves its item without an outcome. */
+export function assertNoBlocker(run: BatchRun, outcome: ItemOutcome): void {
+  if (outcome.state === 'failed' && isBlocker(run, outcome.problem)) {
     throw new BatchItemError(outcome.problem);
   }
 }
 
 export function finishItem(run: BatchRun, itemIndex: number, outcome: ItemOutcome): Promise<void> {
-  assertNoObstacle(run, outcome);
+  assertNoBlocker(run, outcome);
   return run.recordOutcome(itemIndex, outcome);
 }

@@ -24,7 +24,7 @@ function listNextItems({ kind, items }: Batch, outcomes: Batch['outcomes']): Que
   return nextItems;
 }
 
-/** Resolves true when every item has an outcome, and false if canceled. Rejects with an obstacle. */
+/** Resolves true when every item has an outcome, and false if canceled. Rejects with a blocker. */
 export async function runBatch(batch: Batch, options: RunOptions): Promise<boolean> {
   const { batchId, kind } = batch;
   const { services, onProgress } = options;

@@ -1,6 +1,6 @@
 import type { ChangeRequest, SaveRequest } from '@/saveJob/saveJob';
 import { countParts } from '@/saveJob/verifyWorkout';
-import { assertNoObstacle, finishItem, type BatchRun, type QueuedItem } from './batchRun';
+import { assertNoBlocker, finishItem, type BatchRun, type QueuedItem } from './batchRun';
 import { createFailedOutcome, type ItemOutcome } from './itemOutcome';
 import { isItemDone, loadRequest } from './loadRequest';
 import { runRequest } from './runRequest';
@@ -42,7 +42,7 @@ async function saveGroup(run: BatchRun, group: readonly NewWorkoutItem[]): Promi
   for (const [outputIndex, item] of group.entries()) {
     let outcome = getOutcome(outputIndex);
     if (outcome.state === 'failed' && group.length > 1) {
-      assertNoObstacle(run, outcome);
+      assertNoBlocker(run, outcome);
       if (run.isCanceled()) return;
       outcome = await retryItem(item).catch(createFailedOutcome);
     }
@@ -55,7 +55,7 @@ async function prepareItem(run: BatchRun, item: QueuedItem): Promise<SaveRequest
   return (await loadRequest(run, item)) ?? { state: 'unchanged' };
 }
 
-/** Saves the first of `items`, and as many more as fit in memory. Rejects with an obstacle. */
+/** Saves the first of `items`, and as many more as fit in memory. Rejects with a blocker. */
 export async function saveItems(run: BatchRun, items: readonly QueuedItem[]): Promise<void> {
   const group: NewWorkoutItem[] = [];
   let sampleCount = 0;

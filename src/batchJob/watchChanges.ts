@@ -1,6 +1,6 @@
 import type { StartTimeRange } from '@/history/HistoryLoader';
 import { listAllVersions } from '@/saveJob/journal/journalEntry';
-import { isTemporaryObstacle } from './batchRun';
+import { isTemporaryBlocker } from './batchRun';
 import type { BatchRunner } from './BatchRunner';
 import type { BatchServices } from './batchServices';
 
@@ -10,7 +10,7 @@ const MARGIN_MS = 1000;
 
 /**
  * Reports the range of the workouts that batches change from now on: at intervals while one runs, and
- * when it pauses or ends. It waits out a temporary obstacle, which would fail a read too. Returns the
+ * when it pauses or ends. It waits out a temporary blocker, which would fail a read too. Returns the
  * unsubscriber.
  */
 export function watchChanges(
@@ -27,7 +27,7 @@ export function watchChanges(
 
   return batchRunner.subscribe(() => {
     const batch = batchRunner.getState();
-    if (!batch || (batch.obstacle && isTemporaryObstacle(batch.obstacle))) return;
+    if (!batch || (batch.blocker && isTemporaryBlocker(batch.blocker))) return;
     if (batch.isRunning && getNowMs() < reportedAtMs + REPORT_INTERVAL_MS) return;
     reportedAtMs = getNowMs();
     const jobs = journal.finishedJobs

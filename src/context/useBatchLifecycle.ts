@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { BatchState } from '@/batchJob/batch';
-import { isTemporaryObstacle } from '@/batchJob/batchRun';
+import { isTemporaryBlocker } from '@/batchJob/batchRun';
 import { useServices } from './ServicesContext';
 
 /** Health Connect's quota returns over 15 minutes. An earlier attempt would mostly roll back. */
@@ -11,8 +11,8 @@ const RESUME_DELAY_MS = 5 * millisecondsInMinute;
 /** Runs an active batch while the app is in the foreground, with the screen on. */
 export function useBatchLifecycle(batch: BatchState | null): void {
   const { batchRunner, keepScreenAwake } = useServices();
-  const obstacle = batch?.obstacle && isTemporaryObstacle(batch.obstacle) ? batch.obstacle : null;
-  const needsScreen = Boolean(batch?.isRunning) || obstacle !== null;
+  const blocker = batch?.blocker && isTemporaryBlocker(batch.blocker) ? batch.blocker : null;
+  const needsScreen = Boolean(batch?.isRunning) || blocker !== null;
 
   useEffect(() => {
     void batchRunner.continueBatch();
@@ -24,10 +24,10 @@ export function useBatchLifecycle(batch: BatchState | null): void {
   }, [batchRunner]);
 
   useEffect(() => {
-    if (!obstacle) return;
+    if (!blocker) return;
     const timeoutId = setTimeout(() => void batchRunner.resumeBatch(), RESUME_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [obstacle, batchRunner]);
+  }, [blocker, batchRunner]);
 
   useEffect(() => (needsScreen ? keepScreenAwake() : undefined), [needsScreen, keepScreenAwake]);
 }

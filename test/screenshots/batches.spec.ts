@@ -23,7 +23,7 @@ test('batch progress', async ({ page }) => {
   await captureScreen(page, 'batch-stopped');
 });
 
-test('batch obstacles', async ({ page }) => {
+test('batch blockers', async ({ page }) => {
   await openScenario(page, 'android-spent-quota');
   await clickButton(page, /Waiting for Health Connect$/);
   await captureScreen(page, 'batch-quota');

@@ -75,7 +75,7 @@ async function exportItem(run: BatchRun, item: ExportItem, index: number): Promi
   return { state: 'done', missingParts, remarks };
 }
 
-/** Writes the files of each of `items` into the directory of the batch. Rejects with an obstacle. */
+/** Writes the files of each of `items` into the directory of the batch. Rejects with a blocker. */
 export async function exportItems(run: BatchRun, items: readonly QueuedItem[]): Promise<void> {
   for (const { item, index } of items) {
     if (run.isCanceled()) return;

@@ -91,7 +91,7 @@ describe('a backup', () => {
     app.batchFiles.freeBytes = 400;
 
     expect(await runOnAllWorkouts(app, BACKUP)).toMatchObject({
-      obstacle: { errorCode: 'storageFailed' },
+      blocker: { errorCode: 'storageFailed' },
     });
   });
 });

@@ -11,7 +11,7 @@ interface ChangeRowProps {
   after: string;
 }
 
-/** A figure before and after an edit. An unchanged figure is shown once. */
+/** A stat before and after an edit. An unchanged stat is shown once. */
 const ChangeRow: React.FC<ChangeRowProps> = ({ label, before, after }) => {
   const { colors } = useTheme();
   const isChanged = before !== after;

@@ -23,7 +23,7 @@ async function buildSavedContent() {
   return prepareOutput(controller);
 }
 
-describe('figures without a recording', () => {
+describe('stats without a recording', () => {
   it('are saved as typed after a later change of the duration', async () => {
     const controller = openNewDraft();
 
@@ -52,7 +52,7 @@ describe('figures without a recording', () => {
   });
 });
 
-describe('figures from an earlier save', () => {
+describe('stats from an earlier save', () => {
   it('are shown as they were typed', async () => {
     const controller = await openDraft(await buildSavedContent());
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { countOutcomes, hasEnded, type BatchState } from '@/batchJob/batch';
 import { applyEditToLabel, isExportKind } from '@/batchJob/batchItem';
-import { isTemporaryObstacle } from '@/batchJob/batchRun';
+import { isTemporaryBlocker } from '@/batchJob/batchRun';
 import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';
@@ -34,12 +34,12 @@ export function describeStatus(
   storeName: string,
   format: DisplayFormat,
 ): string {
-  const { status, isRunning, obstacle } = batch;
+  const { status, isRunning, blocker } = batch;
   if (hasEnded(batch)) return describeEnd(batch, format);
   if (status === 'stopped') return 'Stopping';
   if (status === 'paused') return isRunning ? 'Pausing' : 'Paused';
-  if (!obstacle) return describeTimeLeft(batch.remainingMs);
-  return isTemporaryObstacle(obstacle) ? `Waiting for ${storeName}` : 'Needs your help';
+  if (!blocker) return describeTimeLeft(batch.remainingMs);
+  return isTemporaryBlocker(blocker) ? `Waiting for ${storeName}` : 'Needs your help';
 }
 
 /** "734" "of 1,212", and after the end only what succeeded: "1,207" "imported". */

@@ -9,7 +9,7 @@ const RUN = buildRecordedRun();
 const CONSENT_SEED = { source: GARMIN_SOURCE, needsRouteConsent: true };
 
 describe('WorkoutDetailScreen', () => {
-  it('shows the figures, metrics and splits of a recorded run', async () => {
+  it('shows the stats, metrics and splits of a recorded run', async () => {
     await openWorkoutDetail();
 
     for (const label of [
@@ -58,7 +58,7 @@ describe('WorkoutDetailScreen', () => {
     expect(screen.queryByLabelText(/^Zone 3/)).not.toBeOnTheScreen();
   });
 
-  it('shows figures in imperial units', async () => {
+  it('shows stats in imperial units', async () => {
     await openWorkoutDetail(RUN, { settings: { units: 'imperial' } });
 
     expect(screen.getByLabelText('Pace: 8:03 /mi')).toBeOnTheScreen();

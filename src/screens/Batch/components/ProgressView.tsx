@@ -11,7 +11,7 @@ import { DOUBLE_TAP_INTERVAL_MS, SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { describeSafety, describeStop } from '@/presentation/batch/describeProgress';
-import ObstacleNotice from './ObstacleNotice';
+import BlockerNotice from './BlockerNotice';
 import ProgressCard from './ProgressCard';
 import RecentWorkouts from './RecentWorkouts';
 
@@ -46,7 +46,7 @@ const ProgressView: React.FC<ProgressViewProps> = ({ batch }) => {
     <>
       <ScrollBody>
         <ProgressCard batch={batch} />
-        {batch.obstacle && <ObstacleNotice obstacle={batch.obstacle} />}
+        {batch.blocker && <BlockerNotice blocker={batch.blocker} />}
         <View style={styles.safety}>
           <ShieldCheck size={18} color={colors.success} />
           <AppText variant="secondary" color="body" style={styles.safetyText}>

@@ -15,7 +15,7 @@ import { throttleProgress } from '@/utils/throttleProgress';
 
 type ImportInput = NonNullable<StackRouteParams['Import']> | { pickedFiles: readonly TrackFile[] };
 
-export type ScanStatus =
+type ScanStatus =
   | { step: 'choosing' }
   | { step: ScanStep; fraction: number; workoutCount: number }
   | { step: 'failed'; error: unknown }

@@ -10,7 +10,7 @@ interface CardSkeletonProps {
 const CardSkeleton: React.FC<CardSkeletonProps> = ({ layout: { size, pictureSize } }) => (
   <View accessible role="progressbar" aria-label="Loading the card" style={size}>
     <Skeleton height={pictureSize.height} radius={0} />
-    <View style={styles.figures}>
+    <View style={styles.stats}>
       <Skeleton height={14} width={160} />
       <Skeleton height={52} width={200} />
       <Skeleton height={40} />
@@ -19,7 +19,7 @@ const CardSkeleton: React.FC<CardSkeletonProps> = ({ layout: { size, pictureSize
 );
 
 const styles = StyleSheet.create({
-  figures: { flex: 1, padding: CARD_GUTTER, justifyContent: 'space-between' },
+  stats: { flex: 1, padding: CARD_GUTTER, justifyContent: 'space-between' },
 });
 
 export default CardSkeleton;

@@ -17,7 +17,7 @@ interface DetailSectionsProps {
   onReload: () => void;
 }
 
-/** Everything below the main figures. What is below the route mounts in a later render. */
+/** Everything below the main stats. What is below the route mounts in a later render. */
 const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) => {
   const { record, stats, metricCharts, segmentTables, swim } = analysis;
   const { content, summary, unreadableParts } = record;

@@ -19,7 +19,7 @@ interface DetailSkeletonProps {
   onLeave: () => void;
 }
 
-/** Shows the name and the main figure at once, because the list has already read them. */
+/** Shows the name and the main stat at once, because the list has already read them. */
 const DetailSkeleton: React.FC<DetailSkeletonProps> = ({ workoutId, onLeave }) => {
   const format = useDisplayFormat();
   const { mapHeight } = useDetailLayout();

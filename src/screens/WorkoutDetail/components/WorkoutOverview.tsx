@@ -21,7 +21,7 @@ interface WorkoutOverviewProps {
   onEditText: (field: TextField) => void;
 }
 
-/** The name, the main figures and the notes. */
+/** The name, the main stats and the notes. */
 const WorkoutOverview: React.FC<WorkoutOverviewProps> = ({
   record: { summary, content },
   stats,

@@ -10,7 +10,7 @@ interface ChangeListProps {
   changes: readonly StatChange[] | null;
 }
 
-/** The figures of a workout before and after a tool. */
+/** The stats of a workout before and after a tool. */
 const ChangeList: React.FC<ChangeListProps> = ({ changes }) => {
   if (!changes) return <Skeleton height={180} radius={CORNER_RADII.card} />;
   return (

@@ -10,7 +10,7 @@ interface SelectionStepperProps {
   noun: 'Lap' | 'Length';
   selectedIndex: number;
   itemCount: number;
-  /** The figures of the selected item. */
+  /** The stats of the selected item. */
   details: string;
   onSelect: (index: number) => void;
 }

@@ -49,7 +49,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const { label } = ACTIVITY_APPEARANCE[activityType];
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
   const savedRange = excludeEdgePauses(range, content.pauses);
-  const figures =
+  const stats =
     preview &&
     listPartStats({ ...preview.getStats(range, typedTotals), activityType }, droppedKinds, format);
 
@@ -71,10 +71,10 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
           accessibilityLabel={`${title} activity, ${label}`}
           onPress={() => setIsPickerOpen(true)}
         />
-        <View style={styles.figures}>
-          {figures?.map((figure) => (
-            <MetricTile key={figure.kind} {...figure} style={styles.figure} />
-          )) ?? <Skeleton height={44} />}
+        <View style={styles.stats}>
+          {stats?.map((stat) => <MetricTile key={stat.kind} {...stat} style={styles.stat} />) ?? (
+            <Skeleton height={44} />
+          )}
         </View>
       </RowGroup>
       {droppedKinds.length > 0 && <Notice message={describeDroppedKinds(droppedKinds)} />}
@@ -90,13 +90,13 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
 };
 
 const styles = StyleSheet.create({
-  figures: {
+  stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACE_SCALE.sm,
     paddingVertical: SPACE_SCALE.md,
   },
-  figure: { minWidth: '28%', flexGrow: 1 },
+  stat: { minWidth: '28%', flexGrow: 1 },
 });
 
 export default SplitPartCard;

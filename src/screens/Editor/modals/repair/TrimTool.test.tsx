@@ -23,7 +23,7 @@ describe('TrimTool', () => {
     expect(getApplyButton()).toBeDisabled();
   });
 
-  it('shows the figures before and after a typed cut', async () => {
+  it('shows the stats before and after a typed cut', async () => {
     await openRepairTool('Trim');
 
     await typeText('To', '20:00');

@@ -1,6 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import React, { useEffect } from 'react';
-import { isAccessProblem, isTemporaryObstacle } from '@/batchJob/batchRun';
+import { isAccessProblem, isTemporaryBlocker } from '@/batchJob/batchRun';
 import type { ItemProblem } from '@/batchJob/itemOutcome';
 import AccessBanner from '@/components/AccessBanner';
 import Button from '@/components/common/Button';
@@ -10,22 +10,22 @@ import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeProblem } from '@/presentation/batch/describeProblem';
 
-interface ObstacleNoticeProps {
-  obstacle: ItemProblem;
+interface BlockerNoticeProps {
+  blocker: ItemProblem;
 }
 
 /** Says why a batch waits, and offers what can end the wait. */
-const ObstacleNotice: React.FC<ObstacleNoticeProps> = ({ obstacle }) => {
+const BlockerNotice: React.FC<BlockerNoticeProps> = ({ blocker }) => {
   const { batchRunner, healthStore } = useServices();
   const { accessStatus, refreshAccess, requestAccess } = useAccess();
-  const message = describeProblem(obstacle, healthStore.capabilities.platform, useDisplayFormat());
+  const message = describeProblem(blocker, healthStore.capabilities.platform, useDisplayFormat());
   const resumeBatch = (): void => void batchRunner.resumeBatch();
 
   useEffect(() => {
-    if (isAccessProblem(obstacle)) void refreshAccess();
-  }, [obstacle, refreshAccess]);
+    if (isAccessProblem(blocker)) void refreshAccess();
+  }, [blocker, refreshAccess]);
 
-  if (isTemporaryObstacle(obstacle)) {
+  if (isTemporaryBlocker(blocker)) {
     return (
       <Notice
         tone="info"
@@ -35,11 +35,11 @@ const ObstacleNotice: React.FC<ObstacleNoticeProps> = ({ obstacle }) => {
       />
     );
   }
-  if (!isAccessProblem(obstacle)) {
+  if (!isAccessProblem(blocker)) {
     return <Notice message={message} action={{ label: 'Retry', onPress: resumeBatch }} />;
   }
 
-  const canAllow = obstacle.type !== 'beforeHistory' || !accessStatus?.isHistoryLimitFixed;
+  const canAllow = blocker.type !== 'beforeHistory' || !accessStatus?.isHistoryLimitFixed;
   const handleAllow = (): void => void requestAccess().then(resumeBatch, resumeBatch);
   return (
     <>
@@ -59,4 +59,4 @@ const ObstacleNotice: React.FC<ObstacleNoticeProps> = ({ obstacle }) => {
   );
 };
 
-export default ObstacleNotice;
+export default BlockerNotice;
