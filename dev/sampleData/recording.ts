@@ -51,7 +51,7 @@ function createIntervals(plan: WorkoutPlan, course: Course): RecordingInterval[]
     const speedRatio = plan.totals.distance
       ? ((endProgress - startProgress) * plan.activeSec) / (toSec - fromSec)
       : 1 + 0.6 * Math.sin(fromSec / 37) * Math.sin(fromSec / 410 + 1);
-    return { ...getPlanRange(plan, fromSec, toSec), startProgress, endProgress, speedRatio };
+    return { startProgress, endProgress, speedRatio, ...getPlanRange(plan, fromSec, toSec) };
   });
 }
 
@@ -116,10 +116,10 @@ function createRoute(
   const addPoint = (timeMs: number, progress: number): void => {
     if (route.at(-1)?.timeMs === timeMs) return;
     route.push({
-      ...getCoordinate(progress),
       timeMs,
       altM: course.getAltitudeM(progress),
       hAcc: 4,
+      ...getCoordinate(progress),
     });
   };
   for (const interval of intervals) {

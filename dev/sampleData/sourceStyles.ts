@@ -52,7 +52,7 @@ function divideTotal(
   if (!content.totals[kind]) return [];
   const curve = completeTask(createTotalCurve(content, kind));
   const ranges = divideRange(content, Math.min(intervalMs, content.endMs - content.startMs));
-  return ranges.map((range) => ({ ...range, value: getAmountInRange(curve, range) }));
+  return ranges.map((range) => ({ value: getAmountInRange(curve, range), ...range }));
 }
 
 /** Resting energy, overlapping segments, and a heart rate every 5 s. */

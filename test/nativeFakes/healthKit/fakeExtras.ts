@@ -36,7 +36,7 @@ function addSamples(
   healthKit.assertSharing(identifier);
   const sharedFields = { identifier, workoutId, wasUserEntered, source: APP_SOURCE };
   for (const entry of entries) {
-    healthKit.samples.add({ ...sharedFields, uuid: createUuid(), entries: [entry] });
+    healthKit.samples.add({ uuid: createUuid(), entries: [entry], ...sharedFields });
   }
 }
 
