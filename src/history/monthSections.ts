@@ -38,19 +38,14 @@ export function groupByMonth(
 }
 
 /** Flattens `sections` into one heading each, followed by its workouts. */
-export function listMonthItems(sections: readonly MonthSection[]): {
-  items: MonthItem[];
-  headingIndexes: number[];
-} {
+export function listMonthItems(sections: readonly MonthSection[]): MonthItem[] {
   const items: MonthItem[] = [];
-  const headingIndexes: number[] = [];
   for (const section of sections) {
-    headingIndexes.push(items.length);
     items.push({ kind: 'heading', key: `${section.year}/${section.monthIndex}`, section });
     section.summaries.forEach((summary, index, { length }) => {
       const [isFirst, isLast] = [index === 0, index === length - 1];
       items.push({ kind: 'workout', key: summary.id, summary, isFirst, isLast });
     });
   }
-  return { items, headingIndexes };
+  return items;
 }

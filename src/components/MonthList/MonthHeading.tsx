@@ -3,7 +3,6 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 import { useNowMs } from '@/hooks/useNowMs';
 import { formatHoursAndMinutes } from '@/presentation/format/durationFormat';
 import AppText from '../common/AppText';
@@ -17,17 +16,10 @@ interface MonthHeadingProps {
   onSelect?: () => void;
 }
 
-const MonthHeading: React.FC<MonthHeadingProps> = ({
-  year,
-  monthIndex,
-  durationSec,
-
-  onSelect,
-}) => {
-  const { colors } = useTheme();
+const MonthHeading: React.FC<MonthHeadingProps> = ({ year, monthIndex, durationSec, onSelect }) => {
   const isThisYear = year === new Date(useNowMs()).getFullYear();
   return (
-    <View style={[styles.heading, { backgroundColor: colors.page }]}>
+    <View style={styles.heading}>
       <View style={styles.texts}>
         <AppText role="heading" variant="section">
           {formatWithPattern(new Date(year, monthIndex), isThisYear ? 'MMMM' : 'MMMM yyyy')}

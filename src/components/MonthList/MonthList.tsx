@@ -15,7 +15,6 @@ import { useTheme } from '@/context/ThemeContext';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import { groupByMonth, listMonthItems, type MonthItem } from '@/history/monthSections';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import ListedWorkout from './ListedWorkout';
 import MonthHeading from './MonthHeading';
 
@@ -57,10 +56,9 @@ const MonthList: React.FC<MonthListProps> = ({
   const { refreshAccess } = useAccess();
   const { isLoading, copiesByOriginalId, reloadHistory } = useWorkoutHistory();
   const { badgesById } = useSuggestions();
-  const isLargeText = useIsLargeText();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { items, headingIndexes } = useMemo(
+  const items = useMemo(
     () => listMonthItems(groupByMonth(workouts, copiesByOriginalId)),
     [workouts, copiesByOriginalId],
   );
@@ -100,8 +98,6 @@ const MonthList: React.FC<MonthListProps> = ({
       key={scrollResetKey}
       data={items}
       renderItem={renderItem}
-      // The list's header has index 0. With large text, a sticky heading would cover too much.
-      stickyHeaderIndices={isLargeText ? undefined : headingIndexes.map((index) => index + 1)}
       initialNumToRender={ITEMS_PER_SCREEN}
       windowSize={RENDER_WINDOW_SIZE}
       maxToRenderPerBatch={ROWS_PER_BATCH}
