@@ -54,6 +54,7 @@ module.exports = {
   // With an empty transform cache, lazy react-native modules compile inside the first test.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  testSequencer: './test/TestSequencer.js',
   projects: [
     {
       displayName: 'node',
