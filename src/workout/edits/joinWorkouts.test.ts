@@ -155,3 +155,16 @@ describe('joinWorkouts', () => {
     expect(joined.passthrough).toEqual({ title: 'Tempo', notes: 'Windy' });
   });
 });
+
+describe('joining a workout whose recording runs into the next one', () => {
+  it('counts the shared distance once', () => {
+    const samples = [buildSample(0, 600, 2000), buildSample(600, 720, 400)];
+
+    const joined = joinRuns(
+      { totals: { distance: 2400 }, series: { distance: buildSeries('distance', samples) } },
+      { ...buildRange(600, 900), totals: { distance: 1000 } },
+    );
+
+    expect(joined.totals.distance).toBeCloseTo(3000);
+  });
+});

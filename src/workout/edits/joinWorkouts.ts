@@ -15,9 +15,9 @@ import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
-import { extendWorkout } from './moveEnd';
-import { clipOutsideData, getFullRange } from './outsideData';
-import { sliceWorkout } from './trimWorkout';
+import { extendWorkout, keepUnrecordedTotals } from './moveEnd';
+import { getFullRange } from './outsideData';
+import { sliceWorkout, trimWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
   const range = { startMs: first.startMs, endMs: second.endMs };
@@ -72,9 +72,9 @@ function getBoundaryMs(base: WorkoutTimeline, other: TimeRange): number {
 /** Extends `part` to what it recorded outside its own times, as far as `bounds` allow. */
 function* includeOutsideData(part: WorkoutContent, bounds: TimeRange): Task<WorkoutContent> {
   const fullRange = getFullRange(part);
-  return containsRange(part, fullRange)
-    ? part
-    : clipOutsideData(yield* extendWorkout(part, clipRange(fullRange, bounds)));
+  if (containsRange(part, fullRange)) return part;
+  const extended = yield* extendWorkout(part, fullRange);
+  return keepUnrecordedTotals(part, yield* trimWorkout(extended, clipRange(fullRange, bounds)));
 }
 
 /** Returns the two workouts in order of time, trimmed so that they do not overlap. */
