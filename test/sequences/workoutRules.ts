@@ -14,6 +14,8 @@ import { METRIC_FORMAT } from '../builders/formats';
 
 const SUM_TOLERANCE = 0.003;
 const SPEED_TOLERANCE = 0.03;
+/** What rounding a time to milliseconds can move. */
+const ROUNDING_TOLERANCE_M = 0.1;
 
 function sumValues(values: readonly number[]) {
   return values.reduce((sum, value) => sum + value, 0);
@@ -109,10 +111,10 @@ export const WORKOUT_RULES: Record<
     const parts = completeTask(integrateRates(content.series.speed.samples, content, 1000));
     const curve = completeTask(createTotalCurve(content, 'distance'));
     const distanceM = sumValues(parts.map((part) => getAmountInRange(curve, part)));
-    return isClose(
-      sumValues(parts.map(({ value }) => value)),
-      distanceM,
-      SPEED_TOLERANCE * strictness,
+    const sumM = sumValues(parts.map(({ value }) => value));
+    return (
+      Math.abs(sumM - distanceM) <= ROUNDING_TOLERANCE_M * strictness ||
+      isClose(sumM, distanceM, SPEED_TOLERANCE * strictness)
     );
   },
 };

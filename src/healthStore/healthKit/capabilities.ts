@@ -24,6 +24,7 @@ export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapab
     maxRoutePointCount: Infinity,
     isRouteEndExclusive: false,
     hasZoneNames: true,
+    hasLapDistances: false,
     hasSeriesIntervals: true,
     normalizePoint,
     normalizeFields,

@@ -1,17 +1,15 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches, mapInBatches } from '@/utils/batches';
-import { findFirstIndex } from '@/utils/binarySearch';
+import { mapInBatches } from '@/utils/batches';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import { createLap, isLapOrRest, selectLengths, type WorkoutLap } from '../model/laps';
-import type { MetricSample } from '../model/metric';
 import { getActiveMs, getTimeAtActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { listAmounts, sliceAmounts } from '../series/amountPatches';
-import { hasRecording, setSamples } from '../series/contentSeries';
+import { hasRecording } from '../series/contentSeries';
 import { getAmountInRange, getTimeAtAmount } from '../series/curve';
-import { createTotalCurve, isDivisible, type TotalCurve } from '../series/totalCurve';
+import { cutDistanceAtLaps } from '../series/cutDistanceAtLaps';
+import { createTotalCurve, type TotalCurve } from '../series/totalCurve';
 import { updateDependents } from './dependents/updateDependents';
 import { listMarkOffsets, selectValidMarks } from './lapMarks';
 
@@ -64,35 +62,6 @@ function listLapRanges(offsetsMs: readonly number[], { startMs, endMs }: TimeRan
 
 function measureAmount(curve: TotalCurve | null, range: TimeRange): number | null {
   return curve && curve.resolution !== 'none' ? getAmountInRange(curve, range) : null;
-}
-
-/**
- * Cuts each long distance sample at the bounds of `laps`, as `curve` divides it. Laps divide such a
- * sample, so other laps would otherwise move the splits.
- */
-function* cutDistanceAtLaps(
-  content: WorkoutContent,
-  laps: readonly TimeRange[],
-  curve: TotalCurve,
-): Task<WorkoutContent> {
-  const boundsMs = [...new Set(laps.flatMap(({ startMs, endMs }) => [startMs, endMs]))].sort(
-    (first, second) => first - second,
-  );
-  const amounts = listAmounts(content, 'distance');
-  const samples: MetricSample[] = [];
-  yield* forEachInBatches(amounts, (amount) => {
-    if (!isDivisible(amount)) {
-      samples.push(amount);
-      return;
-    }
-    let index = findFirstIndex(boundsMs, (boundMs) => boundMs > amount.startMs);
-    for (let { startMs } = amount; startMs < amount.endMs; index += 1) {
-      const endMs = boundsMs[index] ?? amount.endMs;
-      samples.push(...sliceAmounts([amount], { startMs, endMs }, curve));
-      startMs = endMs;
-    }
-  });
-  return samples.length > amounts.length ? setSamples(content, 'distance', samples) : content;
 }
 
 /**

@@ -71,6 +71,21 @@ describe('normalizeForStore', () => {
     expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([{ type: 'lapDistances' }]);
   });
 
+  it('cuts a long distance sample at the laps, whose distances HealthKit drops', () => {
+    const laps = [
+      createLap({ ...buildRange(0, 1500), distanceM: 6000 }),
+      createLap({ ...buildRange(1500, 3000), distanceM: 4000 }),
+    ];
+    const series = { distance: buildSeries('distance', [buildSample(0, 3000, 10_000)]) };
+
+    const { content } = normalizeRun({ laps, series, totals: { distance: 10_000 } }, HEALTH_KIT);
+
+    expect(content.series.distance.samples).toEqual([
+      buildSample(0, 1500, 6000),
+      buildSample(1500, 3000, 4000),
+    ]);
+  });
+
   it('does not name the distance of an only lap', () => {
     const laps = [createLap({ ...buildRange(0, 3000), distanceM: 400 })];
 

@@ -16,6 +16,7 @@ import type { StoreCapabilities } from './healthStore';
 import { isCadenceStoredAsSteps } from './metricAvailability';
 import { normalizeIntervalSamples } from './normalizeIntervals';
 import { storeCadenceAsSteps } from './storeCadenceAsSteps';
+import { storeLapDistancesAsSamples } from './storeLapDistancesAsSamples';
 import { addSummarySeries } from './summarySeries';
 
 type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'>;
@@ -93,7 +94,10 @@ export function* normalizeMetrics(
   const { activityType } = givenContent;
   const isCadenceDerived = isCadenceStoredAsSteps(activityType, capabilities);
   const withSummaries = addSummarySeries(givenContent, capabilities);
-  const content = isCadenceDerived ? yield* storeCadenceAsSteps(withSummaries) : withSummaries;
+  const withSteps = isCadenceDerived ? yield* storeCadenceAsSteps(withSummaries) : withSummaries;
+  const content = capabilities.hasLapDistances
+    ? withSteps
+    : yield* storeLapDistancesAsSamples(withSteps);
   const series: SeriesByKind = {};
   const totals: TotalsByKind = {};
   const addSeries = (storedSeries: MetricSeries | null | undefined): void => {
