@@ -37,8 +37,6 @@ export type BatchKind = BatchItem['kind'];
 /** A field that is absent stays as it is. `offsetMs` moves the start. */
 export type WorkoutEdit = z.infer<typeof EDIT_SCHEMA>;
 
-type EditItem = z.infer<typeof EDIT_ITEM_SCHEMA>;
-
 export type ExportItem = Extract<BatchItem, { kind: 'export' | 'backup' }>;
 
 /** What can be done to workouts that are in the store. */

@@ -7,7 +7,7 @@ interface DeferredProps {
   children: React.ReactNode;
 }
 
-/** Mounts `children` in a later render, which React divides into  short slices. */
+/** Mounts `children` in a later render, which React divides into short slices. */
 const Deferred: React.FC<DeferredProps> = ({ fallback, children }) =>
   useDeferredValue(true, false) ? children : fallback;
 

@@ -31,6 +31,8 @@ async function waitForDetail(page: Page) {
 
 async function touchProfile(page: Page) {
   const profile = page.getByRole('slider', { name: 'Elevation profile' }).last();
+  // The plot mounts after its header.
+  await profile.locator('path').first().waitFor({ state: 'attached' });
   await profile.click({ position: { x: 140, y: 60 } });
 }
 

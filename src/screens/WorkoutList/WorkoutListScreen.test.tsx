@@ -28,7 +28,7 @@ describe('WorkoutListScreen', () => {
   });
 
   it('heads a month with its name and time', async () => {
-        await renderApp({ healthStore: createStore(9) });
+    await renderApp({ healthStore: createStore(9) });
 
     expect(screen.getByRole('heading', { name: 'May' })).toBeOnTheScreen();
     expect(screen.getByText('6 h 40 min')).toBeOnTheScreen();
