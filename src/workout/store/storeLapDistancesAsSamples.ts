@@ -1,7 +1,7 @@
-import { findIndexInBatches } from '@/utils/batches';
+import { filterInBatches, findIndexInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { WorkoutContent } from '../model/workout';
-import { getSamples } from '../series/contentSeries';
+import { getSamples, setSamples } from '../series/contentSeries';
 import { cutDistanceAtLaps } from '../series/cutDistanceAtLaps';
 import { createTotalCurve, isDivisible } from '../series/totalCurve';
 
@@ -11,9 +11,8 @@ export function* storeLapDistancesAsSamples(content: WorkoutContent): Task<Worko
   if (measuredLaps.length === 0) return content;
   if ((yield* findIndexInBatches(getSamples(content, 'distance'), isDivisible)) === -1)
     return content;
-  return yield* cutDistanceAtLaps(
-    content,
-    measuredLaps,
-    yield* createTotalCurve(content, 'distance'),
-  );
+  const curve = yield* createTotalCurve(content, 'distance');
+  const samples = getSamples(yield* cutDistanceAtLaps(content, measuredLaps, curve), 'distance');
+  if (samples === getSamples(content, 'distance')) return content;
+  return setSamples(content, 'distance', yield* filterInBatches(samples, ({ value }) => value > 0));
 }
