@@ -14,6 +14,8 @@ async function dragOnProfile(page: Page, offsetX: number, offsetY: number) {
     .getByRole('button', { name: /^Running, / })
     .first()
     .click();
+  // The sections below the route mount last.
+  await page.getByRole('radio', { name: 'Splits' }).waitFor();
   const profile = page.getByRole('slider', { name: 'Elevation profile' });
   const box = (await profile.locator('svg').boundingBox())!;
   const session = await page.context().newCDPSession(page);
