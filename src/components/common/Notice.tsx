@@ -8,7 +8,6 @@ import { CORNER_RADII, MIN_TOUCH_SIZE, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -29,8 +28,7 @@ const Notice: React.FC<NoticeProps> = ({ message, tone = 'warning', icon, action
   const { colors } = useTheme();
   const { fill, border, text } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
-  const isNarrow = useIsNarrow();
-  const isStacked = useIsLargeText() || (isNarrow && action !== undefined);
+  const isStacked = useIsLargeText();
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
