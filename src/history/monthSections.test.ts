@@ -1,4 +1,4 @@
-import { buildIndex } from '@test/builders/history';
+import { buildIndex, buildReplacedIndex } from '@test/builders/history';
 import { groupByMonth, listMonthItems } from './monthSections';
 
 describe('groupByMonth', () => {
@@ -23,8 +23,8 @@ describe('groupByMonth', () => {
     });
 
     expect(groupByMonth(workouts)).toMatchObject([
-      { monthIndex: 4, summaries: { length: 2 } },
-      { monthIndex: 3, summaries: { length: 1 } },
+      { monthIndex: 4, workouts: { length: 2 } },
+      { monthIndex: 3, workouts: { length: 1 } },
     ]);
   });
 
@@ -38,11 +38,9 @@ describe('groupByMonth', () => {
   });
 
   it('lists a replaced original without counting its time', () => {
-    const workouts = buildIndex({ copy: { durationSec: 600 }, original: { durationSec: 900 } });
+    const workouts = buildReplacedIndex({ durationSec: 900 }, { durationSec: 600 });
 
-    expect(groupByMonth(workouts, new Set(['original']))).toMatchObject([
-      { summaries: { length: 2 }, durationSec: 600 },
-    ]);
+    expect(groupByMonth(workouts)).toMatchObject([{ workouts: { length: 2 }, durationSec: 600 }]);
   });
 });
 

@@ -26,6 +26,16 @@ export function seedDailyRuns(store: InMemoryHealthStore, runCount: number) {
   return Array.from({ length: runCount }, (_, index) => seedPastRun(store, index + 1));
 }
 
+/** Indexes an original and the copy that has replaced it. */
+export function buildReplacedIndex(
+  originalOverrides: Partial<WorkoutSummary>,
+  copyOverrides: Partial<WorkoutSummary>,
+) {
+  const original = buildSummary({ id: 'original', ...originalOverrides });
+  const copy = buildSummary({ id: 'copy', ...copyOverrides });
+  return completeTask(buildSearchIndex([copy, original], new Map([[original.id, [copy]]])));
+}
+
 /** Indexes one summary for each entry. The keys become the ids. */
 export function buildIndex(overridesById: Record<string, Partial<WorkoutSummary>>) {
   const summaries = Object.entries(overridesById).map(([id, overrides]) =>

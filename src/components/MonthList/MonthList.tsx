@@ -54,14 +54,11 @@ const MonthList: React.FC<MonthListProps> = ({
 }) => {
   const { colors } = useTheme();
   const { refreshAccess } = useAccess();
-  const { isLoading, copiesByOriginalId, reloadHistory } = useWorkoutHistory();
+  const { isLoading, reloadHistory } = useWorkoutHistory();
   const { badgesById } = useSuggestions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE_SCALE.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const items = useMemo(
-    () => listMonthItems(groupByMonth(workouts, copiesByOriginalId)),
-    [workouts, copiesByOriginalId],
-  );
+  const items = useMemo(() => listMonthItems(groupByMonth(workouts)), [workouts]);
 
   const handleRefresh = async (): Promise<void> => {
     setIsRefreshing(true);
@@ -80,16 +77,16 @@ const MonthList: React.FC<MonthListProps> = ({
         />
       ) : (
         <ListedWorkout
-          summary={item.summary}
+          summary={item.workout.summary}
           isFirst={item.isFirst}
           isLast={item.isLast}
-          warning={badgesById.get(item.summary.id)}
-          copyId={copiesByOriginalId.get(item.summary.id)?.[0].id}
-          isSelected={selection?.selectedIds?.has(item.summary.id)}
+          warning={badgesById.get(item.workout.summary.id)}
+          copyId={item.workout.copyId}
+          isSelected={selection?.selectedIds?.has(item.workout.summary.id)}
           onToggle={selection?.onToggle}
         />
       ),
-    [badgesById, copiesByOriginalId, selection],
+    [badgesById, selection],
   );
 
   return (

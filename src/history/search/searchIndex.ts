@@ -2,6 +2,7 @@ import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { toWallClockDate } from '@/utils/timeZone';
 import type { WorkoutSummary } from '@/workout/model/workout';
+import type { Replacements } from '../links/replacedOriginals';
 import { toCalendarDate } from './calendarDate';
 import type { CalendarDate } from './filter';
 import { normalizeText, toKeywordText } from './keywords';
@@ -19,6 +20,8 @@ export interface IndexedWorkout extends Required<PartialDate> {
   minuteOfDay: number;
   /** The words of the source name, the title and the notes, each between spaces. */
   keywords: string;
+  /** Set for a replaced original, which is listed but counts in no total. */
+  copyId?: string;
 }
 
 export type WorkoutPredicate = (workout: IndexedWorkout) => boolean;
@@ -45,6 +48,15 @@ function getIndexedWorkout(summary: WorkoutSummary): IndexedWorkout {
   return workout;
 }
 
-export function buildSearchIndex(summaries: readonly WorkoutSummary[]): Task<IndexedWorkout[]> {
-  return mapInBatches(summaries, getIndexedWorkout, INDEX_BATCH_SIZE);
+/** An index is shown until the next is built, so it holds the replacements of its own `summaries`. */
+export function buildSearchIndex(
+  summaries: readonly WorkoutSummary[],
+  copiesByOriginalId?: Replacements['copiesByOriginalId'],
+): Task<IndexedWorkout[]> {
+  const getListedWorkout = (summary: WorkoutSummary): IndexedWorkout => {
+    const workout = getIndexedWorkout(summary);
+    const copyId = copiesByOriginalId?.get(summary.id)?.[0].id;
+    return copyId ? { ...workout, copyId } : workout;
+  };
+  return mapInBatches(summaries, getListedWorkout, INDEX_BATCH_SIZE);
 }

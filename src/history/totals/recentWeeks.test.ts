@@ -1,5 +1,5 @@
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
-import { buildIndex } from '@test/builders/history';
+import { buildIndex, buildReplacedIndex } from '@test/builders/history';
 import { NOW_MS } from '@test/builders/workouts';
 import { sumRecentWeeks } from './recentWeeks';
 
@@ -38,9 +38,9 @@ describe('sumRecentWeeks', () => {
   });
 
   it('omits a replaced original', () => {
-    const workouts = buildIndex({ copy: { durationSec: 600 }, original: { durationSec: 900 } });
+    const workouts = buildReplacedIndex({ durationSec: 900 }, { durationSec: 600 });
 
-    const weeks = sumRecentWeeks(workouts, METRIC_FORMAT, NOW_MS, new Set(['original']));
+    const weeks = sumRecentWeeks(workouts, METRIC_FORMAT, NOW_MS);
 
     expect(weeks[11].durationSec).toBe(600);
   });

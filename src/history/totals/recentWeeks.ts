@@ -3,7 +3,6 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import type { DisplayFormat } from '@/types/settings';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { toWallClockDate } from '@/utils/timeZone';
-import type { ExcludedIds } from '../monthSections';
 import { toCalendarDate } from '../search/calendarDate';
 import type { IndexedWorkout } from '../search/searchIndex';
 import { addToTotals, createEmptyTotals, type WorkoutTotals } from './workoutTotals';
@@ -15,7 +14,6 @@ export function sumRecentWeeks(
   workouts: readonly IndexedWorkout[],
   format: DisplayFormat,
   nowMs: number,
-  excludedIds?: ExcludedIds,
 ): WorkoutTotals[] {
   const thisWeek = startOfWeek(toWallClockDate(nowMs, null), { weekStartsOn: format.firstWeekday });
   const weekStarts = Array.from({ length: RECENT_WEEK_COUNT }, (_, index) =>
@@ -23,8 +21,8 @@ export function sumRecentWeeks(
   );
   const nextWeekStart = toCalendarDate(addWeeks(thisWeek, 1));
   const weeks = weekStarts.map(createEmptyTotals);
-  for (const { date, summary } of workouts) {
-    if (date < weekStarts[0] || date >= nextWeekStart || excludedIds?.has(summary.id)) continue;
+  for (const { date, summary, copyId } of workouts) {
+    if (date < weekStarts[0] || date >= nextWeekStart || copyId) continue;
     addToTotals(weeks[findFirstIndex(weekStarts, (weekStart) => weekStart > date) - 1], summary);
   }
   return weeks;

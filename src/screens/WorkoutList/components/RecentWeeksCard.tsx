@@ -11,13 +11,12 @@ import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import { RECENT_WEEK_COUNT, sumRecentWeeks } from '@/history/totals/recentWeeks';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { StackNavigation } from '@/navigation/routeParams';
-import { buildSportChart } from '@/presentation/history/sportChart';
 import { formatTotalTime, listTotalTimeParts } from '@/presentation/format/durationFormat';
+import { buildSportChart } from '@/presentation/history/sportChart';
 import CheckNotice from './CheckNotice';
 
 const CHART_HEIGHT = 64;
@@ -32,8 +31,7 @@ const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
   const navigation = useNavigation<StackNavigation>();
   const { colors } = useTheme();
   const format = useDisplayFormat();
-  const { copiesByOriginalId } = useWorkoutHistory();
-  const weeks = sumRecentWeeks(workouts, format, useNowMs(), copiesByOriginalId);
+  const weeks = sumRecentWeeks(workouts, format, useNowMs());
   const totalSec = weeks.reduce((sum, { durationSec }) => sum + durationSec, 0);
 
   return (

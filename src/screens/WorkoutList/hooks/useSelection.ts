@@ -3,7 +3,6 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import type { ListSelection } from '@/components/MonthList/MonthList';
 import { useServices } from '@/context/ServicesContext';
-import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
 import type { IndexedWorkout } from '@/history/search/searchIndex';
 import type { WorkoutSummary } from '@/workout/model/workout';
 
@@ -62,15 +61,14 @@ export function useSelectedWorkouts(
   results: readonly IndexedWorkout[],
   selectedIds: Selection['selectedIds'],
 ): SelectedWorkouts {
-  const { copiesByOriginalId } = useWorkoutHistory();
   return useMemo(() => {
     if (!selectedIds) return { selectableSummaries: [], selectedSummaries: [] };
     const selectableSummaries = results
-      .map(({ summary }) => summary)
-      .filter(({ id }) => !copiesByOriginalId.has(id));
+      .filter(({ copyId }) => !copyId)
+      .map(({ summary }) => summary);
     return {
       selectableSummaries,
       selectedSummaries: selectableSummaries.filter(({ id }) => selectedIds.has(id)),
     };
-  }, [results, selectedIds, copiesByOriginalId]);
+  }, [results, selectedIds]);
 }
