@@ -2,6 +2,7 @@ import { Journal } from '@/saveJob/journal/Journal';
 import { SaveJobRunner } from '@/saveJob/SaveJobRunner';
 import type { SaveServices, StoreServices } from '@/saveJob/saveServices';
 import type { HealthStore } from '@/workout/store/healthStore';
+import { FormerTimesTable } from './FormerTimesTable';
 import { ReplacementLinkTable } from './links/ReplacementLinkTable';
 import { addStoredTexts, hideOtherVersions } from './storeViews';
 import { WorkoutTextTable } from './WorkoutTextTable';
@@ -14,6 +15,7 @@ export interface HistoryServices {
   runner: SaveJobRunner;
   workoutTexts: WorkoutTextTable;
   replacementLinks: ReplacementLinkTable;
+  formerTimes: FormerTimesTable;
 }
 
 /**
@@ -24,6 +26,7 @@ export function createHistoryServices(services: StoreServices): HistoryServices 
   const journal = new Journal(services);
   const workoutTexts = new WorkoutTextTable(services);
   const replacementLinks = new ReplacementLinkTable({ ...services, journal }, workoutTexts);
+  const formerTimes = new FormerTimesTable({ ...services, journal });
   const loadTables = async (): Promise<void> => {
     const tables = [journal.pendingJobs, journal.savedWorkouts, workoutTexts, replacementLinks];
     for (const table of tables) await table.loadRows();
@@ -36,15 +39,21 @@ export function createHistoryServices(services: StoreServices): HistoryServices 
     journal,
     healthStore: addStoredTexts(services.healthStore, workoutTexts, loadAvailableTables),
     jobHooks: {
-      loadTables,
+      loadTables: () => loadTables().then(() => formerTimes.loadRows()),
       isAwaitingRemoval: (key) => replacementLinks.isAwaitingRemoval(key),
-      onWrite: (job, contents) => workoutTexts.saveOutputTexts(job, contents),
+      async onWrite(job, contents) {
+        await workoutTexts.saveOutputTexts(job, contents);
+        await formerTimes.saveOutputTimes(job);
+      },
       onReplace: (job) => replacementLinks.recordReplacement(job),
       async onDelete(keys) {
         await replacementLinks.recordDeletedCopies(keys);
         await workoutTexts.deleteValues(keys);
       },
-      onDeleteRestorePoints: () => replacementLinks.deleteEndedLinks(),
+      async onDeleteRestorePoints() {
+        await replacementLinks.deleteEndedLinks();
+        await formerTimes.deleteUnusedRows();
+      },
     },
   };
   const healthStore = hideOtherVersions(saveServices.healthStore, {
@@ -52,5 +61,5 @@ export function createHistoryServices(services: StoreServices): HistoryServices 
     isReplaced: (key) => replacementLinks.isAwaitingRemoval(key),
   });
   const runner = new SaveJobRunner(saveServices);
-  return { healthStore, saveServices, runner, workoutTexts, replacementLinks };
+  return { healthStore, saveServices, runner, workoutTexts, replacementLinks, formerTimes };
 }

@@ -1,18 +1,13 @@
-import { readHistoryPage, type PageQuery } from '@/history/historyPaging';
 import { isDuplicate } from '@/history/suggestions/findDuplicates';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
-import type { TimeRange } from '@/types/time';
-import { RangeIndex } from '@/utils/RangeIndex';
 import { getOverlapMs } from '@/utils/timeRanges';
-import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
-import { LIMITED_HISTORY_MS } from '../findReadableStart';
 import type { ImportCandidate } from './importCandidate';
+import type { StoreListing } from './StoreListing';
 
-const PAGE_SIZE = 500;
 /** Two recordings of a whole effort differ by less than this in time or in distance. */
 const MIN_MISSING_FRACTION = 0.1;
 /** Each costs Health Connect about two of the 1,000 reads that it allows in 15 minutes. */
@@ -27,18 +22,6 @@ export interface StoreMatch {
   missingParts: readonly MissingPart[];
 }
 
-/** Resolves the time before which the store may be hiding other apps' workouts. */
-async function findVisibleStart(services: BatchServices): Promise<number> {
-  const store = services.saveServices.healthStore;
-  if (!(await store.getAccessStatus()).isHistoryLimited) return -Infinity;
-  const summaries = await store.listWorkouts({});
-  const oldest = summaries.filter((summary) => !isOwnWorkout(store, summary)).at(-1);
-  // In Apple Health, the athlete chooses the limit.
-  const isHealthConnect = store.capabilities.platform === 'healthConnect';
-  const limitMs = services.getNowMs() - (isHealthConnect ? LIMITED_HISTORY_MS : 0);
-  return Math.min(oldest?.startMs ?? Infinity, limitMs);
-}
-
 /** A store holds a triathlon as one workout of no particular activity. */
 function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
   const minOverlapMs = (1 - MIN_MISSING_FRACTION) * (candidate.endMs - candidate.startMs);
@@ -49,35 +32,19 @@ function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
 export class StoreMatcher {
   private readonly emptinessByPart = new Map<string, boolean>();
 
-  private constructor(
+  constructor(
     private readonly services: BatchServices,
-    /** The times that the listing covers. */
-    readonly range: TimeRange,
-    readonly visibleFromMs: number,
-    private readonly summaries: RangeIndex<WorkoutSummary>,
+    readonly listing: StoreListing,
   ) {}
-
-  /** Lists every version of each workout in `range`, replaced originals too. */
-  static async listStore(services: BatchServices, range: TimeRange): Promise<StoreMatcher> {
-    const summaries = new RangeIndex<WorkoutSummary>();
-    const listedIds = new Set<string>();
-    const fromMs = range.startMs - MAX_DURATION_MS;
-    let query: PageQuery | null = { fromMs, toMs: range.endMs, limit: PAGE_SIZE };
-    while (query) {
-      const page = await readHistoryPage(services.saveServices.healthStore, query);
-      for (const summary of page.summaries) {
-        if (!listedIds.has(summary.id)) summaries.addItem(summary);
-        listedIds.add(summary.id);
-        await services.yieldControl();
-      }
-      query = page.nextQuery;
-    }
-    return new StoreMatcher(services, range, await findVisibleStart(services), summaries);
-  }
 
   /** Resolves the stored workout that is the same effort as `candidate`, or null. */
   async findMatch(candidate: ImportCandidate): Promise<StoreMatch | null> {
-    const overlapping = this.summaries.listOverlapping(candidate);
+    const retimed = this.listing.listRetimed(candidate);
+    // What is now at the time that a workout was moved from is another effort.
+    const isMoved = retimed.length > 0 && !retimed.some((copy) => isDuplicate(copy, candidate));
+    if (isMoved) return { summary: retimed[0], missingParts: [] };
+
+    const overlapping = this.listing.listOverlapping(candidate);
     const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
     if (matches.length === 0) {
       const summary = overlapping.find((other) => isLegOf(candidate, other));

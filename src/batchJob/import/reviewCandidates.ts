@@ -5,6 +5,7 @@ import { containsRange } from '@/utils/timeRanges';
 import type { BatchServices } from '../batchServices';
 import { findRepeats } from './findRepeats';
 import { hasKnownTimes, type ImportCandidate } from './importCandidate';
+import { StoreListing } from './StoreListing';
 import { StoreMatcher, type StoreMatch } from './StoreMatcher';
 
 /**
@@ -80,8 +81,8 @@ export async function reviewCandidates(
   const { yieldControl } = services;
   const range = await runTask(findCoveredRange(candidates), yieldControl);
   let matcher = previous?.matcher ?? null;
-  if (range && !(matcher && containsRange(matcher.range, range))) {
-    matcher = await StoreMatcher.listStore(services, range);
+  if (range && !(matcher && containsRange(matcher.listing.range, range))) {
+    matcher = new StoreMatcher(services, await StoreListing.listStore(services, range));
   }
   const { repeats, titles } = await runTask(findRepeats(candidates), yieldControl);
   const completedIds = new Set<string>();
@@ -91,7 +92,11 @@ export async function reviewCandidates(
     const candidate = { ...scanned, title: titles.get(scanned) ?? scanned.title };
     const match = matcher && hasKnownTimes(candidate) ? await matcher.findMatch(candidate) : null;
     if (!match)
-      return { candidate, match, group: getUnmatchedGroup(candidate, matcher?.visibleFromMs) };
+      return {
+        candidate,
+        match,
+        group: getUnmatchedGroup(candidate, matcher?.listing.visibleFromMs),
+      };
     const isCompletable = match.missingParts.length > 0 && !completedIds.has(match.summary.id);
     if (isCompletable) completedIds.add(match.summary.id);
     return { candidate, match, group: isCompletable ? 'completable' : 'present' };

@@ -1,5 +1,6 @@
 import { METRIC_FORMAT } from '@test/builders/formats';
-import { describeActivities, describeImportAction } from './reviewTexts';
+import { buildRange, buildSummary } from '@test/builders/workouts';
+import { describeActivities, describeEntry, describeImportAction } from './reviewTexts';
 
 describe('describeActivities', () => {
   it.each([
@@ -10,6 +11,18 @@ describe('describeActivities', () => {
     const entries = activityTypes.map((activityType) => ({ candidate: { activityType } }));
 
     expect(describeActivities(entries, METRIC_FORMAT)).toBe(expected);
+  });
+});
+
+describe('describeEntry', () => {
+  it('says where a workout was moved to', () => {
+    const candidate = { ...buildSummary(), date: '2026-05-09', missingFields: [] };
+    const moved = { ...buildRange(86_400, 87_000), timeZone: '+02:00', sourceName: 'Lapwright' };
+    const match = { summary: buildSummary(moved), missingParts: [] };
+
+    expect(describeEntry({ candidate, group: 'present', match }, METRIC_FORMAT).note).toBe(
+      'Same as your run from Lapwright, which you moved to Sun 10 May 2026, 7:30–7:40.',
+    );
   });
 });
 

@@ -6,8 +6,9 @@ import type { ArchiveKindName } from '@/formats/archives/archiveKind';
 import type { DisplayFormat } from '@/types/settings';
 import { rankKeys } from '@/utils/collections';
 import { formatDecimal } from '@/utils/numberFormat';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCalendarDate } from '../format/dateFormat';
+import { formatCalendarDate, formatDateAndClockRange } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
 import type { Measurement } from '../format/metricFormat';
 import { formatCount, formatWordList, joinWithDots } from '../format/textFormat';
@@ -145,11 +146,11 @@ function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
     return group === 'present'
       ? 'Your files have this workout twice.'
       : describeCause(candidate, format);
-  const { noun } = ACTIVITY_APPEARANCE[match.summary.activityType];
-  const storedText = `your ${noun} from ${match.summary.sourceName}`;
-  return group === 'completable'
-    ? `Adds ${formatMissingParts([entry])} to ${storedText}.`
-    : `Same as ${storedText}.`;
+  const { summary } = match;
+  const storedText = `your ${ACTIVITY_APPEARANCE[summary.activityType].noun} from ${summary.sourceName}`;
+  if (group === 'completable') return `Adds ${formatMissingParts([entry])} to ${storedText}.`;
+  if (getOverlapMs(summary, candidate) > 0) return `Same as ${storedText}.`;
+  return `Same as ${storedText}, which you moved to ${formatDateAndClockRange(summary, summary.timeZone, format)}.`;
 }
 
 function getCandidateName(candidate: ImportCandidate): string {
