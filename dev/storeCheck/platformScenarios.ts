@@ -33,6 +33,16 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
+    assumption: 'A lap event takes its distance as HKLapLength, also one of 0 m',
+    run: (context) => {
+      const laps = [
+        createLap({ ...createRange(0, 200), distanceM: 812.5 }),
+        createLap({ ...createRange(200, 260), kind: 'rest', distanceM: 0 }),
+      ];
+      return observeRoundTrip(context, createRun({ laps }));
+    },
+  },
+  {
     assumption: 'The weather, METs and salinity keys take the values that a copy gives them',
     run: (context) => {
       const passthrough = {

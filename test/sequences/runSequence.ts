@@ -41,7 +41,7 @@ export const HISTORY_RULES = {
   resetValue: 'Reset gives the value that its link shows',
   undo: 'Undo gives the previous draft',
   redo: 'Redo gives the undone draft',
-  readBack: 'the saved workout reads back with the draft’s times and totals',
+  readBack: 'the saved workout reads back with the draft’s times, and each total not named as lost',
   kept: '“Kept as recorded” names only what reads back as recorded',
 };
 
@@ -142,13 +142,11 @@ async function checkSave(
   report: RuleReporter,
 ) {
   const { content: saved } = await saveAndRead(content, capabilities);
+  const { losses } = completeTask(normalizeForStore(content, capabilities));
   const isTotalSaved = (kind: TotalMetricKind) =>
     !content.totals[kind] ||
     !capabilities.getMetricStorage(content.activityType, kind) ||
-    // Health Connect holds resting energy only as total less active calories.
-    (kind === 'restingEnergy' &&
-      !content.totals.energy &&
-      capabilities.platform === 'healthConnect') ||
+    losses.some(({ type }) => type === kind) ||
     Math.abs((saved.totals[kind] ?? 0) - content.totals[kind]) <= 0.5;
   report(
     HISTORY_RULES.readBack,
@@ -156,10 +154,7 @@ async function checkSave(
       getActiveMs(saved) === getActiveMs(content) &&
       TOTAL_METRIC_KINDS.every(isTotalSaved),
   );
-  const { losses } = completeTask(normalizeForStore(content, capabilities));
-  const isLossNamed =
-    getOutsideDataMs(content) > 0 || losses.some(({ type }) => type === 'lapDistances');
-  if (!isLossNamed) checkWorkoutRules([content], saved, report);
+  if (getOutsideDataMs(content) === 0) checkWorkoutRules([content], saved, report);
   if (originals.length > 1) return;
 
   const { diff } = await reviewSave(

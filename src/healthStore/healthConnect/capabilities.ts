@@ -21,7 +21,7 @@ export function createHealthConnectCapabilities(apiLevel: number): StoreCapabili
     hidesOwnHistory: apiLevel < ANDROID_14_API_LEVEL,
     isRouteEndExclusive: true,
     hasZoneNames: false,
-    hasLapDistances: true,
+    sampledLapKinds: ['energy'],
     hasSeriesIntervals: false,
     normalizePoint,
     normalizeFields,

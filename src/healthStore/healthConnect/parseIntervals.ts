@@ -2,6 +2,7 @@ import { getMedian } from '@/utils/math';
 import { compareRanges } from '@/utils/timeRanges';
 import {
   createLap,
+  markRests,
   selectLengths,
   SWIM_STROKES,
   type SwimStroke,
@@ -19,14 +20,6 @@ export function isPauseOrRest({ segmentType }: Pick<SessionSegment, 'segmentType
 
 function getStroke({ segmentType }: SessionSegment): SwimStroke | null {
   return SWIM_STROKES.find((stroke) => STROKE_SEGMENT_TYPES[stroke] === segmentType) ?? null;
-}
-
-/** A lap of 0 m is a rest only beside laps with a distance. */
-function parseLaps(laps: readonly SessionLap[]): WorkoutLap[] {
-  const hasDistance = laps.some((lap) => lap.distanceM);
-  return laps.map((lap) =>
-    createLap({ ...lap, kind: hasDistance && lap.distanceM === 0 ? 'rest' : 'lap' }),
-  );
 }
 
 /** The lengths in one lap share its distance. */
@@ -69,7 +62,7 @@ export function parseIntervals({
     .filter((segment) => segment.segmentType !== SEGMENT_TYPE.pause && !isLength(segment))
     .map((segment) => parseSegment(segment, exerciseType));
   return {
-    laps: [...parseLaps(laps), ...lengths, ...others].sort(compareRanges),
+    laps: [...markRests(laps.map(createLap)), ...lengths, ...others].sort(compareRanges),
     poolLengthM: getMedian(lengths.flatMap(({ distanceM }) => distanceM || [])),
   };
 }

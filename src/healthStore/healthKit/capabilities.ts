@@ -24,7 +24,7 @@ export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapab
     maxRoutePointCount: Infinity,
     isRouteEndExclusive: false,
     hasZoneNames: true,
-    hasLapDistances: false,
+    sampledLapKinds: ['distance', 'energy'],
     hasSeriesIntervals: true,
     normalizePoint,
     normalizeFields,

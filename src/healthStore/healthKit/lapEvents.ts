@@ -3,18 +3,21 @@ import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import {
   createLap,
   isPoolLength,
+  markRests,
   selectLengths,
   separateLaps,
   type LapKind,
   type WorkoutLap,
 } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
+import { isSameTotal } from '@/workout/series/isSameTotal';
 import { EVENT_METADATA } from './metadataRules';
 import { updateSummaries } from './summaries';
 import { EVENT_TYPES, type WorkoutEvent } from './workoutEvents';
 
 // A pool swim is stored as Apple Watch stores it: a lap event for each length and a segment event
 // for each set, both with a stroke style. A rest is the time between two sets.
+// An event has its lap's distance as `HKLapLength`, unless the pool length gives it.
 
 type LapContext = Omit<WorkoutAttributes, 'laps'>;
 
@@ -38,20 +41,48 @@ const MIN_REST_MS = 2000;
 /** Covers a pool length that is stored with two decimals, such as 33.33 m. */
 const SWIM_DISTANCE_TOLERANCE_M = 1;
 
+/** Returns the pool length if `lengthCount` lengths add up to the workout's distance. */
+function getLengthDistance(
+  lengthCount: number,
+  { poolLengthM, totals }: LapContext,
+): number | null {
+  if (poolLengthM === null || totals.distance === undefined) return null;
+  const errorM = Math.abs(lengthCount * poolLengthM - totals.distance);
+  return errorM <= SWIM_DISTANCE_TOLERANCE_M ? poolLengthM : null;
+}
+
+function buildEventFields(
+  lap: WorkoutLap,
+  lengths: readonly WorkoutLap[],
+  workout: LapContext,
+): WorkoutEvent['fields'] {
+  const distanceM = lap.kind === 'rest' ? 0 : lap.distanceM;
+  const lengthM = getLengthDistance(lengths.length, workout);
+  if (distanceM === null) return lap.passthrough;
+  const isImplied = lengthM && isSameTotal(distanceM, lengthM * selectLengths(lengths, lap).length);
+  return isImplied ? lap.passthrough : { ...lap.passthrough, HKLapLength: distanceM };
+}
+
 export function buildLapEvents(workout: WorkoutAttributes): WorkoutEvent[] {
   const laps = workout.laps.filter((lap) => lap.kind === 'marker' || hasDuration(lap));
   const isPoolSwim = workout.activityType === 'poolSwimming';
-  const hasLengths = isPoolSwim && laps.some(isPoolLength);
+  const lengths = isPoolSwim ? laps.filter(isPoolLength) : [];
+  const hasLengths = lengths.length > 0;
   const getStroke = ({ kind, stroke }: WorkoutLap): WorkoutEvent['stroke'] => {
     if (!isPoolSwim) return stroke ?? undefined;
     return hasLengths && (kind === 'length' || kind === 'lap') ? stroke : undefined;
   };
   return laps.flatMap((lap) => {
-    const { kind, startMs, endMs, passthrough } = lap;
+    const { kind, startMs, endMs } = lap;
     const type = (hasLengths ? POOL_EVENT_TYPES_BY_KIND : EVENT_TYPES_BY_KIND)[kind];
     if (type === null) return [];
     const range = { startMs, endMs: kind === 'marker' ? startMs : endMs };
-    return { ...range, type, stroke: getStroke(lap), fields: passthrough };
+    return {
+      ...range,
+      type,
+      stroke: getStroke(lap),
+      fields: buildEventFields(lap, lengths, workout),
+    };
   });
 }
 
@@ -63,21 +94,22 @@ function parseLap(event: WorkoutEvent, kind: LapKind, { totals }: LapContext): W
   return Object.keys(passthrough).length > 0 ? { ...lap, passthrough } : lap;
 }
 
+/** `impliedM` is the distance of a lap whose event states none. */
+function parseMeasuredLap(
+  { fields: { HKLapLength, ...fields } = {}, ...event }: WorkoutEvent,
+  kind: LapKind,
+  workout: LapContext,
+  impliedM: number | null = null,
+): WorkoutLap {
+  const distanceM = typeof HKLapLength === 'number' ? HKLapLength : impliedM;
+  return { ...parseLap({ ...event, fields }, kind, workout), distanceM };
+}
+
 /** A lap from before iOS 11 is an instant that marks its end. */
 function selectLapEvents(events: readonly WorkoutEvent[], { startMs }: TimeRange): WorkoutEvent[] {
   const lapEvents = events.filter(({ type }) => type === EVENT_TYPES.lap);
   const areEndMarks = !lapEvents.some(hasDuration);
   return separateLaps(areEndMarks ? lapEvents.map((event) => ({ ...event, startMs })) : lapEvents);
-}
-
-/** Returns the pool length if `lengthCount` lengths add up to the workout's distance. */
-function getLengthDistance(
-  lengthCount: number,
-  { poolLengthM, totals }: LapContext,
-): number | null {
-  if (poolLengthM === null || totals.distance === undefined) return null;
-  const errorM = Math.abs(lengthCount * poolLengthM - totals.distance);
-  return errorM <= SWIM_DISTANCE_TOLERANCE_M ? poolLengthM : null;
 }
 
 function parsePoolLaps(
@@ -87,17 +119,17 @@ function parsePoolLaps(
 ): WorkoutLap[] {
   const lengthM = getLengthDistance(lengthEvents.length, workout);
   const countLengths = (range: TimeRange): number => selectLengths(lengthEvents, range).length;
-  const sets = setEvents.map((event) => ({
-    ...parseLap(event, 'lap', workout),
-    distanceM: lengthM && lengthM * countLengths(event),
-  }));
+  const sets = setEvents.map((event) => {
+    const impliedM = lengthM && lengthM * countLengths(event);
+    const set = parseMeasuredLap(event, 'lap', workout, impliedM);
+    // On a set of several lengths, another app can use the key for the length of the pool.
+    const hasPoolLength = set.distanceM === workout.poolLengthM && countLengths(event) > 1;
+    return hasPoolLength ? { ...set, distanceM: impliedM } : set;
+  });
   const rests = subtractRanges(workout, setEvents)
     .filter((gap) => gap.endMs - gap.startMs >= MIN_REST_MS && countLengths(gap) === 0)
     .map((gap) => createLap({ ...gap, kind: 'rest', distanceM: 0 }));
-  const lengths = lengthEvents.map((event) => ({
-    ...parseLap(event, 'length', workout),
-    distanceM: lengthM,
-  }));
+  const lengths = lengthEvents.map((event) => parseMeasuredLap(event, 'length', workout, lengthM));
   return [...sets, ...rests, ...lengths];
 }
 
@@ -123,7 +155,7 @@ export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext):
   return [
     ...(hasLengths
       ? parsePoolLaps(lapEvents, separateLaps(segmentEvents.filter(isSet)), workout)
-      : parseAs('lap', lapEvents)),
+      : markRests(lapEvents.map((event) => parseMeasuredLap(event, 'lap', workout)))),
     ...parseAs(
       'segment',
       segmentEvents.filter((event) => !isSet(event)),

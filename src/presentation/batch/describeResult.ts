@@ -104,8 +104,11 @@ export function describeRemarks(
     ],
     [countRemark('activityType'), `saved as the closest activity that ${storeName} has`],
     [countRemark('routePoints'), `route simplified to fit ${storeName}`],
-    [countRemark('distanceSamples'), `${storeName} keeps only the total distance for the activity`],
-    [countRemark('lapDistances'), 'laps saved without their distances'],
+    [countRemark('distanceSamples'), 'saved with the distance, but not your pace along the way'],
+    [
+      countRemark('restingEnergy'),
+      `saved without resting energy, which ${storeName} stores only with active energy`,
+    ],
     [countRemark('markers'), 'saved without the moments that you marked'],
     [countRemark('setExercises'), 'sets saved without their exercises'],
     [countRemark('uncopiedData'), 'the original has extra details that no copy can hold'],

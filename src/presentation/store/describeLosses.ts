@@ -21,9 +21,13 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
       ];
     }
     case 'distanceSamples':
-      return [`${storeName} keeps only the total distance for this activity.`];
-    case 'lapDistances':
-      return [`${storeName} keeps the times of your laps, but not their distances.`];
+      return [
+        `${storeName} keeps the distance for this activity, but not your pace along the way.`,
+      ];
+    case 'restingEnergy':
+      return [
+        `Resting energy is left out, because ${storeName} stores it only with active energy.`,
+      ];
     case 'markers':
       return [`${storeName} can’t store the moments that you marked.`];
     case 'setExercises':

@@ -8,7 +8,7 @@ import { getActiveMs, getTimeAtActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { hasRecording } from '../series/contentSeries';
 import { getAmountInRange, getTimeAtAmount } from '../series/curve';
-import { cutDistanceAtLaps } from '../series/cutDistanceAtLaps';
+import { cutAmountsAtLaps } from '../series/cutAmountsAtLaps';
 import { createTotalCurve, type TotalCurve } from '../series/totalCurve';
 import { updateDependents } from './dependents/updateDependents';
 import { listMarkOffsets, selectValidMarks } from './lapMarks';
@@ -100,7 +100,7 @@ export function* relapWorkout(content: WorkoutContent, rule: LapRule): Task<Work
   const otherLaps = content.laps.filter((lap) => !isLapOrRest(lap));
   const measuredLaps = [...recordedLaps, ...laps].filter(({ distanceM }) => distanceM !== null);
   return yield* updateDependents(content, {
-    ...(yield* cutDistanceAtLaps(content, measuredLaps, distanceCurve)),
+    ...(yield* cutAmountsAtLaps(content, 'distance', measuredLaps, distanceCurve)),
     laps: yield* mergeSorted(laps, otherLaps, compareRanges),
   });
 }

@@ -51,6 +51,12 @@ export function isPoolLength({ kind }: WorkoutLap): boolean {
   return kind === 'length';
 }
 
+/** No store has a field for a rest. A lap of 0 m is one, but only beside laps with a distance. */
+export function markRests(laps: readonly WorkoutLap[]): WorkoutLap[] {
+  const hasDistance = laps.some(({ distanceM }) => distanceM);
+  return laps.map((lap) => (hasDistance && lap.distanceM === 0 ? { ...lap, kind: 'rest' } : lap));
+}
+
 /** Makes each of the sorted `laps` start when the one before has ended, and drops empty ones. */
 export function separateLaps<Lap extends TimeRange>(laps: readonly Lap[]): Lap[] {
   const separatedLaps: Lap[] = [];

@@ -52,8 +52,8 @@ export interface StoreCapabilities {
   isRouteEndExclusive: boolean;
   /** False when only the UTC offset of a time zone is stored. */
   hasZoneNames: boolean;
-  /** False when a lap's distance can only be computed from the distance samples. */
-  hasLapDistances: boolean;
+  /** Kinds whose amount in a lap other apps can only compute from the samples. */
+  sampledLapKinds: readonly TotalMetricKind[];
   /** False when a sample of a `SeriesMetricKind` is stored as the instant `startMs`. */
   hasSeriesIntervals: boolean;
   /** Returns `point` without the optional fields that the store drops. */

@@ -60,18 +60,7 @@ describe('normalizeForStore', () => {
     expect(content.laps).toMatchObject([buildRange(0, 100), buildRange(100, 200)]);
   });
 
-  it('names lap distances that no distance samples can replace', () => {
-    const laps = [0, 100].map((fromSec) =>
-      createLap({
-        ...buildRange(fromSec, fromSec + 100),
-        distanceM: 400,
-      }),
-    );
-
-    expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([{ type: 'lapDistances' }]);
-  });
-
-  it('cuts a long distance sample at the laps, whose distances HealthKit drops', () => {
+  it('cuts a long distance sample at the laps in HealthKit', () => {
     const laps = [
       createLap({ ...buildRange(0, 1500), distanceM: 6000 }),
       createLap({ ...buildRange(1500, 3000), distanceM: 4000 }),
@@ -86,12 +75,6 @@ describe('normalizeForStore', () => {
     ]);
   });
 
-  it('does not name the distance of an only lap', () => {
-    const laps = [createLap({ ...buildRange(0, 3000), distanceM: 400 })];
-
-    expect(normalizeRun({ laps }, HEALTH_KIT).losses).toEqual([]);
-  });
-
   it.each([
     ['markers', { kind: 'marker' }],
     ['setExercises', { kind: 'segment', passthrough: { segmentType: 51, exerciseType: 70 } }],
@@ -101,10 +84,10 @@ describe('normalizeForStore', () => {
     expect(normalizeRun({ laps }, HEALTH_CONNECT).losses).toEqual([{ type }]);
   });
 
-  it('drops resting energy without active energy on Health Connect, and does not name it', () => {
+  it('drops resting energy without active energy on Health Connect, and names it', () => {
     const { content, losses } = normalizeRun({ totals: { restingEnergy: 60 } }, HEALTH_CONNECT);
 
-    expect([content.totals, losses]).toEqual([{}, []]);
+    expect([content.totals, losses]).toEqual([{}, [{ type: 'restingEnergy' }]]);
   });
 
   describe('totals', () => {

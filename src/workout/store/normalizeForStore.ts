@@ -3,7 +3,6 @@ import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { clipOutsideData } from '../edits/outsideData';
-import { isLapOrRest } from '../model/laps';
 import type { MetricKind, SampledMetricKind } from '../model/metric';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -23,14 +22,6 @@ export function normalizeTimeZone(
 /** False for an absent series, and for one that is marked as entered manually. */
 function hasMeasuredSeries({ series }: WorkoutContent, kind: SampledMetricKind): boolean {
   return series[kind]?.isManual === false;
-}
-
-/** A lap without a stored distance gets it from the distance samples. An only lap has the total. */
-function hasLapDistances(content: WorkoutContent): boolean {
-  const laps = content.laps.filter(isLapOrRest);
-  return (
-    laps.length > 1 && (hasMeasuredSeries(content, 'distance') || laps.some((lap) => lap.distanceM))
-  );
 }
 
 /** False for an `isCarried` kind, and for a rate that the stored distance or strokes imply. */
@@ -65,8 +56,9 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
     !stored.series.distance
   ) {
     losses.push({ type: 'distanceSamples' });
-  } else if (stored.laps.length > 1 && hasLapDistances(requested) && !hasLapDistances(stored)) {
-    losses.push({ type: 'lapDistances' });
+  }
+  if (hasWorkoutPart(requested, 'restingEnergy') && !hasWorkoutPart(stored, 'restingEnergy')) {
+    losses.push({ type: 'restingEnergy' });
   }
   return losses;
 }

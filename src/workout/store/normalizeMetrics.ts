@@ -16,10 +16,10 @@ import type { StoreCapabilities } from './healthStore';
 import { isCadenceStoredAsSteps } from './metricAvailability';
 import { normalizeIntervalSamples } from './normalizeIntervals';
 import { storeCadenceAsSteps } from './storeCadenceAsSteps';
-import { storeLapDistancesAsSamples } from './storeLapDistancesAsSamples';
+import { storeLapTotals } from './storeLapTotals';
 import { addSummarySeries } from './summarySeries';
 
-type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'>;
+type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals' | 'laps'>;
 
 /** Carries each rounding remainder to the next sample, so that the sum and the mean hold. */
 function* roundSeries(
@@ -86,7 +86,7 @@ function* normalizeTotal(
   return series ? { total: yield* sumSamples(series.samples), series } : {};
 }
 
-/** Returns the series and totals that the store will hold for `givenContent`. */
+/** Returns the series, totals and lap amounts that the store will hold for `givenContent`. */
 export function* normalizeMetrics(
   givenContent: WorkoutContent,
   capabilities: StoreCapabilities,
@@ -95,9 +95,7 @@ export function* normalizeMetrics(
   const isCadenceDerived = isCadenceStoredAsSteps(activityType, capabilities);
   const withSummaries = addSummarySeries(givenContent, capabilities);
   const withSteps = isCadenceDerived ? yield* storeCadenceAsSteps(withSummaries) : withSummaries;
-  const content = capabilities.hasLapDistances
-    ? withSteps
-    : yield* storeLapDistancesAsSamples(withSteps);
+  const content = yield* storeLapTotals(withSteps, capabilities);
   const series: SeriesByKind = {};
   const totals: TotalsByKind = {};
   const addSeries = (storedSeries: MetricSeries | null | undefined): void => {
@@ -117,5 +115,5 @@ export function* normalizeMetrics(
   if (isCadenceDerived && series.steps) {
     addSeries(yield* convertStepsToCadence(series.steps));
   }
-  return { series, summaryStats: {}, totals };
+  return { series, summaryStats: {}, totals, laps: content.laps };
 }

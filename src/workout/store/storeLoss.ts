@@ -8,7 +8,7 @@ export type StoreLoss =
   | { type: 'distanceSamples' }
   | { type: 'activityType'; requestedType: ActivityType; storedType: ActivityType }
   | { type: 'routePoints'; requestedCount: number; storedCount: number }
-  | { type: 'lapDistances' }
+  | { type: 'restingEnergy' }
   | { type: 'markers' }
   | { type: 'setExercises' };
 

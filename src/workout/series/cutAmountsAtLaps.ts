@@ -2,25 +2,26 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import type { MetricSample } from '../model/metric';
+import type { MetricSample, TotalMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { listAmounts, sliceAmounts } from './amountPatches';
 import { setSamples } from './contentSeries';
 import { isDivisible, type TotalCurve } from './totalCurve';
 
 /**
- * Cuts each long distance sample at the bounds of `laps`, as `curve` divides it. Laps divide such a
- * sample, so other laps would otherwise move the splits.
+ * Cuts each long sample of `kind` at the bounds of `laps`, as `curve` divides it. Laps divide such
+ * a sample, so other laps would otherwise move the splits.
  */
-export function* cutDistanceAtLaps(
+export function* cutAmountsAtLaps(
   content: WorkoutContent,
+  kind: TotalMetricKind,
   laps: readonly TimeRange[],
   curve: TotalCurve,
 ): Task<WorkoutContent> {
   const boundsMs = [...new Set(laps.flatMap(({ startMs, endMs }) => [startMs, endMs]))].sort(
     (first, second) => first - second,
   );
-  const amounts = listAmounts(content, 'distance');
+  const amounts = listAmounts(content, kind);
   const samples: MetricSample[] = [];
   yield* forEachInBatches(amounts, (amount) => {
     if (!isDivisible(amount)) {
@@ -34,5 +35,5 @@ export function* cutDistanceAtLaps(
       startMs = endMs;
     }
   });
-  return samples.length > amounts.length ? setSamples(content, 'distance', samples) : content;
+  return samples.length > amounts.length ? setSamples(content, kind, samples) : content;
 }
