@@ -13,11 +13,12 @@ function isMuchLonger(first: TimeRange, second: TimeRange): boolean {
 
 /** The most important comes first. */
 function listMerits(candidate: ImportCandidate, other: ImportCandidate): boolean[] {
-  const { problem, missingFields, hasRoute, hasHeartRate, title } = candidate;
+  const { problem, missingFields, hasRoute, hasHeartRate, title, source } = candidate;
   return [
     problem === null,
     missingFields.length === 0,
     hasRoute || hasHeartRate,
+    source.type === 'file' && Boolean(source.cropRange),
     isMuchLonger(candidate, other),
     hasHeartRate,
     hasRoute,

@@ -140,6 +140,16 @@ describe('an effort that the files hold twice', () => {
     expect(newEntries).toMatchObject([{ group: 'new', candidate: { fileName: 'b.gpx' } }]);
   });
 
+  it('keeps the crop that the athlete made in one service', async () => {
+    const row = { file: 'activities/a.gpx', elapsed: '300', meters: '900.0' };
+    const zip = buildZip({ 'activities.csv': buildStravaCsv([row]), [row.file]: buildRunGpx() });
+
+    const { entries } = await reviewFiles(launchApp(), { 'export.zip': zip, ...RUN });
+
+    const newEntries = entries.filter(({ group }) => group === 'new');
+    expect(newEntries).toMatchObject([{ candidate: { durationSec: 300 } }]);
+  });
+
   it('has the distance of the device, and not of a named GPX copy', async () => {
     const { entries } = await reviewFiles(launchApp(), {
       'activities.csv': buildStravaCsv([{ name: 'Lake loop', file: 'activities/a.gpx' }]),

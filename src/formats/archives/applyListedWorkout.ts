@@ -1,8 +1,10 @@
+import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { setTotal } from '@/workout/edits/setTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { spreadRoute } from '@/workout/edits/spreadRoute';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
@@ -14,17 +16,12 @@ import {
   editTrack,
   getListedActivity,
   getListedStats,
+  isNear,
   type ListedWorkout,
 } from './listedWorkout';
 
 /** Each also stands for the other activities of its family. */
 const GENERAL_TYPES: readonly ActivityType[] = ['running', 'cycling', 'rowing', 'hiking'];
-/** A service's own value differs from the file's by less than this fraction unless it was edited. */
-const RELATIVE_TOLERANCE = 0.02;
-
-function isNear(first: number, second: number): boolean {
-  return Math.abs(first - second) <= RELATIVE_TOLERANCE * Math.max(first, second);
-}
 
 /** The index has the athlete's corrections, so it wins unless it is less specific than the file. */
 function chooseActivity(track: ImportedTrack, row: ListedWorkout): ActivityType | null {
@@ -54,12 +51,18 @@ function* applyListedTimes(track: ImportedTrack, row: ListedWorkout): Task<Impor
   return { ...shifted, timing: 'real' };
 }
 
-/** Returns the workout of a file with the name, the activity and the corrections of its `row`. */
+/**
+ * Returns the workout of a file with the name, the activity and the corrections of its `row`.
+ * `cropRange` is the result of `findCropRange`.
+ */
 export function* applyListedWorkout(
   fileTrack: ImportedTrack,
   row: ListedWorkout,
+  cropRange: TimeRange | null,
 ): Task<ImportedTrack> {
-  const timed = yield* applyListedTimes(fileTrack, row);
+  const timed = cropRange
+    ? yield* editTrack(fileTrack, (content) => trimWorkout(content, cropRange))
+    : yield* applyListedTimes(fileTrack, row);
   const activityType = chooseActivity(timed, row);
   const track = {
     ...(activityType ? yield* resolveTrack(timed, activityType) : timed),
@@ -68,10 +71,10 @@ export function* applyListedWorkout(
     title: row.title ?? timed.title,
     notes: row.notes ?? timed.notes,
   };
-  // The totals of a workout that was cropped in the service do not describe its whole file.
+  // The totals of a row with another duration describe something else than this recording.
   const hasSameDuration =
     isNear(row.elapsedMs, track.endMs - track.startMs) || isNear(row.activeMs, getActiveMs(track));
-  if (!hasSameDuration) return track;
+  if (!hasSameDuration && !cropRange) return track;
 
   const completed = {
     ...track,

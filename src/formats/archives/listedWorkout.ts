@@ -21,12 +21,16 @@ const MAX_START_MS = Date.UTC(2200, 0);
 const MAX_ELAPSED_MS = 1000 * MAX_DURATION_MS;
 /** Exports round times and durations to seconds. */
 const DURATION_TOLERANCE_MS = 2000;
+/** A service's own value differs from the file's by less than this fraction unless it was edited. */
+const RELATIVE_TOLERANCE = 0.02;
 
 export const LISTED_WORKOUT_SCHEMA = z.object({
   /** An `ActivityType`, or a name for `findActivityType`. */
   activityName: z.string(),
   /** Null when the date is unreadable or ambiguous. */
   startMs: z.number().nullable(),
+  /** True when a spreadsheet has cut `startMs` to the minute. */
+  lacksSeconds: z.boolean().optional(),
   /** 0 when it is unknown, as `activeMs` is. */
   elapsedMs: z.number(),
   activeMs: z.number(),
@@ -39,6 +43,10 @@ export const LISTED_WORKOUT_SCHEMA = z.object({
 
 /** What the index of an export, such as Strava's CSV, states of one workout. */
 export type ListedWorkout = z.infer<typeof LISTED_WORKOUT_SCHEMA>;
+
+export function isNear(first: number, second: number): boolean {
+  return Math.abs(first - second) <= RELATIVE_TOLERANCE * Math.max(first, second);
+}
 
 function selectHeartRate(stats: ListedWorkout['heartRate']): ListedWorkout['heartRate'] {
   const range = METRIC_DEFINITIONS.heartRate;
@@ -89,14 +97,17 @@ export function getListedStats({ heartRate }: ListedWorkout): SummaryStatsByKind
   return heartRate ? { heartRate } : {};
 }
 
+export function toWorkoutContent(track: ImportedTrack): WorkoutContent {
+  return { ...EMPTY_CONTENT, ...track, activityType: track.activityType ?? 'other' };
+}
+
 /** Applies an edit of a workout to a track, which may have no activity. */
 export function* editTrack(
   track: ImportedTrack,
   editContent: (content: WorkoutContent) => Task<WorkoutContent>,
 ): Task<ImportedTrack> {
   const { activityType } = track;
-  const content = { ...EMPTY_CONTENT, ...track, activityType: activityType ?? 'other' };
-  return { ...track, ...(yield* editContent(content)), activityType };
+  return { ...track, ...(yield* editContent(toWorkoutContent(track))), activityType };
 }
 
 /** Returns the workout that `row` describes, with the `recording` that the export has for it. */

@@ -19,6 +19,7 @@ import {
 import { getArchiveProblem, type ArchiveProblem } from './archiveError';
 import type { ArchiveKind, ScanResult } from './archiveKind';
 import { readHead, type ArchiveReader } from './ArchiveReader';
+import { findCropRange } from './findCropRange';
 import { createListedTrack, LISTED_WORKOUT_SCHEMA, type ListedWorkout } from './listedWorkout';
 
 export const FILE_SOURCE_SCHEMA = z.object({
@@ -27,6 +28,8 @@ export const FILE_SOURCE_SCHEMA = z.object({
   /** Among the workouts of that file. */
   trackIndex: z.int(),
   row: LISTED_WORKOUT_SCHEMA.nullable(),
+  /** The part of the recording that the athlete kept in the service. */
+  cropRange: z.object({ startMs: z.number(), endMs: z.number() }).nullish(),
 });
 
 /** A workout of an index that has no file, such as a manual entry. */
@@ -79,18 +82,21 @@ async function isOtherFitFile(entry: ArchiveEntry, reader: ArchiveReader): Promi
   return (fileType ?? ACTIVITY_FILE_TYPE) !== ACTIVITY_FILE_TYPE;
 }
 
-export function* createFileTrack(track: ImportedTrack, { row }: FileSource): Task<ImportedTrack> {
-  return row ? yield* applyListedWorkout(track, row) : track;
+export function* createFileTrack(
+  track: ImportedTrack,
+  { row, cropRange = null }: FileSource,
+): Task<ImportedTrack> {
+  return row ? yield* applyListedWorkout(track, row, cropRange) : track;
 }
 
 /**
- * Resolves the workouts of `entry`, or its failure. `findRow` gives what an index states of one of
+ * Resolves the workouts of `entry`, or its failure. `findRows` gives what an index states of one of
  * its `tracks`. A FIT file that is no activity counts as a failure only if the athlete picked it.
  */
 export async function scanWorkoutFile(
   entry: ArchiveEntry,
   reader: ArchiveReader,
-  findRow?: (track: ImportedTrack, tracks: readonly ImportedTrack[]) => ListedWorkout | undefined,
+  findRows?: (track: ImportedTrack, tracks: readonly ImportedTrack[]) => Promise<ListedWorkout[]>,
 ): Promise<ScanResult[]> {
   const { location } = entry;
   await reader.yieldControl();
@@ -102,8 +108,14 @@ export async function scanWorkoutFile(
   const { tracks, problem } = await readWorkoutFile(location, reader);
   const results: ScanResult[] = [];
   for (const [trackIndex, fileTrack] of tracks.entries()) {
-    const row = findRow?.(fileTrack, tracks) ?? null;
-    const source: FileSource = { type: 'file', location, trackIndex, row };
+    const rows = (await findRows?.(fileTrack, tracks)) ?? [];
+    // A crop to one of several rows would lose the others.
+    const cropRange =
+      rows.length === 1
+        ? await runTask(findCropRange(fileTrack, rows[0]), reader.yieldControl)
+        : null;
+    const row = rows.at(0) ?? null;
+    const source: FileSource = { type: 'file', location, trackIndex, row, cropRange };
     const track = await runTask(createFileTrack(fileTrack, source), reader.yieldControl);
     results.push({ fileName, problem, workout: { track, source } });
     await reader.yieldControl();

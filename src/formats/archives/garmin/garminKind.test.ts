@@ -1,6 +1,6 @@
 import { buildRunPoints, buildZip, scanZip } from '@test/builders/archives';
 import { buildFit, buildFitSession } from '@test/builders/fitFiles';
-import { START_MS } from '@test/builders/workouts';
+import { buildRange, START_MS } from '@test/builders/workouts';
 
 const RUN_FIT = buildFit(buildRunPoints(), [buildFitSession({ elapsedSec: 600, distanceM: 1800 })]);
 const RUN_ROW = {
@@ -34,6 +34,21 @@ describe('a Garmin export', () => {
 
     expect(tracks).toMatchObject([
       { title: 'Creek', activityType: 'hiking', startMs: START_MS, totals: { distance: 2000 } },
+    ]);
+  });
+
+  it('crops a file to the short part of it that its row describes', async () => {
+    const row = {
+      ...RUN_ROW,
+      startTimeGmt: START_MS + 400_000,
+      duration: 200_000,
+      distance: 60_000,
+    };
+
+    const { tracks } = await scanAccount(formatSummary([row]));
+
+    expect(tracks).toMatchObject([
+      { title: 'Creek', ...buildRange(400, 600), route: { length: 21 } },
     ]);
   });
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
 import { RangeIndex } from '@/utils/RangeIndex';
-import { runTask } from '@/utils/task';
+import { runTask, type Task } from '@/utils/task';
 import { formatUtcOffset, MAX_UTC_OFFSET_MS } from '@/utils/timeZone';
 import type { ImportedTrack } from '../../track';
 import { getMatchFraction } from '../applyListedWorkout';
@@ -11,6 +11,7 @@ import { getDisplayName, isWorkoutFile, type ArchiveEntry } from '../archiveEntr
 import { assertArchiveLimit, getArchiveProblem } from '../archiveError';
 import type { ArchiveKind, ScanResult } from '../archiveKind';
 import type { ArchiveReader } from '../ArchiveReader';
+import { findCropRange } from '../findCropRange';
 import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
 import { scanRow, scanWorkoutFile } from '../workoutFiles';
 import { readJsonObjects } from './readJsonObjects';
@@ -76,6 +77,15 @@ async function readSummary(entry: ArchiveEntry, reader: ArchiveReader): Promise<
 }
 
 /** Nothing links a row of the summary to a file, so they are matched by time. */
+function* findRow(track: ImportedTrack, rows: ListedWorkout[]): Task<ListedWorkout | null> {
+  const getFraction = (row: ListedWorkout): number => getMatchFraction(track, row);
+  for (const row of rows.sort((first, second) => getFraction(second) - getFraction(first))) {
+    const hasSameTimes = getFraction(row) >= MIN_MATCH_FRACTION || row.startMs === track.startMs;
+    if (hasSameTimes || (yield* findCropRange(track, row))) return row;
+  }
+  return null;
+}
+
 async function* scanGarmin(
   summaryEntries: readonly ArchiveEntry[],
   fileEntries: readonly ArchiveEntry[],
@@ -99,17 +109,11 @@ async function* scanGarmin(
     }
   }
 
-  const takeRow = (track: ImportedTrack): ListedWorkout | undefined => {
-    const match = rowIndex
-      .listOverlapping(track)
-      .map(({ row }) => ({ row, fraction: getMatchFraction(track, row) }))
-      .filter(
-        ({ row, fraction }) => fraction >= MIN_MATCH_FRACTION || row.startMs === track.startMs,
-      )
-      .sort((first, second) => second.fraction - first.fraction)
-      .at(0);
-    if (match) unmatchedRows.delete(match.row);
-    return match?.row;
+  const takeRow = async (track: ImportedTrack): Promise<ListedWorkout[]> => {
+    const rows = rowIndex.listOverlapping(track).map(({ row }) => row);
+    const row = await runTask(findRow(track, rows), reader.yieldControl);
+    if (row) unmatchedRows.delete(row);
+    return row ? [row] : [];
   };
   for (const entry of fileEntries) yield* await scanWorkoutFile(entry, reader, takeRow);
   for (const row of unmatchedRows) {

@@ -7,7 +7,12 @@ import { ArchiveError, assertArchiveLimit } from '../archiveError';
 import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
 import { readCsvRows } from './readCsvRows';
 import { getStravaActivityName } from './stravaActivities';
-import { createDateResolver, parseDateReadings, type DateReadings } from './stravaDates';
+import {
+  createDateResolver,
+  lacksSeconds,
+  parseDateReadings,
+  type DateReadings,
+} from './stravaDates';
 import { findLayout, MIN_COLUMN_COUNT, selectCells, type Cells, type Layout } from './stravaLayout';
 import {
   findDecimalMark,
@@ -69,6 +74,7 @@ function parseRow(
   const workout = cleanListedWorkout({
     activityName,
     startMs,
+    lacksSeconds: lacksSeconds(cells.date),
     elapsedMs: elapsedSec * millisecondsInSecond,
     activeMs: parseShortNumber(cells.moving) * millisecondsInSecond,
     timeZone: null,

@@ -56,6 +56,11 @@ function parseDay(text: string): DateReadings {
   return createReadings(dayFirstMs, hasDots ? dayFirstMs : getDayStartMs(third, first, second));
 }
 
+export function lacksSeconds(text: string): boolean {
+  const clock = CLOCK_PATTERN.exec(text.slice(0, MAX_TEXT_LENGTH));
+  return clock !== null && clock.at(3) === undefined;
+}
+
 /** Reads a UTC date and time as Strava writes it in any language, or as a spreadsheet saves it. */
 export function parseDateReadings(rawText: string): DateReadings {
   const text = rawText.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim().toLowerCase();

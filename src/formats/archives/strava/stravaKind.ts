@@ -20,16 +20,16 @@ function getFileKey(path: string): string {
 }
 
 /** Strava lists each leg of a multisport file as a row of its own. */
-function findRow(
+function selectRows(
   rows: readonly StravaRow[],
   track: ImportedTrack,
   tracks: readonly ImportedTrack[],
-): ListedWorkout | undefined {
+): ListedWorkout[] {
   const isBestTrack = ({ workout }: StravaRow): boolean => {
     const fraction = getMatchFraction(track, workout);
     return fraction > 0 && tracks.every((other) => getMatchFraction(other, workout) <= fraction);
   };
-  return (tracks.length === 1 ? rows.at(0) : rows.find(isBestTrack))?.workout;
+  return (tracks.length === 1 ? rows : rows.filter(isBestTrack)).map(({ workout }) => workout);
 }
 
 async function* scanFile(
@@ -38,7 +38,10 @@ async function* scanFile(
   reader: ArchiveReader,
 ): AsyncGenerator<ScanResult> {
   const rowProblem = rows.some((row) => row.hasUnreadableNumber) ? 'rowNumber' : null;
-  for (const result of await scanWorkoutFile(entry, reader, (...args) => findRow(rows, ...args))) {
+  const results = await scanWorkoutFile(entry, reader, async (...args) =>
+    selectRows(rows, ...args),
+  );
+  for (const result of results) {
     if (result.workout || rows.length === 0) {
       yield { ...result, problem: result.problem ?? rowProblem };
       continue;
