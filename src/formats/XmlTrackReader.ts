@@ -25,7 +25,8 @@ export class XmlTrackReader implements TrackReader {
 
   *takeTracks(): Task<RawTrack[]> {
     const tracks = this.reader ? yield* this.reader.takeTracks() : [];
-    for (const track of tracks) track.isTruncated = !this.stream.isComplete();
+    const openTracks = this.reader instanceof TcxReader ? tracks.slice(-1) : tracks;
+    for (const track of openTracks) track.isTruncated = !this.stream.isComplete();
     return tracks;
   }
 

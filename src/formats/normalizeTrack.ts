@@ -5,6 +5,7 @@ import { restoreTrack } from './extension/restoreTrack';
 import { isPlausibleRange } from './normalize/buildTimeline';
 import { buildTrack } from './normalize/buildTrack';
 import { mergeRepeatedPoints } from './normalize/mergeRepeatedPoints';
+import { removeLostEnd } from './normalize/removeLostEnd';
 import { repairTimes } from './normalize/repairTimes';
 import { isWorkoutGap, splitAtWorkoutGaps, splitRecordings } from './normalize/splitPoints';
 import {
@@ -92,15 +93,18 @@ function* buildSummaryTrack(
 ): Task<ImportedTrack> {
   const hasOnePoint = countPoints(rawTrack.points) === 1;
   const points = hasOnePoint ? yield* appendEmptyPoint(rawTrack.points) : createPoints(2);
-  points.timeMs.set([startMs, endMs]);
+  // The records of a truncated file are lost, and its pauses are in the time after the last point.
+  points.timeMs.set([startMs, rawTrack.isTruncated ? startMs + 1 : endMs]);
   return { ...(yield* buildTrack(rawTrack, points)), unpositionedPointCount: 0 };
 }
 
 /**
- * Applies the rules that all formats share, and returns the usable workouts of `rawTrack`. Its
+ * Applies the rules that all formats share, and returns the usable workouts of `fileTrack`. Its
  * points are modified in place: a copy would double the memory that a large file needs.
  */
-export function* normalizeTrack(rawTrack: RawTrack): Task<ImportedTrack[]> {
+export function* normalizeTrack(fileTrack: RawTrack): Task<ImportedTrack[]> {
+  const isEndKnown = !fileTrack.isTruncated || fileTrack.hasStandardTimer;
+  const rawTrack = isEndKnown ? fileTrack : yield* removeLostEnd(fileTrack);
   const { points, range, isOwnExport, extension } = rawTrack;
   const restoredTrack = isOwnExport ? yield* restoreTrack(points, extension) : null;
   if (restoredTrack) return [restoredTrack];

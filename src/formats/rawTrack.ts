@@ -55,6 +55,8 @@ export interface RawTrack {
   timerMs: number | null;
   /** Sorted. Null when the file does not say when the timer stopped. */
   timerPauses: TimeRange[] | null;
+  /** True for FIT, which states the active time apart from the elapsed time. */
+  hasStandardTimer: boolean;
   /** False for GPX, where no schema fixes the unit or the meaning of a distance. */
   hasStandardDistance: boolean;
   /** True for a file that this app exported. */
@@ -88,6 +90,7 @@ export function createRawTrack(points: Points): RawTrack {
     range: null,
     timerMs: null,
     timerPauses: null,
+    hasStandardTimer: false,
     hasStandardDistance: true,
     isOwnExport: false,
     extension: new Map(),

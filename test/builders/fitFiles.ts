@@ -147,7 +147,7 @@ export function getFitTime(offsetSec: number): number {
   return FitEncoder.toFitTimestamp(new Date(START_MS)) + offsetSec;
 }
 
-function buildFitRecord({
+export function buildFitRecord({
   offsetSec = 0,
   northM,
   altM,

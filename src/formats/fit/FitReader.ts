@@ -92,9 +92,10 @@ export class FitReader implements TrackReader {
       case FIT_PROFILE.activity.number:
         return handleAs(FIT_PROFILE.activity, (activity) => (file.activity ??= activity));
       case FIT_PROFILE.session.number:
-        return handleAs(FIT_PROFILE.session, (session) =>
-          this.addCounted(file.sessions, session, 'workoutCount'),
-        );
+        return handleAs(FIT_PROFILE.session, (session) => {
+          file.savedPointCount = this.points.length - file.firstPointIndex;
+          this.addCounted(file.sessions, session, 'workoutCount');
+        });
       case FIT_PROFILE.lap.number:
         return handleAs(FIT_PROFILE.lap, (lap) => this.addCounted(file.laps, lap, 'lapCount'));
       case FIT_PROFILE.length.number:

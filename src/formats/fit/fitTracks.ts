@@ -20,12 +20,14 @@ import {
 } from './fitSummary';
 import type { RecordContext } from './recordHandler';
 
-/** A device can write a few more records after the lap that ends a workout. */
-const MIN_UNFINISHED_LAP_MS = 5000;
+/** A device can write a few more records after the lap or session that ends a workout. */
+const MIN_UNFINISHED_MS = 5000;
 
 /** The messages of one file, other than its records. Of a single message, the first counts. */
 export interface FitFile extends RecordContext {
   firstPointIndex: number;
+  /** The number of its records before its last session. */
+  savedPointCount: number;
   fileId?: FitMessage<'fileId'>;
   sport?: FitMessage<'sport'>;
   workout?: FitMessage<'workout'>;
@@ -46,6 +48,7 @@ interface Session {
 export function createFitFile(firstPointIndex: number): FitFile {
   return {
     firstPointIndex,
+    savedPointCount: 0,
     powerDescription: null,
     packedDistance: 0,
     sessions: [],
@@ -86,6 +89,19 @@ function readSessionTrack(
   };
 }
 
+/**
+ * A device writes a lap or a session when it ends, so a recording that is cut short lacks its last
+ * one. Returns the start of that one, or null if `points` end with `lastInterval`.
+ */
+function findUnfinishedStart(
+  { timeMs }: Points,
+  lastInterval: FitMessage<'lap' | 'session'> = {},
+): number | null {
+  const { startTime = NaN, elapsedMs = NaN } = lastInterval;
+  const startMs = fromFitTime(startTime) + elapsedMs;
+  return timeMs[timeMs.length - 1] - startMs >= MIN_UNFINISHED_MS ? startMs : null;
+}
+
 /** Returns the sessions in time order, without their laps and pauses, or else the whole file. */
 function* listSessions(file: FitFile, fileTrack: RawTrack): Task<Session[]> {
   const sessions: Session[] = [];
@@ -101,7 +117,12 @@ function* listSessions(file: FitFile, fileTrack: RawTrack): Task<Session[]> {
     yield;
   }
   yield* ensureSorted(sessions, compareStarts);
-  return sessions.length > 0 ? sessions : [{ startMs: 0, track: fileTrack }];
+  if (sessions.length === 0) return [{ startMs: 0, track: fileTrack }];
+  const startMs = findUnfinishedStart(fileTrack.points, file.sessions.at(-1));
+  const hasLaterRecords = countPoints(fileTrack.points) > file.savedPointCount;
+  if (startMs === null || !hasLaterRecords || file.activity) return sessions;
+  const track = { ...fileTrack, labels: readLabels(file, {}), isTruncated: true };
+  return [...sessions, { startMs, track }];
 }
 
 /** A missing time, or one before every session, belongs to the first. */
@@ -146,12 +167,9 @@ function* distributeLaps(sessions: readonly Session[], { laps, lengths }: FitFil
   });
 }
 
-/** A device writes a lap when it ends, so a recording without a session lacks its last one. */
-function appendUnfinishedLap({ laps, points }: RawTrack, lastLap: FitMessage<'lap'> = {}): void {
-  if (lastLap.startTime === undefined || lastLap.elapsedMs === undefined) return;
-  const startMs = fromFitTime(lastLap.startTime) + lastLap.elapsedMs;
-  const lastPointMs = points.timeMs[countPoints(points) - 1];
-  if (lastPointMs - startMs >= MIN_UNFINISHED_LAP_MS) laps.push(readLap({}, startMs));
+function appendUnfinishedLap({ laps, points, range }: RawTrack, file: FitFile): void {
+  const startMs = findUnfinishedStart(points, file.laps.at(-1));
+  if (startMs !== null && !range && laps.length > 0) laps.push(readLap({}, startMs));
 }
 
 /** Returns one track for each session of `file`, or one for a file without sessions. */
@@ -167,6 +185,7 @@ export function* buildFileTracks(
     labels: readLabels(file, file.sport ?? file.course ?? file.laps.at(0) ?? {}),
     timeZone: readTimeZone(file.activity ?? {}),
     device: isOwnFile(file) ? null : readDevice(file.fileId ?? {}),
+    hasStandardTimer: true,
     isOwnExport: isOwnFile(file),
     isTruncated: hasLostData || isUnsaved,
   });
@@ -174,6 +193,6 @@ export function* buildFileTracks(
   const pauses = yield* readTimerPauses(file.timerEvents);
   if (pauses) yield* distributePauses(sessions, pauses);
   yield* distributeLaps(sessions, file);
-  if (isUnsaved) appendUnfinishedLap(sessions[0].track, file.laps.at(-1));
+  appendUnfinishedLap(sessions[sessions.length - 1].track, file);
   return sessions.map(({ track }) => track);
 }

@@ -7,6 +7,7 @@ import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
 import type { Points } from '../points';
 import type { RawTrack } from '../rawTrack';
+import { addLostPauses } from './addLostPauses';
 import { appendPause, createPauseTest, detectPauses, MAX_CONTINUOUS_GAP_MS } from './detectPauses';
 import { isSegmentStart } from './splitPoints';
 import { findUncountedTime } from './uncountedTime';
@@ -67,14 +68,18 @@ export function* buildTimeline(track: RawTrack, points: Points): Task<WorkoutTim
   const timerPauses = yield* clipPauses(track.timerPauses ?? [], range);
   const statedTimeline = { ...range, pauses: timerPauses };
   const isExact = track.isOwnExport && getActiveMs(statedTimeline) > 0;
-  const timeline = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
+  const recorded = isExact ? statedTimeline : removeFinalPause(statedTimeline, points);
+  const timeline = yield* addLostPauses(recorded, track, points);
   if (timeline.pauses.length > 0) return removeCountedPauses(timeline, track.timerMs ?? 0);
 
   const pauses = yield* findUncountedTime(points, timeline, track.timerMs ?? 0);
-  if (pauses.length > 0 || track.timerPauses) return { ...timeline, pauses };
+  const byTimer = { ...timeline, pauses };
+  if (track.timerPauses || (pauses.length > 0 && !track.isTruncated)) return byTimer;
 
   const isPause = track.isOwnExport
     ? (index: number): boolean => isSegmentStart(points, index)
     : createPauseTest(points);
-  return { ...timeline, pauses: yield* detectPauses(points, isPause) };
+  const byPoints = { ...timeline, pauses: yield* detectPauses(points, isPause) };
+  // After `removeLostEnd`, the last lap's time leaves out pauses even if the others' include them.
+  return getActiveMs(byPoints) <= getActiveMs(byTimer) ? byPoints : byTimer;
 }

@@ -14,7 +14,7 @@ import { buildTimeline } from './buildTimeline';
 import { isLikelyPerLeg } from './isLikelyPerLeg';
 import { alignLengths, buildStrokeSeries, findPoolLength, insertLengths } from './poolLengths';
 import { reconcileLapDistances } from './reconcileLapDistances';
-import { restoreLostTime } from './restoreLostTime';
+
 import { selectLabels } from './selectLabels';
 
 /** An elevation gain of 0 is a measurement only in a workout with a route. */
@@ -27,15 +27,12 @@ function selectDeviceTotals(totals: TotalsByKind, hasRoute: boolean): TotalsByKi
 /** Builds one workout from at least two `points` with strictly increasing times. */
 export function* buildTrack(rawTrack: RawTrack, points: Points): Task<ImportedTrack> {
   const route = yield* buildRoute(points);
-  const fileTimeline = yield* buildTimeline(rawTrack, points);
-  const timeline = yield* restoreLostTime(fileTimeline, rawTrack, points, route);
+  const timeline = yield* buildTimeline(rawTrack, points);
   const { pauses } = timeline;
   const hasRoute = route.length > 0;
   const { series, droppedSampleCount } = yield* buildSensorSeries(points);
   const summaryStats = yield* buildSummaryStats(rawTrack, series);
-  // The totals of a truncated file include its lost end, so they need the device's range.
-  const hasUsableTotals = !rawTrack.isTruncated || rawTrack.range !== null;
-  const totals = selectDeviceTotals(hasUsableTotals ? rawTrack.totals : {}, hasRoute);
+  const totals = selectDeviceTotals(rawTrack.totals, hasRoute);
 
   const laps = yield* buildLaps(rawTrack.laps, timeline);
   const lengths = yield* alignLengths(rawTrack.lengths, laps, timeline);

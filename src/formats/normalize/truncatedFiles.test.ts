@@ -7,6 +7,7 @@ import { createTotalCurve } from '@/workout/series/totalCurve';
 import {
   buildFit,
   buildFitMessage,
+  buildFitRecord,
   buildFitSession,
   buildTimerEvent,
   getFitTime,
@@ -16,16 +17,24 @@ import {
   buildGpx,
   buildStretch,
   buildTcx,
+  formatTcxActivity,
   importRejection,
   importTrack,
+  importTracks,
+  wrapTcx,
 } from '@test/builders/trackFiles';
-import { START_MS } from '@test/builders/workouts';
+import { buildRange, START_MS } from '@test/builders/workouts';
 import type { ImportedTrack } from '../track';
 
-/** Cuts `text` before its last `closingTag`, and recovers it. */
-async function recoverTrack(text: string, closingTag = '</Track>') {
-  const error = await importRejection(text.slice(0, text.lastIndexOf(closingTag)));
+/** Cuts `text` before its last `tag`, and recovers it. */
+async function recoverTrack(text: string, tag = '</Track>') {
+  const error = await importRejection(text.slice(0, text.lastIndexOf(tag)));
   return error.recoverableTracks[0];
+}
+
+/** Cuts the file inside a further message after `messages`. */
+function importTruncatedFit(...[points, messages = []]: Parameters<typeof buildFit>) {
+  return importTrack(buildFit(points, [...messages, buildTimerEvent('stop', 0)]).slice(0, -4));
 }
 
 function getDistanceAt(track: ImportedTrack, offsetSec: number) {
@@ -40,52 +49,108 @@ function buildFitLap(startSec: number, endSec: number, values = {}) {
 }
 
 describe('a truncated TCX file', () => {
-  it.each([
-    ['a short lost end', 115, 345],
-    ['a long lost end that was faster', 200, 800],
-  ])('keeps the recorded 300 m in 100 s before %s', async (_end, timerSec, distanceM) => {
-    const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec, distanceM }]);
+  const PAUSED_TRACKS = [buildStretch(0, 0), buildStretch(400, 300)];
 
-    expect(getDistanceAt(await recoverTrack(text), 100)).toBeCloseTo(300);
+  it.each([
+    ['leaves out', 300],
+    ['includes', 4000],
+  ])(
+    'has the active time of its points if the time of its lap %s pauses',
+    async (_rule, timerSec) => {
+      const track = await recoverTrack(
+        buildTcx([{ tracks: PAUSED_TRACKS, timerSec, distanceM: 900 }]),
+      );
+
+      expect(track).toMatchObject({ ...buildRange(0, 500), pauses: [buildRange(100, 400)] });
+    },
+  );
+
+  it('has the part of the totals that its points cover', async () => {
+    const lap = { tracks: [buildStretch(0, 0)], timerSec: 4000, distanceM: 1200, energyKcal: 80 };
+
+    expect((await recoverTrack(buildTcx([lap]))).totals).toEqual({
+      distance: expect.closeTo(300),
+      energy: expect.closeTo(20),
+    });
   });
 
-  it('keeps the distance of the lap in which it ends', async () => {
+  it('divides the energy by time without a distance', async () => {
+    const points = buildFilePoints(101, () => ({ northM: undefined, heartRate: 120 }));
+
+    const track = await recoverTrack(
+      buildTcx([{ tracks: [points], timerSec: 400, energyKcal: 80 }]),
+    );
+
+    expect(track.totals).toEqual({ energy: 20 });
+  });
+
+  it('has at most the distance that its lap states', async () => {
+    const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 101, distanceM: 290 }]);
+
+    expect((await recoverTrack(text)).totals.distance).toBe(290);
+  });
+
+  it('keeps the distance of a finished lap', async () => {
     const text = buildTcx([
-      { tracks: [buildStretch(0, 0)], timerSec: 100, distanceM: 300 },
+      { tracks: [buildStretch(0, 0)], timerSec: 100, distanceM: 310 },
       {
-        tracks: [buildStretch(100, 300).slice(1, 66)],
+        tracks: [buildStretch(100, 300).slice(0, 51)],
         startSec: 100,
         timerSec: 100,
-        distanceM: 310,
+        distanceM: 320,
       },
     ]);
 
-    expect((await recoverTrack(text)).laps.map((lap) => lap.distanceM)).toEqual([300, 310]);
+    const { laps } = await recoverTrack(text);
+
+    expect(laps.map((lap) => lap.distanceM)).toEqual([310, expect.closeTo(150)]);
   });
 
   it.each([
-    ['leaves out', 600, 1800, 600],
-    ['counts', 600, 900, 300],
-  ])(
-    'has the active time of a timer that %s a pause',
-    async (_rule, timerSec, distanceM, expectedSec) => {
-      const tracks = [buildStretch(0, 0), buildStretch(400, 300)];
+    ['leaves out', 200],
+    ['includes', 500],
+  ])('keeps a pause that the time of a finished lap %s', async (_rule, timerSec) => {
+    const text = buildTcx([
+      { tracks: PAUSED_TRACKS, timerSec },
+      { tracks: [buildStretch(500, 600), buildStretch(800, 900)], startSec: 500, timerSec: 900 },
+    ]);
 
-      const track = await recoverTrack(buildTcx([{ tracks, timerSec, distanceM }]));
+    expect((await recoverTrack(text)).pauses).toEqual([buildRange(100, 400), buildRange(600, 800)]);
+  });
 
-      expect(getActiveMs(track) / 1000).toBe(expectedSec);
-    },
-  );
+  it('leaves out a lap whose points are all lost', async () => {
+    const text = buildTcx([
+      { tracks: [buildStretch(0, 0)], timerSec: 100, distanceM: 310 },
+      { tracks: [buildStretch(100, 300)], startSec: 100, timerSec: 100, distanceM: 320 },
+    ]);
+
+    const track = await recoverTrack(text, '<Track>');
+
+    expect(track).toMatchObject({ ...buildRange(0, 100), totals: { distance: 310 } });
+  });
+
+  it('keeps an earlier activity whole', async () => {
+    const activities = [0, 1000].map((startSec) =>
+      formatTcxActivity([{ tracks: [buildStretch(startSec, 0)], startSec, distanceM: 320 }]),
+    );
+
+    const track = await recoverTrack(wrapTcx(`<Activities>${activities.join('')}</Activities>`));
+
+    expect(track).toMatchObject({ isTruncated: false, totals: { distance: 320 } });
+  });
 });
 
 describe('a truncated GPX file', () => {
-  it('has the distance of its points, since its total is for a longer time', async () => {
+  it.each([
+    [500, 300],
+    [290, 290],
+  ])('with a total of %d m and points of 300 m has %d m', async (totalM, expectedM) => {
     const text = buildGpx(buildStretch(0, 0)).replace(
       '<trk>',
-      '<trk><extensions><totalDistance>500</totalDistance></extensions>',
+      `<trk><extensions><totalDistance>${totalM}</totalDistance></extensions>`,
     );
 
-    expect((await recoverTrack(text, '</trkseg>')).totals.distance).toBeCloseTo(300);
+    expect((await recoverTrack(text, '</trkseg>')).totals.distance).toBeCloseTo(expectedM);
   });
 });
 
@@ -104,6 +169,46 @@ describe('a truncated FIT file with a session', () => {
     const track = await importTrack(bytes.slice(0, -4));
 
     expect(getActiveMs(track)).toBe(400_000);
+  });
+
+  it('has its timer time without any record', async () => {
+    const session = buildFitSession({ elapsedSec: 600, timerSec: 400, distanceM: 1200 });
+
+    expect(getActiveMs(await importTruncatedFit([], [session]))).toBe(400_000);
+  });
+
+  it('puts a lost pause into the lap whose timer lacks it', async () => {
+    const track = await importTruncatedFit(buildStretch(0, 0), [
+      buildFitSession({ elapsedSec: 900, timerSec: 600 }),
+      buildFitLap(0, 200, { timerSec: 200 }),
+      buildFitLap(200, 700, { timerSec: 200 }),
+      buildFitLap(700, 900, { timerSec: 200 }),
+    ]);
+
+    expect(track.pauses).toEqual([buildRange(200, 500)]);
+  });
+
+  it.each([
+    ['a short lost end', 115, 345],
+    ['a long lost end that was faster', 200, 800],
+  ])('keeps the recorded 300 m in 100 s before %s', async (_end, timerSec, distanceM) => {
+    const track = await importTruncatedFit(buildStretch(0, 0), [
+      buildFitSession({ timerSec, distanceM }),
+    ]);
+
+    expect(getDistanceAt(track, 100)).toBeCloseTo(300, 1);
+  });
+
+  it('makes a workout of the records after the last finished session', async () => {
+    const swim = buildFitSession({ sport: 'swimming', elapsedSec: 100, distanceM: 310 });
+    const laterRecords = buildStretch(101, 303).map(buildFitRecord);
+
+    expect(await importTracks(buildFit(buildStretch(0, 0), [swim, ...laterRecords]))).toMatchObject(
+      [
+        { ...buildRange(0, 100), activityType: 'openWaterSwimming', totals: { distance: 310 } },
+        { ...buildRange(100, 201), activityType: null, isTruncated: true },
+      ],
+    );
   });
 });
 
