@@ -96,6 +96,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     accessStatus: { isHistoryLimited: true, isHistoryLimitFixed: true },
   },
   'android-spent-quota': { ...ANDROID, setUpPhone: spendQuota },
+  'android-spent-reads': { ...ANDROID, failures: { getSeries: 'quotaExceeded' } },
   'android-13-import': {
     ...RETURNING,
     capabilities: createHealthConnectCapabilities(33),

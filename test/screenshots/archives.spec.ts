@@ -54,6 +54,14 @@ test('import with a limited history', async ({ page }) => {
   await captureWhenShown(page, /can’t be checked/, 'archive-limited');
 });
 
+test('import with unchecked workouts', async ({ page }) => {
+  await pickFiles(page, 'strava-export.zip', 'android-spent-reads');
+  await page.getByText(/hasn’t checked yet/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'archive-unchecked');
+  await clickButton(page, 'Check more workouts');
+  await page.getByText(/hasn’t checked yet|^Checking what/).waitFor({ state: 'hidden' });
+});
+
 test('import reading', async ({ page }) => {
   await pickFiles(page, 'strava-export.zip', 'slow');
   await captureWhenShown(page, 'Reading your files', 'archive-reading');

@@ -6,20 +6,25 @@ import type { WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
+import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
 
 /** Two recordings of a whole effort differ by less than this in time or in distance. */
 const MIN_MISSING_FRACTION = 0.1;
-/** Each costs Health Connect about two of the 1,000 reads that it allows in 15 minutes. */
-const MAX_HEALTH_CONNECT_CHECK_COUNT = 150;
 
 /** `duration` is the rest of a recording that stopped early. */
-export type MissingPart = 'route' | 'heartRate' | 'distance' | 'duration';
+export type MissingPart = CheckedPart | 'distance' | 'duration';
 
 export interface StoreMatch {
   summary: WorkoutSummary;
   /** What the file has and the stored workout lacks. */
   missingParts: readonly MissingPart[];
+  /** What the file has and the stored workout may lack. */
+  uncheckedParts: readonly CheckedPart[];
+}
+
+function createWholeMatch(summary: WorkoutSummary): StoreMatch {
+  return { summary, missingParts: [], uncheckedParts: [] };
 }
 
 /** A store holds a triathlon as one workout of no particular activity. */
@@ -28,27 +33,29 @@ function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
   return summary.activityType === 'other' && getOverlapMs(summary, candidate) >= minOverlapMs;
 }
 
-/** Compares candidates with one listing of the store, and reads each part of a workout at most once. */
+/** Compares candidates with one listing of the store. */
 export class StoreMatcher {
-  private readonly emptinessByPart = new Map<string, boolean>();
+  readonly partChecker: PartChecker;
 
   constructor(
     private readonly services: BatchServices,
     readonly listing: StoreListing,
-  ) {}
+  ) {
+    this.partChecker = new PartChecker(services.healthStore);
+  }
 
   /** Resolves the stored workout that is the same effort as `candidate`, or null. */
   async findMatch(candidate: ImportCandidate): Promise<StoreMatch | null> {
     const retimed = this.listing.listRetimed(candidate);
     // What is now at the time that a workout was moved from is another effort.
     const isMoved = retimed.length > 0 && !retimed.some((copy) => isDuplicate(copy, candidate));
-    if (isMoved) return { summary: retimed[0], missingParts: [] };
+    if (isMoved) return createWholeMatch(retimed[0]);
 
     const overlapping = this.listing.listOverlapping(candidate);
     const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
     if (matches.length === 0) {
       const summary = overlapping.find((other) => isLegOf(candidate, other));
-      return summary ? { summary, missingParts: [] } : null;
+      return summary ? createWholeMatch(summary) : null;
     }
     const { replacementLinks } = this.services;
     const current = matches.filter(
@@ -57,30 +64,32 @@ export class StoreMatcher {
     const summary = current.at(0) ?? matches[0];
     // Among several stored workouts, another one may have what this one lacks.
     const canComplete = current.length === 1 && !candidate.problem && !candidate.invalidValue;
-    return {
-      summary,
-      missingParts: canComplete ? await this.listMissingParts(summary, candidate) : [],
-    };
+    return canComplete ? this.compareParts(summary, candidate) : createWholeMatch(summary);
   }
 
-  private async listMissingParts(
+  private async compareParts(
     summary: WorkoutSummary,
     candidate: ImportCandidate,
-  ): Promise<MissingPart[]> {
+  ): Promise<StoreMatch> {
     const { healthStore } = this.services;
     const extraM = (candidate.distanceM ?? 0) - (summary.distanceM ?? 0);
     const hasSameTimes = summary.startMs === candidate.startMs && summary.endMs === candidate.endMs;
     const isOwn = isOwnWorkout(healthStore, summary);
     const isEarlierImport = isOwn && hasSameTimes && Math.abs(extraM) < 1;
     // This spares the reads of a whole history when an archive is picked again after a reinstall.
-    if (isEarlierImport && !this.getWrittenParts(summary)) return [];
+    if (isEarlierImport && !this.getWrittenParts(summary)) return createWholeMatch(summary);
 
     const canHold = (kind: 'heartRate' | 'distance'): boolean =>
       isKindEditable(kind, summary.activityType, healthStore.capabilities);
     const parts: MissingPart[] = [];
-    if (candidate.hasRoute && (await this.isPartEmpty(summary, 'route'))) parts.push('route');
-    const hasHeartRate = candidate.hasHeartRate && canHold('heartRate');
-    if (hasHeartRate && (await this.isPartEmpty(summary, 'heartRate'))) parts.push('heartRate');
+    const uncheckedParts: CheckedPart[] = [];
+    const comparePart = async (part: CheckedPart): Promise<void> => {
+      const state = await this.getPartState(summary, part);
+      if (state === 'missing') parts.push(part);
+      if (state === 'unchecked') uncheckedParts.push(part);
+    };
+    if (candidate.hasRoute) await comparePart('route');
+    if (candidate.hasHeartRate && canHold('heartRate')) await comparePart('heartRate');
     if (extraM > 0 && !summary.distanceM && canHold('distance')) parts.push('distance');
 
     const isCutShort =
@@ -89,7 +98,7 @@ export class StoreMatcher {
         (1 + MIN_MISSING_FRACTION) * (summary.endMs - summary.startMs);
     // A workout of this app that lacks nothing else was probably trimmed on purpose.
     if (isCutShort && (!isOwn || parts.length > 0)) parts.push('duration');
-    return parts;
+    return { summary, missingParts: parts, uncheckedParts };
   }
 
   /** Returns the parts that this installation wrote, if it saved the workout. */
@@ -98,27 +107,10 @@ export class StoreMatcher {
     return savedWorkouts.getValue(getWorkoutKey(summary))?.parts ?? null;
   }
 
-  /** A part that cannot be read may exist, so it does not count as empty. */
-  private async isPartEmpty(
-    summary: WorkoutSummary,
-    part: 'route' | 'heartRate',
-  ): Promise<boolean> {
-    const writtenParts = this.getWrittenParts(summary);
-    if (writtenParts) return !writtenParts.includes(part);
-    const { id, hasRoute } = summary;
-    if (part === 'route' && hasRoute !== null) return !hasRoute;
-    const { healthStore } = this.services;
-    const key = `${part}:${id}`;
-    const isOverBudget =
-      healthStore.capabilities.platform === 'healthConnect' &&
-      this.emptinessByPart.size >= MAX_HEALTH_CONNECT_CHECK_COUNT;
-    if (!this.emptinessByPart.has(key) && !isOverBudget) {
-      const isEmpty =
-        part === 'route'
-          ? healthStore.getRoute(id).then((route) => route.length === 0)
-          : healthStore.getSeries(id, part).then((series) => series === null);
-      this.emptinessByPart.set(key, await isEmpty.catch(() => false));
-    }
-    return this.emptinessByPart.get(key) ?? false;
+  private async getPartState(summary: WorkoutSummary, part: CheckedPart): Promise<PartState> {
+    const hasPart =
+      this.getWrittenParts(summary)?.includes(part) ?? (part === 'route' ? summary.hasRoute : null);
+    if (hasPart === null) return this.partChecker.checkPart(summary.id, part);
+    return hasPart ? 'present' : 'missing';
   }
 }

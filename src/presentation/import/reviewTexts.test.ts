@@ -1,6 +1,11 @@
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildRange, buildSummary } from '@test/builders/workouts';
-import { describeActivities, describeEntry, describeImportAction } from './reviewTexts';
+import {
+  describeActivities,
+  describeEntry,
+  describeImportAction,
+  describeUncheckedParts,
+} from './reviewTexts';
 
 describe('describeActivities', () => {
   it.each([
@@ -18,11 +23,25 @@ describe('describeEntry', () => {
   it('says where a workout was moved to', () => {
     const candidate = { ...buildSummary(), date: '2026-05-09', missingFields: [] };
     const moved = { ...buildRange(86_400, 87_000), timeZone: '+02:00', sourceName: 'Lapwright' };
-    const match = { summary: buildSummary(moved), missingParts: [] };
+    const match = { summary: buildSummary(moved), missingParts: [], uncheckedParts: [] };
 
     expect(describeEntry({ candidate, group: 'present', match }, METRIC_FORMAT).note).toBe(
       'Same as your run from Lapwright, which you moved to Sun 10 May 2026, 7:30–7:40.',
     );
+  });
+});
+
+describe('describeUncheckedParts', () => {
+  it.each([
+    [[[], []], null],
+    [
+      [['heartRate'], [], ['heartRate']],
+      'Your files may add heart rate to 2 workouts that Lapwright hasn’t checked yet.',
+    ],
+  ])('describes %j as %j', (partsByEntry, expected) => {
+    const entries = partsByEntry.map((uncheckedParts) => ({ match: { uncheckedParts } }));
+
+    expect(describeUncheckedParts(entries, false, METRIC_FORMAT)).toBe(expected);
   });
 });
 

@@ -68,9 +68,26 @@ export function describeActivities(entries: readonly ReviewEntry[], format: Disp
   return formatWordList(parts);
 }
 
-function formatMissingParts(entries: readonly ReviewEntry[]): string {
-  const parts = new Set(entries.flatMap(({ match }) => match?.missingParts ?? []));
+function formatParts(
+  entries: readonly ReviewEntry[],
+  field: 'missingParts' | 'uncheckedParts',
+): string {
+  const parts = new Set(entries.flatMap(({ match }) => match?.[field] ?? []));
   return formatWordList(Array.from(parts, (part) => PART_NAMES[part]));
+}
+
+/** Returns null if each of `entries`, which are already there, was checked for what it lacks. */
+export function describeUncheckedParts(
+  entries: readonly ReviewEntry[],
+  isQuotaSpent: boolean,
+  format: DisplayFormat,
+): string | null {
+  const unchecked = entries.filter(({ match }) => match?.uncheckedParts.length);
+  if (unchecked.length === 0) return null;
+  const text = `Your files may add ${formatParts(unchecked, 'uncheckedParts')} to ${formatCount(unchecked.length, 'workout', format)} that Lapwright hasn’t checked yet.`;
+  return isQuotaSpent
+    ? `${text} Health Connect allows no more reads for now, so try again later.`
+    : text;
 }
 
 /** `count` includes the files that hold no workout, and so have no entry. */
@@ -108,7 +125,7 @@ export function describeGroup(
     case 'completable':
       return {
         label: `${countText} could be completed`,
-        summary: `Your files can add ${formatMissingParts(entries)}`,
+        summary: `Your files can add ${formatParts(entries, 'missingParts')}`,
         title: 'To complete',
         explanation: `Each one you select gains what it lacks. Its own values stay, unless it stopped early or has only totals at other times. Another app’s workout becomes a copy, with an original for you to remove in ${storeName}.`,
       };
@@ -148,7 +165,10 @@ function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
       : describeCause(candidate, format);
   const { summary } = match;
   const storedText = `your ${ACTIVITY_APPEARANCE[summary.activityType].noun} from ${summary.sourceName}`;
-  if (group === 'completable') return `Adds ${formatMissingParts([entry])} to ${storedText}.`;
+  if (group === 'completable')
+    return `Adds ${formatParts([entry], 'missingParts')} to ${storedText}.`;
+  if (match.uncheckedParts.length > 0)
+    return `Same as ${storedText}, which wasn’t checked for ${formatParts([entry], 'uncheckedParts')}.`;
   if (getOverlapMs(summary, candidate) > 0) return `Same as ${storedText}.`;
   return `Same as ${storedText}, which you moved to ${formatDateAndClockRange(summary, summary.timeZone, format)}.`;
 }

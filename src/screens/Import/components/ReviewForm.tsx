@@ -1,9 +1,5 @@
 import React, { useMemo, useState } from 'react';
-import {
-  REVIEW_GROUPS,
-  type ReviewEntry,
-  type ReviewGroup,
-} from '@/batchJob/import/reviewCandidates';
+import { REVIEW_GROUPS, type Review, type ReviewGroup } from '@/batchJob/import/reviewCandidates';
 import {
   groupEntries,
   isSelected,
@@ -25,21 +21,24 @@ import GroupRow from './GroupRow';
 import ReviewFooter from './ReviewFooter';
 import ReviewHeadline from './ReviewHeadline';
 import ReviewNotices from './ReviewNotices';
+import UncheckedPartsNotice from './UncheckedPartsNotice';
 
 interface ReviewFormProps {
-  entries: readonly ReviewEntry[];
+  review: Review;
   failures: readonly ScanFailure[];
   batchId: string;
   isUpdating: boolean;
   onEnterValues: ImportReview['setValues'];
+  onCheckMore: () => void;
 }
 
 const ReviewForm: React.FC<ReviewFormProps> = ({
-  entries,
+  review: { entries, isQuotaSpent },
   failures,
   batchId,
   isUpdating,
   onEnterValues,
+  onCheckMore,
 }) => {
   const format = useDisplayFormat();
   const { storeName } = useStoreTexts();
@@ -85,6 +84,12 @@ const ReviewForm: React.FC<ReviewFormProps> = ({
             ))}
           </RowGroup>
         )}
+        <UncheckedPartsNotice
+          entries={groups.present}
+          isQuotaSpent={isQuotaSpent}
+          isChecking={isUpdating}
+          onCheck={onCheckMore}
+        />
         {entries.length > 1 && (
           <FilterRows entries={entries} filter={filter} onChange={setFilter} />
         )}

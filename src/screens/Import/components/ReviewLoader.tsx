@@ -15,9 +15,8 @@ interface ReviewLoaderProps {
 
 const ReviewLoader: React.FC<ReviewLoaderProps> = ({ scan, batchId, onCancel }) => {
   const { storeName } = useStoreTexts();
-  const { review, errorCode, isUpdating, fraction, setValues, retryReview } = useImportReview(
-    scan.candidates,
-  );
+  const { review, errorCode, isUpdating, fraction, setValues, retryReview, checkMoreWorkouts } =
+    useImportReview(scan.candidates);
 
   if (errorCode) {
     return (
@@ -41,11 +40,12 @@ const ReviewLoader: React.FC<ReviewLoaderProps> = ({ scan, batchId, onCancel }) 
   }
   return (
     <ReviewForm
-      entries={review.entries}
+      review={review}
       failures={scan.failures}
       batchId={batchId}
       isUpdating={isUpdating}
       onEnterValues={setValues}
+      onCheckMore={checkMoreWorkouts}
     />
   );
 };

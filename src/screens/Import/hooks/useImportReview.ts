@@ -16,6 +16,7 @@ type ValuesById = ReadonlyMap<number, EnteredValues>;
 interface ReviewResult {
   storeKey: string;
   valuesById: ValuesById;
+  checkRequestCount: number;
   review?: Review;
   errorCode?: HealthStoreErrorCode;
 }
@@ -26,6 +27,8 @@ export interface ImportReview extends Pick<ReviewResult, 'review' | 'errorCode'>
   fraction: number;
   setValues: (candidates: readonly ImportCandidate[], values: EnteredValues) => void;
   retryReview: () => void;
+  /** Goes on with the stored workouts that have `uncheckedParts`. */
+  checkMoreWorkouts: () => void;
 }
 
 /** Compares `candidates` with the store, and again when access changes or another batch ends. */
@@ -35,6 +38,7 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
   const isBatchInProgress = useIsBatchInProgress();
   const mayHideWorkouts = useMayHideWorkouts();
   const [retryCount, setRetryCount] = useState(0);
+  const [checkRequestCount, setCheckRequestCount] = useState(0);
   const [valuesById, setValuesById] = useState<ValuesById>(new Map());
   const [fraction, setFraction] = useState(0);
   const [result, setResult] = useState<ReviewResult | null>(null);
@@ -54,7 +58,7 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
       resultRef.current?.storeKey === storeKey ? resultRef.current.review : undefined;
     const showResult = (outcome: Pick<ReviewResult, 'review' | 'errorCode'>): void => {
       if (controller.signal.aborted) return;
-      resultRef.current = { storeKey, valuesById, ...outcome };
+      resultRef.current = { storeKey, valuesById, checkRequestCount, ...outcome };
       setResult(resultRef.current);
     };
     runTask(enterValues(candidates, valuesById, createImportContext(services)), yieldControl)
@@ -72,7 +76,7 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
       )
       .finally(services.keepScreenAwake());
     return () => controller.abort();
-  }, [candidates, valuesById, storeKey, services]);
+  }, [candidates, valuesById, checkRequestCount, storeKey, services]);
 
   const setValues: ImportReview['setValues'] = (changedCandidates, values) => {
     const nextValues = new Map(valuesById);
@@ -81,7 +85,15 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
     setValuesById(nextValues);
   };
 
-  const isUpdating = result?.storeKey !== storeKey || result.valuesById !== valuesById;
+  const checkMoreWorkouts = (): void => {
+    result?.review?.matcher?.partChecker.resetLimit();
+    setCheckRequestCount(checkRequestCount + 1);
+  };
+
+  const isUpdating =
+    result?.storeKey !== storeKey ||
+    result.valuesById !== valuesById ||
+    result.checkRequestCount !== checkRequestCount;
   return {
     review: result?.review,
     errorCode: isUpdating ? undefined : result.errorCode,
@@ -89,5 +101,6 @@ export function useImportReview(candidates: readonly ImportCandidate[]): ImportR
     fraction,
     setValues,
     retryReview: () => setRetryCount(retryCount + 1),
+    checkMoreWorkouts,
   };
 }
