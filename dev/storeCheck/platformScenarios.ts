@@ -43,6 +43,13 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
+    assumption: 'Auto-pause events can be written, and do not shorten the duration',
+    run: (context) => {
+      const laps = [createLap({ ...createRange(100, 160), kind: 'autoPause' })];
+      return observeRoundTrip(context, createRun({ laps }));
+    },
+  },
+  {
     assumption: 'The weather, METs and salinity keys take the values that a copy gives them',
     run: (context) => {
       const passthrough = {

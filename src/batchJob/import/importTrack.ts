@@ -12,6 +12,7 @@ import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import { getDeviceTimeZone } from '@/utils/timeZone';
 import { hasMetric } from '@/workout/edits/changeActivity';
+import { hasMarkedLaps } from '@/workout/model/laps';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
@@ -74,7 +75,8 @@ export function* importAsNewWorkout(
 
 function isKeyMissing(content: WorkoutContent, key: ImportKey): boolean {
   if (key === 'times' || key === 'activityType') return false;
-  return key === 'route' || key === 'laps' ? content[key].length === 0 : !hasMetric(content, key);
+  if (key === 'laps') return !hasMarkedLaps(content);
+  return key === 'route' ? content.route.length === 0 : !hasMetric(content, key);
 }
 
 /**

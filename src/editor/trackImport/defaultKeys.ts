@@ -4,6 +4,7 @@ import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
+import { hasMarkedLaps } from '@/workout/model/laps';
 import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -86,7 +87,7 @@ export function* listDefaultKeys(
     if (key === 'route') return true;
     if (key === 'activityType') return false;
     if (key === 'times') return areTimesTaken;
-    if (key === 'laps') return isOwnRecording && content.laps.length === 0;
+    if (key === 'laps') return isOwnRecording && !hasMarkedLaps(content);
     if (isRecordingKey(key)) return isOwnRecording && !hasMetric(content, key);
     return isDistanceCorrected || !hasMetric(content, key);
   });

@@ -3,6 +3,7 @@ import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
+import { hasMarkedLaps } from '@/workout/model/laps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
@@ -54,7 +55,7 @@ export function* createImportOptions(
   if (fileActivityType && fileActivityType !== content.activityType) keys.push('activityType');
   if (track.timing !== 'absent') keys.push('times');
   keys.push(...kinds.filter(isUsable));
-  if (track.laps.length > 0) keys.push('laps');
+  if (hasMarkedLaps(track)) keys.push('laps');
 
   const canFinishRoute = yield* isLongerCourse(content, track);
   // Without times of this workout, the whole course would be squeezed into the recorded part.

@@ -2,6 +2,7 @@ import type { TimeRange } from '@/types/time';
 import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import {
   createLap,
+  isAutoPause,
   isPoolLength,
   markRests,
   selectLengths,
@@ -13,7 +14,12 @@ import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { EVENT_METADATA } from './metadataRules';
 import { updateSummaries } from './summaries';
-import { EVENT_TYPES, type WorkoutEvent } from './workoutEvents';
+import {
+  buildAutoPauseEvents,
+  EVENT_TYPES,
+  findAutoPauses,
+  type WorkoutEvent,
+} from './workoutEvents';
 
 // A pool swim is stored as Apple Watch stores it: a lap event for each length and a segment event
 // for each set, both with a stroke style. A rest is the time between two sets.
@@ -27,6 +33,8 @@ const EVENT_TYPES_BY_KIND: Record<LapKind, number | null> = {
   length: EVENT_TYPES.segment,
   segment: EVENT_TYPES.segment,
   marker: EVENT_TYPES.marker,
+  // It has one event at each end.
+  autoPause: null,
 };
 
 const POOL_EVENT_TYPES_BY_KIND: typeof EVENT_TYPES_BY_KIND = {
@@ -72,7 +80,7 @@ export function buildLapEvents(workout: WorkoutAttributes): WorkoutEvent[] {
     if (!isPoolSwim) return stroke ?? undefined;
     return hasLengths && (kind === 'length' || kind === 'lap') ? stroke : undefined;
   };
-  return laps.flatMap((lap) => {
+  const events = laps.flatMap((lap) => {
     const { kind, startMs, endMs } = lap;
     const type = (hasLengths ? POOL_EVENT_TYPES_BY_KIND : EVENT_TYPES_BY_KIND)[kind];
     if (type === null) return [];
@@ -84,6 +92,7 @@ export function buildLapEvents(workout: WorkoutAttributes): WorkoutEvent[] {
       fields: buildEventFields(lap, lengths, workout),
     };
   });
+  return [...events, ...buildAutoPauseEvents(laps.filter(isAutoPause))];
 }
 
 function parseLap(event: WorkoutEvent, kind: LapKind, { totals }: LapContext): WorkoutLap {
@@ -137,7 +146,7 @@ function hasStrokeStyle({ stroke }: WorkoutEvent): boolean {
   return stroke !== undefined;
 }
 
-/** `events` must be sorted by start. */
+/** The `events` of each lap kind must be sorted by start. */
 export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext): WorkoutLap[] {
   const lapEvents = selectLapEvents(events, workout);
   const segmentEvents = events.filter(
@@ -161,5 +170,6 @@ export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext):
       segmentEvents.filter((event) => !isSet(event)),
     ),
     ...parseAs('marker', markerEvents),
+    ...findAutoPauses(events, workout).map((range) => createLap({ ...range, kind: 'autoPause' })),
   ].sort(compareRanges);
 }

@@ -3,7 +3,7 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { hasMarkedLaps, isAutoPause, isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -57,7 +57,8 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
 /** "6 laps", or "1 lap and 102 lengths" for a pool swim. */
 export function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
   const lengthCount = laps.filter(isPoolLength).length;
-  const lapCount = laps.filter(isLapOrRest).length || laps.length - lengthCount;
+  const lapCount =
+    laps.filter(isLapOrRest).length || laps.filter((lap) => !isAutoPause(lap)).length - lengthCount;
   const texts = [
     lapCount > 0 && formatCount(lapCount, 'lap', format),
     lengthCount > 0 && formatCount(lengthCount, 'length', format),
@@ -80,7 +81,7 @@ export function describeOption(
         label: 'Laps',
         description: describeReplacement(
           formatLapCount(track, format),
-          content.laps.length > 0 && formatLapCount(content, format),
+          hasMarkedLaps(content) && formatLapCount(content, format),
         ),
       };
     case 'activityType':

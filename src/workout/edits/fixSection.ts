@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { clipRange, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { clipRange, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { isAutoPause } from '../model/laps';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import type { PathPoint } from '../route/path';
@@ -34,6 +35,14 @@ function* pauseSection(content: WorkoutContent, range: TimeRange): Task<RedrawnS
   };
 }
 
+function removePauses(content: WorkoutContent, range: TimeRange): WorkoutContent {
+  return {
+    ...content,
+    pauses: content.pauses.flatMap((pause) => subtractRanges(pause, [range])),
+    laps: content.laps.filter((lap) => !isAutoPause(lap) || getOverlapMs(lap, range) === 0),
+  };
+}
+
 /** Generated times say nothing of when the athlete was where, so the new route is spread again. */
 function* regenerateRouteTimes(
   before: WorkoutContent,
@@ -62,12 +71,10 @@ export function* fixSection(
   const waypoints = isStraight
     ? [getPositionAtTime(route, range.startMs), getPositionAtTime(route, range.endMs)]
     : fix.waypoints;
-  const pauses = fix.isPauseRemoved
-    ? content.pauses.flatMap((pause) => subtractRanges(pause, [lineRange]))
-    : content.pauses;
-  if (getActiveMs({ ...lineRange, pauses }) <= 0) return null;
+  const edited = fix.isPauseRemoved ? removePauses(content, lineRange) : content;
+  if (getActiveMs({ ...lineRange, pauses: edited.pauses }) <= 0) return null;
 
-  const section = yield* redrawSection(content, { ...content, pauses }, lineRange, waypoints);
+  const section = yield* redrawSection(content, edited, lineRange, waypoints);
   const isUntimed = yield* isRouteSpreadEvenly(content);
   return isUntimed
     ? { ...section, content: yield* regenerateRouteTimes(content, section.content) }

@@ -1,6 +1,8 @@
+import { mergeSorted } from '@/utils/mergeSorted';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
-import { isPoolLength } from '../model/laps';
+import { compareRanges } from '@/utils/timeRanges';
+import { hasMarkedLaps, isPoolLength, listMissingAnnotations } from '../model/laps';
 import type { SampledMetricKind } from '../model/metric';
 import { SAMPLED_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -25,7 +27,7 @@ export function* mergeParts(
   const kinds = SAMPLED_METRIC_KINDS.filter(
     (kind) => parts.includes(kind) && hasMetric(source, kind),
   );
-  const areLapsTaken = parts.includes('laps') && source.laps.length > 0;
+  const areLapsTaken = parts.includes('laps') && hasMarkedLaps(source);
   // Pool lengths that stay divide the distance, so they take only its total.
   const areLengthsKept = !areLapsTaken && target.laps.some(isPoolLength);
   const recordedKinds = kinds.filter(
@@ -49,12 +51,13 @@ export function* mergeParts(
   }
   if (parts.includes('route') && source.route.length > 0) merged.route = source.route;
   if (areLapsTaken) {
-    merged.laps = source.laps;
+    const annotations = listMissingAnnotations(source.laps, scaled.laps);
+    merged.laps = yield* mergeSorted(source.laps, annotations, compareRanges);
     merged.poolLengthM = source.poolLengthM ?? target.poolLengthM;
   }
 
   const isGiven = (part: DependentPart): boolean =>
-    part === 'laps' ? merged.laps === source.laps : recordedKinds.includes(part);
+    part === 'laps' ? areLapsTaken : recordedKinds.includes(part);
   return yield* updateDependents(scaled, merged, {
     distanceRanges: recordedKinds.includes('distance') ? [target] : undefined,
     isCadenceReplaced: recordedKinds.includes('cadence') && !kinds.includes('steps'),

@@ -7,8 +7,12 @@ import type { PassthroughFields } from './passthrough';
  * - `length` is one length of a pool. The time between two lengths is rest.
  * - `segment` is any other stretch that a device marked. Segments can overlap.
  * - `marker` is an instant.
+ * - `autoPause` is a stop that the device detected. Only `pauses` say whether its time counts.
  */
-export const LAP_KINDS = ['lap', 'rest', 'length', 'segment', 'marker'] as const;
+export const LAP_KINDS = ['lap', 'rest', 'length', 'segment', 'marker', 'autoPause'] as const;
+
+/** The kinds that do not divide a workout. */
+const ANNOTATION_KINDS: readonly LapKind[] = ['segment', 'marker', 'autoPause'];
 
 export const SWIM_STROKES = [
   'freestyle',
@@ -49,6 +53,24 @@ export function isLapOrRest({ kind }: WorkoutLap): boolean {
 
 export function isPoolLength({ kind }: WorkoutLap): boolean {
   return kind === 'length';
+}
+
+export function isAutoPause({ kind }: WorkoutLap): boolean {
+  return kind === 'autoPause';
+}
+
+/** False for a workout that has only auto-pauses, which the athlete does not see as laps. */
+export function hasMarkedLaps({ laps }: { laps: readonly WorkoutLap[] }): boolean {
+  return !laps.every(isAutoPause);
+}
+
+/** Returns the segments, the markers and the auto-pauses of `otherLaps`, each if `laps` has none. */
+export function listMissingAnnotations(
+  laps: readonly WorkoutLap[],
+  otherLaps: readonly WorkoutLap[],
+): WorkoutLap[] {
+  const kinds = ANNOTATION_KINDS.filter((kind) => !laps.some((lap) => lap.kind === kind));
+  return otherLaps.filter(({ kind }) => kinds.includes(kind));
 }
 
 /** No store has a field for a rest. A lap of 0 m is one, but only beside laps with a distance. */

@@ -56,7 +56,9 @@ function addOutdoorWorkout(
       buildEvent('segment', 300, 600),
       buildEvent('marker', 700),
       buildEvent('pause', 1200),
+      buildEvent('motionPaused', 1200),
       buildEvent('resume', 1800),
+      buildEvent('motionResumed', 1800),
     ],
   });
   const startsSec = Array.from({ length: 40 }, (_, index) => index * 60 + (index < 20 ? 0 : 600));

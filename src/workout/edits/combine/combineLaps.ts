@@ -7,6 +7,7 @@ import {
   isLapOrRest,
   isPoolLength,
   LAP_TOTALS,
+  listMissingAnnotations,
   type WorkoutLap,
 } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
@@ -41,14 +42,6 @@ export function listAddedLaps(
     .map(createLap);
 }
 
-/** Returns the segments and the markers of `fallback`, each if `source` has none. */
-function listAddedAnnotations({ source, fallback }: OrderedPair): WorkoutLap[] {
-  const kinds = ['segment', 'marker'].filter(
-    (kind) => !source.laps.some((lap) => lap.kind === kind),
-  );
-  return fallback.laps.filter(({ kind }) => kinds.includes(kind));
-}
-
 /** Laps are measured by what else divides the total, and serve as evidence only without that. */
 function* createLapCurve(content: WorkoutContent, kind: TotalMetricKind): Task<TotalCurve> {
   const curve = yield* createTotalCurve({ ...content, laps: [] }, kind);
@@ -80,6 +73,9 @@ export function* combineLaps(
   combined: WorkoutContent,
 ): Task<readonly WorkoutLap[]> {
   const laps = yield* remeasureLaps(pair.source, combined);
-  const addedLaps = [...listAddedLaps(pair, combined), ...listAddedAnnotations(pair)];
+  const addedLaps = [
+    ...listAddedLaps(pair, combined),
+    ...listMissingAnnotations(laps, pair.fallback.laps),
+  ];
   return yield* mergeSorted(laps, addedLaps.sort(compareRanges), compareRanges);
 }
