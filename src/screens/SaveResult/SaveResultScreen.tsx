@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import React, { useEffect } from 'react';
+import React, { useDeferredValue, useEffect } from 'react';
 import Screen from '@/components/common/Screen';
 import { useSaveJob } from '@/context/SaveJobContext';
 import { useServices } from '@/context/ServicesContext';
@@ -23,10 +23,12 @@ const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) =
     () => navigation.addListener('beforeRemove', () => runner.dismissJob()),
     [navigation, runner],
   );
-  useJobCompletion(activeJob);
+  // Each step renders in slices of its own, apart from the job's work and the history's update.
+  const shownJob = useDeferredValue(activeJob, null);
+  useJobCompletion(shownJob);
 
-  if (!activeJob) return <Screen />;
-  const { request, job } = activeJob;
+  if (!shownJob) return <Screen />;
+  const { request, job } = shownJob;
   const handleRetry = (): void => void runner.retryJob();
   return (
     <Screen>
