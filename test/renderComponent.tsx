@@ -2,10 +2,13 @@ import { render } from '@testing-library/react-native';
 import React from 'react';
 import UiProviders from '@/components/UiProviders';
 import { ThemeProvider } from '@/context/ThemeContext';
+import { ToastProvider } from '@/context/ToastContext';
 
 const Providers: React.FC<React.PropsWithChildren> = ({ children }) => (
   <ThemeProvider>
-    <UiProviders>{children}</UiProviders>
+    <UiProviders>
+      <ToastProvider>{children}</ToastProvider>
+    </UiProviders>
   </ThemeProvider>
 );
 

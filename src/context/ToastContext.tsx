@@ -1,4 +1,4 @@
-import React, { createContext, useCallback, useState } from 'react';
+import React, { createContext, useDeferredValue, useState } from 'react';
 import Toast, { type ToastAction } from '@/components/common/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -10,23 +10,31 @@ interface ShownToast {
   action?: ToastAction;
 }
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface ToastControls {
+  showToast: ShowToast;
+  hideToast: () => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
 
 export const ToastProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const [toast, setToast] = useState<ShownToast | null>(null);
-  const showToast = useCallback<ShowToast>(
-    (message, action) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
-    [],
-  );
+  const [latestToast, setToast] = useState<ShownToast | null>(null);
+  // A toast often comes with a change of screen, which renders first.
+  const toast = useDeferredValue(latestToast);
+  const [controls] = useState<ToastControls>({
+    showToast: (message, action) =>
+      setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
+    hideToast: () => setToast(null),
+  });
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <Toast
           key={toast.id}
           message={toast.message}
           action={toast.action}
-          onDismiss={() => setToast(null)}
+          onDismiss={controls.hideToast}
         />
       )}
     </ToastContext>
@@ -34,5 +42,9 @@ export const ToastProvider: React.FC<React.PropsWithChildren> = ({ children }) =
 };
 
 export function useShowToast(): ShowToast {
-  return useRequiredContext(ToastContext, 'ToastProvider');
+  return useRequiredContext(ToastContext, 'ToastProvider').showToast;
+}
+
+export function useHideToast(): () => void {
+  return useRequiredContext(ToastContext, 'ToastProvider').hideToast;
 }

@@ -1,13 +1,19 @@
 import { renderComponent } from '@test/renderComponent';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Text } from 'react-native';
+import { useShowToast } from '@/context/ToastContext';
 import Dialog from './Dialog';
 import Screen from './Screen';
+
+function PageText() {
+  const showToast = useShowToast();
+  return <Text onPress={() => showToast('Workout saved')}>Page</Text>;
+}
 
 function buildScreen(isDialogOpen: boolean) {
   return (
     <Screen>
-      <Text>Page</Text>
+      <PageText />
       {isDialogOpen && <Dialog title="Delete this run?" onDismiss={jest.fn()} />}
     </Screen>
   );
@@ -34,6 +40,16 @@ describe('Dialog', () => {
 
     renderComponent(buildScreen(true));
 
-    expect(dismissKeyboard).toHaveBeenCalled();
+        expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('hides a toast, which would cover its buttons', () => {
+    renderComponent(buildScreen(false));
+    fireEvent.press(screen.getByText('Page'));
+    expect(screen.getByText('Workout saved')).toBeOnTheScreen();
+
+    screen.rerender(buildScreen(true));
+
+    expect(screen.queryByText('Workout saved')).toBeNull();
   });
 });

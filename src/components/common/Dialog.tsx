@@ -1,7 +1,8 @@
-import React from 'react';
+import React, { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER_RADII, SPACE_SCALE } from '@/constants/theme';
+import { useHideToast } from '@/context/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
 import Button, { type ButtonVariant } from './Button';
@@ -41,6 +42,9 @@ const Dialog: React.FC<DialogProps> = ({
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(title);
+  const hideToast = useHideToast();
+  // A toast is drawn above every screen, and would cover the buttons.
+  useEffect(hideToast, [hideToast]);
   // In points, because on iOS Paper nests two views, and a percentage would refer to the outer one.
   const sizeStyle = {
     width: Math.min(width - 2 * WINDOW_MARGIN, MAX_WIDTH),
