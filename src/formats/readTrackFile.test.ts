@@ -63,6 +63,7 @@ describe('rejections', () => {
     ['an image', 'unknownFormat', new Uint8Array([0x89, 0x50, 0x4e, 0x47, 0x3c, 0, 0xff, 0x3e])],
     ['a CSV file', 'unknownFormat', 'lat,lon\n47,8\n'],
     ['an HTML page', 'unknownFormat', '<!DOCTYPE html><html><meta charset=utf-8><p>Log in</html>'],
+    ['an HTML page with a script', 'unknownFormat', '<html><script>a<b</script></html>'],
     ['a KML file', 'unknownFormat', '<?xml version="1.0"?><kml><Document/></kml>'],
     ['a file that ends inside a tag', 'truncated', GPX.slice(0, GPX.lastIndexOf('lon='))],
     ['a file that ends after a point', 'truncated', GPX.slice(0, GPX.indexOf('</trkseg>'))],
@@ -74,6 +75,14 @@ describe('rejections', () => {
       'malformed',
       GPX.replace(/<\/ele>(?![^]*<ele>)/, '</elev>'),
     ],
+    ['an end tag before the root', 'malformed', '</trk><gpx></gpx>'],
+    ['an attribute in an end tag', 'malformed', GPX.replace('</ele>', '</ele a="1">')],
+    [
+      'a damaged CDATA start',
+      'malformed',
+      GPX.replace('<trk>', '<trk><name><![CDATA:Run]]></name>'),
+    ],
+    ['an unclosed quote', 'malformed', GPX.replace('lon="8"', 'lon="8')],
     ['an unquoted attribute', 'malformed', GPX.replace('lon="8"', 'lon=8')],
     ['two documents in one file', 'trailingText', GPX + GPX],
     ['words after the root', 'trailingText', `${GPX}Sent from my phone`],
@@ -144,6 +153,7 @@ describe('the recoverable tracks of a damaged file', () => {
 
   it.each([
     ['a second document', GPX + GPX],
+    ['a lost end tag of a point', GPX.replace('</trkpt>', '')],
     ['a missing end', GPX.slice(0, GPX.indexOf('</trkseg>'))],
     [
       'zero bytes in place of its end',

@@ -17,7 +17,8 @@ import {
 import { accumulateStepDistances } from './accumulateStepDistances';
 import { createGpxTrack, groupGpxTracks, type GpxTrack } from './groupGpxTracks';
 
-const POINT_NAME_PATTERN = /\/(trkpt|rtept)\//;
+/** The innermost point of a path, and what follows it. Points nest after a lost end tag. */
+const POINT_PATH_PATTERN = /^.*\/(trkpt|rtept)\/(.*)/;
 
 /** Extensions match at any depth in the point. */
 const findPointField = createRuleFinder<PointField>([
@@ -100,7 +101,7 @@ export class GpxReader implements XmlHandler {
   ]);
 
   findListener(path: string): XmlListener | undefined {
-    const [, pointName, childPath] = path.split(POINT_NAME_PATTERN);
+    const [, pointName, childPath] = POINT_PATH_PATTERN.exec(path) ?? [];
     const field = childPath && findPointField(`/point/${childPath}`);
     if (!field) return this.findRule(path);
     const { points } = pointName === 'trkpt' ? this.recorded : this.planned;

@@ -1,69 +1,60 @@
+import { TrackFileError } from '../trackFileError';
 import { POINT_TAG_PATTERN } from './fragments';
-import { assertWellFormed, parseFragment } from './parseFragment';
-import { createShapePattern, numberValues, simplifyShape, splitFragment } from './shapes';
-import type { XmlHandler, XmlListener } from './xmlRules';
+import { createShapePattern, splitFragment } from './shapes';
+import { DOCUMENT, TagParser, type ListenerCall, type OpenElement } from './TagParser';
+import type { XmlHandler } from './xmlRules';
 
-/** Bounds the memory for a file whose shapes do not repeat. */
-const MAX_CACHED_SHAPE_COUNT = 256;
-/** Bounds the patterns that are tried at each point. */
+/** A shape gets its pattern at this use, since compiling it costs about as much as these uses. */
+const PATTERN_USE_COUNT = 4;
+/** Counting starts again after this many shapes, so that only a frequent one gets a pattern. */
+const MAX_COUNTED_SHAPE_COUNT = 8;
+/** Bounds the patterns tried at each point. Counting has started again before one is dropped. */
 const MAX_REPEATED_SHAPE_COUNT = 12;
-/** A shape gets its pattern at its second use, and one that has lost it after this many more. */
-const PATTERN_RETRY_INTERVAL = 100;
 
 interface ParsedShape {
-  /** A start tag has no `valueIndex`. */
-  calls: { listener: XmlListener; valueIndex: number | null }[];
-  openTagsBefore: string;
-  openTagsAfter: string;
-  /** By `readFragment`. */
-  useCount: number;
+  shape: string;
+  calls: ListenerCall[];
+  elementBefore: OpenElement;
+  elementAfter: OpenElement;
 }
 
 /**
- * Reads consecutive fragments of one document. The points of a device have only a few shapes, so
- * fast-xml-parser parses and validates each shape once, and the result serves all of its points.
+ * Reads consecutive fragments of one document, tag by tag. The points of a device have only a few
+ * shapes, so a shape that repeats becomes a pattern, which reads a whole point in one match.
  */
 export class FragmentReader {
-  private handler: XmlHandler | null = null;
-  private readonly listenersByPath = new Map<string, XmlListener | undefined>();
-  private readonly parsedShapes = new Map<string, ParsedShape>();
+  private readonly tagParser: TagParser;
+  private readonly useCountsByShape = new Map<string, number>();
   private readonly repeatedShapes: { pattern: RegExp; parsed: ParsedShape }[] = [];
-  private openTags = '';
+  private element = DOCUMENT;
 
-  constructor(private readonly createHandler: (rootName: string) => XmlHandler) {}
+  constructor(createHandler: (rootName: string) => XmlHandler) {
+    this.tagParser = new TagParser(createHandler);
+  }
 
   isBeforeRoot(): boolean {
-    return this.handler === null;
+    return !this.tagParser.hasRoot();
   }
 
   isAfterRoot(): boolean {
-    return this.handler !== null && this.openTags === '';
+    return this.tagParser.hasRoot() && this.element === DOCUMENT;
   }
 
   readFragment(fragment: string): void {
-    const { shape, values } = splitFragment(fragment);
-    const parsed = this.cacheShape(shape, () => {
-      const simpleShape = simplifyShape(shape);
-      return this.cacheShape(simpleShape, () => this.parseShape(simpleShape));
-    });
-    parsed.useCount += 1;
-    if (parsed.useCount % PATTERN_RETRY_INTERVAL === 2) {
-      this.repeatedShapes.push({ pattern: createShapePattern(shape), parsed });
-      if (this.repeatedShapes.length > MAX_REPEATED_SHAPE_COUNT) this.repeatedShapes.shift();
-    }
+    const { parsed, values } = this.parseFragment(fragment);
+    this.countUse(parsed);
     this.applyShape(parsed, values);
   }
 
   /** Reads the last fragment of a document that was cut short, unless it ends inside a point. */
   readCutFragment(fragment: string): void {
-    const { shape, values } = splitFragment(fragment);
-    const parsed = this.parseShape(simplifyShape(shape));
-    if (!POINT_TAG_PATTERN.test(parsed.openTagsAfter)) this.applyShape(parsed, values);
+    const { parsed, values } = this.parseFragment(fragment);
+    if (!POINT_TAG_PATTERN.test(parsed.elementAfter.openTags)) this.applyShape(parsed, values);
   }
 
   /**
-   * Reads the fragments from `startOffset` on for as long as their shapes have repeated before, and
-   * returns the offset after them. One match takes a fifth of the time of `splitFragment`.
+   * Reads the fragments from `startOffset` on for as long as their shapes have a pattern, and
+   * returns the offset after them.
    */
   readRepeatedShapes(text: string, startOffset: number): number {
     let offset = startOffset;
@@ -71,7 +62,7 @@ export class FragmentReader {
     while (index < this.repeatedShapes.length) {
       const { pattern, parsed } = this.repeatedShapes[index];
       pattern.lastIndex = offset;
-      const match = parsed.openTagsBefore === this.openTags && pattern.exec(text);
+      const match = parsed.elementBefore.openTags === this.element.openTags && pattern.exec(text);
       if (match) {
         this.applyShape(parsed, match);
         offset = pattern.lastIndex;
@@ -81,42 +72,49 @@ export class FragmentReader {
     return offset;
   }
 
-  private cacheShape(shape: string, parse: () => ParsedShape): ParsedShape {
-    const key = `${this.openTags} ${shape}`;
-    const cached = this.parsedShapes.get(key);
-    if (cached) return cached;
-    const parsed = parse();
-    if (this.parsedShapes.size >= MAX_CACHED_SHAPE_COUNT) this.parsedShapes.clear();
-    this.parsedShapes.set(key, parsed);
-    return parsed;
+  private parseFragment(fragment: string): { parsed: ParsedShape; values: string[] } {
+    const { tokens, values, isDamaged } = splitFragment(fragment);
+    const calls: ListenerCall[] = [];
+    let shape = '';
+    let { element } = this;
+    for (const { tag, attributeIndex, text, textIndex } of tokens) {
+      const parsedTag = this.tagParser.parseTag(element, tag);
+      for (const { listener, valueIndex } of parsedTag.calls) {
+        calls.push({
+          listener,
+          valueIndex: valueIndex === null ? null : attributeIndex + valueIndex,
+        });
+      }
+      element = parsedTag.elementAfter;
+      const listener = element.textListener;
+      if (listener && textIndex !== null) calls.push({ listener, valueIndex: textIndex });
+      shape += parsedTag.shape + text;
+    }
+    // After the tags, so that an HTML page with a script is rejected for its root.
+    if (isDamaged) throw new TrackFileError('malformed');
+    return {
+      parsed: { shape: shape.trimEnd(), calls, elementBefore: this.element, elementAfter: element },
+      values,
+    };
   }
 
-  private applyShape({ calls, openTagsAfter }: ParsedShape, values: readonly string[]): void {
+  private countUse(parsed: ParsedShape): void {
+    const { useCountsByShape, repeatedShapes } = this;
+    const key = `${parsed.elementBefore.openTags} ${parsed.shape}`;
+    const useCount = (useCountsByShape.get(key) ?? 0) + 1;
+    useCountsByShape.set(key, useCount);
+    if (useCountsByShape.size > MAX_COUNTED_SHAPE_COUNT) useCountsByShape.clear();
+    if (useCount !== PATTERN_USE_COUNT) return;
+    repeatedShapes.push({ pattern: createShapePattern(parsed.shape), parsed });
+    if (repeatedShapes.length > MAX_REPEATED_SHAPE_COUNT) repeatedShapes.shift();
+  }
+
+  private applyShape({ calls, elementAfter }: ParsedShape, values: readonly string[]): void {
     for (let index = 0; index < calls.length; index += 1) {
       const { listener, valueIndex } = calls[index];
       const text = valueIndex === null ? '' : values[valueIndex].trim();
       if (valueIndex === null || text !== '') listener(text);
     }
-    this.openTags = openTagsAfter;
-  }
-
-  private parseShape(shape: string): ParsedShape {
-    const xml = numberValues(shape);
-    const { events, openTags } = parseFragment(this.openTags, xml);
-    // Before validation, so that an HTML page is rejected for its root and not as damaged XML.
-    const calls = events.flatMap(({ path, text }) => {
-      const listener = this.findListener(path);
-      return listener ? [{ listener, valueIndex: text === '' ? null : Number(text) }] : [];
-    });
-    assertWellFormed(this.openTags + xml, openTags);
-    return { calls, openTagsBefore: this.openTags, openTagsAfter: openTags, useCount: 0 };
-  }
-
-  private findListener(path: string): XmlListener | undefined {
-    this.handler ??= this.createHandler(path.split('/')[1]);
-    if (!this.listenersByPath.has(path)) {
-      this.listenersByPath.set(path, this.handler.findListener(path));
-    }
-    return this.listenersByPath.get(path);
+    this.element = elementAfter;
   }
 }

@@ -57,7 +57,7 @@ function isStreamAccepted(text: string): boolean {
   }
 }
 
-/** Few enough that shapes repeat. Each "$" stands for a value. */
+/** Each "$" stands for a value. */
 const POINT_TEMPLATES = [
   '<trkpt lat="$" lon=\'$\'/>',
   '<trkpt lat="$"><ele>$</ele></trkpt>\n',
@@ -74,10 +74,13 @@ const POINT_TEMPLATES = [
 const value = fc
   .array(fc.constantFrom(...'07.-:aé山>=/$\\', 'a b', '&amp;', '&lt;', '&#233;'), { maxLength: 5 })
   .map((parts) => parts.join(''));
-const point = fc
-  .tuple(fc.constantFrom(...POINT_TEMPLATES), value, value)
-  .map(([template, ...values]) => template.replace(/\$/g, () => values.pop() ?? '1'));
-const body = fc.array(point, { maxLength: 60, size: 'max' }).map((points) => points.join(''));
+/** Each document uses few templates, so that shapes repeat often enough to get a pattern. */
+const body = fc.subarray(POINT_TEMPLATES, { minLength: 1, maxLength: 5 }).chain((templates) => {
+  const point = fc
+    .tuple(fc.constantFrom(...templates), value, value)
+    .map(([template, ...values]) => template.replace(/\$/g, () => values.pop() ?? '1'));
+  return fc.array(point, { maxLength: 60, size: 'max' }).map((points) => points.join(''));
+});
 
 describe('XmlStream beside fast-xml-parser on the whole document', () => {
   it('gives the same start tags, attributes and text, wherever the input is cut', () => {
@@ -93,7 +96,7 @@ describe('XmlStream beside fast-xml-parser on the whole document', () => {
   });
 
   it('rejects each damaged document that the validator rejects', () => {
-    const points = '<trkpt lat="47" lon="8"><ele>400</ele><name>a b</name></trkpt>\n'.repeat(6);
+    const points = '<trkpt lat="47" lon="8"><ele>400</ele><name>a b</name></trkpt>\n'.repeat(8);
     const insertion = fc.constantFrom('', ...'<>"\'&/= x');
 
     fc.assert(

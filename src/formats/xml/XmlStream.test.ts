@@ -2,6 +2,7 @@ import { buildFilePoints, buildGpx, buildTcx, importTrack } from '@test/builders
 
 const POINTS = buildFilePoints(120, (index) => ({ altM: 400 + index, heartRate: 90 + index }));
 const DECLARATIONS = Array.from({ length: 5000 }, (_, index) => ` xmlns:p${index}="tpx"`).join('');
+const DISTINCT_ELEMENTS = Array.from({ length: 1100 }, (_, index) => `<a${index}/>`).join('');
 const POINT_ELEMENTS = '<trkpt lat="1" lon="1"/><Trackpoint/>';
 
 function insertBeforePoints(text: string, insertion: string): string {
@@ -40,6 +41,9 @@ describe.each([
     ['a long attribute', insertBeforePoints(text, `<link href="${'Ab0='.repeat(20_000)}"/>`)],
     ['thousands of prefix declarations', text.replace(' xmlns=', `${DECLARATIONS} xmlns=`)],
     ['an element named like a root', insertBeforePoints(text, '<src><gpx></gpx>text</src>')],
+    ['angle brackets in an attribute', insertBeforePoints(text, '<link href="a>b<c"/>')],
+    ['an element named like a method', insertBeforePoints(text, '<valueOf>1</valueOf>')],
+    ['more distinct tags than are cached', insertBeforePoints(text, DISTINCT_ELEMENTS)],
     ['many unknown elements', insertBeforePoints(text, `<a>${'<b><c>1</c></b>'.repeat(3000)}</a>`)],
   ])('gives the same track with %s', async (_change, changedText) => {
     expect(await importTrack(changedText)).toEqual(await importTrack(text));

@@ -1,64 +1,81 @@
-/** A prefix declaration, a quoted value, or a text node that is not blank with the ">" before it. */
-const VALUE_PATTERN = /( xmlns:[\w.-]+="[^"]*"|"[^"]*"|'[^']*'|>\s*[^\s<][^<]*)/;
-/** FitoTrack declares new prefixes in each point, which differ only in their number. */
-const PREFIX_NUMBER_PATTERN = /(<\/?[a-z]+)\d+:/g;
+// A shape is markup with a placeholder for each value: `<wpt lat=""><ele>&</ele></wpt>`.
 
-interface ValueKind {
-  /** What stands for the value in a shape. */
-  placeholder: string;
-  /** What fast-xml-parser gets in place of the value. */
-  formatIndex: (index: number) => string;
-  patternSource: string;
-}
-
-/** By the first character of a match of `VALUE_PATTERN`. */
-const VALUE_KINDS: Record<string, ValueKind> = {
-  ' ': {
-    placeholder: ' xmlns:x=""',
-    formatIndex: () => '',
-    patternSource: ' xmlns:[\\w.-]+="([^"<]*)"',
-  },
-  '"': { placeholder: '""', formatIndex: (index) => `"${index}"`, patternSource: '"([^"<]*)"' },
-  "'": { placeholder: "''", formatIndex: (index) => `'${index}'`, patternSource: "'([^'<]*)'" },
-  // Text with a bare ampersand does not match the pattern, so that `XmlStream` finds it.
-  '>': {
-    placeholder: '>&',
-    formatIndex: (index) => `>${index}`,
-    patternSource: '>([^<&]*(?:&#?\\w+;[^<&]*)*)',
-  },
+const TEXT_PLACEHOLDER = '&';
+const DECLARATION_PLACEHOLDER = ' xmlns:x=""';
+/** What a pattern has for each placeholder. A prefix declaration is not a value. */
+const PLACEHOLDER_SOURCES: Record<string, string> = {
+  [DECLARATION_PLACEHOLDER]: ' xmlns:[\\w.-]+="[^"<]*"',
+  '""': '"([^"<]*)"',
+  "''": "'([^'<]*)'",
+  // Text with a bare ampersand does not match, so that `XmlStream` finds it.
+  [`>${TEXT_PLACEHOLDER}`]: '>([^<&]*(?:&#?\\w+;[^<&]*)*)',
 };
-const PLACEHOLDER_PATTERN = / xmlns:x=""|""|''|>&/g;
+const PLACEHOLDER_PATTERN = new RegExp(Object.keys(PLACEHOLDER_SOURCES).join('|'), 'g');
+
+/** Captures a tag, which ends at the first ">" outside quotes, and the text up to the next one. */
+const TOKEN_PATTERN = /(<[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*>)([^<]*)/y;
+/** A prefix declaration, or a quoted value. */
+const ATTRIBUTE_VALUE_PATTERN = / xmlns:[\w.-]+="[^"]*"|"[^"]*"|'[^']*'/g;
+/** FitoTrack declares new prefixes in each point, which differ only in their number. */
+const PREFIX_PATTERN = /(<\/?[a-z]+)\d*:/g;
+
+export interface ShapeToken {
+  tag: string;
+  /** Where `values` has the tag's first attribute. */
+  attributeIndex: number;
+  /** What follows the tag: `TEXT_PLACEHOLDER`, or any white space. */
+  text: string;
+  /** Where `values` has that text, unless it is blank. */
+  textIndex: number | null;
+}
 
 interface SplitFragment {
-  /** The markup, with a placeholder for each value: `<wpt lat=""><ele>&</ele></wpt>`. */
-  shape: string;
+  tokens: ShapeToken[];
   /** In document order, from index 1, as in the match of a pattern. */
   values: string[];
+  /** True if `tokens` stops early, at a "<" that starts no complete tag. */
+  isDamaged: boolean;
 }
 
+/** Separates the shape of `fragment`, which starts with a tag, from its values. */
 export function splitFragment(fragment: string): SplitFragment {
-  const parts = fragment.trimEnd().split(VALUE_PATTERN);
+  const tokens: ShapeToken[] = [];
   const values = [''];
-  for (let index = 1; index < parts.length; index += 2) {
-    const delimiter = parts[index][0];
-    values.push(delimiter === '>' ? parts[index].slice(1) : parts[index].slice(1, -1));
-    parts[index] = VALUE_KINDS[delimiter].placeholder;
+  const takeValue = (quoted: string): string => {
+    if (quoted[0] === ' ') return DECLARATION_PLACEHOLDER;
+    values.push(quoted.slice(1, -1));
+    return quoted[0] + quoted[0];
+  };
+  TOKEN_PATTERN.lastIndex = 0;
+  while (TOKEN_PATTERN.lastIndex < fragment.length) {
+    const match = TOKEN_PATTERN.exec(fragment);
+    if (!match) return { tokens, values, isDamaged: true };
+    const [, fullTag, text] = match;
+    const attributeIndex = values.length;
+    const tag = fullTag.includes('=')
+      ? fullTag.replace(ATTRIBUTE_VALUE_PATTERN, takeValue)
+      : fullTag;
+    if (text.trim() === '') {
+      tokens.push({ tag, attributeIndex, text, textIndex: null });
+    } else {
+      tokens.push({ tag, attributeIndex, text: TEXT_PLACEHOLDER, textIndex: values.length });
+      values.push(text);
+    }
   }
-  return { shape: parts.join(''), values };
+  return { tokens, values, isDamaged: false };
 }
 
-/** Removes what does not change the meaning of `shape`: indentation, and the numbers of prefixes. */
-export function simplifyShape(shape: string): string {
-  const tags = shape.replace(PREFIX_NUMBER_PATTERN, '$1:').split('<');
-  return tags.map((tag) => tag.trimEnd()).join('<');
+export function removePrefixNumber(tagShape: string): string {
+  return tagShape.includes(':') ? tagShape.replace(PREFIX_PATTERN, '$1:') : tagShape;
 }
 
-/** Returns `shape` as XML in which each value is its own index. */
-export function numberValues(shape: string): string {
-  let index = 0;
-  return shape.replace(PLACEHOLDER_PATTERN, (placeholder) => {
+/** Returns `tagShape` as XML without prefix declarations, in which each value is its own index. */
+export function numberValues(tagShape: string): string {
+  let index = -1;
+  return tagShape.replace(PLACEHOLDER_PATTERN, (placeholder) => {
+    if (placeholder === DECLARATION_PLACEHOLDER) return '';
     index += 1;
-    return VALUE_KINDS[placeholder[0]].formatIndex(index);
+    return `"${index}"`;
   });
 }
 
@@ -66,7 +83,7 @@ export function numberValues(shape: string): string {
 export function createShapePattern(shape: string): RegExp {
   const source = shape
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/(<\/?[a-z]+)\d*:/g, '$1\\d*:')
-    .replace(PLACEHOLDER_PATTERN, (placeholder) => VALUE_KINDS[placeholder[0]].patternSource);
+    .replace(PREFIX_PATTERN, '$1\\d*:')
+    .replace(PLACEHOLDER_PATTERN, (placeholder) => PLACEHOLDER_SOURCES[placeholder]);
   return new RegExp(`${source}\\s*(?=<)`, 'y');
 }

@@ -3,8 +3,8 @@ export type XmlListener = (text: string) => void;
 
 export interface XmlHandler {
   /**
-   * Called once for each distinct path of lower-case local names: "/gpx/wpt/#start" for a start
-   * tag, "/gpx/wpt/@lat" for an attribute, and "/gpx/wpt/ele" for text.
+   * `path` has lower-case local names: "/gpx/wpt/#start" for a start tag, "/gpx/wpt/@lat" for an
+   * attribute, and "/gpx/wpt/ele" for text. The result is cached, so it must depend on `path` only.
    */
   findListener(path: string): XmlListener | undefined;
 }
