@@ -56,6 +56,33 @@ describe('readTrackFile', () => {
   });
 });
 
+describe('the checksum of a gzip', () => {
+  const MEMBERS = [GPX.slice(0, 30_000), GPX.slice(30_000)].map((text) =>
+    gzipSync(text, { level: 0 }),
+  );
+
+  it('is read for each member', async () => {
+    expect(await importTracks(Buffer.concat(MEMBERS))).toEqual(await importTracks(GPX));
+  });
+
+  it('may be followed by a line break', async () => {
+    expect(await importTracks(Buffer.concat([gzipSync(GPX), Buffer.from('\r\n')]))).toHaveLength(1);
+  });
+
+  it.each([
+    ['first', 0],
+    ['last', MEMBERS[0].length],
+  ])('rejects a changed digit in the %s member, and offers recovery', async (_member, offset) => {
+    const bytes = Buffer.concat(MEMBERS);
+    bytes.write('>190<', bytes.indexOf('>140<', offset));
+
+    expect(await importRejection(bytes)).toMatchObject({
+      reason: 'checksum',
+      recoverableTracks: [{ route: { length: 300 } }],
+    });
+  });
+});
+
 describe('rejections', () => {
   it.each([
     ['an empty file', 'empty', ''],

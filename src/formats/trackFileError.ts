@@ -23,7 +23,13 @@ const COUNT_LIMITS = {
 export type CountLimit = keyof typeof COUNT_LIMITS;
 
 /** Faults that leave the points before them readable. */
-const DAMAGE_REASONS = ['truncated', 'malformed', 'bareAmpersand', 'trailingText'] as const;
+const DAMAGE_REASONS = [
+  'truncated',
+  'malformed',
+  'checksum',
+  'bareAmpersand',
+  'trailingText',
+] as const;
 
 export type TrackFileErrorReason =
   | SizeLimit

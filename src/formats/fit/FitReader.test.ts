@@ -1,7 +1,9 @@
+import { concatBytes } from '@/utils/fileChunks';
 import { buildFit, buildFitMessage, getFitTime } from '@test/builders/fitFiles';
 import {
   buildFilePoints,
   buildStretch,
+  importRejection,
   importTrack,
   listSampleValues,
 } from '@test/builders/trackFiles';
@@ -81,6 +83,33 @@ describe('FIT records', () => {
   });
 });
 
+describe('the checksum of a FIT file', () => {
+  const FILE = buildFit(buildFilePoints(2, () => ({ northM: undefined, heartRate: 151 })));
+  const CHANGED_FILE = FILE.map((byte, index) => (index === FILE.indexOf(151, 14) ? 215 : byte));
+
+  it('rejects a changed value, and offers the workout for recovery', async () => {
+    const { reason, recoverableTracks } = await importRejection(CHANGED_FILE);
+
+    expect(reason).toBe('checksum');
+    expect(listSampleValues(recoverableTracks[0], 'heartRate')).toEqual([215, 151]);
+  });
+
+  it.each([
+    ['first', [CHANGED_FILE, FILE]],
+    ['second', [FILE, CHANGED_FILE]],
+  ])('is verified for the %s of two chained files', async (_position, files) => {
+    expect((await importRejection(concatBytes(files))).reason).toBe('checksum');
+  });
+
+  it.each([
+    ['0', FILE.slice().fill(0, -2)],
+    ['missing', FILE.slice(0, -2)],
+    ['followed by padding', concatBytes([FILE, new Uint8Array(100)])],
+  ])('may be %s', async (_form, bytes) => {
+    expect(await importTrack(bytes)).toEqual(await importTrack(FILE));
+  });
+});
+
 describe('unfinished FIT files', () => {
   const DATA_SIZE_OFFSET = 4;
   /** The header, one definition, and 50 records of 13 bytes. */
@@ -92,9 +121,20 @@ describe('unfinished FIT files', () => {
     expect(track).toMatchObject({ isTruncated: true, route: { length: 50 } });
   });
 
-  it('gives the records before a damaged message', async () => {
+  it('offers the records before a damaged message for recovery', async () => {
     const bytes = buildFit(POINTS);
     bytes[OFFSET_AFTER_50_RECORDS] = 0x0f;
+
+    expect(await importRejection(bytes)).toMatchObject({
+      reason: 'malformed',
+      recoverableTracks: [{ isTruncated: true, route: { length: 50 } }],
+    });
+  });
+
+  it('gives the records of a file that was cut short after invalid bytes', async () => {
+    const bytes = buildFit(POINTS)
+      .slice(0, OFFSET_AFTER_50_RECORDS + 10)
+      .fill(0x0f, -10);
 
     expect(await importTrack(bytes)).toMatchObject({ isTruncated: true, route: { length: 50 } });
   });

@@ -1,4 +1,4 @@
-import { findNumberType, type FitField } from './fitFields';
+import { isFloatType, type FitField, type FitFields } from './fitFields';
 
 /** The header, a reserved byte, the byte order, the message number and the field count. */
 const FIXED_PART_SIZE = 6;
@@ -10,7 +10,7 @@ export interface FitDefinition {
   messageNumber: number;
   /** Without the message's header. */
   messageSize: number;
-  fields: FitField[];
+  fields: FitFields;
   developerFields: FitField[];
 }
 
@@ -21,28 +21,28 @@ export function measureDefinition(bytes: Uint8Array, offset: number): number {
   return hasDeveloperFields ? size + 1 + bytes[offset + size] * FIELD_DEFINITION_SIZE : size;
 }
 
-function isFloat({ baseType }: FitField): boolean {
-  return Number.isNaN(findNumberType(baseType)?.invalidValue);
-}
-
 /** `bytes` are one whole definition, from its header. */
 export function parseDefinition(bytes: Uint8Array): FitDefinition {
   const isLittleEndian = bytes[2] === 0;
   let messageSize = 0;
-  const parseFields = (startOffset: number, endOffset: number): FitField[] => {
-    const fields: FitField[] = [];
-    for (let offset = startOffset; offset < endOffset; offset += FIELD_DEFINITION_SIZE) {
-      const size = bytes[offset + 1];
-      const baseType = bytes[offset + 2];
-      fields.push({ number: bytes[offset], offset: messageSize, size, baseType, isLittleEndian });
-      messageSize += size;
-    }
-    return fields;
+  const parseField = (offset: number): FitField => {
+    const size = bytes[offset + 1];
+    const baseType = bytes[offset + 2];
+    messageSize += size;
+    return { number: bytes[offset], offset: messageSize - size, size, baseType, isLittleEndian };
   };
+
+  const fields = new Map<number, FitField>();
   const fieldsEndOffset = FIXED_PART_SIZE + bytes[FIXED_PART_SIZE - 1] * FIELD_DEFINITION_SIZE;
-  // No standard field that the app uses is a float, and one could make a time infinite.
-  const fields = parseFields(FIXED_PART_SIZE, fieldsEndOffset).filter((field) => !isFloat(field));
-  const developerFields = parseFields(fieldsEndOffset + 1, bytes.length);
+  for (let offset = FIXED_PART_SIZE; offset < fieldsEndOffset; offset += FIELD_DEFINITION_SIZE) {
+    const field = parseField(offset);
+    // No standard field that the app uses is a float, and one could make a time infinite.
+    if (!isFloatType(field.baseType)) fields.set(field.number, field);
+  }
+  const developerFields: FitField[] = [];
+  for (let offset = fieldsEndOffset + 1; offset < bytes.length; offset += FIELD_DEFINITION_SIZE) {
+    developerFields.push(parseField(offset));
+  }
   const messageNumber = isLittleEndian ? bytes[3] | (bytes[4] << 8) : (bytes[3] << 8) | bytes[4];
   return { messageNumber, messageSize, fields, developerFields };
 }

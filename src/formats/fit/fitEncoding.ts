@@ -1,6 +1,7 @@
 import { FitEncoder, type FitEncoderField } from 'fit-file-parser/encoder';
 import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
+import { updateCrc16 } from '../checksums';
 import { findNumberType } from './fitFields';
 import {
   CHECKSUM_SIZE,
@@ -13,10 +14,6 @@ import {
 
 const HEADER_SIZE = 14;
 const CHUNK_SIZE = 256 * 1024;
-
-const CHECKSUM_TABLE = Uint16Array.from({ length: 256 }, (_, byte) =>
-  FitEncoder.calculateCRC([byte]),
-);
 
 /** Returns no field for a value that is absent, or too large for the field's type. */
 function encodeField(
@@ -66,15 +63,6 @@ export function encodeDefinition(
   );
 }
 
-function updateChecksum(initialChecksum: number, bytes: Uint8Array): number {
-  const table = CHECKSUM_TABLE;
-  let checksum = initialChecksum;
-  for (let index = 0, { length } = bytes; index < length; index += 1) {
-    checksum = (checksum >> 8) ^ table[(checksum ^ bytes[index]) & 0xff];
-  }
-  return checksum;
-}
-
 /** Writes `dataParts` between a header and a checksum. `FitEncoder.close` would do it in one block. */
 export function* writeFitFile(
   dataParts: readonly Uint8Array[],
@@ -88,15 +76,15 @@ export function* writeFitFile(
   const headerChecksumOffset = HEADER_SIZE - CHECKSUM_SIZE;
   view.setUint16(
     headerChecksumOffset,
-    updateChecksum(0, file.subarray(0, headerChecksumOffset)),
+    updateCrc16(0, file.subarray(0, headerChecksumOffset)),
     true,
   );
 
-  let checksum = updateChecksum(0, file.subarray(0, HEADER_SIZE));
+  let checksum = updateCrc16(0, file.subarray(0, HEADER_SIZE));
   let offset = HEADER_SIZE;
   for (const part of dataParts) {
     file.set(part, offset);
-    checksum = updateChecksum(checksum, part);
+    checksum = updateCrc16(checksum, part);
     offset += part.length;
     yield;
   }

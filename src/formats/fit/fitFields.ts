@@ -3,8 +3,9 @@ import type { FitFieldSpec, FitMessageSpec, FitValues } from './fitProfile';
 
 /** The rest of a base type's byte is a flag, which some devices set wrongly. */
 const BASE_TYPE_MASK = 0x1f;
+const FLOAT32_NUMBER = FitBaseType.Float32 & BASE_TYPE_MASK;
+const FLOAT64_NUMBER = FitBaseType.Float64 & BASE_TYPE_MASK;
 const UINT12_RANGE = 0x1000;
-const INVALID_BYTE = 0xff;
 
 /** Where a definition puts one field in its messages. */
 export interface FitField {
@@ -17,56 +18,32 @@ export interface FitField {
   isLittleEndian: boolean;
 }
 
+/** The standard fields of a definition, by their numbers. */
+export type FitFields = ReadonlyMap<number, FitField>;
+
 /** Reads from the message whose first field is at `messageOffset`. */
-export type FieldReader<Value> = (view: DataView, messageOffset: number) => Value;
+export type FieldReader<Value> = (bytes: Uint8Array, messageOffset: number) => Value;
 
 interface NumberType {
   size: number;
-  /** What a device writes for a missing value. */
+  /** What a device writes for a missing value. For a signed type, its maximum. NaN for a float. */
   invalidValue: number;
-  readValue: (view: DataView, offset: number, isLittleEndian: boolean) => number;
 }
-
-function defineType(
-  size: number,
-  invalidValue: number,
-  readValue: NumberType['readValue'],
-): NumberType {
-  return { size, invalidValue, readValue };
-}
-
-const UINT8 = defineType(1, 0xff, (view, offset) => view.getUint8(offset));
-const UINT16 = defineType(2, 0xffff, (view, offset, isLittle) => view.getUint16(offset, isLittle));
-const UINT32 = defineType(4, 0xffffffff, (view, offset, isLittle) =>
-  view.getUint32(offset, isLittle),
-);
 
 const NUMBER_TYPE_ENTRIES: [FitBaseType, NumberType][] = [
-  [FitBaseType.Enum, UINT8],
-  [FitBaseType.Byte, UINT8],
-  [FitBaseType.Uint8, UINT8],
-  [FitBaseType.Uint16, UINT16],
-  [FitBaseType.Uint32, UINT32],
-  [FitBaseType.Uint8z, { ...UINT8, invalidValue: 0 }],
-  [FitBaseType.Uint16z, { ...UINT16, invalidValue: 0 }],
-  [FitBaseType.Uint32z, { ...UINT32, invalidValue: 0 }],
-  [FitBaseType.Sint8, defineType(1, 0x7f, (view, offset) => view.getInt8(offset))],
-  [
-    FitBaseType.Sint16,
-    defineType(2, 0x7fff, (view, offset, isLittle) => view.getInt16(offset, isLittle)),
-  ],
-  [
-    FitBaseType.Sint32,
-    defineType(4, 0x7fffffff, (view, offset, isLittle) => view.getInt32(offset, isLittle)),
-  ],
-  [
-    FitBaseType.Float32,
-    defineType(4, NaN, (view, offset, isLittle) => view.getFloat32(offset, isLittle)),
-  ],
-  [
-    FitBaseType.Float64,
-    defineType(8, NaN, (view, offset, isLittle) => view.getFloat64(offset, isLittle)),
-  ],
+  [FitBaseType.Enum, { size: 1, invalidValue: 0xff }],
+  [FitBaseType.Byte, { size: 1, invalidValue: 0xff }],
+  [FitBaseType.Uint8, { size: 1, invalidValue: 0xff }],
+  [FitBaseType.Uint16, { size: 2, invalidValue: 0xffff }],
+  [FitBaseType.Uint32, { size: 4, invalidValue: 0xffffffff }],
+  [FitBaseType.Uint8z, { size: 1, invalidValue: 0 }],
+  [FitBaseType.Uint16z, { size: 2, invalidValue: 0 }],
+  [FitBaseType.Uint32z, { size: 4, invalidValue: 0 }],
+  [FitBaseType.Sint8, { size: 1, invalidValue: 0x7f }],
+  [FitBaseType.Sint16, { size: 2, invalidValue: 0x7fff }],
+  [FitBaseType.Sint32, { size: 4, invalidValue: 0x7fffffff }],
+  [FitBaseType.Float32, { size: 4, invalidValue: NaN }],
+  [FitBaseType.Float64, { size: 8, invalidValue: NaN }],
 ];
 
 const NUMBER_TYPES = new Map(
@@ -77,93 +54,93 @@ export function findNumberType(baseType: number): NumberType | undefined {
   return NUMBER_TYPES.get(baseType & BASE_TYPE_MASK);
 }
 
-export function findField(fields: readonly FitField[], number: number): FitField | undefined {
-  return fields.find((field) => field.number === number);
+export function isFloatType(baseType: number): boolean {
+  const typeNumber = baseType & BASE_TYPE_MASK;
+  return typeNumber === FLOAT32_NUMBER || typeNumber === FLOAT64_NUMBER;
 }
 
-/** All that reading one number from a message needs. */
-export interface NumberField extends NumberType {
-  byteOffset: number;
-  isLittleEndian: boolean;
-  scale: number;
-  valueOffset: number;
-}
-
-/** Returns null for a field that is absent, is no number, or is too small for its type. */
-export function findNumberField(
-  fields: readonly FitField[],
-  { number, scale, offset: valueOffset }: Pick<FitFieldSpec, 'number' | 'scale' | 'offset'>,
-): NumberField | null {
-  const field = findField(fields, number);
+/**
+ * Returns a reader that gives NaN for a missing value. Returns null for a field that is absent, is no
+ * number, or is too small for its type.
+ */
+export function createNumberReader(
+  field: FitField | undefined,
+  { scale, offset: valueOffset }: Pick<FitFieldSpec, 'scale' | 'offset'>,
+): FieldReader<number> | null {
   const type = field && findNumberType(field.baseType);
   if (!type || field.size < type.size) return null;
-  const { size, invalidValue, readValue } = type;
-  const { offset: byteOffset, isLittleEndian } = field;
-  return { size, invalidValue, readValue, byteOffset, isLittleEndian, scale, valueOffset };
-}
-
-/** Returns NaN for a missing value. */
-export function readNumber(field: NumberField, view: DataView, messageOffset: number): number {
-  const value = field.readValue(view, messageOffset + field.byteOffset, field.isLittleEndian);
-  return value === field.invalidValue ? NaN : value / field.scale - field.valueOffset;
-}
-
-function createBytesReader({ offset, size }: FitField): FieldReader<Uint8Array> {
-  return (view, messageOffset) =>
-    new Uint8Array(view.buffer, view.byteOffset + messageOffset + offset, size);
-}
-
-function createFieldReader(field: FitField, spec: FitFieldSpec): FieldReader<unknown> {
-  if (spec.form === 'bytes') return createBytesReader(field);
-  if (spec.form === 'text') {
-    const readBytes = createBytesReader(field);
-    // Devices leave old bytes after the terminator.
-    return (view, offset) => new TextDecoder().decode(readBytes(view, offset)).split('\0')[0];
+  const { size, invalidValue } = type;
+  const { isLittleEndian } = field;
+  if (Number.isNaN(invalidValue)) {
+    return (bytes, messageOffset) => {
+      const view = new DataView(bytes.buffer, bytes.byteOffset + messageOffset + field.offset);
+      const value =
+        size === 4 ? view.getFloat32(0, isLittleEndian) : view.getFloat64(0, isLittleEndian);
+      return value / scale - valueOffset;
+    };
   }
-  const numberField = findNumberField([field], spec);
-  if (!numberField) return () => NaN;
-  if (spec.form === 'number') return (view, offset) => readNumber(numberField, view, offset);
-  return (view, offset) => {
-    const values: number[] = [];
-    for (
-      let itemOffset = 0;
-      itemOffset + numberField.size <= field.size;
-      itemOffset += numberField.size
-    ) {
-      values.push(readNumber(numberField, view, offset + itemOffset));
-    }
-    return values;
+
+  // On Hermes, indexing the bytes takes half the time of a call to a `DataView`.
+  const lowByteOffset = isLittleEndian ? field.offset : field.offset + size - 1;
+  const step = isLittleEndian ? 1 : -1;
+  const range = 0x100 ** size;
+  const maxValue = invalidValue || range;
+  return (bytes, messageOffset) => {
+    const offset = messageOffset + lowByteOffset;
+    let value = bytes[offset];
+    if (size > 1) value += bytes[offset + step] * 0x100;
+    if (size > 2)
+      value += bytes[offset + 2 * step] * 0x10000 + bytes[offset + 3 * step] * 0x1000000;
+    if (value === invalidValue) return NaN;
+    return (value > maxValue ? value - range : value) / scale - valueOffset;
   };
 }
 
-/** Returns a reader of the values that `spec` lists, for messages with `fields`. */
+function createTextReader({ offset, size }: FitField): FieldReader<string> {
+  return (bytes, messageOffset) => {
+    const textBytes = bytes.subarray(messageOffset + offset, messageOffset + offset + size);
+    // Devices leave old bytes after the terminator.
+    return new TextDecoder().decode(textBytes).split('\0')[0];
+  };
+}
+
+/** Returns a reader of the numbers and texts that `spec` lists, for messages with `fields`. */
 export function createValuesReader<Spec extends FitMessageSpec>(
-  fields: readonly FitField[],
+  fields: FitFields,
   spec: Spec,
 ): FieldReader<FitValues<Spec>> {
-  const readers = Object.entries(spec.fields).flatMap(([name, fieldSpec]) => {
-    const field = findField(fields, fieldSpec.number);
-    return field ? [{ name, readValue: createFieldReader(field, fieldSpec) }] : [];
-  });
-  return (view, messageOffset) => {
+  const readers: { name: string; readValue: FieldReader<unknown> }[] = [];
+  for (const name in spec.fields) {
+    const fieldSpec = spec.fields[name];
+    const field = fields.get(fieldSpec.number);
+    if (!field) continue;
+    const readValue =
+      fieldSpec.form === 'text' ? createTextReader(field) : createNumberReader(field, fieldSpec);
+    if (readValue) readers.push({ name, readValue });
+  }
+  return (bytes, messageOffset) => {
     const values: Record<string, unknown> = {};
     for (const { name, readValue } of readers) {
-      const value = readValue(view, messageOffset);
+      const value = readValue(bytes, messageOffset);
       if (!Number.isNaN(value)) values[name] = value;
     }
     return values as FitValues<Spec>;
   };
 }
 
-/** Returns the little-endian 12-bit values that are packed in `bytes`. */
-export function unpackUint12(bytes: Uint8Array): number[] {
-  const values: number[] = [];
-  if (bytes.every((byte) => byte === INVALID_BYTE)) return values;
-  for (let bitOffset = 0; bitOffset + 12 <= bytes.length * 8; bitOffset += 12) {
-    const word = bytes[bitOffset >> 3] | (bytes[(bitOffset >> 3) + 1] << 8);
-    values.push((word >> (bitOffset % 8)) % UINT12_RANGE);
+/** Returns the value at `index` among the little-endian 12-bit values that start at `offset`. */
+export function readUint12(bytes: Uint8Array, offset: number, index: number): number {
+  const wordOffset = offset + index + (index >> 1);
+  const word = bytes[wordOffset] | (bytes[wordOffset + 1] << 8);
+  return index & 1 ? word >> 4 : word & (UINT12_RANGE - 1);
+}
+
+/** A field of bytes is missing if all of them are 0xff. */
+export function hasValidBytes(bytes: Uint8Array, offset: number, size: number): boolean {
+  for (let index = offset; index < offset + size; index += 1) {
+    if (bytes[index] !== 0xff) return true;
   }
-  return values;
+  return false;
 }
 
 /** Returns the next value of `counter`, of which the file stores only `lowBits`: the lowest 12. */

@@ -33,9 +33,7 @@ export const FIT_STROKES: readonly SwimStroke[] = [
 
 interface FitValueTypes {
   number: number;
-  numbers: number[];
   text: string;
-  bytes: Uint8Array;
 }
 
 /** The file stores `(value + offset) * scale`. */
@@ -70,16 +68,8 @@ function defineNumber(
   return { form: 'number', number, baseType, scale, offset };
 }
 
-function defineNumbers(number: number, baseType: FitBaseType): FitFieldSpec<'numbers'> {
-  return { ...defineNumber(number, baseType), form: 'numbers' };
-}
-
 function defineText(number: number): FitFieldSpec<'text'> {
   return { ...defineNumber(number, Text), form: 'text' };
-}
-
-function defineBytes(number: number): FitFieldSpec<'bytes'> {
-  return { ...defineNumber(number, Byte), form: 'bytes' };
 }
 
 const timestamp = defineNumber(253, Uint32);
@@ -167,7 +157,7 @@ export const FIT_PROFILE = {
       distanceM: defineNumber(5, Uint32, 100),
       speed: defineNumber(6, Uint16, 1000),
       power: defineNumber(7, Uint16),
-      packedSpeedDistance: defineBytes(8),
+      packedSpeedDistance: defineNumber(8, Byte),
       hAcc: defineNumber(31, Uint8),
       verticalOscillation: defineNumber(39, Uint16, 10_000),
       groundContactTime: defineNumber(41, Uint16, 10_000),
@@ -211,9 +201,9 @@ export const FIT_PROFILE = {
     fields: {
       timestamp,
       fractionalTimestamp: defineNumber(0, Uint16, 32_768),
-      heartRates: defineNumbers(6, Uint8),
-      ticks: defineNumbers(9, Uint32),
-      packedTicks: defineBytes(10),
+      heartRates: defineNumber(6, Uint8),
+      ticks: defineNumber(9, Uint32),
+      packedTicks: defineNumber(10, Byte),
     },
   },
   fieldDescription: {

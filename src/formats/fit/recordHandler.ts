@@ -4,16 +4,14 @@ import type { MessageHandler } from './FitDecoder';
 import type { FitDefinition } from './fitDefinition';
 import {
   advanceCounter,
-  findField,
-  findNumberField,
-  readNumber,
+  createNumberReader,
+  hasValidBytes,
+  readUint12,
   type FieldReader,
   type FitField,
-  type NumberField,
 } from './fitFields';
 import { FIT_PROFILE, fromFitTime, type FitFieldSpec, type FitMessage } from './fitProfile';
 
-const INVALID_PACKED_BITS = 0xffffff;
 const PACKED_SPEED_SCALE = 100;
 const PACKED_DISTANCE_SCALE = 16;
 
@@ -45,14 +43,14 @@ export interface RecordContext {
   packedDistance: number;
 }
 
-function findPowerField(
+function createPowerReader(
   developerFields: readonly FitField[],
-  { developerIndex, fieldNumber = -1, baseType = 0, scale }: FitMessage<'fieldDescription'>,
-): NumberField | null {
-  const fields = developerFields
-    .filter((field) => field.baseType === developerIndex)
-    .map((field) => ({ ...field, baseType }));
-  return findNumberField(fields, { number: fieldNumber, scale: scale || 1, offset: 0 });
+  { developerIndex, fieldNumber, baseType = 0, scale }: FitMessage<'fieldDescription'>,
+): FieldReader<number> | null {
+  const field = developerFields.find(
+    (candidate) => candidate.baseType === developerIndex && candidate.number === fieldNumber,
+  );
+  return createNumberReader(field && { ...field, baseType }, { scale: scale || 1, offset: 0 });
 }
 
 /** Watches without GPS pack speed and distance into three bytes. */
@@ -63,12 +61,11 @@ function createPackedHandler(
 ): FieldReader<void> {
   const speedColumn = points.openColumn('speed');
   const distanceColumn = points.openColumn('distanceM');
-  return (view, messageOffset) => {
+  return (bytes, messageOffset) => {
     const offset = messageOffset + field.offset;
-    const bits = view.getUint16(offset, true) | (view.getUint8(offset + 2) << 16);
-    if (bits === INVALID_PACKED_BITS) return;
-    context.packedDistance = advanceCounter(context.packedDistance, bits >> 12);
-    speedColumn.page[points.rowIndex] = (bits & 0xfff) / PACKED_SPEED_SCALE;
+    if (!hasValidBytes(bytes, offset, field.size)) return;
+    context.packedDistance = advanceCounter(context.packedDistance, readUint12(bytes, offset, 1));
+    speedColumn.page[points.rowIndex] = readUint12(bytes, offset, 0) / PACKED_SPEED_SCALE;
     distanceColumn.page[points.rowIndex] = context.packedDistance / PACKED_DISTANCE_SCALE;
   };
 }
@@ -79,33 +76,35 @@ export function createRecordHandler(
   points: PointBuffer,
   context: RecordContext,
 ): MessageHandler {
-  const targets: { field: NumberField; column: ColumnBuffer }[] = [];
-  const addTarget = (name: PointField, field: NumberField | null): void => {
-    if (field) targets.push({ field, column: points.openColumn(name) });
+  const createReader = (spec: FitFieldSpec): FieldReader<number> | null =>
+    createNumberReader(fields.get(spec.number), spec);
+  const targets: { readValue: FieldReader<number>; column: ColumnBuffer }[] = [];
+  const addTarget = (name: PointField, readValue: FieldReader<number> | null): void => {
+    if (readValue) targets.push({ readValue, column: points.openColumn(name) });
   };
-  addTarget('power', findPowerField(developerFields, context.powerDescription ?? {}));
-  for (const [name, spec] of POINT_FIELD_SPECS) addTarget(name, findNumberField(fields, spec));
+  addTarget('power', createPowerReader(developerFields, context.powerDescription ?? {}));
+  for (const [name, spec] of POINT_FIELD_SPECS) addTarget(name, createReader(spec));
 
   const timeColumn = points.openColumn('timeMs');
-  const fractionField = findNumberField(fields, SPECS.fractionalCadence);
-  const cadenceColumn = fractionField && points.openColumn('cadence');
-  const packedField = findField(fields, SPECS.packedSpeedDistance.number);
+  const readFraction = createReader(SPECS.fractionalCadence);
+  const cadenceColumn = readFraction && points.openColumn('cadence');
+  const packedField = fields.get(SPECS.packedSpeedDistance.number);
   const setPackedValues =
     packedField?.size === 3 && createPackedHandler(packedField, points, context);
 
-  return (view, offset, timestamp) => {
+  return (bytes, offset, timestamp) => {
     points.addPoint(0);
     const { rowIndex } = points;
     timeColumn.page[rowIndex] = fromFitTime(timestamp);
-    if (setPackedValues) setPackedValues(view, offset);
+    if (setPackedValues) setPackedValues(bytes, offset);
     for (let index = 0; index < targets.length; index += 1) {
-      const { field, column } = targets[index];
-      const value = readNumber(field, view, offset);
+      const { readValue, column } = targets[index];
+      const value = readValue(bytes, offset);
       // False for NaN, which must not overwrite another field's value.
       if (value > -Infinity) column.page[rowIndex] = value;
     }
     if (cadenceColumn && cadenceColumn.page[rowIndex] > 0) {
-      cadenceColumn.page[rowIndex] += readNumber(fractionField, view, offset) || 0;
+      cadenceColumn.page[rowIndex] += readFraction(bytes, offset) || 0;
     }
   };
 }

@@ -30,6 +30,7 @@ export const TRACK_FILE_MESSAGES: Record<TrackFileErrorReason, string> = {
   unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, or a ZIP of them.',
   truncated: 'It ends early. Export or download it again.',
   malformed: 'Part of it is damaged. Export or download it again.',
+  checksum: 'Its checksum doesn’t match, so some values may be wrong. Export or download it again.',
   bareAmpersand: 'A name or note in it has an “&” that the exporting app wrote incorrectly.',
   trailingText: 'It has extra text after its end.',
   entityDefinitions: 'It has XML entity definitions, which workout files don’t use.',

@@ -1,8 +1,8 @@
 import { Inflate } from 'fflate';
 import type { RandomAccessFile } from '@/types/services';
 import type { YieldControl } from '@/types/time';
+import { updateCrc32 } from '../../checksums';
 import { ArchiveError, assertArchiveLimit } from '../archiveError';
-import { updateCrc } from './updateCrc';
 import { createView, UINT32_RANGE, ZIP_METHODS, ZIP_SIGNATURES, type ZipEntry } from './zipEntry';
 
 /** The signature and fixed size of a local header, and the offsets of its fields. */
@@ -91,7 +91,7 @@ export async function* readZipEntry(
     sizeBytes += chunk.length;
     if (sizeBytes > entry.unpackedBytes && !canSizeWrap) throw new ArchiveError('damagedEntry');
     assertArchiveLimit(sizeBytes, 'unpackedBytes');
-    crc = updateCrc(crc, chunk);
+    crc = updateCrc32(crc, chunk);
     yield chunk;
   }
   if (crc !== entry.crc || (sizeBytes - entry.unpackedBytes) % UINT32_RANGE !== 0) {
