@@ -50,6 +50,17 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
+    assumption: 'Samples take a device and a sensor location, and a workout another app’s fields',
+    run: (context) => {
+      const passthrough = { manufacturer: 'Polar', model: 'H10', HKHeartRateSensorLocation: 1 };
+      const series = { heartRate: { ...createSeries('heartRate', [[0, 0, 140]]), passthrough } };
+      return observeRoundTrip(
+        context,
+        createRun({ series, passthrough: { 'custom.shoe': 'Trail 3' } }),
+      );
+    },
+  },
+  {
     assumption: 'The weather, METs and salinity keys take the values that a copy gives them',
     run: (context) => {
       const passthrough = {

@@ -64,6 +64,7 @@ export const SNAPSHOT_HEADER_SCHEMA = z.object({
     z.object({
       kind: z.enum(SAMPLED_METRIC_KINDS),
       isManual: z.boolean(),
+      passthrough: PASSTHROUGH_SCHEMA.optional(),
       sampleCount: z.int().positive(),
     }),
   ),

@@ -33,9 +33,9 @@ export async function writeSnapshot(
     series: [],
     pointCount: route.length,
   };
-  for (const { kind, isManual, samples } of Object.values(series)) {
-    await writeRows(services, `${snapshotName}.${kind}`, samples, SAMPLE_ROW_FORMAT);
-    header.series.push({ kind, isManual, sampleCount: samples.length });
+  for (const { samples, ...fields } of Object.values(series)) {
+    await writeRows(services, `${snapshotName}.${fields.kind}`, samples, SAMPLE_ROW_FORMAT);
+    header.series.push({ ...fields, sampleCount: samples.length });
   }
   await writeRows(services, `${snapshotName}.route`, route, POINT_ROW_FORMAT);
   await services.snapshotFiles.writeFile(`${snapshotName}.json`, JSON.stringify(header));
@@ -86,10 +86,10 @@ export async function readSnapshot(
 ): Promise<WorkoutContent> {
   const header = await readHeader(services, snapshotName);
   const series: SeriesByKind = {};
-  for (const { kind, isManual, sampleCount } of header.series) {
-    const tableName = `${snapshotName}.${kind}`;
+  for (const { sampleCount, ...fields } of header.series) {
+    const tableName = `${snapshotName}.${fields.kind}`;
     const samples = await readRows(services, tableName, sampleCount, SAMPLE_ROW_FORMAT);
-    series[kind] = { kind, isManual, samples };
+    series[fields.kind] = { ...fields, samples };
   }
   const routeName = `${snapshotName}.route`;
   const route = await readRows(services, routeName, header.pointCount, POINT_ROW_FORMAT);

@@ -18,6 +18,7 @@ import { getRecordTypes } from './recordTypes';
 import { addActiveEnergy } from './restingEnergy';
 import { buildLocationInputs } from './routeMapping';
 import { buildRecordBodies } from './sampleMapping';
+import { buildSeriesDevice } from './seriesDevice';
 import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
 
 /** Builds the records of one new workout, and throws for one that may not be written. */
@@ -44,6 +45,7 @@ export class RecordBuilder {
     this.permissions.requireAccess('write', recordType);
 
     const { manualEntry, activelyRecorded } = RECORDING_METHOD;
+    const device = buildSeriesDevice(series) ?? this.session.metadata.device;
     const buildRecord = (body: IsoRange, index: number): RecordInput => ({
       ...body,
       recordType,
@@ -53,6 +55,7 @@ export class RecordBuilder {
         ...this.session.metadata,
         clientRecordId: createClientRecordId(this.saveId, recordType, index),
         recordingMethod: series.isManual ? manualEntry : activelyRecorded,
+        device,
       },
     });
     const bodies = yield* buildRecordBodies(recordType, yield* this.getRecordSamples(series));

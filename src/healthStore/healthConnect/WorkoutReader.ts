@@ -116,6 +116,7 @@ export class WorkoutReader {
     this.permissions.requireAccess('read', recordType);
     const { kind } = RECORD_FORMATS[recordType];
     const samples = await this.readSamples(recordType, this.summary);
-    return runTask(selectSeries(samples, this.summary, kind), this.context.yieldControl);
+    const { device } = this.session.metadata;
+    return runTask(selectSeries(samples, this.summary, kind, device), this.context.yieldControl);
   }
 }

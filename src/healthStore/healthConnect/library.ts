@@ -47,11 +47,17 @@ export interface LocationInput {
   verticalAccuracy?: LengthInput;
 }
 
+export interface DeviceInput {
+  type: number;
+  manufacturer?: string;
+  model?: string;
+}
+
 interface MetadataInput {
   clientRecordId: string;
   clientRecordVersion: number;
   recordingMethod: number;
-  device: { type: number; manufacturer?: string; model?: string };
+  device: DeviceInput;
 }
 
 /** An optional field must be omitted: the Kotlin throws for a null number. */
@@ -84,6 +90,12 @@ export interface LocationResult {
   verticalAccuracy: LengthResult | null;
 }
 
+export interface DeviceResult {
+  type: number;
+  manufacturer: string | null;
+  model: string | null;
+}
+
 interface RecordResult extends IsoRange {
   metadata: {
     id: string;
@@ -92,7 +104,7 @@ interface RecordResult extends IsoRange {
     dataOrigin: string;
     lastModifiedTime: string;
     recordingMethod: number;
-    device: { type: number; manufacturer: string | null; model: string | null } | null;
+    device: DeviceResult | null;
   };
 }
 

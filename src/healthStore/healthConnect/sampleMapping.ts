@@ -6,6 +6,7 @@ import { parseSaveId } from './clientRecordIds';
 import { ISO_BATCH_SIZE, parseIsoRange, toIsoRange, toIsoTime } from './conversions';
 import {
   RECORDING_METHOD,
+  type DeviceResult,
   type IsoRange,
   type SampleRecordResult,
   type SampleRecordType,
@@ -16,6 +17,7 @@ import { RECORD_FORMATS } from './recordTypes';
 export interface StoredSample extends MetricSample {
   saveId: string | null;
   isManual: boolean;
+  device: DeviceResult | null;
 }
 
 /** Returns the times and values of the records: one per interval, or one per batch of a series. */
@@ -51,13 +53,14 @@ function parseRecord(recordType: SampleRecordType, record: SampleRecordResult): 
   const { decodeValue } = RECORD_FORMATS[recordType];
   const saveId = parseSaveId(record.metadata.clientRecordId);
   const isManual = record.metadata.recordingMethod === RECORDING_METHOD.manualEntry;
+  const { device } = record.metadata;
   if (!('samples' in record)) {
     const { startMs, endMs } = parseIsoRange(record);
-    return [{ startMs, endMs, value: decodeValue(record), saveId, isManual }];
+    return [{ startMs, endMs, value: decodeValue(record), saveId, isManual, device }];
   }
   return record.samples.map((sample) => {
     const timeMs = Date.parse(sample.time);
-    return { startMs: timeMs, endMs: timeMs, value: decodeValue(sample), saveId, isManual };
+    return { startMs: timeMs, endMs: timeMs, value: decodeValue(sample), saveId, isManual, device };
   });
 }
 

@@ -5,6 +5,7 @@ import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import { addPassthrough } from '@/workout/model/passthrough';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import {
@@ -13,7 +14,9 @@ import {
   MAX_TRACKER_INTERVAL_MS,
   selectWorkoutRates,
 } from '@/workout/store/matchByTime';
+import type { DeviceResult } from './library';
 import type { StoredSample } from './sampleMapping';
+import { parseSeriesDevice } from './seriesDevice';
 
 /** Returns the range in which a record of `workout` can start. Its `endMs` is exclusive. */
 export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind): TimeRange {
@@ -48,6 +51,7 @@ export function* selectSeries(
   candidates: readonly StoredSample[],
   workout: WorkoutSummary,
   kind: SampledMetricKind,
+  sessionDevice: DeviceResult | null = null,
 ): Task<MetricSeries | null> {
   const selected = yield* selectSamples(candidates, workout, kind);
   const storedSamples = yield* mapInBatches(selected, ({ startMs, endMs, value }) => ({
@@ -58,5 +62,9 @@ export function* selectSeries(
   const mayOverlap = workout.saveId === null && !isSeriesKind(kind);
   const samples = mayOverlap ? yield* countIntervalsOnce(storedSamples, workout) : storedSamples;
   if (samples.length === 0) return null;
-  return { kind, samples, isManual: selected.every((sample) => sample.isManual) };
+  const isManual = selected.every((sample) => sample.isManual);
+  return addPassthrough(
+    { kind, samples, isManual },
+    yield* parseSeriesDevice(selected, sessionDevice),
+  );
 }

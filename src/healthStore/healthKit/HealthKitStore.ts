@@ -132,7 +132,10 @@ export class HealthKitStore implements HealthStore {
       await assertHistoryAccess(this.native, startMs);
       const id = await extras.saveWorkout(buildWorkoutInput(saveId, attributes));
       if (hasEffort) {
-        const columns = buildColumns([{ startMs, endMs, value: effortScore }], false);
+        const columns = buildColumns({
+          samples: [{ startMs, endMs, value: effortScore }],
+          isManual: false,
+        });
         await extras.addSamples({ ...effortType, workoutId: id }, columns);
       }
       return id;

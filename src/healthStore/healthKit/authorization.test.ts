@@ -17,7 +17,7 @@ describe('HealthKitStore access status', () => {
 
   it.each([
     ['cycling', ['power']],
-    ['running', []],
+    ['running', ['ridePower']],
   ] as const)('limits denied writes to the types that %s uses', async (type, deniedWrites) => {
     const { healthKit, store } = createTestStore();
     healthKit.permissions.set('HKQuantityTypeIdentifierCyclingPower', DENIED);

@@ -22,9 +22,18 @@ function getNativeData(healthKit: FakeHealthKit, id: string) {
   const { uuid, source, metadata, ...workout } = healthKit.getWorkout(id);
   const { HKExternalUUID, ...strings } = metadata.strings;
   const samples = {};
-  for (const { workoutId, identifier, entries, wasUserEntered } of healthKit.samples) {
+  for (const {
+    workoutId,
+    identifier,
+    entries,
+    wasUserEntered,
+    device,
+    enumMetadata,
+  } of healthKit.samples) {
     if (workoutId !== id) continue;
-    (samples[identifier] ??= []).push(...entries.map((entry) => ({ ...entry, wasUserEntered })));
+    (samples[identifier] ??= []).push(
+      ...entries.map((entry) => ({ ...entry, wasUserEntered, device, enumMetadata })),
+    );
   }
   const locations = [...healthKit.routes].find((route) => route.workoutId === id)?.locations;
   return { ...workout, ...metadata, strings, samples, locations };
@@ -64,6 +73,39 @@ describe.each([
 
   it('has nothing to warn about', async () => {
     expect(await reviewCopy(addWorkout)).toMatchObject({ warnings: [], isCopyIncomplete: false });
+  });
+});
+
+describe('a copy of another app’s workout', () => {
+  it.each([
+    ['PushCount', 'basketball', 6],
+    ['RunningPower', 'hiking', 24],
+    ['CyclingPower', 'rowing', 35],
+    ['CyclingCadence', 'elliptical training', 16],
+  ])('has the %s samples of %s', async (typeName, _activityName, activityType) => {
+    const { copy } = await copyWorkout((healthKit) => {
+      const workoutId = addWatchWorkout(healthKit, { activityType });
+      addWatchSample(healthKit, typeName, [buildSample(0, 60, 90)], { workoutId });
+      return workoutId;
+    });
+
+    expect(copy.samples[`HKQuantityTypeIdentifier${typeName}`]).toMatchObject([
+      buildSample(0, 60, 90),
+    ]);
+  });
+
+  it('has that app’s own fields, but not its ids', async () => {
+    const { copy } = await copyWorkout((healthKit) =>
+      addWatchWorkout(healthKit, {
+        strings: { title: 'Hill repeats', activityId: '81' },
+        numbers: { 'Training Effect': 3.4 },
+      }),
+    );
+
+    expect([copy.strings, copy.numbers]).toEqual([
+      { title: 'Hill repeats' },
+      { 'Training Effect': 3.4 },
+    ]);
   });
 });
 

@@ -10,6 +10,7 @@ import {
   type LapKind,
   type WorkoutLap,
 } from '@/workout/model/laps';
+import { addPassthrough } from '@/workout/model/passthrough';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { EVENT_METADATA } from './metadataRules';
@@ -99,8 +100,7 @@ function parseLap(event: WorkoutEvent, kind: LapKind, { totals }: LapContext): W
   const { startMs, endMs, stroke = null, fields = {} } = event;
   const lap = createLap({ kind, startMs, endMs, stroke });
   const basis = { durationMs: endMs - startMs, totals };
-  const passthrough = updateSummaries(fields, EVENT_METADATA, basis);
-  return Object.keys(passthrough).length > 0 ? { ...lap, passthrough } : lap;
+  return addPassthrough(lap, updateSummaries(fields, EVENT_METADATA, basis));
 }
 
 /** `impliedM` is the distance of a lap whose event states none. */

@@ -2,7 +2,12 @@ import type { ActivityType } from '@/workout/model/activity';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { ACTIVITY_FIELDS, getActivityType } from './activityMapping';
-import { isFieldValue, parseMetadata, WORKOUT_METADATA } from './metadataRules';
+import {
+  isFieldValue,
+  parseCustomMetadata,
+  parseMetadata,
+  WORKOUT_METADATA,
+} from './metadataRules';
 import type { NativeWorkout } from './nativeTypes';
 import { SWIMS } from './quantityTypes';
 
@@ -35,6 +40,7 @@ export function parsePassthrough(
 ): PassthroughFields {
   const values: Record<string, unknown> = {
     ...parseMetadata(metadata, WORKOUT_METADATA),
+    ...parseCustomMetadata(metadata),
     workoutActivityType,
   };
   for (const key of DEVICE_DETAIL_KEYS) values[key] = device?.[key];

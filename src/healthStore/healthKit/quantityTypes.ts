@@ -33,6 +33,10 @@ function listActivities(groups: readonly ActivityGroup[]): ActivityType[] {
   return ACTIVITY_TYPES.filter((type) => groups.includes(ACTIVITY_DEFINITIONS[type].group));
 }
 
+function listActivitiesExcept(excludedTypes: readonly ActivityType[]): ActivityType[] {
+  return ACTIVITY_TYPES.filter((type) => !excludedTypes.includes(type));
+}
+
 const RUNS: ActivityType[] = ['running', 'treadmillRunning'];
 const WALKS: ActivityType[] = ['walking', 'hiking', 'snowshoeing'];
 const RIDES: ActivityType[] = ['cycling', 'indoorCycling'];
@@ -58,7 +62,7 @@ export const METRIC_TYPES: readonly MetricType[] = [
   defineType('steps', 'StepCount', 'count', 16),
   defineType('flightsClimbed', 'FlightsClimbed', 'count', 16),
   defineType('swimStrokes', 'SwimmingStrokeCount', 'count', 16, [...SWIMS, ...UNLISTED]),
-  defineType('wheelchairPushes', 'PushCount', 'count', 16, ['wheelchair']),
+  defineType('wheelchairPushes', 'PushCount', 'count', 16),
   defineType('cadence', 'CyclingCadence', 'count/min', 17, RIDES),
   defineType('power', 'RunningPower', 'W', 16, RUNS),
   defineType('power', 'CyclingPower', 'W', 17, RIDES),
@@ -84,9 +88,9 @@ export const METRIC_TYPES: readonly MetricType[] = [
   defineType('footDistance', 'DistanceWalkingRunning', 'm', 16, [...INDOOR_SPORTS, ...UNLISTED]),
   defineType('rideDistance', 'DistanceCycling', 'm', 16, UNLISTED),
   defineType('swimDistance', 'DistanceSwimming', 'm', 16, UNLISTED),
-  defineType('runPower', 'RunningPower', 'W', 16, UNLISTED),
-  defineType('ridePower', 'CyclingPower', 'W', 17, UNLISTED),
-  defineType('rideCadence', 'CyclingCadence', 'count/min', 17, UNLISTED),
+  defineType('runPower', 'RunningPower', 'W', 16, listActivitiesExcept(RUNS)),
+  defineType('ridePower', 'CyclingPower', 'W', 17, listActivitiesExcept(RIDES)),
+  defineType('rideCadence', 'CyclingCadence', 'count/min', 17, listActivitiesExcept(RIDES)),
   defineType('effortScore', 'WorkoutEffortScore', 'appleEffortScore', 18),
 ];
 

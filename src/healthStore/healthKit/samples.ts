@@ -5,12 +5,13 @@ import { runTask } from '@/utils/task';
 import { clipRange, containsRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import { addPassthrough } from '@/workout/model/passthrough';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import { prorateByTime } from '@/workout/series/samples';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
-import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { isWorkoutInterval } from '@/workout/store/matchByTime';
+import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { assertAccess, findReadableType } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
@@ -33,7 +34,8 @@ async function readGroup(
   range: TimeRange,
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
-  const { startsMs, endsMs, values, wasUserEntered } = await extras.getSamples(group);
+  const { startsMs, endsMs, values, wasUserEntered, device, enumMetadata } =
+    await extras.getSamples(group);
   const isMatchedByTime = group.relation !== 'associated';
   const samples: MetricSample[] = [];
   const addSample = (value: number, index: number): void => {
@@ -50,7 +52,11 @@ async function readGroup(
     });
   };
   await runTask(forEachInBatches(values, addSample), yieldControl);
-  return samples.length > 0 ? { kind, samples, isManual: wasUserEntered } : null;
+  if (samples.length === 0) return null;
+  return addPassthrough(
+    { kind, samples, isManual: wasUserEntered },
+    { ...device, ...enumMetadata },
+  );
 }
 
 export async function readSeries(
@@ -78,24 +84,37 @@ export async function readSeries(
   return { ...series, samples: await runTask(resolveNestedSamples(series.samples), yieldControl) };
 }
 
-export function buildColumns(samples: readonly MetricSample[], isManual: boolean): SampleColumns {
-  return {
+/** The strings of `passthrough` are device properties, and its numbers are metadata. */
+export function buildColumns({
+  samples,
+  isManual,
+  passthrough = {},
+}: Omit<MetricSeries, 'kind'>): SampleColumns {
+  const columns: SampleColumns = {
     startsMs: samples.map((sample) => sample.startMs),
     endsMs: samples.map((sample) => sample.endMs),
     values: samples.map((sample) => sample.value),
     wasUserEntered: isManual,
+    device: {},
+    enumMetadata: {},
   };
+  for (const [key, value] of Object.entries(passthrough)) {
+    if (typeof value === 'string') columns.device[key] = value;
+    else columns.enumMetadata[key] = Number(value);
+  }
+  return columns;
 }
 
 export async function writeSeries(
   native: NativeHealthKit,
   { id: workoutId, activityType }: WorkoutSummary,
-  { kind, samples, isManual }: MetricSeries,
+  series: MetricSeries,
 ): Promise<void> {
+  const { kind } = series;
   const type = findMetricType(native.iosMajorVersion, activityType, kind);
   if (!type) throw new HealthStoreError('failed', `${activityType} has no ${kind} sample type`);
   assertAccess(native, type);
-  for (const batch of chunkItems(samples, SAMPLES_PER_WRITE)) {
-    await native.extras.addSamples({ ...type, workoutId }, buildColumns(batch, isManual));
+  for (const samples of chunkItems(series.samples, SAMPLES_PER_WRITE)) {
+    await native.extras.addSamples({ ...type, workoutId }, buildColumns({ ...series, samples }));
   }
 }

@@ -10,6 +10,7 @@ import type {
   TotalMetricKind,
 } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
+import { addPassthrough, intersectFields } from '../model/passthrough';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
@@ -86,7 +87,14 @@ export function joinMetrics(
         isSeriesKind(kind) ? getSamples(part, kind) : listAmounts(part, kind),
       );
       const isManual = parts.every((part) => part.series[kind]?.isManual ?? true);
-      series[kind] = { kind, samples: earlier.concat(later), isManual };
+      const passthrough = intersectFields(
+        (first.series[kind] ?? second.series[kind])?.passthrough,
+        (second.series[kind] ?? first.series[kind])?.passthrough,
+      );
+      series[kind] = addPassthrough(
+        { kind, samples: earlier.concat(later), isManual },
+        passthrough,
+      );
     }
     if (isSeriesKind(kind)) {
       const stats = series[kind] ? null : joinSummaryStats(parts, kind);

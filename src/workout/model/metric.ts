@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import type { PassthroughFields } from './passthrough';
 
 /** A series that screens show and track files hold. */
 export type PrimarySeriesKind =
@@ -52,6 +53,8 @@ export interface MetricSeries {
   samples: readonly MetricSample[];
   /** The store's flag for entered values. It is carried, and does not prove that they were typed. */
   isManual: boolean;
+  /** The store's fields that all samples share, such as their device. */
+  passthrough?: PassthroughFields;
 }
 
 export type SeriesByKind = Partial<Record<SampledMetricKind, MetricSeries>>;

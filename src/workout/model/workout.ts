@@ -73,10 +73,10 @@ export interface WorkoutSummary extends TimeRange {
 }
 
 /**
- * What the store lets no other app write, and the athlete could miss in a copy.
+ * What a copy cannot have, and the athlete could miss.
  * - `multisportLegs`: the sport of each leg. The legs' times stay, as segments.
  * - `otherSamples`: samples of a type that has no `MetricKind`.
- * - `sourceDetails`: fields that the source app defined.
+ * - `sourceDetails`: metadata that is neither a listed key nor a plain value of the source app.
  */
 export type UncopyablePart = 'multisportLegs' | 'otherSamples' | 'sourceDetails';
 

@@ -2,6 +2,7 @@ import type { TimeRange } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '../model/metric';
+import { addPassthrough } from '../model/passthrough';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { scaleSamples } from './samples';
@@ -13,8 +14,12 @@ export function setSamples(
   samples: readonly MetricSample[],
   isManual: boolean = content.series[kind]?.isManual ?? false,
 ): WorkoutContent {
-  if (samples === content.series[kind]?.samples) return content;
-  const series = samples.length > 0 ? { kind, samples, isManual } : null;
+  const previous = content.series[kind];
+  if (samples === previous?.samples) return content;
+  // Entered samples do not come from the device of the recorded ones that they replace.
+  const passthrough = isManual === previous?.isManual ? previous.passthrough : undefined;
+  const series =
+    samples.length > 0 ? addPassthrough({ kind, samples, isManual }, passthrough) : null;
   return { ...content, series: setEntry(content.series, kind, series) };
 }
 

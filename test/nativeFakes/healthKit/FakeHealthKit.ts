@@ -29,6 +29,8 @@ export interface SampleObject extends StoredObject {
   /** More than one entry makes a condensed series. Values are in the type's base unit. */
   entries: MetricSample[];
   wasUserEntered: boolean;
+  device: Record<string, string>;
+  enumMetadata: Record<string, number>;
 }
 
 interface RouteObject extends StoredObject {

@@ -20,7 +20,7 @@ function saveWorkout(healthKit: FakeHealthKit, input: WorkoutInput): string {
 function addSamples(
   healthKit: FakeHealthKit,
   group: SampleGroup,
-  { startsMs, endsMs, values, wasUserEntered }: SampleColumns,
+  { startsMs, endsMs, values, ...fields }: SampleColumns,
 ): void {
   const { workoutId, identifier, relation } = group;
   const isEffort = isEffortType(identifier);
@@ -34,10 +34,15 @@ function addSamples(
   }));
   validateSamples(entries, healthKit.getWorkout(workoutId));
   healthKit.assertSharing(identifier);
-  const sharedFields = { identifier, workoutId, wasUserEntered, source: APP_SOURCE };
+  const sharedFields = { ...fields, identifier, workoutId, source: APP_SOURCE };
   for (const entry of entries) {
     healthKit.samples.add({ uuid: createUuid(), entries: [entry], ...sharedFields });
   }
+}
+
+function getSharedEntries<Value>([first = {}, ...others]: Record<string, Value>[]) {
+  const isShared = ([key, value]: [string, Value]) => others.every((other) => other[key] === value);
+  return Object.fromEntries(Object.entries(first).filter(isShared));
 }
 
 function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
@@ -68,6 +73,8 @@ function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
     endsMs: entries.map((entry) => entry.endMs),
     values: entries.map((entry) => entry.value / unitSize),
     wasUserEntered: samples.every((sample) => sample.wasUserEntered),
+    device: getSharedEntries(samples.map((sample) => sample.device)),
+    enumMetadata: getSharedEntries(samples.map((sample) => sample.enumMetadata)),
     uuids: isEffort ? samples.map((sample) => sample.uuid) : [],
   };
 }

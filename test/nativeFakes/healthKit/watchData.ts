@@ -51,6 +51,8 @@ export function addWatchSample(
     source: WATCH_SOURCE,
     entries,
     wasUserEntered: false,
+    device: {},
+    enumMetadata: {},
     ...overrides,
   });
 }

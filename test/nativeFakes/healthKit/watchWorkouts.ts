@@ -27,7 +27,8 @@ function addMinuteSamples(
 ): void {
   for (const [typeName, value] of Object.entries(valuesByType)) {
     const entries = startsSec.map((startSec) => buildSample(startSec, startSec + 60, value));
-    addWatchSample(healthKit, typeName, entries, { workoutId });
+    const enumMetadata = typeName === 'HeartRate' ? { HKHeartRateSensorLocation: 2 } : {};
+    addWatchSample(healthKit, typeName, entries, { workoutId, device: DEVICE, enumMetadata });
   }
 }
 
