@@ -62,7 +62,10 @@ function addSegments(
   const addedSegments = separateLaps(laps).flatMap((lap) => {
     const segmentType = getSegmentType(lap, workout);
     const repetitions = isPoolLength(lap) ? 1 : Number(lap.passthrough?.repetitions ?? 0);
-    return subtractRanges(lap, sliceOverlapping(coveredRanges, lap))
+    const overlappedRanges = sliceOverlapping(coveredRanges, lap);
+    if (overlappedRanges.length === 0)
+      return { startMs: lap.startMs, endMs: lap.endMs, segmentType, repetitions };
+    return subtractRanges(lap, overlappedRanges)
       .sort((first, second) => getDurationMs(second) - getDurationMs(first))
       .slice(0, repetitions > 0 ? 1 : undefined)
       .map((part) => ({ ...part, segmentType, repetitions }));

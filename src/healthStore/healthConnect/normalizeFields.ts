@@ -1,3 +1,4 @@
+import type { Task } from '@/utils/task';
 import type { WorkoutLap } from '@/workout/model/laps';
 import type { DeviceInfo, WorkoutContent } from '@/workout/model/workout';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
@@ -47,8 +48,9 @@ function findLapLosses(content: WorkoutContent): StoreLoss[] {
   return losses;
 }
 
-export function normalizeFields(requested: WorkoutContent): NormalizedWorkout {
+export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWorkout> {
   const intervals = buildIntervals(requested);
+  yield;
   const passthrough: SessionPassthrough = {
     ...buildOriginFields(requested),
     ...requested.passthrough,

@@ -1,3 +1,4 @@
+import type { Task } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { RoutePoint } from '@/workout/model/route';
@@ -31,12 +32,14 @@ function normalizePassthrough(content: WorkoutContent): PassthroughFields {
   return updateWorkoutSummaries(fields, { durationMs: getActiveMs(content), totals });
 }
 
-export function normalizeFields(requested: WorkoutContent): NormalizedWorkout {
+export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWorkout> {
   const content = {
     ...requested,
     totals: updateDescent(requested),
     poolLengthM: requested.activityType === 'poolSwimming' ? requested.poolLengthM : null,
     passthrough: normalizePassthrough(requested),
   };
-  return { content: { ...content, laps: parseLaps(buildLapEvents(content), content) }, losses: [] };
+  const lapEvents = buildLapEvents(content);
+  yield;
+  return { content: { ...content, laps: parseLaps(lapEvents, content) }, losses: [] };
 }

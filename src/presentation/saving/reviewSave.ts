@@ -51,7 +51,7 @@ function* diffWithOriginal(
 ): Task<DraftDiff> {
   // The same zone and laps in the store's notation are not a change.
   const timeZone = normalizeTimeZone(content, capabilities);
-  const { laps } = capabilities.normalizeFields(content).content;
+  const { laps } = (yield* capabilities.normalizeFields(content)).content;
   return yield* diffDraft(
     { ...content, timeZone, laps },
     yield* extractSummaryStats(output),

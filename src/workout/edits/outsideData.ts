@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/time';
+import type { Task } from '@/utils/task';
 import { containsRange, getEnclosingRange } from '@/utils/timeRanges';
 import type { MetricSeries } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
@@ -32,7 +33,7 @@ export function getOutsideDataMs(content: WorkoutContent): number {
 }
 
 /** Removes the samples and points outside the workout's own times. Its totals stay. */
-export function clipOutsideData(content: WorkoutContent): WorkoutContent {
+export function* clipOutsideData(content: WorkoutContent): Task<WorkoutContent> {
   const isInside = ({ samples }: MetricSeries): boolean =>
     containsRange(content, {
       startMs: samples[0].startMs,
@@ -41,6 +42,7 @@ export function clipOutsideData(content: WorkoutContent): WorkoutContent {
   const route = sliceRoute(content.route, content);
   let clipped = route.length < content.route.length ? { ...content, route } : content;
   for (const series of Object.values(content.series).filter((candidate) => !isInside(candidate))) {
+    yield;
     const getPartValue =
       isSeriesKind(series.kind) || isTotalSample(series, content) ? keepValue : prorateByTime;
     clipped = setSamples(

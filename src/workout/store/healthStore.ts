@@ -1,3 +1,4 @@
+import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
 import type { MetricKind, MetricSeries, SampledMetricKind, TotalMetricKind } from '../model/metric';
 import type { RoutePoint } from '../model/route';
@@ -59,7 +60,7 @@ export interface StoreCapabilities {
   /** Returns `point` without the optional fields that the store drops. */
   normalizePoint(point: RoutePoint): RoutePoint;
   /** Applies the rules that only the adapter knows: those of laps, devices and passthrough fields. */
-  normalizeFields(content: WorkoutContent): NormalizedWorkout;
+  normalizeFields(content: WorkoutContent): Task<NormalizedWorkout>;
 }
 
 /** Selects workouts by their start time. Both bounds are inclusive. */

@@ -15,7 +15,7 @@ export const DURATION_TOLERANCE_MS = 1000;
 /** Converts a workout from the form in which stores hold it to the one that the app works with. */
 export function* interpretRecord(record: WorkoutRecord): Task<WorkoutRecord> {
   const stored =
-    getOutsideDataMs(record.content) > 0 ? record.content : clipOutsideData(record.content);
+    getOutsideDataMs(record.content) > 0 ? record.content : yield* clipOutsideData(record.content);
   const content = yield* extractSummaryStats(stored);
   const durationMs = Math.round(record.summary.durationSec * millisecondsInSecond);
   const unmarkedPauseMs = getActiveMs(content) - durationMs;

@@ -72,12 +72,12 @@ export function* normalizeForStore(
   given: WorkoutContent,
   capabilities: StoreCapabilities,
 ): Task<NormalizedWorkout> {
-  const requested = clipOutsideData(given);
+  const requested = yield* clipOutsideData(given);
   // No app can write an estimate, so the effort score is saved as the athlete's own.
   const { effortScore, estimatedEffortScore, ...otherFields } = requested;
   const activityType =
     capabilities.activityFallbacks[requested.activityType] ?? requested.activityType;
-  const { content, losses } = capabilities.normalizeFields({
+  const { content, losses } = yield* capabilities.normalizeFields({
     ...otherFields,
     ...(yield* normalizeMetrics({ ...requested, activityType }, capabilities)),
     route: yield* normalizeRoute(requested, capabilities),
