@@ -1,7 +1,7 @@
 import type { Task } from './task';
 
-/** About 1 to 2 ms of typical per-item work on an engine without a JIT. */
-const BATCH_SIZE = 1000;
+/** On an engine without a JIT, about 1 ms of work, or 4 ms with two binary searches for each item. */
+const BATCH_SIZE = 500;
 
 /** Calls `visitBatch` for consecutive index ranges (`endIndex` exclusive), yielding after each. */
 export function* forEachBatch(

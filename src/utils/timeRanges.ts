@@ -89,7 +89,10 @@ export function getOverlapMs(first: TimeRange, second: TimeRange): number {
 /** Returns `ranges` sorted, with those that overlap or touch combined. */
 export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
-  for (const { startMs, endMs } of [...ranges].sort(compareStarts)) {
+  const isSorted = ranges.every(
+    (range, index) => index === 0 || ranges[index - 1].startMs <= range.startMs,
+  );
+  for (const { startMs, endMs } of isSorted ? ranges : [...ranges].sort(compareStarts)) {
     const previous = mergedRanges.at(-1);
     if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
     else mergedRanges.push({ startMs, endMs });

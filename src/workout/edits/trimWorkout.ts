@@ -94,6 +94,7 @@ export function* sliceWorkout(
       isSeriesKind(kind) ? sample.value : sample.value * getFraction(kind, sample, part);
     const slice = sliceSamples(samples, dataRange, getPartValue, endMs >= content.endMs);
     sliced = setSamples(sliced, kind, slice);
+    yield;
     if (isSeriesKind(kind) || slice.length === 0 || containsRange(content, range)) continue;
     totals[kind] = yield* addOutsideSamples(
       totals[kind] ?? 0,

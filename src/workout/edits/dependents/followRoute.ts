@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
@@ -65,9 +65,13 @@ function* correctSamples(
   ranges: readonly TimeRange[],
   curves: RouteCurves,
 ): Task<readonly MetricSample[]> {
+  const widenedRanges = yield* mapInBatches(ranges, (range) => widenToSamples(samples, range));
+  const mergedRanges = mergeRanges(widenedRanges);
+  yield;
   const corrected = samples.slice();
   let isChanged = false;
-  for (const range of mergeRanges(ranges.map((changed) => widenToSamples(samples, changed)))) {
+  for (const range of mergedRanges) {
+    yield;
     const [startIndex, endIndex] = findOverlappingIndexes(samples, range);
     const recorded = samples.slice(startIndex, endIndex);
     const recordedSum = yield* sumSamples(recorded);
