@@ -38,11 +38,9 @@ function isComplete(
   timeline: WorkoutTimeline,
   totalM: number,
 ): boolean {
+  if (measured.totalM > totalM * MIN_COVERED_FRACTION) return true;
   const coveredMs = getActiveMs({ ...getMeasuredRange(measured), pauses: timeline.pauses });
-  return (
-    measured.totalM > totalM * MIN_COVERED_FRACTION ||
-    coveredMs >= getActiveMs(timeline) * MIN_COVERED_FRACTION
-  );
+  return coveredMs >= getActiveMs(timeline) * MIN_COVERED_FRACTION;
 }
 
 /**

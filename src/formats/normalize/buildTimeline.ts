@@ -80,6 +80,7 @@ export function* buildTimeline(track: RawTrack, points: Points): Task<WorkoutTim
     ? (index: number): boolean => isSegmentStart(points, index)
     : createPauseTest(points);
   const byPoints = { ...timeline, pauses: yield* detectPauses(points, isPause) };
+  if (pauses.length === 0) return byPoints;
   // After `removeLostEnd`, the last lap's time leaves out pauses even if the others' include them.
   return getActiveMs(byPoints) <= getActiveMs(byTimer) ? byPoints : byTimer;
 }

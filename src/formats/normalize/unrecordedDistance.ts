@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { containsRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
+import { containsRange, getOverlapMs, mergeRanges, sliceOverlapping } from '@/utils/timeRanges';
 import type { WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -42,7 +42,12 @@ export function* addUnrecordedDistance(
   const { pauses } = timeline;
   const range = getMeasuredRange(measured);
   const maxMetersPerMs = (maxSpeedRatio * measured.totalM) / getActiveMs({ ...range, pauses });
-  const excludedRanges = mergeRanges([range, ...pauses]);
+  // The pauses inside `range` can be too many to sort in one block.
+  const excludedRanges = mergeRanges([
+    ...sliceOverlapping(pauses, { startMs: -Infinity, endMs: range.startMs }),
+    range,
+    ...sliceOverlapping(pauses, { startMs: range.endMs, endMs: Infinity }),
+  ]);
 
   const steps: MetricSample[] = [];
   for (const amount of listStatedAmounts(timeline, totalM)) {

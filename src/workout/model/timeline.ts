@@ -9,7 +9,10 @@ export function getPausedMs(startMs: number, endMs: number, pauses: readonly Tim
   let pausedMs = 0;
   let index = findFirstIndex(pauses, (pause) => pause.endMs > startMs);
   for (; index < pauses.length && pauses[index].startMs < endMs; index += 1) {
-    pausedMs += getOverlapMs({ startMs, endMs }, pauses[index]);
+    const pause = pauses[index];
+    // Without a call for each pause, the 170,000 of a 50 MB file fit in a frame.
+    const isInside = pause.startMs >= startMs && pause.endMs <= endMs;
+    pausedMs += isInside ? pause.endMs - pause.startMs : getOverlapMs({ startMs, endMs }, pause);
   }
   return pausedMs;
 }
