@@ -52,7 +52,7 @@ export class FakeRecordDatabase {
   /** Inserts all of `inputs`, or none. Returns their ids. */
   insertRecords(dataOrigin: string, inputs: readonly object[]): string[] {
     requireArgument(inputs.length <= MAX_INSERT_RECORD_COUNT, 'Too many records in one insert.');
-    const records = inputs.map((input) => parseRecord(input as ReadableMap));
+    const records = inputs.map((input) => this.parseInput(input));
     let totalBytes = 0;
     for (const { fields, route } of records) {
       const bytes =
@@ -84,6 +84,10 @@ export class FakeRecordDatabase {
     this.idsByUpsertKey.clear();
   }
 
+  protected parseInput(input: object): ParsedRecord {
+    return parseRecord(input as ReadableMap);
+  }
+
   /** A replaced record gets a new id, because Health Connect does not promise to keep it. */
   private upsertRecord(record: ParsedRecord, dataOrigin: string): string {
     const upsertKey = getUpsertKey(record, dataOrigin);
@@ -96,7 +100,10 @@ export class FakeRecordDatabase {
     }
     this.insertedCount += 1;
     const id = `00000000-0000-4000-8000-${String(this.insertedCount).padStart(12, '0')}`;
-    this.recordsById.set(id, { ...record, id, dataOrigin, modifiedMs: this.modifiedMs });
+    this.recordsById.set(
+      id,
+      Object.assign(record, { id, dataOrigin, modifiedMs: this.modifiedMs }),
+    );
     this.idsByUpsertKey.set(upsertKey, id);
     return id;
   }
