@@ -72,6 +72,12 @@ const ReviewForm: React.FC<ReviewFormProps> = ({
     <>
       <ScrollBody>
         <ReviewNotices failures={failures} hasUncheckedWorkouts={groups.unchecked.length > 0} />
+        <UncheckedPartsNotice
+          entries={groups.present}
+          isQuotaSpent={isQuotaSpent}
+          isChecking={isUpdating}
+          onCheck={onCheckMore}
+        />
         <ReviewHeadline
           entries={entries}
           newCount={groups.new.length}
@@ -84,12 +90,6 @@ const ReviewForm: React.FC<ReviewFormProps> = ({
             ))}
           </RowGroup>
         )}
-        <UncheckedPartsNotice
-          entries={groups.present}
-          isQuotaSpent={isQuotaSpent}
-          isChecking={isUpdating}
-          onCheck={onCheckMore}
-        />
         {entries.length > 1 && (
           <FilterRows entries={entries} filter={filter} onChange={setFilter} />
         )}
