@@ -4,7 +4,7 @@ import type { FormContext } from '@/editor/form/draftForm';
 import { createReplay, replayCommands, type Replay } from '@/editor/history/replay';
 import type { TrackSelection } from '@/editor/trackImport/applyTrack';
 import { getImportActivity } from '@/editor/trackImport/defaultKeys';
-import { createImportOptions } from '@/editor/trackImport/importOptions';
+import { compareWithDraft } from '@/editor/trackImport/importOptions';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
@@ -44,7 +44,7 @@ function* selectDefaults(
   { capabilities }: FormContext,
 ): Task<TrackSelection> {
   const activityType = getImportActivity(track, base);
-  const { defaultKeys } = yield* createImportOptions(track, activityType, base, capabilities);
+  const { defaultKeys } = yield* compareWithDraft(track, activityType, base, capabilities);
   return { track, acceptedKeys: defaultKeys, startMs: track.startMs, isRecordingKept: true };
 }
 

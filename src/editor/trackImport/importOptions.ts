@@ -20,9 +20,8 @@ import {
 } from './trackContent';
 
 /** What a file can give a draft. */
-export interface ImportOptions {
+interface TrackComparison {
   track: TrackContent;
-  stats: StatsByKind;
   /** What the file itself names, and the key `activityType` sets. */
   fileActivityType: ActivityType | null;
   /** What the workout loses when it takes `fileActivityType`. */
@@ -36,12 +35,17 @@ export interface ImportOptions {
   canFinishRoute: boolean;
 }
 
-export function* createImportOptions(
+/** What the review sheet shows. */
+export interface ImportOptions extends TrackComparison {
+  stats: StatsByKind;
+}
+
+export function* compareWithDraft(
   importedTrack: ImportedTrack,
   activityType: ActivityType,
   base: Replay,
   capabilities: StoreCapabilities,
-): Task<ImportOptions> {
+): Task<TrackComparison> {
   const { content } = base.draft;
   const track = yield* createTrackContent(importedTrack, activityType);
   const fileActivityType = importedTrack.activityType;
@@ -63,7 +67,6 @@ export function* createImportOptions(
 
   return {
     track,
-    stats: yield* computeWorkoutStats(track),
     fileActivityType,
     droppedKinds: fileActivityType ? listDroppedKinds(content, fileActivityType, capabilities) : [],
     keys,
@@ -72,4 +75,11 @@ export function* createImportOptions(
     hasSameRoute,
     canFinishRoute,
   };
+}
+
+export function* createImportOptions(
+  ...args: Parameters<typeof compareWithDraft>
+): Task<ImportOptions> {
+  const comparison = yield* compareWithDraft(...args);
+  return { ...comparison, stats: yield* computeWorkoutStats(comparison.track) };
 }

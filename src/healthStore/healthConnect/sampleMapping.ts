@@ -30,13 +30,16 @@ export function* buildRecordBodies(
     ...toIsoRange(sample),
     ...encodeValue(sample.value),
   });
+  const buildSeriesSample = ({ startMs, value }: MetricSample): object => {
+    // A spread would allocate a second object for each sample.
+    const sample: Record<string, unknown> = encodeValue(value);
+    sample.time = toIsoTime(startMs);
+    return sample;
+  };
   const buildSeriesBody = (batch: MetricSample[]): IsoRange & { samples: object[] } => ({
     // A record must have a duration, and must end after its last sample.
     ...toIsoRange({ startMs: batch[0].startMs, endMs: batch[batch.length - 1].startMs + 1 }),
-    samples: batch.map(({ startMs, value }) => ({
-      time: toIsoTime(startMs),
-      ...encodeValue(value),
-    })),
+    samples: batch.map(buildSeriesSample),
   });
 
   const bodies: IsoRange[] = [];

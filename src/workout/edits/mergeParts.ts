@@ -28,6 +28,8 @@ export function* mergeParts(
     (kind) => parts.includes(kind) && hasMetric(source, kind),
   );
   const areLapsTaken = parts.includes('laps') && hasMarkedLaps(source);
+  const isRouteTaken = parts.includes('route') && source.route.length > 0;
+  if (kinds.length === 0 && !areLapsTaken && !isRouteTaken) return target;
   // Pool lengths that stay divide the distance, so they take only its total.
   const areLengthsKept = !areLapsTaken && target.laps.some(isPoolLength);
   const recordedKinds = kinds.filter(
@@ -49,7 +51,7 @@ export function* mergeParts(
     if (isSeriesKind(kind)) merged.summaryStats = setEntry(merged.summaryStats, kind, null);
     else merged.totals = setEntry(merged.totals, kind, source.totals[kind]);
   }
-  if (parts.includes('route') && source.route.length > 0) merged.route = source.route;
+  if (isRouteTaken) merged.route = source.route;
   if (areLapsTaken) {
     const annotations = listMissingAnnotations(source.laps, scaled.laps);
     merged.laps = yield* mergeSorted(source.laps, annotations, compareRanges);
