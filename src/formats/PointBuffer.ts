@@ -1,7 +1,9 @@
+import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { createColumn, createPoints, listColumns, type PointField, type Points } from './points';
 
 const PAGE_LENGTH = 1024;
+const PAGE_BATCH_SIZE = 100;
 
 export interface ColumnBuffer {
   /** The page that holds the last point. */
@@ -52,15 +54,20 @@ export class PointBuffer {
   *takePoints(): Task<Points> {
     const points = createPoints(0);
     for (const [field] of listColumns(points)) this.openColumn(field);
-    for (const [field, { pages }] of this.columns) {
-      const column = new Float64Array((this.pageIndex + 1) * PAGE_LENGTH);
-      for (let index = 0; index <= this.pageIndex; index += 1) {
-        column.set(pages.get(index) ?? createColumn(PAGE_LENGTH), index * PAGE_LENGTH);
-        yield;
-      }
+    for (const [field, { page, pages }] of this.columns) {
+      const column = this.pageIndex === 0 ? page : yield* this.joinPages(pages);
       pages.clear();
       points[field] = column.subarray(0, this.length);
     }
     return points;
+  }
+
+  private *joinPages(pages: ColumnBuffer['pages']): Task<Float64Array> {
+    const pageCount = this.pageIndex + 1;
+    const column = new Float64Array(pageCount * PAGE_LENGTH);
+    const copyPage = (index: number): void =>
+      column.set(pages.get(index) ?? createColumn(PAGE_LENGTH), index * PAGE_LENGTH);
+    yield* forEachIndex(pageCount, copyPage, PAGE_BATCH_SIZE);
+    return column;
   }
 }

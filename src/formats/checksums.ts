@@ -4,7 +4,7 @@ const CRC32_POLYNOMIAL = 0xedb88320;
 /** The CRC of each byte, and of each little-endian 16-bit word. */
 interface CrcTables {
   byteTable: Int32Array;
-  wordTable: Int32Array;
+  wordTable: Uint16Array | Int32Array;
 }
 
 // Built at their first use, which takes about 3 ms.
@@ -17,7 +17,7 @@ function createTables(polynomial: number): CrcTables {
     for (let bit = 0; bit < 8; bit += 1) crc = (crc & 1 ? polynomial : 0) ^ (crc >>> 1);
     return crc;
   });
-  const wordTable = new Int32Array(0x10000);
+  const wordTable = polynomial > 0xffff ? new Int32Array(0x10000) : new Uint16Array(0x10000);
   for (let word = 0; word < 0x10000; word += 1) {
     const crc = byteTable[word & 0xff] ^ (word >>> 8);
     wordTable[word] = byteTable[crc & 0xff] ^ (crc >>> 8);

@@ -109,6 +109,17 @@ export function* selectPoints(points: Points, indexes: readonly number[]): Task<
   return selection;
 }
 
+/** Returns `points` without those at the sorted `indexes`, in the same memory. */
+export function* removePoints(points: Points, indexes: readonly number[]): Task<Points> {
+  for (const [, column] of listColumns(points)) {
+    yield* forEachBatch(indexes.length, (startCount, endCount) => {
+      for (let count = startCount; count < endCount; count += 1)
+        column.copyWithin(indexes[count] - count, indexes[count] + 1, indexes[count + 1]);
+    });
+  }
+  return slicePoints(points, 0, countPoints(points) - indexes.length);
+}
+
 /** `isIncluded` is called once for each index, in order. */
 export function* filterPoints(
   points: Points,

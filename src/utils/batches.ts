@@ -26,7 +26,7 @@ export function forEachIndex(
   return forEachBatch(count, visitBatch, batchSize);
 }
 
-export function* forEachInBatches<Item>(
+export function forEachInBatches<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
   batchSize?: number,
@@ -34,7 +34,7 @@ export function* forEachInBatches<Item>(
   const visitBatch = (startIndex: number, endIndex: number): void => {
     for (let index = startIndex; index < endIndex; index += 1) visitItem(items[index], index);
   };
-  return yield* forEachBatch(items.length, visitBatch, batchSize);
+  return forEachBatch(items.length, visitBatch, batchSize);
 }
 
 export function* mapInBatches<Item, Result>(

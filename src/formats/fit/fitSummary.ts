@@ -13,7 +13,7 @@ import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
 import { findActivityType, selectActivityName } from '../activityNames';
-import type { RawLap, RawLength } from '../rawTrack';
+import type { RawLabels, RawLap, RawLength } from '../rawTrack';
 import { EVENT_TYPES, FIT_STROKES, fromFitTime, INTENSITIES, type FitMessage } from './fitProfile';
 
 const UTC_OFFSET_STEP_MS = millisecondsInHour / 4;
@@ -23,8 +23,11 @@ export function readActivityName({ sport, subSport }: FitMessage<'sport'>): stri
   return selectActivityName([getFitSportName(sport), getFitSubSportName(subSport)].join(' '));
 }
 
-export function readSessionTotals(session: FitMessage<'session'>): TotalsByKind {
-  const activityType = findActivityType(readActivityName(session) ?? '') ?? 'other';
+export function readSessionTotals(
+  session: FitMessage<'session'>,
+  { activityName }: RawLabels,
+): TotalsByKind {
+  const activityType = findActivityType(activityName ?? '') ?? 'other';
   const { group, metricKinds } = ACTIVITY_DEFINITIONS[activityType];
   // A cycle is two steps on foot, and one stroke in the water.
   const { cycleCount = 0 } = session;

@@ -76,9 +76,10 @@ function readSessionTrack(
   startMs: number,
 ): Partial<RawTrack> {
   const { timerMs = null, elapsedMs = timerMs ?? 0, poolLengthM } = session;
+  const labels = readLabels(file, session);
   return {
-    labels: readLabels(file, session),
-    totals: readSessionTotals(session),
+    labels,
+    totals: readSessionTotals(session, labels),
     stats: readStats(session),
     laps: [],
     lengths: [],

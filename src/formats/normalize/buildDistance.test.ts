@@ -1,3 +1,4 @@
+import { buildFit } from '@test/builders/fitFiles';
 import {
   buildFilePoints,
   buildGpx,
@@ -84,6 +85,15 @@ describe('buildDistance', () => {
     const points = buildFilePoints(101, (index) => ({ distanceM: getDistanceM(index) }));
 
     expect((await importTrack(buildGpx(points))).totals.distance).toBeCloseTo(expectedM);
+  });
+
+  it('measures every turn of a long route before it reports it as partial', async () => {
+    const points = buildFilePoints(901, (index) => ({
+      northM: (index % 2) * 3,
+      distanceM: index * 3,
+    }));
+
+    expect((await importTrack(buildFit(points))).isRoutePartial).toBe(false);
   });
 
   it('keeps the recorded pace when the points stop a little before the end', async () => {

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { selectEvenly } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -13,6 +14,7 @@ import { addUnrecordedDistance, getMeasuredRange, type LappedTimeline } from './
 const MIN_COVERED_FRACTION = 0.8;
 /** A device's distance that differs from the route's by more than this factor is discarded. */
 const MAX_ROUTE_RATIO = 2;
+const CHECKED_POINT_COUNT = 300;
 
 /** The lost end of a truncated file can be this much faster than the average of the rest. */
 const MAX_LOST_SPEED_RATIO = 2;
@@ -31,6 +33,24 @@ function* measureLengths(lengths: readonly TimeRange[], lengthM: number): Task<M
     value: lengthM,
   }));
   return { samples, totalM: lengths.length * lengthM };
+}
+
+/**
+ * Measures the route. A few of its points are enough where their length is near each of the device's
+ * `distancesM`, since the route is then only a check of those.
+ */
+function* measureRouteAgainst(
+  evidence: DistanceEvidence,
+  distancesM: readonly number[],
+): Task<MeasuredDistance> {
+  const { route } = evidence;
+  if (route.length > CHECKED_POINT_COUNT && !distancesM.includes(0)) {
+    const estimate = yield* measureRoute(selectEvenly(route, CHECKED_POINT_COUNT), evidence);
+    const isNear = (distanceM: number): boolean =>
+      Math.min(estimate.totalM / distanceM, distanceM / estimate.totalM) >= MIN_COVERED_FRACTION;
+    if (distancesM.every(isNear)) return estimate;
+  }
+  return yield* measureRoute(route, evidence);
 }
 
 function isComplete(
@@ -53,17 +73,20 @@ export function* buildDistance(
   { hasStandardDistance, poolLengthM, isTruncated }: RawTrack,
 ): Task<MeasuredDistance & { isRoutePartial: boolean }> {
   const { points, route, lengths, deviceTotalM = 0 } = evidence;
-  const byRoute = yield* measureRoute(route, evidence);
+  const byDevice =
+    lengths.length > 0
+      ? yield* measureLengths(lengths, poolLengthM ?? deviceTotalM / lengths.length)
+      : yield* measureOdometer(points, evidence);
+  const byRoute = yield* measureRouteAgainst(evidence, [
+    byDevice.totalM,
+    deviceTotalM || byDevice.totalM,
+  ]);
   const minM = byRoute.totalM / MAX_ROUTE_RATIO;
   const maxM =
     hasStandardDistance || route.length === 0 ? Infinity : byRoute.totalM * MAX_ROUTE_RATIO;
   const isNearRoute = (distanceM: number): boolean =>
     distanceM > 0 && distanceM >= minM && distanceM <= maxM;
 
-  const byDevice =
-    lengths.length > 0
-      ? yield* measureLengths(lengths, poolLengthM ?? deviceTotalM / lengths.length)
-      : yield* measureOdometer(points, evidence);
   // A speed sensor that fails leaves the odometer far behind the route.
   const measured = isNearRoute(byDevice.totalM) ? byDevice : byRoute;
   const isTotalUsable = hasStandardDistance ? deviceTotalM > 0 : isNearRoute(deviceTotalM);

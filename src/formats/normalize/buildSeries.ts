@@ -1,4 +1,4 @@
-import { forEachBatch, forEachIndex } from '@/utils/batches';
+import { findIndexInBatches, forEachBatch, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { MetricSample, SeriesByKind } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS, PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
@@ -35,6 +35,7 @@ export function* buildRoute(points: Points): Task<RoutePoint[]> {
 export function* buildSensorSeries(
   points: Points,
 ): Task<{ series: SeriesByKind; droppedSampleCount: number }> {
+  const { timeMs } = points;
   const series: SeriesByKind = {};
   let droppedSampleCount = 0;
   for (const kind of PRIMARY_SERIES_KINDS) {
@@ -42,19 +43,18 @@ export function* buildSensorSeries(
     if (!values) continue;
     const { min, max } = METRIC_DEFINITIONS[kind];
     const samples: MetricSample[] = [];
-    let hasReading = false;
     yield* forEachBatch(values.length, (startIndex, endIndex) => {
       for (let index = startIndex; index < endIndex; index += 1) {
         const value = values[index];
         if (value >= min && value <= max) {
-          const timeMs = points.timeMs[index];
-          samples.push({ startMs: timeMs, endMs: timeMs, value });
-          hasReading ||= value > 0;
+          const sampleMs = timeMs[index];
+          samples.push({ startMs: sampleMs, endMs: sampleMs, value });
         } else if (value) {
           droppedSampleCount += 1;
         }
       }
     });
+    const hasReading = (yield* findIndexInBatches(samples, ({ value }) => value > 0)) >= 0;
     if (hasReading) series[kind] = { kind, samples, isManual: false };
   }
   return { series, droppedSampleCount };

@@ -1,6 +1,6 @@
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
-import { filterPoints, hasPosition, listColumns, type Points } from '../points';
+import { filterIndexes, hasPosition, listColumns, removePoints, type Points } from '../points';
 
 function hasSamePosition({ lat, lon }: Points, firstIndex: number, secondIndex: number): boolean {
   return (
@@ -43,17 +43,19 @@ export function* mergeRepeatedPoints(points: Points): Task<Points> {
     }
   };
 
-  return yield* filterPoints(points, (index) => {
-    const originalIndex = timeMs[index] <= latestMs ? findOriginalIndex(index) : null;
+  const repeatedIndexes = yield* filterIndexes(timeMs.length, (index) => {
+    const pointMs = timeMs[index];
+    const originalIndex = pointMs <= latestMs ? findOriginalIndex(index) : null;
     if (originalIndex !== null) {
       copyMissingValues(index, originalIndex);
-      return false;
+      return true;
     }
-    if (timeMs[index] > latestMs) {
-      latestMs = timeMs[index];
+    if (pointMs > latestMs) {
+      latestMs = pointMs;
       increasingIndexes.push(index);
     }
     lastKeptIndex = index;
-    return true;
+    return false;
   });
+  return yield* removePoints(points, repeatedIndexes);
 }

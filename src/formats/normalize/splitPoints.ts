@@ -4,7 +4,7 @@ import type { Task } from '@/utils/task';
 import { countPoints, filterIndexes, selectPoints, slicePoints, type Points } from '../points';
 import { assertCount } from '../trackFileError';
 
-const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;
+export const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;
 /** Sorting is synchronous. A file with more segments is read in file order. */
 const MAX_SORTED_SEGMENT_COUNT = 500;
 
