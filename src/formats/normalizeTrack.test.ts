@@ -1,3 +1,4 @@
+import { buildFit, buildFitSession, buildTimerEvent } from '@test/builders/fitFiles';
 import {
   buildFilePoints,
   buildGpx,
@@ -17,21 +18,6 @@ describe('several workouts in one file', () => {
     expect(
       await importTracks(buildGpx([...buildStretch(0, 0), ...buildStretch(100 + gapSec, 300)])),
     ).toHaveLength(trackCount);
-  });
-
-  it('drops the device totals of a recording that it splits', async () => {
-    const lap = {
-      tracks: [buildStretch(0, 0), buildStretch(86_400, 0)],
-      distanceM: 640,
-      energyKcal: 50,
-    };
-
-    const tracks = await importTracks(buildTcx([lap]));
-
-    expect(tracks.map(({ totals }) => totals)).toEqual([
-      { distance: expect.closeTo(300) },
-      { distance: expect.closeTo(300) },
-    ]);
   });
 
   it('orders segments that are listed newest first', async () => {
@@ -54,6 +40,44 @@ describe('several workouts in one file', () => {
     const tracks = await importTracks(buildSegmentedGpx([buildStretch(0, 0), buildStretch(2, 0)]));
 
     expect(tracks).toMatchObject([buildRange(0, 100), buildRange(2, 102)]);
+  });
+});
+
+describe('a recording that is split at a gap', () => {
+  /** 300 m in 100 s, and 150 m in 50 s on the next day at another place. */
+  const DAYS = [buildStretch(0, 0), buildStretch(86_400, 9000).slice(0, 51)];
+
+  it('divides the totals of the device', async () => {
+    const tracks = await importTracks(buildTcx([{ tracks: DAYS, distanceM: 480, energyKcal: 60 }]));
+
+    expect(tracks.map(({ totals }) => totals)).toEqual([
+      { distance: expect.closeTo(320), energy: expect.closeTo(40) },
+      { distance: expect.closeTo(160), energy: expect.closeTo(20) },
+    ]);
+  });
+
+  it('keeps the laps, and divides the one that holds the gap', async () => {
+    const text = buildTcx([
+      { tracks: [DAYS[0].slice(0, 50)], distanceM: 160, energyKcal: 10 },
+      { tracks: [DAYS[0].slice(50), DAYS[1]], startSec: 50, distanceM: 310, energyKcal: 50 },
+    ]);
+    const half = { distanceM: expect.closeTo(155), energyKcal: expect.closeTo(25) };
+
+    expect((await importTracks(text)).map(({ laps }) => laps)).toMatchObject([
+      [{ distanceM: expect.closeTo(160), energyKcal: expect.closeTo(10) }, half],
+      [half],
+    ]);
+  });
+
+  it('gives the ascent of a FIT session to the day that climbs', async () => {
+    const points = DAYS.flat().map((point, index) => ({ ...point, altM: Math.min(index, 100) }));
+    const bytes = buildFit(points, [
+      buildTimerEvent('stop', 100),
+      buildTimerEvent('start', 86_400),
+      buildFitSession({ elapsedSec: 86_450, timerSec: 150, ascentM: 110 }),
+    ]);
+
+    expect((await importTracks(bytes)).map(({ totals }) => totals.elevation)).toEqual([110, 0]);
   });
 });
 

@@ -36,7 +36,10 @@ export function isInsideRanges(
 }
 
 /** Returns those of the sorted, disjoint `ranges` that overlap `bounds`, unclipped. */
-export function sliceOverlapping(ranges: readonly TimeRange[], bounds: TimeRange): TimeRange[] {
+export function sliceOverlapping<Item extends TimeRange>(
+  ranges: readonly Item[],
+  bounds: TimeRange,
+): Item[] {
   return ranges.slice(
     findFirstIndex(ranges, ({ endMs }) => endMs > bounds.startMs),
     findFirstIndex(ranges, ({ startMs }) => startMs >= bounds.endMs),
