@@ -155,6 +155,8 @@ describe.each(TRACK_FORMATS)('exporting as %s and importing', (format) => {
       await exportBytes(buildRecordedRun({ totals: { distance: 10_500 } }), format),
     );
     bytes.write('Other app', bytes.indexOf('Lapwright'));
+    // A FIT checksum of 0 is not verified.
+    if (format === 'fit') bytes.fill(0, bytes.length - 2);
 
     expect(await importTrack(bytes)).toMatchObject({
       ...buildRange(0, 3600),

@@ -2,8 +2,8 @@ import type { ImportedTrack } from './track';
 
 export type TrackFileErrorCode = 'noUsableTrack' | 'fileTooLarge';
 
-const BYTES_PER_MB = 1024 * 1024;
 export const MAX_FILE_SIZE_MB = 50;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
 export type SizeLimit = 'fileSize' | 'unpackedSize';
 
@@ -72,7 +72,7 @@ export function isDamageError(error: unknown): error is TrackFileError {
 
 /** Throws a `TrackFileError` when `sizeBytes` exceeds `MAX_FILE_SIZE_MB`. */
 export function assertTrackFileSize(sizeBytes: number, limit: SizeLimit = 'fileSize'): void {
-  if (sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) throw new TrackFileError(limit);
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) throw new TrackFileError(limit);
 }
 
 /** Throws a `TrackFileError` when `count` exceeds `limit`. */

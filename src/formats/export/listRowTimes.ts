@@ -1,14 +1,28 @@
 import { forEachInBatches, forEachIndex } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
+import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import type { PrimarySeriesKind } from '@/workout/model/metric';
-import { MAX_DURATION_MS } from '@/workout/model/metrics';
-import { getPausedMs } from '@/workout/model/timeline';
+import { MAX_DURATION_MS, PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
+import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 
 /** Other apps read a longer time without a point as a stop. */
 const MAX_ROW_INTERVAL_MS = 5000;
 
 const SLOT_STATES = { empty: 0, routePoint: 1, row: 2 };
+
+/** Estimates the route's points and the rows of `listRowTimes` together: up to one a second. */
+export function estimateRowCount(content: WorkoutContent): number {
+  const activeMs = getActiveMs(content);
+  const counts = PRIMARY_SERIES_KINDS.map((kind) => content.series[kind]?.samples.length ?? 0);
+  counts.push(content.route.length, activeMs / MAX_ROW_INTERVAL_MS);
+  return clampValue(
+    activeMs / 1000,
+    Math.max(...counts),
+    sumBy(counts, (count) => count),
+  );
+}
 
 /**
  * Returns the sorted times of the rows without a position that a workout needs beside its route: at

@@ -6,7 +6,7 @@ import type { TrackTiming } from '../track';
 export type ExportContent = WorkoutContent & { timing?: TrackTiming };
 
 /** Why a format cannot hold a workout. */
-export type ExportErrorCode = 'noRoute' | 'noTimes' | 'dateTooEarly';
+export type ExportErrorCode = 'noRoute' | 'noTimes' | 'dateTooEarly' | 'tooLarge';
 
 export interface ExportOutput {
   /** Appends to the file. Text is encoded as UTF-8. */

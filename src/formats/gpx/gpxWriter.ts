@@ -1,6 +1,7 @@
 import { getDeviceModel } from '@/workout/model/deviceModel';
 import { getActiveMs } from '@/workout/model/timeline';
 import { buildExportRows, type RowFormat } from '../export/buildExportRows';
+import { exceedsImportLimit } from '../export/exceedsImportLimit';
 import type { ExportContent, TrackWriter } from '../export/trackWriter';
 import { EXPORT_CREATOR, EXTENSION_NAMESPACE } from '../extension/extensionFormat';
 import { XmlPointWriter, type PointTexts } from '../xml/XmlPointWriter';
@@ -71,7 +72,10 @@ function createPointElement(texts: PointTexts): object {
 
 /** Writes GPX 1.1. A segment ends at both ends of each pause, so points inside one have their own. */
 export const GPX_WRITER: TrackWriter = {
-  findError: ({ route }) => (route.length === 0 ? 'noRoute' : null),
+  findError(content) {
+    if (content.route.length === 0) return 'noRoute';
+    return exceedsImportLimit(content, ROW_FORMAT, createPointElement) ? 'tooLarge' : null;
+  },
 
   *writeFile(content, output) {
     const rows = yield* buildExportRows(content, ROW_FORMAT);

@@ -2,6 +2,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { ActivityFamily } from '@/workout/model/activity';
 import { buildExportRows, type RowFormat } from '../export/buildExportRows';
+import { exceedsImportLimit } from '../export/exceedsImportLimit';
 import { summarizeLaps, type LapSummary } from '../export/summarizeLaps';
 import type { TrackWriter } from '../export/trackWriter';
 import { EXPORT_CREATOR, EXTENSION_NAMESPACE } from '../extension/extensionFormat';
@@ -93,7 +94,11 @@ function buildLapEnd({ cadence, power }: LapSummary, isOnFoot: boolean): string 
 
 /** Writes one activity. A `Track` ends at both ends of each pause. */
 export const TCX_WRITER: TrackWriter = {
-  findError: ({ timing }) => (timing === 'absent' ? 'noTimes' : null),
+  findError(content) {
+    if (content.timing === 'absent') return 'noTimes';
+    const createLongestElement = (texts: PointTexts): object => createPointElement(texts, true);
+    return exceedsImportLimit(content, ROW_FORMAT, createLongestElement) ? 'tooLarge' : null;
+  },
 
   *writeFile(content, output) {
     const rows = yield* buildExportRows(content, ROW_FORMAT);

@@ -14,6 +14,7 @@ const EXPORT_ERROR_TEXTS: Record<ExportErrorCode, string> = {
   noRoute: 'GPX needs a route. FIT and TCX don’t.',
   noTimes: 'This format needs a workout with times.',
   dateTooEarly: 'FIT can’t hold a date before July 1998. TCX can.',
+  tooLarge: 'As GPX or TCX, it would be too large to import again. Export it as FIT.',
 };
 
 /** Replaces the sentences that ask for something which a batch does by itself. */

@@ -23,6 +23,7 @@ const EXPORT_ERROR_TEXTS: Record<ExportErrorCode, string> = {
   noRoute: 'Only for workouts with a route',
   noTimes: 'Only for workouts with times',
   dateTooEarly: 'Only for workouts after July 1998',
+  tooLarge: 'The file would be too large. Use FIT',
 };
 
 /** "pool-swim-2026-05-09-0730.gpx", in the workout's zone. It holds no text from the store. */
