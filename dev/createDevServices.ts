@@ -13,6 +13,7 @@ import { DEV_EXPORT_FILES } from './fakes/devExportFiles';
 import { createDevTrackFiles } from './fakes/devTrackFiles';
 import type { StoreMethod } from './fakes/FaultInjector';
 import { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import { limitDiskSpace } from './fakes/limitDiskSpace';
 import { MemoryBatchFiles } from './fakes/MemoryBatchFiles';
 import { createMemorySnapshotFiles, createMemoryStorage } from './fakes/memoryStorage';
 import { pickDevPhoto } from './fakes/pickDevPhoto';
@@ -127,5 +128,6 @@ export async function createDevServices(scenario: Scenario): Promise<DeviceServi
     yieldControl: createYieldControl(),
   };
   await scenario.setUpPhone?.(healthStore, services);
+  if (scenario.freeDiskBytes !== undefined) limitDiskSpace(services, scenario.freeDiskBytes);
   return services;
 }

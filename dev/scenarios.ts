@@ -31,6 +31,8 @@ export interface Scenario {
   chunkDelayMs?: number;
   /** A sample file that arrives at launch, as through "Open with". */
   launchFileName?: string;
+  /** Every write fails after this many bytes, until the app returns to the foreground. */
+  freeDiskBytes?: number;
   /** Runs before the first launch. */
   setUpPhone?: (store: InMemoryHealthStore, services: DeviceServices) => Promise<void>;
 }
@@ -50,6 +52,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   'interrupted-save': { ...RETURNING, setUpPhone: interruptReplacement },
   'interrupted-batch': { ...RETURNING, setUpPhone: interruptImport },
   'failed-batch': { ...RETURNING, setUpPhone: failSevenImports },
+  'full-disk': { ...RETURNING, freeDiskBytes: 0 },
+  'nearly-full-disk': { ...RETURNING, workoutCount: 30, freeDiskBytes: 500_000 },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': {
     ...RETURNING,

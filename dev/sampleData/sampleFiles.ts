@@ -49,5 +49,11 @@ export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array
   'two-workouts.gpx': createTwoWorkouts,
   'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
   'strava-export.zip': createStravaExport,
+  'garmin-export.zip': (nowMs) =>
+    zipSync({
+      'DI_CONNECT/DI-Connect-Uploaded-Files/UploadedFiles_0-_Part1.zip': zipSync({
+        '1.gpx': strToU8(createTwoWorkouts(nowMs)),
+      }),
+    }),
   'polar-export.zip': () => zipSync({ 'training-session-2025-05-04-1.json': strToU8('{}') }),
 };

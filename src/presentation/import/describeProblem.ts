@@ -94,7 +94,7 @@ export function describeImportError(error: unknown, format: DisplayFormat): Erro
     return {
       title: 'Your phone is out of space.',
       message:
-        'Lapwright needs room for a copy of the files while it imports. Free some up and try again.',
+        'Nothing was imported. Lapwright needs room to copy and unpack your files, so free some up and choose them again.',
     };
   }
   if (!(error instanceof ArchiveLimitError)) return OPEN_FAILURE;

@@ -68,7 +68,11 @@ export function useImportScan(params: StackRouteParams['Import']): ImportScanCon
       .then((files) => scanImport(files, { ...services, yieldControl }, showProgress))
       .then(
         (scan) => showStatus({ step: 'scanned', scan, batchId }),
-        (error: unknown) => showStatus({ step: 'failed', error }),
+        async (error: unknown) => {
+          // On a full disk, the next attempt needs the space of these copies.
+          await batchRunner.releaseBatchId(batchId);
+          showStatus({ step: 'failed', error });
+        },
       )
       .finally(services.keepScreenAwake());
     return () => {
