@@ -1,7 +1,7 @@
 import { completeTask } from '@/utils/task';
-import { compareRanges, divideRange } from '@/utils/timeRanges';
+import { compareRanges, divideRange, getDurationMs } from '@/utils/timeRanges';
 import { createLap, isPoolLength } from '@/workout/model/laps';
-import type { MetricSample, TotalMetricKind } from '@/workout/model/metric';
+import type { MetricSample, SampledMetricKind, TotalMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes, WorkoutContent } from '@/workout/model/workout';
 import { getSamples, setSamples } from '@/workout/series/contentSeries';
@@ -155,6 +155,21 @@ const convertToTotalAndMinutes: SeedConverter = (seed) =>
     ),
   );
 
+/** A triathlon of three equally long legs, whose distance and speed HealthKit holds by sport. */
+const convertToMultisport: SeedConverter = (seed) =>
+  convertSeed(seed, { activityType: 'other' }, (content) => {
+    const getLegSamples = (kind: SampledMetricKind, legIndex: number): MetricSample[] => {
+      const legs = divideRange(content, Math.ceil(getDurationMs(content) / 3));
+      return getSamples(content, kind).filter(
+        ({ startMs }) => startMs >= legs[legIndex].startMs && startMs < legs[legIndex].endMs,
+      );
+    };
+    let result = setSamples(content, 'swimDistance', getLegSamples('distance', 0));
+    result = setSamples(result, 'rideDistance', getLegSamples('distance', 1));
+    result = setSamples(result, 'footDistance', getLegSamples('distance', 2));
+    return setSamples(result, 'runSpeed', getLegSamples('speed', 2));
+  });
+
 export const SOURCE_STYLES = {
   watch: convertToWatch,
   syncApp: convertToSyncApp,
@@ -163,6 +178,7 @@ export const SOURCE_STYLES = {
   overrun: convertToOverrun,
   poolLengths: convertToPoolLengths,
   totalAndMinutes: convertToTotalAndMinutes,
+  multisport: convertToMultisport,
 };
 
 export type SourceStyle = keyof typeof SOURCE_STYLES;

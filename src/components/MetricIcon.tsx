@@ -45,6 +45,8 @@ const ICONS_BY_KIND: Record<MetricIconKind, LucideIcon> = {
   footDistance: Route,
   rideDistance: Route,
   swimDistance: Route,
+  runSpeed: Gauge,
+  rideSpeed: Gauge,
   runPower: Zap,
   ridePower: Zap,
   rideCadence: Metronome,

@@ -26,6 +26,8 @@ export const METRIC_APPEARANCE: Record<StatKind, { label: string; color: ColorTo
   footDistance: { label: 'Distance on foot', color: 'distance' },
   rideDistance: { label: 'Cycling distance', color: 'distance' },
   swimDistance: { label: 'Swimming distance', color: 'distance' },
+  runSpeed: { label: 'Running speed', color: 'pace' },
+  rideSpeed: { label: 'Cycling speed', color: 'pace' },
   runPower: { label: 'Running power', color: 'power' },
   ridePower: { label: 'Cycling power', color: 'power' },
   rideCadence: { label: 'Cycling cadence', color: 'cadence' },

@@ -5,6 +5,7 @@ import { completeTask } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { SPORT_DISTANCE_KINDS } from '@/workout/model/sportKinds';
 import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
@@ -51,6 +52,11 @@ export const WORKOUT_RULES: Record<
           SUM_TOLERANCE * strictness,
         ),
     ),
+
+  'the distances of a triathlon’s sports add up to its distance': ({ totals }, strictness) => {
+    const sum = sumValues(SPORT_DISTANCE_KINDS.map((kind) => totals[kind] ?? 0));
+    return sum === 0 || isClose(sum, totals.distance ?? 0, SUM_TOLERANCE * strictness);
+  },
 
   'laps that cover the workout add up to its distance': (content, strictness) => {
     const { pauses, totals } = content;
@@ -120,7 +126,7 @@ export const WORKOUT_RULES: Record<
 };
 
 const DEPENDENT_PARTS_BY_KIND = {
-  distance: ['speed', 'strideLength', 'laps'],
+  distance: ['speed', 'runSpeed', 'strideLength', 'laps', ...SPORT_DISTANCE_KINDS],
   energy: ['laps'],
   steps: ['cadence', 'strideLength', 'speed'],
   cadence: ['steps', 'strideLength', 'speed'],
@@ -134,7 +140,7 @@ export function listConcernedParts(command: DraftCommand): string[] | null {
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];
   if (command.type === 'fixSection') return [...ROUTE_PARTS, 'pauses'];
-  if (command.type === 'laps') return ['laps', 'distance', 'speed'];
+  if (command.type === 'laps') return ['laps', 'distance', 'speed', ...SPORT_DISTANCE_KINDS];
   if (command.type === 'lengths')
     return ['swimStrokes', 'distance', ...DEPENDENT_PARTS_BY_KIND.distance];
   if (command.type === 'removeRoute') return ['route', 'speed'];

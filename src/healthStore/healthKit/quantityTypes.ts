@@ -88,6 +88,8 @@ export const METRIC_TYPES: readonly MetricType[] = [
   defineType('footDistance', 'DistanceWalkingRunning', 'm', 16, [...INDOOR_SPORTS, ...UNLISTED]),
   defineType('rideDistance', 'DistanceCycling', 'm', 16, UNLISTED),
   defineType('swimDistance', 'DistanceSwimming', 'm', 16, UNLISTED),
+  defineType('runSpeed', 'RunningSpeed', 'm/s', 16, UNLISTED),
+  defineType('rideSpeed', 'CyclingSpeed', 'm/s', 17, UNLISTED),
   defineType('runPower', 'RunningPower', 'W', 16, listActivitiesExcept(RUNS)),
   defineType('ridePower', 'CyclingPower', 'W', 17, listActivitiesExcept(RIDES)),
   defineType('rideCadence', 'CyclingCadence', 'count/min', 17, listActivitiesExcept(RIDES)),

@@ -7,10 +7,10 @@ import { runTask, type Task } from '@/utils/task';
 import { getOutsideDataMs } from '@/workout/edits/outsideData';
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
+import { interpretMetrics } from '@/workout/store/interpretRecord';
 import { listUnstorableZeros } from '@/workout/store/metricAvailability';
 import { normalizeForStore, normalizeTimeZone } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout } from '@/workout/store/storeLoss';
-import { extractSummaryStats } from '@/workout/store/summarySeries';
 import { describeOutsideData } from '../editor/editorTexts';
 import { formatPartNames } from '../format/textFormat';
 import { describeLosses, isOriginalAffected } from '../store/describeLosses';
@@ -52,11 +52,7 @@ function* diffWithOriginal(
   // The same zone and laps in the store's notation are not a change.
   const timeZone = normalizeTimeZone(content, capabilities);
   const { laps } = (yield* capabilities.normalizeFields(content)).content;
-  return yield* diffDraft(
-    { ...content, timeZone, laps },
-    yield* extractSummaryStats(output),
-    format,
-  );
+  return yield* diffDraft({ ...content, timeZone, laps }, yield* interpretMetrics(output), format);
 }
 
 export async function reviewSave(

@@ -12,6 +12,7 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
+import { addSportDistance, hasSportDistances } from '../series/sportDistances';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
@@ -116,8 +117,10 @@ export function* joinWorkouts(
   }
   const parts = yield* removeOverlap(base, other);
   function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
+    const completed = yield* addTotalsFromRates(part, otherPart);
+    const isLeg = activityType === otherPart.activityType && hasSportDistances(otherPart);
     return yield* changeActivity(
-      yield* addTotalsFromRates(part, otherPart),
+      isLeg ? yield* addSportDistance(completed) : completed,
       activityType,
       capabilities,
     );

@@ -2,9 +2,11 @@ import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { TotalMetricKind, TotalsByKind } from '../model/metric';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
+import { isSportDistanceKind } from '../model/sportKinds';
 import type { WorkoutContent } from '../model/workout';
 import { getSamples, scaleSeries, setSamples } from '../series/contentSeries';
 import { sumSamples } from '../series/samples';
+import { hasSportDistances } from '../series/sportDistances';
 import { updateDependents } from './dependents/updateDependents';
 
 /**
@@ -30,6 +32,8 @@ export function* setTotal(
 export function* setTotals(content: WorkoutContent, totals: TotalsByKind): Task<WorkoutContent> {
   let edited = content;
   for (const kind of TOTAL_METRIC_KINDS) {
+    // These follow the distance.
+    if (isSportDistanceKind(kind) && hasSportDistances(content)) continue;
     if (totals[kind] !== undefined) edited = yield* setTotal(edited, kind, totals[kind]);
   }
   return edited;

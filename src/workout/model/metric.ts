@@ -16,6 +16,8 @@ export type SeriesMetricKind =
   | PrimarySeriesKind
   | 'waterTemperature'
   | 'underwaterDepth'
+  | 'runSpeed'
+  | 'rideSpeed'
   | 'runPower'
   | 'ridePower'
   | 'rideCadence';

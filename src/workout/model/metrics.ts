@@ -37,10 +37,12 @@ export const METRIC_DEFINITIONS: Record<MetricKind, MetricDefinition> = {
   descent: { unit: 'm', min: 0, max: 100_000, isCarried: true },
   waterTemperature: { unit: '°C', min: -5, max: 60, isCarried: true },
   underwaterDepth: { unit: 'm', min: 0, max: 500, isCarried: true },
-  // The next six belong to one sport within another activity, such as a leg of a triathlon.
+  // The next eight belong to one sport within another activity, such as a leg of a triathlon.
   footDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
   rideDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
   swimDistance: { unit: 'm', min: 0, max: 6_000_000, isCarried: true },
+  runSpeed: { unit: 'm/s', min: 0, max: 120 / 3.6, isCarried: true },
+  rideSpeed: { unit: 'm/s', min: 0, max: 120 / 3.6, isCarried: true },
   runPower: { unit: 'W', min: 0, max: 2500, isCarried: true },
   ridePower: { unit: 'W', min: 0, max: 2500, isCarried: true },
   rideCadence: { unit: '1/min', min: 0, max: 250, isCarried: true },
@@ -61,6 +63,8 @@ export const SERIES_METRIC_KINDS: readonly SeriesMetricKind[] = [
   ...PRIMARY_SERIES_KINDS,
   'waterTemperature',
   'underwaterDepth',
+  'runSpeed',
+  'rideSpeed',
   'runPower',
   'ridePower',
   'rideCadence',

@@ -39,16 +39,17 @@ export const SHORT_DISTANCE_UNITS = createUnitPair(
 );
 const SWIM_DISTANCE_UNITS = createUnitPair(createUnit('m'), createUnit('yd', METERS_PER_YARD));
 const REVOLUTION_UNIT = createUnit('rpm');
+const SPEED_UNITS = createUnitPair(
+  createUnit('km/h', 1 / 3.6, 1),
+  createUnit('mph', METERS_PER_MILE / 3600, 1),
+);
 const COUNT_UNITS = createUnitPair(createUnit(''));
 
 const UNITS_BY_KIND: Record<MetricKind, UnitPair> = {
   heartRate: createUnitPair(createUnit('bpm')),
   cadence: createUnitPair(createUnit('spm')),
   power: createUnitPair(createUnit('W')),
-  speed: createUnitPair(
-    createUnit('km/h', 1 / 3.6, 1),
-    createUnit('mph', METERS_PER_MILE / 3600, 1),
-  ),
+  speed: SPEED_UNITS,
   strideLength: createUnitPair(createUnit('m', 1, 2), createUnit('ft', METERS_PER_FOOT, 2)),
   verticalOscillation: createUnitPair(createUnit('cm', 0.01, 1), createUnit('in', 0.0254, 1)),
   groundContactTime: createUnitPair(createUnit('ms', 0.001)),
@@ -66,6 +67,8 @@ const UNITS_BY_KIND: Record<MetricKind, UnitPair> = {
   footDistance: LONG_DISTANCE_UNITS,
   rideDistance: LONG_DISTANCE_UNITS,
   swimDistance: SWIM_DISTANCE_UNITS,
+  runSpeed: SPEED_UNITS,
+  rideSpeed: SPEED_UNITS,
   runPower: createUnitPair(createUnit('W')),
   ridePower: createUnitPair(createUnit('W')),
   rideCadence: createUnitPair(REVOLUTION_UNIT),

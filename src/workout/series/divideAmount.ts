@@ -13,6 +13,11 @@ import { prorateByTime, scaleSamples, sliceSamples, sumSamples } from './samples
 const MIN_ESTIMATE_RATIO = 0.5;
 const MAX_ESTIMATE_RATIO = 4 / 3;
 
+export function isEstimateOf(estimate: number, amount: number): boolean {
+  const ratio = estimate / amount;
+  return ratio >= MIN_ESTIMATE_RATIO && ratio <= MAX_ESTIMATE_RATIO;
+}
+
 /**
  * For evidence that starts late or ends early: returns the amounts before and after it, at its own
  * average rate. In the unit of `amount`, they are at most what `covered` lacks of it.
@@ -52,8 +57,6 @@ export function* divideAmount(
     else parts.push(part);
     sum += part.value;
   }
-  const ratio = sum / amount.value;
-  const isContradicted =
-    relation === 'estimate' && (ratio < MIN_ESTIMATE_RATIO || ratio > MAX_ESTIMATE_RATIO);
+  const isContradicted = relation === 'estimate' && !isEstimateOf(sum, amount.value);
   return isContradicted ? [amount] : yield* scaleSamples(parts, amount.value / sum);
 }

@@ -7,6 +7,10 @@ import type { MetricKind, SampledMetricKind } from '../model/metric';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { hasWorkoutPart } from '../model/workoutParts';
+import { getSamples } from '../series/contentSeries';
+import { isNearTotal } from '../series/isSameTotal';
+import { sumSamples } from '../series/samples';
+import { sumSportDistances } from '../series/sportDistances';
 import type { StoreCapabilities } from './healthStore';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
@@ -31,7 +35,20 @@ function isReportedLoss(kind: MetricKind, stored: WorkoutContent): boolean {
   return kind !== 'cadence' || !hasMeasuredSeries(stored, 'swimStrokes');
 }
 
-function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLoss[] {
+function* areDistanceSamplesLost(requested: WorkoutContent, stored: WorkoutContent): Task<boolean> {
+  if (
+    !hasMeasuredSeries(requested, 'distance') ||
+    !stored.totals.distance ||
+    stored.series.distance
+  )
+    return false;
+  return !isNearTotal(
+    sumSportDistances(stored),
+    yield* sumSamples(getSamples(requested, 'distance')),
+  );
+}
+
+function* findLosses(requested: WorkoutContent, stored: WorkoutContent): Task<StoreLoss[]> {
   const losses: StoreLoss[] = METRIC_KINDS.filter(
     (kind) => hasWorkoutPart(requested, kind) && isReportedLoss(kind, stored),
   ).map((kind) => ({ type: 'metric', kind }));
@@ -50,11 +67,7 @@ function findLosses(requested: WorkoutContent, stored: WorkoutContent): StoreLos
       storedCount: stored.route.length,
     });
   }
-  if (
-    hasMeasuredSeries(requested, 'distance') &&
-    stored.totals.distance &&
-    !stored.series.distance
-  ) {
+  if (yield* areDistanceSamplesLost(requested, stored)) {
     losses.push({ type: 'distanceSamples' });
   }
   if (hasWorkoutPart(requested, 'restingEnergy') && !hasWorkoutPart(stored, 'restingEnergy')) {
@@ -86,5 +99,5 @@ export function* normalizeForStore(
     timeZone: normalizeTimeZone(requested, capabilities),
     effortScore: capabilities.getMetricStorage(activityType, 'effortScore') ? effortScore : null,
   });
-  return { content, losses: [...findLosses(requested, content), ...losses] };
+  return { content, losses: [...(yield* findLosses(requested, content)), ...losses] };
 }

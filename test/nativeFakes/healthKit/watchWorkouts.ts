@@ -125,11 +125,13 @@ export function addWatchTriathlon(healthKit: FakeHealthKit): string {
   addMinuteSamples(healthKit, workoutId, [0], { DistanceSwimming: 50, SwimmingStrokeCount: 30 });
   addMinuteSamples(healthKit, workoutId, [1000], {
     DistanceCycling: 500,
+    CyclingSpeed: 8,
     CyclingPower: 190,
     CyclingCadence: 88,
   });
   addMinuteSamples(healthKit, workoutId, [2000], {
     DistanceWalkingRunning: 200,
+    RunningSpeed: 3,
     RunningPower: 240,
     RunningStrideLength: 1.2,
   });

@@ -6,6 +6,7 @@ import { isPoolLength } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
+import { followSportDistances } from '../dependents/followSportDistances';
 import { updateDependents } from '../dependents/updateDependents';
 import { joinDetails } from '../joinWorkouts';
 import type { MergedPart } from '../mergeParts';
@@ -95,5 +96,7 @@ export function* combineWorkouts(
   }
   combined.laps = yield* combineLaps(lapPair, combined);
   combined.poolLengthM = lapPair.source.poolLengthM ?? lapPair.fallback.poolLengthM;
-  return yield* updateDependents(timelinePair.source, combined);
+  const updated = yield* updateDependents(timelinePair.source, combined);
+  // The sports can come from the side whose distance was not taken.
+  return yield* followSportDistances(timelinePair.fallback, updated);
 }

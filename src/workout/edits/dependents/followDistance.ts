@@ -18,7 +18,7 @@ import { createValueReader } from '@/workout/series/valueAtTime';
 /** Speed over a shorter time is mostly GPS noise. */
 const SPEED_WINDOW_RADIUS_MS = 5000;
 
-export const DEPENDENT_PARTS = ['speed', 'strideLength', 'laps'] as const;
+export const DEPENDENT_PARTS = ['speed', 'runSpeed', 'rideSpeed', 'strideLength', 'laps'] as const;
 
 export type DependentPart = (typeof DEPENDENT_PARTS)[number];
 
@@ -71,6 +71,8 @@ export function* followDistance(
   let updated = content;
   for (const [kind, getValue] of [
     ['speed', getSpeed],
+    ['runSpeed', getSpeed],
+    ['rideSpeed', getSpeed],
     ['strideLength', getStrideLength],
   ] as const) {
     if (!isOutdated(kind)) continue;

@@ -63,7 +63,9 @@ export function* scaleDependents(
   const distanceFactor = getTotalFactor(before, edited, 'distance');
   const stepFactor = getTotalFactor(before, edited, 'steps');
 
-  let content = yield* scaleSeries(edited, 'speed', distanceFactor / timeFactor);
+  let content = edited;
+  for (const kind of ['speed', 'runSpeed', 'rideSpeed'] as const)
+    content = yield* scaleSeries(content, kind, distanceFactor / timeFactor);
   content = yield* scaleSeries(content, 'strideLength', distanceFactor / stepFactor);
   if (isCadenceStepRate(content))
     content = yield* scaleSeries(content, 'cadence', stepFactor / timeFactor);

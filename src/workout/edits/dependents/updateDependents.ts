@@ -4,6 +4,7 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import { followCadence } from './followCadence';
 import { followDistance, type DependentPart } from './followDistance';
 import { followRoute, type RouteKind } from './followRoute';
+import { followSportDistances } from './followSportDistances';
 import { measureAlongRoute } from './measureAlongRoute';
 import { restoreConsistency } from './restoreConsistency';
 import { scaleDependents } from './scaleDependents';
@@ -61,5 +62,6 @@ export function* updateDependents(
       isDistanceKept ? [...givenParts, 'laps'] : givenParts,
     );
   }
-  return yield* restoreConsistency(before, content, givenParts);
+  content = yield* restoreConsistency(before, content, givenParts);
+  return yield* followSportDistances(before, content);
 }
