@@ -1,5 +1,6 @@
 import { readDismissals } from '@/history/suggestions/dismissals';
 import { readSettings } from '@/utils/settingsStorage';
+import { createLap } from '@/workout/model/laps';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { writeWorkoutContent } from '@dev/writeWorkoutContent';
@@ -13,6 +14,7 @@ import {
 import { buildContent, GARMIN_SOURCE } from '@test/builders/workouts';
 import HEALTH_CONNECT_FIXTURE from '@test/fixtures/version1/healthConnect.json';
 import HEALTH_KIT_FIXTURE from '@test/fixtures/version1/healthKit.json';
+import SWIM_FIXTURE from '@test/fixtures/version1/healthKitSwim.json';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 
@@ -28,7 +30,11 @@ async function installFixture(store: HealthStore, fixture, editText = (text: str
     await device.snapshotFiles.writeFile(fileName, editText(text));
   }
   for (const { saveId, content } of fixture.workouts) {
-    await writeWorkoutContent(store, saveId, buildContent(content));
+    await writeWorkoutContent(
+      store,
+      saveId,
+      buildContent({ ...content, laps: content.laps.map(createLap) }),
+    );
   }
   return device;
 }
@@ -93,6 +99,20 @@ describe.each([
         hAcc,
       })),
     });
+  });
+});
+
+describe('a version 1 snapshot of a swim in a 25-yard pool', () => {
+  it('is restored with its HKLapLength as the pool length', async () => {
+    const device = await installFixture(createHealthKitHarness().createStore(), SWIM_FIXTURE);
+    const { runner, healthStore } = await launchServices(device);
+
+    await runner.startJob({ action: 'restore', jobId: 'id-3' });
+
+    const laps = Array(4).fill({ kind: 'length', distanceM: 22.86 });
+    expect(await readAllRecords(healthStore)).toMatchObject([
+      { content: { poolLengthM: 22.86, laps, effortScore: null } },
+    ]);
   });
 });
 
