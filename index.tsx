@@ -47,7 +47,7 @@ function createIosServices(): PlatformServices {
 
 function createAndroidServices(): PlatformServices {
   return {
-    healthStore: createHealthConnectStore(yieldControl),
+    healthStore: createHealthConnectStore(AsyncStorage, yieldControl),
     links: { openHealthAccess, openHealthData, openAppSettings },
     // Google's map view crashes the app when it mounts without an API key.
     RouteMap: Constants.expoConfig?.extra?.hasGoogleMapsKey ? NativeRouteMap : SvgRouteMap,

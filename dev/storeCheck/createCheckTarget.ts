@@ -5,13 +5,14 @@ import { createHealthKitStore } from '@/healthStore/healthKit/createHealthKitSto
 import { createYieldControl } from '@/platform/yieldControl';
 import { loadHealthKitExtras } from '../../modules/healthkit-extras';
 import { InMemoryHealthStore } from '../fakes/InMemoryHealthStore';
+import { createMemoryStorage } from '../fakes/memoryStorage';
 import type { CheckTarget } from './storeScenario';
 
 /** Returns the phone's own store. A browser has none, so there it returns a stand-in. */
 export function createCheckTarget(): CheckTarget {
   const yieldControl = createYieldControl();
   if (Platform.OS === 'android')
-    return { createStore: () => createHealthConnectStore(yieldControl) };
+    return { createStore: () => createHealthConnectStore(createMemoryStorage(), yieldControl) };
   if (Platform.OS === 'ios') {
     return {
       createStore: () => createHealthKitStore(yieldControl),

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '@/types/services';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
@@ -30,6 +31,7 @@ const MAX_READER_COUNT = 4;
 interface HealthConnectStoreOptions extends Omit<AdapterContext, 'client'> {
   library: HealthConnectLibrary;
   apiLevel: number;
+  storage: KeyValueStorage;
   /** Resolves once the app is in the foreground. */
   waitUntilForeground: () => Promise<void>;
 }
@@ -46,17 +48,28 @@ export class HealthConnectStore implements HealthStore {
   private readonly consentedRoutesById = new Map<string, LocationResult[]>();
   private hasRequestedAccess = false;
 
-  constructor({ library, apiLevel, waitUntilForeground, ...options }: HealthConnectStoreOptions) {
+  constructor({
+    library,
+    apiLevel,
+    storage,
+    waitUntilForeground,
+    ...options
+  }: HealthConnectStoreOptions) {
     this.capabilities = createHealthConnectCapabilities(apiLevel);
     this.ownSourceId = options.packageName;
     this.context = { ...options, client: new HealthConnectClient(library, waitUntilForeground) };
-    this.orphanCollector = new OrphanCollector(this.context);
+    this.orphanCollector = new OrphanCollector(this.context, storage);
     this.lister = new WorkoutLister(this.context, this.orphanCollector);
     this.writer = new WorkoutWriter(this.context);
   }
 
   readonly groupCalls: GroupCalls = {
-    writeWorkouts: (workouts) => this.writer.writeWorkouts(workouts),
+    writeWorkouts: async (workouts) => {
+      const ids = await this.writer.writeWorkouts(workouts);
+      for (const { saveId, attributes } of workouts)
+        await this.orphanCollector.trackWorkout(saveId, attributes);
+      return ids;
+    },
     writeSamples: (parts) =>
       this.writer.writeSamples(parts).finally(() => this.evictReaders(parts)),
     writeRoutes: (parts) => this.writer.writeRoutes(parts).finally(() => this.evictReaders(parts)),
@@ -64,7 +77,7 @@ export class HealthConnectStore implements HealthStore {
     deleteWorkouts: async (workouts) => {
       const evictWorkouts = (): void => workouts.forEach(({ id }) => this.evictWorkout(id));
       await deleteWorkoutGroup(this.context, workouts).finally(evictWorkouts);
-      for (const { saveId } of workouts) if (saveId) this.orphanCollector.untrackWorkout(saveId);
+      await this.orphanCollector.untrackWorkouts(workouts.flatMap(({ saveId }) => saveId ?? []));
     },
   };
 
@@ -138,7 +151,7 @@ export class HealthConnectStore implements HealthStore {
 
   async deleteWorkout(id: string): Promise<void> {
     const saveId = await deleteWorkout(this.context, id).finally(() => this.evictWorkout(id));
-    if (saveId) this.orphanCollector.untrackWorkout(saveId);
+    if (saveId) await this.orphanCollector.untrackWorkouts([saveId]);
   }
 
   private getAccessState(permissions: GrantedPermissions): AccessState {

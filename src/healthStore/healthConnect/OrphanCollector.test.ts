@@ -1,3 +1,5 @@
+import { completeTask } from '@/utils/task';
+import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { buildContent, buildRange, buildRecordedRun, START_MS } from '@test/builders/workouts';
 import { createHealthConnectSetup } from '@test/nativeFakes/healthConnect/harness';
 import { saveContent } from '@test/nativeFakes/saveContent';
@@ -21,6 +23,39 @@ describe('the samples of an own workout', () => {
       expect(harness.countNativeObjects()).toBe(0);
     },
   );
+
+  it('go at the next launch when its session was deleted while the app was closed', async () => {
+    const { harness, store } = createHealthConnectSetup();
+    harness.deleteExternally((await saveContent(store, buildRecordedRun())).id);
+
+    await harness.createStore().listWorkouts({});
+
+    expect(harness.countNativeObjects()).toBe(0);
+  });
+
+  it('go under a history limit when its session was yesterday', async () => {
+    const { harness, library, store } = createHealthConnectSetup(33);
+    const run = completeTask(shiftWorkout(buildRecordedRun(), Date.now() - 86_400_000 - START_MS));
+    harness.deleteExternally((await saveContent(store, run)).id);
+    library.permissions.revokePermission('read', 'ReadHealthDataHistory');
+
+    await store.listWorkouts({});
+
+    expect(harness.countNativeObjects()).toBe(0);
+  });
+
+  it('go for at most 25 workouts in one launch', async () => {
+    const { harness, store } = createHealthConnectSetup();
+    for (let count = 0; count < 30; count += 1) {
+      harness.deleteExternally(
+        (await saveContent(store, buildContent({ totals: { energy: 50 } }))).id,
+      );
+    }
+
+    for (let count = 0; count < 6; count += 1) await store.listWorkouts({});
+
+    expect(harness.countNativeObjects()).toBe(5);
+  });
 
   it('go at a later listing when the quota ran out', async () => {
     const { harness, store, id } = await createListedRun();
@@ -53,13 +88,25 @@ describe('the samples of an own workout', () => {
     expect((await readRecord(id)).content).toEqual(written);
   });
 
-  it('stay when a new history limit hides its session', async () => {
-    const { harness, library, store } = await createListedRun(33);
+  it('stay when access to sessions is off at the next launch', async () => {
+    const { harness } = await createListedRun();
+    const objectCount = harness.countNativeObjects();
+    harness.setAccess('workout', false);
+
+    await expect(harness.createStore().listWorkouts({})).rejects.toMatchObject({
+      code: 'accessDenied',
+    });
+
+    expect(harness.countNativeObjects()).toBe(objectCount);
+  });
+
+  it('stay when a history limit hides its session at the next launch', async () => {
+    const { harness, library } = await createListedRun(33);
     const objectCount = harness.countNativeObjects();
     library.permissions.revokePermission('read', 'ReadHealthDataHistory');
     library.historyStartMs = START_MS + 1;
 
-    await store.listWorkouts({});
+    await harness.createStore().listWorkouts({});
 
     expect(harness.countNativeObjects()).toBe(objectCount);
   });

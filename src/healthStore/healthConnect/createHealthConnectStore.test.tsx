@@ -1,6 +1,7 @@
 import { ExerciseSegmentType, ExerciseType } from 'react-native-health-connect';
 import { skipYield } from '@/utils/task';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { createHealthConnectStore } from './createHealthConnectStore';
 import { toActivityType } from './exerciseTypes';
 import { SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
@@ -9,11 +10,13 @@ jest.mock('expo-application', () => ({ applicationId: 'app.lapwright' }));
 
 describe('createHealthConnectStore', () => {
   it('takes the source id from the application id', () => {
-    expect(createHealthConnectStore(skipYield).ownSourceId).toBe('app.lapwright');
+    expect(createHealthConnectStore(createMemoryStorage(), skipYield).ownSourceId).toBe(
+      'app.lapwright',
+    );
   });
 
   it('rejects with a store error when the native module is missing', async () => {
-    const store = createHealthConnectStore(skipYield);
+    const store = createHealthConnectStore(createMemoryStorage(), skipYield);
 
     await expect(store.getAccessStatus()).rejects.toBeInstanceOf(HealthStoreError);
   });

@@ -1,6 +1,7 @@
 import { applicationId } from 'expo-application';
 import { Linking, Platform } from 'react-native';
 import * as healthConnect from 'react-native-health-connect';
+import type { KeyValueStorage } from '@/types/services';
 import type { YieldControl } from '@/types/time';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { hasHistoryFeature } from '../../../modules/android-extras';
@@ -17,10 +18,14 @@ const libraryFunctions: Record<keyof HealthConnectLibrary, unknown> = {
 };
 const library = libraryFunctions as HealthConnectLibrary;
 
-export function createHealthConnectStore(yieldControl: YieldControl): HealthStore {
+export function createHealthConnectStore(
+  storage: KeyValueStorage,
+  yieldControl: YieldControl,
+): HealthStore {
   if (!applicationId) throw new Error('expo-application returned no applicationId');
   return new HealthConnectStore({
     library,
+    storage,
     packageName: applicationId,
     apiLevel: Number(Platform.Version),
     waitUntilForeground,

@@ -8,9 +8,11 @@ import { readOwnRecords } from './readOwnRecords';
 import { isActivityAllowed, SAMPLE_RECORD_TYPES } from './recordTypes';
 import { parseSummary } from './sessionMapping';
 
+type OwnWorkout = Pick<WorkoutSummary, 'saveId' | 'startMs' | 'endMs' | 'activityType'>;
+
 async function findRecordIds(
   context: AdapterContext,
-  workouts: readonly WorkoutSummary[],
+  workouts: readonly OwnWorkout[],
   recordType: SampleRecordType,
 ): Promise<string[]> {
   const saveIds = new Set(workouts.map((workout) => workout.saveId));
@@ -27,7 +29,7 @@ async function findRecordIds(
 export async function deleteSamples(
   context: AdapterContext,
   permissions: GrantedPermissions,
-  workouts: readonly WorkoutSummary[],
+  workouts: readonly OwnWorkout[],
 ): Promise<void> {
   // Every id is collected first, so that a failed read or a denied type leaves the workout whole.
   const idsByType = new Map<SampleRecordType, string[]>();

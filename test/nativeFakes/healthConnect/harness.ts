@@ -4,6 +4,7 @@ import { getRecordTypes } from '@/healthStore/healthConnect/recordTypes';
 import { skipYield } from '@/utils/task';
 import type { WorkoutPart } from '@/workout/model/workout';
 import { readStoredRecord } from '@/workout/store/readStoredRecord';
+import { createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { saveContent } from '../saveContent';
 import type { StoreHarness } from '../storeHarness';
 import { FakeHealthConnect } from './FakeHealthConnect';
@@ -25,10 +26,16 @@ export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness 
   const ownLibrary = new FakeHealthConnect('app.lapwright', database);
   const foreignLibrary = new FakeHealthConnect(FOREIGN_PACKAGE_NAME, database);
 
-  const createStore = (library: FakeHealthConnect): HealthConnectStore =>
+  const ownStorage = createMemoryStorage();
+
+  const createStore = (
+    library: FakeHealthConnect,
+    storage = createMemoryStorage(),
+  ): HealthConnectStore =>
     new HealthConnectStore({
       library,
       apiLevel,
+      storage,
       packageName: library.packageName,
       // The athlete returns to the app as soon as the adapter waits.
       waitUntilForeground: async () => {
@@ -40,7 +47,7 @@ export function createHealthConnectHarness(apiLevel = 34): HealthConnectHarness 
 
   return {
     library: ownLibrary,
-    createStore: () => createStore(ownLibrary),
+    createStore: () => createStore(ownLibrary, ownStorage),
     seedForeignWorkout: async (content) =>
       (await saveContent(createStore(foreignLibrary), content)).id,
     deleteExternally: (id) => {
