@@ -11,16 +11,12 @@ import {
   type WorkoutLap,
 } from '@/workout/model/laps';
 import { addPassthrough } from '@/workout/model/passthrough';
+import { pairAutoPauseEvents } from '@/workout/model/pauseEvents';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { EVENT_METADATA } from './metadataRules';
 import { updateSummaries } from './summaries';
-import {
-  buildAutoPauseEvents,
-  EVENT_TYPES,
-  findAutoPauses,
-  type WorkoutEvent,
-} from './workoutEvents';
+import { buildAutoPauseEvents, EVENT_TYPES, type WorkoutEvent } from './workoutEvents';
 
 // A pool swim is stored as Apple Watch stores it: a lap event for each length and a segment event
 // for each set, both with a stroke style. A rest is the time between two sets.
@@ -170,6 +166,8 @@ export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext):
       segmentEvents.filter((event) => !isSet(event)),
     ),
     ...parseAs('marker', markerEvents),
-    ...findAutoPauses(events, workout).map((range) => createLap({ ...range, kind: 'autoPause' })),
+    ...pairAutoPauseEvents(events, EVENT_TYPES, workout).map((range) =>
+      createLap({ ...range, kind: 'autoPause' }),
+    ),
   ].sort(compareRanges);
 }

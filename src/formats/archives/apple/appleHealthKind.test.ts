@@ -84,6 +84,19 @@ describe('a workout of an Apple Health export', () => {
     expect((await readWorkout({ children })).pauses).toEqual([buildRange(100, 160)]);
   });
 
+  it.each([
+    [9, [buildRange(100, 160)]],
+    [10, []],
+  ])(
+    'with an auto-pause and a duration of %i minutes has the pauses %j',
+    async (minuteCount, expected) => {
+      const children = formatEvent('MotionPaused', 100) + formatEvent('MotionResumed', 160);
+      const attributes = `duration="${minuteCount}" durationUnit="min"`;
+
+      expect((await readWorkout({ children, attributes })).pauses).toEqual(expected);
+    },
+  );
+
   it('lasts its stated duration although no event marks the pause', async () => {
     expect(getActiveMs(await readWorkout({ attributes: 'duration="8" durationUnit="min"' }))).toBe(
       480_000,
