@@ -35,6 +35,7 @@ describe('repairing a route', () => {
 
     await pressRepairTool('Fix a section');
     await enterText('From distance', '2.5');
+    await pressControl('radio', 'Time');
     await enterText('To', '20:00');
     await pressControl('radio', 'Draw');
     await pressButton('Add a point');

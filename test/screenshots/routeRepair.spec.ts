@@ -31,6 +31,9 @@ test('fix a section', async ({ page }) => {
   await clickRepairTool(page, 'Fix a section');
   await page.getByText('This section').waitFor();
   await captureScreen(page, 'section-straight');
+  await selectOption(page, 'Time');
+  await captureScreen(page, 'section-by-time');
+  await selectOption(page, 'Distance');
 
   await selectOption(page, 'Draw');
   await page.mouse.click(...(await locateOnMap(page, 0.55, 0.3)));
@@ -68,6 +71,16 @@ test('fix a section around a pause', async ({ page }) => {
   await clickRepairTool(page, 'Fix a section');
   await page.getByText('This section').waitFor();
   await captureScreen(page, 'section-with-pause');
+
+  await selectOption(page, 'Distance');
+  await page.getByRole('slider', { name: 'End of the section' }).hover();
+  await page.mouse.down();
+  const { x, y } = (await page.getByRole('slider', { name: 'End of the section' }).boundingBox())!;
+  await page.mouse.move(x + 70, y + 48, { steps: 12 });
+  await page.mouse.up();
+  const fromText = await page.getByLabel('From distance').inputValue();
+  await expect(page.getByLabel('To distance')).not.toHaveValue(fromText);
+  await captureScreen(page, 'section-with-pause-by-distance');
 });
 
 test('fix a section of an unreadable route', async ({ page }) => {

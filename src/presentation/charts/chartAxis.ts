@@ -5,6 +5,7 @@ import type { TimeRange } from '@/types/time';
 import { clampValue, interpolateValue } from '@/utils/math';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
+import type { ActivityType } from '@/workout/model/activity';
 import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit } from '@/workout/model/units';
 import type { WorkoutAttributes, WorkoutContent } from '@/workout/model/workout';
@@ -79,6 +80,16 @@ function createTimeTicks({ startMs, endMs }: TimeRange, format: DisplayFormat): 
     : createTicks(minutes, totalMinutes, 'min', format);
 }
 
+export function createDistanceTicks(
+  totalM: number,
+  activityType: ActivityType,
+  format: DisplayFormat,
+): ChartTick[] {
+  const unit = getDisplayUnit('distance', activityType, format.units);
+  const total = totalM / unit.factor;
+  return createTicks(listTickValues(total, DECIMAL_STEPS), total, unit.label, format);
+}
+
 function createPositions(
   getTimeAtFraction: (fraction: number) => number,
   { route }: WorkoutContent,
@@ -114,14 +125,12 @@ export function buildChartAxis(
     content.route.length > 0 &&
     movingMs >= getActiveMs(content) * MIN_MOVING_FRACTION
   ) {
-    const unit = getDisplayUnit('distance', content.activityType, format.units);
-    const total = distanceCurve.total / unit.factor;
     const getDistanceTime = (fraction: number): number =>
       getTimeAtAmount(distanceCurve, fraction * distanceCurve.total);
     return {
       kind: 'distance',
       positions: createPositions(getDistanceTime, content, distanceCurve),
-      ticks: createTicks(listTickValues(total, DECIMAL_STEPS), total, unit.label, format),
+      ticks: createDistanceTicks(distanceCurve.total, content.activityType, format),
     };
   }
   const getWorkoutTime = (fraction: number): number =>

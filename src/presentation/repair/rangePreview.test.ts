@@ -1,5 +1,5 @@
 import { completeTask } from '@/utils/task';
-import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
+import { buildRange, buildRecordedRun } from '@test/builders/workouts';
 import { createRangePreview } from './rangePreview';
 
 describe('createRangePreview', () => {
@@ -11,23 +11,5 @@ describe('createRangePreview', () => {
       totals: { distance: 4000, energy: 280 },
       stats: { heartRate: { avg: 145 } },
     });
-  });
-
-  it('charts the speed, with a gap for a pause', () => {
-    const { chart } = completeTask(createRangePreview(buildRecordedRun()));
-
-    expect(chart?.values.slice(49, 51)).toEqual([expect.closeTo(3.33), null]);
-  });
-
-  it('charts the heart rate of a workout without a distance', () => {
-    const { chart } = completeTask(createRangePreview(buildRecordedRun({ totals: {} })));
-
-    expect([chart?.kind, chart?.values[0]]).toEqual(['heartRate', 140]);
-  });
-
-  it('has no chart for a typed distance', () => {
-    const content = buildContent({ totals: { distance: 5000 } });
-
-    expect(completeTask(createRangePreview(content)).chart).toBeNull();
   });
 });

@@ -1,21 +1,58 @@
-import { buildChartPaths, listTickOffsetsSec } from './timelineChart';
+import { completeTask } from '@/utils/task';
+import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildContent, buildRecordedRun } from '@test/builders/workouts';
+import { createRangePreview } from './rangePreview';
+import { buildTimelineChart } from './timelineChart';
+import { createDistanceScale, createTimeScale } from './timelineScale';
 
-describe('listTickOffsetsSec', () => {
+/** 5:00 a kilometer, with a pause from 25:00 to 35:00 of its hour. */
+const RUN = buildRecordedRun();
+
+function buildChart(content, { units = 'metric', isByDistance = false } = {}) {
+  const format = { ...METRIC_FORMAT, units };
+  const preview = completeTask(createRangePreview(content, 'keep'));
+  const scale = isByDistance
+    ? createDistanceScale(content, preview.curves.distance, format)
+    : createTimeScale(3600);
+  return completeTask(buildTimelineChart(content, preview, scale, format));
+}
+
+function countGapPoints({ points }) {
+  return points.filter(({ y }) => y === null).length;
+}
+
+describe('buildTimelineChart', () => {
   it.each([
-    [3000, [900, 1800]],
-    [48 * 3600, [43_200, 86_400]],
-  ])('returns round offsets between the ends of %i s', (durationSec, expected) => {
-    expect(listTickOffsetsSec(durationSec)).toEqual(expected);
+    ['running', 'metric', ['Pace', '/km', '5:00', '14:00']],
+    ['running', 'imperial', ['Pace', '/mi', '8:00', '22:00']],
+    ['cycling', 'metric', ['Speed', 'km/h', '12', '5']],
+  ])('labels %s in %s units', (activityType, units, expectedLabels) => {
+    const { label, unitLabel, valueTicks } = buildChart({ ...RUN, activityType }, { units });
+
+    expect([label, unitLabel, ...valueTicks.map((tick) => tick.label)]).toEqual(expectedLabels);
   });
-});
 
-describe('buildChartPaths', () => {
-  it('starts a new line after a gap', () => {
-    const { linePath } = buildChartPaths(
-      { kind: 'speed', values: [0, 0, null, 4, 4] },
-      { width: 50, height: 100 },
-    );
+  it('labels the usual pace at its height', () => {
+    const { points, valueTicks } = buildChart(RUN);
 
-    expect(linePath).toBe('M5.0 94.0L15.0 94.0M35.0 12.0L45.0 12.0');
+    expect(valueTicks[0]).toEqual({ label: '5:00', fraction: expect.closeTo(points[0].y) });
+  });
+
+  it.each([
+    ['20 points by time', false, 20],
+    ['no point by distance', true, 0],
+  ])('gives a pause %s', (_name, isByDistance, expectedCount) => {
+    expect(countGapPoints(buildChart(RUN, { isByDistance }))).toBe(expectedCount);
+  });
+
+  it('charts the heart rate of a workout without a distance', () => {
+    expect(buildChart({ ...RUN, totals: {} })).toMatchObject({
+      label: 'Heart rate',
+      valueTicks: [{ label: '140' }, { label: '148' }, { label: '158' }],
+    });
+  });
+
+  it('has no chart for a typed distance', () => {
+    expect(buildChart(buildContent({ totals: { distance: 5000 } }))).toBeNull();
   });
 });

@@ -3,13 +3,16 @@ import { getMedian } from '@/utils/math';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { clipRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import type { ActivityType } from '@/workout/model/activity';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listRouteGaps } from '@/workout/route/routeGaps';
 import { getRouteRange } from '@/workout/route/routeSlices';
 import type { TotalCurve } from '@/workout/series/totalCurve';
 import { listPacedParts } from '../charts/paceScale';
+import { getPaceOrSpeedLabel } from '../format/metricFormat';
 import { getOffsetSec } from '../repair/cutPoints';
+import type { TimelineScale } from '../repair/timelineScale';
 
 /** A receiver usually needs less than this for its first fix. */
 const MIN_UNROUTED_MS = 30_000;
@@ -72,12 +75,22 @@ export function* listSectionSuggestions(
   ];
 }
 
-const REASON_TEXTS: Record<SectionSuggestion['reason'], string> = {
-  gap: 'There is no GPS',
-  pausedGap: 'You moved while paused',
-  fast: 'The pace jumps',
-};
+/** A gap can have no distance, so only times can show where it starts and ends. */
+export function isGap({ reason }: SectionSuggestion): boolean {
+  return reason !== 'fast';
+}
 
-export function describeSectionSuggestion({ reason, fromSec, toSec }: SectionSuggestion): string {
-  return `${REASON_TEXTS[reason]} from ${formatElapsedTime(fromSec)} to ${formatElapsedTime(toSec)}.`;
+export function describeSectionSuggestion(
+  suggestion: SectionSuggestion,
+  activityType: ActivityType,
+  scale: TimelineScale,
+): string {
+  const { reason, fromSec, toSec } = suggestion;
+  const reasonText = {
+    gap: 'there is no GPS',
+    pausedGap: 'you moved while paused',
+    fast: `the ${getPaceOrSpeedLabel(activityType).toLowerCase()} jumps`,
+  }[reason];
+  const formatOffset = isGap(suggestion) ? formatElapsedTime : scale.formatOffset;
+  return `From ${formatOffset(fromSec)} to ${formatOffset(toSec)} ${reasonText}.`;
 }

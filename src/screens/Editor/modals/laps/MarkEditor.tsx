@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import Card from '@/components/common/Card';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { getOffsetSec } from '@/presentation/repair/cutPoints';
 import { describeLapRange } from '@/presentation/repair/describeLaps';
 import type { RangePreview } from '@/presentation/repair/rangePreview';
 import { areMarksValid, findLapMiddleMs, MIN_LAP_MS } from '@/workout/edits/lapMarks';
@@ -49,12 +48,11 @@ const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
   return (
     <>
       <TimelineCard
+        content={content}
         preview={preview}
-        hasMap={content.route.length > 0}
-        durationSec={getOffsetSec(content, endMs)}
         markOffsetsMs={offsetsMs}
         cutPoints={[start, end].filter((cutPoint) => cutPoint !== null)}
-        keptBandIndexes={[start ? 1 : 0]}
+        bands={start ? [null, 'selected'] : ['selected']}
         error={
           areMarksValid(offsetsMs, content)
             ? null

@@ -1,11 +1,17 @@
 import React, { useEffect, useMemo } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { getAdjustStepSec } from '@/presentation/repair/cutPoints';
+import type { TimelineScale } from '@/presentation/repair/timelineScale';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import type { CutPoint } from './useCutPoint';
 
@@ -15,45 +21,51 @@ const DRAG_THRESHOLD = 3;
 
 interface CutHandleProps {
   cutPoint: CutPoint;
-  durationSec: number;
+  /** Where on `scale` the handle is drawn. A drag moves it on the UI thread, ahead of `cutPoint`. */
+  fraction: SharedValue<number>;
+  scale: TimelineScale;
   trackWidth: number;
 }
 
-const CutHandle: React.FC<CutHandleProps> = ({ cutPoint, durationSec, trackWidth }) => {
+const CutHandle: React.FC<CutHandleProps> = ({ cutPoint, fraction, scale, trackWidth }) => {
   const { colors } = useTheme();
-  const { handleLabel, handleOffsetSec, offsetSec, minSec, maxSec, moveTo } = cutPoint;
-  const dragStartSec = useSharedValue<number | null>(null);
+  const { handleLabel, offsetSec, minSec, maxSec, moveTo } = cutPoint;
+  const dragStartFraction = useSharedValue<number | null>(null);
+  const cutFraction = scale.getFraction(offsetSec);
 
   useEffect(() => {
-    // During a drag `offsetSec` lags behind the finger, and must not pull the handle back.
+    // During a drag `cutFraction` lags behind the finger, and must not pull the handle back.
     scheduleOnUI(() => {
-      if (dragStartSec.get() === null) handleOffsetSec.set(offsetSec);
+      if (dragStartFraction.get() === null) fraction.set(cutFraction);
     });
-  }, [dragStartSec, handleOffsetSec, offsetSec]);
+  }, [dragStartFraction, fraction, cutFraction]);
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId(handleLabel)
-        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .onStart(() => dragStartSec.set(handleOffsetSec.get()))
-        .onUpdate(({ translationX }) => {
-          const draggedSec = (dragStartSec.get() ?? 0) + (translationX / trackWidth) * durationSec;
-          const nextOffsetSec = clamp(Math.round(draggedSec), minSec, maxSec);
-          handleOffsetSec.set(nextOffsetSec);
-          scheduleOnRN(moveTo, nextOffsetSec);
-        })
-        .onFinalize(() => dragStartSec.set(null)),
-    [dragStartSec, durationSec, handleLabel, handleOffsetSec, maxSec, minSec, moveTo, trackWidth],
-  );
+  const gesture = useMemo(() => {
+    const [minFraction, maxFraction] = [minSec, maxSec].map(scale.getFraction);
+    const moveToFraction = (nextFraction: number): void =>
+      moveTo(Math.round(scale.getOffsetSec(nextFraction)));
+    return Gesture.Pan()
+      .withTestId(handleLabel)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onStart(() => dragStartFraction.set(fraction.get()))
+      .onUpdate(({ translationX }) => {
+        const draggedFraction = (dragStartFraction.get() ?? 0) + translationX / trackWidth;
+        const nextFraction = clamp(draggedFraction, minFraction, maxFraction);
+        fraction.set(nextFraction);
+        scheduleOnRN(moveToFraction, nextFraction);
+      })
+      .onFinalize(() => dragStartFraction.set(null));
+  }, [dragStartFraction, fraction, handleLabel, maxSec, minSec, moveTo, scale, trackWidth]);
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (handleOffsetSec.get() / durationSec) * trackWidth }],
+    transform: [{ translateX: fraction.get() * trackWidth }],
   }));
 
+  // The steps are in time on either scale, so that they also lead through a stop.
   const handleAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    const stepSec = getAdjustStepSec(durationSec);
+    const stepSec = getAdjustStepSec(scale.getOffsetSec(1));
     moveTo(offsetSec + (nativeEvent.actionName === 'increment' ? stepSec : -stepSec));
   };
+  const timeText = formatElapsedTime(offsetSec);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -61,7 +73,9 @@ const CutHandle: React.FC<CutHandleProps> = ({ cutPoint, durationSec, trackWidth
         accessible
         accessibilityRole="adjustable"
         aria-label={handleLabel}
-        aria-valuetext={formatElapsedTime(offsetSec)}
+        aria-valuetext={
+          scale.kind === 'time' ? timeText : `${scale.formatOffset(offsetSec)}, after ${timeText}`
+        }
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={handleAction}
         style={[styles.touchArea, positionStyle]}

@@ -64,11 +64,10 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
       map={hasMap && <PartsMap content={content} boundaryMs={splitMs} />}
     >
       <TimelineCard
+        content={content}
         preview={preview}
-        hasMap={hasMap}
-        durationSec={durationSec}
         cutPoints={[cutPoint]}
-        keptBandIndexes={[0, 1]}
+        bands={['kept', 'kept']}
         error={hasActiveTime ? null : `Each part needs ${MIN_PART_SEC} seconds outside a pause.`}
       />
       {pauseMessage !== null && <Notice tone="info" message={pauseMessage} />}

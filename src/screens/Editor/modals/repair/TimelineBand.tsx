@@ -1,36 +1,48 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { CORNER_RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
+/** A kept band is framed, a selected one is also tinted, and a removed one is faded. */
+export type BandVariant = 'kept' | 'selected' | 'removed';
+
 interface TimelineBandProps {
   /** Undefined for the start of the timeline. */
-  fromSec: SharedValue<number> | undefined;
+  fromFraction: SharedValue<number> | undefined;
   /** Undefined for the end of the timeline. */
-  toSec: SharedValue<number> | undefined;
-  durationSec: number;
-  /** A kept band is framed, and a removed one is faded. */
-  isKept: boolean;
+  toFraction: SharedValue<number> | undefined;
+  variant: BandVariant;
 }
 
 /** The part of the timeline between two handles. It follows them on the UI thread. */
-const TimelineBand: React.FC<TimelineBandProps> = ({ fromSec, toSec, durationSec, isKept }) => {
+const TimelineBand: React.FC<TimelineBandProps> = ({ fromFraction, toFraction, variant }) => {
   const { colors } = useTheme();
   const positionStyle = useAnimatedStyle(() => ({
-    left: `${((fromSec?.get() ?? 0) / durationSec) * 100}%`,
-    right: `${100 - ((toSec?.get() ?? durationSec) / durationSec) * 100}%`,
+    left: `${(fromFraction?.get() ?? 0) * 100}%`,
+    right: `${100 - (toFraction?.get() ?? 1) * 100}%`,
   }));
-  const variantStyle = isKept
-    ? [styles.kept, { borderColor: colors.primary }]
-    : [styles.removed, { backgroundColor: colors.surface }];
-  return <Animated.View style={[styles.band, variantStyle, positionStyle]} />;
+  const variantStyle =
+    variant === 'removed'
+      ? [styles.removed, { backgroundColor: colors.surface }]
+      : [styles.framed, { borderColor: colors.primary }];
+  return (
+    <Animated.View style={[styles.band, variantStyle, positionStyle]}>
+      {variant === 'selected' && <View style={[styles.tint, { backgroundColor: colors.accent }]} />}
+    </Animated.View>
+  );
 };
 
 const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, bottom: 0 },
-  kept: { marginHorizontal: -1, borderWidth: 2, borderRadius: CORNER_RADII.input },
+  framed: {
+    marginHorizontal: -1,
+    borderWidth: 2,
+    borderRadius: CORNER_RADII.input,
+    overflow: 'hidden',
+  },
   removed: { opacity: 0.62 },
+  tint: { flex: 1, opacity: 0.1 },
 });
 
 export default TimelineBand;

@@ -3,21 +3,22 @@ import React from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/ThemeContext';
+import type { TimelineScale } from '@/presentation/repair/timelineScale';
 
 interface TimelineMarksProps {
   offsetsMs: readonly number[];
-  durationSec: number;
+  scale: TimelineScale;
   width: number;
   height: number;
 }
 
 /** A line across the timeline at each lap mark. */
-const TimelineMarks: React.FC<TimelineMarksProps> = ({ offsetsMs, durationSec, width, height }) => {
+const TimelineMarks: React.FC<TimelineMarksProps> = ({ offsetsMs, scale, width, height }) => {
   const { colors } = useTheme();
   const path = offsetsMs
     .map(
       (offsetMs) =>
-        `M${((width * offsetMs) / (durationSec * millisecondsInSecond)).toFixed(1)} 0V${height}`,
+        `M${(width * scale.getFraction(offsetMs / millisecondsInSecond)).toFixed(1)} 0V${height}`,
     )
     .join('');
   return (

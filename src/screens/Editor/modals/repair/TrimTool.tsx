@@ -94,11 +94,10 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
     >
       {suggestions?.map(renderSuggestion)}
       <TimelineCard
+        content={content}
         preview={preview}
-        hasMap={hasMap}
-        durationSec={durationSec}
         cutPoints={[start, end]}
-        keptBandIndexes={[1]}
+        bands={['removed', 'kept', 'removed']}
         error={hasActiveTime ? null : `Keep at least ${MIN_PART_SEC} seconds outside a pause.`}
       />
       <StatChanges

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { parseCutOffset } from '@/presentation/repair/cutPoints';
 import { clampValue } from '@/utils/math';
@@ -23,8 +22,6 @@ interface CutPointOptions {
 
 /** One moment on the timeline, which a handle and a text field both control. */
 export interface CutPoint extends Omit<CutPointOptions, 'onChange'> {
-  /** Where the handle is drawn. A drag moves it on the UI thread, ahead of `offsetSec`. */
-  handleOffsetSec: SharedValue<number>;
   text: string;
   isValid: boolean;
   error: string | null;
@@ -40,7 +37,7 @@ interface TypedText {
 
 export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
   const { momentKey, offsetSec, minSec, maxSec } = options;
-  const handleOffsetSec = useSharedValue(offsetSec);
+
   const format = useDisplayFormat();
   const [typed, setTyped] = useState<TypedText | null>(null);
   const [typedKey, setTypedKey] = useState(momentKey);
@@ -71,7 +68,7 @@ export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint
 
   return {
     ...options,
-    handleOffsetSec,
+
     text: typed?.text ?? formatElapsedTime(offsetSec, true),
     isValid: error === null,
     error: typed?.isIncomplete ? null : error,

@@ -2,7 +2,6 @@ import React, { useCallback, useDeferredValue, useState } from 'react';
 import Notice from '@/components/common/Notice';
 import RowGroup from '@/components/common/RowGroup';
 import SwitchRow from '@/components/common/SwitchRow';
-import { useDisplayFormat } from '@/context/SettingsContext';
 import type { NamedCourse } from '@/editor/routeRepair/course';
 import { getInitialMethod, planSection } from '@/editor/routeRepair/planSection';
 import { describeDrawingStep } from '@/presentation/routeRepair/describeDrawing';
@@ -10,20 +9,17 @@ import { describeSectionError } from '@/presentation/routeRepair/describeSection
 import type { SectionSuggestion } from '@/presentation/routeRepair/sectionSuggestions';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { getPausedMs } from '@/workout/model/timeline';
-import { getDisplayUnit } from '@/workout/model/units';
 import { getPositionAtTime } from '@/workout/route/routeSlices';
 import { getSectionAnchors } from '@/workout/route/sectionAnchors';
 import type { TotalCurve } from '@/workout/series/totalCurve';
-import TimelineCard from '../repair/TimelineCard';
 import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
-import { useRangePreview } from '../repair/useRangePreview';
 import CourseChoices from './CourseChoices';
 import CourseRow from './CourseRow';
-import DistanceFields from './DistanceFields';
 import MethodSelector from './MethodSelector';
 import SectionMap from './SectionMap';
 import SectionOutcome from './SectionOutcome';
 import SectionSuggestions from './SectionSuggestions';
+import SectionTimeline from './SectionTimeline';
 import { useDrawing } from './useDrawing';
 import { useRoutePlan } from './useRoutePlan';
 import { useSectionRange } from './useSectionRange';
@@ -44,14 +40,11 @@ const SectionEditor: React.FC<SectionEditorProps> = ({
   onDirtyChange,
   ...layoutProps
 }) => {
-  const format = useDisplayFormat();
-
   const [course, setCourse] = useState<NamedCourse | null>(null);
   const [isPauseRemoved, setIsPauseRemoved] = useState(false);
   const drawing = useDrawing(onDirtyChange);
   const selection = useSectionRange(content, distanceCurve, suggestions.at(0));
   const [method, setMethod] = useState(() => getInitialMethod(content, selection.range));
-  const timeline = useRangePreview(content, 'prorate');
 
   const { range } = selection;
   const drawnPoints = drawing.waypoints;
@@ -106,21 +99,13 @@ const SectionEditor: React.FC<SectionEditorProps> = ({
         </RowGroup>
       )}
       {errorText && <Notice tone="error" message={errorText} />}
-      <TimelineCard
-        preview={timeline}
-        hasMap
-        durationSec={selection.durationSec}
-        cutPoints={selection.cutPoints}
-        keptBandIndexes={[1]}
-        error={null}
-      >
-        <DistanceFields
-          selection={selection}
-          unit={getDisplayUnit('distance', content.activityType, format.units).label}
-        />
-      </TimelineCard>
+      <SectionTimeline content={content} selection={selection} />
       {suggestions.length > 0 && (
-        <SectionSuggestions suggestions={suggestions} selection={selection} />
+        <SectionSuggestions
+          suggestions={suggestions}
+          activityType={content.activityType}
+          selection={selection}
+        />
       )}
       {method !== 'pause' && pausedMs > 0 && (
         <RowGroup>
