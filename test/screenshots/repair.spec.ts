@@ -63,6 +63,8 @@ test('join', async ({ page }) => {
 test('join with a duplicate', async ({ page }) => {
   await openTool(page, '7.42 km', 'Join');
   await captureScreen(page, 'join-duplicate');
+  await clickButton(page, /^Combine with/);
+  await page.getByText('The best of both', { exact: true }).waitFor();
 });
 
 test('join with an unreadable route', async ({ page }) => {

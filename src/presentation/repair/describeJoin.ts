@@ -34,8 +34,13 @@ export function describeJoinCandidate(
   };
 }
 
+/** Returns whole seconds, which are negative for an overlap. */
+export function getGapSec(base: TimeRange, other: TimeRange): number {
+  return Math.round(getGapMs(base, other) / 1000);
+}
+
 export function describeJoinGap(base: TimeRange, other: TimeRange): string {
-  const gapSec = Math.round(getGapMs(base, other) / 1000);
+  const gapSec = getGapSec(base, other);
   if (gapSec === 0) return 'One starts just as the other ends.';
   return gapSec > 0
     ? `The gap of ${formatElapsedTime(gapSec)} becomes a pause and adds no distance.`
@@ -108,7 +113,6 @@ export function listJoinWarnings(
 }
 
 export const JOIN_ERROR_TEXTS: Record<JoinError, string> = {
-  simultaneous:
-    'That workout was recorded at the same time as this one, so there is nothing to join. Combine takes the best of both.',
+  simultaneous: 'Two recordings of the same time can’t be joined. Combine takes the best of both.',
   tooLong: 'Together they would last more than 48 hours.',
 };

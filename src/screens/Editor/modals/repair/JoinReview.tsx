@@ -20,6 +20,9 @@ export const JOIN_TITLES = { title: 'Join', subtitle: 'Turn two into one' };
 interface JoinReviewProps extends RepairToolProps {
   /** Never empty. */
   candidates: readonly WorkoutSummary[];
+  onCombine: (workoutId: string) => void;
+  /** Shown above the candidates. */
+  children: React.ReactNode;
 }
 
 /** The choice among the nearby workouts, and the result of joining the chosen one. */
@@ -27,7 +30,8 @@ const JoinReview: React.FC<JoinReviewProps> = ({
   content,
   candidates,
   request,
-  onOpenTool,
+  onCombine,
+  children,
   ...layoutProps
 }) => {
   const format = useDisplayFormat();
@@ -44,18 +48,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
 
   const renderOutcome = (): React.ReactNode => {
     const joinError = getJoinError(content, record?.content ?? selected);
-    if (joinError) {
-      const combineAction = {
-        label: 'Combine',
-        onPress: () => onOpenTool({ tool: 'combine', otherWorkoutId: selected.id }),
-      };
-      return (
-        <Notice
-          message={JOIN_ERROR_TEXTS[joinError]}
-          action={joinError === 'simultaneous' ? combineAction : undefined}
-        />
-      );
-    }
+    if (joinError) return <Notice message={JOIN_ERROR_TEXTS[joinError]} />;
     if (errorCode) {
       return (
         <StoreErrorMessage
@@ -78,6 +71,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
             record={record}
             activityType={activityType}
             onReload={reloadRecord}
+            onCombine={() => onCombine(selected.id)}
           />
         )}
         <StatChanges before={preview?.before} after={preview?.after} />
@@ -96,6 +90,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
         )
       }
     >
+      {children}
       <SectionHeading title="Join with" variant="caption" />
       {candidates.map((candidate) => (
         <RadioCard

@@ -55,10 +55,13 @@ describe('JoinTool', () => {
     expect(screen.getByRole('heading', { name: 'Nothing nearby to join' })).toBeOnTheScreen();
   });
 
-  it('leads to Combine for a workout that lies inside this one', async () => {
-    await openJoin([{ ...RIDE, ...buildRange(10, 2990) }]);
+  it.each([
+    ['lies inside this one, beside one to join', [WALK, { ...RIDE, ...buildRange(10, 2990) }]],
+    ['overlaps in part', [{ ...RIDE, ...buildRange(1500, 4500) }]],
+  ])('leads to Combine for a workout that %s', async (_name, others) => {
+    await openJoin(others);
 
-    await pressButton('Combine');
+    await pressButton(/^Combine/);
 
     expect(
       await screen.findByRole('radio', { name: 'Distance from The other, 15.00 km' }),

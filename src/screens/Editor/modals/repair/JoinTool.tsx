@@ -6,21 +6,46 @@ import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import { useWorkoutHistory } from '@/context/WorkoutHistoryContext';
-import { listJoinCandidates, MAX_JOIN_GAP_HOURS } from '@/workout/edits/joinCandidates';
+import {
+  getJoinError,
+  listJoinCandidates,
+  MAX_JOIN_GAP_HOURS,
+} from '@/workout/edits/joinCandidates';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import JoinReview, { JOIN_TITLES } from './JoinReview';
+import SimultaneousWorkouts from './SimultaneousWorkouts';
 import ToolLayout, { type RepairToolProps } from './ToolLayout';
 
 const JoinTool: React.FC<RepairToolProps> = (toolProps) => {
-  const { content, originals, onApply, onClose } = toolProps;
+  const { content, originals, onApply, onClose, onOpenTool } = toolProps;
   const { summaries, isLoading, errorCode, reloadHistory } = useWorkoutHistory();
-  const candidates = useMemo(() => {
+  const nearbyWorkouts = useMemo(() => {
     const originalIds = originals.map((original) => original.summary.id);
     return listJoinCandidates(summaries, content, originalIds);
   }, [summaries, content, originals]);
 
-  if (candidates.length > 0) return <JoinReview {...toolProps} candidates={candidates} />;
+  const isSimultaneous = (summary: WorkoutSummary): boolean =>
+    getJoinError(content, summary) === 'simultaneous';
+  const candidates = nearbyWorkouts.filter((summary) => !isSimultaneous(summary));
+  const handleCombine = (otherWorkoutId: string): void =>
+    onOpenTool({ tool: 'combine', otherWorkoutId });
+  const simultaneousList = nearbyWorkouts.some(isSimultaneous) && (
+    <SimultaneousWorkouts
+      summaries={nearbyWorkouts.filter(isSimultaneous)}
+      onCombine={handleCombine}
+    />
+  );
+
+  if (candidates.length > 0) {
+    return (
+      <JoinReview {...toolProps} candidates={candidates} onCombine={handleCombine}>
+        {simultaneousList}
+      </JoinReview>
+    );
+  }
 
   const renderState = (): React.ReactNode => {
+    if (simultaneousList) return simultaneousList;
     if (errorCode) {
       return (
         <StoreErrorMessage
