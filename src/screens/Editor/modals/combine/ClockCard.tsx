@@ -4,7 +4,7 @@ import Button from '@/components/common/Button';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import { useTheme } from '@/context/ThemeContext';
-import { describeClocks } from '@/presentation/repair/describeCombine';
+import { describeClocks } from '@/presentation/repair/describeClocks';
 import type { ClockMatch } from '@/workout/detectors/findClockOffset';
 import ClockFields from './ClockFields';
 

@@ -9,7 +9,7 @@ import SegmentedControl from '@/components/common/SegmentedControl';
 import ValueInput from '@/components/common/ValueInput';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { parseClockOffset } from '@/presentation/repair/describeCombine';
+import { parseClockOffset } from '@/presentation/repair/describeClocks';
 
 const DIRECTION_OPTIONS = [
   { value: 'ahead', label: 'Was ahead' },

@@ -5,11 +5,8 @@ import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { OtherRecording } from '@/editor/commands/applyCombineCommand';
 import { describeUnusableKinds } from '@/presentation/editor/describeTrack';
-import {
-  COMBINE_ERROR_TEXTS,
-  describeOverlay,
-  getRecordingNames,
-} from '@/presentation/repair/describeCombine';
+import { describeOverlay } from '@/presentation/repair/describeClocks';
+import { COMBINE_ERROR_TEXTS, getRecordingNames } from '@/presentation/repair/describeCombine';
 import { getCombineError } from '@/workout/edits/combine/alignRecordings';
 import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';

@@ -9,7 +9,7 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import type { CombineRow } from '@/presentation/repair/describeCombine';
+import type { CombineRow } from '@/presentation/repair/combineRows';
 import {
   COMBINE_SIDES,
   type CombineSide,

@@ -3,11 +3,8 @@ import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { readOtherContent, type OtherRecording } from '@/editor/commands/applyCombineCommand';
 import { useTaskResult } from '@/hooks/useTaskResult';
-import {
-  listCombineRows,
-  listCombineWarnings,
-  type CombineRow,
-} from '@/presentation/repair/describeCombine';
+import { listCombineRows, type CombineRow } from '@/presentation/repair/combineRows';
+import { listCombineWarnings } from '@/presentation/repair/describeCombine';
 import { computeRepairStats, type RepairStats } from '@/presentation/repair/repairStats';
 import type { Task } from '@/utils/task';
 import { findClockOffset, type ClockMatch } from '@/workout/detectors/findClockOffset';
