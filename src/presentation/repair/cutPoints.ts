@@ -4,10 +4,9 @@ import { parseElapsedTime } from '@/utils/inputParsing';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { getDurationMs } from '@/utils/timeRanges';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
-import { snapToTurn } from '@/workout/edits/lengths/cutLengths';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
-import type { WorkoutAttributes, WorkoutTimeline } from '@/workout/model/workout';
+import type { WorkoutTimeline } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
 
@@ -24,11 +23,6 @@ export function getOffsetSec(workout: TimeRange, timeMs: number): number {
 export function getOffsetTimeMs(workout: TimeRange, offsetSec: number): number {
   const isEnd = offsetSec >= getOffsetSec(workout, workout.endMs);
   return isEnd ? workout.endMs : workout.startMs + offsetSec * 1000;
-}
-
-/** Returns the time of a cut at `offsetSec`. A swim is cut at a turn. */
-export function getCutTimeMs(workout: WorkoutAttributes, offsetSec: number): number {
-  return snapToTurn(getOffsetTimeMs(workout, offsetSec), workout.laps);
 }
 
 /** Returns the round step by which a screen reader moves a handle. */

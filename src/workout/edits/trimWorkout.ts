@@ -19,7 +19,8 @@ import {
 } from '../series/rangeTotals';
 import { prorateByTime, sliceSamples, sumSamples } from '../series/samples';
 import { updateDependents } from './dependents/updateDependents';
-import { keepLengthsWhole } from './lengths/cutLengths';
+import { excludeEdgePauses } from './edgePauses';
+import { keepLengthsWhole, snapToTurn } from './lengths/cutLengths';
 import { widenUnmovedBounds } from './outsideData';
 
 /** Returns the fraction of an amount of `kind` over `whole` that its `part` gets. */
@@ -110,6 +111,17 @@ export function* sliceWorkout(
     laps: sliceLaps(content.laps, range, getFraction),
     route: sliceRoute(content.route, dataRange),
   });
+}
+
+/** Returns what Trim keeps of a chosen `range`: it cuts a swim at turns, and leaves out edge pauses. */
+export function snapTrimRange(
+  { startMs, endMs }: TimeRange,
+  { laps, pauses }: WorkoutContent,
+): TimeRange {
+  return excludeEdgePauses(
+    { startMs: snapToTurn(startMs, laps), endMs: snapToTurn(endMs, laps) },
+    pauses,
+  );
 }
 
 /** Returns `content` with `range` as its start and end. A total that nothing divides stays. */

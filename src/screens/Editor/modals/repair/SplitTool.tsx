@@ -5,11 +5,12 @@ import type { RepairCommand } from '@/editor/commands/command';
 import {
   getInitialSplitMs,
   getOffsetSec,
-  getCutTimeMs,
+  getOffsetTimeMs,
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
 import { describeSplitPause, formatMainStats } from '@/presentation/repair/describeSplit';
+import { snapToTurn } from '@/workout/edits/lengths/cutLengths';
 import { getRemainingTotals, getSplitRanges } from '@/workout/edits/splitWorkout';
 import PartsMap from './PartsMap';
 import PartTotalFields from './PartTotalFields';
@@ -39,7 +40,7 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
     onChange: setSplitSec,
   });
 
-  const splitMs = getCutTimeMs(content, splitSec);
+  const splitMs = snapToTurn(getOffsetTimeMs(content, splitSec), content.laps);
   const ranges = getSplitRanges(content, splitMs);
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
   const pauseMessage = describeSplitPause(content, splitMs, format);

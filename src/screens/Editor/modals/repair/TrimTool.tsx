@@ -7,13 +7,13 @@ import { useTaskResult } from '@/hooks/useTaskResult';
 import {
   describeTrimSuggestion,
   getOffsetSec,
-  getCutTimeMs,
+  getOffsetTimeMs,
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { findTrimSuggestions } from '@/workout/detectors/findTrimSuggestions';
-import { excludeEdgePauses } from '@/workout/edits/edgePauses';
+import { snapTrimRange } from '@/workout/edits/trimWorkout';
 import PartTotalFields from './PartTotalFields';
 import StatChanges from './StatChanges';
 import TimelineCard from './TimelineCard';
@@ -52,9 +52,9 @@ const TrimTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
 
   const range = useMemo(
     () =>
-      excludeEdgePauses(
-        { startMs: getCutTimeMs(content, fromSec), endMs: getCutTimeMs(content, toSec) },
-        content.pauses,
+      snapTrimRange(
+        { startMs: getOffsetTimeMs(content, fromSec), endMs: getOffsetTimeMs(content, toSec) },
+        content,
       ),
     [content, fromSec, toSec],
   );
