@@ -2,6 +2,8 @@ import { secondsInHour } from 'date-fns/constants';
 import { METERS_PER_MILE, METERS_PER_YARD } from '@/workout/model/units';
 import { parseXmlNumber } from '../../xml/xmlValues';
 
+const FREEZING_POINT_DEG_F = 32;
+
 /** Each has the units of one dimension, with their sizes. "Cal" is a kilocalorie. */
 const DIMENSIONS: readonly ReadonlyMap<string, number>[] = [
   {
@@ -20,11 +22,14 @@ const DIMENSIONS: readonly ReadonlyMap<string, number>[] = [
   { '1/min': 1, '': 1, 'count/min': 1, 'count/s': 60 },
   { count: 1 },
   { W: 1, kW: 1000 },
+  { '°C': 1, degC: 1, degF: 5 / 9 },
+  { score: 1, appleEffortScore: 1 },
 ].map((sizes) => new Map(Object.entries(sizes)));
 
 /** Returns NaN if `valueText` is no number, or `unit` is not of the dimension of `targetUnit`. */
 export function convertQuantity(valueText: string, unit: string, targetUnit: string): number {
   const sizes = DIMENSIONS.find((dimension) => dimension.has(targetUnit));
   if (!sizes || valueText === '') return NaN;
-  return (parseXmlNumber(valueText) * (sizes.get(unit) ?? NaN)) / (sizes.get(targetUnit) ?? NaN);
+  const value = parseXmlNumber(valueText) - (unit === 'degF' ? FREEZING_POINT_DEG_F : 0);
+  return (value * (sizes.get(unit) ?? NaN)) / (sizes.get(targetUnit) ?? NaN);
 }

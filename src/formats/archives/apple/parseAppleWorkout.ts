@@ -55,7 +55,10 @@ function selectStatistics(tags: readonly string[], typePrefix: string): string[]
 }
 
 /** Before iOS 16, the totals were attributes. */
-function readTotals({ tag, childTags, activityTags }: WorkoutElement): TotalsByKind {
+function readTotals(
+  { tag, childTags, activityTags }: WorkoutElement,
+  activityName: string,
+): TotalsByKind {
   const readTotal = (typePrefix: string, unit: string): number => {
     const sumStatistics = (tags: readonly string[]): number =>
       selectStatistics(tags, typePrefix)
@@ -74,6 +77,11 @@ function readTotals({ tag, childTags, activityTags }: WorkoutElement): TotalsByK
     wheelchairPushes: readTotal('PushCount', 'count'),
     swimStrokes: readTotal('SwimmingStrokeCount', 'count'),
     flightsClimbed: readTotal('FlightsClimbed', 'count'),
+    ...(activityName === 'other' && {
+      footDistance: readTotal('DistanceWalkingRunning', 'm'),
+      rideDistance: readTotal('DistanceCycling', 'm'),
+      swimDistance: readTotal('DistanceSwimming', 'm'),
+    }),
   };
 }
 
@@ -112,8 +120,9 @@ export function parseAppleWorkout(element: WorkoutElement): AppleWorkout {
   const endMs = parseXmlTime(getAttribute(tag, 'endDate'));
   const timeZone = metadata.get('HKTimeZone');
   const [heartRateTag = ''] = selectStatistics(childTags, 'HeartRate"');
+  const activityName = getAppleActivityName(getAttribute(tag, 'workoutActivityType'), metadata);
   const row = cleanListedWorkout({
-    activityName: getAppleActivityName(getAttribute(tag, 'workoutActivityType'), metadata),
+    activityName,
     startMs,
     elapsedMs: endMs - startMs,
     activeMs: readQuantity(tag, 'duration', 'ms'),
@@ -121,7 +130,7 @@ export function parseAppleWorkout(element: WorkoutElement): AppleWorkout {
     title: null,
     notes: null,
     totals: {
-      ...readTotals(element),
+      ...readTotals(element, activityName),
       elevation: parseMeters(metadata.get('HKElevationAscended')),
     },
     heartRate: {

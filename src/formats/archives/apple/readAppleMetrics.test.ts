@@ -11,6 +11,7 @@ import { buildBatchDevice, launchBatchServices } from '@test/builders/batches';
 import { readAllRecords } from '@test/builders/saveJobs';
 import { listSampleValues } from '@test/builders/trackFiles';
 import { buildSample } from '@test/builders/workouts';
+import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { STORE_HARNESSES } from '@test/nativeFakes/storeHarnesses';
 
 const RUN_OF_2_KM = formatAppleWorkout({
@@ -40,6 +41,11 @@ describe('a rate of an Apple Health export', () => {
     ['Cycling', 'CyclingSpeed', '20 mi/hr', 'speed', 8.9408],
     ['Cycling', 'CyclingCadence', '88 count/min', 'cadence', 88],
     ['Cycling', 'CyclingPower', '0 W', 'power', 0],
+    ['Swimming', 'WaterTemperature', '68 degF', 'waterTemperature', 20],
+    ['Swimming', 'WaterTemperature', '0 degC', 'waterTemperature', 0],
+    ['UnderwaterDiving', 'UnderwaterDepth', '10 ft', 'underwaterDepth', 3.048],
+    ['SwimBikeRun', 'RunningPower', '280 W', 'runPower', 280],
+    ['SwimBikeRun', 'CyclingSpeed', '36 km/hr', 'rideSpeed', 10],
   ])('in %s reads %s of %s', async (type, recordType, quantity, kind, expected) => {
     const [track] = await readTracks([
       formatAppleRecord(recordType, 5, 5, quantity),
@@ -57,6 +63,55 @@ describe('a rate of an Apple Health export', () => {
     ['an impossible value', formatAppleRecord('RunningPower', 5, 5, '9000 W')],
   ])('ignores a record with %s', async (_fault, record) => {
     expect((await readTracks([record, formatAppleWorkout()]))[0].series).toEqual({});
+  });
+});
+
+describe('the effort of an Apple Health workout', () => {
+  it.each([
+    ['a rating of its times', 'WorkoutEffortScore', 0, 7],
+    ['a rating of a part of it', 'WorkoutEffortScore', 300, null],
+    ['a rating of a longer workout', 'WorkoutEffortScore', -300, null],
+    ['an estimate', 'EstimatedWorkoutEffortScore', 0, null],
+  ])('with %s from another source', async (_record, type, startSec, expected) => {
+    const record = formatAppleRecord(type, startSec, 600, '7 appleEffortScore', 'Fitness');
+
+    expect((await readTracks([record, formatAppleWorkout()]))[0].effortScore).toBe(expected);
+  });
+});
+
+describe('a triathlon that is imported into Apple Health', () => {
+  async function importTriathlon() {
+    const sums =
+      formatAppleSum('DistanceSwimming', 100, 'm') +
+      formatAppleSum('DistanceCycling', 2, 'km') +
+      formatAppleSum('DistanceWalkingRunning', 0.6, 'km');
+    const xml = buildAppleXml([
+      formatAppleRecord('DistanceSwimming', 0, 100, '45 m'),
+      formatAppleRecord('DistanceSwimming', 100, 200, '55 m'),
+      formatAppleRecord('WaterTemperature', 5, 5, '18 degC'),
+      formatAppleRecord('DistanceCycling', 200, 400, '2 km'),
+      formatAppleRecord('CyclingPower', 205, 205, '220 W'),
+      formatDistance(400, 600, '0.6 km'),
+      formatAppleRecord('WorkoutEffortScore', 0, 600, '9 appleEffortScore'),
+      formatAppleWorkout({ type: 'SwimBikeRun', children: sums }),
+    ]);
+    const store = createHealthKitHarness().createStore();
+    await importFiles(launchBatchServices(buildBatchDevice(store)), { 'export.xml': xml });
+    return (await readAllRecords(store))[0].content;
+  }
+
+  it.each([
+    ['swimDistance', [45, 55]],
+    ['rideDistance', [2000]],
+    ['footDistance', [600]],
+    ['ridePower', [220]],
+    ['waterTemperature', [18]],
+  ])('has its %s samples', async (kind, expected) => {
+    expect(listSampleValues(await importTriathlon(), kind)).toEqual(expected);
+  });
+
+  it('has its distance and its effort', async () => {
+    expect(await importTriathlon()).toMatchObject({ totals: { distance: 2700 }, effortScore: 9 });
   });
 });
 
@@ -209,6 +264,18 @@ describe.each(STORE_HARNESSES)('%s: an imported Apple Health workout', (_name, c
     ]);
 
     expect(listSampleValues(content, 'distance')).toEqual([25, 25]);
+  });
+
+  it('has the distance of all of a triathlon’s sports', async () => {
+    const children =
+      formatAppleSum('DistanceSwimming', 100, 'm') + formatAppleSum('DistanceCycling', 2, 'km');
+
+    const content = await importWorkout([
+      formatAppleRecord('DistanceCycling', 200, 400, '2 km'),
+      formatAppleWorkout({ type: 'SwimBikeRun', children }),
+    ]);
+
+    expect(content.totals.distance).toBeCloseTo(2100);
   });
 
   it('has its wheelchair pushes', async () => {

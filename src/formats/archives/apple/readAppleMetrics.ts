@@ -2,9 +2,14 @@ import type { TimeRange } from '@/types/time';
 import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { appendToGroup } from '@/utils/collections';
 import { runTask, type Task } from '@/utils/task';
-import { clipRange } from '@/utils/timeRanges';
+import { clipRange, getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import type { MetricSample, SampledMetricKind, SeriesByKind } from '@/workout/model/metric';
+import type {
+  MetricKind,
+  MetricSample,
+  SampledMetricKind,
+  SeriesByKind,
+} from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
@@ -12,16 +17,19 @@ import { convertStepsToCadence } from '@/workout/series/stepCadence';
 import { selectWorkoutRates } from '@/workout/store/matchByTime';
 import type { ArchiveReader } from '../ArchiveReader';
 import { readSection, type Section } from './recordFile';
-import { RECORD_TYPES } from './recordTypes';
+import { listRecordKinds } from './recordTypes';
 import { selectAmounts } from './selectAmounts';
+
+/** A rating has the times of its workout, to within this fraction. */
+const MIN_RATING_OVERLAP = 0.9;
 
 interface ExportedWorkout extends WorkoutTimeline, Pick<WorkoutContent, 'activityType' | 'totals'> {
   sourceIndex: number;
 }
 
-type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'totals'>;
+type WorkoutMetrics = Pick<WorkoutContent, 'series' | 'totals' | 'effortScore'>;
 
-type SamplesByKind = Map<SampledMetricKind, MetricSample[]>;
+type SamplesByKind = Map<MetricKind, MetricSample[]>;
 
 /**
  * A phone and a watch record the same steps, so only the workout's own source counts. If that has
@@ -32,9 +40,7 @@ async function readCandidates(
   workout: ExportedWorkout,
   reader: ArchiveReader,
 ): Promise<SamplesByKind> {
-  const kindsByType = RECORD_TYPES.map(({ kind, activityTypes }) =>
-    activityTypes.includes(workout.activityType) ? kind : null,
-  );
+  const kindsByType = listRecordKinds(workout.activityType);
   const candidates: SamplesByKind = new Map();
   const heartRatesBySource = new Map<number, MetricSample[]>();
   await readSection(section, reader, ({ startMs, endMs, value, typeIndex, sourceIndex }) => {
@@ -43,7 +49,7 @@ async function readCandidates(
     const sample = { startMs, endMs, value };
     if (kind === 'heartRate') {
       if (startMs >= workout.startMs) appendToGroup(heartRatesBySource, sourceIndex, sample);
-    } else if (sourceIndex === workout.sourceIndex) {
+    } else if (sourceIndex === workout.sourceIndex || kind === 'effortScore') {
       appendToGroup(candidates, kind, sample);
     }
   });
@@ -59,6 +65,15 @@ function* selectRates(candidates: MetricSample[], workout: TimeRange): Task<Metr
   );
 }
 
+/** The athlete can rate a workout in another app than its own, so every source counts. */
+function selectEffortScore(ratings: readonly MetricSample[], workout: TimeRange): number | null {
+  const isOfWorkout = (rating: TimeRange): boolean =>
+    getOverlapMs(rating, workout) >=
+    MIN_RATING_OVERLAP * getDurationMs(getEnclosingRange(rating, workout));
+  const rating = ratings.filter(isOfWorkout).at(-1);
+  return rating ? Math.round(rating.value) : null;
+}
+
 function* buildMetrics(candidates: SamplesByKind, workout: ExportedWorkout): Task<WorkoutMetrics> {
   const series: SeriesByKind = {};
   const totals = { ...workout.totals };
@@ -66,6 +81,7 @@ function* buildMetrics(candidates: SamplesByKind, workout: ExportedWorkout): Tas
     if (samples.length > 0) series[kind] = { kind, samples, isManual: false };
   };
   for (const [kind, samples] of candidates) {
+    if (kind === 'effortScore') continue;
     if (isSeriesKind(kind)) {
       addSeries(kind, yield* selectRates(samples, workout));
       continue;
@@ -82,7 +98,11 @@ function* buildMetrics(candidates: SamplesByKind, workout: ExportedWorkout): Tas
     const { max } = METRIC_DEFINITIONS.cadence;
     addSeries('cadence', yield* filterInBatches(rates, ({ value }) => value <= max));
   }
-  return { series, totals };
+  return {
+    series,
+    totals,
+    effortScore: selectEffortScore(candidates.get('effortScore') ?? [], workout),
+  };
 }
 
 /** Resolves the series of `workout` among the records of `section`, and all of its totals. */

@@ -5,11 +5,17 @@ import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import type { RoutePoint } from '@/workout/model/route';
 import { TIME_RANGE_SCHEMA } from '@/workout/model/schemas';
 import { sliceRoute } from '@/workout/route/routeSlices';
+import { mergeSportDistances } from '@/workout/series/sportDistances';
 import type { ImportedTrack } from '../../track';
 import { ENTRY_LOCATION_SCHEMA } from '../archiveEntry';
 import type { ArchiveProblem } from '../archiveError';
 import type { ArchiveReader } from '../ArchiveReader';
-import { createListedTrack, getListedActivity, LISTED_WORKOUT_SCHEMA } from '../listedWorkout';
+import {
+  createListedTrack,
+  editTrack,
+  getListedActivity,
+  LISTED_WORKOUT_SCHEMA,
+} from '../listedWorkout';
 import { readWorkoutFile } from '../workoutFiles';
 import { readAppleMetrics } from './readAppleMetrics';
 import { SECTION_SCHEMA } from './recordFile';
@@ -63,5 +69,9 @@ export async function readAppleWorkout(
   const workout = { startMs, endMs, pauses, activityType, totals: row.totals, sourceIndex };
   const metrics = recordSection && (await readAppleMetrics(recordSection, workout, reader));
   const recording = { ...metrics, route, pauses, poolLengthM, laps: createLaps(source) };
-  return { track: await runTask(createListedTrack(row, recording), reader.yieldControl), problem };
+  const track = await runTask(createListedTrack(row, recording), reader.yieldControl);
+  return {
+    track: await runTask(editTrack(track, mergeSportDistances), reader.yieldControl),
+    problem,
+  };
 }

@@ -1,11 +1,11 @@
 import { ACTIVITY_DEFINITIONS, ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityFamily, ActivityType } from '@/workout/model/activity';
-import type { SampledMetricKind } from '@/workout/model/metric';
+import type { MetricKind, SampledMetricKind } from '@/workout/model/metric';
 
 interface RecordType {
   /** What follows "HKQuantityTypeIdentifier". */
   name: string;
-  kind: SampledMetricKind;
+  kind: MetricKind;
   activityTypes: readonly ActivityType[];
 }
 
@@ -24,6 +24,11 @@ function defineType(
 ): RecordType {
   return { name, kind, activityTypes };
 }
+
+/** A triathlon and a dive are read as `other`. */
+const WATER_ACTIVITIES = ACTIVITY_TYPES.filter(
+  (type) => type === 'other' || ACTIVITY_DEFINITIONS[type].group === 'water',
+);
 
 /**
  * An activity has at most one type of each kind. The record file of an unfinished import holds
@@ -56,4 +61,27 @@ export const RECORD_TYPES: readonly RecordType[] = [
   defineType('DistancePaddleSports', 'distance', ['paddling']),
   defineType('DistanceCrossCountrySkiing', 'distance', ['crossCountrySkiing']),
   defineType('DistanceSkatingSports', 'distance', ['skating']),
+  defineType('WaterTemperature', 'waterTemperature', WATER_ACTIVITIES),
+  defineType('UnderwaterDepth', 'underwaterDepth', WATER_ACTIVITIES),
+  { name: 'WorkoutEffortScore', kind: 'effortScore', activityTypes: ACTIVITY_TYPES },
 ];
+
+/** The kinds of each sport's records within a workout of activity `other`, such as a triathlon. */
+const SPORT_KINDS_BY_NAME: Partial<Record<string, SampledMetricKind>> = {
+  DistanceWalkingRunning: 'footDistance',
+  DistanceCycling: 'rideDistance',
+  DistanceSwimming: 'swimDistance',
+  RunningPower: 'runPower',
+  CyclingPower: 'ridePower',
+  RunningSpeed: 'runSpeed',
+  CyclingSpeed: 'rideSpeed',
+  CyclingCadence: 'rideCadence',
+};
+
+/** Returns the kind that each of `RECORD_TYPES` has in a workout, or null if it does not apply. */
+export function listRecordKinds(activityType: ActivityType): (MetricKind | null)[] {
+  return RECORD_TYPES.map(({ name, kind, activityTypes }) => {
+    const sportKind = activityType === 'other' ? SPORT_KINDS_BY_NAME[name] : undefined;
+    return sportKind ?? (activityTypes.includes(activityType) ? kind : null);
+  });
+}
