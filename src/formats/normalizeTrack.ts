@@ -12,8 +12,9 @@ import { MAX_WORKOUT_GAP_MS, splitAtWorkoutGaps, splitRecordings } from './norma
 import {
   countPoints,
   createPoints,
-  filterPoints,
+  filterIndexes,
   hasPosition,
+  removePoints,
   selectPoints,
   type Points,
 } from './points';
@@ -40,7 +41,9 @@ function* appendEmptyPoint(points: Points): Task<Points> {
 
 /** Returns the route of a recording without times, if it has one. */
 function* buildUntimedTracks(rawTrack: RawTrack, recording: Points): Task<ImportedTrack[]> {
-  const positioned = yield* filterPoints(recording, (index) => hasPosition(recording, index));
+  const isUnpositioned = (index: number): boolean => !hasPosition(recording, index);
+  const unpositionedIndexes = yield* filterIndexes(countPoints(recording), isUnpositioned);
+  const positioned = yield* removePoints(recording, unpositionedIndexes);
   if (countPoints(positioned) === 0) return [];
   const points = countPoints(positioned) === 1 ? yield* appendEmptyPoint(positioned) : positioned;
   yield* forEachIndex(
@@ -51,7 +54,7 @@ function* buildUntimedTracks(rawTrack: RawTrack, recording: Points): Task<Import
   const untimedTrack = { ...removeDeviceTimes(rawTrack), timerPauses: null, timeZone: null };
   const track = yield* buildTrack(untimedTrack, points);
   delete track.series.distance;
-  const unpositionedPointCount = countPoints(recording) - countPoints(positioned);
+  const unpositionedPointCount = unpositionedIndexes.length;
   return [{ ...track, timing: 'absent', pauses: [], unpositionedPointCount }];
 }
 
