@@ -7,7 +7,7 @@ import {
 } from './trackFileError';
 
 /** The densest XML of this size takes about 5 ms on an engine without a JIT. */
-const BLOCK_SIZE_BYTES = 8 * 1024;
+const BLOCK_SIZE_BYTES = 16 * 1024;
 
 export interface ByteStream {
   /** The first block, for detecting the format. `blocks` includes it. */

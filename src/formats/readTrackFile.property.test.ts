@@ -182,7 +182,7 @@ describe('readTrackFile', () => {
     const expectedTracks = await importTracks(GPX);
 
     await fc.assert(
-      fc.asyncProperty(fc.noBias(fc.nat(8192)), async (paddingLength) => {
+      fc.asyncProperty(fc.noBias(fc.nat(16_384)), async (paddingLength) => {
         expect(await importTracks(' '.repeat(paddingLength) + GPX)).toEqual(expectedTracks);
       }),
       { seed: 3 },

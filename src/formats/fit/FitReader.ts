@@ -1,3 +1,4 @@
+import { forEachBatch } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { ExtensionParser } from '../extension/ExtensionParser';
 import { PointBuffer } from '../PointBuffer';
@@ -14,6 +15,8 @@ import { StrapHeartRate } from './StrapHeartRate';
 
 /** The developer fields of a Stryd foot pod and of Garmin's Running Power app. */
 const POWER_FIELD_NAMES = ['Power', 'RP_Power'];
+/** A message can be one byte long, and this many take about 5 ms on an engine without a JIT. */
+const BATCH_SIZE_BYTES = 8 * 1024;
 
 /** Gives one track for each session, and one for each chained file that has only records. */
 export class FitReader implements TrackReader {
@@ -28,7 +31,9 @@ export class FitReader implements TrackReader {
   private readonly counts = { lapCount: 0, workoutCount: 0 };
 
   *readBlock(block: Uint8Array): Task<void> {
-    this.decoder.write(block);
+    const writeBatch = (startIndex: number, endIndex: number): void =>
+      this.decoder.write(block.subarray(startIndex, endIndex));
+    yield* forEachBatch(block.length, writeBatch, BATCH_SIZE_BYTES);
     assertCount(this.points.length, 'recordCount');
   }
 

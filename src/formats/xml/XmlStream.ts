@@ -7,6 +7,7 @@ import type { XmlHandler } from './xmlRules';
 
 /** A file that was being written when the battery died can end in zero bytes. */
 const CONTENT_PATTERN = /[^\s\0]/;
+const LEADING_TEXT_PATTERN = /^\s*[^\s<]/;
 const BARE_AMPERSAND_PATTERN = />[^<>]*&(?!#?\w+;)/;
 
 /** Passes a document to the handler for its root, without ever holding the whole text. */
@@ -49,9 +50,9 @@ export class XmlStream {
     const { fragmentReader } = this;
     const resumeIndex = this.skipTerminator ? input.indexOf(this.skipTerminator) : 0;
     if (resumeIndex < 0) return;
-    const text = (this.pendingText + input.slice(resumeIndex)).trimStart();
-    const hasLeadingText = text !== '' && !text.startsWith('<');
-    if (hasLeadingText && fragmentReader.isBeforeRoot()) throw new TrackFileError('unknownFormat');
+    const text = this.pendingText + input.slice(resumeIndex);
+    const hasLeadingText = fragmentReader.isBeforeRoot() && LEADING_TEXT_PATTERN.test(text);
+    if (hasLeadingText) throw new TrackFileError('unknownFormat');
 
     let offset = 0;
     while (!fragmentReader.isAfterRoot()) {

@@ -19,7 +19,8 @@ const entityParser = new XMLParser({ htmlEntities: true, parseTagValue: false })
 /** Returns NaN unless `text` is a finite number. One comma between digits is a decimal point. */
 export function parseXmlNumber(text: string): number {
   const value = +text;
-  if (Number.isFinite(value)) return value;
+  // Faster on Hermes than a call of `Number.isFinite`.
+  if (value > -Infinity && value < Infinity) return value;
   return /^[+-]?\d{1,15},\d+$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
