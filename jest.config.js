@@ -63,7 +63,6 @@ module.exports = {
       moduleNameMapper: PATH_ALIASES,
       sandboxInjectedGlobals: SANDBOX_INJECTED_GLOBALS,
       transform: { '\\.[jt]s$': ['babel-jest', NODE_BABEL_OPTIONS] },
-      transformIgnorePatterns: ['/node_modules/(?!expo/src/)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
