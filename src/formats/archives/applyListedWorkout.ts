@@ -11,6 +11,7 @@ import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import { resolveTrack } from '../resolveTrack';
 import type { ImportedTrack } from '../track';
+import { countSignalLosses } from './countSignalLosses';
 import {
   createListedTrack,
   editTrack,
@@ -64,8 +65,10 @@ export function* applyListedWorkout(
     ? yield* editTrack(fileTrack, (content) => trimWorkout(content, cropRange))
     : yield* applyListedTimes(fileTrack, row);
   const activityType = chooseActivity(timed, row);
+  const { distance = 0 } = row.totals;
+  const resolved = activityType ? yield* resolveTrack(timed, activityType) : timed;
   const track = {
-    ...(activityType ? yield* resolveTrack(timed, activityType) : timed),
+    ...(yield* editTrack(resolved, (content) => countSignalLosses(content, distance))),
     activityType,
     timeZone: timed.timeZone ?? row.timeZone,
     title: row.title ?? timed.title,
@@ -81,7 +84,7 @@ export function* applyListedWorkout(
     totals: { ...row.totals, ...track.totals },
     summaryStats: { ...(!track.series.heartRate && getListedStats(row)), ...track.summaryStats },
   };
-  const { distance } = row.totals;
+
   if (!distance || isNear(distance, completed.totals.distance ?? 0)) return completed;
   return yield* editTrack(completed, (content) => setTotal(content, 'distance', distance));
 }

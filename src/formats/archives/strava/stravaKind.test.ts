@@ -104,6 +104,29 @@ describe('a Strava row with a file', () => {
     expect((await readRow(cells, buildRunGpx())).totals.distance).toBeCloseTo(expectedM, 0);
   });
 
+  it.each([
+    ['counts it', '7200.0', 7200, 2_400_000],
+    ['leaves it out', '3600.0', 3600, 1_200_000],
+  ])(
+    'follows a row that %s when 20 minutes of the route are missing',
+    async (_rule, meters, expectedM, expectedMs) => {
+      const laterPoints = buildRunPoints(1800).map((point) => ({
+        ...point,
+        northM: point.northM + 5400,
+      }));
+
+      const track = await readRow(
+        { meters, elapsed: '2500' },
+        buildGpx([...buildRunPoints(), ...laterPoints]),
+      );
+
+      expect([track.totals.distance, getActiveMs(track)]).toEqual([
+        expect.closeTo(expectedM, 0),
+        expectedMs,
+      ]);
+    },
+  );
+
   it('gives its times to a file without any', async () => {
     const track = await readRow({}, buildRunGpx(0, { offsetSec: undefined }));
 
