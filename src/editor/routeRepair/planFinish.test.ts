@@ -9,6 +9,12 @@ import { getLikelyEdge, planFinish } from './planFinish';
 const RUN = buildRunAlong(buildRoute([1000, 4]));
 const NOW_MS = START_MS + 3_600_000;
 
+const HOME = [0, 0];
+const NORTH = [0, 1000];
+const NORTHEAST = [1000, 1000];
+const EAST = [1000, 0];
+const LOOP = [HOME, NORTH, NORTHEAST, EAST, HOME];
+
 function plan(typedMs, content = RUN) {
   return completeTask(
     planFinish(content, { edge: 'end', waypoints: buildPath([0, 4999]), typedMs }, NOW_MS),
@@ -49,6 +55,29 @@ describe('getLikelyEdge', () => {
       expectedEdge,
     );
   });
+
+  it.each([
+    ['end', 'begins at its start', [HOME, NORTH, NORTHEAST, [1000, 990]], LOOP],
+    ['end', 'begins just after its start', [[0, 20], NORTH, NORTHEAST], LOOP],
+    ['start', 'ends at its finish', [NORTH, NORTHEAST, EAST, HOME], LOOP],
+    ['start', 'ends just before its finish', [NORTH, NORTHEAST, EAST, [20, 0]], LOOP],
+    ['end', 'begins elsewhere on it', [NORTHEAST, EAST, [500, 0]], LOOP],
+    [
+      'end',
+      'has one of its two laps',
+      [[0, 20], NORTH, NORTHEAST, EAST, HOME],
+      [...LOOP, ...LOOP.slice(1)],
+    ],
+  ])(
+    'is the %s of a loop for a recording that %s',
+    (expectedEdge, _name, corners, courseCorners) => {
+      const route = buildPacedRoute(corners);
+
+      const remainders = completeTask(findRemainders(route, [buildPacedRoute(courseCorners)]));
+
+      expect(getLikelyEdge({ ...RUN, route }, remainders)).toBe(expectedEdge);
+    },
+  );
 
   it('is the start for a route that begins after the workout', () => {
     expect(getLikelyEdge({ ...RUN, route: RUN.route.slice(200) }, null)).toBe('start');

@@ -6,7 +6,7 @@ import { getFullRange } from '@/workout/edits/outsideData';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import type { RouteEdge } from '@/workout/route/courseRemainders';
+import type { CourseRemainder, RouteEdge } from '@/workout/route/courseRemainders';
 import { measurePath, type PathPoint } from '@/workout/route/path';
 import { computeRouteLength } from '@/workout/route/routeLength';
 import { getRouteRange } from '@/workout/route/routeSlices';
@@ -17,6 +17,8 @@ import { createRoutePlan, type RoutePlan } from './routePlan';
 
 /** Keeps the estimate for a recording that barely moved finite. */
 const MIN_ESTIMATED_SPEED = 0.3;
+/** Of two ends that lack about the same, such as one lap, a watch more often misses the last. */
+const MIN_START_RATIO = 1.1;
 
 export type FinishError = 'noActiveTime' | 'tooFast' | 'tooLong' | 'endInFuture';
 
@@ -30,14 +32,19 @@ export interface FinishInput {
 
 export type FinishPlan = RoutePlan<FinishError> & { activeMs: number };
 
+/** Either end of a recording can close a loop, so a rotated remainder does not show which is missing. */
+function getMissingM(remainders: readonly CourseRemainder[]): number {
+  return remainders.at(0)?.isRotated ? 0 : getLikeliestLengthM(remainders);
+}
+
 /** Returns the end of the route that lacks more of a course, or else the one that has no GPS. */
 export function getLikelyEdge(
   content: WorkoutContent,
   remainders: RemaindersByEdge | null,
 ): RouteEdge {
   const isStartMissing = remainders
-    ? getLikeliestLengthM(remainders.start) >
-      Math.max(getLikeliestLengthM(remainders.end), MIN_REMAINDER_M)
+    ? getMissingM(remainders.start) >
+      Math.max(getMissingM(remainders.end) * MIN_START_RATIO, MIN_REMAINDER_M)
     : hasDuration(getUnroutedRange(content, 'start')) &&
       !hasDuration(getUnroutedRange(content, 'end'));
   return isStartMissing ? 'start' : 'end';

@@ -23,13 +23,16 @@ export interface CourseRemainder {
   lengthM: number;
   /** The distance along the course at which it meets the recording. */
   meetingDistanceM: number;
+  /** True when it follows a loop to the recording's other end, instead of the course's own end. */
+  isRotated: boolean;
 }
 
 interface Meeting extends CoursePass {
   course: MeasuredPath;
+  isRotated: boolean;
 }
 
-/** A loop that the athlete entered away from its own start also ends where they entered it. */
+/** Returns the course, and for a loop that was entered away from its start, its rotation to there. */
 function* listCourseVariants(points: readonly PathPoint[], start: PathPoint): Task<MeasuredPath[]> {
   const course = yield* measurePath(points);
   if (!isLoop(course) || getDistanceM(points[0], start) <= MAX_COURSE_OFFSET_M) return [course];
@@ -69,9 +72,10 @@ function* listEndRemainders(
   const recording = yield* measurePath(yield* reversePoints(route));
   const meetings: Meeting[] = [];
   for (const points of [coursePoints, yield* reversePoints(coursePoints)]) {
-    for (const course of yield* listCourseVariants(points, route[0])) {
+    const variants = yield* listCourseVariants(points, route[0]);
+    for (const course of variants) {
       for (const pass of yield* listMatchedPasses(course, recording, -1))
-        meetings.push({ ...pass, course });
+        meetings.push({ ...pass, course, isRotated: course !== variants[0] });
     }
   }
 
@@ -88,6 +92,7 @@ function* listEndRemainders(
       points,
       lengthM: getRemainingM(meeting),
       meetingDistanceM: meeting.distanceM,
+      isRotated: meeting.isRotated,
     });
   }
   return remainders;
@@ -108,8 +113,13 @@ export function* listCourseRemainders(
     yield* reversePoints(coursePoints),
   );
   const remainders: CourseRemainder[] = [];
-  for (const { points, lengthM } of reversed) {
-    remainders.push({ points: yield* reversePoints(points), lengthM, meetingDistanceM: lengthM });
+  for (const { points, lengthM, isRotated } of reversed) {
+    remainders.push({
+      points: yield* reversePoints(points),
+      lengthM,
+      meetingDistanceM: lengthM,
+      isRotated,
+    });
   }
   return remainders;
 }

@@ -9,6 +9,7 @@ import Skeleton from '@/components/common/Skeleton';
 import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
+import { MIN_REMAINDER_M } from '@/editor/routeRepair/course';
 import { getFinishAnchors, planFinish } from '@/editor/routeRepair/planFinish';
 import { describeDrawingStep } from '@/presentation/routeRepair/describeDrawing';
 import {
@@ -60,6 +61,7 @@ const FinishEditor: React.FC<RepairToolProps> = ({
   const [typedMs, setTypedMs] = useState<number | null>(null);
 
   const courseProblem = remainders && describeCourseProblem(remainder, edge);
+  const choices = remainders?.filter(({ lengthM }) => lengthM >= MIN_REMAINDER_M) ?? [];
   const waypoints = isDrawn ? drawing.waypoints : remainder?.points;
   const { plan, preview, command } = useRoutePlan(
     content,
@@ -142,10 +144,10 @@ const FinishEditor: React.FC<RepairToolProps> = ({
       )}
       {courseProblem && <Notice message={courseProblem} />}
       {course && !courseProblem && !plan && <Skeleton height={140} radius={CORNER_RADII.card} />}
-      {remainders && remainders.length > 1 && (
+      {choices.some((choice) => choice !== remainder) && (
         <>
           <SectionHeading title="It passes there more than once" variant="caption" />
-          {remainders.map((candidate) => (
+          {choices.map((candidate) => (
             <RadioCard
               key={candidate.lengthM}
               {...describeRemainder(candidate, content, format)}
