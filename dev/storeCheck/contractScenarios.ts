@@ -54,6 +54,14 @@ export const CONTRACT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
+    assumption: 'A distance, an energy, a climb and a floor count of 0 read back as 0',
+    run: async ({ saveWorkout, readContent }) => {
+      const totals = { distance: 0, energy: 0, elevation: 0, flightsClimbed: 0 };
+      const { id } = await saveWorkout(createRun({ totals }));
+      return { actual: (await readContent(id)).totals, expected: totals };
+    },
+  },
+  {
     assumption: 'A time zone can be a fixed offset',
     run: async ({ saveWorkout, readContent }) => {
       const { timeZone } = await readContent(

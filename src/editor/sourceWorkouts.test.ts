@@ -20,7 +20,12 @@ import {
 } from '@test/builders/drafts';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
 import { buildInstantSeries } from '@test/builders/repair';
-import { buildSourceSeed, convertToTrack, readSeedRecord } from '@test/builders/sourceWorkouts';
+import {
+  buildSourceSeed,
+  convertToTrack,
+  readSeedRecord,
+  saveAndRead,
+} from '@test/builders/sourceWorkouts';
 import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
 
 const STORES = [IOS_CAPABILITIES, ANDROID_CAPABILITIES];
@@ -197,6 +202,16 @@ describe('a moving time without pause events', () => {
 });
 
 describe('a typed total of 0', () => {
+  it.each([
+    ['distance', ANDROID_CAPABILITIES],
+    ['energy', ANDROID_CAPABILITIES],
+    ['steps', IOS_CAPABILITIES],
+  ])('reads back for %s, which the store holds only as samples', async (kind, capabilities) => {
+    const { content } = await saveAndRead(buildContent({ totals: { [kind]: 0 } }), capabilities);
+
+    expect([content.totals, content.summaryStats]).toEqual([{ [kind]: 0 }, {}]);
+  });
+
   it('is named where the store cannot hold it', async () => {
     const store = new InMemoryHealthStore({ capabilities: ANDROID_CAPABILITIES });
     const outputs = [buildContent({ totals: { steps: 0 } })];

@@ -193,7 +193,7 @@ describe('the switches of a new workout', () => {
     expect(getFieldText(controller, 'energy')).toBe('136');
   });
 
-  it('omit the climb of a flat route where the store cannot hold 0', async () => {
+  it('omit the climb of a flat route where 0 would need a sample', async () => {
     const controller = openNewDraft({ capabilities: ANDROID_CAPABILITIES });
     const flatRun = buildContent({ totals: { distance: 2000, elevation: 0 } });
 

@@ -13,7 +13,6 @@ import {
 } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { listUnstorableZeros } from '@/workout/store/metricAvailability';
 
 /** A file's track, read as one activity type. */
 export type TrackContent = WorkoutContent & Omit<ImportedTrack, 'activityType'>;
@@ -33,8 +32,12 @@ export function listTrackKinds(
   track: WorkoutContent,
   capabilities: StoreCapabilities,
 ): SampledMetricKind[] {
-  // A flat route has a climb of 0, which is not worth a warning where the store cannot hold it.
-  const zeroKinds: readonly SampledMetricKind[] = listUnstorableZeros(track, capabilities);
+  // A flat route has a climb of 0, which is not worth a sample of its own.
+  const zeroKinds: readonly SampledMetricKind[] = TOTAL_METRIC_KINDS.filter(
+    (kind) =>
+      track.totals[kind] === 0 &&
+      capabilities.getMetricStorage(track.activityType, kind) === 'samples',
+  );
   return [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
     (kind) =>
       hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried && !zeroKinds.includes(kind),

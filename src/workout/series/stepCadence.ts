@@ -9,10 +9,10 @@ import { isSameTotal } from './isSameTotal';
 import { mapSampleValues, sumSamples } from './samples';
 import { integrateRates } from './sampleSpans';
 
-/** Returns the step rate of each step sample, or null if no sample has a duration. */
+/** Returns the step rate of each step sample, or null if none has both steps and a duration. */
 export function* convertStepsToCadence(steps: MetricSeries): Task<MetricSeries | null> {
   const intervals = yield* filterInBatches(steps.samples, hasDuration);
-  if (intervals.length === 0) return null;
+  if (!intervals.some(({ value }) => value > 0)) return null;
   const samples = yield* mapSampleValues(
     intervals,
     ({ startMs, endMs, value }) => (value * millisecondsInMinute) / (endMs - startMs),

@@ -31,20 +31,16 @@ export function listUnstorableKinds(
   );
 }
 
-/** Returns the totals of 0 that the store drops, because it holds only their samples. */
+/** Returns the totals of 0 that the store drops, because it holds only positive counts of them. */
 export function listUnstorableZeros(
-  { activityType, totals, series }: WorkoutContent,
+  { activityType, totals }: WorkoutContent,
   capabilities: StoreCapabilities,
 ): TotalMetricKind[] {
-  const hasOwnField = (kind: TotalMetricKind): boolean =>
-    capabilities.getMetricStorage(activityType, kind) === 'attribute' ||
-    Boolean(capabilities.workoutTotalKinds?.includes(kind));
   return TOTAL_METRIC_KINDS.filter(
     (kind) =>
       totals[kind] === 0 &&
-      !series[kind] &&
-      isKindEditable(kind, activityType, capabilities) &&
-      !hasOwnField(kind),
+      capabilities.integerKinds.includes(kind) &&
+      isKindEditable(kind, activityType, capabilities),
   );
 }
 

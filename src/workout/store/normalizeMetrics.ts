@@ -57,8 +57,8 @@ function* fitSamplesToTotal(
 ): Task<MetricSeries | null> {
   const series = seriesByKind[kind] ?? null;
   const sum = series ? yield* sumSamples(series.samples) : 0;
-  const total = totals[kind] ?? sum;
-  if (isSameTotal(total, sum)) return series;
+  const total = totals[kind];
+  if (total === undefined || (series && isSameTotal(total, sum))) return series;
   if (!series || sum === 0) {
     return { kind, samples: [{ startMs, endMs, value: total }], isManual: true };
   }
