@@ -26,7 +26,7 @@ export const PRIVACY_POLICY = [
     paragraphs: [
       `When you replace or delete a workout, it keeps a safety copy until ${RESTORE_DAY_COUNT} days after the original is gone. These copies are left out of your phone’s backups.`,
       'While it imports, changes or backs up many workouts, it keeps the files that you chose or that it makes, and a list of the workouts. They are erased by the time you tap Done, and are left out of your phone’s backups too.',
-      'It also keeps your settings, the names and notes of your workouts, and the times of those you fixed or dismissed. Other apps can’t read Lapwright’s own storage.',
+      'It also keeps your settings, the names and notes of your workouts, and the times of those you saved, fixed or dismissed. Other apps can’t read Lapwright’s own storage.',
     ],
   },
   {
