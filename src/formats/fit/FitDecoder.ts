@@ -83,13 +83,13 @@ export class FitDecoder {
     return this.remainingSize > 0 && this.remainingSize !== Infinity;
   }
 
-  /** Data is truncated if it is shorter than its header states, or ends inside a message. */
+  /** A file is truncated if it is shorter than its header states, or ends inside a message. */
   findDamage(): 'truncated' | 'malformed' | 'checksum' | null {
     if (this.hasWrongChecksum) return 'checksum';
     if (!this.hasLostData()) return null;
-    return this.hasInvalidHeader && this.unreadSize >= this.remainingSize
-      ? 'malformed'
-      : 'truncated';
+    const sizeAfterData = this.unreadSize - this.remainingSize;
+    const endsInsideMessage = !this.hasInvalidHeader && sizeAfterData <= CHECKSUM_SIZE;
+    return sizeAfterData < 0 || endsInsideMessage ? 'truncated' : 'malformed';
   }
 
   private stop(): 0 {

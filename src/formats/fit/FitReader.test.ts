@@ -146,6 +146,13 @@ describe('unfinished FIT files', () => {
     expect((await importTrack(bytes)).route).toHaveLength(2);
   });
 
+  it('rejects a file that goes on after its stated data ends inside a record', async () => {
+    const bytes = buildFit(buildFilePoints(3));
+    bytes[DATA_SIZE_OFFSET] = 45;
+
+    expect((await importRejection(bytes)).reason).toBe('malformed');
+  });
+
   it('reads a file whose header states a data size of 0', async () => {
     const track = await importTrack(buildFit(POINTS).fill(0, 4, 8));
 
