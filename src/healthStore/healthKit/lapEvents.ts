@@ -1,4 +1,6 @@
 import type { TimeRange } from '@/types/time';
+import { mapInBatches } from '@/utils/batches';
+import type { Task } from '@/utils/task';
 import { compareRanges, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import {
   createLap,
@@ -117,14 +119,14 @@ function selectLapEvents(events: readonly WorkoutEvent[], { startMs }: TimeRange
   return separateLaps(areEndMarks ? lapEvents.map((event) => ({ ...event, startMs })) : lapEvents);
 }
 
-function parsePoolLaps(
+function* parsePoolLaps(
   lengthEvents: readonly WorkoutEvent[],
   setEvents: readonly WorkoutEvent[],
   workout: LapContext,
-): WorkoutLap[] {
+): Task<WorkoutLap[]> {
   const lengthM = getLengthDistance(lengthEvents.length, workout);
   const countLengths = (range: TimeRange): number => selectLengths(lengthEvents, range).length;
-  const sets = setEvents.map((event) => {
+  const sets = yield* mapInBatches(setEvents, (event) => {
     const impliedM = lengthM && lengthM * countLengths(event);
     const set = parseMeasuredLap(event, 'lap', workout, impliedM);
     // On a set of several lengths, another app can use the key for the length of the pool.
@@ -134,7 +136,9 @@ function parsePoolLaps(
   const rests = subtractRanges(workout, setEvents)
     .filter((gap) => gap.endMs - gap.startMs >= MIN_REST_MS && countLengths(gap) === 0)
     .map((gap) => createLap({ ...gap, kind: 'rest', distanceM: 0 }));
-  const lengths = lengthEvents.map((event) => parseMeasuredLap(event, 'length', workout, lengthM));
+  const lengths = yield* mapInBatches(lengthEvents, (event) =>
+    parseMeasuredLap(event, 'length', workout, lengthM),
+  );
   return [...sets, ...rests, ...lengths];
 }
 
@@ -143,7 +147,10 @@ function hasStrokeStyle({ stroke }: WorkoutEvent): boolean {
 }
 
 /** The `events` of each lap kind must be sorted by start. */
-export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext): WorkoutLap[] {
+export function* parseLaps(
+  events: readonly WorkoutEvent[],
+  workout: LapContext,
+): Task<WorkoutLap[]> {
   const lapEvents = selectLapEvents(events, workout);
   const segmentEvents = events.filter(
     (event) => event.type === EVENT_TYPES.segment && hasDuration(event),
@@ -159,7 +166,7 @@ export function parseLaps(events: readonly WorkoutEvent[], workout: LapContext):
 
   return [
     ...(hasLengths
-      ? parsePoolLaps(lapEvents, separateLaps(segmentEvents.filter(isSet)), workout)
+      ? yield* parsePoolLaps(lapEvents, separateLaps(segmentEvents.filter(isSet)), workout)
       : markRests(lapEvents.map((event) => parseMeasuredLap(event, 'lap', workout)))),
     ...parseAs(
       'segment',

@@ -41,5 +41,5 @@ export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWork
   };
   const lapEvents = buildLapEvents(content);
   yield;
-  return { content: { ...content, laps: parseLaps(lapEvents, content) }, losses: [] };
+  return { content: { ...content, laps: yield* parseLaps(lapEvents, content) }, losses: [] };
 }

@@ -1,3 +1,4 @@
+import { completeTask } from '@/utils/task';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
@@ -77,7 +78,7 @@ export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
   const basis = { durationMs: Math.round(parseDurationSec(workout, attributes) * 1000), totals };
   return {
     ...attributes,
-    laps: parseLaps(parseEvents(listEvents(workout), attributes), attributes),
+    laps: completeTask(parseLaps(parseEvents(listEvents(workout), attributes), attributes)),
     passthrough: updateWorkoutSummaries(parsePassthrough(workout, activityType), basis),
   };
 }
