@@ -1,6 +1,13 @@
 import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { createColumn, createPoints, listColumns, type PointField, type Points } from './points';
+import {
+  createColumn,
+  createPoints,
+  listColumns,
+  viewColumn,
+  type PointField,
+  type Points,
+} from './points';
 
 const PAGE_LENGTH = 1024;
 const PAGE_BATCH_SIZE = 100;
@@ -57,7 +64,7 @@ export class PointBuffer {
     for (const [field, { page, pages }] of this.columns) {
       const column = this.pageIndex === 0 ? page : yield* this.joinPages(pages);
       pages.clear();
-      points[field] = column.subarray(0, this.length);
+      points[field] = viewColumn(column, 0, this.length);
     }
     return points;
   }

@@ -86,11 +86,21 @@ export function* filterIndexes(
   return indexes;
 }
 
+/** Like `subarray`, which on Hermes first allocates and clears a buffer of the view's size. */
+export function viewColumn(
+  column: Float64Array,
+  startIndex: number,
+  endIndex: number = column.length,
+): Float64Array {
+  const byteOffset = column.byteOffset + startIndex * column.BYTES_PER_ELEMENT;
+  return new Float64Array(column.buffer, byteOffset, endIndex - startIndex);
+}
+
 /** Returns a view that shares the memory of `points`. */
 export function slicePoints(points: Points, startIndex: number, endIndex?: number): Points {
   const slice = { ...points };
   for (const [field, column] of listColumns(points)) {
-    slice[field] = column.subarray(startIndex, endIndex);
+    slice[field] = viewColumn(column, startIndex, endIndex);
   }
   return slice;
 }
