@@ -6,7 +6,7 @@ import {
   type SizeLimit,
 } from './trackFileError';
 
-/** The densest XML of this size takes about 5 ms on an engine without a JIT. */
+/** Smaller blocks slow an import down, and larger ones gain nothing. Readers also yield inside one. */
 const BLOCK_SIZE_BYTES = 16 * 1024;
 
 export interface ByteStream {

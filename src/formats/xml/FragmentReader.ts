@@ -1,3 +1,4 @@
+import type { Task } from '@/utils/task';
 import { TrackFileError } from '../trackFileError';
 import { POINT_TAG_PATTERN } from './fragments';
 import { createShapePattern, splitFragment } from './shapes';
@@ -10,6 +11,8 @@ const PATTERN_USE_COUNT = 4;
 const MAX_COUNTED_SHAPE_COUNT = 8;
 /** Bounds the patterns tried at each point. Counting has started again before one is dropped. */
 const MAX_REPEATED_SHAPE_COUNT = 12;
+/** A block holds about 40 points of a watch, but can hold 2,000 empty ones. */
+const MATCH_BATCH_SIZE = 100;
 
 interface ParsedShape {
   shape: string;
@@ -56,8 +59,9 @@ export class FragmentReader {
    * Reads the fragments from `startOffset` on for as long as their shapes have a pattern, and
    * returns the offset after them.
    */
-  readRepeatedShapes(text: string, startOffset: number): number {
+  *readRepeatedShapes(text: string, startOffset: number): Task<number> {
     let offset = startOffset;
+    let matchCount = 0;
     let index = 0;
     while (index < this.repeatedShapes.length) {
       const { pattern, parsed } = this.repeatedShapes[index];
@@ -66,6 +70,8 @@ export class FragmentReader {
       if (match) {
         this.applyShape(parsed, match);
         offset = pattern.lastIndex;
+        matchCount += 1;
+        if (matchCount % MATCH_BATCH_SIZE === 0) yield;
       }
       index = match ? 0 : index + 1;
     }

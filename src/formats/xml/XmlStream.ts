@@ -58,7 +58,10 @@ export class XmlStream {
     while (!fragmentReader.isAfterRoot()) {
       // A fragment also ends after an inner element named like a root. Text after that is skipped.
       const tagIndex = text.indexOf('<', offset);
-      offset = fragmentReader.readRepeatedShapes(text, tagIndex < 0 ? text.length : tagIndex);
+      offset = yield* fragmentReader.readRepeatedShapes(
+        text,
+        tagIndex < 0 ? text.length : tagIndex,
+      );
       const fragment = cutFragment(text, offset);
       if (fragment === '') {
         const shortened = shortenFragment(text.slice(offset));
