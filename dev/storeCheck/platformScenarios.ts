@@ -50,14 +50,11 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
-    assumption: 'Samples take a device and a sensor location, and a workout another app’s fields',
+    assumption: 'Samples take a device and a sensor location',
     run: (context) => {
       const passthrough = { manufacturer: 'Polar', model: 'H10', HKHeartRateSensorLocation: 1 };
       const series = { heartRate: { ...createSeries('heartRate', [[0, 0, 140]]), passthrough } };
-      return observeRoundTrip(
-        context,
-        createRun({ series, passthrough: { 'custom.shoe': 'Trail 3' } }),
-      );
+      return observeRoundTrip(context, createRun({ series }));
     },
   },
   {

@@ -93,20 +93,6 @@ describe('a copy of another app’s workout', () => {
       buildSample(0, 60, 90),
     ]);
   });
-
-  it('has that app’s own fields, but not its ids', async () => {
-    const { copy } = await copyWorkout((healthKit) =>
-      addWatchWorkout(healthKit, {
-        strings: { title: 'Hill repeats', activityId: '81' },
-        numbers: { 'Training Effect': 3.4 },
-      }),
-    );
-
-    expect([copy.strings, copy.numbers]).toEqual([
-      { title: 'Hill repeats' },
-      { 'Training Effect': 3.4 },
-    ]);
-  });
 });
 
 describe('a copy of an estimated effort', () => {

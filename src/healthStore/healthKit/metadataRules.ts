@@ -26,7 +26,7 @@ const SUMMARY_METADATA: MetadataRules = {
 };
 
 /**
- * Apple's keys that a copy keeps. It is an allowlist because HealthKit raises an exception for a
+ * The metadata that a copy keeps. It is an allowlist because HealthKit raises an exception for a
  * value of the wrong class, and replaces the original when a copy has its sync identifier.
  */
 export const WORKOUT_METADATA: MetadataRules = {
@@ -62,12 +62,6 @@ export const EVENT_METADATA: MetadataRules = {
   HKLapLength: { unit: 'm', totalKind: 'distance' },
 };
 
-/** Keys that Apple keeps private, or that only identify the original or the app that wrote it. */
-export const BOOKKEEPING_KEY_PATTERN = /^_HK|(^id|Id|ID|[._ ]id|[Uu]uid|[Ii]dentifier|[Vv]ersion)$/;
-
-/** Keeps the keys that another app defined apart from the other passthrough fields. */
-export const CUSTOM_KEY_PREFIX = 'custom.';
-
 export function isFieldValue(value: unknown): value is PassthroughFields[string] {
   // JSON has no NaN, so a snapshot with one could not be read.
   return ['string', 'boolean'].includes(typeof value) || Number.isFinite(value);
@@ -83,22 +77,10 @@ export function parseMetadata(metadata: object, rules: MetadataRules): Passthrou
   return fields;
 }
 
-/** Returns the entries that another app defined. Their meaning is unknown, so no edit changes them. */
-export function parseCustomMetadata(metadata: object): PassthroughFields {
-  const fields: Record<string, PassthroughFields[string]> = {};
-  for (const [key, value] of Object.entries(metadata)) {
-    const isCustom = !key.startsWith('HK') && !BOOKKEEPING_KEY_PATTERN.test(key);
-    if (isCustom && isFieldValue(value)) fields[CUSTOM_KEY_PREFIX + key] = value;
-  }
-  return fields;
-}
-
 export function buildMetadataInput(fields: PassthroughFields, rules: MetadataRules): MetadataInput {
   const input: MetadataInput = { strings: {}, booleans: {}, numbers: {}, quantities: {} };
-  for (const [fieldKey, value] of Object.entries(fields)) {
-    const isCustom = fieldKey.startsWith(CUSTOM_KEY_PREFIX);
-    const key = isCustom ? fieldKey.slice(CUSTOM_KEY_PREFIX.length) : fieldKey;
-    const rule = isCustom ? {} : rules[key];
+  for (const [key, value] of Object.entries(fields)) {
+    const rule = rules[key];
     if (!rule) continue;
     if (typeof value === 'string') input.strings[key] = value;
     else if (typeof value === 'boolean') input.booleans[key] = value;

@@ -2,12 +2,7 @@ import type { ActivityType } from '@/workout/model/activity';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { ACTIVITY_FIELDS, getActivityType } from './activityMapping';
-import {
-  isFieldValue,
-  parseCustomMetadata,
-  parseMetadata,
-  WORKOUT_METADATA,
-} from './metadataRules';
+import { isFieldValue, parseMetadata, WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout } from './nativeTypes';
 import { SWIMS } from './quantityTypes';
 
@@ -40,7 +35,6 @@ export function parsePassthrough(
 ): PassthroughFields {
   const values: Record<string, unknown> = {
     ...parseMetadata(metadata, WORKOUT_METADATA),
-    ...parseCustomMetadata(metadata),
     workoutActivityType,
   };
   for (const key of DEVICE_DETAIL_KEYS) values[key] = device?.[key];

@@ -63,21 +63,16 @@ function isZoneName(name: string): boolean {
   }
 }
 
-/** A custom key takes any string, boolean or number. */
-function listPredefinedEntries<Value>(values: Record<string, Value>) {
-  return Object.entries(values).filter(([key]) => /^_?HK/.test(key));
-}
-
-/** Rejects private keys and the sync identifier too, which this app must never write. */
+/** Rejects custom keys and the sync identifier too, which this app must never write. */
 function validateMetadata({ strings, booleans, numbers, quantities }: MetadataInput): void {
-  for (const [key, value] of listPredefinedEntries(strings)) {
+  for (const [key, value] of Object.entries(strings)) {
     assertArgument(STRING_KEYS.includes(key), `${key} does not take a string`);
     assertArgument(key !== 'HKTimeZone' || isZoneName(value), `${value} is not a time zone name`);
   }
-  for (const [key] of listPredefinedEntries(booleans)) {
+  for (const key of Object.keys(booleans)) {
     assertArgument(BOOLEAN_KEYS.includes(key), `${key} does not take a boolean`);
   }
-  for (const [key, value] of listPredefinedEntries(numbers)) {
+  for (const [key, value] of Object.entries(numbers)) {
     if (key === 'HKSWOLFScore' && isAmount(value)) continue;
     const [min, max] = ENUM_RANGES[key] ?? [Infinity, Infinity];
     assertArgument(Number.isInteger(value) && value >= min && value <= max, `${key} is ${value}`);
