@@ -63,6 +63,7 @@ export function* detectPauses({ timeMs }: Points, isPause: PauseTest): Task<Time
     if (isPause(index + 1)) appendPause(pauses, timeMs[index], timeMs[index + 1]);
   });
   // Some loggers start a new segment at every point.
-  const isAllPaused = pauses.at(0)?.startMs === timeMs[0] && pauses[0].endMs === timeMs.at(-1);
+  const isAllPaused =
+    pauses.length === 1 && pauses[0].startMs === timeMs[0] && pauses[0].endMs === timeMs.at(-1);
   return isAllPaused ? [] : pauses;
 }

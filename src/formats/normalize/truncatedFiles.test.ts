@@ -141,6 +141,14 @@ describe('a truncated TCX file', () => {
 });
 
 describe('a truncated GPX file', () => {
+  it('has nothing to recover with a total and no point', async () => {
+    const error = await importRejection(
+      '<gpx><trk><extensions><totalDistance>500</totalDistance></extensions><trkseg>',
+    );
+
+    expect(error).toMatchObject({ reason: 'truncated', recoverableTracks: [] });
+  });
+
   it.each([
     [500, 300],
     [290, 290],
