@@ -35,8 +35,8 @@ interface TypedText {
   isIncomplete: boolean;
 }
 
-export function useCutPoint({ onChange, ...options }: CutPointOptions): CutPoint {
-  const { momentKey, offsetSec, minSec, maxSec } = options;
+export function useCutPoint(options: CutPointOptions): CutPoint {
+  const { momentKey, offsetSec, minSec, maxSec, onChange } = options;
 
   const format = useDisplayFormat();
   const [typed, setTyped] = useState<TypedText | null>(null);
