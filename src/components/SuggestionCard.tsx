@@ -5,6 +5,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Scissors from 'lucide-react-native/icons/scissors';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -14,7 +15,11 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSuggestions } from '@/context/SuggestionsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useShowToast } from '@/context/ToastContext';
-import type { Suggestion } from '@/history/suggestions/suggestion';
+import {
+  getSuspectedFault,
+  type Suggestion,
+  type SuspectedFault,
+} from '@/history/suggestions/suggestion';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { describeSuggestion, SUGGESTION_LABELS } from '@/presentation/history/suggestionTexts';
 import AppText from './common/AppText';
@@ -25,18 +30,20 @@ import IconBadge from './common/IconBadge';
 /** The card keeps its space for longer than a double tap, whose second tap would hit the next card. */
 const FADE_DURATION_MS = 400;
 
-const ICONS_BY_KIND: Record<Suggestion['kind'], LucideIcon> = {
+const ICONS_BY_FAULT: Record<SuspectedFault, LucideIcon> = {
   duplicates: Copy,
   twoParts: Merge,
   unusualPace: Scissors,
+  poolLength: WavesLadder,
   idleEdges: Scissors,
   spikes: WandSparkles,
   missingElevation: Mountain,
 };
 
-const TOOLS_BY_KIND = {
+const TOOLS_BY_FAULT = {
   twoParts: 'join',
   unusualPace: 'trim',
+  poolLength: 'lengths',
   idleEdges: 'trim',
   spikes: 'cleanUp',
   missingElevation: 'elevation',
@@ -57,18 +64,18 @@ const SuggestionCard: React.FC<SuggestionCardProps> = ({ suggestion, children })
   const showToast = useShowToast();
   const format = useDisplayFormat();
   const [isFading, setIsFading] = useState(false);
-  const { kind, workouts } = suggestion;
-  const { title, action } = SUGGESTION_LABELS[kind];
-  const Icon = ICONS_BY_KIND[kind];
+  const fault = getSuspectedFault(suggestion);
+  const { title, action } = SUGGESTION_LABELS[fault];
+  const Icon = ICONS_BY_FAULT[fault];
 
   const handleOpen = (): void => {
-    const [workoutId, otherId] = workouts.map(({ id }) => id);
-    if (kind === 'duplicates') {
+    const [workoutId, otherId] = suggestion.workouts.map(({ id }) => id);
+    if (fault === 'duplicates') {
       navigation.navigate('Duplicates', { workoutIds: [workoutId, otherId] });
     } else {
-      const tool = TOOLS_BY_KIND[kind];
+      const tool = TOOLS_BY_FAULT[fault];
       const cleanUpKinds =
-        kind === 'spikes' ? suggestion.faultCounts.map((fault) => fault.kind) : undefined;
+        suggestion.kind === 'spikes' ? suggestion.faultCounts.map(({ kind }) => kind) : undefined;
       navigation.navigate('Editor', { workoutId, tool, otherWorkoutId: otherId, cleanUpKinds });
     }
   };

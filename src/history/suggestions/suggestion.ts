@@ -21,4 +21,14 @@ export type RecordingSuggestion = { workouts: [WorkoutSummary] } & (
 
 export type Suggestion = HistorySuggestion | RecordingSuggestion;
 
+export type SuspectedFault = Suggestion['kind'] | 'poolLength';
+
+/** A watch that is left running cannot make a pool swim faster, but too long a pool does. */
+export function getSuspectedFault(suggestion: Suggestion): SuspectedFault {
+  if (suggestion.kind !== 'unusualPace') return suggestion.kind;
+  const [{ activityType, distanceM, durationSec }] = suggestion.workouts;
+  const isFaster = (distanceM ?? 0) > suggestion.usualSpeed * durationSec;
+  return activityType === 'poolSwimming' && isFaster ? 'poolLength' : suggestion.kind;
+}
+
 export type Dismissible = Suggestion | HistoryGap;

@@ -1,4 +1,8 @@
-import type { Suggestion } from '@/history/suggestions/suggestion';
+import {
+  getSuspectedFault,
+  type Suggestion,
+  type SuspectedFault,
+} from '@/history/suggestions/suggestion';
 import type { DisplayFormat } from '@/types/settings';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -9,10 +13,11 @@ import { formatWordList } from '../format/textFormat';
 import { formatFaultCount } from '../repair/describeFinding';
 
 /** A `title` is short enough to serve as the badge of a list row. */
-export const SUGGESTION_LABELS: Record<Suggestion['kind'], { title: string; action: string }> = {
+export const SUGGESTION_LABELS: Record<SuspectedFault, { title: string; action: string }> = {
   duplicates: { title: 'Duplicate?', action: 'Compare' },
   twoParts: { title: 'Two parts?', action: 'Join parts' },
   unusualPace: { title: 'Forgot to stop?', action: 'Trim workout' },
+  poolLength: { title: 'Wrong pool length?', action: 'Set the pool' },
   idleEdges: { title: 'Watch left running?', action: 'Trim workout' },
   spikes: { title: 'Glitches in the recording', action: 'Clean up workout' },
   missingElevation: { title: 'Elevation is missing', action: 'Add elevation' },
@@ -75,8 +80,9 @@ export function describeSuggestion(suggestion: Suggestion, format: DisplayFormat
 /** Returns the badge text of each workout that `suggestions` concern, by workout id. */
 export function getBadgesById(suggestions: readonly Suggestion[]): Map<string, string> {
   return new Map(
-    suggestions.flatMap(({ kind, workouts }) =>
-      workouts.map(({ id }) => [id, SUGGESTION_LABELS[kind].title] as const),
-    ),
+    suggestions.flatMap((suggestion) => {
+      const { title } = SUGGESTION_LABELS[getSuspectedFault(suggestion)];
+      return suggestion.workouts.map(({ id }) => [id, title] as const);
+    }),
   );
 }
