@@ -28,6 +28,7 @@ export interface FitListener {
 
 interface LocalMessage {
   size: number;
+  isRecord: boolean;
   readTimestamp: FieldReader<number> | null;
   handler: MessageHandler | null;
 }
@@ -52,7 +53,7 @@ export class FitDecoder {
   /** Of the current file's bytes so far. Null once it has been verified. */
   private checksum: number | null = null;
   private hasWrongChecksum = false;
-  private hasInvalidHeader = false;
+  private hasPartialRecord = false;
   /** The number of bytes that were written and not read. */
   private unreadSize = 0;
   private isStopped = false;
@@ -83,23 +84,18 @@ export class FitDecoder {
     return this.remainingSize > 0 && this.remainingSize !== Infinity;
   }
 
-  /** A file is truncated if it is shorter than its header states, or ends inside a message. */
+  /** A file is truncated if it is shorter than its header states, or ends inside a record. */
   findDamage(): 'truncated' | 'malformed' | 'checksum' | null {
     if (this.hasWrongChecksum) return 'checksum';
     if (!this.hasLostData()) return null;
     const sizeAfterData = this.unreadSize - this.remainingSize;
-    const endsInsideMessage = !this.hasInvalidHeader && sizeAfterData <= CHECKSUM_SIZE;
-    return sizeAfterData < 0 || endsInsideMessage ? 'truncated' : 'malformed';
+    const endsInsideRecord = this.hasPartialRecord && sizeAfterData <= CHECKSUM_SIZE;
+    return sizeAfterData < 0 || endsInsideRecord ? 'truncated' : 'malformed';
   }
 
   private stop(): 0 {
     this.isStopped = true;
     return 0;
-  }
-
-  private stopAtInvalidHeader(): 0 {
-    this.hasInvalidHeader = true;
-    return this.stop();
   }
 
   private readFileHeader(bytes: Uint8Array, offset: number): number {
@@ -145,13 +141,16 @@ export class FitDecoder {
     // A compressed header holds a 2-bit local number and the lowest 5 bits of the timestamp.
     const isCompressed = (header & COMPRESSED_FLAG) !== 0;
     if (!isCompressed && header & DEFINITION_FLAG) return this.readDefinition(bytes, offset);
-    if (!isCompressed && header & RESERVED_FLAG) return this.stopAtInvalidHeader();
+    if (!isCompressed && header & RESERVED_FLAG) return this.stop();
 
     const message =
       this.localMessages[isCompressed ? (header >> 5) & 0b11 : header & LOCAL_NUMBER_MASK];
-    if (!message) return this.stopAtInvalidHeader();
+    if (!message) return this.stop();
     const { size, readTimestamp, handler } = message;
-    if (size > this.remainingSize) return this.stop();
+    if (size > this.remainingSize) {
+      this.hasPartialRecord = message.isRecord;
+      return this.stop();
+    }
     // On Hermes, the `length` of a typed array is a slow getter.
     if (bytes[offset + size - 1] === undefined) return 0;
 
@@ -181,6 +180,7 @@ export class FitDecoder {
     const definition = parseDefinition(definitionBytes);
     return {
       size: 1 + definition.messageSize,
+      isRecord: definition.messageNumber === FIT_PROFILE.record.number,
       readTimestamp: createNumberReader(
         definition.fields.get(TIMESTAMP_SPEC.number),
         TIMESTAMP_SPEC,
