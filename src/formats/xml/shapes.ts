@@ -19,7 +19,7 @@ const ATTRIBUTE_VALUE_PATTERN = / xmlns:[\w.-]+="[^"]*"|"[^"]*"|'[^']*'/g;
 /** FitoTrack declares new prefixes in each point, which differ only in their number. */
 const PREFIX_PATTERN = /(<\/?[a-z]+)\d*:/g;
 
-export interface ShapeToken {
+interface ShapeToken {
   tag: string;
   /** Where `values` has the tag's first attribute. */
   attributeIndex: number;
