@@ -55,23 +55,22 @@ function divideTotal(
   return ranges.map((range) => ({ value: getAmountInRange(curve, range), ...range }));
 }
 
-/** Resting energy, overlapping segments, and a heart rate every 5 s. */
+/** Resting energy, overlapping segments, an auto-pause at each pause, and a heart rate every 5 s. */
 const convertToWatch: SeedConverter = (seed) => {
   const { attributes } = seed;
-  const { totals, laps } = attributes;
+  const { totals, pauses } = attributes;
   const segments = [300_000, 480_000]
     .flatMap((lengthMs) => divideRange(attributes, lengthMs))
     .map((range) => createLap({ ...range, kind: 'segment' }));
+  const autoPauses = pauses.map((range) => createLap({ ...range, kind: 'autoPause' }));
+  const laps = [...attributes.laps, ...segments, ...autoPauses].sort(compareRanges);
   const restingEnergy = Math.round((getActiveMs(attributes) / 1000) * RESTING_KCAL_PER_SEC);
-  return convertSeed(
-    seed,
-    { totals: { ...totals, restingEnergy }, laps: [...laps, ...segments].sort(compareRanges) },
-    (content) =>
-      setSamples(
-        resampleHeartRate(content, 5000),
-        'restingEnergy',
-        divideTotal(content, 'restingEnergy', 60_000),
-      ),
+  return convertSeed(seed, { totals: { ...totals, restingEnergy }, laps }, (content) =>
+    setSamples(
+      resampleHeartRate(content, 5000),
+      'restingEnergy',
+      divideTotal(content, 'restingEnergy', 60_000),
+    ),
   );
 };
 
