@@ -1,6 +1,8 @@
 import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
+import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
+import { compareRanges } from '@/utils/timeRanges';
 import { getUtcOffsetMs } from '@/utils/timeZone';
 import { changeActivity } from '@/workout/edits/changeActivity';
 import { mergeParts } from '@/workout/edits/mergeParts';
@@ -8,6 +10,7 @@ import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { spreadRoute } from '@/workout/edits/spreadRoute';
 import { fitToTimeline } from '@/workout/edits/stretchWorkout';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
+import { listMissingAnnotations } from '@/workout/model/laps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutPart } from '@/workout/model/workout';
 import { getRecordedRange, hasRecording } from '@/workout/series/contentSeries';
@@ -123,8 +126,11 @@ function* alignTrack(
 /** A new workout is the file's, so it also takes what has no switch in the review. */
 function* copyFileDetails(content: WorkoutContent, track: WorkoutContent): Task<WorkoutContent> {
   const carriedKinds = SAMPLED_METRIC_KINDS.filter((kind) => METRIC_DEFINITIONS[kind].isCarried);
+  const merged = yield* mergeParts(content, track, carriedKinds);
+  const annotations = listMissingAnnotations(merged.laps, track.laps);
   return {
-    ...(yield* mergeParts(content, track, carriedKinds)),
+    ...merged,
+    laps: yield* mergeSorted(merged.laps, annotations, compareRanges),
     title: content.title ?? track.title,
     notes: content.notes ?? track.notes,
     effortScore: content.effortScore ?? track.effortScore,

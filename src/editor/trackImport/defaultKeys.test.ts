@@ -1,5 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { setTotal } from '@/workout/edits/setTotal';
+import { createLap } from '@/workout/model/laps';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import { planRun } from '@dev/sampleData/planTemplates';
@@ -209,5 +210,26 @@ describe('a new workout with Start and end switched off', () => {
     await applyImport(controller, convertToTrack(buildRun(10.4)), { times: false });
 
     expect(getDraftContent(controller)).toMatchObject(buildRange(-86_400, 3120 - 86_400));
+  });
+});
+
+describe.each(['segment', 'marker', 'autoPause'])('a run without laps that has a %s', (kind) => {
+  const annotation = createLap({ ...buildRange(60, kind === 'marker' ? 60 : 90), kind });
+  const run = { ...buildRun(4), laps: [annotation] };
+
+  it('takes the laps of its file by default', async () => {
+    const controller = await openDraft(run);
+
+    await applyImport(controller, convertToTrack(buildRun(4)));
+
+    expect(getDraftContent(controller).laps.map((lap) => lap.kind)).toEqual(['lap', kind, 'lap']);
+  });
+
+  it('keeps it when it is imported as a new workout', async () => {
+    const controller = await openNewDraft();
+
+    await applyImport(controller, convertToTrack(run));
+
+    expect(getDraftContent(controller).laps).toEqual([annotation]);
   });
 });

@@ -3,7 +3,7 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { hasMarkedLaps, isAutoPause, isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { hasMarkedLaps, isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -57,8 +57,7 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
 /** "6 laps", or "1 lap and 102 lengths" for a pool swim. */
 export function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
   const lengthCount = laps.filter(isPoolLength).length;
-  const lapCount =
-    laps.filter(isLapOrRest).length || laps.filter((lap) => !isAutoPause(lap)).length - lengthCount;
+  const lapCount = laps.filter(isLapOrRest).length;
   const texts = [
     lapCount > 0 && formatCount(lapCount, 'lap', format),
     lengthCount > 0 && formatCount(lengthCount, 'length', format),

@@ -2,6 +2,7 @@ import { completeTask } from '@/utils/task';
 import { setTotal } from '@/workout/edits/setTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { stretchWorkout } from '@/workout/edits/stretchWorkout';
+import { createLap } from '@/workout/model/laps';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { METRIC_FORMAT, US_FORMAT } from '@test/builders/formats';
 import { buildRange, buildRecordedRun } from '@test/builders/workouts';
@@ -64,6 +65,26 @@ describe('diffDraft', () => {
 
     expect(changes).toEqual([{ label, before: 'as recorded', after: 'changed' }]);
     expect(keptNames).not.toContain('2 laps');
+  });
+
+  it.each(['segment', 'autoPause'])('lists no change of the laps for a shortened %s', (kind) => {
+    const [before, after] = [90, 70].map((toSec) => ({
+      ...RUN,
+      laps: [createLap({ ...buildRange(60, toSec), kind })],
+    }));
+
+    expect(completeTask(diffDraft(before, after, METRIC_FORMAT)).changes).toEqual([]);
+  });
+
+  it('lists changed lap distances when an auto-pause is removed too', () => {
+    const [first, second] = RUN.laps;
+    const autoPause = createLap({ ...buildRange(60, 90), kind: 'autoPause' });
+    const before = { ...RUN, laps: [first, autoPause, second] };
+    const after = { ...RUN, laps: [{ ...first, distanceM: 4800 }, second] };
+
+    expect(completeTask(diffDraft(before, after, METRIC_FORMAT)).changes).toEqual([
+      { label: 'Lap distances', before: 'as recorded', after: 'changed' },
+    ]);
   });
 
   it('does not name stretched laps and pauses as kept', () => {

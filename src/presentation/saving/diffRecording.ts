@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { findIndexInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
+import { isMarkedLap } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -86,6 +87,10 @@ function* compareRoutes(
     : [describeAddition('Route altitudes')];
 }
 
+function removeAnnotations(content: WorkoutContent): WorkoutContent {
+  return { ...content, laps: content.laps.filter(isMarkedLap) };
+}
+
 /** Describes an edit of the laps that leaves their count as it was. Shifting or stretching is none. */
 function* compareLaps(before: WorkoutContent, after: WorkoutContent): Task<StatChange[]> {
   if (before.laps.length !== after.laps.length) return [];
@@ -111,10 +116,11 @@ function* listKeptKinds(before: WorkoutContent, after: WorkoutContent): Task<Sam
 
 /** Compares what no stat shows: the samples, the route, the pauses and the laps. */
 export function* diffRecording(
-  before: WorkoutContent,
-  after: WorkoutContent,
+  original: WorkoutContent,
+  edited: WorkoutContent,
   format: DisplayFormat,
 ): Task<DraftDiff> {
+  const [before, after] = [original, edited].map(removeAnnotations);
   const { route, pauses, laps } = after;
   const routeChanges = yield* compareRoutes(before.route, route);
   const lapChanges = yield* compareLaps(before, after);

@@ -10,6 +10,7 @@ import {
   buildSample,
   buildSeries,
 } from '@test/builders/workouts';
+import { createLap } from '../model/laps';
 import type { WorkoutContent } from '../model/workout';
 import { mergeIntoWorkout } from './mergeIntoWorkout';
 
@@ -26,6 +27,12 @@ describe('mergeIntoWorkout', () => {
     const route = [buildPoint(0, 0), buildPoint(3600, 9000)];
 
     expect(mergeIntoRun({ route })).toEqual({ ...RUN, route });
+  });
+
+  it('keeps the laps when the draft has only a segment', () => {
+    const laps = [createLap({ ...buildRange(0, 300), kind: 'segment' })];
+
+    expect(mergeIntoRun({ laps }).laps).toEqual(RUN.laps);
   });
 
   it('scales recorded samples to a typed total', () => {

@@ -59,9 +59,13 @@ export function isAutoPause({ kind }: WorkoutLap): boolean {
   return kind === 'autoPause';
 }
 
-/** False for a workout that has only auto-pauses, which the athlete does not see as laps. */
+/** False for a segment, a marker and an auto-pause, which the athlete does not see as laps. */
+export function isMarkedLap({ kind }: WorkoutLap): boolean {
+  return !ANNOTATION_KINDS.includes(kind);
+}
+
 export function hasMarkedLaps({ laps }: { laps: readonly WorkoutLap[] }): boolean {
-  return !laps.every(isAutoPause);
+  return laps.some(isMarkedLap);
 }
 
 /** Returns the segments, the markers and the auto-pauses of `otherLaps`, each if `laps` has none. */
