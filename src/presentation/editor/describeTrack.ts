@@ -3,7 +3,7 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { hasMarkedLaps, isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { hasMarkedLaps } from '@/workout/model/laps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -54,15 +54,13 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
 
-/** "6 laps", or "1 lap and 102 lengths" for a pool swim. */
+/** "6 laps", or "4 laps, 3 rests and 102 lengths" for a pool swim. */
 export function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
-  const lengthCount = laps.filter(isPoolLength).length;
-  const lapCount = laps.filter(isLapOrRest).length;
-  const texts = [
-    lapCount > 0 && formatCount(lapCount, 'lap', format),
-    lengthCount > 0 && formatCount(lengthCount, 'length', format),
-  ];
-  return formatWordList(texts.filter((text) => text !== false));
+  const texts = (['lap', 'rest', 'length'] as const).flatMap((kind) => {
+    const count = laps.filter((lap) => lap.kind === kind).length;
+    return count > 0 ? formatCount(count, kind, format) : [];
+  });
+  return formatWordList(texts);
 }
 
 export function describeOption(
