@@ -1,11 +1,15 @@
 import type { DisplayFormat } from '@/types/settings';
+import type { TimeRange } from '@/types/time';
 import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
 import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { listRecordings } from '@/workout/series/contentSeries';
+import { keepValue, sliceSamples } from '@/workout/series/samples';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutStat } from '../detail/workoutStats';
+import { describeDroppedKinds } from '../editor/editorTexts';
 import { formatClockRange, formatClockTime } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
 import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
@@ -33,6 +37,20 @@ export function listPartStats(
   return getHeadlineStats(summary, format)
     .slice(0, MAX_STAT_COUNT)
     .map((stat) => ({ ...stat, label: labels[stat.kind] }));
+}
+
+/** Warns of `droppedKinds`, except those that were recorded only outside the part's `range`. */
+export function describePartLoss(
+  content: WorkoutContent,
+  range: TimeRange,
+  droppedKinds: readonly MetricKind[],
+): string | null {
+  const outsideKinds: MetricKind[] = listRecordings(content)
+    .filter(({ kind }) => droppedKinds.includes(kind))
+    .filter(({ samples }) => sliceSamples(samples, range, keepValue).length === 0)
+    .map(({ kind }) => kind);
+  const lostKinds = droppedKinds.filter((kind) => !outsideKinds.includes(kind));
+  return lostKinds.length > 0 ? describeDroppedKinds(lostKinds) : null;
 }
 
 /** "10.00 km · 50:00". */

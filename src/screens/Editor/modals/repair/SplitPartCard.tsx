@@ -11,10 +11,9 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
-import { describeDroppedKinds } from '@/presentation/editor/editorTexts';
 import { formatClockRange } from '@/presentation/format/dateFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
-import { listPartStats } from '@/presentation/repair/describeSplit';
+import { describePartLoss, listPartStats } from '@/presentation/repair/describeSplit';
 import type { RangePreview } from '@/presentation/repair/rangePreview';
 import type { TimeRange } from '@/types/time';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
@@ -48,6 +47,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label } = ACTIVITY_APPEARANCE[activityType];
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
+  const lossMessage = describePartLoss(content, range, droppedKinds);
   const savedRange = excludeEdgePauses(range, content.pauses);
   const stats =
     preview &&
@@ -77,7 +77,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
           )}
         </View>
       </RowGroup>
-      {droppedKinds.length > 0 && <Notice message={describeDroppedKinds(droppedKinds)} />}
+      {lossMessage !== null && <Notice message={lossMessage} />}
       {isPickerOpen && (
         <ActivityPickerSheet
           selectedType={activityType}
