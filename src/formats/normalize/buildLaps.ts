@@ -34,16 +34,23 @@ export function* buildLaps(rawLaps: readonly RawLap[], range: TimeRange): Task<W
   return laps;
 }
 
-/**
- * Clears the energy of `laps` unless it divides `totalKcal` between them. Polar writes the whole
- * workout's energy into the first lap.
- */
-export function removeUnreliableEnergy(laps: readonly WorkoutLap[], totalKcal = 0): void {
-  const sumKcal = sumBy(laps, ({ energyKcal }) => energyKcal ?? 0);
-  const isAllInOneLap =
+export function sumLapEnergy(laps: readonly Pick<RawLap, 'energyKcal'>[]): number {
+  return sumBy(laps, ({ energyKcal }) => energyKcal ?? 0);
+}
+
+/** Polar writes the whole workout's energy into the first lap. */
+export function isEnergyInOneLap(laps: readonly WorkoutLap[]): boolean {
+  const sumKcal = sumLapEnergy(laps);
+  return (
     laps.some(({ energyKcal }) => energyKcal === sumKcal) &&
-    laps.some(({ energyKcal, kind }) => !energyKcal && kind === 'lap');
+    laps.some(({ energyKcal, kind }) => !energyKcal && kind === 'lap')
+  );
+}
+
+/** Clears the energy of `laps` unless it divides `totalKcal` between them. */
+export function removeUnreliableEnergy(laps: readonly WorkoutLap[], totalKcal = 0): void {
+  const sumKcal = sumLapEnergy(laps);
   const isNearTotal = Math.abs(sumKcal - totalKcal) <= laps.length * ENERGY_TOLERANCE_KCAL_PER_LAP;
-  if (sumKcal > 0 && isNearTotal && !isAllInOneLap) return;
+  if (sumKcal > 0 && isNearTotal && !isEnergyInOneLap(laps)) return;
   for (const lap of laps) lap.energyKcal = null;
 }

@@ -4,9 +4,13 @@ import type { Task } from '@/utils/task';
 import { getActiveMs } from '@/workout/model/timeline';
 import { filterPoints, type Points } from '../points';
 import type { RawLap, RawTrack } from '../rawTrack';
+import { buildLaps, isEnergyInOneLap, sumLapEnergy } from './buildLaps';
 import { buildRoute } from './buildSeries';
 import { createPauseTest, detectPauses } from './detectPauses';
 import { measureOdometer, measureRoute } from './measureDistance';
+
+/** A shorter lost end is a negligible part of a workout's energy. */
+const MAX_NEGLIGIBLE_LOST_MS = 60_000;
 
 function* measurePoints(points: Points): Task<{ pauses: TimeRange[]; distanceM: number }> {
   const pauses = yield* detectPauses(points, createPauseTest(points));
@@ -35,6 +39,21 @@ function* shortenLap(lap: RawLap, trackPoints: Points): Task<RawLap | null> {
   };
 }
 
+function sumLapTime(laps: readonly RawLap[]): number {
+  return sumBy(laps, ({ timerMs }) => timerMs);
+}
+
+/** Returns 0 if one lap states the whole workout's energy: the number of lost laps is unknown. */
+function* getRecoveredEnergy(
+  statedLaps: readonly RawLap[],
+  recoveredLaps: readonly RawLap[],
+): Task<number> {
+  const lostMs = sumLapTime(statedLaps) - sumLapTime(recoveredLaps);
+  const laps = yield* buildLaps(statedLaps, { startMs: statedLaps[0].startMs, endMs: Infinity });
+  const isUnknown = lostMs > MAX_NEGLIGIBLE_LOST_MS && isEnergyInOneLap(laps);
+  return isUnknown ? 0 : sumLapEnergy(recoveredLaps);
+}
+
 /**
  * Reduces the summary of a truncated `track` to what its points show. A TCX lap does not state its
  * end, or whether its time includes pauses, so the active time of its lost part is unknown. What the
@@ -55,11 +74,11 @@ export function* removeLostEnd(track: RawTrack): Task<RawTrack> {
     ...track,
     laps,
     range: lastLap ? { startMs: laps[0].startMs, endMs: lastLap.startMs + lastLap.timerMs } : null,
-    timerMs: sumBy(laps, ({ timerMs }) => timerMs),
+    timerMs: sumLapTime(laps),
     totals: {
       ...track.totals,
       distance: sumBy(laps, ({ distanceM }) => distanceM ?? 0),
-      energy: sumBy(laps, ({ energyKcal }) => energyKcal ?? 0),
+      energy: yield* getRecoveredEnergy(track.laps, laps),
     },
   };
 }

@@ -84,6 +84,21 @@ describe('a truncated TCX file', () => {
     expect(track.totals).toEqual({ energy: 20 });
   });
 
+  it.each([
+    [900, undefined],
+    [0, 467],
+  ])(
+    'with all 467 kcal in the first lap and %d s lost has the energy %s',
+    async (lostSec, expectedKcal) => {
+      const text = buildTcx([
+        { tracks: [buildStretch(0, 0)], timerSec: 100, energyKcal: 467 },
+        { tracks: [buildStretch(100, 300)], startSec: 100, timerSec: 100 + lostSec, energyKcal: 0 },
+      ]);
+
+      expect((await recoverTrack(text)).totals.energy).toBe(expectedKcal);
+    },
+  );
+
   it('has at most the distance that its lap states', async () => {
     const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 101, distanceM: 290 }]);
 
