@@ -3,6 +3,7 @@ import { buildRange, buildSummary } from '@test/builders/workouts';
 import {
   describeActivities,
   describeEntry,
+  describeGroup,
   describeImportAction,
   describeUncheckedParts,
 } from './reviewTexts';
@@ -16,6 +17,19 @@ describe('describeActivities', () => {
     const entries = activityTypes.map((activityType) => ({ candidate: { activityType } }));
 
     expect(describeActivities(entries, METRIC_FORMAT)).toBe(expected);
+  });
+});
+
+describe('describeGroup', () => {
+  it.each([
+    [[null, null, { code: 'tooLarge' }], '2 can be recovered'],
+    [[{ code: 'tooLarge' }], 'See which, and why'],
+  ])('summarizes unreadable workouts with the invalid values %j as "%s"', (values, expected) => {
+    const entries = values.map((invalidValue) => ({ candidate: { invalidValue } }));
+
+    const texts = describeGroup('unreadable', { entries, count: 4 }, 'Apple Health', METRIC_FORMAT);
+
+    expect(texts.summary).toBe(expected);
   });
 });
 

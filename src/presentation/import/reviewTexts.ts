@@ -137,14 +137,17 @@ export function describeGroup(
         explanation:
           'Select one only if it’s really another workout. Otherwise it would count twice.',
       };
-    case 'unreadable':
+    case 'unreadable': {
+      const recoverableCount = entries.filter(({ candidate }) => !candidate.invalidValue).length;
+      const texts = { label: `${countText} couldn’t be read`, title: 'Unreadable' };
+      if (recoverableCount === 0)
+        return { ...texts, summary: 'See which, and why', explanation: 'These are skipped.' };
       return {
-        label: `${countText} couldn’t be read`,
-        summary: 'See which, and why',
-        title: 'Unreadable',
-        explanation:
-          'These are skipped. Where a part could be read, select it to import that much.',
+        ...texts,
+        summary: `${formatDecimal(recoverableCount, 0, format)} can be recovered`,
+        explanation: 'These are skipped. Select a workout to recover what its file still holds.',
       };
+    }
   }
 }
 
