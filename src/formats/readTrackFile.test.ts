@@ -83,6 +83,18 @@ describe('the checksum of a gzip', () => {
   });
 });
 
+describe.each(FILES)('an intact %s file in a damaged gzip', (_format, file) => {
+  const body = gzipSync(file).subarray(0, -8);
+
+  it.each([
+    ['a wrong checksum', Buffer.concat([body, Buffer.alloc(8, 1)])],
+    ['no trailer', body],
+    ['padding', Buffer.concat([gzipSync(file), Buffer.alloc(512)])],
+  ])('is recovered whole despite %s', async (_damage, bytes) => {
+    expect((await importRejection(bytes)).recoverableTracks).toEqual(await importTracks(file));
+  });
+});
+
 describe('rejections', () => {
   it.each([
     ['an empty file', 'empty', ''],

@@ -19,20 +19,35 @@ async function openUnpackedStream(
   return openByteStream(gunzipBlocks(stream.blocks, yieldControl), 'unpackedSize', yieldControl);
 }
 
-/** Resolves the damage that stopped `reader`, or null. Any other failure is a rejection. */
+/** Resolves the first damage in `blocks`, or null. Any other failure is a rejection. */
 async function readUntilDamage(
   reader: TrackReader,
   blocks: AsyncIterable<Uint8Array>,
   yieldControl: YieldControl,
 ): Promise<TrackFileError | null> {
-  try {
-    for await (const block of blocks) await runTask(reader.readBlock(block), yieldControl);
-    await runTask(reader.finish(), yieldControl);
-    return null;
-  } catch (error) {
-    if (isDamageError(error)) return error;
-    throw error;
+  let damage: TrackFileError | null = null;
+  const recordDamage = (error: unknown): void => {
+    if (!isDamageError(error)) throw error;
+    damage ??= error;
+  };
+  // The content of a damaged gzip can be complete, so `reader` must still finish it.
+  async function* readAvailableBlocks(): AsyncGenerator<Uint8Array> {
+    try {
+      yield* blocks;
+    } catch (error) {
+      recordDamage(error);
+    }
   }
+
+  try {
+    for await (const block of readAvailableBlocks()) {
+      await runTask(reader.readBlock(block), yieldControl);
+    }
+    await runTask(reader.finish(), yieldControl);
+  } catch (error) {
+    recordDamage(error);
+  }
+  return damage;
 }
 
 function* normalizeTracks(reader: TrackReader): Task<ImportedTrack[]> {
