@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { gzipSync, strToU8, zipSync } from 'fflate';
 import { planRide, planRun, planWalk, type PlanStats } from './planTemplates';
 import { createCleanSeed } from './problemWorkouts';
 import { createRecording } from './recording';
@@ -18,6 +18,13 @@ function createMorningRun(nowMs: number): string {
 function createTwoWorkouts(nowMs: number): string {
   const walkText = createGpxText(planWalk(4.2, 690, 9), 8004, getScheduledMs(nowMs, 1, 19, 30));
   return createMorningRun(nowMs).replace('</gpx>', walkText.slice(walkText.indexOf('<trk>')));
+}
+
+/** A gzip file ends with its CRC-32 and its size, of 4 bytes each. */
+function createWrongChecksumFile(nowMs: number): Uint8Array {
+  const bytes = gzipSync(strToU8(createMorningRun(nowMs)));
+  bytes[bytes.length - 8] ^= 1;
+  return bytes;
 }
 
 /** The organizer's file of the race in which the sample watch died. It has no times. */
@@ -48,6 +55,7 @@ export const SAMPLE_FILES: Record<string, (nowMs: number) => string | Uint8Array
   'half-marathon.gpx': createHalfMarathonCourse,
   'two-workouts.gpx': createTwoWorkouts,
   'cut-short.gpx': (nowMs) => createMorningRun(nowMs).slice(0, 90_000),
+  'wrong-checksum.gpx.gz': createWrongChecksumFile,
   'strava-export.zip': createStravaExport,
   'garmin-export.zip': (nowMs) =>
     zipSync({

@@ -49,6 +49,14 @@ test('import of several files', async ({ page }) => {
   await captureScreen(page, 'archive-values');
 });
 
+test('import of a file with a wrong checksum', async ({ page }) => {
+  await pickFiles(page, 'wrong-checksum.gpx.gz', 'empty');
+  await captureWhenShown(page, '1 can be recovered', 'archive-recoverable');
+  await clickButton(page, /^1 couldn’t be read/);
+  await page.getByRole('checkbox', { name: /checksum/ }).click();
+  await captureScreen(page, 'archive-recoverable-selected');
+});
+
 test('import with a limited history', async ({ page }) => {
   await pickFiles(page, 'strava-export.zip', 'android-limited');
   await captureWhenShown(page, /can’t be checked/, 'archive-limited');

@@ -21,6 +21,7 @@ for (const [fileName, expectedTitle, screenshotName] of [
   ['planned-walk-no-times.gpx', 'Use from this file', 'import-untimed'],
   ['two-workouts.gpx', 'Choose a workout', 'import-choices'],
   ['cut-short.gpx', 'This file has no usable track.', 'import-refused'],
+  ['wrong-checksum.gpx.gz', 'Its checksum doesn’t match', 'import-checksum'],
 ]) {
   test(`import of ${fileName}`, async ({ page }) => {
     await clickButton(page, 'New workout');

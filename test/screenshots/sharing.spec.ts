@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { clickButton, openScenario, searchWorkouts } from '../browser/fixtures';
+import { buildFilePoints, buildGpx } from '../builders/trackFiles';
 import { captureScreen, test } from './capture';
 
 /** Opens the newest sample workout that a search for `query` finds. */
@@ -47,6 +48,27 @@ test('export of a long ride', async ({ page }) => {
   await clickButton(page, 'Export TCX');
   await page.locator('[aria-label="Export progress"]:not([aria-valuenow="0"])').waitFor();
   await captureScreen(page, 'export-progress');
+});
+
+test('export of a ride that is too large for TCX', async ({ page }) => {
+  const points = buildFilePoints(34 * 3600, () => ({
+    altM: 400,
+    heartRate: 130,
+    cadence: 85,
+    power: 160,
+  }));
+  const buffer = Buffer.from(buildGpx(points, { type: 'cycling' }));
+  page.once('filechooser', (chooser) =>
+    chooser.setFiles({ name: 'ride.gpx', mimeType: 'application/gpx+xml', buffer }),
+  );
+  await openScenario(page, 'empty');
+  for (const name of ['New workout', 'Import GPX', /from disk/, 'Add to workout', /^Save/]) {
+    await clickButton(page, name);
+  }
+  await page.getByText('Workout saved').waitFor({ timeout: 200_000 });
+  await clickButton(page, 'Export');
+  await page.getByText('The file would be too large').first().waitFor();
+  await captureScreen(page, 'export-too-large');
 });
 
 test('export without a route', async ({ page }) => {
