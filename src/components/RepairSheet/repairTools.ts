@@ -29,6 +29,8 @@ interface RepairToolDefinition {
   effect: string;
   icon: LucideIcon;
   isApplicable: (target: RepairTarget) => boolean;
+  /** What to do instead, when a suggestion has led to the tool and it does not apply. */
+  alternative?: string;
 }
 
 /** In the order of the sheet. The editor's `TOOL_COMPONENTS` has the component of each. */
@@ -39,6 +41,7 @@ export const REPAIR_TOOLS: Record<RepairTool, RepairToolDefinition> = {
     effect: 'corrects both, and strokes',
     icon: WavesLadder,
     isApplicable: canEditLengths,
+    alternative: 'This swim has no recorded lengths or pool. Type its true distance instead.',
   },
   trim: {
     name: 'Trim',

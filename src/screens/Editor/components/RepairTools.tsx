@@ -61,7 +61,7 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChan
   };
 
   const renderTool = (openRequest: ToolRequest): React.ReactNode => {
-    const { name, isApplicable } = REPAIR_TOOLS[openRequest.tool];
+    const { name, isApplicable, alternative } = REPAIR_TOOLS[openRequest.tool];
     const Tool = TOOL_COMPONENTS[openRequest.tool];
     return isApplicable(draft) ? (
       <FullScreenModal onClose={handleClose}>
@@ -88,7 +88,10 @@ const RepairTools: React.FC<RepairToolsProps> = ({ draft, request, onRequestChan
     ) : (
       <Dialog
         title={`${name} isn’t available`}
-        message="This workout doesn’t have what the tool needs. Tap Repair to see the tools that fit."
+        message={
+          alternative ??
+          'This workout doesn’t have what the tool needs. Tap Repair to see the tools that fit.'
+        }
         dismissLabel="OK"
         onDismiss={handleClose}
       />
