@@ -2,6 +2,7 @@ import { forEachInBatches, forEachIndex } from '@/utils/batches';
 import { sumBy } from '@/utils/collections';
 import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
+import { isMarkedLap } from '@/workout/model/laps';
 import type { PrimarySeriesKind } from '@/workout/model/metric';
 import { MAX_DURATION_MS, PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
@@ -50,7 +51,7 @@ export function* listRowTimes(
     route,
     ({ timeMs }) => (slotStates[getSlotIndex(timeMs)] = SLOT_STATES.routePoint),
   );
-  for (const ranges of [[content], pauses, laps]) {
+  for (const ranges of [[content], pauses, laps.filter(isMarkedLap)]) {
     yield* forEachInBatches(ranges, (range) => {
       requestRow(range.startMs);
       requestRow(range.endMs);

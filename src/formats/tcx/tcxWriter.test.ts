@@ -18,6 +18,18 @@ async function listTexts(content: WorkoutContent, tagName: string) {
 }
 
 describe('TCX_WRITER', () => {
+  it.each(['segment', 'autoPause'])(
+    'adds no point at the start of the lap kind %s',
+    async (kind) => {
+      const content = buildContent({
+        ...buildRange(0, 600),
+        laps: [createLap({ ...buildRange(61, 92), kind })],
+      });
+
+      expect(await listTexts(content, 'Time')).not.toContain('2026-05-09T05:31:01.000Z');
+    },
+  );
+
   it('writes a point in schema order', async () => {
     const values = { heartRate: 152, cadence: 168, power: 250, speed: 3.25 };
     const series = Object.fromEntries(
