@@ -131,7 +131,10 @@ export function describeForm(form: DraftForm, context: FormContext): FormView {
       isRecordingError,
     };
   }
-  const summaryTexts = listSummaryTexts(values, activityType, format);
+  // A line must not break between a value and its unit.
+  const summaryTexts = listSummaryTexts(values, activityType, format).map((text) =>
+    text.replaceAll(' ', '\u00a0'),
+  );
   return {
     fields,
     range,

@@ -34,7 +34,9 @@ export function describeUnstorableKinds(
   const kinds = listUnstorableKinds(activityType, capabilities);
   if (kinds.length === 0) return null;
   const { storeName } = STORE_TEXTS[capabilities.platform];
-  return `Not shown, because ${storeName} on this phone can’t store ${kinds.length > 1 ? 'them' : 'it'} for this activity: ${formatPartNames(kinds)}.`;
+  // The average speed follows from the distance, and has a field in any store.
+  const names = kinds.map((kind) => (kind === 'speed' ? 'maximum speed' : getPartName(kind)));
+  return `Not shown, because ${storeName} on this phone can’t store ${kinds.length > 1 ? 'them' : 'it'} for this activity: ${formatWordList(names)}.`;
 }
 
 /** Returns null if nothing is missing. A route that a file replaced is not missing. */

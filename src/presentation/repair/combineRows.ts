@@ -7,7 +7,7 @@ import {
   type RecordingPair,
 } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';
-import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { isPoolLength } from '@/workout/model/laps';
 import type { MetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
@@ -34,7 +34,7 @@ function formatLengthOrLapCount({ laps }: WorkoutContent, format: DisplayFormat)
   const lengthCount = laps.filter(isPoolLength).length;
   return lengthCount > 0
     ? formatCount(lengthCount, 'length', format)
-    : formatCount(laps.filter(isLapOrRest).length, 'lap', format);
+    : formatCount(laps.filter(({ kind }) => kind === 'lap').length, 'lap', format);
 }
 
 /** A series is given by its average, and a route by the distance that comes with it. */
