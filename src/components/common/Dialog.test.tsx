@@ -40,7 +40,7 @@ describe('Dialog', () => {
 
     renderComponent(buildScreen(true));
 
-        expect(dismissKeyboard).toHaveBeenCalled();
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('hides a toast, which would cover its buttons', () => {
