@@ -131,10 +131,7 @@ export function describeForm(form: DraftForm, context: FormContext): FormView {
       isRecordingError,
     };
   }
-  // A line must not break between a value and its unit.
-  const summaryTexts = listSummaryTexts(values, activityType, format).map((text) =>
-    text.replaceAll(' ', '\u00a0'),
-  );
+  const summaryTexts = listSummaryTexts(values, activityType, format);
   return {
     fields,
     range,

@@ -14,6 +14,11 @@ export function joinWithDots(texts: readonly (string | null | undefined | false)
   return texts.filter(Boolean).join(' · ');
 }
 
+/** Keeps a line from breaking between a number and its unit, in a result of `joinWithDots`. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (?!·)/g, '$1\u00a0');
+}
+
 /** Returns the lower-case name of `part`, for use in a sentence. */
 export function getPartName(part: WorkoutPart | 'workout'): string {
   if (part === 'workout') return 'workouts';

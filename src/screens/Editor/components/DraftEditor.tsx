@@ -5,6 +5,7 @@ import type { DraftWorkout } from '@/editor/draft/draft';
 import { hasPendingInput, hasUnsavedChanges } from '@/editor/form/formState';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StackRouteParams } from '@/navigation/routeParams';
+import { attachUnits } from '@/presentation/format/textFormat';
 import { useDraftEditor } from '../hooks/useDraftEditor';
 import { EditorControlsContext } from '../hooks/useEditorControls';
 import { useSaveRequest } from '../hooks/useSaveRequest';
@@ -37,7 +38,7 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
     <EditorControlsContext value={controls}>
       <ScreenHeader
         title={isNarrow ? verb : `${verb} workout`}
-        subtitle={isBusy ? 'Updating…' : summary}
+        subtitle={isBusy ? 'Updating…' : attachUnits(summary)}
         leaveKind="dismiss"
         onLeave={onClose}
         actions={
