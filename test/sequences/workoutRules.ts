@@ -5,7 +5,7 @@ import { completeTask } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
-import { SPORT_DISTANCE_KINDS } from '@/workout/model/sportKinds';
+import { SPEED_KINDS, SPORT_DISTANCE_KINDS } from '@/workout/model/sportKinds';
 import { getActiveMs, getPausedMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
@@ -112,21 +112,22 @@ export const WORKOUT_RULES: Record<
     );
   },
 
-  'speed samples give the distance of the time that they cover': (content, strictness) => {
-    if (!content.series.speed || !content.totals.distance) return true;
-    const parts = completeTask(integrateRates(content.series.speed.samples, content, 1000));
-    const curve = completeTask(createTotalCurve(content, 'distance'));
-    const distanceM = sumValues(parts.map((part) => getAmountInRange(curve, part)));
-    const sumM = sumValues(parts.map(({ value }) => value));
-    return (
-      Math.abs(sumM - distanceM) <= ROUNDING_TOLERANCE_M * strictness ||
-      isClose(sumM, distanceM, SPEED_TOLERANCE * strictness)
-    );
-  },
+  'speed samples give the distance of the time that they cover': (content, strictness) =>
+    SPEED_KINDS.every((kind) => {
+      if (!content.series[kind] || !content.totals.distance) return true;
+      const parts = completeTask(integrateRates(content.series[kind].samples, content, 1000));
+      const curve = completeTask(createTotalCurve(content, 'distance'));
+      const distanceM = sumValues(parts.map((part) => getAmountInRange(curve, part)));
+      const sumM = sumValues(parts.map(({ value }) => value));
+      return (
+        Math.abs(sumM - distanceM) <= ROUNDING_TOLERANCE_M * strictness ||
+        isClose(sumM, distanceM, SPEED_TOLERANCE * strictness)
+      );
+    }),
 };
 
 const DEPENDENT_PARTS_BY_KIND = {
-  distance: ['speed', 'runSpeed', 'strideLength', 'laps', ...SPORT_DISTANCE_KINDS],
+  distance: [...SPEED_KINDS, 'strideLength', 'laps', ...SPORT_DISTANCE_KINDS],
   energy: ['laps'],
   steps: ['cadence', 'strideLength', 'speed'],
   cadence: ['steps', 'strideLength', 'speed'],
@@ -140,17 +141,17 @@ export function listConcernedParts(command: DraftCommand): string[] | null {
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];
   if (command.type === 'fixSection') return [...ROUTE_PARTS, 'pauses'];
-  if (command.type === 'laps') return ['laps', 'distance', 'speed', ...SPORT_DISTANCE_KINDS];
+  if (command.type === 'laps') return ['laps', 'distance', ...SPEED_KINDS, ...SPORT_DISTANCE_KINDS];
   if (command.type === 'lengths')
     return ['swimStrokes', 'distance', ...DEPENDENT_PARTS_BY_KIND.distance];
-  if (command.type === 'removeRoute') return ['route', 'speed'];
+  if (command.type === 'removeRoute') return ['route', ...SPEED_KINDS];
   if (
     command.type !== 'import' ||
     command.acceptedKeys.some((key) => key === 'times' || key === 'activityType')
   )
     return null;
   return [
-    'speed',
+    ...SPEED_KINDS,
     ...command.acceptedKeys.flatMap((key) => [key, ...(DEPENDENT_PARTS_BY_KIND[key] ?? [])]),
   ];
 }

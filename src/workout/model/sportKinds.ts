@@ -5,6 +5,11 @@ import type { SampledMetricKind } from './metric';
 // HealthKit has a sample type for each sport. Within another activity, such as a triathlon, those
 // samples have a kind of their own.
 
+/** The speed of a workout, and of each sport in a triathlon. */
+export const SPEED_KINDS = ['speed', 'runSpeed', 'rideSpeed'] as const;
+
+export type SpeedKind = (typeof SPEED_KINDS)[number];
+
 export const SPORT_DISTANCE_KINDS = ['footDistance', 'rideDistance', 'swimDistance'] as const;
 
 export type SportDistanceKind = (typeof SPORT_DISTANCE_KINDS)[number];

@@ -7,6 +7,7 @@ import { clipRange } from '@/utils/timeRanges';
 import type { WorkoutLap } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import { SPEED_KINDS } from '@/workout/model/sportKinds';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getSamples, setSamples } from '@/workout/series/contentSeries';
 import { getAmountInRange } from '@/workout/series/curve';
@@ -18,7 +19,7 @@ import { createValueReader } from '@/workout/series/valueAtTime';
 /** Speed over a shorter time is mostly GPS noise. */
 const SPEED_WINDOW_RADIUS_MS = 5000;
 
-export const DEPENDENT_PARTS = ['speed', 'runSpeed', 'rideSpeed', 'strideLength', 'laps'] as const;
+export const DEPENDENT_PARTS = [...SPEED_KINDS, 'strideLength', 'laps'] as const;
 
 export type DependentPart = (typeof DEPENDENT_PARTS)[number];
 
@@ -47,7 +48,7 @@ export function* followDistance(
     { ...setSamples(content, 'speed', []), laps: [] },
     'distance',
   );
-  if (curve.resolution === 'none') return content;
+  if (curve.resolution === 'none' && content.totals.distance !== 0) return content;
 
   const getCadence = createValueReader(getSamples(content, 'cadence'));
   const getSpeed = ({ startMs, endMs }: TimeRange): number => {

@@ -5,9 +5,10 @@ import type { Task } from '@/utils/task';
 import { isLapOrRest, LAP_TOTALS, type WorkoutLap } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import { TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { SPEED_KINDS, type SpeedKind } from '@/workout/model/sportKinds';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { getSamples, scaleSeries } from '@/workout/series/contentSeries';
+import { getSamples, scaleSeries, setSamples } from '@/workout/series/contentSeries';
 import { getAmountInRange } from '@/workout/series/curve';
 import { isNearTotal } from '@/workout/series/isSameTotal';
 import { sumSamples } from '@/workout/series/samples';
@@ -16,6 +17,8 @@ import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { DependentPart } from './followDistance';
 
 const SPEED_TOLERANCE = 0.025;
+/** What rounding a time to milliseconds can move. */
+const ROUNDING_TOLERANCE_M = 0.1;
 const MAX_PASS_COUNT = 4;
 const LAP_COVERAGE_TOLERANCE_MS = 5000;
 /** A changed lap takes up a difference only if that changes it by less than this fraction. */
@@ -58,16 +61,22 @@ function createLapRepair([kind, field]: (typeof LAP_TOTALS)[number]): Repair {
 }
 
 /** Over the time that speed samples cover, they give the distance of that time. */
-const repairSpeed: Repair = function* (content) {
-  if (!content.series.speed || !content.totals.distance) return null;
-  const parts = yield* integrateRates(content.series.speed.samples, content, millisecondsInSecond);
-  const curve = yield* createTotalCurve(content, 'distance');
-  let distanceM = 0;
-  yield* forEachInBatches(parts, (part) => (distanceM += getAmountInRange(curve, part)));
-  const factor = distanceM / (yield* sumSamples(parts));
-  const isMismatched = Number.isFinite(factor) && Math.abs(factor - 1) > SPEED_TOLERANCE;
-  return isMismatched ? yield* scaleSeries(content, 'speed', factor) : null;
-};
+function createSpeedRepair(kind: SpeedKind): Repair {
+  return function* (content) {
+    const speeds = content.series[kind]?.samples;
+    if (!speeds || !content.totals.distance) return null;
+    const parts = yield* integrateRates(speeds, content, millisecondsInSecond);
+    const curve = yield* createTotalCurve(content, 'distance');
+    let distanceM = 0;
+    yield* forEachInBatches(parts, (part) => (distanceM += getAmountInRange(curve, part)));
+    const sumM = yield* sumSamples(parts);
+    // No factor makes speeds of 0 give a distance.
+    if (sumM === 0 && distanceM > ROUNDING_TOLERANCE_M) return setSamples(content, kind, []);
+    const factor = distanceM / sumM;
+    const isMismatched = Number.isFinite(factor) && Math.abs(factor - 1) > SPEED_TOLERANCE;
+    return isMismatched ? yield* scaleSeries(content, kind, factor) : null;
+  };
+}
 
 /**
  * Measurements that agree over a whole workout can differ over a part of it. This makes `edited`
@@ -80,7 +89,7 @@ export function* restoreConsistency(
 ): Task<WorkoutContent> {
   const repairs = TOTAL_METRIC_KINDS.map(createSampleRepair);
   if (!givenParts.includes('laps')) repairs.push(...LAP_TOTALS.map(createLapRepair));
-  if (!givenParts.includes('speed')) repairs.push(repairSpeed);
+  repairs.push(...SPEED_KINDS.filter((kind) => !givenParts.includes(kind)).map(createSpeedRepair));
 
   let content = edited;
   for (const repair of repairs) {

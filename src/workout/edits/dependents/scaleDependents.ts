@@ -4,6 +4,7 @@ import { hasDuration } from '@/utils/timeRanges';
 import { isPoolLength, LAP_TOTALS, type WorkoutLap } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
+import { SPEED_KINDS } from '@/workout/model/sportKinds';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isSamePoolLength, STANDARD_POOL_LENGTHS_M } from '@/workout/pool/poolUnits';
 import { scaleSeries } from '@/workout/series/contentSeries';
@@ -64,7 +65,7 @@ export function* scaleDependents(
   const stepFactor = getTotalFactor(before, edited, 'steps');
 
   let content = edited;
-  for (const kind of ['speed', 'runSpeed', 'rideSpeed'] as const)
+  for (const kind of SPEED_KINDS)
     content = yield* scaleSeries(content, kind, distanceFactor / timeFactor);
   content = yield* scaleSeries(content, 'strideLength', distanceFactor / stepFactor);
   if (isCadenceStepRate(content))
