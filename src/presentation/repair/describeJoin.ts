@@ -15,6 +15,7 @@ import type {
   WorkoutSummary,
 } from '@/workout/model/workout';
 import { hasRecording } from '@/workout/series/contentSeries';
+import { isJoinedAsLeg, moveRatesToSport } from '@/workout/series/sportDistances';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
@@ -97,13 +98,18 @@ export function listJoinWarnings(
   activityType: ActivityType,
   capabilities: StoreCapabilities,
 ): string[] {
-  const convertedPart = base.activityType === activityType ? other : base;
+  const [keptPart, convertedPart] =
+    base.activityType === activityType ? [base, other] : [other, base];
   const droppedKinds = listDroppedKinds(convertedPart, activityType, capabilities);
   const warnings = listOneSidedWarnings(base, other, [
     ...droppedKinds,
     ...Object.keys(unreadableParts),
   ]);
-  const droppedText = describeConversionLoss(convertedPart, activityType, capabilities);
+  const droppedText = describeConversionLoss(
+    isJoinedAsLeg(keptPart, activityType) ? moveRatesToSport(convertedPart) : convertedPart,
+    activityType,
+    capabilities,
+  );
   if (droppedText !== null) warnings.unshift(droppedText);
   const passthrough = joinPassthrough(base, other);
   if (Object.entries(other.passthrough).some(([key, value]) => passthrough[key] !== value)) {

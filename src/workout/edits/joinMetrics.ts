@@ -1,8 +1,12 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { interpolateValue } from '@/utils/math';
+import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
+import { compareRanges } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type {
+  MetricSample,
+  SampledMetricKind,
   SeriesByKind,
   SeriesMetricKind,
   SummaryStats,
@@ -11,6 +15,7 @@ import type {
 } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import { addPassthrough, intersectFields } from '../model/passthrough';
+import { SPEED_KINDS } from '../model/sportKinds';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
@@ -27,12 +32,20 @@ const RATES_BY_TOTAL: Partial<Record<TotalMetricKind, { kind: SeriesMetricKind; 
     steps: { kind: 'cadence', unitMs: millisecondsInMinute },
   };
 
+/** A triathlon has its speed by sport. */
+function listRateKinds(part: WorkoutContent, kind: SampledMetricKind): SampledMetricKind[] {
+  if (part.series[kind]) return [kind];
+  return kind === 'speed' ? SPEED_KINDS.filter((speedKind) => part.series[speedKind]) : [];
+}
+
 /** True when `part` has the total of `kind`, or recorded the rate that gives it. */
 export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boolean {
   const rate = RATES_BY_TOTAL[kind];
   const isOtherCadence =
     kind === 'steps' && ACTIVITY_DEFINITIONS[part.activityType].cadenceBasis !== 'steps';
-  return Boolean(part.totals[kind] || (rate && part.series[rate.kind] && !isOtherCadence));
+  return Boolean(
+    part.totals[kind] || (rate && listRateKinds(part, rate.kind).length > 0 && !isOtherCadence),
+  );
 }
 
 /** Gives `part` each total that `otherPart` has, and of which it recorded only the rate. */
@@ -45,7 +58,11 @@ export function* addTotalsFromRates(
     const rate = RATES_BY_TOTAL[kind];
     if (!rate || part.totals[kind] || !otherPart.totals[kind] || !hasTotalOrRate(part, kind))
       continue;
-    const samples = yield* integrateRates(getSamples(part, rate.kind), part, rate.unitMs);
+    let samples: readonly MetricSample[] = [];
+    for (const rateKind of listRateKinds(part, rate.kind)) {
+      const amounts = yield* integrateRates(getSamples(part, rateKind), part, rate.unitMs);
+      samples = yield* mergeSorted(samples, amounts, compareRanges);
+    }
     const totals = { ...completed.totals, [kind]: yield* sumSamples(samples) };
     completed = setSamples({ ...completed, totals }, kind, samples);
   }

@@ -12,7 +12,7 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
-import { addSportDistance, hasSportDistances } from '../series/sportDistances';
+import { addSportDistance, isJoinedAsLeg, moveRatesToSport } from '../series/sportDistances';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
@@ -118,9 +118,9 @@ export function* joinWorkouts(
   const parts = yield* removeOverlap(base, other);
   function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
     const completed = yield* addTotalsFromRates(part, otherPart);
-    const isLeg = activityType === otherPart.activityType && hasSportDistances(otherPart);
+    const isLeg = isJoinedAsLeg(otherPart, activityType);
     return yield* changeActivity(
-      isLeg ? yield* addSportDistance(completed) : completed,
+      isLeg ? yield* addSportDistance(moveRatesToSport(completed)) : completed,
       activityType,
       capabilities,
     );

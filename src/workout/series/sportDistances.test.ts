@@ -125,6 +125,21 @@ describe('the sports of a triathlon in HealthKit', () => {
     ]);
   });
 
+  it('keep the power of a joined ride', async () => {
+    const { content } = await readTriathlon();
+    const power = buildSeries('power', [buildSample(3000, 3600, 210)]);
+    const ride = buildContent({
+      ...buildRange(3000, 3600),
+      activityType: 'cycling',
+      series: { power },
+    });
+
+    const joined = completeTask(joinWorkouts(content, ride, 'other', IOS_CAPABILITIES));
+
+    const { samples } = (await saveAndRead(joined)).series.ridePower;
+    expect(samples.map(({ value }) => value)).toEqual([190, 210]);
+  });
+
   it('become the distance, speed and power of a run that is split off', async () => {
     const { content } = await readTriathlon();
 

@@ -6,6 +6,7 @@ import { mergeSorted } from '@/utils/mergeSorted';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { compareStarts } from '@/utils/timeRanges';
+import type { ActivityType } from '../model/activity';
 import type { MetricSample } from '../model/metric';
 import { addPassthrough, intersectFields } from '../model/passthrough';
 import {
@@ -136,6 +137,22 @@ export function* fitSportDistances(content: WorkoutContent): Task<WorkoutContent
     fitted = yield* setSportSamples(fitted, kinds[index], isUnchanged ? recorded : samples);
   }
   return fitted;
+}
+
+/** Gives a workout that becomes a leg of another its speed, power and cadence as those of its sport. */
+export function moveRatesToSport(content: WorkoutContent): WorkoutContent {
+  let { series } = content;
+  for (const [sportKind, kind] of listSportKindPairs(content.activityType)) {
+    const rates = !isSportDistanceKind(sportKind) && content.series[kind];
+    if (rates)
+      series = setEntry(setEntry(series, kind, null), sportKind, { ...rates, kind: sportKind });
+  }
+  return { ...content, series };
+}
+
+/** True when a workout that is joined to `other` as an `activityType` becomes one of its legs. */
+export function isJoinedAsLeg(other: WorkoutContent, activityType: ActivityType): boolean {
+  return activityType === other.activityType && hasSportDistances(other);
 }
 
 /** Gives a workout that becomes a leg of another its distance as that of its sport. */
