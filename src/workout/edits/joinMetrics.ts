@@ -32,6 +32,20 @@ const RATES_BY_TOTAL: Partial<Record<TotalMetricKind, { kind: SeriesMetricKind; 
     steps: { kind: 'cadence', unitMs: millisecondsInMinute },
   };
 
+const DISTANCES_BY_SPORT_SPEED: Partial<Record<SampledMetricKind, TotalMetricKind>> = {
+  runSpeed: 'footDistance',
+  rideSpeed: 'rideDistance',
+};
+
+function* addAmounts(
+  content: WorkoutContent,
+  kind: TotalMetricKind,
+  samples: readonly MetricSample[],
+): Task<WorkoutContent> {
+  const totals = { ...content.totals, [kind]: yield* sumSamples(samples) };
+  return setSamples({ ...content, totals }, kind, samples);
+}
+
 /** A triathlon has its speed by sport. */
 function listRateKinds(part: WorkoutContent, kind: SampledMetricKind): SampledMetricKind[] {
   if (part.series[kind]) return [kind];
@@ -62,9 +76,11 @@ export function* addTotalsFromRates(
     for (const rateKind of listRateKinds(part, rate.kind)) {
       const amounts = yield* integrateRates(getSamples(part, rateKind), part, rate.unitMs);
       samples = yield* mergeSorted(samples, amounts, compareRanges);
+      const sportKind = DISTANCES_BY_SPORT_SPEED[rateKind];
+      if (sportKind && !part.series[sportKind])
+        completed = yield* addAmounts(completed, sportKind, amounts);
     }
-    const totals = { ...completed.totals, [kind]: yield* sumSamples(samples) };
-    completed = setSamples({ ...completed, totals }, kind, samples);
+    completed = yield* addAmounts(completed, kind, samples);
   }
   return completed;
 }

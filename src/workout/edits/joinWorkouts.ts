@@ -117,16 +117,17 @@ export function* joinWorkouts(
   }
   const parts = yield* removeOverlap(base, other);
   function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
-    const completed = yield* addTotalsFromRates(part, otherPart);
     const isLeg = isJoinedAsLeg(otherPart, activityType);
     return yield* changeActivity(
-      isLeg ? yield* addSportDistance(moveRatesToSport(completed)) : completed,
+      isLeg ? yield* addSportDistance(moveRatesToSport(part)) : part,
       activityType,
       capabilities,
     );
   }
-  const first = yield* convertPart(parts[0], parts[1]);
-  const second = yield* convertPart(parts[1], parts[0]);
+  const earlier = yield* addTotalsFromRates(parts[0], parts[1]);
+  const later = yield* addTotalsFromRates(parts[1], parts[0]);
+  const first = yield* convertPart(earlier, later);
+  const second = yield* convertPart(later, earlier);
   const effortScore = averageParts([first, second], (part) => part.effortScore);
   return {
     ...base,
