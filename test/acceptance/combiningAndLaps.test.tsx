@@ -43,7 +43,7 @@ describe('repairing, saving and restoring', () => {
         await pressButton(/^Running, /);
         await pressRepairTool('Laps');
         await pressControl('radio', /^Lap 3, /);
-        await pressButton('Add mark in the middle of lap 3');
+        await pressButton('Add mark in the middle: Lap 3 of 6');
       },
     );
 

@@ -12,7 +12,7 @@ import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import { getDeviceTimeZone } from '@/utils/timeZone';
 import { hasMetric } from '@/workout/edits/changeActivity';
-import { hasMarkedLaps } from '@/workout/model/laps';
+import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';

@@ -4,7 +4,7 @@ import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
-import { hasMarkedLaps } from '@/workout/model/laps';
+import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';

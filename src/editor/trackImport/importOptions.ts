@@ -3,7 +3,7 @@ import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
-import { hasMarkedLaps } from '@/workout/model/laps';
+import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';

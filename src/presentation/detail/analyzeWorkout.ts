@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { Task } from '@/utils/task';
 import { mergeRanges } from '@/utils/timeRanges';
 import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { listLapsAndRests } from '@/workout/model/markedLaps';
 import type { StatsByKind } from '@/workout/model/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
@@ -43,7 +44,7 @@ function* buildLapsOrLengths(
   format: DisplayFormat,
 ): Task<SegmentTable | null> {
   const hasLaps = !swim?.sets.length && content.laps.some(isLapOrRest);
-  const laps = content.laps.filter(hasLaps ? isLapOrRest : isPoolLength);
+  const laps = hasLaps ? listLapsAndRests(content) : content.laps.filter(isPoolLength);
   const segments = yield* measureLaps(laps, content, distanceCurve, format);
   if (segments.length === 0) return null;
   return yield* buildLapTable(

@@ -1,4 +1,3 @@
-import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { PaceScale } from '../charts/paceScale';
@@ -133,23 +132,12 @@ function describeFastestLap(laps: readonly WorkoutSegment[], noun: string): stri
   return joinWithDots([`Fastest: ${noun} ${fastest.label}`, joinMeasurement(fastest.pace)]);
 }
 
-/** A rest has no number, distance or pace. */
-function labelRests(segments: readonly WorkoutSegment[]): Task<WorkoutSegment[]> {
-  let lapNumber = 0;
-  return mapInBatches(segments, (segment) => {
-    if (segment.isRest) return { ...segment, label: 'Rest', speed: 0, distance: null, pace: null };
-    lapNumber += 1;
-    return { ...segment, label: String(lapNumber) };
-  });
-}
-
-export function* buildLapTable(
+export function buildLapTable(
   noun: 'Lap' | 'Length',
-  segments: readonly WorkoutSegment[],
+  laps: readonly WorkoutSegment[],
   activityType: ActivityType,
   paceScale: PaceScale | null,
 ): Task<SegmentTable> {
-  const laps = yield* labelRests(segments);
   const definition: TableDefinition = {
     title: `${noun}s`,
     footnote: describeFastestLap(laps, noun.toLowerCase()),
@@ -158,5 +146,5 @@ export function* buildLapTable(
     trailing: SENSOR_COLUMNS,
     getRowName: ({ label, isRest }) => (isRest ? 'Rest' : `${noun} ${label}`),
   };
-  return yield* buildTable(definition, laps, paceScale);
+  return buildTable(definition, laps, paceScale);
 }

@@ -6,7 +6,7 @@ import { formatLapCount } from './describeTrack';
 describe('formatLapCount', () => {
   it.each([
     ['2 laps', buildRecordedRun()],
-    ['1 lap and 3 lengths', buildSwim([30, 30, 30])],
+    ['3 lengths', buildSwim([30, 30, 30])],
     ['2 laps, 1 rest and 3 lengths', buildSwim([30, 30], [30])],
   ])('gives "%s"', (expectedText, content) => {
     expect(formatLapCount(content, METRIC_FORMAT)).toBe(expectedText);

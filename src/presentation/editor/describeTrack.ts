@@ -3,7 +3,8 @@ import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
 import type { DisplayFormat } from '@/types/settings';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { hasMarkedLaps } from '@/workout/model/laps';
+import { isPoolLength } from '@/workout/model/laps';
+import { listLapsAndRests } from '@/workout/model/markedLaps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -55,7 +56,8 @@ function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptio
 }
 
 /** "6 laps", or "4 laps, 3 rests and 102 lengths" for a pool swim. */
-export function formatLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
+export function formatLapCount(content: WorkoutContent, format: DisplayFormat): string {
+  const laps = [...listLapsAndRests(content), ...content.laps.filter(isPoolLength)];
   const texts = (['lap', 'rest', 'length'] as const).flatMap((kind) => {
     const count = laps.filter((lap) => lap.kind === kind).length;
     return count > 0 ? formatCount(count, kind, format) : [];
@@ -78,7 +80,7 @@ export function describeOption(
         label: 'Laps',
         description: describeReplacement(
           formatLapCount(track, format),
-          hasMarkedLaps(content) && formatLapCount(content, format),
+          formatLapCount(content, format),
         ),
       };
     case 'activityType':

@@ -8,6 +8,7 @@ import {
 } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';
 import { isPoolLength } from '@/workout/model/laps';
+import { countLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
@@ -30,11 +31,11 @@ function getPartLabel(part: MergedPart): string {
   return part === 'laps' ? 'Laps' : METRIC_APPEARANCE[part].label;
 }
 
-function formatLengthOrLapCount({ laps }: WorkoutContent, format: DisplayFormat): string {
-  const lengthCount = laps.filter(isPoolLength).length;
+function formatLengthOrLapCount(content: WorkoutContent, format: DisplayFormat): string {
+  const lengthCount = content.laps.filter(isPoolLength).length;
   return lengthCount > 0
     ? formatCount(lengthCount, 'length', format)
-    : formatCount(laps.filter(({ kind }) => kind === 'lap').length, 'lap', format);
+    : formatCount(countLaps(content), 'lap', format);
 }
 
 /** A series is given by its average, and a route by the distance that comes with it. */

@@ -3,19 +3,16 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { parseDecimal } from '@/utils/inputParsing';
 import { getRoundStep } from '@/utils/math';
-import { formatDecimal, formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
+import { formatElapsedTime, formatInputDecimal } from '@/utils/numberFormat';
 import { MAX_LAP_COUNT, type LapRule } from '@/workout/edits/relapWorkout';
 import { getActiveMs } from '@/workout/model/timeline';
 import { getDisplayUnit } from '@/workout/model/units';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
-import type { WorkoutSegment } from '../detail/segments';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
-import type { StatChange } from '../format/statChange';
 import { MIN_PART_SEC, parseCutOffset } from './cutPoints';
 import { formatMainStats } from './describeSplit';
 import type { RangePreview } from './rangePreview';
-import { compareStatRows, type StatRow } from './repairStats';
 
 const MIN_INTERVAL_M = 25;
 /** The proposed interval is the smallest round one that gives at most this many laps. */
@@ -91,25 +88,4 @@ export function describeLapRange(
   const stats = getStats(range);
   const totals = curves.distance?.resolution === 'none' ? {} : { distance: stats.totals.distance };
   return formatMainStats({ ...stats, totals }, format);
-}
-
-function listLapRows(laps: readonly WorkoutSegment[], format: DisplayFormat): StatRow[] {
-  const durationsSec = laps.map(({ activeSec }) => activeSec);
-  const createRow = (label: string, formatValue: () => string): StatRow => ({
-    label,
-    measurement: laps.length > 0 ? { value: formatValue(), unit: '' } : null,
-  });
-  return [
-    createRow('Laps', () => formatDecimal(laps.length, 0, format)),
-    createRow('Shortest lap', () => formatElapsedTime(Math.min(...durationsSec))),
-    createRow('Longest lap', () => formatElapsedTime(Math.max(...durationsSec))),
-  ];
-}
-
-export function listLapChanges(
-  before: readonly WorkoutSegment[],
-  after: readonly WorkoutSegment[],
-  format: DisplayFormat,
-): StatChange[] {
-  return compareStatRows(listLapRows(before, format), listLapRows(after, format));
 }

@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
 import type { Task } from '@/utils/task';
 import { isPoolLength } from '@/workout/model/laps';
+import { countLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -21,7 +22,7 @@ import { formatPoolLength } from '../format/poolFormat';
 import { compareMeasurements, type StatChange } from '../format/statChange';
 import { getPartName } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
-import { ABSENT_TEXT, countLaps, diffRecording, type DraftDiff } from './diffRecording';
+import { ABSENT_TEXT, diffRecording, type DraftDiff } from './diffRecording';
 
 const ABSENT_MEASUREMENT: Measurement = { value: ABSENT_TEXT, unit: '' };
 

@@ -3,6 +3,7 @@ import type { TimeRange } from '@/types/time';
 import { findIndexInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { isMarkedLap } from '@/workout/model/laps';
+import { countLaps } from '@/workout/model/markedLaps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -21,10 +22,6 @@ export interface DraftDiff {
   changes: StatChange[];
   /** The recorded parts whose values are the same, though their times may have moved. */
   keptNames: string[];
-}
-
-export function countLaps({ laps }: WorkoutContent): number {
-  return laps.filter(({ kind }) => kind === 'lap').length;
 }
 
 function describeChange(label: string, after = 'changed'): StatChange {

@@ -64,10 +64,6 @@ export function isMarkedLap({ kind }: WorkoutLap): boolean {
   return !ANNOTATION_KINDS.includes(kind);
 }
 
-export function hasMarkedLaps({ laps }: { laps: readonly WorkoutLap[] }): boolean {
-  return laps.some(isMarkedLap);
-}
-
 /** Returns the segments, the markers and the auto-pauses of `otherLaps`, each if `laps` has none. */
 export function listMissingAnnotations(
   laps: readonly WorkoutLap[],

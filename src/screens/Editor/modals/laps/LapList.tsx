@@ -5,14 +5,14 @@ import Touchable from '@/components/common/Touchable';
 import IntervalRow from '@/components/IntervalRow';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import type { WorkoutSegment } from '@/presentation/detail/segments';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
+import type { PreviewedLap } from '@/presentation/repair/lapsPreview';
 import { formatElapsedTime } from '@/utils/numberFormat';
 
 interface LapListProps {
-  laps: readonly WorkoutSegment[];
-  /** Null where no lap can be selected. */
+  laps: readonly PreviewedLap[];
+  /** An `intervalIndex`, or null where no lap can be selected. */
   selectedIndex: number | null;
   onSelect: (index: number) => void;
 }
@@ -20,12 +20,12 @@ interface LapListProps {
 const LapList: React.FC<LapListProps> = ({ laps, selectedIndex, onSelect }) => {
   const { colors } = useTheme();
   const renderLap = (
-    { label, activeSec, distance, pace, heartRate }: WorkoutSegment,
+    { label, isRest, intervalIndex, activeSec, distance, pace, heartRate }: PreviewedLap,
     index: number,
   ): React.ReactElement => {
-    const isSelected = index === selectedIndex;
+    const isSelected = intervalIndex === selectedIndex;
     const texts = {
-      title: `Lap ${label}`,
+      title: isRest ? label : `Lap ${label}`,
       time: formatElapsedTime(activeSec),
       pace: pace ? joinMeasurement(pace) : '',
       details: joinWithDots([
@@ -36,18 +36,18 @@ const LapList: React.FC<LapListProps> = ({ laps, selectedIndex, onSelect }) => {
     const accessibilityLabel = Object.values(texts).filter(Boolean).join(', ');
     if (selectedIndex === null) {
       return (
-        <View key={label} accessible aria-label={accessibilityLabel}>
+        <View key={index} accessible aria-label={accessibilityLabel}>
           <IntervalRow {...texts} />
         </View>
       );
     }
     return (
       <Touchable
-        key={label}
+        key={index}
         role="radio"
         aria-label={accessibilityLabel}
         aria-checked={isSelected}
-        onPress={() => onSelect(index)}
+        onPress={() => onSelect(intervalIndex)}
         style={[styles.row, isSelected && { backgroundColor: colors.primaryTint }]}
       >
         <IntervalRow {...texts} isSelected={isSelected} />

@@ -1,5 +1,6 @@
 import React from 'react';
 import { useRouteLines } from '@/hooks/useRouteLines';
+import type { LapsPreview } from '@/presentation/repair/lapsPreview';
 import { selectEvenly } from '@/utils/math';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getPositionAtTime } from '@/workout/route/routeSlices';
@@ -11,17 +12,18 @@ const MAX_MARKER_COUNT = 12;
 interface LapsMapProps {
   /** Must have a route. */
   content: WorkoutContent;
-  offsetsMs: readonly number[];
+  /** Null while it is being computed. */
+  preview: LapsPreview | null;
 }
 
 /** The route, with the number of a lap where that lap ends. */
-const LapsMap: React.FC<LapsMapProps> = ({ content, offsetsMs }) => {
-  const markers = selectEvenly([...offsetsMs.entries()], MAX_MARKER_COUNT).map(
-    ([index, offsetMs]) => ({
-      ...getPositionAtTime(content.route, content.startMs + offsetMs),
-      label: String(index + 1),
-    }),
-  );
+const LapsMap: React.FC<LapsMapProps> = ({ content, preview }) => {
+  const { laps = [], offsetsMs = [] } = preview ?? {};
+  const markedLaps = laps.filter((lap) => !lap.isRest && lap.intervalIndex < offsetsMs.length);
+  const markers = selectEvenly(markedLaps, MAX_MARKER_COUNT).map(({ intervalIndex, label }) => ({
+    ...getPositionAtTime(content.route, content.startMs + offsetsMs[intervalIndex]),
+    label,
+  }));
   return <ToolMap lines={useRouteLines(content)} markers={markers} />;
 };
 

@@ -1,11 +1,8 @@
 import React, { useState } from 'react';
 import SegmentedControl from '@/components/common/SegmentedControl';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import {
-  listLapChanges,
-  parseLapRule,
-  proposeLapInterval,
-} from '@/presentation/repair/describeLaps';
+import { parseLapRule, proposeLapInterval } from '@/presentation/repair/describeLaps';
+import { getIntervalTitle, listLapChanges } from '@/presentation/repair/lapsPreview';
 import type { LapRule } from '@/workout/edits/relapWorkout';
 import ChangeList from '../repair/ChangeList';
 import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
@@ -50,11 +47,7 @@ const LapsTool: React.FC<RepairToolProps> = ({ content, onDirtyChange, ...layout
       title="Laps"
       subtitle={mode === 'marks' ? 'Select a lap to edit' : 'Replaces all laps'}
       command={canApply ? { type: 'laps', elapsedMs: content.endMs - content.startMs, rule } : null}
-      map={
-        content.route.length > 0 && (
-          <LapsMap content={content} offsetsMs={preview?.offsetsMs ?? marks.offsetsMs} />
-        )
-      }
+      map={content.route.length > 0 && <LapsMap content={content} preview={preview} />}
     >
       <SegmentedControl
         label="Laps from"
@@ -63,13 +56,16 @@ const LapsTool: React.FC<RepairToolProps> = ({ content, onDirtyChange, ...layout
         onSelect={handleSelectMode}
       />
       {mode === 'marks' ? (
-        <MarkEditor content={content} preview={rangePreview} marks={marks} />
+        <MarkEditor
+          content={content}
+          preview={rangePreview}
+          marks={marks}
+          title={preview ? getIntervalTitle(preview, marks.lapIndex) : ''}
+        />
       ) : (
         <IntervalField key={mode} content={content} measure={mode} onChange={setIntervalRule} />
       )}
-      <ChangeList
-        changes={recorded && preview && listLapChanges(recorded.laps, preview.laps, format)}
-      />
+      <ChangeList changes={recorded && preview && listLapChanges(recorded, preview, format)} />
       {preview && preview.laps.length > 0 && (
         <LapList
           laps={preview.laps}

@@ -21,10 +21,12 @@ interface MarkEditorProps {
   /** Null while it is being computed. */
   preview: RangePreview | null;
   marks: LapMarks;
+  /** Names the selected lap. */
+  title: string;
 }
 
 /** The selected lap on the timeline, with a handle and a field for each of its marks. */
-const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
+const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks, title }) => {
   const format = useDisplayFormat();
   const { startMs, endMs } = content;
   const { offsetsMs, lapIndex, start, end, selectLap, setOffsetsMs } = marks;
@@ -61,7 +63,8 @@ const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
       />
       <Card style={styles.card}>
         <SelectionStepper
-          noun="Lap"
+          noun="lap"
+          title={title}
           selectedIndex={lapIndex}
           itemCount={offsetsMs.length + 1}
           details={preview ? describeLapRange(preview, range, format) : ''}
@@ -72,7 +75,7 @@ const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
             {
               icon: Flag,
               label: 'Add mark',
-              accessibilityLabel: `Add mark in the middle of lap ${lapIndex + 1}`,
+              accessibilityLabel: `Add mark in the middle: ${title}`,
               isDisabled:
                 offsetsWithMiddle.length >= MAX_LAP_COUNT ||
                 !areMarksValid(offsetsWithMiddle, content),
@@ -81,7 +84,7 @@ const MarkEditor: React.FC<MarkEditorProps> = ({ content, preview, marks }) => {
             {
               icon: FlagOff,
               label: 'Remove mark',
-              accessibilityLabel: `Remove mark at the ${end ? 'end' : 'start'} of lap ${lapIndex + 1}`,
+              accessibilityLabel: `Remove mark at the ${end ? 'end' : 'start'}: ${title}`,
               isDisabled: offsetsMs.length === 0,
               onPress: () =>
                 setMarks(

@@ -62,7 +62,8 @@ const LengthCard: React.FC<LengthCardProps> = ({
       </View>
       <LengthChart bars={bars} selectedIndex={index} onSelect={onSelect} />
       <SelectionStepper
-        noun="Length"
+        noun="length"
+        title={`Length ${index + 1} of ${bars.length}`}
         selectedIndex={index}
         itemCount={bars.length}
         details={joinWithDots([

@@ -7,7 +7,8 @@ import IconButton from '@/components/common/IconButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface SelectionStepperProps {
-  noun: 'Lap' | 'Length';
+  noun: 'lap' | 'length';
+  title: string;
   selectedIndex: number;
   itemCount: number;
   /** The stats of the selected item. */
@@ -18,18 +19,18 @@ interface SelectionStepperProps {
 /** Names the selected lap or length, between buttons that select its neighbors. */
 const SelectionStepper: React.FC<SelectionStepperProps> = ({
   noun,
+  title,
   selectedIndex,
   itemCount,
   details,
   onSelect,
 }) => {
-  const title = `${noun} ${selectedIndex + 1} of ${itemCount}`;
   useAnnouncement(`${title}, ${details}`);
   return (
     <View style={styles.row}>
       <IconButton
         icon={ChevronLeft}
-        label={`Previous ${noun.toLowerCase()}`}
+        label={`Previous ${noun}`}
         variant="outlined"
         isDisabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
@@ -44,7 +45,7 @@ const SelectionStepper: React.FC<SelectionStepperProps> = ({
       </View>
       <IconButton
         icon={ChevronRight}
-        label={`Next ${noun.toLowerCase()}`}
+        label={`Next ${noun}`}
         variant="outlined"
         isDisabled={selectedIndex === itemCount - 1}
         onPress={() => onSelect(selectedIndex + 1)}
