@@ -24,10 +24,7 @@ export class XmlTrackReader implements TrackReader {
   }
 
   *takeTracks(): Task<RawTrack[]> {
-    const tracks = this.reader ? yield* this.reader.takeTracks() : [];
-    const openTracks = this.reader instanceof TcxReader ? tracks.slice(-1) : tracks;
-    for (const track of openTracks) track.isTruncated = !this.stream.isComplete();
-    return tracks;
+    return this.reader ? yield* this.reader.takeTracks(!this.stream.isComplete()) : [];
   }
 
   private createReader(rootName: string): XmlHandler {

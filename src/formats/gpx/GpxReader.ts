@@ -116,7 +116,7 @@ export class GpxReader implements XmlHandler {
   }
 
   /** Route points count only in a file without track points. */
-  *takeTracks(): Task<RawTrack[]> {
+  *takeTracks(isFileTruncated: boolean): Task<RawTrack[]> {
     const { creator, listedPauses } = this;
     const source = this.recorded.points.length > 0 ? this.recorded : this.planned;
     const points = yield* source.points.takePoints();
@@ -132,6 +132,7 @@ export class GpxReader implements XmlHandler {
       hasStandardDistance: false,
       isOwnExport,
       extension: this.extension.lists,
+      isTruncated: isFileTruncated,
     });
   }
 

@@ -39,7 +39,7 @@ export function sumLapEnergy(laps: readonly Pick<RawLap, 'energyKcal'>[]): numbe
 }
 
 /** Polar writes the whole workout's energy into the first lap. */
-export function isEnergyInOneLap(laps: readonly WorkoutLap[]): boolean {
+function isEnergyInOneLap(laps: readonly WorkoutLap[]): boolean {
   const sumKcal = sumLapEnergy(laps);
   return (
     laps.some(({ energyKcal }) => energyKcal === sumKcal) &&

@@ -4,13 +4,10 @@ import type { Task } from '@/utils/task';
 import { getActiveMs } from '@/workout/model/timeline';
 import { filterPoints, type Points } from '../points';
 import type { RawLap, RawTrack } from '../rawTrack';
-import { buildLaps, isEnergyInOneLap, sumLapEnergy } from './buildLaps';
+import { sumLapEnergy } from './buildLaps';
 import { buildRoute } from './buildSeries';
 import { createPauseTest, detectPauses } from './detectPauses';
 import { measureOdometer, measureRoute } from './measureDistance';
-
-/** A shorter lost end is a negligible part of a workout's energy. */
-const MAX_NEGLIGIBLE_LOST_MS = 60_000;
 
 function* measurePoints(points: Points): Task<{ pauses: TimeRange[]; distanceM: number }> {
   const pauses = yield* detectPauses(points, createPauseTest(points));
@@ -31,27 +28,19 @@ function* shortenLap(lap: RawLap, trackPoints: Points): Task<RawLap | null> {
   const activeMs = getActiveMs({ startMs, endMs, pauses });
   const ratio = distanceM && recordedM ? recordedM / distanceM : activeMs / lap.timerMs;
   const fraction = ratio < 1 ? ratio : 1;
+  // A fast descent covers much of the distance with little of the energy.
+  const energyFraction = Math.min(fraction, (endMs - startMs) / lap.timerMs);
   return {
     ...lap,
     timerMs: Math.min(lap.timerMs, activeMs),
     distanceM: distanceM && distanceM * fraction,
-    energyKcal: energyKcal && energyKcal * fraction,
+    energyKcal: energyKcal && energyKcal * energyFraction,
   };
 }
 
-function sumLapTime(laps: readonly RawLap[]): number {
-  return sumBy(laps, ({ timerMs }) => timerMs);
-}
-
-/** Returns 0 if one lap states the whole workout's energy: the number of lost laps is unknown. */
-function* getRecoveredEnergy(
-  statedLaps: readonly RawLap[],
-  recoveredLaps: readonly RawLap[],
-): Task<number> {
-  const lostMs = sumLapTime(statedLaps) - sumLapTime(recoveredLaps);
-  const laps = yield* buildLaps(statedLaps, { startMs: statedLaps[0].startMs, endMs: Infinity });
-  const isUnknown = lostMs > MAX_NEGLIGIBLE_LOST_MS && isEnergyInOneLap(laps);
-  return isUnknown ? 0 : sumLapEnergy(recoveredLaps);
+/** Energy that only the first lap states can include that of any lost laps, as Polar's does. */
+function isEnergyPerLap(laps: readonly RawLap[]): boolean {
+  return sumLapEnergy(laps.slice(1)) > 0;
 }
 
 /**
@@ -74,11 +63,11 @@ export function* removeLostEnd(track: RawTrack): Task<RawTrack> {
     ...track,
     laps,
     range: lastLap ? { startMs: laps[0].startMs, endMs: lastLap.startMs + lastLap.timerMs } : null,
-    timerMs: sumLapTime(laps),
+    timerMs: sumBy(laps, ({ timerMs }) => timerMs),
     totals: {
       ...track.totals,
       distance: sumBy(laps, ({ distanceM }) => distanceM ?? 0),
-      energy: yield* getRecoveredEnergy(track.laps, laps),
+      energy: isEnergyPerLap(track.laps) ? sumLapEnergy(laps) : 0,
     },
   };
 }

@@ -65,39 +65,61 @@ describe('a truncated TCX file', () => {
     },
   );
 
-  it('has the part of the totals that its points cover', async () => {
-    const lap = { tracks: [buildStretch(0, 0)], timerSec: 4000, distanceM: 1200, energyKcal: 80 };
+  it('has the part of the distance that its points cover', async () => {
+    const lap = { tracks: [buildStretch(0, 0)], timerSec: 4000, distanceM: 1200 };
 
-    expect((await recoverTrack(buildTcx([lap]))).totals).toEqual({
-      distance: expect.closeTo(300),
-      energy: expect.closeTo(20),
-    });
-  });
-
-  it('divides the energy by time without a distance', async () => {
-    const points = buildFilePoints(101, () => ({ northM: undefined, heartRate: 120 }));
-
-    const track = await recoverTrack(
-      buildTcx([{ tracks: [points], timerSec: 400, energyKcal: 80 }]),
-    );
-
-    expect(track.totals).toEqual({ energy: 20 });
+    expect((await recoverTrack(buildTcx([lap]))).totals.distance).toBeCloseTo(300);
   });
 
   it.each([
-    [900, undefined],
-    [0, 467],
-  ])(
-    'with all 467 kcal in the first lap and %d s lost has the energy %s',
-    async (lostSec, expectedKcal) => {
-      const text = buildTcx([
-        { tracks: [buildStretch(0, 0)], timerSec: 100, energyKcal: 467 },
-        { tracks: [buildStretch(100, 300)], startSec: 100, timerSec: 100 + lostSec, energyKcal: 0 },
-      ]);
+    ['a quarter of its distance and half of its time', { distanceM: 1200, timerSec: 200 }],
+    ['half of its distance and a quarter of its time', { distanceM: 600, timerSec: 400 }],
+    ['a quarter of its time, without a distance', { timerSec: 400 }],
+  ])('has a quarter of the energy of a last lap with %s', async (_part, lapTotals) => {
+    const text = buildTcx([
+      { tracks: [buildStretch(0, 0)], timerSec: 100, energyKcal: 25 },
+      { tracks: [buildStretch(100, 300)], startSec: 100, energyKcal: 80, ...lapTotals },
+    ]);
 
-      expect((await recoverTrack(text)).totals.energy).toBe(expectedKcal);
-    },
-  );
+    expect((await recoverTrack(text)).totals.energy).toBeCloseTo(45);
+  });
+
+  describe('whose first lap states the energy of all three', () => {
+    const TEXT = buildTcx(
+      [0, 100, 200].map((startSec) => ({
+        tracks: [buildStretch(startSec, startSec * 3)],
+        startSec,
+        timerSec: 100,
+        distanceM: 310,
+        energyKcal: startSec === 0 ? 30 : 0,
+      })),
+    );
+
+    it.each([
+      ['inside the first lap', 50],
+      ['at the end of the first lap', 101],
+      ['inside the second lap', 120],
+      ['at the end of the second lap', 202],
+      ['where a fourth lap could follow', 303],
+    ])('has no energy if it is cut %s', async (_position, pointCount) => {
+      const text = TEXT.split(/(?<=<\/Trackpoint>)/, pointCount).join('');
+
+      const [track] = (await importRejection(text)).recoverableTracks;
+
+      expect(track.totals.energy).toBeUndefined();
+    });
+
+    it.each([
+      ['Creator', TEXT],
+      ['Training', TEXT.replaceAll('Creator', 'Training')],
+      ['Author', TEXT.replace(/<Creator>.*/, '</Activity></Activities><Author></Author>')],
+    ])('has its whole totals if it is cut in the %s after the laps', async (name, text) => {
+      expect((await recoverTrack(text, `</${name}>`)).totals).toEqual({
+        distance: 930,
+        energy: 30,
+      });
+    });
+  });
 
   it('has at most the distance that its lap states', async () => {
     const text = buildTcx([{ tracks: [buildStretch(0, 0)], timerSec: 101, distanceM: 290 }]);
@@ -143,6 +165,21 @@ describe('a truncated TCX file', () => {
 
     expect(track).toMatchObject({ ...buildRange(0, 100), totals: { distance: 310 } });
   });
+
+  it.each([
+    ['<Track>', 600],
+    ['</Track>', 900],
+  ])(
+    'cut before the %s of a lap whose StartTime leaves out a pause has %d m',
+    async (tag, expectedM) => {
+      const text = buildTcx([
+        { tracks: PAUSED_TRACKS, timerSec: 200, distanceM: 600 },
+        { tracks: [buildStretch(500, 600)], startSec: 200, timerSec: 400, distanceM: 1200 },
+      ]);
+
+      expect((await recoverTrack(text, tag)).totals.distance).toBeCloseTo(expectedM);
+    },
+  );
 
   it('keeps an earlier activity whole', async () => {
     const activities = [0, 1000].map((startSec) =>

@@ -83,6 +83,31 @@ describe('TcxReader', () => {
     });
   });
 
+  it('starts a lap after the points of the lap before it if its StartTime leaves out a pause', async () => {
+    const text = buildTcx([
+      { tracks: [buildStretch(0, 0), buildStretch(400, 300)], timerSec: 200, distanceM: 600 },
+      { tracks: [buildStretch(500, 600)], startSec: 200, timerSec: 100, distanceM: 300 },
+    ]);
+
+    expect((await importTrack(text)).laps).toMatchObject([
+      { ...buildRange(0, 500), distanceM: 600 },
+      { ...buildRange(500, 600), distanceM: 300 },
+    ]);
+  });
+
+  it.each([
+    ['it has no points', []],
+    ['its points are earlier than those', [buildStretch(50, 150).slice(0, 51)]],
+  ])('keeps a StartTime among the points of the lap before it if %s', async (_case, tracks) => {
+    const text = buildTcx([
+      { tracks: [buildStretch(0, 0)], timerSec: 50 },
+      { tracks, startSec: 50, timerSec: 50 },
+      { tracks: [buildStretch(100, 300)], startSec: 100, timerSec: 100 },
+    ]);
+
+    expect((await importTrack(text)).laps[1]).toMatchObject(buildRange(50, 100));
+  });
+
   it('reads the name of the plan and the notes', async () => {
     const labels =
       '<Notes>Windy &amp; wet</Notes><Training><Plan><Name>Tempo</Name></Plan></Training>';

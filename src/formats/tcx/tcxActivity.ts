@@ -11,6 +11,15 @@ import {
   type RawTrack,
 } from '../rawTrack';
 
+/** A lap's last point can be this much later than the start of the next lap. */
+const MAX_LAP_OVERLAP_MS = 10_000;
+
+interface TcxLap extends RawLap {
+  /** Counted from the first point of its activity. */
+  firstPointIndex: number;
+  hasPoints: boolean;
+}
+
 /** An activity, a transition or a course. */
 export interface TcxActivity extends RawLabels {
   firstPointIndex: number;
@@ -20,22 +29,40 @@ export interface TcxActivity extends RawLabels {
   deviceName: string | null;
   totals: TotalsByKind;
   /** The laps of a course have no start, which is NaN. */
-  laps: RawLap[];
+  laps: TcxLap[];
+  /** True once an element has been read that follows the last lap. */
+  hasAllLaps: boolean;
 }
 
 export function createActivity(firstPointIndex: number): TcxActivity {
   const details = { idMs: NaN, timeZone: null, deviceName: null, totals: {}, laps: [] };
-  return { ...createRawLabels(), ...details, firstPointIndex };
+  return { ...createRawLabels(), ...details, firstPointIndex, hasAllLaps: false };
 }
 
-export function createTcxLap(startMs: number): RawLap {
+export function createTcxLap(startMs: number, firstPointIndex: number): TcxLap {
   const summary = { timerMs: 0, distanceM: null, energyKcal: null, stats: {} };
-  return { ...summary, startMs, isRest: false, stroke: null };
+  return { ...summary, startMs, isRest: false, stroke: null, firstPointIndex, hasPoints: false };
 }
 
-export function convertActivity(activity: TcxActivity, points: Points): RawTrack {
+/** Starts `lap` after the points of the lap before it: Polar's `StartTime` can leave out pauses. */
+function correctLapStart(lap: TcxLap, { timeMs }: Points): RawLap {
+  const previousMs = timeMs[lap.firstPointIndex - 1];
+  const isOutOfOrder = previousMs > timeMs[lap.firstPointIndex];
+  const isEarly = previousMs - lap.startMs > MAX_LAP_OVERLAP_MS;
+  return isEarly && !isOutOfOrder ? { ...lap, startMs: previousMs } : lap;
+}
+
+export function convertActivity(
+  activity: TcxActivity,
+  points: Points,
+  isTruncated: boolean,
+): RawTrack {
   const { timeZone, deviceName: name, totals } = activity;
-  const laps = activity.laps.filter(({ startMs }) => !Number.isNaN(startMs));
+  const truncatedLap = isTruncated ? activity.laps.at(-1) : undefined;
+  const laps = activity.laps
+    .filter(({ startMs }) => !Number.isNaN(startMs))
+    // The points of a finished lap without any can be in an earlier lap's `Track`.
+    .map((lap) => (lap.hasPoints || lap === truncatedLap ? correctLapStart(lap, points) : lap));
   const isOwnExport = name === EXPORT_CREATOR;
   const lastLap = laps.at(-1);
   return {
@@ -43,6 +70,7 @@ export function convertActivity(activity: TcxActivity, points: Points): RawTrack
     labels: activity,
     timeZone,
     isOwnExport,
+    isTruncated,
     device: name && !isOwnExport ? { name, model: null, manufacturer: null } : null,
     totals,
     laps,
