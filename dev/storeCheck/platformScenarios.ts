@@ -50,11 +50,17 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
-    assumption: 'Samples take a device and a sensor location',
+    assumption: 'Each sample of one write keeps its own device and sensor location',
     run: (context) => {
       const passthrough = { manufacturer: 'Polar', model: 'H10', HKHeartRateSensorLocation: 1 };
-      const series = { heartRate: { ...createSeries('heartRate', [[0, 0, 140]]), passthrough } };
-      return observeRoundTrip(context, createRun({ series }));
+      const heartRate = {
+        ...createSeries('heartRate', [
+          [0, 0, 140],
+          [5, 5, 141],
+        ]),
+        otherOrigins: [{ isManual: false, passthrough, ranges: [createRange(5, 5)] }],
+      };
+      return observeRoundTrip(context, createRun({ series: { heartRate } }));
     },
   },
   {

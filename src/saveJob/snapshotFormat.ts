@@ -7,6 +7,7 @@ import type { RoutePoint } from '@/workout/model/route';
 import {
   DEVICE_SCHEMA,
   PASSTHROUGH_SCHEMA,
+  SERIES_ORIGINS_SCHEMA,
   SUMMARY_STATS_SCHEMA,
   TIME_RANGE_SCHEMA,
   TOTALS_SCHEMA,
@@ -61,10 +62,8 @@ export const SNAPSHOT_HEADER_SCHEMA = z.object({
   }),
   attributes: ATTRIBUTES_SCHEMA.transform(movePassthroughFields),
   series: z.array(
-    z.object({
+    SERIES_ORIGINS_SCHEMA.extend({
       kind: z.enum(SAMPLED_METRIC_KINDS),
-      isManual: z.boolean(),
-      passthrough: PASSTHROUGH_SCHEMA.optional(),
       sampleCount: z.int().positive(),
     }),
   ),

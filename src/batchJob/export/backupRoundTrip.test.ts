@@ -22,8 +22,15 @@ import {
   runOnAllWorkouts,
   type BatchApp,
 } from '@test/builders/batches';
+import { listSampleOrigins } from '@test/builders/sampleOrigins';
 import { buildShortRun, listDistances, readAllRecords } from '@test/builders/saveJobs';
-import { buildContent, NOW_MS } from '@test/builders/workouts';
+import {
+  buildContent,
+  buildRange,
+  buildSample,
+  buildSeries,
+  NOW_MS,
+} from '@test/builders/workouts';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { saveContent } from '@test/nativeFakes/saveContent';
@@ -156,6 +163,24 @@ describe('the import of a backup', () => {
     const { healthStore } = await restoreBackup(zipBytes, STORES.iOS());
 
     expect((await readAllRecords(healthStore))[0].content.passthrough).toMatchObject(passthrough);
+  });
+
+  it('brings back the device of each sample, without its name', async () => {
+    const strap = { isManual: false, passthrough: { name: 'Anna’s strap', model: 'H10' } };
+    const heartRate = {
+      ...buildSeries('heartRate', [buildSample(0, 0, 140), buildSample(5.25, 5.25, 150)]),
+      passthrough: { name: 'Anna’s watch', model: 'Watch' },
+      otherOrigins: [{ ...strap, ranges: [buildRange(5.25, 5.25)] }],
+    };
+    const zipBytes = await backUpContents([buildContent({ series: { heartRate } })], STORES.iOS());
+
+    const { healthStore } = await restoreBackup(zipBytes, STORES.iOS());
+
+    const [{ content }] = await readAllRecords(healthStore);
+    expect(listSampleOrigins(content.series.heartRate)).toEqual([
+      { isManual: false, passthrough: { model: 'Watch' } },
+      { isManual: false, passthrough: { model: 'H10' } },
+    ]);
   });
 
   it('adds nothing the second time', async () => {

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { parseStoredJson } from '@/utils/storedJson';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import { EXPORTED_DEVICE_SCHEMA, PASSTHROUGH_SCHEMA, TOTALS_SCHEMA } from '@/workout/model/schemas';
+import type {
+  MetricSeries,
+  SampleOrigin,
+  SeriesByKind,
+  SeriesOrigins,
+} from '@/workout/model/metric';
+import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import {
+  EXPORTED_DEVICE_SCHEMA,
+  PASSTHROUGH_SCHEMA,
+  SERIES_ORIGINS_SCHEMA,
+  TOTALS_SCHEMA,
+} from '@/workout/model/schemas';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthPlatform } from '@/workout/store/healthStore';
 import type { ImportedTrack } from '../track';
@@ -20,12 +32,27 @@ const DETAILS_SCHEMA = z.object({
   passthrough: PASSTHROUGH_SCHEMA,
   /** By the index of the lap. */
   lapPassthrough: z.record(z.string(), PASSTHROUGH_SCHEMA),
+  seriesOrigins: z.partialRecord(z.enum(SAMPLED_METRIC_KINDS), SERIES_ORIGINS_SCHEMA).default({}),
 });
 
 /** What a backup holds of a workout beside its track file. */
 export type BackupDetails = z.infer<typeof DETAILS_SCHEMA>;
 
-/** Divides `content` into what its track file can hold and the rest. The device's name is in neither. */
+function removeDeviceName<Origin extends SampleOrigin>(origin: Origin): Origin {
+  const { name, ...passthrough } = origin.passthrough ?? {};
+  return name === undefined ? origin : { ...origin, passthrough };
+}
+
+function buildSeriesOrigins({
+  kind,
+  samples,
+  otherOrigins,
+  ...origin
+}: MetricSeries): SeriesOrigins {
+  return { ...removeDeviceName(origin), otherOrigins: otherOrigins?.map(removeDeviceName) };
+}
+
+/** Divides `content` into what its track file can hold and the rest. No device's name is in either. */
 export function splitBackupDetails(
   content: WorkoutContent,
   platform: HealthPlatform,
@@ -47,6 +74,9 @@ export function splitBackupDetails(
       device: device && { ...device, name: null },
       passthrough,
       lapPassthrough: Object.fromEntries(lapEntries),
+      seriesOrigins: Object.fromEntries(
+        Object.values(content.series).map((series) => [series.kind, buildSeriesOrigins(series)]),
+      ),
     },
   };
 }
@@ -78,5 +108,9 @@ export function applyBackupDetails(
   const laps = content.laps.map((lap, index) =>
     index in lapPassthrough ? { ...lap, passthrough: lapPassthrough[index] } : lap,
   );
-  return { ...content, passthrough, laps };
+  const series: SeriesByKind = {};
+  for (const trackSeries of Object.values(content.series)) {
+    series[trackSeries.kind] = { ...trackSeries, ...details.seriesOrigins[trackSeries.kind] };
+  }
+  return { ...content, passthrough, laps, series };
 }

@@ -1,14 +1,14 @@
-import { mapInBatches } from '@/utils/batches';
+import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutAttributes } from '@/workout/model/workout';
+import { groupByOrigin } from '@/workout/series/sampleOrigins';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { createClientRecordId } from './clientRecordIds';
 import {
   RECORDING_METHOD,
-  type IsoRange,
   type RecordInput,
   type SampleRecordType,
   type SessionInput,
@@ -17,8 +17,8 @@ import type { GrantedPermissions } from './permissions';
 import { getRecordTypes } from './recordTypes';
 import { addActiveEnergy } from './restingEnergy';
 import { buildLocationInputs } from './routeMapping';
+import { buildSampleDevice } from './sampleDevices';
 import { buildRecordBodies } from './sampleMapping';
-import { buildSeriesDevice } from './seriesDevice';
 import { buildSessionInput, type SessionPassthrough } from './sessionMapping';
 
 /** Builds the records of one new workout, and throws for one that may not be written. */
@@ -45,21 +45,27 @@ export class RecordBuilder {
     this.permissions.requireAccess('write', recordType);
 
     const { manualEntry, activelyRecorded } = RECORDING_METHOD;
-    const device = buildSeriesDevice(series) ?? this.session.metadata.device;
-    const buildRecord = (body: IsoRange, index: number): RecordInput => ({
-      ...body,
-      recordType,
-      startZoneOffset: this.session.startZoneOffset,
-      endZoneOffset: this.session.startZoneOffset,
-      metadata: {
-        ...this.session.metadata,
-        clientRecordId: createClientRecordId(this.saveId, recordType, index),
-        recordingMethod: series.isManual ? manualEntry : activelyRecorded,
-        device,
-      },
-    });
-    const bodies = yield* buildRecordBodies(recordType, yield* this.getRecordSamples(series));
-    return yield* mapInBatches(bodies, buildRecord);
+    const { metadata, startZoneOffset } = this.session;
+    const samples = yield* this.getRecordSamples(series);
+    const records: RecordInput[] = [];
+    for (const group of yield* groupByOrigin({ ...series, samples })) {
+      const device = buildSampleDevice(group) ?? metadata.device;
+      yield* forEachInBatches(yield* buildRecordBodies(recordType, group.samples), (body) =>
+        records.push({
+          ...body,
+          recordType,
+          startZoneOffset,
+          endZoneOffset: startZoneOffset,
+          metadata: {
+            ...metadata,
+            clientRecordId: createClientRecordId(this.saveId, recordType, records.length),
+            recordingMethod: group.isManual ? manualEntry : activelyRecorded,
+            device,
+          },
+        }),
+      );
+    }
+    return records;
   }
 
   /** A route is a field of its session, so this record replaces the session with a higher version. */

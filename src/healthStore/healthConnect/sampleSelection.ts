@@ -5,7 +5,6 @@ import { ensureSorted } from '@/utils/ensureSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
 import type { MetricSeries, SampledMetricKind } from '@/workout/model/metric';
-import { addPassthrough } from '@/workout/model/passthrough';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import {
@@ -15,8 +14,8 @@ import {
   selectWorkoutRates,
 } from '@/workout/store/matchByTime';
 import type { DeviceResult } from './library';
+import { parseOrigins } from './sampleDevices';
 import type { StoredSample } from './sampleMapping';
-import { parseSeriesDevice } from './seriesDevice';
 
 /** Returns the range in which a record of `workout` can start. Its `endMs` is exclusive. */
 export function getSearchRange(workout: WorkoutSummary, kind: SampledMetricKind): TimeRange {
@@ -62,9 +61,5 @@ export function* selectSeries(
   const mayOverlap = workout.saveId === null && !isSeriesKind(kind);
   const samples = mayOverlap ? yield* countIntervalsOnce(storedSamples, workout) : storedSamples;
   if (samples.length === 0) return null;
-  const isManual = selected.every((sample) => sample.isManual);
-  return addPassthrough(
-    { kind, samples, isManual },
-    yield* parseSeriesDevice(selected, sessionDevice),
-  );
+  return { kind, samples, ...(yield* parseOrigins(selected, sessionDevice)) };
 }

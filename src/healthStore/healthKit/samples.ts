@@ -4,14 +4,21 @@ import { chunkItems } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 import { clipRange, containsRange } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import type { MetricSample, MetricSeries, SampledMetricKind } from '@/workout/model/metric';
+import type {
+  MetricSample,
+  MetricSeries,
+  SampledMetricKind,
+  SampleOrigin,
+} from '@/workout/model/metric';
 import { addPassthrough } from '@/workout/model/passthrough';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import { collectOrigins, getSampleOrigin } from '@/workout/series/sampleOrigins';
 import { prorateByTime } from '@/workout/series/samples';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
 import { isWorkoutInterval } from '@/workout/store/matchByTime';
 import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
+import type { SampleFields } from '../../../modules/healthkit-extras/types';
 import { assertAccess, findReadableType } from './authorization';
 import type { NativeHealthKit, SampleColumns, SampleGroup } from './nativeTypes';
 import { findMetricType } from './quantityTypes';
@@ -26,6 +33,10 @@ function truncateTime(timeMs: number): number {
   return Math.floor(timeMs + TIME_EPSILON_MS);
 }
 
+function parseOrigin({ wasUserEntered, device, enumMetadata }: SampleFields): SampleOrigin {
+  return addPassthrough({ isManual: wasUserEntered }, { ...device, ...enumMetadata });
+}
+
 /** Clips a sample that is matched by time to `range`: an amount is prorated, and a rate is not. */
 async function readGroup(
   { extras }: NativeHealthKit,
@@ -34,29 +45,29 @@ async function readGroup(
   range: TimeRange,
   yieldControl: YieldControl,
 ): Promise<MetricSeries | null> {
-  const { startsMs, endsMs, values, wasUserEntered, device, enumMetadata } =
-    await extras.getSamples(group);
+  const { startsMs, endsMs, values, fieldIndexes, distinctFields } = await extras.getSamples(group);
   const isMatchedByTime = group.relation !== 'associated';
+  const distinctOrigins = distinctFields.map(parseOrigin);
   const samples: MetricSample[] = [];
+  const origins: SampleOrigin[] = [];
   const addSample = (value: number, index: number): void => {
-    const stored = { startMs: truncateTime(startsMs[index]), endMs: truncateTime(endsMs[index]) };
+    const startMs = truncateTime(startsMs[index]);
+    const stored = { startMs, endMs: truncateTime(endsMs[index]), value };
     if (!isMatchedByTime || containsRange(range, stored)) {
-      samples.push({ startMs: stored.startMs, endMs: stored.endMs, value });
+      samples.push(stored);
+    } else if (isWorkoutInterval(stored, range)) {
+      const part = clipRange(stored, range);
+      samples.push({ ...part, value: isSeriesKind(kind) ? value : prorateByTime(stored, part) });
+    } else {
       return;
     }
-    if (!isWorkoutInterval(stored, range)) return;
-    const part = clipRange(stored, range);
-    samples.push({
-      ...part,
-      value: isSeriesKind(kind) ? value : prorateByTime({ ...stored, value }, part),
-    });
+    origins.push(distinctOrigins[fieldIndexes[index]]);
   };
   await runTask(forEachInBatches(values, addSample), yieldControl);
   if (samples.length === 0) return null;
-  return addPassthrough(
-    { kind, samples, isManual: wasUserEntered },
-    { ...device, ...enumMetadata },
-  );
+
+  const originsTask = collectOrigins(samples, (_sample, index) => origins[index]);
+  return { kind, samples, ...(await runTask(originsTask, yieldControl)) };
 }
 
 export async function readSeries(
@@ -85,24 +96,25 @@ export async function readSeries(
 }
 
 /** The strings of `passthrough` are device properties, and its numbers are metadata. */
-export function buildColumns({
-  samples,
-  isManual,
-  passthrough = {},
-}: Omit<MetricSeries, 'kind'>): SampleColumns {
-  const columns: SampleColumns = {
+function buildFields({ isManual, passthrough = {} }: SampleOrigin): SampleFields {
+  const fields: SampleFields = { wasUserEntered: isManual, device: {}, enumMetadata: {} };
+  for (const [key, value] of Object.entries(passthrough)) {
+    if (typeof value === 'string') fields.device[key] = value;
+    else fields.enumMetadata[key] = Number(value);
+  }
+  return fields;
+}
+
+export function buildColumns(series: Omit<MetricSeries, 'kind'>): SampleColumns {
+  const { samples, otherOrigins = [] } = series;
+  const origins: SampleOrigin[] = [series, ...otherOrigins];
+  return {
     startsMs: samples.map((sample) => sample.startMs),
     endsMs: samples.map((sample) => sample.endMs),
     values: samples.map((sample) => sample.value),
-    wasUserEntered: isManual,
-    device: {},
-    enumMetadata: {},
+    fieldIndexes: samples.map((sample) => origins.indexOf(getSampleOrigin(series, sample))),
+    distinctFields: origins.map(buildFields),
   };
-  for (const [key, value] of Object.entries(passthrough)) {
-    if (typeof value === 'string') columns.device[key] = value;
-    else columns.enumMetadata[key] = Number(value);
-  }
-  return columns;
 }
 
 export async function writeSeries(

@@ -14,13 +14,13 @@ import type {
   TotalMetricKind,
 } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
-import { addPassthrough, intersectFields } from '../model/passthrough';
 import { SPEED_KINDS } from '../model/sportKinds';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { listAmounts } from '../series/amountPatches';
 import { getSamples, setSamples } from '../series/contentSeries';
+import { createMixedSeries } from '../series/sampleOrigins';
 import { sumSamples } from '../series/samples';
 import { integrateRates } from '../series/sampleSpans';
 
@@ -107,9 +107,9 @@ function joinSummaryStats(parts: Parts, kind: SeriesMetricKind): SummaryStats | 
 }
 
 /** Returns the metrics of two consecutive workouts. Beside a recording, a summary is dropped. */
-export function joinMetrics(
+export function* joinMetrics(
   parts: Parts,
-): Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'> {
+): Task<Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'>> {
   const [first, second] = parts;
   const series: SeriesByKind = {};
   const summaryStats: SummaryStatsByKind = {};
@@ -119,14 +119,9 @@ export function joinMetrics(
       const [earlier, later] = parts.map((part) =>
         isSeriesKind(kind) ? getSamples(part, kind) : listAmounts(part, kind),
       );
-      const isManual = parts.every((part) => part.series[kind]?.isManual ?? true);
-      const passthrough = intersectFields(
-        (first.series[kind] ?? second.series[kind])?.passthrough,
-        (second.series[kind] ?? first.series[kind])?.passthrough,
-      );
-      series[kind] = addPassthrough(
-        { kind, samples: earlier.concat(later), isManual },
-        passthrough,
+      series[kind] = yield* createMixedSeries(
+        { kind, samples: earlier.concat(later) },
+        (_sample, index) => (index < earlier.length ? first : second).series[kind],
       );
     }
     if (isSeriesKind(kind)) {

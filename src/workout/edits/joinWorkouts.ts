@@ -132,7 +132,7 @@ export function* joinWorkouts(
   return {
     ...base,
     ...joinTimelines(first, second),
-    ...joinMetrics([first, second]),
+    ...(yield* joinMetrics([first, second])),
     ...joinDetails(base, other),
     activityType,
     timeZone: first.timeZone ?? second.timeZone,

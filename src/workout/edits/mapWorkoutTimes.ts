@@ -2,9 +2,8 @@ import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
-import type { MetricSample } from '../model/metric';
+import type { MetricSample, SeriesByKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
-import { setSamples } from '../series/contentSeries';
 
 /** Applies `mapTime`, which must not decrease, to every instant of `content`. */
 export function* mapWorkoutTimes(
@@ -22,12 +21,18 @@ export function* mapWorkoutTimes(
     value,
   });
 
-  let mapped = mapRange(content);
-  for (const { kind, samples } of Object.values(content.series)) {
-    mapped = setSamples(mapped, kind, yield* mapInBatches(samples, mapSample));
+  const series: SeriesByKind = {};
+  for (const given of Object.values(content.series)) {
+    const mapped = { ...given, samples: yield* mapInBatches(given.samples, mapSample) };
+    mapped.otherOrigins &&= mapped.otherOrigins.map((origin) => ({
+      ...origin,
+      ranges: origin.ranges.map(mapRange),
+    }));
+    series[given.kind] = mapped;
   }
   return {
-    ...mapped,
+    ...mapRange(content),
+    series,
     // Rounding to milliseconds can collapse a short pause or lap, which the stores reject.
     pauses: content.pauses.map(mapRange).filter(hasDuration),
     laps: content.laps.map(mapRange).filter((lap) => hasDuration(lap) || lap.kind === 'marker'),

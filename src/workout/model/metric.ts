@@ -49,14 +49,24 @@ export interface MetricSample extends TimeRange {
   value: number;
 }
 
-export interface MetricSeries {
+/** Where a sample came from. */
+export interface SampleOrigin {
+  /** The store's flag for entered values. It is carried, and does not prove that they were typed. */
+  isManual: boolean;
+  /** The store's other fields, such as the device. */
+  passthrough?: PassthroughFields;
+}
+
+/** The most frequent origin in a series, and any others. `isManual` is true only if all are. */
+export interface SeriesOrigins extends SampleOrigin {
+  /** Each applies to the samples inside its sorted `ranges`, so it outlasts cutting and merging. */
+  otherOrigins?: readonly (SampleOrigin & { ranges: readonly TimeRange[] })[];
+}
+
+export interface MetricSeries extends SeriesOrigins {
   kind: SampledMetricKind;
   /** Sorted by `startMs` and never empty. */
   samples: readonly MetricSample[];
-  /** The store's flag for entered values. It is carried, and does not prove that they were typed. */
-  isManual: boolean;
-  /** The store's fields that all samples share, such as their device. */
-  passthrough?: PassthroughFields;
 }
 
 export type SeriesByKind = Partial<Record<SampledMetricKind, MetricSeries>>;

@@ -11,10 +11,3 @@ export function addPassthrough<Item extends object>(
 ): Item & { passthrough?: PassthroughFields } {
   return Object.keys(fields).length > 0 ? { ...item, passthrough: fields } : item;
 }
-
-export function intersectFields(
-  first: PassthroughFields = {},
-  second: PassthroughFields = {},
-): PassthroughFields {
-  return Object.fromEntries(Object.entries(first).filter(([key, value]) => second[key] === value));
-}

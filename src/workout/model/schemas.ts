@@ -17,6 +17,18 @@ export const PASSTHROUGH_SCHEMA = z.record(
   z.union([z.string(), z.number(), z.boolean()]),
 );
 
+const SAMPLE_ORIGIN_SCHEMA = z.object({
+  isManual: z.boolean(),
+  passthrough: PASSTHROUGH_SCHEMA.optional(),
+});
+
+export const SERIES_ORIGINS_SCHEMA = SAMPLE_ORIGIN_SCHEMA.extend({
+  otherOrigins: z
+    .array(SAMPLE_ORIGIN_SCHEMA.extend({ ranges: z.array(TIME_RANGE_SCHEMA).readonly() }))
+    .readonly()
+    .optional(),
+});
+
 export const DEVICE_SCHEMA = z.object({
   name: z.string().nullable(),
   model: z.string().nullable(),

@@ -2,7 +2,6 @@ import type { TimeRange } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '../model/metric';
-import { addPassthrough } from '../model/passthrough';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { scaleSamples } from './samples';
@@ -17,9 +16,8 @@ export function setSamples(
   const previous = content.series[kind];
   if (samples === previous?.samples) return content;
   // Entered samples do not come from the device of the recorded ones that they replace.
-  const passthrough = isManual === previous?.isManual ? previous.passthrough : undefined;
-  const series =
-    samples.length > 0 ? addPassthrough({ kind, samples, isManual }, passthrough) : null;
+  const origins = isManual === previous?.isManual ? previous : { isManual };
+  const series = samples.length > 0 ? { ...origins, kind, samples } : null;
   return { ...content, series: setEntry(content.series, kind, series) };
 }
 

@@ -8,7 +8,6 @@ import type { Task } from '@/utils/task';
 import { compareStarts } from '@/utils/timeRanges';
 import type { ActivityType } from '../model/activity';
 import type { MetricSample } from '../model/metric';
-import { addPassthrough, intersectFields } from '../model/passthrough';
 import {
   isSportDistanceKind,
   listSportKindPairs,
@@ -21,6 +20,7 @@ import { getSamples, hasRecording, setSamples } from './contentSeries';
 import { accumulateSamples, getAmountInRange, type CumulativeCurve } from './curve';
 import { isEstimateOf } from './divideAmount';
 import { isSameTotal } from './isSameTotal';
+import { createMixedSeries } from './sampleOrigins';
 import { scaleSamples, sumSamples } from './samples';
 
 // A triathlon's distance samples are stored by sport. Edits work on their sum, as on any distance.
@@ -54,6 +54,15 @@ function* setSportSamples(
   return setSamples({ ...content, totals }, kind, total ? samples : []);
 }
 
+/** Returns the time between `range` and the nearest of `samples`: negative for an overlap. */
+function getGapMs(samples: readonly MetricSample[], range: TimeRange): number {
+  const index = findFirstIndex(samples, ({ startMs }) => startMs >= range.startMs);
+  return Math.min(
+    range.startMs - (samples[index - 1]?.endMs ?? -Infinity),
+    (samples[index]?.startMs ?? Infinity) - range.endMs,
+  );
+}
+
 /** Gives a distance that only its sports recorded their sum as samples, which do not overlap. */
 export function* mergeSportDistances(content: WorkoutContent): Task<WorkoutContent> {
   const sports = SPORT_DISTANCE_KINDS.flatMap((kind) => content.series[kind] ?? []);
@@ -68,22 +77,12 @@ export function* mergeSportDistances(content: WorkoutContent): Task<WorkoutConte
     const value = amounts[index + 1] - amounts[index];
     if (value > 0) samples.push({ startMs: timesMs[index], endMs, value });
   });
-  const distance = addPassthrough(
-    { kind: 'distance' as const, samples, isManual: sports.every((sport) => sport.isManual) },
-    sports
-      .map((sport) => sport.passthrough)
-      .reduce((first, second) => intersectFields(first, second)),
+  if (samples.length === 0) return content;
+  const distance = yield* createMixedSeries(
+    { kind: 'distance', samples },
+    (sample) => sports.find((sport) => getGapMs(sport.samples, sample) < 0) ?? sports[0],
   );
-  return samples.length > 0 ? { ...content, series: { ...content.series, distance } } : content;
-}
-
-/** Returns the time between `range` and the nearest of `samples`. */
-function getGapMs(samples: readonly MetricSample[], range: TimeRange): number {
-  const index = findFirstIndex(samples, ({ startMs }) => startMs >= range.startMs);
-  return Math.min(
-    range.startMs - (samples[index - 1]?.endMs ?? -Infinity),
-    (samples[index]?.startMs ?? Infinity) - range.endMs,
-  );
+  return { ...content, series: { ...content.series, distance } };
 }
 
 /** Gives each distance sample to the sports that recorded its time, or else to the nearest. */

@@ -10,6 +10,7 @@ import type {
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { isSameTotal } from '../series/isSameTotal';
+import { createMixedSeries } from '../series/sampleOrigins';
 import { scaleSamples, sumSamples } from '../series/samples';
 import { convertStepsToCadence } from '../series/stepCadence';
 import type { StoreCapabilities } from './healthStore';
@@ -98,22 +99,27 @@ export function* normalizeMetrics(
   const content = yield* storeLapTotals(withSteps, capabilities);
   const series: SeriesByKind = {};
   const totals: TotalsByKind = {};
-  const addSeries = (storedSeries: MetricSeries | null | undefined): void => {
-    if (storedSeries) series[storedSeries.kind] = storedSeries;
-  };
+  function* addSeries(stored: MetricSeries | null | undefined): Task<void> {
+    if (!stored) return;
+    // An edit can remove all samples of an origin, or make another one the most frequent.
+    series[stored.kind] = stored.otherOrigins
+      ? yield* createMixedSeries(stored, () => stored)
+      : stored;
+  }
+
   for (const kind of SERIES_METRIC_KINDS) {
     if (content.series[kind] && capabilities.getMetricStorage(activityType, kind) === 'samples') {
-      addSeries(yield* normalizeRateSeries(content.series[kind], capabilities));
+      yield* addSeries(yield* normalizeRateSeries(content.series[kind], capabilities));
     }
   }
   for (const kind of TOTAL_METRIC_KINDS) {
     const stored = yield* normalizeTotal(content, kind, capabilities);
     if (stored.total !== undefined) totals[kind] = stored.total;
-    addSeries(stored.series);
+    yield* addSeries(stored.series);
     yield;
   }
   if (isCadenceDerived && series.steps) {
-    addSeries(yield* convertStepsToCadence(series.steps));
+    yield* addSeries(yield* convertStepsToCadence(series.steps));
   }
   return { series, summaryStats: {}, totals, laps: content.laps };
 }

@@ -20,12 +20,16 @@ function saveWorkout(healthKit: FakeHealthKit, input: WorkoutInput): string {
 function addSamples(
   healthKit: FakeHealthKit,
   group: SampleGroup,
-  { startsMs, endsMs, values, ...fields }: SampleColumns,
+  { startsMs, endsMs, values, fieldIndexes, distinctFields }: SampleColumns,
 ): void {
   const { workoutId, identifier, relation } = group;
   const isEffort = isEffortType(identifier);
   assertArgument(relation === (isEffort ? 'effort' : 'associated'), `relation is ${relation}`);
   assertArgument(!isEffort || (values.length === 1 && values[0] <= 10), `Effort is ${values}`);
+  assertArgument(
+    fieldIndexes.every((index) => index in distinctFields),
+    'A field index is out of range',
+  );
   const unitSize = getUnitSize(group);
   const entries = values.map((value, index) => ({
     startMs: startsMs[index],
@@ -34,15 +38,15 @@ function addSamples(
   }));
   validateSamples(entries, healthKit.getWorkout(workoutId));
   healthKit.assertSharing(identifier);
-  const sharedFields = { ...fields, identifier, workoutId, source: APP_SOURCE };
-  for (const entry of entries) {
-    healthKit.samples.add({ uuid: createUuid(), entries: [entry], ...sharedFields });
-  }
+  const sharedFields = { identifier, workoutId, source: APP_SOURCE };
+  entries.forEach((entry, index) => {
+    const fields = distinctFields[fieldIndexes[index]];
+    healthKit.samples.add({ uuid: createUuid(), entries: [entry], ...fields, ...sharedFields });
+  });
 }
 
-function getSharedEntries<Value>([first = {}, ...others]: Record<string, Value>[]) {
-  const isShared = ([key, value]: [string, Value]) => others.every((other) => other[key] === value);
-  return Object.fromEntries(Object.entries(first).filter(isShared));
+function serializeFields({ wasUserEntered, device, enumMetadata }: SampleObject): string {
+  return JSON.stringify({ wasUserEntered, device, enumMetadata });
 }
 
 function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
@@ -65,16 +69,19 @@ function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
   const samples = healthKit
     .queryObjects(healthKit.samples, group.identifier)
     .filter(predicates[group.relation]);
+  const fieldTexts = [...new Set(samples.map(serializeFields))];
   const entries = samples
-    .flatMap((sample) => sample.entries)
+    .flatMap((sample) => {
+      const fieldIndex = fieldTexts.indexOf(serializeFields(sample));
+      return sample.entries.map((entry) => ({ ...entry, fieldIndex }));
+    })
     .sort((first, second) => first.startMs - second.startMs);
   return {
     startsMs: entries.map((entry) => entry.startMs),
     endsMs: entries.map((entry) => entry.endMs),
     values: entries.map((entry) => entry.value / unitSize),
-    wasUserEntered: samples.every((sample) => sample.wasUserEntered),
-    device: getSharedEntries(samples.map((sample) => sample.device)),
-    enumMetadata: getSharedEntries(samples.map((sample) => sample.enumMetadata)),
+    fieldIndexes: entries.map((entry) => entry.fieldIndex),
+    distinctFields: fieldTexts.map((text) => JSON.parse(text)),
     uuids: isEffort ? samples.map((sample) => sample.uuid) : [],
   };
 }

@@ -1,10 +1,12 @@
 import { completeTask } from '@/utils/task';
 import { createLap } from '@/workout/model/laps';
+import type { MetricSeries } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { SOURCE_STYLES } from '@dev/sampleData/sourceStyles';
 import { IOS_CAPABILITIES } from '@test/builders/capabilities';
 import { buildInstantSeries } from '@test/builders/repair';
+import { listSampleOrigins } from '@test/builders/sampleOrigins';
 import { buildSourceSeed, readSeedRecord } from '@test/builders/sourceWorkouts';
 import { buildSwim, listLengthTimesSec } from '@test/builders/swims';
 import {
@@ -46,6 +48,18 @@ function buildRun(fromSec: number, toSec: number, { stepM = 30, altM = 400 } = {
     series: { distance: buildSeries('distance', samples) },
     totals: { distance: samples.length * stepM },
   });
+}
+
+function addDevice(content: WorkoutContent, model: string) {
+  const entries = Object.values(content.series).map((series) => [
+    series.kind,
+    { ...series, passthrough: { model } },
+  ]);
+  return { ...content, series: Object.fromEntries(entries) };
+}
+
+function listDeviceModels(series: MetricSeries) {
+  return listSampleOrigins(series).map(({ passthrough }) => passthrough?.model);
 }
 
 /** Returns the run of 600 s without points from 200 s to 300 s, where its device counted `gapM`. */
@@ -112,6 +126,27 @@ describe('combining sensors', () => {
     expect(samples.slice(18).map(({ value }) => value)).toEqual([
       150, 150, 140, 140, 140, 140, 150, 150,
     ]);
+  });
+
+  it('gives the samples in a dropout the device that recorded them', () => {
+    const strap = addDevice(buildHeartRateRun([...Array(20).fill(150), 0, 0, 0, 0, 150]), 'H10');
+    const watch = addDevice(buildHeartRateRun(Array(25).fill(140)), 'Watch');
+
+    const { heartRate } = combinePair(watch, strap, { heartRate: 'other' }).series;
+
+    expect(listDeviceModels(heartRate).slice(19)).toEqual([
+      'H10',
+      ...Array(4).fill('Watch'),
+      'H10',
+    ]);
+  });
+
+  it('gives the distance after one device stopped the device that recorded it', () => {
+    const watch = addDevice(buildRun(0, 30), 'Watch');
+
+    const { distance } = combinePair(watch, addDevice(buildRun(0, 50), 'Phone')).series;
+
+    expect(listDeviceModels(distance)).toEqual(['Watch', 'Watch', 'Watch', 'Phone', 'Phone']);
   });
 
   it('replaces a typed average with the chosen recording', () => {

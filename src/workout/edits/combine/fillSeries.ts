@@ -6,6 +6,7 @@ import { compareRanges, isInsideRanges } from '@/utils/timeRanges';
 import type { MetricSeries, SeriesMetricKind } from '@/workout/model/metric';
 import { getSamples } from '@/workout/series/contentSeries';
 import { listSampleGaps } from '@/workout/series/sampleGaps';
+import { createMixedSeries } from '@/workout/series/sampleOrigins';
 import type { OrderedPair } from './combineSources';
 
 /** True for a time in one of `gaps` that is not in one of `pauses`. */
@@ -30,7 +31,9 @@ export function* fillSeries(
   const added = yield* filterInBatches(getSamples(fallback, kind), ({ startMs, endMs }) =>
     isInDropout(startMs, endMs, gaps, pauses),
   );
-  return added.length > 0
-    ? { ...series, samples: yield* mergeSorted(series.samples, added, compareRanges) }
-    : series;
+  if (added.length === 0) return series;
+  const samples = yield* mergeSorted(series.samples, added, compareRanges);
+  return yield* createMixedSeries({ kind, samples }, ({ startMs, endMs }) =>
+    isInsideRanges(gaps, startMs, endMs) ? fallback.series[kind] : series,
+  );
 }

@@ -2,7 +2,7 @@ import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
-import { compareRanges, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { compareRanges, isInsideRanges, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import type { MetricSample, TotalMetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listPointInstants } from '@/workout/route/routeSamples';
@@ -15,6 +15,7 @@ import {
 import { getSamples } from '@/workout/series/contentSeries';
 import { getAmountInRange } from '@/workout/series/curve';
 import { listSampleGaps } from '@/workout/series/sampleGaps';
+import { createMixedSeries } from '@/workout/series/sampleOrigins';
 import { scaleSamples, sumSamples } from '@/workout/series/samples';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { OrderedPair } from './combineSources';
@@ -106,5 +107,12 @@ export function* fillTotal(
       samples: sum > 0 ? yield* scaleSamples(samples, amount / sum) : [{ ...range, value: amount }],
     });
   }
-  return yield* patchAmounts(source, kind, patches);
+  const filled = yield* patchAmounts(source, kind, patches);
+  if (filled === source) return source;
+  const series = yield* createMixedSeries(
+    { kind, samples: getSamples(filled, kind) },
+    ({ startMs, endMs }) =>
+      (isInsideRanges(patches, startMs, endMs) ? fallback : source).series[kind],
+  );
+  return { ...filled, series: { ...filled.series, [kind]: series } };
 }
