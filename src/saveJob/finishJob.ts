@@ -46,9 +46,9 @@ async function redirectKey(
 }
 
 async function recordOutputs(services: SaveServices, { outputs }: JobRecord): Promise<void> {
-  for (const { key, partCounts, isFixed, previousKey } of outputs) {
+  for (const { key, partCounts, trailingGapMs, isFixed, previousKey } of outputs) {
     const parts = partCounts && listCountedParts(partCounts);
-    await services.journal.savedWorkouts.setValue(key, { parts, isFixed });
+    await services.journal.savedWorkouts.setValue(key, { parts, trailingGapMs, isFixed });
     if (previousKey) await redirectKey(services, previousKey, key);
   }
 }

@@ -2,6 +2,7 @@ import { createStorageErrorHandler } from '@/utils/storageError';
 import { runTask } from '@/utils/task';
 import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
 import { listParts } from '@/workout/model/workoutParts';
+import { getTrailingGapMs } from '@/workout/series/contentSeries';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
 import { checkWriteAccess, requireWriteAccess } from './checkAccess';
@@ -56,6 +57,7 @@ function createJobRecord(
       startMs: content.startMs,
       endMs: content.endMs,
       partCounts: countParts(content),
+      trailingGapMs: getTrailingGapMs(content),
       isFixed: restoration?.previousVersions[index].isFixed ?? isFix,
       previousKey: restoration?.previousVersions[index].key,
     })),

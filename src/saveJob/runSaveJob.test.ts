@@ -128,6 +128,7 @@ describe('runSaveJob', () => {
         startMs: 1778304600000,
         endMs: 1778305200000,
         partCounts: { heartRate: 2, distance: 2, effortScore: 0, route: 2 },
+        trailingGapMs: 300_000,
         isFixed: true,
       },
     ]);

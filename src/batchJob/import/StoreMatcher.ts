@@ -1,16 +1,16 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { isDuplicate } from '@/history/suggestions/findDuplicates';
+import type { SavedWorkout } from '@/saveJob/journal/journalEntry';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
-import { getOverlapMs } from '@/utils/timeRanges';
-import type { WorkoutPart, WorkoutSummary } from '@/workout/model/workout';
+import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
+import { DEVICE_TOLERANCE, isLongerRecording, TIME_TOLERANCE_MS } from './isLongerRecording';
 import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
-
-/** Two recordings of a whole effort differ by less than this in time or in distance. */
-const MIN_MISSING_FRACTION = 0.1;
 
 /** `duration` is the rest of a recording that stopped early. */
 export type MissingPart = CheckedPart | 'distance' | 'duration';
@@ -21,15 +21,17 @@ export interface StoreMatch {
   missingParts: readonly MissingPart[];
   /** What the file has and the stored workout may lack. */
   uncheckedParts: readonly CheckedPart[];
+  /** True when the file has more of the effort than the store has, or had before an edit. */
+  isFileLonger: boolean;
 }
 
-function createWholeMatch(summary: WorkoutSummary): StoreMatch {
-  return { summary, missingParts: [], uncheckedParts: [] };
+function createWholeMatch(summary: WorkoutSummary, isFileLonger = false): StoreMatch {
+  return { summary, missingParts: [], uncheckedParts: [], isFileLonger };
 }
 
 /** A store holds a triathlon as one workout of no particular activity. */
 function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
-  const minOverlapMs = (1 - MIN_MISSING_FRACTION) * (candidate.endMs - candidate.startMs);
+  const minOverlapMs = (1 - DEVICE_TOLERANCE) * getDurationMs(candidate);
   return summary.activityType === 'other' && getOverlapMs(summary, candidate) >= minOverlapMs;
 }
 
@@ -49,7 +51,7 @@ export class StoreMatcher {
     const retimed = this.listing.listRetimed(candidate);
     // What is now at the time that a workout was moved from is another effort.
     const isMoved = retimed.length > 0 && !retimed.some((copy) => isDuplicate(copy, candidate));
-    if (isMoved) return createWholeMatch(retimed[0]);
+    if (isMoved) return createWholeMatch(retimed[0], this.isFileLonger(candidate, retimed));
 
     const overlapping = this.listing.listOverlapping(candidate);
     const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
@@ -64,7 +66,39 @@ export class StoreMatcher {
     const summary = current.at(0) ?? matches[0];
     // Among several stored workouts, another one may have what this one lacks.
     const canComplete = current.length === 1 && !candidate.problem && !candidate.invalidValue;
-    return canComplete ? this.compareParts(summary, candidate) : createWholeMatch(summary);
+    if (canComplete) return this.compareParts(summary, candidate);
+    return createWholeMatch(summary, this.isFileLonger(candidate, matches));
+  }
+
+  /** The times before a trim count as stored, so that a file does not offer what was cut off. */
+  private isFileLonger(candidate: ImportCandidate, summaries: readonly WorkoutSummary[]): boolean {
+    const { formerTimes, healthStore } = this.services;
+    const { startMs, endMs } = summaries
+      .flatMap((summary) => [
+        summary,
+        ...(formerTimes.getValue(getWorkoutKey(summary))?.formerRanges ?? []),
+      ])
+      .filter((range) => getOverlapMs(range, candidate) > 0)
+      .reduce(getEnclosingRange, { startMs: Infinity, endMs: -Infinity });
+    // A workout of this app can be a part of this very recording, as from a damaged file.
+    return summaries.every((summary) =>
+      isLongerRecording(
+        candidate,
+        { ...summary, startMs, endMs },
+        isOwnWorkout(healthStore, summary) ? 0 : DEVICE_TOLERANCE,
+      ),
+    );
+  }
+
+  /** A truncated FIT file that starts with its totals gives the whole time, but not all samples. */
+  private hasRestOfRecording(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
+    const storedGapMs = this.getSavedWorkout(summary)?.trailingGapMs ?? 0;
+    return (
+      (candidate.hasRoute || candidate.hasHeartRate) &&
+      Math.abs(candidate.durationSec - summary.durationSec) * millisecondsInSecond <=
+        TIME_TOLERANCE_MS &&
+      storedGapMs - candidate.trailingGapMs > TIME_TOLERANCE_MS
+    );
   }
 
   private async compareParts(
@@ -74,10 +108,10 @@ export class StoreMatcher {
     const { healthStore } = this.services;
     const extraM = (candidate.distanceM ?? 0) - (summary.distanceM ?? 0);
     const hasSameTimes = summary.startMs === candidate.startMs && summary.endMs === candidate.endMs;
-    const isOwn = isOwnWorkout(healthStore, summary);
-    const isEarlierImport = isOwn && hasSameTimes && Math.abs(extraM) < 1;
+    const isEarlierImport =
+      isOwnWorkout(healthStore, summary) && hasSameTimes && Math.abs(extraM) < 1;
     // This spares the reads of a whole history when an archive is picked again after a reinstall.
-    if (isEarlierImport && !this.getWrittenParts(summary)) return createWholeMatch(summary);
+    if (isEarlierImport && !this.getSavedWorkout(summary)?.parts) return createWholeMatch(summary);
 
     const canHold = (kind: 'heartRate' | 'distance'): boolean =>
       isKindEditable(kind, summary.activityType, healthStore.capabilities);
@@ -92,24 +126,23 @@ export class StoreMatcher {
     if (candidate.hasHeartRate && canHold('heartRate')) await comparePart('heartRate');
     if (extraM > 0 && !summary.distanceM && canHold('distance')) parts.push('distance');
 
-    const isCutShort =
-      extraM > MIN_MISSING_FRACTION * (summary.distanceM ?? 0) &&
-      candidate.endMs - candidate.startMs >
-        (1 + MIN_MISSING_FRACTION) * (summary.endMs - summary.startMs);
-    // A workout of this app that lacks nothing else was probably trimmed on purpose.
-    if (isCutShort && (!isOwn || parts.length > 0)) parts.push('duration');
-    return { summary, missingParts: parts, uncheckedParts };
+    const isFileLonger =
+      this.isFileLonger(candidate, [summary]) || this.hasRestOfRecording(candidate, summary);
+    // The file's recording replaces the stored one, so it must cover that.
+    const uncoveredMs = getDurationMs(summary) - getOverlapMs(summary, candidate);
+    if (isFileLonger && uncoveredMs <= TIME_TOLERANCE_MS) parts.push('duration');
+    return { summary, missingParts: parts, uncheckedParts, isFileLonger };
   }
 
-  /** Returns the parts that this installation wrote, if it saved the workout. */
-  private getWrittenParts(summary: WorkoutSummary): readonly WorkoutPart[] | null {
-    const { savedWorkouts } = this.services.saveServices.journal;
-    return savedWorkouts.getValue(getWorkoutKey(summary))?.parts ?? null;
+  /** Returns what this installation wrote, if it saved the workout. */
+  private getSavedWorkout(summary: WorkoutSummary): SavedWorkout | undefined {
+    return this.services.saveServices.journal.savedWorkouts.getValue(getWorkoutKey(summary));
   }
 
   private async getPartState(summary: WorkoutSummary, part: CheckedPart): Promise<PartState> {
     const hasPart =
-      this.getWrittenParts(summary)?.includes(part) ?? (part === 'route' ? summary.hasRoute : null);
+      this.getSavedWorkout(summary)?.parts?.includes(part) ??
+      (part === 'route' ? summary.hasRoute : null);
     if (hasPart === null) return this.partChecker.checkPart(summary.id, part);
     return hasPart ? 'present' : 'missing';
   }

@@ -8,7 +8,12 @@ import type { ItemLoader } from '../batchServices';
 import { BatchItemError } from '../itemOutcome';
 import { assertFullyReadable, readItemRecord } from '../readItemRecord';
 import type { ImportItem } from './importItem';
-import { createImportContext, importAsNewWorkout, importIntoWorkout } from './importTrack';
+import {
+  createImportContext,
+  importAsNewWorkout,
+  importIntoWorkout,
+  importWholeRecording,
+} from './importTrack';
 
 export function createImportLoader(
   run: Pick<BatchRun, 'services' | 'choices'>,
@@ -30,10 +35,11 @@ export function createImportLoader(
           originals: [],
         };
       }
+      const completeWorkout = isCutShort ? importWholeRecording : importIntoWorkout;
       const result = await runTask(
         original
-          ? importIntoWorkout(track, original, isCutShort, context)
-          : importAsNewWorkout({ ...track, title: workout.title }, enteredValues, context),
+          ? completeWorkout(track, original, context)
+          : importAsNewWorkout({ ...track, title: workout.title }, source, enteredValues, context),
         yieldControl,
       );
       if (result?.invalidValue) throw new BatchItemError(result.invalidValue);

@@ -24,6 +24,7 @@ function listMerits(candidate: ImportCandidate, other: ImportCandidate): boolean
     hasRoute,
     // A device's own file has more parts than a GPX file made from it, and the device's totals.
     candidate.partCount > other.partCount,
+    !candidate.outline.isTruncated,
     title !== null,
   ];
 }
@@ -40,20 +41,20 @@ function areInOneBackup({ source }: ImportCandidate, { source: other }: ImportCa
 }
 
 interface RepeatedEfforts {
-  /** The candidates of whose effort the files hold a better or an earlier recording. */
-  repeats: Set<ImportCandidate>;
+  /** For each candidate that is a repeat, the better or earlier recording of its effort. */
+  repeats: Map<ImportCandidate, ImportCandidate>;
   /** For a candidate that has repeats, its own title or else one of theirs. */
   titles: Map<ImportCandidate, string | null>;
 }
 
 export function* findRepeats(candidates: readonly ImportCandidate[]): Task<RepeatedEfforts> {
   const keptCandidates = new RangeIndex<ImportCandidate>();
-  const repeats = new Set<ImportCandidate>();
+  const repeats = new Map<ImportCandidate, ImportCandidate>();
   const titles = new Map<ImportCandidate, string | null>();
   const getTitle = (candidate: ImportCandidate): string | null =>
     titles.get(candidate) ?? candidate.title;
   const addRepeat = (repeat: ImportCandidate, kept: ImportCandidate): void => {
-    repeats.add(repeat);
+    repeats.set(repeat, kept);
     titles.set(kept, getTitle(kept) ?? getTitle(repeat));
   };
 

@@ -7,6 +7,7 @@ import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { toWallClockMs } from '@/utils/timeZone';
 import { getPausedMs } from '@/workout/model/timeline';
+import { getTrailingGapMs } from '@/workout/series/contentSeries';
 import type { EditResult } from '../applyCommands';
 import type { WorkoutLabel } from '../workoutLabel';
 import type { EnteredValues } from './importItem';
@@ -24,6 +25,7 @@ export interface ScannedWorkout {
   hasHeartRate: boolean;
   /** How many kinds of data it has, such as power, energy or pauses. */
   partCount: number;
+  trailingGapMs: number;
 }
 
 /** While one of `missingFields` is not entered, its value here means nothing. */
@@ -43,18 +45,16 @@ export function createOutline(track: ImportedTrack): ImportedTrack {
   return { ...track, pauses, notes: null, route: [], series: {}, laps: [] };
 }
 
-export function summarizeParts({
-  route,
-  series,
-  totals,
-  pauses,
-  laps,
-}: ImportedTrack): Pick<ScannedWorkout, 'hasRoute' | 'hasHeartRate' | 'partCount'> {
+export function summarizeParts(
+  track: ImportedTrack,
+): Pick<ScannedWorkout, 'hasRoute' | 'hasHeartRate' | 'partCount' | 'trailingGapMs'> {
+  const { route, series, totals, pauses, laps } = track;
   const metricCount = Object.keys({ ...series, ...totals }).length;
   return {
     hasRoute: route.length > 0,
     hasHeartRate: 'heartRate' in series,
     partCount: metricCount + [pauses, laps].filter((ranges) => ranges.length > 0).length,
+    trailingGapMs: getTrailingGapMs(track),
   };
 }
 
@@ -63,13 +63,15 @@ export function* createCandidate(
   enteredValues: EnteredValues,
   context: ImportContext,
 ): Task<ImportCandidate> {
-  const { outline } = scanned;
+  const { outline, source } = scanned;
   const { timeZone, title } = outline;
   const missingFields = listUnknownFields(outline).filter((field) => !enteredValues[field]);
   const { startMs = outline.startMs, durationMs = outline.endMs - outline.startMs } = enteredValues;
   // As in the editor, a value that a store has held already is never an error.
-  const isValidated = missingFields.length === 0 && scanned.source.type !== 'backup';
-  const result = isValidated ? yield* importAsNewWorkout(outline, enteredValues, context) : null;
+  const isValidated = missingFields.length === 0 && source.type !== 'backup';
+  const result = isValidated
+    ? yield* importAsNewWorkout(outline, source, enteredValues, context)
+    : null;
   const wallClockDate = new Date(toWallClockMs(startMs, timeZone));
   return {
     ...scanned,

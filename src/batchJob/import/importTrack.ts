@@ -2,10 +2,10 @@ import type { DraftCommand } from '@/editor/commands/command';
 import { createDraft, createEmptyDraft } from '@/editor/draft/createDraft';
 import type { FormContext } from '@/editor/form/draftForm';
 import { createReplay, replayCommands, type Replay } from '@/editor/history/replay';
-import type { TrackSelection } from '@/editor/trackImport/applyTrack';
 import { getImportActivity } from '@/editor/trackImport/defaultKeys';
 import { compareWithDraft } from '@/editor/trackImport/importOptions';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
+import type { WorkoutSource } from '@/formats/archives/workoutSource';
 import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
@@ -13,11 +13,14 @@ import { hasDuration } from '@/utils/timeRanges';
 import { getDeviceTimeZone } from '@/utils/timeZone';
 import { hasMetric } from '@/workout/edits/changeActivity';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
+import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
 import type { BatchServices } from '../batchServices';
 import type { EnteredValues } from './importItem';
+
+const CARRIED_KINDS = SAMPLED_METRIC_KINDS.filter((kind) => METRIC_DEFINITIONS[kind].isCarried);
 
 export interface ImportContext extends FormContext {
   /** For a file that states no zone. */
@@ -37,20 +40,27 @@ export function listUnknownFields(track: ImportedTrack): (keyof EnteredValues)[]
   return fields;
 }
 
-/** Returns what the editor's review sheet applies when the athlete changes no switch. */
-function* selectDefaults(
+/** Returns the switches of the editor's review sheet, and those of them that start on. */
+function listKeys(
   track: ImportedTrack,
   base: Replay,
   { capabilities }: FormContext,
-): Task<TrackSelection> {
-  const activityType = getImportActivity(track, base);
-  const { defaultKeys } = yield* compareWithDraft(track, activityType, base, capabilities);
-  return { track, acceptedKeys: defaultKeys, startMs: track.startMs, isRecordingKept: true };
+): Task<{ keys: ImportKey[]; defaultKeys: ImportKey[] }> {
+  return compareWithDraft(track, getImportActivity(track, base), base, capabilities);
+}
+
+function createImportCommand(
+  track: ImportedTrack,
+  acceptedKeys: readonly ImportKey[],
+  startMs = track.startMs,
+): DraftCommand {
+  return { type: 'import', track, acceptedKeys, startMs, isRecordingKept: true };
 }
 
 /** `enteredValues` must have each of `listUnknownFields`. */
 export function* importAsNewWorkout(
   fileTrack: ImportedTrack,
+  source: WorkoutSource,
   { activityType, startMs = fileTrack.startMs, durationMs = 0 }: EnteredValues,
   context: ImportContext,
 ): Task<EditResult> {
@@ -69,8 +79,14 @@ export function* importAsNewWorkout(
     );
   }
   const base = yield* replayCommands([createReplay(draft, capabilities)], commands, capabilities);
-  const selection = { ...(yield* selectDefaults(track, base, context)), startMs };
-  return yield* applyCommands(draft, [...commands, { type: 'import', ...selection }], context);
+  const { defaultKeys } = yield* listKeys(track, base, context);
+  // What Apple Health has held stays, as in a copy, also where the activity has no field for it.
+  const heldKinds = SAMPLED_METRIC_KINDS.filter(
+    (kind) =>
+      source.type === 'appleHealth' && capabilities.getMetricStorage(track.activityType, kind),
+  );
+  commands.push(createImportCommand(track, [...defaultKeys, ...heldKinds], startMs));
+  return yield* applyCommands(draft, commands, context);
 }
 
 function isKeyMissing(content: WorkoutContent, key: ImportKey): boolean {
@@ -81,21 +97,32 @@ function isKeyMissing(content: WorkoutContent, key: ImportKey): boolean {
 
 /**
  * Adds what `original` lacks, or returns null if `track` has none of it. Nobody reviews each value,
- * so one is replaced only along with the times of a workout that `isCutShort` or has no recording.
+ * so one is replaced only along with the times of a workout that has no recording.
  */
 export function* importIntoWorkout(
   track: ImportedTrack,
   original: WorkoutRecord,
-  isCutShort: boolean,
+
   context: FormContext,
 ): Task<EditResult | null> {
   const draft = yield* createDraft(original, context.capabilities);
-  const defaults = yield* selectDefaults(track, createReplay(draft, context.capabilities), context);
-  const isRetimed =
-    defaults.acceptedKeys.includes('times') && (isCutShort || !getRecordedRange(draft.content));
-  const acceptedKeys = defaults.acceptedKeys.filter(
-    (key) => isRetimed || isKeyMissing(draft.content, key),
-  );
+  const base = createReplay(draft, context.capabilities);
+  const { defaultKeys } = yield* listKeys(track, base, context);
+  const isRetimed = defaultKeys.includes('times') && !getRecordedRange(draft.content);
+  const acceptedKeys = defaultKeys.filter((key) => isRetimed || isKeyMissing(draft.content, key));
   if (acceptedKeys.length === 0) return null;
-  return yield* applyCommands(draft, [{ type: 'import', ...defaults, acceptedKeys }], context);
+  return yield* applyCommands(draft, [createImportCommand(track, acceptedKeys)], context);
+}
+
+/** Gives `original`, whose values cover only a part of the effort, every value and pause of `track`. */
+export function* importWholeRecording(
+  track: ImportedTrack,
+  original: WorkoutRecord,
+  context: FormContext,
+): Task<EditResult> {
+  const content = { ...original.content, pauses: [] };
+  const draft = yield* createDraft({ ...original, content }, context.capabilities);
+  const { keys } = yield* listKeys(track, createReplay(draft, context.capabilities), context);
+  const acceptedKeys = [...keys.filter((key) => key !== 'activityType'), ...CARRIED_KINDS];
+  return yield* applyCommands(draft, [createImportCommand(track, acceptedKeys)], context);
 }

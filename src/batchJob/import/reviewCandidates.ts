@@ -5,12 +5,14 @@ import { containsRange } from '@/utils/timeRanges';
 import type { BatchServices } from '../batchServices';
 import { findRepeats } from './findRepeats';
 import { hasKnownTimes, type ImportCandidate } from './importCandidate';
+import { isLongerRecording } from './isLongerRecording';
 import { StoreListing } from './StoreListing';
 import { StoreMatcher, type StoreMatch } from './StoreMatcher';
 
 /**
  * - `needsInput`: its activity, date or duration is unknown.
  * - `unchecked`: it is older than the history that the store shows, so it may be there already.
+ * - `longer`: it has more of an effort than a workout or file that it cannot complete.
  * - `present`: the store has the same effort, or the files have it twice.
  */
 export const REVIEW_GROUPS = [
@@ -18,6 +20,7 @@ export const REVIEW_GROUPS = [
   'needsInput',
   'unchecked',
   'completable',
+  'longer',
   'present',
   'unreadable',
 ] as const;
@@ -90,7 +93,11 @@ export async function reviewCandidates(
   const completedIds = new Set<string>();
 
   const reviewCandidate = async (scanned: ImportCandidate): Promise<ReviewEntry> => {
-    if (repeats.has(scanned)) return { candidate: scanned, group: 'present', match: null };
+    const preferred = repeats.get(scanned);
+    if (preferred) {
+      const group = isLongerRecording(scanned, preferred) ? 'longer' : 'present';
+      return { candidate: scanned, group, match: null };
+    }
     const candidate = { ...scanned, title: titles.get(scanned) ?? scanned.title };
     const match = matcher && hasKnownTimes(candidate) ? await matcher.findMatch(candidate) : null;
     if (!match)
@@ -99,9 +106,11 @@ export async function reviewCandidates(
         match,
         group: getUnmatchedGroup(candidate, matcher?.listing.visibleFromMs),
       };
-    const isCompletable = match.missingParts.length > 0 && !completedIds.has(match.summary.id);
-    if (isCompletable) completedIds.add(match.summary.id);
-    return { candidate, match, group: isCompletable ? 'completable' : 'present' };
+    if (match.missingParts.length === 0 || completedIds.has(match.summary.id)) {
+      return { candidate, match, group: match.isFileLonger ? 'longer' : 'present' };
+    }
+    completedIds.add(match.summary.id);
+    return { candidate, match, group: 'completable' };
   };
   const entries: ReviewEntry[] = [];
   for (const candidate of await runTask(sortNewestFirst(candidates), yieldControl)) {

@@ -37,6 +37,7 @@ export function groupEntries(
     needsInput: [],
     unchecked: [],
     completable: [],
+    longer: [],
     present: [],
     unreadable: [],
   };

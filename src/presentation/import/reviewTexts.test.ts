@@ -1,3 +1,4 @@
+import { groupEntries, NO_FILTER } from '@/batchJob/import/reviewSelection';
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildRange, buildSummary } from '@test/builders/workouts';
 import {
@@ -5,8 +6,31 @@ import {
   describeEntry,
   describeGroup,
   describeImportAction,
+  describeReviewHeadline,
   describeUncheckedParts,
 } from './reviewTexts';
+
+describe('describeReviewHeadline', () => {
+  it.each([
+    [['new', 'new', 'unreadable'], 'Missing from Apple Health', '2'],
+    [['unreadable', 'unreadable', 'present'], 'Can be recovered', '2'],
+    [['needsInput'], 'Waiting for details', '1'],
+    [['unchecked'], 'May be missing from Apple Health', '1'],
+    [['completable', 'longer'], 'Incomplete in Apple Health', '2'],
+    [['present'], 'Missing from Apple Health', '0'],
+  ])('heads the groups %j "%s": %s', (groupNames, caption, value) => {
+    const candidate = { date: null, invalidValue: null };
+    const groups = groupEntries(
+      groupNames.map((group) => ({ group, candidate })),
+      NO_FILTER,
+    );
+
+    expect(describeReviewHeadline(groups, 'Apple Health', METRIC_FORMAT)).toMatchObject({
+      caption,
+      measurement: { value },
+    });
+  });
+});
 
 describe('describeActivities', () => {
   it.each([

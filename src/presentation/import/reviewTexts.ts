@@ -1,5 +1,6 @@
 import type { ImportCandidate } from '@/batchJob/import/importCandidate';
 import type { ReviewEntry, ReviewGroup } from '@/batchJob/import/reviewCandidates';
+import type { EntriesByGroup } from '@/batchJob/import/reviewSelection';
 import type { ImportScan } from '@/batchJob/import/scanImport';
 import type { MissingPart } from '@/batchJob/import/StoreMatcher';
 import type { ArchiveKindName } from '@/formats/archives/archiveKind';
@@ -7,6 +8,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { rankKeys } from '@/utils/collections';
 import { formatDecimal } from '@/utils/numberFormat';
 import { getOverlapMs } from '@/utils/timeRanges';
+import type { WorkoutSummary } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatDateAndClockRange } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
@@ -41,6 +43,10 @@ export interface GroupTexts {
   explanation: string;
 }
 
+function countRecoverable(unreadableEntries: readonly ReviewEntry[]): number {
+  return unreadableEntries.filter(({ candidate }) => !candidate.invalidValue).length;
+}
+
 /** "Strava export · 1,400 workouts". */
 export function describeScan({ kindNames, candidates }: ImportScan, format: DisplayFormat): string {
   const labels = kindNames.map((name) => KIND_LABELS[name]).filter(Boolean);
@@ -48,6 +54,25 @@ export function describeScan({ kindNames, candidates }: ImportScan, format: Disp
     labels.length === 1 && labels[0],
     formatCount(candidates.length, 'workout', format),
   ]);
+}
+
+/** Counts the new workouts, or else those of the next group that is not already there. */
+export function describeReviewHeadline(
+  groups: EntriesByGroup,
+  storeName: string,
+  format: DisplayFormat,
+): { caption: string; measurement: Measurement } {
+  const headlines: [caption: string, count: number][] = [
+    [`Missing from ${storeName}`, groups.new.length],
+    ['Waiting for details', groups.needsInput.length],
+    [`May be missing from ${storeName}`, groups.unchecked.length],
+    [`Incomplete in ${storeName}`, groups.completable.length + groups.longer.length],
+    ['Can be recovered', countRecoverable(groups.unreadable)],
+    ['Can’t be imported', groups.unreadable.length],
+  ];
+  const [caption, count] = headlines.find((headline) => headline[1] > 0) ?? headlines[0];
+  const unit = count === 1 ? 'workout' : 'workouts';
+  return { caption, measurement: { value: formatDecimal(count, 0, format), unit } };
 }
 
 /** "688 runs, 371 rides and 153 others". */
@@ -129,6 +154,14 @@ export function describeGroup(
         title: 'To complete',
         explanation: `Each one you select gains what it lacks. Its own values stay, unless it stopped early or has only totals at other times. Another app’s workout becomes a copy, with an original for you to remove in ${storeName}.`,
       };
+    case 'longer':
+      return {
+        label: formatCount(count, 'longer recording', format),
+        summary: 'Skipped, so that nothing counts twice',
+        title: 'Longer recordings',
+        explanation:
+          'Each has more of a workout that you have or are importing, but can’t be added to it. To keep one, select it and delete the shorter workout afterwards.',
+      };
     case 'present':
       return {
         label: `${countText} already there`,
@@ -138,7 +171,7 @@ export function describeGroup(
           'Select one only if it’s really another workout. Otherwise it would count twice.',
       };
     case 'unreadable': {
-      const recoverableCount = entries.filter(({ candidate }) => !candidate.invalidValue).length;
+      const recoverableCount = countRecoverable(entries);
       const texts = { label: `${countText} couldn’t be read`, title: 'Unreadable' };
       if (recoverableCount === 0)
         return { ...texts, summary: 'See which, and why', explanation: 'These are skipped.' };
@@ -160,14 +193,22 @@ interface EntryTexts {
   note: string;
 }
 
+function describeStoredWorkout({ activityType, sourceName }: WorkoutSummary): string {
+  return `your ${ACTIVITY_APPEARANCE[activityType].noun} from ${sourceName}`;
+}
+
 function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
   const { candidate, group, match } = entry;
+  if (group === 'longer') {
+    const otherText = match ? describeStoredWorkout(match.summary) : 'another of your files';
+    return `Longer than ${otherText}. ${describeCause(candidate, format)}`.trim();
+  }
   if (!match)
     return group === 'present'
       ? 'Your files have this workout twice.'
       : describeCause(candidate, format);
   const { summary } = match;
-  const storedText = `your ${ACTIVITY_APPEARANCE[summary.activityType].noun} from ${summary.sourceName}`;
+  const storedText = describeStoredWorkout(summary);
   if (group === 'completable')
     return `Adds ${formatParts([entry], 'missingParts')} to ${storedText}.`;
   if (match.uncheckedParts.length > 0)

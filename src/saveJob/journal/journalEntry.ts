@@ -28,7 +28,12 @@ const JOB_SCHEMA = z.object({
   /** The store's answer when the job began. */
   isHistoryLimited: z.boolean(),
   /** `previousKey` is the key that a restored workout had before. */
-  outputs: z.array(VERSION_SCHEMA.extend({ previousKey: z.string().optional() })),
+  outputs: z.array(
+    VERSION_SCHEMA.extend({
+      previousKey: z.string().optional(),
+      trailingGapMs: z.number().optional(),
+    }),
+  ),
   /** In the order of the job's snapshots. */
   originals: z.array(VERSION_SCHEMA.extend({ isOwn: z.boolean() })),
   /** For a restore: the job that it undoes, and that job's originals which are still in the store. */
@@ -59,6 +64,8 @@ export type FinishedEntry = z.infer<typeof FINISHED_ENTRY_SCHEMA>;
 export const SAVED_WORKOUT_SCHEMA = z.object({
   /** The parts that were written. Null if version 1 wrote them. */
   parts: z.array(PART_SCHEMA).nullable(),
+  /** See `getTrailingGapMs`. By it, an import recognizes the recording of a truncated file. */
+  trailingGapMs: z.number().optional(),
   /** True when the workout replaced another. */
   isFixed: z.boolean(),
 });

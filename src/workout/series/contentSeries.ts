@@ -64,3 +64,16 @@ export function getRecordedRange(content: WorkoutContent): TimeRange | null {
   if (route.length > 0) timesMs.push(route[0].timeMs, route[route.length - 1].timeMs);
   return timesMs.length > 0 ? { startMs: Math.min(...timesMs), endMs: Math.max(...timesMs) } : null;
 }
+
+/** Returns the time from the last point, heart rate or power to the end, or 0 without any. */
+export function getTrailingGapMs({
+  endMs,
+  route,
+  series,
+}: Pick<WorkoutContent, 'endMs' | 'route' | 'series'>): number {
+  const lastTimesMs = [
+    route.at(-1)?.timeMs,
+    ...[series.heartRate, series.power].map((rates) => rates?.samples.at(-1)?.endMs),
+  ].filter((timeMs) => timeMs !== undefined);
+  return lastTimesMs.length > 0 ? endMs - Math.max(...lastTimesMs) : 0;
+}

@@ -25,9 +25,8 @@ function defineType(
   return { name, kind, activityTypes };
 }
 
-/** A triathlon and a dive are read as `other`. */
 const WATER_ACTIVITIES = ACTIVITY_TYPES.filter(
-  (type) => type === 'other' || ACTIVITY_DEFINITIONS[type].group === 'water',
+  (type) => ACTIVITY_DEFINITIONS[type].group === 'water',
 );
 
 /**
@@ -64,7 +63,11 @@ export const RECORD_TYPES: readonly RecordType[] = [
   defineType('WaterTemperature', 'waterTemperature', WATER_ACTIVITIES),
   defineType('UnderwaterDepth', 'underwaterDepth', WATER_ACTIVITIES),
   { name: 'WorkoutEffortScore', kind: 'effortScore', activityTypes: ACTIVITY_TYPES },
+  defineType('BasalEnergyBurned', 'restingEnergy', ACTIVITY_TYPES),
 ];
+
+/** Each sport has its own type of these kinds. */
+const PER_SPORT_KINDS: readonly MetricKind[] = ['distance', 'speed', 'power', 'cadence'];
 
 /** The kinds of each sport's records within a workout of activity `other`, such as a triathlon. */
 const SPORT_KINDS_BY_NAME: Partial<Record<string, SampledMetricKind>> = {
@@ -78,10 +81,13 @@ const SPORT_KINDS_BY_NAME: Partial<Record<string, SampledMetricKind>> = {
   CyclingCadence: 'rideCadence',
 };
 
-/** Returns the kind that each of `RECORD_TYPES` has in a workout, or null if it does not apply. */
+/**
+ * Returns the kind that each of `RECORD_TYPES` has in a workout, or null if it does not apply.
+ * Activity `other` can be any sport or several, such as a dive or a triathlon.
+ */
 export function listRecordKinds(activityType: ActivityType): (MetricKind | null)[] {
   return RECORD_TYPES.map(({ name, kind, activityTypes }) => {
-    const sportKind = activityType === 'other' ? SPORT_KINDS_BY_NAME[name] : undefined;
-    return sportKind ?? (activityTypes.includes(activityType) ? kind : null);
+    if (activityType !== 'other') return activityTypes.includes(activityType) ? kind : null;
+    return PER_SPORT_KINDS.includes(kind) ? (SPORT_KINDS_BY_NAME[name] ?? null) : kind;
   });
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type React from 'react';
@@ -18,6 +19,7 @@ import type { GroupProps } from '../groupProps';
 /** A group without an icon has a checkbox for all of its workouts. */
 const ICONS: Partial<Record<ReviewGroup, { Icon: LucideIcon; color: ColorToken }>> = {
   needsInput: { Icon: PencilLine, color: 'accent' },
+  longer: { Icon: MoveHorizontal, color: 'time' },
   present: { Icon: CheckCheck, color: 'secondary' },
   unreadable: { Icon: TriangleAlert, color: 'time' },
 };

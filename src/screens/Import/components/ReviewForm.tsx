@@ -78,11 +78,7 @@ const ReviewForm: React.FC<ReviewFormProps> = ({
           isChecking={isUpdating}
           onCheck={onCheckMore}
         />
-        <ReviewHeadline
-          entries={entries}
-          newCount={groups.new.length}
-          selectedEntries={selectedEntries}
-        />
+        <ReviewHeadline entries={entries} groups={groups} selectedEntries={selectedEntries} />
         {shownGroupProps.length > 0 && (
           <RowGroup>
             {shownGroupProps.map((props) => (

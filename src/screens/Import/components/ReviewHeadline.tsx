@@ -1,6 +1,7 @@
 import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReviewEntry } from '@/batchJob/import/reviewCandidates';
+import type { EntriesByGroup } from '@/batchJob/import/reviewSelection';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import MeasurementText from '@/components/common/MeasurementText';
@@ -9,17 +10,17 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { buildMonthBars } from '@/presentation/batch/monthBars';
-import { formatDecimal } from '@/utils/numberFormat';
+import { describeReviewHeadline } from '@/presentation/import/reviewTexts';
 
 interface ReviewHeadlineProps {
   /** Newest first. */
   entries: readonly ReviewEntry[];
-  newCount: number;
+  groups: EntriesByGroup;
   selectedEntries: readonly ReviewEntry[];
 }
 
-/** The number of missing workouts, over all those of the files by month. Selected ones are blue. */
-const ReviewHeadline: React.FC<ReviewHeadlineProps> = ({ entries, newCount, selectedEntries }) => {
+/** The number of workouts to add, over all those of the files by month. Selected ones are blue. */
+const ReviewHeadline: React.FC<ReviewHeadlineProps> = ({ entries, groups, selectedEntries }) => {
   const format = useDisplayFormat();
   const { storeName } = useStoreTexts();
   const datedEntries = useMemo(
@@ -34,16 +35,13 @@ const ReviewHeadline: React.FC<ReviewHeadlineProps> = ({ entries, newCount, sele
     const selectedSet = new Set(selectedEntries);
     return datedEntries.map((entry) => selectedSet.has(entry));
   }, [datedEntries, selectedEntries]);
-  const measurement = {
-    value: formatDecimal(newCount, 0, format),
-    unit: newCount === 1 ? 'workout' : 'workouts',
-  };
+  const { caption, measurement } = describeReviewHeadline(groups, storeName, format);
 
   return (
     <Card style={styles.card}>
       <View accessible>
         <AppText variant="caption" color="secondary">
-          {`Missing from ${storeName}`}
+          {caption}
         </AppText>
         <MeasurementText variant="hero" measurement={measurement} />
       </View>

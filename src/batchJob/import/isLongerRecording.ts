@@ -1,0 +1,31 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import type { TimeRange } from '@/types/time';
+import { getDurationMs } from '@/utils/timeRanges';
+import type { WorkoutSummary } from '@/workout/model/workout';
+
+/** Two devices start and stop within this time of each other. */
+export const TIME_TOLERANCE_MS = millisecondsInMinute;
+/** Two devices' recordings of a whole effort differ by less than this fraction. */
+export const DEVICE_TOLERANCE = 0.1;
+
+type Recording = TimeRange & Pick<WorkoutSummary, 'durationSec' | 'distanceM'>;
+
+/**
+ * True when `recording` exceeds `other` by the fraction `tolerance` in elapsed time, active time
+ * and distance. A timer that was left running adds no distance, and a pause no active time.
+ */
+export function isLongerRecording(
+  recording: Recording,
+  other: Recording,
+  tolerance = DEVICE_TOLERANCE,
+): boolean {
+  const isLonger = (durationMs: number, otherMs: number): boolean =>
+    durationMs - otherMs > Math.max(TIME_TOLERANCE_MS, tolerance * otherMs);
+  const isFarther =
+    !recording.distanceM || recording.distanceM > (1 + tolerance) * (other.distanceM ?? 0);
+  return (
+    isFarther &&
+    isLonger(getDurationMs(recording), getDurationMs(other)) &&
+    isLonger(recording.durationSec * millisecondsInSecond, other.durationSec * millisecondsInSecond)
+  );
+}
