@@ -40,12 +40,25 @@ describe('a file that was cropped in the service', () => {
       [20, 320],
       900,
     ],
+    [
+      'its start, by a date without seconds',
+      RUN,
+      { date: '2026-05-09 5:31', elapsed: '500' },
+      [100, 600],
+      1500,
+    ],
   ])('loses %s', async (_part, content, cells, [fromSec, toSec], distanceM) => {
     const { tracks } = await scanRows(content, { meters: `${distanceM + 5}.0`, ...cells });
 
     expect(tracks).toMatchObject([
       { ...buildRange(fromSec, toSec), totals: { distance: expect.closeTo(distanceM, 0) } },
     ]);
+  });
+
+  it('starts at the second that gives the distance of a row without seconds', async () => {
+    const row = { date: '2026-05-09 5:35', elapsed: '300', meters: '1040.0' };
+
+    expect((await scanRows(RUN_AND_DRIVE, row)).tracks).toMatchObject([buildRange(320, 620)]);
   });
 
   it('has the heart rate of the part that is kept', async () => {
@@ -84,7 +97,7 @@ describe('a file whose row determines no crop', () => {
     ['the row is on another day', RUN, [{ ...HALF, date: '2026-05-08 05:30:00' }]],
     ['the row has no distance', RUN, [{ elapsed: '300' }]],
     ['the row has another distance than that part', RUN, [{ ...HALF, meters: '1000.0' }]],
-    ['a later start has no seconds', RUN, [{ ...HALF, date: '2026-05-09 5:32' }]],
+
     ['the elapsed time leaves out a pause', pausedRun, [{ elapsed: '410', meters: '1210.0' }]],
     ['a second row has the rest', RUN, [HALF, { ...HALF, date: '2026-05-09 05:35:00' }]],
     [
