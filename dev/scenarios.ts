@@ -54,6 +54,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'failed-batch': { ...RETURNING, setUpPhone: failSevenImports },
   'full-disk': { ...RETURNING, freeDiskBytes: 0 },
   'nearly-full-disk': { ...RETURNING, workoutCount: 30, freeDiskBytes: 500_000 },
+  'full-disk-zip': { ...RETURNING, workoutCount: 30, freeDiskBytes: 2_600_000 },
   empty: { ...RETURNING, workoutCount: 0 },
   '5000-workouts': {
     ...RETURNING,

@@ -27,6 +27,7 @@ export function limitDiskSpace(device: DeviceServices, freeBytes: number): void 
   const { storage, snapshotFiles, batchFiles, exportFiles } = device;
   const writeBatchFile = batchFiles.writeFile.bind(batchFiles);
   batchFiles.writeFile = (path, chunks) => writeBatchFile(path, allocateChunks(chunks));
+  batchFiles.getFreeBytes = async () => Math.max(0, remainingBytes);
   device.storage = {
     ...storage,
     async setItem(key, text) {

@@ -11,7 +11,7 @@ interface ExportJob<JobName> {
   /** Defaults to the share sheet. */
   deliverFile?: (file: ExportFile) => Promise<void>;
   /** "The PDF couldn’t be shared." */
-  failureSentence: string;
+  failureSentence?: string;
 }
 
 interface FileExport<JobName> {
@@ -35,7 +35,12 @@ export function useFileExport<JobName extends string>(
   };
 
   const runExport = async (job: ExportJob<JobName>): Promise<void> => {
-    const { name, createFile, deliverFile = exportFiles.shareFile, failureSentence } = job;
+    const {
+      name,
+      createFile,
+      deliverFile = exportFiles.shareFile,
+      failureSentence = 'The file couldn’t be shared.',
+    } = job;
     const signal = createSignal();
     setRunningJobName(name);
 

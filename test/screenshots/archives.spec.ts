@@ -1,11 +1,15 @@
 import { clickButton, openScenario } from '../browser/fixtures';
 import { captureScreen, test } from './capture';
 
-async function pickFiles(page, choice: string, scenarioName = 'sample-year') {
-  await openScenario(page, scenarioName);
+async function chooseFiles(page, choice: string) {
   await clickButton(page, 'Import');
   await clickButton(page, 'Choose files');
   await clickButton(page, choice);
+}
+
+async function pickFiles(page, choice: string, scenarioName = 'sample-year') {
+  await openScenario(page, scenarioName);
+  await chooseFiles(page, choice);
 }
 
 async function captureWhenShown(page, text: string | RegExp, name: string) {
@@ -55,6 +59,26 @@ test('import of a file with a wrong checksum', async ({ page }) => {
   await clickButton(page, /^1 couldn’t be read/);
   await page.getByRole('checkbox', { name: /checksum/ }).click();
   await captureScreen(page, 'archive-recoverable-selected');
+});
+
+test('import of the intact file after a recovery', async ({ page }) => {
+  await pickFiles(page, 'cut-short.gpx', 'empty');
+  await clickButton(page, /^1 couldn’t be read/);
+  await page.getByRole('checkbox').click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Import 1 workout');
+  await clickButton(page, 'Done');
+  for (const [name, fileName, buttonName] of [
+    ['longer', 'wrong-checksum.gpx.gz', /^1 longer recording/],
+    ['rest', 'morning-run.gpx', /^1 could be completed/],
+  ]) {
+    await chooseFiles(page, fileName);
+    await captureWhenShown(page, /^Incomplete in/, `archive-${name}`);
+    await clickButton(page, buttonName);
+    await captureScreen(page, `archive-${name}-list`);
+    await clickButton(page, 'Done');
+    await clickButton(page, 'Close');
+  }
 });
 
 test('import with a limited history', async ({ page }) => {

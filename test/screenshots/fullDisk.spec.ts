@@ -58,3 +58,19 @@ test('full disk during a backup', async ({ page }) => {
   await freeUpSpace(page);
   await page.getByText('Backup of 30 workouts').first().waitFor({ state: 'attached' });
 });
+
+test('full disk while the ZIP file of a backup is written', async ({ page }) => {
+  await openScenario(page, 'full-disk-zip');
+  await clickButton(page, 'Settings');
+  await clickButton(page, /^Back up workouts/);
+  await clickButton(page, 'Back up 30 workouts');
+  await clickButton(page, 'Save or share');
+  await page.getByRole('heading', { name: 'Your phone is out of space.' }).waitFor();
+  await captureScreen(page, 'full-disk-zip');
+  await freeUpSpace(page);
+  await clickButton(page, 'Retry');
+  await page
+    .getByText(/^lapwright-backup-.*\.zip$/)
+    .first()
+    .waitFor();
+});

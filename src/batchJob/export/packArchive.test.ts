@@ -7,7 +7,7 @@ import { buildBatchDevice, launchBatchServices, runOnAllWorkouts } from '@test/b
 import { buildShortRun } from '@test/builders/saveJobs';
 import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
 import type { SelectionAction } from '../batchItem';
-import { packArchive } from './packArchive';
+import { findPackFailure, packArchive } from './packArchive';
 
 const NAMED_RUN = {
   ...buildShortRun(1000),
@@ -34,6 +34,24 @@ async function exportWorkouts(
     .join('');
   return { app, outcomes, zipBytes, entries, allText };
 }
+
+describe('findPackFailure', () => {
+  it('gives a full disk with a size that the ZIP file fits in', async () => {
+    const { app, zipBytes } = await exportWorkouts([NAMED_RUN], BACKUP);
+    app.batchFiles.freeBytes = zipBytes.length - 1;
+
+    const failure = await findPackFailure(app, app.batchRunner.getState()!);
+
+    expect(failure?.cause).toBe('diskFull');
+    expect(failure?.sizeBytes).toBeGreaterThanOrEqual(zipBytes.length);
+  });
+
+  it('gives no cause when the disk has room', async () => {
+    const { app } = await exportWorkouts([NAMED_RUN], BACKUP);
+
+    expect(await findPackFailure(app, app.batchRunner.getState()!)).toBeNull();
+  });
+});
 
 describe('a backup', () => {
   it('has a FIT file and details for each workout, and an index', async () => {

@@ -74,7 +74,12 @@ function encodeDosTime(timeMs: number): number[] {
   ];
 }
 
-/** Yields the bytes of a ZIP file. Throws a `RangeError` past 4 GB or 65,534 entries. */
+/** True past 4 GB or 65,534 entries. */
+export function needsZip64(entryCount: number, sizeBytes: number): boolean {
+  return entryCount > MAX_ENTRY_COUNT || sizeBytes > MAX_SIZE_BYTES;
+}
+
+/** Yields the bytes of a ZIP file. Throws a `RangeError` for one that `needsZip64`. */
 export async function* writeZip(
   entries: AsyncIterable<DeflatedEntry> | Iterable<DeflatedEntry>,
   modifiedMs: number,
@@ -104,7 +109,7 @@ export async function* writeZip(
       packHeader([...splitUint32(ZIP_SIGNATURES.centralHeader), ...centralFields], nameBytes),
     );
     offset += localHeader.length + deflatedBytes;
-    if (offset > MAX_SIZE_BYTES || centralHeaders.length > MAX_ENTRY_COUNT) {
+    if (needsZip64(centralHeaders.length, offset)) {
       throw new RangeError(`${centralHeaders.length} entries of ${offset} bytes need ZIP64`);
     }
     yield localHeader;

@@ -1,11 +1,12 @@
 import { countOutcomes, type Batch } from '@/batchJob/batch';
 import { isExportKind } from '@/batchJob/batchItem';
 import type { QueuedItem } from '@/batchJob/batchRun';
+import type { PackFailure } from '@/batchJob/export/packArchive';
 import { hasErrorCode, type ItemOutcome, type ItemRemark } from '@/batchJob/itemOutcome';
 import type { SaveError } from '@/saveJob/saveJob';
 import type { DisplayFormat } from '@/types/settings';
 import type { HealthPlatform } from '@/workout/store/healthStore';
-import { formatCount, formatPartNames } from '../format/textFormat';
+import { formatCount, formatFileSize, formatPartNames } from '../format/textFormat';
 import { STORE_TEXTS } from '../store/storeTexts';
 import { BATCH_TEXTS } from './batchTexts';
 import { describeProblem } from './describeProblem';
@@ -73,6 +74,33 @@ function describeArchive({ kind, status }: Batch): string {
   return kind === 'backup'
     ? 'Save the file somewhere other than this phone. It has your routes and notes, so keep it private. Import brings it back, on iPhone or Android.'
     : 'One ZIP file, with a file for each workout and an index. Routes are complete, with their start and end.';
+}
+
+export interface PackFailureTexts {
+  title: string;
+  message: string;
+  canRetry: boolean;
+}
+
+export function describePackFailure(
+  failure: PackFailure | null,
+  { kind }: Pick<Batch, 'kind'>,
+  format: DisplayFormat,
+): PackFailureTexts {
+  if (!failure) {
+    const message = 'Nothing was saved, and your workouts are unchanged.';
+    return { title: `The ${kind} couldn’t be shared.`, message, canRetry: true };
+  }
+  if (failure.cause === 'tooLarge') {
+    const message =
+      'One file holds up to 4 GB. Select fewer workouts, such as one year at a time, and export those.';
+    return { title: `This ${kind} is too large.`, message, canRetry: false };
+  }
+  return {
+    title: 'Your phone is out of space.',
+    message: `The ${kind} isn’t saved yet. Its file needs about ${formatFileSize(failure.sizeBytes, format)}, so free up at least that much, then retry. It waits here until you do.`,
+    canRetry: true,
+  };
 }
 
 /** Returns what the athlete should know about the items that succeeded. */

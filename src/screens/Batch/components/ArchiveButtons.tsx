@@ -1,14 +1,15 @@
 import Share from 'lucide-react-native/icons/share';
 import React, { useState } from 'react';
 import type { Batch } from '@/batchJob/batch';
-import { packArchive } from '@/batchJob/export/packArchive';
+import { findPackFailure, packArchive } from '@/batchJob/export/packArchive';
 import Button from '@/components/common/Button';
 import Dialog from '@/components/common/Dialog';
 import { FOOTER_BUTTON_STYLE } from '@/components/common/FooterBar';
 import { useServices } from '@/context/ServicesContext';
-import { useShowToast } from '@/context/ToastContext';
+import { useDisplayFormat } from '@/context/SettingsContext';
 import { useFileExport } from '@/hooks/useFileExport';
 import { buildArchiveName } from '@/presentation/batch/batchTexts';
+import { describePackFailure, type PackFailureTexts } from '@/presentation/batch/describeResult';
 
 interface ArchiveButtonsProps {
   batch: Batch;
@@ -19,11 +20,19 @@ interface ArchiveButtonsProps {
 const ArchiveButtons: React.FC<ArchiveButtonsProps> = ({ batch, onDone }) => {
   const services = useServices();
   const { exportFiles, getNowMs } = services;
-  const { runningJobName, runExport } = useFileExport<'zip'>(useShowToast());
+  const format = useDisplayFormat();
+  const [failureTexts, setFailureTexts] = useState<PackFailureTexts | null>(null);
   const [isShared, setIsShared] = useState(false);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
-  const handleShare = (): void =>
+  const showFailure = async (): Promise<void> => {
+    const failure = await findPackFailure(services, batch).catch(() => null);
+    setFailureTexts(describePackFailure(failure, batch, format));
+  };
+  const { runningJobName, runExport } = useFileExport<'zip'>(() => void showFailure());
+
+  const handleShare = (): void => {
+    setFailureTexts(null);
     void runExport({
       name: 'zip',
       createFile: (yieldControl) =>
@@ -33,8 +42,8 @@ const ArchiveButtons: React.FC<ArchiveButtonsProps> = ({ batch, onDone }) => {
           packArchive({ ...services, yieldControl }, batch),
         ),
       deliverFile: (file) => exportFiles.shareFile(file).then(() => setIsShared(true)),
-      failureSentence: 'The file couldn’t be made. It can hold up to 4 GB.',
     });
+  };
 
   const handleDiscard = (): void => {
     setIsDiscardDialogOpen(false);
@@ -57,6 +66,15 @@ const ArchiveButtons: React.FC<ArchiveButtonsProps> = ({ batch, onDone }) => {
         onPress={handleShare}
         style={FOOTER_BUTTON_STYLE}
       />
+      {failureTexts && (
+        <Dialog
+          title={failureTexts.title}
+          message={failureTexts.message}
+          actions={failureTexts.canRetry ? [{ label: 'Retry', onPress: handleShare }] : []}
+          dismissLabel="Close"
+          onDismiss={() => setFailureTexts(null)}
+        />
+      )}
       {isDiscardDialogOpen && (
         <Dialog
           title={`Discard this ${batch.kind}?`}
