@@ -71,6 +71,7 @@ export function removePrefixNumber(tagShape: string): string {
 
 /** Returns `tagShape` as XML without prefix declarations, in which each value is its own index. */
 export function numberValues(tagShape: string): string {
+  if (!tagShape.includes('=')) return tagShape;
   let index = -1;
   return tagShape.replace(PLACEHOLDER_PATTERN, (placeholder) => {
     if (placeholder === DECLARATION_PLACEHOLDER) return '';

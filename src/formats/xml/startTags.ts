@@ -2,6 +2,7 @@ import { XMLParser, XMLValidator, type EntityDecoderOptions } from 'fast-xml-par
 import { TrackFileError } from '../trackFileError';
 
 const ATTRIBUTES_KEY = ':@';
+const NAME_ONLY_PATTERN = /^<[\w:]+>$/;
 
 /** A tag's shape has no entities, and the default decoder is built again in each call of `parse`. */
 const NO_ENTITY_DECODER: EntityDecoderOptions = {
@@ -29,6 +30,8 @@ interface StartTag {
 }
 
 export function parseStartTag(tag: string): StartTag {
+  // Most tags are only a name. Calling `parse` for those takes a tenth of a small file's import.
+  if (NAME_ONLY_PATTERN.test(tag)) return { name: tag.slice(1, -1), attributes: {} };
   try {
     // With `preserveOrder`, the first key of an element is its name.
     const [element] = parser.parse(tag);
