@@ -6,6 +6,7 @@ import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import { createTriathlon } from './sampleData/triathlon';
 
 const FIXED_RUN_COUNT = 3;
 const TRIMMED_MS = 10 * 60_000;
@@ -63,4 +64,8 @@ export async function refuseFirstReadBack(store: InMemoryHealthStore): Promise<v
     store.injectFailure('listWorkouts', 'locked');
     return writeRoute(id, route);
   };
+}
+
+export async function addTriathlon(store: InMemoryHealthStore): Promise<void> {
+  store.addSeed(createTriathlon(Date.now(), store.capabilities));
 }

@@ -9,6 +9,7 @@ import type { InMemoryHealthStore, WorkoutSeed } from './fakes/InMemoryHealthSto
 import ThrowingRouteMap from './fakes/ThrowingRouteMap';
 import { addLongNames } from './sampleData/sampleHistory';
 import {
+  addTriathlon,
   fixRecentRuns,
   hideFixedOriginals,
   interruptReplacement,
@@ -46,6 +47,7 @@ export const DEFAULT_SCENARIO_NAME = 'first-launch';
 export const SCENARIOS: Record<string, Scenario> = {
   'first-launch': { accessStatus: { state: 'notDetermined' } },
   'sample-year': RETURNING,
+  triathlon: { ...RETURNING, setUpPhone: addTriathlon },
   imperial: { settings: { units: 'imperial' } },
   originals: { ...RETURNING, setUpPhone: fixRecentRuns },
   'originals-hidden': { ...RETURNING, setUpPhone: hideFixedOriginals },

@@ -1,6 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { compareRanges, divideRange, getDurationMs } from '@/utils/timeRanges';
-import { createLap, isPoolLength } from '@/workout/model/laps';
+import { createLap, isPoolLength, LEG_SPORTS } from '@/workout/model/laps';
 import type { MetricSample, SampledMetricKind, TotalMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes, WorkoutContent } from '@/workout/model/workout';
@@ -155,19 +155,23 @@ const convertToTotalAndMinutes: SeedConverter = (seed) =>
   );
 
 /** A triathlon of three equally long legs, whose distance and speed HealthKit holds by sport. */
-const convertToMultisport: SeedConverter = (seed) =>
-  convertSeed(seed, { activityType: 'other' }, (content) => {
-    const getLegSamples = (kind: SampledMetricKind, legIndex: number): MetricSample[] => {
-      const legs = divideRange(content, Math.ceil(getDurationMs(content) / 3));
-      return getSamples(content, kind).filter(
+const convertToMultisport: SeedConverter = (seed) => {
+  const { attributes } = seed;
+  const legs = divideRange(attributes, Math.ceil(getDurationMs(attributes) / 3)).map(
+    (range, index) => createLap({ ...range, kind: 'segment', sport: LEG_SPORTS[index] }),
+  );
+  const laps = [...attributes.laps, ...legs].sort(compareRanges);
+  return convertSeed(seed, { activityType: 'other', laps }, (content) => {
+    const getLegSamples = (kind: SampledMetricKind, legIndex: number): MetricSample[] =>
+      getSamples(content, kind).filter(
         ({ startMs }) => startMs >= legs[legIndex].startMs && startMs < legs[legIndex].endMs,
       );
-    };
     let result = setSamples(content, 'swimDistance', getLegSamples('distance', 0));
     result = setSamples(result, 'rideDistance', getLegSamples('distance', 1));
     result = setSamples(result, 'footDistance', getLegSamples('distance', 2));
     return setSamples(result, 'runSpeed', getLegSamples('speed', 2));
   });
+};
 
 export const SOURCE_STYLES = {
   watch: convertToWatch,

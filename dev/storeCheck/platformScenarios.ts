@@ -81,12 +81,15 @@ export const HEALTH_KIT_SCENARIOS: readonly StoreScenario[] = [
     },
   },
   {
-    assumption: 'A multisport workout can be saved without its legs',
-    run: (context) =>
-      observeRoundTrip(
-        context,
-        createRun({ activityType: 'other', passthrough: { workoutActivityType: 82 } }),
-      ),
+    assumption: 'A multisport workout takes its legs as segments with HKActivityType',
+    run: (context) => {
+      const laps = [
+        createLap({ ...createRange(0, 200), kind: 'segment', sport: 'ride' }),
+        createLap({ ...createRange(260, 400), kind: 'segment', sport: 'run' }),
+      ];
+      const passthrough = { workoutActivityType: 82 };
+      return observeRoundTrip(context, createRun({ activityType: 'other', laps, passthrough }));
+    },
   },
   {
     assumption: 'A delete leaves no sample and no effort score',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
-import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
+import { LAP_KINDS, LEG_SPORTS, SWIM_STROKES } from '@/workout/model/laps';
 import type { MetricSample } from '@/workout/model/metric';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
@@ -22,6 +22,7 @@ const LAP_SCHEMA = TIME_RANGE_SCHEMA.extend({
   distanceM: NULLABLE_NUMBER,
   energyKcal: NULLABLE_NUMBER.default(null),
   stroke: z.enum(SWIM_STROKES).nullable().default(null),
+  sport: z.enum(LEG_SPORTS).optional(),
   passthrough: PASSTHROUGH_SCHEMA.optional(),
 });
 

@@ -47,6 +47,7 @@ async function scrollToTop(locator: Locator) {
 async function captureSections(page: Page, name: string) {
   const locatorsBySection = {
     chart: page.getByRole('tablist'),
+    legs: page.getByRole('radio', { name: 'Legs' }),
     sets: page.getByRole('radio', { name: 'Sets' }),
     splits: page.getByText('Splits', { exact: true }),
     laps: page.getByRole('radio', { name: 'Laps' }),
@@ -78,6 +79,11 @@ for (const [workoutName, searchText] of Object.entries(SEARCH_TEXTS)) {
 test('run in imperial units', async ({ page }) => {
   await openWorkout(page, 'imperial');
   await captureWorkout(page, 'detail-imperial');
+});
+
+test('triathlon', async ({ page }) => {
+  await openWorkout(page, 'triathlon', 'other > 50 km');
+  await captureWorkout(page, 'detail-triathlon');
 });
 
 test('cursor', async ({ page }) => {

@@ -4,6 +4,7 @@ import { joinChunks } from '@/utils/fileChunks';
 import { getDistanceM } from '@/utils/geo';
 import { completeTask, skipYield } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
+import { listLegs } from '@/workout/model/legs';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
@@ -31,6 +32,7 @@ import {
   buildSeries,
   NOW_MS,
 } from '@test/builders/workouts';
+import { buildTriathlon } from '@test/builders/triathlon';
 import { createHealthConnectHarness } from '@test/nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '@test/nativeFakes/healthKit/harness';
 import { saveContent } from '@test/nativeFakes/saveContent';
@@ -181,6 +183,15 @@ describe('the import of a backup', () => {
       { isManual: false, passthrough: { model: 'Watch' } },
       { isManual: false, passthrough: { model: 'H10' } },
     ]);
+  });
+
+  it('brings the legs of a triathlon from iOS to Android', async () => {
+    const zipBytes = await backUpContents([buildTriathlon()], STORES.iOS());
+
+    const { healthStore } = await restoreBackup(zipBytes, STORES.Android());
+
+    const [{ content }] = await readAllRecords(healthStore);
+    expect(listLegs(content).map(({ sport }) => sport)).toEqual(['swim', 'ride', 'run']);
   });
 
   it('adds nothing the second time', async () => {

@@ -2,7 +2,7 @@
 // sequence of entries `["name",[item,…]];`. The items of entries with the same name form one list.
 import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
-import { LAP_KINDS, SWIM_STROKES } from '@/workout/model/laps';
+import { LAP_KINDS, LEG_SPORTS, SWIM_STROKES } from '@/workout/model/laps';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { EXPORTED_DEVICE_SCHEMA, SUMMARY_STATS_SCHEMA } from '@/workout/model/schemas';
 import type { Points } from '../points';
@@ -34,6 +34,7 @@ export const LAP_SCHEMA = RANGE_SCHEMA.extend({
   distanceM: AMOUNT_SCHEMA.nullable(),
   energyKcal: AMOUNT_SCHEMA.nullable(),
   stroke: z.enum(SWIM_STROKES).nullable(),
+  sport: z.enum(LEG_SPORTS).optional(),
 });
 
 /** The only item of the list "workout". It is written last, so it shows that nothing is missing. */

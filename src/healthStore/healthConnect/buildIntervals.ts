@@ -9,7 +9,13 @@ import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { isLapOrRest, isPoolLength, separateLaps, type WorkoutLap } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { toActivityType, toExerciseType } from './exerciseTypes';
-import { isSegmentTransferable, SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
+import {
+  isMultisportType,
+  isSegmentTransferable,
+  LEG_SEGMENT_TYPES,
+  SEGMENT_TYPE,
+  STROKE_SEGMENT_TYPES,
+} from './segmentTypes';
 import {
   MAX_INTERVAL_VALUE,
   type SegmentPassthrough,
@@ -32,6 +38,7 @@ export function getSegmentType(lap: WorkoutLap, workout: WorkoutAttributes): num
   const isSwim = ACTIVITY_DEFINITIONS[activityType].family === 'swim';
   if (isSwim && lap.stroke) return STROKE_SEGMENT_TYPES[lap.stroke];
   if (activityType === 'poolSwimming' && isPoolLength(lap)) return SEGMENT_TYPE.poolSwimming;
+  if (lap.sport && isMultisportType(getExerciseType(workout))) return LEG_SEGMENT_TYPES[lap.sport];
   if (segmentType === undefined || exerciseType === undefined) return SEGMENT_TYPE.unknown;
   const isKept = isSegmentTransferable(segmentType, exerciseType, getExerciseType(workout));
   return isKept ? segmentType : SEGMENT_TYPE.unknown;

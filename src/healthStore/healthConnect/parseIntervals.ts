@@ -2,6 +2,7 @@ import { getMedian } from '@/utils/math';
 import { compareRanges } from '@/utils/timeRanges';
 import {
   createLap,
+  LEG_SPORTS,
   markRests,
   selectLengths,
   SWIM_STROKES,
@@ -10,7 +11,12 @@ import {
 } from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { toActivityType } from './exerciseTypes';
-import { SEGMENT_TYPE, STROKE_SEGMENT_TYPES } from './segmentTypes';
+import {
+  isMultisportType,
+  LEG_SEGMENT_TYPES,
+  SEGMENT_TYPE,
+  STROKE_SEGMENT_TYPES,
+} from './segmentTypes';
 import type { SessionIntervals, SessionLap, SessionSegment } from './sessionIntervals';
 
 /** Health Connect subtracts both from a session's duration. */
@@ -42,6 +48,8 @@ function parseLengths(
 function parseSegment(segment: SessionSegment, exerciseType: number): WorkoutLap {
   const { startMs, endMs, segmentType, repetitions } = segment;
   const lap = createLap({ kind: 'segment', startMs, endMs, stroke: getStroke(segment) });
+  const sport = LEG_SPORTS.find((candidate) => LEG_SEGMENT_TYPES[candidate] === segmentType);
+  if (sport && isMultisportType(exerciseType)) lap.sport = sport;
   const isPlain = segmentType === SEGMENT_TYPE.unknown && repetitions === 0;
   return isPlain ? lap : { ...lap, passthrough: { segmentType, repetitions, exerciseType } };
 }

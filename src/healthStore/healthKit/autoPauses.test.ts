@@ -64,13 +64,13 @@ describe('an auto-pause in a HealthKit copy', () => {
   });
 
   it('stays beside imported laps', async () => {
-    const track = buildContent({ laps: [createLap(buildRange(0, 3000))] });
+    const track = buildContent({ laps: [createLap(buildRange(0, 1500))] });
 
     const events = await copyEvents((content) =>
       completeTask(mergeParts(content, track, ['laps'])),
     );
 
-    expect(events).toEqual([buildEvent('lap', 0, 3000), ...buildAutoPause(600, 900)]);
+    expect(events).toEqual([buildEvent('lap', 0, 1500), ...buildAutoPause(600, 900)]);
   });
 
   it('is removed from a section in which the athlete kept moving', async () => {

@@ -119,6 +119,17 @@ describe('a copy of an Apple Watch triathlon', () => {
       [0, 1000, 2000].map((sec) => ({ type: 7, ...buildRange(sec, sec + 1000) })),
     );
   });
+
+  it.each([
+    ['legs and transitions', [46, 83, 13, 83, 37], [46, 83, 13, 83, 37]],
+    ['intervals of one sport', [37, 37], [undefined, undefined]],
+  ])('gives %s the activity type that they need', async (_name, segmentActivityTypes, expected) => {
+    const { copy } = await copyWorkout((healthKit) =>
+      addWatchWorkout(healthKit, { activityType: 82, segmentActivityTypes }),
+    );
+
+    expect(copy.events.map(({ metadata }) => metadata.numbers.HKActivityType)).toEqual(expected);
+  });
 });
 
 describe('the summaries of an edited copy', () => {

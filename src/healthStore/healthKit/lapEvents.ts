@@ -12,10 +12,10 @@ import {
   type LapKind,
   type WorkoutLap,
 } from '@/workout/model/laps';
-import { addPassthrough } from '@/workout/model/passthrough';
 import { pairAutoPauseEvents } from '@/workout/model/pauseEvents';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import { buildLapFields, parseLapFields } from './legs';
 import { EVENT_METADATA } from './metadataRules';
 import { updateSummaries } from './summaries';
 import { buildAutoPauseEvents, EVENT_TYPES, type WorkoutEvent } from './workoutEvents';
@@ -65,9 +65,10 @@ function buildEventFields(
 ): WorkoutEvent['fields'] {
   const distanceM = lap.kind === 'rest' ? 0 : lap.distanceM;
   const lengthM = getLengthDistance(lengths.length, workout);
-  if (distanceM === null) return lap.passthrough;
+  const fields = buildLapFields(lap);
+  if (distanceM === null) return fields;
   const isImplied = lengthM && isSameTotal(distanceM, lengthM * selectLengths(lengths, lap).length);
-  return isImplied ? lap.passthrough : { ...lap.passthrough, HKLapLength: distanceM };
+  return isImplied ? fields : { ...fields, HKLapLength: distanceM };
 }
 
 export function buildLapEvents(workout: WorkoutAttributes): WorkoutEvent[] {
@@ -98,7 +99,7 @@ function parseLap(event: WorkoutEvent, kind: LapKind, { totals }: LapContext): W
   const { startMs, endMs, stroke = null, fields = {} } = event;
   const lap = createLap({ kind, startMs, endMs, stroke });
   const basis = { durationMs: endMs - startMs, totals };
-  return addPassthrough(lap, updateSummaries(fields, EVENT_METADATA, basis));
+  return { ...lap, ...parseLapFields(updateSummaries(fields, EVENT_METADATA, basis)) };
 }
 
 /** `impliedM` is the distance of a lap whose event states none. */

@@ -60,6 +60,7 @@ export const EVENT_METADATA: MetadataRules = {
   HKElevationAscended: { unit: 'm', totalKind: 'distance' },
   HKElevationDescended: { unit: 'm', totalKind: 'distance' },
   HKLapLength: { unit: 'm', totalKind: 'distance' },
+  HKActivityType: {},
 };
 
 export function isFieldValue(value: unknown): value is PassthroughFields[string] {

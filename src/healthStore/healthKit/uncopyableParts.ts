@@ -1,4 +1,5 @@
 import type { UncopyablePart } from '@/workout/model/workout';
+import { isMultisport } from './legs';
 import { WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout } from './nativeTypes';
 import type { MetricType } from './quantityTypes';
@@ -14,7 +15,7 @@ const DERIVED_TYPE_PATTERN = /^HKQuantityTypeIdentifier(Apple.+|PhysicalEffort|.
 
 /** `copiedTypes` are the sample types that a copy has, and `recordedIdentifiers` the original's. */
 export function listUncopyableParts(
-  { activities = [], metadata }: NativeWorkout,
+  workout: NativeWorkout,
   recordedIdentifiers: readonly string[],
   copiedTypes: readonly MetricType[],
 ): UncopyablePart[] {
@@ -25,8 +26,8 @@ export function listUncopyableParts(
     !WORKOUT_METADATA[key] && !MODELED_KEYS.includes(key) && !BOOKKEEPING_KEY_PATTERN.test(key);
 
   const parts: UncopyablePart[] = [];
-  if (new Set(activities.map((leg) => leg.activityType)).size > 1) parts.push('multisportLegs');
+  if (isMultisport(workout)) parts.push('multisportLegs');
   if (recordedIdentifiers.some(isUncopiedType)) parts.push('otherSamples');
-  if (Object.keys(metadata).some(isUncopiedKey)) parts.push('sourceDetails');
+  if (Object.keys(workout.metadata).some(isUncopiedKey)) parts.push('sourceDetails');
   return parts;
 }

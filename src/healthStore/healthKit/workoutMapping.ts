@@ -4,18 +4,13 @@ import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/mo
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
 import { getActivityType } from './activityMapping';
 import { buildLapEvents, parseLaps } from './lapEvents';
+import { listEvents } from './legs';
 import { buildMetadataInput, WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout, WorkoutInput } from './nativeTypes';
 import { buildDeviceInput, parsePassthrough, resolveFields } from './passthrough';
 import { SWIMS } from './quantityTypes';
 import { updateWorkoutSummaries } from './summaries';
-import {
-  buildEventInputs,
-  EVENT_TYPES,
-  parseDurationSec,
-  parseEvents,
-  parseTimeline,
-} from './workoutEvents';
+import { buildEventInputs, parseDurationSec, parseEvents, parseTimeline } from './workoutEvents';
 
 /** Foundation names the fixed offset "+09:00" as "GMT+0900". */
 function convertToZoneName(timeZone: string): string {
@@ -60,12 +55,6 @@ function parseSummaryAttributes(workout: NativeWorkout): WorkoutAttributes {
     laps: [],
     passthrough: {},
   };
-}
-
-/** Only `HKWorkoutBuilder` can write intervals and multisport legs, so segments stand for them. */
-function listEvents({ events = [], activities = [] }: NativeWorkout): NativeWorkout['events'] {
-  if (activities.length <= 1) return events;
-  return [...events, ...activities.map((activity) => ({ ...activity, type: EVENT_TYPES.segment }))];
 }
 
 /** `effortScore` is null, because HealthKit stores it apart from the workout. */

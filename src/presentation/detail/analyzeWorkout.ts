@@ -16,7 +16,8 @@ import {
   type WorkoutChart,
 } from '../charts/workoutCharts';
 import { listStandingRests, measureLaps } from './laps';
-import { buildLapTable, buildSplitTable, type SegmentTable } from './segmentTable';
+import { measureLegs } from './legs';
+import { buildLapTable, buildLegTable, buildSplitTable, type SegmentTable } from './segmentTable';
 import { computeSplits, type WorkoutSplits } from './splits';
 import { describeSwim, type SwimSummary } from './swimSets';
 
@@ -31,7 +32,7 @@ export interface WorkoutAnalysis {
   elevationChart: WorkoutChart | null;
   metricCharts: readonly WorkoutChart[];
   splits: WorkoutSplits | null;
-  /** The splits, then the laps or lengths, where the workout has them. */
+  /** The legs, the splits, and the laps or lengths, where the workout has them. */
   segmentTables: readonly SegmentTable[];
   /** Null for any activity but a pool swim. */
   swim: SwimSummary | null;
@@ -78,7 +79,9 @@ export function* analyzeWorkout(
     rests.length > 0 ? 'Without rests' : 'Average',
   );
   const splits = yield* computeSplits(pacedContent, distanceCurve, paceFormat);
+  const legs = yield* measureLegs(content, distanceCurve, format);
   const segmentTables = [
+    legs.length > 0 ? yield* buildLegTable(legs) : null,
     splits && (yield* buildSplitTable(splits, content.activityType, paceScale, rests.length > 0)),
     yield* buildLapsOrLengths(content, { distanceCurve, paceScale, swim }, paceFormat),
   ];

@@ -25,9 +25,9 @@ export interface SegmentRow {
   description: string;
 }
 
-/** Splits, laps or lengths, as the detail screen and the PDF show them. */
+/** Legs, splits, laps or lengths, as the detail screen and the PDF show them. */
 export interface SegmentTable {
-  title: 'Splits' | 'Laps' | 'Lengths';
+  title: 'Legs' | 'Splits' | 'Laps' | 'Lengths';
   columns: readonly SegmentColumn[];
   /** This column is bold, and the bars follow it. */
   mainColumnIndex: number;
@@ -40,6 +40,8 @@ interface ColumnDefinition {
   heading?: string;
   getMeasurement: (segment: WorkoutSegment) => Measurement | null;
   spokenPrefix?: string;
+  /** True where the unit differs from row to row. */
+  hasUnitInCells?: boolean;
 }
 
 interface TableDefinition extends Pick<SegmentTable, 'title' | 'footnote'> {
@@ -60,8 +62,9 @@ const ELEVATION_COLUMN: ColumnDefinition = {
   getMeasurement: ({ elevationChange }) => elevationChange,
   spokenPrefix: 'elevation ',
 };
+const HEART_RATE_COLUMN: ColumnDefinition = { getMeasurement: ({ heartRate }) => heartRate };
 const SENSOR_COLUMNS: ColumnDefinition[] = [
-  { getMeasurement: ({ heartRate }) => heartRate },
+  HEART_RATE_COLUMN,
   { getMeasurement: ({ power }) => power },
 ];
 
@@ -88,10 +91,13 @@ function* buildTable(
     const { label, isRest = false } = segment;
     const texts = [label];
     const spokenTexts: string[] = [];
-    definitions.forEach(({ getMeasurement, spokenPrefix = '' }, index) => {
+    definitions.forEach(({ getMeasurement, spokenPrefix = '', hasUnitInCells }, index) => {
       const measurement = getMeasurement(segment);
-      texts.push(measurement?.value ?? (isRest ? '' : MISSING_TEXT));
-      if (!measurement) return;
+      if (!measurement) {
+        texts.push(isRest ? '' : MISSING_TEXT);
+        return;
+      }
+      texts.push(hasUnitInCells ? joinMeasurement(measurement) : measurement.value);
       spokenTexts.push(spokenPrefix + joinMeasurement(measurement));
       columns[index + 1].heading ||= measurement.unit;
     });
@@ -147,4 +153,24 @@ export function buildLapTable(
     getRowName: ({ label, isRest }) => (isRest ? 'Rest' : `${noun} ${label}`),
   };
   return buildTable(definition, laps, paceScale);
+}
+
+/** The speeds of different sports do not compare, so the bars show each leg's time. */
+export function buildLegTable(legs: readonly WorkoutSegment[]): Task<SegmentTable> {
+  const definition: TableDefinition = {
+    title: 'Legs',
+    footnote: '',
+    labelHeading: 'Leg',
+    leading: [DISTANCE_COLUMN, TIME_COLUMN],
+    trailing: [
+      { heading: 'Pace', getMeasurement: ({ pace }) => pace, hasUnitInCells: true },
+      HEART_RATE_COLUMN,
+    ],
+    getRowName: ({ label, isRest }) => (isRest ? 'Transition' : label),
+  };
+  return buildTable(
+    definition,
+    legs.map((leg) => ({ ...leg, speed: 0, powerW: 0 })),
+    null,
+  );
 }

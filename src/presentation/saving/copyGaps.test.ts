@@ -20,7 +20,7 @@ describe('listUncopiedNames', () => {
       buildRecordedRun(),
       ['route'],
     ],
-    ['a triathlon', [TRIATHLON], TRIATHLON.content, ['the sport of each leg']],
+    ['a triathlon', [TRIATHLON], TRIATHLON.content, ['the leg-by-leg view in Apple’s Fitness app']],
     ['a triathlon that became a run', [TRIATHLON], buildContent(), []],
   ])('names the gaps of %s', (_title, originals, output, expectedNames) => {
     expect(listUncopiedNames({ originals, outputs: [output] })).toEqual(expectedNames);

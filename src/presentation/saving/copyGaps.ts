@@ -21,7 +21,7 @@ const OUTDOOR_ACTIVITY_TYPES: readonly ActivityType[] = [
 ];
 
 const UNCOPYABLE_PART_NAMES: Record<UncopyablePart, string> = {
-  multisportLegs: 'the sport of each leg',
+  multisportLegs: 'the leg-by-leg view in Apple’s Fitness app',
   otherSamples: 'other sensor readings',
   sourceDetails: 'extra details from the source app',
 };

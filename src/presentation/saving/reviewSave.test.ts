@@ -60,7 +60,7 @@ describe('reviewSave', () => {
 
     expect(review).toMatchObject({
       isCopyIncomplete: true,
-      warnings: [expect.stringContaining('Couldn’t be copied: power and the sport of each leg.')],
+      warnings: [expect.stringContaining('Couldn’t be copied: power and the leg-by-leg view')],
     });
   });
 

@@ -28,6 +28,8 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
       return [
         `Resting energy is left out, because ${storeName} stores it only with active energy.`,
       ];
+    case 'lapEnergy':
+      return [`${storeName} keeps this workout’s total energy, but not that of each lap.`];
     case 'markers':
       return [`${storeName} can’t store the moments that you marked.`];
     case 'setExercises':

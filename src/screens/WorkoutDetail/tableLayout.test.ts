@@ -13,6 +13,13 @@ describe('getTableLayout', () => {
     expect(getTableLayout(LAP_TABLE, tableWidth, 1).areBarsInline).toBe(expected);
   });
 
+  it.each([
+    [173, 5],
+    [172, 4],
+  ])('for a width of %d keeps %d columns', (tableWidth, expected) => {
+    expect(getTableLayout(LAP_TABLE, tableWidth, 1).columnWidths).toHaveLength(expected);
+  });
+
   it('limits the text size to what fits', () => {
     expect(getTableLayout(LAP_TABLE, 202.2, 1.3).fontScale).toBeCloseTo(1.2);
   });

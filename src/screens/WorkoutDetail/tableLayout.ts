@@ -11,6 +11,7 @@ const CHARACTER_WIDTH = 9.3;
 const PUNCTUATION_WIDTH = 4.5;
 
 export interface TableLayout {
+  /** Omits the last columns where they do not fit at the default text size. */
   columnWidths: readonly number[];
   columnGap: number;
   mainColumnIndex: number;
@@ -29,22 +30,33 @@ function estimateColumnWidth({ heading, longestText }: SegmentColumn): number {
   return Math.max(estimateTextWidth(heading), estimateTextWidth(longestText));
 }
 
+function listFittingWidths(
+  { columns, mainColumnIndex }: SegmentTable,
+  tableWidth: number,
+): number[] {
+  let usedWidth = -MIN_COLUMN_GAP;
+  return columns.map(estimateColumnWidth).filter((width, index) => {
+    usedWidth += MIN_COLUMN_GAP + width;
+    return index <= mainColumnIndex || usedWidth <= tableWidth;
+  });
+}
+
 /** The widths are estimated, so that the rows align without a second render after layout. */
 export function getTableLayout(
-  { columns, mainColumnIndex }: SegmentTable,
+  table: SegmentTable,
   tableWidth: number,
   requestedFontScale: number,
 ): TableLayout {
-  const widths = columns.map(estimateColumnWidth);
+  const widths = listFittingWidths(table, tableWidth);
   const textWidth = widths.reduce((sum, width) => sum + width, 0);
-  const availableWidth = tableWidth - (columns.length - 1) * MIN_COLUMN_GAP;
+  const availableWidth = tableWidth - (widths.length - 1) * MIN_COLUMN_GAP;
   const fontScale = clampValue(availableWidth / textWidth, 1, Math.max(requestedFontScale, 1));
-  const barWidth = tableWidth - textWidth * fontScale - columns.length * COLUMN_GAP;
+  const barWidth = tableWidth - textWidth * fontScale - widths.length * COLUMN_GAP;
   const areBarsInline = barWidth >= MIN_BAR_WIDTH;
   return {
     columnWidths: widths.map((width) => width * fontScale),
     columnGap: areBarsInline ? COLUMN_GAP : MIN_COLUMN_GAP,
-    mainColumnIndex,
+    mainColumnIndex: table.mainColumnIndex,
     fontScale,
     areBarsInline,
   };

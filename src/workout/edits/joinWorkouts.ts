@@ -12,7 +12,7 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
-import { addSportDistance, isJoinedAsLeg, moveRatesToSport } from '../series/sportDistances';
+import { convertToLeg, isJoinedAsLeg } from '../series/sportDistances';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
@@ -119,7 +119,7 @@ export function* joinWorkouts(
   function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
     const isLeg = isJoinedAsLeg(otherPart, activityType);
     return yield* changeActivity(
-      isLeg ? yield* addSportDistance(moveRatesToSport(part)) : part,
+      isLeg ? yield* convertToLeg(part) : part,
       activityType,
       capabilities,
     );

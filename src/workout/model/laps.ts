@@ -23,6 +23,8 @@ export const SWIM_STROKES = [
   'drill',
 ] as const;
 
+export const LEG_SPORTS = ['swim', 'ride', 'run'] as const;
+
 /** The totals of which a lap states its part, each with the lap's field. */
 export const LAP_TOTALS = [
   ['distance', 'distanceM'],
@@ -32,6 +34,7 @@ export const LAP_TOTALS = [
 export type LapKind = (typeof LAP_KINDS)[number];
 
 export type SwimStroke = (typeof SWIM_STROKES)[number];
+export type LegSport = (typeof LEG_SPORTS)[number];
 
 export interface WorkoutLap extends TimeRange {
   kind: LapKind;
@@ -39,6 +42,8 @@ export interface WorkoutLap extends TimeRange {
   distanceM: number | null;
   energyKcal: number | null;
   stroke: SwimStroke | null;
+  /** Set on a segment that is a leg of a multisport workout. */
+  sport?: LegSport;
   /** Absent when the store has no further fields for this lap. */
   passthrough?: PassthroughFields;
 }

@@ -74,7 +74,7 @@ export interface WorkoutSummary extends TimeRange {
 
 /**
  * What a copy cannot have, and the athlete could miss.
- * - `multisportLegs`: the sport of each leg. The legs' times stay, as segments.
+ * - `multisportLegs`: Fitness's summary of each leg. The legs' times and sports stay, as segments.
  * - `otherSamples`: samples of a type that has no `MetricKind`.
  * - `sourceDetails`: metadata that is neither a listed key nor a plain value of the source app.
  */

@@ -7,6 +7,7 @@ import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { compareStarts } from '@/utils/timeRanges';
 import type { ActivityType } from '../model/activity';
+import { addLeg } from '../model/legs';
 import type { MetricSample } from '../model/metric';
 import {
   isSportDistanceKind,
@@ -138,7 +139,6 @@ export function* fitSportDistances(content: WorkoutContent): Task<WorkoutContent
   return fitted;
 }
 
-/** Gives a workout that becomes a leg of another its speed, power and cadence as those of its sport. */
 export function moveRatesToSport(content: WorkoutContent): WorkoutContent {
   let { series } = content;
   for (const [sportKind, kind] of listSportKindPairs(content.activityType)) {
@@ -154,10 +154,14 @@ export function isJoinedAsLeg(other: WorkoutContent, activityType: ActivityType)
   return activityType === other.activityType && hasSportDistances(other);
 }
 
-/** Gives a workout that becomes a leg of another its distance as that of its sport. */
-export function* addSportDistance(content: WorkoutContent): Task<WorkoutContent> {
+function* addSportDistance(content: WorkoutContent): Task<WorkoutContent> {
   const kind = listSportKindPairs(content.activityType)
     .map(([sportKind]) => sportKind)
     .find(isSportDistanceKind);
   return kind ? yield* setSportSamples(content, kind, listAmounts(content, 'distance')) : content;
+}
+
+/** Marks a workout as a leg, and makes its distance, speed, power and cadence those of its sport. */
+export function convertToLeg(content: WorkoutContent): Task<WorkoutContent> {
+  return addSportDistance(moveRatesToSport(addLeg(content)));
 }

@@ -84,6 +84,21 @@ describe('normalizeForStore', () => {
     expect(normalizeRun({ laps }, HEALTH_CONNECT).losses).toEqual([{ type }]);
   });
 
+  it.each([
+    ['HealthKit', HEALTH_KIT, [{ type: 'lapEnergy' }]],
+    ['Health Connect', HEALTH_CONNECT, []],
+  ])(
+    'names the lap energy that %s loses beside a total without samples',
+    (_name, store, expected) => {
+      const laps = [
+        createLap({ ...buildRange(0, 1500), energyKcal: 300 }),
+        createLap({ ...buildRange(1500, 3000), energyKcal: 200 }),
+      ];
+
+      expect(normalizeRun({ laps, totals: { energy: 500 } }, store).losses).toEqual(expected);
+    },
+  );
+
   it('drops resting energy without active energy on Health Connect, and names it', () => {
     const { content, losses } = normalizeRun({ totals: { restingEnergy: 60 } }, HEALTH_CONNECT);
 

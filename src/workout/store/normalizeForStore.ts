@@ -48,6 +48,12 @@ function* areDistanceSamplesLost(requested: WorkoutContent, stored: WorkoutConte
   );
 }
 
+/** No store has a field for a lap's energy, so only samples can hold it. */
+function isLapEnergyLost({ laps }: WorkoutContent, stored: WorkoutContent): boolean {
+  const isDivided = laps.filter(({ energyKcal }) => energyKcal).length > 1;
+  return isDivided && Boolean(stored.totals.energy) && !stored.series.energy;
+}
+
 function* findLosses(requested: WorkoutContent, stored: WorkoutContent): Task<StoreLoss[]> {
   const losses: StoreLoss[] = METRIC_KINDS.filter(
     (kind) => hasWorkoutPart(requested, kind) && isReportedLoss(kind, stored),
@@ -73,6 +79,7 @@ function* findLosses(requested: WorkoutContent, stored: WorkoutContent): Task<St
   if (hasWorkoutPart(requested, 'restingEnergy') && !hasWorkoutPart(stored, 'restingEnergy')) {
     losses.push({ type: 'restingEnergy' });
   }
+  if (isLapEnergyLost(requested, stored)) losses.push({ type: 'lapEnergy' });
   return losses;
 }
 

@@ -9,6 +9,7 @@ export type StoreLoss =
   | { type: 'activityType'; requestedType: ActivityType; storedType: ActivityType }
   | { type: 'routePoints'; requestedCount: number; storedCount: number }
   | { type: 'restingEnergy' }
+  | { type: 'lapEnergy' }
   | { type: 'markers' }
   | { type: 'setExercises' };
 

@@ -20,6 +20,7 @@ const STRING_KEYS = [
 ];
 const BOOLEAN_KEYS = ['HKIndoorWorkout', 'HKCoachedWorkout', 'HKGroupFitness', 'HKWasUserEntered'];
 const ENUM_RANGES: Partial<Record<string, [min: number, max: number]>> = {
+  HKActivityType: [1, 3000],
   HKSwimmingLocationType: [0, 2],
   HKSwimmingStrokeStyle: [0, 6],
   HKWaterSalinity: [1, 2],

@@ -34,7 +34,7 @@ const SegmentListRow: React.FC<SegmentListRowProps> = ({
     if (isRest) return 'rest';
     return index === mainColumnIndex ? 'main' : 'value';
   };
-  const cells = texts.map((text, index) => (
+  const cells = texts.slice(0, columnWidths.length).map((text, index) => (
     <AppText
       key={index}
       {...CELL_TYPES[getCellType(index)]}

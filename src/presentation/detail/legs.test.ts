@@ -1,0 +1,46 @@
+import { completeTask } from '@/utils/task';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildTriathlon } from '@test/builders/triathlon';
+import { buildRange, buildRecord } from '@test/builders/workouts';
+import { analyzeWorkout } from './analyzeWorkout';
+
+function listLegRows(content: WorkoutContent, format = METRIC_FORMAT) {
+  const { segmentTables } = completeTask(analyzeWorkout(buildRecord(content), format));
+  const table = segmentTables.find(({ title }) => title === 'Legs');
+  return table?.rows.map(({ texts }) => texts.map((text) => text.replace(/\s/g, ' ')));
+}
+
+describe('the table of legs', () => {
+  it('gives each leg the pace or speed of its sport, and lists the transitions', () => {
+    expect(listLegRows(buildTriathlon())).toEqual([
+      ['Swim', '0.50', '10:00', '2:00 /100 m'],
+      ['T1', '', '2:00', ''],
+      ['Ride', '12.00', '24:00', '30.0 km/h'],
+      ['T2', '', '1:00', ''],
+      ['Run', '2.60', '13:00', '5:00 /km'],
+    ]);
+  });
+
+  it('is in the athlete’s units', () => {
+    expect(listLegRows(buildTriathlon(), { ...METRIC_FORMAT, units: 'imperial' })[4]).toEqual([
+      'Run',
+      '1.62',
+      '13:00',
+      '8:03 /mi',
+    ]);
+  });
+
+  it('has no transition where the watch was paused', () => {
+    const rows = listLegRows(buildTriathlon({ pauses: [buildRange(600, 720)] }));
+
+    expect(rows.map(([label]) => label)).toEqual(['Swim', 'Ride', 'T2', 'Run']);
+  });
+
+  it('is absent once one leg is left', () => {
+    const run = completeTask(trimWorkout(buildTriathlon(), buildRange(2220, 3000)));
+
+    expect(listLegRows(run)).toBeUndefined();
+  });
+});

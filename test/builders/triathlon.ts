@@ -1,0 +1,26 @@
+import { createLap } from '@/workout/model/laps';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { buildContent, buildRange, buildSample, buildSeries } from './workouts';
+
+/** Swims 500 m in 10:00, rides 12 km in 24:00 and runs 2.6 km in 13:00. Transitions take 2:00 and 1:00. */
+export function buildTriathlon(overrides: Partial<WorkoutContent> = {}): WorkoutContent {
+  const swim = buildSample(0, 600, 500);
+  const ride = buildSample(720, 2160, 12_000);
+  const run = buildSample(2220, 3000, 2600);
+  return buildContent({
+    activityType: 'other',
+    laps: [
+      createLap({ ...buildRange(0, 600), kind: 'segment', sport: 'swim' }),
+      createLap({ ...buildRange(720, 2160), kind: 'segment', sport: 'ride' }),
+      createLap({ ...buildRange(2220, 3000), kind: 'segment', sport: 'run' }),
+    ],
+    totals: { distance: 15_100, swimDistance: 500, rideDistance: 12_000, footDistance: 2600 },
+    series: {
+      distance: buildSeries('distance', [swim, ride, run]),
+      swimDistance: buildSeries('swimDistance', [swim]),
+      rideDistance: buildSeries('rideDistance', [ride]),
+      footDistance: buildSeries('footDistance', [run]),
+    },
+    ...overrides,
+  });
+}

@@ -1,0 +1,72 @@
+import { completeTask, skipYield } from '@/utils/task';
+import { joinWorkouts } from '@/workout/edits/joinWorkouts';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
+import { listLegs } from '@/workout/model/legs';
+import type { WorkoutContent } from '@/workout/model/workout';
+import { readWorkoutRecord } from '@/workout/store/interpretRecord';
+import { buildStoreServices, launchServices, readAllRecords } from '../builders/saveJobs';
+import { buildTriathlon } from '../builders/triathlon';
+import { buildContent, buildRange } from '../builders/workouts';
+import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
+import { createHealthKitHarness } from '../nativeFakes/healthKit/harness';
+import { saveContent } from '../nativeFakes/saveContent';
+import { readRecord } from './contractSetup';
+
+const SWIM = { sport: 'swim', ...buildRange(0, 600) };
+const RIDE = { sport: 'ride', ...buildRange(720, 2160) };
+const RUN = { sport: 'run', ...buildRange(2220, 3000) };
+
+describe.each([
+  ['HealthKit', createHealthKitHarness],
+  ['Health Connect', createHealthConnectHarness],
+])('%s: the legs of a triathlon', (_name, createHarness) => {
+  async function listSavedLegs(content: WorkoutContent) {
+    const store = createHarness().createStore();
+    const { id } = await saveContent(store, content);
+    return listLegs((await readRecord(store, id)).content);
+  }
+
+  it('are in a trimmed copy', async () => {
+    const trimmed = completeTask(trimWorkout(buildTriathlon(), buildRange(0, 2700)));
+
+    expect(await listSavedLegs(trimmed)).toEqual([
+      SWIM,
+      RIDE,
+      { ...RUN, ...buildRange(2220, 2700) },
+    ]);
+  });
+
+  it('stay whole around a pause', async () => {
+    const paused = buildTriathlon({ pauses: [buildRange(1000, 1100)] });
+
+    expect(await listSavedLegs(paused)).toEqual([SWIM, RIDE, RUN]);
+  });
+
+  it('gain a workout that is joined to them', async () => {
+    const { capabilities } = createHarness().createStore();
+    const ride = buildContent({ activityType: 'cycling', ...buildRange(3100, 4000) });
+    const joined = completeTask(joinWorkouts(buildTriathlon(), ride, 'other', capabilities));
+
+    expect((await listSavedLegs(joined)).at(3)).toEqual({
+      sport: 'ride',
+      ...buildRange(3100, 4000),
+    });
+  });
+
+  it('come back with a deleted workout', async () => {
+    const store = createHarness().createStore();
+    const { id } = await saveContent(store, buildTriathlon());
+    const original = await readWorkoutRecord(store, id, skipYield);
+    const { runner } = await launchServices(buildStoreServices(store));
+    await runner.startJob({
+      action: 'delete',
+      outputs: [],
+      originals: [original],
+    });
+    const [{ jobId }] = await runner.listRestorePoints();
+
+    await runner.startJob({ action: 'restore', jobId });
+
+    expect(listLegs((await readAllRecords(store))[0].content)).toEqual([SWIM, RIDE, RUN]);
+  });
+});
