@@ -35,6 +35,18 @@ describe('buildDistance', () => {
     ]);
   });
 
+  it('does not spread the distance before a short stop without points over the stop', async () => {
+    const track = await importTrack(
+      buildGpx([...buildFilePoints(6), ...buildStretch(50, 15).slice(0, 3)]),
+    );
+
+    expect(track.series.distance?.samples).toEqual([
+      { ...buildRange(0, 5), value: expect.closeTo(15) },
+      { ...buildRange(5, 50), value: 0 },
+      { ...buildRange(50, 52), value: expect.closeTo(6) },
+    ]);
+  });
+
   it('scales the samples to the total of the device', async () => {
     const track = await importTrack(buildTcx([{ tracks: [buildFilePoints(21)], distanceM: 64 }]));
 

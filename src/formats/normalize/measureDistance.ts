@@ -64,7 +64,8 @@ class StepAccumulator implements MeasuredDistance {
   }
 
   private extendSamples(startMs: number, endMs: number, value: number): void {
-    const sample = this.openSample;
+    // A long step can be a stop, over which the distance before it must not be spread.
+    const sample = endMs - startMs < MIN_SAMPLE_SPAN_MS ? this.openSample : null;
     if (sample?.endMs === startMs && startMs - sample.startMs < MIN_SAMPLE_SPAN_MS) {
       sample.endMs = endMs;
       sample.value += value;
