@@ -45,10 +45,19 @@ async function redirectKey(
   }
 }
 
-async function recordOutputs(services: SaveServices, { outputs }: JobRecord): Promise<void> {
-  for (const { key, partCounts, trailingGapMs, isFixed, previousKey } of outputs) {
+export async function recordSavedWorkouts(
+  { journal }: SaveServices,
+  { outputs }: JobRecord,
+): Promise<void> {
+  for (const { key, partCounts, trailingGapMs, isFixed } of outputs) {
     const parts = partCounts && listCountedParts(partCounts);
-    await services.journal.savedWorkouts.setValue(key, { parts, trailingGapMs, isFixed });
+    await journal.savedWorkouts.setValue(key, { parts, trailingGapMs, isFixed });
+  }
+}
+
+async function recordOutputs(services: SaveServices, job: JobRecord): Promise<void> {
+  await recordSavedWorkouts(services, job);
+  for (const { key, previousKey } of job.outputs) {
     if (previousKey) await redirectKey(services, previousKey, key);
   }
 }

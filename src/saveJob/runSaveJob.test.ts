@@ -9,6 +9,7 @@ import {
 } from '@test/builders/saveJobs';
 import { buildContent, GARMIN_SOURCE } from '@test/builders/workouts';
 import { runSaveJob } from './runSaveJob';
+import { getWorkoutKey } from './workoutRef';
 
 describe('runSaveJob', () => {
   it('replaces an original of this app', async () => {
@@ -85,6 +86,16 @@ describe('runSaveJob', () => {
       keptOriginals: [{ reason: 'deleteFailed', errorCode: 'locked' }],
     });
     expect(await listDistances(store)).toEqual([1000, 2000]);
+  });
+
+  it('marks the new workout as fixed while its original cannot be deleted', async () => {
+    const { store, services, request } = await setUpReplace();
+    store.injectFailure('deleteWorkout', 'locked');
+
+    await runSaveJob(services, request);
+
+    const copy = (await store.listWorkouts({})).find(({ distanceM }) => distanceM === 2000);
+    expect(services.journal.savedWorkouts.getValue(getWorkoutKey(copy))?.isFixed).toBe(true);
   });
 
   it('writes nothing when a snapshot cannot be written', async () => {

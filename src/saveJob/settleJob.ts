@@ -6,6 +6,7 @@ import {
   finishReplacement,
   finishUnverified,
   recordDeletedWorkouts,
+  recordSavedWorkouts,
 } from './finishJob';
 import { findJobWorkouts, inspectVersions, type Inspection } from './inspectVersions';
 import { listResultVersions, type PendingEntry } from './journal/journalEntry';
@@ -89,10 +90,10 @@ export async function removeOriginals(
 ): Promise<Settlement | null> {
   const { keptReasons, isResultMissing } = await deleteOriginals(services.healthStore, entry);
   if (isResultMissing) return null;
-  if (keptReasons.every((kept) => !kept || kept.reason === 'otherApp')) {
-    // The store is in its final state. If this write fails, the next recovery repeats it.
-    await finishReplacement(services, entry).catch(() => undefined);
-  }
+  const isStoreFinal = keptReasons.every((kept) => !kept || kept.reason === 'otherApp');
+  const recordResult = isStoreFinal ? finishReplacement : recordSavedWorkouts;
+  // If this write fails, the next recovery repeats it.
+  await recordResult(services, entry).catch(() => undefined);
   return { outcome: 'saved', savedSummaries, keptReasons };
 }
 
