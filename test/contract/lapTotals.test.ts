@@ -103,7 +103,8 @@ describe('HealthKitStore: saved laps', () => {
     );
 
     expect(review).toMatchObject({
-      warnings: [],
+      isCopyIncomplete: false,
+      warnings: ['Apple Health keeps this workout’s total energy, but not that of each lap.'],
       diff: { changes: [{ label: 'Laps', before: 'none', after: '2' }], keptNames: [] },
     });
   });

@@ -13,6 +13,7 @@ import {
   addWatchSoccerMatch,
   addWatchTriathlon,
 } from '@test/nativeFakes/healthKit/watchWorkouts';
+import { buildTriathlon } from '@test/builders/triathlon';
 import { saveContent } from '@test/nativeFakes/saveContent';
 
 type WorkoutAdder = (healthKit: FakeHealthKit) => string;
@@ -95,6 +96,29 @@ describe('a copy of another app’s workout', () => {
   });
 });
 
+describe('a copy of an edited pool swim', () => {
+  it('has the new style of each length on its stroke count', async () => {
+    const { copy } = await copyWorkout(addWatchPoolSwim, ({ laps }) => ({
+      laps: laps.map((lap) => (lap.stroke === 'freestyle' ? { ...lap, stroke: 'butterfly' } : lap)),
+    }));
+
+    const samples = copy.samples.HKQuantityTypeIdentifierSwimmingStrokeCount;
+    expect(samples.map(({ enumMetadata }) => enumMetadata.HKSwimmingStrokeStyle)).toEqual([
+      5, 5, 4, 4,
+    ]);
+  });
+});
+
+describe('a copy of an interval workout', () => {
+  it('has the climb that only its intervals state', async () => {
+    const { copy } = await copyWorkout((healthKit) =>
+      addWatchWorkout(healthKit, { activityClimbsM: [20, 15] }),
+    );
+
+    expect(copy.quantities.HKElevationAscended).toEqual({ unit: 'm', value: 35 });
+  });
+});
+
 describe('a copy of an estimated effort', () => {
   it('is shown as a change', async () => {
     const { diff } = await reviewCopy(addWatchRun);
@@ -129,6 +153,16 @@ describe('a copy of an Apple Watch triathlon', () => {
     );
 
     expect(copy.events.map(({ metadata }) => metadata.numbers.HKActivityType)).toEqual(expected);
+  });
+});
+
+describe('a triathlon that is imported', () => {
+  it('is saved with the multisport type', async () => {
+    const { healthKit, store } = createTestStore();
+
+    const { id } = await saveContent(store, buildTriathlon());
+
+    expect(healthKit.getWorkout(id).activityType).toBe(82);
   });
 });
 

@@ -1,5 +1,8 @@
+import type { WorkoutActivityType } from '@kingstinct/react-native-healthkit';
 import { LEG_SPORTS, type LegSport, type WorkoutLap } from '@/workout/model/laps';
+import { listLegs } from '@/workout/model/legs';
 import { addPassthrough, type PassthroughFields } from '@/workout/model/passthrough';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 import { ACTIVITY_FIELDS } from './activityMapping';
 import type { NativeWorkout } from './nativeTypes';
 import { EVENT_TYPES } from './workoutEvents';
@@ -12,6 +15,8 @@ const ACTIVITY_CODES: Record<LegSport, PassthroughFields[string]> = {
   ride: ACTIVITY_FIELDS.cycling.workoutActivityType,
   run: ACTIVITY_FIELDS.running.workoutActivityType,
 };
+
+const SWIM_BIKE_RUN: typeof WorkoutActivityType.swimBikeRun = 82;
 
 export function isMultisport({ activities = [] }: NativeWorkout): boolean {
   return new Set(activities.map(({ activityType }) => activityType)).size > 1;
@@ -42,4 +47,10 @@ export function parseLapFields(
   const { HKActivityType, ...otherFields } = fields;
   const sport = LEG_SPORTS.find((candidate) => ACTIVITY_CODES[candidate] === HKActivityType);
   return sport ? addPassthrough({ sport }, otherFields) : addPassthrough({}, fields);
+}
+
+/** Gives the type of a triathlon to a workout whose legs come from a file or another store. */
+export function buildMultisportFields(workout: WorkoutAttributes): PassthroughFields {
+  const isTriathlon = workout.activityType === 'other' && listLegs(workout).length > 0;
+  return isTriathlon ? { workoutActivityType: SWIM_BIKE_RUN } : {};
 }

@@ -1,12 +1,17 @@
+import { findRangeAt } from '@/formats/archives/apple/recordFile';
 import type { Task } from '@/utils/task';
+import { getStrokeStyle } from '@/workout/appleEvents/strokeStyles';
+import { isPoolLength } from '@/workout/model/laps';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { isSameTotal } from '@/workout/series/isSameTotal';
+import { createMixedSeries, getSampleOrigin } from '@/workout/series/sampleOrigins';
 import type { NormalizedWorkout } from '@/workout/store/storeLoss';
 import { buildLapEvents, parseLaps } from './lapEvents';
+import { buildMultisportFields } from './legs';
 import { omitImpliedFields, resolveFields } from './passthrough';
 import { DESCENT_BASIS_KEY, updateWorkoutSummaries } from './summaries';
 
@@ -28,8 +33,25 @@ function normalizePassthrough(content: WorkoutContent): PassthroughFields {
   const entries = Object.entries(resolveFields(content)).filter(
     ([key]) => !(series.speed && key.startsWith('HKMaximumSpeed')),
   );
-  const fields = omitImpliedFields(Object.fromEntries(entries), activityType);
+  const fields = {
+    ...buildMultisportFields(content),
+    ...omitImpliedFields(Object.fromEntries(entries), activityType),
+  };
   return updateWorkoutSummaries(fields, { durationMs: getActiveMs(content), totals });
+}
+
+/** Apple Watch repeats the style of each length on its stroke count, where other apps read it. */
+function* updateStrokeStyles(content: WorkoutContent): Task<WorkoutContent> {
+  const { swimStrokes } = content.series;
+  const lengths = content.laps.filter(isPoolLength);
+  if (!swimStrokes || lengths.length === 0) return content;
+  const styled = yield* createMixedSeries(swimStrokes, (sample) => {
+    const { isManual, passthrough } = getSampleOrigin(swimStrokes, sample);
+    const stroke = findRangeAt(lengths, (sample.startMs + sample.endMs) / 2)?.stroke;
+    const style = stroke && { HKSwimmingStrokeStyle: getStrokeStyle(stroke) };
+    return { isManual, passthrough: { ...passthrough, ...style } };
+  });
+  return { ...content, series: { ...content.series, swimStrokes: styled } };
 }
 
 export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWorkout> {
@@ -41,5 +63,6 @@ export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWork
   };
   const lapEvents = buildLapEvents(content);
   yield;
-  return { content: { ...content, laps: yield* parseLaps(lapEvents, content) }, losses: [] };
+  const laps = yield* parseLaps(lapEvents, content);
+  return { content: yield* updateStrokeStyles({ ...content, laps }), losses: [] };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '@/utils/collections';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { UnreadableParts, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import type { StoredWorkout } from '@/workout/store/healthStore';
@@ -51,12 +52,15 @@ export async function readStoredWorkout(
   } catch (error) {
     unreadableParts.effortScore = getUnreadableReason(error);
   }
-  const uncopyableParts = isOwnWorkout
-    ? []
-    : listUncopyableParts(
-        workout,
-        await native.extras.getRecordedIdentifiers(summary.id),
-        listMetricTypes(native.iosMajorVersion, summary.activityType),
-      );
+  if (isOwnWorkout) return { summary, attributes, unreadableParts, uncopyableParts: [] };
+
+  const { recordedIdentifiers, activityClimbsM } = await native.extras.getWorkoutDetails(
+    summary.id,
+  );
+  // Apple Watch can state the climb for each interval or leg alone.
+  if (activityClimbsM.length > 0)
+    attributes.totals.elevation ??= sumBy(activityClimbsM, (climbM) => climbM);
+  const copiedTypes = listMetricTypes(native.iosMajorVersion, summary.activityType);
+  const uncopyableParts = listUncopyableParts(workout, recordedIdentifiers, copiedTypes);
   return { summary, attributes, unreadableParts, uncopyableParts };
 }

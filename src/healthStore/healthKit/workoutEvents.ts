@@ -2,9 +2,9 @@ import type { WorkoutEventType } from '@kingstinct/react-native-healthkit';
 import type { TimeRange } from '@/types/time';
 import { clampValue } from '@/utils/math';
 import { compareStarts, mergeRanges } from '@/utils/timeRanges';
-import type { SwimStroke } from '@/workout/model/laps';
-import type { PassthroughFields } from '@/workout/model/passthrough';
-import { pairPauseEvents } from '@/workout/model/pauseEvents';
+import type { LapEvent } from '@/workout/appleEvents/lapEvents';
+import { pairPauseEvents } from '@/workout/appleEvents/pauseEvents';
+import { getStrokeStyle, parseStrokeStyle } from '@/workout/appleEvents/strokeStyles';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
 import { DURATION_TOLERANCE_MS } from '@/workout/store/interpretRecord';
@@ -28,24 +28,7 @@ const PAUSE_EVENT_TYPES: readonly number[] = [
   EVENT_TYPES.motionResumed,
 ];
 
-export interface WorkoutEvent extends TimeRange {
-  type: number;
-  /** Null for the unknown style, and undefined for an event without a stroke style. */
-  stroke?: SwimStroke | null;
-  /** The metadata other than the stroke style. */
-  fields?: PassthroughFields;
-}
-
-/** Indexed by raw `HKSwimmingStrokeStyle`. A kickboard is the only drill that HealthKit has. */
-const STROKES_BY_STYLE: readonly (SwimStroke | null)[] = [
-  null,
-  'mixed',
-  'freestyle',
-  'backstroke',
-  'breaststroke',
-  'butterfly',
-  'drill',
-];
+export type WorkoutEvent = LapEvent<number>;
 
 export function parseEvents(
   events: NativeWorkout['events'] = [],
@@ -58,7 +41,7 @@ export function parseEvents(
         type,
         startMs: clampValue(startDate.getTime(), range.startMs, range.endMs),
         endMs: clampValue(endDate.getTime(), range.startMs, range.endMs),
-        stroke: style === undefined ? undefined : (STROKES_BY_STYLE[Number(style)] ?? null),
+        stroke: style === undefined ? undefined : parseStrokeStyle(Number(style)),
         fields: parseMetadata(metadata, EVENT_METADATA),
       };
     })
@@ -85,8 +68,7 @@ export function parseDurationSec({ duration }: NativeWorkout, timeline: WorkoutT
 
 function buildEventInput({ stroke, fields = {}, ...event }: WorkoutEvent): EventInput {
   const metadata = buildMetadataInput(fields, EVENT_METADATA);
-  if (stroke !== undefined)
-    metadata.numbers.HKSwimmingStrokeStyle = STROKES_BY_STYLE.indexOf(stroke);
+  if (stroke !== undefined) metadata.numbers.HKSwimmingStrokeStyle = getStrokeStyle(stroke);
   return { ...event, metadata };
 }
 

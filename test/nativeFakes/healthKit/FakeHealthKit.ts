@@ -23,6 +23,7 @@ export interface WorkoutObject extends StoredObject, WorkoutInput {
   durationSec?: number;
   /** The type of each equally long `HKWorkoutActivity`. By default there is one. */
   segmentActivityTypes?: number[];
+  activityClimbsM?: number[];
 }
 
 export interface SampleObject extends StoredObject {

@@ -86,12 +86,12 @@ function getSamples(healthKit: FakeHealthKit, group: SampleGroup) {
   };
 }
 
-function getRecordedIdentifiers(healthKit: FakeHealthKit, workoutId: string): string[] {
-  const { uuid } = healthKit.getWorkout(workoutId);
+function getWorkoutDetails(healthKit: FakeHealthKit, workoutId: string) {
+  const { uuid, activityClimbsM = [] } = healthKit.getWorkout(workoutId);
   const identifiers = [...healthKit.samples]
     .filter((sample) => sample.workoutId === uuid && !isEffortType(sample.identifier))
     .map((sample) => sample.identifier);
-  return [...new Set(identifiers)];
+  return { recordedIdentifiers: [...new Set(identifiers)], activityClimbsM };
 }
 
 /** Returns a fake of the local Swift module. */
@@ -101,9 +101,7 @@ export function createFakeExtras(healthKit: FakeHealthKit): NativeHealthKit['ext
     addSamples: (group, columns) =>
       healthKit.runCall('addSamples', () => addSamples(healthKit, group, columns)),
     getSamples: (group) => healthKit.runCall('getSamples', () => getSamples(healthKit, group)),
-    getRecordedIdentifiers: (workoutId) =>
-      healthKit.runCall('getRecordedIdentifiers', () =>
-        getRecordedIdentifiers(healthKit, workoutId),
-      ),
+    getWorkoutDetails: (workoutId) =>
+      healthKit.runCall('getWorkoutDetails', () => getWorkoutDetails(healthKit, workoutId)),
   };
 }

@@ -114,7 +114,17 @@ export function addWatchPoolSwim(healthKit: FakeHealthKit): string {
       buildSwimEvent('lap', startSec + 60, startSec + 120),
     ]),
   });
-  const values = { DistanceSwimming: 25, SwimmingStrokeCount: 20, WaterTemperature: 27 };
+  for (const startSec of [0, 60, 180, 240]) {
+    const enumMetadata = { HKSwimmingStrokeStyle: startSec < 180 ? 2 : 4 };
+    const fields = { workoutId, device: DEVICE, enumMetadata };
+    addWatchSample(
+      healthKit,
+      'SwimmingStrokeCount',
+      [buildSample(startSec, startSec + 60, 20)],
+      fields,
+    );
+  }
+  const values = { DistanceSwimming: 25, WaterTemperature: 27 };
   addMinuteSamples(healthKit, workoutId, [0, 60, 180, 240], { ...COMMON_VALUES, ...values });
   return workoutId;
 }

@@ -2,8 +2,9 @@ import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { assertCount, TrackFileError } from '../../trackFileError';
 import { parseXmlTime } from '../../xml/xmlValues';
 import { assertArchiveLimit } from '../archiveError';
+import type { AppleElement } from './appleElement';
 import { convertQuantity } from './appleUnits';
-import { parseAppleWorkout, type AppleWorkout, type WorkoutElement } from './parseAppleWorkout';
+import { parseAppleWorkout, type AppleWorkout } from './parseAppleWorkout';
 import type { SampleRecord } from './recordFile';
 import { RECORD_TYPES } from './recordTypes';
 import { createPrefixTest, decodeLatin1, getAttribute, TagScanner } from './TagScanner';
@@ -13,6 +14,7 @@ const MAX_SOURCE_COUNT = 1000;
 
 const QUOTE = 0x22;
 const RECORD_PREFIX = '<Record type="HKQuantityTypeIdentifier';
+const CONTAINER_PATTERN = /^<\/?Workout(Activity|Event|Route)\b/;
 const TYPE_INDEXES = new Map(RECORD_TYPES.map(({ name }, index) => [name, index]));
 
 const isRecordTag = createPrefixTest(RECORD_PREFIX);
@@ -39,8 +41,9 @@ export class ExportParser {
   private readonly scanner = new TagScanner((...args) => this.readTag(...args));
   private readonly sourceIndexes = new Map<string, number>();
   private records: SampleRecord[] = [];
-  private element: WorkoutElement | null = null;
-  private isInActivity = false;
+  /** The open `Workout` element, and then those that are open inside it. */
+  private openElements: AppleElement[] = [];
+  private childCount = 0;
   private isComplete = false;
 
   /** Returns the records that end in `chunk`. */
@@ -59,17 +62,17 @@ export class ExportParser {
     const typeIndex = findTypeIndex(bytes, startIndex, endIndex);
     const isWorkout = isWorkoutTag(bytes, startIndex);
     this.isComplete ||= isRootEndTag(bytes, startIndex);
-    if (typeIndex === undefined && !isWorkout && !this.element) return;
+    if (typeIndex === undefined && !isWorkout && this.openElements.length === 0) return;
 
     const tag = decodeLatin1(bytes, startIndex, endIndex).trimEnd();
     if (typeIndex !== undefined) {
       this.addRecord(tag, typeIndex);
     } else if (isWorkout) {
       this.closeWorkout();
-      this.element = { tag, childTags: [], activityTags: [] };
+      this.openElements = [{ tag, children: [] }];
       if (tag.endsWith('/>')) this.closeWorkout();
-    } else if (this.element) {
-      this.addChildTag(this.element, tag);
+    } else {
+      this.readChildTag(tag);
     }
   }
 
@@ -91,21 +94,30 @@ export class ExportParser {
     }
   }
 
-  private addChildTag({ childTags, activityTags }: WorkoutElement, tag: string): void {
-    if (tag.startsWith('</Workout>')) this.closeWorkout();
-    else if (tag.startsWith('<WorkoutActivity')) this.isInActivity = !tag.endsWith('/>');
-    else if (tag.startsWith('</WorkoutActivity')) this.isInActivity = false;
-    else (this.isInActivity ? activityTags : childTags).push(tag);
-    assertCount(childTags.length + activityTags.length, 'lapCount');
+  private readChildTag(tag: string): void {
+    const { openElements } = this;
+    const isContainer = CONTAINER_PATTERN.test(tag);
+    if (tag.startsWith('</Workout>')) {
+      this.closeWorkout();
+    } else if (tag.startsWith('</')) {
+      if (isContainer && openElements.length > 1) openElements.pop();
+    } else {
+      const element = { tag, children: [] };
+      openElements[openElements.length - 1].children.push(element);
+      if (isContainer && !tag.endsWith('/>')) openElements.push(element);
+      this.childCount += 1;
+      assertCount(this.childCount, 'lapCount');
+    }
   }
 
   private closeWorkout(): void {
-    if (!this.element) return;
-    const sourceIndex = this.getSourceIndex(this.element.tag);
-    this.workouts.push({ ...parseAppleWorkout(this.element), sourceIndex });
+    const element = this.openElements.at(0);
+    if (!element) return;
+    const sourceIndex = this.getSourceIndex(element.tag);
+    this.workouts.push({ ...parseAppleWorkout(element), sourceIndex });
     assertArchiveLimit(this.workouts.length, 'totalWorkoutCount');
-    this.element = null;
-    this.isInActivity = false;
+    this.openElements = [];
+    this.childCount = 0;
   }
 
   private getSourceIndex(tag: string): number {

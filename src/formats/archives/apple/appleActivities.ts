@@ -1,5 +1,7 @@
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { ActivityType } from '@/workout/model/activity';
+import { getMetadata, type AppleElement } from './appleElement';
+import { getAttribute } from './TagScanner';
 
 /** Every other HealthKit type is named like its `ActivityType`, or has none. */
 const RENAMED_TYPES: ReadonlyMap<string, ActivityType> = new Map([
@@ -28,19 +30,20 @@ const INDOOR_TYPES: Partial<Record<ActivityType, ActivityType>> = {
 /** Indexed by `HKSwimmingLocationType`. For 0, the type depends on whether there is a route. */
 const SWIM_NAMES = ['swimming', 'poolSwimming', 'openWaterSwimming'];
 
-/** Returns the `activityName` for a `workoutActivityType` and the workout's metadata. */
-export function getAppleActivityName(
-  workoutType: string,
-  metadata: ReadonlyMap<string, string>,
-): string {
-  const name = workoutType.replace('HKWorkoutActivityType', '');
+export function getAppleActivityName(workout: AppleElement): string {
+  const name = getAttribute(workout.tag, 'workoutActivityType').replace(
+    'HKWorkoutActivityType',
+    '',
+  );
   if (name === '') return '';
   if (name === 'Swimming') {
-    return SWIM_NAMES[Number(metadata.get('HKSwimmingLocationType'))] ?? SWIM_NAMES[0];
+    return SWIM_NAMES[Number(getMetadata(workout, 'HKSwimmingLocationType'))] ?? SWIM_NAMES[0];
   }
   const activityType =
     RENAMED_TYPES.get(name) ??
     ACTIVITY_TYPES.find((type) => type.toLowerCase() === name.toLowerCase()) ??
     'other';
-  return (metadata.get('HKIndoorWorkout') === '1' && INDOOR_TYPES[activityType]) || activityType;
+  return (
+    (getMetadata(workout, 'HKIndoorWorkout') === '1' && INDOOR_TYPES[activityType]) || activityType
+  );
 }

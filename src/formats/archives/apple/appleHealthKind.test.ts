@@ -27,6 +27,16 @@ async function readWorkout(options: Parameters<typeof formatAppleWorkout>[0]) {
   return (await scanExport([formatAppleWorkout(options)])).tracks[0];
 }
 
+function formatLapEvent(type: string, offsetSec: number, durationSec: number, children: string) {
+  const tag = formatEvent(type, offsetSec, `duration="${durationSec / 60}" durationUnit="min"`);
+  return `${tag.replace('/>', '>')}${children}</WorkoutEvent>`;
+}
+
+function formatActivity(fromSec: number, toSec: number, children: string) {
+  const times = `startDate="${formatAppleTime(fromSec)}" endDate="${formatAppleTime(toSec)}"`;
+  return `<WorkoutActivity uuid="${fromSec}" ${times}>${children}</WorkoutActivity>`;
+}
+
 function formatEvent(type: string, offsetSec: number, attributes = '') {
   return `<WorkoutEvent type="HKWorkoutEventType${type}" date="${formatAppleTime(offsetSec)}" ${attributes}/>`;
 }
@@ -125,6 +135,70 @@ describe('a workout of an Apple Health export', () => {
     expect(track.laps).toMatchObject([
       { kind: 'length', distanceM: 25, ...buildRange(0, 30) },
       { kind: 'length', distanceM: 25, ...buildRange(40, 70) },
+    ]);
+  });
+
+  it('has the sets, rests and stroke styles of a pool swim', async () => {
+    const breaststroke = formatMetadata('HKSwimmingStrokeStyle', '4');
+    const children = [
+      formatMetadata('HKLapLength', '25 m'),
+      formatAppleSum('DistanceSwimming', 50, 'm'),
+      formatLapEvent('Segment', 0, 60, breaststroke),
+      formatLapEvent('Lap', 0, 30, breaststroke),
+      formatLapEvent('Lap', 30, 30, breaststroke),
+    ];
+
+    const track = await readWorkout({ type: 'Swimming', children: children.join('') });
+
+    expect(track.laps).toMatchObject([
+      { kind: 'length', distanceM: 25, stroke: 'breaststroke' },
+      { kind: 'lap', distanceM: 50, stroke: 'breaststroke' },
+      { kind: 'length', distanceM: 25, stroke: 'breaststroke' },
+      { kind: 'rest', ...buildRange(60, 600) },
+    ]);
+  });
+
+  it('takes its climb from its own metadata, not from that of a segment', async () => {
+    const segment = formatLapEvent(
+      'Segment',
+      0,
+      60,
+      formatMetadata('HKElevationAscended', '900 cm'),
+    );
+
+    const track = await readWorkout({
+      children: formatMetadata('HKElevationAscended', '8500 cm') + segment,
+    });
+
+    expect(track.totals.elevation).toBe(85);
+  });
+
+  it('has the climb of its intervals where only those state one', async () => {
+    const children =
+      formatActivity(0, 300, formatMetadata('HKElevationAscended', '2000 cm')) +
+      formatActivity(300, 600, formatMetadata('HKElevationAscended', '1500 cm'));
+
+    expect((await readWorkout({ children })).totals.elevation).toBe(35);
+  });
+
+  it('has a marker once although the export repeats its events', async () => {
+    const track = await readWorkout({ children: formatEvent('Marker', 90).repeat(2) });
+
+    expect(track.laps).toMatchObject([{ kind: 'marker', ...buildRange(90, 90) }]);
+  });
+
+  it('has the legs of a triathlon, each with the sport of its distance', async () => {
+    const children = [
+      formatActivity(0, 120, formatAppleSum('DistanceSwimming', 100, 'm')),
+      formatActivity(120, 180, formatAppleSum('ActiveEnergyBurned', 9, 'kcal')),
+      formatActivity(180, 600, formatAppleSum('DistanceCycling', 3, 'km')),
+    ];
+
+    const track = await readWorkout({ type: 'SwimBikeRun', children: children.join('') });
+
+    expect(track.laps).toMatchObject([
+      { sport: 'swim', ...buildRange(0, 120) },
+      { sport: 'ride', ...buildRange(180, 600) },
     ]);
   });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { runTask } from '@/utils/task';
+import { runTask, type Task } from '@/utils/task';
 import { compareRanges } from '@/utils/timeRanges';
+import { parseLapEvents, type LapContext } from '@/workout/appleEvents/lapEvents';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
 import type { RoutePoint } from '@/workout/model/route';
 import { TIME_RANGE_SCHEMA } from '@/workout/model/schemas';
@@ -17,6 +18,7 @@ import {
   LISTED_WORKOUT_SCHEMA,
 } from '../listedWorkout';
 import { readWorkoutFile } from '../workoutFiles';
+import { APPLE_EVENT_SCHEMA, APPLE_EVENT_TYPES, APPLE_LEG_SCHEMA } from './appleEvents';
 import { readAppleMetrics } from './readAppleMetrics';
 import { SECTION_SCHEMA } from './recordFile';
 
@@ -24,7 +26,8 @@ export const APPLE_SOURCE_SCHEMA = z.object({
   type: z.literal('appleHealth'),
   row: LISTED_WORKOUT_SCHEMA,
   pauses: z.array(TIME_RANGE_SCHEMA),
-  laps: z.array(TIME_RANGE_SCHEMA),
+  events: z.array(APPLE_EVENT_SCHEMA),
+  legs: z.array(APPLE_LEG_SCHEMA),
   poolLengthM: z.number().nullable(),
   routes: z.array(ENTRY_LOCATION_SCHEMA),
   /** Holds the records of every source, and those of workouts that overlap this one. */
@@ -34,12 +37,10 @@ export const APPLE_SOURCE_SCHEMA = z.object({
 
 export type AppleSource = z.infer<typeof APPLE_SOURCE_SCHEMA>;
 
-/** In a pool, Apple Watch writes a lap for each length. */
-function createLaps({ row, laps, poolLengthM }: AppleSource): WorkoutLap[] {
-  const lengthM = (row.totals.distance ?? 0) / laps.length;
-  const areLengths = poolLengthM !== null && Math.abs(lengthM - poolLengthM) * laps.length < 1;
-  return laps.map((range) =>
-    createLap(areLengths ? { ...range, kind: 'length', distanceM: lengthM } : range),
+function* createLaps({ events, legs }: AppleSource, workout: LapContext): Task<WorkoutLap[]> {
+  const laps = yield* parseLapEvents(events, APPLE_EVENT_TYPES, workout);
+  return [...laps, ...legs.map((leg) => createLap({ ...leg, kind: 'segment' }))].sort(
+    compareRanges,
   );
 }
 
@@ -68,7 +69,8 @@ export async function readAppleWorkout(
   const activityType = getListedActivity(row, route.length > 0) ?? 'other';
   const workout = { startMs, endMs, pauses, activityType, totals: row.totals, sourceIndex };
   const metrics = recordSection && (await readAppleMetrics(recordSection, workout, reader));
-  const recording = { ...metrics, route, pauses, poolLengthM, laps: createLaps(source) };
+  const laps = await runTask(createLaps(source, { ...workout, poolLengthM }), reader.yieldControl);
+  const recording = { ...metrics, route, pauses, poolLengthM, laps };
   const track = await runTask(createListedTrack(row, recording), reader.yieldControl);
   return {
     track: await runTask(editTrack(track, mergeSportDistances), reader.yieldControl),

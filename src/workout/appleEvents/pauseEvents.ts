@@ -1,11 +1,14 @@
 import type { TimeRange } from '@/types/time';
 import { hasDuration } from '@/utils/timeRanges';
-import { getActiveMs } from './timeline';
+import { getActiveMs } from '../model/timeline';
 
 // Apple Health holds pauses as events, in the store and in its export.
 
 /** The value by which a source names each type of event. The last two are those of auto-pause. */
-type PauseEventTypes<Type> = Record<'pause' | 'resume' | 'motionPaused' | 'motionResumed', Type>;
+export type PauseEventTypes<Type> = Record<
+  'pause' | 'resume' | 'motionPaused' | 'motionResumed',
+  Type
+>;
 
 interface TimedEvent<Type> {
   type: Type;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { parseXmlTime } from '@/formats/xml/xmlValues';
+import type { TimeRange } from '@/types/time';
+import { clampValue } from '@/utils/math';
+import { compareRanges, hasDuration } from '@/utils/timeRanges';
+import { parseStrokeStyle } from '@/workout/appleEvents/strokeStyles';
+import { LEG_SPORTS, SWIM_STROKES, type LegSport } from '@/workout/model/laps';
+import type { Leg } from '@/workout/model/legs';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
+import { TIME_RANGE_SCHEMA } from '@/workout/model/schemas';
+import {
+  getMetadata,
+  readMeters,
+  readQuantity,
+  selectChildren,
+  sumStatistics,
+  type AppleElement,
+} from './appleElement';
+import { getAttribute } from './TagScanner';
+
+export const APPLE_EVENT_TYPES = {
+  pause: 'Pause',
+  resume: 'Resume',
+  motionPaused: 'MotionPaused',
+  motionResumed: 'MotionResumed',
+  lap: 'Lap',
+  segment: 'Segment',
+  marker: 'Marker',
+};
+
+export const APPLE_EVENT_SCHEMA = TIME_RANGE_SCHEMA.extend({
+  type: z.string(),
+  stroke: z.enum(SWIM_STROKES).nullish(),
+  fields: z.object({ HKLapLength: z.number() }).optional(),
+});
+
+export const APPLE_LEG_SCHEMA = TIME_RANGE_SCHEMA.extend({ sport: z.enum(LEG_SPORTS) });
+
+export type AppleEvent = z.infer<typeof APPLE_EVENT_SCHEMA>;
+
+const DISTANCE_TYPES: Record<LegSport, string> = {
+  swim: 'DistanceSwimming',
+  ride: 'DistanceCycling',
+  run: 'DistanceWalkingRunning',
+};
+
+function readRange(element: AppleElement, startAttribute: string, bounds: TimeRange): TimeRange {
+  const startMs = parseXmlTime(getAttribute(element.tag, startAttribute));
+  const endMs =
+    parseXmlTime(getAttribute(element.tag, 'endDate')) ||
+    startMs + Math.round(readQuantity(element, 'duration', 'ms') || 0);
+  return {
+    startMs: clampValue(startMs, bounds.startMs, bounds.endMs),
+    endMs: clampValue(endMs, bounds.startMs, bounds.endMs),
+  };
+}
+
+function parseEvent(element: AppleElement, bounds: TimeRange): AppleEvent {
+  const style = getMetadata(element, 'HKSwimmingStrokeStyle');
+  const distanceM = readMeters(element, 'HKLapLength');
+  const isValid = distanceM >= 0 && distanceM <= METRIC_DEFINITIONS.distance.max;
+  return {
+    ...readRange(element, 'date', bounds),
+    type: getAttribute(element.tag, 'type').replace('HKWorkoutEventType', ''),
+    stroke: style === undefined ? undefined : parseStrokeStyle(Number(style)),
+    fields: isValid ? { HKLapLength: distanceM } : undefined,
+  };
+}
+
+/** Returns each event of `workout` once, sorted and inside `bounds`. */
+export function readEvents(workout: AppleElement, bounds: TimeRange): AppleEvent[] {
+  const elements = selectChildren(workout, 'WorkoutEvent');
+  return [...new Map(elements.map((element) => [element.tag, element])).values()]
+    .map((element) => parseEvent(element, bounds))
+    .filter(({ startMs, endMs }) => endMs >= startMs)
+    .sort(compareRanges);
+}
+
+/** An export does not name the sport of an activity, so the type of its distance stands for that. */
+export function readLegs(workout: AppleElement, bounds: TimeRange): Leg[] {
+  const legs = selectChildren(workout, 'WorkoutActivity').flatMap((activity) => {
+    const sport = LEG_SPORTS.find((name) => sumStatistics(activity, DISTANCE_TYPES[name], 'm') > 0);
+    return sport ? { ...readRange(activity, 'startDate', bounds), sport } : [];
+  });
+  return new Set(legs.map(({ sport }) => sport)).size > 1 ? legs.filter(hasDuration) : [];
+}
