@@ -1,12 +1,7 @@
-import { completeTask } from '@/utils/task';
 import { createLap } from '@/workout/model/laps';
-import type { MetricSeries } from '@/workout/model/metric';
-import type { WorkoutContent } from '@/workout/model/workout';
 import { movePoint } from '@dev/sampleData/idleRecording';
 import { SOURCE_STYLES } from '@dev/sampleData/sourceStyles';
-import { IOS_CAPABILITIES } from '@test/builders/capabilities';
-import { buildInstantSeries } from '@test/builders/repair';
-import { listSampleOrigins } from '@test/builders/sampleOrigins';
+import { buildRun, combinePair } from '@test/builders/combine';
 import { buildSourceSeed, readSeedRecord } from '@test/builders/sourceWorkouts';
 import { buildSwim, listLengthTimesSec } from '@test/builders/swims';
 import {
@@ -16,51 +11,7 @@ import {
   buildSample,
   buildSeries,
 } from '@test/builders/workouts';
-import { shiftWorkout } from '../shiftWorkout';
-import { alignRecordings } from './alignRecordings';
-import { listSelectableParts, type CombineSources } from './combineSources';
-import { combineWorkouts } from './combineWorkouts';
-
-function combinePair(
-  base: WorkoutContent,
-  other: WorkoutContent,
-  sources: CombineSources = {},
-  offsetMs = 0,
-) {
-  const pair = completeTask(
-    alignRecordings({ base, other }, offsetMs, base.activityType, IOS_CAPABILITIES),
-  );
-  return completeTask(combineWorkouts(pair, sources));
-}
-
-/** Returns a run due north at 3 m/s, sampled every 10 s. Its device measures `stepM` for each 30 m. */
-function buildRun(fromSec: number, toSec: number, { stepM = 30, altM = 400 } = {}) {
-  const offsetsSec = Array.from(
-    { length: (toSec - fromSec) / 10 + 1 },
-    (_, index) => fromSec + index * 10,
-  );
-  const samples = offsetsSec
-    .slice(1)
-    .map((offsetSec) => buildSample(offsetSec - 10, offsetSec, stepM));
-  return buildContent({
-    ...buildRange(fromSec, toSec),
-    route: offsetsSec.map((offsetSec) => buildPoint(offsetSec, offsetSec * 3, altM)),
-    series: { distance: buildSeries('distance', samples) },
-    totals: { distance: samples.length * stepM },
-  });
-}
-
-function addDevice(content: WorkoutContent, model: string) {
-  const entries = Object.values(content.series).map((series) => [
-    series.kind,
-    { ...series, passthrough: { model } },
-  ]);
-  return { ...content, series: Object.fromEntries(entries) };
-}
-
-function listDeviceModels(series: MetricSeries) {
-  return listSampleOrigins(series).map(({ passthrough }) => passthrough?.model);
-}
+import { listSelectableParts } from './combineSources';
 
 /** Returns the run of 600 s without points from 200 s to 300 s, where its device counted `gapM`. */
 function buildRunWithDropout(gapM: number) {
@@ -72,17 +23,6 @@ function buildRunWithDropout(gapM: number) {
     series: { distance: buildSeries('distance', samples) },
     totals: { distance: 1500 + gapM },
   };
-}
-
-function buildHeartRateRun(values: number[], overrides: Partial<WorkoutContent> = {}) {
-  const samples = buildInstantSeries('heartRate', values, 5).samples.filter(
-    ({ value }) => value > 0,
-  );
-  return buildContent({
-    ...buildRange(0, 600),
-    series: { heartRate: buildSeries('heartRate', samples) },
-    ...overrides,
-  });
 }
 
 describe('combining a workout with itself', () => {
@@ -104,57 +44,6 @@ describe('combining a workout with itself', () => {
     const content = { ...run, route: run.route.with(5, buildPoint(50, 150, null)) };
 
     expect(combinePair(content, content, { elevation: 'other' })).toEqual(content);
-  });
-});
-
-describe('combining sensors', () => {
-  it('adds what only the other recorded, on the clock of the base', () => {
-    const watch = completeTask(shiftWorkout(buildHeartRateRun([140, 141]), 12_000));
-
-    expect(combinePair(buildRun(0, 600), watch, {}, -12_000)).toEqual({
-      ...buildRun(0, 600),
-      series: { ...buildRun(0, 600).series, ...buildHeartRateRun([140, 141]).series },
-    });
-  });
-
-  it('takes samples from the other only in a dropout of the chosen one', () => {
-    const strap = buildHeartRateRun([...Array(20).fill(150), 0, 0, 0, 0, 150, 150]);
-    const watch = buildHeartRateRun(Array(26).fill(140));
-
-    const { samples } = combinePair(watch, strap, { heartRate: 'other' }).series.heartRate!;
-
-    expect(samples.slice(18).map(({ value }) => value)).toEqual([
-      150, 150, 140, 140, 140, 140, 150, 150,
-    ]);
-  });
-
-  it('gives the samples in a dropout the device that recorded them', () => {
-    const strap = addDevice(buildHeartRateRun([...Array(20).fill(150), 0, 0, 0, 0, 150]), 'H10');
-    const watch = addDevice(buildHeartRateRun(Array(25).fill(140)), 'Watch');
-
-    const { heartRate } = combinePair(watch, strap, { heartRate: 'other' }).series;
-
-    expect(listDeviceModels(heartRate).slice(19)).toEqual([
-      'H10',
-      ...Array(4).fill('Watch'),
-      'H10',
-    ]);
-  });
-
-  it('gives the distance after one device stopped the device that recorded it', () => {
-    const watch = addDevice(buildRun(0, 30), 'Watch');
-
-    const { distance } = combinePair(watch, addDevice(buildRun(0, 50), 'Phone')).series;
-
-    expect(listDeviceModels(distance)).toEqual(['Watch', 'Watch', 'Watch', 'Phone', 'Phone']);
-  });
-
-  it('replaces a typed average with the chosen recording', () => {
-    const typed = buildContent({ summaryStats: { heartRate: { avg: 120, max: null } } });
-
-    expect(
-      combinePair(typed, buildHeartRateRun([140]), { heartRate: 'other' }).summaryStats,
-    ).toEqual({});
   });
 });
 
