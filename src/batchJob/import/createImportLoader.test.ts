@@ -1,5 +1,14 @@
+import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/capabilities';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
-import { buildRunGpx, buildRunPoints, buildStravaCsv, importFiles } from '@test/builders/archives';
+import {
+  buildAppleXml,
+  buildRunGpx,
+  buildRunPoints,
+  buildStravaCsv,
+  formatAppleRecord,
+  formatAppleWorkout,
+  importFiles,
+} from '@test/builders/archives';
 import { buildBatchDevice, launchBatchServices } from '@test/builders/batches';
 import { buildFit, buildFitSession } from '@test/builders/fitFiles';
 import { readAllRecords } from '@test/builders/saveJobs';
@@ -44,6 +53,20 @@ describe('a new workout of an import', () => {
     };
 
     expect(await importNew(files)).toMatchObject({ title: 'Lake loop', route: { length: 61 } });
+  });
+
+  it('is reported with the series that the store cannot hold', async () => {
+    const store = new InMemoryHealthStore({ capabilities: createHealthConnectCapabilities(34) });
+    const xml = buildAppleXml([
+      formatAppleRecord('RunningStrideLength', 5, 5, '1.1 m'),
+      formatAppleWorkout(),
+    ]);
+
+    const { outcomes } = await importFiles(launchBatchServices(buildBatchDevice(store)), {
+      'export.xml': xml,
+    });
+
+    expect(outcomes).toMatchObject([{ state: 'done', missingParts: ['strideLength'] }]);
   });
 
   it('has the activity that the athlete chose', async () => {

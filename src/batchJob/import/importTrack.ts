@@ -16,6 +16,7 @@ import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import { getRecordedRange } from '@/workout/series/contentSeries';
+import { listUnstorableKinds } from '@/workout/store/metricAvailability';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
 import type { BatchServices } from '../batchServices';
 import type { EnteredValues } from './importItem';
@@ -81,11 +82,12 @@ export function* importAsNewWorkout(
   const base = yield* replayCommands([createReplay(draft, capabilities)], commands, capabilities);
   const { defaultKeys } = yield* listKeys(track, base, context);
   // What Apple Health has held stays, as in a copy, also where the activity has no field for it.
-  const heldKinds = SAMPLED_METRIC_KINDS.filter(
-    (kind) =>
-      source.type === 'appleHealth' && capabilities.getMetricStorage(track.activityType, kind),
+  // What the store cannot hold stays until the save, which reports the loss.
+  const unstorableKinds = listUnstorableKinds(track.activityType, capabilities);
+  const keptKinds = SAMPLED_METRIC_KINDS.filter(
+    (kind) => source.type === 'appleHealth' || unstorableKinds.includes(kind),
   );
-  commands.push(createImportCommand(track, [...defaultKeys, ...heldKinds], startMs));
+  commands.push(createImportCommand(track, [...defaultKeys, ...keptKinds], startMs));
   return yield* applyCommands(draft, commands, context);
 }
 
