@@ -58,6 +58,19 @@ describe('describeGroup', () => {
 });
 
 describe('describeEntry', () => {
+  it.each([
+    [null, 'a.gpx'],
+    ['Track 12', 'a.gpx'],
+    ['Lake loop', 'Lake loop'],
+  ])('names a workout without an activity and with the title %j "%s"', (title, expected) => {
+    const fields = { fileName: 'a.gpx', date: null, missingFields: ['activityType'], outline: {} };
+    const candidate = { ...buildSummary({ title, activityType: 'other' }), ...fields };
+
+    expect(
+      describeEntry({ candidate, group: 'needsInput', match: null }, METRIC_FORMAT).title,
+    ).toBe(expected);
+  });
+
   it('says where a workout was moved to', () => {
     const candidate = { ...buildSummary(), date: '2026-05-09', missingFields: [] };
     const moved = { ...buildRange(86_400, 87_000), timeZone: '+02:00', sourceName: 'Lapwright' };

@@ -218,8 +218,10 @@ function describeReason(entry: ReviewEntry, format: DisplayFormat): string {
 }
 
 function getCandidateName(candidate: ImportCandidate): string {
-  const isNameless = candidate.title === null && candidate.missingFields.includes('activityType');
-  return isNameless ? candidate.fileName : getWorkoutName(candidate);
+  const { missingFields, activityType, fileName } = candidate;
+  const name = getWorkoutName(candidate);
+  const isActivityLabel = name === ACTIVITY_APPEARANCE[activityType].label;
+  return isActivityLabel && missingFields.includes('activityType') ? fileName : name;
 }
 
 export function describeEntry(entry: ReviewEntry, format: DisplayFormat): EntryTexts {
