@@ -9,6 +9,7 @@ import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
 import { DEVICE_TOLERANCE, isLongerRecording, TIME_TOLERANCE_MS } from './isLongerRecording';
+import { findCoveringLeg, isLegOf } from './matchLegs';
 import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
 
@@ -27,12 +28,6 @@ export interface StoreMatch {
 
 function createWholeMatch(summary: WorkoutSummary, isFileLonger = false): StoreMatch {
   return { summary, missingParts: [], uncheckedParts: [], isFileLonger };
-}
-
-/** A store holds a triathlon as one workout of no particular activity. */
-function isLegOf(candidate: ImportCandidate, summary: WorkoutSummary): boolean {
-  const minOverlapMs = (1 - DEVICE_TOLERANCE) * getDurationMs(candidate);
-  return summary.activityType === 'other' && getOverlapMs(summary, candidate) >= minOverlapMs;
 }
 
 /** Compares candidates with one listing of the store. */
@@ -56,7 +51,9 @@ export class StoreMatcher {
     const overlapping = this.listing.listOverlapping(candidate);
     const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
     if (matches.length === 0) {
-      const summary = overlapping.find((other) => isLegOf(candidate, other));
+      const summary =
+        overlapping.find((other) => isLegOf(candidate, other)) ??
+        findCoveringLeg(candidate, overlapping);
       return summary ? createWholeMatch(summary) : null;
     }
     const { replacementLinks } = this.services;

@@ -1,8 +1,10 @@
 import { isDuplicate } from '@/history/suggestions/findDuplicates';
 import type { TimeRange } from '@/types/time';
+import { forEachInBatches } from '@/utils/batches';
 import { RangeIndex } from '@/utils/RangeIndex';
 import type { Task } from '@/utils/task';
-import { hasKnownTimes, type ImportCandidate } from './importCandidate';
+import { hasKnownTimes, isImportable, type ImportCandidate } from './importCandidate';
+import { findCoveringLeg } from './matchLegs';
 
 /** A recording that lasts less than this fraction of another one of the same effort stopped early. */
 const MIN_WHOLE_FRACTION = 0.7;
@@ -41,15 +43,15 @@ function areInOneBackup({ source }: ImportCandidate, { source: other }: ImportCa
 }
 
 interface RepeatedEfforts {
-  /** For each candidate that is a repeat, the better or earlier recording of its effort. */
-  repeats: Map<ImportCandidate, ImportCandidate>;
+  /** For each repeat, the better or earlier recording of its effort, or null if that is its legs. */
+  repeats: Map<ImportCandidate, ImportCandidate | null>;
   /** For a candidate that has repeats, its own title or else one of theirs. */
   titles: Map<ImportCandidate, string | null>;
 }
 
 export function* findRepeats(candidates: readonly ImportCandidate[]): Task<RepeatedEfforts> {
   const keptCandidates = new RangeIndex<ImportCandidate>();
-  const repeats = new Map<ImportCandidate, ImportCandidate>();
+  const repeats: RepeatedEfforts['repeats'] = new Map();
   const titles = new Map<ImportCandidate, string | null>();
   const getTitle = (candidate: ImportCandidate): string | null =>
     titles.get(candidate) ?? candidate.title;
@@ -75,5 +77,19 @@ export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Repea
     }
     keptCandidates.addItem(candidate);
   }
+  yield* forEachInBatches(candidates, (candidate) => {
+    if (candidate.activityType !== 'other' || !hasKnownTimes(candidate) || repeats.has(candidate))
+      return;
+    const others = keptCandidates
+      .listOverlapping(candidate)
+      .filter(
+        (other) =>
+          other !== candidate &&
+          !other.problem &&
+          isImportable(other) &&
+          !areInOneBackup(other, candidate),
+      );
+    if (findCoveringLeg(candidate, others)) repeats.set(candidate, null);
+  });
   return { repeats, titles };
 }

@@ -2,10 +2,12 @@ import { createHealthConnectCapabilities } from '@/healthStore/healthConnect/cap
 import type { WorkoutContent } from '@/workout/model/workout';
 import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import {
+  buildAppleXml,
   buildRunGpx,
   buildRunPoints,
   buildStravaCsv,
   buildZip,
+  formatAppleWorkout,
   importFiles,
   reviewFiles,
 } from '@test/builders/archives';
@@ -17,6 +19,14 @@ import { STORE_HARNESSES } from '@test/nativeFakes/storeHarnesses';
 
 const RUN = { 'run.gpx': buildRunGpx(0, { heartRate: 150 }) };
 const MANUAL_RUN = { 'activities.csv': buildStravaCsv([{}]) };
+const LEGS = {
+  'race.fit': buildFit(
+    buildRunPoints(),
+    ['swimming', 'cycling', 'running'].map((sport, index) =>
+      buildFitSession({ sport, startSec: index * 200, elapsedSec: 200 }),
+    ),
+  ),
+};
 const DAY_SEC = 86_400;
 
 function launchApp(contents: WorkoutContent[] = [], store = new InMemoryHealthStore()) {
@@ -170,15 +180,34 @@ describe('an effort that the files hold twice', () => {
   });
 });
 
+describe('a triathlon of an Apple Health export', () => {
+  const EXPORT = { 'export.xml': buildAppleXml([formatAppleWorkout({ type: 'SwimBikeRun' })]) };
+
+  it('is already there if the store has its legs', async () => {
+    const app = launchApp();
+    await importFiles(app, LEGS);
+
+    expect((await reviewFiles(app, EXPORT)).groups).toEqual(['present']);
+  });
+
+  it('is a repeat of its legs in another file', async () => {
+    const { entries } = await reviewFiles(launchApp(), { ...EXPORT, ...LEGS });
+
+    expect(entries.filter(({ group }) => group !== 'new')).toMatchObject([
+      { group: 'present', candidate: { fileName: 'export.xml' } },
+    ]);
+  });
+
+  it('is new if the store has only its run', async () => {
+    const app = launchApp([buildContent(buildRange(400, 600))]);
+
+    expect((await reviewFiles(app, EXPORT)).groups).toEqual(['new']);
+  });
+});
+
 describe('reviewCandidates', () => {
   it('lists every leg of a triathlon as new, newest first', async () => {
-    const sessions = ['swimming', 'cycling', 'running'].map((sport, index) =>
-      buildFitSession({ sport, startSec: index * 200, elapsedSec: 200 }),
-    );
-
-    const { entries } = await reviewFiles(launchApp(), {
-      'race.fit': buildFit(buildRunPoints(), sessions),
-    });
+    const { entries } = await reviewFiles(launchApp(), LEGS);
 
     expect(entries.map(({ group, candidate }) => [group, candidate.activityType])).toEqual([
       ['new', 'running'],

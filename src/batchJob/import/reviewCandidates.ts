@@ -93,9 +93,9 @@ export async function reviewCandidates(
   const completedIds = new Set<string>();
 
   const reviewCandidate = async (scanned: ImportCandidate): Promise<ReviewEntry> => {
-    const preferred = repeats.get(scanned);
-    if (preferred) {
-      const group = isLongerRecording(scanned, preferred) ? 'longer' : 'present';
+    if (repeats.has(scanned)) {
+      const preferred = repeats.get(scanned);
+      const group = preferred && isLongerRecording(scanned, preferred) ? 'longer' : 'present';
       return { candidate: scanned, group, match: null };
     }
     const candidate = { ...scanned, title: titles.get(scanned) ?? scanned.title };
