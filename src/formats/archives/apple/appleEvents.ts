@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { parseXmlTime } from '@/formats/xml/xmlValues';
 import type { TimeRange } from '@/types/time';
+import { sumBy } from '@/utils/collections';
 import { clampValue } from '@/utils/math';
 import { compareRanges, hasDuration } from '@/utils/timeRanges';
 import { parseStrokeStyle } from '@/workout/appleEvents/strokeStyles';
 import { LEG_SPORTS, SWIM_STROKES, type LegSport } from '@/workout/model/laps';
-import type { Leg } from '@/workout/model/legs';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { TIME_RANGE_SCHEMA } from '@/workout/model/schemas';
 import {
@@ -34,9 +34,16 @@ export const APPLE_EVENT_SCHEMA = TIME_RANGE_SCHEMA.extend({
   fields: z.object({ HKLapLength: z.number() }).optional(),
 });
 
-export const APPLE_LEG_SCHEMA = TIME_RANGE_SCHEMA.extend({ sport: z.enum(LEG_SPORTS) });
+export const APPLE_SEGMENT_SCHEMA = TIME_RANGE_SCHEMA.extend({
+  sport: z.enum(LEG_SPORTS).optional(),
+});
 
 export type AppleEvent = z.infer<typeof APPLE_EVENT_SCHEMA>;
+
+export type AppleSegment = z.infer<typeof APPLE_SEGMENT_SCHEMA>;
+
+/** A transition can have a distance too, but less than this fraction of that sport's total. */
+const MIN_LEG_FRACTION = 0.2;
 
 const DISTANCE_TYPES: Record<LegSport, string> = {
   swim: 'DistanceSwimming',
@@ -76,11 +83,27 @@ export function readEvents(workout: AppleElement, bounds: TimeRange): AppleEvent
     .sort(compareRanges);
 }
 
-/** An export does not name the sport of an activity, so the type of its distance stands for that. */
-export function readLegs(workout: AppleElement, bounds: TimeRange): Leg[] {
-  const legs = selectChildren(workout, 'WorkoutActivity').flatMap((activity) => {
-    const sport = LEG_SPORTS.find((name) => sumStatistics(activity, DISTANCE_TYPES[name], 'm') > 0);
-    return sport ? { ...readRange(activity, 'startDate', bounds), sport } : [];
-  });
-  return new Set(legs.map(({ sport }) => sport)).size > 1 ? legs.filter(hasDuration) : [];
+/**
+ * Returns the intervals or legs of `workout`. An export does not name the sport of a leg, so the
+ * type of its distance stands for that.
+ */
+export function readSegments(workout: AppleElement, bounds: TimeRange): AppleSegment[] {
+  const activities = selectChildren(workout, 'WorkoutActivity');
+  if (activities.length <= 1) return [];
+  const getDistanceM = (activity: AppleElement, sport: LegSport): number =>
+    sumStatistics(activity, DISTANCE_TYPES[sport], 'm');
+  const sportTotals = LEG_SPORTS.map((sport) => ({
+    sport,
+    totalM: sumBy(activities, (activity) => getDistanceM(activity, sport)),
+  })).filter(({ totalM }) => totalM > 0);
+  const findSport = (activity: AppleElement): LegSport | undefined =>
+    sportTotals.find(
+      ({ sport, totalM }) => getDistanceM(activity, sport) >= MIN_LEG_FRACTION * totalM,
+    )?.sport;
+  return activities
+    .map((activity) => {
+      const sport = sportTotals.length > 1 && findSport(activity);
+      return { ...readRange(activity, 'startDate', bounds), ...(sport && { sport }) };
+    })
+    .filter(hasDuration);
 }

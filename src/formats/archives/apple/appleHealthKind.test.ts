@@ -1,3 +1,4 @@
+import { createLap } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
 import {
   buildAppleXml,
@@ -198,7 +199,33 @@ describe('a workout of an Apple Health export', () => {
 
     expect(track.laps).toMatchObject([
       { sport: 'swim', ...buildRange(0, 120) },
+      buildRange(120, 180),
       { sport: 'ride', ...buildRange(180, 600) },
+    ]);
+  });
+
+  it('does not take a transition with a distance for a run', async () => {
+    const children = [
+      formatActivity(0, 300, formatAppleSum('DistanceCycling', 3, 'km')),
+      formatActivity(300, 340, formatAppleSum('DistanceWalkingRunning', 80, 'm')),
+      formatActivity(340, 600, formatAppleSum('DistanceWalkingRunning', 900, 'm')),
+    ];
+
+    const { laps } = await readWorkout({ type: 'SwimBikeRun', children: children.join('') });
+
+    expect(laps.map(({ sport }) => sport)).toEqual(['ride', undefined, 'run']);
+  });
+
+  it('has a segment without a sport for each interval of a run', async () => {
+    const distance = formatAppleSum('DistanceWalkingRunning', 1, 'km');
+
+    const { laps } = await readWorkout({
+      children: formatActivity(0, 280, distance) + formatActivity(280, 600, distance),
+    });
+
+    expect(laps).toEqual([
+      createLap({ kind: 'segment', ...buildRange(0, 280) }),
+      createLap({ kind: 'segment', ...buildRange(280, 600) }),
     ]);
   });
 

@@ -3,7 +3,6 @@ import { sumBy } from '@/utils/collections';
 import { mergeRanges } from '@/utils/timeRanges';
 import { isKnownTimeZone } from '@/utils/timeZone';
 import { pairPauseEvents } from '@/workout/appleEvents/pauseEvents';
-import type { Leg } from '@/workout/model/legs';
 import type { TotalsByKind } from '@/workout/model/metric';
 import { parseXmlNumber, parseXmlText, parseXmlTime } from '../../xml/xmlValues';
 import { cleanListedWorkout, type ListedWorkout } from '../listedWorkout';
@@ -17,14 +16,20 @@ import {
   sumStatistics,
   type AppleElement,
 } from './appleElement';
-import { APPLE_EVENT_TYPES, readEvents, readLegs, type AppleEvent } from './appleEvents';
+import {
+  APPLE_EVENT_TYPES,
+  readEvents,
+  readSegments,
+  type AppleEvent,
+  type AppleSegment,
+} from './appleEvents';
 import { decodeUtf8, getAttribute } from './TagScanner';
 
 export interface AppleWorkout {
   row: ListedWorkout;
   pauses: TimeRange[];
   events: AppleEvent[];
-  legs: Leg[];
+  segments: AppleSegment[];
   poolLengthM: number | null;
   /** Relative to the XML's directory. */
   routePaths: string[];
@@ -86,7 +91,7 @@ export function parseAppleWorkout(element: AppleElement): AppleWorkout {
     row,
     events,
     pauses: mergeRanges(pauses),
-    legs: row.startMs === null ? [] : readLegs(element, range),
+    segments: row.startMs === null ? [] : readSegments(element, range),
     poolLengthM: poolLengthM > 0 && Number.isFinite(poolLengthM) ? poolLengthM : null,
     routePaths: selectChildren(element, 'WorkoutRoute')
       .flatMap((route) => selectChildren(route, 'FileReference'))

@@ -18,7 +18,7 @@ import {
   LISTED_WORKOUT_SCHEMA,
 } from '../listedWorkout';
 import { readWorkoutFile } from '../workoutFiles';
-import { APPLE_EVENT_SCHEMA, APPLE_EVENT_TYPES, APPLE_LEG_SCHEMA } from './appleEvents';
+import { APPLE_EVENT_SCHEMA, APPLE_EVENT_TYPES, APPLE_SEGMENT_SCHEMA } from './appleEvents';
 import { readAppleMetrics } from './readAppleMetrics';
 import { SECTION_SCHEMA } from './recordFile';
 
@@ -27,7 +27,7 @@ export const APPLE_SOURCE_SCHEMA = z.object({
   row: LISTED_WORKOUT_SCHEMA,
   pauses: z.array(TIME_RANGE_SCHEMA),
   events: z.array(APPLE_EVENT_SCHEMA),
-  legs: z.array(APPLE_LEG_SCHEMA),
+  segments: z.array(APPLE_SEGMENT_SCHEMA),
   poolLengthM: z.number().nullable(),
   routes: z.array(ENTRY_LOCATION_SCHEMA),
   /** Holds the records of every source, and those of workouts that overlap this one. */
@@ -37,9 +37,9 @@ export const APPLE_SOURCE_SCHEMA = z.object({
 
 export type AppleSource = z.infer<typeof APPLE_SOURCE_SCHEMA>;
 
-function* createLaps({ events, legs }: AppleSource, workout: LapContext): Task<WorkoutLap[]> {
+function* createLaps({ events, segments }: AppleSource, workout: LapContext): Task<WorkoutLap[]> {
   const laps = yield* parseLapEvents(events, APPLE_EVENT_TYPES, workout);
-  return [...laps, ...legs.map((leg) => createLap({ ...leg, kind: 'segment' }))].sort(
+  return [...laps, ...segments.map((segment) => createLap({ ...segment, kind: 'segment' }))].sort(
     compareRanges,
   );
 }
