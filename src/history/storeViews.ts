@@ -35,13 +35,15 @@ export function addStoredTexts(
     ...delegateToStore(store),
     groupCalls: groupCalls && {
       ...groupCalls,
-      async readRecords(workouts) {
-        const [records] = await Promise.all([groupCalls.readRecords(workouts), loadTables()]);
-        return records.map(({ summary, content, ...record }) => ({
-          ...record,
-          summary: applyTexts(summary, getTexts(summary)),
-          content: applyTexts(content, getTexts(summary)),
-        }));
+      async *readRecords(workouts) {
+        await loadTables();
+        for await (const { summary, content, ...record } of groupCalls.readRecords(workouts)) {
+          yield {
+            ...record,
+            summary: applyTexts(summary, getTexts(summary)),
+            content: applyTexts(content, getTexts(summary)),
+          };
+        }
       },
     },
     async listWorkouts(query) {

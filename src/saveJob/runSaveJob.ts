@@ -1,5 +1,5 @@
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { readStoredRecords } from '@/workout/store/groupCalls';
+import { iterateStoredRecords } from '@/workout/store/groupCalls';
 import { applySettlement, createFailure } from './jobResults';
 import { listAllVersions, type PendingEntry } from './journal/journalEntry';
 import { openJournal } from './journal/openJournal';
@@ -61,13 +61,28 @@ async function writeOutputs(
   );
 }
 
+/** Like `verifyWorkout` for each output. Only one record is held at a time. */
+async function verifyOutputs(
+  { healthStore, yieldControl }: SaveServices,
+  { outputs }: PreparedJob,
+  summaries: readonly WorkoutSummary[],
+): Promise<boolean> {
+  let isVerified = true;
+  let outputIndex = 0;
+  for await (const record of iterateStoredRecords(healthStore, summaries, yieldControl)) {
+    if (!(await verifyWorkout(healthStore, record, outputs[outputIndex]))) isVerified = false;
+    outputIndex += 1;
+  }
+  return isVerified;
+}
+
 /** Runs the job from its snapshots to its end. After a rejection, the caller must roll back. */
 async function executeJob(
   services: SaveServices,
   job: PreparedJob,
   reportProgress: ReportProgress,
 ): Promise<Settlement> {
-  const { journal, healthStore, yieldControl } = services;
+  const { journal } = services;
   await writeSnapshots(services, job);
   await journal.setStep(job.record, 'writing');
   await services.jobHooks.onWrite(job.record, job.outputs);
@@ -75,12 +90,9 @@ async function executeJob(
 
   if (summaries.length > 0) reportProgress({ state: 'verifying' });
   const entry = await journal.setStep(job.record, 'verifying');
-  let isVerified = true;
+  let isVerified: boolean;
   try {
-    const records = await readStoredRecords(healthStore, summaries, yieldControl);
-    for (const [index, record] of records.entries()) {
-      if (!(await verifyWorkout(healthStore, record, job.outputs[index]))) isVerified = false;
-    }
+    isVerified = await verifyOutputs(services, job, summaries);
   } catch (error) {
     if (POSTPONING_CODES.includes(getSaveErrorCode(error))) return settleJob(services, entry);
     throw error;

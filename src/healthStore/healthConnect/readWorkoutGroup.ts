@@ -5,27 +5,27 @@ import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { createNotFoundError } from '@/workout/store/healthStoreError';
 import { readStoredRecord, type WorkoutReads } from '@/workout/store/readStoredRecord';
 import type { AdapterContext } from './adapterContext';
-import type { SampleRecordType, SessionResult } from './library';
+import { parseSaveId } from './clientRecordIds';
+import type { SampleRecordResult, SampleRecordType, SessionResult } from './library';
 import { readOwnRecords } from './readOwnRecords';
-import { parseSamplePage, type StoredSample } from './sampleMapping';
+import { parseSamplePage } from './sampleMapping';
 import { WorkoutReader, type SampleSource } from './WorkoutReader';
 
-type SamplesBySaveId = Map<string | null, StoredSample[]>;
+type RecordsBySaveId = Map<string | null, SampleRecordResult[]>;
 
-async function readGroupSamples(
+/** Resolves the records of each of `workouts`, newest first. */
+async function readGroupRecords(
   context: AdapterContext,
   recordType: SampleRecordType,
   workouts: readonly WorkoutSummary[],
-): Promise<SamplesBySaveId> {
-  const pages: StoredSample[][] = [];
+): Promise<RecordsBySaveId> {
+  const recordsBySaveId: RecordsBySaveId = new Map(workouts.map(({ saveId }) => [saveId, []]));
+  const addRecord = (record: SampleRecordResult): unknown =>
+    recordsBySaveId.get(parseSaveId(record.metadata.clientRecordId))?.push(record);
   for await (const records of readOwnRecords(context, recordType, workouts)) {
-    pages.unshift(await runTask(parseSamplePage(recordType, records), context.yieldControl));
+    await runTask(forEachInBatches(records, addRecord), context.yieldControl);
   }
-  const samplesBySaveId: SamplesBySaveId = new Map(workouts.map(({ saveId }) => [saveId, []]));
-  const addSample = (sample: StoredSample): unknown =>
-    samplesBySaveId.get(sample.saveId)?.push(sample);
-  for (const page of pages) await runTask(forEachInBatches(page, addSample), context.yieldControl);
-  return samplesBySaveId;
+  return recordsBySaveId;
 }
 
 /** Returns a source that reads each record type once for all of `workouts`. */
@@ -33,20 +33,24 @@ function createGroupSource(
   context: AdapterContext,
   workouts: readonly WorkoutSummary[],
 ): SampleSource {
-  const readsByType = new Map<SampleRecordType, Promise<SamplesBySaveId>>();
+  const readsByType = new Map<SampleRecordType, Promise<RecordsBySaveId>>();
   return async (recordType, { saveId }) => {
-    const read = readsByType.get(recordType) ?? readGroupSamples(context, recordType, workouts);
+    const read = readsByType.get(recordType) ?? readGroupRecords(context, recordType, workouts);
     readsByType.set(recordType, read);
-    return (await read).get(saveId) ?? [];
+    const records = (await read).get(saveId) ?? [];
+    return runTask(parseSamplePage(recordType, records), context.yieldControl);
   };
 }
 
-/** Resolves a record for each of `workouts`, which must be this app's. */
-export async function readWorkoutGroup(
+/**
+ * Yields a record for each of `workouts`, which must be this app's. Each is parsed on demand, so its
+ * samples can be collected before the next one's exist.
+ */
+export async function* readWorkoutGroup(
   context: AdapterContext,
   capabilities: StoreCapabilities,
   workouts: readonly WorkoutSummary[],
-): Promise<WorkoutRecord[]> {
+): AsyncGenerator<WorkoutRecord> {
   const permissions = await context.client.getPermissions();
   permissions.requireAccess('read', 'ExerciseSession');
   const sessionsById = new Map<string, SessionResult | null>(workouts.map(({ id }) => [id, null]));
@@ -57,7 +61,6 @@ export async function readWorkoutGroup(
   }
 
   const sampleSource = createGroupSource(context, workouts);
-  const records: WorkoutRecord[] = [];
   for (const { id } of workouts) {
     const session = sessionsById.get(id);
     if (!session) throw createNotFoundError(id);
@@ -68,7 +71,6 @@ export async function readWorkoutGroup(
       getSeries: (_id, kind) => reader.getSeries(kind),
       getRoute: () => reader.getRoute(),
     };
-    records.push(await readStoredRecord(reads, id, context.yieldControl));
+    yield await readStoredRecord(reads, id, context.yieldControl);
   }
-  return records;
 }

@@ -34,15 +34,26 @@ export function getGroupWrites(store: HealthStore): GroupWrites {
   );
 }
 
-export function readStoredRecords(
+export async function* iterateStoredRecords(
+  store: HealthStore,
+  workouts: readonly WorkoutSummary[],
+  yieldControl: YieldControl,
+): AsyncGenerator<WorkoutRecord> {
+  const groupCalls = selectGroupCalls(store, workouts);
+  if (groupCalls) yield* groupCalls.readRecords(workouts);
+  else for (const { id } of workouts) yield await readStoredRecord(store, id, yieldControl);
+}
+
+export async function readStoredRecords(
   store: HealthStore,
   workouts: readonly WorkoutSummary[],
   yieldControl: YieldControl,
 ): Promise<WorkoutRecord[]> {
-  return (
-    selectGroupCalls(store, workouts)?.readRecords(workouts) ??
-    mapInSequence(workouts, ({ id }) => readStoredRecord(store, id, yieldControl))
-  );
+  const records: WorkoutRecord[] = [];
+  for await (const record of iterateStoredRecords(store, workouts, yieldControl)) {
+    records.push(record);
+  }
+  return records;
 }
 
 export async function deleteWorkouts(

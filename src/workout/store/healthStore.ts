@@ -101,7 +101,7 @@ export interface GroupWrites {
 /** Shares native calls among workouts, which must be this app's. */
 export interface GroupCalls extends GroupWrites {
   /** Like `readStoredRecord` for each. */
-  readRecords(workouts: readonly WorkoutSummary[]): Promise<WorkoutRecord[]>;
+  readRecords(workouts: readonly WorkoutSummary[]): AsyncIterable<WorkoutRecord>;
   /** Like `deleteWorkout` for each, but can reject if one does not exist. */
   deleteWorkouts(workouts: readonly WorkoutSummary[]): Promise<void>;
 }
