@@ -32,6 +32,14 @@ describe('groupProblems', () => {
     ]);
   });
 
+  it('marks a workout that the format cannot hold as a permanent failure', () => {
+    const batch = buildBatch({ kind: 'export', format: 'gpx' }, [
+      { state: 'failed', problem: { type: 'export', errorCode: 'noRoute' } },
+    ]);
+
+    expect(groupProblems(batch, 'healthKit', METRIC_FORMAT)).toMatchObject([{ isPermanent: true }]);
+  });
+
   it('lists nothing for a stopped backup, which makes no file', () => {
     const batch = buildBatch({ kind: 'backup' }, [{ state: 'done', missingParts: ['route'] }]);
 

@@ -18,6 +18,8 @@ export interface ProblemGroup {
   message: string;
   /** The first item's error, where `message` cannot name a cause. */
   unexplainedError?: SaveError;
+  /** True when Retry would give the same result, as for a GPX file without a route. */
+  isPermanent?: boolean;
   items: QueuedItem[];
 }
 
@@ -51,6 +53,7 @@ export function groupProblems(
         label: `not ${BATCH_TEXTS[kind].participle}`,
         message: describeProblem(problem, platform, format, item.workout.activityType),
         unexplainedError: isUnexplained ? problem : undefined,
+        isPermanent: problem.type === 'export',
       };
     }
     return outcome && isExportKind(kind)

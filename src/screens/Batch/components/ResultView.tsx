@@ -33,7 +33,7 @@ const ResultView: React.FC<ResultViewProps> = ({ batch, onDone }) => {
   );
   const isFinished = batch.status === 'finished';
   const hasResults = countOutcomes(batch, 'done') > 0;
-  const canRetry = isFinished && groups.length > 0;
+  const canRetry = isFinished && groups.some(({ isPermanent }) => !isPermanent);
 
   const handleRetry = (): void =>
     void batchRunner.retryBatch().catch(() => showToast(BATCH_STORAGE_TEXT));
