@@ -1,5 +1,4 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { isDuplicate } from '@/history/suggestions/findDuplicates';
 import type { SavedWorkout } from '@/saveJob/journal/journalEntry';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
@@ -9,7 +8,7 @@ import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
 import { DEVICE_TOLERANCE, isLongerRecording, TIME_TOLERANCE_MS } from './isLongerRecording';
-import { findCoveringLeg, isLegOf } from './matchLegs';
+import { areOneEffort, findCoveringLeg, isLegOf } from './matchEfforts';
 import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
 
@@ -45,11 +44,11 @@ export class StoreMatcher {
   async findMatch(candidate: ImportCandidate): Promise<StoreMatch | null> {
     const retimed = this.listing.listRetimed(candidate);
     // What is now at the time that a workout was moved from is another effort.
-    const isMoved = retimed.length > 0 && !retimed.some((copy) => isDuplicate(copy, candidate));
+    const isMoved = retimed.length > 0 && !retimed.some((copy) => areOneEffort(copy, candidate));
     if (isMoved) return createWholeMatch(retimed[0], this.isFileLonger(candidate, retimed));
 
     const overlapping = this.listing.listOverlapping(candidate);
-    const matches = overlapping.filter((summary) => isDuplicate(summary, candidate));
+    const matches = overlapping.filter((summary) => areOneEffort(summary, candidate));
     if (matches.length === 0) {
       const summary =
         overlapping.find((other) => isLegOf(candidate, other)) ??

@@ -1,10 +1,9 @@
-import { isDuplicate } from '@/history/suggestions/findDuplicates';
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import { RangeIndex } from '@/utils/RangeIndex';
 import type { Task } from '@/utils/task';
 import { hasKnownTimes, isImportable, type ImportCandidate } from './importCandidate';
-import { findCoveringLeg } from './matchLegs';
+import { areOneEffort, findCoveringLeg } from './matchEfforts';
 
 /** A recording that lasts less than this fraction of another one of the same effort stopped early. */
 const MIN_WHOLE_FRACTION = 0.7;
@@ -65,7 +64,7 @@ export function* findRepeats(candidates: readonly ImportCandidate[]): Task<Repea
     if (!hasKnownTimes(candidate) || candidate.invalidValue) continue;
     const duplicates = keptCandidates
       .listOverlapping(candidate)
-      .filter((other) => isDuplicate(other, candidate) && !areInOneBackup(other, candidate));
+      .filter((other) => areOneEffort(other, candidate) && !areInOneBackup(other, candidate));
     const better = duplicates.find((other) => !isBetter(candidate, other));
     if (better) {
       addRepeat(candidate, better);

@@ -5,6 +5,7 @@ import { toCalendarDate } from '@/history/search/calendarDate';
 import type { CalendarDate } from '@/history/search/filter';
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
+import { getDurationMs } from '@/utils/timeRanges';
 import { toWallClockMs } from '@/utils/timeZone';
 import { getPausedMs } from '@/workout/model/timeline';
 import { getTrailingGapMs } from '@/workout/series/contentSeries';
@@ -25,7 +26,10 @@ export interface ScannedWorkout {
   hasHeartRate: boolean;
   /** How many kinds of data it has, such as power, energy or pauses. */
   partCount: number;
+  /** See `getTrailingGapMs`. */
   trailingGapMs: number;
+  /** The duration of a pause that lasts until the end, or 0. */
+  finalPauseMs: number;
 }
 
 /** While one of `missingFields` is not entered, its value here means nothing. */
@@ -47,14 +51,19 @@ export function createOutline(track: ImportedTrack): ImportedTrack {
 
 export function summarizeParts(
   track: ImportedTrack,
-): Pick<ScannedWorkout, 'hasRoute' | 'hasHeartRate' | 'partCount' | 'trailingGapMs'> {
+): Pick<
+  ScannedWorkout,
+  'hasRoute' | 'hasHeartRate' | 'partCount' | 'trailingGapMs' | 'finalPauseMs'
+> {
   const { route, series, totals, pauses, laps } = track;
+  const lastPause = pauses.at(-1);
   const metricCount = Object.keys({ ...series, ...totals }).length;
   return {
     hasRoute: route.length > 0,
     hasHeartRate: 'heartRate' in series,
     partCount: metricCount + [pauses, laps].filter((ranges) => ranges.length > 0).length,
     trailingGapMs: getTrailingGapMs(track),
+    finalPauseMs: lastPause?.endMs === track.endMs ? getDurationMs(lastPause) : 0,
   };
 }
 

@@ -7,6 +7,7 @@ import {
   buildRunPoints,
   buildStravaCsv,
   buildZip,
+  formatAppleTime,
   formatAppleWorkout,
   importFiles,
   reviewFiles,
@@ -45,6 +46,7 @@ describe('the group of a workout that overlaps a stored one', () => {
     ],
     ['a ride of the same time', 'cycling', buildRange(0, 600), 'present'],
     ['a run that ends as it starts', 'running', buildRange(-600, 30), 'new'],
+    ['a false start of 20 seconds', 'running', buildRange(0, 20), 'new'],
     ['a triathlon that ends with it', 'other', buildRange(-6000, 610), 'present'],
     ['an all-day hike', 'hiking', buildRange(-9000, 9000), 'new'],
   ])('with %s', async (_name, activityType, range, expected) => {
@@ -200,6 +202,25 @@ describe('a triathlon of an Apple Health export', () => {
 
   it('is new if the store has only its run', async () => {
     const app = launchApp([buildContent(buildRange(400, 600))]);
+
+    expect((await reviewFiles(app, EXPORT)).groups).toEqual(['new']);
+  });
+});
+
+describe('a run that was left paused during the next one', () => {
+  const PAUSED_RUN = formatAppleWorkout({
+    children: `<WorkoutEvent type="HKWorkoutEventTypePause" date="${formatAppleTime(360)}"/>`,
+  });
+  const EXPORT = { 'export.xml': buildAppleXml([PAUSED_RUN]) };
+
+  it('is new beside the file of that one', async () => {
+    const files = { ...EXPORT, 'next.gpx': buildRunGpx(400, {}, 3) };
+
+    expect((await reviewFiles(launchApp(), files)).groups).toEqual(['new', 'new']);
+  });
+
+  it('is new if the store has that one', async () => {
+    const app = launchApp([buildContent(buildRange(400, 580))]);
 
     expect((await reviewFiles(app, EXPORT)).groups).toEqual(['new']);
   });
