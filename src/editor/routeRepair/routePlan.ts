@@ -17,7 +17,7 @@ export function createRoutePlan(
   if (!section) return { error: 'noActiveTime' };
   const { content, range, lengthM } = section;
   const speed = getMeanRate(lengthM, { ...range, pauses: content.pauses }, millisecondsInSecond);
-  return (speed ?? 0) > getMaxSpeed(content)
+  return (speed ?? 0) > getMaxSpeed(content, range)
     ? { error: 'tooFast' }
     : { error: null, command, section };
 }

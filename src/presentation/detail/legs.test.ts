@@ -3,7 +3,7 @@ import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildTriathlon } from '@test/builders/triathlon';
-import { buildRange, buildRecord } from '@test/builders/workouts';
+import { buildRange, buildRecord, buildSample, buildSeries } from '@test/builders/workouts';
 import { analyzeWorkout } from './analyzeWorkout';
 
 function listLegRows(content: WorkoutContent, format = METRIC_FORMAT) {
@@ -36,6 +36,15 @@ describe('the table of legs', () => {
     const rows = listLegRows(buildTriathlon({ pauses: [buildRange(600, 720)] }));
 
     expect(rows.map(([label]) => label)).toEqual(['Swim', 'Ride', 'T2', 'Run']);
+  });
+
+  it('has no distance for a leg that recorded none', () => {
+    const samples = [buildSample(720, 2160, 12_000), buildSample(2220, 3000, 2600)];
+    const series = { distance: buildSeries('distance', samples) };
+
+    const [swimRow] = listLegRows(buildTriathlon({ series, totals: { distance: 14_600 } }));
+
+    expect(swimRow).toEqual(['Swim', '–', '10:00', '–']);
   });
 
   it('is absent once one leg is left', () => {

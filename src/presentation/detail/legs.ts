@@ -2,7 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '@/workout/model/activity';
 import type { LegSport } from '@/workout/model/laps';
-import { listLegs } from '@/workout/model/legs';
+import { LEG_ACTIVITIES, listLegs, MIN_TRANSITION_MS } from '@/workout/model/legs';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
@@ -10,15 +10,7 @@ import type { TotalCurve } from '@/workout/series/totalCurve';
 import { formatPaceOrSpeed } from '../format/metricFormat';
 import { measureSegments, type SegmentBounds, type WorkoutSegment } from './segments';
 
-/** The activity whose pace or speed a leg is shown in. */
-const LEG_ACTIVITIES: Record<LegSport, { label: string; activityType: ActivityType }> = {
-  swim: { label: 'Swim', activityType: 'openWaterSwimming' },
-  ride: { label: 'Ride', activityType: 'cycling' },
-  run: { label: 'Run', activityType: 'running' },
-};
-
-/** A shorter time between two legs comes from rounding. */
-const MIN_TRANSITION_MS = 2000;
+const LEG_LABELS: Record<LegSport, string> = { swim: 'Swim', ride: 'Ride', run: 'Run' };
 
 interface LegBounds extends SegmentBounds {
   /** Absent for a transition. */
@@ -29,8 +21,13 @@ function listLegBounds(content: WorkoutContent, distanceCurve: TotalCurve): LegB
   const legs = listLegs(content);
   return legs.flatMap((leg, index) => {
     const isMeasured = distanceCurve.resolution !== 'none';
-    const distanceM = isMeasured ? getAmountInRange(distanceCurve, leg) : null;
-    const bounds = { ...leg, ...LEG_ACTIVITIES[leg.sport], distanceM };
+    const bounds = {
+      ...leg,
+      label: LEG_LABELS[leg.sport],
+      activityType: LEG_ACTIVITIES[leg.sport],
+      // A leg of 0 m was not measured, as when a watch has no signal in the water.
+      distanceM: (isMeasured && getAmountInRange(distanceCurve, leg)) || null,
+    };
     const gap = { startMs: legs[index - 1]?.endMs ?? leg.startMs, endMs: leg.startMs };
     if (getActiveMs({ ...gap, pauses: content.pauses }) < MIN_TRANSITION_MS) return bounds;
     return [{ ...gap, label: `T${index}`, distanceM: null, isRest: true }, bounds];

@@ -1,4 +1,5 @@
 import { METRIC_FORMAT } from '@test/builders/formats';
+import { buildTriathlon } from '@test/builders/triathlon';
 import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
 import { getInitialSplitMs, getOffsetTimeMs, parseCutOffset } from './cutPoints';
 
@@ -34,5 +35,9 @@ describe('getInitialSplitMs', () => {
     },
   ])('returns $name', ({ pauses, expectedSec }) => {
     expect(getInitialSplitMs(buildContent({ pauses }))).toBe(START_MS + expectedSec * 1000);
+  });
+
+  it('returns the end of the longest transition of a triathlon', () => {
+    expect(getInitialSplitMs(buildTriathlon())).toBe(START_MS + 720_000);
   });
 });

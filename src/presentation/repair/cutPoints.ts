@@ -5,8 +5,9 @@ import { formatElapsedTime } from '@/utils/numberFormat';
 import { getDurationMs } from '@/utils/timeRanges';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
+import { listTransitions } from '@/workout/model/legs';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
-import type { WorkoutTimeline } from '@/workout/model/workout';
+import type { WorkoutAttributes } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
 import { checkInputRange, type ParsedText } from '../format/inputErrors';
 
@@ -45,14 +46,14 @@ export function hasMinDuration(part: TimeRange, pauses: readonly TimeRange[]): b
   return getActiveMs({ ...part, pauses }) >= MIN_PART_SEC * 1000;
 }
 
-/** A change of sport usually has a pause, so the longest one is the likeliest moment. */
-export function getInitialSplitMs(timeline: WorkoutTimeline): number {
-  const [longestPause] = timeline.pauses
+/** A change of sport usually has a transition or a pause, so the longest one is the likeliest moment. */
+export function getInitialSplitMs(workout: WorkoutAttributes): number {
+  const [longestGap] = [...listTransitions(workout), ...workout.pauses]
     .filter(({ endMs }) =>
-      getSplitRanges(timeline, endMs).every((part) => hasMinDuration(part, timeline.pauses)),
+      getSplitRanges(workout, endMs).every((part) => hasMinDuration(part, workout.pauses)),
     )
     .sort((first, second) => getDurationMs(second) - getDurationMs(first));
-  return longestPause?.endMs ?? getTimeAtActiveMs(timeline, getActiveMs(timeline) / 2);
+  return longestGap?.endMs ?? getTimeAtActiveMs(workout, getActiveMs(workout) / 2);
 }
 
 const CUT_REASON_TEXTS: Record<TrimSuggestion['reason'], string> = {

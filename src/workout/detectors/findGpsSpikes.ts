@@ -4,7 +4,7 @@ import type { WorkoutContent } from '../model/workout';
 import type { RouteFaultReport } from './findings';
 import { findSpikeAtJump, isJump, type SpikeSearch } from './gpsSpikeRules';
 import { listRemovedRuns, removeOutliers, type IndexRange } from './removeOutliers';
-import { getSpeedLimits } from './speedLimits';
+import { createLimitReader } from './speedLimits';
 
 function* listSpikes(search: SpikeSearch): Task<IndexRange[]> {
   const jumpIndexes = new Set<number>();
@@ -25,14 +25,13 @@ function* listSpikes(search: SpikeSearch): Task<IndexRange[]> {
 }
 
 /** Finds where the route briefly leaves its course faster than the activity allows. */
-export function* findGpsSpikes({
-  route,
-  pauses,
-  activityType,
-}: WorkoutContent): Task<RouteFaultReport> {
-  const maxSpeed = getSpeedLimits(activityType).spikeSpeed;
+export function* findGpsSpikes(content: WorkoutContent): Task<RouteFaultReport> {
+  const { route, pauses } = content;
+  const getLimits = createLimitReader(content);
+  const getMaxSpeed = (startMs: number, endMs: number): number =>
+    getLimits(startMs, endMs).spikeSpeed;
   const cleanRoute = yield* removeOutliers(route, (points) =>
-    listSpikes({ route: points, pauses, maxSpeed }),
+    listSpikes({ route: points, pauses, getMaxSpeed }),
   );
   const runs = yield* listRemovedRuns(route, cleanRoute);
   const faults = yield* mapInBatches(runs, ({ startIndex, endIndex }) => ({

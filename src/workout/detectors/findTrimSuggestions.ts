@@ -1,5 +1,6 @@
 import type { Task } from '@/utils/task';
-import { clipRange } from '@/utils/timeRanges';
+import { clipRange, getDurationMs } from '@/utils/timeRanges';
+import { listLegs } from '../model/legs';
 import type { WorkoutContent } from '../model/workout';
 import { setSamples } from '../series/contentSeries';
 import { MAX_RESTING_HEART_RATE } from '../series/restingHeartRate';
@@ -18,6 +19,16 @@ import {
 
 /** The 15 slices beyond `MAX_WALK_COUNT` are shorter than any idle edge. */
 const EDGE_WINDOW_MS = (MAX_WALK_COUNT + 15) * SLICE_DURATION_MS;
+
+const MIN_KEPT_LEG_MS = 180_000;
+
+/** A swim that recorded no movement looks idle, but the athlete marked it as a leg. */
+function isEveryLegKept(content: WorkoutContent, { edge, timeMs }: TrimSuggestion): boolean {
+  return listLegs(content).every((leg) => {
+    const keptMs = edge === 'start' ? leg.endMs - timeMs : timeMs - leg.startMs;
+    return keptMs >= Math.min(getDurationMs(leg), MIN_KEPT_LEG_MS);
+  });
+}
 
 /** A fast path that reads `EDGE_WINDOW_MS` at each edge, and builds no distance curve. */
 function* isActiveAtEdges(content: WorkoutContent): Task<boolean> {
@@ -53,5 +64,7 @@ export function* findTrimSuggestions(
   const { start, end } = yield* findIdleEdges(slices);
   const endCut = end ?? (yield* findRestingEnd(content, slices));
   if (start && endCut && endCut.timeMs <= start.timeMs) return [];
-  return [start, endCut].filter((cut) => cut !== null);
+  return [start, endCut]
+    .filter((cut) => cut !== null)
+    .filter((cut) => isEveryLegKept(content, cut));
 }

@@ -12,19 +12,21 @@ const MIN_DETOUR_RATIO = 2;
 const ROUTE_END_SPEED_FACTOR = 3;
 
 export interface SpikeSearch extends Pick<WorkoutContent, 'route' | 'pauses'> {
-  maxSpeed: number;
+  getMaxSpeed(startMs: number, endMs: number): number;
 }
 
 /** Returns false when either index is outside the route. */
 export function isJump(
-  { route, maxSpeed }: SpikeSearch,
+  { route, getMaxSpeed }: SpikeSearch,
   fromIndex: number,
   toIndex: number,
+  speedFactor = 1,
 ): boolean {
   if (fromIndex < 0 || toIndex >= route.length) return false;
   const from = route[fromIndex];
   const to = route[toIndex];
   const durationSec = Math.max((to.timeMs - from.timeMs) / 1000, 1);
+  const maxSpeed = getMaxSpeed(from.timeMs, to.timeMs) * speedFactor;
   const reachableM = maxSpeed * durationSec + POSITION_TOLERANCE_M;
   // This upper bound rules out almost every step without trigonometry.
   const maxDistanceM = Math.hypot(to.lat - from.lat, to.lon - from.lon) * METERS_PER_DEGREE;
@@ -104,10 +106,10 @@ function isAfterSignalLoss(search: SpikeSearch, index: number): boolean {
  * unlike in a drive, the next is not. A step across a pause adds no distance, so it is never one.
  */
 function findOutlierEnd(search: SpikeSearch, index: number): IndexRange | null {
-  const { route, pauses, maxSpeed } = search;
+  const { route, pauses } = search;
   const isIsolated =
     getPausedMs(route[index - 1].timeMs, route[index].timeMs, pauses) === 0 &&
-    isJump({ ...search, maxSpeed: maxSpeed * ROUTE_END_SPEED_FACTOR }, index - 1, index) &&
+    isJump(search, index - 1, index, ROUTE_END_SPEED_FACTOR) &&
     !isJump(search, index, index + 1);
   const isLeading = index < route.length / 2;
   if (!isIsolated || (!isLeading && isAfterSignalLoss(search, index))) return null;

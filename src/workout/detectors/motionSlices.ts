@@ -13,7 +13,7 @@ import { getAmountAtTime } from '../series/curve';
 import { createTotalCurve } from '../series/totalCurve';
 import { createValueReader } from '../series/valueAtTime';
 import { applyHeartRates } from './applyHeartRates';
-import { getSpeedLimits } from './speedLimits';
+import { createLimitReader, getSpeedLimits } from './speedLimits';
 
 /** `active` is certainly part of the workout. `easy` is movement that need not be, such as a walk. */
 export type MotionState = 'active' | 'easy' | 'still' | 'paused' | 'driving' | 'unknown';
@@ -98,11 +98,13 @@ export function* computeMotionSlices(
   content: WorkoutContent,
   gpsSpikes: readonly TimeRange[] = [],
 ): Task<MotionSlice[]> {
-  const { vehicleSpeed, walkingSpeed } = getSpeedLimits(content.activityType);
+  const { walkingSpeed } = getSpeedLimits(content.activityType);
+  const getLimits = createLimitReader(content);
   const boundaries = yield* listBoundaries(content);
 
   const getState = (speed: number | null, index: number): MotionState => {
     if (speed === null) return 'unknown';
+    const { vehicleSpeed } = getLimits(boundaries[index].timeMs, boundaries[index + 1].timeMs);
     if (speed > vehicleSpeed) return 'driving';
     const movingState = speed > walkingSpeed ? 'active' : 'easy';
     if (speed > MAX_DRIFT_SPEED) return movingState;

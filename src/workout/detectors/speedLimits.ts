@@ -1,5 +1,7 @@
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type { ActivityGroup, ActivityType } from '../model/activity';
+import { LEG_ACTIVITIES, listLegs } from '../model/legs';
+import type { WorkoutAttributes } from '../model/workout';
 
 /** Speeds in meters per second. */
 interface SpeedLimits {
@@ -43,4 +45,22 @@ const LIMITS_BY_ACTIVITY: Partial<Record<ActivityType, SpeedLimits>> = {
 export function getSpeedLimits(activityType: ActivityType): SpeedLimits {
   const { group } = ACTIVITY_DEFINITIONS[activityType];
   return LIMITS_BY_ACTIVITY[activityType] ?? LIMITS_BY_GROUP[group] ?? DEFAULT_LIMITS;
+}
+
+/**
+ * Returns the limits of the leg that contains a time interval, or else those of the workout's
+ * activity. The time before the first leg and after the last belongs to that leg.
+ */
+export function createLimitReader(
+  workout: WorkoutAttributes,
+): (startMs: number, endMs: number) => SpeedLimits {
+  const workoutLimits = getSpeedLimits(workout.activityType);
+  const legs = listLegs(workout);
+  if (legs.length === 0) return () => workoutLimits;
+  legs[0].startMs = -Infinity;
+  legs[legs.length - 1].endMs = Infinity;
+  return (startMs, endMs) => {
+    const leg = legs.find((candidate) => candidate.startMs <= startMs && endMs <= candidate.endMs);
+    return leg ? getSpeedLimits(LEG_ACTIVITIES[leg.sport]) : workoutLimits;
+  };
 }

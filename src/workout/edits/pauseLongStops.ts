@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { containsRange, mergeRanges } from '@/utils/timeRanges';
+import { containsRange, getDurationMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
 import { findIdleEdges } from '../detectors/findIdleEdges';
 import type { CleanUpResult } from '../detectors/findings';
 import {
@@ -10,13 +10,17 @@ import {
   SLICE_DURATION_MS,
   type MotionSlice,
 } from '../detectors/motionSlices';
+import { listTransitions } from '../model/legs';
 import type { WorkoutContent } from '../model/workout';
 import { updateDependents } from './dependents/updateDependents';
 
 /** Longer than a wait at a traffic light. */
 const MIN_STOP_DURATION_MS = 120_000;
 
-/** A stop has activity on both sides. An idle edge, or the wait before a drive, needs a trim. */
+/**
+ * A stop has activity on both sides. An idle edge, or the wait before a drive, needs a trim. A
+ * transition is part of a triathlon's time.
+ */
 function* findLongStops(content: WorkoutContent): Task<TimeRange[]> {
   const stops: TimeRange[] = [];
   let stillSlices: MotionSlice[] = [];
@@ -38,7 +42,11 @@ function* findLongStops(content: WorkoutContent): Task<TimeRange[]> {
     startMs: start?.timeMs ?? content.startMs,
     endMs: end?.timeMs ?? content.endMs,
   };
-  return stops.filter((stop) => containsRange(activeRange, stop));
+  const transitions = listTransitions(content);
+  return stops
+    .flatMap((stop) => subtractRanges(stop, transitions))
+    .filter((stop) => getDurationMs(stop) >= MIN_STOP_DURATION_MS)
+    .filter((stop) => containsRange(activeRange, stop));
 }
 
 /** Turns each long stop into a pause. Its samples and route points stay. */

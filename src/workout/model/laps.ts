@@ -60,6 +60,10 @@ export function isPoolLength({ kind }: WorkoutLap): boolean {
   return kind === 'length';
 }
 
+export function isLeg({ sport }: WorkoutLap): boolean {
+  return sport !== undefined;
+}
+
 export function isAutoPause({ kind }: WorkoutLap): boolean {
   return kind === 'autoPause';
 }
@@ -69,13 +73,14 @@ export function isMarkedLap({ kind }: WorkoutLap): boolean {
   return !ANNOTATION_KINDS.includes(kind);
 }
 
-/** Returns the segments, the markers and the auto-pauses of `otherLaps`, each if `laps` has none. */
+/** Returns the legs, other segments, markers and auto-pauses of `otherLaps`, each if `laps` has none. */
 export function listMissingAnnotations(
   laps: readonly WorkoutLap[],
   otherLaps: readonly WorkoutLap[],
 ): WorkoutLap[] {
-  const kinds = ANNOTATION_KINDS.filter((kind) => !laps.some((lap) => lap.kind === kind));
-  return otherLaps.filter(({ kind }) => kinds.includes(kind));
+  const getGroup = (lap: WorkoutLap): string => (isLeg(lap) ? 'leg' : lap.kind);
+  const presentGroups = new Set(laps.map(getGroup));
+  return otherLaps.filter((lap) => !isMarkedLap(lap) && !presentGroups.has(getGroup(lap)));
 }
 
 /** No store has a field for a rest. A lap of 0 m is one, but only beside laps with a distance. */

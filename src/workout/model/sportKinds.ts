@@ -10,6 +10,8 @@ export const SPEED_KINDS = ['speed', 'runSpeed', 'rideSpeed'] as const;
 
 export type SpeedKind = (typeof SPEED_KINDS)[number];
 
+export const SPORT_POWER_KINDS = ['runPower', 'ridePower'] as const;
+
 export const SPORT_DISTANCE_KINDS = ['footDistance', 'rideDistance', 'swimDistance'] as const;
 
 export type SportDistanceKind = (typeof SPORT_DISTANCE_KINDS)[number];

@@ -3,7 +3,7 @@ import type { TimeRange } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { divideRange, getOverlapMs } from '@/utils/timeRanges';
-import { getSpeedLimits } from '@/workout/detectors/speedLimits';
+import { createLimitReader } from '@/workout/detectors/speedLimits';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listRouteGaps } from '@/workout/route/routeGaps';
@@ -23,9 +23,10 @@ export interface SectionPace {
   isRecorded: boolean;
 }
 
-/** Returns the highest speed that is possible in the workout's activity, in meters per second. */
-export function getMaxSpeed({ activityType }: WorkoutContent): number {
-  return Math.min(getSpeedLimits(activityType).spikeSpeed, METRIC_DEFINITIONS.speed.max);
+/** Returns the highest speed that is possible in a range of `content`, in meters per second. */
+export function getMaxSpeed(content: WorkoutContent, { startMs, endMs }: TimeRange): number {
+  const { spikeSpeed } = createLimitReader(content)(startMs, endMs);
+  return Math.min(spikeSpeed, METRIC_DEFINITIONS.speed.max);
 }
 
 function* isRecordedPaceValid(
@@ -42,7 +43,7 @@ function* isRecordedPaceValid(
       getOverlapMs(gap, range) > 0 &&
       getAmountInRange(curve, gap) < gap.distanceM * MIN_GAP_FRACTION,
   );
-  const maxWindowM = (getMaxSpeed(content) * SPEED_WINDOW_MS) / millisecondsInSecond;
+  const maxWindowM = (getMaxSpeed(content, range) * SPEED_WINDOW_MS) / millisecondsInSecond;
   const jumps = yield* filterInBatches(
     divideRange(range, SPEED_WINDOW_MS),
     (window) => getAmountInRange(curve, window) > maxWindowM,
