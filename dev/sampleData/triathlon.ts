@@ -1,8 +1,7 @@
 import { completeTask } from '@/utils/task';
-import { changeActivity } from '@/workout/edits/changeActivity';
+import { convertToLeg } from '@/workout/edits/convertToLeg';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { convertToLeg } from '@/workout/series/sportDistances';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { planRide, planRun, planSwim, type PlanStats } from './planTemplates';
@@ -22,7 +21,7 @@ const LEG_PLANS: readonly PlanStats[] = [
 
 function createLeg(plan: WorkoutPlan, capabilities: StoreCapabilities): WorkoutContent {
   const content = createSeedContent(createWorkoutSeed(plan));
-  return completeTask(changeActivity(completeTask(convertToLeg(content)), 'other', capabilities));
+  return completeTask(convertToLeg(content, 'other', capabilities));
 }
 
 /** Today's triathlon, as an Apple Watch stores it: one workout whose transitions are active time. */

@@ -2,6 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
+import { isJoinedAsLeg, markLeg } from '@/workout/edits/convertToLeg';
 import { getGapMs, type JoinError } from '@/workout/edits/joinCandidates';
 import { hasTotalOrRate } from '@/workout/edits/joinMetrics';
 import { joinPassthrough } from '@/workout/edits/joinWorkouts';
@@ -15,7 +16,6 @@ import type {
   WorkoutSummary,
 } from '@/workout/model/workout';
 import { hasRecording } from '@/workout/series/contentSeries';
-import { isJoinedAsLeg, moveRatesToSport } from '@/workout/series/sportDistances';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
@@ -106,7 +106,9 @@ export function listJoinWarnings(
     ...Object.keys(unreadableParts),
   ]);
   const droppedText = describeConversionLoss(
-    isJoinedAsLeg(keptPart, activityType) ? moveRatesToSport(convertedPart) : convertedPart,
+    isJoinedAsLeg(keptPart, activityType)
+      ? markLeg(convertedPart, activityType, capabilities)
+      : convertedPart,
     activityType,
     capabilities,
   );

@@ -1,6 +1,8 @@
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
+import { isLeg } from '../model/laps';
+import { MULTISPORT_ACTIVITY } from '../model/legs';
 import type { MetricKind, MetricSeries } from '../model/metric';
 import { METRIC_KINDS } from '../model/metrics';
 import { listSportKindPairs, type SportKindPair } from '../model/sportKinds';
@@ -10,7 +12,7 @@ import { setSamples } from '../series/contentSeries';
 import { sumSamples } from '../series/samples';
 import { fitSportDistances, hasSportDistances } from '../series/sportDistances';
 import type { StoreCapabilities } from '../store/healthStore';
-import { isKindTransferable } from '../store/metricAvailability';
+import { isKindCompatible, isKindTransferable } from '../store/metricAvailability';
 import { setTotal } from './setTotal';
 
 /** True for a value in any form: samples, a total, even of zero, or summary statistics. */
@@ -23,10 +25,13 @@ function listUntransferableKinds(
   activityType: ActivityType,
   capabilities: StoreCapabilities,
 ): MetricKind[] {
+  // The steps or strokes of a leg stay true, although a triathlon has no field for them.
+  const isLegKept = activityType === MULTISPORT_ACTIVITY && content.laps.some(isLeg);
+  const isKindKept = isLegKept ? isKindCompatible : isKindTransferable;
   return METRIC_KINDS.filter(
     (kind) =>
       hasMetric(content, kind) &&
-      !isKindTransferable(kind, content.activityType, activityType, capabilities),
+      !isKindKept(kind, content.activityType, activityType, capabilities),
   );
 }
 

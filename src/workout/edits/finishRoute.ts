@@ -2,6 +2,7 @@ import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { compareStarts, containsRange, hasDuration, subtractRanges } from '@/utils/timeRanges';
 import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
+import { extendLegs } from '../model/legs';
 import type { RoutePoint } from '../model/route';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
@@ -115,6 +116,6 @@ export function* finishRoute(
 
   const advanced = yield* advanceRoute(content, finish);
   const laps = addLap(content, subtractRanges(range, [content]));
-  const edited = { ...content, ...newBound, route: advanced.route, laps };
+  const edited = extendLegs({ ...content, ...newBound, route: advanced.route, laps }, content);
   return yield* redrawSection(content, edited, range, advanced.waypoints);
 }

@@ -12,9 +12,10 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
-import { convertToLeg, isJoinedAsLeg } from '../series/sportDistances';
+
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
+import { convertToLeg, isJoinedAsLeg } from './convertToLeg';
 import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
 import { extendWorkout, keepUnrecordedTotals } from './moveEnd';
 import { getFullRange } from './outsideData';
@@ -116,13 +117,9 @@ export function* joinWorkouts(
     );
   }
   const parts = yield* removeOverlap(base, other);
-  function* convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
-    const isLeg = isJoinedAsLeg(otherPart, activityType);
-    return yield* changeActivity(
-      isLeg ? yield* convertToLeg(part) : part,
-      activityType,
-      capabilities,
-    );
+  function convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
+    const convertContent = isJoinedAsLeg(otherPart, activityType) ? convertToLeg : changeActivity;
+    return convertContent(part, activityType, capabilities);
   }
   const earlier = yield* addTotalsFromRates(parts[0], parts[1]);
   const later = yield* addTotalsFromRates(parts[1], parts[0]);

@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
+import { extendLegs } from '../model/legs';
 import { TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
 import { getRecordedRange, getSamples, hasRecording, setSamples } from '../series/contentSeries';
@@ -33,10 +34,8 @@ export function keepUnrecordedTotals(
 
 /** Widens `content` to `range`, which takes in what was recorded outside its own times. */
 export function* extendWorkout(content: WorkoutContent, range: TimeRange): Task<WorkoutContent> {
-  return yield* updateDependents(
-    content,
-    keepUnrecordedTotals(content, yield* trimWorkout(content, range)),
-  );
+  const extended = extendLegs(yield* trimWorkout(content, range), content);
+  return yield* updateDependents(content, keepUnrecordedTotals(content, extended));
 }
 
 /** Sets `endMs`, which must not be before the recording's end. The recording stays where it is. */

@@ -6,17 +6,9 @@ import { mergeSorted } from '@/utils/mergeSorted';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { compareStarts } from '@/utils/timeRanges';
-import type { ActivityType } from '../model/activity';
-import { addLeg } from '../model/legs';
 import type { MetricSample } from '../model/metric';
-import {
-  isSportDistanceKind,
-  listSportKindPairs,
-  SPORT_DISTANCE_KINDS,
-  type SportDistanceKind,
-} from '../model/sportKinds';
+import { SPORT_DISTANCE_KINDS, type SportDistanceKind } from '../model/sportKinds';
 import type { WorkoutContent } from '../model/workout';
-import { listAmounts } from './amountPatches';
 import { getSamples, hasRecording, setSamples } from './contentSeries';
 import { accumulateSamples, getAmountInRange, type CumulativeCurve } from './curve';
 import { isEstimateOf } from './divideAmount';
@@ -45,7 +37,7 @@ function createCurve(
   return accumulateSamples(samples, { startMs: samples[0].startMs, endMs });
 }
 
-function* setSportSamples(
+export function* setSportSamples(
   content: WorkoutContent,
   kind: SportDistanceKind,
   samples: readonly MetricSample[],
@@ -137,31 +129,4 @@ export function* fitSportDistances(content: WorkoutContent): Task<WorkoutContent
     fitted = yield* setSportSamples(fitted, kinds[index], isUnchanged ? recorded : samples);
   }
   return fitted;
-}
-
-export function moveRatesToSport(content: WorkoutContent): WorkoutContent {
-  let { series } = content;
-  for (const [sportKind, kind] of listSportKindPairs(content.activityType)) {
-    const rates = !isSportDistanceKind(sportKind) && content.series[kind];
-    if (rates)
-      series = setEntry(setEntry(series, kind, null), sportKind, { ...rates, kind: sportKind });
-  }
-  return { ...content, series };
-}
-
-/** True when a workout that is joined to `other` as an `activityType` becomes one of its legs. */
-export function isJoinedAsLeg(other: WorkoutContent, activityType: ActivityType): boolean {
-  return activityType === other.activityType && hasSportDistances(other);
-}
-
-function* addSportDistance(content: WorkoutContent): Task<WorkoutContent> {
-  const kind = listSportKindPairs(content.activityType)
-    .map(([sportKind]) => sportKind)
-    .find(isSportDistanceKind);
-  return kind ? yield* setSportSamples(content, kind, listAmounts(content, 'distance')) : content;
-}
-
-/** Marks a workout as a leg, and makes its distance, speed, power and cadence those of its sport. */
-export function convertToLeg(content: WorkoutContent): Task<WorkoutContent> {
-  return addSportDistance(moveRatesToSport(addLeg(content)));
 }

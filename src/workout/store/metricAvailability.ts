@@ -44,6 +44,19 @@ export function listUnstorableZeros(
   );
 }
 
+/** True when the store holds `kind` for `toType`, with the meaning that it has for `fromType`. */
+export function isKindCompatible(
+  kind: MetricKind,
+  fromType: ActivityType,
+  toType: ActivityType,
+  capabilities: StoreCapabilities,
+): boolean {
+  if (capabilities.getMetricStorage(toType, kind) === null) return false;
+  const hasSameCadenceBasis =
+    ACTIVITY_DEFINITIONS[fromType].cadenceBasis === ACTIVITY_DEFINITIONS[toType].cadenceBasis;
+  return kind !== 'cadence' || hasSameCadenceBasis;
+}
+
 /** True when a value of `kind` survives a change of type. So does data that never had a field. */
 export function isKindTransferable(
   kind: MetricKind,
@@ -52,10 +65,7 @@ export function isKindTransferable(
   capabilities: StoreCapabilities,
 ): boolean {
   if (fromType === toType) return true;
-  if (capabilities.getMetricStorage(toType, kind) === null) return false;
-  const hasSameCadenceBasis =
-    ACTIVITY_DEFINITIONS[fromType].cadenceBasis === ACTIVITY_DEFINITIONS[toType].cadenceBasis;
-  if (kind === 'cadence' && !hasSameCadenceBasis) return false;
+  if (!isKindCompatible(kind, fromType, toType, capabilities)) return false;
   return isKindAllowed(kind, toType) || !isKindAllowed(kind, fromType);
 }
 
