@@ -107,6 +107,16 @@ describe('a copy of an edited pool swim', () => {
       5, 5, 4, 4,
     ]);
   });
+
+  it('has no style on one stroke count for lengths of several styles', async () => {
+    const { copy } = await copyWorkout(addWatchPoolSwim, ({ series }) => {
+      const samples = [buildSample(0, 230, 80)];
+      return { series: { ...series, swimStrokes: buildSeries('swimStrokes', samples) } };
+    });
+
+    const [sample] = copy.samples.HKQuantityTypeIdentifierSwimmingStrokeCount;
+    expect(sample.enumMetadata).toEqual({});
+  });
 });
 
 describe('a copy of an interval workout', () => {

@@ -1,7 +1,13 @@
-import { findRangeAt } from '@/formats/archives/apple/recordFile';
+import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
+import { sliceOverlapping } from '@/utils/timeRanges';
 import { getStrokeStyle } from '@/workout/appleEvents/strokeStyles';
-import { isPoolLength } from '@/workout/model/laps';
+import {
+  isPoolLength,
+  selectLengths,
+  type SwimStroke,
+  type WorkoutLap,
+} from '@/workout/model/laps';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
 import type { RoutePoint } from '@/workout/model/route';
@@ -40,16 +46,25 @@ function normalizePassthrough(content: WorkoutContent): PassthroughFields {
   return updateWorkoutSummaries(fields, { durationMs: getActiveMs(content), totals });
 }
 
+/** Returns the stroke of the lengths that `range` covers or lies in, or null if they have several. */
+function findSharedStroke(lengths: readonly WorkoutLap[], range: TimeRange): SwimStroke | null {
+  const coveredLengths = selectLengths(lengths, range);
+  const selected = coveredLengths.length > 0 ? coveredLengths : sliceOverlapping(lengths, range);
+  const strokes = [...new Set(selected.map(({ stroke }) => stroke))];
+  return strokes.length === 1 ? strokes[0] : null;
+}
+
 /** Apple Watch repeats the style of each length on its stroke count, where other apps read it. */
 function* updateStrokeStyles(content: WorkoutContent): Task<WorkoutContent> {
   const { swimStrokes } = content.series;
   const lengths = content.laps.filter(isPoolLength);
   if (!swimStrokes || lengths.length === 0) return content;
   const styled = yield* createMixedSeries(swimStrokes, (sample) => {
-    const { isManual, passthrough } = getSampleOrigin(swimStrokes, sample);
-    const stroke = findRangeAt(lengths, (sample.startMs + sample.endMs) / 2)?.stroke;
-    const style = stroke && { HKSwimmingStrokeStyle: getStrokeStyle(stroke) };
-    return { isManual, passthrough: { ...passthrough, ...style } };
+    const origin = getSampleOrigin(swimStrokes, sample);
+    const stroke = findSharedStroke(lengths, sample);
+    if (!stroke) return origin;
+    const passthrough = { ...origin.passthrough, HKSwimmingStrokeStyle: getStrokeStyle(stroke) };
+    return { isManual: origin.isManual, passthrough };
   });
   return { ...content, series: { ...content.series, swimStrokes: styled } };
 }
