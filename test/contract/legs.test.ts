@@ -1,6 +1,7 @@
 import { completeTask, skipYield } from '@/utils/task';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import { trimWorkout } from '@/workout/edits/trimWorkout';
+import { createLap } from '@/workout/model/laps';
 import { listLegs } from '@/workout/model/legs';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
@@ -40,6 +41,15 @@ describe.each([
     const paused = buildTriathlon({ pauses: [buildRange(1000, 1100)] });
 
     expect(await listSavedLegs(paused)).toEqual([SWIM, RIDE, RUN]);
+  });
+
+  it('stay whole under the segments that a watch adds', async () => {
+    const [swim, ride, run] = buildTriathlon().laps;
+    const segment = createLap({ ...buildRange(2220, 2520), kind: 'segment' });
+
+    const legs = await listSavedLegs(buildTriathlon({ laps: [swim, ride, segment, run] }));
+
+    expect(legs).toEqual([SWIM, RIDE, RUN]);
   });
 
   it('gain a workout that is joined to them', async () => {

@@ -6,7 +6,13 @@ import {
   subtractRanges,
 } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
-import { isLapOrRest, isPoolLength, separateLaps, type WorkoutLap } from '@/workout/model/laps';
+import {
+  isLapOrRest,
+  isLeg,
+  isPoolLength,
+  separateLaps,
+  type WorkoutLap,
+} from '@/workout/model/laps';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { toActivityType, toExerciseType } from './exerciseTypes';
 import {
@@ -88,14 +94,19 @@ function buildLap({ kind, startMs, endMs, distanceM }: WorkoutLap): SessionLap {
 export function buildIntervals(workout: WorkoutAttributes): SessionIntervals {
   const laps = separateLaps(workout.laps.filter(isLapOrRest));
   const lengths = separateLaps(workout.laps.filter(isPoolLength));
-  const others = workout.laps.filter((lap) => lap.kind === 'segment' && !isRestLabel(lap));
-  const segments = addSegments(buildPauseSegments(workout), lengths, workout);
+  const exerciseType = getExerciseType(workout);
+  const legs = isMultisportType(exerciseType) ? workout.laps.filter(isLeg) : [];
+  const others = workout.laps.filter(
+    (lap) => lap.kind === 'segment' && !isRestLabel(lap) && !legs.includes(lap),
+  );
+  let segments = buildPauseSegments(workout);
+  for (const group of [legs, lengths, others]) segments = addSegments(segments, group, workout);
   // Only a lap has a distance, so the lengths of a swim without sets are written as laps too.
   const hasSets = laps.some(({ kind }) => kind === 'lap');
   const lengthLaps = hasSets ? [] : lengths.filter(({ distanceM }) => distanceM);
   return {
-    exerciseType: getExerciseType(workout),
+    exerciseType,
     laps: separateLaps([...laps, ...lengthLaps].sort(compareRanges)).map(buildLap),
-    segments: addSegments(segments, others, workout),
+    segments,
   };
 }

@@ -1,5 +1,5 @@
 import type { Task } from '@/utils/task';
-import type { WorkoutLap } from '@/workout/model/laps';
+import { isLeg, type WorkoutLap } from '@/workout/model/laps';
 import type { DeviceInfo, WorkoutContent } from '@/workout/model/workout';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
 import { buildIntervals, getSegmentType } from './buildIntervals';
@@ -41,7 +41,9 @@ function removeUnpairedRestingEnergy(content: WorkoutContent): WorkoutContent {
 
 function findLapLosses(content: WorkoutContent): StoreLoss[] {
   const isExerciseLost = (lap: WorkoutLap): boolean =>
-    Boolean(lap.passthrough?.segmentType) && getSegmentType(lap, content) === SEGMENT_TYPE.unknown;
+    !isLeg(lap) &&
+    Boolean(lap.passthrough?.segmentType) &&
+    getSegmentType(lap, content) === SEGMENT_TYPE.unknown;
   const losses: StoreLoss[] = [];
   if (content.laps.some(({ kind }) => kind === 'marker')) losses.push({ type: 'markers' });
   if (content.laps.some(isExerciseLost)) losses.push({ type: 'setExercises' });

@@ -30,6 +30,8 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
       ];
     case 'lapEnergy':
       return [`${storeName} keeps this workout’s total energy, but not that of each lap.`];
+    case 'legs':
+      return [`${storeName} can’t store the sport of each leg for this activity.`];
     case 'markers':
       return [`${storeName} can’t store the moments that you marked.`];
     case 'setExercises':

@@ -3,8 +3,10 @@ import type { Task } from '@/utils/task';
 import { hasDuration } from '@/utils/timeRanges';
 import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { clipOutsideData } from '../edits/outsideData';
+import { listLegs } from '../model/legs';
 import type { MetricKind, SampledMetricKind } from '../model/metric';
 import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
+import { SPORT_POWER_KINDS } from '../model/sportKinds';
 import type { WorkoutContent } from '../model/workout';
 import { hasWorkoutPart } from '../model/workoutParts';
 import { getSamples } from '../series/contentSeries';
@@ -12,9 +14,13 @@ import { isNearTotal } from '../series/isSameTotal';
 import { sumSamples } from '../series/samples';
 import { sumSportDistances } from '../series/sportDistances';
 import type { StoreCapabilities } from './healthStore';
+import { mergeSportPower } from './mergeSportPower';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import type { NormalizedWorkout, StoreLoss } from './storeLoss';
+
+/** The sensors of a triathlon's legs, which nothing else in the workout implies. */
+const REPORTED_CARRIED_KINDS: readonly MetricKind[] = [...SPORT_POWER_KINDS, 'rideCadence'];
 
 export function normalizeTimeZone(
   { startMs, timeZone }: Pick<WorkoutContent, 'startMs' | 'timeZone'>,
@@ -28,9 +34,10 @@ function hasMeasuredSeries({ series }: WorkoutContent, kind: SampledMetricKind):
   return series[kind]?.isManual === false;
 }
 
-/** False for an `isCarried` kind, and for a rate that the stored distance or strokes imply. */
+/** False for most `isCarried` kinds, and for a rate that the stored distance or strokes imply. */
 function isReportedLoss(kind: MetricKind, stored: WorkoutContent): boolean {
-  if (METRIC_DEFINITIONS[kind].isCarried || hasWorkoutPart(stored, kind)) return false;
+  if (hasWorkoutPart(stored, kind)) return false;
+  if (METRIC_DEFINITIONS[kind].isCarried) return REPORTED_CARRIED_KINDS.includes(kind);
   if (kind === 'speed') return !hasMeasuredSeries(stored, 'distance');
   return kind !== 'cadence' || !hasMeasuredSeries(stored, 'swimStrokes');
 }
@@ -80,6 +87,7 @@ function* findLosses(requested: WorkoutContent, stored: WorkoutContent): Task<St
     losses.push({ type: 'restingEnergy' });
   }
   if (isLapEnergyLost(requested, stored)) losses.push({ type: 'lapEnergy' });
+  if (listLegs(stored).length < listLegs(requested).length) losses.push({ type: 'legs' });
   return losses;
 }
 
@@ -92,7 +100,7 @@ export function* normalizeForStore(
   given: WorkoutContent,
   capabilities: StoreCapabilities,
 ): Task<NormalizedWorkout> {
-  const requested = yield* clipOutsideData(given);
+  const requested = yield* mergeSportPower(yield* clipOutsideData(given), capabilities);
   // No app can write an estimate, so the effort score is saved as the athlete's own.
   const { effortScore, estimatedEffortScore, ...otherFields } = requested;
   const activityType =

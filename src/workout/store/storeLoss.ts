@@ -10,6 +10,7 @@ export type StoreLoss =
   | { type: 'routePoints'; requestedCount: number; storedCount: number }
   | { type: 'restingEnergy' }
   | { type: 'lapEnergy' }
+  | { type: 'legs' }
   | { type: 'markers' }
   | { type: 'setExercises' };
 
