@@ -27,7 +27,11 @@ export const MISCOUNTED_SWIM_SEC = SWIM_SETS.flatMap(({ lengthsSec, restSec }) =
   restSec,
 ]).reduce((sum, durationSec) => sum + durationSec);
 
-function createSwimLaps(startMs: number, sets: readonly PlannedSet[]): WorkoutLap[] {
+function createSwimLaps(
+  startMs: number,
+  sets: readonly PlannedSet[],
+  poolLengthM: number,
+): WorkoutLap[] {
   let timeMs = startMs;
   const createNextLap = (durationSec: number, fields: Partial<WorkoutLap>): WorkoutLap => {
     timeMs += durationSec * 1000;
@@ -35,34 +39,45 @@ function createSwimLaps(startMs: number, sets: readonly PlannedSet[]): WorkoutLa
   };
   return sets.flatMap(({ stroke, lengthsSec, restSec }) => {
     const lengths = lengthsSec.map((durationSec) =>
-      createNextLap(durationSec, { kind: 'length', stroke, distanceM: POOL_LENGTH_M }),
+      createNextLap(durationSec, { kind: 'length', stroke, distanceM: poolLengthM }),
     );
     const set = createLap({
       startMs: lengths[0].startMs,
       endMs: timeMs,
       stroke,
-      distanceM: lengths.length * POOL_LENGTH_M,
+      distanceM: lengths.length * poolLengthM,
     });
     const rests = restSec > 0 ? [createNextLap(restSec, { kind: 'rest', distanceM: 0 })] : [];
     return [set, ...lengths, ...rests];
   });
 }
 
-export function addSwimSets(content: WorkoutContent, sets: readonly PlannedSet[]): WorkoutContent {
-  const laps = createSwimLaps(content.startMs, sets);
+export function addSwimSets(
+  content: WorkoutContent,
+  sets: readonly PlannedSet[],
+  poolLengthM = POOL_LENGTH_M,
+): WorkoutContent {
+  const laps = createSwimLaps(content.startMs, sets, poolLengthM);
   const lengths = laps.filter(isPoolLength);
-  const distances = lengths.map(({ startMs, endMs }) => ({ startMs, endMs, value: POOL_LENGTH_M }));
+  const distances = lengths.map(({ startMs, endMs }) => ({ startMs, endMs, value: poolLengthM }));
   const strokes = lengths.map(({ startMs, endMs }) => ({
     startMs,
     endMs,
     value: Math.round((endMs - startMs) / STROKE_INTERVAL_MS),
   }));
-  const swim = { ...content, laps, poolLengthM: POOL_LENGTH_M };
+  const swim = { ...content, laps, poolLengthM };
   return sumTotals(setSamples(setSamples(swim, 'distance', distances), 'swimStrokes', strokes));
 }
 
 export function addMiscountedLengths(content: WorkoutContent): WorkoutContent {
   return addSwimSets(content, SWIM_SETS);
+}
+
+/** Adds 1,200 m in 24 minutes, which a watch that is set to a 50 m pool counts as 2,400 m. */
+export function addDoubledLengths(content: WorkoutContent): WorkoutContent {
+  const lengthsSec = [26, 27, 27, 28, 27, 28, 28, 27, 28, 28, 29, 27];
+  const set: PlannedSet = { stroke: 'freestyle', lengthsSec, restSec: 30 };
+  return addSwimSets(content, Array(4).fill(set), 2 * POOL_LENGTH_M);
 }
 
 /** Makes one lap of the third and the fourth, as a missed press of the lap button does. */

@@ -1,7 +1,12 @@
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { WorkoutSeed } from '../fakes/InMemoryHealthStore';
 import { appendIdleTail, convertPauseToStop } from './idleRecording';
-import { addMiscountedLengths, MISCOUNTED_SWIM_SEC, removeLapMark } from './lapFaults';
+import {
+  addDoubledLengths,
+  addMiscountedLengths,
+  MISCOUNTED_SWIM_SEC,
+  removeLapMark,
+} from './lapFaults';
 import { planRide, planRun, planSwim, planWalk, type PlanStats } from './planTemplates';
 import {
   addGpsSpikes,
@@ -83,6 +88,11 @@ const PROBLEMS = {
     stats: { ...planSwim(10, MISCOUNTED_SWIM_SEC / 10), recorder: RECORDERS.lapwright },
     start: [24, 19, 10],
     addFault: addMiscountedLengths,
+  },
+  wrongPool: {
+    stats: { ...planSwim(12, 120), recorder: RECORDERS.lapwright },
+    start: [27, 19, 25],
+    addFault: addDoubledLengths,
   },
 } satisfies Record<string, Problem>;
 

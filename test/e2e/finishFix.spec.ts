@@ -44,7 +44,7 @@ test('follows the fix of a Watch run until one workout is left', async ({ page }
     (await readCardMinutes(page, 'Original')) - (await readCardMinutes(page, 'Fixed'));
   for (const name of ['View workout', 'Back']) await clickButton(page, name);
 
-  await expect(page.getByText('7 to check')).toBeVisible();
+  await expect(page.getByText('8 to check')).toBeVisible();
   // Each time is read in whole minutes.
   await expect
     .poll(async () => Math.abs(initialMinutes - cutMinutes - (await readTotalMinutes(page))))

@@ -120,3 +120,21 @@ test('combine while the other workout loads', async ({ page }) => {
   await page.getByText('With Lapwright').waitFor();
   await captureScreen(page, 'combine-loading');
 });
+
+test('a wrong pool length, from the suggestion to the saved swim', async ({ page }) => {
+  await openScenario(page, 'sample-year');
+  await clickButton(page, /may need a fix$|to check$/);
+  await scrollToText(page, 'Wrong pool length?');
+  await captureScreen(page, 'pool-length-suggestion');
+
+  await clickButton(page, 'Set the pool');
+  await page.getByRole('radio', { name: '25 m' }).click();
+  await captureScreen(page, 'pool-length-chosen');
+  await clickButton(page, 'Apply');
+  await clickButton(page, 'Save');
+  await page.getByText('Save changes').waitFor();
+  await captureScreen(page, 'pool-length-save');
+  await clickButton(page, /^Confirm/);
+  await page.getByText('300 m freestyle').first().waitFor();
+  await captureScreen(page, 'pool-length-saved');
+});
