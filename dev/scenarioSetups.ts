@@ -6,6 +6,7 @@ import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import type { InMemoryHealthStore } from './fakes/InMemoryHealthStore';
+import { listArchivedSeeds } from './sampleData/sampleArchive';
 import { createTriathlon } from './sampleData/triathlon';
 
 const FIXED_RUN_COUNT = 3;
@@ -68,4 +69,15 @@ export async function refuseFirstReadBack(store: InMemoryHealthStore): Promise<v
 
 export async function addTriathlon(store: InMemoryHealthStore): Promise<void> {
   store.addSeed(createTriathlon(Date.now(), store.capabilities));
+}
+
+/**
+ * Generates the recordings that a review of the sample archive reads. The store would otherwise do
+ * that during the review, on the JavaScript thread, which a native store does not use.
+ */
+export async function generateArchivedRecordings(store: InMemoryHealthStore): Promise<void> {
+  const startsMs = new Set(listArchivedSeeds(Date.now()).map((seed) => seed.attributes.startMs));
+  for (const { id, startMs } of store.listExternally()) {
+    if (startsMs.has(startMs)) await store.getRoute(id);
+  }
 }

@@ -11,6 +11,7 @@ import { addLongNames } from './sampleData/sampleHistory';
 import {
   addTriathlon,
   fixRecentRuns,
+  generateArchivedRecordings,
   hideFixedOriginals,
   interruptReplacement,
   refuseFirstReadBack,
@@ -40,6 +41,12 @@ export interface Scenario {
 
 const RETURNING: Scenario = { settings: {} };
 const ANDROID: Scenario = { ...RETURNING, capabilities: createHealthConnectCapabilities(34) };
+const LARGE_HISTORY: Scenario = {
+  ...RETURNING,
+  workoutCount: 5000,
+  // Like a native call, each write ends the JavaScript task that `bench/rendering` times.
+  delaysMs: { writeWorkout: 1, writeSamples: 1, writeRoute: 1, deleteWorkout: 1 },
+};
 
 export const DEFAULT_SCENARIO_NAME = 'first-launch';
 
@@ -58,12 +65,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   'nearly-full-disk': { ...RETURNING, workoutCount: 30, freeDiskBytes: 500_000 },
   'full-disk-zip': { ...RETURNING, workoutCount: 30, freeDiskBytes: 2_600_000 },
   empty: { ...RETURNING, workoutCount: 0 },
-  '5000-workouts': {
-    ...RETURNING,
-    workoutCount: 5000,
-    // Like a native call, each write ends the JavaScript task that `bench/rendering` times.
-    delaysMs: { writeWorkout: 1, writeSamples: 1, writeRoute: 1, deleteWorkout: 1 },
-  },
+  '5000-workouts': LARGE_HISTORY,
+  '5000-workouts-archived': { ...LARGE_HISTORY, setUpPhone: generateArchivedRecordings },
   'long-names': { ...RETURNING, mapSeed: addLongNames, setUpPhone: fixRecentRuns },
   denied: { ...RETURNING, accessStatus: { state: 'denied' } },
   'write-denied': { ...RETURNING, accessStatus: { deniedWrites: ['route', 'heartRate'] } },

@@ -26,7 +26,7 @@ const STRAVA_TYPES: Partial<Record<ActivityType, string>> = {
 };
 
 /** Some of the sample year, all of its gap, the whole of its half marathon, and two years before it. */
-function listSeeds(nowMs: number): WorkoutSeed[] {
+export function listArchivedSeeds(nowMs: number): WorkoutSeed[] {
   const storedStartsMs = createSampleYear(nowMs).map(({ attributes }) => attributes.startMs);
   const isInGap = ({ attributes: { startMs } }: WorkoutSeed): boolean =>
     startMs > Math.min(...storedStartsMs) && !storedStartsMs.includes(startMs);
@@ -40,7 +40,7 @@ function listSeeds(nowMs: number): WorkoutSeed[] {
 /** Returns a Strava export. Its oldest workouts have damaged files, or a type that the app lacks. */
 export function createStravaExport(nowMs: number): Uint8Array {
   const files: Zippable = { 'photos/1.jpg': new Uint8Array(20_000) };
-  const rows = listSeeds(nowMs)
+  const rows = listArchivedSeeds(nowMs)
     .reverse()
     .map(({ attributes, createRecording }, index) => {
       const { activityType, startMs, endMs, title, totals } = attributes;
