@@ -31,7 +31,7 @@ export function* isSameRoute(
   return (yield* findIndexInBatches(route, isOtherPoint)) === -1;
 }
 
-function getRelativeDifference(first: number, second: number): number {
+export function getRelativeDifference(first: number, second: number): number {
   return Math.abs(first - second) / Math.max(first, second, 1);
 }
 

@@ -21,6 +21,7 @@ import {
 } from '@test/builders/drafts';
 import { buildProblemWorkout } from '@test/builders/repair';
 import { convertToTrack } from '@test/builders/sourceWorkouts';
+import { buildSwim, listLengthTimesSec } from '@test/builders/swims';
 import { buildContent, buildRange, NOW_MS, START_MS } from '@test/builders/workouts';
 
 const DAY_MS = 86_400_000;
@@ -103,9 +104,9 @@ describe('the switches of a patch', () => {
       ['heartRate', 'laps'],
     ],
     [
-      'the times and distance of a watch that went on',
+      'the times and totals of a watch that went on',
       { ...buildRun(8, { levels: {} }), laps: [] },
-      ['route', 'times', 'distance', 'elevation'],
+      ['route', 'times', 'distance', 'energy', 'elevation', 'steps'],
     ],
     [
       'no distance of a file that covers half',
@@ -113,9 +114,9 @@ describe('the switches of a patch', () => {
       ['route'],
     ],
     [
-      'the times and distance of a watch that went on for the last 300 m',
+      'the times and totals of a watch that went on for the last 300 m',
       { ...buildRun(5.3, { levels: {} }), laps: [] },
-      ['route', 'times', 'distance', 'elevation'],
+      ['route', 'times', 'distance', 'energy', 'elevation', 'steps'],
     ],
     [
       'only the route of a slower friend who measured 3% more',
@@ -163,6 +164,55 @@ describe('the switches of a patch', () => {
       expect(listSplitPaces(getDraftContent(controller))).toEqual(expectedPaces);
     },
   );
+});
+
+describe('a file of the whole effort, on a workout that stopped early', () => {
+  const firstHalf = buildRun(4, { levels: { heartRate: 150 } });
+
+  it('gives the energy and the heart rate of the whole', async () => {
+    const controller = await openDraft(firstHalf);
+
+    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 150 } })));
+
+    const { totals, series } = getDraftContent(controller);
+    expect([totals.energy, series.heartRate.samples.length]).toEqual([544, 800]);
+  });
+
+  it('keeps the energy and the heart rate beside another heart rate', async () => {
+    const controller = await openDraft(firstHalf);
+
+    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 165 } })));
+
+    const { totals, series } = getDraftContent(controller);
+    expect([totals.energy, series.heartRate.samples.length]).toEqual([272, 400]);
+  });
+
+  it('gives the distance of a file without a route', async () => {
+    const controller = await openDraft({ ...firstHalf, route: [] });
+
+    await applyImport(
+      controller,
+      convertToTrack({ ...buildRun(8, { levels: { heartRate: 165 } }), route: [] }),
+    );
+
+    expect(getView(controller).summary).toBe('8.00 km · 40:00 · 5:00 /km');
+  });
+
+  it('gives a swim the missing lengths', async () => {
+    const controller = await openDraft(buildSwim(Array(8).fill(30)));
+
+    await applyImport(controller, convertToTrack(buildSwim(Array(12).fill(30))));
+
+    expect(listLengthTimesSec(getDraftContent(controller))).toEqual(Array(12).fill(30));
+    expect(getView(controller).summary).toBe('300 m · 6:00 · 2:00 /100 m');
+  });
+
+  it('leaves a swim with lengths as it is beside a file without any', async () => {
+    const controller = await openDraft(buildSwim(Array(8).fill(30)));
+    const track = convertToTrack({ ...buildSwim(Array(12).fill(30)), laps: [] });
+
+    expect(await applyImport(controller, track)).toEqual([]);
+  });
 });
 
 describe('the switches of a new workout', () => {

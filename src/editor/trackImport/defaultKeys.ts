@@ -4,6 +4,7 @@ import type { Task } from '@/utils/task';
 import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
+import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
@@ -14,6 +15,7 @@ import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
 import { getCommandField, type EditorField } from '../commands/command';
 import type { Replay } from '../history/replay';
 import { hasOtherDistance, isPartialTrack, isSameEffort } from './compareTrack';
+import { listContinuedKeys } from './continuedKeys';
 import { isRecordingKey, type ImportKey, type TrackContent } from './trackContent';
 
 /** Two devices start and stop within this time of each other. */
@@ -44,6 +46,8 @@ function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boo
     const hasOtherTimes = Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > TIME_TOLERANCE_MS;
     return hasOtherTimes && !isPartialTrack(content, track);
   }
+  // More distance over the same lengths would change the pool.
+  if (content.laps.some(isPoolLength) && !track.laps.some(isPoolLength)) return false;
   const isFarther =
     hasOtherDistance(content, track) &&
     (track.totals.distance ?? 0) > (content.totals.distance ?? 0);
@@ -76,9 +80,12 @@ export function* listDefaultKeys(
 
   const areTimesTaken = untypedKeys.includes('times') && (yield* areTimesBetter(content, track));
   const isOwnRecording = areTimesTaken || (yield* isSameEffort(content, track));
+  const isContinued =
+    areTimesTaken && getRecordedRange(content) !== null && coversWorkout(track, content);
+  const continuedKeys = isContinued ? yield* listContinuedKeys(content, track) : [];
   const isDistanceCorrected =
     isOwnRecording &&
-    keys.includes('route') &&
+    (keys.includes('route') || isContinued) &&
     (areTimesTaken || (hasOtherDistance(content, track) && coversWorkout(track, content))) &&
     (coversWorkout(track, content) || !hasRecording(content, 'distance')) &&
     !hasFieldCommand(base, 'duration');
@@ -87,6 +94,7 @@ export function* listDefaultKeys(
     if (key === 'route') return true;
     if (key === 'activityType') return false;
     if (key === 'times') return areTimesTaken;
+    if (continuedKeys.includes(key)) return true;
     if (key === 'laps') return isOwnRecording && !hasMarkedLaps(content);
     if (isRecordingKey(key)) return isOwnRecording && !hasMetric(content, key);
     return isDistanceCorrected || !hasMetric(content, key);
