@@ -38,6 +38,8 @@ const MAX_STILL_SPEED = 0.25;
 /** GPS drift can reach this speed within one slice, but not over a longer window. */
 const MAX_DRIFT_SPEED = 1.5;
 const DRIFT_WINDOW_RADIUS = 30_000 / SLICE_DURATION_MS;
+/** At this cadence the athlete is moving, even where the distance or the position has frozen. */
+const MIN_MOVING_CADENCES = { steps: 120, revolutions: 60, strokes: 20 };
 const MAX_DETAILED_SAMPLE_INTERVAL_MS = 90_000;
 
 /** False for one distance sample per workout or per lap, which cannot show a change of speed. */
@@ -101,6 +103,9 @@ export function* computeMotionSlices(
   const { walkingSpeed } = getSpeedLimits(content.activityType);
   const getLimits = createLimitReader(content);
   const boundaries = yield* listBoundaries(content);
+  const getCadence = createValueReader(getSamples(content, 'cadence'));
+  const minMovingCadence =
+    MIN_MOVING_CADENCES[ACTIVITY_DEFINITIONS[content.activityType].cadenceBasis];
 
   const getState = (speed: number | null, index: number): MotionState => {
     if (speed === null) return 'unknown';
@@ -108,6 +113,7 @@ export function* computeMotionSlices(
     if (speed > vehicleSpeed) return 'driving';
     const movingState = speed > walkingSpeed ? 'active' : 'easy';
     if (speed > MAX_DRIFT_SPEED) return movingState;
+    if ((getCadence(boundaries[index].timeMs) ?? 0) >= minMovingCadence) return movingState;
     const windowSpeed = getSpeed(
       boundaries[Math.max(index - DRIFT_WINDOW_RADIUS, 0)],
       boundaries[Math.min(index + 1 + DRIFT_WINDOW_RADIUS, boundaries.length - 1)],

@@ -1,6 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { movePoint } from '@dev/sampleData/idleRecording';
-import { buildRoute, buildRunAlong } from '@test/builders/repair';
+import { buildInstantSeries, buildRoute, buildRunAlong } from '@test/builders/repair';
 import { buildRange } from '@test/builders/workouts';
 import type { WorkoutContent } from '../model/workout';
 import { pauseLongStops } from './pauseLongStops';
@@ -41,6 +41,18 @@ describe('pauseLongStops', () => {
     { name: 'the wait before a drive', route: buildRoute([600, 3], [300, 0], [300, 20]) },
   ])('adds no pause for $name', ({ route }) => {
     expect(listPauses(buildRunAlong(route))).toEqual([]);
+  });
+
+  it.each([
+    [170, []],
+    [30, [buildRange(600, 900)]],
+  ])('where the position freezes at %i steps a minute, adds the pauses %j', (cadence, expected) => {
+    const series = {
+      ...RUN_WITH_STOP.series,
+      cadence: buildInstantSeries('cadence', Array(150).fill(cadence), 10),
+    };
+
+    expect(listPauses({ ...RUN_WITH_STOP, series })).toEqual(expected);
   });
 
   it('adds no pause where distance is gained on the spot, as on a treadmill', () => {
