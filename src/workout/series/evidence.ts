@@ -79,6 +79,14 @@ export function* getHeartRateEvidence(content: WorkoutContent): Task<Evidence> {
   };
 }
 
+export function* getPowerEvidence(content: WorkoutContent): Task<Evidence> {
+  const rates = content.series.power?.samples ?? [];
+  return {
+    samples: yield* integrateRates(rates, content, millisecondsInSecond),
+    relation: 'proportional',
+  };
+}
+
 export function* getActiveTimeEvidence(content: WorkoutContent): Task<Evidence> {
   const samples = yield* mapInBatches(subtractRanges(content, content.pauses), (range) => ({
     ...range,

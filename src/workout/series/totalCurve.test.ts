@@ -62,6 +62,12 @@ describe('createTotalCurve', () => {
     expect(getAmountAfter(curve, 1000)).toBeCloseTo(4000);
   });
 
+  it('divides energy by the power where there is no heart rate', () => {
+    const curve = buildCurve({ series: { power: buildRates('power', 200, 100) } }, 'energy');
+
+    expect(getAmountAfter(curve, 1000)).toBeCloseTo(2000);
+  });
+
   it('divides steps by the distance', () => {
     const curve = buildCurve({ route: RUN_THEN_REST }, 'steps');
 
