@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { isWeekend } from 'date-fns/isWeekend';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { sub } from 'date-fns/sub';
 import { subDays } from 'date-fns/subDays';
@@ -15,7 +16,7 @@ type PeriodUnit = (typeof PERIODS)[number];
 
 /** Three letters are enough to name exactly one month. */
 export const MONTH_SOURCE = createPrefixSource(MONTH_NAMES, 3);
-const WEEKDAY_SOURCE = `${createPrefixSource(WEEKDAY_NAMES, 3)}|weeke[a-z]*`;
+const WEEKDAY_SOURCE = createPrefixSource(WEEKDAY_NAMES, 3);
 const PERIOD_GROUP = `(${createPrefixSource(PERIODS)})`;
 const YEAR_GROUP = String.raw`(19\d\d|20\d\d)`;
 
@@ -99,13 +100,19 @@ export const DATE_RULES: readonly TokenRule[] = [
     const dayCount = (new Date(nowMs).getDay() - WEEKDAY_NAMES.indexOf(name) + 7) % 7;
     return getRecentPeriod('days', dayCount + 1, nowMs);
   }),
-  // These three read only "this" or "last". The word after it narrows the period.
+  // These four read only "this" or "last". The word after it narrows the period.
   defineOperandRule('(this|last)(?= (?:mor|aft|eve|nig))', ([word], context) =>
     getCalendarPeriod('days', word === 'this' ? 0 : 1, context),
   ),
   defineOperandRule(`(this|last)(?= (?:${WEEKDAY_SOURCE})${END_SOURCE})`, ([word], { nowMs }) =>
     word === 'this' ? getRecentPeriod('days', 6, nowMs) : getRecentPeriod('days', 7, nowMs, 1),
   ),
+  defineOperandRule('(this|last)(?= weeke)', ([word], { nowMs }) => {
+    const today = toWallClockDate(nowMs, null);
+    const saturday = startOfWeek(today, { weekStartsOn: 6 });
+    const firstDay = word === 'last' && isWeekend(today) ? subDays(saturday, 7) : saturday;
+    return createSpan(firstDay, addDays(firstDay, 1));
+  }),
   defineOperandRule(`(this|last)(?= (${MONTH_SOURCE})${END_SOURCE})`, ([word, prefix], context) => {
     const isPast =
       MONTH_NAMES.findIndex((name) => name.startsWith(prefix)) < new Date(context.nowMs).getMonth();

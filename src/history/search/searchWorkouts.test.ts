@@ -142,6 +142,23 @@ describe('searchWorkouts', () => {
   });
 
   it.each([
+    ['last weekend', 'Sunday', '2026-05-10', ['may3', 'may2']],
+    ['this weekend', 'Sunday', '2026-05-10', ['may10', 'may9']],
+    ['last weekend', 'Monday', '2026-05-11', ['may10', 'may9']],
+    ['this weekend', 'Friday', '2026-05-15', ['may10', 'may9']],
+  ])('finds both days of "%s" on a %s', (text, _weekday, today, expectedIds) => {
+    const history = [10, 9, 3, 2].map((day) => [
+      `may${day}`,
+      { startMs: new Date(2026, 4, day, 8).getTime() },
+    ]);
+    const context = { format: METRIC_FORMAT, nowMs: Date.parse(`${today}T20:00`) };
+
+    const { matches } = searchWorkouts(buildIndex(Object.fromEntries(history)), text, context);
+
+    expect(matches.map(({ summary }) => summary.id)).toEqual(expectedIds);
+  });
+
+  it.each([
     ['today', ['tenK']],
     ['yesterday', ['ride']],
     ['this week', ['tenK', 'ride']],
