@@ -89,9 +89,11 @@ test('export that fails', async ({ page }) => {
 test('a route that awaits consent', async ({ page }) => {
   await openRun(page, 'android');
   await clickButton(page, 'Export');
+  await clickButton(page, 'Don’t allow');
   await captureScreen(page, 'export-consent');
   await clickButton(page, 'Close');
-  await openCard(page);
+  await clickButton(page, 'Share card');
+  await clickButton(page, 'Don’t allow');
   await captureScreen(page, 'card-consent');
 });
 

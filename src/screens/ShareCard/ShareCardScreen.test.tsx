@@ -1,14 +1,17 @@
-import { buildTrackLap } from '@test/builders/exports';
-import { buildContent, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
-import { listSharedFiles } from '@test/builders/services';
-import { openWorkoutDetail } from '@test/openWorkoutDetail';
-import { pressButton, pressControl } from '@test/renderApp';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import React from 'react';
 import { Text, View } from 'react-native';
 import type { RouteMapProps } from '@/types/routeMap';
 import type { ExportFile } from '@/types/services';
 import { getDistanceM } from '@/utils/geo';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
+import { buildTrackLap } from '@test/builders/exports';
+import { listSharedFiles } from '@test/builders/services';
+import { buildContent, buildRecordedRun, GARMIN_SOURCE } from '@test/builders/workouts';
+import { openWorkoutDetail } from '@test/openWorkoutDetail';
+import { pressButton, pressControl } from '@test/renderApp';
+
+const CONSENT_SEED = { source: GARMIN_SOURCE, needsRouteConsent: true };
 
 /** A map whose tiles load only when a test calls `loadTiles`. */
 const ManualMap: React.FC<RouteMapProps> = (mapProps) => (
@@ -79,8 +82,17 @@ describe('the card', () => {
     expect(new Set(scalingFlags)).toEqual(new Set([false]));
   });
 
-  it('says why a route that awaits consent is missing', async () => {
-    await openCard(buildRecordedRun(), { source: GARMIN_SOURCE, needsRouteConsent: true });
+  it('asks for a route that needs consent', async () => {
+    await openCard(buildRecordedRun(), CONSENT_SEED);
+
+    expect(await screen.findByRole('switch', { name: /^Hide/ })).toBeOnTheScreen();
+  });
+
+  it('says why the route is missing after consent is refused', async () => {
+    const healthStore = new InMemoryHealthStore({ answerPrompt: async () => false });
+    await openWorkoutDetail(buildRecordedRun(), { healthStore, seedOptions: CONSENT_SEED });
+
+    await pressButton('Share card');
 
     expect(screen.getByText(/needs your permission for this route/)).toBeOnTheScreen();
   });

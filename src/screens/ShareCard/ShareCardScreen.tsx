@@ -4,12 +4,12 @@ import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import Deferred from '@/components/Deferred';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
-import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
+import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 import type { ScreenProps } from '@/navigation/routeParams';
 import CardComposer from './components/CardComposer';
 
 const ShareCardScreen: React.FC<ScreenProps<'ShareCard'>> = ({ navigation, route }) => {
-  const { record, errorCode, reloadRecord } = useWorkoutRecord(route.params.workoutId);
+  const { record, errorCode, reloadRecord } = useConsentedRecord(route.params.workoutId);
   return (
     <Screen>
       <ScreenHeader title="Share card" onLeave={navigation.goBack} />

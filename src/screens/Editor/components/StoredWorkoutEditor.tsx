@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { createDraft } from '@/editor/draft/createDraft';
 import { useTaskResult } from '@/hooks/useTaskResult';
 import type { StackRouteParams } from '@/navigation/routeParams';
-import { useConsentedRecord } from '../hooks/useConsentedRecord';
+import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 import DraftEditor from './DraftEditor';
 import EditorSkeleton from './EditorSkeleton';
 import LoadingHeader from './LoadingHeader';

@@ -1,5 +1,5 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import React, { useState } from 'react';
+import React from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
@@ -8,10 +8,9 @@ import IconBadge from '@/components/common/IconBadge';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useShowToast } from '@/context/ToastContext';
 import { describeStoreError } from '@/presentation/store/storeTexts';
-import { getStoreErrorCode } from '@/workout/store/healthStoreError';
 import { useDetailLayout } from '../hooks/useDetailLayout';
+import { useRouteConsent } from '../hooks/useRouteConsent';
 
 interface RouteConsentPanelProps {
   workoutId: string;
@@ -21,21 +20,12 @@ interface RouteConsentPanelProps {
 /** Replaces the map until the athlete lets this app read another app's route. */
 const RouteConsentPanel: React.FC<RouteConsentPanelProps> = ({ workoutId, onGranted }) => {
   const { colors } = useTheme();
-  const { healthStore, haptics } = useServices();
+  const { platform } = useServices().healthStore.capabilities;
   const { mapHeight } = useDetailLayout();
-  const showToast = useShowToast();
-  const [isRequesting, setIsRequesting] = useState(false);
-  const { platform } = healthStore.capabilities;
+  const { isRequesting, requestConsent } = useRouteConsent(workoutId);
 
   const handleRequest = async (): Promise<void> => {
-    setIsRequesting(true);
-    try {
-      if (await healthStore.requestRouteConsent(workoutId)) onGranted();
-    } catch (error) {
-      haptics.playError();
-      showToast(describeStoreError(getStoreErrorCode(error), platform));
-    }
-    setIsRequesting(false);
+    if (await requestConsent()) onGranted();
   };
 
   return (

@@ -61,7 +61,7 @@ const WorkoutDetails: React.FC<WorkoutDetailsProps> = ({
       <FooterBar>
         <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={onEdit} />
         <RepairAction record={record} />
-        <ExportActions record={record} />
+        <ExportActions record={record} onReload={onReload} />
       </FooterBar>
       {openModal === 'menu' && (
         <MoreMenu

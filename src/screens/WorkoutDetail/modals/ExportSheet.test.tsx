@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InMemoryHealthStore } from '@dev/fakes/InMemoryHealthStore';
 import { listSharedFiles } from '@test/builders/services';
 import {
   buildContent,
@@ -9,6 +10,8 @@ import {
 } from '@test/builders/workouts';
 import { openWorkoutDetail } from '@test/openWorkoutDetail';
 import { flushPromises, pressButton, pressControl } from '@test/renderApp';
+
+const CONSENT_SEED = { source: GARMIN_SOURCE, needsRouteConsent: true };
 
 async function openExportSheet(...args: Parameters<typeof openWorkoutDetail>) {
   const services = await openWorkoutDetail(...args);
@@ -44,10 +47,18 @@ describe('a track export', () => {
     expect(exportFiles.releaseFile).toHaveBeenCalledTimes(1);
   });
 
-  it('says how to allow a route that awaits consent, and disables GPX', async () => {
-    const seedOptions = { source: GARMIN_SOURCE, needsRouteConsent: true };
+  it('asks for a route that needs consent, and exports it', async () => {
+    const services = await openExportSheet(buildRecordedRun(), { seedOptions: CONSENT_SEED });
 
-    await openExportSheet(buildRecordedRun(), { seedOptions });
+    await pressButton('Export TCX');
+
+    expect(listSharedFiles(services)[0].uri).toContain('<LatitudeDegrees>');
+  });
+
+  it('says how to allow the route after consent is refused, and disables GPX', async () => {
+    const healthStore = new InMemoryHealthStore({ answerPrompt: async () => false });
+
+    await openExportSheet(buildRecordedRun(), { healthStore, seedOptions: CONSENT_SEED });
 
     expect(screen.getByText(/Tap “Show route” on the workout\.$/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Export GPX/ })).toBeDisabled();

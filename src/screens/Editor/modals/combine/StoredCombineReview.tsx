@@ -3,7 +3,7 @@ import Skeleton from '@/components/common/Skeleton';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { CORNER_RADII } from '@/constants/theme';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { useConsentedRecord } from '../../hooks/useConsentedRecord';
+import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 import OtherUnreadableNotice from '../repair/OtherUnreadableNotice';
 import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
 import CombineReview, { COMBINE_TITLES } from './CombineReview';

@@ -7,7 +7,7 @@ import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { useConsentedRecord } from '../../hooks/useConsentedRecord';
+import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 import JoinNotices from './JoinNotices';
 import PartsMap from './PartsMap';
 import SaveAsSelector from './SaveAsSelector';

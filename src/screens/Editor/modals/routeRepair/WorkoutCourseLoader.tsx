@@ -13,7 +13,7 @@ import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import { describeStoreError } from '@/presentation/store/storeTexts';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { useConsentedRecord } from '../../hooks/useConsentedRecord';
+import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 
 interface WorkoutCourseLoaderProps {
   workoutId: string;

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { useWorkoutRecord } from '@/hooks/useWorkoutRecord';
+import { useWorkoutRecord } from './useWorkoutRecord';
 import type { WorkoutRecord } from '@/workout/model/workout';
 
 /**
- * `useWorkoutRecord` for a workout that is about to be copied. If its route needs consent, this asks
- * once, and has no record until the athlete has answered.
+ * `useWorkoutRecord` for a workout that is about to be copied or shared. If its route needs consent,
+ * this asks once, and has no record until the athlete has answered.
  */
 export function useConsentedRecord(workoutId: string): ReturnType<typeof useWorkoutRecord> {
   const { healthStore } = useServices();
