@@ -2,6 +2,7 @@ import React, { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppText from '@/components/common/AppText';
+import DoubleTapGuard from '@/components/common/DoubleTapGuard';
 import ListRow from '@/components/common/ListRow';
 import RowGroup from '@/components/common/RowGroup';
 import Sheet from '@/components/common/Sheet';
@@ -15,19 +16,21 @@ const PromptHost: React.FC = () => {
   return (
     <ThemeProvider>
       <SafeAreaProvider style={StyleSheet.absoluteFill}>
-        <Sheet key={prompt.title} title={prompt.title} onClose={() => prompt.onAnswer(null)}>
-          {prompt.message !== undefined && (
-            <AppText variant="paragraph" color="body">
-              {prompt.message}
-            </AppText>
-          )}
-          {prompt.content}
-          <RowGroup>
-            {prompt.choices.map((choice) => (
-              <ListRow key={choice} label={choice} onPress={() => prompt.onAnswer(choice)} />
-            ))}
-          </RowGroup>
-        </Sheet>
+        <DoubleTapGuard>
+          <Sheet key={prompt.title} title={prompt.title} onClose={() => prompt.onAnswer(null)}>
+            {prompt.message !== undefined && (
+              <AppText variant="paragraph" color="body">
+                {prompt.message}
+              </AppText>
+            )}
+            {prompt.content}
+            <RowGroup>
+              {prompt.choices.map((choice) => (
+                <ListRow key={choice} label={choice} onPress={() => prompt.onAnswer(choice)} />
+              ))}
+            </RowGroup>
+          </Sheet>
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </ThemeProvider>
   );

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { clickButton, test } from '../browser/fixtures';
+import { clickButton, clickRepairTool, openScenario, test } from '../browser/fixtures';
 
 test('recovers a workout from a GPX file, starting at the first launch', async ({ page }) => {
   await page.goto('/');
@@ -21,6 +21,21 @@ test('recovers a workout from a GPX file, starting at the first launch', async (
   await expect(
     page.getByRole('button', { name: /^Running, .*7:12, 10.24 km, .*Lapwright$/ }),
   ).toBeVisible();
+});
+
+test('does not press Save with the second tap of a double tap on Apply', async ({ page }) => {
+  await openScenario(page, 'sample-year');
+  await page
+    .getByRole('button', { name: /^Lake tempo/ })
+    .first()
+    .click();
+  await clickRepairTool(page, 'Split');
+  await page.getByRole('button', { name: 'Apply' }).dblclick({ delay: 40 });
+
+  await clickButton(page, 'Undo');
+
+  await expect(page.getByRole('button', { name: 'Redo' })).toBeEnabled();
+  await expect(page.getByText('Save changes')).toBeHidden();
 });
 
 test('shows the app in a phone-sized frame in a desktop window', async ({ page }) => {

@@ -2,6 +2,7 @@ import React, { createContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '@/context/useRequiredContext';
+import DoubleTapGuard from './DoubleTapGuard';
 
 type SetOverlayCount = React.Dispatch<React.SetStateAction<number>>;
 
@@ -14,12 +15,14 @@ const OverlayCountContext = createContext<SetOverlayCount | null>(null);
 const OverlayHost: React.FC<React.PropsWithChildren> = ({ children }) => {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
-    <Portal.Host>
-      {/* If it could collapse, a change of `aria-hidden` would reparent the native views in it. */}
-      <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-        <OverlayCountContext value={setOverlayCount}>{children}</OverlayCountContext>
-      </View>
-    </Portal.Host>
+    <DoubleTapGuard>
+      <Portal.Host>
+        {/* If it could collapse, a change of `aria-hidden` would reparent the native views in it. */}
+        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
+          <OverlayCountContext value={setOverlayCount}>{children}</OverlayCountContext>
+        </View>
+      </Portal.Host>
+    </DoubleTapGuard>
   );
 };
 

@@ -6,6 +6,7 @@ import { MAX_DENSE_FONT_SCALE } from '@/constants/fontScale';
 import { CORNER_RADII, DOUBLE_TAP_INTERVAL_MS, SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import AppText from './AppText';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import FooterBar from './FooterBar';
 import IconButton from './IconButton';
 import SheetBody from './SheetBody';
@@ -46,6 +47,7 @@ const Sheet: React.FC<SheetProps> = ({
   const [isDismissed, setIsDismissed] = useState(false);
   const handleClose = (): void => sheetRef.current?.hide();
 
+  useDoubleTapGuard();
   const [openedAtMs] = useState(Date.now);
   // The second tap of a double tap on the button that opens a sheet lands on the scrim.
   const handleScrimPress = (): void => {
