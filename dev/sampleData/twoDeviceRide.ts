@@ -25,17 +25,16 @@ export function createTwoDeviceRide(nowMs: number): WorkoutSeed[] {
     recorder: RECORDERS.appleWatch,
     levels: { heartRate },
   });
-  const createRecording: WorkoutSeed['createRecording'] = () => {
-    const recorded = addDeviceErrors(createSeedContent(watchSeed), createRandomSource(SEED));
-    const { series, route } = completeTask(setTotals(recorded, WATCH_TOTALS));
-    return { series, route };
-  };
+
+  const recorded = addDeviceErrors(createSeedContent(watchSeed), createRandomSource(SEED));
+  const { series, route } = completeTask(setTotals(recorded, WATCH_TOTALS));
+
   return [
     createWorkoutSeed({ ...plan, levels: computerLevels, lapDistanceM: 5000 }),
     {
       ...watchSeed,
       attributes: { ...watchSeed.attributes, totals: WATCH_TOTALS },
-      createRecording,
+      createRecording: () => ({ series, route }),
     },
   ];
 }

@@ -1,5 +1,6 @@
 import React, {
   createContext,
+  startTransition,
   useCallback,
   useDeferredValue,
   useEffect,
@@ -100,10 +101,13 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
   }, [history.errorCode, refreshAccess]);
 
   const hideWorkouts = useCallback((workoutIds: readonly string[]) => {
-    setHistory((current) => ({
-      ...current,
-      summaries: current.summaries.filter(({ id }) => !workoutIds.includes(id)),
-    }));
+    // A deletion comes with a change of screen, which renders first.
+    startTransition(() =>
+      setHistory((current) => ({
+        ...current,
+        summaries: current.summaries.filter(({ id }) => !workoutIds.includes(id)),
+      })),
+    );
   }, []);
 
   const value = useMemo(

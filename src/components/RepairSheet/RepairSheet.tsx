@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { startTransition } from 'react';
 import ActionRow from '@/components/common/ActionRow';
 import RowGroup from '@/components/common/RowGroup';
 import Sheet from '@/components/common/Sheet';
@@ -19,7 +19,7 @@ const RepairSheet: React.FC<RepairSheetProps> = ({ target, onSelect, onClose }) 
   const handleSelect = (tool: RepairTool): void => {
     onClose();
     // iOS presents one modal from each parent, so the tool opens a frame after the sheet has gone.
-    requestAnimationFrame(() => onSelect(tool));
+    requestAnimationFrame(() => startTransition(() => onSelect(tool)));
   };
 
   return (

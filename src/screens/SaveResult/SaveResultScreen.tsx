@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
-import React, { useDeferredValue, useEffect } from 'react';
+import React, { useCallback, useDeferredValue, useEffect } from 'react';
 import Screen from '@/components/common/Screen';
+import Deferred from '@/components/Deferred';
 import { useSaveJob } from '@/context/SaveJobContext';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -26,10 +27,11 @@ const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) =
   // Each step renders in slices of its own, apart from the job's work and the history's update.
   const shownJob = useDeferredValue(activeJob, null);
   useJobCompletion(shownJob);
+  const handleRetry = useCallback(() => void runner.retryJob(), [runner]);
 
   if (!shownJob) return <Screen />;
   const { request, job } = shownJob;
-  const handleRetry = (): void => void runner.retryJob();
+
   return (
     <Screen>
       {isJobRunning(job) && <ProgressView action={request.action} progress={job} />}
@@ -40,7 +42,9 @@ const SaveResultScreen: React.FC<ScreenProps<'SaveResult'>> = ({ navigation }) =
         <FailureView action={request.action} failure={job} onRetry={handleRetry} />
       )}
       {job.state === 'doneOriginalKept' && (
-        <OriginalKeptView request={request} result={job} onRetry={handleRetry} />
+        <Deferred>
+          <OriginalKeptView request={request} result={job} onRetry={handleRetry} />
+        </Deferred>
       )}
     </Screen>
   );

@@ -39,10 +39,10 @@ const WorkoutListScreen: React.FC<ScreenProps<'WorkoutList'>> = ({ navigation })
     if (isFocused && accessState === 'notDetermined') navigation.replace('PermissionIntro');
   }, [isFocused, accessState, navigation]);
 
-  const handleOpenFilter = (): void => {
+  const handleOpenFilter = useCallback(() => {
     Keyboard.dismiss();
     setIsFilterOpen(true);
-  };
+  }, []);
 
   const handleApplyFilter = (nextFilter: FilterSet): void => {
     setFilter(nextFilter);

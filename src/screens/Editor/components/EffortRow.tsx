@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
@@ -20,11 +20,14 @@ const EffortRow: React.FC<EffortRowProps> = ({ history }) => {
   const { content } = history.draft;
   const { effortScore } = content;
 
-  const handleChange = (score: number | null): void => {
-    if (score === effortScore) return;
-    haptics.playSelection();
-    void controller.applyCommand({ type: 'effort', effortScore: score });
-  };
+  const handleChange = useCallback(
+    (score: number | null): void => {
+      if (score === effortScore) return;
+      haptics.playSelection();
+      void controller.applyCommand({ type: 'effort', effortScore: score });
+    },
+    [controller, effortScore, haptics],
+  );
 
   return (
     <View style={styles.row}>

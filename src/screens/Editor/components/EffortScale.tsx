@@ -83,4 +83,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default EffortScale;
+export default React.memo(EffortScale);

@@ -48,4 +48,4 @@ const styles = StyleSheet.create({
   score: { flexShrink: 1, minWidth: 106, textAlign: 'center' },
 });
 
-export default EffortStepper;
+export default React.memo(EffortStepper);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { FieldView, FormView } from '@/presentation/editor/describeForm';
 import type { SampledMetricKind } from '@/workout/model/metric';
 
@@ -24,13 +24,16 @@ export function useShownKinds(
     error !== undefined || (text !== '' && !(id === 'speed.avg' && fields.pace));
 
   const editableKinds = kinds.filter((kind) => listFields(kind).length > 0);
-  const foldedKinds = editableKinds.filter((kind) => !openedKinds.includes(kind));
-  const filledKinds = foldedKinds.filter((kind) => listFields(kind).some(hasContent));
+  const filledKinds = editableKinds.filter(
+    (kind) => !openedKinds.includes(kind) && listFields(kind).some(hasContent),
+  );
   if (filledKinds.length > 0) setOpenedKinds([...openedKinds, ...filledKinds]);
+  // A file or a tool can add many rows at once, which React then mounts in short slices.
+  const mountedKinds = useDeferredValue(openedKinds);
 
   return {
-    shownKinds: editableKinds.filter((kind) => openedKinds.includes(kind)),
-    foldedKinds,
+    shownKinds: editableKinds.filter((kind) => mountedKinds.includes(kind)),
+    foldedKinds: editableKinds.filter((kind) => !mountedKinds.includes(kind)),
     showAll: () => setOpenedKinds(kinds),
   };
 }

@@ -96,4 +96,5 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({ request, result, on
   );
 };
 
-export default OriginalKeptView;
+// The reset of the navigation stack renders its screen again.
+export default React.memo(OriginalKeptView);

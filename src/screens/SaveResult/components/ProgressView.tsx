@@ -28,4 +28,4 @@ const ProgressView: React.FC<ProgressViewProps> = ({ action, progress }) => {
   );
 };
 
-export default ProgressView;
+export default React.memo(ProgressView);

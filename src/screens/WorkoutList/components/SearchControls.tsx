@@ -53,4 +53,4 @@ const styles = StyleSheet.create({
   filterButton: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });
 
-export default SearchControls;
+export default React.memo(SearchControls);
