@@ -108,6 +108,13 @@ describe('findHistorySuggestions', () => {
   it('finds the problem workouts among the sample year, newest first', async () => {
     const kinds = await listKinds([...createSampleYear(NOW_MS), ...createProblemWorkouts(NOW_MS)]);
 
-    expect(kinds).toEqual(['unusualPace', 'duplicates', 'unusualPace', 'twoParts', 'duplicates']);
+    expect(kinds).toEqual([
+      'unusualPace',
+      'duplicates',
+      'unusualPace',
+      'twoParts',
+      'duplicates',
+      'unusualPace',
+    ]);
   });
 });
