@@ -25,7 +25,7 @@ describe('a triathlon that is imported into Apple Health', () => {
       formatAppleRecord('WaterTemperature', 5, 5, '18 degC'),
       formatAppleRecord('DistanceCycling', 200, 400, '2 km'),
       formatAppleRecord('CyclingPower', 205, 205, '220 W'),
-      formatDistance(400, 600, '0.6 km'),
+      formatAppleRecord('DistanceWalkingRunning', 400, 600, '0.6 km'),
       formatAppleRecord('SwimmingStrokeCount', 0, 100, '30 count'),
       formatAppleRecord('SwimmingStrokeCount', 100, 200, '34 count'),
       formatAppleRecord('StepCount', 400, 500, '280 count'),
