@@ -31,7 +31,7 @@ async function recordTotals(page: Page) {
 
 test('follows the fix of a Watch run until one workout is left', async ({ page }) => {
   await openScenario(page, 'sample-year');
-  await expect(page.getByText('8 workouts may need a fix')).toBeVisible();
+  await expect(page.getByText('9 workouts may need a fix')).toBeVisible();
   await expect(page.getByLabel('Loading older workouts')).toBeHidden();
 
   await clickButton(page, /may need a fix$/);
@@ -62,7 +62,7 @@ test('follows the fix of a Watch run until one workout is left', async ({ page }
   await expect(page.getByRole('heading', { name: 'All removed' })).toBeVisible();
   await clickButton(page, 'Back to workouts');
 
-  await expect(page.getByText('7 workouts may need a fix')).toBeVisible();
+  await expect(page.getByText('8 workouts may need a fix')).toBeVisible();
   await searchWorkouts(page, 'run 17:32');
   await expect(page.getByRole('button', { name: DRIVE_ROW })).toHaveAccessibleName(/Fixed$/);
   expect(await laterTotals.jsonValue()).toEqual([]);

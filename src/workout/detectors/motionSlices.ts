@@ -103,9 +103,12 @@ export function* computeMotionSlices(
   const { walkingSpeed } = getSpeedLimits(content.activityType);
   const getLimits = createLimitReader(content);
   const boundaries = yield* listBoundaries(content);
-  const getCadence = createValueReader(getSamples(content, 'cadence'));
+  const getCadence = createValueReader(getSamples(content, 'cadence'), 0);
   const minMovingCadence =
     MIN_MOVING_CADENCES[ACTIVITY_DEFINITIONS[content.activityType].cadenceBasis];
+
+  const hasMovingCadence = ({ timeMs }: Boundary): boolean =>
+    (getCadence(timeMs) ?? 0) >= minMovingCadence;
 
   const getState = (speed: number | null, index: number): MotionState => {
     if (speed === null) return 'unknown';
@@ -113,7 +116,7 @@ export function* computeMotionSlices(
     if (speed > vehicleSpeed) return 'driving';
     const movingState = speed > walkingSpeed ? 'active' : 'easy';
     if (speed > MAX_DRIFT_SPEED) return movingState;
-    if ((getCadence(boundaries[index].timeMs) ?? 0) >= minMovingCadence) return movingState;
+    if (boundaries.slice(index, index + 2).every(hasMovingCadence)) return movingState;
     const windowSpeed = getSpeed(
       boundaries[Math.max(index - DRIFT_WINDOW_RADIUS, 0)],
       boundaries[Math.min(index + 1 + DRIFT_WINDOW_RADIUS, boundaries.length - 1)],
