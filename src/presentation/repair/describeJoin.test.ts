@@ -1,6 +1,7 @@
 import type { WorkoutContent } from '@/workout/model/workout';
 import { IOS_CAPABILITIES } from '@test/builders/capabilities';
 import { buildInstantSeries } from '@test/builders/repair';
+import { buildTriathlon } from '@test/builders/triathlon';
 import { buildContent, buildRange, buildRecord } from '@test/builders/workouts';
 import { describeJoinGap, listJoinWarnings } from './describeJoin';
 
@@ -42,5 +43,14 @@ describe('listJoinWarnings', () => {
     const record = buildRecord(buildContent(overrides));
 
     expect(listJoinWarnings(base, record, 'running', IOS_CAPABILITIES)).toEqual(expected);
+  });
+
+  it('names no metric of one sport when a run is joined to a triathlon', () => {
+    const series = { power: buildInstantSeries('power', [250]) };
+    const run = buildRecord(buildContent({ series, totals: { distance: 900, energy: 60 } }));
+
+    expect(listJoinWarnings(buildTriathlon(), run, 'other', IOS_CAPABILITIES)).toEqual([
+      'Only one part has energy, so the total counts that part alone.',
+    ]);
   });
 });

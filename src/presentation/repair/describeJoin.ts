@@ -7,8 +7,9 @@ import { getGapMs, type JoinError } from '@/workout/edits/joinCandidates';
 import { hasTotalOrRate } from '@/workout/edits/joinMetrics';
 import { joinPassthrough } from '@/workout/edits/joinWorkouts';
 import type { ActivityType } from '@/workout/model/activity';
+import { MULTISPORT_ACTIVITY } from '@/workout/model/legs';
 import type { MetricKind } from '@/workout/model/metric';
-import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { METRIC_KINDS, SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type {
   WorkoutContent,
   WorkoutPart,
@@ -21,6 +22,15 @@ import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
 import { listHeadlineTexts } from '../format/headlineStats';
 import { formatPartNames, joinWithDots } from '../format/textFormat';
+
+/** The other metrics of a triathlon belong to one sport, so each leg lacks some. */
+const KINDS_OF_EVERY_LEG: readonly MetricKind[] = [
+  'heartRate',
+  'distance',
+  'energy',
+  'restingEnergy',
+  'elevation',
+];
 
 /** "Running, 9:51–10:18" and "5.20 km · 27:44 · Apple Watch". */
 export function describeJoinCandidate(
@@ -100,15 +110,17 @@ export function listJoinWarnings(
 ): string[] {
   const [keptPart, convertedPart] =
     base.activityType === activityType ? [base, other] : [other, base];
-  const droppedKinds = listDroppedKinds(convertedPart, activityType, capabilities);
+  const isLeg = isJoinedAsLeg(keptPart, activityType);
+  const ignoredKinds =
+    isLeg && activityType === MULTISPORT_ACTIVITY
+      ? METRIC_KINDS.filter((kind) => !KINDS_OF_EVERY_LEG.includes(kind))
+      : listDroppedKinds(convertedPart, activityType, capabilities);
   const warnings = listOneSidedWarnings(base, other, [
-    ...droppedKinds,
+    ...ignoredKinds,
     ...Object.keys(unreadableParts),
   ]);
   const droppedText = describeConversionLoss(
-    isJoinedAsLeg(keptPart, activityType)
-      ? markLeg(convertedPart, activityType, capabilities)
-      : convertedPart,
+    isLeg ? markLeg(convertedPart, activityType, capabilities) : convertedPart,
     activityType,
     capabilities,
   );
