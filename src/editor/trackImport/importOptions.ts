@@ -7,7 +7,7 @@ import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { isKindEditable } from '@/workout/store/metricAvailability';
+import { isKindImportable } from '@/workout/store/metricAvailability';
 import type { Replay } from '../history/replay';
 import { isSameRoute } from './compareTrack';
 import { listDefaultKeys } from './defaultKeys';
@@ -52,7 +52,7 @@ export function* compareWithDraft(
   const hasSameRoute = yield* isSameRoute(content.route, track.route);
   const kinds = listTrackKinds(track, capabilities);
   const isUsable = (kind: SampledMetricKind): boolean =>
-    isKindEditable(kind, activityType, capabilities);
+    isKindImportable(kind, track, capabilities);
 
   const keys: ImportKey[] = [];
   if (track.route.length > 0 && !hasSameRoute) keys.push('route');

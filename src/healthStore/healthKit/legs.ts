@@ -18,7 +18,7 @@ const ACTIVITY_CODES: Record<LegSport, PassthroughFields[string]> = {
 
 const SWIM_BIKE_RUN: typeof WorkoutActivityType.swimBikeRun = 82;
 
-export function isMultisport({ activities = [] }: NativeWorkout): boolean {
+export function hasSeveralSports({ activities = [] }: NativeWorkout): boolean {
   return new Set(activities.map(({ activityType }) => activityType)).size > 1;
 }
 
@@ -26,7 +26,7 @@ export function isMultisport({ activities = [] }: NativeWorkout): boolean {
 export function listEvents(workout: NativeWorkout): NativeWorkout['events'] {
   const { events = [], activities = [] } = workout;
   if (activities.length <= 1) return events;
-  const hasLegs = isMultisport(workout);
+  const hasLegs = hasSeveralSports(workout);
   const segments = activities.map(({ startDate, endDate, activityType }) => ({
     type: EVENT_TYPES.segment,
     startDate,

@@ -1,5 +1,5 @@
 import type { UncopyablePart } from '@/workout/model/workout';
-import { isMultisport } from './legs';
+import { hasSeveralSports } from './legs';
 import { WORKOUT_METADATA } from './metadataRules';
 import type { NativeWorkout } from './nativeTypes';
 import type { MetricType } from './quantityTypes';
@@ -26,7 +26,7 @@ export function listUncopyableParts(
     !WORKOUT_METADATA[key] && !MODELED_KEYS.includes(key) && !BOOKKEEPING_KEY_PATTERN.test(key);
 
   const parts: UncopyablePart[] = [];
-  if (isMultisport(workout)) parts.push('multisportLegs');
+  if (hasSeveralSports(workout)) parts.push('multisportLegs');
   if (recordedIdentifiers.some(isUncopiedType)) parts.push('otherSamples');
   if (Object.keys(workout.metadata).some(isUncopiedKey)) parts.push('sourceDetails');
   return parts;

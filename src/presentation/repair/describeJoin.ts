@@ -7,7 +7,7 @@ import { getGapMs, type JoinError } from '@/workout/edits/joinCandidates';
 import { hasTotalOrRate } from '@/workout/edits/joinMetrics';
 import { joinPassthrough } from '@/workout/edits/joinWorkouts';
 import type { ActivityType } from '@/workout/model/activity';
-import { MULTISPORT_ACTIVITY } from '@/workout/model/legs';
+import { isMultisport } from '@/workout/model/legs';
 import type { MetricKind } from '@/workout/model/metric';
 import { METRIC_KINDS, SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type {
@@ -111,10 +111,9 @@ export function listJoinWarnings(
   const [keptPart, convertedPart] =
     base.activityType === activityType ? [base, other] : [other, base];
   const isLeg = isJoinedAsLeg(keptPart, activityType);
-  const ignoredKinds =
-    isLeg && activityType === MULTISPORT_ACTIVITY
-      ? METRIC_KINDS.filter((kind) => !KINDS_OF_EVERY_LEG.includes(kind))
-      : listDroppedKinds(convertedPart, activityType, capabilities);
+  const ignoredKinds = isMultisport(keptPart)
+    ? METRIC_KINDS.filter((kind) => !KINDS_OF_EVERY_LEG.includes(kind))
+    : listDroppedKinds(convertedPart, activityType, capabilities);
   const warnings = listOneSidedWarnings(base, other, [
     ...ignoredKinds,
     ...Object.keys(unreadableParts),

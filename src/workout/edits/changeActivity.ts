@@ -1,8 +1,7 @@
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
-import { isLeg } from '../model/laps';
-import { MULTISPORT_ACTIVITY } from '../model/legs';
+import { isMultisport } from '../model/legs';
 import type { MetricKind, MetricSeries } from '../model/metric';
 import { METRIC_KINDS } from '../model/metrics';
 import { listSportKindPairs, type SportKindPair } from '../model/sportKinds';
@@ -26,7 +25,7 @@ function listUntransferableKinds(
   capabilities: StoreCapabilities,
 ): MetricKind[] {
   // The steps or strokes of a leg stay true, although a triathlon has no field for them.
-  const isLegKept = activityType === MULTISPORT_ACTIVITY && content.laps.some(isLeg);
+  const isLegKept = isMultisport({ activityType, laps: content.laps });
   const isKindKept = isLegKept ? isKindCompatible : isKindTransferable;
   return METRIC_KINDS.filter(
     (kind) =>

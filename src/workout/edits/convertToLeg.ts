@@ -1,8 +1,7 @@
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
-import { isLeg } from '../model/laps';
-import { addLeg, MULTISPORT_ACTIVITY } from '../model/legs';
+import { addLeg, isMultisport } from '../model/legs';
 import { isSportDistanceKind, listSportKindPairs, type SportKindPair } from '../model/sportKinds';
 import type { WorkoutContent } from '../model/workout';
 import { listAmounts } from '../series/amountPatches';
@@ -12,8 +11,7 @@ import { changeActivity } from './changeActivity';
 
 /** True when a workout that is joined to `other` as an `activityType` becomes one of its legs. */
 export function isJoinedAsLeg(other: WorkoutContent, activityType: ActivityType): boolean {
-  const isMultisport = activityType === MULTISPORT_ACTIVITY && other.laps.some(isLeg);
-  return activityType === other.activityType && (isMultisport || hasSportDistances(other));
+  return activityType === other.activityType && (isMultisport(other) || hasSportDistances(other));
 }
 
 /** Returns the kinds of the sport of `content` that the store holds within an `activityType`. */

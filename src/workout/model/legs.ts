@@ -9,9 +9,6 @@ export interface Leg extends TimeRange {
   sport: LegSport;
 }
 
-/** The activity of a triathlon as a whole. */
-export const MULTISPORT_ACTIVITY: ActivityType = 'other';
-
 export const LEG_ACTIVITIES: Record<LegSport, ActivityType> = {
   swim: 'openWaterSwimming',
   ride: 'cycling',
@@ -20,6 +17,14 @@ export const LEG_ACTIVITIES: Record<LegSport, ActivityType> = {
 
 /** A shorter time between two legs, or between a leg and an edge of its workout, comes from rounding. */
 export const MIN_TRANSITION_MS = 2000;
+
+/** True for a triathlon, and for any part of one that keeps its activity. */
+export function isMultisport({
+  activityType,
+  laps,
+}: Pick<WorkoutAttributes, 'activityType' | 'laps'>): boolean {
+  return activityType === 'other' && laps.some(isLeg);
+}
 
 /**
  * Returns the legs of a multisport workout, or none for one sport. Consecutive segments of one

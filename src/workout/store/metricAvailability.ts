@@ -1,5 +1,6 @@
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type { ActivityType } from '../model/activity';
+import { isMultisport } from '../model/legs';
 import type { MetricKind, TotalMetricKind } from '../model/metric';
 import { METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import type { WorkoutContent } from '../model/workout';
@@ -18,6 +19,17 @@ export function isKindEditable(
   return (
     isKindAllowed(kind, activityType) && capabilities.getMetricStorage(activityType, kind) !== null
   );
+}
+
+/** A triathlon takes the metrics of its sports too, although it has no fields for them. */
+export function isKindImportable(
+  kind: MetricKind,
+  content: WorkoutContent,
+  capabilities: StoreCapabilities,
+): boolean {
+  return isMultisport(content)
+    ? capabilities.getMetricStorage(content.activityType, kind) !== null
+    : isKindEditable(kind, content.activityType, capabilities);
 }
 
 /** Returns the metrics of the activity that have no field because the store would drop them. */
