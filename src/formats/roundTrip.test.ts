@@ -12,11 +12,14 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { exportBytes, exportText } from '@test/builders/exports';
 import { importTrack } from '@test/builders/trackFiles';
+import { buildTriathlon } from '@test/builders/triathlon';
 import {
   buildContent,
   buildPoint,
   buildRange,
   buildRecordedRun,
+  buildSample,
+  buildSeries,
   START_MS,
 } from '@test/builders/workouts';
 import { exportWorkout, TRACK_FORMATS } from './exportWorkout';
@@ -106,6 +109,14 @@ async function exportAndImport(content: WorkoutContent, format: TrackFormat) {
   return importTrack(await exportBytes(content, format));
 }
 
+function importWithoutExtension(exportedBytes: Uint8Array, format: string) {
+  const bytes = Buffer.from(exportedBytes);
+  bytes.write('Other app', bytes.indexOf('Lapwright'));
+  // A FIT checksum of 0 is not verified.
+  if (format === 'fit') bytes.fill(0, bytes.length - 2);
+  return importTrack(bytes);
+}
+
 describe.each(TRACK_FORMATS)('exporting as %s and importing', (format) => {
   it('gives the same workout', () =>
     fc.assert(
@@ -151,14 +162,9 @@ describe.each(TRACK_FORMATS)('exporting as %s and importing', (format) => {
   });
 
   it('gives the distance, time and heart rate also to a reader that ignores the extension', async () => {
-    const bytes = Buffer.from(
-      await exportBytes(buildRecordedRun({ totals: { distance: 10_500 } }), format),
-    );
-    bytes.write('Other app', bytes.indexOf('Lapwright'));
-    // A FIT checksum of 0 is not verified.
-    if (format === 'fit') bytes.fill(0, bytes.length - 2);
+    const bytes = await exportBytes(buildRecordedRun({ totals: { distance: 10_500 } }), format);
 
-    expect(await importTrack(bytes)).toMatchObject({
+    expect(await importWithoutExtension(bytes, format)).toMatchObject({
       ...buildRange(0, 3600),
       activityType: 'running',
       pauses: [buildRange(1500, 2100)],
@@ -188,6 +194,32 @@ describe.each(['fit', 'tcx'] as const)('exporting a workout without a route as %
       }),
       { seed: 12, numRuns: 20 },
     ));
+});
+
+describe.each(['fit', 'tcx'] as const)('exporting a triathlon as %s', (format) => {
+  const buildSamples = (fromSec: number, value: number) =>
+    [0, 5, 10].map((offsetSec) => buildSample(fromSec + offsetSec, fromSec + offsetSec, value));
+  const ridePower = buildSeries('ridePower', buildSamples(1000, 200));
+  const runPower = buildSeries('runPower', buildSamples(2500, 300));
+  const triathlon = buildTriathlon({ series: { ...buildTriathlon().series, ridePower, runPower } });
+
+  it('gives other apps the power of each sport', async () => {
+    const { series } = await importWithoutExtension(await exportBytes(triathlon, format), format);
+
+    expect(new Set(series.power.samples.map(({ value }) => value))).toEqual(new Set([200, 300]));
+  });
+
+  it('gives other apps a lap for each leg and transition', async () => {
+    const { laps } = await importWithoutExtension(await exportBytes(triathlon, format), format);
+
+    expect(laps.map(({ distanceM }) => distanceM)).toEqual([500, 0, 12_000, 0, 2600]);
+  });
+
+  it('gives the same series on import', async () => {
+    const { series } = await importTrack(await exportBytes(triathlon, format));
+
+    expect(series).toEqual(triathlon.series);
+  });
 });
 
 describe('importing an export', () => {

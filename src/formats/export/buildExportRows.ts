@@ -6,6 +6,7 @@ import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasGeneratedTimes } from '@/workout/route/generatedTimes';
 import { getAmountAtTime } from '@/workout/series/curve';
+import { mergeRateSeries } from '@/workout/series/sportRates';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { PointBuffer, type ColumnBuffer } from '../PointBuffer';
 import { countPoints, createColumnFrom, type PointField, type Points } from '../points';
@@ -100,7 +101,7 @@ export function* buildExportRows(content: WorkoutContent, format: RowFormat): Ta
 
   const exactKinds: SampledMetricKind[] = [];
   for (const kind of kinds) {
-    const series = content.series[kind];
+    const series = yield* mergeRateSeries(content, kind);
     if (!series) continue;
     const legCount = kind === 'cadence' ? countCadenceLegs(content.activityType) : 1;
     const { values, isExact } = yield* buildSensorColumn(series, timeMs, {

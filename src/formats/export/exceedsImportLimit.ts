@@ -3,6 +3,7 @@ import { selectEvenly } from '@/utils/math';
 import type { MetricSample } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { listRateSeries } from '@/workout/series/sportRates';
 import { MAX_FILE_SIZE_BYTES } from '../trackFileError';
 import type { PointTexts } from '../xml/XmlPointWriter';
 import { buildXml } from '../xml/xmlWriting';
@@ -21,11 +22,12 @@ function findLongestText<Item>(items: readonly Item[], formatItem: (item: Item) 
     .reduce((longest, text) => (text.length > longest.length ? text : longest), '');
 }
 
-function getLongestPointTexts({ route, series }: WorkoutContent): PointTexts {
+function getLongestPointTexts(content: WorkoutContent): PointTexts {
   const texts: PointTexts = { timeMs: '2000-01-01T00:00:00.000Z', distanceM: '100000.01' };
   for (const field of ['lat', 'lon', 'altM'] as const)
-    texts[field] = findLongestText(route, (point) => `${point[field] ?? ''}`) || undefined;
-  for (const kind of PRIMARY_SERIES_KINDS) if (series[kind]) texts[kind] = '10.001';
+    texts[field] = findLongestText(content.route, (point) => `${point[field] ?? ''}`) || undefined;
+  for (const kind of PRIMARY_SERIES_KINDS)
+    if (listRateSeries(content, kind).length > 0) texts[kind] = '10.001';
   return texts;
 }
 

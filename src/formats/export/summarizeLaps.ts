@@ -2,12 +2,14 @@ import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { createLap, isLapOrRest, type WorkoutLap } from '@/workout/model/laps';
+import { listLegs } from '@/workout/model/legs';
 import type { SeriesStats } from '@/workout/model/metric';
 import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getAmountAtTime, type CumulativeCurve } from '@/workout/series/curve';
 import { createAverager } from '@/workout/series/seriesStats';
+import { mergeRateSeries } from '@/workout/series/sportRates';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import { countCadenceLegs } from './buildSensorColumn';
 
@@ -25,7 +27,7 @@ export interface RangeSummary extends TimeRange, Record<StatKind, Partial<Series
 
 export type LapSummary = RangeSummary & Pick<WorkoutLap, 'kind' | 'stroke'>;
 
-/** Returns laps and rests that cover the workout, as FIT and TCX require. */
+/** Returns laps and rests that cover the workout, as FIT and TCX require. Legs stand in for laps. */
 function* listCoveringLaps(content: WorkoutContent): Task<WorkoutLap[]> {
   const { pauses, endMs } = content;
   const laps: WorkoutLap[] = [];
@@ -35,7 +37,10 @@ function* listCoveringLaps(content: WorkoutContent): Task<WorkoutLap[]> {
     if (getActiveMs({ ...gap, pauses }) >= MIN_LAP_MS) laps.push(createLap(gap));
     else if (laps.length > 0 && gap.endMs > gap.startMs) laps[laps.length - 1].endMs = timeMs;
   };
-  yield* forEachInBatches(content.laps, (lap) => {
+  const givenLaps = content.laps.some(isLapOrRest)
+    ? content.laps
+    : listLegs(content).map(createLap);
+  yield* forEachInBatches(givenLaps, (lap) => {
     const lapEndMs = Math.min(lap.endMs, endMs);
     if (!isLapOrRest(lap) || lapEndMs <= Math.max(lap.startMs, getCoveredMs())) return;
     coverUntil(lap.startMs);
@@ -70,7 +75,7 @@ function* listStats(
   const toFileValue = (value: number | null = null): number | undefined =>
     value !== null && value >= min && value <= max ? Math.round(value / legCount) : undefined;
   const ranges = [...laps, content];
-  const series = content.series[kind];
+  const series = yield* mergeRateSeries(content, kind);
   if (!series) {
     const stats = content.summaryStats[kind];
     return ranges.map(() => ({ avg: toFileValue(stats?.avg), max: toFileValue(stats?.max) }));

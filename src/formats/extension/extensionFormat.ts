@@ -3,7 +3,11 @@
 import { z } from 'zod';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import { LAP_KINDS, LEG_SPORTS, SWIM_STROKES } from '@/workout/model/laps';
-import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import {
+  PRIMARY_SERIES_KINDS,
+  SAMPLED_METRIC_KINDS,
+  TOTAL_METRIC_KINDS,
+} from '@/workout/model/metrics';
 import { EXPORTED_DEVICE_SCHEMA, SUMMARY_STATS_SCHEMA } from '@/workout/model/schemas';
 import type { Points } from '../points';
 
@@ -50,6 +54,8 @@ export const WORKOUT_SCHEMA = RANGE_SCHEMA.extend({
   poolLengthM: AMOUNT_SCHEMA.nullable(),
   device: EXPORTED_DEVICE_SCHEMA.nullable(),
   manualKinds: z.array(z.enum(SAMPLED_METRIC_KINDS)),
+  /** The points have these for other apps. The workout has them by sport. */
+  mergedKinds: z.array(z.enum(PRIMARY_SERIES_KINDS)).default([]),
   pointSignature: z.string(),
 });
 

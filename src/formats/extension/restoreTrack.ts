@@ -106,7 +106,7 @@ export function* restoreTrack(
   if (!lists.has('workout')) return null;
   const { data } = WORKOUT_SCHEMA.safeParse(lists.get('workout')?.[0]);
   if (data?.pointSignature !== getPointSignature(filePoints)) return null;
-  const { manualKinds, pointSignature, ...workout } = data;
+  const { manualKinds, mergedKinds, pointSignature, ...workout } = data;
   // A store can hold samples and points beyond a workout's ends, and an export keeps them.
   const bounds = {
     startMs: workout.startMs - MAX_DURATION_MS,
@@ -126,6 +126,7 @@ export function* restoreTrack(
   if ((yield* filterIndexes(timeMs.length, isMisplaced)).length > 0) return null;
 
   const { series: pointSeries } = yield* buildSensorSeries(points);
+  for (const kind of mergedKinds) delete pointSeries[kind];
   const series: SeriesByKind = {};
   for (const kind of SAMPLED_METRIC_KINDS) {
     const listedSamples = yield* parseSamples(lists.get(kind) ?? [], workout.startMs);

@@ -3,7 +3,7 @@ import { forEachBatch } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import { getDeviceModel } from '@/workout/model/deviceModel';
 import type { MetricSample } from '@/workout/model/metric';
-import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import { PRIMARY_SERIES_KINDS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { ExportRows } from '../export/buildExportRows';
 import type { ExportContent } from '../export/trackWriter';
 import type { Points } from '../points';
@@ -37,6 +37,7 @@ function buildWorkoutItem(content: ExportContent, points: Points): z.infer<typeo
     poolLengthM: content.poolLengthM,
     device: device && { ...device, name: null, model: getDeviceModel(content) ?? null },
     manualKinds: SAMPLED_METRIC_KINDS.filter((kind) => content.series[kind]?.isManual),
+    mergedKinds: PRIMARY_SERIES_KINDS.filter((kind) => points[kind] && !content.series[kind]),
     pointSignature: getPointSignature(points),
   };
 }

@@ -23,6 +23,15 @@ describe('the table of legs', () => {
     ]);
   });
 
+  it('gives each leg the power of its sport', () => {
+    const ridePower = buildSeries('ridePower', [buildSample(720, 2160, 200)]);
+    const runPower = buildSeries('runPower', [buildSample(2220, 3000, 300)]);
+
+    const rows = listLegRows(buildTriathlon({ series: { ridePower, runPower } }));
+
+    expect(rows.map((texts) => texts.at(-1))).toEqual(['–', '', '200', '', '300']);
+  });
+
   it('is in the athlete’s units', () => {
     expect(listLegRows(buildTriathlon(), { ...METRIC_FORMAT, units: 'imperial' })[4]).toEqual([
       'Run',

@@ -62,9 +62,8 @@ const ELEVATION_COLUMN: ColumnDefinition = {
   getMeasurement: ({ elevationChange }) => elevationChange,
   spokenPrefix: 'elevation ',
 };
-const HEART_RATE_COLUMN: ColumnDefinition = { getMeasurement: ({ heartRate }) => heartRate };
 const SENSOR_COLUMNS: ColumnDefinition[] = [
-  HEART_RATE_COLUMN,
+  { getMeasurement: ({ heartRate }) => heartRate },
   { getMeasurement: ({ power }) => power },
 ];
 
@@ -164,7 +163,7 @@ export function buildLegTable(legs: readonly WorkoutSegment[]): Task<SegmentTabl
     leading: [DISTANCE_COLUMN, TIME_COLUMN],
     trailing: [
       { heading: 'Pace', getMeasurement: ({ pace }) => pace, hasUnitInCells: true },
-      HEART_RATE_COLUMN,
+      ...SENSOR_COLUMNS,
     ],
     getRowName: ({ label, isRest }) => (isRest ? 'Transition' : label),
   };

@@ -11,6 +11,7 @@ import { getDisplayUnit, SHORT_DISTANCE_UNITS, type DisplayUnit } from '@/workou
 import type { WorkoutContent } from '@/workout/model/workout';
 import { findRouteStep } from '@/workout/route/routePosition';
 import { createAverager } from '@/workout/series/seriesStats';
+import { mergeRateSeries } from '@/workout/series/sportRates';
 import { formatMetric, formatPaceOrSpeed, type Measurement } from '../format/metricFormat';
 
 export interface SegmentBounds extends TimeRange {
@@ -69,8 +70,9 @@ export function* measureSegments(
   format: DisplayFormat,
 ): Task<WorkoutSegment[]> {
   const { activityType, pauses } = content;
-  const { heartRate, power } = content.series;
   if (boundsList.length === 0) return [];
+  const { heartRate } = content.series;
+  const power = yield* mergeRateSeries(content, 'power');
   const getHeartRate = heartRate && (yield* createAverager(heartRate, pauses));
   const getPower = power && (yield* createAverager(power, pauses));
   const unit = getSegmentUnit(activityType, format.units);

@@ -10,6 +10,8 @@ import { PAGE_COLORS } from './pageStyles';
 
 /** Two tables of half as many rows fit on a page, side by side. */
 const MAX_SECTION_ROW_COUNT = 90;
+/** Fewer rows than this, such as a triathlon's, are one table. */
+const MIN_DIVIDED_ROW_COUNT = 6;
 const DIGIT_WIDTH = 7;
 
 interface TableMarkup<Row> {
@@ -27,13 +29,14 @@ function* renderSections<Row>(
   const sections: Markup[] = [];
   for (const sectionRows of chunkItems(rows, MAX_SECTION_ROW_COUNT)) {
     const tables: Markup[] = [];
-    for (const half of chunkItems(sectionRows, Math.ceil(sectionRows.length / 2))) {
+    const tableCount = rows.length < MIN_DIVIDED_ROW_COUNT ? 1 : 2;
+    for (const tableRows of chunkItems(sectionRows, Math.ceil(sectionRows.length / tableCount))) {
       tables.push(
         html`<table class="column">
           <tr>
             ${headings}
           </tr>
-          ${half.map(renderRow)}
+          ${tableRows.map(renderRow)}
         </table>`,
       );
       yield;
