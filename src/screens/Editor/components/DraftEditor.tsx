@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useDeferredValue } from 'react';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
 import type { DraftWorkout } from '@/editor/draft/draft';
@@ -30,6 +30,8 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
   const { changes, isPreparing, requestSave, closeSave } = useSaveRequest(controls);
   const { history, isBusy, overrunPrompt } = state;
   const { originals } = history.draft;
+  // The text fields show a new draft at once. The map and the pickers follow in short slices.
+  const deferredHistory = useDeferredValue(history);
   const isNarrow = useIsNarrow();
   const verb = originals.length > 0 ? 'Edit' : 'New';
   const summary = isNarrow ? view.shortSummary : view.summary;
@@ -56,9 +58,9 @@ const DraftEditor: React.FC<DraftEditorProps> = ({ initialDraft, params, onClose
         }
       />
       <ScrollBody>
-        <RecordingSection history={history} params={params} />
+        <RecordingSection history={deferredHistory} params={params} />
         <WorkoutFields
-          history={history}
+          history={deferredHistory}
           view={view}
           opensElevationOptions={params.tool === 'elevation'}
         />
