@@ -54,7 +54,8 @@ export const WorkoutHistoryProvider: React.FC<React.PropsWithChildren> = ({ chil
       !journal.isUnverified(getWorkoutKey(summary));
     return new HistoryLoader(healthStore, setHistory, yieldControl, isListed);
   });
-  const textsByKey = useTableRows(workoutTexts);
+  // Deferred, as in `useReplacements`, to keep the passes over all workouts out of a job's task.
+  const textsByKey = useDeferredValue(useTableRows(workoutTexts));
   const latestSummaries = useMemo(
     () =>
       loadedHistory.summaries.map((summary) =>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { WorkoutHistory } from '@/history/HistoryLoader';
 import { checkLinks } from '@/history/links/checkLinks';
 import {
@@ -13,8 +13,8 @@ import { useServices } from './ServicesContext';
 /** Pairs the originals in `history` with their copies, and updates the links that it contradicts. */
 export function useReplacements(history: WorkoutHistory): Replacements {
   const { runner, batchRunner, saveServices, replacementLinks } = useServices();
-  const links = useTableRows(replacementLinks);
-  const pendingJobs = useTableRows(saveServices.journal.pendingJobs);
+  const links = useDeferredValue(useTableRows(replacementLinks));
+  const pendingJobs = useDeferredValue(useTableRows(saveServices.journal.pendingJobs));
 
   // The history lags behind a running batch, so each new link would cost a query.
   const isBatchRunning = useSyncExternalStore(

@@ -2,6 +2,7 @@ import React from 'react';
 import Screen from '@/components/common/Screen';
 import ScreenHeader from '@/components/common/ScreenHeader';
 import ScrollBody from '@/components/common/ScrollBody';
+import Deferred from '@/components/Deferred';
 import type { ScreenProps } from '@/navigation/routeParams';
 import EmptyCalendar from './components/EmptyCalendar';
 import HistoryBrowser from './components/HistoryBrowser';
@@ -15,9 +16,11 @@ const HistoryOverviewScreen: React.FC<ScreenProps<'History'>> = ({ navigation })
       {overview && overview.months.length > 0 ? (
         <HistoryBrowser overview={overview} />
       ) : (
-        <ScrollBody>
-          <EmptyCalendar />
-        </ScrollBody>
+        <Deferred>
+          <ScrollBody>
+            <EmptyCalendar />
+          </ScrollBody>
+        </Deferred>
       )}
     </Screen>
   );

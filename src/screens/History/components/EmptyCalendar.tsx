@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import React from 'react';
 import Button from '@/components/common/Button';
 import Skeleton from '@/components/common/Skeleton';
-import Deferred from '@/components/Deferred';
 import PageMessage from '@/components/PageMessage';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import WorkoutRowSkeletons from '@/components/WorkoutRowSkeletons';
@@ -24,9 +23,7 @@ const EmptyCalendar: React.FC = () => {
         <Skeleton height={28} width={140} />
         <Skeleton height={270} radius={CORNER_RADII.card} />
         <Skeleton height={28} width={100} />
-        <Deferred>
-          <WorkoutRowSkeletons />
-        </Deferred>
+        <WorkoutRowSkeletons />
       </>
     );
   }
