@@ -15,6 +15,17 @@ describe('buildDistance', () => {
     expect((await importTrack(buildGpx(buildStretch(0, 0)))).totals.distance).toBeCloseTo(300);
   });
 
+  it('keeps only the total of an indoor odometer that jumps', async () => {
+    const points = [0, 900, 910, 1000].map((distanceM, index) => ({
+      offsetSec: index * 10,
+      distanceM,
+    }));
+
+    const { totals, series } = await importTrack(buildTcx([{ tracks: [points] }]));
+
+    expect([totals.distance, series.distance]).toEqual([1000, undefined]);
+  });
+
   it('adds no distance across a pause', async () => {
     const track = await importTrack(
       buildSegmentedGpx([buildStretch(0, 0), buildStretch(900, 5000)]),

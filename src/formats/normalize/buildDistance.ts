@@ -1,10 +1,14 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import { selectEvenly } from '@/utils/math';
 import type { Task } from '@/utils/task';
+import { getDurationMs } from '@/utils/timeRanges';
+import { METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutTimeline } from '@/workout/model/workout';
+import { sumSampleValues } from '@/workout/series/samples';
 import type { Points } from '../points';
 import type { RawTrack } from '../rawTrack';
 import { measureOdometer, measureRoute, type MeasuredDistance } from './measureDistance';
@@ -18,6 +22,8 @@ const CHECKED_POINT_COUNT = 300;
 
 /** The lost end of a truncated file can be this much faster than the average of the rest. */
 const MAX_LOST_SPEED_RATIO = 2;
+/** An odometer that gains more of its total than this at an impossible speed shows no pace. */
+const MAX_JUMP_FRACTION = 0.1;
 
 interface DistanceEvidence extends LappedTimeline {
   points: Points;
@@ -63,6 +69,15 @@ function isComplete(
   return coveredMs >= getActiveMs(timeline) * MIN_COVERED_FRACTION;
 }
 
+function* isErratic({ samples, totalM }: MeasuredDistance): Task<boolean> {
+  const maxMetersPerMs = METRIC_DEFINITIONS.speed.max / millisecondsInSecond;
+  const jumps = yield* filterInBatches(
+    samples,
+    (sample) => sample.value > getDurationMs(sample) * maxMetersPerMs,
+  );
+  return sumSampleValues(jumps) > totalM * MAX_JUMP_FRACTION;
+}
+
 /**
  * Prefers the device's total, then pool lengths, then the device's distance at each point, then the
  * route. The samples sum to the total. A partial recording in an intact file gets none: they would
@@ -94,7 +109,9 @@ export function* buildDistance(
   const isRoutePartial = route.length > 0 && byRoute.totalM < totalM * MIN_COVERED_FRACTION;
 
   const hasSamples = measured.totalM > 0 && (isTruncated || isComplete(measured, evidence, totalM));
-  if (!hasSamples) return { samples: [], totalM, isRoutePartial };
+  // Beside a route, a jump is a GPS error that Clean up removes along with its distance.
+  if (!hasSamples || (route.length === 0 && (yield* isErratic(measured))))
+    return { samples: [], totalM, isRoutePartial };
 
   // A swimmer rests outside the lengths.
   const intactSpeedRatio = lengths.length > 0 ? 0 : 1;
