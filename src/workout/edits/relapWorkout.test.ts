@@ -1,6 +1,12 @@
 import { completeTask } from '@/utils/task';
 import { analyzeContent } from '@test/builders/analysis';
-import { buildContent, buildRange, buildRecordedRun } from '@test/builders/workouts';
+import {
+  buildContent,
+  buildRange,
+  buildRecordedRun,
+  buildSample,
+  buildSeries,
+} from '@test/builders/workouts';
 import { createLap } from '../model/laps';
 import { relapWorkout, type LapRule } from './relapWorkout';
 
@@ -32,6 +38,24 @@ describe('relapWorkout', () => {
       buildRange(0, 2400),
       buildRange(2400, 3600),
     ]);
+  });
+
+  describe('where only long parts divide the distance', () => {
+    const distance = buildSeries('distance', [
+      buildSample(0, 1500, 5000),
+      buildSample(1500, 3000, 5000),
+    ]);
+    const joinedTotals = buildContent({ totals: { distance: 10_000 }, series: { distance } });
+
+    it('makes no laps by distance', () => {
+      expect(listNewLaps({ by: 'distance', intervalM: 1000 }, joinedTotals)).toBeUndefined();
+    });
+
+    it('gives laps by time no distance', () => {
+      const laps = listNewLaps({ by: 'time', intervalMs: 1_000_000 }, joinedTotals);
+
+      expect(laps.map(({ distanceM }) => distanceM)).toEqual([null, null, null]);
+    });
   });
 
   it('measures the two laps at a moved mark, and keeps the other as recorded', () => {

@@ -31,7 +31,7 @@ function listMultiples(interval: number, limit: number): number[] {
   );
 }
 
-/** Returns null for too many laps, and for laps by distance where nothing divides the distance. */
+/** Returns null for too many laps, and for laps by distance without a recorded pace. */
 function resolveMarks(
   content: WorkoutContent,
   rule: LapRule,
@@ -41,7 +41,7 @@ function resolveMarks(
     case 'marks':
       return rule.offsetsMs;
     case 'distance':
-      if (curve.resolution === 'none' || curve.total / rule.intervalM > MAX_LAP_COUNT) return null;
+      if (curve.resolution !== 'fine' || curve.total / rule.intervalM > MAX_LAP_COUNT) return null;
       return listMultiples(rule.intervalM, curve.total - MIN_LAP_DISTANCE_M).map(
         (distanceM) => getTimeAtAmount(curve, distanceM) - content.startMs,
       );
@@ -79,6 +79,8 @@ export function* relapWorkout(content: WorkoutContent, rule: LapRule): Task<Work
   const offsetsMs = resolveMarks(content, rule, distanceCurve);
   if (!offsetsMs) return null;
 
+  // Dividing long parts by time would give every lap an even pace that nobody recorded.
+  const isMeasured = hasLapDistance && (rule.by === 'marks' || distanceCurve.resolution === 'fine');
   const recordedRanges = listLapRanges(listMarkOffsets(content), content);
   const recordedEndsByStart = new Map(recordedRanges.map(({ startMs, endMs }) => [startMs, endMs]));
   const findRecordedLap = (range: TimeRange): WorkoutLap | undefined => {
@@ -93,7 +95,7 @@ export function* relapWorkout(content: WorkoutContent, rule: LapRule): Task<Work
       findRecordedLap(range) ??
       createLap({
         ...range,
-        distanceM: measureAmount(hasLapDistance ? distanceCurve : null, range),
+        distanceM: measureAmount(isMeasured ? distanceCurve : null, range),
         energyKcal: measureAmount(energyCurve, range),
       }),
   );

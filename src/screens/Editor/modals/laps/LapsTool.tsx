@@ -30,7 +30,7 @@ const LapsTool: React.FC<RepairToolProps> = ({ content, onDirtyChange, ...layout
   const rule = mode === 'marks' ? marks.rule : intervalRule;
   const recorded = useLapsPreview(content, null);
   const preview = useLapsPreview(content, rule);
-  const isDistanceDivided = (rangePreview?.curves.distance?.resolution ?? 'none') !== 'none';
+  const isDistanceDivided = rangePreview?.curves.distance?.resolution === 'fine';
   const canApply = rule !== null && (mode !== 'marks' || marks.isValid);
   useDirtyReport(marks.rule !== null, onDirtyChange);
 
