@@ -2,9 +2,10 @@ import type { ImportedTrack } from '@/formats/track';
 import type { TimeZoneId } from '@/types/time';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges } from '@/utils/timeRanges';
+import { compareRanges, getOverlapMs } from '@/utils/timeRanges';
 import { getUtcOffsetMs } from '@/utils/timeZone';
 import { changeActivity } from '@/workout/edits/changeActivity';
+import { listAddedLaps } from '@/workout/edits/combine/combineLaps';
 import { mergeParts } from '@/workout/edits/mergeParts';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { spreadRoute } from '@/workout/edits/spreadRoute';
@@ -139,6 +140,17 @@ function* copyFileDetails(content: WorkoutContent, track: WorkoutContent): Task<
   };
 }
 
+/** Beside the laps that `recorded` keeps, the time by which a file extends it is one more. */
+function addExtensionLaps(extended: WorkoutContent, recorded: WorkoutContent): WorkoutContent {
+  if (getOverlapMs(extended, recorded) === 0) return extended;
+  const addedLaps = listAddedLaps(
+    { source: recorded, fallback: { ...extended, laps: [] } },
+    extended,
+  );
+  if (addedLaps.length === 0) return extended;
+  return { ...extended, laps: [...extended.laps, ...addedLaps].sort(compareRanges) };
+}
+
 /** Returns `draft` with the accepted values of a file's track. */
 export function* applyTrack(
   draft: DraftWorkout,
@@ -153,7 +165,8 @@ export function* applyTrack(
   const track = yield* createTrackContent(selection.track, activityType);
   const { target, source } = yield* alignTrack({ ...draft, content: retyped }, track, selection);
   const parts = acceptedKeys.filter((key) => key !== 'activityType' && key !== 'times');
-  const merged = yield* mergeParts(target, source, parts);
+  const taken = yield* mergeParts(target, source, parts);
+  const merged = parts.includes('laps') ? taken : addExtensionLaps(taken, retyped);
 
   const isRouteTaken = acceptedKeys.includes('route');
   return {

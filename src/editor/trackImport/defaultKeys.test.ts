@@ -198,6 +198,15 @@ describe('a file of the whole effort, on a workout that stopped early', () => {
     expect(getView(controller).summary).toBe('8.00 km · 40:00 · 5:00 /km');
   });
 
+  it('adds a lap for the added time beside the recorded laps', async () => {
+    const laps = [createLap(buildRange(0, 600)), createLap(buildRange(600, 1200))];
+    const controller = await openDraft({ ...firstHalf, laps });
+
+    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 150 } })));
+
+    expect(getDraftContent(controller).laps).toMatchObject([...laps, buildRange(1200, 2400)]);
+  });
+
   it('gives a swim the missing lengths', async () => {
     const controller = await openDraft(buildSwim(Array(8).fill(30)));
 
