@@ -182,7 +182,10 @@ export const COMMAND_FACTORIES: Record<DraftCommand['type'], CommandFactory> = {
       range: { startMs, endMs },
       method: pickItem(SECTION_METHODS, getRandom),
       drawnPoints: [pickNearbyPosition(content, (startMs + endMs) / 2, getRandom)],
-      course: { name: 'course.gpx', routes: [selectEvenly(content.route, 30)] },
+      course: {
+        name: 'course.gpx',
+        tracks: [{ ...content, route: selectEvenly(content.route, 30) }],
+      },
       isPauseRemoved: getRandom(0, 1) < 0.5,
     };
     return completeTask(planSection(content, input)).command ?? null;

@@ -1,28 +1,42 @@
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '@/workout/model/route';
+import type { WorkoutContent } from '@/workout/model/workout';
 import {
   listCourseRemainders,
   type CourseRemainder,
   type RouteEdge,
 } from '@/workout/route/courseRemainders';
+import { splitRouteAtPauses } from '@/workout/route/routeSegments';
+import { getDisplacementM } from '@/workout/route/routeSlices';
 
 /** A recording that lacks less of a course than this has reached its end. */
 export const MIN_REMAINDER_M = 30;
 
-/** A file or another workout whose route a repair follows. Only its positions are used. */
+/** A course that moves farther than this during a pause went on by other means, such as a ferry. */
+const MAX_BRIDGED_PAUSE_M = 1000;
+
+type CourseTrack = Pick<WorkoutContent, 'route' | 'pauses'>;
+
+/** A file or another workout whose route a repair follows. It gives no times. */
 export interface NamedCourse {
   name: string;
-  /** One for each track of a file. None is empty. */
-  routes: readonly (readonly RoutePoint[])[];
+  /** No route is empty. */
+  tracks: readonly CourseTrack[];
 }
 
 export type RemaindersByEdge = Record<RouteEdge, readonly CourseRemainder[]>;
 
-/** Returns what `route` can lack of the best of `courseRoutes` at each of its ends, the likeliest first. */
+function listConnectedRoutes({ route, pauses }: CourseTrack): RoutePoint[][] {
+  const transfers = pauses.filter((pause) => getDisplacementM(route, pause) > MAX_BRIDGED_PAUSE_M);
+  return splitRouteAtPauses(route, transfers);
+}
+
+/** Returns what `route` can lack of the best of `tracks` at each of its ends, the likeliest first. */
 export function* findRemainders(
   route: readonly RoutePoint[],
-  courseRoutes: NamedCourse['routes'],
+  tracks: readonly CourseTrack[],
 ): Task<RemaindersByEdge> {
+  const courseRoutes = tracks.flatMap(listConnectedRoutes);
   function* listRemainders(edge: RouteEdge): Task<CourseRemainder[]> {
     let longest: CourseRemainder[] = [];
     for (const courseRoute of courseRoutes) {

@@ -51,9 +51,9 @@ describe('getLikelyEdge', () => {
       [0, toM],
     ]);
 
-    expect(getLikelyEdge(RUN, completeTask(findRemainders(RUN.route, [course])))).toBe(
-      expectedEdge,
-    );
+    expect(
+      getLikelyEdge(RUN, completeTask(findRemainders(RUN.route, [{ route: course, pauses: [] }]))),
+    ).toBe(expectedEdge);
   });
 
   it.each([
@@ -73,7 +73,9 @@ describe('getLikelyEdge', () => {
     (expectedEdge, _name, corners, courseCorners) => {
       const route = buildPacedRoute(corners);
 
-      const remainders = completeTask(findRemainders(route, [buildPacedRoute(courseCorners)]));
+      const remainders = completeTask(
+        findRemainders(route, [{ route: buildPacedRoute(courseCorners), pauses: [] }]),
+      );
 
       expect(getLikelyEdge({ ...RUN, route }, remainders)).toBe(expectedEdge);
     },

@@ -33,7 +33,10 @@ function plan(overrides) {
 
 describe('planSection', () => {
   it('follows the track of a file that passes the section', () => {
-    const { section } = plan({ method: 'course', course: { routes: [OTHER_ROUTE, DETOUR] } });
+    const { section } = plan({
+      method: 'course',
+      course: { tracks: [{ route: OTHER_ROUTE }, { route: DETOUR }] },
+    });
 
     expect(section?.lengthM).toBeCloseTo(500, 0);
   });
@@ -41,7 +44,7 @@ describe('planSection', () => {
   it.each([
     ['noWaypoints', { method: 'draw' }],
     ['noCourse', { method: 'course' }],
-    ['offCourse', { method: 'course', course: { routes: [OTHER_ROUTE] } }],
+    ['offCourse', { method: 'course', course: { tracks: [{ route: OTHER_ROUTE }] } }],
     ['noPositions', { method: 'straight', range: buildRange(0, 100) }],
     ['noActiveTime', { method: 'pause', range: buildRange(0, 1000) }],
     ['tooFast', { method: 'draw', drawnPoints: buildPath([900, 1400]) }],

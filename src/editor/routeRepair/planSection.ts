@@ -1,14 +1,15 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange } from '@/types/time';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { clipRanges, getOverlapMs } from '@/utils/timeRanges';
 import { fixSection, type SectionFix } from '@/workout/edits/fixSection';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { findCourseSection } from '@/workout/route/courseSection';
 import type { PathPoint } from '@/workout/route/path';
 import { computeRouteLength } from '@/workout/route/routeLength';
-import { getRouteRange } from '@/workout/route/routeSlices';
+import { getDisplacementM, getRouteRange } from '@/workout/route/routeSlices';
 import type { NamedCourse } from './course';
 import { createRoutePlan, type RoutePlan } from './routePlan';
 
@@ -41,10 +42,12 @@ function* followCourse(
 ): Task<PathPoint[] | InputError> {
   if (!course) return 'noCourse';
   const distanceM = content.totals.distance || (yield* computeRouteLength(content));
-  const sectionMs = getActiveMs({ ...range, pauses: isPauseRemoved ? [] : content.pauses });
-  const expectedM = (distanceM * sectionMs) / getActiveMs(content);
-  for (const courseRoute of course.routes) {
-    const points = yield* findCourseSection(content.route, range, courseRoute, expectedM);
+  const pauses = isPauseRemoved ? [] : clipRanges(content.pauses, range);
+  const expectedM =
+    (distanceM * getActiveMs({ ...range, pauses })) / getActiveMs(content) +
+    sumBy(pauses, (pause) => getDisplacementM(content.route, pause));
+  for (const track of course.tracks) {
+    const points = yield* findCourseSection(content.route, range, track.route, expectedM);
     if (points) return points;
   }
   return 'offCourse';

@@ -14,6 +14,6 @@ export function* isLongerCourse(content: WorkoutContent, track: WorkoutContent):
   const recordedM = content.totals.distance ?? (yield* computeRouteLength(content));
   const minMissingM = recordedM * MIN_MISSING_FRACTION;
   if ((yield* computeRouteLength(track)) <= recordedM + minMissingM) return false;
-  const { start, end } = yield* findRemainders(content.route, [track.route]);
+  const { start, end } = yield* findRemainders(content.route, [track]);
   return getLikeliestLengthM(start) + getLikeliestLengthM(end) > minMissingM;
 }

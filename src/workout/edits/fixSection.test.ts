@@ -211,7 +211,7 @@ describe('a line across a gap', () => {
     );
 
     expect([getDistanceM(fixed, 200, 300), getDistanceM(fixed, 300, 400)]).toEqual([
-      expect.closeTo(600),
+      expect.closeTo(400),
       0,
     ]);
   });

@@ -9,7 +9,8 @@ import { getPositionAtTime, getRouteRange } from '../route/routeSlices';
 import { createTotalCurve } from '../series/totalCurve';
 import type { RouteKind } from './dependents/followRoute';
 import { updateDependents } from './dependents/updateDependents';
-import { redrawSection, type RedrawnSection } from './section/redrawSection';
+import { redrawAroundPauses } from './section/redrawAroundPauses';
+import type { RedrawnSection } from './section/redrawSection';
 import { setTotals } from './setTotal';
 import { isRouteSpreadEvenly, spreadRoute } from './spreadRoute';
 
@@ -74,7 +75,7 @@ export function* fixSection(
   const edited = fix.isPauseRemoved ? removePauses(content, lineRange) : content;
   if (getActiveMs({ ...lineRange, pauses: edited.pauses }) <= 0) return null;
 
-  const section = yield* redrawSection(content, edited, lineRange, waypoints);
+  const section = yield* redrawAroundPauses(content, edited, lineRange, waypoints);
   const isUntimed = yield* isRouteSpreadEvenly(content);
   return isUntimed
     ? { ...section, content: yield* regenerateRouteTimes(content, section.content) }

@@ -13,6 +13,8 @@ export const MAX_COURSE_OFFSET_M = 200;
 const MIN_PASS_SPACING_M = 25;
 /** A recording is compared with the course at these distances from where the two meet. */
 const PROBE_DISTANCES_M = [0, 25, 50, 100, 200, 400];
+/** A meter of difference from the expected length counts as this many meters of separation. */
+export const LENGTH_ERROR_WEIGHT = 0.1;
 const MAX_LOOP_OPENING_M = 100;
 const MIN_LOOP_LENGTH_M = 300;
 
@@ -92,4 +94,14 @@ export function* listMatchedPasses(
     yield;
   }
   return matchedPasses;
+}
+
+/** Returns the pass that is nearest to the recording, and to `expectedM` along the course. */
+export function selectPass(
+  passes: readonly CoursePass[],
+  expectedM: number,
+): CoursePass | undefined {
+  const getCost = ({ distanceM, separationM }: CoursePass): number =>
+    separationM + Math.abs(distanceM - expectedM) * LENGTH_ERROR_WEIGHT;
+  return [...passes].sort((first, second) => getCost(first) - getCost(second)).at(0);
 }

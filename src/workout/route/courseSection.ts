@@ -1,13 +1,11 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
-import { isLoop, listMatchedPasses, type CoursePass } from './coursePasses';
+import { isLoop, LENGTH_ERROR_WEIGHT, listMatchedPasses, type CoursePass } from './coursePasses';
 import { measurePath, reversePoints, slicePath, type MeasuredPath, type PathPoint } from './path';
 import { getPositionAtTime, sliceRoute } from './routeSlices';
 import { getSectionAnchors } from './sectionAnchors';
 
-/** A meter of difference from the expected length counts as this many meters of separation. */
-const LENGTH_ERROR_WEIGHT = 0.1;
 /** Bounds the memory that the repeats of a loop take. */
 const MAX_REPEATED_POINT_COUNT = 200_000;
 

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@/types/coordinate';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
+import { getDistanceM } from '@/utils/geo';
 import type { RoutePoint } from '../model/route';
 import { getCoordinateAtTime } from './routePosition';
 
@@ -34,4 +35,12 @@ export function sliceLines(lines: readonly RoutePoint[][], range: TimeRange): Co
 /** Returns the range from the first point of a `route` that is not empty to its last. */
 export function getRouteRange(route: readonly RoutePoint[]): TimeRange {
   return { startMs: route[0].timeMs, endMs: route[route.length - 1].timeMs };
+}
+
+/** Returns the straight distance between the positions at the two ends of `range`. */
+export function getDisplacementM(
+  route: readonly RoutePoint[],
+  { startMs, endMs }: TimeRange,
+): number {
+  return getDistanceM(getPositionAtTime(route, startMs), getPositionAtTime(route, endMs));
 }

@@ -30,8 +30,8 @@ const CourseChoices: React.FC<CourseChoicesProps> = ({ onDraw, ...sheetProps }) 
   const handleChooseFile = async (): Promise<void> => {
     const file = await readFile();
     if (!file) return;
-    const routes = file.tracks.map(({ route }) => route).filter((route) => route.length > 1);
-    if (routes.length > 0) sheetProps.onSelect({ name: file.fileName, routes });
+    const tracks = file.tracks.filter(({ route }) => route.length > 1);
+    if (tracks.length > 0) sheetProps.onSelect({ name: file.fileName, tracks });
     else refuseFile(NO_ROUTE_ERROR);
   };
 

@@ -29,11 +29,11 @@ const WorkoutCourseLoader: React.FC<WorkoutCourseLoaderProps> = ({ workoutId, on
   const hasRoute = record !== null && record.content.route.length > 1;
 
   const reportCourse = useEffectEvent(
-    ({ title, activityType, startMs, timeZone, route }: WorkoutContent) => {
+    ({ title, activityType, startMs, timeZone, route, pauses }: WorkoutContent) => {
       const startText = formatRelativeDateTime(startMs, timeZone, format, getNowMs());
       onLoad({
         name: joinWithDots([title ?? ACTIVITY_APPEARANCE[activityType].label, startText]),
-        routes: [route],
+        tracks: [{ route, pauses }],
       });
     },
   );

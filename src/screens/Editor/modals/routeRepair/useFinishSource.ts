@@ -31,7 +31,7 @@ export function useFinishSource(
   const match = useTaskResult(
     useCallback(
       function* () {
-        return course && { course, byEdge: yield* findRemainders(content.route, course.routes) };
+        return course && { course, byEdge: yield* findRemainders(content.route, course.tracks) };
       },
       [content, course],
     ),

@@ -92,7 +92,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
   const handleFinishRoute = (): void => {
     onClose();
     // iOS presents one modal from each parent, so the tool opens a frame after the sheet has gone.
-    requestAnimationFrame(() => onFinishRoute({ name: file.fileName, routes: [track.route] }));
+    requestAnimationFrame(() => onFinishRoute({ name: file.fileName, tracks: [track] }));
   };
 
   const isFinishingDefault = options.canFinishRoute && acceptedKeys.length === 0;
