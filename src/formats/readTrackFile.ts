@@ -3,7 +3,7 @@ import { runTask, type Task } from '@/utils/task';
 import { openByteStream, type ByteStream } from './byteStream';
 import { hasFitSignature } from './fit/FitDecoder';
 import { FitReader } from './fit/FitReader';
-import { gunzipBlocks, hasGzipSignature } from './gunzipBlocks';
+import { inflateChunks, hasGzipSignature } from './inflateChunks';
 import { normalizeTrack } from './normalizeTrack';
 import type { TrackReader } from './rawTrack';
 import type { ImportedTrack } from './track';
@@ -16,7 +16,7 @@ async function openUnpackedStream(
 ): Promise<ByteStream> {
   const stream = await openByteStream(chunks, 'fileSize', yieldControl);
   if (!hasGzipSignature(stream.header)) return stream;
-  return openByteStream(gunzipBlocks(stream.blocks, yieldControl), 'unpackedSize', yieldControl);
+  return openByteStream(inflateChunks(stream.blocks, 'gzip'), 'unpackedSize', yieldControl);
 }
 
 /** Resolves the first damage in `blocks`, or null. Any other failure is a rejection. */

@@ -4,7 +4,7 @@ import { runTask, type Task } from '@/utils/task';
 import { FitDecoder } from '../fit/FitDecoder';
 import { createValuesReader } from '../fit/fitFields';
 import { ACTIVITY_FILE_TYPE, FIT_PROFILE } from '../fit/fitProfile';
-import { gunzipBlocks } from '../gunzipBlocks';
+import { inflateChunks } from '../inflateChunks';
 import { readTrackFile } from '../readTrackFile';
 import type { ImportedTrack } from '../track';
 import { assertTrackFileSize, TrackFileError } from '../trackFileError';
@@ -68,7 +68,7 @@ export async function readWorkoutFile(
 async function isOtherFitFile(entry: ArchiveEntry, reader: ArchiveReader): Promise<boolean> {
   const chunks = reader.readEntry(entry.location);
   const isGzipped = entry.path.slice(-3).toLowerCase() === '.gz';
-  const head = await readHead(isGzipped ? gunzipBlocks(chunks, reader.yieldControl) : chunks);
+  const head = await readHead(isGzipped ? inflateChunks(chunks, 'gzip') : chunks);
   let fileType: number | undefined;
   const decoder = new FitDecoder({
     startFile: () => undefined,

@@ -1,7 +1,8 @@
+import { TrackFileError } from '@/formats/trackFileError';
 import type { RandomAccessFile } from '@/types/services';
 import { updateCrc32 } from '../../checksums';
+import { inflateChunks } from '../../inflateChunks';
 import { ArchiveError, assertArchiveLimit } from '../archiveError';
-import { inflateChunks } from './inflateChunks';
 import { createView, UINT32_RANGE, ZIP_METHODS, ZIP_SIGNATURES, type ZipEntry } from './zipEntry';
 
 /** The signature and fixed size of a local header, and the offsets of its fields. */
@@ -25,6 +26,14 @@ export async function* readRange(
   }
 }
 
+async function* inflateEntry(packed: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  try {
+    yield* inflateChunks(packed, 'raw');
+  } catch (cause) {
+    throw cause instanceof TrackFileError ? new ArchiveError('damagedEntry', { cause }) : cause;
+  }
+}
+
 /** Only the lengths are taken from the local header: with a data descriptor it has no sizes. */
 async function findDataOffset(file: RandomAccessFile, entry: ZipEntry): Promise<number> {
   const nameOffset = entry.headerOffset + LOCAL_HEADER.size;
@@ -44,7 +53,7 @@ export async function* readZipEntry(
   if (!Object.values(ZIP_METHODS).includes(entry.method))
     throw new ArchiveError('compressionMethod');
   const packed = readRange(file, await findDataOffset(file, entry), entry.packedBytes);
-  const chunks = entry.method === ZIP_METHODS.stored ? packed : inflateChunks(packed);
+  const chunks = entry.method === ZIP_METHODS.stored ? packed : inflateEntry(packed);
   const canSizeWrap = entry.packedBytes * MAX_DEFLATE_RATIO >= UINT32_RANGE;
   let sizeBytes = 0;
   let crc = 0;

@@ -2,13 +2,13 @@ import { deflateRawSync } from 'node:zlib';
 import { concatBytes, joinChunks } from '@/utils/fileChunks';
 import { openMemoryFile } from '@dev/fakes/MemoryBatchFiles';
 import { inflateChunks } from './inflateChunks';
-import { readRange } from './readZipEntry';
+import { readRange } from './archives/zip/readZipEntry';
 
 const EMPTY_STORED_BLOCK = Uint8Array.of(0, 0, 0, 0xff, 0xff);
 const RESERVED_BLOCK_TYPE = Uint8Array.of(0b111);
 
 function inflateBytes(packed: Uint8Array) {
-  return inflateChunks(readRange(openMemoryFile(packed), 0, packed.length));
+  return inflateChunks(readRange(openMemoryFile(packed), 0, packed.length), 'raw');
 }
 
 function buildBytes(length: number) {
@@ -51,7 +51,7 @@ describe('inflateChunks', () => {
     ['a whole chunk of empty blocks', concatBytes(Array(4000).fill(EMPTY_STORED_BLOCK))],
   ])('rejects %s', async (_name, packed) => {
     await expect(joinChunks(inflateBytes(packed))).rejects.toMatchObject({
-      reason: 'damagedEntry',
+      reason: 'malformed',
     });
   });
 });
