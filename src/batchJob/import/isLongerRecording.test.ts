@@ -83,6 +83,18 @@ describe('the intact file of a recovered workout', () => {
     });
   });
 
+  it('replaces the climb of the part with a stated climb of 0', async () => {
+    const app = launchApp();
+    const points = buildRunPoints().map((point, index) => ({ ...point, altM: 400 + 2 * index }));
+    await importFiles(app, { 'part.fit': buildFit(points.slice(0, 20)) });
+    const session = buildFitSession({ ascentM: 0 });
+
+    await importFiles(app, { 'run.fit': buildFit(points, [session]) }, 'completable');
+
+    const [{ content }] = await readAllRecords(app.healthStore);
+    expect(content).toMatchObject({ ...buildRange(0, 600), totals: { elevation: 0 } });
+  });
+
   it('is already there once it has completed the workout', async () => {
     const app = await recoverRun(200);
     await importFiles(app, RUN, 'completable');

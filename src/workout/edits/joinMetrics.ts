@@ -6,6 +6,7 @@ import { compareRanges } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type {
   MetricSample,
+  PrimarySeriesKind,
   SampledMetricKind,
   SeriesByKind,
   SeriesMetricKind,
@@ -14,7 +15,6 @@ import type {
   TotalMetricKind,
 } from '../model/metric';
 import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
-import { SPEED_KINDS } from '../model/sportKinds';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
@@ -23,14 +23,16 @@ import { getSamples, setSamples } from '../series/contentSeries';
 import { createMixedSeries } from '../series/sampleOrigins';
 import { sumSamples } from '../series/samples';
 import { integrateRates } from '../series/sampleSpans';
+import { listRateSeries } from '../series/sportRates';
 
 type Parts = readonly [first: WorkoutContent, second: WorkoutContent];
 
-const RATES_BY_TOTAL: Partial<Record<TotalMetricKind, { kind: SeriesMetricKind; unitMs: number }>> =
-  {
-    distance: { kind: 'speed', unitMs: millisecondsInSecond },
-    steps: { kind: 'cadence', unitMs: millisecondsInMinute },
-  };
+const RATES_BY_TOTAL: Partial<
+  Record<TotalMetricKind, { kind: PrimarySeriesKind; unitMs: number }>
+> = {
+  distance: { kind: 'speed', unitMs: millisecondsInSecond },
+  steps: { kind: 'cadence', unitMs: millisecondsInMinute },
+};
 
 const DISTANCES_BY_SPORT_SPEED: Partial<Record<SampledMetricKind, TotalMetricKind>> = {
   runSpeed: 'footDistance',
@@ -46,19 +48,13 @@ function* addAmounts(
   return setSamples({ ...content, totals }, kind, samples);
 }
 
-/** A triathlon has its speed by sport. */
-function listRateKinds(part: WorkoutContent, kind: SampledMetricKind): SampledMetricKind[] {
-  if (part.series[kind]) return [kind];
-  return kind === 'speed' ? SPEED_KINDS.filter((speedKind) => part.series[speedKind]) : [];
-}
-
 /** True when `part` has the total of `kind`, or recorded the rate that gives it. */
 export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boolean {
   const rate = RATES_BY_TOTAL[kind];
   const isOtherCadence =
     kind === 'steps' && ACTIVITY_DEFINITIONS[part.activityType].cadenceBasis !== 'steps';
   return Boolean(
-    part.totals[kind] || (rate && listRateKinds(part, rate.kind).length > 0 && !isOtherCadence),
+    part.totals[kind] || (rate && listRateSeries(part, rate.kind).length > 0 && !isOtherCadence),
   );
 }
 
@@ -73,10 +69,10 @@ export function* addTotalsFromRates(
     if (!rate || part.totals[kind] || !otherPart.totals[kind] || !hasTotalOrRate(part, kind))
       continue;
     let samples: readonly MetricSample[] = [];
-    for (const rateKind of listRateKinds(part, rate.kind)) {
-      const amounts = yield* integrateRates(getSamples(part, rateKind), part, rate.unitMs);
+    for (const rates of listRateSeries(part, rate.kind)) {
+      const amounts = yield* integrateRates(rates.samples, part, rate.unitMs);
       samples = yield* mergeSorted(samples, amounts, compareRanges);
-      const sportKind = DISTANCES_BY_SPORT_SPEED[rateKind];
+      const sportKind = DISTANCES_BY_SPORT_SPEED[rates.kind];
       if (sportKind && !part.series[sportKind])
         completed = yield* addAmounts(completed, sportKind, amounts);
     }
