@@ -45,7 +45,7 @@ describe('isLongerRecording', () => {
 });
 
 describe('the intact file of a recovered workout', () => {
-  it.each([200, 530])('can complete its first %i of 600 seconds', async (durationSec) => {
+  it.each([200, 530, 590])('can complete its first %i of 600 seconds', async (durationSec) => {
     const { entries } = await reviewFiles(await recoverRun(durationSec), RUN);
 
     expect(entries).toMatchObject([
@@ -83,17 +83,21 @@ describe('the intact file of a recovered workout', () => {
     });
   });
 
-  it('replaces the climb of the part with a stated climb of 0', async () => {
-    const app = launchApp();
-    const points = buildRunPoints().map((point, index) => ({ ...point, altM: 400 + 2 * index }));
-    await importFiles(app, { 'part.fit': buildFit(points.slice(0, 20)) });
-    const session = buildFitSession({ ascentM: 0 });
+  it.each(STORE_HARNESSES)(
+    'replaces its climb with a stated climb of 0 in %s',
+    async (_name, createHarness) => {
+      const app = launchApp([], createHarness().createStore());
+      const points = buildRunPoints().map((point, index) => ({ ...point, altM: 400 + 2 * index }));
+      await importFiles(app, { 'part.fit': buildFit(points.slice(0, 20)) });
+      const session = buildFitSession({ ascentM: 0 });
 
-    await importFiles(app, { 'run.fit': buildFit(points, [session]) }, 'completable');
+      await importFiles(app, { 'run.fit': buildFit(points, [session]) }, 'completable');
 
-    const [{ content }] = await readAllRecords(app.healthStore);
-    expect(content).toMatchObject({ ...buildRange(0, 600), totals: { elevation: 0 } });
-  });
+      const [{ content }] = await readAllRecords(app.healthStore);
+      expect(content).toMatchObject(buildRange(0, 600));
+      expect(content.totals.elevation ?? 0).toBe(0);
+    },
+  );
 
   it('is already there once it has completed the workout', async () => {
     const app = await recoverRun(200);

@@ -19,8 +19,11 @@ export function isLongerRecording(
   other: Recording,
   tolerance = DEVICE_TOLERANCE,
 ): boolean {
+  // With the same start, they are one device's recording, whose copies differ only by rounding.
+  const toleranceMs =
+    recording.startMs === other.startMs ? millisecondsInSecond : TIME_TOLERANCE_MS;
   const isLonger = (durationMs: number, otherMs: number): boolean =>
-    durationMs - otherMs > Math.max(TIME_TOLERANCE_MS, tolerance * otherMs);
+    durationMs - otherMs > Math.max(toleranceMs, tolerance * otherMs);
   const isFarther =
     !recording.distanceM || recording.distanceM > (1 + tolerance) * (other.distanceM ?? 0);
   return (

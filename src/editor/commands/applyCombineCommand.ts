@@ -36,7 +36,7 @@ export function* readOtherContent(
 ): Task<OtherContent> {
   if ('record' in other) return { content: other.record.content, unusableKinds: [] };
   let content: WorkoutContent = yield* createTrackContent(other.track, activityType);
-  const unusableKinds = listTrackKinds(content, capabilities).filter(
+  const unusableKinds = listTrackKinds(content).filter(
     (kind) => !isKindEditable(kind, activityType, capabilities),
   );
   for (const kind of unusableKinds) content = yield* removeMetric(content, kind);

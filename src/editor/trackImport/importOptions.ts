@@ -5,6 +5,7 @@ import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindImportable } from '@/workout/store/metricAvailability';
@@ -50,7 +51,13 @@ export function* compareWithDraft(
   const track = yield* createTrackContent(importedTrack, activityType);
   const fileActivityType = importedTrack.activityType;
   const hasSameRoute = yield* isSameRoute(content.route, track.route);
-  const kinds = listTrackKinds(track, capabilities);
+  // A flat route's climb of 0 is worth a sample of its own only if it replaces another climb.
+  const isEmptyTotal = (kind: SampledMetricKind): boolean =>
+    !isSeriesKind(kind) &&
+    track.totals[kind] === 0 &&
+    !content.totals[kind] &&
+    capabilities.getMetricStorage(activityType, kind) === 'samples';
+  const kinds = listTrackKinds(track).filter((kind) => !isEmptyTotal(kind));
   const isUsable = (kind: SampledMetricKind): boolean =>
     isKindImportable(kind, track, capabilities);
 

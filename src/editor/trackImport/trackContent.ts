@@ -12,7 +12,6 @@ import {
   TOTAL_METRIC_KINDS,
 } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
-import type { StoreCapabilities } from '@/workout/store/healthStore';
 
 /** A file's track, read as one activity type. */
 export type TrackContent = WorkoutContent & Omit<ImportedTrack, 'activityType'>;
@@ -28,19 +27,9 @@ export function* createTrackContent(
 }
 
 /** Returns the kinds in `track` that the athlete is asked or told about. */
-export function listTrackKinds(
-  track: WorkoutContent,
-  capabilities: StoreCapabilities,
-): SampledMetricKind[] {
-  // A flat route has a climb of 0, which is not worth a sample of its own.
-  const zeroKinds: readonly SampledMetricKind[] = TOTAL_METRIC_KINDS.filter(
-    (kind) =>
-      track.totals[kind] === 0 &&
-      capabilities.getMetricStorage(track.activityType, kind) === 'samples',
-  );
+export function listTrackKinds(track: WorkoutContent): SampledMetricKind[] {
   return [...TOTAL_METRIC_KINDS, ...SERIES_METRIC_KINDS].filter(
-    (kind) =>
-      hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried && !zeroKinds.includes(kind),
+    (kind) => hasMetric(track, kind) && !METRIC_DEFINITIONS[kind].isCarried,
   );
 }
 
