@@ -1,7 +1,7 @@
 import type { YieldControl } from '@/types/time';
 
-/** Half of a frame at 60 Hz, which leaves the other half for rendering and input. */
-const WORK_SLICE_MS = 8;
+/** As in React's scheduler. The rest of a frame is for the last step, a collection and input. */
+export const WORK_SLICE_MS = 5;
 /** In a browser, an animation can leave no idle time. React Native waits only for queued tasks. */
 const IDLE_TIMEOUT_MS = 32;
 
