@@ -161,13 +161,13 @@ describe('applyTrack with the times declined', () => {
   });
 
   it('replaces the recorded steps with those of an accepted cadence', async () => {
-    const gpx = buildGpx(buildFilePoints(3001, () => ({ cadence: 90 })));
+    const gpx = buildGpx(buildFilePoints(3601, () => ({ cadence: 90 })));
 
     const { content } = await saveAndRead(buildRecordedRun({ pauses: [] }));
 
     const { totals } = await applyGpx(content, gpx, ['cadence']);
 
-    expect(totals.steps).toBeCloseTo(9003);
+    expect(totals.steps).toBeCloseTo(10_800);
   });
 
   it('spreads a file without times evenly over the duration', async () => {
@@ -189,11 +189,20 @@ describe('applyTrack with the times declined', () => {
 });
 
 describe('listCutParts', () => {
-  it('names the recordings that pass the end of the file and are not replaced', async () => {
-    const run = buildRecordedRun();
+  it.each([
+    [
+      'those that a file of nearly all of the time does not replace',
+      3550,
+      ['heartRate', 'energy', 'steps'],
+    ],
+    [
+      'all that pass the end of a much shorter file',
+      900,
+      ['heartRate', 'distance', 'energy', 'steps', 'route'],
+    ],
+  ])('names %s', async (_name, endSec, expectedParts) => {
+    const selection = await buildSelection(buildRunGpx(0, endSec), ['route', 'times', 'distance']);
 
-    const selection = await buildSelection(buildRunGpx(0, 900), ['route', 'times', 'distance']);
-
-    expect(listCutParts(run, selection)).toEqual(['heartRate', 'energy', 'steps']);
+    expect(listCutParts(buildRecordedRun(), selection)).toEqual(expectedParts);
   });
 });

@@ -6,6 +6,7 @@ import { compareRanges, getOverlapMs } from '@/utils/timeRanges';
 import { getUtcOffsetMs } from '@/utils/timeZone';
 import { changeActivity } from '@/workout/edits/changeActivity';
 import { listAddedLaps } from '@/workout/edits/combine/combineLaps';
+import { completeRecording, isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import { mergeParts } from '@/workout/edits/mergeParts';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import { spreadRoute } from '@/workout/edits/spreadRoute';
@@ -49,7 +50,8 @@ export function listCutParts(
 ): WorkoutPart[] {
   if (!acceptedKeys.includes('times')) return [];
   const range = { startMs, endMs: startMs + track.endMs - track.startMs };
-  return listPartsOutsideTrack(content, range).filter((part) => !acceptedKeys.includes(part));
+  const replacedKeys = isRecordedBeyond(content, range) ? [] : acceptedKeys;
+  return listPartsOutsideTrack(content, range).filter((part) => !replacedKeys.includes(part));
 }
 
 /** A file states only an offset, so the workout's zone stays when it has that offset. */
@@ -69,10 +71,12 @@ function* alignWorkoutToTrack(
   startMs: number,
   selection: TrackSelection,
 ): Task<Alignment> {
-  const { acceptedKeys, isRecordingKept } = selection;
-  const source = yield* shiftWorkout(track, startMs - track.startMs);
-  const retimed = yield* adoptTrackTimes(content, source, {
-    isRecordingKept: isRecordingKept && listCutParts(content, selection).length > 0,
+  const { acceptedKeys } = selection;
+  const isRecordingKept = selection.isRecordingKept && listCutParts(content, selection).length > 0;
+  const shifted = yield* shiftWorkout(track, startMs - track.startMs);
+  const source = isRecordingKept ? yield* completeRecording(shifted, content) : shifted;
+  const retimed = yield* adoptTrackTimes(content, shifted, {
+    isRecordingKept,
     isDistanceKept: hasRecording(content, 'distance') && !acceptedKeys.includes('distance'),
   });
   const timeZone =
@@ -113,9 +117,9 @@ function* alignTrack(
       selection,
     );
   }
-  if (originals.length > 0 || getRecordedRange(target)) {
-    if (yield* isSameEffort(target, track))
-      return { target, source: yield* trimWorkout(track, target) };
+  const hasOwnTimes = originals.length > 0 || getRecordedRange(target) !== null;
+  if (hasOwnTimes && (yield* isSameEffort(target, track))) {
+    return { target, source: yield* trimWorkout(yield* completeRecording(track, target), target) };
   }
   const isRecording = acceptedKeys.some(isRecordingKey) || (isTimed && originals.length === 0);
   return {

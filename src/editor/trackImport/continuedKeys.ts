@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { getDurationMs } from '@/utils/timeRanges';
+import { clipRange, getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { isPoolLength } from '@/workout/model/laps';
 import type { MetricSeries } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
@@ -16,14 +16,16 @@ function getSampledRange({ samples }: MetricSeries): TimeRange {
   return { startMs: samples[0].startMs, endMs: samples[samples.length - 1].endMs };
 }
 
-/** True when `fileSeries` is longer than `series`, and has its average over the time of `series`. */
+/** True when `fileSeries` is longer than `series`, and has its average over their shared time. */
 function* isSeriesContinued(
   series: MetricSeries,
   fileSeries: MetricSeries,
   pauses: readonly TimeRange[],
 ): Task<boolean> {
-  const range = getSampledRange(series);
-  if (getDurationMs(getSampledRange(fileSeries)) <= getDurationMs(range)) return false;
+  const [ownRange, fileRange] = [series, fileSeries].map(getSampledRange);
+  if (getDurationMs(fileRange) <= getDurationMs(ownRange)) return false;
+  if (getOverlapMs(ownRange, fileRange) === 0) return false;
+  const range = clipRange(ownRange, fileRange);
   const average = (yield* createAverager(series, pauses))(range);
   const fileAverage = (yield* createAverager(fileSeries, pauses))(range);
   return getRelativeDifference(average ?? 0, fileAverage ?? 0) <= SENSOR_TOLERANCE;

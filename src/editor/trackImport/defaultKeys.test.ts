@@ -1,5 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { setTotal } from '@/workout/edits/setTotal';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
 import { createLap } from '@/workout/model/laps';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
@@ -142,6 +143,15 @@ describe('the switches of a patch', () => {
     expect(getView(controller).summary).toBe('10.00 km · 50:00 · 5:00 /km');
   });
 
+  it('take the distance with the times of a file without a route', async () => {
+    const typedRun = buildContent({ ...buildRange(-300, 1500), totals: { distance: 5000 } });
+    const controller = await openDraft(typedRun);
+
+    await applyImport(controller, convertToTrack({ ...buildRun(9), route: [] }));
+
+    expect(getView(controller).summary).toBe('9.00 km · 45:00 · 5:00 /km');
+  });
+
   it('take nothing of the workout’s own export, whose route is longer than its distance', async () => {
     const controller = await openDraft(completeTask(setTotal(plainRun, 'distance', 4508)));
 
@@ -164,6 +174,39 @@ describe('the switches of a patch', () => {
       expect(listSplitPaces(getDraftContent(controller))).toEqual(expectedPaces);
     },
   );
+});
+
+describe('a file of a part of the recording', () => {
+  const wholeRun = buildRun(12, { levels: { heartRate: 150 } });
+  const sliceRun = (startSec: number, endSec: number) =>
+    completeTask(trimWorkout(wholeRun, buildRange(startSec, endSec)));
+
+  async function applyPart(content, part) {
+    const controller = await openDraft(content);
+    await applyImport(controller, convertToTrack(part));
+    return controller;
+  }
+
+  it('leaves the rest of the route', async () => {
+    const { route } = getDraftContent(await applyPart(wholeRun, sliceRun(0, 600)));
+
+    expect(route).toEqual(wholeRun.route);
+  });
+
+  it('adds its later distance and time to those recorded before it', async () => {
+    const controller = await applyPart(sliceRun(0, 1800), sliceRun(1500, 3600));
+
+    expect(getView(controller).summary).toBe('12.00 km · 1:00:00 · 5:00 /km');
+  });
+
+  it('adds its later route and heart rate to those recorded before it', async () => {
+    const content = getDraftContent(await applyPart(sliceRun(0, 1800), sliceRun(1500, 3600)));
+
+    expect(content).toMatchObject({
+      route: wholeRun.route,
+      series: { heartRate: wholeRun.series.heartRate },
+    });
+  });
 });
 
 describe('a file of the whole effort, on a workout that stopped early', () => {

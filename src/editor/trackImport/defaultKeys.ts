@@ -1,15 +1,15 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
-import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
+import { coversWorkout } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
 import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
-import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { getRecordedRange, hasRecording } from '@/workout/series/contentSeries';
+import { getRecordedRange } from '@/workout/series/contentSeries';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
 import { getCommandField, type EditorField } from '../commands/command';
@@ -20,8 +20,6 @@ import { isRecordingKey, type ImportKey, type TrackContent } from './trackConten
 
 /** Two devices start and stop within this time of each other. */
 const TIME_TOLERANCE_MS = millisecondsInMinute;
-/** A track that covers less than this fraction of a workout's active time lacks a part of it. */
-const MIN_COVERED_FRACTION = 0.95;
 
 function hasFieldCommand({ commands }: Replay, field: EditorField): boolean {
   return commands.some((command) => getCommandField(command) === field);
@@ -58,12 +56,6 @@ function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boo
   );
 }
 
-function coversWorkout(track: TrackContent, content: WorkoutContent): boolean {
-  const overlap = clipRange(track, content);
-  const pauses = mergeRanges([...content.pauses, ...track.pauses]);
-  return getActiveMs({ ...overlap, pauses }) >= getActiveMs(content) * MIN_COVERED_FRACTION;
-}
-
 /**
  * Returns those of `keys` that start accepted. Nothing typed is replaced, and on a patch a value
  * starts accepted only if it adds or corrects something.
@@ -80,15 +72,14 @@ export function* listDefaultKeys(
 
   const areTimesTaken = untypedKeys.includes('times') && (yield* areTimesBetter(content, track));
   const isOwnRecording = areTimesTaken || (yield* isSameEffort(content, track));
-  const isContinued =
-    areTimesTaken && getRecordedRange(content) !== null && coversWorkout(track, content);
+  const isContinued = areTimesTaken && getRecordedRange(content) !== null;
   const continuedKeys = isContinued ? yield* listContinuedKeys(content, track) : [];
-  const isDistanceCorrected =
+  const isRemeasured =
     isOwnRecording &&
-    (keys.includes('route') || isContinued) &&
-    (areTimesTaken || (hasOtherDistance(content, track) && coversWorkout(track, content))) &&
-    (coversWorkout(track, content) || !hasRecording(content, 'distance')) &&
-    !hasFieldCommand(base, 'duration');
+    keys.includes('route') &&
+    hasOtherDistance(content, track) &&
+    coversWorkout(track, content);
+  const isDistanceCorrected = areTimesTaken || (isRemeasured && !hasFieldCommand(base, 'duration'));
 
   return untypedKeys.filter((key) => {
     if (key === 'route') return true;

@@ -27,7 +27,7 @@ export async function reviewOverlapPatch(
     overlappingSummary: null,
   };
 
-  const cutSec = (content.endMs - content.startMs - getOverlapMs(content, draft)) / 1000;
+  const cutSec = (content.endMs - content.startMs - getOverlapMs(content, output)) / 1000;
   if (cutSec < 1) return review;
   const warning = `${formatElapsedTime(cutSec)} of the original lies outside your new start and end, and is cut off.`;
   return { ...review, warnings: [warning, ...review.warnings] };

@@ -61,8 +61,21 @@ describe('mergeIntoWorkout', () => {
     expect(pauses).toEqual([buildRange(1500, 2100)]);
   });
 
-  it('cuts the recording to the times of the draft', () => {
+  it('cuts the recording to typed times', () => {
     expect(mergeIntoRun(buildRange(0, 1500)).totals.distance).toBe(5000);
+  });
+
+  it('keeps what was recorded before a recording of the last minutes', () => {
+    const heartRate = buildSeries('heartRate', [
+      buildSample(3500, 3500, 120),
+      buildSample(4000, 4000, 120),
+    ]);
+
+    expect(mergeIntoRun({ ...buildRange(3480, 4080), series: { heartRate } })).toMatchObject({
+      ...buildRange(0, 4080),
+      route: RUN.route,
+      totals: { distance: 10_000 },
+    });
   });
 
   it('saves the cadence of the draft beside the recorded steps', async () => {

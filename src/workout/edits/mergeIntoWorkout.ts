@@ -4,6 +4,7 @@ import type { WorkoutContent } from '../model/workout';
 import { hasRecording } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
+import { completeRecording } from './combine/completeRecording';
 import { mergeParts } from './mergeParts';
 import { trimWorkout } from './trimWorkout';
 
@@ -24,9 +25,10 @@ export function* mergeIntoWorkout(
   capabilities: StoreCapabilities,
 ): Task<WorkoutContent> {
   const retyped = yield* changeActivity(existing, draft.activityType, capabilities);
-  const trimmed = yield* trimWorkout(retyped, draft);
-  const target = { ...trimmed, pauses: selectPauses(trimmed, draft) };
-  const merged = yield* mergeParts(target, draft, [...SAMPLED_METRIC_KINDS, 'route', 'laps']);
+  const source = yield* completeRecording(draft, retyped);
+  const trimmed = yield* trimWorkout(retyped, source);
+  const target = { ...trimmed, pauses: selectPauses(trimmed, source) };
+  const merged = yield* mergeParts(target, source, [...SAMPLED_METRIC_KINDS, 'route', 'laps']);
   return {
     ...merged,
     effortScore: draft.effortScore ?? merged.effortScore,
