@@ -4,11 +4,12 @@ import { removeMetric } from '@/workout/edits/changeActivity';
 import { alignRecordings, getCombineError } from '@/workout/edits/combine/alignRecordings';
 import { getSourceSide, type CombineSources } from '@/workout/edits/combine/combineSources';
 import { combineWorkouts } from '@/workout/edits/combine/combineWorkouts';
+import { isJoinedAsLeg } from '@/workout/edits/convertToLeg';
 import type { ActivityType } from '@/workout/model/activity';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { isKindEditable } from '@/workout/store/metricAvailability';
+import { isKindImportable } from '@/workout/store/metricAvailability';
 import type { DraftWorkout } from '../draft/draft';
 import { createTrackContent, listTrackKinds } from '../trackImport/trackContent';
 
@@ -28,16 +29,18 @@ interface OtherContent {
   unusableKinds: SampledMetricKind[];
 }
 
-/** A file's values are read as `activityType`. A stored workout keeps its own activity. */
+/** A file is read as `activityType`. A stored workout or a triathlon's leg keeps its own activity. */
 export function* readOtherContent(
   other: OtherRecording,
+  base: WorkoutContent,
   activityType: ActivityType,
   capabilities: StoreCapabilities,
 ): Task<OtherContent> {
   if ('record' in other) return { content: other.record.content, unusableKinds: [] };
-  let content: WorkoutContent = yield* createTrackContent(other.track, activityType);
+  const legType = isJoinedAsLeg(base, activityType) ? other.track.activityType : null;
+  let content: WorkoutContent = yield* createTrackContent(other.track, legType ?? activityType);
   const unusableKinds = listTrackKinds(content).filter(
-    (kind) => !isKindEditable(kind, activityType, capabilities),
+    (kind) => !isKindImportable(kind, content, capabilities),
   );
   for (const kind of unusableKinds) content = yield* removeMetric(content, kind);
   return { content, unusableKinds };
@@ -51,7 +54,7 @@ export function* applyCombineCommand(
 ): Task<DraftWorkout | null> {
   const { activityType, offsetMs, sources } = selection;
   const base = draft.content;
-  const { content: other } = yield* readOtherContent(selection, activityType, capabilities);
+  const { content: other } = yield* readOtherContent(selection, base, activityType, capabilities);
   if (getCombineError(base, other, offsetMs)) return null;
   const pair = yield* alignRecordings({ base, other }, offsetMs, activityType, capabilities);
   const isRouteTaken = getSourceSide(pair, sources, 'route') === 'other';

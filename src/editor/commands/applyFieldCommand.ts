@@ -2,8 +2,8 @@ import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { changeActivity, removeMetric } from '@/workout/edits/changeActivity';
+import { correctTotal } from '@/workout/edits/correctTotal';
 import { setStats } from '@/workout/edits/setStats';
-import { setTotal } from '@/workout/edits/setTotal';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
 import type { MetricKind } from '@/workout/model/metric';
 import type { WorkoutContent } from '@/workout/model/workout';
@@ -59,7 +59,7 @@ function* applyMetricCommand(
     ? yield* removeMetric(draft.content, overriddenKind)
     : draft.content;
   if (command.type === 'stats') return yield* applyStatsCommand({ ...draft, content }, command);
-  return { ...draft, content: yield* setTotal(content, command.kind, command.total) };
+  return { ...draft, content: yield* correctTotal(content, command.kind, command.total) };
 }
 
 export function* applyFieldCommand(

@@ -105,7 +105,7 @@ describe('validateDraft', () => {
   });
 
   it('rejects a distance that scales the recorded speed out of range', async () => {
-    const speed = buildSeries('speed', [buildSample(0, 0, 20)]);
+    const speed = buildSeries('speed', [buildSample(0, 0, 20), buildSample(3000, 3000, 20)]);
     const controller = await openDraft(
       buildContent({ totals: { distance: 10_000 }, series: { speed } }),
     );

@@ -23,6 +23,15 @@ function findReplacedIndex(commands: readonly DraftCommand[], command: FieldComm
   return -1;
 }
 
+/** Returns the index of the first total that was typed since the last barrier, or else the end. */
+function findFirstTotalIndex(commands: readonly DraftCommand[]): number {
+  const barrierIndex = commands.map(isBarrier).lastIndexOf(true);
+  const totalIndex = commands.findIndex(
+    ({ type }, index) => type === 'total' && index > barrierIndex,
+  );
+  return totalIndex === -1 ? commands.length : totalIndex;
+}
+
 function insertFieldCommand(
   commands: readonly DraftCommand[],
   command: FieldCommand,
@@ -32,6 +41,11 @@ function insertFieldCommand(
   const isReplacedInPlace =
     replaced && ['activity', 'duration'].includes(getCommandField(command) ?? '');
   if (isReplacedInPlace) return commands.map((other) => (other === replaced ? command : other));
+  if ((command.type === 'end' || command.type === 'duration') && command.mode === 'keep') {
+    // A typed total also covers the time that a later end adds, whichever of the two is typed first.
+    const index = findFirstTotalIndex(commands);
+    return [...commands.slice(0, index), command, ...commands.slice(index)];
+  }
   const merged =
     command.type === 'stats' && replaced?.type === 'stats'
       ? { ...replaced, ...command, stats: { ...replaced.stats, ...command.stats } }

@@ -8,7 +8,7 @@ import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { findCourseSection } from '@/workout/route/courseSection';
 import type { PathPoint } from '@/workout/route/path';
-import { computeRouteLength } from '@/workout/route/routeLength';
+import { getWorkoutDistance } from '@/workout/route/routeLength';
 import { getDisplacementM, getRouteRange } from '@/workout/route/routeSlices';
 import type { NamedCourse } from './course';
 import { createRoutePlan, type RoutePlan } from './routePlan';
@@ -41,7 +41,7 @@ function* followCourse(
   { range, course, isPauseRemoved }: SectionInput,
 ): Task<PathPoint[] | InputError> {
   if (!course) return 'noCourse';
-  const distanceM = content.totals.distance || (yield* computeRouteLength(content));
+  const distanceM = yield* getWorkoutDistance(content);
   const pauses = isPauseRemoved ? [] : clipRanges(content.pauses, range);
   const expectedM =
     (distanceM * getActiveMs({ ...range, pauses })) / getActiveMs(content) +

@@ -2,7 +2,8 @@ import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
-import { clipRanges, getOverlapMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { clipRanges, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
+import { combineTimelines } from '@/workout/edits/combine/combineWorkouts';
 import { updateDependents } from '@/workout/edits/dependents/updateDependents';
 import { keepUnrecordedTotals } from '@/workout/edits/moveEnd';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
@@ -10,10 +11,9 @@ import { trimWorkout } from '@/workout/edits/trimWorkout';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import type { RoutePoint } from '@/workout/model/route';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { listRecordings } from '@/workout/series/contentSeries';
-
-/** More than a stationary GPS receiver drifts. */
-const MAX_STATIONARY_DISTANCE_M = 100;
+import { MAX_STATIONARY_DISTANCE_M } from '@/workout/route/routeLength';
+import { getRouteRange } from '@/workout/route/routeSlices';
+import { getSampledRange, listRecordings } from '@/workout/series/contentSeries';
 
 /** A recording that overlaps the track keeps its own times. Any other moves to the track's start. */
 function getRecordingOffsetMs(content: TimeRange, track: TimeRange): number {
@@ -35,14 +35,13 @@ export function listPartsOutsideTrack(
   track: TimeRange,
 ): (SampledMetricKind | 'route')[] {
   const offsetMs = getRecordingOffsetMs(content, track);
-  const isOutside = (firstMs: number, lastMs: number): boolean =>
-    firstMs + offsetMs < track.startMs || lastMs + offsetMs > track.endMs;
+  const isOutside = ({ startMs, endMs }: TimeRange): boolean =>
+    startMs + offsetMs < track.startMs || endMs + offsetMs > track.endMs;
   const kinds = listRecordings(content)
-    .filter(({ samples }) => isOutside(samples[0].startMs, samples[samples.length - 1].endMs))
+    .filter((series) => isOutside(getSampledRange(series)))
     .map(({ kind }) => kind);
   const { route } = content;
-  const isRouteOutside =
-    route.length > 0 && isOutside(route[0].timeMs, route[route.length - 1].timeMs);
+  const isRouteOutside = route.length > 0 && isOutside(getRouteRange(route));
   return isRouteOutside ? [...kinds, 'route'] : kinds;
 }
 
@@ -54,13 +53,8 @@ function listPauses(
   recording: WorkoutContent,
   track: WorkoutContent,
   isDistanceKept: boolean,
-): TimeRange[] {
-  if (isDistanceKept) {
-    return [
-      ...recording.pauses,
-      ...track.pauses.flatMap((pause) => subtractRanges(pause, [recording])),
-    ];
-  }
+): readonly TimeRange[] {
+  if (isDistanceKept) return combineTimelines({ source: recording, fallback: track }).pauses;
   return [...recording.pauses.filter((pause) => isStationary(track.route, pause)), ...track.pauses];
 }
 

@@ -5,16 +5,13 @@ import { isPoolLength } from '@/workout/model/laps';
 import type { MetricSeries } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { getSampledRange } from '@/workout/series/contentSeries';
 import { createAverager } from '@/workout/series/seriesStats';
 import { getRelativeDifference } from './compareTrack';
 import type { ImportKey } from './trackContent';
 
 /** The averages of two sensors on one athlete differ by less than this fraction. */
 const SENSOR_TOLERANCE = 0.03;
-
-function getSampledRange({ samples }: MetricSeries): TimeRange {
-  return { startMs: samples[0].startMs, endMs: samples[samples.length - 1].endMs };
-}
 
 /** True when `fileSeries` is longer than `series`, and has its average over their shared time. */
 function* isSeriesContinued(

@@ -1,7 +1,7 @@
 import type { Task } from '@/utils/task';
 import { isRouteSpreadEvenly } from '@/workout/edits/spreadRoute';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { computeRouteLength } from '@/workout/route/routeLength';
+import { computeRouteLength, getWorkoutDistance } from '@/workout/route/routeLength';
 import { findRemainders, getLikeliestLengthM } from '../routeRepair/course';
 
 /** A course that is longer than a recording by less than this fraction measured the same way. */
@@ -11,7 +11,7 @@ const MIN_MISSING_FRACTION = 0.1;
 export function* isLongerCourse(content: WorkoutContent, track: WorkoutContent): Task<boolean> {
   if (content.route.length < 2 || track.route.length < 2) return false;
   if (yield* isRouteSpreadEvenly(content)) return false;
-  const recordedM = content.totals.distance ?? (yield* computeRouteLength(content));
+  const recordedM = yield* getWorkoutDistance(content);
   const minMissingM = recordedM * MIN_MISSING_FRACTION;
   if ((yield* computeRouteLength(track)) <= recordedM + minMissingM) return false;
   const { start, end } = yield* findRemainders(content.route, [track]);

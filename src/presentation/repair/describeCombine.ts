@@ -52,9 +52,12 @@ export function listCombineWarnings(
   aligned: RecordingPair,
   capabilities: StoreCapabilities,
 ): string[] {
-  const warnings = [recorded.base, recorded.other].flatMap(
-    (content) => describeConversionLoss(content, aligned.base.activityType, capabilities) ?? [],
-  );
+  const { base, other } = recorded;
+  const { activityType } = aligned.base;
+  const warnings = [
+    describeConversionLoss(base, other, activityType, capabilities),
+    describeConversionLoss(other, base, activityType, capabilities),
+  ].filter((text) => text !== null);
   if (areRoutesApart(aligned.base.route, aligned.other.route)) {
     warnings.push(
       'The two routes are in different places at the same time. Check that this is one workout, and that the clocks are lined up.',

@@ -31,7 +31,7 @@ describe('listJoinWarnings', () => {
     [
       'a recording of one part',
       { series: { power: buildInstantSeries('power', [250]) } },
-      ['Only one part recorded power. That recording replaces any typed figures.'],
+      ['Only one part recorded power, so the figures are that part’s alone.'],
     ],
     [
       'store fields that differ',

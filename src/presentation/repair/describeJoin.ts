@@ -81,22 +81,30 @@ function listOneSidedWarnings(
     ),
   );
   const recordingNames = formatKinds(
-    SERIES_METRIC_KINDS.filter((kind) => hasRecording(base, kind) !== hasRecording(other, kind)),
+    SERIES_METRIC_KINDS.filter(
+      (kind) =>
+        hasRecording(base, kind) !== hasRecording(other, kind) &&
+        [base, other].every(({ summaryStats }) => !summaryStats[kind]?.avg),
+    ),
   );
   return [
     totalNames && `Only one part has ${totalNames}, so the total counts that part alone.`,
     recordingNames &&
-      `Only one part recorded ${recordingNames}. That recording replaces any typed figures.`,
+      `Only one part recorded ${recordingNames}, so the figures are that part’s alone.`,
   ].filter(Boolean);
 }
 
-/** Returns null when `content` loses nothing as an `activityType`. */
+/** Returns null when `content` loses nothing as a part of an `activityType` beside `other`. */
 export function describeConversionLoss(
   content: WorkoutContent,
+  other: WorkoutContent,
   activityType: ActivityType,
   capabilities: StoreCapabilities,
 ): string | null {
-  const names = formatPartNames(listDroppedKinds(content, activityType, capabilities));
+  const part = isJoinedAsLeg(other, activityType)
+    ? markLeg(content, activityType, capabilities)
+    : content;
+  const names = formatPartNames(listDroppedKinds(part, activityType, capabilities));
   const { noun } = ACTIVITY_APPEARANCE[content.activityType];
   return names ? `The ${noun}’s ${names} can’t carry over and will be removed.` : null;
 }
@@ -110,7 +118,6 @@ export function listJoinWarnings(
 ): string[] {
   const [keptPart, convertedPart] =
     base.activityType === activityType ? [base, other] : [other, base];
-  const isLeg = isJoinedAsLeg(keptPart, activityType);
   const ignoredKinds = isMultisport(keptPart)
     ? METRIC_KINDS.filter((kind) => !KINDS_OF_EVERY_LEG.includes(kind))
     : listDroppedKinds(convertedPart, activityType, capabilities);
@@ -118,11 +125,7 @@ export function listJoinWarnings(
     ...ignoredKinds,
     ...Object.keys(unreadableParts),
   ]);
-  const droppedText = describeConversionLoss(
-    isLeg ? markLeg(convertedPart, activityType, capabilities) : convertedPart,
-    activityType,
-    capabilities,
-  );
+  const droppedText = describeConversionLoss(convertedPart, keptPart, activityType, capabilities);
   if (droppedText !== null) warnings.unshift(droppedText);
   const passthrough = joinPassthrough(base, other);
   if (Object.entries(other.passthrough).some(([key, value]) => passthrough[key] !== value)) {

@@ -2,7 +2,7 @@ import type { Coordinate } from '@/types/coordinate';
 import type { Task } from '@/utils/task';
 import type { RedrawnSection } from '@/workout/edits/section/redrawSection';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { computeRouteLength } from '@/workout/route/routeLength';
+import { getWorkoutDistance } from '@/workout/route/routeLength';
 import { buildRouteLines } from '@/workout/route/routeLines';
 import { sliceRoute } from '@/workout/route/routeSlices';
 import { computeRepairStats, type RepairStats } from '../repair/repairStats';
@@ -17,7 +17,7 @@ export interface RoutePreview {
 
 /** A workout without a stated distance is as long as its route. */
 function* computeRouteStats(content: WorkoutContent): Task<RepairStats> {
-  const distance = content.totals.distance ?? (yield* computeRouteLength(content));
+  const distance = yield* getWorkoutDistance(content);
   return { ...(yield* computeRepairStats(content)), totals: { ...content.totals, distance } };
 }
 

@@ -53,3 +53,14 @@ export function* convertToLeg(
   if (distanceKind) leg = yield* setSportSamples(leg, distanceKind, listAmounts(leg, 'distance'));
   return yield* changeActivity(leg, activityType, capabilities);
 }
+
+/** Returns `part` as a part of an `activityType` beside `other`: as a leg if that is a triathlon. */
+export function convertPart(
+  part: WorkoutContent,
+  other: WorkoutContent,
+  activityType: ActivityType,
+  capabilities: StoreCapabilities,
+): Task<WorkoutContent> {
+  const convertContent = isJoinedAsLeg(other, activityType) ? convertToLeg : changeActivity;
+  return convertContent(part, activityType, capabilities);
+}

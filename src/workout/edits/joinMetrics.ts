@@ -1,4 +1,5 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { forEachIndex } from '@/utils/batches';
 import { interpolateValue } from '@/utils/math';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
@@ -6,6 +7,7 @@ import { compareRanges } from '@/utils/timeRanges';
 import { ACTIVITY_DEFINITIONS } from '../model/activities';
 import type {
   MetricSample,
+  MetricSeries,
   PrimarySeriesKind,
   SampledMetricKind,
   SeriesByKind,
@@ -18,12 +20,18 @@ import { SAMPLED_METRIC_KINDS, TOTAL_METRIC_KINDS } from '../model/metrics';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
+import {
+  computeRouteLength,
+  listRouteSteps,
+  MAX_STATIONARY_DISTANCE_M,
+} from '../route/routeLength';
 import { listAmounts } from '../series/amountPatches';
 import { getSamples, setSamples } from '../series/contentSeries';
 import { createMixedSeries } from '../series/sampleOrigins';
 import { sumSamples } from '../series/samples';
-import { integrateRates } from '../series/sampleSpans';
+import { getUsualIntervalMs, integrateRates } from '../series/sampleSpans';
 import { listRateSeries } from '../series/sportRates';
+import { generateSeries } from '../store/generateSeries';
 
 type Parts = readonly [first: WorkoutContent, second: WorkoutContent];
 
@@ -48,8 +56,9 @@ function* addAmounts(
   return setSamples({ ...content, totals }, kind, samples);
 }
 
-/** True when `part` has the total of `kind`, or recorded the rate that gives it. */
+/** True when `part` has the total of `kind`, or recorded the route or the rate that gives it. */
 export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boolean {
+  if (kind === 'distance' && part.route.length > 1) return true;
   const rate = RATES_BY_TOTAL[kind];
   const isOtherCadence =
     kind === 'steps' && ACTIVITY_DEFINITIONS[part.activityType].cadenceBasis !== 'steps';
@@ -58,7 +67,7 @@ export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boo
   );
 }
 
-/** Gives `part` each total that `otherPart` has, and of which it recorded only the rate. */
+/** Gives `part` each total that `otherPart` has, and of which it has only the rate or a route. */
 export function* addTotalsFromRates(
   part: WorkoutContent,
   otherPart: WorkoutContent,
@@ -76,6 +85,8 @@ export function* addTotalsFromRates(
       if (sportKind && !part.series[sportKind])
         completed = yield* addAmounts(completed, sportKind, amounts);
     }
+    if (samples.length === 0 && (yield* computeRouteLength(part)) > MAX_STATIONARY_DISTANCE_M)
+      samples = yield* listRouteSteps(part, 'distance');
     completed = yield* addAmounts(completed, kind, samples);
   }
   return completed;
@@ -102,7 +113,31 @@ function joinSummaryStats(parts: Parts, kind: SeriesMetricKind): SummaryStats | 
   };
 }
 
-/** Returns the metrics of two consecutive workouts. Beside a recording, a summary is dropped. */
+/**
+ * Returns the samples of `kind` in `part`. An average without any becomes entered ones, at the
+ * interval of `recording` so that they count for their whole time.
+ */
+function* listRates(
+  part: WorkoutContent,
+  kind: SeriesMetricKind,
+  recording: MetricSeries,
+): Task<readonly MetricSample[]> {
+  const { avg = null, max = null } = part.summaryStats[kind] ?? {};
+  // The distance gives the average speed.
+  if (avg === null || kind === 'speed' || getActiveMs(part) === 0) return getSamples(part, kind);
+  const intervalMs = Math.max(getUsualIntervalMs(recording.samples), millisecondsInSecond);
+  const samples: MetricSample[] = [];
+  for (const { startMs, endMs, value } of generateSeries(kind, { avg, max }, part, 'intervals')
+    .samples) {
+    yield* forEachIndex(Math.ceil((endMs - startMs) / intervalMs), (index) => {
+      const timeMs = Math.round(startMs + index * intervalMs);
+      samples.push({ startMs: timeMs, endMs: timeMs, value });
+    });
+  }
+  return samples;
+}
+
+/** Returns the metrics of two consecutive workouts. */
 export function* joinMetrics(
   parts: Parts,
 ): Task<Pick<WorkoutContent, 'series' | 'summaryStats' | 'totals'>> {
@@ -111,10 +146,11 @@ export function* joinMetrics(
   const summaryStats: SummaryStatsByKind = {};
   const totals = { ...first.totals };
   for (const kind of SAMPLED_METRIC_KINDS) {
-    if (first.series[kind] || second.series[kind]) {
-      const [earlier, later] = parts.map((part) =>
-        isSeriesKind(kind) ? getSamples(part, kind) : listAmounts(part, kind),
-      );
+    const recording = first.series[kind] ?? second.series[kind];
+    if (recording) {
+      const [earlier, later] = isSeriesKind(kind)
+        ? [yield* listRates(first, kind, recording), yield* listRates(second, kind, recording)]
+        : parts.map((part) => listAmounts(part, kind));
       series[kind] = yield* createMixedSeries(
         { kind, samples: earlier.concat(later) },
         (_sample, index) => (index < earlier.length ? first : second).series[kind],

@@ -120,15 +120,23 @@ describe('joinWorkouts', () => {
     expect(joined.series).toEqual({ cadence });
   });
 
-  it('does not mix typed stats into a recording', () => {
-    const heartRate = buildInstantSeries('heartRate', [140, 150]);
-
+  it('counts a typed average and maximum beside a recording', () => {
     const joined = joinRuns(
-      { series: { heartRate } },
+      { series: { heartRate: buildInstantSeries('heartRate', Array(600).fill(150)) } },
       { summaryStats: { heartRate: { avg: 120, max: 160 } } },
     );
 
-    expect(joined.series).toEqual({ heartRate });
+    expect(completeTask(computeWorkoutStats(joined))).toEqual({
+      heartRate: { avg: expect.closeTo(140), max: 160 },
+    });
+  });
+
+  it('counts the route of a part without a distance', () => {
+    const joined = joinRuns(EARLIER_DISTANCE, {
+      route: [buildPoint(900, 0), buildPoint(1200, 1000)],
+    });
+
+    expect(joined.totals.distance).toBeCloseTo(3000, 0);
   });
 
   it('weights two typed averages by active time and keeps the higher maximum', () => {

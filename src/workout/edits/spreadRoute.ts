@@ -3,7 +3,7 @@ import type { Task } from '@/utils/task';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent } from '../model/workout';
 import { hasGeneratedTimes } from '../route/generatedTimes';
-import { computeCumulativeDistances, computeRouteLength } from '../route/routeLength';
+import { computeCumulativeDistances, getWorkoutDistance } from '../route/routeLength';
 import { hasRecording } from '../series/contentSeries';
 import { getTimeAtAmount } from '../series/curve';
 import { createTotalCurve } from '../series/totalCurve';
@@ -18,7 +18,7 @@ export function* spreadRoute(
   course: Pick<WorkoutContent, 'route' | 'pauses'>,
   content: WorkoutContent,
 ): Task<RoutePoint[]> {
-  const distance = content.totals.distance || (yield* computeRouteLength(content)) || 1;
+  const distance = (yield* getWorkoutDistance(content)) || 1;
   const curve = yield* createTotalCurve({ ...content, totals: { distance } }, 'distance');
   const distancesM = yield* computeCumulativeDistances(course.route, course.pauses);
   const lengthM = distancesM.at(-1) || 1;

@@ -8,6 +8,9 @@ import { getPausedMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { computeCumulativeClimbs } from './elevationGain';
 
+/** More than a stationary GPS receiver drifts. */
+export const MAX_STATIONARY_DISTANCE_M = 100;
+
 /** Returns the distance from the start at each point. A step across a pause adds none. */
 export function* computeCumulativeDistances(
   route: readonly RoutePoint[],
@@ -29,6 +32,13 @@ export function* computeRouteLength({
   pauses,
 }: Pick<WorkoutContent, 'route' | 'pauses'>): Task<number> {
   return (yield* computeCumulativeDistances(route, pauses)).at(-1) ?? 0;
+}
+
+/** A workout without a stated distance is as long as its route. */
+export function* getWorkoutDistance(
+  content: Pick<WorkoutContent, 'route' | 'pauses' | 'totals'>,
+): Task<number> {
+  return content.totals.distance || (yield* computeRouteLength(content));
 }
 
 /** Returns the distance or the climb from each point to the next. */

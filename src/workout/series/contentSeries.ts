@@ -1,9 +1,11 @@
 import type { TimeRange } from '@/types/time';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
+import { getEnclosingRange } from '@/utils/timeRanges';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
+import { getRouteRange } from '../route/routeSlices';
 import { scaleSamples } from './samples';
 
 /** Returns `content` with `samples` as those of `kind`. A series is never empty, so none removes it. */
@@ -57,12 +59,9 @@ export function listRecordings(content: WorkoutContent): MetricSeries[] {
 /** Returns the range from the first recorded sample or point to the last, or null without any. */
 export function getRecordedRange(content: WorkoutContent): TimeRange | null {
   const { route } = content;
-  const timesMs = listRecordings(content).flatMap(({ samples }) => [
-    samples[0].startMs,
-    samples[samples.length - 1].endMs,
-  ]);
-  if (route.length > 0) timesMs.push(route[0].timeMs, route[route.length - 1].timeMs);
-  return timesMs.length > 0 ? { startMs: Math.min(...timesMs), endMs: Math.max(...timesMs) } : null;
+  const ranges = listRecordings(content).map(getSampledRange);
+  if (route.length > 0) ranges.push(getRouteRange(route));
+  return ranges.length > 0 ? ranges.reduce(getEnclosingRange) : null;
 }
 
 /** Returns the time from the last point, heart rate or power to the end, or 0 without any. */
@@ -76,4 +75,8 @@ export function getTrailingGapMs({
     ...[series.heartRate, series.power].map((rates) => rates?.samples.at(-1)?.endMs),
   ].filter((timeMs) => timeMs !== undefined);
   return lastTimesMs.length > 0 ? endMs - Math.max(...lastTimesMs) : 0;
+}
+
+export function getSampledRange({ samples }: MetricSeries): TimeRange {
+  return { startMs: samples[0].startMs, endMs: samples[samples.length - 1].endMs };
 }

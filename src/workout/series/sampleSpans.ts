@@ -10,7 +10,7 @@ const USUAL_INTERVAL_QUANTILE = 0.9;
 const GAP_INTERVAL_COUNT = 3;
 
 /** Returns the usual time from the start of one sample to the next, or 0 for a single sample. */
-function getUsualIntervalMs(samples: readonly MetricSample[]): number {
+export function getUsualIntervalMs(samples: readonly MetricSample[]): number {
   const stride = Math.ceil(samples.length / INTERVAL_PROBE_COUNT);
   const intervalsMs: number[] = [];
   for (let index = 1; index < samples.length; index += stride) {

@@ -2,10 +2,11 @@ import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
 import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
 import type { ActivityType } from '@/workout/model/activity';
+import { isLeg } from '@/workout/model/laps';
 import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
-import { changeActivity } from '../changeActivity';
+import { convertPart } from '../convertToLeg';
 import { extendWorkout } from '../moveEnd';
 import { getFullRange } from '../outsideData';
 import { shiftWorkout } from '../shiftWorkout';
@@ -50,9 +51,19 @@ export function* alignRecordings(
   const { base, other } = yield* overlayTotals({ base: pair.base, other: shifted });
   // What one recorded outside its own times would count twice where the other covers that time.
   const isExtended = isOutsideDataCovered(base, other) || isOutsideDataCovered(other, base);
-  function* convertRecording(content: WorkoutContent): Task<WorkoutContent> {
+  function* convertRecording(
+    content: WorkoutContent,
+    beside: WorkoutContent,
+  ): Task<WorkoutContent> {
     const extended = isExtended ? yield* extendWorkout(content, getFullRange(content)) : content;
-    return yield* changeActivity(extended, activityType, capabilities);
+    const part = yield* convertPart(extended, beside, activityType, capabilities);
+    // A triathlon of the same time has marked this leg already.
+    return content.laps.some(isLeg)
+      ? part
+      : { ...part, laps: part.laps.filter((lap) => !isLeg(lap)) };
   }
-  return { base: yield* convertRecording(base), other: yield* convertRecording(other) };
+  return {
+    base: yield* convertRecording(base, other),
+    other: yield* convertRecording(other, base),
+  };
 }

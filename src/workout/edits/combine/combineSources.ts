@@ -1,4 +1,5 @@
-import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
+import { isPoolLength } from '@/workout/model/laps';
+import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
@@ -36,10 +37,9 @@ const LEADING_PARTS: Partial<Record<MergedPart, MergedPart>> = {
   restingEnergy: 'energy',
 };
 
-/** One lap for the whole workout counts as none. */
 export function hasMergedPart(content: WorkoutContent, part: MergedPart): boolean {
-  if (part !== 'laps') return hasWorkoutPart(content, part) || part in content.summaryStats;
-  return content.laps.some(isPoolLength) || content.laps.filter(isLapOrRest).length > 1;
+  if (part === 'laps') return hasMarkedLaps(content);
+  return hasWorkoutPart(content, part) || part in content.summaryStats;
 }
 
 function listSidesWithPart(pair: RecordingPair, part: MergedPart): CombineSide[] {

@@ -24,7 +24,7 @@ import { fillSeries } from './fillSeries';
 import { fillTotal } from './fillTotal';
 
 /** The pace depends on the pauses, so `fallback` adds its own only outside the time of `source`. */
-function combineTimelines({ source, fallback }: OrderedPair): WorkoutTimeline {
+export function combineTimelines({ source, fallback }: OrderedPair): WorkoutTimeline {
   const addedPauses = fallback.pauses.flatMap((pause) => subtractRanges(pause, [source]));
   return {
     ...getEnclosingRange(source, fallback),

@@ -29,7 +29,7 @@ function excludeBounds({ startMs, endMs }: TimeRange): TimeRange {
   return { startMs: startMs + 1, endMs: endMs - 1 };
 }
 
-/** The last step of every edit: updates all that depends on what differs from `before`. */
+/** Updates all that depends on what differs from `before`. */
 export function* updateDependents(
   before: WorkoutContent,
   edited: WorkoutContent,

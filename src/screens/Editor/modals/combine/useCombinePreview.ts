@@ -54,7 +54,12 @@ export function useCombineAnalysis(
   const format = useDisplayFormat();
   const analyzePair = useCallback(
     function* (): Task<CombineAnalysis> {
-      const { content, unusableKinds } = yield* readOtherContent(other, activityType, capabilities);
+      const { content, unusableKinds } = yield* readOtherContent(
+        other,
+        base,
+        activityType,
+        capabilities,
+      );
       const pair = { base, other: content };
       const match = yield* findClockOffset(pair);
       const aligned = yield* alignRecordings(

@@ -1,0 +1,77 @@
+import type { TimeRange } from '@/types/time';
+import { sumBy } from '@/utils/collections';
+import { mergeSorted } from '@/utils/mergeSorted';
+import type { Task } from '@/utils/task';
+import { compareRanges, getDurationMs, subtractRanges } from '@/utils/timeRanges';
+import { isPoolLength } from '../model/laps';
+import type { MetricSample, TotalMetricKind } from '../model/metric';
+import { getActiveMs } from '../model/timeline';
+import type { WorkoutContent } from '../model/workout';
+import { isSeriesKind } from '../model/workoutParts';
+import { getRecordedRange, getSamples, hasRecording, scaleSeries } from '../series/contentSeries';
+import { createMixedSeries } from '../series/sampleOrigins';
+import { sumSamples } from '../series/samples';
+import { isCountedByLength } from './combine/combineSources';
+import { updateDependents } from './dependents/updateDependents';
+import { setTotal } from './setTotal';
+
+/** A device starts and stops its sensors within this time of the workout's edges. */
+const MIN_UNRECORDED_MS = 60_000;
+
+/** Returns the active times at the edges of `content` in which neither `kind` nor a sensor has data. */
+function listUnrecordedRanges(content: WorkoutContent, kind: TotalMetricKind): TimeRange[] {
+  const { pauses } = content;
+  const series = Object.fromEntries(
+    Object.entries(content.series).filter(
+      ([, other]) => other.kind === kind || isSeriesKind(other.kind),
+    ),
+  );
+  // Finish the route adds points, a distance and a climb, and no other total.
+  const route = kind === 'distance' || kind === 'elevation' ? content.route : [];
+  const recordedRange = getRecordedRange({ ...content, series, route }) ?? content;
+  return subtractRanges(content, [recordedRange])
+    .filter((range) => getActiveMs({ ...range, pauses }) > MIN_UNRECORDED_MS)
+    .flatMap((range) => subtractRanges(range, pauses));
+}
+
+/** Adds `amounts`, which lie outside the recording, to the total of `kind` and to its samples. */
+function* addAmounts(
+  content: WorkoutContent,
+  kind: TotalMetricKind,
+  amounts: readonly MetricSample[],
+): Task<WorkoutContent> {
+  const previousTotal = content.totals[kind] ?? 0;
+  const total = previousTotal + (yield* sumSamples(amounts));
+  const edited = { ...content, totals: { ...content.totals, [kind]: total } };
+  if (!hasRecording(content, kind)) return yield* scaleSeries(edited, kind, total / previousTotal);
+
+  const series = yield* createMixedSeries(
+    { kind, samples: yield* mergeSorted(getSamples(content, kind), amounts, compareRanges) },
+    (sample) => (amounts.includes(sample) ? undefined : content.series[kind]),
+  );
+  return { ...edited, series: { ...content.series, [kind]: series } };
+}
+
+/**
+ * Sets a typed total. An increase goes first to the time in which the device was not recording, at
+ * up to the average rate, so that the recorded part keeps its pace and cadence.
+ */
+export function* correctTotal(
+  content: WorkoutContent,
+  kind: TotalMetricKind,
+  total: number | null,
+): Task<WorkoutContent> {
+  const previousTotal = content.totals[kind];
+  const ranges = listUnrecordedRanges(content, kind);
+  // The number of pool lengths stays, so their totals only scale.
+  const isScaledOnly = isCountedByLength(kind) && content.laps.some(isPoolLength);
+  if (!total || !previousTotal || total <= previousTotal || ranges.length === 0 || isScaledOnly)
+    return yield* setTotal(content, kind, total);
+
+  const unrecordedMs = sumBy(ranges, getDurationMs);
+  const averageRate = previousTotal / (getActiveMs(content) - unrecordedMs);
+  const rate = Math.min((total - previousTotal) / unrecordedMs, averageRate);
+  const amounts = ranges.map((range) => ({ ...range, value: rate * getDurationMs(range) }));
+  const filled = yield* updateDependents(content, yield* addAmounts(content, kind, amounts));
+  return yield* setTotal(filled, kind, total);
+}
