@@ -28,6 +28,17 @@ describe('several workouts in one file', () => {
     expect(track).toMatchObject({ ...buildRange(0, 300), pauses: [buildRange(100, 200)] });
   });
 
+  it('orders 600 segments that are listed newest first', async () => {
+    const points = buildFilePoints(1200);
+    const segments = Array.from({ length: 600 }, (_, index) =>
+      points.slice(2 * index, 2 * index + 2),
+    );
+
+    expect(await importTrack(buildSegmentedGpx(segments.reverse()))).toEqual(
+      await importTrack(buildGpx(points)),
+    );
+  });
+
   it('counts a point that a later segment repeats once', async () => {
     const segments = [buildFilePoints(10), buildFilePoints(40), buildFilePoints(101)];
 

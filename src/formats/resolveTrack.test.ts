@@ -19,6 +19,8 @@ describe('cadence in a file that names its activity', () => {
     ['running', 79, 3, 158],
     ['running', 114, 3, 228],
     ['running', 115, 3, 115],
+    ['running', 91, 1.7, 182],
+    ['walking', 114, 1.9, 114],
     ['walking', 89, 1.5, 178],
     ['walking', 90, 1.5, 90],
     ['cycling', 79, 8, 79],

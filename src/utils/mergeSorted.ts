@@ -19,3 +19,18 @@ export function* mergeSorted<Item>(
   });
   return merged;
 }
+
+/** Takes about 1 ms to sort on an engine without a JIT. */
+const MAX_UNINTERRUPTED_COUNT = 250;
+
+/** A stable sort that can yield. */
+export function* sortInBatches<Item>(
+  items: readonly Item[],
+  compareItems: (first: Item, second: Item) => number,
+): Task<Item[]> {
+  if (items.length <= MAX_UNINTERRUPTED_COUNT) return [...items].sort(compareItems);
+  const middleIndex = Math.floor(items.length / 2);
+  const first = yield* sortInBatches(items.slice(0, middleIndex), compareItems);
+  const second = yield* sortInBatches(items.slice(middleIndex), compareItems);
+  return yield* mergeSorted(first, second, compareItems);
+}

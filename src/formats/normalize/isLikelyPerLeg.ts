@@ -1,11 +1,11 @@
+import { secondsInMinute } from 'date-fns/constants';
 import type { WorkoutContent } from '@/workout/model/workout';
 import type { Points } from '../points';
 import { estimateMedian, estimateMedianSpeed } from './stepStats';
 
 const MIN_TWO_LEG_CADENCE = 115;
 const MIN_TWO_LEG_WALKING_CADENCE = 90;
-/** In meters per second. */
-const MAX_WALKING_SPEED = 1.8;
+const MAX_WALKING_STEP_M = 1.05;
 
 type CadenceEvidence = Pick<
   WorkoutContent,
@@ -27,5 +27,6 @@ export function isLikelyPerLeg(
   if (isOwnExport || cadence < MIN_TWO_LEG_WALKING_CADENCE) return true;
   if (cadence >= MIN_TWO_LEG_CADENCE) return false;
   const meanSpeed = ((totals.distance ?? Infinity) * 1000) / (endMs - startMs);
-  return (estimateMedianSpeed(points) ?? meanSpeed) >= MAX_WALKING_SPEED;
+  const stepM = ((estimateMedianSpeed(points) ?? meanSpeed) * secondsInMinute) / cadence;
+  return stepM > MAX_WALKING_STEP_M;
 }

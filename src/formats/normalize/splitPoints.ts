@@ -1,12 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { forEachIndex } from '@/utils/batches';
+import { findIndexInBatches, forEachIndex, mapInBatches } from '@/utils/batches';
+import { sortInBatches } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { countPoints, filterIndexes, selectPoints, slicePoints, type Points } from '../points';
 import { assertCount } from '../trackFileError';
 
 export const MAX_WORKOUT_GAP_MS = 12 * millisecondsInHour;
-/** Sorting is synchronous. A file with more segments is read in file order. */
-const MAX_SORTED_SEGMENT_COUNT = 500;
 
 interface Segment {
   startIndex: number;
@@ -62,12 +61,17 @@ export function* splitRecordings(points: Points): Task<Points[]> {
   if (points.segmentIndex[0] === points.segmentIndex.at(-1)) return [points];
   const isStart = (index: number): boolean => index === 0 || isSegmentStart(points, index);
   const startIndexes = yield* filterIndexes(countPoints(points), isStart);
-  if (startIndexes.length > MAX_SORTED_SEGMENT_COUNT) return [points];
-  const segments = startIndexes.map((startIndex, index) =>
+  // Some loggers start a new segment at every point.
+  if (startIndexes.length === countPoints(points)) return [points];
+  const listedSegments = yield* mapInBatches(startIndexes, (startIndex, index) =>
     createSegment(points, startIndex, startIndexes.at(index + 1)),
   );
-  if (segments.some(({ middleMs }) => Number.isNaN(middleMs))) return [points];
-  segments.sort((first, second) => first.middleMs - second.middleMs);
+  const isUntimed = ({ middleMs }: Segment): boolean => Number.isNaN(middleMs);
+  if ((yield* findIndexInBatches(listedSegments, isUntimed)) >= 0) return [points];
+  const segments = yield* sortInBatches(
+    listedSegments,
+    (first, second) => first.middleMs - second.middleMs,
+  );
 
   const recordings: Points[] = [];
   const indexes: number[] = [];

@@ -112,6 +112,7 @@ describe('searchWorkouts', () => {
     ['sub 5 km', ['swim']],
     ['20k+', ['ride', 'half']],
     ['5-11 km', ['tenK', 'jog']],
+    ['3mi-7', ['tenK', 'jog']],
     ['between 30 and 50 min', ['swim', 'jog']],
     ['50 min to 1 h', ['tenK', 'gym']],
   ])('applies the bound "%s"', (text, expectedIds) => {

@@ -52,6 +52,11 @@ const NUMBER_WORD_PATTERN = new RegExp(
   String.raw`\b(${NUMBER_WORDS.join('|')})(?= (?:${UNIT_SOURCE}|(?:day|week|month|year)s?)\b)`,
   'g',
 );
+/** Matches "5 mi-10", whose upper end has no unit and begins no date or clock time. */
+const OPEN_RANGE_PATTERN = new RegExp(
+  `${NUMBER_GROUP}(?! ?[ap]m)${UNIT_GROUP}(?:-| to )${NUMBER_GROUP}(?= |$)(?!${CONTINUATION_SOURCE})`,
+  'g',
+);
 /** Matches the first part of "8jan" and "jan8". */
 const UNSPACED_DATE_PATTERN = new RegExp(
   String.raw`\d(?=(?:${MONTH_SOURCE})(?![a-z]))|(?:${MONTH_SOURCE})(?=\d)`,
@@ -107,6 +112,10 @@ const TOKEN_RULES: readonly TokenRule[] = [
   { pattern: /^-/, parse: () => ({ connector: 'hyphen' }) },
 ];
 
+function addUpperUnit(rangeText: string, lower: string, unit: string, upper: string): string {
+  return parseFloat(upper) > parseFloat(lower) ? `${rangeText} ${unit}` : rangeText;
+}
+
 /** Rewrites the variants of a phrase to the one that the rules read. */
 function normalizeSearchText(searchText: string): string {
   return normalizeText(normalizeDigits(searchText.slice(0, MAX_TEXT_LENGTH)))
@@ -123,6 +132,7 @@ function normalizeSearchText(searchText: string): string {
     .replace(/\ban? (?=(?:hour|mile|day|week|month|year)\b)/g, '1 ')
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
     .replace(UNSPACED_DATE_PATTERN, '$& ')
+    .replace(OPEN_RANGE_PATTERN, addUpperUnit)
     .trim();
 }
 

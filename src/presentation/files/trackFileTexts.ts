@@ -27,7 +27,8 @@ export const TRACK_FILE_MESSAGES: Record<TrackFileErrorReason, string> = {
   workoutCount:
     'It holds more workouts than Lapwright opens from one file. Export fewer at a time.',
   empty: 'It’s empty. Export or download it again.',
-  unknownFormat: 'It’s not a workout file. Choose a GPX, TCX or FIT file, or a ZIP of them.',
+  unknownFormat:
+    'It’s not a workout file, or isn’t saved as UTF-8. Choose a GPX, TCX or FIT file, or a ZIP of them.',
   truncated: 'It ends early. Export or download it again.',
   malformed: 'Part of it is damaged. Export or download it again.',
   checksum: 'Its checksum doesn’t match, so some values may be wrong. Export or download it again.',

@@ -39,7 +39,7 @@ function describeOwnFormat(appName: string, fileKinds: string): string {
 
 const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
   ...TRACK_FILE_MESSAGES,
-  unknownFormat: 'It’s not a GPX, TCX or FIT file.',
+  unknownFormat: 'It’s not a GPX, TCX or FIT file, or isn’t saved as UTF-8.',
   polar: describeOwnFormat('Polar Flow', 'FIT or TCX'),
   fitbit: describeOwnFormat('Fitbit', 'TCX'),
   samsung: describeOwnFormat('Samsung Health', 'GPX'),

@@ -60,6 +60,10 @@ describe('findClockOffset', () => {
     });
   });
 
+  it('does not take the noise of a route beside a distance sensor for an offset', () => {
+    expect(completeTask(findClockOffset(buildPair(7, 0, 'route', 'distance')))?.offsetMs).toBe(0);
+  });
+
   it('is not misled by GPS spikes', () => {
     const other = completeTask(shiftWorkout(addGpsSpikes(buildRun(1)), 90_000));
 

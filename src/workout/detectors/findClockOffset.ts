@@ -23,6 +23,8 @@ const MAX_COMPARED_MS = 3 * millisecondsInHour;
 const COARSE_PROBE_COUNT = 600;
 /** Where the clocks line up, a signal's error is below this fraction of its median over all offsets. */
 const MAX_ERROR_RATIO = 0.7;
+/** Most clocks agree, so an offset must have less than this fraction of the error without one. */
+const MAX_SHIFTED_ERROR_RATIO = 0.98;
 /** Keeps the ratio of two errors defined for identical signals. */
 const MIN_ERROR = 1e-6;
 
@@ -92,8 +94,11 @@ function* compareSignals(
 
 /** Returns the offset with the least product of error ratios, so the lowest ratios dominate. */
 function selectOffset(offsetsSec: readonly number[], ratiosBySignal: readonly number[][]): number {
-  const products = offsetsSec.map((_, index) =>
-    ratiosBySignal.reduce((product, ratios) => product * ratios[index], 1),
+  const products = offsetsSec.map((offsetSec, index) =>
+    ratiosBySignal.reduce(
+      (product, ratios) => product * ratios[index],
+      offsetSec === 0 ? MAX_SHIFTED_ERROR_RATIO : 1,
+    ),
   );
   return offsetsSec[products.indexOf(Math.min(...products))];
 }
