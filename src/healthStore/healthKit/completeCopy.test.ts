@@ -5,7 +5,7 @@ import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildRange, buildSample, buildSeries } from '@test/builders/workouts';
 import type { FakeHealthKit } from '@test/nativeFakes/healthKit/FakeHealthKit';
 import { createTestStore } from '@test/nativeFakes/healthKit/testStore';
-import { addWatchSample, addWatchWorkout } from '@test/nativeFakes/healthKit/watchData';
+import { addWatchSample, addWatchWorkout, buildEvent } from '@test/nativeFakes/healthKit/watchData';
 import {
   addWatchPoolSwim,
   addWatchRide,
@@ -226,11 +226,27 @@ describe('the summaries of an edited copy', () => {
     expect(copy.quantities.HKElevationDescended.value).toBe(280);
   });
 
-  it('have no SWOLF scores after a change of the stroke count', async () => {
-    const { copy } = await copyWorkout(addWatchPoolSwim, ({ totals }) => ({
-      totals: { ...totals, swimStrokes: 60 },
-    }));
+  it.each(['swimStrokes', 'distance'])(
+    'have no SWOLF scores after a change of %s',
+    async (kind) => {
+      const { copy } = await copyWorkout(addWatchPoolSwim, ({ totals }) => ({
+        totals: { ...totals, [kind]: 60 },
+      }));
 
-    expect(copy.events[0].metadata.numbers).toEqual({ HKSwimmingStrokeStyle: 2 });
+      expect(copy.events[0].metadata.numbers).toEqual({ HKSwimmingStrokeStyle: 2 });
+    },
+  );
+
+  it('have no climb or slope of a segment after a change of the workout’s climb', async () => {
+    const quantities = { HKElevationAscended: { unit: 'm', value: 900 } };
+    const segmentQuantities = { ...quantities, HKAlpineSlopeGrade: { unit: '%', value: 0.3 } };
+    const events = [buildEvent('segment', 0, 600, { quantities: segmentQuantities })];
+
+    const { copy } = await copyWorkout(
+      (healthKit) => addWatchWorkout(healthKit, { quantities, events }),
+      () => ({ totals: { elevation: 90 } }),
+    );
+
+    expect(copy.events[0].metadata.quantities).toEqual({});
   });
 });

@@ -10,19 +10,19 @@ export interface MetadataRule {
   unit?: string;
   /** Set for a key that would contradict any other activity. */
   activityTypes?: readonly ActivityType[];
-  /** Set for a summary: a value that is true only for one duration and one total of this kind. */
-  totalKind?: TotalMetricKind;
-  /** Set for a summary that is proportional to its total per time, plus this constant. */
+  /** Set for a summary: a value that is true only for one duration and one total of each kind. */
+  totalKinds?: readonly TotalMetricKind[];
+  /** Set for a summary that is proportional to its only total per time, plus this constant. */
   rateOffset?: number;
 }
 
 export type MetadataRules = Partial<Record<string, MetadataRule>>;
 
 const SUMMARY_METADATA: MetadataRules = {
-  HKAverageSpeed: { unit: 'm/s', totalKind: 'distance' },
-  HKMaximumSpeed: { unit: 'm/s', totalKind: 'distance' },
-  HKAlpineSlopeGrade: { unit: '%', totalKind: 'distance' },
-  HKSWOLFScore: { totalKind: 'swimStrokes' },
+  HKAverageSpeed: { unit: 'm/s', totalKinds: ['distance'] },
+  HKMaximumSpeed: { unit: 'm/s', totalKinds: ['distance'] },
+  HKAlpineSlopeGrade: { unit: '%', totalKinds: ['distance', 'elevation'] },
+  HKSWOLFScore: { totalKinds: ['swimStrokes', 'distance'] },
 };
 
 /**
@@ -31,12 +31,12 @@ const SUMMARY_METADATA: MetadataRules = {
  */
 export const WORKOUT_METADATA: MetadataRules = {
   ...SUMMARY_METADATA,
-  HKAverageSpeed: { unit: 'm/s', totalKind: 'distance', rateOffset: 0 },
+  HKAverageSpeed: { unit: 'm/s', totalKinds: ['distance'], rateOffset: 0 },
   // One MET is the resting rate, which active energy excludes.
-  HKAverageMETs: { unit: 'kcal/hr·kg', totalKind: 'energy', rateOffset: 1 },
-  HKIndoorBikeDistance: { unit: 'm', totalKind: 'distance' },
-  HKCrossTrainerDistance: { unit: 'm', totalKind: 'distance' },
-  HKFitnessMachineDuration: { unit: 's', totalKind: 'distance' },
+  HKAverageMETs: { unit: 'kcal/hr·kg', totalKinds: ['energy'], rateOffset: 1 },
+  HKIndoorBikeDistance: { unit: 'm', totalKinds: ['distance'] },
+  HKCrossTrainerDistance: { unit: 'm', totalKinds: ['distance'] },
+  HKFitnessMachineDuration: { unit: 's', totalKinds: ['distance'] },
   HKIndoorWorkout: {},
   HKSwimmingLocationType: { activityTypes: SWIMS },
   HKWaterSalinity: {},
@@ -57,9 +57,9 @@ export const WORKOUT_METADATA: MetadataRules = {
 /** The same for a lap or a segment, such as a pool length or a ski run. */
 export const EVENT_METADATA: MetadataRules = {
   ...SUMMARY_METADATA,
-  HKElevationAscended: { unit: 'm', totalKind: 'distance' },
-  HKElevationDescended: { unit: 'm', totalKind: 'distance' },
-  HKLapLength: { unit: 'm', totalKind: 'distance' },
+  HKElevationAscended: { unit: 'm', totalKinds: ['distance', 'elevation'] },
+  HKElevationDescended: { unit: 'm', totalKinds: ['distance', 'elevation'] },
+  HKLapLength: { unit: 'm', totalKinds: ['distance'] },
   HKActivityType: {},
 };
 

@@ -8,30 +8,16 @@ import {
   type SwimStroke,
   type WorkoutLap,
 } from '@/workout/model/laps';
-import type { TotalsByKind } from '@/workout/model/metric';
 import type { PassthroughFields } from '@/workout/model/passthrough';
-import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isSameTotal } from '@/workout/series/isSameTotal';
 import { createMixedSeries, getSampleOrigin } from '@/workout/series/sampleOrigins';
 import type { NormalizedWorkout } from '@/workout/store/storeLoss';
+import { updateDescent } from './descent';
 import { buildLapEvents, parseLaps } from './lapEvents';
 import { buildMultisportFields } from './legs';
 import { omitImpliedFields, resolveFields } from './passthrough';
-import { DESCENT_BASIS_KEY, updateWorkoutSummaries } from './summaries';
-
-/** A descent whose climb has changed follows from the new climb and the change in altitude. */
-function updateDescent({ totals, route, passthrough }: WorkoutContent): TotalsByKind {
-  const { descent, elevation } = totals;
-  if (descent === undefined || elevation === undefined) return totals;
-  if (isSameTotal(elevation, Number(passthrough[DESCENT_BASIS_KEY] ?? elevation))) return totals;
-  const hasAltitude = ({ altM }: RoutePoint): boolean => altM !== null;
-  const startAltM = route.find(hasAltitude)?.altM ?? null;
-  if (startAltM === null) return totals;
-  const endAltM = [...route].reverse().find(hasAltitude)?.altM ?? startAltM;
-  return { ...totals, descent: Math.max(elevation - (endAltM - startAltM), 0) };
-}
+import { updateWorkoutSummaries } from './summaries';
 
 function normalizePassthrough(content: WorkoutContent): PassthroughFields {
   const { activityType, totals, series } = content;
@@ -72,7 +58,7 @@ function* updateStrokeStyles(content: WorkoutContent): Task<WorkoutContent> {
 export function* normalizeFields(requested: WorkoutContent): Task<NormalizedWorkout> {
   const content = {
     ...requested,
-    totals: updateDescent(requested),
+    totals: yield* updateDescent(requested),
     poolLengthM: requested.activityType === 'poolSwimming' ? requested.poolLengthM : null,
     passthrough: normalizePassthrough(requested),
   };
