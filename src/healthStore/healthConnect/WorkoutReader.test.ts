@@ -132,6 +132,22 @@ describe('reading energy', () => {
   });
 
   it.each([
+    [470, 70],
+    [600, 0],
+  ])(
+    'subtracts %d active kcal from finer totals of 540 as a whole',
+    async (activeKcal, expected) => {
+      const { content } = await readForeignRun([
+        buildEnergyRecord('ActiveCaloriesBurned', activeKcal),
+        { ...buildEnergyRecord('TotalCaloriesBurned', 450), ...buildIsoRange(0, 1500) },
+        { ...buildEnergyRecord('TotalCaloriesBurned', 90), ...buildIsoRange(1500, 3000) },
+      ]);
+
+      expect(content.totals.restingEnergy).toBeCloseTo(expected);
+    },
+  );
+
+  it.each([
     [
       'is unreadable without',
       [totalRecord],
