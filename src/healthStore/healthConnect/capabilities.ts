@@ -14,6 +14,7 @@ export function createHealthConnectCapabilities(apiLevel: number): StoreCapabili
       getRecordTypes(kind, activityType).length > 0 ? 'samples' : null,
     activityFallbacks: ACTIVITY_FALLBACKS,
     integerKinds: ['heartRate', 'steps', 'wheelchairPushes'],
+    listWorkoutTotalKinds: () => [],
     maxIntervalValue: MAX_INTERVAL_VALUE,
     // The route is part of the session record, which is limited to 1 MB. Before Android 14 a point
     // takes about three times as many bytes.

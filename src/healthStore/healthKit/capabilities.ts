@@ -5,6 +5,7 @@ import type { MetricStorage, StoreCapabilities } from '@/workout/store/healthSto
 import { normalizeFields } from './normalizeFields';
 import { findMetricType } from './quantityTypes';
 import { normalizePoint } from './routes';
+import { getCountKind } from './workoutMapping';
 
 export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapabilities {
   const getMetricStorage = (activityType: ActivityType, kind: MetricKind): MetricStorage | null => {
@@ -19,7 +20,7 @@ export function createHealthKitCapabilities(iosMajorVersion: number): StoreCapab
     platform: 'healthKit',
     getMetricStorage,
     activityFallbacks: { snowshoeing: 'hiking' },
-    workoutTotalKinds: ['distance', 'energy', 'flightsClimbed', 'swimStrokes'],
+    listWorkoutTotalKinds: (activityType) => ['distance', 'energy', getCountKind(activityType)],
     integerKinds: [],
     maxRoutePointCount: Infinity,
     isRouteEndExclusive: false,

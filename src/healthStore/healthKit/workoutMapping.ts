@@ -1,4 +1,5 @@
 import { completeTask } from '@/utils/task';
+import type { ActivityType } from '@/workout/model/activity';
 import type { TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo, WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import { createWorkoutSummary } from '@/workout/model/workoutSummary';
@@ -85,6 +86,11 @@ export function parseSummary(workout: NativeWorkout, ownSourceId: string): Worko
   return { ...summary, durationSec: parseDurationSec(workout, attributes) };
 }
 
+/** An `HKWorkout` holds only one of these two totals. The other is the sum of its samples. */
+export function getCountKind(activityType: ActivityType): 'swimStrokes' | 'flightsClimbed' {
+  return SWIMS.includes(activityType) ? 'swimStrokes' : 'flightsClimbed';
+}
+
 export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes): WorkoutInput {
   const { activityType, startMs, endMs, timeZone, totals } = attributes;
   const fields = resolveFields(attributes);
@@ -99,9 +105,10 @@ export function buildWorkoutInput(saveId: string, attributes: WorkoutAttributes)
   for (const [key, value] of Object.entries(lengthsM)) {
     if (typeof value === 'number') metadata.quantities[key] = { unit: 'm', value };
   }
-  const count = SWIMS.includes(activityType)
-    ? { strokeCount: totals.swimStrokes }
-    : { flightCount: totals.flightsClimbed };
+  const count =
+    getCountKind(activityType) === 'swimStrokes'
+      ? { strokeCount: totals.swimStrokes }
+      : { flightCount: totals.flightsClimbed };
   return {
     activityType: Number(fields.workoutActivityType),
     startMs,

@@ -43,7 +43,7 @@ export interface StoreCapabilities {
   /** Kinds whose sample values are stored as positive integers. */
   integerKinds: readonly SampledMetricKind[];
   /** Kinds whose total is stored on the workout too, so it can differ from the sum of the samples. */
-  workoutTotalKinds?: readonly TotalMetricKind[];
+  listWorkoutTotalKinds(activityType: ActivityType): readonly TotalMetricKind[];
   /** The largest value of one sample of a total. A store with this limit requires a duration too. */
   maxIntervalValue?: number;
   maxRoutePointCount: number;

@@ -77,7 +77,7 @@ function* normalizeTotal(
   const total = content.totals[kind] ?? (givenSeries && (yield* sumSamples(givenSeries.samples)));
   if (storage === 'attribute') return { total };
 
-  const isTotalStored = capabilities.workoutTotalKinds?.includes(kind);
+  const isTotalStored = capabilities.listWorkoutTotalKinds(content.activityType).includes(kind);
   // A total that its source stored without samples did not count in daily totals, nor may its copy.
   const fittedSeries = isTotalStored ? givenSeries : yield* fitSamplesToTotal(content, kind);
   const intervalSeries =

@@ -45,7 +45,9 @@ export function* storeLapTotals(
   for (const lapTotal of LAP_TOTALS) {
     const [kind] = lapTotal;
     // Samples would add a total that is stored without any to the daily totals.
-    const isBareTotal = !content.series[kind] && capabilities.workoutTotalKinds?.includes(kind);
+    const isBareTotal =
+      !content.series[kind] &&
+      capabilities.listWorkoutTotalKinds(content.activityType).includes(kind);
     if (!isBareTotal && capabilities.sampledLapKinds.includes(kind))
       content = yield* storeLapAmountsAsSamples(content, lapTotal);
   }
