@@ -12,7 +12,7 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
-
+import { setSamples } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { convertToLeg, isJoinedAsLeg } from './convertToLeg';
@@ -48,18 +48,39 @@ export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): Pa
   return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
 }
 
-/** Returns the details that were not measured. Those of `base` win, and both notes are kept. */
+/** True when each of `sources` that has energy has it only as Health Connect's total calories. */
+function hasOnlyTotalEnergy(sources: readonly WorkoutContent[]): boolean {
+  const withEnergy = sources.filter(({ totals }) => totals.energy !== undefined);
+  return withEnergy.length > 0 && withEnergy.every(({ passthrough }) => passthrough.isTotalEnergy);
+}
+
+/** Beside active energy, total calories count as active. A resting energy of 0 keeps their total. */
+function convertTotalEnergy(part: WorkoutContent, otherPart: WorkoutContent): WorkoutContent {
+  if (!hasOnlyTotalEnergy([part]) || hasOnlyTotalEnergy([part, otherPart])) return part;
+  const { startMs, endMs } = part;
+  const totals = { ...part.totals, restingEnergy: 0 };
+  return setSamples({ ...part, totals }, 'restingEnergy', [{ startMs, endMs, value: 0 }]);
+}
+
+/**
+ * Returns the details that were not measured. Those of `base` win, and both notes are kept.
+ * `isTotalEnergy` describes the energy, so it follows `energySources`.
+ */
 export function joinDetails(
   base: WorkoutContent,
   other: WorkoutContent,
+  energySources: readonly WorkoutContent[],
 ): Pick<WorkoutContent, 'title' | 'notes' | 'device' | 'passthrough'> {
   const notes =
     other.startMs < base.startMs ? [other.notes, base.notes] : [base.notes, other.notes];
+  const { isTotalEnergy, ...passthrough } = joinPassthrough(base, other);
   return {
     title: base.title ?? other.title,
     notes: [...new Set(notes)].filter(Boolean).join('\n\n') || null,
     device: base.device ?? other.device,
-    passthrough: joinPassthrough(base, other),
+    passthrough: hasOnlyTotalEnergy(energySources)
+      ? { ...passthrough, isTotalEnergy: true }
+      : passthrough,
   };
 }
 
@@ -119,7 +140,7 @@ export function* joinWorkouts(
   const parts = yield* removeOverlap(base, other);
   function convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
     const convertContent = isJoinedAsLeg(otherPart, activityType) ? convertToLeg : changeActivity;
-    return convertContent(part, activityType, capabilities);
+    return convertContent(convertTotalEnergy(part, otherPart), activityType, capabilities);
   }
   const earlier = yield* addTotalsFromRates(parts[0], parts[1]);
   const later = yield* addTotalsFromRates(parts[1], parts[0]);
@@ -130,7 +151,7 @@ export function* joinWorkouts(
     ...base,
     ...joinTimelines(first, second),
     ...(yield* joinMetrics([first, second])),
-    ...joinDetails(base, other),
+    ...joinDetails(base, other, parts),
     activityType,
     timeZone: first.timeZone ?? second.timeZone,
     effortScore: effortScore && Math.round(effortScore),

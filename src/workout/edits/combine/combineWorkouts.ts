@@ -67,7 +67,7 @@ export function* combineWorkouts(
   const combined: WorkoutContent = {
     ...base,
     ...timeline,
-    ...joinDetails(base, other),
+    ...joinDetails(base, other, [orderBy('energy').source]),
     effortScore: base.effortScore ?? other.effortScore,
     route: yield* applyAltitudes(route, orderBy('elevation', 'route')),
   };
