@@ -7,7 +7,7 @@ import type { WorkoutContent } from '@/workout/model/workout';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import { buildStoreServices, launchServices, readAllRecords } from '../builders/saveJobs';
 import { buildTriathlon } from '../builders/triathlon';
-import { buildContent, buildRange } from '../builders/workouts';
+import { buildContent, buildRange, buildSample, buildSeries } from '../builders/workouts';
 import { createHealthConnectHarness } from '../nativeFakes/healthConnect/harness';
 import { createHealthKitHarness } from '../nativeFakes/healthKit/harness';
 import { saveContent } from '../nativeFakes/saveContent';
@@ -61,6 +61,18 @@ describe.each([
       sport: 'ride',
       ...buildRange(3100, 4000),
     });
+  });
+
+  it('keep the cadence of a ride that is joined to them', async () => {
+    const store = createHarness().createStore();
+    const samples = [buildSample(3200, 3200, 85)];
+    const series = { cadence: buildSeries('cadence', samples) };
+    const ride = buildContent({ activityType: 'cycling', ...buildRange(3100, 4000), series });
+    const joined = completeTask(joinWorkouts(buildTriathlon(), ride, 'other', store.capabilities));
+
+    const { id } = await saveContent(store, joined);
+
+    expect((await readRecord(store, id)).content.series.rideCadence?.samples).toEqual(samples);
   });
 
   it('come back with a deleted workout', async () => {

@@ -82,7 +82,7 @@ export class WorkoutReader {
     }
     if (kind === 'restingEnergy') return this.readRestingEnergy();
     const recordType = getRecordTypes(kind, this.summary.activityType).at(0);
-    return recordType ? this.readSeries(recordType) : null;
+    return recordType ? this.readSeries(recordType, kind) : null;
   }
 
   async getRoute(): Promise<RoutePoint[]> {
@@ -99,9 +99,12 @@ export class WorkoutReader {
   }
 
   private async readEnergy(): Promise<EnergySeries> {
-    const active = await this.readSeries('ActiveCaloriesBurned');
+    const active = await this.readSeries('ActiveCaloriesBurned', 'energy');
     const canSkipTotal = active && !this.permissions.hasAccess('read', 'TotalCaloriesBurned');
-    return { active, total: canSkipTotal ? null : await this.readSeries('TotalCaloriesBurned') };
+    return {
+      active,
+      total: canSkipTotal ? null : await this.readSeries('TotalCaloriesBurned', 'energy'),
+    };
   }
 
   private async readRestingEnergy(): Promise<MetricSeries | null> {
@@ -112,9 +115,11 @@ export class WorkoutReader {
     );
   }
 
-  private async readSeries(recordType: SampleRecordType): Promise<MetricSeries | null> {
+  private async readSeries(
+    recordType: SampleRecordType,
+    kind: SampledMetricKind,
+  ): Promise<MetricSeries | null> {
     this.permissions.requireAccess('read', recordType);
-    const { kind } = RECORD_FORMATS[recordType];
     const samples = await this.readSamples(recordType, this.summary);
     const { device } = this.session.metadata;
     return runTask(selectSeries(samples, this.summary, kind, device), this.context.yieldControl);

@@ -92,6 +92,9 @@ export function isActivityAllowed(
 /** Returns the record types that can hold `kind`, the preferred one first. */
 export function getRecordTypes(kind: MetricKind, activityType?: ActivityType): SampleRecordType[] {
   if (kind === 'restingEnergy') return ['TotalCaloriesBurned'];
+  // A triathlon is activity `other`, whose own cadence counts steps.
+  if (kind === 'rideCadence')
+    return (activityType ?? 'other') === 'other' ? ['CyclingPedalingCadence'] : [];
   return SAMPLE_RECORD_TYPES.filter((recordType) => {
     const format = RECORD_FORMATS[recordType];
     if (format.kind !== kind) return false;

@@ -14,7 +14,7 @@ import { isNearTotal } from '../series/isSameTotal';
 import { sumSamples } from '../series/samples';
 import { sumSportDistances } from '../series/sportDistances';
 import type { StoreCapabilities } from './healthStore';
-import { mergeSportPower } from './mergeSportPower';
+import { mergeSportRates } from './mergeSportRates';
 import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import type { NormalizedWorkout, StoreLoss } from './storeLoss';
@@ -100,7 +100,7 @@ export function* normalizeForStore(
   given: WorkoutContent,
   capabilities: StoreCapabilities,
 ): Task<NormalizedWorkout> {
-  const requested = yield* mergeSportPower(yield* clipOutsideData(given), capabilities);
+  const requested = yield* mergeSportRates(yield* clipOutsideData(given), capabilities);
   // No app can write an estimate, so the effort score is saved as the athlete's own.
   const { effortScore, estimatedEffortScore, ...otherFields } = requested;
   const activityType =

@@ -10,25 +10,30 @@ function normalizeTriathlon(overrides: Partial<WorkoutContent>) {
 }
 
 describe('a triathlon from HealthKit in Health Connect', () => {
-  it('has the power of its ride and its run as one series', () => {
-    const [rideSample, runSample] = [buildSample(800, 800, 210), buildSample(2300, 2300, 260)];
-    const series = {
-      runPower: buildSeries('runPower', [runSample]),
-      ridePower: buildSeries('ridePower', [rideSample]),
-    };
+  it.each([
+    ['power', 'ridePower', 210, 'runPower', 260],
+    ['speed', 'rideSpeed', 8, 'runSpeed', 3],
+  ] as const)(
+    'has the %s of its ride and its run as one series',
+    (kind, rideKind, rideValue, runKind, runValue) => {
+      const rideSample = buildSample(800, 800, rideValue);
+      const runSample = buildSample(2300, 2300, runValue);
+      const series = {
+        [runKind]: buildSeries(runKind, [runSample]),
+        [rideKind]: buildSeries(rideKind, [rideSample]),
+      };
 
-    expect(normalizeTriathlon({ series })).toMatchObject({
-      content: { series: { power: { samples: [rideSample, runSample] } } },
-      losses: [],
-    });
-  });
+      expect(normalizeTriathlon({ series })).toMatchObject({
+        content: { series: { [kind]: { samples: [rideSample, runSample] } } },
+        losses: [],
+      });
+    },
+  );
 
-  it('reports the loss of its cycling cadence', () => {
+  it('keeps its cycling cadence', () => {
     const series = { rideCadence: buildSeries('rideCadence', [buildSample(800, 800, 85)]) };
 
-    expect(normalizeTriathlon({ series }).losses).toEqual([
-      { type: 'metric', kind: 'rideCadence' },
-    ]);
+    expect(normalizeTriathlon({ series })).toMatchObject({ content: { series }, losses: [] });
   });
 
   it('reports the loss of its legs as a run', () => {
