@@ -11,8 +11,8 @@ const STORE = new InMemoryHealthStore();
 const OWN_RUN = buildSummary({ id: 'own', ...OWN_SOURCE });
 const GARMIN_RUN = buildSummary({ id: 'garmin', ...GARMIN_SOURCE, hasRoute: true });
 
-function reviewSummaries(summaries: WorkoutSummary[], edit: WorkoutEdit) {
-  return completeTask(reviewEdit(STORE, summaries, edit, METRIC_FORMAT, NOW_MS));
+function reviewSummaries(summaries: WorkoutSummary[], edit: WorkoutEdit, store = STORE) {
+  return completeTask(reviewEdit(store, summaries, edit, METRIC_FORMAT, NOW_MS));
 }
 
 describe('reviewEdit', () => {
@@ -39,6 +39,20 @@ describe('reviewEdit', () => {
 
     expect(warnings).toEqual([expect.stringMatching(/^Changing to Yoga can remove .*distance/)]);
   });
+
+  it.each([
+    ['wheelchair', 'other', 'Changing to Other can remove a workout’s wheelchair pushes.'],
+    ['other', 'hiking', 'Changing to Hiking can remove a workout’s cycling cadence.'],
+    ['other', 'cycling', 'Changing to Cycling can remove a workout’s cadence.'],
+  ] as const)(
+    'names the metrics without a field that %s loses as %s on Android',
+    (fromType, activityType, expectedText) => {
+      const store = new InMemoryHealthStore({ capabilities: createHealthConnectCapabilities(34) });
+      const summary = buildSummary({ activityType: fromType, distanceM: 3000 });
+
+      expect(reviewSummaries([summary], { activityType }, store).warnings).toEqual([expectedText]);
+    },
+  );
 
   it('warns of a ride that would be an impossible run', () => {
     const ride = buildSummary({ activityType: 'cycling', distanceM: 30_000, durationSec: 3600 });

@@ -8,10 +8,12 @@ import type { Task } from '@/utils/task';
 import { findImplausibleTotals } from '@/workout/detectors/findImplausibleTotals';
 import type { ActivityType } from '@/workout/model/activity';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import { METRIC_DEFINITIONS, METRIC_KINDS } from '@/workout/model/metrics';
+import type { MetricKind } from '@/workout/model/metric';
+import { METRIC_KINDS } from '@/workout/model/metrics';
+import { listSportKindPairs } from '@/workout/model/sportKinds';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { AccessStatus, HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
-import { isKindEditable, isKindTransferable } from '@/workout/store/metricAvailability';
+import { isKindTransferable } from '@/workout/store/metricAvailability';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCount, formatPartNames } from '../format/textFormat';
 import { STORE_TEXTS } from '../store/storeTexts';
@@ -54,10 +56,11 @@ function describeRemovableKinds(
   capabilities: StoreCapabilities,
 ): string | false {
   const fromTypes = [...new Set(summaries.map((summary) => summary.activityType))];
-  const kinds = METRIC_KINDS.filter((kind) => !METRIC_DEFINITIONS[kind].isCarried).filter((kind) =>
+  const adoptedKinds: MetricKind[] = listSportKindPairs(toType).map(([sportKind]) => sportKind);
+  const kinds = METRIC_KINDS.filter((kind) => !adoptedKinds.includes(kind)).filter((kind) =>
     fromTypes.some(
       (fromType) =>
-        isKindEditable(kind, fromType, capabilities) &&
+        capabilities.getMetricStorage(fromType, kind) !== null &&
         !isKindTransferable(kind, fromType, toType, capabilities),
     ),
   );
