@@ -8,6 +8,7 @@ import type {
   SeriesOrigins,
 } from '@/workout/model/metric';
 import { SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import type { PassthroughFields } from '@/workout/model/passthrough';
 import {
   EXPORTED_DEVICE_SCHEMA,
   PASSTHROUGH_SCHEMA,
@@ -38,9 +39,17 @@ const DETAILS_SCHEMA = z.object({
 /** What a backup holds of a workout beside its track file. */
 export type BackupDetails = z.infer<typeof DETAILS_SCHEMA>;
 
+/** The keys of a sample's and of a workout's device name, which can hold a person's name. */
+const DEVICE_NAME_KEYS = ['name', 'HKDeviceName'];
+
+function omitDeviceName(fields: PassthroughFields): PassthroughFields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([key]) => !DEVICE_NAME_KEYS.includes(key)),
+  );
+}
+
 function removeDeviceName<Origin extends SampleOrigin>(origin: Origin): Origin {
-  const { name, ...passthrough } = origin.passthrough ?? {};
-  return name === undefined ? origin : { ...origin, passthrough };
+  return { ...origin, passthrough: origin.passthrough && omitDeviceName(origin.passthrough) };
 }
 
 function buildSeriesOrigins({
@@ -72,7 +81,7 @@ export function splitBackupDetails(
       notes,
       totals,
       device: device && { ...device, name: null },
-      passthrough,
+      passthrough: omitDeviceName(passthrough),
       lapPassthrough: Object.fromEntries(lapEntries),
       seriesOrigins: Object.fromEntries(
         Object.values(content.series).map((series) => [series.kind, buildSeriesOrigins(series)]),
