@@ -28,6 +28,29 @@ describe('a job of a batch', () => {
 
     expect([batchId, await listDistances(store)]).toEqual(['batch-1', [1000]]);
   });
+
+  it('opens no prompt for a denied part of its original', async () => {
+    const { store, runner, request } = await setUpReplace();
+    store.setAccessStatus({ deniedWrites: ['route'] });
+    const requestAccess = jest.spyOn(store, 'requestAccess');
+
+    const result = await runner.runJob({ ...request, batchId: 'batch-1' });
+
+    expect(result).toMatchObject({ errorCode: 'accessDenied' });
+    expect(requestAccess).not.toHaveBeenCalled();
+  });
+
+  it('opens no prompt for a denied part of a workout that it undoes', async () => {
+    const { store, runner } = await setUpReplace();
+    const { jobId } = await runner.runJob(ITEM_REQUEST);
+    store.setAccessStatus({ deniedWrites: ['route'] });
+    const requestAccess = jest.spyOn(store, 'requestAccess');
+
+    const result = await runner.runJob({ action: 'restore', jobId, batchId: 'batch-2' });
+
+    expect(result).toMatchObject({ errorCode: 'accessDenied' });
+    expect(requestAccess).not.toHaveBeenCalled();
+  });
 });
 
 describe('the bookkeeping of a job', () => {

@@ -1,6 +1,7 @@
 import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutPart } from '@/workout/model/workout';
 import type { AccessStatus, HealthStore } from '@/workout/store/healthStore';
+import type { SaveRequest } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 
 /** Rejects when the store is unavailable or workouts themselves are denied. */
@@ -59,7 +60,7 @@ export async function requireWriteAccess(
 }
 
 /** Like `requireWriteAccess`, but first requests a part that is denied. */
-export async function checkWriteAccess(
+async function checkWriteAccess(
   store: HealthStore,
   workouts: readonly WrittenParts[],
 ): Promise<AccessStatus> {
@@ -68,4 +69,11 @@ export async function checkWriteAccess(
   // A type that a system update added counts as denied until the athlete has been asked.
   await store.requestAccess();
   return requireWriteAccess(store, workouts);
+}
+
+export type AccessCheck = typeof requireWriteAccess;
+
+/** A batch runs while the athlete is on any screen, so its check opens no prompt. */
+export function selectAccessCheck({ batchId }: SaveRequest): AccessCheck {
+  return batchId === undefined ? checkWriteAccess : requireWriteAccess;
 }

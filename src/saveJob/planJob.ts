@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/types/time';
 import { getOverlapMs } from '@/utils/timeRanges';
 import type { WorkoutRecord } from '@/workout/model/workout';
+import type { AccessCheck } from './checkAccess';
 import { findDeleteError } from './jobResults';
 import { listAllVersions, type JobRecord, type PendingEntry } from './journal/journalEntry';
 import { isSuperseded } from './journal/successors';
@@ -67,6 +68,7 @@ async function settleRelatedJobs(
 async function planChanges(
   services: SaveServices,
   { outputs, originals }: WorkoutChanges,
+  checkAccess: AccessCheck,
 ): Promise<SavePlan> {
   const keys = originals.map(({ summary }) => getWorkoutKey(summary));
   await settleRelatedJobs(services, keys, outputs);
@@ -75,13 +77,19 @@ async function planChanges(
     throw new SaveJobError('superseded', `Workout ${replacedKey} has a copy already`);
 
   const records: WorkoutRecord[] = [];
-  for (const original of originals) records.push(await rereadOriginal(services, original));
+  for (const original of originals) {
+    records.push(await rereadOriginal(services, original, checkAccess));
+  }
   return { outputs, originals: records };
 }
 
 /** Resolves what `request` must write and remove, given what the store holds now. */
-export async function planJob(services: SaveServices, request: SaveRequest): Promise<SavePlan> {
-  if (request.action !== 'restore') return planChanges(services, request);
+export async function planJob(
+  services: SaveServices,
+  request: SaveRequest,
+  checkAccess: AccessCheck,
+): Promise<SavePlan> {
+  if (request.action !== 'restore') return planChanges(services, request, checkAccess);
   const { jobId } = request;
   const readJob = async (): Promise<JobRecord> =>
     services.journal.finishedJobs.getValue(jobId) ?? readUnknownJob(services, jobId);
@@ -95,5 +103,5 @@ export async function planJob(services: SaveServices, request: SaveRequest): Pro
   if (listAllVersions(job).length === 0 || isBlocked) {
     throw new SaveJobError('superseded', `Job ${jobId} can no longer be undone`);
   }
-  return planRestore(services, job);
+  return planRestore(services, job, checkAccess);
 }

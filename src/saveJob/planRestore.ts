@@ -1,4 +1,5 @@
 import type { WorkoutContent, WorkoutRecord, WorkoutSummary } from '@/workout/model/workout';
+import type { AccessCheck } from './checkAccess';
 import { findJobWorkouts, inspectVersions } from './inspectVersions';
 import { listResultVersions, type JobRecord, type WorkoutVersion } from './journal/journalEntry';
 import { isOwnWorkout } from './ownWorkouts';
@@ -36,7 +37,11 @@ function keepCurrentTexts(
 }
 
 /** Plans the inverse of `job`: write back its missing originals, and remove its results. */
-export async function planRestore(services: SaveServices, job: JobRecord): Promise<SavePlan> {
+export async function planRestore(
+  services: SaveServices,
+  job: JobRecord,
+  checkAccess: AccessCheck,
+): Promise<SavePlan> {
   const { jobId } = job;
   const results = listResultVersions(job);
   const summariesByKey = await findJobWorkouts(services.healthStore, job, results);
@@ -62,7 +67,7 @@ export async function planRestore(services: SaveServices, job: JobRecord): Promi
     previousVersions.push(version);
   }
 
-  const originals = await readOriginals(services, removedSummaries);
+  const originals = await readOriginals(services, removedSummaries, checkAccess);
   return {
     outputs: keepCurrentTexts(outputs, originals),
     originals,

@@ -5,7 +5,7 @@ import { listParts } from '@/workout/model/workoutParts';
 import { getTrailingGapMs } from '@/workout/series/contentSeries';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
-import { checkWriteAccess, requireWriteAccess } from './checkAccess';
+import { selectAccessCheck } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
 import { isOwnWorkout } from './ownWorkouts';
 import { planJob } from './planJob';
@@ -80,15 +80,14 @@ export async function prepareJob(
   maxRoutePointCount: number,
 ): Promise<PreparedJob> {
   const { healthStore } = services;
-  const plan = await planJob(services, request);
+  const checkAccess = selectAccessCheck(request);
+  const plan = await planJob(services, request, checkAccess);
   const normalized = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
   const outputs = normalized.map(({ content }) => content);
   const ownOriginals = plan.originals.filter(({ summary }) => isOwnWorkout(healthStore, summary));
   const writtenParts = [...outputs, ...ownOriginals.map(({ content }) => content)].map(
     (content) => ({ activityType: content.activityType, parts: listParts(content) }),
   );
-  // A batch runs while the athlete is on any screen, so it opens no prompt.
-  const checkAccess = request.batchId === undefined ? checkWriteAccess : requireWriteAccess;
   const { isHistoryLimited } = await checkAccess(healthStore, writtenParts);
   const job = { ...plan, outputs, lossesByOutput: normalized.map(({ losses }) => losses) };
   return { ...job, record: createJobRecord(services, request, job, isHistoryLimited) };

@@ -6,7 +6,7 @@ import { readStoredRecords } from '@/workout/store/groupCalls';
 import { getStoreErrorCode } from '@/workout/store/healthStoreError';
 import { interpretRecord } from '@/workout/store/interpretRecord';
 import { isKindEditable } from '@/workout/store/metricAvailability';
-import { checkWriteAccess, requireAccess } from './checkAccess';
+import { requireAccess, type AccessCheck } from './checkAccess';
 import { findDifferences } from './findDifferences';
 import { isOwnWorkout } from './ownWorkouts';
 import { SaveJobError } from './SaveJobError';
@@ -46,6 +46,7 @@ export function assertReadable(
 export async function readOriginals(
   services: JournalServices,
   summaries: readonly WorkoutSummary[],
+  checkAccess: AccessCheck,
 ): Promise<WorkoutRecord[]> {
   const { healthStore, yieldControl } = services;
   const ownWorkouts = summaries
@@ -53,7 +54,7 @@ export async function readOriginals(
     .map((summary) => ({ ...summary, parts: listWrittenParts(services, summary) }));
   if (ownWorkouts.length > 0 && healthStore.capabilities.platform === 'healthKit') {
     // A part whose type is turned off reads as absent there.
-    await checkWriteAccess(healthStore, ownWorkouts);
+    await checkAccess(healthStore, ownWorkouts);
   }
   const handleError = async (error: unknown): Promise<never> => {
     if (getStoreErrorCode(error) !== 'notFound') throw error;
@@ -72,8 +73,9 @@ export async function readOriginals(
 export async function rereadOriginal(
   services: JournalServices,
   original: WorkoutRecord,
+  checkAccess: AccessCheck,
 ): Promise<WorkoutRecord> {
-  const [record] = await readOriginals(services, [original.summary]);
+  const [record] = await readOriginals(services, [original.summary], checkAccess);
   const readParts = listParts(original.content).filter((part) => !original.unreadableParts[part]);
   assertReadable(record, readParts);
   const { content } = await runTask(interpretRecord(record), services.yieldControl);
