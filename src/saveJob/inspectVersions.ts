@@ -3,6 +3,7 @@ import { readStoredRecords } from '@/workout/store/groupCalls';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { requireAccess } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
+import type { PartTotals } from './outputTotals';
 import { SaveJobError } from './SaveJobError';
 import type { StoreServices } from './saveServices';
 import { getCompleteness, type Completeness } from './verifyWorkout';
@@ -36,11 +37,12 @@ export async function findJobWorkouts(
   return summariesByKey;
 }
 
-/** Reads each of `versions` from the store, and compares it with its counts. */
+/** Reads each of `versions` from the store, and compares it with its counts and any totals. */
 export async function inspectVersions(
   { healthStore, yieldControl }: StoreServices,
   job: JobRecord,
   versions: readonly WorkoutVersion[],
+  totalsByVersion: readonly PartTotals[] = [],
 ): Promise<Inspection[]> {
   const summariesByKey = await findJobWorkouts(healthStore, job, versions);
   const countedSummaries = versions
@@ -52,7 +54,8 @@ export async function inspectVersions(
     if (!summary) return { version, state: 'missing' };
     if (!version.partCounts) return { version, summary, state: 'partial' };
     const record = records[countedSummaries.indexOf(summary)];
-    const state = await getCompleteness(healthStore, record, version.partCounts);
+    const totals = totalsByVersion.at(versions.indexOf(version));
+    const state = await getCompleteness(healthStore, record, version.partCounts, totals);
     return { version, summary: record.summary, state };
   };
 

@@ -7,6 +7,7 @@ import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
 import { selectAccessCheck } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
+import { writeOutputTotals } from './outputTotals';
 import { isOwnWorkout } from './ownWorkouts';
 import { planJob } from './planJob';
 import type { SavePlan } from './planRestore';
@@ -96,7 +97,7 @@ export async function prepareJob(
 /** The job enters the journal first, so that no snapshot ever exists without an entry. */
 export async function writeSnapshots(
   services: SaveServices,
-  { record, originals }: PreparedJob,
+  { record, originals, outputs }: PreparedJob,
 ): Promise<void> {
   if (originals.length > 0) await services.journal.setStep(record, 'preparing');
   for (const [index, original] of originals.entries()) {
@@ -105,4 +106,7 @@ export async function writeSnapshots(
       createStorageErrorHandler(`Writing snapshot ${snapshotName} failed`),
     );
   }
+  await writeOutputTotals(services, record, outputs).catch(
+    createStorageErrorHandler(`Writing the output totals of job ${record.jobId} failed`),
+  );
 }

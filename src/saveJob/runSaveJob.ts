@@ -106,11 +106,7 @@ async function executeJob(
   return settlement ?? settleJob(services, committedEntry);
 }
 
-async function rollBackJob(
-  services: SaveServices,
-  { record }: PreparedJob,
-  errorCode: SaveErrorCode,
-): Promise<Settlement> {
+async function rollBackJob(services: SaveServices, { record }: PreparedJob): Promise<Settlement> {
   const { journal } = services;
   const step = journal.pendingJobs.getValue(record.jobId)?.step ?? 'preparing';
   if (step === 'preparing') {
@@ -118,11 +114,7 @@ async function rollBackJob(
     await settleJob(services, { ...record, step });
     return { outcome: 'undone' };
   }
-  // Counts alone would not show a total that the store changed.
-  const outputs = record.outputs.map((output) =>
-    errorCode === 'readBackMismatch' ? { ...output, partCounts: null } : output,
-  );
-  const entry: PendingEntry = { ...record, outputs, step: 'writing' };
+  const entry: PendingEntry = { ...record, step: 'writing' };
   // Recovery checks both versions at any step, so the rollback is safe without this write.
   if (step !== 'writing') await journal.setStep(entry, 'writing').catch(() => undefined);
   return settleJob(services, entry);
@@ -164,6 +156,6 @@ export async function runSaveJob(
   } catch (error) {
     const routePointCount = job.outputs.at(progress.outputIndex)?.route.length ?? 0;
     const failure = { ...createFailure(outline, progress.state, error), routePointCount };
-    return applySettlement(failure, await rollBackJob(services, job, failure.errorCode));
+    return applySettlement(failure, await rollBackJob(services, job));
   }
 }

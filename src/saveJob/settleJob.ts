@@ -10,6 +10,7 @@ import {
 } from './finishJob';
 import { findJobWorkouts, inspectVersions, type Inspection } from './inspectVersions';
 import { listResultVersions, type PendingEntry } from './journal/journalEntry';
+import { readOutputTotals } from './outputTotals';
 import type { KeptReason } from './saveJob';
 import { SaveJobError } from './SaveJobError';
 import type { SaveServices } from './saveServices';
@@ -108,9 +109,11 @@ async function chooseSettlement(services: SaveServices, entry: PendingEntry): Pr
     return undoJob(services, entry);
   }
 
-  const results = await inspectVersions(services, entry, listResultVersions(entry));
+  const totals = await readOutputTotals(services, entry);
+  const results = await inspectVersions(services, entry, listResultVersions(entry), totals ?? []);
   const summaries = results.flatMap(({ summary }) => summary ?? []);
-  if (results.every(({ state }) => state === 'whole')) {
+  const areTotalsCompared = totals !== null || step === 'removing';
+  if (areTotalsCompared && results.every(({ state }) => state === 'whole')) {
     const committedEntry = await services.journal.setStep(entry, 'removing');
     const settlement = await removeOriginals(services, committedEntry, summaries);
     if (settlement) return settlement;

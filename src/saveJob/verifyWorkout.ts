@@ -5,6 +5,7 @@ import type { HealthStore } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
 import { requireAccess } from './checkAccess';
 import type { PartCounts } from './journal/journalEntry';
+import type { PartTotals } from './outputTotals';
 import { SaveJobError } from './SaveJobError';
 
 /** `unreadable`: nothing is known to be missing, but the store does not show every part. */
@@ -20,16 +21,23 @@ export function listCountedParts(partCounts: PartCounts): WorkoutPart[] {
   return WORKOUT_PARTS.filter((part) => part in partCounts);
 }
 
-/** Compares `record` with the counts that it had, or must have. Additional samples do not matter. */
+/** Compares `record` with the least counts that it must have, and with any `expectedTotals`. */
 export async function getCompleteness(
   store: HealthStore,
   { content, unreadableParts }: WorkoutRecord,
   expectedCounts: PartCounts,
+  expectedTotals: PartTotals = {},
 ): Promise<Completeness> {
   const actualCounts = countParts(content);
-  const shortParts = listCountedParts(expectedCounts).filter(
-    (part) => unreadableParts[part] || (actualCounts[part] ?? -1) < (expectedCounts[part] ?? 0),
-  );
+  const isWhole = (part: WorkoutPart): boolean => {
+    const { total } = measureWorkoutPart(content, part);
+    return (
+      !unreadableParts[part] &&
+      (actualCounts[part] ?? -1) >= (expectedCounts[part] ?? 0) &&
+      isSameTotal(total, expectedTotals[part] ?? total)
+    );
+  };
+  const shortParts = listCountedParts(expectedCounts).filter((part) => !isWhole(part));
   if (shortParts.length === 0) return 'whole';
   // HealthKit answers a read of a type that is turned off with no data.
   const { deniedWrites } = await requireAccess(store, content.activityType);
