@@ -12,10 +12,10 @@ function hasUncopiedData({ uncopyableParts, content }: WorkoutRecord): boolean {
 }
 
 function listRemarks(result: SaveSuccess, losses: readonly StoreLoss[]): ItemRemark[] {
-  const { keptOriginals, originals, reducedPointCount, savedSummaries } = result;
+  const { isVerified, originals, reducedPointCount, savedSummaries } = result;
   const remarks: ItemRemark[] = losses.flatMap(({ type }) => (type === 'metric' ? [] : type));
   if (reducedPointCount !== undefined) remarks.push('routePoints');
-  if (keptOriginals.some(({ reason }) => reason === 'unverified')) remarks.push('unverified');
+  if (!isVerified) remarks.push('unverified');
   if (savedSummaries.length > 0 && originals.some(hasUncopiedData)) remarks.push('uncopiedData');
   return remarks;
 }

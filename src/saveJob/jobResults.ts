@@ -45,12 +45,12 @@ export function applySettlement(
   const result = 'state' in previous ? previous : null;
 
   if (settlement.outcome === 'saved') {
-    const { savedSummaries, keptReasons } = settlement;
+    const { isVerified, savedSummaries, keptReasons } = settlement;
     const keptOriginals = keptReasons.flatMap((kept, index) =>
       kept ? [{ ...kept, record: outline.originals[index] }] : [],
     );
     const state = keptOriginals.length > 0 ? 'doneOriginalKept' : 'done';
-    return { ...outline, state, savedSummaries, keptOriginals };
+    return { ...outline, state, isVerified, savedSummaries, keptOriginals };
   }
 
   if (settlement.outcome === 'blocked') {

@@ -15,6 +15,7 @@ export function createRecoveredJob({ entry, settlement }: Recovery): RecoveredJo
     jobId: entry.jobId,
     action: entry.action,
     outcome: settlement.outcome,
+    isUnverified: settlement.outcome === 'saved' && !settlement.isVerified,
     workoutStartMs: listAllVersions(entry)[0].startMs,
     keptReasons: keptReasons.filter((kept) => kept !== null),
   };

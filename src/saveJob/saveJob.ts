@@ -93,6 +93,8 @@ type KeptOriginal = { record: WorkoutRecord } & KeptReason;
 
 export interface SaveSuccess extends JobOutline {
   state: 'done' | 'doneOriginalKept';
+  /** False when the outputs could not be compared in full with what was written. */
+  isVerified: boolean;
   /** The workouts that the athlete now has in place of the originals. */
   savedSummaries: readonly WorkoutSummary[];
   keptOriginals: readonly KeptOriginal[];
@@ -109,6 +111,8 @@ export interface RecoveredJob {
   action: SaveAction;
   /** `needsRestore`: the store has no whole version, and the snapshot became a restore point. */
   outcome: 'saved' | 'undone' | 'needsRestore';
+  /** True for outcome `saved` when the outputs could not be compared in full. */
+  isUnverified: boolean;
   workoutStartMs: number;
   keptReasons: readonly KeptReason[];
 }

@@ -19,6 +19,7 @@ import type { WorkoutRef } from './workoutRef';
 export type Settlement =
   | {
       outcome: 'saved';
+      isVerified: boolean;
       savedSummaries: readonly WorkoutSummary[];
       /** For each original, why it is still in the store, or null if it is gone. */
       keptReasons: readonly (KeptReason | null)[];
@@ -77,7 +78,7 @@ export async function keepBothVersions(
   const keptReasons = entry.originals.map(({ key }): KeptReason | null =>
     summariesByKey.has(key) ? { reason: 'unverified' } : null,
   );
-  return { outcome: 'saved', savedSummaries, keptReasons };
+  return { outcome: 'saved', isVerified: false, savedSummaries, keptReasons };
 }
 
 /**
@@ -95,7 +96,7 @@ export async function removeOriginals(
   const recordResult = isStoreFinal ? finishReplacement : recordSavedWorkouts;
   // If this write fails, the next recovery repeats it.
   await recordResult(services, entry).catch(() => undefined);
-  return { outcome: 'saved', savedSummaries, keptReasons };
+  return { outcome: 'saved', isVerified: true, savedSummaries, keptReasons };
 }
 
 async function chooseSettlement(services: SaveServices, entry: PendingEntry): Promise<Settlement> {

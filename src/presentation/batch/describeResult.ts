@@ -126,7 +126,7 @@ export function describeRemarks(
   const countedTexts: [count: number, text: string][] = [
     [
       countRemark('unverified'),
-      'saved, but not checked, because some read access is off. The original stays too',
+      'saved, but not checked, because some read access is off. Any original stays too',
     ],
     [countOutcomes(batch, 'unchanged'), 'nothing to change'],
     [

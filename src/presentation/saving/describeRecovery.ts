@@ -7,13 +7,15 @@ import { describeKeptReasons } from './describeKeptOriginals';
 import { ACTION_VERBS } from './saveTexts';
 
 export function describeRecovery(
-  { action, outcome, workoutStartMs, keptReasons }: RecoveredJob,
+  { action, outcome, isUnverified, workoutStartMs, keptReasons }: RecoveredJob,
   platform: HealthPlatform,
   format: DisplayFormat,
 ): string {
   const dateText = formatCalendarDate(workoutStartMs, null, format);
   const outcomeTexts: Record<RecoveredJob['outcome'], string> = {
-    saved: 'Lapwright has now finished it.',
+    saved: isUnverified
+      ? 'Lapwright has now finished it, but couldn’t check it.'
+      : 'Lapwright has now finished it.',
     undone: 'Lapwright has undone it, so it changed nothing in your history.',
     needsRestore: describeRestoreNeed(platform),
   };

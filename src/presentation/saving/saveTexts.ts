@@ -33,10 +33,15 @@ export function getStepLabel(step: SaveStep, action: SaveAction): string {
 
 export function describeSuccess(
   action: SaveAction,
-  { reducedPointCount }: SaveSuccess,
+  { isVerified, reducedPointCount }: SaveSuccess,
   format: DisplayFormat,
 ): string {
-  const text = `Workout ${ACTION_VERBS[action].participle}`;
-  if (reducedPointCount === undefined) return text;
-  return `${text}, with its route simplified to ${formatCount(reducedPointCount, 'GPS position', format)}`;
+  return [
+    `Workout ${ACTION_VERBS[action].participle}`,
+    reducedPointCount !== undefined &&
+      `with its route simplified to ${formatCount(reducedPointCount, 'GPS position', format)}`,
+    !isVerified && 'but not checked, because some read access is off',
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -30,11 +30,10 @@ const OriginalKeptView: React.FC<OriginalKeptViewProps> = ({ request, result, on
   const navigation = useNavigation<StackNavigation>();
   const { healthStore } = useServices();
   const { storeName } = useStoreTexts();
-  const { keptOriginals, savedSummaries } = result;
+  const { isVerified, keptOriginals, savedSummaries } = result;
   const hasSavedWorkout = savedSummaries.length > 0;
   const originals = keptOriginals.map(({ record }) => record);
   const deleteError = findDeleteError(keptOriginals);
-  const isVerified = keptOriginals.every(({ reason }) => reason !== 'unverified');
   const isFix = request.action === 'save' && isVerified;
   const outputs = request.action === 'save' ? request.outputs : null;
   const warnings = outputs ? describeCopyGaps(healthStore, { outputs, originals }) : [];
