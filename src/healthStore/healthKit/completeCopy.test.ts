@@ -51,10 +51,12 @@ async function copyWorkout(
   return { original: getNativeData(healthKit, originalId), copy: getNativeData(healthKit, id) };
 }
 
-async function reviewCopy(addWorkout: WorkoutAdder) {
+/** An `estimatedEffortScore` of 0 reads as none. */
+async function reviewCopy(addWorkout: WorkoutAdder, estimatedEffortScore = 0) {
   const { healthKit, store, readRecord } = createTestStore();
   const workoutId = addWorkout(healthKit);
-  addWatchSample(healthKit, 'EstimatedWorkoutEffortScore', [buildSample(0, 300, 6)], { workoutId });
+  const estimates = [buildSample(0, 300, estimatedEffortScore)];
+  addWatchSample(healthKit, 'EstimatedWorkoutEffortScore', estimates, { workoutId });
   const original = await readRecord(workoutId);
   const changes = { outputs: [original.content], originals: [original] };
   return reviewSave(store, changes, METRIC_FORMAT, skipYield);
@@ -130,12 +132,10 @@ describe('a copy of an interval workout', () => {
 });
 
 describe('a copy of an estimated effort', () => {
-  it('is shown as a change', async () => {
-    const { diff } = await reviewCopy(addWatchRun);
+  it('is named as a rating', async () => {
+    const { warnings } = await reviewCopy(addWatchRun, 6);
 
-    expect(diff?.changes).toEqual([
-      { label: 'Effort', before: '6, estimated', after: '6, as your rating' },
-    ]);
+    expect(warnings).toEqual(['The estimated effort is saved as your own rating.']);
   });
 });
 

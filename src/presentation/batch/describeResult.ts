@@ -141,6 +141,8 @@ export function describeRemarks(
       `saved without resting energy, which ${storeName} stores only with active energy`,
     ],
     [countRemark('lapEnergy'), 'saved with the total energy, but not that of each lap'],
+    [countRemark('poolLength'), 'saved without the pool length'],
+    [countRemark('effortEstimate'), 'estimated effort saved as your own rating'],
     [countRemark('legs'), 'saved without the sport of each leg'],
     [countRemark('markers'), 'saved without the moments that you marked'],
     [countRemark('setExercises'), 'sets saved without their exercises'],

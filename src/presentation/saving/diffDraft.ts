@@ -7,7 +7,6 @@ import type { MetricKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { isEffortEstimated } from '@/workout/model/workoutParts';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
@@ -76,14 +75,6 @@ export function* diffDraft(
   const statsBefore = yield* listStats(before, format);
   const statsAfter = yield* listStats(after, format);
   const changes = statsBefore.flatMap((stat, index) => compareStat(stat, statsAfter[index]) ?? []);
-  if (isEffortEstimated(before) && after.effortScore === before.effortScore) {
-    const score = before.effortScore;
-    changes.push({
-      label: 'Effort',
-      before: `${score}, estimated`,
-      after: `${score}, as your rating`,
-    });
-  }
   const recordingDiff = yield* diffRecording(before, after, format);
   return { ...recordingDiff, changes: [...changes, ...recordingDiff.changes] };
 }

@@ -1,7 +1,9 @@
 import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
+import { isLeg } from '@/workout/model/laps';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
+import { hasRecording } from '@/workout/series/contentSeries';
 import type { StoreLoss } from '@/workout/store/storeLoss';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatWordList, getPartName } from '../format/textFormat';
@@ -30,6 +32,10 @@ function describeLoss(loss: StoreLoss, storeName: string, format: DisplayFormat)
       ];
     case 'lapEnergy':
       return [`${storeName} keeps this workout’s total energy, but not that of each lap.`];
+    case 'poolLength':
+      return [`${storeName} can’t store the pool length of a swim without recorded lengths.`];
+    case 'effortEstimate':
+      return ['The estimated effort is saved as your own rating.'];
     case 'legs':
       return [`${storeName} can’t store the sport of each leg for this activity.`];
     case 'markers':
@@ -58,7 +64,31 @@ export function describeLosses(
   return [...new Set(texts)];
 }
 
+/** True when the original has what `loss` drops. */
 export function isOriginalAffected({ content }: WorkoutRecord, loss: StoreLoss): boolean {
-  if (loss.type === 'routePoints') return content.route.length > loss.storedCount;
-  return loss.type === 'metric' && hasWorkoutPart(content, loss.kind);
+  const { laps } = content;
+  switch (loss.type) {
+    case 'metric':
+      return hasWorkoutPart(content, loss.kind);
+    case 'routePoints':
+      return content.route.length > loss.storedCount;
+    case 'distanceSamples':
+      return hasRecording(content, 'distance');
+    case 'restingEnergy':
+      return hasWorkoutPart(content, 'restingEnergy');
+    case 'lapEnergy':
+      return laps.some(({ energyKcal }) => energyKcal);
+    case 'poolLength':
+      return content.poolLengthM !== null;
+    case 'legs':
+      return laps.some(isLeg);
+    case 'markers':
+      return laps.some(({ kind }) => kind === 'marker');
+    case 'setExercises':
+      return laps.some(({ passthrough }) => passthrough?.segmentType);
+    // These two relabel a value and drop nothing.
+    case 'activityType':
+    case 'effortEstimate':
+      return false;
+  }
 }

@@ -12,6 +12,7 @@ import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
 import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
+import { isEffortEstimated } from '../model/workoutParts';
 import { setSamples } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
@@ -40,6 +41,18 @@ function joinLaps(parts: readonly WorkoutContent[]): WorkoutLap[] {
 function joinRoutes(first: readonly RoutePoint[], second: readonly RoutePoint[]): RoutePoint[] {
   const hasSharedTime = first.at(-1)?.timeMs === second.at(0)?.timeMs;
   return first.concat(hasSharedTime ? second.slice(1) : second);
+}
+
+/** The mean of the two scores is an estimate if either is. */
+function joinEfforts(
+  parts: [WorkoutContent, WorkoutContent],
+): Pick<WorkoutContent, 'effortScore' | 'estimatedEffortScore'> {
+  const meanScore = averageParts(parts, (part) => part.effortScore);
+  if (meanScore === null) return { effortScore: null };
+  const effortScore = Math.round(meanScore);
+  return parts.some(isEffortEstimated)
+    ? { effortScore, estimatedEffortScore: effortScore }
+    : { effortScore };
 }
 
 /** The fields of `base` win. Those of another activity, such as its indoor flag, do not apply. */
@@ -146,7 +159,6 @@ export function* joinWorkouts(
   const later = yield* addTotalsFromRates(parts[1], parts[0]);
   const first = yield* convertPart(earlier, later);
   const second = yield* convertPart(later, earlier);
-  const effortScore = averageParts([first, second], (part) => part.effortScore);
   return {
     ...base,
     ...joinTimelines(first, second),
@@ -154,7 +166,7 @@ export function* joinWorkouts(
     ...joinDetails(base, other, parts),
     activityType,
     timeZone: first.timeZone ?? second.timeZone,
-    effortScore: effortScore && Math.round(effortScore),
+    ...joinEfforts([first, second]),
     laps: joinLaps([first, second]),
     poolLengthM: base.poolLengthM ?? other.poolLengthM,
     route: joinRoutes(first.route, second.route),

@@ -5,10 +5,10 @@ import { formatUtcOffset, getUtcOffsetMs } from '@/utils/timeZone';
 import { clipOutsideData } from '../edits/outsideData';
 import { listLegs } from '../model/legs';
 import type { MetricKind, SampledMetricKind } from '../model/metric';
-import { METRIC_DEFINITIONS, METRIC_KINDS } from '../model/metrics';
-import { SPORT_POWER_KINDS } from '../model/sportKinds';
+import { METRIC_KINDS } from '../model/metrics';
+import { SPEED_KINDS, SPORT_DISTANCE_KINDS } from '../model/sportKinds';
 import type { WorkoutContent } from '../model/workout';
-import { hasWorkoutPart } from '../model/workoutParts';
+import { hasWorkoutPart, isEffortEstimated } from '../model/workoutParts';
 import { getSamples } from '../series/contentSeries';
 import { isNearTotal } from '../series/isSameTotal';
 import { sumSamples } from '../series/samples';
@@ -19,8 +19,7 @@ import { normalizeMetrics } from './normalizeMetrics';
 import { normalizeRoute } from './normalizeRoute';
 import type { NormalizedWorkout, StoreLoss } from './storeLoss';
 
-/** The sensors of a triathlon's legs, which nothing else in the workout implies. */
-const REPORTED_CARRIED_KINDS: readonly MetricKind[] = [...SPORT_POWER_KINDS, 'rideCadence'];
+const KINDS_IMPLIED_BY_DISTANCE: readonly MetricKind[] = [...SPEED_KINDS, ...SPORT_DISTANCE_KINDS];
 
 export function normalizeTimeZone(
   { startMs, timeZone }: Pick<WorkoutContent, 'startMs' | 'timeZone'>,
@@ -34,11 +33,10 @@ function hasMeasuredSeries({ series }: WorkoutContent, kind: SampledMetricKind):
   return series[kind]?.isManual === false;
 }
 
-/** False for most `isCarried` kinds, and for a rate that the stored distance or strokes imply. */
+/** False for a kind that has a loss type of its own, or that the stored distance or strokes imply. */
 function isReportedLoss(kind: MetricKind, stored: WorkoutContent): boolean {
-  if (hasWorkoutPart(stored, kind)) return false;
-  if (METRIC_DEFINITIONS[kind].isCarried) return REPORTED_CARRIED_KINDS.includes(kind);
-  if (kind === 'speed') return !hasMeasuredSeries(stored, 'distance');
+  if (hasWorkoutPart(stored, kind) || kind === 'restingEnergy') return false;
+  if (KINDS_IMPLIED_BY_DISTANCE.includes(kind)) return !hasMeasuredSeries(stored, 'distance');
   return kind !== 'cadence' || !hasMeasuredSeries(stored, 'swimStrokes');
 }
 
@@ -88,6 +86,12 @@ function* findLosses(requested: WorkoutContent, stored: WorkoutContent): Task<St
   }
   if (isLapEnergyLost(requested, stored)) losses.push({ type: 'lapEnergy' });
   if (listLegs(stored).length < listLegs(requested).length) losses.push({ type: 'legs' });
+  if (stored.activityType === 'poolSwimming' && requested.poolLengthM && !stored.poolLengthM) {
+    losses.push({ type: 'poolLength' });
+  }
+  if (isEffortEstimated(requested) && stored.effortScore !== null) {
+    losses.push({ type: 'effortEstimate' });
+  }
   return losses;
 }
 

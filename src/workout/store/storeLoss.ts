@@ -10,6 +10,8 @@ export type StoreLoss =
   | { type: 'routePoints'; requestedCount: number; storedCount: number }
   | { type: 'restingEnergy' }
   | { type: 'lapEnergy' }
+  | { type: 'poolLength' }
+  | { type: 'effortEstimate' }
   | { type: 'legs' }
   | { type: 'markers' }
   | { type: 'setExercises' };

@@ -6,7 +6,10 @@ import type { WorkoutContent } from '../model/workout';
 import { normalizeForStore } from './normalizeForStore';
 
 function normalizeTriathlon(overrides: Partial<WorkoutContent>) {
-  return completeTask(normalizeForStore(buildTriathlon(overrides), ANDROID_CAPABILITIES));
+  const series = { ...buildTriathlon().series, ...overrides.series };
+  return completeTask(
+    normalizeForStore(buildTriathlon({ ...overrides, series }), ANDROID_CAPABILITIES),
+  );
 }
 
 describe('a triathlon from HealthKit in Health Connect', () => {
