@@ -1,7 +1,12 @@
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import type { WorkoutChanges } from '@/saveJob/saveJob';
+import type { TimeRange } from '@/types/time';
+import { sumBy } from '@/utils/collections';
+import { formatElapsedTime } from '@/utils/numberFormat';
+import { getDurationMs, mergeRanges, subtractRanges } from '@/utils/timeRanges';
+import { getFullRange, getOutsideDataMs } from '@/workout/edits/outsideData';
 import type { ActivityType } from '@/workout/model/activity';
-import type { UncopyablePart, WorkoutPart } from '@/workout/model/workout';
+import type { UncopyablePart, WorkoutContent, WorkoutPart } from '@/workout/model/workout';
 import { hasWorkoutPart, WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { formatWordList, getPartName } from '../format/textFormat';
@@ -66,6 +71,23 @@ function listPossiblyHiddenParts(
     );
   });
   return [...new Set(parts)];
+}
+
+/** Returns null unless `original` recorded outside its own times, and no copy was extended to that. */
+export function describeUncopiedRecording(
+  original: WorkoutContent,
+  copies: readonly TimeRange[],
+): string | null {
+  if (getOutsideDataMs(original) === 0) return null;
+  // A copy of the same length was at most moved, so it holds only the original's own times.
+  const resizedCopies = copies.filter((copy) => getDurationMs(copy) !== getDurationMs(original));
+  const uncopiedRanges = subtractRanges(
+    getFullRange(original),
+    mergeRanges([original, ...resizedCopies]),
+  );
+  const uncopiedSec = sumBy(uncopiedRanges, getDurationMs) / 1000;
+  if (uncopiedSec < 1) return null;
+  return `Only the original has the ${formatElapsedTime(uncopiedSec)} that it recorded outside its start and end. Removing it loses that for good.`;
 }
 
 /** Returns the warnings that the athlete must read before an original is removed. */

@@ -1,7 +1,7 @@
-import { buildShortRun, setUpReplace } from '@test/builders/saveJobs';
-import { GARMIN_SOURCE } from '@test/builders/workouts';
-import { pressButton, renderApp, returnToForeground } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
+import { buildShortRun, setUpReplace } from '@test/builders/saveJobs';
+import { buildPoint, GARMIN_SOURCE } from '@test/builders/workouts';
+import { pressButton, renderApp, returnToForeground } from '@test/renderApp';
 
 /** Replaces Garmin Connect's run of 1 km with one of 2 km, and opens the list. */
 async function renderAfterFix({ hasOlderRun = true } = {}) {
@@ -39,6 +39,16 @@ describe('OriginalsScreen', () => {
     await returnToForeground();
 
     expect(await screen.findByLabelText('Today, 7:30, Removed, 1.00 km')).toBeOnTheScreen();
+  });
+
+  it('warns of a recording past the end of the original, and does not vouch for the copy', async () => {
+    const { store } = await renderAfterFix();
+    await store.writeRoute('workout-1', [buildPoint(0, 0), buildPoint(1200, 2000)]);
+
+    await pressButton('1 original to remove');
+
+    expect(await screen.findByText(/^Only the original has the 10:00 that/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^The copy has its/)).not.toBeOnTheScreen();
   });
 
   it('lets the athlete say that an original is gone when the store cannot tell', async () => {

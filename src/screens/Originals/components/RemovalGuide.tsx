@@ -10,7 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useStoreTexts } from '@/hooks/useStoreTexts';
 import { describeCopiedParts, omitOtherPartsRoute } from '@/presentation/history/describeOriginals';
-import { describeCopyGaps } from '@/presentation/saving/copyGaps';
+import { describeCopyGaps, describeUncopiedRecording } from '@/presentation/saving/copyGaps';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useVersionRecords } from '../hooks/useVersionRecords';
 
@@ -29,6 +29,7 @@ const RemovalGuide: React.FC<RemovalGuideProps> = ({ summary, copies }) => {
   const outputs =
     records?.slice(1).map(({ content }) => omitOtherPartsRoute(content, summary)) ?? [];
   const texts = original && describeCopiedParts(original.content, outputs);
+  const uncopiedText = original && describeUncopiedRecording(original.content, outputs);
   const warnings = original
     ? describeCopyGaps(healthStore, { outputs, originals: [original] })
     : [];
@@ -42,13 +43,14 @@ const RemovalGuide: React.FC<RemovalGuideProps> = ({ summary, copies }) => {
         />
       )}
       {texts?.missingText && <Notice message={texts.missingText} />}
+      {uncopiedText && <Notice message={uncopiedText} />}
       {warnings.map((warning) => (
         <Notice key={warning} message={warning} />
       ))}
       <SectionHeading title={`In ${appName}`} />
       <RemovalSteps summary={summary} record={original} />
       {!records && !hasFailed && <Skeleton height={19} width="80%" />}
-      {texts?.copiedText && (
+      {texts?.copiedText && !uncopiedText && (
         <View style={styles.assurance}>
           <ShieldCheck size={19} color={colors.success} />
           <AppText variant="secondary" color="body" style={styles.assuranceText}>
