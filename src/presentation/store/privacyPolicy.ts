@@ -24,8 +24,8 @@ export const PRIVACY_POLICY = [
     topic: 'storage',
     title: 'What it keeps on your phone',
     paragraphs: [
-      `When you replace or delete a workout, it keeps a safety copy until ${RESTORE_DAY_COUNT} days after the original is gone. These copies are left out of your phone’s backups.`,
-      'While it imports, changes or backs up many workouts, it keeps the files that you chose or that it makes, and a list of the workouts. They are erased by the time you tap Done, and are left out of your phone’s backups too.',
+      `When you replace or delete a workout, it keeps a safety copy for at least ${RESTORE_DAY_COUNT} days after the original is gone, and erases it when you use the app later. These copies are left out of your phone’s backups.`,
+      'While it imports, changes or backs up many workouts, it keeps the files that you chose or that it makes, and a list of the workouts. They are left out of your phone’s backups too, and are erased by the time you tap Done. On Android, a file that you shared stays until Lapwright next starts.',
       'It also keeps your settings, the names and notes of your workouts, and the times of those you saved, fixed or dismissed. Other apps can’t read Lapwright’s own storage.',
     ],
   },
