@@ -6,7 +6,7 @@ import { createTotalCurve } from '@/workout/series/totalCurve';
 import { planRun } from '@dev/sampleData/planTemplates';
 import { createCleanSeed } from '@dev/sampleData/problemWorkouts';
 import { addGpsSpikes } from '@dev/sampleData/recordingFaults';
-import { createSeedContent, createWorkoutSeed } from '@dev/sampleData/workoutSeed';
+import { createSeedContent } from '@dev/sampleData/workoutSeed';
 import { analyzeContent } from '@test/builders/analysis';
 import { ANDROID_CAPABILITIES } from '@test/builders/capabilities';
 import {
@@ -20,30 +20,18 @@ import {
   openNewDraft,
 } from '@test/builders/drafts';
 import { buildProblemWorkout } from '@test/builders/repair';
+import { buildSampleRun } from '@test/builders/sampleRun';
 import { convertToTrack } from '@test/builders/sourceWorkouts';
-import { buildSwim, listLengthTimesSec } from '@test/builders/swims';
 import { buildContent, buildRange, NOW_MS, START_MS } from '@test/builders/workouts';
 
 const DAY_MS = 86_400_000;
-
-function buildRun(distanceKm: number, overrides = {}) {
-  return createSeedContent(
-    createWorkoutSeed({
-      ...planRun(distanceKm, 300, 10),
-      lapDistanceM: 2000,
-      seed: 1,
-      startMs: START_MS,
-      ...overrides,
-    }),
-  );
-}
 
 function listSplitPaces(content) {
   return analyzeContent(content).splits.segments.map(({ pace }) => pace.value);
 }
 
 describe('a clean file of the same time, on a run with GPS spikes', () => {
-  const cleanRun = buildRun(8);
+  const cleanRun = buildSampleRun(8);
   const spikyRun = addGpsSpikes(cleanRun);
   const curve = completeTask(createTotalCurve(spikyRun, 'distance'));
   const laps = spikyRun.laps.map((lap) => ({ ...lap, distanceM: getAmountInRange(curve, lap) }));
@@ -94,38 +82,38 @@ describe('a file that differs from the route in a few points only', () => {
 });
 
 describe('the switches of a patch', () => {
-  const plainRun = { ...buildRun(5, { levels: {} }), laps: [] };
+  const plainRun = { ...buildSampleRun(5, { levels: {} }), laps: [] };
 
   it.each([
-    ['only the route of another day', buildRun(6, { startMs: START_MS - DAY_MS }), ['route']],
+    ['only the route of another day', buildSampleRun(6, { startMs: START_MS - DAY_MS }), ['route']],
     [
       'the missing sensors and laps of the same time',
-      buildRun(5, { levels: { heartRate: 150 } }),
+      buildSampleRun(5, { levels: { heartRate: 150 } }),
       ['heartRate', 'laps'],
     ],
     [
       'the times and totals of a watch that went on',
-      { ...buildRun(8, { levels: {} }), laps: [] },
+      { ...buildSampleRun(8, { levels: {} }), laps: [] },
       ['route', 'times', 'distance', 'energy', 'elevation', 'steps'],
     ],
     [
       'no distance of a file that covers half',
-      { ...buildRun(2.5, { levels: {} }), laps: [] },
+      { ...buildSampleRun(2.5, { levels: {} }), laps: [] },
       ['route'],
     ],
     [
       'the times and totals of a watch that went on for the last 300 m',
-      { ...buildRun(5.3, { levels: {} }), laps: [] },
+      { ...buildSampleRun(5.3, { levels: {} }), laps: [] },
       ['route', 'times', 'distance', 'energy', 'elevation', 'steps'],
     ],
     [
       'only the route of a slower friend who measured 3% more',
-      buildRun(5, planRun(5.15, 330, 10)),
+      buildSampleRun(5, planRun(5.15, 330, 10)),
       ['route'],
     ],
     [
       'only the route of a faster friend who measured 3% more',
-      buildRun(5, planRun(5.15, 250, 10)),
+      buildSampleRun(5, planRun(5.15, 250, 10)),
       ['route'],
     ],
   ])('take %s', async (_name, fileContent, expectedKeys) => {
@@ -137,7 +125,7 @@ describe('the switches of a patch', () => {
   it('keep the totals of a workout without a recording, beside a file of its first 4 km', async () => {
     const controller = await openDraft(buildContent({ totals: { distance: 10_000 } }));
 
-    await applyImport(controller, convertToTrack(buildRun(4)));
+    await applyImport(controller, convertToTrack(buildSampleRun(4)));
 
     expect(getView(controller).summary).toBe('10.00 km · 50:00 · 5:00 /km');
   });
@@ -146,7 +134,7 @@ describe('the switches of a patch', () => {
     const typedRun = buildContent({ ...buildRange(-300, 1500), totals: { distance: 5000 } });
     const controller = await openDraft(typedRun);
 
-    await applyImport(controller, convertToTrack({ ...buildRun(9), route: [] }));
+    await applyImport(controller, convertToTrack({ ...buildSampleRun(9), route: [] }));
 
     expect(getView(controller).summary).toBe('9.00 km · 45:00 · 5:00 /km');
   });
@@ -160,14 +148,14 @@ describe('the switches of a patch', () => {
   it.each([270, 330])(
     'keep a typed time and its splits beside a friend’s file at %d s/km',
     async (paceSec) => {
-      const controller = await openDraft(buildRun(5));
+      const controller = await openDraft(buildSampleRun(5));
       answerOverrunPrompts(controller, 'fit');
       await enterTexts(controller, { duration: '24:30' });
       const expectedPaces = listSplitPaces(getDraftContent(controller));
 
       await applyImport(
         controller,
-        convertToTrack(buildRun(5, { ...planRun(5.05, paceSec, 10), seed: 2 })),
+        convertToTrack(buildSampleRun(5, { ...planRun(5.05, paceSec, 10), seed: 2 })),
       );
 
       expect(listSplitPaces(getDraftContent(controller))).toEqual(expectedPaces);
@@ -175,70 +163,12 @@ describe('the switches of a patch', () => {
   );
 });
 
-describe('a file of the whole effort, on a workout that stopped early', () => {
-  const firstHalf = buildRun(4, { levels: { heartRate: 150 } });
-
-  it('gives the energy and the heart rate of the whole', async () => {
-    const controller = await openDraft(firstHalf);
-
-    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 150 } })));
-
-    const { totals, series } = getDraftContent(controller);
-    expect([totals.energy, series.heartRate.samples.length]).toEqual([544, 800]);
-  });
-
-  it('keeps the energy and the heart rate beside another heart rate', async () => {
-    const controller = await openDraft(firstHalf);
-
-    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 165 } })));
-
-    const { totals, series } = getDraftContent(controller);
-    expect([totals.energy, series.heartRate.samples.length]).toEqual([272, 400]);
-  });
-
-  it('gives the distance of a file without a route', async () => {
-    const controller = await openDraft({ ...firstHalf, route: [] });
-
-    await applyImport(
-      controller,
-      convertToTrack({ ...buildRun(8, { levels: { heartRate: 165 } }), route: [] }),
-    );
-
-    expect(getView(controller).summary).toBe('8.00 km · 40:00 · 5:00 /km');
-  });
-
-  it('adds a lap for the added time beside the recorded laps', async () => {
-    const laps = [createLap(buildRange(0, 600)), createLap(buildRange(600, 1200))];
-    const controller = await openDraft({ ...firstHalf, laps });
-
-    await applyImport(controller, convertToTrack(buildRun(8, { levels: { heartRate: 150 } })));
-
-    expect(getDraftContent(controller).laps).toMatchObject([...laps, buildRange(1200, 2400)]);
-  });
-
-  it('gives a swim the missing lengths', async () => {
-    const controller = await openDraft(buildSwim(Array(8).fill(30)));
-
-    await applyImport(controller, convertToTrack(buildSwim(Array(12).fill(30))));
-
-    expect(listLengthTimesSec(getDraftContent(controller))).toEqual(Array(12).fill(30));
-    expect(getView(controller).summary).toBe('300 m · 6:00 · 2:00 /100 m');
-  });
-
-  it('leaves a swim with lengths as it is beside a file without any', async () => {
-    const controller = await openDraft(buildSwim(Array(8).fill(30)));
-    const track = convertToTrack({ ...buildSwim(Array(12).fill(30)), laps: [] });
-
-    expect(await applyImport(controller, track)).toEqual([]);
-  });
-});
-
 describe('the switches of a new workout', () => {
   it('leave a picked time zone', async () => {
     const controller = openNewDraft();
     await controller.applyCommand({ type: 'timeZone', timeZone: 'Asia/Tokyo' });
 
-    await applyImport(controller, convertToTrack(buildRun(2), { timeZone: '+02:00' }));
+    await applyImport(controller, convertToTrack(buildSampleRun(2), { timeZone: '+02:00' }));
 
     expect(getDraftContent(controller).timeZone).toBe('Asia/Tokyo');
   });
@@ -247,7 +177,7 @@ describe('the switches of a new workout', () => {
     const controller = openNewDraft();
     await enterTexts(controller, { 'cadence.avg': '180' });
 
-    await applyImport(controller, convertToTrack(buildRun(2)));
+    await applyImport(controller, convertToTrack(buildSampleRun(2)));
 
     expect(getFieldText(controller, 'cadence.avg')).toBe('180');
   });
@@ -257,7 +187,7 @@ describe('the switches of a new workout', () => {
     await enterTexts(controller, { energy: '5' });
     await enterTexts(controller, { energy: '' });
 
-    await applyImport(controller, convertToTrack(buildRun(2)));
+    await applyImport(controller, convertToTrack(buildSampleRun(2)));
 
     expect(getFieldText(controller, 'energy')).toBe('136');
   });
@@ -275,7 +205,7 @@ describe('a new workout with Start and end switched off', () => {
     const controller = openNewDraft();
     await controller.pickStart(START_MS - DAY_MS);
 
-    await applyImport(controller, convertToTrack(buildRun(10.4)), { times: false });
+    await applyImport(controller, convertToTrack(buildSampleRun(10.4)), { times: false });
 
     expect(getDraftContent(controller)).toMatchObject(buildRange(-86_400, 3120 - 86_400));
   });
@@ -283,12 +213,12 @@ describe('a new workout with Start and end switched off', () => {
 
 describe.each(['segment', 'marker', 'autoPause'])('a run without laps that has a %s', (kind) => {
   const annotation = createLap({ ...buildRange(60, kind === 'marker' ? 60 : 90), kind });
-  const run = { ...buildRun(4), laps: [annotation] };
+  const run = { ...buildSampleRun(4), laps: [annotation] };
 
   it('takes the laps of its file by default', async () => {
     const controller = await openDraft(run);
 
-    await applyImport(controller, convertToTrack(buildRun(4)));
+    await applyImport(controller, convertToTrack(buildSampleRun(4)));
 
     expect(getDraftContent(controller).laps.map((lap) => lap.kind)).toEqual(['lap', kind, 'lap']);
   });

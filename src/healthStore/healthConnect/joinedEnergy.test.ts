@@ -1,6 +1,7 @@
 import { completeTask } from '@/utils/task';
 import { combineWorkouts } from '@/workout/edits/combine/combineWorkouts';
 import { joinWorkouts } from '@/workout/edits/joinWorkouts';
+import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ANDROID_CAPABILITIES } from '@test/builders/capabilities';
 import { buildContent, buildRange } from '@test/builders/workouts';
@@ -56,5 +57,14 @@ describe('the active and total calories of two workouts', () => {
     const combined = completeTask(combineWorkouts({ base, other }, { energy }));
 
     expect(await sumSavedCalories(combined)).toEqual(expected);
+  });
+
+  it('after total energy is updated with active energy are those of the update', async () => {
+    const existing = await readStoredRun(ENERGY_FORMS.total);
+    const draft = buildContent(ENERGY_FORMS.active);
+
+    const updated = completeTask(mergeIntoWorkout(existing, draft, ANDROID_CAPABILITIES));
+
+    expect(await sumSavedCalories(updated)).toEqual([400, 440]);
   });
 });

@@ -9,15 +9,12 @@ import {
 } from '@/utils/timeRanges';
 import type { ActivityType } from '../model/activity';
 import { createLap, isLapOrRest, type WorkoutLap } from '../model/laps';
-import type { PassthroughFields } from '../model/passthrough';
 import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
-import { isEffortEstimated } from '../model/workoutParts';
-import { setSamples } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
-import { changeActivity } from './changeActivity';
-import { convertToLeg, isJoinedAsLeg } from './convertToLeg';
-import { addTotalsFromRates, averageParts, joinMetrics } from './joinMetrics';
+import { convertPart } from './convertToLeg';
+import { convertTotalEnergy, joinDetails, joinEfforts } from './joinDetails';
+import { addTotalsFromRates, joinMetrics } from './joinMetrics';
 import { extendWorkout, keepUnrecordedTotals } from './moveEnd';
 import { getFullRange } from './outsideData';
 import { sliceWorkout, trimWorkout } from './trimWorkout';
@@ -41,60 +38,6 @@ function joinLaps(parts: readonly WorkoutContent[]): WorkoutLap[] {
 function joinRoutes(first: readonly RoutePoint[], second: readonly RoutePoint[]): RoutePoint[] {
   const hasSharedTime = first.at(-1)?.timeMs === second.at(0)?.timeMs;
   return first.concat(hasSharedTime ? second.slice(1) : second);
-}
-
-/** The mean of the two scores is an estimate if either is. */
-function joinEfforts(
-  parts: [WorkoutContent, WorkoutContent],
-): Pick<WorkoutContent, 'effortScore' | 'estimatedEffortScore'> {
-  const meanScore = averageParts(parts, (part) => part.effortScore);
-  if (meanScore === null) return { effortScore: null };
-  const effortScore = Math.round(meanScore);
-  return parts.some(isEffortEstimated)
-    ? { effortScore, estimatedEffortScore: effortScore }
-    : { effortScore };
-}
-
-/** The fields of `base` win. Those of another activity, such as its indoor flag, do not apply. */
-export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): PassthroughFields {
-  const isSameActivity = base.activityType === other.activityType;
-  return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
-}
-
-/** True when each of `sources` that has energy has it only as Health Connect's total calories. */
-function hasOnlyTotalEnergy(sources: readonly WorkoutContent[]): boolean {
-  const withEnergy = sources.filter(({ totals }) => totals.energy !== undefined);
-  return withEnergy.length > 0 && withEnergy.every(({ passthrough }) => passthrough.isTotalEnergy);
-}
-
-/** Beside active energy, total calories count as active. A resting energy of 0 keeps their total. */
-function convertTotalEnergy(part: WorkoutContent, otherPart: WorkoutContent): WorkoutContent {
-  if (!hasOnlyTotalEnergy([part]) || hasOnlyTotalEnergy([part, otherPart])) return part;
-  const { startMs, endMs } = part;
-  const totals = { ...part.totals, restingEnergy: 0 };
-  return setSamples({ ...part, totals }, 'restingEnergy', [{ startMs, endMs, value: 0 }]);
-}
-
-/**
- * Returns the details that were not measured. Those of `base` win, and both notes are kept.
- * `isTotalEnergy` describes the energy, so it follows `energySources`.
- */
-export function joinDetails(
-  base: WorkoutContent,
-  other: WorkoutContent,
-  energySources: readonly WorkoutContent[],
-): Pick<WorkoutContent, 'title' | 'notes' | 'device' | 'passthrough'> {
-  const notes =
-    other.startMs < base.startMs ? [other.notes, base.notes] : [base.notes, other.notes];
-  const { isTotalEnergy, ...passthrough } = joinPassthrough(base, other);
-  return {
-    title: base.title ?? other.title,
-    notes: [...new Set(notes)].filter(Boolean).join('\n\n') || null,
-    device: base.device ?? other.device,
-    passthrough: hasOnlyTotalEnergy(energySources)
-      ? { ...passthrough, isTotalEnergy: true }
-      : passthrough,
-  };
 }
 
 /** Time that both cover goes to `base`, unless `base` was paused from there to its edge. */
@@ -151,14 +94,20 @@ export function* joinWorkouts(
     );
   }
   const parts = yield* removeOverlap(base, other);
-  function convertPart(part: WorkoutContent, otherPart: WorkoutContent): Task<WorkoutContent> {
-    const convertContent = isJoinedAsLeg(otherPart, activityType) ? convertToLeg : changeActivity;
-    return convertContent(convertTotalEnergy(part, otherPart), activityType, capabilities);
-  }
   const earlier = yield* addTotalsFromRates(parts[0], parts[1]);
   const later = yield* addTotalsFromRates(parts[1], parts[0]);
-  const first = yield* convertPart(earlier, later);
-  const second = yield* convertPart(later, earlier);
+  const first = yield* convertPart(
+    convertTotalEnergy(earlier, later),
+    later,
+    activityType,
+    capabilities,
+  );
+  const second = yield* convertPart(
+    convertTotalEnergy(later, earlier),
+    earlier,
+    activityType,
+    capabilities,
+  );
   return {
     ...base,
     ...joinTimelines(first, second),

@@ -5,6 +5,7 @@ import { hasRecording } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
 import { completeRecording } from './combine/completeRecording';
+import { selectEffort } from './joinDetails';
 import { mergeParts } from './mergeParts';
 import { trimWorkout } from './trimWorkout';
 
@@ -31,7 +32,7 @@ export function* mergeIntoWorkout(
   const merged = yield* mergeParts(target, source, [...SAMPLED_METRIC_KINDS, 'route', 'laps']);
   return {
     ...merged,
-    effortScore: draft.effortScore ?? merged.effortScore,
+    ...selectEffort(draft, merged),
     title: merged.title ?? draft.title,
     notes: merged.notes ?? draft.notes,
     device: merged.device ?? draft.device,

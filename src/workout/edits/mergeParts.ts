@@ -52,6 +52,10 @@ export function* mergeParts(
     if (isSeriesKind(kind)) merged.summaryStats = setEntry(merged.summaryStats, kind, null);
     else merged.totals = setEntry(merged.totals, kind, source.totals[kind]);
   }
+  if (kinds.includes('energy') && kinds.includes('restingEnergy')) {
+    const { isTotalEnergy, ...passthrough } = merged.passthrough;
+    merged.passthrough = passthrough;
+  }
   if (isRouteTaken) merged.route = source.route;
   if (areLapsTaken) {
     const annotations = listMissingAnnotations(source.laps, scaled.laps);

@@ -8,7 +8,7 @@ import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics
 import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
 import { followSportDistances } from '../dependents/followSportDistances';
 import { updateDependents } from '../dependents/updateDependents';
-import { joinDetails } from '../joinWorkouts';
+import { joinDetails, selectEffort } from '../joinDetails';
 import type { MergedPart } from '../mergeParts';
 import { combineLaps, listAddedLaps } from './combineLaps';
 import {
@@ -68,7 +68,7 @@ export function* combineWorkouts(
     ...base,
     ...timeline,
     ...joinDetails(base, other, [orderBy('energy').source]),
-    effortScore: base.effortScore ?? other.effortScore,
+    ...selectEffort(base, other),
     route: yield* applyAltitudes(route, orderBy('elevation', 'route')),
   };
   for (const kind of SERIES_METRIC_KINDS) {

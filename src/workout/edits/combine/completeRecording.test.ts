@@ -1,20 +1,12 @@
 import { completeTask } from '@/utils/task';
-import { planRun } from '@dev/sampleData/planTemplates';
-import { createSeedContent, createWorkoutSeed } from '@dev/sampleData/workoutSeed';
 import { applyImport, getDraftContent, getView, openDraft } from '@test/builders/drafts';
+import { buildSampleRun } from '@test/builders/sampleRun';
 import { convertToTrack } from '@test/builders/sourceWorkouts';
-import { buildRange, START_MS } from '@test/builders/workouts';
+import { buildRange } from '@test/builders/workouts';
 import { trimWorkout } from '../trimWorkout';
 
 describe('a file of a part of the recording', () => {
-  const wholeRun = createSeedContent(
-    createWorkoutSeed({
-      ...planRun(12, 300, 10),
-      levels: { heartRate: 150 },
-      seed: 1,
-      startMs: START_MS,
-    }),
-  );
+  const wholeRun = buildSampleRun(12, { levels: { heartRate: 150 } });
   const sliceRun = (startSec: number, endSec: number) =>
     completeTask(trimWorkout(wholeRun, buildRange(startSec, endSec)));
 
