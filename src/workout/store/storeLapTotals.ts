@@ -1,4 +1,10 @@
-import { filterInBatches, findIndexInBatches, mapInBatches } from '@/utils/batches';
+import {
+  filterInBatches,
+  findIndexInBatches,
+  forEachInBatches,
+  mapInBatches,
+} from '@/utils/batches';
+import { clampValue } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { isLapOrRest, LAP_TOTALS } from '../model/laps';
 import type { WorkoutContent } from '../model/workout';
@@ -24,12 +30,20 @@ function* storeLapAmountsAsSamples(
   return setSamples(content, kind, samples, content.series[kind]?.isManual ?? true);
 }
 
-/** Gives each lap without a distance that of the distance samples. */
+/** Gives the laps without a distance that of the samples, up to what the other laps leave. */
 function* addLapDistances(content: WorkoutContent): Task<WorkoutContent> {
   if (!hasRecording(content, 'distance') || !content.laps.some(isLapOrRest)) return content;
   const curve = yield* createTotalCurve(content, 'distance');
+  let [remainingM, sampledM] = [curve.total, 0];
+  yield* forEachInBatches(content.laps.filter(isLapOrRest), (lap) => {
+    if (lap.distanceM === null) sampledM += getAmountInRange(curve, lap);
+    else remainingM -= lap.distanceM;
+  });
+  const factor = sampledM > 0 ? clampValue(remainingM / sampledM, 0, 1) : 0;
   const laps = yield* mapInBatches(content.laps, (lap) =>
-    isLapOrRest(lap) ? { ...lap, distanceM: lap.distanceM ?? getAmountInRange(curve, lap) } : lap,
+    isLapOrRest(lap)
+      ? { ...lap, distanceM: lap.distanceM ?? factor * getAmountInRange(curve, lap) }
+      : lap,
   );
   return { ...content, laps };
 }
