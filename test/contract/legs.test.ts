@@ -37,6 +37,13 @@ describe.each([
     ]);
   });
 
+  it('give the listed workout its three sports', async () => {
+    const store = createHarness().createStore();
+    await saveContent(store, buildTriathlon());
+
+    expect(await store.listWorkouts({})).toMatchObject([{ sportCount: 3 }]);
+  });
+
   it('stay whole around a pause', async () => {
     const paused = buildTriathlon({ pauses: [buildRange(1000, 1100)] });
 

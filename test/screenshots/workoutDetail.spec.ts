@@ -82,7 +82,7 @@ test('run in imperial units', async ({ page }) => {
 });
 
 test('triathlon', async ({ page }) => {
-  await openWorkout(page, 'triathlon', 'other > 50 km');
+  await openWorkout(page, 'triathlon', 'triathlon');
   await captureWorkout(page, 'detail-triathlon');
 });
 

@@ -73,13 +73,19 @@ export function parseAttributes(session: SessionResult): WorkoutAttributes {
 
 export function parseSummary(session: SessionResult, ownPackageName: string): WorkoutSummary {
   const { id, dataOrigin, clientRecordId } = session.metadata;
-  return createWorkoutSummary(parseSummaryAttributes(session), {
-    id,
-    saveId: dataOrigin === ownPackageName ? parseSaveId(clientRecordId) : null,
-    sourceName: getSourceName(dataOrigin, ownPackageName),
-    sourceBundleId: dataOrigin,
-    hasRoute: session.exerciseRoute.type !== 'NO_DATA',
-  });
+  const attributes = parseSummaryAttributes(session);
+  // Only this activity can have legs.
+  const { laps } = attributes.activityType === 'other' ? parseAttributes(session) : attributes;
+  return createWorkoutSummary(
+    { ...attributes, laps },
+    {
+      id,
+      saveId: dataOrigin === ownPackageName ? parseSaveId(clientRecordId) : null,
+      sourceName: getSourceName(dataOrigin, ownPackageName),
+      sourceBundleId: dataOrigin,
+      hasRoute: session.exerciseRoute.type !== 'NO_DATA',
+    },
+  );
 }
 
 export function buildSessionInput(saveId: string, attributes: WorkoutAttributes): SessionInput {

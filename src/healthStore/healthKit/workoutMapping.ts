@@ -76,13 +76,18 @@ export function parseAttributes(workout: NativeWorkout): WorkoutAttributes {
 export function parseSummary(workout: NativeWorkout, ownSourceId: string): WorkoutSummary {
   const { name, bundleIdentifier } = workout.sourceRevision.source;
   const attributes = parseSummaryAttributes(workout);
-  const summary = createWorkoutSummary(attributes, {
-    id: workout.uuid,
-    saveId: bundleIdentifier === ownSourceId ? (workout.metadata.HKExternalUUID ?? null) : null,
-    sourceName: name,
-    sourceBundleId: bundleIdentifier,
-    hasRoute: null,
-  });
+  // Only this activity can have legs.
+  const { laps } = attributes.activityType === 'other' ? parseAttributes(workout) : attributes;
+  const summary = createWorkoutSummary(
+    { ...attributes, laps },
+    {
+      id: workout.uuid,
+      saveId: bundleIdentifier === ownSourceId ? (workout.metadata.HKExternalUUID ?? null) : null,
+      sourceName: name,
+      sourceBundleId: bundleIdentifier,
+      hasRoute: null,
+    },
+  );
   return { ...summary, durationSec: parseDurationSec(workout, attributes) };
 }
 

@@ -32,6 +32,7 @@ const indexedWorkoutCache = new WeakMap<WorkoutSummary, IndexedWorkout>();
 function indexWorkout(summary: WorkoutSummary): IndexedWorkout {
   const start = toWallClockDate(summary.startMs, summary.timeZone);
   const texts = [summary.sourceName, summary.title, summary.notes];
+  if (summary.sportCount) texts.push('multisport triathlon');
   return {
     summary,
     date: toCalendarDate(start),

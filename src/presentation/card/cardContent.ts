@@ -4,7 +4,6 @@ import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutRecord } from '@/workout/model/workout';
 import { buildSharedRoute, type SharedRoute } from '@/workout/route/sharedRoute';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutChart } from '../charts/workoutCharts';
 import { analyzeWorkout } from '../detail/analyzeWorkout';
 import { listWorkoutStats, type WorkoutStat } from '../detail/workoutStats';
@@ -12,7 +11,7 @@ import { buildExportFileName } from '../files/exportTexts';
 import { formatCalendarDate } from '../format/dateFormat';
 import { joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
-import { getWorkoutName } from '../workoutName';
+import { getActivityLabel, getWorkoutName } from '../workoutName';
 
 /** One large stat and a row of three. */
 export const MAX_CARD_STAT_COUNT = 4;
@@ -41,8 +40,8 @@ export function* buildCardContent(record: WorkoutRecord, format: DisplayFormat):
   };
   const analysis = routes.complete ? null : yield* analyzeWorkout(record, format);
   const stats = analysis?.stats ?? (yield* computeWorkoutStats(content));
-  const name = getWorkoutName(content);
-  const activityLabel = ACTIVITY_APPEARANCE[activityType].label;
+  const name = getWorkoutName(record.summary);
+  const activityLabel = getActivityLabel(record.summary);
   return {
     fileName: buildExportFileName(content, 'png'),
     activityType,

@@ -1,9 +1,8 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockRange } from '../format/dateFormat';
 import { joinWithDots } from '../format/textFormat';
-import { getWorkoutName } from '../workoutName';
+import { getActivityLabel, getWorkoutName } from '../workoutName';
 
 interface WorkoutHeading {
   name: string;
@@ -15,9 +14,9 @@ export function describeWorkoutHeading(
   summary: WorkoutSummary,
   format: DisplayFormat,
 ): WorkoutHeading {
-  const { activityType, startMs, timeZone } = summary;
+  const { startMs, timeZone } = summary;
   const name = getWorkoutName(summary);
-  const activityLabel = ACTIVITY_APPEARANCE[activityType].label;
+  const activityLabel = getActivityLabel(summary);
   const details = joinWithDots([
     name !== activityLabel && activityLabel,
     formatCalendarDate(startMs, timeZone, format, 'full'),

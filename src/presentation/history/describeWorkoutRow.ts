@@ -1,11 +1,10 @@
 import type { DisplayFormat } from '@/types/settings';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatDayInMonth, formatRelativeDateTime } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
 import { joinMeasurement, type Measurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
-import { getWorkoutName } from '../workoutName';
+import { getActivityLabel, getWorkoutName } from '../workoutName';
 
 interface WorkoutRowTexts {
   title: string;
@@ -24,13 +23,13 @@ export function describeWorkoutRow(
   format: DisplayFormat,
   nowMs: number,
 ): WorkoutRowTexts {
-  const { activityType, startMs, timeZone, sourceName } = summary;
+  const { startMs, timeZone, sourceName } = summary;
   const title = getWorkoutName(summary);
   const startText = formatRelativeDateTime(startMs, timeZone, format, nowMs);
   const dateText = isInMonth ? formatDayInMonth(startMs, timeZone, nowMs) : startText;
   const stats = getHeadlineStats(summary, format).slice(0, 3);
   const statTexts = stats.map(({ measurement }) => joinMeasurement(measurement));
-  const names = new Set([ACTIVITY_APPEARANCE[activityType].label, title]);
+  const names = new Set([getActivityLabel(summary), title]);
   return {
     title,
     subtitle: joinWithDots([dateText, sourceName]),

@@ -1,7 +1,7 @@
 import { METRIC_FORMAT } from '@test/builders/formats';
 import { buildTriathlon } from '@test/builders/triathlon';
 import { buildContent, buildRange, START_MS } from '@test/builders/workouts';
-import { getInitialSplitMs, getOffsetTimeMs, parseCutOffset } from './cutPoints';
+import { getInitialSplitMs, getOffsetTimeMs, getPartActivity, parseCutOffset } from './cutPoints';
 
 describe('getOffsetTimeMs', () => {
   it('maps the last whole second to the exact end', () => {
@@ -39,5 +39,15 @@ describe('getInitialSplitMs', () => {
 
   it('returns the end of the longest transition of a triathlon', () => {
     expect(getInitialSplitMs(buildTriathlon())).toBe(START_MS + 720_000);
+  });
+});
+
+describe('getPartActivity', () => {
+  it.each([
+    [0, 720, 'openWaterSwimming'],
+    [720, 3000, 'other'],
+    [2160, 3000, 'running'],
+  ])('gives seconds %d to %d of a triathlon the activity %s', (startSec, endSec, expected) => {
+    expect(getPartActivity(buildTriathlon(), buildRange(startSec, endSec))).toBe(expected);
   });
 });

@@ -2,10 +2,17 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { parseElapsedTime } from '@/utils/inputParsing';
 import { formatElapsedTime } from '@/utils/numberFormat';
-import { getDurationMs } from '@/utils/timeRanges';
+import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import type { TrimSuggestion } from '@/workout/detectors/findings';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
-import { listTransitions } from '@/workout/model/legs';
+import type { ActivityType } from '@/workout/model/activity';
+import {
+  isMultisport,
+  LEG_ACTIVITIES,
+  listLegs,
+  listTransitions,
+  MIN_TRANSITION_MS,
+} from '@/workout/model/legs';
 import { getActiveMs, getTimeAtActiveMs } from '@/workout/model/timeline';
 import type { WorkoutAttributes } from '@/workout/model/workout';
 import { CLOCK_STEPS } from '../charts/chartTicks';
@@ -54,6 +61,14 @@ export function getInitialSplitMs(workout: WorkoutAttributes): number {
     )
     .sort((first, second) => getDurationMs(second) - getDurationMs(first));
   return longestGap?.endMs ?? getTimeAtActiveMs(workout, getActiveMs(workout) / 2);
+}
+
+/** A part of a triathlon that has only one leg is a workout of that sport. */
+export function getPartActivity(workout: WorkoutAttributes, part: TimeRange): ActivityType {
+  const legs = listLegs(workout).filter((leg) => getOverlapMs(leg, part) >= MIN_TRANSITION_MS);
+  return isMultisport(workout) && legs.length === 1
+    ? LEG_ACTIVITIES[legs[0].sport]
+    : workout.activityType;
 }
 
 const CUT_REASON_TEXTS: Record<TrimSuggestion['reason'], string> = {

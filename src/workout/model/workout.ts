@@ -70,6 +70,8 @@ export interface WorkoutSummary extends TimeRange {
   deviceModel: string | null;
   /** Null when the store cannot tell without loading the route. */
   hasRoute: boolean | null;
+  /** The number of different sports in its legs. Absent without legs. */
+  sportCount?: number;
 }
 
 /**

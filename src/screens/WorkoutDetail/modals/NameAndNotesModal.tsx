@@ -9,8 +9,8 @@ import ScrollBody from '@/components/common/ScrollBody';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useSaveTexts } from '@/hooks/useSaveTexts';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { getInitialTexts, reviewTexts, type TextField } from '@/presentation/detail/textForm';
+import { getActivityLabel } from '@/presentation/workoutName';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import LabelledInput from '../components/LabelledInput';
 
@@ -76,7 +76,7 @@ const NameAndNotesModal: React.FC<NameAndNotesModalProps> = ({
         <LabelledInput
           label="Name"
           value={texts.title}
-          placeholder={ACTIVITY_APPEARANCE[summary.activityType].label}
+          placeholder={getActivityLabel(summary)}
           hint={nameHint}
           error={errors.title}
           autoFocus={initialField === 'title'}

@@ -6,12 +6,14 @@ import {
   getInitialSplitMs,
   getOffsetSec,
   getOffsetTimeMs,
+  getPartActivity,
   hasMinDuration,
   MIN_PART_SEC,
 } from '@/presentation/repair/cutPoints';
 import { describeSplitPause, formatMainStats } from '@/presentation/repair/describeSplit';
 import { snapToTurn } from '@/workout/edits/lengths/cutLengths';
 import { getRemainingTotals, getSplitRanges } from '@/workout/edits/splitWorkout';
+import type { ActivityType } from '@/workout/model/activity';
 import PartsMap from './PartsMap';
 import PartTotalFields from './PartTotalFields';
 import SplitPartCard from './SplitPartCard';
@@ -26,8 +28,8 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
   const hasMap = content.route.length > 0;
   const preview = useRangePreview(content, 'prorate');
   const typedTotals = useTypedTotals(content);
-  const [firstType, setFirstType] = useState(content.activityType);
-  const [secondType, setSecondType] = useState(content.activityType);
+  const [pickedFirstType, setFirstType] = useState<ActivityType | null>(null);
+  const [pickedSecondType, setSecondType] = useState<ActivityType | null>(null);
 
   const durationSec = getOffsetSec(content, content.endMs);
   const [splitSec, setSplitSec] = useState(() => getOffsetSec(content, getInitialSplitMs(content)));
@@ -42,6 +44,8 @@ const SplitTool: React.FC<RepairToolProps> = ({ content, ...layoutProps }) => {
 
   const splitMs = snapToTurn(getOffsetTimeMs(content, splitSec), content.laps);
   const ranges = getSplitRanges(content, splitMs);
+  const firstType = pickedFirstType ?? getPartActivity(content, ranges[0]);
+  const secondType = pickedSecondType ?? getPartActivity(content, ranges[1]);
   const hasActiveTime = ranges.every((range) => hasMinDuration(range, content.pauses));
   const pauseMessage = describeSplitPause(content, splitMs, format);
   const command: RepairCommand = {
