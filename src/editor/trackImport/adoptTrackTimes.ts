@@ -4,6 +4,7 @@ import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
 import { clipRanges, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import { combineTimelines } from '@/workout/edits/combine/combineWorkouts';
+import { isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import { updateDependents } from '@/workout/edits/dependents/updateDependents';
 import { keepUnrecordedTotals } from '@/workout/edits/moveEnd';
 import { shiftWorkout } from '@/workout/edits/shiftWorkout';
@@ -69,5 +70,8 @@ export function* adoptTrackTimes(
   const trimmed = yield* trimWorkout(aligned, range);
 
   const pauses = clipRanges(mergeRanges(listPauses(aligned, track, isDistanceKept)), range);
-  return yield* updateDependents(aligned, { ...keepUnrecordedTotals(aligned, trimmed), pauses });
+  const retimed = isRecordedBeyond(aligned, range)
+    ? trimmed
+    : keepUnrecordedTotals(aligned, trimmed);
+  return yield* updateDependents(aligned, { ...retimed, pauses });
 }

@@ -1,4 +1,5 @@
 import { completeTask } from '@/utils/task';
+import { trimWorkout } from '@/workout/edits/trimWorkout';
 import { IOS_CAPABILITIES } from '@test/builders/capabilities';
 import { saveAndRead } from '@test/builders/sourceWorkouts';
 import {
@@ -92,6 +93,14 @@ describe('applyTrack with the times accepted', () => {
     );
 
     expect(content).toMatchObject(buildRange(0, expectedSec));
+  });
+
+  it('cuts a total without samples along with the recording', async () => {
+    const run = buildRecordedRun();
+
+    const { totals } = await applyGpx(run, buildRunGpx(0, 900), ['times']);
+
+    expect(totals).toEqual(completeTask(trimWorkout(run, buildRange(0, 900))).totals);
   });
 
   it('keeps only the recorded pauses when the recorded distance stays', async () => {
@@ -190,11 +199,7 @@ describe('applyTrack with the times declined', () => {
 
 describe('listCutParts', () => {
   it.each([
-    [
-      'those that a file of nearly all of the time does not replace',
-      3550,
-      ['heartRate', 'energy', 'steps'],
-    ],
+    ['those that a file of nearly all of the time does not replace', 3590, ['energy', 'steps']],
     [
       'all that pass the end of a much shorter file',
       900,

@@ -1,5 +1,5 @@
 import type { ImportedTrack } from '@/formats/track';
-import type { TimeZoneId } from '@/types/time';
+import type { TimeRange, TimeZoneId } from '@/types/time';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
 import { compareRanges, getOverlapMs } from '@/utils/timeRanges';
@@ -41,6 +41,8 @@ export interface TrackSelection {
 interface Alignment {
   target: WorkoutContent;
   source: WorkoutContent;
+  /** Set if the track itself can cover less than that timeline. */
+  trackRange?: TimeRange;
 }
 
 /** Returns the recorded parts that `applyTrack` would shorten rather than replace. */
@@ -83,7 +85,7 @@ function* alignWorkoutToTrack(
     acceptedKeys.includes('times') && !isTimeZonePicked
       ? chooseTimeZone(content, source)
       : content.timeZone;
-  return { source, target: { ...retimed, timeZone } };
+  return { source, target: { ...retimed, timeZone }, trackRange: shifted };
 }
 
 /** A course keeps its shape and its totals, and takes its pace from the workout. */
@@ -119,7 +121,8 @@ function* alignTrack(
   }
   const hasOwnTimes = originals.length > 0 || getRecordedRange(target) !== null;
   if (hasOwnTimes && (yield* isSameEffort(target, track))) {
-    return { target, source: yield* trimWorkout(yield* completeRecording(track, target), target) };
+    const source = yield* trimWorkout(yield* completeRecording(track, target), target);
+    return { target, source, trackRange: track };
   }
   const isRecording = acceptedKeys.some(isRecordingKey) || (isTimed && originals.length === 0);
   return {
@@ -167,9 +170,13 @@ export function* applyTrack(
     draft.content.activityType;
   const retyped = yield* changeActivity(draft.content, activityType, capabilities);
   const track = yield* createTrackContent(selection.track, activityType);
-  const { target, source } = yield* alignTrack({ ...draft, content: retyped }, track, selection);
+  const { target, source, trackRange } = yield* alignTrack(
+    { ...draft, content: retyped },
+    track,
+    selection,
+  );
   const parts = acceptedKeys.filter((key) => key !== 'activityType' && key !== 'times');
-  const taken = yield* mergeParts(target, source, parts);
+  const taken = yield* mergeParts(target, source, parts, trackRange);
   const merged = parts.includes('laps') ? taken : addExtensionLaps(taken, retyped);
 
   const isRouteTaken = acceptedKeys.includes('route');

@@ -1,10 +1,11 @@
 import { findIndexInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import type { Task } from '@/utils/task';
-import { clipRange, getOverlapMs } from '@/utils/timeRanges';
+import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { areRoutesApart } from '@/workout/route/routeSeparation';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { TrackContent } from './trackContent';
@@ -16,6 +17,8 @@ const SAME_TIME_TOLERANCE_MS = 2000;
 const DISTANCE_TOLERANCE = 0.02;
 /** Two athletes' devices measure one course within this fraction. */
 const COURSE_TOLERANCE = 0.1;
+/** A track that covers less than this fraction of a workout lacks a part of it. */
+const MIN_COVERED_FRACTION = 0.95;
 
 /** True for a route and its own export, whatever its start. One spike makes it another route. */
 export function* isSameRoute(
@@ -42,13 +45,17 @@ export function hasOtherDistance(content: WorkoutContent, track: WorkoutContent)
   );
 }
 
-/** True when `track` is clearly shorter than the workout in both distance and time. */
-export function isPartialTrack(content: WorkoutContent, track: WorkoutContent): boolean {
-  const minFraction = 1 - COURSE_TOLERANCE;
-  return (
-    (track.totals.distance ?? 0) < (content.totals.distance ?? 0) * minFraction &&
-    getActiveMs(track) < getActiveMs(content) * minFraction
-  );
+export function coversWorkout(track: WorkoutContent, content: WorkoutContent): boolean {
+  const overlap = clipRange(track, content);
+  const pauses = mergeRanges([...content.pauses, ...track.pauses]);
+  return getActiveMs({ ...overlap, pauses }) >= getActiveMs(content) * MIN_COVERED_FRACTION;
+}
+
+/** True when `track` has a distance outside the times of `content`. */
+export function* addsDistance(content: WorkoutContent, track: WorkoutContent): Task<boolean> {
+  const curve = yield* createTotalCurve(track, 'distance');
+  const addedM = curve.total - getAmountInRange(curve, clipRange(content, track));
+  return addedM > (content.totals.distance ?? 0) * DISTANCE_TOLERANCE;
 }
 
 /**
@@ -65,6 +72,11 @@ export function* isSameEffort(content: WorkoutContent, track: TrackContent): Tas
   const overlap = clipRange(track, content);
   const ownM = getAmountInRange(yield* createTotalCurve(content, 'distance'), overlap);
   const fileM = getAmountInRange(yield* createTotalCurve(track, 'distance'), overlap);
+  // Each has a part that the other lacks, as would a later starter. Only the positions can tell.
+  if (Math.max(ownM / ownTotalM, fileM / fileTotalM) < MIN_COVERED_FRACTION) {
+    const hasRoutes = content.route.length > 0 && track.route.length > 0;
+    return hasRoutes && !areRoutesApart(content.route, track.route);
+  }
   const hasSameProgress =
     getRelativeDifference((ownM / ownTotalM) * fileTotalM, fileM) <= DISTANCE_TOLERANCE;
   const hasOneStoppedEarly =

@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { clipRange, getDurationMs, getOverlapMs } from '@/utils/timeRanges';
+import { clipRange, containsRange, getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { isPoolLength } from '@/workout/model/laps';
 import type { MetricSeries } from '@/workout/model/metric';
 import { SERIES_METRIC_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
@@ -13,15 +13,14 @@ import type { ImportKey } from './trackContent';
 /** The averages of two sensors on one athlete differ by less than this fraction. */
 const SENSOR_TOLERANCE = 0.03;
 
-/** True when `fileSeries` is longer than `series`, and has its average over their shared time. */
+/** True when `fileSeries` goes beyond `series`, and has its average over their shared time. */
 function* isSeriesContinued(
   series: MetricSeries,
   fileSeries: MetricSeries,
   pauses: readonly TimeRange[],
 ): Task<boolean> {
   const [ownRange, fileRange] = [series, fileSeries].map(getSampledRange);
-  if (getDurationMs(fileRange) <= getDurationMs(ownRange)) return false;
-  if (getOverlapMs(ownRange, fileRange) === 0) return false;
+  if (containsRange(ownRange, fileRange) || getOverlapMs(ownRange, fileRange) === 0) return false;
   const range = clipRange(ownRange, fileRange);
   const average = (yield* createAverager(series, pauses))(range);
   const fileAverage = (yield* createAverager(fileSeries, pauses))(range);
@@ -29,7 +28,7 @@ function* isSeriesContinued(
 }
 
 /**
- * Returns the values of `content` that `track`, a longer recording, has whole. A track with another
+ * Returns the values of `content` that `track`, which goes on beyond it, completes. A track with another
  * heart rate may be a companion's, so its totals are not among them.
  */
 export function* listContinuedKeys(
@@ -44,8 +43,9 @@ export function* listContinuedKeys(
     if (yield* isSeriesContinued(series, fileSeries, content.pauses)) keys.push(kind);
     else if (kind === 'heartRate') isSameAthlete = false;
   }
+  const coveredFraction = getOverlapMs(content, track) / getDurationMs(content);
   const largerTotals = TOTAL_METRIC_KINDS.filter(
-    (kind) => (track.totals[kind] ?? 0) > (content.totals[kind] ?? 0),
+    (kind) => (track.totals[kind] ?? 0) > (content.totals[kind] ?? 0) * coveredFraction,
   );
   return isSameAthlete ? [...keys, ...largerTotals] : keys;
 }

@@ -3,7 +3,7 @@ import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { hasMetric } from '@/workout/edits/changeActivity';
-import { coversWorkout } from '@/workout/edits/combine/completeRecording';
+import { isMuchShorter } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
 import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
@@ -14,7 +14,7 @@ import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps } from '@/workout/store/metricAvailability';
 import { getCommandField, type EditorField } from '../commands/command';
 import type { Replay } from '../history/replay';
-import { hasOtherDistance, isPartialTrack, isSameEffort } from './compareTrack';
+import { addsDistance, coversWorkout, hasOtherDistance, isSameEffort } from './compareTrack';
 import { listContinuedKeys } from './continuedKeys';
 import { isRecordingKey, type ImportKey, type TrackContent } from './trackContent';
 
@@ -42,13 +42,14 @@ function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boo
   const [earlierMs, laterMs] = [content.startMs - track.startMs, track.endMs - content.endMs];
   if (getRecordedRange(content) === null) {
     const hasOtherTimes = Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > TIME_TOLERANCE_MS;
-    return hasOtherTimes && !isPartialTrack(content, track);
+    return hasOtherTimes && !isMuchShorter(track, content);
   }
   // More distance over the same lengths would change the pool.
   if (content.laps.some(isPoolLength) && !track.laps.some(isPoolLength)) return false;
-  const isFarther =
-    hasOtherDistance(content, track) &&
-    (track.totals.distance ?? 0) > (content.totals.distance ?? 0);
+  const isFarther = coversWorkout(track, content)
+    ? hasOtherDistance(content, track) &&
+      (track.totals.distance ?? 0) > (content.totals.distance ?? 0)
+    : yield* addsDistance(content, track);
   return (
     Math.max(earlierMs, laterMs) > TIME_TOLERANCE_MS &&
     (isFarther || !content.totals.distance) &&

@@ -1,7 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
+import { isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
@@ -10,7 +12,7 @@ import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindImportable } from '@/workout/store/metricAvailability';
 import type { Replay } from '../history/replay';
-import { isSameRoute } from './compareTrack';
+import { isSameEffort, isSameRoute } from './compareTrack';
 import { listDefaultKeys } from './defaultKeys';
 import { isLongerCourse } from './longerCourse';
 import {
@@ -39,6 +41,8 @@ interface TrackComparison {
 /** What the review sheet shows. */
 export interface ImportOptions extends TrackComparison {
   stats: StatsByKind;
+  /** True when the track lacks over a minute of the workout's recording. */
+  isPartial: boolean;
 }
 
 export function* compareWithDraft(
@@ -85,8 +89,15 @@ export function* compareWithDraft(
 }
 
 export function* createImportOptions(
-  ...args: Parameters<typeof compareWithDraft>
+  importedTrack: ImportedTrack,
+  activityType: ActivityType,
+  base: Replay,
+  capabilities: StoreCapabilities,
 ): Task<ImportOptions> {
-  const comparison = yield* compareWithDraft(...args);
-  return { ...comparison, stats: yield* computeWorkoutStats(comparison.track) };
+  const comparison = yield* compareWithDraft(importedTrack, activityType, base, capabilities);
+  const { track } = comparison;
+  const { content } = base.draft;
+  const isPartial =
+    isRecordedBeyond(content, track, millisecondsInMinute) && (yield* isSameEffort(content, track));
+  return { ...comparison, stats: yield* computeWorkoutStats(track), isPartial };
 }

@@ -5,6 +5,7 @@ import { isLapOrRest, isPoolLength } from '@/workout/model/laps';
 import { listLapsAndRests } from '@/workout/model/markedLaps';
 import type { StatsByKind } from '@/workout/model/metric';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import { omitEnteredRates } from '@/workout/series/sampleOrigins';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { buildChartAxis, type ChartAxis } from '../charts/chartAxis';
@@ -60,10 +61,10 @@ export function* analyzeWorkout(
   record: WorkoutRecord,
   format: DisplayFormat,
 ): Task<WorkoutAnalysis> {
-  const { content } = record;
-  const distanceCurve = yield* createTotalCurve(content, 'distance');
+  const content = yield* omitEnteredRates(record.content);
+  const distanceCurve = yield* createTotalCurve(record.content, 'distance');
   const axis = buildChartAxis(content, distanceCurve, format);
-  const stats = yield* computeWorkoutStats(content);
+  const stats = yield* computeWorkoutStats(record.content);
   const chartInput = { content, stats, axis, distanceCurve, format };
   const swim =
     content.activityType === 'poolSwimming' ? yield* describeSwim(content, format) : null;

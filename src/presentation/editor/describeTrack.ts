@@ -37,7 +37,7 @@ function describeMetric(
   if (stats[kind]) {
     return describeReplacement(
       `Average ${formatValue(stats[kind].avg)}`,
-      kind in content.series && 'your recording',
+      kind in content.series && (options.isPartial ? 'that part' : 'your recording'),
     );
   }
   const newTotals: ValuesByKind<number> = options.track.totals;
@@ -45,7 +45,7 @@ function describeMetric(
   const oldTotal = oldTotals[kind];
   return describeReplacement(
     formatValue(newTotals[kind] ?? 0),
-    oldTotal !== undefined && formatValue(oldTotal),
+    oldTotal !== undefined && (options.isPartial ? 'that part' : formatValue(oldTotal)),
   );
 }
 
@@ -74,7 +74,10 @@ export function describeOption(
   const { track } = options;
   switch (key) {
     case 'route':
-      return { label: 'Route', description: 'Replaces your route' };
+      return {
+        label: 'Route',
+        description: options.isPartial ? 'Replaces that part' : 'Replaces your route',
+      };
     case 'laps':
       return {
         label: 'Laps',
@@ -138,7 +141,12 @@ export function describeUnusableKinds(kinds: readonly SampledMetricKind[]): stri
 }
 
 /** Returns what the athlete should know before using the track. */
-export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOptions): string[] {
+export function listTrackNotes({
+  track,
+  isPartial,
+  hasSameRoute,
+  unusableKinds,
+}: ImportOptions): string[] {
   return [
     track.isTruncated &&
       'This file was cut short, as after a dead battery. Here is all that it holds.',
@@ -146,6 +154,7 @@ export function listTrackNotes({ track, hasSameRoute, unusableKinds }: ImportOpt
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
+    isPartial && 'This file has only a part of your recording. The rest stays as it is.',
     hasSameRoute && 'This workout already has the route of this file.',
     unusableKinds.length > 0 && describeUnusableKinds(unusableKinds),
   ].filter((note) => note !== false);

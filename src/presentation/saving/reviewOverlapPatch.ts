@@ -2,12 +2,18 @@ import type { DisplayFormat } from '@/types/settings';
 import type { YieldControl } from '@/types/time';
 import { formatElapsedTime } from '@/utils/numberFormat';
 import { runTask } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
-import type { WorkoutContent } from '@/workout/model/workout';
+import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import { readWorkoutRecord } from '@/workout/store/interpretRecord';
 import { reviewSave, type SaveReview } from './reviewSave';
+
+/** Another activity that only overlaps at an edge is another workout. */
+export function canUpdateWorkout(stored: WorkoutSummary, draft: WorkoutContent): boolean {
+  const shorterMs = Math.min(getDurationMs(stored), getDurationMs(draft));
+  return stored.activityType === draft.activityType || getOverlapMs(stored, draft) >= shorterMs / 2;
+}
 
 /** Reviews a patch of workout `workoutId` that carries the values of the new workout `draft`. */
 export async function reviewOverlapPatch(

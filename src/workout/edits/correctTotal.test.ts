@@ -1,7 +1,19 @@
+import { completeTask } from '@/utils/task';
 import { ANDROID_CAPABILITIES } from '@test/builders/capabilities';
 import { enterTexts, getDraftContent, getFieldText, openDraft } from '@test/builders/drafts';
 import { buildInstantSeries } from '@test/builders/repair';
-import { buildContent, buildRange, buildSample, buildSeries } from '@test/builders/workouts';
+import { saveAndRead } from '@test/builders/sourceWorkouts';
+import { buildSwim } from '@test/builders/swims';
+import {
+  buildContent,
+  buildRange,
+  buildSample,
+  buildSeries,
+  START_MS,
+} from '@test/builders/workouts';
+import { correctTotal } from './correctTotal';
+import { moveEnd } from './moveEnd';
+import { trimWorkout } from './trimWorkout';
 
 /** 6 km in 30 minutes, at 170 steps a minute. */
 const RUN = buildContent({
@@ -51,5 +63,29 @@ describe('a larger total, for a recording that ran on at a standstill', () => {
     const content = { ...RUN, ...buildRange(0, 2400), series: { ...RUN.series, heartRate } };
 
     expect(listDistances(await editRun({ distance: '6.6' }, content))).toEqual([3300, 3300]);
+  });
+});
+
+describe('a larger distance, for a pool swim that stopped early', () => {
+  it.each([
+    ['adds whole lengths to the added time', 150, 25],
+    ['changes the pool if the added time is too short for it', 400, 100],
+  ])('%s', (_name, distanceM, expectedPoolM) => {
+    const extended = completeTask(moveEnd(buildSwim([40, 40, 40, 40]), START_MS + 240_000));
+
+    expect(completeTask(correctTotal(extended, 'distance', distanceM)).poolLengthM).toBe(
+      expectedPoolM,
+    );
+  });
+});
+
+describe('steps for an added time, in a store that holds cadence as steps', () => {
+  it('stay outside the recorded time', async () => {
+    const controller = await openDraft((await saveAndRead(RUN)).content);
+    await enterTexts(controller, { duration: '40:00', steps: '6800' });
+
+    const { content } = await saveAndRead(getDraftContent(controller));
+
+    expect(completeTask(trimWorkout(content, RUN)).totals.steps).toBeCloseTo(5100, -2);
   });
 });

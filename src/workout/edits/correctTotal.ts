@@ -8,15 +8,17 @@ import type { MetricSample, TotalMetricKind } from '../model/metric';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
+import { isSamePoolLength } from '../pool/poolUnits';
 import { getRecordedRange, getSamples, hasRecording, scaleSeries } from '../series/contentSeries';
 import { createMixedSeries } from '../series/sampleOrigins';
 import { sumSamples } from '../series/samples';
-import { isCountedByLength } from './combine/combineSources';
 import { updateDependents } from './dependents/updateDependents';
 import { setTotal } from './setTotal';
 
 /** A device starts and stops its sensors within this time of the workout's edges. */
 const MIN_UNRECORDED_MS = 60_000;
+/** A swim's average includes its rests, so a part of it can be this much faster. */
+const MAX_SWIM_SPEED_RATIO = 2;
 
 /** Returns the active times at the edges of `content` in which neither `kind` nor a sensor has data. */
 function listUnrecordedRanges(content: WorkoutContent, kind: TotalMetricKind): TimeRange[] {
@@ -32,6 +34,25 @@ function listUnrecordedRanges(content: WorkoutContent, kind: TotalMetricKind): T
   return subtractRanges(content, [recordedRange])
     .filter((range) => getActiveMs({ ...range, pauses }) > MIN_UNRECORDED_MS)
     .flatMap((range) => subtractRanges(range, pauses));
+}
+
+/**
+ * Returns the part of `increase` for the unrecorded time, in which the average rate gives
+ * `usualAmount`. A remainder would change a pool's length, so there it is whole lengths or nothing.
+ */
+function getUnrecordedAmount(
+  { laps, poolLengthM }: WorkoutContent,
+  kind: TotalMetricKind,
+  increase: number,
+  usualAmount: number,
+): number {
+  if (kind !== 'distance' || !poolLengthM || !laps.some(isPoolLength))
+    return Math.min(increase, usualAmount);
+  const isWholeLengths = isSamePoolLength(
+    increase / Math.round(increase / poolLengthM),
+    poolLengthM,
+  );
+  return isWholeLengths && increase <= usualAmount * MAX_SWIM_SPEED_RATIO ? increase : 0;
 }
 
 /** Adds `amounts`, which lie outside the recording, to the total of `kind` and to its samples. */
@@ -63,15 +84,16 @@ export function* correctTotal(
 ): Task<WorkoutContent> {
   const previousTotal = content.totals[kind];
   const ranges = listUnrecordedRanges(content, kind);
-  // The number of pool lengths stays, so their totals only scale.
-  const isScaledOnly = isCountedByLength(kind) && content.laps.some(isPoolLength);
-  if (!total || !previousTotal || total <= previousTotal || ranges.length === 0 || isScaledOnly)
+  if (!total || !previousTotal || total <= previousTotal || ranges.length === 0)
     return yield* setTotal(content, kind, total);
 
   const unrecordedMs = sumBy(ranges, getDurationMs);
-  const averageRate = previousTotal / (getActiveMs(content) - unrecordedMs);
-  const rate = Math.min((total - previousTotal) / unrecordedMs, averageRate);
-  const amounts = ranges.map((range) => ({ ...range, value: rate * getDurationMs(range) }));
-  const filled = yield* updateDependents(content, yield* addAmounts(content, kind, amounts));
-  return yield* setTotal(filled, kind, total);
+  const usualAmount = (previousTotal * unrecordedMs) / (getActiveMs(content) - unrecordedMs);
+  const addedAmount = getUnrecordedAmount(content, kind, total - previousTotal, usualAmount);
+  const amounts = ranges.map((range) => ({
+    ...range,
+    value: (addedAmount * getDurationMs(range)) / unrecordedMs,
+  }));
+  const filled = addedAmount > 0 ? yield* addAmounts(content, kind, amounts) : content;
+  return yield* setTotal(yield* updateDependents(content, filled), kind, total);
 }

@@ -67,27 +67,36 @@ export function hasTotalOrRate(part: WorkoutContent, kind: TotalMetricKind): boo
   );
 }
 
-/** Gives `part` each total that `otherPart` has, and of which it has only the rate or a route. */
+/** Gives `part` the total of `kind`, if it has only the rate or a route. */
+export function* addTotalFromRate(
+  part: WorkoutContent,
+  kind: TotalMetricKind,
+): Task<WorkoutContent> {
+  const rate = RATES_BY_TOTAL[kind];
+  if (!rate || part.totals[kind] || !hasTotalOrRate(part, kind)) return part;
+  let completed = part;
+  let samples: readonly MetricSample[] = [];
+  for (const rates of listRateSeries(part, rate.kind)) {
+    const amounts = yield* integrateRates(rates.samples, part, rate.unitMs);
+    samples = yield* mergeSorted(samples, amounts, compareRanges);
+    const sportKind = DISTANCES_BY_SPORT_SPEED[rates.kind];
+    if (sportKind && !part.series[sportKind])
+      completed = yield* addAmounts(completed, sportKind, amounts);
+  }
+  const isRouteNeeded = kind === 'distance' && samples.length === 0;
+  if (isRouteNeeded && (yield* computeRouteLength(part)) > MAX_STATIONARY_DISTANCE_M)
+    samples = yield* listRouteSteps(part, 'distance');
+  return yield* addAmounts(completed, kind, samples);
+}
+
+/** Applies `addTotalFromRate` for each total that `otherPart` has. */
 export function* addTotalsFromRates(
   part: WorkoutContent,
   otherPart: WorkoutContent,
 ): Task<WorkoutContent> {
   let completed = part;
   for (const kind of TOTAL_METRIC_KINDS) {
-    const rate = RATES_BY_TOTAL[kind];
-    if (!rate || part.totals[kind] || !otherPart.totals[kind] || !hasTotalOrRate(part, kind))
-      continue;
-    let samples: readonly MetricSample[] = [];
-    for (const rates of listRateSeries(part, rate.kind)) {
-      const amounts = yield* integrateRates(rates.samples, part, rate.unitMs);
-      samples = yield* mergeSorted(samples, amounts, compareRanges);
-      const sportKind = DISTANCES_BY_SPORT_SPEED[rates.kind];
-      if (sportKind && !part.series[sportKind])
-        completed = yield* addAmounts(completed, sportKind, amounts);
-    }
-    if (samples.length === 0 && (yield* computeRouteLength(part)) > MAX_STATIONARY_DISTANCE_M)
-      samples = yield* listRouteSteps(part, 'distance');
-    completed = yield* addAmounts(completed, kind, samples);
+    if (otherPart.totals[kind]) completed = yield* addTotalFromRate(completed, kind);
   }
   return completed;
 }

@@ -12,6 +12,7 @@ import {
 import type { WorkoutContent } from '../model/workout';
 import { computeCumulativeDistances } from '../route/routeLength';
 import { getAmountAtTime } from '../series/curve';
+import { omitEnteredRates } from '../series/sampleOrigins';
 import { computeWorkoutStats } from '../series/seriesStats';
 import { createTotalCurve } from '../series/totalCurve';
 import { joinWorkouts } from './joinWorkouts';
@@ -129,6 +130,18 @@ describe('joinWorkouts', () => {
     expect(completeTask(computeWorkoutStats(joined))).toEqual({
       heartRate: { avg: expect.closeTo(140), max: 160 },
     });
+  });
+
+  it('leaves a typed average out of what is charted', () => {
+    const heartRate = buildInstantSeries('heartRate', [140, 150]);
+    const joined = joinRuns(
+      { series: { heartRate } },
+      { summaryStats: { heartRate: { avg: 120, max: 160 } } },
+    );
+
+    expect(completeTask(omitEnteredRates(joined)).series.heartRate.samples).toEqual(
+      heartRate.samples,
+    );
   });
 
   it('counts the route of a part without a distance', () => {

@@ -4,7 +4,9 @@ import type { WorkoutContent } from '../model/workout';
 import { hasRecording } from '../series/contentSeries';
 import type { StoreCapabilities } from '../store/healthStore';
 import { changeActivity } from './changeActivity';
-import { completeRecording } from './combine/completeRecording';
+import { combineWorkouts } from './combine/combineWorkouts';
+import { completeRecording, isMuchShorter } from './combine/completeRecording';
+import { hasOnlyTotals, overlayTotals } from './combine/overlayTotals';
 import { selectEffort } from './joinDetails';
 import { mergeParts } from './mergeParts';
 import { trimWorkout } from './trimWorkout';
@@ -26,10 +28,20 @@ export function* mergeIntoWorkout(
   capabilities: StoreCapabilities,
 ): Task<WorkoutContent> {
   const retyped = yield* changeActivity(existing, draft.activityType, capabilities);
+  if (hasOnlyTotals(retyped) && !hasOnlyTotals(draft) && isMuchShorter(draft, retyped)) {
+    return yield* combineWorkouts(yield* overlayTotals({ base: retyped, other: draft }), {
+      distance: 'other',
+    });
+  }
   const source = yield* completeRecording(draft, retyped);
   const trimmed = yield* trimWorkout(retyped, source);
   const target = { ...trimmed, pauses: selectPauses(trimmed, source) };
-  const merged = yield* mergeParts(target, source, [...SAMPLED_METRIC_KINDS, 'route', 'laps']);
+  const merged = yield* mergeParts(
+    target,
+    source,
+    [...SAMPLED_METRIC_KINDS, 'route', 'laps'],
+    draft,
+  );
   return {
     ...merged,
     ...selectEffort(draft, merged),

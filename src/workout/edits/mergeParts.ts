@@ -1,3 +1,4 @@
+import type { TimeRange } from '@/types/time';
 import { mergeSorted } from '@/utils/mergeSorted';
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
@@ -10,20 +11,22 @@ import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { hasRecording } from '../series/contentSeries';
 import { hasMetric } from './changeActivity';
+import { correctTotal } from './correctTotal';
 import { DEPENDENT_PARTS, type DependentPart } from './dependents/followDistance';
 import { updateDependents } from './dependents/updateDependents';
-import { setTotal } from './setTotal';
 
 export type MergedPart = SampledMetricKind | 'route' | 'laps';
 
 /**
  * Returns `target` with the values that `source` has for `parts`. The two must have one timeline.
  * Only a recording replaces a recording: a total without one scales it, and an average leaves it.
+ * Outside `changedRange`, the two must have the same distance.
  */
 export function* mergeParts(
   target: WorkoutContent,
   source: WorkoutContent,
   parts: readonly MergedPart[],
+  changedRange: TimeRange = target,
 ): Task<WorkoutContent> {
   const kinds = SAMPLED_METRIC_KINDS.filter(
     (kind) => parts.includes(kind) && hasMetric(source, kind),
@@ -38,7 +41,8 @@ export function* mergeParts(
   );
   let scaled = target;
   for (const kind of kinds.filter((candidate) => !recordedKinds.includes(candidate))) {
-    if (!isSeriesKind(kind)) scaled = yield* setTotal(scaled, kind, source.totals[kind] ?? null);
+    if (!isSeriesKind(kind))
+      scaled = yield* correctTotal(scaled, kind, source.totals[kind] ?? null);
     else if (!scaled.series[kind])
       scaled = {
         ...scaled,
@@ -66,7 +70,7 @@ export function* mergeParts(
   const isGiven = (part: DependentPart): boolean =>
     part === 'laps' ? areLapsTaken : recordedKinds.includes(part);
   return yield* updateDependents(scaled, merged, {
-    distanceRanges: recordedKinds.includes('distance') ? [target] : undefined,
+    distanceRanges: recordedKinds.includes('distance') ? [changedRange] : undefined,
     isCadenceReplaced: recordedKinds.includes('cadence') && !kinds.includes('steps'),
     givenParts:
       kinds.includes('distance') && !areLengthsKept ? DEPENDENT_PARTS.filter(isGiven) : [],

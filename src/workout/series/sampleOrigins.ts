@@ -1,11 +1,14 @@
 import type { TimeRange } from '@/types/time';
-import { forEachInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { appendToGroup } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { containsRange } from '@/utils/timeRanges';
 import type { MetricSample, MetricSeries, SampleOrigin, SeriesOrigins } from '../model/metric';
+import { SERIES_METRIC_KINDS } from '../model/metrics';
 import { addPassthrough } from '../model/passthrough';
+import type { WorkoutContent } from '../model/workout';
+import { setSamples } from './contentSeries';
 
 /** The origin of a sample that only restates a total. */
 const MANUAL_ORIGIN: SampleOrigin = { isManual: true };
@@ -99,4 +102,16 @@ export function* groupByOrigin(series: MetricSeries): Task<MetricSeries[]> {
     samples,
     ...copyOrigin(origin),
   }));
+}
+
+/** Removes the entered samples that stand for a typed average beside a recorded rate. */
+export function* omitEnteredRates(content: WorkoutContent): Task<WorkoutContent> {
+  let recorded = content;
+  for (const kind of SERIES_METRIC_KINDS) {
+    const series = content.series[kind];
+    if (!series?.otherOrigins || series.isManual) continue;
+    const isRecorded = (sample: TimeRange): boolean => !getSampleOrigin(series, sample).isManual;
+    recorded = setSamples(recorded, kind, yield* filterInBatches(series.samples, isRecorded));
+  }
+  return recorded;
 }

@@ -11,6 +11,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useStartSaveJob } from '@/hooks/useStartSaveJob';
+import { canUpdateWorkout } from '@/presentation/saving/reviewOverlapPatch';
 import { needsConfirmation, type SaveReview } from '@/presentation/saving/reviewSave';
 import { describeStoreError } from '@/presentation/store/storeTexts';
 import type { SaveMode } from '@/types/settings';
@@ -69,7 +70,9 @@ const SaveFlow: React.FC<SaveFlowProps> = ({ outputs, originals, onClose }) => {
   }
 
   const { overlappingSummary, diff } = review;
-  const canPatch = outputs.length === 1 && originals.length === 0;
+  const isNewWorkout = outputs.length === 1 && originals.length === 0;
+  const canPatch =
+    isNewWorkout && overlappingSummary !== null && canUpdateWorkout(overlappingSummary, outputs[0]);
   const footer =
     overlappingSummary && canPatch ? (
       <>

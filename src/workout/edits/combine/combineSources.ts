@@ -1,6 +1,7 @@
 import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import { SPORT_POWER_KINDS } from '@/workout/model/sportKinds';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { MergedPart } from '../mergeParts';
@@ -23,6 +24,8 @@ const SELECTABLE_PARTS: readonly MergedPart[] = [
     'distance',
     'elevation',
     ...SAMPLED_METRIC_KINDS.filter((kind) => !METRIC_DEFINITIONS[kind].isCarried),
+    ...SPORT_POWER_KINDS,
+    'rideCadence',
     'laps',
   ]),
 ];

@@ -18,6 +18,7 @@ import { listSampleGaps } from '@/workout/series/sampleGaps';
 import { createMixedSeries } from '@/workout/series/sampleOrigins';
 import { scaleSamples, sumSamples } from '@/workout/series/samples';
 import { createTotalCurve } from '@/workout/series/totalCurve';
+import { addTotalFromRate } from '../joinMetrics';
 import type { OrderedPair } from './combineSources';
 import { hasOnlyTotals } from './overlayTotals';
 
@@ -79,12 +80,14 @@ export function* fillTotal(
   kind: TotalMetricKind,
   unfilledRanges: readonly TimeRange[],
 ): Task<WorkoutContent> {
-  const { source, fallback } = pair;
-  if (!source.totals[kind] || !fallback.totals[kind]) return source;
+  const { source } = pair;
+  if (!source.totals[kind]) return source;
+  const fallback = yield* addTotalFromRate(pair.fallback, kind);
+  if (!fallback.totals[kind]) return source;
   const sourceCurve = yield* createTotalCurve(source, kind);
   const fallbackCurve = yield* createTotalCurve(fallback, kind);
   const missingAmounts = yield* listMissingAmounts(
-    pair,
+    { source, fallback },
     kind,
     unfilledRanges,
     (range) => getAmountInRange(fallbackCurve, range) - getAmountInRange(sourceCurve, range),
