@@ -40,6 +40,7 @@ const PROFILE = {
       distanceM: [9, Uint32, 100],
       cycleCount: [10, Uint32],
       energyKcal: [11, Uint16],
+      restingKcal: [196, Uint16],
       avgHeartRate: [16, Uint8],
       maxHeartRate: [17, Uint8],
       avgCadence: [18, Uint8],

@@ -7,7 +7,12 @@ import type { WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
-import { DEVICE_TOLERANCE, isLongerRecording, TIME_TOLERANCE_MS } from './isLongerRecording';
+import {
+  DEVICE_TOLERANCE,
+  getTimeToleranceMs,
+  isLongerRecording,
+  TIME_TOLERANCE_MS,
+} from './isLongerRecording';
 import { areOneEffort, findCoveringLeg, isLegOf } from './matchEfforts';
 import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
@@ -93,7 +98,7 @@ export class StoreMatcher {
       (candidate.hasRoute || candidate.hasHeartRate) &&
       Math.abs(candidate.durationSec - summary.durationSec) * millisecondsInSecond <=
         TIME_TOLERANCE_MS &&
-      storedGapMs - candidate.trailingGapMs > TIME_TOLERANCE_MS
+      storedGapMs - candidate.trailingGapMs > getTimeToleranceMs(candidate, summary)
     );
   }
 

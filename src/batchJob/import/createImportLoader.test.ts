@@ -32,6 +32,12 @@ async function importNew(files, values?) {
 }
 
 describe('a new workout of an import', () => {
+  it('keeps a distance for which its activity has no field', async () => {
+    const csv = buildStravaCsv([{ type: 'Crossfit', meters: '1600.0' }]);
+
+    expect((await importNew({ 'activities.csv': csv })).totals.distance).toBe(1600);
+  });
+
   it('has the name, notes and totals of a manual entry', async () => {
     const csv = buildStravaCsv([
       { name: 'Lengths', description: 'Cold', type: 'Swim', meters: '400.0' },

@@ -15,6 +15,7 @@ import { hasMetric } from '@/workout/edits/changeActivity';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import { listUnstorableKinds } from '@/workout/store/metricAvailability';
 import { applyCommands, createFormContext, type EditResult } from '../applyCommands';
@@ -81,11 +82,14 @@ export function* importAsNewWorkout(
   }
   const base = yield* replayCommands([createReplay(draft, capabilities)], commands, capabilities);
   const { defaultKeys } = yield* listKeys(track, base, context);
-  // What Apple Health has held stays, as in a copy, also where the activity has no field for it.
+  // A total, and all that Apple Health has held, stays also where the activity has no field for it.
   // What the store cannot hold stays until the save, which reports the loss.
   const unstorableKinds = listUnstorableKinds(track.activityType, capabilities);
   const keptKinds = SAMPLED_METRIC_KINDS.filter(
-    (kind) => source.type === 'appleHealth' || unstorableKinds.includes(kind),
+    (kind) =>
+      source.type === 'appleHealth' ||
+      (!isSeriesKind(kind) && track.totals[kind]) ||
+      unstorableKinds.includes(kind),
   );
   commands.push(createImportCommand(track, [...defaultKeys, ...keptKinds], startMs));
   return yield* applyCommands(draft, commands, context);

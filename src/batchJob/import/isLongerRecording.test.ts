@@ -114,6 +114,16 @@ describe('the intact file of a recovered workout', () => {
   });
 });
 
+describe('the GPX file of an imported workout that ends in a pause', () => {
+  it('is already there', async () => {
+    const app = launchApp();
+    const session = buildFitSession({ distanceM: 1800, elapsedSec: 2000, timerSec: 600 });
+    await importFiles(app, { 'run.fit': buildFit(buildRunPoints(), [session]) });
+
+    expect((await reviewFiles(app, { 'run.gpx': buildRunGpx() })).groups).toEqual(['present']);
+  });
+});
+
 describe('a file that is longer than the stored workout', () => {
   it('is already there if the athlete trimmed the workout', async () => {
     const app = launchApp([buildShortRun(1750, 20, 610)]);

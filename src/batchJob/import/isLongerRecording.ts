@@ -5,10 +5,17 @@ import type { WorkoutSummary } from '@/workout/model/workout';
 
 /** Two devices start and stop within this time of each other. */
 export const TIME_TOLERANCE_MS = millisecondsInMinute;
+const ROUNDING_TOLERANCE_MS = 2000;
 /** Two devices' recordings of a whole effort differ by less than this fraction. */
 export const DEVICE_TOLERANCE = 0.1;
 
 type Recording = TimeRange & Pick<WorkoutSummary, 'durationSec' | 'distanceM'>;
+
+/** Two with the same start are one device's recording, whose copies differ only by rounding. */
+export function getTimeToleranceMs(first: TimeRange, second: TimeRange): number {
+  const hasSameStart = Math.abs(first.startMs - second.startMs) <= ROUNDING_TOLERANCE_MS;
+  return hasSameStart ? ROUNDING_TOLERANCE_MS : TIME_TOLERANCE_MS;
+}
 
 /**
  * True when `recording` exceeds `other` by the fraction `tolerance` in elapsed time, active time
@@ -19,9 +26,7 @@ export function isLongerRecording(
   other: Recording,
   tolerance = DEVICE_TOLERANCE,
 ): boolean {
-  // With the same start, they are one device's recording, whose copies differ only by rounding.
-  const toleranceMs =
-    recording.startMs === other.startMs ? millisecondsInSecond : TIME_TOLERANCE_MS;
+  const toleranceMs = getTimeToleranceMs(recording, other);
   const isLonger = (durationMs: number, otherMs: number): boolean =>
     durationMs - otherMs > Math.max(toleranceMs, tolerance * otherMs);
   const isFarther =

@@ -5,7 +5,7 @@ import { clipRange, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
 import type { RoutePoint } from '@/workout/model/route';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { areRoutesApart } from '@/workout/route/routeSeparation';
+import { areRoutesTogether } from '@/workout/route/routeSeparation';
 import { getAmountInRange } from '@/workout/series/curve';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import type { TrackContent } from './trackContent';
@@ -65,18 +65,16 @@ export function* addsDistance(content: WorkoutContent, track: WorkoutContent): T
 export function* isSameEffort(content: WorkoutContent, track: TrackContent): Task<boolean> {
   if (track.timing !== 'real' || getOverlapMs(content, track) === 0) return false;
   const [ownTotalM, fileTotalM] = [content.totals.distance, track.totals.distance];
-  if (!ownTotalM || !fileTotalM) return true;
+  if (!ownTotalM || !fileTotalM || areRoutesTogether(content.route, track.route)) return true;
   const totalDifference = getRelativeDifference(ownTotalM, fileTotalM);
   if (totalDifference > COURSE_TOLERANCE) return true;
 
   const overlap = clipRange(track, content);
   const ownM = getAmountInRange(yield* createTotalCurve(content, 'distance'), overlap);
   const fileM = getAmountInRange(yield* createTotalCurve(track, 'distance'), overlap);
-  // Each has a part that the other lacks, as would a later starter. Only the positions can tell.
-  if (Math.max(ownM / ownTotalM, fileM / fileTotalM) < MIN_COVERED_FRACTION) {
-    const hasRoutes = content.route.length > 0 && track.route.length > 0;
-    return hasRoutes && !areRoutesApart(content.route, track.route);
-  }
+  // Each has a part that the other lacks, so a route may be that of a later starter.
+  if (Math.max(ownM / ownTotalM, fileM / fileTotalM) < MIN_COVERED_FRACTION)
+    return track.route.length === 0;
   const hasSameProgress =
     getRelativeDifference((ownM / ownTotalM) * fileTotalM, fileM) <= DISTANCE_TOLERANCE;
   const hasOneStoppedEarly =

@@ -113,21 +113,23 @@ export function* editTrack(
 /** Returns the workout that `row` describes, with the `recording` that the export has for it. */
 export function* createListedTrack(
   row: ListedWorkout,
-  recording: Partial<ImportedTrack> = {},
+  recording?: Partial<ImportedTrack>,
 ): Task<ImportedTrack> {
   const { timeZone, title, notes, totals } = row;
   const startMs = row.startMs ?? 0;
+  // A watch can stay paused for days.
+  const isLeftPaused = !recording && row.elapsedMs > MAX_DURATION_MS && row.activeMs > 0;
   const track: ImportedTrack = {
     ...EMPTY_CONTENT,
-    activityType: getListedActivity(row, Boolean(recording.route?.length)),
+    activityType: getListedActivity(row, Boolean(recording?.route?.length)),
     timing: row.startMs === null ? 'relative' : 'real',
     startMs,
-    endMs: startMs + row.elapsedMs,
+    endMs: startMs + (isLeftPaused ? row.activeMs : row.elapsedMs),
     timeZone,
     title,
     notes,
     totals,
-    summaryStats: recording.series?.heartRate ? {} : getListedStats(row),
+    summaryStats: recording?.series?.heartRate ? {} : getListedStats(row),
     isCadencePerLeg: false,
     unpositionedPointCount: 0,
     droppedSampleCount: 0,

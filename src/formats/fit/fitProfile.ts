@@ -123,6 +123,7 @@ export const FIT_PROFILE = {
       poolLengthUnit: defineNumber(46, Enum),
       activeLengthCount: defineNumber(47, Uint16),
       effortScore: defineNumber(193, Uint8, 10),
+      restingKcal: defineNumber(196, Uint16),
     },
   },
   lap: {

@@ -14,6 +14,7 @@ import type { SummaryStatsByKind, TotalsByKind } from '@/workout/model/metric';
 import type { DeviceInfo } from '@/workout/model/workout';
 import { findActivityType, selectActivityName } from '../activityNames';
 import type { RawLabels, RawLap, RawLength } from '../rawTrack';
+import { splitEnergy } from '../splitEnergy';
 import { EVENT_TYPES, FIT_STROKES, fromFitTime, INTENSITIES, type FitMessage } from './fitProfile';
 
 const UTC_OFFSET_STEP_MS = millisecondsInHour / 4;
@@ -33,7 +34,7 @@ export function readSessionTotals(
   const { cycleCount = 0 } = session;
   return {
     distance: session.distanceM,
-    energy: session.energyKcal,
+    ...splitEnergy(session.energyKcal, session.restingKcal),
     elevation: session.ascentM,
     steps: group === 'foot' ? 2 * cycleCount : undefined,
     swimStrokes: metricKinds.includes('swimStrokes') ? cycleCount : undefined,

@@ -35,6 +35,19 @@ describe('FIT sessions', () => {
     });
   });
 
+  it('takes the resting calories out of the total and its laps', async () => {
+    const session = buildFitSession({ energyKcal: 100, restingKcal: 20 });
+    const laps = [
+      buildFitMessage('lap', { startTime: getFitTime(0), energyKcal: 25 }),
+      buildFitMessage('lap', { startTime: getFitTime(40), energyKcal: 75 }),
+    ];
+
+    expect(await importTrack(buildFit(POINTS, [...laps, session]))).toMatchObject({
+      totals: { energy: 80, restingEnergy: 20 },
+      laps: [{ energyKcal: 20 }, { energyKcal: 60 }],
+    });
+  });
+
   it.each([
     ['running', { steps: 280 }],
     ['swimming', { swimStrokes: 140 }],

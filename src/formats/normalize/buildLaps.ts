@@ -3,6 +3,7 @@ import { forEachInBatches } from '@/utils/batches';
 import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { createLap, type WorkoutLap } from '@/workout/model/laps';
+import type { TotalsByKind } from '@/workout/model/metric';
 import type { RawLap } from '../rawTrack';
 
 /** Devices round each lap's energy to whole kilocalories. */
@@ -47,10 +48,17 @@ function isEnergyInOneLap(laps: readonly WorkoutLap[]): boolean {
   );
 }
 
-/** Clears the energy of `laps` unless it divides `totalKcal` between them. */
-export function removeUnreliableEnergy(laps: readonly WorkoutLap[], totalKcal = 0): void {
+/** Gives each lap its part of the active energy, or none unless `laps` divide the stated total. */
+export function normalizeLapEnergy(
+  laps: readonly WorkoutLap[],
+  { energy = 0, restingEnergy = 0 }: TotalsByKind,
+): void {
+  const totalKcal = energy + restingEnergy;
   const sumKcal = sumLapEnergy(laps);
   const isNearTotal = Math.abs(sumKcal - totalKcal) <= laps.length * ENERGY_TOLERANCE_KCAL_PER_LAP;
-  if (sumKcal > 0 && isNearTotal && !isEnergyInOneLap(laps)) return;
-  for (const lap of laps) lap.energyKcal = null;
+  const isReliable = sumKcal > 0 && isNearTotal && !isEnergyInOneLap(laps);
+  const activeFraction = energy / totalKcal;
+  for (const lap of laps) {
+    lap.energyKcal = isReliable && lap.energyKcal !== null ? lap.energyKcal * activeFraction : null;
+  }
 }

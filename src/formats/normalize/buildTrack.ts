@@ -7,14 +7,13 @@ import { resolveTrack } from '../resolveTrack';
 import { selectValidTotals } from '../selectValidTotals';
 import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
 import { buildDistance } from './buildDistance';
-import { buildLaps, removeUnreliableEnergy } from './buildLaps';
+import { buildLaps, normalizeLapEnergy } from './buildLaps';
 import { buildRoute, buildSensorSeries } from './buildSeries';
 import { buildSummaryStats } from './buildSummaryStats';
 import { buildTimeline } from './buildTimeline';
 import { isLikelyPerLeg } from './isLikelyPerLeg';
 import { alignLengths, buildStrokeSeries, findPoolLength, insertLengths } from './poolLengths';
 import { reconcileLapDistances } from './reconcileLapDistances';
-
 import { selectLabels } from './selectLabels';
 
 /** An elevation gain of 0 is a measurement only in a workout with a route. */
@@ -41,7 +40,7 @@ export function* buildTrack(rawTrack: RawTrack, points: Points): Task<ImportedTr
     rawTrack.poolLengthM ?? (totals.distance ? null : findPoolLength(laps, lengths));
   const distance = yield* buildDistance(evidence, { ...rawTrack, poolLengthM });
   const samples = yield* reconcileLapDistances(distance, laps, { pauses, hasRoute });
-  removeUnreliableEnergy(laps, totals.energy);
+  normalizeLapEnergy(laps, totals);
   if (distance.totalM > 0) totals.distance = distance.totalM;
   else delete totals.distance;
   if (samples.length > 0) series.distance = { kind: 'distance', samples, isManual: false };

@@ -15,7 +15,7 @@ import type { WorkoutSummary } from '@/workout/model/workout';
 import type { AccessStatus, HealthStore, StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindTransferable } from '@/workout/store/metricAvailability';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
-import { formatCount, formatPartNames } from '../format/textFormat';
+import { formatCount, formatPartNames, formatWordList, getPartName } from '../format/textFormat';
 import { STORE_TEXTS } from '../store/storeTexts';
 
 /** Finding a zone's offset costs far more than the usual work on an item. */
@@ -65,8 +65,10 @@ function describeRemovableKinds(
     ),
   );
   const { label } = ACTIVITY_APPEARANCE[toType];
+  const names = kinds.map(getPartName);
+  if (fromTypes.includes('poolSwimming') && toType !== 'poolSwimming') names.push('pool length');
   return (
-    kinds.length > 0 && `Changing to ${label} can remove a workout’s ${formatPartNames(kinds)}.`
+    names.length > 0 && `Changing to ${label} can remove a workout’s ${formatWordList(names)}.`
   );
 }
 

@@ -50,6 +50,15 @@ describe('a larger total, for a recording that stopped early', () => {
     expect(listDistances(controller)).toEqual([3300, 3300, 2200]);
   });
 
+  it('leaves one sample of the recorded time as it is', () => {
+    const finished = { ...RUN, ...buildRange(0, 2400) };
+
+    expect(completeTask(correctTotal(finished, 'steps', 6800)).series.steps.samples).toEqual([
+      buildSample(0, 1800, 5100),
+      buildSample(1800, 2400, 1700),
+    ]);
+  });
+
   it('leaves the recorded cadence', async () => {
     const controller = await editRun({ duration: '40:00', steps: '6800' });
 

@@ -2,14 +2,23 @@ import type { TimeRange } from '@/types/time';
 import { sumBy } from '@/utils/collections';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges, getDurationMs, subtractRanges } from '@/utils/timeRanges';
+import {
+  compareRanges,
+  containsRange,
+  getDurationMs,
+  getEnclosingRange,
+  getOverlapMs,
+  subtractRanges,
+} from '@/utils/timeRanges';
 import { isPoolLength } from '../model/laps';
 import type { MetricSample, TotalMetricKind } from '../model/metric';
+import { SERIES_METRIC_KINDS } from '../model/metrics';
 import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
-import { isSeriesKind } from '../model/workoutParts';
 import { isSamePoolLength } from '../pool/poolUnits';
-import { getRecordedRange, getSamples, hasRecording, scaleSeries } from '../series/contentSeries';
+import { getRouteRange } from '../route/routeSlices';
+import { listAmounts } from '../series/amountPatches';
+import { getSampledRange, scaleSeries } from '../series/contentSeries';
 import { createMixedSeries } from '../series/sampleOrigins';
 import { sumSamples } from '../series/samples';
 import { updateDependents } from './dependents/updateDependents';
@@ -22,16 +31,16 @@ const MAX_SWIM_SPEED_RATIO = 2;
 
 /** Returns the active times at the edges of `content` in which neither `kind` nor a sensor has data. */
 function listUnrecordedRanges(content: WorkoutContent, kind: TotalMetricKind): TimeRange[] {
-  const { pauses } = content;
-  const series = Object.fromEntries(
-    Object.entries(content.series).filter(
-      ([, other]) => other.kind === kind || isSeriesKind(other.kind),
-    ),
-  );
+  const { pauses, route, series } = content;
+  const ranges = SERIES_METRIC_KINDS.flatMap((sensor) => series[sensor] ?? []).map(getSampledRange);
+  // One sample over the whole workout only restates the total.
+  const amounts = series[kind];
+  if (amounts && !containsRange(amounts.samples[0], content)) ranges.push(getSampledRange(amounts));
   // Finish the route adds points, a distance and a climb, and no other total.
-  const route = kind === 'distance' || kind === 'elevation' ? content.route : [];
-  const recordedRange = getRecordedRange({ ...content, series, route }) ?? content;
-  return subtractRanges(content, [recordedRange])
+  if ((kind === 'distance' || kind === 'elevation') && route.length > 0)
+    ranges.push(getRouteRange(route));
+  if (ranges.length === 0) return [];
+  return subtractRanges(content, [ranges.reduce(getEnclosingRange)])
     .filter((range) => getActiveMs({ ...range, pauses }) > MIN_UNRECORDED_MS)
     .flatMap((range) => subtractRanges(range, pauses));
 }
@@ -64,10 +73,13 @@ function* addAmounts(
   const previousTotal = content.totals[kind] ?? 0;
   const total = previousTotal + (yield* sumSamples(amounts));
   const edited = { ...content, totals: { ...content.totals, [kind]: total } };
-  if (!hasRecording(content, kind)) return yield* scaleSeries(edited, kind, total / previousTotal);
+  const samples = listAmounts(content, kind);
+  // A total that spans the whole workout covers the time of `amounts` already.
+  if (getOverlapMs(samples[0], amounts[0]) > 0)
+    return yield* scaleSeries(edited, kind, total / previousTotal);
 
   const series = yield* createMixedSeries(
-    { kind, samples: yield* mergeSorted(getSamples(content, kind), amounts, compareRanges) },
+    { kind, samples: yield* mergeSorted(samples, amounts, compareRanges) },
     (sample) => (amounts.includes(sample) ? undefined : content.series[kind]),
   );
   return { ...edited, series: { ...content.series, [kind]: series } };

@@ -29,9 +29,7 @@ export function* mergeIntoWorkout(
 ): Task<WorkoutContent> {
   const retyped = yield* changeActivity(existing, draft.activityType, capabilities);
   if (hasOnlyTotals(retyped) && !hasOnlyTotals(draft) && isMuchShorter(draft, retyped)) {
-    return yield* combineWorkouts(yield* overlayTotals({ base: retyped, other: draft }), {
-      distance: 'other',
-    });
+    return yield* combineWorkouts(yield* overlayTotals({ base: retyped, other: draft }), {});
   }
   const source = yield* completeRecording(draft, retyped);
   const trimmed = yield* trimWorkout(retyped, source);

@@ -56,7 +56,7 @@ export function* mergeParts(
     if (isSeriesKind(kind)) merged.summaryStats = setEntry(merged.summaryStats, kind, null);
     else merged.totals = setEntry(merged.totals, kind, source.totals[kind]);
   }
-  if (kinds.includes('energy') && kinds.includes('restingEnergy')) {
+  if (kinds.includes('energy') && hasMetric(source, 'restingEnergy')) {
     const { isTotalEnergy, ...passthrough } = merged.passthrough;
     merged.passthrough = passthrough;
   }

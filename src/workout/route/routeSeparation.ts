@@ -1,11 +1,13 @@
 import { getDistanceM } from '@/utils/geo';
 import { getMedian, selectEvenly } from '@/utils/math';
+import { getOverlapMs } from '@/utils/timeRanges';
 import type { RoutePoint } from '../model/route';
-import { getPositionAtTime, sliceRoute } from './routeSlices';
+import { getPositionAtTime, getRouteRange, sliceRoute } from './routeSlices';
 
 const PROBE_COUNT = 100;
 /** Two receivers on one athlete are nearer than this most of the time. */
 const MAX_SEPARATION_M = 200;
+const MAX_GPS_ERROR_M = 30;
 
 /** Returns the median distance from a point of `route` to where `otherRoute` is at that time. */
 function getSeparationM(
@@ -41,4 +43,14 @@ export function areRoutesApart(
     Math.min(getSeparationM(first, second, offsetMs), getSeparationM(second, first, -offsetMs)) >
     MAX_SEPARATION_M
   );
+}
+
+/** True when both routes exist, and differ at the same time by no more than GPS errors. */
+export function areRoutesTogether(
+  first: readonly RoutePoint[],
+  second: readonly RoutePoint[],
+): boolean {
+  if (first.length === 0 || second.length === 0) return false;
+  const isSharingTime = getOverlapMs(getRouteRange(first), getRouteRange(second)) > 0;
+  return isSharingTime && getSeparationM(first, second, 0) <= MAX_GPS_ERROR_M;
 }

@@ -3,6 +3,7 @@ import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import { getEnclosingRange } from '@/utils/timeRanges';
 import type { MetricSample, MetricSeries, SampledMetricKind } from '../model/metric';
+import { getActiveMs } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { isSeriesKind } from '../model/workoutParts';
 import { getRouteRange } from '../route/routeSlices';
@@ -64,17 +65,20 @@ export function getRecordedRange(content: WorkoutContent): TimeRange | null {
   return ranges.length > 0 ? ranges.reduce(getEnclosingRange) : null;
 }
 
-/** Returns the time from the last point, heart rate or power to the end, or 0 without any. */
+/** Returns the active time after the last point, heart rate or power, or 0 without any. */
 export function getTrailingGapMs({
   endMs,
+  pauses,
   route,
   series,
-}: Pick<WorkoutContent, 'endMs' | 'route' | 'series'>): number {
+}: Pick<WorkoutContent, 'endMs' | 'pauses' | 'route' | 'series'>): number {
   const lastTimesMs = [
     route.at(-1)?.timeMs,
     ...[series.heartRate, series.power].map((rates) => rates?.samples.at(-1)?.endMs),
   ].filter((timeMs) => timeMs !== undefined);
-  return lastTimesMs.length > 0 ? endMs - Math.max(...lastTimesMs) : 0;
+  return lastTimesMs.length > 0
+    ? getActiveMs({ startMs: Math.max(...lastTimesMs), endMs, pauses })
+    : 0;
 }
 
 export function getSampledRange({ samples }: MetricSeries): TimeRange {

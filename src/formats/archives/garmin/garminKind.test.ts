@@ -63,6 +63,22 @@ describe('a Garmin export', () => {
     ]);
   });
 
+  it('counts the resting calories of a row apart', async () => {
+    const row = { ...RUN_ROW, calories: 419, bmrCalories: 83.8 };
+
+    const { tracks } = await scanAccount(formatSummary([row]), {});
+
+    expect(tracks[0].totals).toMatchObject({ energy: 80, restingEnergy: 20 });
+  });
+
+  it('gives a row that was left paused for days its active time', async () => {
+    const row = { ...RUN_ROW, duration: 600_000, elapsedDuration: 254_000_000 };
+
+    expect((await scanAccount(formatSummary([row]), {})).tracks).toMatchObject([
+      buildRange(0, 600),
+    ]);
+  });
+
   it('leaves out the row of a whole triathlon', async () => {
     const parent = { ...RUN_ROW, name: 'Race', activityType: 'multi_sport', duration: 9_000_000 };
 

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
+import { splitEnergy } from '@/formats/splitEnergy';
 import type { TimeRange, TimeZoneId } from '@/types/time';
 import { filterInBatches } from '@/utils/batches';
 import { RangeIndex } from '@/utils/RangeIndex';
@@ -39,6 +40,7 @@ const ACTIVITY_SCHEMA = z.object({
   distance: NUMBER_SCHEMA,
   elevationGain: NUMBER_SCHEMA,
   calories: NUMBER_SCHEMA,
+  bmrCalories: NUMBER_SCHEMA,
   avgHr: NUMBER_SCHEMA,
   maxHr: NUMBER_SCHEMA,
 });
@@ -46,6 +48,10 @@ const ACTIVITY_SCHEMA = z.object({
 function getTimeZone(offsetMs: number): TimeZoneId {
   const isOffset = Math.abs(offsetMs) <= MAX_UTC_OFFSET_MS && offsetMs % millisecondsInMinute === 0;
   return isOffset ? formatUtcOffset(offsetMs) : null;
+}
+
+function convertToKcal(energy: number): number {
+  return Math.round(energy / ENERGY_UNITS_PER_KCAL);
 }
 
 function parseActivity(value: unknown): ListedWorkout {
@@ -61,7 +67,7 @@ function parseActivity(value: unknown): ListedWorkout {
     totals: {
       distance: activity.distance / CENTIMETERS_PER_METER,
       elevation: activity.elevationGain / CENTIMETERS_PER_METER,
-      energy: Math.round(activity.calories / ENERGY_UNITS_PER_KCAL),
+      ...splitEnergy(convertToKcal(activity.calories), convertToKcal(activity.bmrCalories)),
     },
     heartRate: { avg: activity.avgHr, max: activity.maxHr },
   });
