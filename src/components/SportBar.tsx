@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import type { BarSegment } from '@/presentation/history/sportChart';
+import { sumBy } from '@/utils/collections';
 
 const MIN_BAR_HEIGHT = 3;
 
@@ -13,7 +14,7 @@ interface SportBarProps {
 /** The time of one period, stacked by sport. A period without workouts is a short grey bar. */
 const SportBar: React.FC<SportBarProps> = ({ segments, chartHeight }) => {
   const { colors } = useTheme();
-  const barFraction = segments.reduce((sum, { fraction }) => sum + fraction, 0);
+  const barFraction = sumBy(segments, ({ fraction }) => fraction);
   const height = Math.max(MIN_BAR_HEIGHT, barFraction * chartHeight);
   const barStyle = {
     height,

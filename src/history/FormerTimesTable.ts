@@ -39,7 +39,7 @@ export class FormerTimesTable extends StoredTable<RetimedWorkout> {
     }
   }
 
-  /** Deletes the rows of workouts that are gone and that no restore can bring back. */
+  /** Deletes the rows of workouts that are deleted and that no restore can bring back. */
   deleteUnusedRows(): Promise<void> {
     const { savedWorkouts, pendingJobs, finishedJobs } = this.journalServices.journal;
     const isUnused = (key: string): boolean =>

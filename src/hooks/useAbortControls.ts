@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 interface AbortControls {
   /** Aborts the previous signal. */
   createSignal: () => AbortSignal;
-  abortSignal: () => void;
+  abortOperation: () => void;
 }
 
 /** For an operation that runs once at a time. Its signal also aborts when the component unmounts. */
@@ -12,13 +12,13 @@ export function useAbortControls(): AbortControls {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const abortSignal = (): void => controllerRef.current?.abort();
+  const abortOperation = (): void => controllerRef.current?.abort();
 
   const createSignal = (): AbortSignal => {
-    abortSignal();
+    abortOperation();
     controllerRef.current = new AbortController();
     return controllerRef.current.signal;
   };
 
-  return { createSignal, abortSignal };
+  return { createSignal, abortOperation };
 }

@@ -27,10 +27,10 @@ export function useFileExport<JobName extends string>(
 ): FileExport<JobName> {
   const { exportFiles, haptics, yieldControl } = useServices();
   const [runningJobName, setRunningJobName] = useState<JobName | null>(null);
-  const { createSignal, abortSignal } = useAbortControls();
+  const { createSignal, abortOperation } = useAbortControls();
 
   const cancelExport = (): void => {
-    abortSignal();
+    abortOperation();
     setRunningJobName(null);
   };
 

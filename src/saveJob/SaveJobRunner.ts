@@ -31,7 +31,7 @@ export interface RunnerState {
   activeJob: ActiveJob | null;
   /** True until the athlete leaves the progress or the result of `activeJob`. */
   isJobShown: boolean;
-  /** Jobs that ended out of the athlete's sight, and that they have not yet been told about. */
+  /** Jobs that ended without a result screen, and that have not been reported yet. */
   recoveredJobs: readonly RecoveredJob[];
   /** The starts of the workouts that the last job or recovery may have written or removed. */
   changedStartTimesMs: readonly number[];

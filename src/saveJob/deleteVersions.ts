@@ -10,10 +10,10 @@ import { listCountedParts } from './verifyWorkout';
 import { findWorkouts, getWorkoutKey, type WorkoutRef } from './workoutRef';
 
 // `deleteWorkout` resolves for a workout that it cannot see, and can reject after it has taken
-// effect. So a query, not its result, decides whether a workout is gone.
+// effect. So a query, not its result, decides whether a workout is deleted.
 
 interface OriginalsDeletion {
-  /** For each original, why it is still in the store, or null if it is gone. */
+  /** For each original, why it is still in the store, or null if it is deleted. */
   keptReasons: (KeptReason | null)[];
   /** True when a workout that replaces the originals has left the store in the meantime. */
   isResultMissing: boolean;

@@ -98,7 +98,7 @@ export async function planJob(
   await settleRelatedJobs(services, listKeys(versions), versions);
   // Settling can have consumed the restore point, or replaced one of its results.
   const job = await readJob();
-  // New workouts are independent: one that was replaced since is gone, and its copy stays.
+  // New workouts are independent: one that was replaced since is deleted, and its copy stays.
   const isBlocked = job.originals.length > 0 && isSuperseded(services.journal, jobId);
   if (listAllVersions(job).length === 0 || isBlocked) {
     throw new SaveJobError('superseded', `Job ${jobId} can no longer be undone`);

@@ -86,7 +86,7 @@ export interface SavePending extends JobOutline, SaveError {
 
 export type KeptReason =
   | { reason: 'otherApp' | 'unverified' }
-  /** The job is still pending. With `deleteUnconfirmed` the original may be gone already. */
+  /** The job is still pending. With `deleteUnconfirmed` the original may be deleted already. */
   | ({ reason: 'deleteFailed' | 'deleteUnconfirmed' } & SaveError);
 
 type KeptOriginal = { record: WorkoutRecord } & KeptReason;

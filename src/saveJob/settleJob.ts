@@ -21,7 +21,7 @@ export type Settlement =
       outcome: 'saved';
       isVerified: boolean;
       savedSummaries: readonly WorkoutSummary[];
-      /** For each original, why it is still in the store, or null if it is gone. */
+      /** For each original, why it is still in the store, or null if it is deleted. */
       keptReasons: readonly (KeptReason | null)[];
     }
   | { outcome: 'undone' | 'needsRestore' }

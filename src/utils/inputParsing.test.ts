@@ -94,7 +94,7 @@ describe('parseElapsedTime', () => {
     expect(parseElapsedTime(text)).toEqual({ value: null, error: expectedError });
   });
 
-  it.each(['1:02:03:04', '1h75', '1 30', '5 km', '5 mi', "30''", 'h', '-5'])(
+  it.each(['1:02:03:04', '1h75', '1 30', '5 km', '5 mi', "30''", 'h', '-5', '2530'])(
     'rejects "%s"',
     (text) => {
       expect(parseElapsedTime(text).error).toBe('notTime');

@@ -109,7 +109,8 @@ function parseUnitTime(text: string): ParsedInput | null {
 export function parseElapsedTime(rawText: string): ParsedInput {
   const text = normalizeDigits(rawText).trim();
   if (text === '') return { value: null, error: null };
-  if (/^\d+$/.test(text)) return createResult(Number(text) * 60);
+  // "2530" is likelier 25:30 without its colon than 42 hours.
+  if (/^\d{1,3}$/.test(text)) return createResult(Number(text) * 60);
   if (/^\d+(:\d*){1,2}$/.test(text)) return parseColonTime(text);
   // "5.30" could be 5:30, or 5.3 minutes.
   if (/^\d+([.,]\d+)+$/.test(text)) return createError('decimalTime');

@@ -23,9 +23,9 @@ describe('mergePickedTime', () => {
     );
   });
 
-  it('keeps an untouched time in the hour that repeats', () => {
-    expect(mergeIsoTimes('2026-10-25T00:30:00Z', 'time', '2026-10-25T02:30Z')).toBe(
-      '2026-10-25T00:30:00.000Z',
+  it.each(['00', '01'])('stays in hour %s UTC of the hour that repeats', (hour) => {
+    expect(mergeIsoTimes(`2026-10-25T${hour}:10:00Z`, 'time', '2026-10-25T02:20Z')).toBe(
+      `2026-10-25T${hour}:20:00.000Z`,
     );
   });
 });

@@ -19,6 +19,8 @@ export function mergePickedTime(
   } else {
     merged.setUTCHours(picked.getUTCHours(), picked.getUTCMinutes());
   }
-  // The hour that repeats when daylight saving time ends has two instants; keep the current one.
-  return merged.getTime() === wallClockMs ? timeMs : fromWallClockMs(merged.getTime(), timeZone);
+  // The hour that repeats when daylight saving time ends has two instants; keep the current offset.
+  const shiftedMs = timeMs + merged.getTime() - wallClockMs;
+  const hasSameOffset = toWallClockMs(shiftedMs, timeZone) === merged.getTime();
+  return hasSameOffset ? shiftedMs : fromWallClockMs(merged.getTime(), timeZone);
 }

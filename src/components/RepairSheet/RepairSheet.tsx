@@ -18,7 +18,7 @@ interface RepairSheetProps {
 const RepairSheet: React.FC<RepairSheetProps> = ({ target, onSelect, onClose }) => {
   const handleSelect = (tool: RepairTool): void => {
     onClose();
-    // iOS presents one modal from each parent, so the tool opens a frame after the sheet has gone.
+    // iOS presents one modal from each parent, so the tool opens a frame after the sheet has closed.
     requestAnimationFrame(() => startTransition(() => onSelect(tool)));
   };
 

@@ -67,7 +67,8 @@ function parseMetric(
 
 function parsePace(text: string, paceUnit: PaceUnit): ParsedField {
   const { value: paceSec, error } = parseElapsedTime(text);
-  if (!paceSec)
+  // "530" is 5:30 without its colon, not 530 minutes.
+  if (!paceSec || /^\d{3}$/.test(normalizeDigits(text).trim()))
     return {
       value: null,
       error: error && error !== 'notTime' ? error : 'notPace',

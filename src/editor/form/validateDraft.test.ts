@@ -79,7 +79,11 @@ describe('validateDraft', () => {
       { pace: 'That’s faster than 120 km/h. Check the distance and duration.' },
     ],
     [{ distance: '5', pace: '0:00' }, { pace: 'Enter a pace like 5:30.' }],
-    [{ distance: '5', pace: '99999999999999999' }, { pace: 'A workout can last up to 48 hours.' }],
+    [{ distance: '5', pace: '530' }, { pace: 'Enter a pace like 5:30.' }],
+    [
+      { distance: '5', pace: '99999999999999999:00' },
+      { pace: 'A workout can last up to 48 hours.' },
+    ],
     [
       { steps: '50000' },
       { steps: 'That’s over 250 steps a minute. Check the steps and duration.' },

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { createLap, isLapOrRest, type WorkoutLap } from '@/workout/model/laps';
 import { listLegs } from '@/workout/model/legs';
@@ -115,10 +116,16 @@ export function* summarizeLaps(
     cadence: cadences[index],
     power: powers[index],
   });
+  // Long samples only approximate a lap's distance.
+  const statedM = sumBy(laps, ({ distanceM }) => distanceM ?? NaN);
+  const workout = summarizeRange(content, laps.length);
+  const areDistancesStated = Math.abs(statedM - workout.distanceM) < 1;
   const summaries: LapSummary[] = [];
   for (const [index, lap] of laps.entries()) {
-    summaries.push({ ...summarizeRange(lap, index), kind: lap.kind, stroke: lap.stroke });
+    const summary = summarizeRange(lap, index);
+    if (areDistancesStated) summary.distanceM = Math.round((lap.distanceM ?? 0) * 100) / 100;
+    summaries.push({ ...summary, kind: lap.kind, stroke: lap.stroke });
     yield;
   }
-  return { workout: summarizeRange(content, laps.length), laps: summaries };
+  return { workout, laps: summaries };
 }

@@ -50,6 +50,32 @@ describe('FIT_WRITER', () => {
     ]);
   });
 
+  it('counts resting energy among the calories', async () => {
+    const run = buildRecordedRun();
+
+    const { session } = await exportMessages({
+      ...run,
+      totals: { ...run.totals, restingEnergy: 70 },
+    });
+
+    expect(session).toMatchObject([{ total_calories: 770 }]);
+  });
+
+  it('gives laps their stated distances beside longer samples', async () => {
+    const samples = [buildSample(0, 20, 60), buildSample(20, 40, 60)];
+    const laps = [
+      createLap({ ...buildRange(0, 10), distanceM: 50 }),
+      createLap({ ...buildRange(10, 40), distanceM: 70 }),
+    ];
+    const series = { distance: buildSeries('distance', samples) };
+
+    const { lap } = await exportMessages(
+      buildContent({ ...buildRange(0, 40), totals: { distance: 120 }, series, laps }),
+    );
+
+    expect(lap).toMatchObject([{ total_distance: 50 }, { total_distance: 70 }]);
+  });
+
   it('gives the records a corrected distance', async () => {
     const { record } = await exportMessages(
       buildRecordedRun({ totals: { distance: 10_500 }, series: {} }),

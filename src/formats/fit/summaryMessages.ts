@@ -4,8 +4,8 @@ import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import { isPoolLength, type SwimStroke, type WorkoutLap } from '@/workout/model/laps';
 import { getActiveMs } from '@/workout/model/timeline';
-import { METERS_PER_YARD } from '@/workout/model/units';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { getPoolUnits } from '@/workout/pool/poolUnits';
 import { createTotalCurve } from '@/workout/series/totalCurve';
 import { getRoundedAmount, type LapSummary, type RangeSummary } from '../export/summarizeLaps';
 import {
@@ -19,7 +19,7 @@ import {
 } from './fitProfile';
 import { getFitSport } from './fitSports';
 
-const POOL_UNITS = { meters: 0, yards: 1 };
+const POOL_UNITS = { metric: 0, imperial: 1 };
 /** A shorter time between two lengths is a turn. */
 const MIN_IDLE_MS = 1000;
 
@@ -50,13 +50,18 @@ function buildTimeFields(
 function buildRangeFields(
   range: RangeSummary,
   workout: RangeSummary,
+  restingKcal = 0,
 ): FitMessage<'lap'> & FitMessage<'session'> {
   const { heartRate, cadence, power, activeMs } = range;
   const distanceM = workout.distanceM > 0 ? range.distanceM : undefined;
   return {
     ...buildTimeFields(range, activeMs),
     distanceM,
-    energyKcal: workout.energyKcal > 0 ? range.energyKcal : undefined,
+    // The calories of FIT include the resting ones.
+    energyKcal:
+      workout.energyKcal > 0
+        ? Math.round(range.energyKcal * (1 + restingKcal / workout.energyKcal))
+        : undefined,
     avgSpeed: distanceM && (distanceM * 1000) / activeMs,
     avgHeartRate: heartRate.avg,
     maxHeartRate: heartRate.max,
@@ -70,8 +75,6 @@ function buildRangeFields(
 function buildSessionFields(content: WorkoutContent): FitMessage<'session'> {
   const { activityType, totals, poolLengthM, effortScore } = content;
   const isOnFoot = ACTIVITY_DEFINITIONS[activityType].group === 'foot';
-  const poolLengthYd = (poolLengthM ?? 0) / METERS_PER_YARD;
-  const poolUnit = Math.abs(poolLengthYd - Math.round(poolLengthYd)) < 0.01 ? 'yards' : 'meters';
   return {
     ...getFitSport(activityType),
     messageIndex: 0,
@@ -80,8 +83,9 @@ function buildSessionFields(content: WorkoutContent): FitMessage<'session'> {
     // A cycle is two steps on foot, and one stroke in the water.
     cycleCount: isOnFoot ? totals.steps && totals.steps / 2 : totals.swimStrokes,
     ascentM: totals.elevation,
+    restingKcal: totals.restingEnergy,
     poolLengthM: poolLengthM ?? undefined,
-    poolLengthUnit: poolLengthM ? POOL_UNITS[poolUnit] : undefined,
+    poolLengthUnit: poolLengthM ? POOL_UNITS[getPoolUnits(poolLengthM)] : undefined,
     effortScore: effortScore ?? undefined,
   };
 }
@@ -135,7 +139,7 @@ export function* buildSummaryMessages(
   const laps: FitMessage<'lap'>[] = [];
   for (const lap of summaries.laps) {
     laps.push({
-      ...buildRangeFields(lap, summaries.workout),
+      ...buildRangeFields(lap, summaries.workout, totals.restingEnergy),
       ...(hasLengths ? addLapLengths(lap) : {}),
       ...sport,
       messageIndex: laps.length,
@@ -146,7 +150,7 @@ export function* buildSummaryMessages(
     yield;
   }
   const session = {
-    ...buildRangeFields(summaries.workout, summaries.workout),
+    ...buildRangeFields(summaries.workout, summaries.workout, totals.restingEnergy),
     ...buildSessionFields(content),
     lapCount: laps.length,
     activeLengthCount: hasLengths ? activeLengthCount : undefined,

@@ -26,7 +26,7 @@ function ignoreError(): void {}
 
 /**
  * Deleting an exercise in Health Connect leaves its distance, steps and calories, which keep
- * counting. This deletes them for each workout of this app that is gone. No method rejects: a
+ * counting. This deletes them for each workout of this app that is deleted. No method rejects: a
  * later listing repeats what failed.
  */
 export class OrphanCollector {
@@ -84,12 +84,12 @@ export class OrphanCollector {
     }
   }
 
-  /** An earlier session that is not listed may be hidden rather than gone. */
+  /** An earlier session that is not listed may be hidden rather than deleted. */
   private getReadableFromMs({ isHistoryLimited }: GrantedPermissions): number {
     return isHistoryLimited ? this.context.getNowMs() - ALWAYS_READABLE_MS : -Infinity;
   }
 
-  /** Confirms that the session is gone, because a listing can miss one that changed meanwhile. */
+  /** Confirms that the session is deleted, because a listing can miss one that changed meanwhile. */
   private async deleteOrphans(saveId: string, session: TrackedSession): Promise<void> {
     const { client, packageName } = this.context;
     const range = { startMs: session.startMs, endMs: session.endMs + 1 };

@@ -12,7 +12,7 @@ const LINK_SCHEMA = z.object({
   copies: z.array(WORKOUT_REF_SCHEMA),
   /** The job that has the original's snapshot. */
   jobId: z.string(),
-  /** Null until the original is known to be gone. */
+  /** Null until the original is known to be deleted. */
   removedAtMs: z.number().nullable(),
 });
 
@@ -40,7 +40,7 @@ export class ReplacementLinkTable extends StoredTable<ReplacementLink> {
     });
   }
 
-  /** True while the original is not known to be gone, and one of its copies is not either. */
+  /** True while the original is not known to be deleted, and one of its copies is not either. */
   isAwaitingRemoval(originalKey: string): boolean {
     const { savedWorkouts } = this.journalServices.journal;
     const link = this.getValue(originalKey);
@@ -79,7 +79,7 @@ export class ReplacementLinkTable extends StoredTable<ReplacementLink> {
     }
   }
 
-  /** Records that the original is gone, which starts the period for which its snapshot is kept. */
+  /** Records that the original is deleted, which starts the period for which its snapshot is kept. */
   async markRemoved(originalKey: string): Promise<void> {
     const { journal, getNowMs } = this.journalServices;
     const link = this.getValue(originalKey);

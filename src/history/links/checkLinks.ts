@@ -13,7 +13,7 @@ import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HealthStore } from '@/workout/store/healthStore';
 import type { ReplacementLink, ReplacementLinkTable } from './ReplacementLinkTable';
 
-/** A workout that starts at or after its bound, and that the store does not list, is gone. */
+/** A workout that starts at or after its bound, and that the store does not list, is deleted. */
 interface ReadableBounds {
   ownFromMs: number;
   foreignFromMs: number;
@@ -78,17 +78,19 @@ export async function checkLinks(
   const summariesByKey = await findWorkouts(healthStore, refs);
   // Access can have changed during the queries.
   const { ownFromMs, foreignFromMs } = await readBounds(healthStore, oldestForeign);
-  const isGone = ({ key, startMs }: WorkoutRef, readableFromMs: number): boolean =>
+  const isDeleted = ({ key, startMs }: WorkoutRef, readableFromMs: number): boolean =>
     !summariesByKey.has(key) && startMs >= readableFromMs;
 
   for (const link of checkedLinks) {
     const { original, removedAtMs } = link;
-    if (removedAtMs === null && isGone(original, foreignFromMs)) {
+    if (removedAtMs === null && isDeleted(original, foreignFromMs)) {
       await links.markRemoved(original.key);
     } else if (removedAtMs !== null && summariesByKey.has(original.key)) {
       await links.setValue(original.key, { ...link, removedAtMs: null });
     }
-    const deletedKeys = listKeys(listSavedCopies(link).filter((copy) => isGone(copy, ownFromMs)));
+    const deletedKeys = listKeys(
+      listSavedCopies(link).filter((copy) => isDeleted(copy, ownFromMs)),
+    );
     await journal.savedWorkouts.deleteValues(deletedKeys);
     await links.recordDeletedCopies(deletedKeys);
   }

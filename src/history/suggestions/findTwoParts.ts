@@ -1,9 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { forEachInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import type { HistorySuggestion } from './suggestion';
 
-const MAX_GAP_MS = 10 * 60_000;
+const MAX_GAP_MS = 10 * millisecondsInMinute;
 
 function isContinuation(earlier: WorkoutSummary, later: WorkoutSummary): boolean {
   const gapMs = later.startMs - earlier.endMs;

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { mapInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
@@ -13,7 +14,7 @@ import { createAverager } from '@/workout/series/seriesStats';
 import { createValueReader } from '@/workout/series/valueAtTime';
 import type { ChartPosition } from './chartAxis';
 /** A simplified route has no points along a straight stretch. */
-const MIN_ALTITUDE_GAP_MS = 5 * 60_000;
+const MIN_ALTITUDE_GAP_MS = 5 * millisecondsInMinute;
 /** Speed over a shorter time is mostly GPS noise. */
 const MIN_SPEED_WINDOW_MS = 30_000;
 

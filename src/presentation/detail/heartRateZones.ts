@@ -3,6 +3,7 @@ import type { ColorToken } from '@/constants/theme';
 import { forEachInBatches } from '@/utils/batches';
 import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
+import { listInactiveRanges } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { createWeightGetter } from '@/workout/series/seriesStats';
 
@@ -28,16 +29,13 @@ function formatZoneRange(fromBpm: number | undefined, nextBpm: number | undefine
 
 /** Pauses and gaps in the recording count for no zone. Returns no zones without a heart rate. */
 export function* computeHeartRateZones(
-  { series: { heartRate }, startMs, endMs, pauses }: WorkoutContent,
+  content: WorkoutContent,
   maxHeartRateBpm: number,
 ): Task<HeartRateZone[]> {
+  const { heartRate } = content.series;
   if (!heartRate) return [];
   const startsBpm = ZONE_START_FRACTIONS.map((fraction) => Math.round(fraction * maxHeartRateBpm));
-  const getWeightMs = createWeightGetter(heartRate, [
-    { startMs: -Infinity, endMs: startMs },
-    ...pauses,
-    { startMs: endMs, endMs: Infinity },
-  ]);
+  const getWeightMs = createWeightGetter(heartRate, listInactiveRanges(content));
   const timesMs = ZONE_COLORS.map(() => 0);
   yield* forEachInBatches(heartRate.samples, ({ value }, index) => {
     const zoneIndex = findFirstIndex(startsBpm, (startBpm) => Math.round(value) < startBpm);

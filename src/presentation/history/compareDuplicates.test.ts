@@ -24,6 +24,8 @@ describe('compareDuplicates', () => {
       { label: 'Route', texts: ['10.00 km', null] },
       { label: 'Heart rate', texts: ['150 bpm', null] },
       { label: 'Effort', texts: [null, '7 Hard'] },
+      { label: 'Sensor charts', texts: ['Yes', null] },
+      { label: 'Laps', texts: ['2 laps', null] },
     ]);
   });
 

@@ -6,12 +6,16 @@ import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { MetricKind, StatsByKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
 import type { WorkoutPart, WorkoutRecord } from '@/workout/model/workout';
+import { isSeriesKind } from '@/workout/model/workoutParts';
 import { computeRouteLength } from '@/workout/route/routeLength';
+import { listRecordings } from '@/workout/series/contentSeries';
 import { computeWorkoutStats, getMeanRate } from '@/workout/series/seriesStats';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { formatLapCount } from '../editor/describeTrack';
 import { formatClockTime } from '../format/dateFormat';
 import { formatMetricText } from '../format/metricFormat';
 import { formatWordList } from '../format/textFormat';
+import { isGenericName } from '../genericName';
 import { METRIC_APPEARANCE } from '../metricAppearance';
 
 const UNREADABLE_TEXT = 'Not readable';
@@ -40,6 +44,7 @@ function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<Comparis
     ACTIVITY_DEFINITIONS[activityType].paceStyle === 'speed'
       ? getMeanRate(totals.distance, record.content, millisecondsInSecond)
       : null;
+  const { title, notes } = record.summary;
   return [
     ['Activity', ACTIVITY_APPEARANCE[activityType].label],
     ['Start', formatClockTime(startMs, timeZone, format)],
@@ -55,6 +60,13 @@ function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<Comparis
       createCell(kind, stats[kind]?.avg ?? (kind === 'speed' ? meanSpeed : null)),
     ),
     createCell('effortScore', effortScore),
+    [
+      'Sensor charts',
+      listRecordings(record.content).some(({ kind }) => isSeriesKind(kind)) ? 'Yes' : null,
+    ],
+    ['Laps', formatLapCount(record.content, format) || null],
+    ['Name', title && !isGenericName(title, activityType) ? 'Yes' : null],
+    ['Notes', notes ? 'Yes' : null],
   ];
 }
 

@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/navigation/routeParams';
 import { formatFileSize } from '@/presentation/format/textFormat';
 import { describeRestorePoint } from '@/presentation/saving/describeRestorePoint';
 import type { BatchRestorePoint, RestorePoint } from '@/saveJob/saveJob';
+import { sumBy } from '@/utils/collections';
 import BatchCard from './components/BatchCard';
 import EmptyRestoreList from './components/EmptyRestoreList';
 import RestorePointCard from './components/RestorePointCard';
@@ -36,7 +37,7 @@ const RestoreScreen: React.FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   const isBatchInProgress = useIsBatchInProgress();
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const hasRestorePoints = restorePoints.length > 0;
-  const sizeBytes = restorePoints.reduce((sum, point) => sum + point.sizeBytes, 0);
+  const sizeBytes = sumBy(restorePoints, (point) => point.sizeBytes);
   const sizeText = formatFileSize(sizeBytes, format);
   const selectedTexts = selectedPoint && describeRestorePoint(selectedPoint, format, getNowMs());
 

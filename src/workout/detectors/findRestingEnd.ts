@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
 import type { Task } from '@/utils/task';
 import type { ActivityType } from '../model/activity';
@@ -10,9 +11,9 @@ import { findRest } from './findRest';
 import { SLICE_DURATION_MS, type MotionSlice, type MotionState } from './motionSlices';
 
 /** Longer than a cool-down. */
-const MIN_RESTING_DURATION_MS = 20 * 60_000;
+const MIN_RESTING_DURATION_MS = 20 * millisecondsInMinute;
 /** Longer than the rest between two sets. */
-const MIN_SEPARATION_MS = 10 * 60_000;
+const MIN_SEPARATION_MS = 10 * millisecondsInMinute;
 /** A resting heart rate is part of these. */
 const LOW_INTENSITY_ACTIVITIES: readonly ActivityType[] = ['yoga', 'pilates', 'stretching'];
 

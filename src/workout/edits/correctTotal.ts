@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { sumBy } from '@/utils/collections';
 import { mergeSorted } from '@/utils/mergeSorted';
@@ -25,7 +26,7 @@ import { updateDependents } from './dependents/updateDependents';
 import { setTotal } from './setTotal';
 
 /** A device starts and stops its sensors within this time of the workout's edges. */
-const MIN_UNRECORDED_MS = 60_000;
+const MIN_UNRECORDED_MS = millisecondsInMinute;
 /** A swim's average includes its rests, so a part of it can be this much faster. */
 const MAX_SWIM_SPEED_RATIO = 2;
 

@@ -1,6 +1,7 @@
 import { setEntry } from '@/utils/setEntry';
 import type { Task } from '@/utils/task';
 import type { SeriesMetricKind, SummaryStats } from '../model/metric';
+import { listInactiveRanges } from '../model/timeline';
 import type { WorkoutContent } from '../model/workout';
 import { setSamples } from '../series/contentSeries';
 import { rescaleSeries } from '../series/rescaleSeries';
@@ -20,9 +21,10 @@ export function* setStats(
     return { ...content, summaryStats: setEntry(content.summaryStats, kind, summary) };
   }
 
-  const recorded = yield* computeSeriesStats(recording, content.pauses);
+  const inactiveRanges = listInactiveRanges(content);
+  const recorded = yield* computeSeriesStats(recording, inactiveRanges);
   const target = { avg: stats.avg ?? recorded.avg, max: stats.max ?? recorded.max };
-  const rescaled = yield* rescaleSeries(recording, content.pauses, target);
+  const rescaled = yield* rescaleSeries(recording, inactiveRanges, target);
   if (!rescaled) return null;
   const edited = setSamples(content, kind, rescaled.samples);
   return yield* updateDependents(content, edited, {

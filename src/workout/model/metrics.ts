@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type {
   MetricKind,
   PrimarySeriesKind,
@@ -15,7 +16,7 @@ interface MetricDefinition {
   isCarried?: boolean;
 }
 
-export const MAX_DURATION_MS = 48 * 3_600_000;
+export const MAX_DURATION_MS = 48 * millisecondsInHour;
 
 /** The maximum of a total is far above any 48-hour effort, so it rejects only typing errors. */
 export const METRIC_DEFINITIONS: Record<MetricKind, MetricDefinition> = {

@@ -30,3 +30,8 @@ export function getTimeAtActiveMs({ startMs, pauses }: WorkoutTimeline, activeMs
   }
   return timeMs;
 }
+
+/** Returns the pauses, with the unbounded times before the start and after the end. */
+export function listInactiveRanges({ startMs, endMs, pauses }: WorkoutTimeline): TimeRange[] {
+  return [{ startMs: -Infinity, endMs: startMs }, ...pauses, { startMs: endMs, endMs: Infinity }];
+}

@@ -5,7 +5,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
 import type { MetricSeries, SeriesStats, StatsByKind } from '../model/metric';
 import { SERIES_METRIC_KINDS } from '../model/metrics';
-import { getActiveMs, getPausedMs } from '../model/timeline';
+import { getActiveMs, getPausedMs, listInactiveRanges } from '../model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
 import { sumSamples } from './samples';
 import { createSpanEndGetter } from './sampleSpans';
@@ -77,12 +77,12 @@ export function getMeanRate(
 
 /** The average speed is the distance over the active time, whatever its samples average. */
 export function* computeWorkoutStats(content: WorkoutContent): Task<StatsByKind> {
-  const { series, summaryStats, totals, pauses } = content;
+  const { series, summaryStats, totals } = content;
   const meanSpeed = getMeanRate(totals.distance, content, millisecondsInSecond);
   const statsByKind: StatsByKind = {};
   for (const kind of SERIES_METRIC_KINDS) {
     const stats = series[kind]
-      ? yield* computeSeriesStats(series[kind], pauses)
+      ? yield* computeSeriesStats(series[kind], listInactiveRanges(content))
       : summaryStats[kind];
     if (!stats) continue;
     const avg = kind === 'speed' ? (meanSpeed ?? stats.avg) : stats.avg;

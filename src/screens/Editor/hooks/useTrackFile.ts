@@ -54,10 +54,10 @@ export function useTrackFile({ leadsToImport = false } = {}): TrackFileControls 
   const { trackFiles, batchFiles, batchRunner, haptics, yieldControl } = useServices();
   const format = useDisplayFormat();
   const [status, setStatus] = useState<TrackFileStatus>({ step: 'idle' });
-  const { createSignal, abortSignal } = useAbortControls();
+  const { createSignal, abortOperation } = useAbortControls();
 
   const resetStatus = (): void => {
-    abortSignal();
+    abortOperation();
     setStatus({ step: 'idle' });
   };
 

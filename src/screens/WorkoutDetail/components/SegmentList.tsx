@@ -1,4 +1,4 @@
-import React, { startTransition, useMemo, useState } from 'react';
+import React, { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
@@ -6,16 +6,14 @@ import Card from '@/components/common/Card';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/fontScale';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { usePagedRows } from '@/hooks/usePagedRows';
 import type { SegmentTable } from '@/presentation/detail/segmentTable';
 import { useDetailLayout } from '../hooks/useDetailLayout';
 import { useTableFontScale } from '../hooks/useTableFontScale';
 import { getTableLayout } from '../tableLayout';
 import SegmentListRow from './SegmentListRow';
 
-const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 50;
-/** A button that reveals fewer rows than this would save no space. */
-const MIN_HIDDEN_ROW_COUNT = 3;
 
 interface SegmentListProps {
   table: SegmentTable;
@@ -31,16 +29,14 @@ const SegmentList: React.FC<SegmentListProps> = ({ table }) => {
     () => getTableLayout(table, contentWidth, fontScale),
     [table, contentWidth, fontScale],
   );
-  const [rowLimit, setRowLimit] = useState(FIRST_PAGE_SIZE);
-  const hasRowsBeyond = (limit: number): boolean => rows.length >= limit + MIN_HIDDEN_ROW_COUNT;
-  const hasMore = hasRowsBeyond(rowLimit);
-  const moreLabel = hasRowsBeyond(rowLimit + PAGE_SIZE) ? 'Show more' : 'Show all';
+  const { visibleRows, hasMore, isNextPageLast, showNextPage } = usePagedRows(rows, PAGE_SIZE);
+  const moreLabel = isNextPageLast ? 'Show all' : 'Show more';
 
   return (
     <Card isPadded={false}>
       <View style={styles.rows}>
         <SegmentListRow texts={columns.map(({ heading }) => heading)} layout={layout} />
-        {(hasMore ? rows.slice(0, rowLimit) : rows).map((row, index) => (
+        {visibleRows.map((row, index) => (
           <SegmentListRow key={index} {...row} layout={layout} />
         ))}
       </View>
@@ -59,7 +55,7 @@ const SegmentList: React.FC<SegmentListProps> = ({ table }) => {
               label={moreLabel}
               accessibilityLabel={`${moreLabel} ${title.toLowerCase()}`}
               variant="link"
-              onPress={() => startTransition(() => setRowLimit(rowLimit + PAGE_SIZE))}
+              onPress={showNextPage}
             />
           )}
         </View>

@@ -17,6 +17,7 @@ import { useNowMs } from '@/hooks/useNowMs';
 import type { StackNavigation } from '@/navigation/routeParams';
 import { formatTotalTime, listTotalTimeParts } from '@/presentation/format/durationFormat';
 import { buildSportChart } from '@/presentation/history/sportChart';
+import { sumBy } from '@/utils/collections';
 import CheckNotice from './CheckNotice';
 
 const CHART_HEIGHT = 64;
@@ -32,7 +33,7 @@ const RecentWeeksCard: React.FC<RecentWeeksCardProps> = ({ workouts }) => {
   const { colors } = useTheme();
   const format = useDisplayFormat();
   const weeks = sumRecentWeeks(workouts, format, useNowMs());
-  const totalSec = weeks.reduce((sum, { durationSec }) => sum + durationSec, 0);
+  const totalSec = sumBy(weeks, ({ durationSec }) => durationSec);
 
   return (
     <Card isPadded={false}>

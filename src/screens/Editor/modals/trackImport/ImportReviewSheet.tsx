@@ -91,7 +91,7 @@ const ImportReviewSheet: React.FC<ImportReviewSheetProps> = ({
 
   const handleFinishRoute = (): void => {
     onClose();
-    // iOS presents one modal from each parent, so the tool opens a frame after the sheet has gone.
+    // iOS presents one modal from each parent, so the tool opens a frame after the sheet has closed.
     requestAnimationFrame(() => onFinishRoute({ name: file.fileName, tracks: [track] }));
   };
 
