@@ -1,17 +1,19 @@
+import { setEntry } from '@/utils/setEntry';
 import { createStorageErrorHandler } from '@/utils/storageError';
 import { runTask } from '@/utils/task';
 import type { WorkoutContent, WorkoutSummary } from '@/workout/model/workout';
-import { listParts } from '@/workout/model/workoutParts';
-import { getTrailingGapMs } from '@/workout/series/contentSeries';
+import { hasWorkoutPart, listParts } from '@/workout/model/workoutParts';
+import { getTrailingGapMs, setSamples } from '@/workout/series/contentSeries';
+import type { HealthStore } from '@/workout/store/healthStore';
 import { normalizeForStore } from '@/workout/store/normalizeForStore';
 import type { NormalizedWorkout, StoreLoss } from '@/workout/store/storeLoss';
-import { selectAccessCheck } from './checkAccess';
+import { requireAccess, selectAccessCheck } from './checkAccess';
 import type { JobRecord, WorkoutVersion } from './journal/journalEntry';
 import { writeOutputTotals } from './outputTotals';
 import { isOwnWorkout } from './ownWorkouts';
 import { planJob } from './planJob';
 import type { SavePlan } from './planRestore';
-import type { SaveRequest } from './saveJob';
+import type { SaveRequest, WorkoutChanges } from './saveJob';
 import type { SaveServices } from './saveServices';
 import { getSnapshotName, writeSnapshot } from './snapshots';
 import { countParts } from './verifyWorkout';
@@ -74,6 +76,23 @@ function createJobRecord(
   };
 }
 
+/** The athlete cannot decline a file's resting energy in the editor, so denying its write does that. */
+async function omitDeniedRestingEnergy(
+  store: HealthStore,
+  { outputs, originals }: WorkoutChanges,
+): Promise<readonly WorkoutContent[]> {
+  const hasRestingEnergy = (content: WorkoutContent): boolean =>
+    hasWorkoutPart(content, 'restingEnergy');
+  const isAdded =
+    outputs.some(hasRestingEnergy) && !originals.some(({ content }) => hasRestingEnergy(content));
+  if (!isAdded || !(await requireAccess(store)).deniedWrites.includes('restingEnergy'))
+    return outputs;
+  return outputs.map((content) => ({
+    ...setSamples(content, 'restingEnergy', []),
+    totals: setEntry(content.totals, 'restingEnergy', null),
+  }));
+}
+
 /** Reads the originals, normalizes the outputs, and checks access to all that the job changes. */
 export async function prepareJob(
   services: SaveServices,
@@ -83,7 +102,9 @@ export async function prepareJob(
   const { healthStore } = services;
   const checkAccess = selectAccessCheck(request);
   const plan = await planJob(services, request, checkAccess);
-  const normalized = await normalizeOutputs(services, plan.outputs, maxRoutePointCount);
+  const requested =
+    request.action === 'save' ? await omitDeniedRestingEnergy(healthStore, plan) : plan.outputs;
+  const normalized = await normalizeOutputs(services, requested, maxRoutePointCount);
   const outputs = normalized.map(({ content }) => content);
   const ownOriginals = plan.originals.filter(({ summary }) => isOwnWorkout(healthStore, summary));
   const writtenParts = [...outputs, ...ownOriginals.map(({ content }) => content)].map(

@@ -133,7 +133,9 @@ function* alignTrack(
 
 /** A new workout is the file's, so it also takes what has no switch in the review. */
 function* copyFileDetails(content: WorkoutContent, track: WorkoutContent): Task<WorkoutContent> {
-  const carriedKinds = SAMPLED_METRIC_KINDS.filter((kind) => METRIC_DEFINITIONS[kind].isCarried);
+  const carriedKinds = SAMPLED_METRIC_KINDS.filter(
+    (kind) => METRIC_DEFINITIONS[kind].isCarried && kind !== 'restingEnergy',
+  );
   const merged = yield* mergeParts(content, track, carriedKinds);
   const annotations = listMissingAnnotations(merged.laps, track.laps);
   return {
@@ -176,6 +178,7 @@ export function* applyTrack(
     selection,
   );
   const parts = acceptedKeys.filter((key) => key !== 'activityType' && key !== 'times');
+  if (parts.includes('energy')) parts.push('restingEnergy');
   const taken = yield* mergeParts(target, source, parts, trackRange);
   const merged = parts.includes('laps') ? taken : addExtensionLaps(taken, retyped);
 

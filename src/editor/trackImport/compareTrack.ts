@@ -73,7 +73,7 @@ export function* isSameEffort(content: WorkoutContent, track: TrackContent): Tas
   const ownM = getAmountInRange(yield* createTotalCurve(content, 'distance'), overlap);
   const fileM = getAmountInRange(yield* createTotalCurve(track, 'distance'), overlap);
   // Each has a part that the other lacks, so a route may be that of a later starter.
-  if (Math.max(ownM / ownTotalM, fileM / fileTotalM) < MIN_COVERED_FRACTION)
+  if (Math.max(ownM / ownTotalM, fileM / fileTotalM) < 1 - DISTANCE_TOLERANCE)
     return track.route.length === 0;
   const hasSameProgress =
     getRelativeDifference((ownM / ownTotalM) * fileTotalM, fileM) <= DISTANCE_TOLERANCE;

@@ -20,6 +20,18 @@ describe('a file of the whole effort, on a workout that stopped early', () => {
     expect([totals.energy, series.heartRate.samples.length]).toEqual([544, 800]);
   });
 
+  it('gives its resting energy along with the active energy', async () => {
+    const wholeRun = buildSampleRun(8, { levels: { heartRate: 150 } });
+    const controller = await openDraft(firstHalf);
+
+    await applyImport(
+      controller,
+      convertToTrack({ ...wholeRun, totals: { ...wholeRun.totals, restingEnergy: 50 } }),
+    );
+
+    expect(getDraftContent(controller).totals).toMatchObject({ energy: 544, restingEnergy: 50 });
+  });
+
   it('keeps the energy and the heart rate beside another heart rate', async () => {
     const controller = await openDraft(firstHalf);
 

@@ -5,6 +5,7 @@ import { findFirstIndex } from '@/utils/binarySearch';
 import type { Task } from '@/utils/task';
 import { listInactiveRanges } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { omitEnteredRates } from '@/workout/series/sampleOrigins';
 import { createWeightGetter } from '@/workout/series/seriesStats';
 
 /** Where zones 2 to 5 begin, as fractions of the maximum heart rate. */
@@ -32,7 +33,7 @@ export function* computeHeartRateZones(
   content: WorkoutContent,
   maxHeartRateBpm: number,
 ): Task<HeartRateZone[]> {
-  const { heartRate } = content.series;
+  const { heartRate } = (yield* omitEnteredRates(content)).series;
   if (!heartRate) return [];
   const startsBpm = ZONE_START_FRACTIONS.map((fraction) => Math.round(fraction * maxHeartRateBpm));
   const getWeightMs = createWeightGetter(heartRate, listInactiveRanges(content));

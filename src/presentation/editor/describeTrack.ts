@@ -154,7 +154,7 @@ export function listTrackNotes({
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
-    isPartial && 'This file has only a part of your recording. The rest stays as it is.',
+    isPartial && 'This file lacks some of your recording, so it replaces only the time it covers.',
     hasSameRoute && 'This workout already has the route of this file.',
     unusableKinds.length > 0 && describeUnusableKinds(unusableKinds),
   ].filter((note) => note !== false);

@@ -55,11 +55,14 @@ export function hasMinDuration(part: TimeRange, pauses: readonly TimeRange[]): b
 
 /** A change of sport usually has a transition or a pause, so the longest one is the likeliest moment. */
 export function getInitialSplitMs(workout: WorkoutAttributes): number {
-  const [longestGap] = [...listTransitions(workout), ...workout.pauses]
+  const transitions = listTransitions(workout);
+  const [longestGap] = [...transitions, ...workout.pauses]
     .filter(({ endMs }) =>
       getSplitRanges(workout, endMs).every((part) => hasMinDuration(part, workout.pauses)),
     )
     .sort((first, second) => getDurationMs(second) - getDurationMs(first));
+  // The first transition stays with the later legs, so that the first leg has only its own time.
+  if (transitions.length > 1 && longestGap === transitions[0]) return longestGap.startMs;
   return longestGap?.endMs ?? getTimeAtActiveMs(workout, getActiveMs(workout) / 2);
 }
 

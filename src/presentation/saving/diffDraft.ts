@@ -5,6 +5,7 @@ import { isPoolLength } from '@/workout/model/laps';
 import { countLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, TOTAL_METRIC_KINDS } from '@/workout/model/metrics';
+import { SPORT_SENSOR_KINDS } from '@/workout/model/sportKinds';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
@@ -50,7 +51,7 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
       const pace = formatPaceOrSpeed(totals.distance, durationSec, activityType, format);
       return [total, [getPaceOrSpeedLabel(activityType), pace]];
     }),
-    ...PRIMARY_SERIES_KINDS.flatMap((kind): LabelledStat[] => [
+    ...[...PRIMARY_SERIES_KINDS, ...SPORT_SENSOR_KINDS].flatMap((kind): LabelledStat[] => [
       [`Avg ${getPartName(kind)}`, formatValue(kind, stats[kind]?.avg)],
       [`Max ${getPartName(kind)}`, formatValue(kind, stats[kind]?.max)],
     ]),

@@ -41,6 +41,11 @@ export function listLegs({ laps }: WorkoutAttributes): Leg[] {
   return legs.length > 1 ? legs : [];
 }
 
+/** Returns the number of different sports in a multisport workout, and 0 for any other. */
+export function countSports(workout: WorkoutAttributes): number {
+  return isMultisport(workout) ? new Set(listLegs(workout).map(({ sport }) => sport)).size : 0;
+}
+
 export function listTransitions(workout: WorkoutAttributes): TimeRange[] {
   const legs = listLegs(workout);
   return legs

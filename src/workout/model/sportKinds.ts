@@ -11,6 +11,8 @@ export const SPEED_KINDS = ['speed', 'runSpeed', 'rideSpeed'] as const;
 export type SpeedKind = (typeof SPEED_KINDS)[number];
 
 export const SPORT_POWER_KINDS = ['runPower', 'ridePower'] as const;
+/** The rates of a triathlon's sports that its distance does not imply. */
+export const SPORT_SENSOR_KINDS = [...SPORT_POWER_KINDS, 'rideCadence'] as const;
 
 export const SPORT_DISTANCE_KINDS = ['footDistance', 'rideDistance', 'swimDistance'] as const;
 

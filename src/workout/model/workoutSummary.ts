@@ -1,4 +1,4 @@
-import { isMultisport, listLegs } from './legs';
+import { countSports } from './legs';
 import { getActiveMs } from './timeline';
 import type { WorkoutAttributes, WorkoutSummary } from './workout';
 
@@ -12,10 +12,10 @@ export function createWorkoutSummary(
   identity: WorkoutIdentity,
 ): WorkoutSummary {
   const { activityType, startMs, endMs, timeZone, title, notes, totals, device } = attributes;
-  const sportCount = new Set(listLegs(attributes).map(({ sport }) => sport)).size;
+  const sportCount = countSports(attributes);
   return {
     ...identity,
-    ...(isMultisport(attributes) && sportCount > 0 && { sportCount }),
+    ...(sportCount > 0 && { sportCount }),
     activityType,
     startMs,
     endMs,

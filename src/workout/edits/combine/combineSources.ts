@@ -1,7 +1,7 @@
 import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import { METRIC_DEFINITIONS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
-import { SPORT_POWER_KINDS } from '@/workout/model/sportKinds';
+import { SPORT_SENSOR_KINDS } from '@/workout/model/sportKinds';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { hasWorkoutPart } from '@/workout/model/workoutParts';
 import type { MergedPart } from '../mergeParts';
@@ -24,8 +24,7 @@ const SELECTABLE_PARTS: readonly MergedPart[] = [
     'distance',
     'elevation',
     ...SAMPLED_METRIC_KINDS.filter((kind) => !METRIC_DEFINITIONS[kind].isCarried),
-    ...SPORT_POWER_KINDS,
-    'rideCadence',
+    ...SPORT_SENSOR_KINDS,
     'laps',
   ]),
 ];

@@ -80,13 +80,16 @@ describe('a file of a part of the recording', () => {
     });
   });
 
-  it('is not the file of a later starter in the same race', async () => {
-    const laterRun = completeTask(shiftWorkout(wholeRun, 600_000));
+  it.each([2, 10])(
+    'is not the file of a runner who started %d minutes later',
+    async (minuteCount) => {
+      const laterRun = completeTask(shiftWorkout(wholeRun, minuteCount * 60_000));
 
-    const controller = await applyPart({ ...wholeRun, route: [] }, laterRun);
+      const controller = await applyPart({ ...wholeRun, route: [] }, laterRun);
 
-    expect(getView(controller).summary).toBe('12.00 km · 1:00:00 · 5:00 /km');
-  });
+      expect(getView(controller).summary).toBe('12.00 km · 1:00:00 · 5:00 /km');
+    },
+  );
 
   it('adds its later route and heart rate to those recorded before it', async () => {
     const content = getDraftContent(await applyPart(sliceRun(0, 1800), sliceRun(1500, 3600)));
