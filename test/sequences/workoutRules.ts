@@ -152,6 +152,7 @@ export function listConcernedParts(command: DraftCommand): string[] | null {
     return null;
   return [
     ...SPEED_KINDS,
+    ...(command.acceptedKeys.includes('energy') ? ['restingEnergy'] : []),
     ...command.acceptedKeys.flatMap((key) => [key, ...(DEPENDENT_PARTS_BY_KIND[key] ?? [])]),
   ];
 }

@@ -28,8 +28,8 @@ function* isSeriesContinued(
 }
 
 /**
- * Returns the values of `content` that `track`, which goes on beyond it, completes. A track with another
- * heart rate may be a companion's, so its totals are not among them.
+ * Returns the values of `content` that `track` continues. A track with another heart rate may be a
+ * companion's, so its totals are not among them.
  */
 export function* listContinuedKeys(
   content: WorkoutContent,
