@@ -11,7 +11,6 @@ import { MAX_DURATION_MS } from '@/workout/model/metrics';
 import { getActiveMs } from '@/workout/model/timeline';
 import { resolveTrack } from '../resolveTrack';
 import type { ImportedTrack } from '../track';
-import { countSignalLosses } from './countSignalLosses';
 import {
   createListedTrack,
   editTrack,
@@ -20,6 +19,7 @@ import {
   isNear,
   type ListedWorkout,
 } from './listedWorkout';
+import { reconcileGaps } from './reconcileGaps';
 
 /** Each also stands for the other activities of its family. */
 const GENERAL_TYPES: readonly ActivityType[] = ['running', 'cycling', 'rowing', 'hiking'];
@@ -68,7 +68,7 @@ export function* applyListedWorkout(
   const { distance = 0 } = row.totals;
   const resolved = activityType ? yield* resolveTrack(timed, activityType) : timed;
   const track = {
-    ...(yield* editTrack(resolved, (content) => countSignalLosses(content, distance))),
+    ...(yield* editTrack(resolved, (content) => reconcileGaps(content, distance))),
     activityType,
     timeZone: timed.timeZone ?? row.timeZone,
     title: row.title ?? timed.title,

@@ -54,7 +54,9 @@ describe('pauses inside a segment', () => {
     ['a stop of 61 s', 61, 0],
     ['a gap below half of the median speed', 100, 140],
     ['a gap above twice the median speed', 100, 610],
-    ['a gap over 10 minutes at the median speed', 601, 1803],
+    ['a gap of 11 minutes at 0.6 times the median speed', 660, 1188],
+    ['a gap of 11 minutes at 1.6 times the median speed', 660, 3168],
+    ['a gap over 2 hours at the median speed', 7201, 21_603],
   ])('reads %s as a pause', async (_gap, gapSec, gapM) => {
     const track = await importTrack(buildGpx(buildStretches(gapSec, gapM).flat()));
 
@@ -63,7 +65,8 @@ describe('pauses inside a segment', () => {
 
   it.each([
     ['a stop of 60 s', 60, 0],
-    ['a tunnel of 10 minutes at the median speed', 600, 1800],
+    ['a tunnel of 10 minutes at 0.6 times the median speed', 600, 1080],
+    ['a loss of signal for 40 minutes at 0.8 times the median speed', 2400, 5760],
   ])('does not read %s as a pause', async (_gap, gapSec, gapM) => {
     expect((await importTrack(buildGpx(buildStretches(gapSec, gapM).flat()))).pauses).toEqual([]);
   });

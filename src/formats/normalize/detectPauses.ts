@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
@@ -14,9 +15,14 @@ export const MAX_CONTINUOUS_GAP_MS = 10_000;
 export const MAX_CONTINUOUS_DISTANCE_M = 200;
 export const MIN_PAUSE_GAP_MS = 60_000;
 const MIN_PAUSE_INTERVAL_COUNT = 10;
-const MAX_SIGNAL_LOSS_MS = 600_000;
 /** Moving at up to this factor above or below the median speed is not a pause. */
 export const MAX_SPEED_RATIO = 2;
+export const MAX_SHORT_GAP_MS = 10 * millisecondsInMinute;
+/** A long gap can be a stop and a ride in a vehicle, so its speed must be closer to the median. */
+const SIGNAL_LOSS_LIMITS = [
+  { maxGapMs: MAX_SHORT_GAP_MS, maxSpeedRatio: MAX_SPEED_RATIO },
+  { maxGapMs: 2 * millisecondsInHour, maxSpeedRatio: 1.5 },
+];
 
 /** Tells whether the step from the point before `index` to that point is a pause. */
 type PauseTest = (index: number) => boolean;
@@ -32,8 +38,10 @@ export function createPauseTest(points: Points): PauseTest {
   const isSignalLoss = (index: number, gapMs: number): boolean => {
     medianSpeed ??= estimateMedianSpeed(points) ?? Infinity;
     const speedRatio = getStepSpeed(points, index) / medianSpeed;
-    const isUsualSpeed = speedRatio >= 1 / MAX_SPEED_RATIO && speedRatio <= MAX_SPEED_RATIO;
-    return isUsualSpeed && gapMs <= MAX_SIGNAL_LOSS_MS;
+    return SIGNAL_LOSS_LIMITS.some(
+      ({ maxGapMs, maxSpeedRatio }) =>
+        gapMs <= maxGapMs && speedRatio >= 1 / maxSpeedRatio && speedRatio <= maxSpeedRatio,
+    );
   };
 
   return (index) => {
