@@ -105,14 +105,16 @@ describe('a Strava row with a file', () => {
   });
 
   it.each([
-    ['counts it', '7200.0', 7200, 2_400_000],
-    ['leaves it out', '3600.0', 3600, 1_200_000],
+    ['counts 20 minutes at the usual pace', 3600, '7200.0', 7200, 2_400_000],
+    ['leaves out 20 minutes at the usual pace', 3600, '3600.0', 3600, 1_200_000],
+    ['counts 20 slow minutes', 900, '4500.0', 4500, 2_400_000],
+    ['leaves out 20 slow minutes', 900, '3600.0', 3600, 1_200_000],
   ])(
-    'follows a row that %s when 20 minutes of the route are missing',
-    async (_rule, meters, expectedM, expectedMs) => {
+    'follows a row that %s, which the route lacks',
+    async (_rule, gapM, meters, expectedM, expectedMs) => {
       const laterPoints = buildRunPoints(1800).map((point) => ({
         ...point,
-        northM: point.northM + 5400,
+        northM: point.northM + 1800 + gapM,
       }));
 
       const track = await readRow(
@@ -232,6 +234,11 @@ describe('activities.csv after a spreadsheet has saved it', () => {
     ['Windows-1252', Buffer.from(CSV, 'latin1'), 'indexEncoding'],
     ['UTF-16', Buffer.from(`\uFEFF${CSV}`, 'utf16le'), 'indexEncoding'],
     ['a deleted column', CSV.replace('Activity Name,', ''), 'indexLayout'],
+    [
+      'swapped name and type',
+      CSV.replace('Activity Name,Activity Type', 'Activity Type,Activity Name'),
+      'indexLayout',
+    ],
     ['an open quote', `${CSV}72,"May`, 'indexLayout'],
     [
       'a lost decimal point',

@@ -4,6 +4,12 @@ export const MIN_COLUMN_COUNT = 10;
 
 /** The first columns of every layout. The headers are translated, so only positions identify them. */
 const COMMON_COLUMNS = { id: 0, date: 1, title: 2, type: 3, notes: 4, elapsed: 5 };
+/** Any text is valid in these columns, so only their headers show that they were moved. */
+const TEXT_HEADER_PATTERNS = [
+  { column: COMMON_COLUMNS.title, pattern: /name|naam|\bnom|名/ },
+  { column: COMMON_COLUMNS.type, pattern: /typ|tipo|art$|タイプ/ },
+  { column: COMMON_COLUMNS.notes, pattern: /descri|schr|説明/ },
+];
 const DISTANCE_COLUMN = 6;
 const NARROW_FILE_COLUMN = 9;
 /** Later layouts have a second distance column, in meters. These are relative to that one. */
@@ -56,6 +62,15 @@ function findOtherColumns(headers: readonly string[]): Layout['columns'] {
   return { [distanceName]: DISTANCE_COLUMN, filePath: NARROW_FILE_COLUMN };
 }
 
+function hasMovedTextColumn(headers: readonly string[]): boolean {
+  // The file column's header also contains "name".
+  const firstHeaders = headers.slice(0, NARROW_FILE_COLUMN);
+  return TEXT_HEADER_PATTERNS.some(
+    ({ column, pattern }) =>
+      !pattern.test(headers[column]) && firstHeaders.some((header) => pattern.test(header)),
+  );
+}
+
 /** Returns undefined for a row above the header. Throws for a header that is not Strava's. */
 export function findLayout(row: readonly string[]): Layout | undefined {
   // Spreadsheets number a repeated header: "Distance.1", "Distance_1" or "Distance2".
@@ -69,7 +84,8 @@ export function findLayout(row: readonly string[]): Layout | undefined {
   if (names.filter(Boolean).length < MIN_COLUMN_COUNT) return undefined;
   const firstIndex = names.findIndex(Boolean);
   const headers = names.slice(firstIndex);
-  if (!headers[COMMON_COLUMNS.id].includes('id')) throw new ArchiveError('indexLayout');
+  if (!headers[COMMON_COLUMNS.id].includes('id') || hasMovedTextColumn(headers))
+    throw new ArchiveError('indexLayout');
   return {
     firstIndex,
     columns: { ...COMMON_COLUMNS, ...findOtherColumns(headers) },
