@@ -231,6 +231,16 @@ describe('importing an export', () => {
     expect(track).toMatchObject({ ...buildRange(2100, 3600), totals: { distance: 5000 } });
   });
 
+  it.each([
+    ['title', '<name>Tempo</name>', '<name>Race</name>', { title: 'Race' }],
+    ['notes', '</name>', '</name><desc>Windy</desc>', { notes: 'Windy' }],
+    ['sport', '<type>running</type>', '<type>hiking</type>', { activityType: 'hiking' }],
+  ])('takes the %s that another app has changed', async (_label, oldXml, newXml, expected) => {
+    const text = await exportText(buildRecordedRun({ title: 'Tempo' }), 'gpx');
+
+    expect(await importTrack(text.replace(oldXml, newXml))).toMatchObject(expected);
+  });
+
   it('reads a GPX file of version 1 whole', async () => {
     expect(await importTrack(readFileSync('test/fixtures/version1/export.gpx'))).toMatchObject({
       ...buildRange(0, 3600),

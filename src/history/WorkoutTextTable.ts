@@ -2,9 +2,8 @@ import { z } from 'zod';
 import type { JobRecord } from '@/saveJob/journal/journalEntry';
 import { StoredTable, type TableServices } from '@/utils/StoredTable';
 import type { WorkoutAttributes } from '@/workout/model/workout';
+import { MAX_TEXT_LENGTH } from '@/workout/model/workoutTexts';
 
-/** Keeps a page of the table below the 2 MB that Android reads as one value. */
-export const MAX_TEXT_LENGTH = 20_000;
 const TEXT_FIELDS = ['title', 'notes'] as const;
 
 const STORED_TEXTS_SCHEMA = z.object({ title: z.string().nullish(), notes: z.string().nullish() });

@@ -8,6 +8,7 @@ import type { Task } from '@/utils/task';
 import { getDurationMs } from '@/utils/timeRanges';
 import { toWallClockMs } from '@/utils/timeZone';
 import { getPausedMs } from '@/workout/model/timeline';
+import { listTextFaults, type TextFault } from '@/workout/model/workoutTexts';
 import { getTrailingGapMs } from '@/workout/series/contentSeries';
 import type { EditResult } from '../applyCommands';
 import type { WorkoutLabel } from '../workoutLabel';
@@ -30,6 +31,7 @@ export interface ScannedWorkout {
   trailingGapMs: number;
   /** The duration of a pause that lasts until the end, or 0. */
   finalPauseMs: number;
+  textFaults: readonly TextFault[];
 }
 
 /** While one of `missingFields` is not entered, its value here means nothing. */
@@ -53,7 +55,7 @@ export function summarizeParts(
   track: ImportedTrack,
 ): Pick<
   ScannedWorkout,
-  'hasRoute' | 'hasHeartRate' | 'partCount' | 'trailingGapMs' | 'finalPauseMs'
+  'hasRoute' | 'hasHeartRate' | 'partCount' | 'trailingGapMs' | 'finalPauseMs' | 'textFaults'
 > {
   const { route, series, totals, pauses, laps } = track;
   const lastPause = pauses.at(-1);
@@ -64,6 +66,7 @@ export function summarizeParts(
     partCount: metricCount + [pauses, laps].filter((ranges) => ranges.length > 0).length,
     trailingGapMs: getTrailingGapMs(track),
     finalPauseMs: lastPause?.endMs === track.endMs ? getDurationMs(lastPause) : 0,
+    textFaults: listTextFaults(track),
   };
 }
 

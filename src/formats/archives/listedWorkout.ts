@@ -9,13 +9,12 @@ import { MAX_DURATION_MS, METRIC_DEFINITIONS } from '@/workout/model/metrics';
 import { TOTALS_SCHEMA } from '@/workout/model/schemas';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { cleanText, cleanTitle } from '@/workout/model/workoutTexts';
 import { canGenerateSeries } from '@/workout/store/generateSeries';
 import { findActivityType } from '../activityNames';
 import { selectValidTotals } from '../selectValidTotals';
 import { MIN_REAL_TIME_MS, type ImportedTrack } from '../track';
 
-const MAX_TITLE_LENGTH = 200;
-const MAX_NOTES_LENGTH = 20_000;
 const MAX_START_MS = Date.UTC(2200, 0);
 /** A longer time is not a forgotten timer, but a damaged value. */
 const MAX_ELAPSED_MS = 1000 * MAX_DURATION_MS;
@@ -61,16 +60,6 @@ function selectDurationMs(durationMs: number): number {
   return durationMs > 0 && durationMs < MAX_ELAPSED_MS ? Math.round(durationMs) : 0;
 }
 
-/** A native string can end at a NUL, so this drops every control character but white space. */
-function cleanText(text: string | null, maxLength: number): string | null {
-  return (
-    text
-      ?.slice(0, maxLength)
-      .replace(/[^\s -\uffff]/g, '')
-      .trim() || null
-  );
-}
-
 /** Returns `row` without the values that are NaN or impossible. */
 export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
   const totals = selectValidTotals(row.totals);
@@ -78,12 +67,12 @@ export function cleanListedWorkout(row: ListedWorkout): ListedWorkout {
   return {
     ...row,
     totals,
-    activityName: row.activityName.slice(0, MAX_TITLE_LENGTH),
+    activityName: cleanTitle(row.activityName) ?? '',
     startMs: startMs >= MIN_REAL_TIME_MS && startMs < MAX_START_MS ? startMs : null,
     elapsedMs: selectDurationMs(row.elapsedMs) || selectDurationMs(row.activeMs),
     activeMs: selectDurationMs(row.activeMs),
-    title: cleanText(row.title, MAX_TITLE_LENGTH)?.replace(/\s+/g, ' ') ?? null,
-    notes: cleanText(row.notes, MAX_NOTES_LENGTH),
+    title: cleanTitle(row.title),
+    notes: cleanText(row.notes),
     heartRate: selectHeartRate(row.heartRate),
   };
 }

@@ -1,9 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 import type { TimeZoneId } from '@/types/time';
+import { cleanTitle } from '@/workout/model/workoutTexts';
 
-/** The rest of a longer text node or attribute value is skipped. */
-export const MAX_VALUE_LENGTH = 8 * 1024;
-const MAX_NAME_LENGTH = 200;
+/** Holds a note of `MAX_TEXT_LENGTH` with its entities. The rest of a longer value is skipped. */
+export const MAX_VALUE_LENGTH = 32 * 1024;
 
 // `Date.parse` differs by engine for anything but the canonical form; Hermes accepts month 13.
 const DATE_PATTERN = /(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))/;
@@ -65,5 +65,5 @@ export function parseXmlText(text: string): string | null {
 
 /** Returns the name of a device or a workout, on one line. */
 export function parseXmlName(text: string): string | null {
-  return parseXmlText(text)?.replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH) ?? null;
+  return cleanTitle(parseXmlText(text));
 }

@@ -1,6 +1,7 @@
-import { MAX_TEXT_LENGTH, type StoredTexts } from '@/history/WorkoutTextTable';
+import type { StoredTexts } from '@/history/WorkoutTextTable';
 import type { DisplayFormat } from '@/types/settings';
 import type { WorkoutSummary } from '@/workout/model/workout';
+import { MAX_TEXT_LENGTH } from '@/workout/model/workoutTexts';
 import { formatCount } from '../format/textFormat';
 import { isGenericName } from '../genericName';
 import { getWorkoutName } from '../workoutName';

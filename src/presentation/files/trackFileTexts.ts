@@ -8,6 +8,7 @@ import {
 import type { DisplayFormat } from '@/types/settings';
 import { sumBy } from '@/utils/collections';
 import { getActiveMs } from '@/workout/model/timeline';
+import { type TextFault } from '@/workout/model/workoutTexts';
 import { createTimeStat, type WorkoutStat } from '../detail/workoutStats';
 import { formatMetric } from '../format/metricFormat';
 import { formatCount } from '../format/textFormat';
@@ -38,6 +39,11 @@ export const TRACK_FILE_MESSAGES: Record<TrackFileErrorReason, string> = {
   nestingDepth: 'It’s nested far more deeply than a workout file.',
   onlyWaypoints: 'It has only waypoints, with no recorded track or route.',
   noPoints: 'It has no recorded points.',
+};
+
+export const TEXT_FAULT_MESSAGES: Record<TextFault, string> = {
+  encoding: 'The file isn’t saved as UTF-8, so some letters of its name or notes can’t be read.',
+  length: 'The file’s notes are too long to keep whole, so their end is left out.',
 };
 
 /** Returns the error and its cause in the athlete's words. */

@@ -12,7 +12,11 @@ import { TrackFileError } from '@/formats/trackFileError';
 import type { DisplayFormat } from '@/types/settings';
 import { StorageError } from '@/utils/storageError';
 import { describeFormError } from '../editor/formErrorTexts';
-import { describeTrackFileError, TRACK_FILE_MESSAGES } from '../files/trackFileTexts';
+import {
+  describeTrackFileError,
+  TEXT_FAULT_MESSAGES,
+  TRACK_FILE_MESSAGES,
+} from '../files/trackFileTexts';
 import { formatCount, formatWordList } from '../format/textFormat';
 
 export interface ErrorText {
@@ -76,6 +80,7 @@ export function describeCause(candidate: ImportCandidate, format: DisplayFormat)
     !problem &&
       candidate.outline.isTruncated &&
       'Its file was cut short. This is all that it holds.',
+    ...candidate.textFaults.map((fault) => TEXT_FAULT_MESSAGES[fault]),
     invalidValue &&
       describeFormError(invalidValue.code, invalidValue.fieldId, activityType, format),
     missingFields.length > 0 &&

@@ -63,7 +63,13 @@ describe('describeEntry', () => {
     ['Track 12', 'a.gpx'],
     ['Lake loop', 'Lake loop'],
   ])('names a workout without an activity and with the title %j "%s"', (title, expected) => {
-    const fields = { fileName: 'a.gpx', date: null, missingFields: ['activityType'], outline: {} };
+    const fields = {
+      fileName: 'a.gpx',
+      date: null,
+      missingFields: ['activityType'],
+      outline: {},
+      textFaults: [],
+    };
     const candidate = { ...buildSummary({ title, activityType: 'other' }), ...fields };
 
     expect(
