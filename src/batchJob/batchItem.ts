@@ -5,7 +5,7 @@ import type { TrackFormat } from '@/types/services';
 import { ACTIVITY_TYPES } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { IMPORT_ITEM_SCHEMA } from './import/importItem';
-import { createWorkoutLabel, WORKOUT_LABEL_SCHEMA, type WorkoutLabel } from './workoutLabel';
+import { createWorkoutLabel, WORKOUT_LABEL_SCHEMA } from './workoutLabel';
 
 const STORED_ITEM_SCHEMA = z.object({
   workout: WORKOUT_LABEL_SCHEMA,
@@ -14,7 +14,12 @@ const STORED_ITEM_SCHEMA = z.object({
 });
 
 const EDIT_SCHEMA = z
-  .object({ activityType: z.enum(ACTIVITY_TYPES), offsetMs: z.int(), timeZone: z.string() })
+  .object({
+    activityType: z.enum(ACTIVITY_TYPES),
+    offsetDays: z.int(),
+    offsetMs: z.int(),
+    timeZone: z.string(),
+  })
   .partial();
 
 const EDIT_ITEM_SCHEMA = STORED_ITEM_SCHEMA.extend({ kind: z.literal('edit'), edit: EDIT_SCHEMA });
@@ -34,7 +39,7 @@ export type BatchItem = z.infer<typeof BATCH_ITEM_SCHEMA>;
 
 export type BatchKind = BatchItem['kind'];
 
-/** A field that is absent stays as it is. `offsetMs` moves the start. */
+/** A field that is absent stays as it is. `offsetDays` and `offsetMs` move the start. */
 export type WorkoutEdit = z.infer<typeof EDIT_SCHEMA>;
 
 export type ExportItem = Extract<BatchItem, { kind: 'export' | 'backup' }>;
@@ -53,9 +58,4 @@ export function createSelectionItem(summary: WorkoutSummary, action: SelectionAc
 
 export function isExportKind(kind: BatchKind): kind is ExportItem['kind'] {
   return kind === 'export' || kind === 'backup';
-}
-
-export function applyEditToLabel(workout: WorkoutLabel, edit: WorkoutEdit): WorkoutLabel {
-  const { activityType = workout.activityType, timeZone = workout.timeZone, offsetMs = 0 } = edit;
-  return { ...workout, activityType, timeZone, startMs: workout.startMs + offsetMs };
 }

@@ -10,23 +10,26 @@ import type { WorkoutEdit } from './batchItem';
 import type { BatchServices } from './batchServices';
 import { BatchItemError } from './itemOutcome';
 import { assertFullyReadable } from './readItemRecord';
+import { getEditedStartMs } from './workoutEdit';
 import type { WorkoutLabel } from './workoutLabel';
 
 /** Returns the editor's commands for those fields of `edit` that would change `workout`. */
 export function listEditCommands(
   workout: Pick<WorkoutLabel, 'activityType' | 'startMs' | 'timeZone'>,
-  { activityType, offsetMs = 0, timeZone }: WorkoutEdit,
+  edit: WorkoutEdit,
   capabilities: StoreCapabilities,
 ): DraftCommand[] {
+  const { activityType, timeZone } = edit;
   const commands: DraftCommand[] = [];
   if (activityType && activityType !== workout.activityType) {
     commands.push({ type: 'activity', activityType });
   }
-  const startMs = workout.startMs + offsetMs;
-  if (offsetMs !== 0) commands.push({ type: 'start', startMs });
+  const startMs = getEditedStartMs(workout, edit);
+  const isMoved = startMs !== workout.startMs;
+  if (isMoved) commands.push({ type: 'start', startMs });
   if (
     timeZone &&
-    (offsetMs !== 0 || normalizeTimeZone({ startMs, timeZone }, capabilities) !== workout.timeZone)
+    (isMoved || normalizeTimeZone({ startMs, timeZone }, capabilities) !== workout.timeZone)
   ) {
     commands.push({ type: 'timeZone', timeZone });
   }

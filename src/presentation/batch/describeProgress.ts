@@ -1,7 +1,8 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { countOutcomes, hasEnded, type BatchState } from '@/batchJob/batch';
-import { applyEditToLabel, isExportKind } from '@/batchJob/batchItem';
+import { isExportKind } from '@/batchJob/batchItem';
 import { isTemporaryBlocker } from '@/batchJob/batchRun';
+import { applyEditToLabel } from '@/batchJob/workoutEdit';
 import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';

@@ -1,5 +1,6 @@
 import type { WorkoutEdit } from '@/batchJob/batchItem';
 import { listEditCommands } from '@/batchJob/loadEdit';
+import { getEditedStartMs } from '@/batchJob/workoutEdit';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';
@@ -19,7 +20,7 @@ import { formatCount, formatPartNames, formatWordList, getPartName } from '../fo
 import { STORE_TEXTS } from '../store/storeTexts';
 
 /** Finding a zone's offset costs far more than the usual work on an item. */
-const REVIEW_BATCH_SIZE = 50;
+const REVIEW_BATCH_SIZE = 10;
 
 /** What happens to a part of the selection. */
 interface ReviewRow {
@@ -80,10 +81,11 @@ export function* reviewEdit(
   nowMs: number,
 ): Task<SelectionReview> {
   const { capabilities } = store;
-  const { activityType, offsetMs = 0 } = edit;
+  const { activityType } = edit;
   const summaries: WorkoutSummary[] = [];
   const counts = { own: 0, foreign: 0, unchanged: 0, future: 0, tooFast: 0 };
   const addSummary = (summary: WorkoutSummary): void => {
+    const offsetMs = getEditedStartMs(summary, edit) - summary.startMs;
     if (listEditCommands(summary, edit, capabilities).length === 0) {
       counts.unchanged += 1;
     } else if (offsetMs !== 0 && summary.endMs + offsetMs > nowMs) {

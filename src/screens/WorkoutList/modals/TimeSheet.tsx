@@ -1,6 +1,7 @@
 import React, { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyEditToLabel } from '@/batchJob/batchItem';
+import {} from '@/batchJob/batchItem';
+import { applyEditToLabel } from '@/batchJob/workoutEdit';
 import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import ChangeRow from '@/components/common/ChangeRow';
 import FieldError from '@/components/common/FieldError';
@@ -13,7 +14,12 @@ import { SPACE_SCALE } from '@/constants/theme';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNowMs } from '@/hooks/useNowMs';
-import { parseShift, SHIFT_FIELDS, type ShiftTexts } from '@/presentation/batch/timeShift';
+import {
+  parseShift,
+  SHIFT_FIELDS,
+  type ShiftDirection,
+  type ShiftTexts,
+} from '@/presentation/batch/timeShift';
 import { formatRelativeDateTime, formatTimeZone } from '@/presentation/format/dateFormat';
 import EditSheet from './EditSheet';
 import type { SelectionSheetProps } from './selectionSheetProps';
@@ -28,17 +34,20 @@ const TimeSheet: React.FC<SelectionSheetProps> = (sheetProps) => {
   const format = useDisplayFormat();
   const nowMs = useNowMs();
   const isLargeText = useIsLargeText();
-  const [direction, setDirection] = useState<'earlier' | 'later'>('earlier');
+  const [direction, setDirection] = useState<ShiftDirection>('earlier');
   const [texts, setTexts] = useState<ShiftTexts>({});
   const [timeZone, setTimeZone] = useState<string>();
   const [isZonePickerOpen, setIsZonePickerOpen] = useState(false);
 
-  const { shiftMs, error } = parseShift(texts, format);
-  const offsetMs = direction === 'later' ? shiftMs : -shiftMs;
-  const edit = useMemo(
-    () => (error === null && (offsetMs !== 0 || timeZone) ? { offsetMs, timeZone } : null),
-    [error, offsetMs, timeZone],
+  const { shift, error } = useMemo(
+    () => parseShift(texts, direction, format),
+    [texts, direction, format],
   );
+  const edit = useMemo(
+    () => (error === null && (shift || timeZone) ? { ...shift, timeZone } : null),
+    [error, shift, timeZone],
+  );
+  const edited = applyEditToLabel(newest, edit ?? {});
   const formatStart = (workout: WorkoutLabel): string =>
     formatRelativeDateTime(workout.startMs, workout.timeZone, format, nowMs);
 
@@ -73,18 +82,18 @@ const TimeSheet: React.FC<SelectionSheetProps> = (sheetProps) => {
       <RowGroup>
         <ListRow
           label="Time zone"
-          value={timeZone ? formatTimeZone(newest.startMs, timeZone) : 'Unchanged'}
+          value={timeZone ? formatTimeZone(edited.startMs, timeZone) : 'Unchanged'}
           onPress={() => setIsZonePickerOpen(true)}
         />
         <ChangeRow
           label={sheetProps.summaries.length > 1 ? 'Newest starts' : 'Starts'}
           before={formatStart(newest)}
-          after={formatStart(applyEditToLabel(newest, edit ?? {}))}
+          after={formatStart(edited)}
         />
       </RowGroup>
       {isZonePickerOpen && (
         <TimeZoneSheet
-          startMs={newest.startMs + offsetMs}
+          startMs={edited.startMs}
           selectedZone={timeZone ?? null}
           onSelect={handleSelectZone}
           onClose={() => setIsZonePickerOpen(false)}
