@@ -137,6 +137,7 @@ const ROUTE_PARTS = ['route', 'elevation', 'distance', ...DEPENDENT_PARTS_BY_KIN
 
 /** Returns the parts that `command` may change, or null if it may change any. */
 export function listConcernedParts(command: DraftCommand): string[] | null {
+  if (command.kind === 'energy' && !command.total) return ['energy', 'restingEnergy', 'laps'];
   if ('kind' in command) return [command.kind, ...(DEPENDENT_PARTS_BY_KIND[command.kind] ?? [])];
   if (command.type === 'timeZone' || command.type === 'effort') return [];
   if (command.type === 'altitudes') return ['route', 'elevation'];

@@ -15,17 +15,19 @@ import { resizeDraft } from '../draft/resizeDraft';
 import type { FieldCommand, MetricCommand, StatsCommand } from './command';
 
 /**
- * Where the store holds cadence as steps, the two are one value. Returns the other of them if
- * `command` would otherwise have no effect on what is stored.
+ * Returns the metric that `command` removes beside its own. Resting energy has no field, so it goes
+ * with the active energy. Where the store holds cadence as steps, the two are one value, and the
+ * other goes if `command` would otherwise have no effect on what is stored.
  */
 function getOverriddenKind(
   content: WorkoutContent,
   command: MetricCommand,
   capabilities: StoreCapabilities,
 ): MetricKind | null {
+  const clearedKind = command.type === 'total' && !command.total ? command.kind : null;
+  if (clearedKind === 'energy') return 'restingEnergy';
   if (!isCadenceStoredAsSteps(content.activityType, capabilities)) return null;
-  if (command.type === 'total')
-    return command.kind === 'steps' && !command.total ? 'cadence' : null;
+  if (command.type === 'total') return clearedKind === 'steps' ? 'cadence' : null;
   const isAverageTyped = 'avg' in command.stats && !content.series.cadence;
   return command.kind === 'cadence' && (isAverageTyped || command.isRecordingRemoved)
     ? 'steps'

@@ -25,6 +25,25 @@ describe('typing', () => {
     expect(getDraftContent(controller).totals.distance).toBe(10_000);
   });
 
+  it('keeps the earlier pace when it is typed while a new distance is pending', async () => {
+    const controller = await openDraft();
+
+    controller.typeText('distance', '12');
+    controller.typeText('pace', '5:00');
+
+    expect(getView(controller).summary).toBe('12.00 km · 1:00:00 · 5:00 /km');
+  });
+
+  it('removes the resting energy with a cleared energy', async () => {
+    const controller = await openDraft(
+      buildContent({ totals: { energy: 400, restingEnergy: 40 } }),
+    );
+
+    await enterTexts(controller, { energy: '' });
+
+    expect(getDraftContent(controller).totals).toEqual({});
+  });
+
   it.each(['0.05', '0,05', '.05'])('saves “%s” mi as 80.47 m', async (distance) => {
     const controller = openNewDraft({ format: US_FORMAT });
 

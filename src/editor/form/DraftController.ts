@@ -82,16 +82,17 @@ export class DraftController extends Subscribable {
   }
 
   typeText(fieldId: FieldId, text: string): void {
-    this.setState(setPendingText(this.state, fieldId, text, this.context.format));
+    this.setState(setPendingText(this.state, fieldId, text, this.context));
   }
 
   async commitField(fieldId: FieldId): Promise<void> {
-    if (fieldId in this.state.pendingTexts) await this.enqueue(() => this.applyTexts([fieldId]));
+    if (fieldId in this.state.pendingTexts)
+      await this.enqueueChange(() => this.applyTexts([fieldId]));
   }
 
   /** Applies all valid pending text. Resolves false if an error remains or a prompt is canceled. */
   async commitFields(): Promise<boolean> {
-    const isApplied = await this.enqueue(() => this.applyTexts(FIELD_IDS));
+    const isApplied = await this.enqueueChange(() => this.applyTexts(FIELD_IDS));
     return isApplied === true && this.findInvalidField() === null;
   }
 
@@ -119,7 +120,7 @@ export class DraftController extends Subscribable {
       const isValid = validateRange({ startMs, endMs }) === null;
       this.setState({ pendingEndMs: isValid ? null : endMs });
       if (!isValid || endMs === content.endMs) return null;
-      return this.resize({ type: 'end', elapsedMs: endMs - startMs, mode: 'keep' });
+      return this.applyResize({ type: 'end', elapsedMs: endMs - startMs, mode: 'keep' });
     });
   }
 
@@ -134,7 +135,7 @@ export class DraftController extends Subscribable {
 
   /** Removes a recorded series. Values that were typed for it become its summary. */
   async removeRecording(kind: SeriesMetricKind): Promise<void> {
-    await this.enqueue(async () => {
+    await this.enqueueChange(async () => {
       const { activityType } = this.state.history.draft.content;
       const command: DraftCommand = {
         type: 'stats',
@@ -151,20 +152,20 @@ export class DraftController extends Subscribable {
 
   /** Takes back input that is not applied yet, or else the last change. */
   async undo(): Promise<void> {
-    await this.enqueue(async () => {
+    await this.enqueueChange(async () => {
       if (hasPendingInput(this.state)) this.setState(clearPendingTexts(this.state, FIELD_IDS));
       else await this.stepVersion(-1);
     });
   }
 
   async redo(): Promise<void> {
-    await this.enqueue(() => this.stepVersion(1));
+    await this.enqueueChange(() => this.stepVersion(1));
   }
 
   /** Replaces an original with a newer read of it, and replays the commands. */
   replaceOriginal(record: WorkoutRecord): Promise<void> {
     return this.changeHistory((history) =>
-      this.run(replaceOriginal(history, record, this.context.capabilities)),
+      this.runEditTask(replaceOriginal(history, record, this.context.capabilities)),
     );
   }
 
@@ -182,12 +183,12 @@ export class DraftController extends Subscribable {
     if (this.state.isBusy) this.setState({ isBusy: false });
   }
 
-  private run<Result>(task: Task<Result>): Promise<Result> {
+  private runEditTask<Result>(task: Task<Result>): Promise<Result> {
     return runTask(task, this.context.yieldControl);
   }
 
   /** Resolves null if `runChange` rejects. */
-  private enqueue<Result>(runChange: () => Promise<Result>): Promise<Result | null> {
+  private enqueueChange<Result>(runChange: () => Promise<Result>): Promise<Result | null> {
     return this.runInQueue(async () => {
       this.startBusyTimer();
       try {
@@ -206,7 +207,7 @@ export class DraftController extends Subscribable {
     computeHistory: (history: DraftHistory) => Promise<DraftHistory | null>,
   ): Promise<void> {
     const pendingIds = FIELD_IDS.filter((fieldId) => fieldId in this.state.pendingTexts);
-    await this.enqueue(async () => {
+    await this.enqueueChange(async () => {
       await this.applyTexts(pendingIds);
       const history = await computeHistory(this.state.history);
       if (history) this.setState(replaceHistory(this.state, history, this.context));
@@ -215,14 +216,14 @@ export class DraftController extends Subscribable {
 
   private async stepVersion(offset: 1 | -1): Promise<void> {
     const { history } = this.state;
-    const selected = await this.run(
+    const selected = await this.runEditTask(
       selectVersion(history, history.versionIndex + offset, this.context.capabilities),
     );
     if (selected) this.setState(replaceHistory(this.state, selected, this.context));
   }
 
   private async setCommands(commands: readonly DraftCommand[]): Promise<DraftHistory> {
-    const history = await this.run(
+    const history = await this.runEditTask(
       addVersion(this.state.history, commands, this.context.capabilities),
     );
     if (!history)
@@ -233,11 +234,11 @@ export class DraftController extends Subscribable {
   }
 
   /** Prompts if `command` ends the workout before its recording ends. Resolves null on cancel. */
-  private async resize(command: ResizeCommand): Promise<DraftHistory | null> {
+  private async applyResize(command: ResizeCommand): Promise<DraftHistory | null> {
     const { history } = this.state;
     const commands = insertCommand(history, command);
     const earlierCommands = commands.slice(0, commands.indexOf(command));
-    const { draft } = await this.run(
+    const { draft } = await this.runEditTask(
       replayInHistory(history, earlierCommands, this.context.capabilities),
     );
     const overrunMs = getOverrunMs(draft, command);
@@ -255,7 +256,7 @@ export class DraftController extends Subscribable {
   private applyTextEdit({ command, resetField }: TextEdit): Promise<DraftHistory | null> {
     const { history } = this.state;
     if (resetField) return this.setCommands(listCommandsWithout(history.commands, resetField));
-    if ('mode' in command) return this.resize(command);
+    if ('mode' in command) return this.applyResize(command);
     return this.setCommands(insertCommand(history, command));
   }
 

@@ -1,4 +1,3 @@
-import type { DisplayFormat } from '@/types/settings';
 import { setEntry } from '@/utils/setEntry';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import type { EditorField } from '../commands/command';
@@ -14,6 +13,7 @@ import {
   isFieldVisible,
 } from './fields';
 import { getAppliedText } from './fieldText';
+import { previewForm } from './previewForm';
 
 export function createForm(draft: DraftWorkout, capabilities: StoreCapabilities): DraftForm {
   return {
@@ -61,13 +61,13 @@ export function setPendingText(
   form: DraftForm,
   fieldId: FieldId,
   text: string,
-  format: DisplayFormat,
+  context: FormContext,
 ): DraftForm {
-  const values = getCurrentValues(form.history);
-  const durationFieldIds = getDurationFieldIds(values);
+  const durationFieldIds = getDurationFieldIds(previewForm(form, context).values);
   const replacedIds = durationFieldIds.includes(fieldId) ? durationFieldIds : [fieldId];
   const cleared = clearPendingTexts(form, replacedIds);
-  if (text === getAppliedText(fieldId, values[fieldId], form, format)) return cleared;
+  const { values } = previewForm(cleared, context);
+  if (text === getAppliedText(fieldId, values[fieldId], form, context.format)) return cleared;
   return { ...cleared, pendingTexts: setEntry(cleared.pendingTexts, fieldId, text) };
 }
 

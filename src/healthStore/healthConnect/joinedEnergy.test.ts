@@ -4,6 +4,7 @@ import { joinWorkouts } from '@/workout/edits/joinWorkouts';
 import { mergeIntoWorkout } from '@/workout/edits/mergeIntoWorkout';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { ANDROID_CAPABILITIES } from '@test/builders/capabilities';
+import { buildRun } from '@test/builders/combine';
 import { buildContent, buildRange } from '@test/builders/workouts';
 import { createHealthConnectSetup } from '@test/nativeFakes/healthConnect/harness';
 import { saveContent } from '@test/nativeFakes/saveContent';
@@ -58,6 +59,25 @@ describe('the active and total calories of two workouts', () => {
 
     expect(await sumSavedCalories(combined)).toEqual(expected);
   });
+
+  it.each([
+    ['active', 'total', [550, 590]],
+    ['total', 'active', [0, 520]],
+  ])(
+    'after Combine of %s energy with %s energy that goes on longer are %j',
+    async (baseForm, otherForm, expected) => {
+      const base = await readStoredRun({ ...ENERGY_FORMS[baseForm], ...buildRange(0, 1800) });
+      const other = await readStoredRun({
+        ...ENERGY_FORMS[otherForm],
+        ...buildRange(0, 3600),
+        route: buildRun(0, 3600).route,
+      });
+
+      const combined = completeTask(combineWorkouts({ base, other }, {}));
+
+      expect(await sumSavedCalories(combined)).toEqual(expected);
+    },
+  );
 
   it('after total energy is updated with active energy are those of the update', async () => {
     const existing = await readStoredRun(ENERGY_FORMS.total);

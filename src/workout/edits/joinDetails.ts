@@ -1,8 +1,8 @@
 import type { PassthroughFields } from '../model/passthrough';
 import type { WorkoutContent } from '../model/workout';
 import { isEffortEstimated } from '../model/workoutParts';
-import { setSamples } from '../series/contentSeries';
 import { averageParts } from './joinMetrics';
+import { hasOnlyTotalEnergy } from './totalEnergy';
 
 type Effort = Pick<WorkoutContent, 'effortScore' | 'estimatedEffortScore'>;
 
@@ -26,23 +26,6 @@ export function joinEfforts(parts: [WorkoutContent, WorkoutContent]): Effort {
 export function joinPassthrough(base: WorkoutContent, other: WorkoutContent): PassthroughFields {
   const isSameActivity = base.activityType === other.activityType;
   return isSameActivity ? { ...other.passthrough, ...base.passthrough } : base.passthrough;
-}
-
-/** True when each of `sources` that has energy has it only as Health Connect's total calories. */
-function hasOnlyTotalEnergy(sources: readonly WorkoutContent[]): boolean {
-  const withEnergy = sources.filter(({ totals }) => totals.energy !== undefined);
-  return withEnergy.length > 0 && withEnergy.every(({ passthrough }) => passthrough.isTotalEnergy);
-}
-
-/** Beside active energy, total calories count as active. A resting energy of 0 keeps their total. */
-export function convertTotalEnergy(
-  part: WorkoutContent,
-  otherPart: WorkoutContent,
-): WorkoutContent {
-  if (!hasOnlyTotalEnergy([part]) || hasOnlyTotalEnergy([part, otherPart])) return part;
-  const { startMs, endMs } = part;
-  const totals = { ...part.totals, restingEnergy: 0 };
-  return setSamples({ ...part, totals }, 'restingEnergy', [{ startMs, endMs, value: 0 }]);
 }
 
 /**

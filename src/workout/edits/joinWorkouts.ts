@@ -13,10 +13,11 @@ import type { RoutePoint } from '../model/route';
 import type { WorkoutContent, WorkoutTimeline } from '../model/workout';
 import type { StoreCapabilities } from '../store/healthStore';
 import { convertPart } from './convertToLeg';
-import { convertTotalEnergy, joinDetails, joinEfforts } from './joinDetails';
+import { joinDetails, joinEfforts } from './joinDetails';
 import { addTotalsFromRates, joinMetrics } from './joinMetrics';
 import { extendWorkout, keepUnrecordedTotals } from './moveEnd';
 import { getFullRange } from './outsideData';
+import { convertTotalEnergy } from './totalEnergy';
 import { sliceWorkout, trimWorkout } from './trimWorkout';
 
 function joinTimelines(first: WorkoutTimeline, second: WorkoutTimeline): WorkoutTimeline {
@@ -97,13 +98,13 @@ export function* joinWorkouts(
   const earlier = yield* addTotalsFromRates(parts[0], parts[1]);
   const later = yield* addTotalsFromRates(parts[1], parts[0]);
   const first = yield* convertPart(
-    convertTotalEnergy(earlier, later),
+    yield* convertTotalEnergy(earlier, later),
     later,
     activityType,
     capabilities,
   );
   const second = yield* convertPart(
-    convertTotalEnergy(later, earlier),
+    yield* convertTotalEnergy(later, earlier),
     earlier,
     activityType,
     capabilities,

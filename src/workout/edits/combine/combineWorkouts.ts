@@ -10,6 +10,7 @@ import { followSportDistances } from '../dependents/followSportDistances';
 import { updateDependents } from '../dependents/updateDependents';
 import { joinDetails, selectEffort } from '../joinDetails';
 import type { MergedPart } from '../mergeParts';
+import { addZeroRestingEnergy, hasOnlyTotalEnergy, includeRestingEnergy } from '../totalEnergy';
 import { combineLaps, listAddedLaps } from './combineLaps';
 import {
   hasMergedPart,
@@ -44,14 +45,36 @@ function listUnfilledRanges(
     : timeline.pauses;
 }
 
+/** Where the energy's source has only total calories, the other side fills them with its own total. */
+function* matchEnergy(pair: RecordingPair, sources: CombineSources): Task<RecordingPair> {
+  if (!hasOnlyTotalEnergy([orderPair(pair, sources, 'energy').source])) return pair;
+  return {
+    base: yield* includeRestingEnergy(pair.base),
+    other: yield* includeRestingEnergy(pair.other),
+  };
+}
+
+/** Resting energy must cover the time in which total calories have filled the active energy. */
+function* extendRestingEnergy(
+  combined: WorkoutContent,
+  { source, fallback }: OrderedPair,
+): Task<WorkoutContent> {
+  const isFilled =
+    hasOnlyTotalEnergy([fallback]) && combined.totals.energy !== source.totals.energy;
+  return isFilled && combined.series.restingEnergy
+    ? yield* addZeroRestingEnergy(combined, fallback)
+    : combined;
+}
+
 /**
  * Returns one workout over the time of both overlapping recordings. Each part comes from one side,
  * and the other side adds only to the time in which that one did not record it.
  */
 export function* combineWorkouts(
-  pair: RecordingPair,
+  recordings: RecordingPair,
   sources: CombineSources,
 ): Task<WorkoutContent> {
+  const pair = yield* matchEnergy(recordings, sources);
   const { base, other } = pair;
   /** Orders the pair by the first of `parts` that either side has. */
   const orderBy = (...parts: MergedPart[]): OrderedPair =>
@@ -96,7 +119,10 @@ export function* combineWorkouts(
   }
   combined.laps = yield* combineLaps(lapPair, combined);
   combined.poolLengthM = lapPair.source.poolLengthM ?? lapPair.fallback.poolLengthM;
-  const updated = yield* updateDependents(timelinePair.source, combined);
+  const updated = yield* updateDependents(
+    timelinePair.source,
+    yield* extendRestingEnergy(combined, orderBy('energy')),
+  );
   // The sports can come from the side whose distance was not taken.
   return yield* followSportDistances(timelinePair.fallback, updated);
 }
