@@ -1,13 +1,20 @@
 import { LEG_SPORTS } from '@/workout/model/laps';
-import type { WorkoutSummary } from '@/workout/model/workout';
+import { countSports } from '@/workout/model/legs';
+import type { WorkoutAttributes, WorkoutSummary } from '@/workout/model/workout';
 import { ACTIVITY_APPEARANCE } from './activityAppearance';
 import { isGenericName } from './genericName';
 
-type WorkoutKind = Pick<WorkoutSummary, 'activityType' | 'sportCount'>;
+export type WorkoutKind = Pick<WorkoutSummary, 'activityType' | 'sportCount'>;
 
 export function getActivityLabel({ activityType, sportCount }: WorkoutKind): string {
   if (!sportCount) return ACTIVITY_APPEARANCE[activityType].label;
   return sportCount === LEG_SPORTS.length ? 'Triathlon' : 'Multisport';
+}
+
+export function getWorkoutKind(
+  workout: Pick<WorkoutAttributes, 'activityType' | 'laps'>,
+): WorkoutKind {
+  return { activityType: workout.activityType, sportCount: countSports(workout) };
 }
 
 /** Returns `title` on one line, or the activity's label when `title` is absent or generic. */

@@ -8,11 +8,13 @@ import { listLapsAndRests } from '@/workout/model/markedLaps';
 import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
+import { listTextFaults } from '@/workout/model/workoutTexts';
+import { TEXT_FAULT_MESSAGES } from '../files/trackFileTexts';
 import { formatDateAndClockRange } from '../format/dateFormat';
 import { formatMetricText } from '../format/metricFormat';
 import { formatCount, formatPartNames, formatWordList, joinWithDots } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
+import { getActivityLabel, getWorkoutKind } from '../workoutName';
 
 type ValuesByKind<Value> = Partial<Record<SampledMetricKind, Value>>;
 
@@ -50,7 +52,8 @@ function describeMetric(
 }
 
 function describeActivity({ track, fileActivityType, droppedKinds }: ImportOptions): string {
-  const { label } = ACTIVITY_APPEARANCE[fileActivityType ?? track.activityType];
+  const activityType = fileActivityType ?? track.activityType;
+  const label = getActivityLabel(getWorkoutKind({ ...track, activityType }));
   if (droppedKinds.length === 0) return label;
   return `${label}, removes your ${formatPartNames(droppedKinds)}`;
 }
@@ -114,7 +117,7 @@ export function describeTrackChoice(track: ImportedTrack, format: DisplayFormat)
     : null;
   return {
     label: joinWithDots([
-      activityType ? ACTIVITY_APPEARANCE[activityType].label : 'Workout',
+      activityType ? getActivityLabel(getWorkoutKind({ ...track, activityType })) : 'Workout',
       distanceText,
     ]),
     description:
@@ -154,6 +157,7 @@ export function listTrackNotes({
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
+    ...listTextFaults(track).map((fault) => TEXT_FAULT_MESSAGES[fault]),
     isPartial && 'This file lacks some of your recording, so it replaces only the time it covers.',
     hasSameRoute && 'This workout already has the route of this file.',
     unusableKinds.length > 0 && describeUnusableKinds(unusableKinds),

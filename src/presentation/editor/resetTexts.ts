@@ -3,9 +3,9 @@ import type { DraftValues } from '@/editor/draft/draftValues';
 import type { DraftHistory } from '@/editor/history/draftHistory';
 import { getFieldReset, type FieldReset } from '@/editor/history/resetField';
 import type { DisplayFormat } from '@/types/settings';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
 import { joinMeasurement } from '../format/metricFormat';
+import { getActivityLabel, getWorkoutKind } from '../workoutName';
 import type { FieldView } from './describeForm';
 
 const NO_VALUE_TEXT = 'empty';
@@ -56,9 +56,8 @@ export function formatPickerResets(
       : `${dateText}, ${timeText}`;
   };
   return {
-    activity: formatField(
-      'activity',
-      ({ activityType }) => ACTIVITY_APPEARANCE[activityType].label,
+    activity: formatField('activity', ({ activityType }) =>
+      getActivityLabel(getWorkoutKind({ ...content, activityType })),
     ),
     start: formatField('start', (previous) => formatTime(previous.startMs, startMs)),
     end: formatField('duration', ({ elapsedMs }) => formatTime(startMs + elapsedMs, endMs)),

@@ -3,7 +3,6 @@ import type { ExportErrorCode } from '@/formats/export/trackWriter';
 import { findExportError } from '@/formats/exportWorkout';
 import type { ExportFile, TrackFormat } from '@/types/services';
 import { toWallClockDate } from '@/utils/timeZone';
-import { countSports } from '@/workout/model/legs';
 import type {
   UnreadableParts,
   UnreadableReason,
@@ -12,7 +11,7 @@ import type {
 } from '@/workout/model/workout';
 import { WORKOUT_PARTS } from '@/workout/model/workoutParts';
 import { formatPartNames } from '../format/textFormat';
-import { getActivityLabel } from '../workoutName';
+import { getActivityLabel, getWorkoutKind } from '../workoutName';
 
 export const FORMAT_DESCRIPTIONS: Record<TrackFormat, string> = {
   fit: 'Everything. Best for Strava or Garmin',
@@ -29,8 +28,8 @@ const EXPORT_ERROR_TEXTS: Record<ExportErrorCode, string> = {
 
 /** "pool-swim-2026-05-09-0730.gpx", in the workout's zone. It holds no text from the store. */
 export function buildExportFileName(workout: WorkoutAttributes, kind: ExportFile['kind']): string {
-  const { activityType, startMs, timeZone } = workout;
-  const label = getActivityLabel({ activityType, sportCount: countSports(workout) });
+  const { startMs, timeZone } = workout;
+  const label = getActivityLabel(getWorkoutKind(workout));
   const activityName = label.toLowerCase().replace(/\W+/g, '-');
   const startText = formatWithPattern(toWallClockDate(startMs, timeZone), 'yyyy-MM-dd-HHmm');
   return `${activityName}-${startText}.${kind}`;

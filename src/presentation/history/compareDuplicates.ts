@@ -10,13 +10,13 @@ import { isSeriesKind } from '@/workout/model/workoutParts';
 import { computeRouteLength } from '@/workout/route/routeLength';
 import { listRecordings } from '@/workout/series/contentSeries';
 import { computeWorkoutStats, getMeanRate } from '@/workout/series/seriesStats';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatLapCount } from '../editor/describeTrack';
 import { formatClockTime } from '../format/dateFormat';
 import { formatMetricText } from '../format/metricFormat';
 import { formatWordList } from '../format/textFormat';
 import { isGenericName } from '../genericName';
 import { METRIC_APPEARANCE } from '../metricAppearance';
+import { getActivityLabel } from '../workoutName';
 
 const UNREADABLE_TEXT = 'Not readable';
 
@@ -46,7 +46,7 @@ function* listCells(record: WorkoutRecord, format: DisplayFormat): Task<Comparis
       : null;
   const { title, notes } = record.summary;
   return [
-    ['Activity', ACTIVITY_APPEARANCE[activityType].label],
+    ['Activity', getActivityLabel(record.summary)],
     ['Start', formatClockTime(startMs, timeZone, format)],
     ['Time', formatElapsedTime(record.summary.durationSec)],
     ...TOTAL_METRIC_KINDS.map((kind) => createCell(kind, totals[kind])),

@@ -22,6 +22,7 @@ import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatClockRange } from '../format/dateFormat';
 import { listHeadlineTexts } from '../format/headlineStats';
 import { formatPartNames, joinWithDots } from '../format/textFormat';
+import { getActivityLabel } from '../workoutName';
 
 /** The other metrics of a triathlon belong to one sport, so each leg lacks some. */
 const KINDS_OF_EVERY_LEG: readonly MetricKind[] = [
@@ -37,10 +38,10 @@ export function describeJoinCandidate(
   summary: WorkoutSummary,
   format: DisplayFormat,
 ): { label: string; description: string } {
-  const { activityType, timeZone, sourceName } = summary;
+  const { timeZone, sourceName } = summary;
   const statTexts = listHeadlineTexts(summary, format);
   return {
-    label: `${ACTIVITY_APPEARANCE[activityType].label}, ${formatClockRange(summary, timeZone, format)}`,
+    label: `${getActivityLabel(summary)}, ${formatClockRange(summary, timeZone, format)}`,
     description: joinWithDots([...statTexts.slice(0, 2), sourceName]),
   };
 }

@@ -7,13 +7,13 @@ import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listRecordings } from '@/workout/series/contentSeries';
 import { keepValue, sliceSamples } from '@/workout/series/samples';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import type { WorkoutStat } from '../detail/workoutStats';
 import { describeDroppedKinds } from '../editor/editorTexts';
 import { formatClockRange, formatClockTime } from '../format/dateFormat';
 import { getHeadlineStats } from '../format/headlineStats';
 import { getPaceOrSpeedLabel, joinMeasurement } from '../format/metricFormat';
 import { joinWithDots } from '../format/textFormat';
+import { getActivityLabel, getWorkoutKind } from '../workoutName';
 import type { RepairStats } from './repairStats';
 
 const MAX_STAT_COUNT = 3;
@@ -43,13 +43,16 @@ export function listPartStats(
 export function describePartLoss(
   content: WorkoutContent,
   range: TimeRange,
+  partTotals: Partial<Record<MetricKind, number>>,
   droppedKinds: readonly MetricKind[],
 ): string | null {
   const outsideKinds: MetricKind[] = listRecordings(content)
     .filter(({ kind }) => droppedKinds.includes(kind))
     .filter(({ samples }) => sliceSamples(samples, range, keepValue).length === 0)
     .map(({ kind }) => kind);
-  const lostKinds = droppedKinds.filter((kind) => !outsideKinds.includes(kind));
+  const lostKinds = droppedKinds.filter(
+    (kind) => !outsideKinds.includes(kind) && partTotals[kind] !== 0,
+  );
   return lostKinds.length > 0 ? describeDroppedKinds(lostKinds) : null;
 }
 
@@ -84,7 +87,7 @@ export function describeSplitPart(
   const { activityType, totals, timeZone } = part;
   const stats = { activityType, totals, activeSec: getActiveMs(part) / 1000, stats: {} };
   return {
-    label: joinWithDots([title, ACTIVITY_APPEARANCE[activityType].label]),
+    label: joinWithDots([title, getActivityLabel(getWorkoutKind(part))]),
     description: joinWithDots([
       formatClockRange(part, timeZone, format),
       formatMainStats(stats, format),

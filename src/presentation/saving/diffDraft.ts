@@ -9,7 +9,6 @@ import { SPORT_SENSOR_KINDS } from '@/workout/model/sportKinds';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { formatCalendarDate, formatClockTime, formatTimeZone } from '../format/dateFormat';
 import { formatTimeMeasurement } from '../format/durationFormat';
 import {
@@ -22,6 +21,7 @@ import { formatPoolLength } from '../format/poolFormat';
 import { compareMeasurements, type StatChange } from '../format/statChange';
 import { getPartName } from '../format/textFormat';
 import { METRIC_APPEARANCE } from '../metricAppearance';
+import { getActivityLabel, getWorkoutKind } from '../workoutName';
 import { ABSENT_TEXT, diffRecording, type DraftDiff } from './diffRecording';
 
 const ABSENT_MEASUREMENT: Measurement = { value: ABSENT_TEXT, unit: '' };
@@ -40,7 +40,7 @@ function* listStats(content: WorkoutContent, format: DisplayFormat): Task<Labell
     count > 0 ? formatText(formatDecimal(count, 0, format)) : null;
 
   return [
-    ['Activity', formatText(ACTIVITY_APPEARANCE[activityType].label)],
+    ['Activity', formatText(getActivityLabel(getWorkoutKind(content)))],
     ['Date', formatText(formatCalendarDate(startMs, timeZone, format))],
     ['Start', formatText(formatClockTime(startMs, timeZone, format))],
     ['Time zone', formatText(formatTimeZone(startMs, timeZone))],

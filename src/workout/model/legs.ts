@@ -30,7 +30,7 @@ export function isMultisport({
  * Returns the legs of a multisport workout, or none for one sport. Consecutive segments of one
  * sport are one leg, because Health Connect cuts a segment at each pause.
  */
-export function listLegs({ laps }: WorkoutAttributes): Leg[] {
+export function listLegs({ laps }: Pick<WorkoutAttributes, 'laps'>): Leg[] {
   const legs: Leg[] = [];
   for (const { sport, startMs, endMs } of laps) {
     if (!sport) continue;
@@ -42,7 +42,7 @@ export function listLegs({ laps }: WorkoutAttributes): Leg[] {
 }
 
 /** Returns the number of different sports in a multisport workout, and 0 for any other. */
-export function countSports(workout: WorkoutAttributes): number {
+export function countSports(workout: Pick<WorkoutAttributes, 'activityType' | 'laps'>): number {
   return isMultisport(workout) ? new Set(listLegs(workout).map(({ sport }) => sport)).size : 0;
 }
 

@@ -7,6 +7,7 @@ import type { DraftWorkout } from '@/editor/draft/draft';
 import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { describeDroppedKinds } from '@/presentation/editor/editorTexts';
 import type { ResetText } from '@/presentation/editor/resetTexts';
+import { getActivityLabel, getWorkoutKind } from '@/presentation/workoutName';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import type { ActivityType } from '@/workout/model/activity';
 import { useEditorControls } from '../hooks/useEditorControls';
@@ -23,7 +24,7 @@ const ActivityRow: React.FC<ActivityRowProps> = ({ draft, resetText }) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unconfirmedType, setUnconfirmedType] = useState<ActivityType | null>(null);
   const { activityType } = draft.content;
-  const { label } = ACTIVITY_APPEARANCE[activityType];
+  const label = getActivityLabel(getWorkoutKind(draft.content));
 
   const handleConfirm = (type: ActivityType): void => {
     setUnconfirmedType(null);

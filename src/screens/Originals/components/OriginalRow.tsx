@@ -12,12 +12,12 @@ import { useTheme } from '@/context/ThemeContext';
 import type { ReplacedOriginal } from '@/history/links/replacedOriginals';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNowMs } from '@/hooks/useNowMs';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
 import { getHeadlineStats } from '@/presentation/format/headlineStats';
 import { joinMeasurement } from '@/presentation/format/metricFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import { describeCopies } from '@/presentation/history/describeOriginals';
+import { getActivityLabel } from '@/presentation/workoutName';
 import { useOriginalSummary } from '../hooks/useOriginalSummary';
 
 const ICON_SIZE = 26;
@@ -38,11 +38,11 @@ const OriginalRow: React.FC<OriginalRowProps> = ({ original, isSelected, onSelec
   const { link, state, copies } = original;
   const isRemoved = state === 'removed';
   const color = isRemoved ? 'secondary' : 'text';
-  const { activityType, timeZone, sourceName } = summary ?? copies[0];
+  const { timeZone, sourceName } = summary ?? copies[0];
   const startText = formatRelativeDateTime(link.original.startMs, timeZone, format, useNowMs());
   const detailText =
     state === 'listed'
-      ? joinWithDots([ACTIVITY_APPEARANCE[activityType].label, sourceName])
+      ? joinWithDots([getActivityLabel(summary ?? copies[0]), sourceName])
       : STATE_TEXTS[state];
   const measurement = summary && getHeadlineStats(summary, format)[0].measurement;
   const copiesText = !isRemoved && describeCopies(copies, format);

@@ -7,6 +7,7 @@ import type { OtherRecording } from '@/editor/commands/applyCombineCommand';
 import { describeUnusableKinds } from '@/presentation/editor/describeTrack';
 import { describeOverlay } from '@/presentation/repair/describeClocks';
 import { COMBINE_ERROR_TEXTS, getRecordingNames } from '@/presentation/repair/describeCombine';
+import { getWorkoutKind } from '@/presentation/workoutName';
 import { getCombineError } from '@/workout/edits/combine/alignRecordings';
 import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';
@@ -87,8 +88,12 @@ const CombineReview: React.FC<CombineReviewProps> = ({
         <Notice key={warning} message={warning} />
       ))}
       <SaveAsSelector
-        activityTypes={[
-          ...new Set([content.activityType, recording.activityType ?? content.activityType]),
+        kinds={[
+          getWorkoutKind(content),
+          getWorkoutKind({
+            ...recording,
+            activityType: recording.activityType ?? content.activityType,
+          }),
         ]}
         selectedType={activityType}
         onSelect={setActivityType}

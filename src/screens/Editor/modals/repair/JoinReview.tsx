@@ -5,6 +5,7 @@ import SectionHeading from '@/components/common/SectionHeading';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
+import { getWorkoutKind } from '@/presentation/workoutName';
 import { getJoinError } from '@/workout/edits/joinCandidates';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useConsentedRecord } from '@/hooks/useConsentedRecord';
@@ -38,8 +39,8 @@ const JoinReview: React.FC<JoinReviewProps> = ({
   const [selectedId, setSelectedId] = useState(request.otherWorkoutId);
   const [preferredType, setPreferredType] = useState(content.activityType);
   const selected = candidates.find(({ id }) => id === selectedId) ?? candidates[0];
-  const activityTypes = [...new Set([content.activityType, selected.activityType])];
-  const activityType = activityTypes.includes(preferredType) ? preferredType : content.activityType;
+  const activityType =
+    preferredType === selected.activityType ? preferredType : content.activityType;
 
   const { record, errorCode, reloadRecord } = useConsentedRecord(selected.id);
   const preview = useJoinPreview(content, record, activityType);
@@ -61,7 +62,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
     return (
       <>
         <SaveAsSelector
-          activityTypes={activityTypes}
+          kinds={[getWorkoutKind(content), selected]}
           selectedType={activityType}
           onSelect={setPreferredType}
         />

@@ -10,12 +10,13 @@ import MetricTile from '@/components/MetricTile';
 import { SPACE_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { formatClockRange } from '@/presentation/format/dateFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import { describePartLoss, listPartStats } from '@/presentation/repair/describeSplit';
 import type { RangePreview } from '@/presentation/repair/rangePreview';
+import { getActivityLabel, getWorkoutKind } from '@/presentation/workoutName';
 import type { TimeRange } from '@/types/time';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import type { ActivityType } from '@/workout/model/activity';
@@ -45,13 +46,13 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
   const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { label } = ACTIVITY_APPEARANCE[activityType];
+  const laps = content.laps.filter((lap) => getOverlapMs(lap, range) > 0);
+  const label = getActivityLabel(getWorkoutKind({ activityType, laps }));
   const droppedKinds = listDroppedKinds(content, activityType, capabilities);
-  const lossMessage = describePartLoss(content, range, droppedKinds);
+  const partStats = preview?.getStats(range, typedTotals);
+  const lossMessage = partStats && describePartLoss(content, range, partStats.totals, droppedKinds);
   const savedRange = excludeEdgePauses(range, content.pauses);
-  const stats =
-    preview &&
-    listPartStats({ ...preview.getStats(range, typedTotals), activityType }, droppedKinds, format);
+  const stats = partStats && listPartStats({ ...partStats, activityType }, droppedKinds, format);
 
   const handleSelect = (selectedType: ActivityType): void => {
     setIsPickerOpen(false);
@@ -77,7 +78,7 @@ const SplitPartCard: React.FC<SplitPartCardProps> = ({
           )}
         </View>
       </RowGroup>
-      {lossMessage !== null && <Notice message={lossMessage} />}
+      {lossMessage && <Notice message={lossMessage} />}
       {isPickerOpen && (
         <ActivityPickerSheet
           selectedType={activityType}

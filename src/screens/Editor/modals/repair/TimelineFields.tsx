@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE_SCALE.xs,
+    gap: SPACE_SCALE.sm,
   },
   input: { flex: 1 },
 });

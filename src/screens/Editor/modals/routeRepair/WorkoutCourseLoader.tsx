@@ -8,10 +8,10 @@ import { CORNER_RADII } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import type { NamedCourse } from '@/editor/routeRepair/course';
-import { ACTIVITY_APPEARANCE } from '@/presentation/activityAppearance';
 import { formatRelativeDateTime } from '@/presentation/format/dateFormat';
 import { joinWithDots } from '@/presentation/format/textFormat';
 import { describeStoreError } from '@/presentation/store/storeTexts';
+import { getActivityLabel, getWorkoutKind } from '@/presentation/workoutName';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 
@@ -28,15 +28,14 @@ const WorkoutCourseLoader: React.FC<WorkoutCourseLoaderProps> = ({ workoutId, on
   const { record, errorCode, reloadRecord } = useConsentedRecord(workoutId);
   const hasRoute = record !== null && record.content.route.length > 1;
 
-  const reportCourse = useEffectEvent(
-    ({ title, activityType, startMs, timeZone, route, pauses }: WorkoutContent) => {
-      const startText = formatRelativeDateTime(startMs, timeZone, format, getNowMs());
-      onLoad({
-        name: joinWithDots([title ?? ACTIVITY_APPEARANCE[activityType].label, startText]),
-        tracks: [{ route, pauses }],
-      });
-    },
-  );
+  const reportCourse = useEffectEvent((content: WorkoutContent) => {
+    const { title, startMs, timeZone, route, pauses } = content;
+    const startText = formatRelativeDateTime(startMs, timeZone, format, getNowMs());
+    onLoad({
+      name: joinWithDots([title ?? getActivityLabel(getWorkoutKind(content)), startText]),
+      tracks: [{ route, pauses }],
+    });
+  });
   useEffect(() => {
     if (hasRoute) reportCourse(record.content);
   }, [hasRoute, record]);
