@@ -27,7 +27,7 @@ export class BatchRunner extends Subscribable {
   private readonly queue: BatchQueue;
   private readonly directories: BatchDirectories;
   /** Orders the runs and the changes of the stored batch. */
-  private readonly enqueue = createPromiseQueue();
+  private readonly runInQueue = createPromiseQueue();
   private state: BatchState | null = null;
   private choices: BatchChoices = {};
   private isLoaded = false;
@@ -60,7 +60,7 @@ export class BatchRunner extends Subscribable {
   async startBatch(items: readonly BatchItem[], batchId = this.reserveBatchId()): Promise<void> {
     // The first check does not wait for a running batch, and the second sees a stored one.
     this.assertNoBatchInProgress();
-    await this.enqueue(async () => {
+    await this.runInQueue(async () => {
       await this.loadBatch();
       this.assertNoBatchInProgress();
       const batch = await runTask(createBatch(batchId, items), this.services.yieldControl);
@@ -77,7 +77,7 @@ export class BatchRunner extends Subscribable {
   /** Runs the stored batch if it is active. Resolves when it ends, pauses or waits. Never rejects. */
   async continueBatch(): Promise<void> {
     this.isSuspended = false;
-    if (!this.isLoaded) await this.enqueue(() => this.loadBatch()).catch(() => undefined);
+    if (!this.isLoaded) await this.runInQueue(() => this.loadBatch()).catch(() => undefined);
     await this.runIfActive();
   }
 
@@ -100,12 +100,12 @@ export class BatchRunner extends Subscribable {
   /** What is saved stays, and the remaining items are dropped. */
   async stopBatch(): Promise<void> {
     await this.setStatus('stopped');
-    await this.enqueue(() => this.directories.deleteUnusedDirectories());
+    await this.runInQueue(() => this.directories.deleteUnusedDirectories());
   }
 
   /** Runs those items of a finished batch again that failed or lack a part. */
   async retryBatch(): Promise<void> {
-    await this.enqueue(async () => {
+    await this.runInQueue(async () => {
       const batch = this.state;
       if (batch?.status !== 'finished') return;
       await this.queue.writeRecord({ ...batch, status: 'active' });
@@ -118,7 +118,7 @@ export class BatchRunner extends Subscribable {
 
   /** Forgets a batch that has ended, and deletes its files. Its restore point stays. */
   dismissBatch(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.runInQueue(async () => {
       if (!this.state || !hasEnded(this.state)) return;
       this.setState(null);
       await this.directories.deleteUnusedDirectories();
@@ -128,11 +128,12 @@ export class BatchRunner extends Subscribable {
   }
 
   waitUntilIdle(): Promise<void> {
-    return this.enqueue(() => Promise.resolve());
+    return this.runInQueue(() => Promise.resolve());
   }
 
   private assertNoBatchInProgress(): void {
-    if (this.isInProgress()) throw new BatchInProgressError('The previous batch has not ended');
+    if (!this.state || hasEnded(this.state)) return;
+    throw new BatchInProgressError(`Batch ${this.state.batchId} has status "${this.state.status}"`);
   }
 
   private async loadBatch(): Promise<void> {
@@ -151,7 +152,7 @@ export class BatchRunner extends Subscribable {
   }
 
   private runIfActive(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.runInQueue(async () => {
       const batch = this.state;
       if (batch?.status !== 'active') return;
       this.updateState({ isRunning: true, blocker: null });

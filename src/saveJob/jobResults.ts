@@ -23,7 +23,7 @@ export function createFailure(job: JobOutline, failedStep: SaveStep, error: unkn
   const isCopyMissing = failedStep !== 'preparing' && getSaveErrorCode(error) === 'notFound';
   return {
     ...getOutline(job),
-    ...createSaveError(isCopyMissing ? createCopyMissingError() : error, failedStep),
+    ...createSaveError(isCopyMissing ? createCopyMissingError(job) : error, failedStep),
     state: 'rolledBack',
     failedStep,
     routePointCount: 0,
@@ -32,8 +32,8 @@ export function createFailure(job: JobOutline, failedStep: SaveStep, error: unkn
   };
 }
 
-function createCopyMissingError(): SaveJobError {
-  return new SaveJobError('copyMissing', 'An output is missing or incomplete in the store');
+function createCopyMissingError({ jobId }: JobOutline): SaveJobError {
+  return new SaveJobError('copyMissing', `An output of job ${jobId} is missing or incomplete`);
 }
 
 /** Returns the result of a job after `settlement`. `previous` is its last result, if it has one. */
@@ -67,7 +67,7 @@ export function applySettlement(
   const failure =
     result?.state === 'rolledBack'
       ? result
-      : createFailure(outline, 'verifying', createCopyMissingError());
+      : createFailure(outline, 'verifying', createCopyMissingError(outline));
   const needsRestore = settlement.outcome === 'needsRestore';
   return { ...failure, isCleanupPending: false, needsRestore };
 }

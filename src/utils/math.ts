@@ -29,10 +29,14 @@ export function interpolateTable(
   return interpolateValue(outputs[index - 1], outputs[index], fraction);
 }
 
-/** Returns the largest of the lowest `fraction` of `values`, or null if there are none. */
+/** Returns the largest of the lowest fraction of `values`, which must not be empty, for each of `fractions`. */
+export function getQuantiles(values: readonly number[], fractions: readonly number[]): number[] {
+  const sortedValues = new Float64Array(values).sort();
+  return fractions.map((fraction) => sortedValues[Math.floor((values.length - 1) * fraction)]);
+}
+
 export function getQuantile(values: readonly number[], fraction: number): number | null {
-  if (values.length === 0) return null;
-  return new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)];
+  return values.length === 0 ? null : getQuantiles(values, [fraction])[0];
 }
 
 export function getMedian(values: readonly number[]): number | null {

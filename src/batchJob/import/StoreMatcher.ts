@@ -3,16 +3,12 @@ import type { SavedWorkout } from '@/saveJob/journal/journalEntry';
 import { isOwnWorkout } from '@/saveJob/ownWorkouts';
 import { getWorkoutKey } from '@/saveJob/workoutRef';
 import { getDurationMs, getEnclosingRange, getOverlapMs } from '@/utils/timeRanges';
+import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { isKindEditable } from '@/workout/store/metricAvailability';
 import type { BatchServices } from '../batchServices';
 import type { ImportCandidate } from './importCandidate';
-import {
-  DEVICE_TOLERANCE,
-  getTimeToleranceMs,
-  isLongerRecording,
-  TIME_TOLERANCE_MS,
-} from './isLongerRecording';
+import { DEVICE_TOLERANCE, getTimeToleranceMs, isLongerRecording } from './isLongerRecording';
 import { areOneEffort, findCoveringLeg, isLegOf } from './matchEfforts';
 import { PartChecker, type CheckedPart, type PartState } from './PartChecker';
 import type { StoreListing } from './StoreListing';
@@ -97,7 +93,7 @@ export class StoreMatcher {
     return (
       (candidate.hasRoute || candidate.hasHeartRate) &&
       Math.abs(candidate.durationSec - summary.durationSec) * millisecondsInSecond <=
-        TIME_TOLERANCE_MS &&
+        MAX_DEVICE_OFFSET_MS &&
       storedGapMs - candidate.trailingGapMs > getTimeToleranceMs(candidate, summary)
     );
   }
@@ -131,7 +127,7 @@ export class StoreMatcher {
       this.isFileLonger(candidate, [summary]) || this.hasRestOfRecording(candidate, summary);
     // The file's recording replaces the stored one, so it must cover that.
     const uncoveredMs = getDurationMs(summary) - getOverlapMs(summary, candidate);
-    if (isFileLonger && uncoveredMs <= TIME_TOLERANCE_MS) parts.push('duration');
+    if (isFileLonger && uncoveredMs <= MAX_DEVICE_OFFSET_MS) parts.push('duration');
     return { summary, missingParts: parts, uncheckedParts, isFileLonger };
   }
 

@@ -1,10 +1,9 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { getDurationMs } from '@/utils/timeRanges';
+import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import type { WorkoutSummary } from '@/workout/model/workout';
 
-/** Two devices start and stop within this time of each other. */
-export const TIME_TOLERANCE_MS = millisecondsInMinute;
 const ROUNDING_TOLERANCE_MS = 2000;
 /** Two devices' recordings of a whole effort differ by less than this fraction. */
 export const DEVICE_TOLERANCE = 0.1;
@@ -14,7 +13,7 @@ type Recording = TimeRange & Pick<WorkoutSummary, 'durationSec' | 'distanceM'>;
 /** Two with the same start are one device's recording, whose copies differ only by rounding. */
 export function getTimeToleranceMs(first: TimeRange, second: TimeRange): number {
   const hasSameStart = Math.abs(first.startMs - second.startMs) <= ROUNDING_TOLERANCE_MS;
-  return hasSameStart ? ROUNDING_TOLERANCE_MS : TIME_TOLERANCE_MS;
+  return hasSameStart ? ROUNDING_TOLERANCE_MS : MAX_DEVICE_OFFSET_MS;
 }
 
 /**

@@ -2,8 +2,9 @@ import { isDuplicate } from '@/history/suggestions/findDuplicates';
 import type { TimeRange } from '@/types/time';
 import { sumBy } from '@/utils/collections';
 import { getDurationMs, getOverlapMs, mergeRanges } from '@/utils/timeRanges';
+import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import type { WorkoutSummary } from '@/workout/model/workout';
-import { DEVICE_TOLERANCE, TIME_TOLERANCE_MS } from './isLongerRecording';
+import { DEVICE_TOLERANCE } from './isLongerRecording';
 
 /** The rest can be a late start, or the transitions of a triathlon. */
 const MIN_COVERED_FRACTION = 0.7;
@@ -26,7 +27,7 @@ export function areOneEffort(first: ActivityRange, second: ActivityRange): boole
   const longerMs = Math.max(getDurationMs(first), getDurationMs(second));
   return (
     getOverlapMs(first, second) >= MIN_COVERED_FRACTION * longerMs ||
-    getOverlapMs(omitFinalPause(first), omitFinalPause(second)) >= TIME_TOLERANCE_MS
+    getOverlapMs(omitFinalPause(first), omitFinalPause(second)) >= MAX_DEVICE_OFFSET_MS
   );
 }
 

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
@@ -8,6 +7,7 @@ import type { ActivityType } from '@/workout/model/activity';
 import { isPoolLength } from '@/workout/model/laps';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind } from '@/workout/model/metric';
+import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { getRecordedRange } from '@/workout/series/contentSeries';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
@@ -17,9 +17,6 @@ import type { Replay } from '../history/replay';
 import { addsDistance, coversWorkout, hasOtherDistance, isSameEffort } from './compareTrack';
 import { listContinuedKeys } from './continuedKeys';
 import { isRecordingKey, type ImportKey, type TrackContent } from './trackContent';
-
-/** Two devices start and stop within this time of each other. */
-const TIME_TOLERANCE_MS = millisecondsInMinute;
 
 function hasFieldCommand({ commands }: Replay, field: EditorField): boolean {
   return commands.some((command) => getCommandField(command) === field);
@@ -41,7 +38,7 @@ function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boo
   if (track.timing !== 'real' || getOverlapMs(content, track) === 0) return false;
   const [earlierMs, laterMs] = [content.startMs - track.startMs, track.endMs - content.endMs];
   if (getRecordedRange(content) === null) {
-    const hasOtherTimes = Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > TIME_TOLERANCE_MS;
+    const hasOtherTimes = Math.max(Math.abs(earlierMs), Math.abs(laterMs)) > MAX_DEVICE_OFFSET_MS;
     return hasOtherTimes && !isMuchShorter(track, content);
   }
   // More distance over the same lengths would change the pool.
@@ -51,7 +48,7 @@ function* areTimesBetter(content: WorkoutContent, track: TrackContent): Task<boo
       (track.totals.distance ?? 0) > (content.totals.distance ?? 0)
     : yield* addsDistance(content, track);
   return (
-    Math.max(earlierMs, laterMs) > TIME_TOLERANCE_MS &&
+    Math.max(earlierMs, laterMs) > MAX_DEVICE_OFFSET_MS &&
     (isFarther || !content.totals.distance) &&
     (yield* isSameEffort(content, track))
   );

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportedTrack } from '@/formats/track';
 import type { Task } from '@/utils/task';
 import { getOverlapMs } from '@/utils/timeRanges';
@@ -7,6 +6,7 @@ import { isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
 import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
+import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import { isSeriesKind } from '@/workout/model/workoutParts';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
@@ -98,6 +98,6 @@ export function* createImportOptions(
   const { track } = comparison;
   const { content } = base.draft;
   const isPartial =
-    isRecordedBeyond(content, track, millisecondsInMinute) && (yield* isSameEffort(content, track));
+    isRecordedBeyond(content, track, MAX_DEVICE_OFFSET_MS) && (yield* isSameEffort(content, track));
   return { ...comparison, stats: yield* computeWorkoutStats(track), isPartial };
 }

@@ -1,4 +1,5 @@
 import { filterInBatches } from '@/utils/batches';
+import { getQuantiles } from '@/utils/math';
 import type { Task } from '@/utils/task';
 import { ACTIVITY_DEFINITIONS } from '@/workout/model/activities';
 import type { WorkoutSummary } from '@/workout/model/workout';
@@ -28,10 +29,8 @@ export function* findUnusualPaces(summaries: readonly WorkoutSummary[]): Task<Hi
   const workouts = yield* filterInBatches(summaries, hasPace);
   if (workouts.length < MIN_WORKOUT_COUNT) return [];
 
-  const speeds = new Float64Array(workouts.map(getSpeed)).sort();
-  const [lowerQuartile, usualSpeed, upperQuartile] = [0.25, 0.5, 0.75].map(
-    (fraction) => speeds[Math.round(fraction * (speeds.length - 1))],
-  );
+  const speeds = workouts.map(getSpeed);
+  const [lowerQuartile, usualSpeed, upperQuartile] = getQuantiles(speeds, [0.25, 0.5, 0.75]);
   const fenceRatio = (upperQuartile / lowerQuartile) ** FENCE_WIDTH;
   const minSpeed = Math.min(usualSpeed / MIN_SPEED_RATIO, lowerQuartile / fenceRatio);
   const maxSpeed = Math.max(usualSpeed * MIN_SPEED_RATIO, upperQuartile * fenceRatio);

@@ -1,6 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 import type { DisplayFormat } from '@/types/settings';
-import { clampValue } from '@/utils/math';
+import { clampValue, getQuantiles } from '@/utils/math';
 import { formatDecimal, formatElapsedTime } from '@/utils/numberFormat';
 import type { DisplayUnit, PaceUnit } from '@/workout/model/units';
 import { getPositionFraction } from './chartAxis';
@@ -90,11 +90,11 @@ function listPaceScaleValues(fastestSec: number, slowestSec: number): number[] {
 /** Plots `speeds` (m/s) as pace, with the faster pace higher. They must hold a positive number. */
 export function plotPace(speeds: ChartValues, { distanceM }: PaceUnit): ChartPlot {
   const pacesSec = speeds.map((speed) => (speed ? distanceM / speed : null));
-  const sortedSec = pacesSec
-    .filter((paceSec) => paceSec !== null)
-    .sort((first, second) => first - second);
-  const slowSec = sortedSec[Math.floor(sortedSec.length * SLOW_PACE_QUANTILE)];
-  const slowestSec = Math.min(sortedSec[sortedSec.length - 1], slowSec * SLOW_PACE_MARGIN_RATIO);
-  const scaleValues = listPaceScaleValues(sortedSec[0], slowestSec);
+  const knownPacesSec = pacesSec.filter((paceSec) => paceSec !== null);
+  const [minSec, slowSec, maxSec] = getQuantiles(knownPacesSec, [0, SLOW_PACE_QUANTILE, 1]);
+  const scaleValues = listPaceScaleValues(
+    minSec,
+    Math.min(maxSec, slowSec * SLOW_PACE_MARGIN_RATIO),
+  );
   return createPlot(pacesSec, scaleValues.reverse(), formatElapsedTime);
 }

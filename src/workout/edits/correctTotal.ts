@@ -66,7 +66,7 @@ function getUnrecordedAmount(
 }
 
 /** Adds `amounts`, which lie outside the recording, to the total of `kind` and to its samples. */
-function* addAmounts(
+function* addUnrecordedAmounts(
   content: WorkoutContent,
   kind: TotalMetricKind,
   amounts: readonly MetricSample[],
@@ -107,6 +107,6 @@ export function* correctTotal(
     ...range,
     value: (addedAmount * getDurationMs(range)) / unrecordedMs,
   }));
-  const filled = addedAmount > 0 ? yield* addAmounts(content, kind, amounts) : content;
+  const filled = addedAmount > 0 ? yield* addUnrecordedAmounts(content, kind, amounts) : content;
   return yield* setTotal(yield* updateDependents(content, filled), kind, total);
 }

@@ -84,7 +84,7 @@ function* advanceRoute(
 }
 
 /** Beside recorded laps, the added time is one more. `updateDependents` gives it its distance. */
-function addLap(
+function addUnmeasuredLaps(
   { laps, totals }: WorkoutContent,
   addedRanges: readonly TimeRange[],
 ): readonly WorkoutLap[] {
@@ -115,7 +115,7 @@ export function* finishRoute(
   if (addedMs < 0 || range.endMs <= range.startMs) return null;
 
   const advanced = yield* advanceRoute(content, finish);
-  const laps = addLap(content, subtractRanges(range, [content]));
+  const laps = addUnmeasuredLaps(content, subtractRanges(range, [content]));
   const edited = extendLegs({ ...content, ...newBound, route: advanced.route, laps }, content);
   return yield* redrawSection(content, edited, range, advanced.waypoints);
 }

@@ -47,7 +47,7 @@ const DISTANCES_BY_SPORT_SPEED: Partial<Record<SampledMetricKind, TotalMetricKin
   rideSpeed: 'rideDistance',
 };
 
-function* addAmounts(
+function* setAmounts(
   content: WorkoutContent,
   kind: TotalMetricKind,
   samples: readonly MetricSample[],
@@ -81,12 +81,12 @@ export function* addTotalFromRate(
     samples = yield* mergeSorted(samples, amounts, compareRanges);
     const sportKind = DISTANCES_BY_SPORT_SPEED[rates.kind];
     if (sportKind && !part.series[sportKind])
-      completed = yield* addAmounts(completed, sportKind, amounts);
+      completed = yield* setAmounts(completed, sportKind, amounts);
   }
   const isRouteNeeded = kind === 'distance' && samples.length === 0;
   if (isRouteNeeded && (yield* computeRouteLength(part)) > MAX_STATIONARY_DISTANCE_M)
     samples = yield* listRouteSteps(part, 'distance');
-  return yield* addAmounts(completed, kind, samples);
+  return yield* setAmounts(completed, kind, samples);
 }
 
 /** Applies `addTotalFromRate` for each total that `otherPart` has. */

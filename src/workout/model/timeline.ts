@@ -1,7 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { findFirstIndex } from '@/utils/binarySearch';
 import { getOverlapMs } from '@/utils/timeRanges';
 import type { WorkoutTimeline } from './workout';
+
+/** Two devices that record one workout start and stop within this time of each other. */
+export const MAX_DEVICE_OFFSET_MS = millisecondsInMinute;
 
 /** Returns how much of the range from `startMs` to `endMs` lies in the sorted `pauses`. */
 export function getPausedMs(startMs: number, endMs: number, pauses: readonly TimeRange[]): number {

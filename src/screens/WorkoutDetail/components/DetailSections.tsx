@@ -28,7 +28,7 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
     swim?.sets,
     Object.keys(unreadableParts),
   ];
-  const hasOnlyTotals = recordedLists.every((list) => !list?.length);
+  const hasNoSections = recordedLists.every((list) => !list?.length);
   return (
     <>
       <FixNotice workoutId={summary.id} />
@@ -38,7 +38,7 @@ const DetailSections: React.FC<DetailSectionsProps> = ({ analysis, onReload }) =
       {unreadableParts.route === 'consentRequired' && (
         <RouteConsentPanel workoutId={summary.id} onGranted={onReload} />
       )}
-      {hasOnlyTotals && (
+      {hasNoSections && (
         <Notice
           tone="info"
           message="This workout has only totals. If you have its GPX, TCX or FIT file, tap Edit to add the recording."

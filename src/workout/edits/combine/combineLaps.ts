@@ -11,15 +11,12 @@ import {
   type WorkoutLap,
 } from '@/workout/model/laps';
 import type { TotalMetricKind } from '@/workout/model/metric';
-import { getActiveMs } from '@/workout/model/timeline';
+import { getActiveMs, MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import type { WorkoutContent, WorkoutTimeline } from '@/workout/model/workout';
 import { getAmountInRange } from '@/workout/series/curve';
 import { isSameTotal } from '@/workout/series/isSameTotal';
 import { createTotalCurve, type TotalCurve } from '@/workout/series/totalCurve';
 import { hasMergedPart, type OrderedPair } from './combineSources';
-
-/** One device is always started a little before the other. That time is no lap of its own. */
-const MIN_ADDED_LAP_MS = 60_000;
 
 /** Returns laps for the time that only `fallback` recorded: its own there, or else one. */
 export function listAddedLaps(
@@ -38,7 +35,7 @@ export function listAddedLaps(
   const laps = fallback.laps.some(isLapOrRest) ? fallback.laps.filter(isLapOrRest) : [fallback];
   return ranges
     .flatMap((range) => clipRanges(laps, range))
-    .filter((range) => getActiveMs({ ...range, pauses }) >= MIN_ADDED_LAP_MS)
+    .filter((range) => getActiveMs({ ...range, pauses }) >= MAX_DEVICE_OFFSET_MS)
     .map(createLap);
 }
 
