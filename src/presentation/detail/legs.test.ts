@@ -32,6 +32,15 @@ describe('the table of legs', () => {
     expect(rows.map((texts) => texts.at(-1))).toEqual(['–', '', '200', '', '300']);
   });
 
+  it('gives a transition no power', () => {
+    const ridePower = buildSeries('ridePower', [
+      buildSample(720, 2160, 200),
+      buildSample(2160, 2161, 90),
+    ]);
+
+    expect(listLegRows(buildTriathlon({ series: { ridePower } }))[3].at(-1)).toBe('');
+  });
+
   it('is in the athlete’s units', () => {
     expect(listLegRows(buildTriathlon(), { ...METRIC_FORMAT, units: 'imperial' })[4]).toEqual([
       'Run',

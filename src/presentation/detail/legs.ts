@@ -44,7 +44,8 @@ export function* measureLegs(
   const segments = yield* measureSegments(boundsList, content, format);
   return segments.map((segment, index) => {
     const { distanceM, activityType } = boundsList[index];
-    if (!activityType) return segment;
+    // Power belongs to a sport, although a leg's last sample can lie on the start of a transition.
+    if (!activityType) return { ...segment, power: null, powerW: 0 };
     const pace = formatPaceOrSpeed(distanceM, segment.activeSec, activityType, format);
     return { ...segment, pace };
   });

@@ -1,8 +1,10 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
-import { forEachInBatches, mapInBatches } from '@/utils/batches';
+import { filterInBatches, forEachInBatches, mapInBatches } from '@/utils/batches';
+import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
-import { subtractRanges } from '@/utils/timeRanges';
+import { compareRanges, getOverlapMs, subtractRanges } from '@/utils/timeRanges';
 import { LAP_TOTALS, type WorkoutLap } from '../model/laps';
+import { listLegs } from '../model/legs';
 import type { MetricSample, TotalMetricKind } from '../model/metric';
 import type { WorkoutContent } from '../model/workout';
 import { hasGeneratedTimes } from '../route/generatedTimes';
@@ -50,6 +52,20 @@ export function* getRouteEvidence(content: WorkoutContent): Task<Evidence> {
 
 export function* getClimbEvidence(content: WorkoutContent): Task<Evidence> {
   return { samples: yield* listRouteSteps(content, 'elevation'), relation: 'part' };
+}
+
+/** Returns a source like `getEvidence` that gives the swim of a triathlon no part of the total. */
+export function excludeSwims(getEvidence: EvidenceSource): EvidenceSource {
+  return function* (content, kind) {
+    const evidence = yield* getEvidence(content, kind);
+    const swims = listLegs(content).filter(({ sport }) => sport === 'swim');
+    if (swims.length === 0) return evidence;
+    const landSamples = yield* filterInBatches(evidence.samples, (sample) =>
+      swims.every((swim) => getOverlapMs(swim, sample) === 0),
+    );
+    const zeros = swims.map(({ startMs, endMs }) => ({ startMs, endMs, value: 0 }));
+    return { ...evidence, samples: yield* mergeSorted(landSamples, zeros, compareRanges) };
+  };
 }
 
 export function* getSpeedEvidence(content: WorkoutContent): Task<Evidence> {

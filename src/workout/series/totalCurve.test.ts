@@ -1,5 +1,6 @@
 import { completeTask } from '@/utils/task';
 import { buildInstantSeries, buildRoute } from '@test/builders/repair';
+import { buildTriathlon } from '@test/builders/triathlon';
 import {
   buildContent,
   buildRange,
@@ -101,5 +102,32 @@ describe('createTotalCurve', () => {
     ['fine', 'a route', { route: RUN_THEN_REST }],
   ])('has resolution %s with %s', (expected, _name, overrides) => {
     expect(buildCurve(overrides).resolution).toBe(expected);
+  });
+});
+
+describe('the climb of a triathlon', () => {
+  const climbingRoute = buildRoute([3000, 3]).map((point, index) => ({
+    ...point,
+    altM: index / 10,
+  }));
+
+  it.each([
+    ['no route', []],
+    [
+      'a route that starts after the swim',
+      climbingRoute.filter(({ timeMs }) => timeMs > START_MS + 720_000),
+    ],
+    ['a route that rises in the water', climbingRoute],
+  ])('has no part in the swim with %s', (_name, route) => {
+    const triathlon = buildTriathlon({ route });
+    const curve = buildCurve(
+      { ...triathlon, totals: { ...triathlon.totals, elevation: 400 } },
+      'elevation',
+    );
+
+    expect([600, 3000].map((offsetSec) => getAmountAfter(curve, offsetSec))).toEqual([
+      0,
+      expect.closeTo(400),
+    ]);
   });
 });

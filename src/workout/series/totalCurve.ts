@@ -10,6 +10,7 @@ import { accumulateSamples, type CumulativeCurve } from './curve';
 import { divideAmount } from './divideAmount';
 import {
   createLapEvidenceSource,
+  excludeSwims,
   getActiveTimeEvidence,
   getCadenceEvidence,
   getClimbEvidence,
@@ -63,7 +64,7 @@ const EVIDENCE_SOURCES: Partial<Record<TotalMetricKind, readonly EvidenceSource[
   ],
   energy: [createLapEvidenceSource(isLapOrRest), getHeartRateEvidence, getPowerEvidence],
   restingEnergy: [],
-  elevation: [getClimbEvidence, getDistanceEvidence],
+  elevation: [getClimbEvidence, getDistanceEvidence].map(excludeSwims),
   steps: [getCadenceEvidence, getDistanceEvidence],
 };
 
