@@ -7,10 +7,12 @@ import type { OtherRecording } from '@/editor/commands/applyCombineCommand';
 import { describeUnusableKinds } from '@/presentation/editor/describeTrack';
 import { describeOverlay } from '@/presentation/repair/describeClocks';
 import { COMBINE_ERROR_TEXTS, getRecordingNames } from '@/presentation/repair/describeCombine';
+import { selectSavedActivity } from '@/presentation/repair/savedActivity';
 import { getWorkoutKind } from '@/presentation/workoutName';
 import { getCombineError } from '@/workout/edits/combine/alignRecordings';
 import type { CombineSide, CombineSources } from '@/workout/edits/combine/combineSources';
 import type { MergedPart } from '@/workout/edits/mergeParts';
+import type { ActivityType } from '@/workout/model/activity';
 import SaveAsSelector from '../repair/SaveAsSelector';
 import StatChanges from '../repair/StatChanges';
 import ToolLayout, { type RepairToolProps } from '../repair/ToolLayout';
@@ -41,7 +43,13 @@ const CombineReview: React.FC<CombineReviewProps> = ({
 }) => {
   const { haptics } = useServices();
   const recording = 'record' in other ? other.record.content : other.track;
-  const [activityType, setActivityType] = useState(content.activityType);
+  const otherType = recording.activityType ?? content.activityType;
+  const kinds = [
+    getWorkoutKind(content),
+    getWorkoutKind({ ...recording, activityType: otherType }),
+  ] as const;
+  const [chosenType, setChosenType] = useState<ActivityType | null>(null);
+  const activityType = selectSavedActivity(kinds, chosenType);
   const [chosenSources, setChosenSources] = useState<CombineSources>({});
   const [chosenOffsetMs, setChosenOffsetMs] = useState<number | null>(null);
   const [isOffsetValid, setIsOffsetValid] = useState(true);
@@ -87,17 +95,7 @@ const CombineReview: React.FC<CombineReviewProps> = ({
       {preview?.warnings.map((warning) => (
         <Notice key={warning} message={warning} />
       ))}
-      <SaveAsSelector
-        kinds={[
-          getWorkoutKind(content),
-          getWorkoutKind({
-            ...recording,
-            activityType: recording.activityType ?? content.activityType,
-          }),
-        ]}
-        selectedType={activityType}
-        onSelect={setActivityType}
-      />
+      <SaveAsSelector kinds={kinds} selectedType={activityType} onSelect={setChosenType} />
       {analysis ? (
         <>
           <SourceTable

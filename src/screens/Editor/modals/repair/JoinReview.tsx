@@ -5,8 +5,10 @@ import SectionHeading from '@/components/common/SectionHeading';
 import StoreErrorMessage from '@/components/StoreErrorMessage';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { describeJoinCandidate, JOIN_ERROR_TEXTS } from '@/presentation/repair/describeJoin';
+import { selectSavedActivity } from '@/presentation/repair/savedActivity';
 import { getWorkoutKind } from '@/presentation/workoutName';
 import { getJoinError } from '@/workout/edits/joinCandidates';
+import type { ActivityType } from '@/workout/model/activity';
 import type { WorkoutSummary } from '@/workout/model/workout';
 import { useConsentedRecord } from '@/hooks/useConsentedRecord';
 import JoinNotices from './JoinNotices';
@@ -37,10 +39,10 @@ const JoinReview: React.FC<JoinReviewProps> = ({
 }) => {
   const format = useDisplayFormat();
   const [selectedId, setSelectedId] = useState(request.otherWorkoutId);
-  const [preferredType, setPreferredType] = useState(content.activityType);
+  const [chosenType, setChosenType] = useState<ActivityType | null>(null);
   const selected = candidates.find(({ id }) => id === selectedId) ?? candidates[0];
-  const activityType =
-    preferredType === selected.activityType ? preferredType : content.activityType;
+  const kinds = [getWorkoutKind(content), selected] as const;
+  const activityType = selectSavedActivity(kinds, chosenType);
 
   const { record, errorCode, reloadRecord } = useConsentedRecord(selected.id);
   const preview = useJoinPreview(content, record, activityType);
@@ -61,11 +63,7 @@ const JoinReview: React.FC<JoinReviewProps> = ({
     }
     return (
       <>
-        <SaveAsSelector
-          kinds={[getWorkoutKind(content), selected]}
-          selectedType={activityType}
-          onSelect={setPreferredType}
-        />
+        <SaveAsSelector kinds={kinds} selectedType={activityType} onSelect={setChosenType} />
         {record && (
           <JoinNotices
             base={content}
