@@ -1,7 +1,6 @@
 import type { TimeRange } from '@/types/time';
 import { forEachBatch, forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
-import { applyChangedLabels } from './extension/applyChangedLabels';
 import { restoreTrack } from './extension/restoreTrack';
 import { isPlausibleRange } from './normalize/buildTimeline';
 import { buildTrack } from './normalize/buildTrack';
@@ -120,9 +119,9 @@ function* buildSummaryTrack(
 export function* normalizeTrack(fileTrack: RawTrack): Task<ImportedTrack[]> {
   const isEndKnown = !fileTrack.isTruncated || fileTrack.hasStandardTimer;
   const rawTrack = isEndKnown ? fileTrack : yield* removeLostEnd(fileTrack);
-  const { points, range, isOwnExport, extension } = rawTrack;
-  const restoredTrack = isOwnExport ? yield* restoreTrack(points, extension) : null;
-  if (restoredTrack) return [applyChangedLabels(restoredTrack, rawTrack)];
+  const { points, range, isOwnExport } = rawTrack;
+  const restoredTrack = isOwnExport ? yield* restoreTrack(rawTrack) : null;
+  if (restoredTrack) return [restoredTrack];
   const tracks = (yield* buildRecordedTracks(rawTrack)).filter(hasContent);
   const isSummary = (tracks.length === 0 || countPoints(points) === 1) && isPlausibleRange(range);
   return isSummary ? [yield* buildSummaryTrack(rawTrack, range)] : tracks;

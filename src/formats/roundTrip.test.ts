@@ -234,7 +234,12 @@ describe('importing an export', () => {
   it.each([
     ['title', '<name>Tempo</name>', '<name>Race</name>', { title: 'Race' }],
     ['notes', '</name>', '</name><desc>Windy</desc>', { notes: 'Windy' }],
-    ['sport', '<type>running</type>', '<type>hiking</type>', { activityType: 'hiking' }],
+    [
+      'sport',
+      '<type>running</type>',
+      '<type>treadmill</type>',
+      { activityType: 'treadmillRunning' },
+    ],
   ])('takes the %s that another app has changed', async (_label, oldXml, newXml, expected) => {
     const text = await exportText(buildRecordedRun({ title: 'Tempo' }), 'gpx');
 

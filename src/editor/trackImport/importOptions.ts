@@ -1,6 +1,7 @@
 import type { ImportedTrack } from '@/formats/track';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
-import { getOverlapMs } from '@/utils/timeRanges';
+import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import { isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
@@ -8,6 +9,7 @@ import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
 import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import { isSeriesKind } from '@/workout/model/workoutParts';
+import { listLongGaps } from '@/workout/route/longGaps';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindImportable } from '@/workout/store/metricAvailability';
@@ -43,6 +45,8 @@ export interface ImportOptions extends TrackComparison {
   stats: StatsByKind;
   /** True when the track lacks over a minute of the workout's recording. */
   isPartial: boolean;
+  /** The active time of the route's long gaps. */
+  longGapsMs: number;
 }
 
 export function* compareWithDraft(
@@ -99,5 +103,7 @@ export function* createImportOptions(
   const { content } = base.draft;
   const isPartial =
     isRecordedBeyond(content, track, MAX_DEVICE_OFFSET_MS) && (yield* isSameEffort(content, track));
-  return { ...comparison, stats: yield* computeWorkoutStats(track), isPartial };
+  const longGapsMs =
+    track.timing === 'absent' ? 0 : sumBy(yield* listLongGaps(track), getDurationMs);
+  return { ...comparison, stats: yield* computeWorkoutStats(track), isPartial, longGapsMs };
 }

@@ -1,15 +1,15 @@
-import type { TimeRange } from '@/types/time';
-import { filterInBatches, forEachIndex, mapInBatches } from '@/utils/batches';
+import { filterInBatches, mapInBatches } from '@/utils/batches';
 import { getDistanceM } from '@/utils/geo';
 import { mergeSorted } from '@/utils/mergeSorted';
 import type { Task } from '@/utils/task';
-import { compareRanges, isInsideRanges } from '@/utils/timeRanges';
+import { compareRanges } from '@/utils/timeRanges';
 import { fixSection } from '@/workout/edits/fixSection';
 import type { WorkoutContent } from '@/workout/model/workout';
+import { listLongGaps } from '@/workout/route/longGaps';
 import { getPositionAtTime } from '@/workout/route/routeSlices';
 import { setSamples } from '@/workout/series/contentSeries';
 import { sumSamples } from '@/workout/series/samples';
-import { MAX_CONTINUOUS_DISTANCE_M, MAX_SHORT_GAP_MS } from '../normalize/detectPauses';
+import { MAX_CONTINUOUS_DISTANCE_M } from '../normalize/detectPauses';
 import { isNear } from './listedWorkout';
 
 /** Each takes two binary searches. */
@@ -47,15 +47,8 @@ function* countSignalLosses(content: WorkoutContent, listedM: number): Task<Work
 
 /** Makes the route's long gaps pauses, if the rest of its distance is `listedM`. */
 function* pauseLongGaps(content: WorkoutContent, listedM: number): Task<WorkoutContent> {
-  const { route, pauses } = content;
-  const gaps: TimeRange[] = [];
-  yield* forEachIndex(route.length - 1, (index) => {
-    const [startMs, endMs] = [route[index].timeMs, route[index + 1].timeMs];
-    if (endMs - startMs > MAX_SHORT_GAP_MS && !isInsideRanges(pauses, startMs, endMs))
-      gaps.push({ startMs, endMs });
-  });
   let paused = content;
-  for (const gap of gaps)
+  for (const gap of yield* listLongGaps(content))
     paused = (yield* fixSection(paused, gap, { method: 'pause' }))?.content ?? paused;
   return isNear(listedM, paused.totals.distance ?? 0) ? paused : content;
 }

@@ -13,6 +13,7 @@ import { getActiveMs } from '@/workout/model/timeline';
 import { countCadenceLegs } from '../export/buildSensorColumn';
 import { buildRoute, buildSensorSeries } from '../normalize/buildSeries';
 import { countPoints, createColumnFrom, filterIndexes, type Points } from '../points';
+import type { RawTrack } from '../rawTrack';
 import type { ImportedTrack } from '../track';
 import {
   CARRIED_POINT_FIELDS,
@@ -24,6 +25,7 @@ import {
   WORKOUT_SCHEMA,
 } from './extensionFormat';
 import type { ExtensionLists } from './ExtensionParser';
+import { restoreLabels } from './restoreLabels';
 
 const SCHEMA_BATCH_SIZE = 50;
 
@@ -97,16 +99,14 @@ function* restorePoints(filePoints: Points, lists: ExtensionLists, legCount: num
 
 /**
  * Returns the workout that this app exported, exactly and without any of the guesses that other files
- * need. Returns null if the extension is absent or damaged, or does not belong to `filePoints`.
+ * need. Returns null if the extension is absent or damaged, or does not belong to the points.
  */
-export function* restoreTrack(
-  filePoints: Points,
-  lists: ExtensionLists,
-): Task<ImportedTrack | null> {
+export function* restoreTrack(rawTrack: RawTrack): Task<ImportedTrack | null> {
+  const { points: filePoints, extension: lists } = rawTrack;
   if (!lists.has('workout')) return null;
   const { data } = WORKOUT_SCHEMA.safeParse(lists.get('workout')?.[0]);
   if (data?.pointSignature !== getPointSignature(filePoints)) return null;
-  const { manualKinds, mergedKinds, pointSignature, ...workout } = data;
+  const { manualKinds, mergedKinds, statedActivityType, pointSignature, ...workout } = data;
   // A store can hold samples and points beyond a workout's ends, and an export keeps them.
   const bounds = {
     startMs: workout.startMs - MAX_DURATION_MS,
@@ -135,13 +135,14 @@ export function* restoreTrack(
     if (samples.length > 0) series[kind] = { kind, samples, isManual: manualKinds.includes(kind) };
   }
 
+  const route = yield* buildRoute(points);
   return {
     ...workout,
-    notes: null,
+    ...restoreLabels(data, rawTrack, route.length > 0),
     pauses,
     laps,
     series,
-    route: yield* buildRoute(points),
+    route,
     isCadencePerLeg: false,
     unpositionedPointCount: 0,
     droppedSampleCount: 0,

@@ -4,6 +4,7 @@ import type { Task } from '@/utils/task';
 import { getDeviceModel } from '@/workout/model/deviceModel';
 import type { MetricSample } from '@/workout/model/metric';
 import { PRIMARY_SERIES_KINDS, SAMPLED_METRIC_KINDS } from '@/workout/model/metrics';
+import { findActivityType } from '../activityNames';
 import type { ExportRows } from '../export/buildExportRows';
 import type { ExportContent } from '../export/trackWriter';
 import type { Points } from '../points';
@@ -21,7 +22,11 @@ const ENTRY_LENGTH = 200;
 const ESCAPED_PATTERN = /[^!-~]|[<>&;]/g;
 
 /** Notes and the device's name stay on the phone. */
-function buildWorkoutItem(content: ExportContent, points: Points): z.infer<typeof WORKOUT_SCHEMA> {
+function buildWorkoutItem(
+  content: ExportContent,
+  points: Points,
+  sportName: string,
+): z.infer<typeof WORKOUT_SCHEMA> {
   const { activityType, startMs, endMs, timeZone, title, totals, summaryStats, device } = content;
   return {
     activityType,
@@ -38,6 +43,7 @@ function buildWorkoutItem(content: ExportContent, points: Points): z.infer<typeo
     device: device && { ...device, name: null, model: getDeviceModel(content) ?? null },
     manualKinds: SAMPLED_METRIC_KINDS.filter((kind) => content.series[kind]?.isManual),
     mergedKinds: PRIMARY_SERIES_KINDS.filter((kind) => points[kind] && !content.series[kind]),
+    statedActivityType: findActivityType(sportName),
     pointSignature: getPointSignature(points),
   };
 }
@@ -67,10 +73,11 @@ function listColumnItems(column: Float64Array): number[] {
   return items;
 }
 
-/** Passes the extension for a file of `rows` to `writeText`, an entry at a time. */
+/** Passes the extension for a file of `rows` and `sportName` to `writeText`, an entry at a time. */
 export function* writeExtension(
   content: ExportContent,
   { points, exactKinds, timeRemaindersMs, needsExactPositions }: ExportRows,
+  sportName: string,
   writeText: (text: string) => void,
 ): Task<void> {
   const writeList = (
@@ -108,6 +115,6 @@ export function* writeExtension(
   }
   if (timeRemaindersMs) yield* writeColumn('timeRemaindersMs', timeRemaindersMs);
 
-  const lastEntry = formatEntry('workout', [buildWorkoutItem(content, points)]);
+  const lastEntry = formatEntry('workout', [buildWorkoutItem(content, points, sportName)]);
   writeText(lastEntry.replace(ESCAPED_PATTERN, escapeCharacter) + ENTRY_SEPARATOR);
 }

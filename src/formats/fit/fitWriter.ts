@@ -23,6 +23,7 @@ import {
   type FitMessageSpec,
   type FitValues,
 } from './fitProfile';
+import { readActivityName } from './fitSummary';
 import {
   encodeRecordDefinition,
   EXTENSION_DEFINITION,
@@ -141,7 +142,8 @@ export const FIT_WRITER: TrackWriter = {
       );
 
     parts.push(EXTENSION_DEFINITION);
-    yield* writeExtension(content, rows, (text) => parts.push(packExtensionText(text)));
+    const sportName = readActivityName(summary.session) ?? '';
+    yield* writeExtension(content, rows, sportName, (text) => parts.push(packExtensionText(text)));
     yield* addMessages(FIT_PROFILE.length, summary.lengths);
     yield* addMessages(FIT_PROFILE.lap, summary.laps);
     yield* addMessages(FIT_PROFILE.session, [summary.session]);

@@ -9,6 +9,7 @@ import { createRawLabels, createRawTrack, type RawLabels, type RawTrack } from '
 import { createRuleFinder, type XmlHandler, type XmlListener } from '../xml/xmlRules';
 import {
   parseXmlName,
+  parseXmlNotes,
   parseXmlNumber,
   parseXmlText,
   parseXmlTime,
@@ -72,8 +73,8 @@ export class GpxReader implements XmlHandler {
 
     ['gpx/trk/#start gpx/rte/#start', () => this.startTrack()],
     ['trk/name rte/name', (text) => (this.track.title = parseTitle(text))],
-    ['trk/desc rte/desc', (text) => (this.track.notes = parseXmlText(text))],
-    ['trk/cmt rte/cmt', (text) => (this.track.notes ??= parseXmlText(text))],
+    ['trk/desc rte/desc', (text) => (this.track.notes = parseXmlNotes(text))],
+    ['trk/cmt rte/cmt', (text) => (this.track.notes ??= parseXmlNotes(text))],
     [
       'trk/type rte/type trk/extensions/activity rte/extensions/activity',
       (text) => this.setActivity(this.track, text),
@@ -89,7 +90,7 @@ export class GpxReader implements XmlHandler {
     ['gpx/extensions/data', (text) => this.extension.write(parseXmlText(text) ?? '')],
     ['gpx/wpt/#start', () => (this.hasWaypoints = true)],
     ['gpx/name metadata/name', (text) => (this.fileLabels.title = parseTitle(text))],
-    ['gpx/desc metadata/desc', (text) => (this.fileLabels.notes = parseXmlText(text))],
+    ['gpx/desc metadata/desc', (text) => (this.fileLabels.notes = parseXmlNotes(text))],
     [
       'gpx/extensions/activity metadata/extensions/activity exerciseinfo/exercisetype',
       (text) => this.setActivity(this.fileLabels, text),

@@ -89,7 +89,7 @@ export const GPX_WRITER: TrackWriter = {
     const pointWriter = new XmlPointWriter(rows.points, createPointElement, output);
     yield* pointWriter.writeSegments('trkseg', 0, content.route.length);
     output.write('</trk>\n<extensions>\n');
-    yield* writeXmlExtension(content, rows, output);
+    yield* writeXmlExtension(content, rows, content.activityType, output);
     output.write('</extensions>\n</gpx>\n');
   },
 };

@@ -1,7 +1,8 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { TimeRange } from '@/types/time';
 import { forEachIndex } from '@/utils/batches';
 import type { Task } from '@/utils/task';
+import { MAX_SHORT_GAP_MS } from '@/workout/route/longGaps';
 import type { Points } from '../points';
 import { isSegmentStart } from './splitPoints';
 import {
@@ -17,7 +18,6 @@ export const MIN_PAUSE_GAP_MS = 60_000;
 const MIN_PAUSE_INTERVAL_COUNT = 10;
 /** Moving at up to this factor above or below the median speed is not a pause. */
 export const MAX_SPEED_RATIO = 2;
-export const MAX_SHORT_GAP_MS = 10 * millisecondsInMinute;
 /** A long gap can be a stop and a ride in a vehicle, so its speed must be closer to the median. */
 const SIGNAL_LOSS_LIMITS = [
   { maxGapMs: MAX_SHORT_GAP_MS, maxSpeedRatio: MAX_SPEED_RATIO },

@@ -1,5 +1,4 @@
 import { findFirstIndex } from '@/utils/binarySearch';
-import { cleanText } from '@/workout/model/workoutTexts';
 import { extractActivityName, findActivityType } from '../activityNames';
 import type { Points } from '../points';
 import type { RawTrack, SegmentLabels } from '../rawTrack';
@@ -30,6 +29,6 @@ export function selectLabels(
     activityType: activityName === null ? null : findActivityType(activityName, hasRoute),
     // An export of version 1 is named after its activity.
     title: isOwnExport && extension.size === 0 ? null : (title ?? defaultTitle),
-    notes: cleanText(notes),
+    notes,
   };
 }

@@ -9,6 +9,7 @@ import { assertCount } from '../trackFileError';
 import { createRuleFinder, type XmlHandler, type XmlListener } from '../xml/xmlRules';
 import {
   parseXmlName,
+  parseXmlNotes,
   parseXmlNumber,
   parseXmlText,
   parseXmlTime,
@@ -68,7 +69,7 @@ export class TcxReader implements XmlHandler {
     ['activity/@sport', (text) => (this.activity.activityName = selectActivityName(text))],
     ['activity/id', (text) => this.setId(text)],
     ['course/name training/plan/name', (text) => (this.activity.title = parseXmlName(text))],
-    ['activity/notes course/notes', (text) => (this.activity.notes = parseXmlText(text))],
+    ['activity/notes course/notes', (text) => (this.activity.notes = parseXmlNotes(text))],
     ['activity/extensions/data', (text) => this.extension.write(parseXmlText(text) ?? '')],
     ['activity/creator/name', (text) => (this.activity.deviceName = parseXmlName(text))],
     [

@@ -125,7 +125,7 @@ export const TCX_WRITER: TrackWriter = {
     }
 
     output.write(`${buildXml({ Creator: CREATOR })}\n<Extensions>\n`);
-    yield* writeXmlExtension(content, rows, output);
+    yield* writeXmlExtension(content, rows, sport, output);
     output.write(`</Extensions>\n${DOCUMENT_END}`);
   },
 };

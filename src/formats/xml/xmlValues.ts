@@ -1,9 +1,11 @@
 import { XMLParser } from 'fast-xml-parser';
 import type { TimeZoneId } from '@/types/time';
-import { cleanTitle } from '@/workout/model/workoutTexts';
+import { cleanText, cleanTitle, CUT_MARKER } from '@/workout/model/workoutTexts';
 
 /** Holds a note of `MAX_TEXT_LENGTH` with its entities. The rest of a longer value is skipped. */
 export const MAX_VALUE_LENGTH = 32 * 1024;
+/** A value is cut before an entity, not inside it. */
+const MAX_ENTITY_LENGTH = 10;
 
 // `Date.parse` differs by engine for anything but the canonical form; Hermes accepts month 13.
 const DATE_PATTERN = /(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))/;
@@ -66,4 +68,10 @@ export function parseXmlText(text: string): string | null {
 /** Returns the name of a device or a workout, on one line. */
 export function parseXmlName(text: string): string | null {
   return cleanTitle(parseXmlText(text));
+}
+
+export function parseXmlNotes(text: string): string | null {
+  const notes = parseXmlText(text);
+  const isCut = notes !== null && text.length > MAX_VALUE_LENGTH - MAX_ENTITY_LENGTH;
+  return cleanText(isCut ? notes + CUT_MARKER : notes);
 }

@@ -35,9 +35,10 @@ export function formatXmlTime(timeMs: number): string {
 export function writeXmlExtension(
   content: ExportContent,
   rows: ExportRows,
+  sportName: string,
   output: ExportOutput,
 ): Task<void> {
-  return writeExtension(content, rows, (text) => {
+  return writeExtension(content, rows, sportName, (text) => {
     for (let offset = 0; offset < text.length; offset += MAX_VALUE_LENGTH) {
       output.write(
         `<lapwright:data>${text.slice(offset, offset + MAX_VALUE_LENGTH)}</lapwright:data>\n`,

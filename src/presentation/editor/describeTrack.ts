@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportOptions } from '@/editor/trackImport/importOptions';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
@@ -147,6 +148,7 @@ export function describeUnusableKinds(kinds: readonly SampledMetricKind[]): stri
 export function listTrackNotes({
   track,
   isPartial,
+  longGapsMs,
   hasSameRoute,
   unusableKinds,
 }: ImportOptions): string[] {
@@ -157,6 +159,8 @@ export function listTrackNotes({
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
+    longGapsMs > 0 &&
+      `${Math.round(longGapsMs / millisecondsInMinute)} minutes without GPS count as moving. If you took a break, make it a pause with Repair → Fix a section.`,
     ...listTextFaults(track).map((fault) => TEXT_FAULT_MESSAGES[fault]),
     isPartial && 'This file lacks some of your recording, so it replaces only the time it covers.',
     hasSameRoute && 'This workout already has the route of this file.',
