@@ -77,7 +77,7 @@ export function getTrailingGapMs({
     ...[series.heartRate, series.power].map((rates) => rates?.samples.at(-1)?.endMs),
   ].filter((timeMs) => timeMs !== undefined);
   return lastTimesMs.length > 0
-    ? getActiveMs({ startMs: Math.max(...lastTimesMs), endMs, pauses })
+    ? getActiveMs({ startMs: Math.min(Math.max(...lastTimesMs), endMs), endMs, pauses })
     : 0;
 }
 
