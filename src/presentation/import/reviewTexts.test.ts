@@ -7,6 +7,7 @@ import {
   describeGroup,
   describeImportAction,
   describeReviewHeadline,
+  describeTextFaults,
   describeUncheckedParts,
 } from './reviewTexts';
 
@@ -54,6 +55,16 @@ describe('describeGroup', () => {
     const texts = describeGroup('unreadable', { entries, count: 4 }, 'Apple Health', METRIC_FORMAT);
 
     expect(texts.summary).toBe(expected);
+  });
+});
+
+describe('describeTextFaults', () => {
+  it('counts the workouts that have one', () => {
+    const entries = [[], ['encoding', 'length']].map((textFaults) => ({
+      candidate: { textFaults },
+    }));
+
+    expect(describeTextFaults(entries, METRIC_FORMAT)).toContain('1 new workout can’t');
   });
 });
 

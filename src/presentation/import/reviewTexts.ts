@@ -115,6 +115,16 @@ export function describeUncheckedParts(
     : text;
 }
 
+/** Returns null if the name and the notes of each of `entries` were read whole. */
+export function describeTextFaults(
+  entries: readonly ReviewEntry[],
+  format: DisplayFormat,
+): string | null {
+  const count = entries.filter(({ candidate }) => candidate.textFaults.length > 0).length;
+  if (count === 0) return null;
+  return `Part of the name or notes of ${formatCount(count, 'new workout', format)} can’t be kept. The list of new workouts says why.`;
+}
+
 /** `count` includes the files that hold no workout, and so have no entry. */
 export function describeGroup(
   group: ReviewGroup,

@@ -71,7 +71,7 @@ const ReviewForm: React.FC<ReviewFormProps> = ({
   return (
     <>
       <ScrollBody>
-        <ReviewNotices failures={failures} hasUncheckedWorkouts={groups.unchecked.length > 0} />
+        <ReviewNotices failures={failures} groups={groups} />
         <UncheckedPartsNotice
           entries={groups.present}
           isQuotaSpent={isQuotaSpent}

@@ -1,20 +1,24 @@
 import type React from 'react';
+import type { EntriesByGroup } from '@/batchJob/import/reviewSelection';
 import type { ScanFailure } from '@/batchJob/import/scanImport';
 import Notice from '@/components/common/Notice';
 import LimitedHistoryNotice from '@/components/LimitedHistoryNotice';
+import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { BATCH_IN_PROGRESS_TEXT } from '@/presentation/batch/batchTexts';
 import { describeArchiveProblem } from '@/presentation/import/describeProblem';
+import { describeTextFaults } from '@/presentation/import/reviewTexts';
 import { useMayHideWorkouts } from '../hooks/useMayHideWorkouts';
 
 interface ReviewNoticesProps {
   failures: readonly ScanFailure[];
-  hasUncheckedWorkouts: boolean;
+  groups: EntriesByGroup;
 }
 
-const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, hasUncheckedWorkouts }) => {
+const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, groups }) => {
   const indexFailure = failures.find(({ isIndex }) => isIndex);
+  const textFaultMessage = describeTextFaults(groups.new, useDisplayFormat());
   const isBatchInProgress = useIsBatchInProgress();
   const mayHideWorkouts = useMayHideWorkouts();
   const openLink = useOpenLink();
@@ -33,7 +37,8 @@ const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, hasUncheckedWor
           action={{ label: 'Check', onPress: () => openLink('openHealthAccess') }}
         />
       )}
-      {hasUncheckedWorkouts && <LimitedHistoryNotice />}
+      {textFaultMessage !== null && <Notice message={textFaultMessage} />}
+      {groups.unchecked.length > 0 && <LimitedHistoryNotice />}
     </>
   );
 };
