@@ -21,6 +21,7 @@ import type {
   WorkoutQuery,
 } from '@/workout/store/healthStore';
 import { HealthStoreError } from '@/workout/store/healthStoreError';
+import { normalizeTimeZone } from '@/workout/store/normalizeForStore';
 import { resolveNestedSamples } from '@/workout/store/resolveNestedSamples';
 import { FaultInjector, type StoreMethod } from './FaultInjector';
 
@@ -266,7 +267,8 @@ export class InMemoryHealthStore extends FaultInjector implements HealthStore {
     const totals = { ...attributes.totals };
     for (const kind of TOTAL_METRIC_KINDS) if (!isSupported(kind)) delete totals[kind];
     const effortScore = isSupported('effortScore') ? attributes.effortScore : null;
-    return { ...attributes, totals, effortScore };
+    const timeZone = normalizeTimeZone(attributes, this.capabilities);
+    return { ...attributes, totals, effortScore, timeZone };
   }
 
   private getEntry(id: string): StoreEntry {

@@ -24,7 +24,7 @@ export function listEditCommands(
   if (activityType && activityType !== workout.activityType) {
     commands.push({ type: 'activity', activityType });
   }
-  const startMs = getEditedStartMs(workout, edit);
+  const startMs = getEditedStartMs(workout, edit, capabilities);
   const isMoved = startMs !== workout.startMs;
   if (isMoved) commands.push({ type: 'start', startMs });
   if (

@@ -1,3 +1,4 @@
+import { ANDROID_CAPABILITIES, IOS_CAPABILITIES } from '@test/builders/capabilities';
 import { getEditedStartMs } from './workoutEdit';
 
 describe('getEditedStartMs', () => {
@@ -21,12 +22,6 @@ describe('getEditedStartMs', () => {
       '2026-03-29T08:00+02:00',
     ],
     [
-      'a new zone decides the clock time',
-      '2026-03-28T07:00+01:00',
-      { offsetDays: 2, timeZone: 'Asia/Tokyo' },
-      '2026-03-30T15:00+09:00',
-    ],
-    [
       'a GPS rollover keeps the UTC time',
       '2006-11-15T06:00Z',
       { offsetDays: 7168 },
@@ -41,6 +36,20 @@ describe('getEditedStartMs', () => {
   ])('across daylight saving, %s', (_name, start, edit, expectedStart) => {
     const workout = { startMs: Date.parse(start), timeZone: 'Europe/Zurich' };
 
-    expect(getEditedStartMs(workout, edit)).toBe(Date.parse(expectedStart));
+    expect(getEditedStartMs(workout, edit, IOS_CAPABILITIES)).toBe(Date.parse(expectedStart));
   });
+
+  it.each([
+    ['the device’s', '2026-10-24T07:00+02:00', '+02:00', '2026-10-31T07:00+01:00'],
+    ['another', '2026-10-24T07:00+09:00', '+09:00', '2026-10-31T07:00+09:00'],
+  ])(
+    'keeps the clock time where only %s offset is stored',
+    (_name, start, timeZone, expectedStart) => {
+      const workout = { startMs: Date.parse(start), timeZone };
+
+      expect(getEditedStartMs(workout, { offsetDays: 7 }, ANDROID_CAPABILITIES)).toBe(
+        Date.parse(expectedStart),
+      );
+    },
+  );
 });

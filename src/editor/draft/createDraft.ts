@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { TimeZoneId } from '@/types/time';
 import type { Task } from '@/utils/task';
-import { getUtcOffsetMs } from '@/utils/timeZone';
 import { EMPTY_CONTENT } from '@/workout/model/emptyContent';
-import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
+import type { WorkoutRecord } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
+import { resolveStoredZone } from '@/workout/store/normalizeForStore';
 import type { DraftWorkout } from './draft';
 import { computeRecordedStats } from './recordedStats';
 
@@ -31,15 +31,6 @@ export function createEmptyDraft(nowMs: number, timeZone: TimeZoneId): DraftWork
     secondPart: null,
     originals: [],
   };
-}
-
-/** Where only an offset is stored, the device's own stands for its zone, with its summer time. */
-function resolveStoredZone(
-  { startMs, timeZone }: WorkoutContent,
-  { hasZoneNames }: StoreCapabilities,
-): TimeZoneId {
-  const isDeviceOffset = getUtcOffsetMs(startMs, timeZone) === getUtcOffsetMs(startMs, null);
-  return !hasZoneNames && isDeviceOffset ? null : timeZone;
 }
 
 /** Returns the draft that patches `record`. */

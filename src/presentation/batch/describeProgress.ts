@@ -7,6 +7,7 @@ import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import { RESTORE_DAY_COUNT } from '@/saveJob/snapshotRetention';
 import type { DisplayFormat } from '@/types/settings';
 import { formatDecimal } from '@/utils/numberFormat';
+import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { formatHoursAndMinutes } from '../format/durationFormat';
 import { joinMeasurement, type Measurement } from '../format/metricFormat';
 import { formatCount } from '../format/textFormat';
@@ -89,7 +90,10 @@ export function describeStop({ kind }: BatchState): { title: string; message: st
 }
 
 /** Returns the last workouts that succeeded, as they are now, by their item's index. Newest first. */
-export function listRecentWorkouts({ items, outcomes }: BatchState): [number, WorkoutLabel][] {
+export function listRecentWorkouts(
+  { items, outcomes }: BatchState,
+  capabilities: StoreCapabilities,
+): [number, WorkoutLabel][] {
   const workouts: [number, WorkoutLabel][] = [];
   for (
     let index = items.length - 1;
@@ -100,7 +104,7 @@ export function listRecentWorkouts({ items, outcomes }: BatchState): [number, Wo
     const item = items[index];
     workouts.push([
       index,
-      item.kind === 'edit' ? applyEditToLabel(item.workout, item.edit) : item.workout,
+      item.kind === 'edit' ? applyEditToLabel(item.workout, item.edit, capabilities) : item.workout,
     ]);
   }
   return workouts;

@@ -85,7 +85,7 @@ export function* reviewEdit(
   const summaries: WorkoutSummary[] = [];
   const counts = { own: 0, foreign: 0, unchanged: 0, future: 0, tooFast: 0 };
   const addSummary = (summary: WorkoutSummary): void => {
-    const offsetMs = getEditedStartMs(summary, edit) - summary.startMs;
+    const offsetMs = getEditedStartMs(summary, edit, capabilities) - summary.startMs;
     if (listEditCommands(summary, edit, capabilities).length === 0) {
       counts.unchanged += 1;
     } else if (offsetMs !== 0 && summary.endMs + offsetMs > nowMs) {

@@ -28,6 +28,15 @@ export function normalizeTimeZone(
   return hasZoneNames ? timeZone : formatUtcOffset(getUtcOffsetMs(startMs, timeZone));
 }
 
+/** Where only an offset is stored, the device's own stands for its zone, with its summer time. */
+export function resolveStoredZone(
+  { startMs, timeZone }: Pick<WorkoutContent, 'startMs' | 'timeZone'>,
+  { hasZoneNames }: StoreCapabilities,
+): TimeZoneId {
+  const isDeviceOffset = getUtcOffsetMs(startMs, timeZone) === getUtcOffsetMs(startMs, null);
+  return !hasZoneNames && isDeviceOffset ? null : timeZone;
+}
+
 /** False for an absent series, and for one that is marked as entered manually. */
 function hasMeasuredSeries({ series }: WorkoutContent, kind: SampledMetricKind): boolean {
   return series[kind]?.isManual === false;

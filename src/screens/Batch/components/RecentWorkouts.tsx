@@ -3,6 +3,7 @@ import type { BatchState } from '@/batchJob/batch';
 import RowGroup from '@/components/common/RowGroup';
 import SectionHeading from '@/components/common/SectionHeading';
 import WorkoutLabelRow from '@/components/WorkoutLabelRow';
+import { useServices } from '@/context/ServicesContext';
 import { BATCH_TEXTS } from '@/presentation/batch/batchTexts';
 import { listRecentWorkouts } from '@/presentation/batch/describeProgress';
 
@@ -11,7 +12,7 @@ interface RecentWorkoutsProps {
 }
 
 const RecentWorkouts: React.FC<RecentWorkoutsProps> = ({ batch }) => {
-  const workouts = listRecentWorkouts(batch);
+  const workouts = listRecentWorkouts(batch, useServices().healthStore.capabilities);
   if (workouts.length === 0) return null;
   return (
     <>

@@ -1,6 +1,5 @@
 import React, { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {} from '@/batchJob/batchItem';
 import { applyEditToLabel } from '@/batchJob/workoutEdit';
 import type { WorkoutLabel } from '@/batchJob/workoutLabel';
 import ChangeRow from '@/components/common/ChangeRow';
@@ -11,6 +10,7 @@ import SegmentedControl from '@/components/common/SegmentedControl';
 import ValueInput from '@/components/common/ValueInput';
 import TimeZoneSheet from '@/components/TimeZoneSheet';
 import { SPACE_SCALE } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
 import { useDisplayFormat } from '@/context/SettingsContext';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -31,6 +31,7 @@ const DIRECTIONS = [
 
 const TimeSheet: React.FC<SelectionSheetProps> = (sheetProps) => {
   const [newest] = sheetProps.summaries;
+  const { capabilities } = useServices().healthStore;
   const format = useDisplayFormat();
   const nowMs = useNowMs();
   const isLargeText = useIsLargeText();
@@ -47,7 +48,7 @@ const TimeSheet: React.FC<SelectionSheetProps> = (sheetProps) => {
     () => (error === null && (shift || timeZone) ? { ...shift, timeZone } : null),
     [error, shift, timeZone],
   );
-  const edited = applyEditToLabel(newest, edit ?? {});
+  const edited = applyEditToLabel(newest, edit ?? {}, capabilities);
   const formatStart = (workout: WorkoutLabel): string =>
     formatRelativeDateTime(workout.startMs, workout.timeZone, format, nowMs);
 
