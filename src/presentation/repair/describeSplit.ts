@@ -2,7 +2,7 @@ import type { DisplayFormat } from '@/types/settings';
 import type { TimeRange } from '@/types/time';
 import { excludeEdgePauses } from '@/workout/edits/edgePauses';
 import { getSplitRanges } from '@/workout/edits/splitWorkout';
-import type { MetricKind } from '@/workout/model/metric';
+import type { MetricKind, TotalsByKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listRecordings } from '@/workout/series/contentSeries';
@@ -43,16 +43,16 @@ export function listPartStats(
 export function describePartLoss(
   content: WorkoutContent,
   range: TimeRange,
-  partTotals: Partial<Record<MetricKind, number>>,
+  partTotals: TotalsByKind,
   droppedKinds: readonly MetricKind[],
 ): string | null {
   const outsideKinds: MetricKind[] = listRecordings(content)
     .filter(({ kind }) => droppedKinds.includes(kind))
     .filter(({ samples }) => sliceSamples(samples, range, keepValue).length === 0)
     .map(({ kind }) => kind);
-  const lostKinds = droppedKinds.filter(
-    (kind) => !outsideKinds.includes(kind) && partTotals[kind] !== 0,
-  );
+  const isInPart = (kind: MetricKind): boolean =>
+    kind in content.totals ? kind in partTotals : !outsideKinds.includes(kind);
+  const lostKinds = droppedKinds.filter(isInPart);
   return lostKinds.length > 0 ? describeDroppedKinds(lostKinds) : null;
 }
 
