@@ -41,6 +41,14 @@ describe('computeElevationGain', () => {
 });
 
 describe('computeCumulativeClimbs', () => {
+  it('puts the whole rise of a loss of signal into that step', () => {
+    const route = [0, 1, 2, 1200, 1201, 1202].map((offsetSec) =>
+      buildPoint(offsetSec, offsetSec, offsetSec < 1200 ? 1000 : 1500),
+    );
+
+    expect(completeTask(computeCumulativeClimbs(route, []))).toEqual([0, 0, 0, 500, 500, 500]);
+  });
+
   it('returns the climb up to each point, with or without an altitude', () => {
     expect(completeTask(computeCumulativeClimbs(buildRoute([0, 10, null, 20]), []))).toEqual([
       0, 10, 10, 20,
