@@ -18,7 +18,7 @@ const RestartableApp: React.FC<RestartableAppProps> = ({ device }) => {
         launch.kill();
         // A file that another app opened belongs to the first launch.
         const trackFiles = { ...device.trackFiles, subscribeToOpenedFiles: () => () => undefined };
-        setLaunch({ index: launch.index + 1, ...launchProcess({ ...device, trackFiles }) });
+        setLaunch({ index: launch.index + 1, ...launchProcess({ ...device, trackFiles }, launch) });
       }),
     [device, launch],
   );
