@@ -76,7 +76,7 @@ function describeArchive({ kind, status }: Batch): string {
   if (status === 'stopped') return 'No file was made. Your workouts are unchanged.';
   return kind === 'backup'
     ? 'Save the file somewhere other than this phone. It has your routes and notes, so keep it private. Import brings it back, on iPhone or Android.'
-    : 'One ZIP file, with a file for each workout and an index. Routes are complete, with their start and end.';
+    : 'One ZIP file, with a file for each workout and an index. Each route shows where you started and finished.';
 }
 
 export interface PackFailureTexts {
