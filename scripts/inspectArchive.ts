@@ -7,6 +7,7 @@ import { createImportLoader } from '@/batchJob/import/createImportLoader';
 import { reviewCandidates } from '@/batchJob/import/reviewCandidates';
 import { createImportItem, groupEntries, NO_FILTER } from '@/batchJob/import/reviewSelection';
 import { scanImport } from '@/batchJob/import/scanImport';
+import { BatchItemError } from '@/batchJob/itemOutcome';
 import { hasZipSignature } from '@/formats/archives/zip/zipEntry';
 import { createHistoryServices } from '@/history/createHistoryServices';
 import { describeArchiveProblem, describeCause } from '@/presentation/import/describeProblem';
@@ -60,10 +61,17 @@ export async function inspectArchive(
     );
 
     const loader = createImportLoader({ services, choices: {} }, BATCH_ID);
+    const loadFailures: string[] = [];
     for (const entry of groups.new.reverse()) {
-      (await loader.loadItem(createImportItem(entry)))?.outputs.forEach(onWorkout);
+      try {
+        (await loader.loadItem(createImportItem(entry)))?.outputs.forEach(onWorkout);
+      } catch (error) {
+        if (!(error instanceof BatchItemError)) throw error;
+        loadFailures.push(`${entry.candidate.fileName}: ${error.message}`);
+      }
     }
     return [
+      ...loadFailures,
       ...scan.failures.map(
         ({ fileName, problem }) => `${fileName}: ${describeArchiveProblem(problem)}`,
       ),

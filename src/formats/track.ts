@@ -26,6 +26,8 @@ export interface ImportedTrack extends Omit<
   /** Only an export of this app has one. */
   effortScore?: number | null;
   timing: TrackTiming;
+  /** True for an unchanged export of this app, whose samples can lie outside their ranges. */
+  isAsStored?: boolean;
   /** True when the cadence counts one leg if the activity is on foot; see `resolveTrack`. */
   isCadencePerLeg: boolean;
   /** Points whose position is missing or impossible. 0 for a workout with no route at all. */

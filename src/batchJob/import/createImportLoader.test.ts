@@ -9,14 +9,16 @@ import {
   formatAppleWorkout,
   importFiles,
 } from '@test/builders/archives';
-import { buildBatchDevice, launchBatchServices } from '@test/builders/batches';
+import { buildBatchDevice, importContents, launchBatchServices } from '@test/builders/batches';
 import { buildFit, buildFitSession } from '@test/builders/fitFiles';
-import { readAllRecords } from '@test/builders/saveJobs';
+import { buildShortRun, readAllRecords } from '@test/builders/saveJobs';
 import { buildGpx } from '@test/builders/trackFiles';
 import {
   buildContent,
   buildPoint,
   buildRange,
+  buildSample,
+  buildSeries,
   GARMIN_SOURCE,
   START_MS,
 } from '@test/builders/workouts';
@@ -192,5 +194,16 @@ describe('a completed workout', () => {
         totals: { distance: expect.closeTo(1800, -1) },
       },
     ]);
+  });
+});
+
+describe('importing the app’s own export', () => {
+  it('saves a speed above the range, which a store has held', async () => {
+    const app = launchBatchServices(buildBatchDevice());
+    const speed = buildSeries('speed', [buildSample(0, 590, 3), buildSample(590, 600, 50)]);
+
+    const { outcomes } = await importContents(app, [{ ...buildShortRun(2000), series: { speed } }]);
+
+    expect(outcomes).toMatchObject([{ state: 'done' }]);
   });
 });

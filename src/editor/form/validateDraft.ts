@@ -7,6 +7,7 @@ import { MAX_DURATION_MS, METRIC_DEFINITIONS, SERIES_METRIC_KINDS } from '@/work
 import type { WorkoutContent, WorkoutRecord } from '@/workout/model/workout';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isCadenceStoredAsSteps, isKindEditable } from '@/workout/store/metricAvailability';
+import type { DraftCommand } from '../commands/command';
 import type { DraftHistory } from '../history/draftHistory';
 import type {
   DraftForm,
@@ -38,6 +39,12 @@ function validateEnd(range: TimeRange, { base, draft }: DraftHistory, nowMs: num
   return isOverlapping ? { end: 'overlapsSecondPart' } : {};
 }
 
+/** True for a command that brings in another stored workout, or the app's export of one at its times. */
+function addsStoredValues(command: DraftCommand): boolean {
+  if (command.type !== 'import') return 'record' in command;
+  return command.track.isAsStored === true && command.acceptedKeys.includes('times');
+}
+
 /**
  * True when `values` are invalid through a command or pending text. What a store held already does
  * not block a save, and another stored workout only brings in more of that.
@@ -48,7 +55,8 @@ function isNewlyInvalid(
   isInvalid: (values: FieldValues) => boolean,
 ): boolean {
   const lastValidIndex = history.values.map(isInvalid).lastIndexOf(false);
-  const isFromStore = 'record' in (history.commands.at(lastValidIndex) ?? {});
+  const command = history.commands.at(lastValidIndex);
+  const isFromStore = command !== undefined && addsStoredValues(command);
   return isInvalid(values) && lastValidIndex >= 0 && !isFromStore;
 }
 

@@ -143,6 +143,7 @@ export function* restoreTrack(rawTrack: RawTrack): Task<ImportedTrack | null> {
     laps,
     series,
     route,
+    isAsStored: true,
     isCadencePerLeg: false,
     unpositionedPointCount: 0,
     droppedSampleCount: 0,
