@@ -56,7 +56,7 @@ export const WORKOUT_SCHEMA = RANGE_SCHEMA.extend({
   manualKinds: z.array(z.enum(SAMPLED_METRIC_KINDS)),
   /** The points have these for other apps. The workout has them by sport. */
   mergedKinds: z.array(z.enum(PRIMARY_SERIES_KINDS)).default([]),
-  /** What the format's own field for the sport reads as. */
+  /** What the format's own field for the sport reads as. Without it, that field is ignored. */
   statedActivityType: z.enum(ACTIVITY_TYPES).nullable().optional(),
   pointSignature: z.string(),
 });
