@@ -25,6 +25,7 @@ import {
 import { createLap } from '../model/laps';
 import { getActiveMs } from '../model/timeline';
 import { getPositionAtTime, sliceRoute } from '../route/routeSlices';
+import { fixSection } from './fixSection';
 import { spreadRoute } from './spreadRoute';
 
 describe('a line', () => {
@@ -267,5 +268,18 @@ describe('a pause', () => {
 
   it('cannot cover the whole workout', () => {
     expect(applyFix(RUN_WITH_LIFT, PAUSE, buildRange(0, 1000))).toBeUndefined();
+  });
+});
+
+describe('a pause over a lift without GPS', () => {
+  it('removes the climb, although no other step has any', () => {
+    const route = [0, 10, 20, 30, 1230, 1240, 1250].map((offsetSec) =>
+      buildPoint(offsetSec, offsetSec, offsetSec < 1230 ? 1000 : 1500),
+    );
+    const hike = buildContent({ ...buildRange(0, 1250), route, totals: { elevation: 500 } });
+
+    const { content } = completeTask(fixSection(hike, buildRange(30, 1230), { method: 'pause' }));
+
+    expect(content.totals.elevation).toBe(0);
   });
 });

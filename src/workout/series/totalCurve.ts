@@ -28,6 +28,8 @@ const MAX_UNDIVIDED_MS = 30_000;
 /** A part with more active time than this does not tell how the pace varied. */
 const MAX_FINE_PART_MS = 8 * millisecondsInMinute;
 const MIN_FINE_FRACTION = 1 / 3;
+/** A total that nothing divides, and the times before and after it. */
+const MAX_BARE_PART_COUNT = 3;
 
 /**
  * - `fine`: the recording shows how the rate varied.
@@ -128,7 +130,8 @@ function* getResolution(
     hasLongPart ||= isLong;
     if (!isLong || getActiveMs({ ...part, pauses }) <= MAX_FINE_PART_MS) fineSum += part.value;
   });
-  if (gainingCount === 0 || (gainingCount === 1 && hasLongPart)) return 'none';
+  const isBareTotal = gainingCount === 1 && hasLongPart && parts.length <= MAX_BARE_PART_COUNT;
+  if (gainingCount === 0 || isBareTotal) return 'none';
   return fineSum >= total * MIN_FINE_FRACTION ? 'fine' : 'coarse';
 }
 
