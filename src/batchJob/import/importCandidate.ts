@@ -32,6 +32,8 @@ export interface ScannedWorkout {
   /** The duration of a pause that lasts until the end, or 0. */
   finalPauseMs: number;
   textFaults: readonly TextFault[];
+  /** See `sumLongGapsMs`. 0 where an index or a store has decided the pauses. */
+  longGapsMs: number;
 }
 
 /** While one of `missingFields` is not entered, its value here means nothing. */

@@ -249,3 +249,25 @@ describe('reviewCandidates', () => {
     },
   );
 });
+
+describe('a loss of signal for 20 minutes', () => {
+  const laterPoints = buildRunPoints(1800).map((point) => ({
+    ...point,
+    northM: point.northM + 5400,
+  }));
+  const gpx = buildGpx([...buildRunPoints(), ...laterPoints]);
+  const csv = buildStravaCsv([{ file: 'activities/9.gpx', meters: '7200.0', elapsed: '2400' }]);
+
+  it.each([
+    ['is reported for a file alone', { 'run.gpx': gpx }, 1_200_000],
+    [
+      'is not reported beside a row',
+      { 'a.zip': buildZip({ 'activities.csv': csv, 'activities/9.gpx': gpx }) },
+      0,
+    ],
+  ])('%s', async (_name, files, longGapsMs) => {
+    const { entries } = await reviewFiles(launchApp(), files);
+
+    expect(entries).toMatchObject([{ candidate: { longGapsMs } }]);
+  });
+});

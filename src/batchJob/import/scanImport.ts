@@ -3,6 +3,7 @@ import type { ArchiveKindName, ScanResult } from '@/formats/archives/archiveKind
 import { ArchiveReader } from '@/formats/archives/ArchiveReader';
 import type { KeptFile } from '@/formats/archives/listEntries';
 import { scanArchives, type ScanStep } from '@/formats/archives/scanArchives';
+import { sumLongGapsMs } from '@/formats/sumLongGapsMs';
 import type { BatchFiles, TrackFile } from '@/types/services';
 import { runTask } from '@/utils/task';
 import type { BatchServices } from '../batchServices';
@@ -66,7 +67,9 @@ export async function scanImport(
     const id = candidates.length + failures.length;
     if (workout) {
       const { track, source } = workout;
-      const parts = summarizeParts(track);
+      const hasInferredPauses = source.type === 'file' && source.row === null && !track.isAsStored;
+      const longGapsMs = hasInferredPauses ? await runTask(sumLongGapsMs(track), yieldControl) : 0;
+      const parts = { ...summarizeParts(track), longGapsMs };
       const scanned = { id, fileName, source, problem, outline: createOutline(track), ...parts };
       candidates.push(await runTask(createCandidate(scanned, {}, context), yieldControl));
     } else if (problem) {

@@ -1,7 +1,7 @@
+import { sumLongGapsMs } from '@/formats/sumLongGapsMs';
 import type { ImportedTrack } from '@/formats/track';
-import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
-import { getDurationMs, getOverlapMs } from '@/utils/timeRanges';
+import { getOverlapMs } from '@/utils/timeRanges';
 import { listDroppedKinds } from '@/workout/edits/changeActivity';
 import { isRecordedBeyond } from '@/workout/edits/combine/completeRecording';
 import type { ActivityType } from '@/workout/model/activity';
@@ -9,7 +9,6 @@ import { hasMarkedLaps } from '@/workout/model/markedLaps';
 import type { MetricKind, SampledMetricKind, StatsByKind } from '@/workout/model/metric';
 import { MAX_DEVICE_OFFSET_MS } from '@/workout/model/timeline';
 import { isSeriesKind } from '@/workout/model/workoutParts';
-import { listLongGaps } from '@/workout/route/longGaps';
 import { computeWorkoutStats } from '@/workout/series/seriesStats';
 import type { StoreCapabilities } from '@/workout/store/healthStore';
 import { isKindImportable } from '@/workout/store/metricAvailability';
@@ -103,7 +102,6 @@ export function* createImportOptions(
   const { content } = base.draft;
   const isPartial =
     isRecordedBeyond(content, track, MAX_DEVICE_OFFSET_MS) && (yield* isSameEffort(content, track));
-  const longGapsMs =
-    track.timing === 'absent' ? 0 : sumBy(yield* listLongGaps(track), getDurationMs);
+  const longGapsMs = yield* sumLongGapsMs(track);
   return { ...comparison, stats: yield* computeWorkoutStats(track), isPartial, longGapsMs };
 }

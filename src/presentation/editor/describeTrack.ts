@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportOptions } from '@/editor/trackImport/importOptions';
 import type { ImportKey } from '@/editor/trackImport/trackContent';
 import type { ImportedTrack } from '@/formats/track';
@@ -10,7 +9,7 @@ import type { SampledMetricKind } from '@/workout/model/metric';
 import { getActiveMs } from '@/workout/model/timeline';
 import type { WorkoutContent } from '@/workout/model/workout';
 import { listTextFaults } from '@/workout/model/workoutTexts';
-import { TEXT_FAULT_MESSAGES } from '../files/trackFileTexts';
+import { describeLongGaps, TEXT_FAULT_MESSAGES } from '../files/trackFileTexts';
 import { formatDateAndClockRange } from '../format/dateFormat';
 import { formatMetricText } from '../format/metricFormat';
 import { formatCount, formatPartNames, formatWordList, joinWithDots } from '../format/textFormat';
@@ -159,8 +158,7 @@ export function listTrackNotes({
       'The route covers only part of this workout. The totals are the device’s own.',
     track.timing === 'absent' &&
       'This file has no times. Its route is spread evenly over the duration you enter.',
-    longGapsMs > 0 &&
-      `${Math.round(longGapsMs / millisecondsInMinute)} minutes without GPS count as moving. If you took a break, make it a pause with Repair → Fix a section.`,
+    longGapsMs > 0 && describeLongGaps(longGapsMs),
     ...listTextFaults(track).map((fault) => TEXT_FAULT_MESSAGES[fault]),
     isPartial && 'This file lacks some of your recording, so it replaces only the time it covers.',
     hasSameRoute && 'This workout already has the route of this file.',

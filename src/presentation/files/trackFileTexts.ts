@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ImportedTrack } from '@/formats/track';
 import {
   MAX_FILE_SIZE_MB,
@@ -45,6 +46,10 @@ export const TEXT_FAULT_MESSAGES: Record<TextFault, string> = {
   encoding: 'The file isn’t saved as UTF-8, so some letters of its name or notes can’t be read.',
   length: 'The file’s notes are too long to keep whole, so their end is left out.',
 };
+
+export function describeLongGaps(longGapsMs: number): string {
+  return `${Math.round(longGapsMs / millisecondsInMinute)} minutes without GPS count as moving. If you took a break, make it a pause with Repair → Fix a section.`;
+}
 
 /** Returns the error and its cause in the athlete's words. */
 export function describeTrackFileError(error: TrackFileError): { title: string; message: string } {

@@ -13,6 +13,7 @@ import type { DisplayFormat } from '@/types/settings';
 import { StorageError } from '@/utils/storageError';
 import { describeFormError } from '../editor/formErrorTexts';
 import {
+  describeLongGaps,
   describeTrackFileError,
   TEXT_FAULT_MESSAGES,
   TRACK_FILE_MESSAGES,
@@ -80,6 +81,7 @@ export function describeCause(candidate: ImportCandidate, format: DisplayFormat)
     !problem &&
       candidate.outline.isTruncated &&
       'Its file was cut short. This is all that it holds.',
+    candidate.longGapsMs > 0 && describeLongGaps(candidate.longGapsMs),
     ...candidate.textFaults.map((fault) => TEXT_FAULT_MESSAGES[fault]),
     invalidValue &&
       describeFormError(invalidValue.code, invalidValue.fieldId, activityType, format),

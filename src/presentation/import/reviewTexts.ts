@@ -125,6 +125,16 @@ export function describeTextFaults(
   return `Part of the name or notes of ${formatCount(count, 'new workout', format)} can’t be kept. The list of new workouts says why.`;
 }
 
+/** Returns null if none of `entries` counts a long gap in its route as active. */
+export function describeGapCount(
+  entries: readonly ReviewEntry[],
+  format: DisplayFormat,
+): string | null {
+  const count = entries.filter(({ candidate }) => candidate.longGapsMs > 0).length;
+  if (count === 0) return null;
+  return `In ${formatCount(count, 'new workout', format)}, a long time without GPS counts as moving. The list of new workouts shows which.`;
+}
+
 /** `count` includes the files that hold no workout, and so have no entry. */
 export function describeGroup(
   group: ReviewGroup,

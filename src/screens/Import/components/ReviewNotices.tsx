@@ -8,7 +8,7 @@ import { useIsBatchInProgress } from '@/hooks/useIsBatchInProgress';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { BATCH_IN_PROGRESS_TEXT } from '@/presentation/batch/batchTexts';
 import { describeArchiveProblem } from '@/presentation/import/describeProblem';
-import { describeTextFaults } from '@/presentation/import/reviewTexts';
+import { describeGapCount, describeTextFaults } from '@/presentation/import/reviewTexts';
 import { useMayHideWorkouts } from '../hooks/useMayHideWorkouts';
 
 interface ReviewNoticesProps {
@@ -18,7 +18,9 @@ interface ReviewNoticesProps {
 
 const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, groups }) => {
   const indexFailure = failures.find(({ isIndex }) => isIndex);
-  const textFaultMessage = describeTextFaults(groups.new, useDisplayFormat());
+  const format = useDisplayFormat();
+  const gapMessage = describeGapCount(groups.new, format);
+  const textFaultMessage = describeTextFaults(groups.new, format);
   const isBatchInProgress = useIsBatchInProgress();
   const mayHideWorkouts = useMayHideWorkouts();
   const openLink = useOpenLink();
@@ -37,6 +39,7 @@ const ReviewNotices: React.FC<ReviewNoticesProps> = ({ failures, groups }) => {
           action={{ label: 'Check', onPress: () => openLink('openHealthAccess') }}
         />
       )}
+      {gapMessage !== null && <Notice message={gapMessage} />}
       {textFaultMessage !== null && <Notice message={textFaultMessage} />}
       {groups.unchecked.length > 0 && <LimitedHistoryNotice />}
     </>
